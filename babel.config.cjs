@@ -1,0 +1,5 @@
+module.exports = {
+  // React Native's own preset fails on zod's `export * as`.
+  presets: ['babel-preset-expo'],
+  plugins: [['module-resolver', {alias: require('./aliases.cjs')}]],
+};

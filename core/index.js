@@ -1,0 +1,8 @@
+// Every rule of the product, as pure functions that the app and the server share.
+export * from './calendar/index.js';
+export * from './documents/index.js';
+export * from './geometry/index.js';
+export * from './money/index.js';
+export * from './records/index.js';
+export * from './takeoff/index.js';
+export * from './workflow/index.js';

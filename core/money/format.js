@@ -1,0 +1,40 @@
+// Display text for amounts. Nothing parses it back.
+const formats = new Map();
+
+// Building an Intl format costs far more than using one.
+const formatFor = (key, options) => {
+  if (!formats.has(key)) {
+    formats.set(key, new Intl.NumberFormat('en-GB', options));
+  }
+  return formats.get(key);
+};
+
+/** "£1,250.50". Every currency shows the two decimals that the sums keep. */
+export const formatMoney = (amount, currency) =>
+  formatFor(currency, {
+    style: 'currency',
+    currency,
+    minimumFractionDigits: 2,
+    maximumFractionDigits: 4,
+  }).format(amount);
+
+/** "17.2" or "1,200"; an area always shows two decimals, as "17.20". */
+export const formatQuantity = (qty, unit) =>
+  formatFor(unit === 'm2' ? 'area' : 'count', {
+    minimumFractionDigits: unit === 'm2' ? 2 : 0,
+    maximumFractionDigits: 6,
+  }).format(qty);
+
+export const formatArea = areaM2 => `${formatQuantity(areaM2, 'm2')} m²`;
+
+const UNIT_WORDS = new Map([
+  ['m2', ['m²', 'm²']],
+  ['box', ['box', 'boxes']],
+  ['bag', ['bag', 'bags']],
+  ['day', ['day', 'days']],
+  ['length', ['length', 'lengths']],
+]);
+
+/** A line's unit is free text, so one that is not ours shows as typed. */
+export const formatUnit = (unit, qty = 1) =>
+  UNIT_WORDS.get(unit)?.[qty === 1 ? 0 : 1] ?? unit;

@@ -1,0 +1,48 @@
+import {less, lineTotalOf, percentOf, sumOf, toPenny} from './pennies.js';
+
+const discountOn = (linesTotal, discount) => {
+  if (!discount) {
+    return 0;
+  }
+  const asked =
+    discount.kind === 'percent'
+      ? percentOf(linesTotal, discount.value)
+      : toPenny(discount.value);
+  return Math.min(asked, Math.max(linesTotal, 0));
+};
+
+const lineProblem = lines => {
+  const at = lines.findIndex(
+    line => !Number.isFinite(line?.qty) || !Number.isFinite(line.unitPrice),
+  );
+  return at < 0 ? null : `Line ${at + 1} needs a quantity and a price.`;
+};
+
+/**
+ * Each line rounds once, the discount comes off their sum, and VAT rounds once
+ * on what is left. `subtotal` is the net amount, after the discount.
+ */
+export const priceLines = ({lines, vatRate = 0, discount = null}) => {
+  const problem = Array.isArray(lines)
+    ? lineProblem(lines)
+    : 'Give a list of lines.';
+  if (problem) {
+    return {problem};
+  }
+  if (!(Number.isFinite(vatRate) && vatRate >= 0 && vatRate <= 100)) {
+    return {problem: 'The VAT rate must be between 0 and 100 %.'};
+  }
+  const priced = lines.map(line => ({...line, lineTotal: lineTotalOf(line)}));
+  const linesTotal = sumOf(priced.map(line => line.lineTotal));
+  const discountAmount = discountOn(linesTotal, discount);
+  const subtotal = less(linesTotal, discountAmount);
+  const vat = percentOf(subtotal, vatRate);
+  return {
+    lines: priced,
+    linesTotal,
+    discountAmount,
+    subtotal,
+    vat,
+    total: sumOf([subtotal, vat]),
+  };
+};

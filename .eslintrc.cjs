@@ -39,7 +39,11 @@ module.exports = {
   root: true,
   extends: ['eslint:recommended', '@react-native'],
   env: {es2022: true},
-  parserOptions: {requireConfigFile: false, sourceType: 'module'},
+  parserOptions: {
+    ecmaVersion: 2022,
+    requireConfigFile: false,
+    sourceType: 'module',
+  },
   ignorePatterns: ['/dist/', '/data/', '/tmp/', '/coverage/', '!.*.cjs'],
   rules: {
     'no-unused-vars': ['error', {ignoreRestSiblings: true}],

@@ -1,9 +1,106 @@
-/** Reads an amount as it was typed. */
-export const parseAmount = text => {
-  const digits = String(text)
+// Reads amounts as people type them: either decimal mark, any usual grouping,
+// and a currency on either side. It never guesses between two readings.
+import {formatQuantity} from './format.js';
+
+export const MAX_AMOUNT = 999999999;
+const MAX_DECIMALS = 6;
+const MAX_CHARACTERS = 40;
+const NOT_A_NUMBER = 'Type a number, such as 12.50.';
+
+const CURRENCY =
+  '(?:(?:us|a|au|nz|c|ca)?\\$|[£€¥₹]|gbp|eur|usd|aud|nzd|cad|chf|zar|pln|sek|nok|dkk|zł|kr\\.?|r)';
+const MINUS = '[-−–]';
+const AMOUNT = new RegExp(
+  `^(${MINUS}|\\+)? ?(${CURRENCY})? ?(${MINUS})? ?([\\d.,][\\d.,'’ ]*?) ?(${CURRENCY})?$`,
+);
+
+// Each gives the whole part, then the decimals. One mark groups throughout,
+// and it cannot be the decimal mark too.
+const NOTATIONS = [
+  /^(\d*)(?:[.,](\d*))?$/,
+  /^([1-9]\d{0,2}(?:(?: \d{3})+|(?:['’]\d{3})+))(?:[.,](\d*))?$/,
+  /^([1-9]\d{0,2}(?:,\d{3})+|[1-9]\d?(?:,\d\d)+,\d{3})(?:\.(\d*))?$/,
+  /^([1-9]\d{0,2}(?:\.\d{3})+)(?:,(\d*))?$/,
+];
+
+const readingsOf = figures =>
+  NOTATIONS.map(notation => notation.exec(figures))
+    .filter(Boolean)
+    .map(([, whole, decimals = '']) => ({
+      whole: whole.replace(/\D/g, ''),
+      decimals,
+    }))
+    .filter(({whole, decimals}) => whole || decimals);
+
+/**
+ * Text for an input that `parseAmount` reads back as `value`. 1.125 gains a
+ * zero, since "1.125" might be a thousand and more.
+ */
+export const amountText = (value, minDecimals = 0) => {
+  const [whole, decimals = ''] = value.toFixed(MAX_DECIMALS).split('.');
+  const kept = decimals.replace(/0+$/, '').padEnd(minDecimals, '0');
+  const text = kept ? `${whole}.${kept}` : whole;
+  return /^-?[1-9]\d{0,2}\.\d{3}$/.test(text) ? `${text}0` : text;
+};
+
+const askWhich = values => {
+  const offers = values.map(value => ({
+    label: formatQuantity(value).replace(/,/g, ''),
+    value,
+    text: amountText(value),
+  }));
+  return {
+    problem: `Do you mean ${offers.map(({label}) => label).join(' or ')}?`,
+    offers,
+  };
+};
+
+const withoutUnit = (text, unit) => {
+  const ending = [unit, unit.replace('²', '2')]
+    .map(spelling => spelling.toLowerCase())
+    .find(spelling => spelling && text.endsWith(spelling));
+  return ending ? text.slice(0, -ending.length).trim() : text;
+};
+
+/**
+ * Gives `{value}` or `{problem}`. Text with two readings, such as "1.250", also
+ * gives `offers`: `[{label, value, text}]`. The field's own `unit` ("%", "mm")
+ * may be typed after the number.
+ */
+export const parseAmount = (typed, options) => {
+  const text = String(typed ?? '')
+    .replace(/[\u200b-\u200f\u202a-\u202e]/g, '')
+    .replace(/\s+/g, ' ')
     .trim()
-    .replace(/^[£$€]/, '');
-  return /^-?(\d+\.?\d*|\.\d+)$/.test(digits)
-    ? {value: Number(digits)}
-    : {problem: 'Type a number, such as 12.50.'};
+    .toLowerCase();
+  if (text.length > MAX_CHARACTERS) {
+    return {problem: 'That number is too long.'};
+  }
+  const [, sign, before, innerSign, figures, after] =
+    AMOUNT.exec(withoutUnit(text, options?.unit ?? '')) ?? [];
+  if (!figures || (sign && innerSign) || (before && after)) {
+    return {problem: NOT_A_NUMBER};
+  }
+  // "12.50." is a full stop typed after a finished number.
+  const readings = readingsOf(figures.replace(/([.,]\d{1,2})\.$/, '$1'));
+  const isNegative = (sign ?? innerSign ?? '+') !== '+';
+  const values = readings.map(
+    ({whole, decimals}) =>
+      Number(`${isNegative ? '-' : ''}0${whole}.${decimals}`) + 0,
+  );
+  if (values.length === 0) {
+    return {problem: NOT_A_NUMBER};
+  }
+  // Pounds and dollars are never written with a decimal comma and three decimals.
+  const commaGroups = /[£$]|gbp/.test(before ?? after) && figures.includes(',');
+  if (values.length > 1 && !commaGroups) {
+    return askWhich([...values].reverse());
+  }
+  const value = values[values.length - 1];
+  if (Math.abs(value) > MAX_AMOUNT) {
+    return {problem: `The most allowed is ${formatQuantity(MAX_AMOUNT)}.`};
+  }
+  return Number(value.toFixed(MAX_DECIMALS)) === value
+    ? {value}
+    : {problem: `Use at most ${MAX_DECIMALS} decimal places.`};
 };

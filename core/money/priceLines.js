@@ -1,3 +1,4 @@
+import {MAX_AMOUNT} from './parseAmount.js';
 import {less, lineTotalOf, percentOf, sumOf, toPenny} from './pennies.js';
 
 const discountOn = (linesTotal, discount) => {
@@ -11,18 +12,23 @@ const discountOn = (linesTotal, discount) => {
   return Math.min(asked, Math.max(linesTotal, 0));
 };
 
+const isAmount = value =>
+  typeof value === 'number' && Math.abs(value) <= MAX_AMOUNT;
+
 const lineProblem = lines => {
   const at = lines.findIndex(
-    line => !Number.isFinite(line?.qty) || !Number.isFinite(line.unitPrice),
+    line => !isAmount(line?.qty) || !isAmount(line.unitPrice),
   );
-  return at < 0 ? null : `Line ${at + 1} needs a quantity and a price.`;
+  return at < 0
+    ? null
+    : `Line ${at + 1} needs a quantity and a price, each under a billion.`;
 };
 
 /**
  * Each line rounds once, the discount comes off their sum, and VAT rounds once
  * on what is left. `subtotal` is the net amount, after the discount.
  */
-export const priceLines = ({lines, vatRate = 0, discount = null}) => {
+export const priceLines = ({lines, vatRate = 0, discount = null} = {}) => {
   const problem = Array.isArray(lines)
     ? lineProblem(lines)
     : 'Give a list of lines.';
@@ -31,6 +37,9 @@ export const priceLines = ({lines, vatRate = 0, discount = null}) => {
   }
   if (!(Number.isFinite(vatRate) && vatRate >= 0 && vatRate <= 100)) {
     return {problem: 'The VAT rate must be between 0 and 100 %.'};
+  }
+  if (discount && !(isAmount(discount.value) && discount.value >= 0)) {
+    return {problem: 'A discount must be a number, and not below zero.'};
   }
   const priced = lines.map(line => ({...line, lineTotal: lineTotalOf(line)}));
   const linesTotal = sumOf(priced.map(line => line.lineTotal));

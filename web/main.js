@@ -1,0 +1,6 @@
+// The browser's entry: mounts the same App that the phones run.
+import {AppRegistry} from 'react-native';
+import {App} from '../src/App';
+
+AppRegistry.registerComponent('main', () => App);
+AppRegistry.runApplication('main', {rootTag: document.getElementById('root')});

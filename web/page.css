@@ -1,0 +1,57 @@
+/* A family for each weight, named as on the phones. The range of weights stops a browser from thickening them. */
+@font-face {
+  font-family: 'Poppins-Regular';
+  src: url('../src/assets/fonts/Poppins-Regular.ttf');
+  font-weight: 100 900;
+  font-display: swap;
+}
+@font-face {
+  font-family: 'Poppins-Medium';
+  src: url('../src/assets/fonts/Poppins-Medium.ttf');
+  font-weight: 100 900;
+  font-display: swap;
+}
+@font-face {
+  font-family: 'Poppins-SemiBold';
+  src: url('../src/assets/fonts/Poppins-SemiBold.ttf');
+  font-weight: 100 900;
+  font-display: swap;
+}
+@font-face {
+  font-family: 'Poppins-Bold';
+  src: url('../src/assets/fonts/Poppins-Bold.ttf');
+  font-weight: 100 900;
+  font-display: swap;
+}
+
+/* The app fills the window and scrolls inside itself, as it does on a phone. */
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+body {
+  overflow: hidden;
+  overscroll-behavior: none;
+  background: #10375c;
+  -webkit-font-smoothing: antialiased;
+}
+#root {
+  display: flex;
+}
+
+#splash {
+  position: fixed;
+  inset: 0;
+  display: grid;
+  place-items: center;
+  background: #10375c;
+}
+noscript {
+  position: fixed;
+  inset: auto 0 25%;
+  color: white;
+  font-family: sans-serif;
+  text-align: center;
+}

@@ -6,3 +6,4 @@ export * from './money/index.js';
 export * from './records/index.js';
 export * from './takeoff/index.js';
 export * from './workflow/index.js';
+export * from './takeoff/setout/index.js';

@@ -1,0 +1,80 @@
+// What is laid on a zone: the tile, its joint, the pattern and where the pattern starts.
+import {z} from 'zod';
+
+export const TILE_PATTERNS = [
+  {value: 'straight', label: 'Straight'},
+  {value: 'brick_half', label: 'Half brick'},
+  {value: 'brick_third', label: 'Third brick'},
+  {value: 'diagonal', label: 'Diagonal'},
+  {value: 'herringbone', label: 'Herringbone'},
+];
+
+export const SET_OUT_STARTS = [
+  {value: 'top_left', label: 'Top left'},
+  {value: 'top_right', label: 'Top right'},
+  {value: 'centre', label: 'Centre'},
+  {value: 'bottom_left', label: 'Bottom left'},
+  {value: 'bottom_right', label: 'Bottom right'},
+];
+
+const oneOf = (choices, error) =>
+  z.enum(
+    choices.map(choice => choice.value),
+    {error},
+  );
+
+const millimetres = (name, least, most) => {
+  const error = `${name} must be between ${least} and ${most} mm.`;
+  return z.number({error}).min(least, {error}).max(most, {error});
+};
+
+const shiftMm = millimetres('A set-out’s move', -100000, 100000);
+
+// Each face slides sideways alone, but all share `downMm`, so that courses run level round a room.
+export const setOutSchema = z.object({
+  start: oneOf(SET_OUT_STARTS, 'Start from a corner or the centre.').default(
+    'top_left',
+  ),
+  turned: z.boolean().default(false),
+  downMm: shiftMm.default(0),
+  acrossMm: z.record(z.string().max(100), shiftMm).default({}),
+});
+
+export const tilingSchema = z.object({
+  tileWidthMm: millimetres('Tile width', 1, 5000),
+  tileHeightMm: millimetres('Tile height', 1, 5000),
+  jointMm: millimetres('The joint', 0, 50).default(0),
+  pattern: oneOf(TILE_PATTERNS, 'Choose a pattern from the list.').default(
+    'straight',
+  ),
+  setOut: setOutSchema.nullable().default(null),
+});
+
+const FIRST_SET_OUT = setOutSchema.parse({});
+
+export const setOutOf = tiling => ({...FIRST_SET_OUT, ...tiling.setOut});
+
+export const faceIdOf = face => face.id ?? 'main';
+
+/** The tiling with some of its set-out replaced. A new start or turn forgets earlier moves. */
+export const restartSetOut = (tiling, choices) => ({
+  ...tiling,
+  setOut: {...setOutOf(tiling), downMm: 0, acrossMm: {}, ...choices},
+});
+
+/** The tiling slid by whole millimetres: across on this face, and down on every face. */
+export const moveSetOut = (tiling, face, {acrossMm = 0, downMm = 0}) => {
+  const setOut = setOutOf(tiling);
+  const id = faceIdOf(face);
+  return {
+    ...tiling,
+    setOut: {
+      ...setOut,
+      downMm: Math.round(setOut.downMm + downMm),
+      acrossMm: {
+        ...setOut.acrossMm,
+        [id]: Math.round((setOut.acrossMm[id] ?? 0) + acrossMm),
+      },
+    },
+  };
+};

@@ -55,3 +55,23 @@ noscript {
   font-family: sans-serif;
   text-align: center;
 }
+
+/* Firefox prints nothing from a frame that is not displayed. */
+.printing {
+  position: fixed;
+  width: 0;
+  height: 0;
+  border: 0;
+  visibility: hidden;
+}
+
+.day-picker {
+  display: block;
+  width: 100%;
+  min-height: 54px;
+  padding: 0;
+  border: 0;
+  background: none;
+  color: inherit;
+  font: inherit;
+}

@@ -1,0 +1,40 @@
+// Files kept on the phone. Names are relative, because iOS can move the app's folder on an update.
+import {Directory, File, Paths} from 'expo-file-system';
+
+const kept = name => new File(Paths.document, name);
+
+const withFolder = file => {
+  file.parentDirectory.create({intermediates: true, idempotent: true});
+  return file;
+};
+
+const removeIfThere = entry => {
+  if (entry.exists) {
+    entry.delete();
+  }
+};
+
+/** Copies a camera or library picture, which the system may clear at any time. */
+export const keepFile = async (name, uri) =>
+  new File(uri).copy(withFolder(kept(name)), {overwrite: true});
+
+export const saveBytes = async (name, arrayBuffer) =>
+  withFolder(kept(name)).write(new Uint8Array(arrayBuffer));
+
+export const hasFile = async name => kept(name).exists;
+
+export const fileUri = async name => kept(name).uri;
+
+export const fileDataUri = async (name, mimeType) =>
+  `data:${mimeType};base64,${await kept(name).base64()}`;
+
+/** A value for `FormData.append`. Android refuses one with no type. */
+export const uploadPart = async (name, mimeType) => {
+  const file = kept(name);
+  return {uri: file.uri, name: file.name, type: mimeType};
+};
+
+export const removeFile = async name => removeIfThere(kept(name));
+
+export const removeFolder = async name =>
+  removeIfThere(new Directory(Paths.document, name));

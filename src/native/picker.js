@@ -1,0 +1,34 @@
+// The phone's photo library.
+import {launchImageLibrary} from 'react-native-image-picker';
+import {JPEG_QUALITY, MAX_SIDE, notAPicture} from './pictures';
+
+const pictureOf = ({uri, type, fileName, width, height}) => {
+  if (!(width > 0)) {
+    throw notAPicture(fileName);
+  }
+  // With a quality below 1 both systems write all else as JPEG, whatever type they report.
+  const mimeType = ['image/png', 'image/gif'].includes(type)
+    ? type
+    : 'image/jpeg';
+  return {uri, mimeType, name: fileName, width, height};
+};
+
+/** Gives `[{uri, mimeType, name, width, height}]`, or `[]` if the user backs out. */
+export const pickPictures = async ({limit = 1, maxSide = MAX_SIDE} = {}) => {
+  const {assets = [], errorCode} = await launchImageLibrary({
+    mediaType: 'photo',
+    selectionLimit: limit,
+    maxWidth: maxSide,
+    maxHeight: maxSide,
+    quality: JPEG_QUALITY,
+  });
+  if (errorCode) {
+    throw new Error(
+      errorCode === 'permission'
+        ? 'Allow this app to see your photos in the phone’s settings.'
+        : 'That picture could not be opened. Try another.',
+    );
+  }
+  // Older Android pickers know only "one" and "any number".
+  return assets.slice(0, limit).map(pictureOf);
+};

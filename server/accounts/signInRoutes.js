@@ -1,0 +1,156 @@
+import {z} from 'zod';
+import {instantIn} from '../database/instants.js';
+import {Refusal} from '../errors.js';
+import {limitBy} from '../http/rateLimits.js';
+import {
+  done,
+  email,
+  newPassword,
+  password,
+  secret,
+  signedIn,
+} from './schemas.js';
+import {
+  endSignIn,
+  endSignInsOf,
+  refreshSignIn,
+  startSignIn,
+} from './signIns.js';
+import {
+  createUser,
+  hashPassword,
+  isPasswordOf,
+  updateUser,
+  userByEmail,
+} from './users.js';
+
+const PROOF_MINUTES = 30;
+
+// A crew shares one network address, so the tight limits count by email.
+const config = {public: true, rateLimit: {max: 300, timeWindow: '1 minute'}};
+
+const mayReplacePassword = async (db, caller, currentPassword) => {
+  const user = await userByEmail(db, caller.email);
+  return (
+    !user.passwordHash ||
+    (caller.provenAt ?? '') > instantIn(-PROOF_MINUTES, 'minute') ||
+    (Boolean(currentPassword) && isPasswordOf(user, currentPassword))
+  );
+};
+
+export const signInRoutes = async app => {
+  const {db, settings} = app;
+
+  app.post(
+    '/auth/signup',
+    {
+      config,
+      schema: {
+        summary: 'Make an account and its empty business',
+        body: z.object({email, password: newPassword}),
+        response: {200: signedIn},
+      },
+    },
+    async ({body}) => {
+      const passwordHash = await hashPassword(body.password);
+      return db.transaction().execute(async trx => {
+        const user = await createUser(trx, settings, {
+          email: body.email,
+          passwordHash,
+        });
+        return startSignIn(app, trx, user.id);
+      });
+    },
+  );
+
+  app.post(
+    '/auth/login',
+    {
+      config,
+      preHandler: [
+        limitBy(app, ({ip, body}) => `${ip} ${body.email}`, {
+          max: 20,
+          minutes: 5,
+        }),
+        limitBy(app, ({body}) => body.email, {max: 300, minutes: 60}),
+      ],
+      schema: {
+        summary: 'Sign in with a password',
+        body: z.object({email, password}),
+        response: {200: signedIn},
+      },
+    },
+    async ({body}) => {
+      const user = await userByEmail(db, body.email);
+      if (!(await isPasswordOf(user, body.password))) {
+        throw new Refusal(
+          401,
+          'That email and password do not match an account.',
+        );
+      }
+      return db.transaction().execute(trx => startSignIn(app, trx, user.id));
+    },
+  );
+
+  app.post(
+    '/auth/refresh',
+    {
+      config,
+      schema: {
+        summary: 'Swap a refresh token for new tokens',
+        body: z.object({refreshToken: secret}),
+        response: {200: signedIn},
+      },
+    },
+    ({body}) => refreshSignIn(app, body.refreshToken),
+  );
+
+  app.post(
+    '/auth/logout',
+    {
+      config,
+      schema: {
+        summary: "Revoke this device's tokens",
+        body: z.object({refreshToken: secret}),
+        response: {200: done},
+      },
+    },
+    async ({body}) => {
+      await endSignIn(db, body.refreshToken);
+      return {message: 'Signed out.'};
+    },
+  );
+
+  app.post(
+    '/auth/password',
+    {
+      preHandler: limitBy(app, ({caller}) => caller.userId, {
+        max: 10,
+        minutes: 5,
+      }),
+      schema: {
+        summary: 'Set a new password, and end the other sign-ins',
+        body: z.object({
+          password: newPassword,
+          currentPassword: password.optional(),
+        }),
+        response: {200: done},
+      },
+    },
+    async ({caller, body}) => {
+      if (!(await mayReplacePassword(db, caller, body.currentPassword))) {
+        throw new Refusal(
+          403,
+          'Enter your current password, or sign in with an emailed link first.',
+          {field: 'currentPassword'},
+        );
+      }
+      const passwordHash = await hashPassword(body.password);
+      await db.transaction().execute(async trx => {
+        await updateUser(trx, caller.userId, {passwordHash});
+        await endSignInsOf(trx, caller.userId, {except: caller.signInId});
+      });
+      return {message: 'Your password is changed.'};
+    },
+  );
+};

@@ -1,0 +1,132 @@
+// A sign-in is one device's stay in an account. It holds a short-lived token and a
+// refresh token, and ending it revokes both at once.
+import {randomUUID} from 'node:crypto';
+import {instantIn, instantNow} from '../database/instants.js';
+import {Refusal} from '../errors.js';
+import {digestOf, newSecret} from '../secrets.js';
+
+const TOKEN_LIFE = '1h';
+const REFRESH_DAYS = 180;
+
+/** Made on first start and kept in the database, so that every process shares it. */
+export const signingKeyOf = async db => {
+  const {value} = await db
+    .insertInto('serverSecrets')
+    .values({name: 'tokens', value: newSecret() + newSecret()})
+    .onConflict(clash => clash.column('name').doUpdateSet({name: 'tokens'}))
+    .returning('value')
+    .executeTakeFirstOrThrow();
+  return value;
+};
+
+// 410 clears a device, so it is given only for a departure that is on record.
+export const signedOut = async (db, memberId = '') =>
+  (await db
+    .selectFrom('departures')
+    .select('id')
+    .where('id', '=', memberId)
+    .executeTakeFirst())
+    ? new Refusal(
+        410,
+        'This account was deleted, or removed from the business.',
+      )
+    : new Refusal(401, 'Sign in to carry on.');
+
+const signInsWithUsers = db =>
+  db
+    .selectFrom('signIns')
+    .innerJoin('users', 'users.id', 'signIns.userId')
+    .innerJoin('businesses', 'businesses.id', 'users.businessId')
+    .select(['signIns.id as signInId', 'provenAt', 'userId', 'email'])
+    .select(['memberId', 'businessId', 'role', 'epoch', 'counter']);
+
+/** Who a request is from. It is looked up each time, so a removal takes effect at once. */
+export const callerOf = async request => {
+  const {db} = request.server;
+  const claims = await request.jwtVerify().catch(() => ({}));
+  const caller =
+    claims.signInId &&
+    (await signInsWithUsers(db)
+      .where('signIns.id', '=', claims.signInId)
+      .executeTakeFirst());
+  if (!caller) {
+    throw await signedOut(db, claims.memberId);
+  }
+  return caller;
+};
+
+const issueTokens = async (app, trx, signInId, parentDigest = null) => {
+  const {userId, email, memberId, businessId, role} = await signInsWithUsers(
+    trx,
+  )
+    .where('signIns.id', '=', signInId)
+    .executeTakeFirstOrThrow();
+  // It names its member, so that a phone that was away for long can still be told 410.
+  const refreshToken = `${memberId}.${newSecret()}`;
+  await trx
+    .insertInto('refreshTokens')
+    .values({
+      digest: digestOf(refreshToken),
+      signInId,
+      parentDigest,
+      expiresAt: instantIn(REFRESH_DAYS, 'day'),
+    })
+    .execute();
+  const token = app.jwt.sign({signInId, memberId}, {expiresIn: TOKEN_LIFE});
+  return {token, refreshToken, businessId, role, userId, email};
+};
+
+/** `provenAt` is when this sign-in proved the mailbox, if it came by a link. */
+export const startSignIn = async (app, trx, userId, provenAt = null) => {
+  const id = randomUUID();
+  await trx.insertInto('signIns').values({id, userId, provenAt}).execute();
+  return issueTokens(app, trx, id);
+};
+
+// A refresh token lasts until one that it was swapped for is used, which proves that a
+// reply arrived. So a lost reply, or two tabs refreshing at once, signs no one out.
+export const refreshSignIn = (app, refreshToken) =>
+  app.db.transaction().execute(async trx => {
+    const digest = digestOf(refreshToken);
+    const held = await trx
+      .selectFrom('refreshTokens')
+      .select(['signInId', 'parentDigest'])
+      .where('digest', '=', digest)
+      .where('expiresAt', '>', instantNow())
+      .executeTakeFirst();
+    if (!held) {
+      throw await signedOut(trx, refreshToken.split('.')[0]);
+    }
+    await trx
+      .deleteFrom('refreshTokens')
+      .where('signInId', '=', held.signInId)
+      .where(where =>
+        where('digest', '=', held.parentDigest ?? '').or(
+          'expiresAt',
+          '<',
+          instantNow(),
+        ),
+      )
+      .execute();
+    return issueTokens(app, trx, held.signInId, digest);
+  });
+
+export const endSignIn = (db, refreshToken) =>
+  db
+    .deleteFrom('signIns')
+    .where(
+      'id',
+      'in',
+      db
+        .selectFrom('refreshTokens')
+        .select('signInId')
+        .where('digest', '=', digestOf(refreshToken)),
+    )
+    .execute();
+
+export const endSignInsOf = (db, userId, {except = ''} = {}) =>
+  db
+    .deleteFrom('signIns')
+    .where('userId', '=', userId)
+    .where('id', '!=', except)
+    .execute();

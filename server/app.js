@@ -1,0 +1,56 @@
+// Builds the server. Routes find `app.db`, `app.settings`, `app.sendMail` and `app.origin()` on it.
+import {readFile} from 'node:fs/promises';
+import {isIPv6} from 'node:net';
+import Fastify from 'fastify';
+import {openDatabase} from './database/open.js';
+import {OperatorError} from './errors.js';
+import {replyToError} from './http/errorReplies.js';
+import {loggerFor} from './http/logging.js';
+import {registerPlugins} from './http/plugins.js';
+import {mailerFor} from './mail/mailer.js';
+import {routeGroups} from './routes.js';
+
+// Only the routes that carry records raise this.
+const SMALL_BODY_BYTES = 16 * 1024;
+
+const readTls = async ({certFile, keyFile}) => {
+  try {
+    return {cert: await readFile(certFile), key: await readFile(keyFile)};
+  } catch (error) {
+    throw new OperatorError(
+      `TLS_CERT or TLS_KEY cannot be read: ${error.message}`,
+    );
+  }
+};
+
+export const ownAddressOf = app => {
+  const {host, tls} = app.settings;
+  const name = ['0.0.0.0', '::'].includes(host) ? 'localhost' : host;
+  const port = app.server.address()?.port ?? app.settings.port;
+  return `${tls ? 'https' : 'http'}://${isIPv6(name) ? `[${name}]` : name}:${port}`;
+};
+
+/** `log` is a stream for the log, and `announce` takes lines meant for the operator. */
+export const buildApp = async (
+  settings,
+  {log, announce = console.log} = {},
+) => {
+  const app = Fastify({
+    https: settings.tls && (await readTls(settings.tls)),
+    trustProxy: settings.trustProxy,
+    logger: loggerFor(settings.logLevel, log),
+    bodyLimit: SMALL_BODY_BYTES,
+    requestTimeout: 300_000,
+    frameworkErrors: replyToError,
+  });
+  const db = await openDatabase(settings);
+  app.addHook('onClose', () => db.destroy());
+  app.decorate('db', db);
+  app.decorate('settings', settings);
+  app.decorate('sendMail', mailerFor(settings, announce));
+  // Links never come from a request's Host header, which its sender chooses.
+  app.decorate('origin', () => settings.publicUrl ?? ownAddressOf(app));
+  await registerPlugins(app);
+  routeGroups.forEach(group => app.register(group));
+  return app;
+};

@@ -1,0 +1,48 @@
+#!/usr/bin/env node
+import {OperatorError} from './errors.js';
+import {readSettings} from './settings.js';
+import {VERSION} from './version.js';
+
+const HELP = `Usage: tiling-business-quoting [command]
+
+Commands:
+  (none)            Start the server, with the browser app at /
+  --help, -h        Show this
+  --version, -v     Show the version
+
+Settings, from the environment:
+  PORT              3000; 0 picks a free port
+  HOST              127.0.0.1; any other address needs TLS or TRUST_PROXY
+  DATA_DIR          ~/.tiling-business-quoting; the database, photos and outbox
+  DATABASE_URL      postgres://... to use PostgreSQL in place of SQLite
+  PUBLIC_URL        The address that links to customers are built from
+  TLS_CERT, TLS_KEY PEM files, to serve HTTPS
+  TRUST_PROXY       The address of a proxy that does TLS
+  ALLOW_PLAIN_HTTP  true, to try a phone on your own Wi-Fi
+  SIGN_UP           open or closed
+  SMTP_URL          smtps://... with MAIL_FROM; without it, mail goes to the outbox
+  LOG_LEVEL         warn; info logs each request
+
+docs/hosting.md has the rest.`;
+
+const run = async args => {
+  if (args.includes('--help') || args.includes('-h')) {
+    return console.log(HELP);
+  }
+  if (args.includes('--version') || args.includes('-v')) {
+    return console.log(VERSION);
+  }
+  if (args.length > 0) {
+    throw new OperatorError(
+      `"${args.join(' ')}" is not a command. Try --help.`,
+    );
+  }
+  const settings = readSettings(process.env);
+  const {serve} = await import('./serve.js');
+  return serve(settings);
+};
+
+run(process.argv.slice(2)).catch(error => {
+  console.error(error instanceof OperatorError ? error.message : error);
+  process.exitCode = 1;
+});

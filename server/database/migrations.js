@@ -1,0 +1,106 @@
+// The database's format. A released migration is never edited: add the next one.
+// Only text and integers are used, which SQLite and PostgreSQL treat alike.
+// Instants are ISO text in UTC, so they compare as strings.
+
+const required = column => column.notNull();
+const key = column => column.primaryKey().notNull();
+const ownedBy = parent => column =>
+  column.notNull().references(parent).onDelete('cascade');
+
+const index = (db, table, ...columns) =>
+  db.schema
+    .createIndex([table, ...columns].join('_'))
+    .on(table)
+    .columns(columns);
+
+const businessTable = (db, name) =>
+  db.schema
+    .createTable(name)
+    .addColumn('businessId', 'text', ownedBy('businesses.id'));
+
+const accounts = db => [
+  db.schema
+    .createTable('serverSecrets')
+    .addColumn('name', 'text', key)
+    .addColumn('value', 'text', required),
+  db.schema
+    .createTable('businesses')
+    .addColumn('id', 'text', key)
+    .addColumn('epoch', 'text', required)
+    .addColumn('counter', 'integer', required),
+  businessTable(db, 'users')
+    .addColumn('id', 'text', key)
+    .addColumn('email', 'text', column => column.notNull().unique())
+    .addColumn('passwordHash', 'text')
+    .addColumn('emailProvenAt', 'text')
+    .addColumn('memberId', 'text', required)
+    .addColumn('role', 'text', required),
+  index(db, 'users', 'businessId'),
+  db.schema
+    .createTable('signIns')
+    .addColumn('id', 'text', key)
+    .addColumn('userId', 'text', ownedBy('users.id'))
+    .addColumn('provenAt', 'text'),
+  index(db, 'signIns', 'userId'),
+  db.schema
+    .createTable('refreshTokens')
+    .addColumn('digest', 'text', key)
+    .addColumn('signInId', 'text', ownedBy('signIns.id'))
+    .addColumn('parentDigest', 'text')
+    .addColumn('expiresAt', 'text', required),
+  index(db, 'refreshTokens', 'signInId'),
+  db.schema
+    .createTable('magicLinks')
+    .addColumn('digest', 'text', key)
+    .addColumn('email', 'text', required)
+    .addColumn('expiresAt', 'text', required),
+  businessTable(db, 'invites')
+    .addColumn('memberId', 'text', key)
+    .addColumn('digest', 'text', required)
+    .addColumn('email', 'text', required)
+    .addColumn('expiresAt', 'text', required),
+  index(db, 'invites', 'email'),
+  index(db, 'invites', 'businessId'),
+  // Ids alone, of members, users and businesses that were deleted on purpose.
+  db.schema.createTable('departures').addColumn('id', 'text', key),
+];
+
+const records = db => [
+  businessTable(db, 'records')
+    .addColumn('type', 'text', required)
+    .addColumn('id', 'text', required)
+    .addColumn('version', 'integer', required)
+    .addColumn('parentId', 'text')
+    .addColumn('number', 'text')
+    .addColumn('removed', 'integer', required)
+    .addColumn('fields', 'text', required)
+    .addPrimaryKeyConstraint('records_key', ['businessId', 'type', 'id']),
+  index(db, 'records', 'businessId', 'version').unique(),
+  index(db, 'records', 'businessId', 'parentId'),
+  index(db, 'records', 'businessId', 'number'),
+  businessTable(db, 'appliedChanges')
+    .addColumn('id', 'text', required)
+    .addPrimaryKeyConstraint('appliedChanges_key', ['businessId', 'id']),
+  businessTable(db, 'sends')
+    .addColumn('id', 'text', required)
+    .addColumn('reply', 'text', required)
+    .addPrimaryKeyConstraint('sends_key', ['businessId', 'id']),
+  businessTable(db, 'links')
+    .addColumn('token', 'text', key)
+    .addColumn('type', 'text', required)
+    .addColumn('recordId', 'text', required),
+  index(db, 'links', 'businessId', 'recordId'),
+  businessTable(db, 'letterheads')
+    .addColumn('digest', 'text', required)
+    .addPrimaryKeyConstraint('letterheads_key', ['businessId', 'digest']),
+];
+
+export const migrations = {
+  '0001-first-release': {
+    up: async db => {
+      for (const statement of [...accounts(db), ...records(db)]) {
+        await statement.execute();
+      }
+    },
+  },
+};

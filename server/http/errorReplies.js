@@ -1,0 +1,38 @@
+// Every failure is JSON with a `message`, and `field` where one input is at fault.
+import {Refusal} from '../errors.js';
+
+const invalid = ({validation: [issue], validationContext}) => {
+  const field = issue.instancePath.slice(1).replaceAll('/', '.');
+  return {
+    message: `${field || validationContext}: ${issue.message}`,
+    ...(field && {field}),
+  };
+};
+
+const tooLarge = request => ({
+  message: `That is too much to send at once. The limit is ${request.routeOptions.bodyLimit / 1024} kB, uncompressed.`,
+});
+
+export const replyToError = (error, request, reply) => {
+  const status = error.statusCode ?? 500;
+  reply.code(status).type('application/json');
+  if (error instanceof Refusal) {
+    return reply.send({message: error.message, ...error.extra});
+  }
+  if (error.validation) {
+    return reply.send(invalid(error));
+  }
+  if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
+    return reply.send(tooLarge(request));
+  }
+  if (status < 500) {
+    return reply.send({message: error.message});
+  }
+  request.log.error({err: error, req: request}, 'A request failed');
+  return reply.send({
+    message: 'Something went wrong on the server. Try again.',
+  });
+};
+
+export const replyNotFound = (request, reply) =>
+  reply.code(404).send({message: 'There is nothing at this address.'});

@@ -1,0 +1,32 @@
+// Every route needs a token, unless it says `config: {public: true}`.
+// `config: {ownerOnly: true}` keeps a team's members out.
+import {callerOf} from '../accounts/signIns.js';
+import {Refusal} from '../errors.js';
+
+export const guardRoutes = app => {
+  app.decorateRequest('caller', null);
+  app.addHook('onRequest', async request => {
+    const {config} = request.routeOptions;
+    if (config.public || request.is404) {
+      return;
+    }
+    request.caller = await callerOf(request);
+    if (config.ownerOnly && request.caller.role !== 'owner') {
+      throw new Refusal(403, 'Not allowed: only the owner can do this.');
+    }
+  });
+};
+
+/** Behind a declared proxy, a request that did not come over TLS is turned down. */
+export const requireTls = app =>
+  app.addHook('onRequest', async request => {
+    if (
+      request.protocol !== 'https' &&
+      request.routeOptions.url !== '/health'
+    ) {
+      throw new Refusal(
+        426,
+        `Use ${app.settings.publicUrl}, which is encrypted.`,
+      );
+    }
+  });

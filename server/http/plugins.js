@@ -1,0 +1,66 @@
+// What every route stands on: headers, compression, tokens, limits and the API's description.
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import jwt from '@fastify/jwt';
+import swagger from '@fastify/swagger';
+import {
+  jsonSchemaTransform,
+  validatorCompiler,
+} from 'fastify-type-provider-zod';
+import {signingKeyOf} from '../accounts/signIns.js';
+import {VERSION} from '../version.js';
+import {replyNotFound, replyToError} from './errorReplies.js';
+import {guardRoutes, requireTls} from './guard.js';
+import {registerRateLimits} from './rateLimits.js';
+
+const OWN_CONTENT = ["'self'", 'data:', 'blob:'];
+
+const headers = {
+  contentSecurityPolicy: {
+    directives: {
+      connectSrc: OWN_CONTENT,
+      fontSrc: OWN_CONTENT,
+      frameSrc: OWN_CONTENT,
+      imgSrc: OWN_CONTENT,
+      mediaSrc: OWN_CONTENT,
+      styleSrc: ["'self'", "'unsafe-inline'"],
+      // It would break a trial over plain HTTP, and nothing is loaded from elsewhere.
+      upgradeInsecureRequests: null,
+    },
+  },
+  strictTransportSecurity: {includeSubDomains: false},
+};
+
+const description = {
+  openapi: {
+    openapi: '3.1.0',
+    info: {title: 'Tiling business quoting', version: VERSION},
+    components: {securitySchemes: {token: {type: 'http', scheme: 'bearer'}}},
+  },
+  transform: input => {
+    const {schema, url} = jsonSchemaTransform(input);
+    const security = input.route.config?.public ? [] : [{token: []}];
+    return {url, schema: {...schema, security}};
+  },
+};
+
+export const registerPlugins = async app => {
+  app.setValidatorCompiler(validatorCompiler);
+  // Reply schemas describe the API and are held to by the tests; checking each reply would only cost time.
+  app.setSerializerCompiler(() => JSON.stringify);
+  app.setErrorHandler(replyToError);
+  app.setNotFoundHandler(replyNotFound);
+  await app.register(helmet, headers);
+  await app.register(compress, {
+    encodings: ['br', 'gzip'],
+    requestEncodings: ['gzip', 'identity'],
+    globalDecompression: false,
+  });
+  await app.register(jwt, {secret: await signingKeyOf(app.db)});
+  await app.register(swagger, description);
+  await registerRateLimits(app);
+  if (app.settings.trustProxy && !app.settings.allowPlainHttp) {
+    requireTls(app);
+  }
+  guardRoutes(app);
+};

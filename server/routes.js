@@ -1,0 +1,12 @@
+// Every group of routes. Each is a Fastify plugin.
+import {magicLinkRoutes} from './accounts/magicLinkRoutes.js';
+import {signInRoutes} from './accounts/signInRoutes.js';
+import {serviceRoutes} from './http/serviceRoutes.js';
+import {webAppRoutes} from './http/webApp.js';
+
+export const routeGroups = [
+  serviceRoutes,
+  signInRoutes,
+  magicLinkRoutes,
+  webAppRoutes,
+];

@@ -1,0 +1,35 @@
+// Short messages that pass by themselves, with room for one action such as Undo.
+import Toast from 'react-native-toast-message';
+
+const BRIEF_MS = 3500;
+const LONG_MS = 8000;
+
+let latest = null;
+
+const show = () =>
+  Toast.show({
+    type: 'message',
+    text1: latest.text,
+    props: latest.props,
+    visibilityTime: latest.until - Date.now(),
+  });
+
+/** `tone` is 'info', 'success', 'warning' or 'error'; `action` is `{label, onPress}`. */
+export const notify = (text, {tone = 'info', action} = {}) => {
+  const needsTime = action || tone === 'error' || tone === 'warning';
+  const until = Date.now() + (needsTime ? LONG_MS : BRIEF_MS);
+  latest = {text, props: {tone, action}, until};
+  show();
+};
+
+export const dismissToast = () => {
+  latest = null;
+  Toast.hide();
+};
+
+/** A toast raised in a sheet would go with it, and take its Undo along. */
+export const carryToastOver = () => {
+  if (latest?.until > Date.now()) {
+    show();
+  }
+};

@@ -58,11 +58,11 @@ export const USUAL = {
   trimLengthM: 2.5,
 };
 
-/** Each pattern, with the waste that it takes by custom. */
-export const TILE_PATTERNS = {
-  straight: {name: 'Straight', wastePercent: 10},
-  brick_half: {name: 'Brick, half', wastePercent: 12},
-  brick_third: {name: 'Brick, third', wastePercent: 12},
-  diagonal: {name: 'Diagonal', wastePercent: 15},
-  herringbone: {name: 'Herringbone', wastePercent: 20},
+/** The waste that each pattern takes by custom, in percent. */
+export const PATTERN_WASTE = {
+  straight: 10,
+  brick_half: 12,
+  brick_third: 12,
+  diagonal: 15,
+  herringbone: 20,
 };

@@ -1,1 +1,9 @@
-export {};
+export * from './facts.js';
+export * from './freezing.js';
+export * from './invoices/index.js';
+export * from './jobStatus.js';
+export * from './letterhead.js';
+export * from './quotes/index.js';
+export * from './revisions.js';
+export * from './sending.js';
+export * from './totalRows.js';

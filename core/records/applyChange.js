@@ -1,0 +1,122 @@
+// The one rule for taking a change into the books. The device runs it to show
+// an edit at once, and the server runs it again to decide.
+import isEqual from 'fast-deep-equal';
+import * as z from 'zod';
+
+import {applyRemoval} from './applyRemoval.js';
+import {isRecordType, updateOf} from './books.js';
+import {checkFields} from './checkFields.js';
+import {guardAgainstClash} from './clashes.js';
+import {isSent} from './draftType.js';
+import {firstProblem, idField} from './fields.js';
+import {mergeLines} from './mergeLines.js';
+import {applied, refused} from './outcomes.js';
+import {linkProblem, recordOrTombstone, revivedAncestors} from './relations.js';
+import {RECORD_TYPES} from './types/index.js';
+
+export const MAX_CHANGES_PER_PUSH = 500;
+
+const isPlain = value =>
+  typeof value === 'object' && value !== null && !Array.isArray(value);
+
+const changeSchema = z
+  .object({
+    id: idField,
+    type: z.string().refine(isRecordType, 'There is no such type of record.'),
+    recordId: idField,
+    remove: z.boolean().optional(),
+    fields: z.unknown().optional(),
+  })
+  .refine(({remove, fields}) => remove || isPlain(fields), {
+    path: ['fields'],
+    error: 'Give the changed fields, or remove: true.',
+  });
+
+const mayWrite = (role, {writers}) =>
+  role === 'server' || writers === 'team' || writers === role;
+
+const conflictWith = (before, type, fields) => {
+  const {isFact, isDraft} = RECORD_TYPES[type];
+  if (isDraft && isSent(before)) {
+    return `${before.number} has been sent, so it is locked.`;
+  }
+  const differs = name => !isEqual(fields[name], before[name]);
+  return isFact && Object.keys(fields).some(differs)
+    ? `A ${type} cannot be edited. Undo it instead.`
+    : null;
+};
+
+const blankRecord = (id, {defaults}, {order}) => ({...defaults, id, order});
+
+const stamped = (record, {fields}, given, {now}) => ({
+  ...record,
+  ...(fields.createdAt && {createdAt: record.createdAt ?? now}),
+  ...(fields.updatedAt && {updatedAt: given.updatedAt ?? now}),
+});
+
+const applyFields = (books, change, context) => {
+  const {type, recordId} = change;
+  const rules = RECORD_TYPES[type];
+  // An edit that raced with a removal wins, from the tombstone's fields.
+  const before = recordOrTombstone(books, type, recordId);
+  if (type === 'business' && !before && context.role !== 'server') {
+    return refused(403, 'That is not this business.');
+  }
+  const {fields, problem} = checkFields(type, change.fields, {isNew: !before});
+  if (problem) {
+    return refused(400, problem);
+  }
+  const conflict = before && conflictWith(before, type, fields);
+  if (conflict) {
+    return refused(409, conflict);
+  }
+  if (before && fields.jobId && fields.jobId !== before.jobId) {
+    return refused(400, 'jobId: A record cannot move to another job.');
+  }
+
+  let record = {
+    ...(before ?? blankRecord(recordId, rules, context)),
+    ...fields,
+  };
+  if (rules.isDraft && fields.lines) {
+    const merged = mergeLines(before?.lines ?? [], fields.lines);
+    if (merged.problem) {
+      return refused(400, merged.problem);
+    }
+    record.lines = merged.lines;
+  }
+  record = stamped(record, rules, fields, context);
+  record = rules.settle?.(record, before) ?? record;
+
+  const refusal =
+    linkProblem(books, type, record, fields) ?? rules.problem?.(record, books);
+  if (refusal) {
+    return refused(400, refusal);
+  }
+  const kept = guardAgainstClash(rules.guard, change, record, before, context);
+  return applied([
+    ...revivedAncestors(books, type, record),
+    ...kept.map(each => updateOf(type, each)),
+  ]);
+};
+
+/**
+ * Gives `{status, message, updates}`; `withRecords` stores the updates.
+ *
+ * context.role   'owner', 'member', or 'server' for the server's own writes
+ * context.order  a number above that of every earlier change and send
+ * context.now    ISO time, only ever shown
+ * context.newId  makes an id
+ */
+export const applyChange = (books, change, context) => {
+  const envelope = changeSchema.safeParse(change);
+  if (!envelope.success) {
+    return refused(400, firstProblem(envelope.error));
+  }
+  if (!mayWrite(context.role, RECORD_TYPES[change.type])) {
+    return refused(403, 'Not allowed: only the owner can change that.');
+  }
+  return change.remove
+    ? applyRemoval(books, change)
+    : applyFields(books, change, context);
+};

@@ -1,0 +1,78 @@
+// How records hang together: parents, children and what a change must see.
+import {
+  isRecordType,
+  jobFileIn,
+  recordIn,
+  removedIn,
+  updateOf,
+} from './books.js';
+import {RECORD_TYPES} from './types/index.js';
+
+/** `{type, id}` of the customer or job that a record belongs to, or null. */
+export const parentOf = (type, fields) => {
+  const {parent} = RECORD_TYPES[type];
+  return parent ? {type: parent.type, id: fields[parent.field]} : null;
+};
+
+export const recordOrTombstone = (books, type, id) =>
+  recordIn(books, type, id) ?? removedIn(books, type, id);
+
+/**
+ * The stored records that `applyChange` reads, for a caller that does not hold
+ * the whole books. Load `records` with their tombstones and all their
+ * ancestors, and for `childrenOf` every record whose parent that is.
+ */
+export const contextOf = ({type, recordId, fields, remove}) => {
+  if (!isRecordType(type)) {
+    return {records: [], childrenOf: null};
+  }
+  const {parent, refs} = RECORD_TYPES[type];
+  const links = {...refs, ...(parent && {[parent.field]: parent.type})};
+  const named = Object.entries(links)
+    .map(([field, linked]) => ({type: linked, id: fields?.[field]}))
+    .filter(({id}) => typeof id === 'string');
+  return {
+    records: [{type, id: recordId}, ...named],
+    childrenOf: remove ? recordId : null,
+  };
+};
+
+/** Why the records that `fields` name cannot be its parent or references. */
+export const linkProblem = (books, type, record, fields) => {
+  const {parent, refs} = RECORD_TYPES[type];
+  if (parent && !recordOrTombstone(books, parent.type, record[parent.field])) {
+    return `${parent.field}: There is no such ${parent.type}.`;
+  }
+  for (const [field, linked] of Object.entries(refs)) {
+    const id = fields[field];
+    if (id && recordOrTombstone(books, linked, id)?.jobId !== record.jobId) {
+      return `${field}: There is no such ${linked} on this job.`;
+    }
+  }
+  return null;
+};
+
+/**
+ * Work outlives a removal that it raced with: it brings back its job, and its
+ * customer as archived.
+ */
+export const revivedAncestors = (books, type, record) => {
+  const parent = parentOf(type, record);
+  if (!parent || recordIn(books, parent.type, parent.id)) {
+    return [];
+  }
+  const gone = removedIn(books, parent.type, parent.id);
+  const back = parent.type === 'customer' ? {...gone, deleted: true} : gone;
+  return [
+    ...revivedAncestors(books, parent.type, gone),
+    updateOf(parent.type, back),
+  ];
+};
+
+/** Everything in a job's file but the job, as `{type, record}`. */
+export const contentsOfJob = (books, jobId) => {
+  const file = jobFileIn(books, jobId);
+  return Object.entries(RECORD_TYPES).flatMap(([type, {shelf}]) =>
+    shelf ? file[shelf].map(record => ({type, record})) : [],
+  );
+};

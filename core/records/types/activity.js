@@ -1,0 +1,13 @@
+import {choiceField, idField, textField} from '../fields.js';
+import {jobRecordType} from '../jobRecordType.js';
+
+/** Something that happened to a sent quote or invoice, under `number`. */
+export const activity = jobRecordType({
+  shelf: 'activities',
+  isFact: true,
+  fields: {
+    documentId: idField,
+    kind: choiceField(['shared', 'opened', 'reminded', 'renumbering_seen']),
+    number: textField(40),
+  },
+});

@@ -1,0 +1,35 @@
+import {activity} from './activity.js';
+import {area} from './area.js';
+import {business} from './business.js';
+import {customer} from './customer.js';
+import {decision} from './decision.js';
+import {invoice} from './invoice.js';
+import {job} from './job.js';
+import {labourRate} from './labourRate.js';
+import {material} from './material.js';
+import {member} from './member.js';
+import {move} from './move.js';
+import {payment} from './payment.js';
+import {photo} from './photo.js';
+import {quote} from './quote.js';
+import {takeOff} from './takeOff.js';
+import {undo} from './undo.js';
+
+export const RECORD_TYPES = {
+  activity,
+  area,
+  business,
+  customer,
+  decision,
+  invoice,
+  job,
+  labourRate,
+  material,
+  member,
+  move,
+  payment,
+  photo,
+  quote,
+  takeOff,
+  undo,
+};

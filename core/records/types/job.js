@@ -1,0 +1,31 @@
+import {bothNotesKept} from '../clashes.js';
+import {
+  idField,
+  instantField,
+  longTextField,
+  numberField,
+  optional,
+  percentField,
+  requiredText,
+  textField,
+} from '../fields.js';
+import {recordType} from '../recordType.js';
+
+export const job = recordType({
+  parent: {field: 'customerId', type: 'customer'},
+  guard: bothNotesKept,
+  ignored: ['status'],
+  fields: {
+    customerId: idField,
+    title: requiredText('Give the job a title.'),
+    siteAddress: textField(500),
+    siteLat: optional(numberField(-90, 90)),
+    siteLng: optional(numberField(-180, 180)),
+    notes: longTextField,
+    // Null follows the business's rate.
+    vatRate: optional(percentField),
+    reviewRequestedAt: optional(instantField),
+    createdAt: optional(instantField),
+    updatedAt: optional(instantField),
+  },
+});

@@ -1,0 +1,9 @@
+import {choiceField} from '../fields.js';
+import {jobRecordType} from '../jobRecordType.js';
+
+/** A step that the tiler marks by hand; documents make the others. */
+export const move = jobRecordType({
+  shelf: 'moves',
+  isFact: true,
+  fields: {to: choiceField(['in_progress', 'complete', 'lost'])},
+});

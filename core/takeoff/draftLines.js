@@ -1,0 +1,2 @@
+/** A draft's lines as they stand. */
+export const draftLinesOf = (books, draft) => draft.lines;

@@ -1,0 +1,79 @@
+// Books for tests, changed only through the rules that the product uses.
+import assert from 'node:assert/strict';
+
+import {
+  applyChange,
+  applySend,
+  EMPTY_BOOKS,
+  jobFileIn,
+  recordIn,
+  withRecords,
+} from '../index.js';
+
+export const openLedger = (business = {}) => {
+  let count = 0;
+  const newId = () => `id-${++count}`;
+  const run = (rule, input, context) => {
+    const outcome = rule(
+      ledger.books,
+      {id: newId(), ...input},
+      {
+        role: 'owner',
+        order: count,
+        today: ledger.today,
+        now: `${ledger.today}T09:00:00.000Z`,
+        newId,
+        ...context,
+      },
+    );
+    ledger.books = withRecords(ledger.books, outcome.updates);
+    return outcome;
+  };
+  const taken = outcome => {
+    assert.equal(outcome.status, 200, outcome.message);
+    return outcome;
+  };
+
+  const ledger = {
+    books: EMPTY_BOOKS,
+    today: '2026-10-01',
+    newId,
+    /** These two give the outcome; the rest fail the test on a refusal. */
+    tryChange: (change, context) => run(applyChange, change, context),
+    trySend: (send, context) => run(applySend, send, context),
+    commit: edits => edits.forEach(edit => taken(ledger.tryChange(edit))),
+    change: (type, recordId, fields) =>
+      ledger.commit([{type, recordId, fields}]),
+    add: (type, fields) => {
+      const recordId = newId();
+      ledger.change(type, recordId, fields);
+      return recordId;
+    },
+    send: (type, recordId) => taken(ledger.trySend({type, recordId})).reply,
+    addJob: (job = {}, customer = {}) =>
+      ledger.add('job', {
+        title: 'Bathroom',
+        customerId: ledger.add('customer', {
+          name: 'Example Customer',
+          phone: '07700900123',
+          ...customer,
+        }),
+        ...job,
+      }),
+    get: (type, id) => recordIn(ledger.books, type, id),
+    file: jobId => jobFileIn(ledger.books, jobId),
+  };
+
+  const fields = {name: 'Fern Tiling', vatNumber: 'GB000000000', vatRate: 20};
+  taken(
+    ledger.tryChange(
+      {
+        type: 'business',
+        recordId: 'business',
+        fields: {...fields, ...business},
+      },
+      {role: 'server'},
+    ),
+  );
+  return ledger;
+};

@@ -1,0 +1,67 @@
+// A document is everything that is printed but the number, which can change.
+import {businessIn, jobFileIn, recordIn} from '../records/books.js';
+import {isSent} from '../records/draftType.js';
+import {firstProblem} from '../records/fields.js';
+import {draftLinesOf} from '../takeoff/draftLines.js';
+import {DOCUMENT_TYPES} from './documentTypes.js';
+
+/** Checks a document's content and prices it afresh: `{document}` or `{problem}`. */
+export const freeze = (type, content) => {
+  const {schema, price} = DOCUMENT_TYPES[type];
+  const checked = schema.safeParse(content);
+  return checked.success
+    ? {document: price({...checked.data, type})}
+    : {problem: firstProblem(checked.error, 'document')};
+};
+
+const contentOf = (books, type, record, today) => {
+  const business = businessIn(books);
+  const file = jobFileIn(books, record.jobId);
+  const customer = recordIn(books, 'customer', file.job.customerId);
+  const draft = {...record, lines: draftLinesOf(books, record)};
+  const own = DOCUMENT_TYPES[type].content({
+    books,
+    business,
+    customer,
+    file,
+    draft,
+    today,
+  });
+  return {
+    ...own,
+    type,
+    issuedAt: today,
+    currency: own.currency ?? business.currency,
+    vatRate: own.vatRate ?? file.job.vatRate ?? business.vatRate,
+    business,
+    customer,
+    job: file.job,
+  };
+};
+
+/** What a draft would be if it were sent today: `{document}` or `{problem}`. */
+export const freezeDraft = (books, type, draft, today) =>
+  freeze(type, contentOf(books, type, draft, today));
+
+/**
+ * A quote or invoice as it reads today: frozen if sent, else priced live. A
+ * draft's is not checked again, which keeps typing in a long one quick.
+ */
+export const documentOf = (books, type, record, today) =>
+  isSent(record)
+    ? {...record.frozen, lines: record.lines}
+    : DOCUMENT_TYPES[type].price(contentOf(books, type, record, today));
+
+/** All that the template prints. `number` is null in a draft. */
+export const printableOf = (books, type, id, today) => {
+  const record = recordIn(books, type, id);
+  const file = jobFileIn(books, record.jobId);
+  const document = documentOf(books, type, record, today);
+  return {
+    document,
+    number: record.number ?? null,
+    link: record.link ?? null,
+    linkIsPublic: record.linkIsPublic ?? false,
+    ...DOCUMENT_TYPES[type].describe({document, file, record, today}),
+  };
+};

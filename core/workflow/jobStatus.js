@@ -1,0 +1,45 @@
+import {perFile} from '../records/books.js';
+import {standingFacts} from './facts.js';
+import {billingStageOf} from './invoices/index.js';
+import {acceptedQuoteOf, decisionOn, quoteStatus} from './quotes/index.js';
+
+export const JOB_STATUSES = [
+  'enquiry',
+  'quoted',
+  'accepted',
+  'in_progress',
+  'complete',
+  'invoiced',
+  'paid',
+  'lost',
+];
+
+// Expiry does not move a job, so any day before every quote will do.
+const ANY_DAY = '0000-01-01';
+
+const quotingStageOf = (file, moves) => {
+  const withStatus = status =>
+    file.quotes.filter(quote => quoteStatus(file, quote, ANY_DAY) === status);
+  const accepted = acceptedQuoteOf(file);
+  // Marking a job lost closes what came before it, and a new quote reopens it.
+  const lostAt = moves.findLast(({to}) => to === 'lost')?.order ?? -1;
+  if (accepted && decisionOn(file, accepted).order > lostAt) {
+    return 'accepted';
+  }
+  if (withStatus('sent').some(({sentOrder}) => sentOrder > lostAt)) {
+    return 'quoted';
+  }
+  return lostAt >= 0 || withStatus('declined').length > 0 ? 'lost' : 'enquiry';
+};
+
+/** The furthest fact that still stands gives a job its status. */
+export const jobStatus = perFile(file => {
+  const moves = standingFacts(file, 'moves');
+  return (
+    billingStageOf(file) ??
+    ['complete', 'in_progress'].find(step =>
+      moves.some(({to}) => to === step),
+    ) ??
+    quotingStageOf(file, moves)
+  );
+});

@@ -1,0 +1,36 @@
+// A document and its revisions are a family. Each revision's `revisionOf` is
+// the id of the first, and the one sent last is the one that stands.
+import {isSent} from '../records/draftType.js';
+import {RECORD_TYPES} from '../records/types/index.js';
+
+export const familyIdOf = record => record.revisionOf ?? record.id;
+
+const familyOf = (documents, record) =>
+  documents.filter(other => familyIdOf(other) === familyIdOf(record));
+
+/** The sent members of a record's family, in the order that they were sent. */
+export const sentFamilyOf = (documents, record) =>
+  familyOf(documents, record)
+    .filter(isSent)
+    .sort((a, b) => a.sentOrder - b.sentOrder);
+
+export const isReplaced = (documents, record) =>
+  isSent(record) && sentFamilyOf(documents, record).at(-1).id !== record.id;
+
+export const draftRevisionOf = (documents, record) =>
+  familyOf(documents, record).find(other => !isSent(other)) ?? null;
+
+/** What a draft of this type holds, taken from any quote or invoice. */
+export const draftFieldsOf = (type, record) => {
+  const {createdAt, ...schemas} = RECORD_TYPES[type].fields;
+  return Object.fromEntries(
+    Object.keys(schemas).map(name => [name, record[name]]),
+  );
+};
+
+/** A new draft that starts as `sent` does. Its lines keep their ids. */
+export const revisionEdit = (type, sent, recordId) => ({
+  type,
+  recordId,
+  fields: {...draftFieldsOf(type, sent), revisionOf: familyIdOf(sent)},
+});

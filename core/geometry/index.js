@@ -1,1 +1,14 @@
-export {};
+export {
+  netAreaOf,
+  netRegionOf,
+  regionAreaOf,
+  regionLess,
+  regionOf,
+  regionWithin,
+} from './clipping.js';
+export {fitLengths} from './fitting/fitLengths.js';
+export {formatLength, lengthFigure} from './formatLength.js';
+export {SKETCH_LIMITS} from './limits.js';
+export {measureArea, outlineProblem, roundArea} from './measureArea.js';
+export {parseLength} from './parseLength.js';
+export {rectanglePoints} from './polygons.js';

@@ -1,0 +1,75 @@
+// A button with words. While an async `onPress` runs it spins and takes no second tap.
+import {ActivityIndicator, StyleSheet} from 'react-native';
+import {usePalette} from '~context/PaletteContext';
+import {radius, sizes, space} from '~theme';
+import {Glyph} from './Glyph';
+import {Tappable} from './Tappable';
+import {usePress} from './usePress';
+import {Words} from './Words';
+
+const KINDS = {
+  main: {fill: 'accent', edge: 'accent', ink: 'onAccent'},
+  second: {fill: 'card', edge: 'outline', ink: 'text'},
+  quiet: {fill: 'clear', edge: 'clear', ink: 'info'},
+  danger: {fill: 'errorTint', edge: 'errorTint', ink: 'error'},
+};
+
+export const ActionButton = ({
+  label,
+  kind = 'main',
+  icon,
+  onPress,
+  busy,
+  compact = kind === 'quiet',
+  grow,
+  style,
+  ...rest
+}) => {
+  const palette = usePalette();
+  const [press, isRunning] = usePress(onPress);
+  const {fill, edge, ink} = KINDS[kind];
+  const isBusy = Boolean(busy || isRunning);
+  return (
+    <Tappable
+      label={label}
+      aria-busy={isBusy}
+      onPress={busy ? undefined : press}
+      style={[
+        styles.button,
+        compact ? styles.compact : styles.full,
+        grow && styles.grow,
+        {backgroundColor: palette[fill], borderColor: palette[edge]},
+        style,
+      ]}
+      {...rest}>
+      {isBusy ? (
+        <ActivityIndicator aria-hidden color={palette[ink]} />
+      ) : (
+        icon && <Glyph icon={icon} tone={ink} size={sizes.smallIcon} />
+      )}
+      <Words
+        variant={compact ? 'label' : 'strong'}
+        tone={ink}
+        align="center"
+        style={styles.label}>
+        {label}
+      </Words>
+    </Tappable>
+  );
+};
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: radius.control,
+    borderWidth: 1,
+  },
+  full: {minHeight: sizes.input, paddingHorizontal: space.lg},
+  compact: {paddingHorizontal: space.md},
+  grow: {flexGrow: 1, flexShrink: 1},
+  label: {flexShrink: 1},
+});

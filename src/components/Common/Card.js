@@ -1,0 +1,38 @@
+// A raised panel. With `rows` it has no padding and rules a line between its children.
+import {Children, Fragment} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {usePalette} from '~context/PaletteContext';
+import {radius, space} from '~theme';
+import {Divider} from './Layout';
+import {Tappable} from './Tappable';
+
+const ruled = children =>
+  Children.toArray(children).map((child, index) => (
+    <Fragment key={child.key}>
+      {index > 0 && <Divider />}
+      {child}
+    </Fragment>
+  ));
+
+export const Card = ({rows, style, children, ...rest}) => {
+  const palette = usePalette();
+  const Panel = rest.onPress ? Tappable : View;
+  return (
+    <Panel
+      style={[
+        styles.card,
+        rows ? styles.rows : styles.padded,
+        {backgroundColor: palette.card, boxShadow: palette.shadow},
+        style,
+      ]}
+      {...rest}>
+      {rows ? ruled(children) : children}
+    </Panel>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {borderRadius: radius.card},
+  padded: {padding: space.lg, gap: space.md},
+  rows: {overflow: 'hidden'},
+});

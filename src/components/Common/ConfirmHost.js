@@ -1,0 +1,38 @@
+// Shows the question that `useConfirm` asks. iOS presents a modal only from
+// the topmost one, so each sheet has a host and the last to open answers.
+import {useEffect, useId} from 'react';
+import {useQuestion} from '~context/ConfirmContext';
+import {ActionButton} from './ActionButton';
+import {SheetPanel} from './SheetPanel';
+import {Words} from './Words';
+
+export const ConfirmHost = () => {
+  const id = useId();
+  const {question, topHost, addHost} = useQuestion();
+  useEffect(() => addHost(id), [addHost, id]);
+  if (!question || topHost !== id) {
+    return null;
+  }
+  const {title, message, confirmLabel, cancelLabel, danger, answer} = question;
+  return (
+    <SheetPanel
+      title={title}
+      onClose={() => answer(false)}
+      footer={
+        <>
+          <ActionButton
+            kind={danger ? 'danger' : 'main'}
+            label={confirmLabel}
+            onPress={() => answer(true)}
+          />
+          <ActionButton
+            kind="second"
+            label={cancelLabel ?? 'Cancel'}
+            onPress={() => answer(false)}
+          />
+        </>
+      }>
+      {message ? <Words>{message}</Words> : null}
+    </SheetPanel>
+  );
+};

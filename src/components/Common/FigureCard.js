@@ -1,0 +1,49 @@
+// A headline figure, and the grid that sets them two abreast.
+import {StyleSheet} from 'react-native';
+import {space} from '~theme';
+import {Card} from './Card';
+import {GlyphTile} from './Glyph';
+import {Row} from './Layout';
+import {Words} from './Words';
+
+// "£12,345.67" is as much as half a small phone holds at full size.
+const LONG_FIGURE = 9;
+
+export const FigureCard = ({label, value, note, icon, tone, onPress}) => (
+  <Card
+    style={styles.card}
+    onPress={onPress}
+    aria-label={
+      onPress &&
+      [label, value, note].filter(part => part || part === 0).join(', ')
+    }>
+    <Row gap="xs" top>
+      <Words variant="label" tone="muted" style={styles.label}>
+        {label}
+      </Words>
+      {icon && <GlyphTile icon={icon} tone={tone} size={30} />}
+    </Row>
+    <Words
+      variant={String(value).length > LONG_FIGURE ? 'heading' : 'figure'}
+      tone={tone === 'error' ? tone : 'text'}>
+      {value}
+    </Words>
+    {note ? (
+      <Words variant="small" tone="muted">
+        {note}
+      </Words>
+    ) : null}
+  </Card>
+);
+
+export const FigureGrid = ({children}) => (
+  <Row wrap style={styles.grid}>
+    {children}
+  </Row>
+);
+
+const styles = StyleSheet.create({
+  grid: {alignItems: 'stretch'},
+  card: {flexGrow: 1, flexBasis: '40%', gap: 0, padding: space.md},
+  label: {flex: 1},
+});

@@ -1,0 +1,28 @@
+// A Lucide icon in one of the palette's colours, bare or on a tinted square.
+import {StyleSheet, View} from 'react-native';
+import {usePalette} from '~context/PaletteContext';
+import {radius, sizes, tintOf} from '~theme';
+
+export const Glyph = ({icon: Icon, tone = 'text', size = sizes.icon}) => (
+  <View aria-hidden>
+    <Icon color={usePalette()[tone]} size={size} />
+  </View>
+);
+
+export const GlyphTile = ({icon, tone = 'info', size = 40}) => (
+  <View
+    style={[
+      styles.tile,
+      {width: size, height: size, backgroundColor: tintOf(usePalette(), tone)},
+    ]}>
+    <Glyph icon={icon} tone={tone} size={size / 2} />
+  </View>
+);
+
+const styles = StyleSheet.create({
+  tile: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.control,
+  },
+});

@@ -1,0 +1,37 @@
+// Spacing without a style sheet. `gap` names a step in the theme's space.
+import {StyleSheet, View} from 'react-native';
+import {usePalette} from '~context/PaletteContext';
+import {space} from '~theme';
+
+export const Stack = ({gap = 'md', grow, style, ...rest}) => (
+  <View style={[{gap: space[gap]}, grow && styles.grow, style]} {...rest} />
+);
+
+/** `grow` on a child shares out the width; `top` suits fields, whose errors hang below. */
+export const Row = ({gap = 'md', grow, top, wrap, spread, style, ...rest}) => (
+  <View
+    style={[
+      styles.row,
+      {gap: space[gap]},
+      grow && styles.grow,
+      top && styles.top,
+      wrap && styles.wrap,
+      spread && styles.spread,
+      style,
+    ]}
+    {...rest}
+  />
+);
+
+export const Divider = () => (
+  <View style={[styles.divider, {backgroundColor: usePalette().border}]} />
+);
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center'},
+  grow: {flex: 1, minWidth: 0},
+  top: {alignItems: 'flex-start'},
+  wrap: {flexWrap: 'wrap'},
+  spread: {justifyContent: 'space-between'},
+  divider: {height: 1},
+});

@@ -1,0 +1,66 @@
+// One line of a list. `trailing` sits inside the tap; `actions` are buttons beside it.
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import {StyleSheet, View} from 'react-native';
+import {sizes, space} from '~theme';
+import {Glyph, GlyphTile} from './Glyph';
+import {Tappable} from './Tappable';
+import {Words} from './Words';
+
+export const ListRow = ({
+  title,
+  subtitle,
+  icon,
+  tone,
+  leading = icon && <GlyphTile icon={icon} tone={tone} />,
+  value,
+  trailing,
+  actions,
+  onPress,
+  chevron = Boolean(onPress) && !actions && !trailing && !value,
+  ...rest
+}) => {
+  const Body = onPress ? Tappable : View;
+  return (
+    <View style={styles.row}>
+      <Body style={styles.body} onPress={onPress} {...rest}>
+        {leading}
+        <View style={styles.words}>
+          <Words variant="strong" numberOfLines={2}>
+            {title}
+          </Words>
+          {subtitle ? (
+            <Words variant="small" tone="muted" numberOfLines={3}>
+              {subtitle}
+            </Words>
+          ) : null}
+        </View>
+        {value || trailing ? (
+          <View style={styles.end}>
+            {value ? <Words variant="strong">{value}</Words> : null}
+            {trailing}
+          </View>
+        ) : null}
+        {chevron && (
+          <Glyph icon={ChevronRight} tone="muted" size={sizes.smallIcon} />
+        )}
+      </Body>
+      {actions && <View style={styles.actions}>{actions}</View>}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center'},
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: sizes.input,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+  words: {flex: 1, minWidth: 0},
+  end: {alignItems: 'flex-end', gap: space.xs, maxWidth: '50%'},
+  actions: {flexDirection: 'row', gap: space.sm, paddingRight: space.sm},
+});

@@ -1,0 +1,47 @@
+// A banner that stays until its cause has gone. `actions` are `{label, onPress}`.
+import {StyleSheet, View} from 'react-native';
+import {usePalette} from '~context/PaletteContext';
+import {radius, space, tintOf} from '~theme';
+import {ActionButton} from './ActionButton';
+import {Glyph} from './Glyph';
+import {Row, Stack} from './Layout';
+import {toneIcons} from './ToastHost';
+import {Words} from './Words';
+
+export const Notice = ({tone = 'info', icon, title, text, actions = []}) => {
+  const buttons = actions.filter(Boolean);
+  return (
+    <View
+      role={tone === 'error' ? 'alert' : 'status'}
+      style={[styles.notice, {backgroundColor: tintOf(usePalette(), tone)}]}>
+      <Row top>
+        <Glyph icon={icon ?? toneIcons[tone]} tone={tone} />
+        <Stack grow gap="xs">
+          {title ? (
+            <Words variant="strong" tone={tone}>
+              {title}
+            </Words>
+          ) : null}
+          {text ? <Words variant="small">{text}</Words> : null}
+        </Stack>
+      </Row>
+      {buttons.length > 0 && (
+        <Row wrap gap="sm">
+          {buttons.map(action => (
+            <ActionButton
+              key={action.label}
+              kind="second"
+              compact
+              grow
+              {...action}
+            />
+          ))}
+        </Row>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  notice: {padding: space.md, gap: space.md, borderRadius: radius.card},
+});

@@ -1,0 +1,24 @@
+// A word on a tint, and the same for the status of a job, a quote or an invoice.
+import {StyleSheet, View} from 'react-native';
+import {statusLooks} from '~config/statuses';
+import {usePalette} from '~context/PaletteContext';
+import {radius, space, tintOf} from '~theme';
+import {Words} from './Words';
+
+export const Pill = ({label, tone = 'neutral'}) => (
+  <View style={[styles.pill, {backgroundColor: tintOf(usePalette(), tone)}]}>
+    <Words variant="tiny" tone={tone}>
+      {label}
+    </Words>
+  </View>
+);
+
+export const StatusTag = ({status}) => <Pill {...statusLooks[status]} />;
+
+const styles = StyleSheet.create({
+  pill: {
+    paddingHorizontal: space.sm + 2,
+    paddingVertical: space.xs - 1,
+    borderRadius: radius.round,
+  },
+});

@@ -1,0 +1,59 @@
+// A search field, made to sit in a header or above a list.
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import {StyleSheet, TextInput, View} from 'react-native';
+import {usePalette} from '~context/PaletteContext';
+import {lettering, radius, sizes, space} from '~theme';
+import {Glyph} from './Glyph';
+import {IconButton} from './IconButton';
+
+export const SearchBox = ({label, placeholder = label, value, onChange}) => {
+  const palette = usePalette();
+  return (
+    <View
+      style={[
+        styles.box,
+        {backgroundColor: palette.card, borderColor: palette.outline},
+      ]}>
+      <Glyph icon={Search} tone="muted" size={sizes.smallIcon} />
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={placeholder}
+        placeholderTextColor={palette.muted}
+        value={value}
+        onChangeText={onChange}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        style={[styles.input, {color: palette.text}]}
+      />
+      {value ? (
+        <IconButton
+          icon={X}
+          label="Clear search"
+          onPress={() => onChange('')}
+        />
+      ) : null}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.md,
+    borderRadius: radius.control,
+    borderWidth: 1,
+  },
+  input: {
+    ...lettering.input,
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.target,
+    paddingHorizontal: space.sm,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});

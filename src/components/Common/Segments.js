@@ -1,0 +1,51 @@
+// One choice among two to four `options`, `{value, label}`, all in view.
+import {StyleSheet, View} from 'react-native';
+import {usePalette} from '~context/PaletteContext';
+import {radius, space} from '~theme';
+import {Tappable} from './Tappable';
+import {Words} from './Words';
+
+export const Segments = ({label, options, value, onChange, disabled}) => {
+  const palette = usePalette();
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, {backgroundColor: palette.neutralTint}]}>
+      {options.map(option => {
+        const isChosen = option.value === value;
+        return (
+          <Tappable
+            key={String(option.value)}
+            role="radio"
+            label={option.label}
+            aria-checked={isChosen}
+            disabled={disabled}
+            onPress={() => onChange(option.value)}
+            style={[
+              styles.segment,
+              isChosen && {backgroundColor: palette.selected},
+            ]}>
+            <Words
+              variant="label"
+              tone={isChosen ? 'onSelected' : 'neutral'}
+              align="center">
+              {option.label}
+            </Words>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  track: {flexDirection: 'row', borderRadius: radius.control},
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    justifyContent: 'center',
+    paddingHorizontal: space.sm,
+    borderRadius: radius.control,
+  },
+});

@@ -1,0 +1,100 @@
+// The layer and panel that sheets and questions share. `above` is drawn over the panel.
+import X from 'lucide-react-native/icons/x';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  StyleSheet,
+  View,
+} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {usePalette} from '~context/PaletteContext';
+import {column, radius, space} from '~theme';
+import {IconButton} from './IconButton';
+import {Row, Stack} from './Layout';
+import {ScrollArea} from './ScrollArea';
+import {Words} from './Words';
+
+export const SheetPanel = ({
+  title,
+  subtitle,
+  onClose,
+  scroll = true,
+  footer,
+  above,
+  children,
+}) => {
+  const palette = usePalette();
+  const {top, bottom} = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}>
+      <GestureHandlerRootView style={styles.fill}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.fill, {backgroundColor: palette.scrim}]}>
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={onClose}
+            style={[styles.outside, {minHeight: top + space.xl}]}
+          />
+          <View
+            style={[
+              styles.panel,
+              !scroll && styles.tall,
+              {backgroundColor: palette.card, paddingBottom: bottom + space.md},
+            ]}>
+            <Row style={styles.head}>
+              <View style={styles.fill}>
+                <Words variant="heading" role="heading" aria-level={2}>
+                  {title}
+                </Words>
+                {subtitle ? (
+                  <Words variant="small" tone="muted">
+                    {subtitle}
+                  </Words>
+                ) : null}
+              </View>
+              <IconButton icon={X} label="Close" onPress={onClose} />
+            </Row>
+            {scroll ? (
+              <ScrollArea style={styles.scroller} contentStyle={styles.body}>
+                {children}
+              </ScrollArea>
+            ) : (
+              <View style={styles.fill}>{children}</View>
+            )}
+            {footer ? (
+              <Stack gap="sm" style={styles.footer}>
+                {footer}
+              </Stack>
+            ) : null}
+          </View>
+        </KeyboardAvoidingView>
+        {above}
+      </GestureHandlerRootView>
+    </Modal>
+  );
+};
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  outside: {flexGrow: 1},
+  panel: {
+    ...column,
+    flexShrink: 1,
+    borderTopLeftRadius: radius.float,
+    borderTopRightRadius: radius.float,
+  },
+  tall: {flexBasis: '85%'},
+  head: {padding: space.sm, paddingLeft: space.lg, paddingTop: space.md},
+  scroller: {flexGrow: 0},
+  body: {paddingHorizontal: space.lg, paddingBottom: space.md, gap: space.lg},
+  footer: {paddingHorizontal: space.lg, paddingTop: space.sm},
+});

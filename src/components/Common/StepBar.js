@@ -1,0 +1,83 @@
+// Where something stands among its `steps`. Those before `current` are done.
+import Check from 'lucide-react-native/icons/check';
+import {StyleSheet, View} from 'react-native';
+import {usePalette} from '~context/PaletteContext';
+import {radius, space} from '~theme';
+import {Glyph} from './Glyph';
+import {Words} from './Words';
+
+export const StepBar = ({steps, current}) => {
+  const palette = usePalette();
+  const rail = (isShown, isReached) => (
+    <View
+      style={[
+        styles.rail,
+        isShown && {
+          backgroundColor: palette[isReached ? 'selected' : 'border'],
+        },
+      ]}
+    />
+  );
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={
+        current < steps.length
+          ? `Step ${current + 1} of ${steps.length}: ${steps[current]}`
+          : 'Every step is done'
+      }
+      style={styles.bar}>
+      {steps.map((step, index) => {
+        const isDone = index < current;
+        const isCurrent = index === current;
+        const waiting = isCurrent ? palette.accent : palette.neutralTint;
+        return (
+          <View key={step} style={styles.step}>
+            <View style={styles.track}>
+              {rail(index > 0, index <= current)}
+              <View
+                style={[
+                  styles.stop,
+                  {backgroundColor: isDone ? palette.selected : waiting},
+                ]}>
+                {isDone ? (
+                  <Glyph icon={Check} tone="onSelected" size={16} />
+                ) : (
+                  <Words
+                    variant="tiny"
+                    tone={isCurrent ? 'onAccent' : 'neutral'}>
+                    {index + 1}
+                  </Words>
+                )}
+              </View>
+              {rail(index < steps.length - 1, isDone)}
+            </View>
+            <Words
+              variant="tiny"
+              tone={index <= current ? 'text' : 'muted'}
+              align="center"
+              numberOfLines={1}
+              adjustsFontSizeToFit>
+              {step}
+            </Words>
+          </View>
+        );
+      })}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  bar: {flexDirection: 'row', marginHorizontal: -space.sm},
+  step: {flex: 1, gap: space.xs},
+  track: {flexDirection: 'row', alignItems: 'center'},
+  rail: {flex: 1, height: 2},
+  stop: {
+    minWidth: 28,
+    minHeight: 28,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+  },
+});

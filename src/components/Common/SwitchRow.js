@@ -1,0 +1,44 @@
+// A yes or no. The whole row is the target, since a switch alone is too small for a dusty thumb.
+import {StyleSheet, View} from 'react-native';
+import {usePalette} from '~context/PaletteContext';
+import {radius, space} from '~theme';
+import {Tappable} from './Tappable';
+import {Words} from './Words';
+
+export const SwitchRow = ({label, hint, value, onChange, disabled}) => {
+  const palette = usePalette();
+  return (
+    <Tappable
+      role="switch"
+      label={label}
+      aria-checked={Boolean(value)}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      style={styles.row}>
+      <View style={styles.words}>
+        <Words variant="label">{label}</Words>
+        {hint ? (
+          <Words variant="small" tone="muted">
+            {hint}
+          </Words>
+        ) : null}
+      </View>
+      <View
+        style={[
+          styles.track,
+          value && styles.on,
+          {backgroundColor: value ? palette.selected : palette.outline},
+        ]}>
+        <View style={[styles.thumb, {backgroundColor: palette.card}]} />
+      </View>
+    </Tappable>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: space.md},
+  words: {flex: 1},
+  track: {width: 50, padding: 3, borderRadius: radius.round},
+  on: {alignItems: 'flex-end'},
+  thumb: {width: 24, height: 24, borderRadius: radius.round},
+});

@@ -1,0 +1,70 @@
+// The navy header: back, a title and subtitle, and the screen's buttons.
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {usePalette} from '~context/PaletteContext';
+import {column, radius, sizes, space} from '~theme';
+import {IconButton} from './IconButton';
+import {Row} from './Layout';
+import {Words} from './Words';
+
+export const TitleBar = ({
+  title,
+  subtitle,
+  onBack,
+  action,
+  tools = [],
+  children,
+}) => {
+  const {top} = useSafeAreaInsets();
+  const backgroundColor = usePalette().header;
+  return (
+    <View style={[styles.bar, {backgroundColor, paddingTop: top + space.md}]}>
+      <View style={styles.column}>
+        <Row gap="sm" style={styles.line}>
+          {onBack && (
+            <IconButton
+              kind="header"
+              icon={ArrowLeft}
+              label="Back"
+              onPress={onBack}
+              style={styles.back}
+            />
+          )}
+          <View style={styles.words}>
+            <Words
+              variant={onBack ? 'heading' : 'title'}
+              tone="onHeader"
+              role="heading"
+              aria-level={1}
+              numberOfLines={2}>
+              {title}
+            </Words>
+            {subtitle ? (
+              <Words variant="small" tone="onHeaderMuted" numberOfLines={1}>
+                {subtitle}
+              </Words>
+            ) : null}
+          </View>
+          {tools.filter(Boolean).map(tool => (
+            <IconButton key={tool.label} kind="header" {...tool} />
+          ))}
+          {action && <IconButton kind="main" {...action} />}
+        </Row>
+        {children}
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  bar: {
+    paddingBottom: space.lg,
+    borderBottomLeftRadius: radius.header,
+    borderBottomRightRadius: radius.header,
+  },
+  column: {...column, paddingHorizontal: space.lg, gap: space.md},
+  line: {minHeight: sizes.target},
+  back: {marginRight: space.xs},
+  words: {flex: 1, minWidth: 0},
+});

@@ -1,0 +1,108 @@
+// Shows what `notify` says, above the tab bar or the main button.
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import {useEffect} from 'react';
+import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import {usePalette} from '~context/PaletteContext';
+import {column, radius, sizes, space} from '~theme';
+import {carryToastOver, dismissToast} from '~utils/notify';
+import {Glyph} from './Glyph';
+import {Tappable} from './Tappable';
+import {Words} from './Words';
+
+export const toneIcons = {
+  neutral: Info,
+  info: Info,
+  success: CircleCheck,
+  warning: TriangleAlert,
+  error: CircleAlert,
+};
+
+const Message = ({text, tone, action}) => {
+  const palette = usePalette();
+  const isFault = tone === 'error';
+  const ink = isFault ? 'error' : 'onSelected';
+  useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
+  const act = () => {
+    dismissToast();
+    action.onPress();
+  };
+  // Only the action takes a touch, so a toast never stands in the way of work.
+  return (
+    <View style={styles.column}>
+      <View
+        role="alert"
+        style={[
+          styles.toast,
+          {
+            backgroundColor: isFault ? palette.errorTint : palette.selected,
+            boxShadow: palette.floatShadow,
+          },
+        ]}>
+        <View style={styles.message}>
+          <Glyph icon={toneIcons[tone] ?? Info} tone={ink} />
+          <Words variant="label" tone={ink} style={styles.text}>
+            {text}
+          </Words>
+        </View>
+        {action && (
+          <Tappable
+            onPress={act}
+            style={[styles.action, {backgroundColor: palette.accent}]}>
+            <Words variant="label" tone="onAccent">
+              {action.label}
+            </Words>
+          </Tappable>
+        )}
+      </View>
+    </View>
+  );
+};
+
+const config = {
+  message: ({isVisible, text1, props}) =>
+    isVisible ? <Message text={text1} {...props} /> : null,
+};
+
+export const ToastHost = ({inSheet}) => {
+  const {top, bottom} = useSafeAreaInsets();
+  useEffect(() => (inSheet ? carryToastOver : undefined), [inSheet]);
+  return (
+    <Toast
+      config={config}
+      position={inSheet ? 'top' : 'bottom'}
+      swipeable={false}
+      topOffset={top + space.md}
+      bottomOffset={bottom + sizes.tabBar + space.xl}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  column: {...column, paddingHorizontal: space.lg, pointerEvents: 'box-none'},
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: space.xs,
+    borderRadius: radius.card,
+    pointerEvents: 'box-none',
+  },
+  message: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.md,
+    pointerEvents: 'none',
+  },
+  text: {flex: 1},
+  action: {
+    justifyContent: 'center',
+    paddingHorizontal: space.lg,
+    borderRadius: radius.control,
+  },
+});

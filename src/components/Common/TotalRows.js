@@ -1,0 +1,52 @@
+// Sums under a document. A row is `{label, amount}` or `{label, value}`; the last is tinted.
+import {StyleSheet, View} from 'react-native';
+import {usePalette} from '~context/PaletteContext';
+import {formatMoney} from '~core';
+import {radius, space} from '~theme';
+import {Words} from './Words';
+
+export const TotalRows = ({rows, currency}) => {
+  const backgroundColor = usePalette().warningTint;
+  const shown = rows.filter(Boolean);
+  return (
+    <View>
+      {shown.map(({label, amount, value, strong}, index) => {
+        const isLast = index === shown.length - 1;
+        const text = value ?? formatMoney(amount, currency);
+        const variant = strong ? 'strong' : 'body';
+        return (
+          <View
+            key={index}
+            accessible
+            role="group"
+            aria-label={`${label} ${text}`}
+            style={[styles.row, isLast && [styles.last, {backgroundColor}]]}>
+            <Words
+              variant={isLast ? 'strong' : variant}
+              tone={isLast || strong ? 'text' : 'muted'}
+              style={styles.label}>
+              {label}
+            </Words>
+            <Words variant={isLast ? 'heading' : variant}>{text}</Words>
+          </View>
+        );
+      })}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+  },
+  last: {
+    marginTop: space.sm,
+    paddingVertical: space.md,
+    borderRadius: radius.control,
+  },
+  label: {flex: 1},
+});

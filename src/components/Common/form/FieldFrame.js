@@ -1,0 +1,72 @@
+// What every field has: its label above, and below it a hint or else its problem.
+import {StyleSheet, View} from 'react-native';
+import {usePalette} from '~context/PaletteContext';
+import {radius, sizes, space} from '~theme';
+import {Chip} from '../FilterChips';
+import {Row} from '../Layout';
+import {Words} from '../Words';
+
+/** The outline of a field's control. */
+export const useBoxStyle = ({problem, isFocused}) => {
+  const palette = usePalette();
+  const resting = isFocused ? palette.info : palette.outline;
+  const borderColor = problem ? palette.error : resting;
+  return [
+    styles.box,
+    {backgroundColor: palette.card, borderColor},
+    isFocused && {boxShadow: `0px 0px 0px 1px ${borderColor}`},
+  ];
+};
+
+export const FieldFrame = ({
+  label,
+  hint,
+  problem,
+  offers = [],
+  onOffer,
+  grow,
+  frameRef,
+  children,
+}) => (
+  <View
+    ref={frameRef}
+    collapsable={false}
+    style={[styles.frame, grow && styles.grow]}>
+    {label ? <Words variant="label">{label}</Words> : null}
+    {children}
+    {problem || hint ? (
+      <Words
+        variant="small"
+        tone={problem ? 'error' : 'muted'}
+        role={problem ? 'alert' : undefined}>
+        {problem || hint}
+      </Words>
+    ) : null}
+    {offers.length > 0 && (
+      <Row wrap gap="sm">
+        {offers.map(offer => (
+          <Chip
+            key={offer.label}
+            selected
+            label={offer.label}
+            onPress={() => onOffer(offer)}
+          />
+        ))}
+      </Row>
+    )}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  frame: {gap: space.xs},
+  grow: {flex: 1, minWidth: 0},
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: sizes.input,
+    paddingHorizontal: space.md,
+    borderRadius: radius.control,
+    borderWidth: 1,
+  },
+});

@@ -1,0 +1,76 @@
+// A labelled box to type in. `prefix` and `suffix` are units; `end` is a button inside the box.
+import {useState} from 'react';
+import {StyleSheet, TextInput, View} from 'react-native';
+import {usePalette} from '~context/PaletteContext';
+import {lettering, sizes, space} from '~theme';
+import {Words} from '../Words';
+import {FieldFrame, useBoxStyle} from './FieldFrame';
+
+export const TextField = ({
+  label,
+  hideLabel,
+  hint,
+  problem,
+  offers,
+  onOffer,
+  grow,
+  frameRef,
+  prefix,
+  suffix,
+  end,
+  onChange,
+  onFocus,
+  onBlur,
+  ...input
+}) => {
+  const palette = usePalette();
+  const [isFocused, setFocused] = useState(false);
+  const boxStyle = useBoxStyle({problem, isFocused});
+  return (
+    <FieldFrame
+      label={hideLabel ? null : label}
+      {...{hint, problem, offers, onOffer, grow, frameRef}}>
+      <View style={boxStyle}>
+        {prefix ? <Words tone="muted">{prefix}</Words> : null}
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(problem)}
+          placeholderTextColor={palette.muted}
+          keyboardAppearance={palette.isDark ? 'dark' : 'light'}
+          onChangeText={onChange}
+          onFocus={event => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={event => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          style={[
+            styles.input,
+            input.multiline && styles.tall,
+            {color: palette.text},
+          ]}
+          {...input}
+        />
+        {suffix ? <Words tone="muted">{suffix}</Words> : null}
+        {end ? <View style={styles.end}>{end}</View> : null}
+      </View>
+    </FieldFrame>
+  );
+};
+
+const styles = StyleSheet.create({
+  input: {
+    ...lettering.input,
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.input - 2,
+    padding: 0,
+    // The box shows the focus, in place of the browser's ring.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  tall: {minHeight: 104, paddingVertical: space.md, textAlignVertical: 'top'},
+  end: {marginRight: -space.sm},
+});

@@ -1,0 +1,82 @@
+// A form over fields described in src/config. It holds what was typed, and
+// gives values only once core's parsers and schemas have accepted them.
+import {useRef} from 'react';
+import {useForm, useWatch} from 'react-hook-form';
+import {readFields, typedOf} from '~config/fieldKinds';
+
+const typedFrom = (fields, values) =>
+  Object.fromEntries(
+    Object.entries(fields).map(([name, field]) => [
+      name,
+      typedOf(field, values?.[name] ?? field.initial),
+    ]),
+  );
+
+/**
+ * `values` fill the form at first. `check(values)` gives `{name: message}` for
+ * rules across fields. `live` names problems while typing, and not only on Save.
+ */
+export const useFields = (fields, {values, check, live} = {}) => {
+  const saved = useRef(null);
+  const isSaving = useRef(false);
+  saved.current ??= typedFrom(fields, values);
+
+  const hookForm = useForm({
+    defaultValues: saved.current,
+    mode: live ? 'onChange' : 'onSubmit',
+    resolver: typed => {
+      const read = readFields(fields, typed, check);
+      return {values: read.isValid ? read.values : {}, errors: read.problems};
+    },
+  });
+
+  const isChanged = name => hookForm.getValues(name) !== saved.current[name];
+
+  return {
+    fields,
+    check,
+    control: hookForm.control,
+    hookForm,
+    hasChanges: () => !isSaving.current && Object.keys(fields).some(isChanged),
+
+    /** Sets fields from saved values, as if they had been typed. */
+    fill: given =>
+      Object.entries(given).forEach(([name, value]) => {
+        if (fields[name]) {
+          hookForm.setValue(name, typedOf(fields[name], value), {
+            shouldDirty: true,
+            shouldValidate: live || hookForm.formState.isSubmitted,
+          });
+        }
+      }),
+
+    /** Starts again from `given`, with nothing counted as changed. */
+    reset: given => {
+      saved.current = typedFrom(fields, given);
+      hookForm.reset(saved.current);
+    },
+
+    refuse: (name, message) =>
+      hookForm.setError(name, {type: 'refused', message}, {shouldFocus: true}),
+
+    /** A press handler. `save(values, changed)` runs only when every field reads well. */
+    submit: save => () =>
+      hookForm.handleSubmit(async read => {
+        const changed = Object.entries(read).filter(([name]) =>
+          isChanged(name),
+        );
+        isSaving.current = true;
+        try {
+          await save(read, Object.fromEntries(changed));
+        } finally {
+          isSaving.current = false;
+        }
+      })(),
+  };
+};
+
+/** `{values, problems, isValid, typed}` as they stand, for answers that follow the typing. */
+export const useFieldValues = form => {
+  const typed = useWatch({control: form.control});
+  return {...readFields(form.fields, typed, form.check), typed};
+};

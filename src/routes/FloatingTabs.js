@@ -1,0 +1,68 @@
+// The floating tab bar, with an orange mark over the current tab.
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Glyph, Tappable, usePalette, Words} from '~components/Common';
+import {column, radius, sizes, space} from '~theme';
+
+export const FloatingTabs = ({state, descriptors, navigation}) => {
+  const palette = usePalette();
+  const {bottom} = useSafeAreaInsets();
+  return (
+    <View style={[styles.dock, {bottom: bottom + space.sm}]}>
+      <View
+        role="tablist"
+        style={[
+          styles.bar,
+          {backgroundColor: palette.card, boxShadow: palette.floatShadow},
+        ]}>
+        {state.routes.map(({key, name}, index) => {
+          const isCurrent = index === state.index;
+          const tone = isCurrent ? 'text' : 'muted';
+          return (
+            <Tappable
+              key={key}
+              role="tab"
+              label={name}
+              aria-selected={isCurrent}
+              onPress={() => navigation.navigate(name)}
+              style={styles.tab}>
+              <View
+                style={[
+                  styles.mark,
+                  isCurrent && {backgroundColor: palette.mark},
+                ]}
+              />
+              <Glyph icon={descriptors[key].options.icon} tone={tone} />
+              <Words
+                variant="tiny"
+                tone={tone}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.2}>
+                {name}
+              </Words>
+            </Tappable>
+          );
+        })}
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  dock: {position: 'absolute', left: space.sm, right: space.sm},
+  bar: {
+    ...column,
+    flexDirection: 'row',
+    height: sizes.tabBar,
+    paddingHorizontal: space.xs,
+    borderRadius: radius.float,
+  },
+  tab: {flexGrow: 1, alignItems: 'center', gap: 2},
+  mark: {
+    width: 32,
+    height: 3,
+    marginBottom: space.sm,
+    borderBottomLeftRadius: 3,
+    borderBottomRightRadius: 3,
+  },
+});

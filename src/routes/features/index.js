@@ -1,0 +1,2 @@
+// Every screen above the tabs. A feature adds its list here.
+export const featureScreens = {};

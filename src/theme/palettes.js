@@ -1,0 +1,68 @@
+// Every colour in the app. Text colours meet 4.5:1 on the ground, on a card and on their own tint.
+const brand = {
+  header: '#10375C',
+  headerButton: '#2A4E70',
+  onHeader: '#FFFFFF',
+  onHeaderMuted: '#C5D3E2',
+  accent: '#F2A154',
+  onAccent: '#10375C',
+  mark: '#F97316',
+  paper: '#FFFFFF',
+  black: '#000000',
+  clear: 'transparent',
+};
+
+export const lightPalette = {
+  ...brand,
+  isDark: false,
+  ground: '#F7F9FC',
+  card: '#FFFFFF',
+  border: '#E2E8F0',
+  outline: '#8494A9',
+  scrim: 'rgba(15, 23, 42, 0.55)',
+  shadow: '0px 2px 8px rgba(16, 55, 92, 0.08)',
+  floatShadow: '0px 4px 20px rgba(16, 55, 92, 0.18)',
+  selected: '#10375C',
+  onSelected: '#FFFFFF',
+  text: '#10375C',
+  muted: '#5B6B82',
+  neutral: '#475569',
+  neutralTint: '#EDF1F7',
+  info: '#1A5BA6',
+  infoTint: '#E4EFFC',
+  success: '#17703F',
+  successTint: '#E0F5E9',
+  warning: '#9A4508',
+  warningTint: '#FEF0E1',
+  error: '#B91C1C',
+  errorTint: '#FDE9E9',
+};
+
+export const darkPalette = {
+  ...brand,
+  isDark: true,
+  ground: '#0F172A',
+  card: '#1E293B',
+  border: '#334155',
+  outline: '#6B7C94',
+  scrim: 'rgba(0, 0, 0, 0.65)',
+  shadow: '0px 2px 8px rgba(0, 0, 0, 0.25)',
+  floatShadow: '0px 4px 20px rgba(0, 0, 0, 0.55)',
+  selected: '#DCE8F6',
+  onSelected: '#10375C',
+  text: '#F8FAFC',
+  muted: '#CBD5E1',
+  neutral: '#CBD5E1',
+  neutralTint: '#2C3A50',
+  info: '#9CC7FB',
+  infoTint: '#1B3A60',
+  success: '#7EE0A8',
+  successTint: '#16402F',
+  warning: '#FBC28A',
+  warningTint: '#48301A',
+  error: '#FCA5A5',
+  errorTint: '#4C2229',
+};
+
+/** The ground that goes behind a tone: 'neutral', 'info', 'success', 'warning' or 'error'. */
+export const tintOf = (palette, tone) => palette[`${tone}Tint`];

@@ -31,6 +31,7 @@ const UNIT_WORDS = new Map([
   ['m2', ['m²', 'm²']],
   ['box', ['box', 'boxes']],
   ['bag', ['bag', 'bags']],
+  ['tile', ['tile', 'tiles']],
   ['day', ['day', 'days']],
   ['length', ['length', 'lengths']],
 ]);
@@ -38,3 +39,9 @@ const UNIT_WORDS = new Map([
 /** A line's unit is free text, so one that is not ours shows as typed. */
 export const formatUnit = (unit, qty = 1) =>
   UNIT_WORDS.get(unit)?.[qty === 1 ? 0 : 1] ?? unit;
+
+/** "6 bags" or "17.20 m²"; things sold singly are just counted. */
+export const formatCount = (qty, unit) =>
+  unit && unit !== 'each'
+    ? `${formatQuantity(qty, unit)} ${formatUnit(unit, qty)}`
+    : formatQuantity(qty);

@@ -2,7 +2,7 @@
 // and a currency on either side. It never guesses between two readings.
 import {formatQuantity} from './format.js';
 
-export const MAX_AMOUNT = 999999999;
+export const LARGEST_NUMBER = 999999999;
 const MAX_DECIMALS = 6;
 const MAX_CHARACTERS = 40;
 const NOT_A_NUMBER = 'Type a number, such as 12.50.';
@@ -97,8 +97,8 @@ export const parseAmount = (typed, options) => {
     return askWhich([...values].reverse());
   }
   const value = values[values.length - 1];
-  if (Math.abs(value) > MAX_AMOUNT) {
-    return {problem: `The most allowed is ${formatQuantity(MAX_AMOUNT)}.`};
+  if (Math.abs(value) > LARGEST_NUMBER) {
+    return {problem: `The most allowed is ${formatQuantity(LARGEST_NUMBER)}.`};
   }
   return Number(value.toFixed(MAX_DECIMALS)) === value
     ? {value}

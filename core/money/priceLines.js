@@ -1,4 +1,4 @@
-import {MAX_AMOUNT} from './parseAmount.js';
+import {LARGEST_NUMBER} from './parseAmount.js';
 import {less, lineTotalOf, percentOf, sumOf, toPenny} from './pennies.js';
 
 const discountOn = (linesTotal, discount) => {
@@ -13,7 +13,7 @@ const discountOn = (linesTotal, discount) => {
 };
 
 const isAmount = value =>
-  typeof value === 'number' && Math.abs(value) <= MAX_AMOUNT;
+  typeof value === 'number' && Math.abs(value) <= LARGEST_NUMBER;
 
 const lineProblem = lines => {
   const at = lines.findIndex(

@@ -1,0 +1,110 @@
+// A product is a copy of a saved material or labour rate, taken when it is
+// chosen. Take-offs price from the copy, so a later edit to the list moves nothing.
+import Big from 'big.js';
+import {formatQuantity} from '../money/index.js';
+import {USUAL} from './figures.js';
+import {boxM2For} from './formulas.js';
+
+const UNIT_OF_BASIS = {per_m2: 'm2', per_day: 'day', fixed: 'each'};
+
+/** The units that each kind is sold in, and its sizes with what stands in for a missing one. */
+export const MATERIAL_KINDS = {
+  tile: {
+    name: 'Tile',
+    units: ['box', 'm2', 'each'],
+    sizes: {
+      tileWidthMm: null,
+      tileHeightMm: null,
+      tileThicknessMm: USUAL.tileThicknessMm,
+      tilesPerBox: null,
+    },
+  },
+  adhesive: {
+    name: 'Adhesive',
+    units: ['bag'],
+    sizes: {bagKg: USUAL.adhesiveBagKg, kgPerM2: USUAL.kgPerM2},
+  },
+  grout: {
+    name: 'Grout',
+    units: ['bag'],
+    sizes: {bagKg: USUAL.groutBagKg, density: USUAL.density},
+  },
+  leveller: {
+    name: 'Leveller',
+    units: ['bag'],
+    sizes: {bagKg: USUAL.levellerBagKg, kgPerM2PerMm: USUAL.kgPerM2PerMm},
+  },
+  trim: {
+    name: 'Trim',
+    units: ['each', 'm'],
+    sizes: {trimLengthM: USUAL.trimLengthM},
+  },
+  other: {name: 'Other', units: ['m2', 'box', 'bag', 'each', 'm'], sizes: {}},
+};
+
+export const productOfMaterial = material => {
+  const {id, kind, name, unit, unitPrice, cost} = material;
+  const {units, sizes} = MATERIAL_KINDS[kind];
+  const known = Object.entries(sizes).map(([size, usual]) => [
+    size,
+    material[size] ?? usual,
+  ]);
+  const plain = {id, kind: 'other', name, unit, unitPrice, cost};
+  // Fields merge one by one, so a tile can arrive without its size. It is still sold by its unit.
+  return units.includes(unit) && known.every(([, value]) => value !== null)
+    ? {...plain, kind, ...Object.fromEntries(known)}
+    : plain;
+};
+
+export const productOfRate = ({id, name, basis, price, minimumCharge}) => ({
+  id,
+  kind: 'labour',
+  name,
+  unit: UNIT_OF_BASIS[basis],
+  unitPrice: price,
+  cost: null,
+  minimumCharge,
+});
+
+/** The unit that a product's line shows. */
+export const soldUnitOf = ({kind, unit}) =>
+  kind === 'trim' && unit === 'each' ? 'length' : unit;
+
+export const tileSizeText = ({tileWidthMm, tileHeightMm}) =>
+  `${tileWidthMm} × ${tileHeightMm} mm`;
+
+// Merchants bill a box by the m² to two decimals.
+const soldPerBox = tile =>
+  ({
+    box: 1,
+    each: tile.tilesPerBox,
+    m2: Math.max(Big(boxM2For(tile)).round(2).toNumber(), 0.01),
+  })[tile.unit];
+
+/** What leaves the merchant's: one `unit` holds `holds` of the unit that it is priced in. */
+export const packOf = product => {
+  if (product.kind === 'tile') {
+    return {
+      unit: 'box',
+      holds: soldPerBox(product),
+      detail: `${tileSizeText(product)}, ${product.tilesPerBox} a box`,
+    };
+  }
+  if (product.kind === 'trim') {
+    return {
+      unit: 'length',
+      holds: product.unit === 'm' ? product.trimLengthM : 1,
+      detail: `${formatQuantity(product.trimLengthM)} m`,
+    };
+  }
+  return product.bagKg
+    ? {unit: 'bag', holds: 1, detail: `${formatQuantity(product.bagKg)} kg`}
+    : null;
+};
+
+/** An amount for each priced unit, as the amount for a whole pack. */
+export const perPack = (product, amount) =>
+  Big(amount)
+    .times(packOf(product)?.holds ?? 1)
+    .round(4)
+    .toNumber();

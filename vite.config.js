@@ -1,14 +1,49 @@
 // Builds the phone app's own source for a browser, through react-native-web.
 import {fileURLToPath} from 'node:url';
 import {defineConfig} from 'vite';
+import {VitePWA} from 'vite-plugin-pwa';
 import aliases from './aliases.cjs';
 
 const here = path => fileURLToPath(new URL(path, import.meta.url));
+
+const NAVY = '#10375C';
+
+// Only the built files are cached. With no fallback page, the API and customers' pages always go to the server.
+const offlineShell = VitePWA({
+  injectRegister: false,
+  includeManifestIcons: false,
+  manifest: {
+    name: 'Tiling Quotes',
+    short_name: 'Tiling Quotes',
+    lang: 'en-GB',
+    theme_color: NAVY,
+    background_color: NAVY,
+    icons: [
+      {src: 'icon-192.png', sizes: '192x192', type: 'image/png'},
+      {src: 'icon-512.png', sizes: '512x512', type: 'image/png'},
+      {
+        src: 'icon-full.png',
+        sizes: '512x512',
+        type: 'image/png',
+        purpose: 'maskable',
+      },
+    ],
+  },
+  workbox: {
+    globPatterns: ['**/*.{html,js,css,svg,png,ttf,woff2}'],
+    maximumFileSizeToCacheInBytes: 8_000_000,
+    ignoreURLParametersMatching: [/./],
+    navigateFallback: null,
+    clientsClaim: true,
+    inlineWorkboxRuntime: true,
+  },
+});
 
 export default defineConfig(({mode}) => ({
   root: here('web'),
   // The phone build's .env is not for the browser.
   envDir: false,
+  plugins: [offlineShell],
   define: {global: 'globalThis', __DEV__: mode === 'development'},
   resolve: {
     alias: {...aliases, 'react-native': 'react-native-web'},

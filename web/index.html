@@ -11,6 +11,7 @@
       content="From the tape measure to a paid invoice, with or without signal." />
     <title>Tiling Quotes</title>
     <link rel="icon" href="/icon.svg" type="image/svg+xml" />
+    <link rel="apple-touch-icon" href="/icon-full.png" />
     <link rel="stylesheet" href="./page.css" />
   </head>
   <body>

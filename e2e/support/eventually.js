@@ -1,0 +1,16 @@
+import {setTimeout as pause} from 'node:timers/promises';
+
+/** Repeats `check` until it stops throwing: for what no screen shows, such as the server's records. */
+export const eventually = async (check, patienceMs = 15_000) => {
+  const deadline = Date.now() + patienceMs;
+  for (;;) {
+    try {
+      return await check();
+    } catch (error) {
+      if (Date.now() > deadline) {
+        throw error;
+      }
+      await pause(50);
+    }
+  }
+};

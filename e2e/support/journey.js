@@ -1,0 +1,37 @@
+// A browser test. The journeys of one file share a server and Chromium, and nothing else.
+import assert from 'node:assert/strict';
+import {after, test} from 'node:test';
+import {setStage} from './stage.js';
+
+const JOURNEY_MS = 180_000;
+
+let staging;
+after(async () => (await staging)?.close());
+
+const showWhereItStopped = async (name, phones) => {
+  for (const [index, phone] of phones.entries()) {
+    const label = `failed-${name.replace(/\W+/g, '-').slice(0, 60)}-${index + 1}`;
+    const picture = await phone.screenshot(label).catch(() => 'no picture');
+    console.error([picture, ...phone.faults].join('\n'));
+  }
+};
+
+/** `steps` takes `{server, signUp, open}`. It fails too if any page that it opened reports a fault. */
+export const journey = (name, steps) =>
+  test(name, {timeout: JOURNEY_MS}, async t => {
+    const stage = await (staging ??= setStage());
+    const phones = [];
+    t.after(() => Promise.all(phones.map(phone => phone.close())));
+    const open = options =>
+      stage.open({...options, onOpen: phone => phones.push(phone)});
+    try {
+      await steps({server: stage.server, signUp: stage.signUp, open, t});
+    } catch (error) {
+      await showWhereItStopped(name, phones);
+      throw error;
+    }
+    assert.deepEqual(
+      phones.flatMap(phone => phone.faults),
+      [],
+    );
+  });

@@ -1,0 +1,96 @@
+// A phone-sized browser with storage of its own, worked by touch and by what its controls are called.
+import {inProject} from '../../scripts/support/root.js';
+import {deviceOf} from './device.js';
+import {watchForFaults} from './faults.js';
+
+const PATIENCE_MS = 15_000;
+
+const PRESSABLE = [
+  'button',
+  'link',
+  'tab',
+  'radio',
+  'checkbox',
+  'switch',
+  'menuitem',
+  'option',
+];
+
+const handsOn = page => {
+  const control = name =>
+    PRESSABLE.map(role => page.getByRole(role, {name, exact: true})).reduce(
+      (all, next) => all.or(next),
+    );
+  const field = label =>
+    page
+      .getByLabel(label, {exact: true})
+      .and(page.locator('input, textarea'))
+      .filter({visible: true})
+      .last();
+  // A tab that is not the current one stays in the page, hidden only from screen readers.
+  const text = words =>
+    page
+      .getByText(words)
+      .filter({visible: true})
+      .and(page.locator(':not([aria-hidden="true"] *)'));
+  return {
+    control,
+    field,
+    text,
+    // A sheet comes last in the page, and covers any control of the same name.
+    tap: name => control(name).last().tap(),
+    fill: (label, value) => field(label).fill(String(value)),
+    see: words => text(words).first().waitFor(),
+    gone: words => text(words).first().waitFor({state: 'detached'}),
+  };
+};
+
+/**
+ * Opens `path`, and signs `account` in through the screen if one is given.
+ * Other options are Playwright's for a context, such as `viewport` and `colorScheme`.
+ */
+export const openPhone = async (
+  browser,
+  serverUrl,
+  {account, path = '/', onOpen, ...options} = {},
+) => {
+  const context = await browser.newContext({
+    baseURL: serverUrl,
+    viewport: {width: 390, height: 844},
+    hasTouch: true,
+    isMobile: true,
+    locale: 'en-GB',
+    timezoneId: 'Europe/London',
+    reducedMotion: 'reduce',
+    permissions: ['clipboard-read', 'clipboard-write'],
+    ...options,
+  });
+  context.setDefaultTimeout(PATIENCE_MS);
+  const faults = watchForFaults(context, serverUrl);
+  const page = await context.newPage();
+  const phone = {
+    page,
+    context,
+    faults,
+    ...handsOn(page),
+    ...deviceOf(page),
+    signIn: async ({email, password}) => {
+      await phone.fill('Email', email);
+      await phone.fill('Password', password);
+      await phone.tap('Sign in');
+      await phone.field('Password').waitFor({state: 'detached'});
+    },
+    screenshot: async name => {
+      const file = inProject(`tmp/${name}.png`);
+      await page.screenshot({path: file, animations: 'disabled'});
+      return file;
+    },
+    close: () => context.close(),
+  };
+  onOpen?.(phone);
+  await page.goto(path);
+  if (account) {
+    await phone.signIn(account);
+  }
+  return phone;
+};

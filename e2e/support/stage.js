@@ -1,0 +1,67 @@
+// What browser tests and benchmarks stand on: a browser build, the real server and Chromium.
+import {mkdtemp, rm} from 'node:fs/promises';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
+import {chromium} from 'playwright-core';
+import {chromiumProgram} from '../../scripts/support/programs.js';
+import {inProject} from '../../scripts/support/root.js';
+import {newAccount} from './accounts.js';
+import {openPhone} from './phone.js';
+import {startServerProcess} from './serverProcess.js';
+
+export const buildWebApp = async (outDir, settings = {}) => {
+  const {build} = await import('vite');
+  await build({
+    configFile: inProject('vite.config.js'),
+    logLevel: 'error',
+    build: {outDir},
+    ...settings,
+  });
+};
+
+export const launchChromium = () => {
+  const executablePath = chromiumProgram();
+  if (!executablePath) {
+    throw new Error(
+      'Chromium was not found. Put it on the PATH, or set CHROMIUM_PATH.',
+    );
+  }
+  return chromium.launch({
+    executablePath,
+    args: ['--use-fake-device-for-media-stream'],
+  });
+};
+
+/** `npm test` builds once and sets WEB_DIR. A file that is run alone builds today's source itself. */
+export const setStage = async ({
+  webDir = process.env.WEB_DIR,
+  env,
+  command,
+} = {}) => {
+  const ownBuild =
+    webDir || command ? null : await mkdtemp(join(tmpdir(), 'tiling-web-'));
+  if (ownBuild) {
+    await buildWebApp(ownBuild);
+  }
+  const server = await startServerProcess(
+    {WEB_DIR: command ? undefined : (ownBuild ?? webDir), ...env},
+    command,
+  );
+  const browser = await launchChromium().catch(async error => {
+    await server.stop();
+    throw error;
+  });
+  return {
+    server,
+    browser,
+    signUp: business => newAccount(server.url, business),
+    open: options => openPhone(browser, server.url, options),
+    close: async () => {
+      await browser.close();
+      await server.stop();
+      if (ownBuild) {
+        await rm(ownBuild, {recursive: true});
+      }
+    },
+  };
+};

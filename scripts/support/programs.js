@@ -1,0 +1,32 @@
+// Finds the outside programs that some test suites need. It runs before anything is installed.
+import {existsSync, readdirSync} from 'node:fs';
+import {delimiter, join} from 'node:path';
+
+const onPath = (name, otherFolders = []) =>
+  [...(process.env.PATH ?? '').split(delimiter), ...otherFolders]
+    .flatMap(folder => [join(folder, name), join(folder, `${name}.exe`)])
+    .find(existsSync);
+
+export const chromiumProgram = () =>
+  [
+    process.env.CHROMIUM_PATH,
+    ...['chromium', 'chromium-browser', 'google-chrome'].map(name =>
+      onPath(name),
+    ),
+    '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
+  ].find(path => path && existsSync(path));
+
+export const pdfTextProgram = () => onPath('pdftotext');
+
+// Debian keeps PostgreSQL's server programs off the PATH.
+const DEBIAN_POSTGRES = '/usr/lib/postgresql';
+
+export const postgresProgram = name =>
+  onPath(
+    name,
+    existsSync(DEBIAN_POSTGRES)
+      ? readdirSync(DEBIAN_POSTGRES).map(version =>
+          join(DEBIAN_POSTGRES, version, 'bin'),
+        )
+      : [],
+  );

@@ -6,3 +6,7 @@ export {
   setOutOf,
   tilingSchema,
 } from './tiling.js';
+export {avoidSlivers} from './avoidSlivers.js';
+export {drawSetOut, jointsOf} from './drawing.js';
+export {countTiles, layOutTiles, sliverLimitMm} from './layOut.js';
+export {checkSpare} from './spare.js';

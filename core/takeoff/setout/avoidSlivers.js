@@ -1,0 +1,100 @@
+// Searches for the set-out with the fewest slivers, sliding the pattern one way at a time.
+import {countTiles, tiledRegionOf, sumOf, surveyFace} from './layOut.js';
+import {patternOn} from './pattern.js';
+import {moveSetOut, restartSetOut} from './tiling.js';
+
+// The search cuts about this many tiles in all, so a fine pattern gets fewer tries, not a longer wait.
+const MOST_CUTS_TRIED = 24000;
+const MOST_TRIES_A_SLIDE = 24;
+const ROUNDS = 2;
+
+// A sliver outweighs all else; after that, the wider the narrowest cut the better, up to half a tile.
+const costOf = (faces, tiling) =>
+  sumOf(faces, face => {
+    const {cuts, pattern} = surveyFace(face, tiling);
+    const half = pattern.shortSide / 2;
+    const narrowest = cuts.reduce((m, cut) => Math.min(m, cut.widthM), half);
+    const slivers = cuts.filter(cut => cut.isSliver).length;
+    return slivers + (1 - narrowest / half) / 100;
+  });
+
+// Slides that put the face's corners either on a joint or as far from one as they can all be.
+const telling = (places, repeat) => {
+  const marks = [
+    ...new Set(places.map(at => Math.round(((at % repeat) + repeat) % repeat))),
+  ].sort((a, b) => a - b);
+  return marks
+    .map((mark, index) => ({
+      mark,
+      gap: (marks[index + 1] ?? marks[0] + repeat) - mark,
+    }))
+    .sort((a, b) => b.gap - a.gap)
+    .flatMap(({mark, gap}) => [mark + gap / 2, mark]);
+};
+
+const slidesFor = (faces, tiling, axis, tries) => {
+  const {repeat, isSquareOn, joint} = patternOn(faces[0], tiling);
+  const repeatMm = repeat[axis] * 1000;
+  const places = faces.flatMap(face => {
+    const {origin} = patternOn(face, tiling);
+    const jointAt = origin[axis] - (repeat[axis] - joint) / 2;
+    return tiledRegionOf(face)
+      .flat()
+      .map(point => (point[axis] - jointAt) * 1000);
+  });
+  const chosen = isSquareOn
+    ? telling(places, repeatMm).slice(0, tries / 2)
+    : [];
+  const count = tries - chosen.length;
+  const even = Array.from(
+    {length: count},
+    (_, index) => (repeatMm * (index + 1)) / (count + 1),
+  );
+  return [...chosen, ...even].map(mm =>
+    mm > repeatMm / 2 ? mm - repeatMm : mm,
+  );
+};
+
+// The first of the cheapest, so that nothing moves unless moving is better.
+const cheapest = (faces, tilings) =>
+  tilings
+    .map(tiling => ({tiling, cost: costOf(faces, tiling)}))
+    .reduce((best, each) => (each.cost < best.cost - 1e-5 ? each : best))
+    .tiling;
+
+const slide = (faces, tiling, axis, tries) =>
+  cheapest(faces, [
+    tiling,
+    ...slidesFor(faces, tiling, axis, tries).map(mm =>
+      moveSetOut(tiling, faces[0], {
+        [axis === 'x' ? 'acrossMm' : 'downMm']: mm,
+      }),
+    ),
+  ]);
+
+/**
+ * The tiling set out for the fewest slivers found, with its courses level across the faces.
+ * It is the same object when nothing with fewer slivers is found.
+ */
+export const avoidSlivers = (faces, tiling) => {
+  const before = countTiles(faces, tiling);
+  if (before.slivers === 0) {
+    return tiling;
+  }
+  const centred = restartSetOut(tiling, {start: 'centre'});
+  // A balanced set-out looks best, so it is taken whenever it is enough.
+  if (countTiles(faces, centred).slivers === 0) {
+    return centred;
+  }
+
+  const affordable = Math.floor(MOST_CUTS_TRIED / (before.cut * ROUNDS * 2));
+  const tries = Math.min(MOST_TRIES_A_SLIDE, affordable);
+  let best = cheapest(faces, [centred, tiling]);
+  for (let round = 0; round < ROUNDS && costOf(faces, best) >= 1; round++) {
+    best = slide(faces, best, 'y', tries);
+    for (const face of faces) {
+      best = slide([face], best, 'x', tries);
+    }
+  }
+  return countTiles(faces, best).slivers < before.slivers ? best : tiling;
+};

@@ -1,0 +1,90 @@
+// The shape of a tile that an edge crosses, and how narrow that leaves it.
+import {regionWithin} from '../../geometry/clipping.js';
+import {after, ringLengthOf, signedAreaOf} from '../../geometry/polygons.js';
+import {between, directionOf} from '../../geometry/vectors.js';
+import {GRAZE_M, cornersOf} from './pattern.js';
+
+/** A ring's edges, each with the unit normal that points into the face. */
+export const inwardEdges = ring =>
+  ring.map((from, at) => {
+    const to = after(ring, at);
+    const {x, y} = directionOf(from, to);
+    return {from, to, normal: {x: -y, y: x}};
+  });
+
+const depthBehind = ({from, normal}, {x, y}) =>
+  (x - from.x) * normal.x + (y - from.y) * normal.y;
+
+// Nearly every cut is one straight line, which is far cheaper than general clipping.
+const straightCut = (corners, edge) => {
+  if (corners.length === 0) {
+    return corners;
+  }
+  const ring = [];
+  let previous = corners[corners.length - 1];
+  let before = depthBehind(edge, previous);
+  for (const corner of corners) {
+    const depth = depthBehind(edge, corner);
+    if (before * depth < 0) {
+      ring.push(between(previous, corner, before / (before - depth)));
+    }
+    if (depth >= 0) {
+      ring.push(corner);
+    }
+    previous = corner;
+    before = depth;
+  }
+  return ring;
+};
+
+// The clipper is given only what lies near the tile, so a long curved outline costs it no more.
+const shapedCut = (tile, region) => {
+  const near = inwardEdges(
+    cornersOf({...tile, halfX: tile.halfX * 1.1, halfY: tile.halfY * 1.1}),
+  );
+  const nearby = region
+    .map(ring => near.reduce(straightCut, ring))
+    .filter(ring => ring.length > 2);
+  return regionWithin(nearby, [cornersOf(tile)]);
+};
+
+// The width of the strip that has this ring's area and perimeter: the legs of an L or a U.
+const stripWidth = ring => {
+  const half = ringLengthOf(ring) / 2;
+  return (
+    (half - Math.sqrt(Math.max(0, half ** 2 - 4 * signedAreaOf(ring)))) / 2
+  );
+};
+
+// The narrowest gap that a convex piece would slide through. A notched one is as wide as its legs.
+const widthOf = ring => {
+  let width = Infinity;
+  for (const edge of inwardEdges(ring)) {
+    let deepest = 0;
+    for (const point of ring) {
+      const depth = depthBehind(edge, point);
+      if (depth < -10 * GRAZE_M) {
+        return stripWidth(ring);
+      }
+      deepest = depth > deepest ? depth : deepest;
+    }
+    width = deepest > 0 && deepest < width ? deepest : width;
+  }
+  return width;
+};
+
+/** What is left of a crossed tile: its rings (a hole runs anticlockwise), area and least width. */
+export const cutTile = ({tile, edges}, region) => {
+  const rings =
+    edges.length === 1
+      ? [straightCut(cornersOf(tile), edges[0])]
+      : shapedCut(tile, region);
+  let areaM2 = 0;
+  let widthM = Infinity;
+  for (const ring of rings) {
+    const area = signedAreaOf(ring);
+    areaM2 += area;
+    widthM = area > 0 ? Math.min(widthM, widthOf(ring)) : widthM;
+  }
+  return {tile, rings, areaM2, widthM};
+};

@@ -1,0 +1,94 @@
+// Lays a tiling on a face and counts what it takes.
+import {netRegionOf, regionAreaOf, total} from '../../geometry/clipping.js';
+import {ringLengthOf} from '../../geometry/polygons.js';
+import {findTiles, tileAlong} from './courses.js';
+import {cutTile, inwardEdges} from './cuts.js';
+import {GRAZE_M, cornersOf, patternOn} from './pattern.js';
+import {tilesForCuts} from './sharing.js';
+
+// Past either limit, which only mosaic reaches, a face is counted by its area and not laid out.
+const MOST_TILES = 25000;
+const MOST_TILES_ROUND_EDGES = 2500;
+
+/** A cut is a sliver under a quarter of the tile's short side, or under 75 mm for a large tile. */
+export const sliverLimitMm = ({tileWidthMm, tileHeightMm}) =>
+  Math.min(75, Math.min(tileWidthMm, tileHeightMm) / 4);
+
+export const sumOf = (items, valueOf) => total(items.map(valueOf));
+
+// Records never change in place, so a face is clipped once however many set-outs are tried on it.
+const regions = new WeakMap();
+export const tiledRegionOf = face => {
+  if (!regions.has(face)) {
+    regions.set(face, face.points.length < 3 ? [] : netRegionOf(face));
+  }
+  return regions.get(face);
+};
+
+/** A face's whole tiles as runs, and its cuts, in the pattern's frame; or only an `estimate`. */
+export const surveyFace = (face, tiling) => {
+  const pattern = patternOn(face, tiling);
+  const region = tiledRegionOf(face).map(ring => ring.map(pattern.toPattern));
+  const byArea = regionAreaOf(region) / pattern.cellM2;
+  const roundEdges =
+    sumOf(region, ringLengthOf) / (pattern.shortSide + pattern.joint);
+  if (byArea > MOST_TILES || roundEdges > MOST_TILES_ROUND_EDGES) {
+    const estimate = Math.ceil(byArea - 1e-6);
+    return {pattern, edges: [], runs: [], cuts: [], estimate};
+  }
+
+  const edges = region.flatMap(inwardEdges);
+  const {runs, crossed} = findTiles(pattern, edges);
+  const sliverM = sliverLimitMm(tiling) / 1000 - GRAZE_M;
+  const cuts = [];
+  for (const each of crossed) {
+    const cut = cutTile(each, region);
+    cut.isSliver = cut.widthM < sliverM;
+    if (cut.areaM2 > 0) {
+      cuts.push(cut);
+    }
+  }
+  return {pattern, edges, runs, cuts, estimate: 0};
+};
+
+const countsOf = surveys => {
+  const cuts = surveys.flatMap(survey => survey.cuts);
+  const estimate = sumOf(surveys, survey => survey.estimate);
+  const whole =
+    estimate + sumOf(surveys, ({runs}) => sumOf(runs, run => run.count));
+  const narrowest = cuts.reduce((m, cut) => Math.min(m, cut.widthM), Infinity);
+  return {
+    touched: whole + cuts.length,
+    whole,
+    cut: cuts.length,
+    slivers: cuts.filter(cut => cut.isSliver).length,
+    narrowestMm: cuts.length > 0 ? Math.round(narrowest * 1000) : null,
+    needed: whole + tilesForCuts(cuts),
+    estimated: estimate > 0,
+  };
+};
+
+/** The counts for a zone. `cut` includes `slivers`; `needed` lets cuts on any face share a tile. */
+export const countTiles = (faces, tiling) =>
+  countsOf(faces.map(face => surveyFace(face, tiling)));
+
+/** A survey's cuts as `{kind, rings}` in the face's own metres. */
+export const cutPiecesOf = ({pattern, cuts}) =>
+  cuts.map(({isSliver, rings}) => ({
+    kind: isSliver ? 'sliver' : 'cut',
+    rings: rings.map(ring => ring.map(pattern.toFace)),
+  }));
+
+/** A face's counts, and a piece for each tile touched: `{kind: 'whole'|'cut'|'sliver', rings}`. */
+export const layOutTiles = (face, tiling) => {
+  const survey = surveyFace(face, tiling);
+  const {pattern, runs} = survey;
+  const pieces = cutPiecesOf(survey);
+  for (const {tile, count} of runs) {
+    for (let step = 0; step < count; step++) {
+      const corners = cornersOf(tileAlong(pattern, tile, step));
+      pieces.push({kind: 'whole', rings: [corners.map(pattern.toFace)]});
+    }
+  }
+  return {...countsOf([survey]), pieces};
+};

@@ -12,6 +12,8 @@ const PRINTED = [
   'bankDetails',
   'logoKey',
   'brandColour',
+  'layout',
+  'logoOnColour',
   'paper',
   'signOff',
 ];

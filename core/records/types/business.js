@@ -1,8 +1,11 @@
 import * as z from 'zod';
 
 import {isTimeZone} from '../../calendar/index.js';
+import {PAPERS} from '../../documents/page/paper.js';
+import {DEFAULT_BRAND_COLOUR} from '../../documents/palette.js';
 import {
   choiceField,
+  flagField,
   idField,
   longTextField,
   optional,
@@ -55,9 +58,12 @@ export const business = recordType({
     address: textField(500),
     brandColour: withDefault(
       z.string().regex(/^#[\da-f]{6}$/i, 'Give a colour as #RRGGBB.'),
-      '#2F4B46',
+      DEFAULT_BRAND_COLOUR,
     ),
-    paper: withDefault(choiceField(['a4', 'letter']), 'a4'),
+    layout: withDefault(choiceField(['banner', 'classic', 'studio']), 'banner'),
+    // For a white logo, which would vanish on paper.
+    logoOnColour: flagField,
+    paper: withDefault(choiceField(Object.keys(PAPERS)), 'A4'),
     intro: longTextField,
     terms: longTextField,
     signOff: textField(500),

@@ -1,0 +1,85 @@
+// The one template: the preview, the PDF and the customer's page all come from here.
+import {headOf} from './head.js';
+import {LAYOUTS} from './layouts/index.js';
+import {markup} from './markup.js';
+import {flowBox} from './page/flowing.js';
+import {DESK_MARGIN, PAPERS} from './page/paper.js';
+import {columnWidthOf, sheetsOf} from './page/sheets.js';
+import {styleSheetOf} from './page/styleSheet.js';
+import {brandPalette} from './palette.js';
+import {cancellationBlocks} from './sections/cancellation.js';
+import {
+  linkBlocks,
+  panelBlocks,
+  signingBlocks,
+  signOffBlocks,
+} from './sections/closing.js';
+import {partiesBlocks} from './sections/parties.js';
+import {extrasBlocks, priceBlocks} from './sections/price.js';
+import {headedProse, SECTION_SPACE} from './sections/prose.js';
+
+const slotBlocks = slot => (slot ? [{slot, space: SECTION_SPACE}] : []);
+
+const blocksOf = (printable, setting, slots) => {
+  const {document} = printable;
+  const {layout, paper} = setting;
+  const isSigned = paper && document.type === 'quote';
+  return [
+    partiesBlocks(printable, setting),
+    headedProse(layout, 'Scope of work', document.scope),
+    priceBlocks(printable, setting),
+    slotBlocks(slots.afterTotals),
+    panelBlocks(printable, setting),
+    slots.extras ? slotBlocks(slots.extras) : extrasBlocks(printable, setting),
+    headedProse(layout, 'Not included', document.exclusions),
+    headedProse(layout, 'Terms', document.terms, 'small'),
+    isSigned ? signingBlocks(printable, setting) : slotBlocks(slots.decision),
+    linkBlocks(printable, setting),
+    signOffBlocks(printable),
+    cancellationBlocks(printable, setting),
+  ].flat();
+};
+
+const flowingBody = (blocks, {head, layout}, slots) =>
+  markup`${slots.top}<header>${flowBox(layout.opening(head))}</header><main>${blocks.map(
+    ({box, slot, space = 0}) =>
+      markup`<div style="margin-top:${Math.round(space * 1.4)}px">${slot ?? flowBox(box)}</div>`,
+  )}</main><footer class="is-small" style="color:var(--muted)">${head.smallPrint}</footer>`;
+
+/**
+ * A whole HTML page for a printable, with its fonts inside it and no script.
+ *
+ * logo    a PNG, JPEG or WebP data URI
+ * medium  'print' for pages of the business's paper, or 'screen' for a phone
+ * slots   for the screen, `markup` to place: {head, top, afterTotals, extras, decision}
+ */
+export const documentHtml = (
+  printable,
+  {logo, medium = 'print', slots = {}} = {},
+) => {
+  const {business} = printable.document;
+  const layout = LAYOUTS[business.layout];
+  const paper = medium === 'print' ? PAPERS[business.paper] : null;
+  const head = headOf(printable, logo);
+  const setting = {
+    head,
+    layout,
+    paper,
+    width: paper && columnWidthOf(layout, paper),
+  };
+  const blocks = blocksOf(printable, setting, paper ? {} : slots);
+  const styleSheet = styleSheetOf({
+    palette: brandPalette(business.brandColour),
+    faces: layout.faces,
+    paper,
+  });
+  const viewport = paper
+    ? `width=${paper.width + 2 * DESK_MARGIN}`
+    : 'width=device-width,initial-scale=1';
+
+  return String(
+    markup`<!doctype html><html lang="en-GB"><head><meta charset="utf-8"><meta name="viewport" content="${viewport}"><meta name="format-detection" content="telephone=no,date=no,address=no"><title>${head.reference} ${head.name}</title><style>${styleSheet}</style>${slots.head}</head><body>${
+      paper ? sheetsOf(blocks, setting) : flowingBody(blocks, setting, slots)
+    }</body></html>`,
+  );
+};

@@ -1,0 +1,50 @@
+// What every layout says at the top and foot of a document, as plain text.
+import {formatMoney} from '../money/index.js';
+import {tidyLines} from './type/measure.js';
+
+const PICTURE = /^data:image\/(png|jpeg|webp);base64,/;
+
+const initialsOf = name =>
+  (name.match(/[^\s&+'"“‘(<[.,-]\S*/g) ?? [])
+    .slice(0, 2)
+    .map(word => [...word][0].toUpperCase())
+    .join('');
+
+/** "Quote Q-0001", or "Draft quote" until it has a number. */
+export const referenceOf = ({title, number}) =>
+  number === null
+    ? `Draft ${title.replace(/^[A-Z](?![A-Z])/, first => first.toLowerCase())}`
+    : [title, number].filter(Boolean).join(' ');
+
+export const headOf = (printable, logo) => {
+  const {business, currency} = printable.document;
+  const name = tidyLines(business.name, 1);
+  const reference = referenceOf(printable);
+  const headline = printable.totalRows.filter(({strong}) => strong).pop();
+  const legalName = tidyLines(business.legalName, 1);
+  return {
+    name,
+    initials: initialsOf(name),
+    logo: PICTURE.test(logo ?? '') ? logo : null,
+    logoOnColour: business.logoOnColour,
+    address: tidyLines(business.address, 6),
+    contact: tidyLines(business.contactLines.join('\n'), 6),
+    title: printable.title,
+    number: printable.number === null ? 'Draft' : printable.number,
+    reference,
+    facts: printable.facts,
+    headline: headline && {
+      label: headline.label,
+      amount: formatMoney(headline.amount, currency),
+    },
+    smallPrint: [
+      reference,
+      legalName && legalName !== name
+        ? `${legalName}, trading as ${name}`
+        : name,
+      business.vatNumber && `VAT no. ${business.vatNumber}`,
+    ]
+      .filter(Boolean)
+      .join(' · '),
+  };
+};

@@ -1,0 +1,47 @@
+// HTML that is safe by construction: whatever goes into a `markup` template is
+// escaped, unless it came out of one.
+class Markup {
+  constructor(source) {
+    this.source = source;
+  }
+
+  toString() {
+    return this.source;
+  }
+}
+
+const ENTITIES = {
+  '&': '&amp;',
+  '<': '&lt;',
+  '>': '&gt;',
+  '"': '&quot;',
+  "'": '&#39;',
+};
+
+const sourceOf = value => {
+  if (value instanceof Markup) {
+    return value.source;
+  }
+  if (Array.isArray(value)) {
+    return value.map(sourceOf).join('');
+  }
+  if (value === null || value === undefined || value === false) {
+    return '';
+  }
+  return String(value).replace(/[&<>"']/g, found => ENTITIES[found]);
+};
+
+/**
+ * markup`<p title="${name}">${items}</p>`. Lists are joined, and null, undefined
+ * and false print nothing. Always quote attributes. `String(...)` gives the HTML.
+ */
+export const markup = (parts, ...values) => {
+  let source = parts[0];
+  for (let at = 0; at < values.length; at++) {
+    source += sourceOf(values[at]) + parts[at + 1];
+  }
+  return new Markup(source);
+};
+
+/** For source that we wrote, such as a style sheet. Never for a user's text. */
+export const ownMarkup = source => new Markup(source);

@@ -1,0 +1,64 @@
+// The few boxes that a document is described in. `paged.js` sets them to exact
+// sizes for paper, and `flowing.js` lets them reflow on a phone.
+//
+// Any box takes: width, pad [top, right, bottom, left], fill, radius, and over
+// or under [thickness, colour] for a rule. Colours are names in the palette.
+import {markup} from '../markup.js';
+
+/** Also takes ink, align, tag, link and figures (to line up digits). Empty text makes no box. */
+export const text = (style, value, options) =>
+  value ? {kind: 'text', style, value: String(value), ...options} : null;
+
+/** Also takes gap and align. */
+export const stack = (children, options) => ({
+  kind: 'stack',
+  children: children.filter(Boolean),
+  ...options,
+});
+
+/**
+ * Children with no width share what is left. Also takes gap, settle ('center',
+ * 'end' or 'baseline'), and wrapAt: a child's least width on a phone.
+ */
+export const row = (children, options) => ({
+  ...stack(children, options),
+  kind: 'row',
+});
+
+/** Markup that draws itself within a known height. */
+export const figure = (content, height, options) => ({
+  kind: 'figure',
+  content,
+  height,
+  ...options,
+});
+
+export const blank = (height, options) => figure(null, height, options);
+
+const NO_PAD = [0, 0, 0, 0];
+
+export const padOf = box => box.pad ?? NO_PAD;
+
+const ruleCss = (side, rule) =>
+  rule ? `border-${side}:${rule[0]}px solid var(--${rule[1]});` : '';
+
+/** The element for a box; `sizing` is the CSS that differs by medium. */
+export const elementOf = (box, sizing, content) => {
+  const css =
+    sizing +
+    (box.pad ? `padding:${box.pad.join('px ')}px;` : '') +
+    (box.gap ? `gap:${box.gap}px;` : '') +
+    (box.fill ? `background:var(--${box.fill});` : '') +
+    (box.ink ? `color:var(--${box.ink});` : '') +
+    (box.radius ? `border-radius:${box.radius}px;` : '') +
+    (box.align ? `text-align:${box.align};` : '') +
+    (box.settle ? `align-items:${box.settle};` : '') +
+    ruleCss('top', box.over) +
+    ruleCss('bottom', box.under);
+  const tag = box.tag ?? 'div';
+  const look = box.figures ? `${box.style} figures` : (box.style ?? box.kind);
+  const inside = box.link
+    ? markup`<a href="${box.link}">${content}</a>`
+    : content;
+  return markup`<${tag} class="is-${look}" style="${css}">${inside}</${tag}>`;
+};

@@ -1,0 +1,114 @@
+// How a document ends: how to pay, the place to sign, the link and the sign-off.
+import {encode} from 'uqr';
+
+import {inOneLine} from '../layouts/parts.js';
+import {markup} from '../markup.js';
+import {blank, figure, row, stack, text} from '../page/boxes.js';
+import {tidyLines} from '../type/measure.js';
+import {headingBlock, panelOf, proseBlocks, SECTION_SPACE} from './prose.js';
+
+const QR_SIZE = 104;
+
+const qrCodeOf = link => {
+  // Trying all eight masks costs more than the rest of the document, and a
+  // link's random token is already well mixed.
+  const {data, size} = encode(link, {ecc: 'M', border: 4, maskPattern: 2});
+  const runs = data.flatMap((modules, y) =>
+    [...modules.map(Number).join('').matchAll(/1+/g)].map(
+      ({0: run, index}) => `M${index} ${y}h${run.length}v1h-${run.length}z`,
+    ),
+  );
+  return figure(
+    markup`<a href="${link}"><svg width="${QR_SIZE}" height="${QR_SIZE}" viewBox="0 0 ${size} ${size}" role="img" aria-label="QR code for the link"><rect width="${size}" height="${size}" fill="#fff"/><path d="${runs.join('')}"/></svg></a>`,
+    QR_SIZE,
+    {width: QR_SIZE},
+  );
+};
+
+/** Ruled lines to write on, each named underneath. */
+export const writingLines = labels =>
+  row(
+    labels.map(label =>
+      stack([
+        blank(34, {under: [1, 'muted']}),
+        text('small', label, {ink: 'muted', pad: [3, 0, 0, 0]}),
+      ]),
+    ),
+    {gap: 18, wrapAt: 130},
+  );
+
+const linkPanel = ({document, link}, {layout}) =>
+  panelOf(layout, [
+    row(
+      [
+        stack(
+          [
+            text(
+              'strong',
+              document.type === 'quote'
+                ? 'Or accept online'
+                : 'See this online',
+            ),
+            text('body', 'Scan the code with your phone’s camera, or open:'),
+            text('small', link, {ink: 'accent', link}),
+          ],
+          {gap: 2},
+        ),
+        qrCodeOf(link),
+      ],
+      {gap: 16, settle: 'center'},
+    ),
+  ]);
+
+export const linkBlocks = (printable, setting) =>
+  setting.paper && printable.linkIsPublic && /^https?:\/\//.test(printable.link)
+    ? [{box: linkPanel(printable, setting), space: 16}]
+    : [];
+
+export const signingBlocks = ({document}, {layout}) => {
+  const terms = document.terms?.trim() ? ' and its terms' : '';
+  const extras = document.lines.some(line => line.optional)
+    ? [{box: writingLines(['Optional extras I would like']), keep: true}]
+    : [];
+  return [
+    headingBlock(layout, 'To go ahead'),
+    {
+      box: text(
+        'body',
+        `I accept this quote${terms}, and ask ${tidyLines(document.business.name, 1)} to carry out the work.`,
+      ),
+      space: 6,
+      keep: true,
+    },
+    ...extras,
+    {box: writingLines(['Signature', 'Name', 'Date']), space: 4},
+  ];
+};
+
+/** A printable's `panels`, `[{title, text, facts}]`, such as how to pay. */
+export const panelBlocks = ({panels = []}, {layout}) =>
+  panels.map(({title, text: words, facts = []}) => ({
+    box: panelOf(layout, [
+      text('heading', title, {ink: 'accent', tag: 'h2'}),
+      row(
+        [
+          text('body', tidyLines(words, 12)),
+          facts.length > 0 &&
+            stack(
+              facts.map(({label, value}) =>
+                stack([
+                  text('label', label, {ink: 'muted'}),
+                  text('strong', inOneLine(tidyLines(value, 1))),
+                ]),
+              ),
+              {gap: 6},
+            ),
+        ],
+        {gap: 20, wrapAt: 200},
+      ),
+    ]),
+    space: SECTION_SPACE,
+  }));
+
+export const signOffBlocks = ({document}) =>
+  proseBlocks('body', tidyLines(document.business.signOff, 6), SECTION_SPACE);

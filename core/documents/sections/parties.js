@@ -1,0 +1,31 @@
+// Who the document is for, where the work is, and what the job is called.
+import {factList, labelled} from '../layouts/parts.js';
+import {row, text} from '../page/boxes.js';
+import {tidyLines} from '../type/measure.js';
+import {proseBlocks, SECTION_SPACE} from './prose.js';
+
+export const partiesBlocks = ({document, facts}, {layout}) => {
+  const {customer, job} = document;
+  const address = tidyLines(customer.address, 6);
+  const site = tidyLines(job.siteAddress, 6);
+  const parties = row(
+    [
+      labelled(document.type === 'quote' ? 'Prepared for' : 'To', [
+        text('strong', tidyLines(customer.name, 1)),
+        text('body', address),
+      ]),
+      site && site !== address && labelled('Site', [text('body', site)]),
+      !layout.showsFacts && factList(facts),
+    ],
+    {gap: 20, wrapAt: 150},
+  );
+  return [
+    {box: parties},
+    {
+      box: text(layout.subject, tidyLines(job.title, 1), {tag: 'h2'}),
+      space: SECTION_SPACE,
+      keep: true,
+    },
+    ...proseBlocks('body', document.intro, 6),
+  ];
+};

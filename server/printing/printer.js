@@ -1,0 +1,83 @@
+// Prints HTML to PDF, one document at a time, in a Chromium that stays warm from
+// the first. The page runs no script and reaches no network.
+import {Refusal} from '../errors.js';
+import {findChromium} from './findChromium.js';
+
+const MOST_WAITING = 40;
+const PATIENCE_MS = 30_000;
+
+const unavailable = cause =>
+  Object.assign(
+    new Refusal(
+      503,
+      'This server cannot make PDFs, because Chromium is missing or would not start. Print from the browser instead, or install Chromium on the server (CHROMIUM_PATH names it).',
+    ),
+    {cause},
+  );
+
+const openPage = async executablePath => {
+  if (!executablePath) {
+    throw unavailable();
+  }
+  // It takes a third of a second to load, which a server that never prints is spared.
+  const {chromium} = await import('playwright-core');
+  const browser = await chromium
+    .launch({
+      executablePath,
+      args: [
+        '--font-render-hinting=none',
+        '--host-resolver-rules=MAP * ~NOTFOUND',
+      ],
+      // The server closes it, after the last request has been answered.
+      handleSIGINT: false,
+      handleSIGTERM: false,
+      handleSIGHUP: false,
+    })
+    .catch(error => {
+      throw unavailable(error);
+    });
+  const page = await browser.newPage({javaScriptEnabled: false, offline: true});
+  page.setDefaultTimeout(PATIENCE_MS);
+  await page.emulateMedia({media: 'print'});
+  return page;
+};
+
+export const openPrinter = ({chromiumPath} = {}) => {
+  let page;
+  let queue = Promise.resolve();
+  let waiting = 0;
+
+  const shut = async () => {
+    const browser = page?.context().browser();
+    page = null;
+    await browser?.close();
+  };
+
+  const printNow = async html => {
+    if (!page || page.isClosed()) {
+      await shut();
+      page = await openPage(chromiumPath ?? findChromium());
+    }
+    try {
+      await page.setContent(html);
+      return await page.pdf({preferCSSPageSize: true, printBackground: true});
+    } catch (error) {
+      // Whatever went wrong, the next document gets a fresh browser.
+      await shut();
+      throw error;
+    }
+  };
+
+  return {
+    print: async html => {
+      if (waiting >= MOST_WAITING) {
+        throw new Refusal(503, 'The server is busy printing. Try again soon.');
+      }
+      waiting++;
+      const job = queue.then(() => printNow(html));
+      queue = job.catch(() => {}).then(() => waiting--);
+      return job;
+    },
+    close: () => queue.then(shut),
+  };
+};

@@ -1,9 +1,11 @@
 import * as z from 'zod';
 
+import {CALCULATORS} from '../takeoff/calculators.js';
 import {
   choiceField,
   flagField,
   idField,
+  numberField,
   optional,
   priceField,
   signedField,
@@ -12,6 +14,27 @@ import {
 } from './fields.js';
 
 export const MAX_LINES = 1000;
+
+/** Where a line came from, which is how it follows a remeasure. Never printed. */
+const sourceSchema = z.object({
+  kind: choiceField(['list', 'area', 'takeOff', 'calculator', 'minimum']),
+  listPrice: optional(priceField),
+  minimumCharge: optional(priceField),
+  fixedQty: flagField,
+  pack: optional(
+    z.object({
+      unit: textField(30),
+      holds: numberField(0.01, 1e6),
+      detail: textField(),
+    }),
+  ),
+  areaId: optional(idField),
+  zoneId: optional(idField),
+  key: textField(500),
+  takeOffIds: withDefault(z.array(idField).max(MAX_LINES), []),
+  calculator: optional(choiceField(Object.keys(CALCULATORS))),
+  figures: optional(z.record(z.string().max(30), z.number())),
+});
 
 export const lineSchema = z.object({
   id: idField,
@@ -24,6 +47,8 @@ export const lineSchema = z.object({
   category: withDefault(choiceField(['labour', 'material', 'other']), 'other'),
   cost: optional(priceField),
   sourceId: optional(idField),
+  source: optional(sourceSchema),
+  customerSupplies: flagField,
   optional: flagField,
   replaces: withDefault(z.array(idField).max(MAX_LINES), []),
 });

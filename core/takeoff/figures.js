@@ -1,7 +1,7 @@
 // The range of every figure that a quantity is worked from. Records, forms and
 // calculators all check with these, so a limit and its message exist once.
-import {z} from 'zod';
-import {LARGEST_NUMBER} from '../money/index.js';
+import * as z from 'zod';
+import {MAX_AMOUNT} from '../records/fields.js';
 
 const between = (name, min, max, unit = '') => {
   const error = `${name} must be between ${min} and ${max}${unit && ` ${unit}`}.`;
@@ -17,7 +17,7 @@ const amount = name =>
   z
     .number({error: `${name} must be a number.`})
     .min(0, {error: `${name} cannot be below zero.`})
-    .max(LARGEST_NUMBER, {error: `${name} must be under a billion.`});
+    .max(MAX_AMOUNT, {error: `${name} cannot be over ten million.`});
 
 export const FIGURES = {
   areaM2: between('The area', 0, 100000, 'm²'),

@@ -48,6 +48,7 @@ export const needsOf = (takeOff, zone) =>
       key: keyOf(takeOff, product, customerSupplies),
       takeOffId: takeOff.id,
       zone,
+      tiling: takeOff.tiling,
       product,
       amount,
       spare: isTile ? takeOff.spareBoxes : 0,

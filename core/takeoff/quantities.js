@@ -1,7 +1,7 @@
 // What to buy for one area, from figures as a caller gives them. Each gives its
 // answer, or `{problem, field}` for the first figure that is out of range.
 import Big from 'big.js';
-import {z} from 'zod';
+import * as z from 'zod';
 import {lineTotalOf, toPenny} from '../money/index.js';
 import {FIGURES, USUAL} from './figures.js';
 import {

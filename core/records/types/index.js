@@ -1,6 +1,7 @@
 import {activity} from './activity.js';
 import {area} from './area.js';
 import {business} from './business.js';
+import {combination} from './combination.js';
 import {customer} from './customer.js';
 import {decision} from './decision.js';
 import {invoice} from './invoice.js';
@@ -19,6 +20,7 @@ export const RECORD_TYPES = {
   activity,
   area,
   business,
+  combination,
   customer,
   decision,
   invoice,

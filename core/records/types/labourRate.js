@@ -1,4 +1,11 @@
-import {choiceField, priceField, textField, withDefault} from '../fields.js';
+import {FIGURES} from '../../takeoff/figures.js';
+import {
+  choiceField,
+  flagField,
+  optional,
+  textField,
+  withDefault,
+} from '../fields.js';
 import {recordType} from '../recordType.js';
 
 export const labourRate = recordType({
@@ -6,6 +13,9 @@ export const labourRate = recordType({
   fields: {
     name: textField(),
     basis: withDefault(choiceField(['per_m2', 'per_day', 'fixed']), 'per_m2'),
-    price: withDefault(priceField, 0),
+    price: withDefault(FIGURES.price, 0),
+    minimumCharge: optional(FIGURES.minimumCharge),
+    isExample: flagField,
+    archived: flagField,
   },
 });

@@ -1,0 +1,97 @@
+// The six calculators: what each works out, its working in a line, and the
+// quote line that its answer makes.
+import {formatArea, formatCount, formatQuantity} from '../money/index.js';
+import {MIXING_EXTRA_PERCENT} from './formulas.js';
+import {tileSizeText} from './products.js';
+import {
+  adhesiveQuantity,
+  groutKgPerM2,
+  groutQuantity,
+  levellerQuantity,
+  rectangleQuantity,
+  tileQuantity,
+  trimQuantity,
+} from './quantities.js';
+
+const n = figure => formatQuantity(figure);
+const extra = `+ ${MIXING_EXTRA_PERCENT} %`;
+
+const inBags = (name, kind, answer, sumOf) => ({
+  name,
+  kind,
+  answer,
+  measure: 'areaM2',
+  priceField: 'bagPrice',
+  unit: 'bag',
+  qtyOf: ({bags}) => bags,
+  amountOf: ({kg}) => ({label: 'Weight', text: `${n(kg)} kg`}),
+  describe: ({bagKg}) => `${name}, ${n(bagKg)} kg`,
+  working: (figures, {kg, bags}) =>
+    `${formatArea(figures.areaM2)} × ${sumOf(figures)} = ${n(kg)} kg, so ${formatCount(bags, 'bag')} of ${n(figures.bagKg)} kg`,
+});
+
+/** `kind` is the saved material that fills it in, and `measure` the figure that an area gives it. */
+export const CALCULATORS = {
+  rectangle: {
+    name: 'Area',
+    answer: rectangleQuantity,
+    priceField: 'm2Price',
+    unit: 'm2',
+    qtyOf: ({areaM2}) => areaM2,
+    amountOf: ({perimeterM}) => ({
+      label: 'Perimeter',
+      text: `${n(perimeterM)} m`,
+    }),
+    describe: ({lengthM, widthM}) => `Tiling, ${n(lengthM)} × ${n(widthM)} m`,
+    working: ({lengthM, widthM}, {areaM2}) =>
+      `${n(lengthM)} m × ${n(widthM)} m = ${formatArea(areaM2)}`,
+  },
+  tiles: {
+    name: 'Tiles',
+    kind: 'tile',
+    answer: tileQuantity,
+    measure: 'areaM2',
+    priceField: 'boxPrice',
+    unit: 'box',
+    qtyOf: ({boxes}) => boxes,
+    amountOf: ({tiles}) => ({label: 'Tiles', text: formatCount(tiles, 'tile')}),
+    describe: figures => `Tiles, ${tileSizeText(figures)}`,
+    working: (figures, {tiles, boxes}) =>
+      `${formatArea(figures.areaM2)} ÷ (${n(figures.tileWidthMm + figures.jointMm)} × ${n(figures.tileHeightMm + figures.jointMm)} mm) + ${n(figures.wastePercent)} % = ${formatCount(tiles, 'tile')}, so ${formatCount(boxes, 'box')} of ${figures.tilesPerBox}`,
+  },
+  adhesive: inBags(
+    'Adhesive',
+    'adhesive',
+    adhesiveQuantity,
+    ({kgPerM2}) => `${n(kgPerM2)} kg/m² ${extra}`,
+  ),
+  grout: inBags(
+    'Grout',
+    'grout',
+    groutQuantity,
+    figures => `${n(+groutKgPerM2(figures).toFixed(3))} kg/m² ${extra}`,
+  ),
+  leveller: inBags(
+    'Leveller',
+    'leveller',
+    levellerQuantity,
+    ({depthMm, kgPerM2PerMm}) => `${n(depthMm)} mm × ${n(kgPerM2PerMm)} kg`,
+  ),
+  trim: {
+    name: 'Trim',
+    kind: 'trim',
+    answer: trimQuantity,
+    measure: 'edgeM',
+    priceField: 'lengthPrice',
+    unit: 'length',
+    qtyOf: ({lengths}) => lengths,
+    amountOf: (answer, {edgeM}) => ({label: 'Edge', text: `${n(edgeM)} m`}),
+    describe: ({trimLengthM}) => `Trim, ${n(trimLengthM)} m`,
+    working: ({edgeM, trimLengthM}, {lengths}) =>
+      `${n(edgeM)} m ÷ ${n(trimLengthM)} m, rounded up = ${formatCount(lengths, 'length')}`,
+  },
+};
+
+/** What a zone gives a calculator. With no reveals or niches, trim runs round the edge. */
+export const measureOf = (zone, measure) =>
+  measure === 'edgeM' ? zone.trimM || zone.perimeterM : zone.areaM2;

@@ -1,0 +1,99 @@
+// The choices behind a take-off, as they are made, remembered and reused.
+import * as z from 'zod';
+import {recordIn, recordsIn} from '../records/books.js';
+import {choiceFields} from '../records/choiceFields.js';
+import {PATTERN_WASTE, USUAL} from './figures.js';
+import {productOfMaterial, productOfRate} from './products.js';
+
+const choicesSchema = z.object(choiceFields);
+
+export const NO_CHOICES = choicesSchema.parse({});
+
+/** Just the choices, with their defaults, from a take-off or a combination. */
+export const choicesOf = record => choicesSchema.parse(record);
+
+/** Everything in Materials & Rates that can be chosen today, by name. */
+export const listedProductsIn = books =>
+  [
+    ['labourRate', productOfRate],
+    ['material', productOfMaterial],
+  ]
+    .flatMap(([type, productOf]) =>
+      recordsIn(books, type)
+        .filter(record => !record.archived)
+        .map(productOf),
+    )
+    .sort((a, b) => (a.name.toLowerCase() < b.name.toLowerCase() ? -1 : 1));
+
+/** Another tile keeps the joint and pattern, but its set-out starts afresh. */
+export const withTile = (choices, tile) => ({
+  ...choices,
+  tile,
+  tiling: tile && {
+    jointMm: USUAL.jointMm,
+    pattern: 'straight',
+    ...choices.tiling,
+    tileWidthMm: tile.tileWidthMm,
+    tileHeightMm: tile.tileHeightMm,
+    setOut: null,
+  },
+});
+
+/** Waste moves with the pattern, unless the tiler has set their own. */
+export const withTiling = (choices, tiling) => ({
+  ...choices,
+  tiling,
+  wastePercent:
+    choices.wastePercent === PATTERN_WASTE[choices.tiling.pattern]
+      ? PATTERN_WASTE[tiling.pattern]
+      : choices.wastePercent,
+});
+
+/** Without what belongs to one zone alone: its set-out and its length of trim. */
+export const reusableChoicesOf = record => {
+  const choices = choicesOf(record);
+  return {
+    ...withTile(choices, choices.tile),
+    trim: choices.trim && {...choices.trim, edgeM: null},
+  };
+};
+
+const relisted = (books, product) => {
+  const isLabour = product.kind === 'labour';
+  const listed = recordIn(
+    books,
+    isLabour ? 'labourRate' : 'material',
+    product.id,
+  );
+  // A tile typed in for one job was never listed.
+  if (!listed) {
+    return product;
+  }
+  const fresh = isLabour ? productOfRate(listed) : productOfMaterial(listed);
+  return listed.archived || fresh.kind !== product.kind
+    ? null
+    : {...product, ...fresh, kgPerM2: product.kgPerM2};
+};
+
+/** Remembered choices at today's prices: `{choices, gone}`, where `gone` names what was deleted since. */
+export const reapplied = (books, remembered) => {
+  const gone = [];
+  const today = product => {
+    const fresh = product && relisted(books, product);
+    if (product && !fresh) {
+      gone.push(product.name);
+    }
+    return fresh;
+  };
+  const old = reusableChoicesOf(remembered);
+  const choices = choicesOf({
+    ...withTile(old, today(old.tile)),
+    adhesive: today(old.adhesive),
+    grout: today(old.grout),
+    leveller: today(old.leveller),
+    trim: today(old.trim),
+    labour: today(old.labour),
+    preparation: old.preparation.map(today).filter(Boolean),
+  });
+  return {choices, gone};
+};

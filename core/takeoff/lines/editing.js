@@ -1,0 +1,170 @@
+// What the tiler does to a draft's lines, each as the patches to save.
+import {lineTotalOf, sumOf} from '../../money/index.js';
+import {recordIn} from '../../records/books.js';
+import {
+  perPack,
+  productOfMaterial,
+  productOfRate,
+  soldUnitOf,
+  packOf,
+} from '../products.js';
+import {isMeasured, isTopUp} from './follow.js';
+
+/** Rooms in the order of their first line, then the lines that belong to no room. */
+export const linesByRoom = lines => {
+  const rooms = new Map();
+  for (const line of lines) {
+    const group = rooms.get(line.room) ?? [];
+    rooms.set(line.room, group);
+    group.push(line);
+  }
+  return [...rooms]
+    .sort(([a], [b]) => Number(a === '') - Number(b === ''))
+    .map(([room, inRoom]) => ({
+      room,
+      lines: inRoom,
+      subtotal: sumOf(inRoom.filter(line => !line.optional).map(lineTotalOf)),
+    }));
+};
+
+/** Only what differs from the line as shown. A typed quantity stays through a remeasure. */
+export const editedLine = ({line, measuredQty}, values) => {
+  const changed = Object.fromEntries(
+    Object.entries(values).filter(
+      ([name, value]) => String(value) !== String(line[name]),
+    ),
+  );
+  const isRetyped = 'qty' in changed && isMeasured(line);
+  return {
+    id: line.id,
+    ...changed,
+    ...(isRetyped && {
+      source: {...line.source, fixedQty: values.qty !== measuredQty},
+    }),
+  };
+};
+
+/** Takes the measured quantity, which also clears a change that was being shown. */
+export const asMeasured = ({line, measuredQty}) => ({
+  id: line.id,
+  qty: measuredQty,
+  source: {...line.source, fixedQty: false},
+});
+
+export const hasOwnPrice = ({source, unitPrice}) =>
+  (source?.listPrice ?? unitPrice) !== unitPrice;
+
+/** Today's `{unitPrice, cost}` for a line from Materials & Rates, or null if it is no longer listed so. */
+export const listedPriceOf = (books, line) => {
+  const material = recordIn(books, 'material', line.sourceId);
+  const listed = material ?? recordIn(books, 'labourRate', line.sourceId);
+  if (!listed || listed.archived || line.customerSupplies) {
+    return null;
+  }
+  const product = material ? productOfMaterial(listed) : productOfRate(listed);
+  const pack = packOf(product);
+  // A price for another size of box or bag says nothing about this line.
+  if (
+    line.source?.listPrice == null ||
+    pack?.detail !== line.source.pack?.detail
+  ) {
+    return null;
+  }
+  const {unitPrice, cost} = product;
+  if (soldUnitOf(product) === line.unit) {
+    return {unitPrice, cost};
+  }
+  return pack?.unit === line.unit
+    ? {
+        unitPrice: perPack(product, unitPrice),
+        cost: cost === null ? null : perPack(product, cost),
+      }
+    : null;
+};
+
+export const atListedPrice = (line, {unitPrice, cost}) => ({
+  id: line.id,
+  unitPrice,
+  cost,
+  source: {...line.source, listPrice: unitPrice},
+});
+
+/** Swaps a line with the one above (-1) or below (1) it in its room; none at either end. */
+export const movedLine = (lines, line, step) => {
+  const inRoom = lines.filter(
+    each => each.room === line.room && !isTopUp(each),
+  );
+  const other = inRoom[inRoom.findIndex(({id}) => id === line.id) + step];
+  if (!other) {
+    return [];
+  }
+  // Two phones can give their lines the same position.
+  const nudge = other.position === line.position ? step / 1000 : 0;
+  return [
+    {id: line.id, position: other.position + nudge},
+    {id: other.id, position: line.position},
+  ];
+};
+
+const unmeasured = ({source}) =>
+  source && {
+    kind: 'list',
+    listPrice: source.listPrice,
+    minimumCharge: source.minimumCharge,
+    pack: source.pack,
+  };
+
+/** The copy sits under its original, and keeps the quantity that it was copied at. */
+export const duplicatedLine = (lines, line, id) => {
+  const next = lines.find(({position}) => position > line.position);
+  return {
+    ...line,
+    id,
+    position: next ? (line.position + next.position) / 2 : line.position + 1,
+    source: unmeasured(line),
+  };
+};
+
+/** `{patches, undo}`. An extra that replaced the line lets go of it. */
+export const removedLine = (lines, id) => {
+  const extras = lines.filter(line => line.replaces.includes(id));
+  return {
+    patches: [
+      {id, remove: true},
+      ...extras.map(extra => ({
+        id: extra.id,
+        replaces: extra.replaces.filter(other => other !== id),
+      })),
+    ],
+    undo: [
+      lines.find(line => line.id === id),
+      ...extras.map(extra => ({id: extra.id, replaces: extra.replaces})),
+    ],
+  };
+};
+
+/** `{patches, undo}` that drop the minimum charge behind a top-up line. */
+export const waivedMinimum = (lines, topUp) => {
+  const rated = lines.filter(
+    line => line.sourceId === topUp.sourceId && line.source && !isTopUp(line),
+  );
+  return {
+    patches: rated.map(({id, source}) => ({
+      id,
+      source: {...source, minimumCharge: null},
+    })),
+    undo: rated.map(({id, source}) => ({id, source})),
+  };
+};
+
+/** Lines for another job: new ids, and no tie to this job's areas. */
+export const linesForAnotherJob = (lines, newId) => {
+  const kept = lines.filter(line => !isTopUp(line));
+  const ids = new Map(kept.map(line => [line.id, newId()]));
+  return kept.map(line => ({
+    ...line,
+    id: ids.get(line.id),
+    replaces: line.replaces.filter(id => ids.has(id)).map(id => ids.get(id)),
+    source: unmeasured(line),
+  }));
+};

@@ -1,0 +1,90 @@
+// New lines from each source. A line's `source` is all that it needs to follow
+// a remeasure, and to know a price or quantity that the tiler has overridden.
+import {CALCULATORS} from '../calculators.js';
+import {packOf, perPack, soldUnitOf} from '../products.js';
+
+const placeOf = zone => ({areaId: zone.areaId, zoneId: zone.id});
+
+const describedIn = (name, zone) =>
+  zone.name && zone.name !== zone.room ? `${name}: ${zone.name}` : name;
+
+/** A saved material or rate at a typed quantity. */
+export const productLine = (product, qty = 1) => ({
+  description: product.name,
+  qty,
+  unit: soldUnitOf(product),
+  unitPrice: product.unitPrice,
+  cost: product.cost,
+  category: product.kind === 'labour' ? 'labour' : 'material',
+  sourceId: product.id,
+  source: {
+    kind: 'list',
+    listPrice: product.unitPrice,
+    minimumCharge: product.minimumCharge ?? null,
+    pack: packOf(product),
+  },
+});
+
+/** A zone's area at a rate or price per m². */
+export const zoneLine = (product, zone) => {
+  const line = productLine(product, zone.areaM2);
+  return {
+    ...line,
+    description: describedIn(product.name, zone),
+    room: zone.room,
+    source: {...line.source, kind: 'area', ...placeOf(zone)},
+  };
+};
+
+const sharedRoomOf = needs => {
+  const {room} = needs[0].zone;
+  return needs.every(need => need.zone.room === room) ? room : '';
+};
+
+/** One product, pooled over the take-offs that need it. */
+export const pooledLine = (needs, qty) => {
+  const [{product, zone, key, customerSupplies}] = needs;
+  const priced = customerSupplies
+    ? {...product, unitPrice: 0, cost: 0}
+    : product;
+  const line = productLine(priced, qty);
+  const name =
+    product.kind === 'labour' ? describedIn(product.name, zone) : product.name;
+  return {
+    ...line,
+    description: customerSupplies ? `${name} (customer to supply)` : name,
+    room: sharedRoomOf(needs),
+    customerSupplies,
+    source: {
+      ...line.source,
+      kind: 'takeOff',
+      key,
+      takeOffIds: needs.map(need => need.takeOffId),
+    },
+  };
+};
+
+/** A calculator's answer. `zone` and `product` are given when they filled it in. */
+export const calculatorLine = (calculator, figures, {zone, product} = {}) => {
+  const {answer, qtyOf, describe, unit, priceField, kind} =
+    CALCULATORS[calculator];
+  const pack = kind && packOf({...figures, kind, unit});
+  return {
+    description: product?.name ?? describe(figures),
+    qty: qtyOf(answer(figures)),
+    unit,
+    unitPrice: figures[priceField] ?? 0,
+    cost: product?.cost == null ? null : perPack(product, product.cost),
+    category: kind ? 'material' : 'labour',
+    room: zone?.room ?? '',
+    sourceId: product?.id ?? null,
+    source: {
+      kind: 'calculator',
+      calculator,
+      figures,
+      pack,
+      listPrice: product ? perPack(product, product.unitPrice) : null,
+      ...(zone && placeOf(zone)),
+    },
+  };
+};

@@ -1,4 +1,4 @@
-// Builds the server. Routes find `app.db`, `app.settings`, `app.sendMail` and `app.origin()` on it.
+// Builds the server. Routes find `db`, `settings`, `sendMail`, `printer` and `origin` on it.
 import {readFile} from 'node:fs/promises';
 import {isIPv6} from 'node:net';
 import Fastify from 'fastify';
@@ -7,11 +7,10 @@ import {OperatorError} from './errors.js';
 import {replyToError} from './http/errorReplies.js';
 import {loggerFor} from './http/logging.js';
 import {registerPlugins} from './http/plugins.js';
+import {LIMITS} from './limits.js';
 import {mailerFor} from './mail/mailer.js';
+import {openPrinter} from './printing/printer.js';
 import {routeGroups} from './routes.js';
-
-// Only the routes that carry records raise this.
-const SMALL_BODY_BYTES = 16 * 1024;
 
 const readTls = async ({certFile, keyFile}) => {
   try {
@@ -39,7 +38,7 @@ export const buildApp = async (
     https: settings.tls && (await readTls(settings.tls)),
     trustProxy: settings.trustProxy,
     logger: loggerFor(settings.logLevel, log),
-    bodyLimit: SMALL_BODY_BYTES,
+    bodyLimit: LIMITS.smallBodyBytes,
     requestTimeout: 300_000,
     frameworkErrors: replyToError,
   });
@@ -48,6 +47,8 @@ export const buildApp = async (
   app.decorate('db', db);
   app.decorate('settings', settings);
   app.decorate('sendMail', mailerFor(settings, announce));
+  app.decorate('printer', openPrinter(settings));
+  app.addHook('onClose', () => app.printer.close());
   // Links never come from a request's Host header, which its sender chooses.
   app.decorate('origin', () => settings.publicUrl ?? ownAddressOf(app));
   await registerPlugins(app);

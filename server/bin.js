@@ -21,6 +21,7 @@ Settings, from the environment:
   ALLOW_PLAIN_HTTP  true, to try a phone on your own Wi-Fi
   SIGN_UP           open or closed
   SMTP_URL          smtps://... with MAIL_FROM; without it, mail goes to the outbox
+  CHROMIUM_PATH     The browser that prints PDFs; by default it is looked for
   LOG_LEVEL         warn; info logs each request
 
 docs/hosting.md has the rest.`;

@@ -3,10 +3,14 @@ import {magicLinkRoutes} from './accounts/magicLinkRoutes.js';
 import {signInRoutes} from './accounts/signInRoutes.js';
 import {serviceRoutes} from './http/serviceRoutes.js';
 import {webAppRoutes} from './http/webApp.js';
+import {photoRoutes} from './photos/photoRoutes.js';
+import {syncRoutes} from './sync/syncRoutes.js';
 
 export const routeGroups = [
   serviceRoutes,
   signInRoutes,
   magicLinkRoutes,
+  syncRoutes,
+  photoRoutes,
   webAppRoutes,
 ];

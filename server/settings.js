@@ -49,6 +49,7 @@ const variables = z.object({
     .regex(/^smtps?:\/\//, 'must start with smtp:// or smtps://')
     .optional(),
   MAIL_FROM: z.string().optional(),
+  CHROMIUM_PATH: z.string().optional(),
   UNLIMITED_ADDRESSES: addresses.default([]),
   LOG_LEVEL: z
     .enum(
@@ -101,6 +102,7 @@ export const readSettings = env => {
     signUpIsOpen: set.SIGN_UP === 'open',
     smtpUrl: set.SMTP_URL,
     mailFrom: set.MAIL_FROM,
+    chromiumPath: set.CHROMIUM_PATH,
     unlimitedAddresses: set.UNLIMITED_ADDRESSES,
     logLevel: set.LOG_LEVEL,
   };

@@ -38,7 +38,14 @@ const signInsWithUsers = db =>
     .innerJoin('users', 'users.id', 'signIns.userId')
     .innerJoin('businesses', 'businesses.id', 'users.businessId')
     .select(['signIns.id as signInId', 'provenAt', 'userId', 'email'])
-    .select(['memberId', 'businessId', 'role', 'epoch', 'counter']);
+    .select([
+      'memberId',
+      'businessId',
+      'role',
+      'epoch',
+      'counter',
+      'restoredAt',
+    ]);
 
 /** Who a request is from. It is looked up each time, so a removal takes effect at once. */
 export const callerOf = async request => {

@@ -27,7 +27,8 @@ const accounts = db => [
     .createTable('businesses')
     .addColumn('id', 'text', key)
     .addColumn('epoch', 'text', required)
-    .addColumn('counter', 'integer', required),
+    .addColumn('counter', 'bigint', required)
+    .addColumn('restoredAt', 'bigint'),
   businessTable(db, 'users')
     .addColumn('id', 'text', key)
     .addColumn('email', 'text', column => column.notNull().unique())
@@ -69,10 +70,13 @@ const records = db => [
   businessTable(db, 'records')
     .addColumn('type', 'text', required)
     .addColumn('id', 'text', required)
-    .addColumn('version', 'integer', required)
+    .addColumn('version', 'bigint', required)
+    // Set where a phone gave the record back after a restore: that phone's cursor.
+    .addColumn('recoveredAt', 'bigint')
     .addColumn('parentId', 'text')
     .addColumn('number', 'text')
     .addColumn('removed', 'integer', required)
+    .addColumn('size', 'integer', required)
     .addColumn('fields', 'text', required)
     .addPrimaryKeyConstraint('records_key', ['businessId', 'type', 'id']),
   index(db, 'records', 'businessId', 'version').unique(),
@@ -81,10 +85,6 @@ const records = db => [
   businessTable(db, 'appliedChanges')
     .addColumn('id', 'text', required)
     .addPrimaryKeyConstraint('appliedChanges_key', ['businessId', 'id']),
-  businessTable(db, 'sends')
-    .addColumn('id', 'text', required)
-    .addColumn('reply', 'text', required)
-    .addPrimaryKeyConstraint('sends_key', ['businessId', 'id']),
   businessTable(db, 'links')
     .addColumn('token', 'text', key)
     .addColumn('type', 'text', required)

@@ -16,6 +16,9 @@ const PRAGMAS = [
   'secure_delete = ON',
 ];
 
+// Counters stay far below 2^53, and pg would give them as strings.
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+
 const postgresAt = connectionString => {
   const pool = new pg.Pool({connectionString, connectionTimeoutMillis: 10_000});
   // The pool replaces a broken connection and its query fails; unheard, the event would end the process.

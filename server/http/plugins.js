@@ -62,5 +62,9 @@ export const registerPlugins = async app => {
   if (app.settings.trustProxy && !app.settings.allowPlainHttp) {
     requireTls(app);
   }
+  // A phone keeps its own copy, and a shared browser must keep none.
+  app.addHook('onRequest', async (request, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
   guardRoutes(app);
 };

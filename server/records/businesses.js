@@ -1,4 +1,5 @@
 import {randomBytes, randomUUID} from 'node:crypto';
+import {writeBooksIn} from './writer.js';
 
 export const newEpoch = () => randomBytes(6).toString('hex');
 
@@ -9,5 +10,8 @@ export const createBusiness = async trx => {
     .insertInto('businesses')
     .values({id, epoch: newEpoch(), counter: 0})
     .execute();
+  await writeBooksIn(trx, id, writer =>
+    writer.commit([{type: 'business', recordId: id, fields: {}}]),
+  );
   return id;
 };

@@ -1,0 +1,59 @@
+import multipart from '@fastify/multipart';
+import {z} from 'zod';
+import {idField} from '../../core/index.js';
+import {Refusal} from '../errors.js';
+import {LIMITS} from '../limits.js';
+import {requireSameEpoch, sinceQuery} from '../sync/cursors.js';
+import {picturesOf} from './pictureFiles.js';
+import {takeUpload} from './upload.js';
+
+export const photoRoutes = async app => {
+  await app.register(multipart, {
+    limits: {
+      fileSize: LIMITS.pictureBytes,
+      files: 1,
+      fields: 10,
+      fieldSize: 1024,
+    },
+  });
+
+  app.post(
+    '/photos',
+    {
+      preHandler: requireSameEpoch,
+      schema: {
+        summary: 'Upload a job photo or, with no jobId, a logo',
+        description: 'A multipart form: id?, jobId?, kind?, takenAt? and file.',
+        querystring: sinceQuery,
+        response: {200: z.object({id: z.string(), storageKey: z.string()})},
+      },
+    },
+    request => takeUpload(app, request),
+  );
+
+  app.get(
+    '/photos/:id',
+    {
+      schema: {
+        summary: "One of the business's pictures",
+        params: z.object({id: idField}),
+        querystring: z.object({
+          size: z.enum(['full', 'thumbnail']).default('full'),
+        }),
+      },
+    },
+    async ({caller, params: {id}, query}, reply) => {
+      const pictures = picturesOf(app.settings.dataDir, caller.businessId);
+      const picture =
+        (await pictures.read(id, 'logo')) ??
+        (await pictures.read(
+          id,
+          query.size === 'full' ? 'photo' : 'thumbnail',
+        ));
+      if (!picture) {
+        throw new Refusal(404, 'That picture is not on the server.');
+      }
+      return reply.type(picture.mimeType).send(picture.bytes);
+    },
+  );
+};

@@ -1,0 +1,98 @@
+import {randomUUID} from 'node:crypto';
+import {z} from 'zod';
+import {
+  firstProblem,
+  idField,
+  recordIn,
+  removedIn,
+  updateOf,
+} from '../../core/index.js';
+import {Refusal} from '../errors.js';
+import {LIMITS, MEGABYTE} from '../limits.js';
+import {writeBooks} from '../records/writer.js';
+import {picturesOf} from './pictureFiles.js';
+import {prepareLogo, preparePhoto} from './pictures.js';
+
+// The photo record's own rules check `kind` and `takenAt`.
+const uploadFields = z.object({
+  id: idField.default(() => randomUUID()),
+  jobId: idField.optional(),
+  kind: z.string().optional(),
+  takenAt: z.string().optional(),
+});
+
+const nameOf = ({filename}) => filename?.slice(0, 100) || 'The file';
+
+const readParts = async request => {
+  const form = {fields: new Map()};
+  for await (const part of request.parts({throwFileSizeLimit: false})) {
+    if (part.type === 'file') {
+      const bytes = await part.toBuffer();
+      form.file = {bytes, name: nameOf(part), isCutShort: part.file.truncated};
+    } else if (part.value !== '') {
+      form.fields.set(part.fieldname, part.value);
+    }
+  }
+  return form;
+};
+
+const readForm = async request => {
+  const {fields, file} = await readParts(request).catch(() => {
+    throw new Refusal(
+      400,
+      'Send a multipart form with a few short fields and one file.',
+    );
+  });
+  if (!file) {
+    throw new Refusal(400, 'file: Attach a picture.', {field: 'file'});
+  }
+  if (file.isCutShort) {
+    throw new Refusal(
+      413,
+      `${file.name} is too large. The limit is ${LIMITS.pictureBytes / MEGABYTE} MB.`,
+      {field: 'file'},
+    );
+  }
+  const {data, error} = uploadFields.safeParse(Object.fromEntries(fields));
+  if (error) {
+    throw new Refusal(400, firstProblem(error));
+  }
+  return {...data, file};
+};
+
+/** Makes the photo's record unless a phone already has, and marks it as uploaded. */
+const filePhoto = async (writer, role, {id, file, ...fields}) => {
+  await writer.load([{type: 'photo', id}]);
+  if (
+    removedIn(writer.books, 'photo', id) &&
+    !recordIn(writer.books, 'photo', id)
+  ) {
+    return;
+  }
+  if (!recordIn(writer.books, 'photo', id)) {
+    await writer.commit(
+      [{type: 'photo', recordId: id, fields: {...fields, storageKey: id}}],
+      role,
+    );
+  }
+  const photo = recordIn(writer.books, 'photo', id);
+  if (photo.uploadState !== 'uploaded') {
+    writer.take([updateOf('photo', {...photo, uploadState: 'uploaded'})]);
+  }
+};
+
+export const takeUpload = async (app, request) => {
+  const {businessId, role} = request.caller;
+  const form = await readForm(request);
+  if (!form.jobId && role !== 'owner') {
+    throw new Refusal(403, 'Not allowed: only the owner can change the logo.');
+  }
+  const files = await (form.jobId ? preparePhoto : prepareLogo)(form.file);
+  await writeBooks(app.db, businessId, async writer => {
+    if (form.jobId) {
+      await filePhoto(writer, role, form);
+    }
+    await picturesOf(app.settings.dataDir, businessId).keep(form.id, files);
+  });
+  return {id: form.id, storageKey: form.id};
+};

@@ -1,0 +1,149 @@
+// One writing transaction on a business. It runs core's rules on the loaded books, and
+// stores everything that they gave in a few statements at the end.
+import {randomUUID} from 'node:crypto';
+import {
+  applyChange,
+  contextOf,
+  parentOf,
+  withRecords,
+} from '../../core/index.js';
+import {batchesOf} from '../database/batches.js';
+import {instantNow} from '../database/instants.js';
+import {Refusal} from '../errors.js';
+import {rememberLetterheads} from './letterheads.js';
+import {BooksReader, keyOf} from './reader.js';
+
+const REPLACED = [
+  'version',
+  'recoveredAt',
+  'parentId',
+  'number',
+  'removed',
+  'size',
+  'fields',
+];
+
+const fromExcluded = ({ref}) =>
+  Object.fromEntries(REPLACED.map(name => [name, ref(`excluded.${name}`)]));
+
+const rowOf = (
+  businessId,
+  {type, id, fields, removed, version, recoveredAt},
+) => {
+  const json = JSON.stringify(fields);
+  return {
+    businessId,
+    type,
+    id,
+    version,
+    recoveredAt: recoveredAt ?? null,
+    parentId: parentOf(type, fields)?.id ?? null,
+    number: fields.frozen ? fields.number : null,
+    removed: removed ? 1 : 0,
+    size: json.length,
+    fields: json,
+  };
+};
+
+class BooksWriter extends BooksReader {
+  #unsaved = new Map();
+  #businessStates = [];
+
+  constructor(trx, businessId, counter) {
+    super(trx, businessId);
+    this.counter = counter;
+    this.now = instantNow();
+  }
+
+  /** What core's rules need for the next change or send. */
+  contextFor(role) {
+    return {role, order: this.counter + 1, now: this.now, newId: randomUUID};
+  }
+
+  /** Takes core's updates. Each gets its own version, so a page of pull can end anywhere. */
+  take(updates) {
+    this.books = withRecords(this.books, updates);
+    for (const update of updates) {
+      const row = {...update, version: ++this.counter};
+      this.seen.set(keyOf(row), row);
+      this.#unsaved.set(keyOf(row), row);
+      if (row.type === 'business') {
+        this.#businessStates.push(row.fields);
+      }
+    }
+  }
+
+  /** Loads all that `applyChange` will read for these changes, which may be malformed. */
+  async loadFor(changes) {
+    const contexts = changes
+      .filter(({type}) => typeof type === 'string')
+      .map(contextOf);
+    await this.load(contexts.flatMap(({records}) => records));
+    await this.loadChildrenOf(contexts.map(({childrenOf}) => childrenOf));
+  }
+
+  /** Makes edits that must all be taken, as the server unless `role` says otherwise. */
+  async commit(edits, role = 'server') {
+    await this.loadFor(edits);
+    for (const edit of edits) {
+      const change = {id: randomUUID(), ...edit};
+      const {status, message, updates} = applyChange(
+        this.books,
+        change,
+        this.contextFor(role),
+      );
+      if (status !== 200) {
+        throw new Refusal(status, message);
+      }
+      this.take(updates);
+    }
+  }
+
+  async save() {
+    if (this.#unsaved.size === 0) {
+      return;
+    }
+    const {db, businessId, counter} = this;
+    const rows = [...this.#unsaved.values()].map(row => rowOf(businessId, row));
+    for (const batch of batchesOf(rows)) {
+      await db
+        .insertInto('records')
+        .values(batch)
+        .onConflict(clash =>
+          clash.columns(['businessId', 'type', 'id']).doUpdateSet(fromExcluded),
+        )
+        .execute();
+    }
+    await rememberLetterheads(db, businessId, this.#businessStates);
+    await db
+      .updateTable('businesses')
+      .set({counter})
+      .where('id', '=', businessId)
+      .execute();
+  }
+}
+
+/** As `writeBooks`, inside a transaction that is already open. */
+export const writeBooksIn = async (trx, businessId, work) => {
+  // Locking the business's row first makes its versions commit in order, so pull misses none.
+  const business = await trx
+    .updateTable('businesses')
+    .set(({ref}) => ({counter: ref('counter')}))
+    .where('id', '=', businessId)
+    .returning('counter')
+    .executeTakeFirst();
+  if (!business) {
+    throw new Refusal(404, 'That business is no longer here.');
+  }
+  const writer = new BooksWriter(trx, businessId, business.counter);
+  const result = await work(writer);
+  await writer.save();
+  return result;
+};
+
+/**
+ * Runs `work(writer)` with the business locked, and commits what it took. A throw keeps
+ * nothing. Query through `writer.db` in there: on SQLite, `app.db` would wait for ever.
+ */
+export const writeBooks = (db, businessId, work) =>
+  db.transaction().execute(trx => writeBooksIn(trx, businessId, work));

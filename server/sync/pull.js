@@ -1,0 +1,48 @@
+// A page of changed records. Their stored JSON goes into the reply unparsed.
+import {LIMITS} from '../limits.js';
+import {recordsOf} from '../records/reader.js';
+import {writeCursor} from './cursors.js';
+
+// Ids and types hold nothing that JSON would escape.
+const entryOf = ({type, id, removed, fields}) =>
+  `{"type":"${type}","id":"${id}",${removed ? '"removed":true' : `"fields":${fields}`}}`;
+
+/** How many of the rows fit a page. The first always does. */
+const countThatFit = rows => {
+  let count = 0;
+  for (let size = 0; count < rows.length && size < LIMITS.pageBytes; count++) {
+    size += rows[count].size;
+  }
+  return Math.min(count, LIMITS.pageRecords);
+};
+
+const readPage = async (db, {businessId, counter}, after) => {
+  const changed = recordsOf(db, businessId)
+    .where('version', '>', after)
+    .orderBy('version');
+  const sizes = await changed
+    .select(['version', 'size'])
+    .limit(LIMITS.pageRecords + 1)
+    .execute();
+  const count = countThatFit(sizes);
+  const more = count < sizes.length;
+  const last = sizes[count - 1]?.version ?? after;
+  const rows = await changed
+    .select(['type', 'id', 'removed', 'fields'])
+    .where('version', '<=', last)
+    .execute();
+  return {rows, more, position: more ? last : Math.max(last, counter)};
+};
+
+export const pullPage = async (db, caller, cursor) => {
+  const {rows, more, position} =
+    cursor.position === caller.counter
+      ? {rows: [], more: false, position: cursor.position}
+      : await readPage(db, caller, cursor.position);
+  const next = writeCursor({
+    ...cursor,
+    position,
+    wholeAt: more ? cursor.wholeAt : position,
+  });
+  return `{"records":[${rows.map(entryOf).join(',')}],"cursor":"${next}","more":${more}}`;
+};

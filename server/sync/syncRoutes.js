@@ -1,0 +1,121 @@
+import {z} from 'zod';
+import {idField, MAX_CHANGES_PER_PUSH} from '../../core/index.js';
+import {Refusal} from '../errors.js';
+import {LIMITS} from '../limits.js';
+import {newLink} from '../records/links.js';
+import {writeBooks} from '../records/writer.js';
+import {cursorOf, requireSameEpoch, sinceQuery} from './cursors.js';
+import {pullPage} from './pull.js';
+import {pushChanges} from './push.js';
+import {
+  changeResult,
+  numberField,
+  recordFields,
+  takesRecords,
+} from './schemas.js';
+import {sendDocument} from './send.js';
+
+// core checks all but the id change by change, so that one refusal holds up no other.
+const change = z
+  .looseObject({id: idField})
+  .describe(
+    '{id, type, recordId, fields, base?}, or remove: true in place of fields',
+  );
+
+const pulledRecord = z.object({
+  type: z.string(),
+  id: z.string(),
+  fields: recordFields.optional(),
+  removed: z.literal(true).optional(),
+});
+
+const sendRoute = (app, type) =>
+  app.post(
+    `/${type}s/:id/send`,
+    {
+      ...takesRecords,
+      preHandler: requireSameEpoch,
+      schema: {
+        summary: `Number, freeze and lock one ${type}`,
+        params: z.object({id: idField}),
+        querystring: sinceQuery,
+        body: z
+          .object({
+            id: idField.nullish(),
+            number: numberField.nullish(),
+            document: recordFields.nullish(),
+          })
+          .nullish(),
+        response: {
+          200: z.object({
+            recordId: z.string(),
+            number: z.string(),
+            renumbered: z.boolean(),
+            link: z.string(),
+          }),
+        },
+      },
+    },
+    ({caller: {businessId, role}, params, body}) =>
+      writeBooks(app.db, businessId, async writer => {
+        const send = {...body, type, recordId: params.id};
+        const {status, message, reply} = await sendDocument(writer, send, {
+          role,
+          ...newLink(app),
+        });
+        if (status !== 200) {
+          throw new Refusal(status, message);
+        }
+        return reply;
+      }),
+  );
+
+export const syncRoutes = async app => {
+  app.post(
+    '/sync/push',
+    {
+      ...takesRecords,
+      preHandler: requireSameEpoch,
+      schema: {
+        summary: "Apply a phone's queued changes",
+        querystring: sinceQuery,
+        body: z.object({
+          changes: z
+            .array(change)
+            .max(
+              MAX_CHANGES_PER_PUSH,
+              `Send at most ${MAX_CHANGES_PER_PUSH} changes at once.`,
+            ),
+        }),
+        response: {200: z.object({results: z.array(changeResult)})},
+      },
+    },
+    async ({caller, body}) => ({
+      results: await pushChanges(app.db, caller, body.changes),
+    }),
+  );
+
+  app.get(
+    '/sync/pull',
+    {
+      schema: {
+        summary: 'The records that changed since a cursor',
+        querystring: sinceQuery,
+        response: {
+          200: z.object({
+            records: z.array(pulledRecord).max(LIMITS.pageRecords),
+            cursor: z.string(),
+            more: z.boolean(),
+          }),
+        },
+      },
+    },
+    async (request, reply) => {
+      const page = await pullPage(app.db, request.caller, cursorOf(request));
+      return reply.type('application/json; charset=utf-8').send(page);
+    },
+  );
+
+  sendRoute(app, 'quote');
+  sendRoute(app, 'invoice');
+};

@@ -2,6 +2,7 @@ export * from './applyChange.js';
 export * from './books.js';
 export * from './checkFields.js';
 export {isSent} from './draftType.js';
+export * from './credentials.js';
 export * from './fields.js';
 export * from './line.js';
 export * from './mergeLines.js';

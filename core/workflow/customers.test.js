@@ -1,0 +1,123 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import fc from 'fast-check';
+
+import {
+  customerEdits,
+  customerWithContact,
+  findCustomers,
+  findJobs,
+  matcherFor,
+  recentCustomers,
+  restoringEdit,
+  searchKeyOf,
+  vatQueryOn,
+} from '../index.js';
+import {openLedger} from '../testing/ledger.js';
+
+const openDirectory = () => {
+  const ledger = openLedger();
+  const ids = [
+    {name: 'Zoë O’Brien', phone: '07700 900123', address: '1 Elm Rd\nZZ1 5AB'},
+    {name: 'Łukasz Wójcik', phone: '+44 7700 900456', address: 'zz29xy'},
+    {name: 'émile Strauß', email: 'Emile@example.com'},
+    {name: 'Gone Away', deleted: true},
+  ].map(fields => ledger.add('customer', fields));
+  return {ledger, ids};
+};
+const namesOf = customers => customers.map(({name}) => name);
+
+test('search ignores case, accents and spacing, and finds phones and postcodes', () => {
+  const {books} = openDirectory().ledger;
+  const queries = {
+    'Zoë O’Brien': [
+      'ZOE',
+      "o'brien zoe",
+      'obrien',
+      'zz15ab',
+      'ZZ1 5AB',
+      '07700 900123',
+      '(07700) 900-123',
+      '+44 7700 900123',
+      '+44 (0)7700 9001',
+    ],
+    'Łukasz Wójcik': ['lukasz wojcik', 'ZZ2 9XY', '07700900456', '900456'],
+    'émile Strauß': ['strauss', 'E\u0301mile', ' emile@EXAMPLE '],
+  };
+  for (const [name, ways] of Object.entries(queries)) {
+    for (const query of ways) {
+      assert.deepEqual(namesOf(findCustomers(books, query)), [name], query);
+    }
+  }
+  for (const query of ['gone', '.*', '07700 900999', '+44 7700 900999']) {
+    assert.deepEqual(findCustomers(books, query), [], query);
+  }
+});
+
+test('customers are listed by name, with the archived apart', () => {
+  const {books} = openDirectory().ledger;
+  assert.deepEqual(namesOf(findCustomers(books, '')), [
+    'émile Strauß',
+    'Łukasz Wójcik',
+    'Zoë O’Brien',
+  ]);
+  assert.deepEqual(namesOf(findCustomers(books, '', {archived: true})), [
+    'Gone Away',
+  ]);
+});
+
+test('any text finds itself', () => {
+  fc.assert(
+    fc.property(fc.string({unit: 'grapheme'}), text =>
+      matcherFor(text)(searchKeyOf(text)),
+    ),
+    {seed: 8},
+  );
+});
+
+test('a job is found by its customer and its title together', () => {
+  const {ledger, ids} = openDirectory();
+  ledger.add('job', {customerId: ids[0], title: 'Kitchen'});
+  ledger.add('job', {customerId: ids[0], title: 'Porch'});
+  ledger.add('job', {customerId: ids[1], title: 'Kitchen'});
+  const titles = query => findJobs(ledger.books, query).map(f => f.job.title);
+  assert.deepEqual(titles('zoe'), ['Porch', 'Kitchen']);
+  assert.deepEqual(titles('kitchen zoe'), ['Kitchen']);
+  assert.deepEqual(namesOf(recentCustomers(ledger.books, 2)), [
+    'Łukasz Wójcik',
+    'Zoë O’Brien',
+  ]);
+});
+
+test('a new address moves enquiries and jobs with no site, and no others', () => {
+  const ledger = openLedger();
+  const customerId = ledger.add('customer', {name: 'A', address: 'Old'});
+  const jobIds = ['Old', '', 'Elsewhere', 'Old'].map(siteAddress =>
+    ledger.add('job', {customerId, title: 'Floor', siteAddress}),
+  );
+  ledger.add('move', {jobId: jobIds[3], to: 'complete'});
+  const customer = ledger.get('customer', customerId);
+  ledger.commit(customerEdits(ledger.books, customer, {address: 'New'}));
+  assert.deepEqual(
+    jobIds.map(id => ledger.get('job', id).siteAddress),
+    ['New', 'New', 'Elsewhere', 'Old'],
+  );
+});
+
+test('a deleted customer comes back as they were', () => {
+  const {ledger, ids} = openDirectory();
+  const {version, ...customer} = ledger.get('customer', ids[2]);
+  const contact = {email: 'emile@example.com'};
+  ledger.commit([{type: 'customer', recordId: ids[2], remove: true}]);
+  assert.equal(customerWithContact(ledger.books, contact), null);
+  ledger.commit([restoringEdit('customer', customer)]);
+  const back = customerWithContact(ledger.books, contact);
+  assert.deepEqual(back, {...customer, version: back.version});
+});
+
+test('a VAT rate and a VAT number are queried when one comes without the other', () => {
+  assert.equal(vatQueryOn({vatRate: 20, vatNumber: null}).field, 'vatNumber');
+  assert.equal(vatQueryOn({vatRate: 0, vatNumber: 'GB1'}).field, 'vatRate');
+  assert.equal(vatQueryOn({vatRate: 20, vatNumber: 'GB1'}), null);
+  assert.equal(vatQueryOn({vatRate: 0, vatNumber: null}), null);
+});

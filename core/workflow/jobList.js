@@ -1,0 +1,90 @@
+// The job list, and the figures that Home draws from it.
+import {jobFilesIn, perFile, recordIn} from '../records/books.js';
+import {isSent} from '../records/draftType.js';
+import {customerKeyOf} from './customers.js';
+import {invoiceStatus} from './invoices/index.js';
+import {JOB_STATUSES, jobStatus} from './jobStatus.js';
+import {acceptedQuoteOf, quoteStatus} from './quotes/index.js';
+import {matcherFor, searchKeyOf} from './search.js';
+
+export const isOngoing = file => !['paid', 'lost'].includes(jobStatus(file));
+
+/** The quote that says what a job is worth: the accepted one, or else the last sent. */
+export const leadingQuoteOf = file =>
+  acceptedQuoteOf(file) ??
+  file.quotes
+    .filter(isSent)
+    .sort((a, b) => b.sentOrder - a.sentOrder)
+    .at(0) ??
+  null;
+
+const jobKeyOf = perFile(({job, quotes, invoices}) =>
+  searchKeyOf(
+    job.title,
+    job.siteAddress,
+    ...[...quotes, ...invoices].flatMap(sent => [
+      sent.number,
+      sent.formerNumber,
+    ]),
+  ),
+);
+
+const newestFirst = perFile(files =>
+  [...files].sort((a, b) => b.job.order - a.job.order),
+);
+
+/** The files of the jobs that `query` finds, by their own details or their customer's, newest first. */
+export const findJobs = (books, query) => {
+  const files = newestFirst(jobFilesIn(books));
+  if (query.trim() === '') {
+    return files;
+  }
+  const matches = matcherFor(query);
+  return files.filter(file => {
+    const customer = recordIn(books, 'customer', file.job.customerId);
+    return matches(
+      `${jobKeyOf(file)}|${customer ? customerKeyOf(customer) : ''}`,
+    );
+  });
+};
+
+export const countByStatus = files => {
+  const counts = Object.fromEntries(JOB_STATUSES.map(status => [status, 0]));
+  for (const file of files) {
+    counts[jobStatus(file)] += 1;
+  }
+  return counts;
+};
+
+const chasingOf = (file, today) => ({
+  today,
+  // Once a job is lost or billed, no one is waiting for an answer.
+  quotes: ['lost', 'invoiced', 'paid'].includes(jobStatus(file))
+    ? []
+    : file.quotes.filter(quote => quoteStatus(file, quote, today) === 'sent'),
+  invoices: file.invoices.filter(
+    invoice => invoiceStatus(file, invoice, today) === 'overdue',
+  ),
+});
+
+const rememberedFor = perFile(() => ({today: null}));
+
+/** Quotes awaiting a reply and overdue invoices, each longest waiting first. */
+export const toChaseIn = (books, today) => {
+  const quotes = [];
+  const invoices = [];
+  for (const file of jobFilesIn(books)) {
+    const known = rememberedFor(file);
+    if (known.today !== today) {
+      Object.assign(known, chasingOf(file, today));
+    }
+    quotes.push(...known.quotes);
+    invoices.push(...known.invoices);
+  }
+  return {
+    quotes: quotes.sort((a, b) => a.sentOrder - b.sentOrder),
+    invoices: invoices.sort(
+      (a, b) => Number(a.dueAt > b.dueAt) - Number(a.dueAt < b.dueAt),
+    ),
+  };
+};

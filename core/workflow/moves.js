@@ -1,0 +1,58 @@
+// Moving a job by hand, and taking a move back.
+import {isSent} from '../records/draftType.js';
+import {standingFacts, undoEdit} from './facts.js';
+import {jobStatus} from './jobStatus.js';
+import {acceptedQuoteOf} from './quotes/index.js';
+
+const BEFORE_WORK = ['in_progress', 'complete', 'lost'];
+const OPEN_MOVES = {
+  enquiry: BEFORE_WORK,
+  quoted: BEFORE_WORK,
+  accepted: BEFORE_WORK,
+  in_progress: ['complete'],
+};
+
+/** Where the tiler may move a job. A small one can be done with no quote. */
+export const movesOpenTo = file => OPEN_MOVES[jobStatus(file)] ?? [];
+
+const movesTo = (file, status) =>
+  standingFacts(file, 'moves').filter(({to}) => to === status);
+
+const decisions = (file, wanted) =>
+  standingFacts(file, 'decisions').filter(({outcome}) => outcome === wanted);
+
+// A loss from before the last quote was ended by that quote, and is history.
+const losses = file => {
+  const reopenedAt = Math.max(
+    -1,
+    ...file.quotes.filter(isSent).map(({sentOrder}) => sentOrder),
+  );
+  const all = [...movesTo(file, 'lost'), ...decisions(file, 'declined')];
+  const last = all.sort((a, b) => a.order - b.order).at(-1);
+  return all.filter(
+    ({quoteId, order}) => quoteId === last.quoteId && order > reopenedAt,
+  );
+};
+
+const FACTS_BEHIND = {
+  accepted: file =>
+    decisions(file, 'accepted').filter(
+      ({quoteId}) => quoteId === acceptedQuoteOf(file).id,
+    ),
+  in_progress: file => movesTo(file, 'in_progress'),
+  complete: file => movesTo(file, 'complete'),
+  paid: file => standingFacts(file, 'payments').slice(-1),
+  lost: losses,
+};
+
+/**
+ * The edits that take back whatever gave a job its status, on however many
+ * phones it was marked. There are none for a send, which the customer holds:
+ * a quote is revised or lost, and an invoice revised or credited.
+ */
+export const takeBackEdits = file =>
+  (FACTS_BEHIND[jobStatus(file)]?.(file) ?? []).map(undoEdit);
+
+/** Nothing that has been sent is ever deleted, so neither is its job. */
+export const mayDeleteJob = ({quotes, invoices}) =>
+  !quotes.some(isSent) && !invoices.some(isSent);

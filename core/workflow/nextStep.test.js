@@ -1,0 +1,147 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import fc from 'fast-check';
+
+import {
+  countByStatus,
+  jobStatus,
+  mayDeleteJob,
+  movesOpenTo,
+  nextStepOf,
+  takeBackEdits,
+  toChaseIn,
+} from '../index.js';
+import {openLedger} from '../testing/ledger.js';
+
+const lines = [{id: 'a', description: 'Tiling', qty: 11, unitPrice: 25}];
+const points = [
+  {x: 0, y: 0},
+  {x: 2, y: 0},
+  {x: 2, y: 2},
+];
+
+const openJob = () => {
+  const ledger = openLedger();
+  const jobId = ledger.addJob({}, {address: '1 Example Road'});
+  const add = (type, fields) => ledger.add(type, {jobId, ...fields});
+  const file = () => ledger.file(jobId);
+  return {
+    ledger,
+    add,
+    file,
+    status: () => jobStatus(file()),
+    next: (today = ledger.today) => nextStepOf(file(), today),
+    takeBack: () => ledger.commit(takeBackEdits(file())),
+    send: type => {
+      const id = add(type, {lines});
+      ledger.send(type, id);
+      return id;
+    },
+  };
+};
+
+test('each step leads to the next, from the tape to the payment', () => {
+  const {ledger, add, next, send} = openJob();
+  const expectNext = (...expected) => {
+    const {stage, action, id} = next();
+    assert.deepEqual([stage, action, id].slice(0, expected.length), expected);
+  };
+  expectNext(0, 'measure');
+  const areaId = add('area', {name: 'Floor', points});
+  expectNext(1, 'price', areaId);
+  add('takeOff', {areaId, zoneId: 'main'});
+  expectNext(1, 'buildQuote');
+  const quoteId = add('quote', {lines});
+  expectNext(1, 'openQuote', quoteId);
+  ledger.send('quote', quoteId);
+  assert.equal(next().hint, 'Q-0001 is valid until 31 Oct 2026.');
+  assert.equal(next('2026-11-01').label, 'Open the expired quote');
+  add('decision', {quoteId, outcome: 'accepted'});
+  expectNext(2, 'start');
+  add('move', {to: 'in_progress'});
+  expectNext(2, 'complete');
+  add('move', {to: 'complete'});
+  expectNext(3, 'createInvoice');
+  const invoiceId = send('invoice');
+  expectNext(4, 'openInvoice', invoiceId);
+  assert.equal(next('2026-10-16').hint, 'INV-0001 was due on 15 Oct 2026.');
+  add('payment', {invoiceId, amount: 330, paidOn: ledger.today});
+  expectNext(5, null);
+});
+
+test('moves are taken back one by one, even when two phones made the same one', () => {
+  const {add, send, status, takeBack, file} = openJob();
+  const quoteId = send('quote');
+  for (const phone of ['first', 'second']) {
+    add('decision', {quoteId, outcome: 'accepted', by: phone});
+    add('move', {to: 'in_progress'});
+    add('move', {to: 'complete'});
+  }
+  for (const before of ['in_progress', 'accepted', 'quoted']) {
+    takeBack();
+    assert.equal(status(), before);
+  }
+  assert.deepEqual(takeBackEdits(file()), []);
+  assert.equal(mayDeleteJob(file()), false);
+});
+
+test('a lost job is quoted again, and only its latest loss is taken back', () => {
+  const {add, send, status, next, takeBack, file} = openJob();
+  const first = send('quote');
+  add('move', {to: 'lost'});
+  assert.deepEqual([next().action, next().id], ['quoteAgain', first]);
+  const quoteId = send('quote');
+  assert.equal(status(), 'quoted');
+  add('decision', {quoteId, outcome: 'declined'});
+  assert.equal(status(), 'lost');
+  takeBack();
+  assert.equal(status(), 'quoted');
+  assert.equal(file().undos.length, 1);
+});
+
+test('Home chases open quotes and overdue invoices, part paid or not', () => {
+  const {ledger, add, send, file} = openJob();
+  const chased = today => {
+    const {quotes, invoices} = toChaseIn(ledger.books, today);
+    return [...quotes, ...invoices].map(({number}) => number);
+  };
+  send('quote');
+  assert.deepEqual(chased('2026-10-31'), ['Q-0001']);
+  assert.deepEqual(chased('2026-11-01'), []);
+  const invoiceId = send('invoice');
+  add('payment', {invoiceId, amount: 100, paidOn: ledger.today});
+  assert.deepEqual(chased('2026-10-15'), []);
+  assert.deepEqual(chased('2026-10-16'), ['INV-0001']);
+  assert.equal(countByStatus([file()]).invoiced, 1);
+});
+
+test('after any history, a move takes effect, can be taken back, and leaves a next step', () => {
+  const acts = ['quote', 'accepted', 'declined', 'back', 0, 1, 2];
+  fc.assert(
+    fc.property(fc.array(fc.constantFrom(...acts), {maxLength: 14}), run => {
+      const {add, send, status, next, takeBack, file} = openJob();
+      let quoteId = null;
+      for (const act of run) {
+        const to = movesOpenTo(file())[act];
+        if (to) {
+          const before = status();
+          add('move', {to});
+          assert.equal(status(), to);
+          takeBack();
+          assert.equal(status(), before);
+          add('move', {to});
+        } else if (act === 'quote') {
+          quoteId = send('quote');
+        } else if (act === 'back') {
+          takeBack();
+        } else if (quoteId && typeof act === 'string') {
+          add('decision', {quoteId, outcome: act});
+        }
+        assert.ok(next().label);
+        const isHeld = ['enquiry', 'quoted'].includes(status());
+        assert.equal(takeBackEdits(file()).length === 0, isHeld);
+      }
+    }),
+    {seed: 6, numRuns: 200},
+  );
+});

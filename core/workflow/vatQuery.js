@@ -1,0 +1,20 @@
+/** What looks wrong in a business's VAT details, as `{field, question, reason}`, or null. */
+export const vatQueryOn = ({vatNumber, vatRate}) => {
+  if (vatRate > 0 && !vatNumber) {
+    return {
+      field: 'vatNumber',
+      question: `Charge ${vatRate} % VAT with no VAT number?`,
+      reason:
+        'Only a VAT-registered business may charge VAT, and its invoices must show the number. Add yours, or set the rate to 0.',
+    };
+  }
+  if (vatRate === 0 && vatNumber) {
+    return {
+      field: 'vatRate',
+      question: 'Charge no VAT?',
+      reason:
+        'You have given a VAT number, but with a rate of 0 % your quotes will have no VAT added.',
+    };
+  }
+  return null;
+};

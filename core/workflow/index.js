@@ -11,5 +11,6 @@ export * from './quotes/index.js';
 export * from './revisions.js';
 export * from './search.js';
 export * from './sending.js';
+export * from './sharing/index.js';
 export * from './totalRows.js';
 export * from './vatQuery.js';

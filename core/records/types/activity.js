@@ -1,4 +1,4 @@
-import {choiceField, idField, textField} from '../fields.js';
+import {choiceField, flagField, idField, textField} from '../fields.js';
 import {jobRecordType} from '../jobRecordType.js';
 
 /** Something that happened to a sent quote or invoice, under `number`. */
@@ -7,7 +7,14 @@ export const activity = jobRecordType({
   isFact: true,
   fields: {
     documentId: idField,
-    kind: choiceField(['shared', 'opened', 'reminded', 'renumbering_seen']),
+    kind: choiceField([
+      'shared',
+      'link_shared',
+      'opened',
+      'reminded',
+      'renumbering_seen',
+    ]),
     number: textField(40),
+    withLink: flagField,
   },
 });

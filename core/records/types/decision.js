@@ -1,13 +1,37 @@
-import {choiceField, idField, textField} from '../fields.js';
-import {jobRecordType} from '../jobRecordType.js';
+import * as z from 'zod';
 
+import {
+  choiceField,
+  idField,
+  optional,
+  textField,
+  withDefault,
+} from '../fields.js';
+import {jobRecordType} from '../jobRecordType.js';
+import {MAX_LINES} from '../line.js';
+
+/** The box that a signature's strokes are measured in. */
+export const SIGNATURE_BOX = {width: 600, height: 300};
+export const MAX_SIGNATURE_LENGTH = 40000;
+
+// An SVG path of whole-number moves and lines, and so safe to draw anywhere.
+const signatureField = z
+  .string({error: 'Give the signature as a path.'})
+  .max(MAX_SIGNATURE_LENGTH, 'That signature is too long.')
+  .regex(/^M[\d ML]+$/, 'Give the signature as a path.');
+
+/** The answer to a sent quote. A later one corrects an earlier one. */
 export const decision = jobRecordType({
   shelf: 'decisions',
   isFact: true,
   refs: {quoteId: 'quote'},
   fields: {
     quoteId: idField,
-    outcome: choiceField(['accepted', 'declined']),
+    outcome: choiceField(['accepted', 'declined', 'withdrawn']),
     by: textField(),
+    via: withDefault(choiceField(['hand', 'link', 'signature']), 'hand'),
+    extraIds: withDefault(z.array(idField).max(MAX_LINES), []),
+    reason: textField(1000),
+    signature: optional(signatureField),
   },
 });

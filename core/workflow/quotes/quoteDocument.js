@@ -2,14 +2,75 @@
 import * as z from 'zod';
 
 import {addDays, formatLongDay} from '../../calendar/index.js';
-import {priceLines} from '../../money/priceLines.js';
+import {formatMoney} from '../../money/format.js';
+import {lineTotalOf} from '../../money/pennies.js';
 import {dayField, longTextField} from '../../records/fields.js';
 import {quote} from '../../records/types/quote.js';
 import {documentFields} from '../documentFields.js';
 import {plansOf, plansSchema} from '../plans.js';
 import {plainTotalRows} from '../totalRows.js';
+import {revisionNoteOf} from './changes.js';
+import {depositAskedOn} from './deposit.js';
+import {pricedWithExtras} from './extras.js';
 
 const {jobId, createdAt, revisionOf, lines, ...choices} = quote.fields;
+
+const MOST_LINE_CHANGES = 6;
+
+// The totals leave out the extras, which stay among the lines.
+const price = document => {
+  const priced = pricedWithExtras(document, []);
+  const all =
+    priced.lines.length === document.lines.length
+      ? priced.lines
+      : document.lines.map(line => ({...line, lineTotal: lineTotalOf(line)}));
+  return {...document, ...priced, lines: all};
+};
+
+const problem = ({document}) => {
+  if (document.lines.every(line => line.optional)) {
+    return 'Every line is an optional extra. Add the work that the quote is for.';
+  }
+  return document.total < 0
+    ? 'This quote comes to less than nothing. Check its prices.'
+    : null;
+};
+
+const depositStatement = document => {
+  const {total} = depositAskedOn(document);
+  const {depositPercent, currency} = document;
+  return (
+    total > 0 &&
+    `A deposit of ${depositPercent} % (${formatMoney(total, currency)}) is due when you accept.`
+  );
+};
+
+const revisionStatement = (note, {detail}) => {
+  const ofLines = detail === 'lines' ? note.lines : [];
+  const unsaid = ofLines.length - MOST_LINE_CHANGES;
+  const changes = [
+    ...ofLines.slice(0, MOST_LINE_CHANGES),
+    ...(unsaid > 0 ? [`${unsaid} more changed`] : []),
+    ...note.others,
+  ];
+  return [`This replaces ${note.previous.number}.`, ...changes].join('\n');
+};
+
+const describe = ({document, file, record}) => {
+  const note = revisionNoteOf(file, record, document);
+  return {
+    title: 'Quote',
+    totalRows: plainTotalRows(document),
+    facts: [
+      {label: 'Date', value: formatLongDay(document.issuedAt)},
+      {label: 'Valid until', value: formatLongDay(document.validUntil)},
+    ],
+    statements: [
+      depositStatement(document),
+      note && revisionStatement(note, document),
+    ].filter(Boolean),
+  };
+};
 
 export const quoteDocument = {
   schema: z.object({
@@ -28,15 +89,7 @@ export const quoteDocument = {
     terms: business.terms,
     plans: plansOf(file),
   }),
-  price: document => ({...document, ...priceLines(document)}),
-  problem: () => null,
-  describe: ({document}) => ({
-    title: 'Quote',
-    totalRows: plainTotalRows(document),
-    facts: [
-      {label: 'Date', value: formatLongDay(document.issuedAt)},
-      {label: 'Valid until', value: formatLongDay(document.validUntil)},
-    ],
-    statements: [],
-  }),
+  price,
+  problem,
+  describe,
 };

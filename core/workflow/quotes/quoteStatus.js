@@ -1,13 +1,15 @@
 import {perFile} from '../../records/books.js';
 import {isSent} from '../../records/draftType.js';
 import {standingFacts} from '../facts.js';
-import {isReplaced} from '../revisions.js';
+import {isReplaced, sentFamilyOf} from '../revisions.js';
+
+/** A quote's decisions that have not been undone, oldest first. */
+export const decisionsOn = (file, quote) =>
+  standingFacts(file, 'decisions').filter(({quoteId}) => quoteId === quote.id);
 
 /** The latest standing decision on a quote, or null. */
 export const decisionOn = (file, quote) =>
-  standingFacts(file, 'decisions').findLast(
-    ({quoteId}) => quoteId === quote.id,
-  ) ?? null;
+  decisionsOn(file, quote).at(-1) ?? null;
 
 /** One quote at most stands accepted on a job: the one accepted last. */
 export const acceptedQuoteOf = perFile(
@@ -21,7 +23,13 @@ export const acceptedQuoteOf = perFile(
       .at(0) ?? null,
 );
 
-/** draft, sent, accepted, declined, expired or replaced. */
+// Accepting one quote closes the others that were on the table at the time.
+const wasPassedOver = (file, quote) => {
+  const accepted = acceptedQuoteOf(file);
+  return accepted && decisionOn(file, accepted).order > quote.sentOrder;
+};
+
+/** draft, sent, accepted, declined, withdrawn, expired or replaced. */
 export const quoteStatus = (file, quote, today) => {
   if (!isSent(quote)) {
     return 'draft';
@@ -33,5 +41,17 @@ export const quoteStatus = (file, quote, today) => {
   if (outcome === 'accepted' || isReplaced(file.quotes, quote)) {
     return 'replaced';
   }
-  return outcome ?? (today > quote.validUntil ? 'expired' : 'sent');
+  if (outcome) {
+    return outcome;
+  }
+  if (wasPassedOver(file, quote)) {
+    return 'replaced';
+  }
+  return today > quote.validUntil ? 'expired' : 'sent';
 };
+
+/** The quote that a replaced one gave way to. */
+export const successorOf = (file, quote) =>
+  isReplaced(file.quotes, quote)
+    ? sentFamilyOf(file.quotes, quote).at(-1)
+    : acceptedQuoteOf(file);

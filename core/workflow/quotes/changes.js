@@ -1,0 +1,78 @@
+// What a revision changed, in words. A revision's lines keep their ids.
+import isEqual from 'fast-deep-equal';
+
+import {formatMoney, formatQuantity, formatUnit} from '../../money/format.js';
+import {sentFamilyOf} from '../revisions.js';
+import {sentDocumentOf} from '../sharing/sentDocument.js';
+
+const nameOf = ({description}) => description.split('\n')[0] || 'A line';
+
+export const quantityInWords = ({qty, unit}) =>
+  `${formatQuantity(qty, unit)} ${formatUnit(unit, qty)}`.trim();
+
+const changeOfLine = (was, line, money) => {
+  if (!was) {
+    return `Added${line.optional ? ' as an extra' : ''}: ${nameOf(line)}`;
+  }
+  const parts = [
+    was.description !== line.description && `was “${nameOf(was)}”`,
+    (was.qty !== line.qty || was.unit !== line.unit) &&
+      `${quantityInWords(was)} to ${quantityInWords(line)}`,
+    was.unitPrice !== line.unitPrice &&
+      `price ${money(was.unitPrice)} to ${money(line.unitPrice)}`,
+    was.optional !== line.optional &&
+      (line.optional ? 'now an optional extra' : 'now included'),
+  ].filter(Boolean);
+  return parts.length > 0 && `${nameOf(line)}: ${parts.join(', ')}`;
+};
+
+const changesOfLines = (before, after, money) => {
+  const earlier = new Map(before.map(line => [line.id, line]));
+  const kept = new Set(after.map(({id}) => id));
+  return [
+    ...after.map(line => changeOfLine(earlier.get(line.id), line, money)),
+    ...before
+      .filter(({id}) => !kept.has(id))
+      .map(line => `Removed: ${nameOf(line)}`),
+  ].filter(Boolean);
+};
+
+const WORDING = {
+  scope: 'Scope of work reworded',
+  exclusions: 'Exclusions reworded',
+  terms: 'Terms reworded',
+};
+
+/** `{lines, others}`, each a list of phrases. Only `lines` gives away line prices. */
+export const changesBetween = (before, after) => {
+  const money = amount => formatMoney(amount, after.currency);
+  const percent = value => `${value} %`;
+  const moved = (label, name, show) =>
+    before[name] !== after[name] &&
+    `${label} ${show(before[name], before)} to ${show(after[name], after)}`;
+  return {
+    lines: changesOfLines(before.lines, after.lines, money),
+    others: [
+      ...Object.keys(WORDING)
+        .filter(name => before[name] !== after[name])
+        .map(name => WORDING[name]),
+      !isEqual(before.discount, after.discount) &&
+        moved('Discount', 'discountAmount', money),
+      moved('Deposit', 'depositPercent', percent),
+      moved('VAT', 'vatRate', percent),
+      moved('Total', 'total', (total, {currency}) =>
+        formatMoney(total, currency),
+      ),
+    ].filter(Boolean),
+  };
+};
+
+/** `{previous, lines, others}` for a revision, sent or in draft; null for a first quote. */
+export const revisionNoteOf = (file, quote, document) => {
+  const family = sentFamilyOf(file.quotes, quote);
+  const at = family.findIndex(({id}) => id === quote.id);
+  const previous = at < 0 ? family.at(-1) : family[at - 1];
+  return previous
+    ? {previous, ...changesBetween(sentDocumentOf(previous), document)}
+    : null;
+};

@@ -1,0 +1,72 @@
+// Optional extras are lines that stay outside the total until they are chosen.
+// A chosen extra takes the place of the lines that it `replaces`.
+import {less} from '../../money/pennies.js';
+import {priceLines} from '../../money/priceLines.js';
+
+const chosenAmong = (lines, extraIds) => {
+  const ids = new Set(extraIds);
+  return lines.filter(line => line.optional && ids.has(line.id));
+};
+
+const areAlternatives = (one, other) =>
+  one.replaces.includes(other.id) ||
+  other.replaces.includes(one.id) ||
+  one.replaces.some(id => other.replaces.includes(id));
+
+/** Why these extras cannot be taken together, or null. */
+export const extrasProblem = (lines, extraIds) => {
+  const chosen = chosenAmong(lines, extraIds);
+  for (const [at, extra] of chosen.entries()) {
+    const rival = chosen.slice(0, at).find(one => areAlternatives(one, extra));
+    if (rival) {
+      return `Choose “${rival.description}” or “${extra.description}”, not both.`;
+    }
+  }
+  return null;
+};
+
+/** The chosen extras. Of two alternatives only the first counts, whatever was stored. */
+export const extrasTaken = (lines, extraIds) =>
+  chosenAmong(lines, extraIds).reduce(
+    (taken, extra) =>
+      taken.some(one => areAlternatives(one, extra))
+        ? taken
+        : [...taken, extra],
+    [],
+  );
+
+/** Ticks or unticks one extra. Ticking it unticks its alternatives. */
+export const withExtraToggled = (lines, extraIds, id) => {
+  if (extraIds.includes(id)) {
+    return extraIds.filter(other => other !== id);
+  }
+  const extra = lines.find(line => line.id === id);
+  const others = chosenAmong(lines, extraIds).filter(
+    other => !areAlternatives(other, extra),
+  );
+  return [...others.map(other => other.id), id];
+};
+
+/** The lines and totals to be billed with these extras; none is optional now. */
+export const pricedWithExtras = ({lines, vatRate, discount}, extraIds) => {
+  const taken = new Set(extrasTaken(lines, extraIds));
+  const replaced = new Set([...taken].flatMap(extra => extra.replaces));
+  const billed = lines
+    .filter(line => (line.optional ? taken.has(line) : !replaced.has(line.id)))
+    .map(line =>
+      line.optional ? {...line, optional: false, replaces: []} : line,
+    );
+  return priceLines({lines: billed, vatRate, discount});
+};
+
+/** Each extra, with what it `adds` to the total (VAT and discount counted). */
+export const extrasOfferedIn = document =>
+  document.lines
+    .filter(line => line.optional)
+    .map(line => ({
+      line,
+      adds: less(pricedWithExtras(document, [line.id]).total, document.total),
+      insteadOf: document.lines.filter(
+        other => !other.optional && line.replaces.includes(other.id),
+      ),
+    }));

@@ -1,0 +1,57 @@
+// The quotes that are waiting for an answer.
+import {daysBetween} from '../../calendar/index.js';
+import {jobFilesIn, perFile} from '../../records/books.js';
+import {standingFacts} from '../facts.js';
+import {lastActivityOn} from '../sharing/activities.js';
+import {quoteStatus} from './quoteStatus.js';
+
+export const EXPIRING_WITHIN_DAYS = 7;
+
+const BEFORE_ANY_EXPIRY = '0000-01-01';
+
+// A job that has since been started, lost or billed has had its answer.
+const hasMovedOn = (file, {sentOrder}) =>
+  standingFacts(file, 'moves').some(({order}) => order > sentOrder) ||
+  file.invoices.some(
+    invoice => invoice.kind === 'final' && invoice.sentOrder > sentOrder,
+  );
+
+const unansweredIn = perFile(file =>
+  file.quotes.filter(
+    quote =>
+      quoteStatus(file, quote, BEFORE_ANY_EXPIRY) === 'sent' &&
+      !hasMovedOn(file, quote),
+  ),
+);
+
+/** `[{quote, file, daysLeft, isExpiring, opened, reminded}]`, soonest to expire first. */
+export const quotesAwaitingReply = (books, today) => {
+  const daysTo = new Map();
+  return jobFilesIn(books)
+    .flatMap(file =>
+      unansweredIn(file)
+        .filter(({validUntil}) => validUntil >= today)
+        .map(quote => {
+          const {validUntil} = quote;
+          if (!daysTo.has(validUntil)) {
+            daysTo.set(validUntil, daysBetween(today, validUntil));
+          }
+          return {
+            quote,
+            file,
+            daysLeft: daysTo.get(validUntil),
+            isExpiring: daysTo.get(validUntil) <= EXPIRING_WITHIN_DAYS,
+            opened: lastActivityOn(file, quote, 'opened'),
+            reminded: lastActivityOn(file, quote, 'reminded'),
+          };
+        }),
+    )
+    .sort(
+      (a, b) =>
+        a.daysLeft - b.daysLeft || a.quote.sentOrder - b.quote.sentOrder,
+    );
+};
+
+export const expiryInWords = daysLeft =>
+  ['Expires today', 'Expires tomorrow'][daysLeft] ??
+  `Expires in ${daysLeft} days`;

@@ -1,0 +1,64 @@
+// What has happened to a sent quote or invoice on its way to the customer.
+import {jobFilesIn, perFile} from '../../records/books.js';
+import {isReplaced} from '../revisions.js';
+
+export const activitiesOn = (file, record) =>
+  file.activities.filter(({documentId}) => documentId === record.id);
+
+export const lastActivityOn = (file, record, kind) =>
+  activitiesOn(file, record).findLast(each => each.kind === kind) ?? null;
+
+export const activityEdit = (record, kind, recordId, withLink = false) => ({
+  type: 'activity',
+  recordId,
+  fields: {
+    jobId: record.jobId,
+    documentId: record.id,
+    number: record.number,
+    kind,
+    withLink,
+  },
+});
+
+/**
+ * What is still to do after a send.
+ *
+ * isShared      a share sheet took it, or the customer opened it, under today's number
+ * isRenumbered  its number was taken, and that has been neither put right nor dismissed
+ * lacksLink     it went out before there was a link for the customer
+ */
+export const sharingOf = (file, record) => {
+  const all = activitiesOn(file, record);
+  const happened = (...kinds) =>
+    all.some(
+      ({kind, number}) => kinds.includes(kind) && number === record.number,
+    );
+  return {
+    isShared: happened('shared', 'link_shared', 'opened'),
+    wasEverShared: all.some(({kind}) => kind !== 'renumbering_seen'),
+    isRenumbered:
+      Boolean(record.formerNumber) && !happened('shared', 'renumbering_seen'),
+    lacksLink:
+      Boolean(record.link && record.linkIsPublic) &&
+      !all.some(({kind, withLink}) => withLink || kind === 'opened'),
+  };
+};
+
+const renumberedOn = perFile(file =>
+  [
+    ['quote', file.quotes],
+    ['invoice', file.invoices],
+  ].flatMap(([type, records]) =>
+    records
+      .filter(
+        record =>
+          record.formerNumber &&
+          !isReplaced(records, record) &&
+          sharingOf(file, record).isRenumbered,
+      )
+      .map(record => ({type, record})),
+  ),
+);
+
+/** Every `{type, record}` whose customer may hold a copy with the wrong number. */
+export const renumberedIn = books => jobFilesIn(books).flatMap(renumberedOn);

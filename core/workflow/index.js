@@ -4,6 +4,7 @@ export * from './freezing.js';
 export * from './invoices/index.js';
 export * from './jobList.js';
 export * from './jobStatus.js';
+export * from './lateEdits.js';
 export * from './letterhead.js';
 export * from './moves.js';
 export * from './nextStep.js';

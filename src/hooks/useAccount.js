@@ -1,0 +1,46 @@
+import {useMemo} from 'react';
+import {useDispatch, useSelector} from 'react-redux';
+import {businessIn} from '~core';
+import {enterSample, enterThrough, leaveAccount} from '~redux/accountFlows';
+
+const phaseOf = ({account, workspace}) => {
+  if (account.isStarting) {
+    return 'starting';
+  }
+  if (!account.current) {
+    return 'signedOut';
+  }
+  const business = businessIn(workspace.books);
+  if (!workspace.isWhole || !business) {
+    return 'firstSync';
+  }
+  return business.name || account.current.role !== 'owner' ? 'ready' : 'setup';
+};
+
+/**
+ * `phase` is starting, signedOut, firstSync, setup or ready. `reason` says why
+ * the user was signed out. `signUp` and `signIn` give `{problem, field}` or `{}`.
+ */
+export const useAccount = () => {
+  const dispatch = useDispatch();
+  const phase = useSelector(phaseOf);
+  const {current: account, reason} = useSelector(state => state.account);
+  const actions = useMemo(
+    () => ({
+      signUp: ({email, password}) =>
+        dispatch(enterThrough('/auth/signup', {email, password})),
+      signIn: ({email, password}) =>
+        dispatch(enterThrough('/auth/login', {email, password})),
+      openSample: () => dispatch(enterSample()),
+      signOut: () => dispatch(leaveAccount()),
+    }),
+    [dispatch],
+  );
+  return {
+    phase,
+    account,
+    reason,
+    isOwner: account?.role === 'owner',
+    ...actions,
+  };
+};

@@ -1,0 +1,41 @@
+import {useEffect, useMemo, useState} from 'react';
+import {useSelector} from 'react-redux';
+import {showSaveFailure} from './useEdits';
+import {useWorkspace} from './useWorkspace';
+
+export const usePictures = () => {
+  const workspace = useWorkspace();
+  return useMemo(
+    () => ({
+      /** Gives the key for `business.logoKey`, or null if it was not saved. */
+      addLogo: picked =>
+        workspace().pictures.add(picked).catch(showSaveFailure),
+      /** Rejects for a picture that is neither on the device nor within reach. */
+      dataUriOf: key => workspace().pictures.dataUriOf(key),
+    }),
+    [workspace],
+  );
+};
+
+/** A picture's address on the device; null until it has been fetched. */
+export const usePictureUri = key => {
+  const workspace = useWorkspace();
+  const isOffline = useSelector(
+    state => state.workspace.activity === 'offline',
+  );
+  const [found, setFound] = useState(null);
+  useEffect(() => {
+    let isWanted = true;
+    if (key) {
+      workspace()
+        ?.pictures.uriOf(key)
+        .then(uri => isWanted && setFound({key, uri}))
+        // It is asked for again when the connection returns.
+        .catch(() => {});
+    }
+    return () => {
+      isWanted = false;
+    };
+  }, [workspace, key, isOffline]);
+  return key && found?.key === key ? found.uri : null;
+};

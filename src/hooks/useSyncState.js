@@ -1,0 +1,17 @@
+import {shallowEqual, useSelector} from 'react-redux';
+import {useWorkspace} from './useWorkspace';
+
+const summaryOf = ({workspace: {activity, received, waiting, uploads}}) => {
+  const unsent = waiting + Object.keys(uploads).length;
+  const isBusy = activity === 'syncing' || waiting > 0;
+  const state =
+    activity === 'offline' ? activity : isBusy ? 'syncing' : 'saved';
+  return {state, unsent, received};
+};
+
+/** `state` is saved, syncing or offline; `received` counts a long pull's records. */
+export const useSyncState = () => {
+  const workspace = useWorkspace();
+  const summary = useSelector(summaryOf, shallowEqual);
+  return {...summary, syncNow: () => workspace()?.sync()};
+};

@@ -1,0 +1,24 @@
+// This device's preferences, whoever is signed in.
+import {createSlice} from '@reduxjs/toolkit';
+import {defaultServerUrl} from '~native/serverAddress';
+import {recall, remember} from '~services/deviceMemory';
+
+const slice = createSlice({
+  name: 'preferences',
+  initialState: {theme: 'system', lengthUnit: 'm', serverUrl: defaultServerUrl},
+  reducers: {preferred: (state, {payload}) => ({...state, ...payload})},
+});
+
+export const preferences = slice.reducer;
+
+export const loadPreferences = () => async dispatch =>
+  dispatch(slice.actions.preferred(await recall('preferences')));
+
+// Only what was chosen is stored, so a new build's defaults reach the rest.
+export const prefer = (name, value) => async dispatch => {
+  dispatch(slice.actions.preferred({[name]: value}));
+  await remember('preferences', {
+    ...(await recall('preferences')),
+    [name]: value,
+  });
+};

@@ -1,0 +1,21 @@
+import {configureStore} from '@reduxjs/toolkit';
+import {account} from '../reducers/accountSlice';
+import {kept} from '../reducers/keptSlice';
+import {preferences} from '../reducers/preferencesSlice';
+import {workspace} from '../reducers/workspaceSlice';
+
+/** Thunks get `open`, whose `workspace` is the signed-in account's services. */
+export const createAppStore = () =>
+  configureStore({
+    reducer: {account, kept, preferences, workspace},
+    middleware: standard =>
+      standard({
+        thunk: {extraArgument: {workspace: null}},
+        // Both would walk every record of the books on every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }),
+    // A tap must show in the same frame, not in a later batch.
+    enhancers: standard => standard({autoBatch: false}),
+    devTools: false,
+  });

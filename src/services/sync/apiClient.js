@@ -1,0 +1,58 @@
+// The one axios client: it adds the token, and answers a 401 with one refresh.
+import axios from 'axios';
+
+const TIMEOUT_MS = 15000;
+
+export const statusOf = error => error.response?.status;
+
+/** A failed request, in words for the user. */
+export const describeFailure = error => {
+  if (!error.isAxiosError) {
+    return error.message;
+  }
+  return (
+    error.response?.data?.message ??
+    'The server cannot be reached. Check your signal and try again.'
+  );
+};
+
+/**
+ * `tokens` is `{read, save}`, and is left out before sign-in. Tokens are read
+ * from storage for each request, because another tab may have refreshed them.
+ */
+export const createApiClient = ({serverUrl, tokens, adapter}) => {
+  const settings = {
+    baseURL: serverUrl,
+    timeout: TIMEOUT_MS,
+    ...(adapter && {adapter}),
+  };
+  const api = axios.create(settings);
+  if (!tokens) {
+    return api;
+  }
+
+  let refreshing = null;
+  const refresh = async () => {
+    const {refreshToken} = await tokens.read();
+    const {data} = await axios.post('/auth/refresh', {refreshToken}, settings);
+    await tokens.save(data);
+  };
+
+  api.interceptors.request.use(async config => {
+    config.headers.Authorization = `Bearer ${(await tokens.read()).token}`;
+    return config;
+  });
+
+  api.interceptors.response.use(null, async error => {
+    if (statusOf(error) !== 401 || error.config.isRepeat) {
+      throw error;
+    }
+    refreshing ??= refresh().finally(() => {
+      refreshing = null;
+    });
+    await refreshing;
+    return api.request({...error.config, isRepeat: true});
+  });
+
+  return api;
+};

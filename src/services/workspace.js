@@ -1,0 +1,163 @@
+// Everything that belongs to one signed-in account while the app is open: its
+// books, its pictures, its kept values and the sync that keeps them current.
+import {businessIn, recordIn} from '~core';
+import {newId} from '~utils/newId';
+import {openPictureStore} from './pictureStore';
+import {statusOf} from './sync/apiClient';
+import {openDeviceStore} from './sync/deviceStore';
+import {openReplica} from './sync/replica';
+import {createRetryLoop} from './sync/retryLoop';
+import {syncRound} from './sync/syncRound';
+import {watchForSyncMoments} from './syncMoments';
+
+// Lets a burst of typing travel as one push.
+const AFTER_EDIT_MS = 400;
+// A tiler on one bar of signal should not stand waiting for a number.
+const NUMBER_WAIT_MS = 5000;
+
+const withinWait = async (work, waitMs) => {
+  let timer;
+  const waited = new Promise(resolve => {
+    timer = setTimeout(resolve, waitMs);
+  });
+  await Promise.race([work, waited]);
+  clearTimeout(timer);
+};
+
+/**
+ * `onState` gets what the screens read, `onRound` each round's outcome, and
+ * `onShutOut` a 401 that a refresh did not cure, or a 410.
+ */
+export const openWorkspace = async ({
+  storage,
+  folder,
+  role,
+  remote,
+  api,
+  onState,
+  onRound,
+  onShutOut,
+}) => {
+  const store = await openDeviceStore(storage);
+  const awaitedSends = new Map();
+  let connection = {activity: 'idle', received: 0};
+  let isConnected = true;
+  let isOpen = true;
+
+  const publish = () => {
+    if (isOpen) {
+      const {books, queue, refusals, isWhole} = replica.state();
+      const uploads = pictures.uploads();
+      const waiting = queue.length;
+      onState({books, waiting, refusals, isWhole, uploads, ...connection});
+    }
+  };
+  const report = (activity, received = 0) => {
+    connection = {activity, received};
+    publish();
+  };
+
+  const now = () => new Date().toISOString();
+  const [replica, pictures, {kept}] = await Promise.all([
+    openReplica({store, role, newId, now, onChange: publish}),
+    openPictureStore({store, folder, api, onChange: publish}),
+    store.read('kept'),
+  ]);
+
+  // Documents must print with the logo where there is no signal.
+  const fetchLogo = () => {
+    const {logoKey} = businessIn(replica.state().books);
+    return logoKey && pictures.uriOf(logoKey).catch(() => {});
+  };
+
+  const loop = createRetryLoop(async () => {
+    if (!isConnected) {
+      report('offline');
+      return;
+    }
+    try {
+      // A look for news is not worth a flicker on the screen.
+      if (replica.state().queue.length > 0) {
+        report('syncing');
+      }
+      const round = await syncRound(replica, remote, received =>
+        report('syncing', received),
+      );
+      const unawaited = new Map(round.answers);
+      for (const id of awaitedSends.keys()) {
+        awaitedSends.set(id, round.answers.get(id) ?? awaitedSends.get(id));
+        unawaited.delete(id);
+      }
+      report('idle');
+      onRound({...round, answers: unawaited});
+    } catch (error) {
+      report('offline');
+      if (isOpen && [401, 410].includes(statusOf(error))) {
+        onShutOut(statusOf(error));
+      }
+      throw error;
+    }
+    pictures.upload();
+    fetchLogo();
+  });
+
+  const stopWatching = watchForSyncMoments({
+    onMoment: loop.run,
+    onConnection: connected => {
+      // The sample has no server to lose.
+      isConnected = connected || !api;
+      loop.run();
+    },
+  });
+  publish();
+
+  const syncSoon = result => {
+    loop.soon(AFTER_EDIT_MS);
+    return result;
+  };
+
+  return {
+    api,
+    kept: Object.fromEntries(kept),
+    pictures: {
+      ...pictures,
+      add: (...given) => pictures.add(...given).then(syncSoon),
+      retry: key => pictures.retry(key).then(syncSoon),
+    },
+    commit: edits => replica.commit(edits).then(syncSoon),
+    dismissRefusal: replica.dismissRefusal,
+    keep: (key, value) =>
+      value === undefined
+        ? store.remove([`kept/${key}`])
+        : store.write([[`kept/${key}`, value]]),
+
+    /** Says whether the server now has every record and the logo. */
+    sync: async () =>
+      (await loop.run()) && isConnected && (await pictures.upload()),
+
+    /**
+     * Queues the send first, so nothing is lost whatever happens next, then
+     * gives the server a moment to confirm the number.
+     */
+    send: async (type, recordId, today) => {
+      const sendId = await replica.send(type, recordId, today);
+      awaitedSends.set(sendId, null);
+      await withinWait(loop.run(), NUMBER_WAIT_MS);
+      const answer = awaitedSends.get(sendId);
+      awaitedSends.delete(sendId);
+      if (answer && answer.status !== 200) {
+        return {problem: answer.message};
+      }
+      const id = answer?.recordId ?? recordId;
+      const {number, link} = recordIn(replica.state().books, type, id);
+      return {id, number, link};
+    },
+
+    close: () => {
+      isOpen = false;
+      stopWatching();
+      loop.stop();
+      pictures.stop();
+    },
+  };
+};

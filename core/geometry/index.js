@@ -12,3 +12,6 @@ export {SKETCH_LIMITS} from './limits.js';
 export {measureArea, outlineProblem, roundArea} from './measureArea.js';
 export {parseLength} from './parseLength.js';
 export {rectanglePoints} from './polygons.js';
+export {layOutPlan, viewOfFace} from './plan/layOutPlan.js';
+export {areaM2Of, faceOf, facesOf} from './sketch/faces.js';
+export {zonesOf} from './sketch/zones.js';

@@ -1,10 +1,43 @@
+import isEqual from 'fast-deep-equal';
 import * as z from 'zod';
 
+import {SKETCH_LIMITS} from '../../geometry/limits.js';
+import {outlineProblem, TOO_MANY_CUTOUTS} from '../../geometry/measureArea.js';
+import {areaFieldsOf, sketchFaultOf} from '../../geometry/sketch/faces.js';
+import {pointSchema, sketchSchema} from '../../geometry/sketch/schema.js';
 import {loserKeptAsCopy} from '../clashes.js';
-import {choiceField, textField, withDefault} from '../fields.js';
+import {choiceField, optional, textField, withDefault} from '../fields.js';
 import {jobRecordType} from '../jobRecordType.js';
 
-const outline = z.array(z.object({x: z.number(), y: z.number()}));
+const {outlinePoints, cutouts} = SKETCH_LIMITS;
+
+const outline = z
+  .array(pointSchema)
+  .max(outlinePoints, `An outline has up to ${outlinePoints} points.`);
+
+const isRedrawnByPoints = (record, before) =>
+  before &&
+  record.sketch === before.sketch &&
+  !isEqual([record.points, record.cutouts], [before.points, before.cutouts]);
+
+// The points follow the sketch, so the two cannot disagree. New points with no
+// new sketch replace it.
+const settle = (record, before) => {
+  if (!record.sketch) {
+    return record;
+  }
+  return isRedrawnByPoints(record, before)
+    ? {...record, sketch: null}
+    : {...record, ...areaFieldsOf(record)};
+};
+
+const problem = record => {
+  const isMeasured = record.points.length + record.cutouts.length > 0;
+  const [field, message] = record.sketch
+    ? ['sketch', sketchFaultOf(record)?.problem]
+    : ['points', isMeasured && outlineProblem(record)];
+  return message ? `${field}: ${message}` : null;
+};
 
 export const area = jobRecordType({
   shelf: 'areas',
@@ -15,6 +48,9 @@ export const area = jobRecordType({
     room: textField(),
     surface: withDefault(choiceField(['floor', 'wall']), 'floor'),
     points: withDefault(outline, []),
-    cutouts: withDefault(z.array(outline), []),
+    cutouts: withDefault(z.array(outline).max(cutouts, TOO_MANY_CUTOUTS), []),
+    sketch: optional(sketchSchema),
   },
+  settle,
+  problem,
 });

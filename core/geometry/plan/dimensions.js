@@ -1,0 +1,93 @@
+// The lengths that a drawing shows, each on a line and with the key of the
+// measure that it stands for.
+import {formatLength, lengthFigure} from '../formatLength.js';
+import {shapeOfFeature} from '../sketch/featureKinds.js';
+import {gapsOf} from '../sketch/gaps.js';
+import {WALL_SIDES} from '../sketch/walls.js';
+import {between, directionOf, stepFrom} from '../vectors.js';
+
+/** Millimetres go bare, as on any drawing. A length that is only drawn is rough. */
+export const dimensionText = (lengthM, unit, state) => {
+  const isRough = state === 'drawn';
+  const shown = isRough ? Math.round(lengthM * 100) / 100 : lengthM;
+  const text = unit === 'mm' ? lengthFigure(shown, unit) : formatLength(shown);
+  return isRough ? `~${text}` : text;
+};
+
+const edgeDimension = (key, edge) => {
+  const bulge = end => stepFrom(end, edge.inward, -edge.riseM);
+  return {
+    key,
+    name: edge.name,
+    kind: 'edge',
+    state: edge.state,
+    lengthM: edge.lengthM,
+    from: edge.riseM ? bulge(edge.from) : edge.from,
+    to: edge.riseM ? bulge(edge.to) : edge.to,
+    outward: {x: -edge.inward.x, y: -edge.inward.y},
+  };
+};
+
+const acrossDimension = (key, kind, from, to, fields) => {
+  const along = directionOf(from, to);
+  return {key, kind, from, to, outward: {x: along.y, y: -along.x}, ...fields};
+};
+
+export const diagonalKey = (face, {from, to}) =>
+  `diagonal:${face.corners[from].id}:${face.corners[to].id}`;
+
+export const outlineDimensions = face => {
+  if (face.floorEdge) {
+    const side = id => face.edges.find(edge => edge.id === id);
+    return [
+      {...edgeDimension('width', side(WALL_SIDES.floor)), name: 'Width'},
+      {...edgeDimension('height', side(WALL_SIDES.left)), name: 'Height'},
+    ];
+  }
+  return [
+    ...face.edges.map(edge => edgeDimension(`edge:${edge.id}`, edge)),
+    ...face.diagonals.map(span =>
+      acrossDimension(
+        diagonalKey(face, span),
+        'diagonal',
+        face.corners[span.from],
+        face.corners[span.to],
+        {name: span.name, state: 'typed', lengthM: span.lengthM},
+      ),
+    ),
+  ];
+};
+
+/** The lines across a preset that its two sizes measure. */
+export const sizeLinesOf = ({points, ...feature}) => {
+  const shape = shapeOfFeature(feature);
+  if (shape === 'round') {
+    return {widthM: [points[0], points[Math.floor(points.length / 2)]]};
+  }
+  const [first, second] = points;
+  const last = points[points.length - 1];
+  return shape === 'strip'
+    ? {depthM: [between(first, second, 0.25), between(last, points[2], 0.25)]}
+    : {widthM: [first, second], depthM: [last, first]};
+};
+
+/** What a chosen feature shows: its sides, and its distances from the edges. */
+export const featureDimensions = (face, feature) => [
+  ...(feature.edges?.map(edge =>
+    edgeDimension(`${feature.id}:edge:${edge.id}`, edge),
+  ) ??
+    Object.entries(sizeLinesOf(feature)).map(([field, [from, to]]) =>
+      acrossDimension(`${feature.id}:${field}`, 'size', from, to, {
+        state: 'typed',
+        lengthM: feature[field],
+      }),
+    )),
+  ...gapsOf(face, feature)
+    .filter(({gapM}) => gapM > 0.0005)
+    .map(({edge, gapM, isHeld, from, to}) =>
+      acrossDimension(`${feature.id}:gap:${edge.id}`, 'gap', from, to, {
+        state: isHeld ? 'typed' : 'drawn',
+        lengthM: gapM,
+      }),
+    ),
+];

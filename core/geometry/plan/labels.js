@@ -1,0 +1,107 @@
+// Words and figures on a drawing, in the order in which they deserve room.
+import {lengthFigure} from '../formatLength.js';
+import {before, boundsOf} from '../polygons.js';
+import {shapeOfFeature} from '../sketch/featureKinds.js';
+import {between, clamp, directionOf, stepFrom} from '../vectors.js';
+import {dimensionText} from './dimensions.js';
+import {labelSize} from './labelBoard.js';
+import {toPage, visibleShares} from './view.js';
+
+const LONGEST_NAME = 18;
+
+// Each spot is a share of the line's length, and label-widths out from it.
+const BESIDE = [
+  [0.5, 1],
+  [0.25, 1],
+  [0.75, 1],
+  [0.5, -1],
+  [0.5, 2],
+  [0, 1],
+  [1, 1],
+  [0.5, -2],
+  [0, 2],
+  [1, 2],
+  [0.5, 3],
+  [0.5, -3],
+];
+const UPON = [[0.5, 0], [0.3, 0], [0.7, 0], ...BESIDE];
+
+export const placeDimension = (board, sheet, dimension) => {
+  const {key, kind, state, outward} = dimension;
+  const from = toPage(sheet.view, dimension.from);
+  const to = toPage(sheet.view, dimension.to);
+  const seen = visibleShares(from, to, sheet);
+  if (!seen) {
+    return null;
+  }
+  const text = dimensionText(dimension.lengthM, sheet.lengthUnit, state);
+  const size = labelSize(sheet.fontSize, text);
+  const thickness =
+    Math.abs(outward.x) * size.width + Math.abs(outward.y) * size.height + 4;
+  const pointAt = share =>
+    between(from, to, seen.first + (seen.last - seen.first) * share);
+  const spots = kind === 'edge' || kind === 'size' ? BESIDE : UPON;
+  const label = {key, kind, state, text, anchor: pointAt(0.5)};
+  return board.place(label, size, spots.length, i => {
+    const [share, out] = spots[i];
+    const reach = out * thickness - Math.sign(out) * (thickness / 2 - 3);
+    return stepFrom(pointAt(share), outward, reach);
+  });
+};
+
+const isOnPage = ({x, y}, {width, height}) =>
+  x >= 0 && y >= 0 && x <= width && y <= height;
+
+export const placeCornerLetters = (board, sheet, {corners, edges}) =>
+  corners.forEach((corner, i) => {
+    const at = toPage(sheet.view, corner);
+    if (corner.letter && isOnPage(at, sheet)) {
+      const {inward} = before(edges, i);
+      const out = directionOf(edges[i].inward, {x: -inward.x, y: -inward.y});
+      const size = labelSize(sheet.fontSize * 0.85, corner.letter);
+      const label = {key: `corner:${i}`, kind: 'corner', text: corner.letter};
+      board.place(label, size, 2, side =>
+        stepFrom(at, out, sheet.fontSize * (side ? -1.4 : 1.4)),
+      );
+    }
+  });
+
+/** "1.70 × 0.70", or null for a shape that two figures do not describe. */
+export const featureSizeText = (feature, unit) => {
+  const [width, depth] = [feature.widthM, feature.depthM].map(lengthM =>
+    lengthFigure(lengthM, unit),
+  );
+  const texts = {drawn: null, round: `Ø ${width}`, strip: depth};
+  const shape = shapeOfFeature(feature);
+  return shape in texts ? texts[shape] : `${width} × ${depth}`;
+};
+
+const shortened = name =>
+  name.length > LONGEST_NAME
+    ? `${[...name].slice(0, LONGEST_NAME - 1).join('')}…`
+    : name;
+
+export const placeFeatureName = (board, sheet, feature, hasSize) => {
+  const {view, fontSize, lengthUnit} = sheet;
+  const anchor = toPage(view, feature);
+  if (!isOnPage(anchor, sheet)) {
+    return null;
+  }
+  const text = shortened(feature.name);
+  const detail = hasSize ? featureSizeText(feature, lengthUnit) : null;
+  const size = labelSize(fontSize * 0.9, text, detail);
+  const {width, height} = boundsOf(feature.points);
+  // A name that would cover a small thing goes under or over it.
+  const covers =
+    size.width > 1.6 * width * view.scale ||
+    size.height > 1.6 * height * view.scale;
+  const aside = clamp((height * view.scale + size.height) / 2 + 2, 0, 90);
+  const drops = covers
+    ? [aside, -aside]
+    : [0, aside / 2, -aside / 2, aside, -aside];
+  const label = {key: `name:${feature.id}`, kind: 'name', text, detail};
+  return board.place(label, size, drops.length, i => ({
+    x: anchor.x,
+    y: anchor.y + drops[i],
+  }));
+};

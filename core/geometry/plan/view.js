@@ -1,0 +1,68 @@
+// A view puts metres on a page: a point lands at `{x, y}` plus itself × `scale`.
+import {centreOf} from '../polygons.js';
+import {clamp} from '../vectors.js';
+
+const SCALE_RANGE = [2, 4000];
+
+export const toPage = (view, point) => ({
+  x: view.x + point.x * view.scale,
+  y: view.y + point.y * view.scale,
+});
+
+export const toGround = (view, point) => ({
+  x: (point.x - view.x) / view.scale,
+  y: (point.y - view.y) / view.scale,
+});
+
+/** The view at this scale that shows `ground` at `page`. */
+export const viewThrough = (ground, page, scale) => ({
+  scale,
+  x: page.x - ground.x * scale,
+  y: page.y - ground.y * scale,
+});
+
+export const viewFitting = (bounds, {width, height}, margin) =>
+  viewThrough(
+    centreOf(bounds),
+    {x: width / 2, y: height / 2},
+    Math.min(
+      Math.max(width - 2 * margin.x, width / 3) / (bounds.width || 1),
+      Math.max(height - 2 * margin.y, height / 3) / (bounds.height || 1),
+    ),
+  );
+
+/** What was under `from` moves to `to`, enlarged by `factor`. */
+export const viewPinched = (view, from, to, factor) =>
+  viewThrough(
+    toGround(view, from),
+    to,
+    clamp(view.scale * factor, ...SCALE_RANGE),
+  );
+
+/** SVG path data for points in metres. */
+export const pathThrough = (view, points, isClosed = false) => {
+  let path = '';
+  for (let i = 0; i < points.length; i++) {
+    // Whole tenths: turning a long fraction into text is what costs.
+    const x = Math.round((view.x + points[i].x * view.scale) * 10) / 10;
+    const y = Math.round((view.y + points[i].y * view.scale) * 10) / 10;
+    path += `${i ? 'L' : 'M'}${x} ${y}`;
+  }
+  return isClosed && path ? `${path}Z` : path;
+};
+
+/** The part of a line on the page that can be seen, as two shares, or null. */
+export const visibleShares = (from, to, {width, height}) => {
+  let first = 0;
+  let last = 1;
+  const keepWithin = (start, end, size) => {
+    const run = end - start || 1e-9;
+    const enters = -start / run;
+    const leaves = (size - start) / run;
+    first = Math.max(first, Math.min(enters, leaves));
+    last = Math.min(last, Math.max(enters, leaves));
+  };
+  keepWithin(from.x, to.x, width);
+  keepWithin(from.y, to.y, height);
+  return first < last ? {first, last} : null;
+};

@@ -1,0 +1,66 @@
+// A sketch keeps what the tiler drew and what they typed, apart. The true
+// outline is always worked out from the two (outline.js), never stored in it.
+import {boundsOf, centreOf} from '../polygons.js';
+import {remember} from '../remember.js';
+import {distance, minus} from '../vectors.js';
+import {newFeature} from './featureKinds.js';
+
+export const DEFAULT_TILING_HEIGHT_M = 2.4;
+
+/** A corner also holds what was typed for the edge that leaves it. */
+export const newCorner = (id, {x, y}, lengthM = null) => ({
+  id,
+  x,
+  y,
+  lengthM,
+  riseM: 0,
+});
+
+export const cornersFrom = points =>
+  points.map((point, i) => newCorner(i + 1, point));
+
+const typedCornersFrom = points =>
+  points.map((point, i) =>
+    newCorner(i + 1, point, distance(point, points[(i + 1) % points.length])),
+  );
+
+export const blankFace = id => ({
+  id,
+  name: '',
+  corners: [],
+  diagonals: [],
+  features: [],
+});
+
+export const blankSketch = () => ({
+  faces: [blankFace('main')],
+  walls: [],
+  tilingHeightM: DEFAULT_TILING_HEIGHT_M,
+  nextId: 1,
+});
+
+/** The fields of a feature with these corners, which it keeps about its middle. */
+export const drawnFeatureFields = (points, toCorners = cornersFrom) => {
+  const centre = centreOf(boundsOf(points));
+  return {...centre, corners: toCorners(points.map(p => minus(p, centre)))};
+};
+
+// An area that was never sketched has exact points, so they count as typed.
+const sketchFromPoints = remember((points, cutouts) => ({
+  ...blankSketch(),
+  faces: [
+    {
+      ...blankFace('main'),
+      corners: typedCornersFrom(points),
+      features: cutouts.map((ring, i) =>
+        newFeature('drawn', i + 1, drawnFeatureFields(ring, typedCornersFrom)),
+      ),
+    },
+  ],
+  nextId: cutouts.length + 1,
+}));
+
+const NONE = [];
+
+export const sketchOf = area =>
+  area.sketch ?? sketchFromPoints(area.points ?? NONE, area.cutouts ?? NONE);

@@ -1,0 +1,73 @@
+// What can stand on a floor or sit in a wall. A feature's role says what it
+// does to the area: a cutout comes off, a marker is only drawn, a niche adds its
+// sides, and a zone takes a different tile.
+
+const kind = (name, surfaces, [widthM, depthM], rest) => ({
+  name,
+  surfaces,
+  widthM,
+  depthM,
+  role: 'cutout',
+  shape: 'box',
+  // Where it is first put: in a 'corner', on the 'floor' line, or in the 'middle'.
+  stands: 'middle',
+  // How high it hides a wall that it stands against.
+  heightM: 0,
+  // How deep its reveal or recess is.
+  returnM: 0,
+  ...rest,
+});
+
+const FLOOR = ['floor'];
+const WALL = ['wall'];
+const BOTH = ['floor', 'wall'];
+
+export const FEATURE_KINDS = {
+  bath: kind('Bath', FLOOR, [1.7, 0.7], {stands: 'corner', heightM: 0.55}),
+  tray: kind('Shower tray', FLOOR, [1.2, 0.8], {stands: 'corner'}),
+  quadrant: kind('Quadrant tray', FLOOR, [0.9, 0.9], {
+    stands: 'corner',
+    shape: 'quadrant',
+  }),
+  island: kind('Island', FLOOR, [1.8, 0.9]),
+  units: kind('Run of units', FLOOR, [2.4, 0.6], {
+    stands: 'corner',
+    heightM: 0.9,
+  }),
+  pillar: kind('Round pillar', FLOOR, [0.3, 0.3], {shape: 'round'}),
+  door: kind('Door', WALL, [0.762, 1.981], {stands: 'floor', opens: true}),
+  window: kind('Window', WALL, [0.9, 1], {opens: true}),
+  niche: kind('Niche', WALL, [0.6, 0.3], {role: 'niche', returnM: 0.09}),
+  socket: kind('Socket', WALL, [0.146, 0.086], {role: 'marker'}),
+  box: kind('Rectangle', BOTH, [0.6, 0.6], {opens: true}),
+  drawn: kind('Cut-out', BOTH, [1, 1], {shape: 'drawn', opens: true}),
+  strip: kind('Feature strip', WALL, [1, 0.1], {role: 'zone', shape: 'strip'}),
+  enclosure: kind('Shower', BOTH, [0.9, 0.9], {role: 'zone', stands: 'corner'}),
+  panel: kind('Panel', BOTH, [1, 1], {role: 'zone'}),
+  drawnZone: kind('Zone', BOTH, [1, 1], {role: 'zone', shape: 'drawn'}),
+};
+
+export const shapeOfFeature = feature => FEATURE_KINDS[feature.kind].shape;
+
+export const newFeature = (kindName, id, fields) => {
+  const {name, role, widthM, depthM, heightM, returnM} =
+    FEATURE_KINDS[kindName];
+  return {
+    id,
+    kind: kindName,
+    name,
+    role,
+    x: 0,
+    y: 0,
+    turn: 0,
+    widthM,
+    depthM,
+    heightM,
+    returnM,
+    hasSill: true,
+    zoneId: role === 'zone' ? `zone-${id}` : null,
+    corners: null,
+    holds: [],
+    ...fields,
+  };
+};

@@ -1,0 +1,108 @@
+// Splits an area into the parts that each take one choice of tile.
+import {netAreaOf, regionOf, regionWithin, total} from '../clipping.js';
+import {roundArea, roundLength} from '../measureArea.js';
+import {
+  boundsOf,
+  boundsOverlap,
+  rectanglePoints,
+  ringContains,
+  ringLengthOf,
+} from '../polygons.js';
+import {remember} from '../remember.js';
+import {sketchOf} from './blank.js';
+import {facesOf} from './faces.js';
+
+const baseZoneOf = face =>
+  face.floorEdge ? {zoneId: 'walls', name: 'Walls'} : {zoneId: 'main'};
+
+const partOf = (zone, face, fields) => ({
+  zone: {...zone, surface: face.surface},
+  trimM: 0,
+  face: {name: face.name, drawingId: face.id, isReturn: false, ...fields},
+});
+
+// Where zones overlap, the one that was added last has the floor.
+const patchParts = (face, patches) =>
+  patches.flatMap((patch, i) => {
+    const covers = [
+      ...face.cutouts,
+      ...patches.slice(i + 1).map(later => later.points),
+    ];
+    return regionWithin(regionOf([patch.points]), regionOf([face.points])).map(
+      (points, k) =>
+        partOf(patch, face, {
+          id: `${face.id}.${patch.id}.${k}`,
+          points,
+          cutouts: covers.filter(ring =>
+            boundsOverlap(boundsOf(ring), boundsOf(points)),
+          ),
+        }),
+    );
+  });
+
+// A reveal's sides are laid out as one strip, tiled like the wall about it.
+const returnParts = (face, patches) =>
+  face.returns.map(({feature, name, lengthM}) => ({
+    ...partOf(
+      patches.filter(patch => ringContains(patch.points, feature)).pop() ??
+        baseZoneOf(face),
+      face,
+      {
+        id: `${face.id}.${feature.id}.return`,
+        name,
+        isReturn: true,
+        points: rectanglePoints(lengthM, feature.returnM),
+        cutouts: [],
+      },
+    ),
+    trimM: lengthM,
+  }));
+
+const partsOf = face => {
+  const patches = face.features.filter(feature => feature.role === 'zone');
+  return [
+    partOf(baseZoneOf(face), face, {
+      id: face.id,
+      points: face.points.map(({x, y}) => ({x, y})),
+      cutouts: [...face.cutouts, ...patches.map(patch => patch.points)],
+    }),
+    ...patchParts(face, patches),
+    ...returnParts(face, patches),
+  ];
+};
+
+const zoneFrom = (id, name, surface, parts) => {
+  const faces = parts.map(part => part.face);
+  const flat = faces.filter(face => !face.isReturn);
+  return {
+    id,
+    name,
+    surface,
+    // A room's walls are summed, and then rounded once.
+    areaM2: roundArea(total(faces.map(netAreaOf))),
+    perimeterM: roundLength(total(flat.map(face => ringLengthOf(face.points)))),
+    trimM: roundLength(total(parts.map(part => part.trimM))),
+    faces: [...flat, ...faces.filter(face => face.isReturn)],
+  };
+};
+
+const zonesOfSketch = remember((sketch, surface) => {
+  const faces = facesOf({sketch, surface});
+  const parts = faces.filter(face => !face.fault).flatMap(partsOf);
+  const several = faces.length > 1 ? 'Walls' : 'Wall';
+  const mainName = surface === 'wall' ? several : 'Floor';
+  const ids = new Set(['main', ...parts.map(part => part.zone.zoneId)]);
+  return [...ids].map(id => {
+    const own = parts.filter(part => part.zone.zoneId === id);
+    const zone = id === 'main' ? {name: mainName, surface} : own[0].zone;
+    return zoneFrom(id, zone.name, zone.surface, own);
+  });
+});
+
+/**
+ * `[{id, name, surface, areaM2, perimeterM, trimM, faces}]`: 'main' first, and
+ * 'walls' for those raised from a floor. A face is `{id, name, points, cutouts,
+ * drawingId, isReturn}`, in the coordinates of the drawing that it lies on.
+ */
+export const zonesOf = area =>
+  zonesOfSketch(sketchOf(area), area.surface ?? 'floor');

@@ -64,6 +64,14 @@ module.exports = {
         'react-native/no-color-literals': 'error',
       },
     },
+    {
+      files: ['src/**/*.test.js', 'src/testing/**'],
+      env: {jest: true, node: true},
+      rules: {
+        'no-restricted-imports': 'off',
+        '@react-native/no-deep-imports': 'off',
+      },
+    },
     {files: ['src/native/**'], rules: forbid(server, iconBarrel)},
     {
       files: ['**/*.web.js', 'web/**', 'e2e/**', 'bench/**'],

@@ -1,5 +1,5 @@
 // The phone's viewfinder. Mount it once `askForCamera()` has given true.
-import {useImperativeHandle, useRef} from 'react';
+import {Suspense, useImperativeHandle, useRef} from 'react';
 import {PermissionsAndroid, Platform, TurboModuleRegistry} from 'react-native';
 import {ImageManipulator, SaveFormat} from 'expo-image-manipulator';
 import {Camera, CameraType} from 'react-native-camera-kit';
@@ -43,12 +43,16 @@ export const CameraView = ({ref, style, maxSide = MAX_SIDE}) => {
   useImperativeHandle(ref, () => ({
     capture: async () => scaleDown(await camera.current.capture(), maxSide),
   }));
+  // camera-kit loads lazily, and writes to its props. Those are frozen in a debug build unless
+  // there is a `ref`, for which React makes a copy, so the `ref` must stay.
   return (
-    <Camera
-      ref={camera}
-      style={style}
-      cameraType={CameraType.Back}
-      resizeMode="contain"
-    />
+    <Suspense>
+      <Camera
+        ref={camera}
+        style={style}
+        cameraType={CameraType.Back}
+        resizeMode="contain"
+      />
+    </Suspense>
   );
 };

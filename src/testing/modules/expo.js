@@ -1,0 +1,16 @@
+// The little of Expo's runtime that its libraries ask for: mainly the way to their native sides.
+import {FileSystem} from './fileSystem';
+import {ExpoImageManipulator} from './pictures';
+import {ExpoLocation} from './system';
+
+const linked = {ExpoImageManipulator, ExpoLocation, FileSystem};
+
+export const requireNativeModule = name => {
+  if (!linked[name]) {
+    throw new Error(`Cannot find native module '${name}'`);
+  }
+  return linked[name];
+};
+
+export {Platform} from 'react-native';
+export const createPermissionHook = () => {};

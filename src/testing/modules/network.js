@@ -1,0 +1,130 @@
+// The native side of React Native's XMLHttpRequest, which makes real requests to the test server.
+import {Blob, Buffer} from 'node:buffer';
+import {readFileSync} from 'node:fs';
+import {fileURLToPath} from 'node:url';
+import {DeviceEventEmitter, Platform} from 'react-native';
+import {device} from '../device';
+
+// Node's own, taken before React Native's replace them.
+const {fetch, FormData} = global;
+
+const underWay = new Map();
+let lastId = 0;
+
+export const abortRequests = () => underWay.forEach(request => request.abort());
+
+const formOf = parts => {
+  const form = new FormData();
+  for (const {fieldName, string, uri, name, type} of parts) {
+    if (string !== undefined) {
+      form.append(fieldName, string);
+    } else if (uri && (type || Platform.OS === 'ios')) {
+      form.append(
+        fieldName,
+        new Blob([readFileSync(fileURLToPath(uri))], {type}),
+        name,
+      );
+    } else {
+      throw new Error(
+        'A binary FormData part needs a uri and a content-type header.',
+      );
+    }
+  }
+  return form;
+};
+
+const requestOf = ({method, headers, data}) => {
+  const {'content-type': type, ...others} = headers;
+  if (Platform.OS === 'android' && !type && (data.string || data.base64)) {
+    throw new Error('Payload is set but no content-type header specified');
+  }
+  if (!data.formData) {
+    return {
+      method,
+      headers,
+      body: data.base64 ? Buffer.from(data.base64, 'base64') : data.string,
+    };
+  }
+  if (Platform.OS === 'android' && type && !type.startsWith('multipart/')) {
+    throw new Error(`multipart != ${type}`);
+  }
+  return {method, headers: others, body: formOf(data.formData)};
+};
+
+const perform = async (id, query) => {
+  const request = new AbortController();
+  const emit = (event, ...values) =>
+    request.signal.aborted || DeviceEventEmitter.emit(event, [id, ...values]);
+  underWay.set(id, request);
+  // An answer never comes before the request has been given its id.
+  await null;
+  try {
+    if (
+      !device.isConnected ||
+      new URL(query.url).origin !== process.env.TEST_SERVER_URL
+    ) {
+      throw new Error('The network cannot be reached.');
+    }
+    const reply = await fetch(query.url, {
+      ...requestOf(query),
+      signal: request.signal,
+    });
+    const bytes = Buffer.from(await reply.arrayBuffer());
+    emit(
+      'didReceiveNetworkResponse',
+      reply.status,
+      Object.fromEntries(reply.headers),
+      reply.url,
+    );
+    emit(
+      'didReceiveNetworkData',
+      bytes.toString(query.responseType === 'base64' ? 'base64' : 'utf8'),
+    );
+    emit('didCompleteNetworkResponse', '', false);
+  } catch (error) {
+    emit('didCompleteNetworkResponse', error.message, false);
+  } finally {
+    underWay.delete(id);
+  }
+};
+
+const sendRequest = {
+  ios: (query, giveId) => {
+    giveId(++lastId);
+    perform(lastId, query);
+  },
+  android: (method, url, id, headers, data, responseType) => {
+    perform(id, {
+      method,
+      url,
+      headers: Object.fromEntries(headers),
+      data,
+      responseType,
+    });
+  },
+};
+
+const listening = {addListener: () => {}, removeListeners: () => {}};
+
+export const Networking = {
+  ...listening,
+  sendRequest: (...request) => sendRequest[Platform.OS](...request),
+  abortRequest: id => underWay.get(id)?.abort(),
+};
+
+const connection = () => ({
+  type: device.isConnected ? 'wifi' : 'none',
+  isConnected: device.isConnected,
+  details: null,
+});
+
+export const RNCNetInfo = {
+  ...listening,
+  configure: () => {},
+  getCurrentState: async () => connection(),
+};
+
+export const changeConnection = isConnected => {
+  device.isConnected = isConnected;
+  DeviceEventEmitter.emit('netInfo.networkStatusDidChange', connection());
+};

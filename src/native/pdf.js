@@ -1,6 +1,6 @@
 // Prints a document's HTML to a PDF on the phone itself, so it needs no signal.
 import {generatePDF} from 'react-native-html-to-pdf';
-import {fileNameOf} from './fileName';
+import {fileNameOf} from '~core';
 import {shareableFrom} from './shareable';
 import {withinTime} from './withinTime';
 

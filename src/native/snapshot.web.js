@@ -1,5 +1,5 @@
 // A picture of a mounted view, redrawn on a canvas.
-import {fileNameOf} from './fileName';
+import {fileNameOf} from '~core';
 import {JPEG_QUALITY} from './pictures';
 
 export const captureView = async (

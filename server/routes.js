@@ -3,6 +3,7 @@ import {magicLinkRoutes} from './accounts/magicLinkRoutes.js';
 import {signInRoutes} from './accounts/signInRoutes.js';
 import {serviceRoutes} from './http/serviceRoutes.js';
 import {webAppRoutes} from './http/webApp.js';
+import {printingRoutes} from './printing/printingRoutes.js';
 import {photoRoutes} from './photos/photoRoutes.js';
 import {syncRoutes} from './sync/syncRoutes.js';
 
@@ -12,5 +13,6 @@ export const routeGroups = [
   magicLinkRoutes,
   syncRoutes,
   photoRoutes,
+  printingRoutes,
   webAppRoutes,
 ];

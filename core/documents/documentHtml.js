@@ -14,8 +14,9 @@ import {
   signingBlocks,
   signOffBlocks,
 } from './sections/closing.js';
+import {extrasBlocks} from './sections/extras.js';
 import {partiesBlocks} from './sections/parties.js';
-import {extrasBlocks, priceBlocks} from './sections/price.js';
+import {priceBlocks} from './sections/price.js';
 import {headedProse, SECTION_SPACE} from './sections/prose.js';
 
 const slotBlocks = slot => (slot ? [{slot, space: SECTION_SPACE}] : []);

@@ -4,3 +4,4 @@ export {LAYOUTS as DOCUMENT_LAYOUTS} from './layouts/index.js';
 export {markup, ownMarkup} from './markup.js';
 export {PAPERS} from './page/paper.js';
 export {brandPalette, contrastBetween, parseColour} from './palette.js';
+export {printableFor, PRINTED_TYPES} from './printables.js';

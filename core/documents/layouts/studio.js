@@ -8,19 +8,19 @@ const RAIL = 196;
 const RAIL_PAD = 20;
 const RAIL_TEXT = RAIL - 2 * RAIL_PAD;
 const MARGINS = {left: EDGE + RAIL + 30, right: 46};
+const RAIL_INSET = RAIL_PAD + 4;
 
-const identity = (head, isFirst) =>
-  stack(
-    [
-      head.logo && isFirst
-        ? logoOf(head, {width: RAIL_TEXT, height: 104})
-        : monogramOf(head, {fill: 'brand', ink: 'onBrand'}),
-      text('heading', head.name, {pad: [6, 0, 0, 0]}),
-      isFirst && text('small', head.address, {ink: 'muted'}),
-      isFirst && text('small', head.contact, {ink: 'muted'}),
-    ],
-    {gap: 8},
-  );
+const markOf = (head, isFirst) => [
+  head.logo && isFirst
+    ? logoOf(head, {width: RAIL_TEXT, height: 104})
+    : monogramOf(head, {fill: 'brand', ink: 'onBrand'}),
+  text('heading', head.name, {pad: [6, 0, 0, 0]}),
+];
+
+const contactOf = head => [
+  text('small', head.address, {ink: 'muted'}),
+  text('small', head.contact, {ink: 'muted'}),
+];
 
 const factsOf = head =>
   head.facts.map(({label, value}) => labelled(label, [text('body', value)]));
@@ -39,6 +39,22 @@ const titleOf = head =>
     text('heading', head.number, {ink: 'accent'}),
   ]);
 
+const railOf = (paper, upper, lower) => {
+  const [top, bottom] = [stack(upper, {gap: 8}), stack(lower, {gap: 10})];
+  const used = setBox(stack([top, bottom]), RAIL_TEXT).height;
+  return {top, bottom, spare: paper.height - 2 * (EDGE + RAIL_INSET) - used};
+};
+
+/** A letterhead too long for the side column leaves its contact lines to the main one. */
+const firstRailOf = (head, paper) => {
+  const lower = [...factsOf(head), headlineOf(head)];
+  const mark = markOf(head, true);
+  const whole = railOf(paper, [...mark, ...contactOf(head)], lower);
+  return whole.spare >= RAIL_PAD
+    ? {...whole, spilled: []}
+    : {...railOf(paper, mark, lower), spilled: contactOf(head)};
+};
+
 export const studio = {
   label: 'Studio',
   summary: 'Your details in a tinted side column, like an architect’s.',
@@ -56,12 +72,15 @@ export const studio = {
 
   opening: (head, paper) =>
     paper
-      ? stack([titleOf(head)], {pad: [42, MARGINS.right, 26, MARGINS.left]})
+      ? stack([titleOf(head), ...firstRailOf(head, paper).spilled], {
+          gap: 8,
+          pad: [42, MARGINS.right, 26, MARGINS.left],
+        })
       : stack(
           [
             stack(
               [
-                identity(head, true),
+                stack([...markOf(head, true), ...contactOf(head)], {gap: 8}),
                 row(factsOf(head), {gap: 12, wrapAt: 130}),
                 headlineOf(head),
               ],
@@ -72,24 +91,20 @@ export const studio = {
           {gap: 24, pad: [12, 12, 20, 12]},
         ),
 
-  runningHead: () => blank(EDGE + RAIL_PAD + 4),
+  runningHead: () => blank(EDGE + RAIL_INSET),
 
   rail: (head, paper, isFirst) => {
-    const top = identity(head, isFirst);
-    const bottom = stack(
-      isFirst
-        ? [...factsOf(head), headlineOf(head)]
-        : [text('label', head.reference, {ink: 'accent'})],
-      {gap: 10},
-    );
-    const used = setBox(stack([top, bottom]), RAIL_TEXT).height;
-    const spare = paper.height - 2 * (EDGE + RAIL_PAD + 4) - used;
+    const {top, bottom, spare} = isFirst
+      ? firstRailOf(head, paper)
+      : railOf(paper, markOf(head), [
+          text('label', head.reference, {ink: 'accent'}),
+        ]);
     return stack(
       [
-        stack([top, blank(Math.max(spare, 0)), bottom], {
+        stack([top, blank(spare), bottom], {
           fill: 'tint',
           radius: 12,
-          pad: [RAIL_PAD + 4, RAIL_PAD, RAIL_PAD + 4, RAIL_PAD],
+          pad: [RAIL_INSET, RAIL_PAD, RAIL_INSET, RAIL_PAD],
         }),
       ],
       {width: EDGE + RAIL, pad: [EDGE, 0, 0, EDGE]},

@@ -1,6 +1,7 @@
-// Deals blocks onto pages. A block is `{box, space, keep, carry, splits}`:
+// Deals blocks onto pages. A block is `{box, space, keep, clings, carry, splits}`:
 //   space   the gap above it, dropped at the top of a page
 //   keep    it stays on the same page as the block after it
+//   clings  it stays on the same page as the block before it
 //   carry   boxes to repeat above it if it starts a page, such as table headings
 //   splits  its text may run on to the next page
 import {breakLines} from '../type/measure.js';
@@ -21,14 +22,15 @@ const linesOf = (block, width) => {
 
 /** The runs of blocks that want to share a page. */
 const runsOf = blocks => {
-  const runs = [[]];
-  for (const block of blocks) {
-    runs[runs.length - 1].push(block);
-    if (!block.keep) {
-      runs.push([]);
+  const runs = [];
+  blocks.forEach((block, at) => {
+    if (at > 0 && (block.clings || blocks[at - 1].keep)) {
+      runs[runs.length - 1].push(block);
+    } else {
+      runs.push([block]);
     }
-  }
-  return runs.filter(run => run.length > 0);
+  });
+  return runs;
 };
 
 const heightOf = run =>
@@ -36,11 +38,11 @@ const heightOf = run =>
 
 /** Gives each page's `{space, content}` pieces. */
 export const paginate = (blocks, {width, firstRoom, laterRoom}) => {
-  const set = ({box, space = 0, keep, carry = []}) => ({
+  const set = ({box, ...block}) => ({
+    space: 0,
+    carry: [],
+    ...block,
     ...setBox(box, width),
-    space,
-    keep,
-    carry,
   });
   const pages = [[]];
   let room = firstRoom;

@@ -5,7 +5,7 @@ import {inOneLine} from '../layouts/parts.js';
 import {markup} from '../markup.js';
 import {blank, figure, row, stack, text} from '../page/boxes.js';
 import {tidyLines} from '../type/measure.js';
-import {headingBlock, panelOf, proseBlocks, SECTION_SPACE} from './prose.js';
+import {headingBlock, panelOf, SECTION_SPACE} from './prose.js';
 
 const QR_SIZE = 104;
 
@@ -62,7 +62,7 @@ const linkPanel = ({document, link}, {layout}) =>
 
 export const linkBlocks = (printable, setting) =>
   setting.paper && printable.linkIsPublic && /^https?:\/\//.test(printable.link)
-    ? [{box: linkPanel(printable, setting), space: 16}]
+    ? [{box: linkPanel(printable, setting), space: 16, clings: true}]
     : [];
 
 export const signingBlocks = ({document}, {layout}) => {
@@ -110,5 +110,7 @@ export const panelBlocks = ({panels = []}, {layout}) =>
     space: SECTION_SPACE,
   }));
 
-export const signOffBlocks = ({document}) =>
-  proseBlocks('body', tidyLines(document.business.signOff, 6), SECTION_SPACE);
+export const signOffBlocks = ({document}) => {
+  const box = text('body', tidyLines(document.business.signOff, 6));
+  return box ? [{box, space: SECTION_SPACE, clings: true}] : [];
+};

@@ -9,7 +9,7 @@ const TOTALS_WIDTH = 290;
 // Statements sit beside the totals where the column and their length allow.
 const BESIDE = {leastWidth: 600, mostCharacters: 360};
 
-const withTotal = line => ({...line, lineTotal: lineTotalOf(line)});
+export const withTotal = line => ({...line, lineTotal: lineTotalOf(line)});
 
 const roomsOf = lines => {
   const byRoom = new Map();
@@ -29,7 +29,7 @@ const roomsOf = lines => {
     .sort((one, other) => !one.name - !other.name);
 };
 
-const figureKeysOf = ({type, business, detail = 'lines'}) => {
+export const figureKeysOf = ({type, business, detail = 'lines'}) => {
   if (detail !== 'lines') {
     return detail === 'rooms' ? ['amount'] : [];
   }
@@ -66,13 +66,10 @@ const tableBlocks = (lines, document, setting) => {
     return heading ? [heading, ...rows] : rows;
   };
 
-  const blocks = [
+  return [
     {box: table.head, space: 8, keep: true},
     ...rooms.flatMap(roomBlocks),
   ];
-  // The last row goes wherever the totals go, so that they never stand alone.
-  blocks[blocks.length - 1].keep = true;
-  return blocks;
 };
 
 const totalsOf = ({totalRows, document}, {layout}) =>
@@ -115,10 +112,15 @@ const totalsBlocks = (printable, setting) => {
     pad: [3, 0, 0, layout.inset],
   });
   return [
-    {box: paper ? row([beside, totals], {gap: 36}) : totals, space: 8},
+    // The totals take the last line with them, so that they never stand alone.
+    {
+      box: paper ? row([beside, totals], {gap: 36}) : totals,
+      space: 8,
+      clings: true,
+    },
     ...(isBeside || statements.length === 0
       ? []
-      : [{box: panelOf(layout, statements), space: 14}]),
+      : [{box: panelOf(layout, statements), space: 14, clings: true}]),
   ];
 };
 
@@ -135,46 +137,5 @@ export const priceBlocks = (printable, setting) => {
     ...heading,
     ...(lines.length > 0 ? tableBlocks(lines, document, setting) : []),
     ...totalsBlocks(printable, setting),
-  ];
-};
-
-export const extrasBlocks = ({document}, setting) => {
-  const all = document.lines ?? [];
-  const extras = all.filter(line => line.optional).map(withTotal);
-  if (extras.length === 0) {
-    return [];
-  }
-  const isItemised = document.detail === 'lines';
-  const table = lineTableOf(
-    {lines: extras, keys: isItemised ? figureKeysOf(document) : ['amount']},
-    document,
-    setting,
-  );
-  const noteOn = ({replaces = []}) => {
-    const replaced = all.filter(
-      line => !line.optional && replaces.includes(line.id),
-    );
-    if (replaced.length === 0) {
-      return null;
-    }
-    const names =
-      replaced.length > 3
-        ? `${replaced.length} of the lines above`
-        : replaced.map(line => tidyLines(line.description, 1)).join('; ');
-    const saved = sumOf(replaced.map(lineTotalOf));
-    return `In place of ${names}, so ${formatMoney(saved, document.currency)} comes off.`;
-  };
-  const vat = document.vatRate > 0 ? ' Prices are before VAT.' : '';
-  return [
-    headingBlock(setting.layout, 'Optional extras'),
-    {
-      box: text('body', `Yours to take or leave, and not in the total.${vat}`),
-      space: 4,
-      keep: true,
-    },
-    {box: table.head, space: 8, keep: true},
-    ...extras
-      .flatMap(line => table.lineRows(line, {note: noteOn(line)}))
-      .map(box => ({box, carry: [table.head]})),
   ];
 };

@@ -1,0 +1,14 @@
+import {
+  EXAMPLE_CUSTOMER,
+  FERN_TILING,
+  JOB_A_QUOTE,
+} from '../../../core/documents/testing/jobA.js';
+
+/** Gives a signed-in client's business the worked bathroom, as a draft quote. */
+export const seedJobA = async client => {
+  await client.change('business', client.businessId, FERN_TILING);
+  const customerId = await client.add('customer', EXAMPLE_CUSTOMER);
+  const jobId = await client.add('job', {customerId, title: 'Family bathroom'});
+  const quoteId = await client.add('quote', {jobId, ...JOB_A_QUOTE});
+  return {customerId, jobId, quoteId};
+};

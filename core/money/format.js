@@ -45,3 +45,21 @@ export const formatCount = (qty, unit) =>
   unit && unit !== 'each'
     ? `${formatQuantity(qty, unit)} ${formatUnit(unit, qty)}`
     : formatQuantity(qty);
+
+const M2_SPELLINGS = /^(m2|m²|sq\.? ?m|square metres?)$/;
+
+/** The unit that typed text means, so that "boxes" and "box" are one unit. */
+export const unitFromText = text => {
+  const typed = text.trim().toLowerCase();
+  const [known] =
+    [...UNIT_WORDS].find(([, words]) => words.includes(typed)) ?? [];
+  return M2_SPELLINGS.test(typed) ? 'm2' : (known ?? text.trim());
+};
+
+/** "£", for the front of a price field. */
+export const currencySignOf = currency =>
+  formatMoney(0, currency).replace(/[\d.\s]/g, '');
+
+/** "£45.00 per m²" or "£8.50 each". */
+export const formatRate = ({unitPrice, unit}, currency) =>
+  `${formatMoney(unitPrice, currency)} ${unit === 'each' ? unit : `per ${formatUnit(unit)}`}`;

@@ -1,6 +1,6 @@
 // The choices behind a take-off, as they are made, remembered and reused.
 import * as z from 'zod';
-import {recordIn, recordsIn} from '../records/books.js';
+import {recordIn} from '../records/books.js';
 import {choiceFields} from '../records/choiceFields.js';
 import {PATTERN_WASTE, USUAL} from './figures.js';
 import {productOfMaterial, productOfRate} from './products.js';
@@ -12,18 +12,14 @@ export const NO_CHOICES = choicesSchema.parse({});
 /** Just the choices, with their defaults, from a take-off or a combination. */
 export const choicesOf = record => choicesSchema.parse(record);
 
+const isListed = record => !record.archived;
+
 /** Everything in Materials & Rates that can be chosen today, by name. */
-export const listedProductsIn = books =>
+export const listedProductsOf = (materials, labourRates) =>
   [
-    ['labourRate', productOfRate],
-    ['material', productOfMaterial],
-  ]
-    .flatMap(([type, productOf]) =>
-      recordsIn(books, type)
-        .filter(record => !record.archived)
-        .map(productOf),
-    )
-    .sort((a, b) => (a.name.toLowerCase() < b.name.toLowerCase() ? -1 : 1));
+    ...labourRates.filter(isListed).map(productOfRate),
+    ...materials.filter(isListed).map(productOfMaterial),
+  ].sort((a, b) => (a.name.toLowerCase() < b.name.toLowerCase() ? -1 : 1));
 
 /** Another tile keeps the joint and pattern, but its set-out starts afresh. */
 export const withTile = (choices, tile) => ({

@@ -5,3 +5,15 @@ export * from './choices.js';
 export * from './products.js';
 export * from './shoppingList.js';
 export * from './starterList.js';
+export * from './jobZones.js';
+export * from './lines/editing.js';
+export {
+  draftLinesOf,
+  followLines,
+  isTopUp,
+  remeasuredIn,
+} from './lines/follow.js';
+export * from './lines/listPrices.js';
+export * from './lines/margin.js';
+export {calculatorLine, productLine, zoneLine} from './lines/newLines.js';
+export * from './priceTakeOff.js';

@@ -1,18 +1,26 @@
 // A job's measurements, as the zones that can each be priced.
-import {zonesOf} from '../geometry/index.js';
+import {zonesOf} from '../geometry/sketch/zones.js';
 import {perFile} from '../records/books.js';
 
-const placedZonesOf = perFile(area =>
-  zonesOf(area).map(zone => ({
-    ...zone,
-    areaId: area.id,
-    room: area.room || area.name,
-  })),
-);
+const placedZonesOf = perFile(area => {
+  // A sketch that is unfinished or crossed has no faces, and nothing to price.
+  const zones = zonesOf(area).filter(zone => zone.faces.length > 0);
+  const room = area.room || area.name;
+  return zones.map(zone => {
+    const names = [area.name, zones.length > 1 && zone.name].filter(Boolean);
+    return {
+      ...zone,
+      areaId: area.id,
+      room,
+      label: names.join(': ') || zone.name,
+      placeInRoom: names.filter(name => name !== room).join(', '),
+    };
+  });
+});
 
 const zonesOfAreas = perFile(areas => areas.flatMap(placedZonesOf));
 
-/** Every zone of every area, each with its `areaId` and `room`. */
+/** Every zone of every area, each with its `areaId`, `room` and a `label` to show. */
 export const jobZonesOf = file => zonesOfAreas(file.areas);
 
 export const zoneAt = (file, {areaId, zoneId}) =>

@@ -18,6 +18,7 @@ const workAmount = (product, {areaM2}) =>
 const amountsOf = (takeOff, zone) => {
   const {tile, tiling, adhesive, grout, leveller, trim, labour} = takeOff;
   const {areaM2} = zone;
+  const edgeM = trim?.edgeM ?? zone.trimM;
   const laid = tile &&
     tiling && {...tile, ...tiling, areaM2, wastePercent: takeOff.wastePercent};
   return [
@@ -28,7 +29,7 @@ const amountsOf = (takeOff, zone) => {
     leveller && [leveller, levellerKgFor({...leveller, areaM2})],
     adhesive && [adhesive, adhesiveKgFor({...adhesive, areaM2})],
     grout && laid && [grout, groutKgFor({...laid, density: grout.density})],
-    trim && [trim, trim.edgeM ?? zone.trimM],
+    trim && edgeM > 0 && [trim, edgeM],
   ].filter(Boolean);
 };
 

@@ -2,7 +2,7 @@
 import {businessIn, jobFileIn, recordIn} from '../records/books.js';
 import {isSent} from '../records/draftType.js';
 import {firstProblem} from '../records/fields.js';
-import {draftLinesOf} from '../takeoff/draftLines.js';
+import {draftLinesOf} from '../takeoff/lines/follow.js';
 import {DOCUMENT_TYPES} from './documentTypes.js';
 
 /** Checks a document's content and prices it afresh: `{document}` or `{problem}`. */

@@ -1,13 +1,5 @@
 // What the tiler does to a draft's lines, each as the patches to save.
 import {lineTotalOf, sumOf} from '../../money/index.js';
-import {recordIn} from '../../records/books.js';
-import {
-  perPack,
-  productOfMaterial,
-  productOfRate,
-  soldUnitOf,
-  packOf,
-} from '../products.js';
 import {isMeasured, isTopUp} from './follow.js';
 
 /** Rooms in the order of their first line, then the lines that belong to no room. */
@@ -49,44 +41,6 @@ export const asMeasured = ({line, measuredQty}) => ({
   id: line.id,
   qty: measuredQty,
   source: {...line.source, fixedQty: false},
-});
-
-export const hasOwnPrice = ({source, unitPrice}) =>
-  (source?.listPrice ?? unitPrice) !== unitPrice;
-
-/** Today's `{unitPrice, cost}` for a line from Materials & Rates, or null if it is no longer listed so. */
-export const listedPriceOf = (books, line) => {
-  const material = recordIn(books, 'material', line.sourceId);
-  const listed = material ?? recordIn(books, 'labourRate', line.sourceId);
-  if (!listed || listed.archived || line.customerSupplies) {
-    return null;
-  }
-  const product = material ? productOfMaterial(listed) : productOfRate(listed);
-  const pack = packOf(product);
-  // A price for another size of box or bag says nothing about this line.
-  if (
-    line.source?.listPrice == null ||
-    pack?.detail !== line.source.pack?.detail
-  ) {
-    return null;
-  }
-  const {unitPrice, cost} = product;
-  if (soldUnitOf(product) === line.unit) {
-    return {unitPrice, cost};
-  }
-  return pack?.unit === line.unit
-    ? {
-        unitPrice: perPack(product, unitPrice),
-        cost: cost === null ? null : perPack(product, cost),
-      }
-    : null;
-};
-
-export const atListedPrice = (line, {unitPrice, cost}) => ({
-  id: line.id,
-  unitPrice,
-  cost,
-  source: {...line.source, listPrice: unitPrice},
 });
 
 /** Swaps a line with the one above (-1) or below (1) it in its room; none at either end. */

@@ -9,7 +9,10 @@ const hasNoCost = line => line.category === 'material' && line.cost === null;
  */
 export const marginOf = (lines, discount) => {
   const counted = lines.filter(line => !line.optional);
-  const {subtotal, discountAmount} = priceLines({lines: counted, discount});
+  const {linesTotal, subtotal, discountAmount} = priceLines({
+    lines: counted,
+    discount,
+  });
   const cost = sumOf(
     counted.map(line =>
       lineTotalOf({
@@ -20,6 +23,7 @@ export const marginOf = (lines, discount) => {
   );
   const margin = less(subtotal, cost);
   return {
+    linesTotal,
     discountAmount,
     cost,
     margin,

@@ -5,8 +5,11 @@ import {packOf, perPack, soldUnitOf} from '../products.js';
 
 const placeOf = zone => ({areaId: zone.areaId, zoneId: zone.id});
 
-const describedIn = (name, zone) =>
-  zone.name && zone.name !== zone.room ? `${name}: ${zone.name}` : name;
+// "Wall tiling" already says that it is for the walls.
+const describedIn = (name, {placeInRoom}) =>
+  name.toLowerCase().includes(placeInRoom.toLowerCase().replace(/s$/, ''))
+    ? name
+    : `${name} (${placeInRoom})`;
 
 /** A saved material or rate at a typed quantity. */
 export const productLine = (product, qty = 1) => ({

@@ -1,2 +1,0 @@
-/** A draft's lines as they stand. */
-export const draftLinesOf = (books, draft) => draft.lines;

@@ -1,0 +1,66 @@
+// A line's price beside Materials & Rates. The list never moves a line; it only offers.
+import {MAX_NAME_LENGTH} from '../../records/fields.js';
+import {MATERIAL_KINDS, packOf, perPack, soldUnitOf} from '../products.js';
+
+export const hasOwnPrice = ({source, unitPrice}) =>
+  (source?.listPrice ?? unitPrice) !== unitPrice;
+
+/** Today's `{unitPrice, cost}` of the line's listed `product`, or null where there is none to offer. */
+export const listedPriceOf = (line, product) => {
+  if (!product || line.customerSupplies || line.source?.listPrice == null) {
+    return null;
+  }
+  const pack = packOf(product);
+  // A price for another size of box or bag says nothing about this line.
+  if (pack?.detail !== line.source.pack?.detail) {
+    return null;
+  }
+  const {unitPrice, cost} = product;
+  if (soldUnitOf(product) === line.unit) {
+    return {unitPrice, cost};
+  }
+  return pack?.unit === line.unit
+    ? {
+        unitPrice: perPack(product, unitPrice),
+        cost: cost === null ? null : perPack(product, cost),
+      }
+    : null;
+};
+
+export const atListedPrice = (line, {unitPrice, cost}) => ({
+  id: line.id,
+  unitPrice,
+  cost,
+  source: {...line.source, listPrice: unitPrice},
+});
+
+const BASIS_OF_UNIT = new Map([
+  ['m2', 'per_m2'],
+  ['day', 'per_day'],
+]);
+
+/** The edit that saves a typed line as a material, or labour as a rate. */
+export const listingEdit = (line, recordId) => {
+  const {description, unit, unitPrice, cost, category} = line;
+  const name = description.slice(0, MAX_NAME_LENGTH);
+  return category === 'labour'
+    ? {
+        type: 'labourRate',
+        recordId,
+        fields: {
+          name,
+          basis: BASIS_OF_UNIT.get(unit) ?? 'fixed',
+          price: unitPrice,
+        },
+      }
+    : {
+        type: 'material',
+        recordId,
+        fields: {
+          name,
+          unit: MATERIAL_KINDS.other.units.includes(unit) ? unit : 'each',
+          unitPrice,
+          cost,
+        },
+      };
+};

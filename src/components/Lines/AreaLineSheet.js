@@ -1,0 +1,72 @@
+// Adds a measured area at a rate per m². The line follows the area from then on.
+import {useNavigation} from '@react-navigation/native';
+import Ruler from 'lucide-react-native/icons/ruler';
+import {
+  ActionButton,
+  Field,
+  NothingYet,
+  Sheet,
+  useFieldValues,
+  useFields,
+} from '~components/Common';
+import {ProductField} from '~components/Materials/ProductField';
+import {areaLineFields, zoneOption} from '~config/lineFields';
+import {jobZonesOf, zoneLine} from '~core';
+import {useJobFile} from '~hooks/useBooks';
+import {LineTotal} from './LineTotal';
+
+const isByArea = product => product.unit === 'm2';
+
+export const AreaLineSheet = ({type, jobId, editor, currency, onClose}) => {
+  const navigation = useNavigation();
+  const zones = jobZonesOf(useJobFile(jobId));
+  const options = zones.map(zoneOption);
+  const form = useFields(areaLineFields, {values: {place: options[0]?.value}});
+  const {place, product} = useFieldValues(form).values;
+  const zone = zones[options.findIndex(option => option.value === place)];
+  const line = zone && product && zoneLine(product, zone);
+
+  const leaveFor = (route, params) => () => {
+    onClose();
+    navigation.navigate(route, {jobId, ...params});
+  };
+  const add = form.submit(async () => (await editor.add(line)) && onClose());
+
+  return (
+    <Sheet
+      title="Area × rate"
+      onClose={onClose}
+      footer={zone && <ActionButton label="Add line" onPress={add} />}>
+      {zones.length > 0 ? (
+        <>
+          <Field form={form} name="place" options={options} />
+          <Field
+            form={form}
+            name="product"
+            as={ProductField}
+            accepts={isByArea}
+            adds="labour"
+          />
+          <LineTotal {...{line, currency}} />
+          {type === 'quote' && zone && (
+            <ActionButton
+              kind="quiet"
+              label="Price it with tiles, adhesive and grout"
+              onPress={leaveFor('PriceArea', {
+                areaId: zone.areaId,
+                zoneId: zone.id,
+              })}
+            />
+          )}
+        </>
+      ) : (
+        <NothingYet
+          icon={Ruler}
+          title="Nothing measured yet"
+          text="Sketch a floor or wall, and its m² comes here."
+          action={{label: 'Sketch an area', onPress: leaveFor('AreaSketch')}}
+        />
+      )}
+    </Sheet>
+  );
+};

@@ -1,0 +1,84 @@
+// A discount by percent or amount, taken before VAT.
+import Percent from 'lucide-react-native/icons/badge-percent';
+import {useState} from 'react';
+import {
+  ActionButton,
+  Card,
+  Field,
+  ListRow,
+  Sheet,
+  useFieldValues,
+  useFields,
+} from '~components/Common';
+import {checkDiscount, discountFields} from '~config/lineFields';
+import {currencySignOf, formatMoney, formatQuantity} from '~core';
+
+const DiscountSheet = ({discount, linesTotal, currency, onChange, onClose}) => {
+  const form = useFields(discountFields, {
+    values: discount,
+    check: checkDiscount(linesTotal),
+  });
+  const isAmount = useFieldValues(form).typed.kind === 'amount';
+  const keep = async next => (await onChange(next)) && onClose();
+  return (
+    <Sheet
+      title="Discount"
+      form={form}
+      onClose={onClose}
+      footer={
+        <ActionButton label="Save discount" onPress={form.submit(keep)} />
+      }>
+      <Field form={form} name="kind" />
+      <Field
+        form={form}
+        name="value"
+        {...(isAmount && {prefix: currencySignOf(currency), suffix: null})}
+      />
+      {discount && (
+        <ActionButton
+          kind="danger"
+          compact
+          label="No discount"
+          onPress={() => keep(null)}
+        />
+      )}
+    </Sheet>
+  );
+};
+
+export const DiscountRow = ({discount, margin, currency, onChange}) => {
+  const [isOpen, setOpen] = useState(false);
+  const open = () => setOpen(true);
+  const {discountAmount, linesTotal} = margin;
+  return (
+    <>
+      {discount ? (
+        <Card rows>
+          <ListRow
+            icon={Percent}
+            title={
+              discount.kind === 'percent'
+                ? `${formatQuantity(discount.value)} % discount`
+                : 'Discount'
+            }
+            value={`−${formatMoney(discountAmount, currency)}`}
+            onPress={open}
+          />
+        </Card>
+      ) : (
+        <ActionButton
+          kind="quiet"
+          icon={Percent}
+          label="Add a discount"
+          onPress={open}
+        />
+      )}
+      {isOpen && (
+        <DiscountSheet
+          {...{discount, linesTotal, currency, onChange}}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+};

@@ -1,0 +1,102 @@
+// One line: what it is, its sum, and a mark for anything that is not as measured or listed.
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {IconButton, Pill, Row, Tappable, Words} from '~components/Common';
+import {formatCount, formatMoney, hasOwnPrice, lineTotalOf} from '~core';
+import {space} from '~theme';
+
+const marksOf = ({line, wasQty, isAdrift, listedPrice, currency}) => {
+  const isRelisted =
+    listedPrice != null && listedPrice !== line.source.listPrice;
+  const replaced = line.replaces.length;
+  return [
+    line.optional && ['info', 'Optional extra'],
+    line.optional &&
+      replaced > 0 && [
+        'info',
+        `Replaces ${replaced === 1 ? 'a line' : `${replaced} lines`}`,
+      ],
+    wasQty != null && ['warning', `Was ${formatCount(wasQty, line.unit)}`],
+    isAdrift && ['error', 'No longer measured'],
+    line.source?.fixedQty && ['neutral', 'Your quantity'],
+    hasOwnPrice(line) && ['neutral', 'Your price'],
+    isRelisted && [
+      'warning',
+      `Now listed at ${formatMoney(listedPrice, currency)}`,
+    ],
+  ].filter(Boolean);
+};
+
+const Line = ({onOpen, onMove, isFirst, isLast, note, ...facts}) => {
+  const {line, currency} = facts;
+  const name = line.description || 'No description';
+  const count = formatCount(line.qty, line.unit);
+  const isUnpriced = line.customerSupplies && line.unitPrice === 0;
+  const sum = isUnpriced
+    ? `${count} to buy`
+    : `${count} × ${formatMoney(line.unitPrice, currency)}`;
+  const total = isUnpriced ? '' : formatMoney(lineTotalOf(line), currency);
+  const marks = marksOf(facts);
+  const label = [name, sum, total, note, ...marks.map(([, text]) => text)]
+    .filter(Boolean)
+    .join(', ');
+  const [Body, body] = onOpen
+    ? [Tappable, {label, onPress: () => onOpen(line.id)}]
+    : [View, {accessible: true, role: 'group', 'aria-label': label}];
+
+  return (
+    <Row gap="xs">
+      <Body style={styles.body} {...body}>
+        <Row top>
+          <Words variant="label" numberOfLines={3} style={styles.name}>
+            {name}
+          </Words>
+          {!onMove && (
+            <Words variant="strong" tone={line.optional ? 'muted' : 'text'}>
+              {total}
+            </Words>
+          )}
+        </Row>
+        <Words variant="small" tone="muted">
+          {note ? `${sum}\n${note}` : sum}
+        </Words>
+        {marks.length > 0 && (
+          <Row wrap gap="xs" style={styles.marks}>
+            {marks.map(([tone, text]) => (
+              <Pill key={text} tone={tone} label={text} />
+            ))}
+          </Row>
+        )}
+      </Body>
+      {onMove && (
+        <Row gap="xs" style={styles.arrows}>
+          <IconButton
+            kind="tinted"
+            icon={ArrowUp}
+            label={`Move ${name} up`}
+            disabled={isFirst}
+            onPress={() => onMove(line, -1)}
+          />
+          <IconButton
+            kind="tinted"
+            icon={ArrowDown}
+            label={`Move ${name} down`}
+            disabled={isLast}
+            onPress={() => onMove(line, 1)}
+          />
+        </Row>
+      )}
+    </Row>
+  );
+};
+
+export const LineRow = memo(Line);
+
+const styles = StyleSheet.create({
+  body: {flex: 1, paddingHorizontal: space.lg, paddingVertical: space.md},
+  name: {flex: 1},
+  marks: {marginTop: space.xs},
+  arrows: {paddingRight: space.sm},
+});

@@ -1,0 +1,88 @@
+// The lines of a draft quote or invoice, with every way to add and change them.
+// `children`, the document's totals, go between the discount and the margin.
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import Check from 'lucide-react-native/icons/check';
+import {useMemo, useState} from 'react';
+import {Section, Stack, Words} from '~components/Common';
+import {marginOf} from '~core';
+import {useBusiness, useRecord} from '~hooks/useBooks';
+import {useDraftLines} from '~hooks/useDraftLines';
+import {AddLines} from './AddLines';
+import {DiscountRow} from './DiscountRow';
+import {LineSheet} from './LineSheet';
+import {MarginCard} from './MarginCard';
+import {RemeasureNotice} from './RemeasureNotice';
+import {RoomCards} from './RoomCards';
+
+const DraftLines = ({type, draft, currency, children}) => {
+  const editor = useDraftLines(type, draft);
+  const {entries, lines} = editor;
+  const {discount} = draft;
+  const [openId, setOpenId] = useState(null);
+  const [wantsReorder, setReordering] = useState(false);
+  const isReordering = wantsReorder && lines.length > 1;
+  const margin = useMemo(() => marginOf(lines, discount), [lines, discount]);
+  const open = openId && entries.find(entry => entry.line.id === openId);
+
+  return (
+    <Stack gap="lg">
+      <RemeasureNotice
+        entries={editor.remeasured}
+        action={{label: 'Got it', onPress: editor.acceptRemeasure}}
+      />
+      <Section
+        title="Lines"
+        action={
+          lines.length > 1 && {
+            label: isReordering ? 'Done' : 'Reorder',
+            icon: isReordering ? Check : ArrowUpDown,
+            onPress: () => setReordering(!isReordering),
+          }
+        }>
+        {lines.length === 0 && (
+          <Words tone="muted">
+            No lines yet. Add the first from one of these.
+          </Words>
+        )}
+        <RoomCards
+          entries={entries}
+          currency={currency}
+          onOpen={setOpenId}
+          onMove={isReordering ? editor.move : undefined}
+        />
+        <AddLines
+          {...{type, editor, currency}}
+          id={draft.id}
+          jobId={draft.jobId}
+        />
+      </Section>
+      {lines.length > 0 && (
+        <DiscountRow
+          {...{discount, margin, currency}}
+          onChange={editor.setDiscount}
+        />
+      )}
+      {children}
+      {lines.length > 0 && <MarginCard {...{margin, currency}} />}
+      {open && (
+        <LineSheet
+          entry={open}
+          onClose={() => setOpenId(null)}
+          {...{type, editor, currency}}
+        />
+      )}
+    </Stack>
+  );
+};
+
+export const LinesEditor = ({type, id, currency, children}) => {
+  const draft = useRecord(type, id);
+  const business = useBusiness();
+  return (
+    draft && (
+      <DraftLines {...{type, draft}} currency={currency ?? business.currency}>
+        {children}
+      </DraftLines>
+    )
+  );
+};

@@ -1,0 +1,43 @@
+// Cost and margin, for the tiler alone. It folds away for when the customer is looking on.
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import {Card, Section, TotalRows, Words} from '~components/Common';
+import {useKept} from '~hooks/useKept';
+
+export const MarginCard = ({
+  margin: {cost, margin, percent, uncosted},
+  currency,
+}) => {
+  const [isHidden, setHidden] = useKept('hidesMargin', false);
+  return (
+    <Section
+      title="Only you see this"
+      action={{
+        label: isHidden ? 'Show' : 'Hide',
+        icon: isHidden ? Eye : EyeOff,
+        onPress: () => setHidden(!isHidden),
+      }}>
+      {!isHidden && (
+        <Card>
+          <TotalRows
+            currency={currency}
+            rows={[
+              {label: 'Your cost', amount: cost},
+              {
+                label: percent === null ? 'Margin' : `Margin, ${percent} %`,
+                amount: margin,
+              },
+            ]}
+          />
+          {uncosted > 0 && (
+            <Words variant="small" tone="muted">
+              {uncosted === 1
+                ? 'One material has no cost, so it counts at its price.'
+                : `${uncosted} materials have no cost, so they count at their price.`}
+            </Words>
+          )}
+        </Card>
+      )}
+    </Section>
+  );
+};

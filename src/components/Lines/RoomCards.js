@@ -1,0 +1,55 @@
+// Lines grouped by room, each room with its subtotal. With no `onOpen` they are only read.
+import {memo} from 'react';
+import {StyleSheet} from 'react-native';
+import {Card, Row, Words, usePalette} from '~components/Common';
+import {formatMoney, isTopUp, linesByRoom} from '~core';
+import {space} from '~theme';
+import {LineRow} from './LineRow';
+
+const RoomCardList = ({entries, currency, onOpen, onMove}) => {
+  const backgroundColor = usePalette().neutralTint;
+  const byId = new Map(entries.map(entry => [entry.line.id, entry]));
+  const rooms = linesByRoom(entries.map(entry => entry.line));
+
+  return rooms.map(({room, lines, subtotal}) => {
+    const name = room || 'Whole job';
+    const sum = formatMoney(subtotal, currency);
+    const movable = lines.filter(line => !isTopUp(line));
+    return (
+      <Card key={room} rows>
+        {(room !== '' || rooms.length > 1) && (
+          <Row
+            accessible
+            role="group"
+            aria-label={`${name} ${sum}`}
+            style={[styles.room, {backgroundColor}]}>
+            <Words variant="label" numberOfLines={2} style={styles.name}>
+              {name}
+            </Words>
+            <Words variant="label">{sum}</Words>
+          </Row>
+        )}
+        {lines.map(line => {
+          const {wasQty, isAdrift, listed} = byId.get(line.id);
+          return (
+            <LineRow
+              key={line.id}
+              {...{line, wasQty, isAdrift, currency, onOpen}}
+              listedPrice={listed?.unitPrice}
+              onMove={isTopUp(line) ? undefined : onMove}
+              isFirst={line === movable[0]}
+              isLast={line === movable[movable.length - 1]}
+            />
+          );
+        })}
+      </Card>
+    );
+  });
+};
+
+export const RoomCards = memo(RoomCardList);
+
+const styles = StyleSheet.create({
+  room: {paddingHorizontal: space.lg, paddingVertical: space.sm},
+  name: {flex: 1},
+});

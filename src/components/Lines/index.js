@@ -1,0 +1,3 @@
+export * from './LinesEditor';
+export * from './RoomCards';
+export * from './RemeasureNotice';

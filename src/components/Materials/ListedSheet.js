@@ -1,0 +1,51 @@
+// What the material and labour rate forms share: saving, deleting, and the word on examples.
+import Trash from 'lucide-react-native/icons/trash-2';
+import {ActionButton, Notice, Sheet} from '~components/Common';
+import {usePriceList} from '~hooks/usePriceList';
+
+export const ListedSheet = ({
+  type,
+  noun,
+  record,
+  form,
+  onSaved,
+  onClose,
+  children,
+}) => {
+  const list = usePriceList();
+  const save = form.submit(async (values, changed) => {
+    // A change of kind brings fields that were never touched, so it saves them all.
+    const isWhole = !record || 'kind' in changed;
+    const id = await list.save(type, record, isWhole ? values : changed);
+    if (id) {
+      onClose();
+      onSaved?.({cost: null, minimumCharge: null, ...values, id});
+    }
+  });
+  const remove = async () => {
+    onClose();
+    await list.remove(type, record);
+  };
+  return (
+    <Sheet
+      title={`${record ? 'Edit' : 'New'} ${noun}`}
+      subtitle={record && 'Lines already on a quote keep their price.'}
+      form={form}
+      onClose={onClose}
+      footer={<ActionButton label={`Save ${noun}`} onPress={save} />}>
+      {record?.isExample && (
+        <Notice text="This is an example. Put in your own figures and save it." />
+      )}
+      {children}
+      {record && (
+        <ActionButton
+          kind="danger"
+          compact
+          icon={Trash}
+          label={`Delete ${noun}`}
+          onPress={remove}
+        />
+      )}
+    </Sheet>
+  );
+};

@@ -1,0 +1,37 @@
+// Adds or edits a material. Its kind decides which sizes it is asked for.
+import {Field, useFieldValues, useFields} from '~components/Common';
+import {materialFields, unitOptionsOf} from '~config/materialFields';
+import {MATERIAL_KINDS} from '~core';
+import {useBusiness} from '~hooks/useBooks';
+import {FieldPairs} from './FieldPairs';
+import {ListedSheet} from './ListedSheet';
+
+const usualFor = kind => {
+  const {units, sizes} = MATERIAL_KINDS[kind];
+  const known = Object.entries(sizes).filter(([, usual]) => usual !== null);
+  return {kind, unit: units[0], ...Object.fromEntries(known)};
+};
+
+export const MaterialSheet = ({record, kind = 'other', ...sheet}) => {
+  const form = useFields(materialFields(useBusiness().currency), {
+    values: record ?? usualFor(kind),
+  });
+  const {typed} = useFieldValues(form);
+  const units = unitOptionsOf(typed.kind);
+  return (
+    <ListedSheet type="material" noun="material" {...{record, form}} {...sheet}>
+      <Field form={form} name="name" />
+      <Field
+        form={form}
+        name="kind"
+        onChange={next => next !== typed.kind && form.fill(usualFor(next))}
+      />
+      {units.length > 1 && <Field form={form} name="unit" options={units} />}
+      <FieldPairs form={form} names={['unitPrice', 'cost']} />
+      <FieldPairs
+        form={form}
+        names={Object.keys(MATERIAL_KINDS[typed.kind].sizes)}
+      />
+    </ListedSheet>
+  );
+};

@@ -1,0 +1,121 @@
+// The forms that add and change a draft's lines.
+import {
+  discountSchema,
+  formatArea,
+  formatUnit,
+  lineSchema,
+  requiredText,
+  signedField,
+  unitFromText,
+} from '~core';
+import {costField, moneyField} from './figureFields';
+
+const {unit, room} = lineSchema.shape;
+
+const qtyField = {
+  kind: 'amount',
+  label: 'Quantity',
+  schema: signedField,
+  initial: 1,
+};
+
+const roomField = {label: 'Room', schema: room, placeholder: 'Whole job'};
+
+export const lineFields = ({currency, hasUnit, mayBeExtra, mayKeep}) => ({
+  description: {
+    label: 'Description',
+    schema: requiredText('Say what this line is for.', 2000),
+  },
+  qty: qtyField,
+  unit: {
+    label: 'Unit',
+    schema: unit,
+    placeholder: 'm², day, bag',
+    input: {autoCapitalize: 'none'},
+    parse: text => ({value: unitFromText(text)}),
+    format: formatUnit,
+    when: () => hasUnit,
+  },
+  unitPrice: moneyField('Unit price', currency, {
+    schema: signedField,
+    missing: 'Enter a price, or 0.',
+  }),
+  cost: costField(currency),
+  category: {
+    kind: 'segments',
+    label: 'Counts as',
+    initial: 'material',
+    options: [
+      {value: 'labour', label: 'Labour'},
+      {value: 'material', label: 'Material'},
+      {value: 'other', label: 'Other'},
+    ],
+  },
+  room: roomField,
+  optional: {
+    kind: 'switch',
+    label: 'Optional extra',
+    hint: 'Outside the total until the customer chooses it.',
+    when: () => mayBeExtra,
+  },
+  replaces: {
+    kind: 'picked',
+    label: 'If chosen, it replaces',
+    optional: true,
+    blank: [],
+    when: typed => typed.optional,
+  },
+  keep: {
+    kind: 'switch',
+    label: 'Save to Materials & Rates',
+    hint: 'For use in later quotes.',
+    when: () => mayKeep,
+  },
+});
+
+export const checkLine = ({keep, unitPrice}) => ({
+  unitPrice: keep && unitPrice < 0 && 'A saved price cannot be below zero.',
+});
+
+export const discountFields = {
+  kind: {
+    kind: 'segments',
+    label: 'Take off',
+    initial: 'percent',
+    options: [
+      {value: 'percent', label: 'A percentage'},
+      {value: 'amount', label: 'An amount'},
+    ],
+  },
+  value: {
+    kind: 'amount',
+    label: 'Discount',
+    suffix: '%',
+    schema: discountSchema.shape.value,
+  },
+};
+
+export const checkDiscount = linesTotal => discount => ({
+  value:
+    discountSchema.safeParse(discount).error?.issues[0].message ??
+    (discount.kind === 'amount' &&
+      discount.value > linesTotal &&
+      'That is more than the lines come to.'),
+});
+
+export const zoneOption = zone => ({
+  value: `${zone.areaId} ${zone.id}`,
+  label: zone.label,
+  subtitle: formatArea(zone.areaM2),
+});
+
+export const areaLineFields = {
+  place: {kind: 'choice', label: 'Area'},
+  product: {kind: 'picked', label: 'Rate per m²', missing: 'Choose a rate.'},
+};
+
+export const savedLineFields = {
+  product: {kind: 'picked', label: 'Material or rate'},
+  qty: qtyField,
+  room: roomField,
+};

@@ -1,0 +1,75 @@
+// A draft's lines as they stand today, and everything that the tiler does to them.
+import {useMemo} from 'react';
+import {
+  asMeasured,
+  duplicatedLine,
+  editedLine,
+  followLines,
+  listedPriceOf,
+  listingEdit,
+  movedLine,
+  removedLine,
+  waivedMinimum,
+} from '~core';
+import {newId} from '~utils/newId';
+import {notify} from '~utils/notify';
+import {useJobFile} from './useBooks';
+import {useEdits} from './useEdits';
+import {useProducts} from './useProducts';
+
+export const useDraftLines = (type, {id, jobId, lines: stored}) => {
+  const {areas, takeOffs} = useJobFile(jobId);
+  const products = useProducts();
+  const {change, commit} = useEdits();
+
+  // Typing elsewhere in the draft leaves these inputs alone, so no line is drawn again.
+  return useMemo(() => {
+    const listed = new Map(products.map(product => [product.id, product]));
+    const entries = followLines({areas, takeOffs}, stored).map(entry => ({
+      ...entry,
+      listed: listedPriceOf(entry.line, listed.get(entry.line.sourceId)),
+    }));
+    const lines = entries.map(entry => entry.line);
+    const remeasured = entries.filter(entry => entry.wasQty !== null);
+    const patch = (...patches) => change(type, id, {lines: patches});
+    const undoable = async (said, {patches, undo}) => {
+      if (await patch(...patches)) {
+        notify(said, {action: {label: 'Undo', onPress: () => patch(...undo)}});
+      }
+    };
+
+    const save = (entry, {keep, ...values}) => {
+      const line = entry ? editedLine(entry, values) : {id: newId(), ...values};
+      const whole = {...entry?.line, ...values};
+      const listing = keep && listingEdit(whole, newId());
+      const link = listing && {
+        sourceId: listing.recordId,
+        source: {
+          kind: 'list',
+          ...(line.source ?? entry?.line.source),
+          listPrice: whole.unitPrice,
+        },
+      };
+      return commit([
+        ...(listing ? [listing] : []),
+        {type, recordId: id, fields: {lines: [{...line, ...link}]}},
+      ]);
+    };
+
+    return {
+      entries,
+      lines,
+      remeasured,
+      patch,
+      save,
+      add: line => patch({id: newId(), ...line}),
+      move: (line, step) => patch(...movedLine(lines, line, step)),
+      duplicate: line => patch(duplicatedLine(lines, line, newId())),
+      remove: line => undoable('Line removed', removedLine(stored, line.id)),
+      waive: topUp =>
+        undoable('Minimum charge waived', waivedMinimum(stored, topUp)),
+      acceptRemeasure: () => patch(...remeasured.map(asMeasured)),
+      setDiscount: discount => change(type, id, {discount}),
+    };
+  }, [type, id, stored, areas, takeOffs, products, change, commit]);
+};

@@ -1,0 +1,26 @@
+// Changes to Materials & Rates. Deleting archives, since lines still name what they came from.
+import {starterListEdits} from '~core';
+import {newId} from '~utils/newId';
+import {notify} from '~utils/notify';
+import {useEdits} from './useEdits';
+
+export const usePriceList = () => {
+  const {add, change, commit} = useEdits();
+  return {
+    /** Gives the record's id, or nothing if it was not saved. */
+    save: async (type, record, fields) =>
+      record
+        ? (await change(type, record.id, {...fields, isExample: false})) &&
+          record.id
+        : add(type, fields),
+
+    remove: async (type, {id, name}) => {
+      if (await change(type, id, {archived: true})) {
+        const onPress = () => change(type, id, {archived: false});
+        notify(`${name} deleted`, {action: {label: 'Undo', onPress}});
+      }
+    },
+
+    addExamples: () => commit(starterListEdits(newId)),
+  };
+};

@@ -7,6 +7,8 @@ const HELP = `Usage: tiling-business-quoting [command]
 
 Commands:
   (none)            Start the server, with the browser app at /
+  backup <folder>   Copy the database and photos into a new folder
+  restore <folder>  Put a backup back; both work while the server runs
   --help, -h        Show this
   --version, -v     Show the version
 
@@ -33,14 +35,21 @@ const run = async args => {
   if (args.includes('--version') || args.includes('-v')) {
     return console.log(VERSION);
   }
-  if (args.length > 0) {
-    throw new OperatorError(
-      `"${args.join(' ')}" is not a command. Try --help.`,
-    );
+  const [command, folder] = args;
+  if (args.length === 0) {
+    const {serve} = await import('./serve.js');
+    return serve(readSettings(process.env));
   }
-  const settings = readSettings(process.env);
-  const {serve} = await import('./serve.js');
-  return serve(settings);
+  if (!['backup', 'restore'].includes(command)) {
+    throw new OperatorError(`"${command}" is not a command. Try --help.`);
+  }
+  if (args.length !== 2) {
+    throw new OperatorError(`Name one folder: ${command} <folder>`);
+  }
+  const commands = await import('./backup/commands.js');
+  return console.log(
+    await commands[command](readSettings(process.env), folder),
+  );
 };
 
 run(process.argv.slice(2)).catch(error => {

@@ -1,18 +1,26 @@
 // Every group of routes. Each is a Fastify plugin.
+import {accountRoutes} from './accounts/accountRoutes.js';
 import {magicLinkRoutes} from './accounts/magicLinkRoutes.js';
 import {signInRoutes} from './accounts/signInRoutes.js';
+import {geoRoutes} from './geo/geoRoutes.js';
 import {serviceRoutes} from './http/serviceRoutes.js';
 import {webAppRoutes} from './http/webApp.js';
 import {printingRoutes} from './printing/printingRoutes.js';
 import {photoRoutes} from './photos/photoRoutes.js';
+import {recoveryRoutes} from './sync/recoveryRoutes.js';
 import {syncRoutes} from './sync/syncRoutes.js';
+import {teamRoutes} from './team/teamRoutes.js';
 
 export const routeGroups = [
   serviceRoutes,
   signInRoutes,
   magicLinkRoutes,
+  accountRoutes,
+  teamRoutes,
   syncRoutes,
+  recoveryRoutes,
   photoRoutes,
+  geoRoutes,
   printingRoutes,
   webAppRoutes,
 ];

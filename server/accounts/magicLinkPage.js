@@ -1,7 +1,7 @@
 // The page that a mailed link opens. Mail apps ignore an app's own scheme, and mail
 // scanners visit links, so this page only offers the way on and uses nothing up.
 
-const APP_SCHEME = 'tilingquoting';
+const APP_SCHEME = 'tilingquotes';
 
 /** `token` must already be known to hold only URL-safe characters. */
 export const magicLinkPage = token => `<!doctype html>

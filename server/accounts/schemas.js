@@ -1,18 +1,7 @@
 import {z} from 'zod';
+import {requiredEmail} from '../../core/index.js';
 
-export const email = z
-  .string('Enter your email.')
-  .trim()
-  .toLowerCase()
-  .max(254, 'That email is too long.')
-  .pipe(z.email('Enter an email like name@example.com.'));
-
-export const password = z
-  .string('Enter your password.')
-  .min(1, 'Enter your password.')
-  .max(200, 'Use at most 200 characters.');
-
-export const newPassword = password.min(8, 'Use at least 8 characters.');
+export const email = requiredEmail.toLowerCase();
 
 export const secret = z
   .string()

@@ -1,15 +1,9 @@
 import {z} from 'zod';
+import {newPasswordField, passwordField} from '../../core/index.js';
 import {instantIn} from '../database/instants.js';
 import {Refusal} from '../errors.js';
 import {limitBy} from '../http/rateLimits.js';
-import {
-  done,
-  email,
-  newPassword,
-  password,
-  secret,
-  signedIn,
-} from './schemas.js';
+import {done, email, secret, signedIn} from './schemas.js';
 import {
   endSignIn,
   endSignInsOf,
@@ -47,7 +41,7 @@ export const signInRoutes = async app => {
       config,
       schema: {
         summary: 'Make an account and its empty business',
-        body: z.object({email, password: newPassword}),
+        body: z.object({email, password: newPasswordField}),
         response: {200: signedIn},
       },
     },
@@ -76,7 +70,7 @@ export const signInRoutes = async app => {
       ],
       schema: {
         summary: 'Sign in with a password',
-        body: z.object({email, password}),
+        body: z.object({email, password: passwordField}),
         response: {200: signedIn},
       },
     },
@@ -131,8 +125,8 @@ export const signInRoutes = async app => {
       schema: {
         summary: 'Set a new password, and end the other sign-ins',
         body: z.object({
-          password: newPassword,
-          currentPassword: password.optional(),
+          password: newPasswordField,
+          currentPassword: passwordField.optional(),
         }),
         response: {200: done},
       },

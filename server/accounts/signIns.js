@@ -4,6 +4,7 @@ import {randomUUID} from 'node:crypto';
 import {instantIn, instantNow} from '../database/instants.js';
 import {Refusal} from '../errors.js';
 import {digestOf, newSecret} from '../secrets.js';
+import {hasDeparted} from './departures.js';
 
 const TOKEN_LIFE = '1h';
 const REFRESH_DAYS = 180;
@@ -20,12 +21,8 @@ export const signingKeyOf = async db => {
 };
 
 // 410 clears a device, so it is given only for a departure that is on record.
-export const signedOut = async (db, memberId = '') =>
-  (await db
-    .selectFrom('departures')
-    .select('id')
-    .where('id', '=', memberId)
-    .executeTakeFirst())
+const signedOut = async (db, memberId = '') =>
+  (await hasDeparted(db, memberId))
     ? new Refusal(
         410,
         'This account was deleted, or removed from the business.',

@@ -71,8 +71,8 @@ const records = db => [
     .addColumn('type', 'text', required)
     .addColumn('id', 'text', required)
     .addColumn('version', 'bigint', required)
-    // Set where a phone gave the record back after a restore: that phone's cursor.
-    .addColumn('recoveredAt', 'bigint')
+    // The position of its last edit, which picks the newer copy after a restore.
+    .addColumn('asOf', 'bigint', required)
     .addColumn('parentId', 'text')
     .addColumn('number', 'text')
     .addColumn('removed', 'integer', required)

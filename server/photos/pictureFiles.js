@@ -1,10 +1,12 @@
 // The photo folder: one folder a business, and one file for each use of a picture
 // ('logo', 'photo' or 'thumbnail'). A file never changes, so sent documents keep their logo.
 import {createHash, randomUUID} from 'node:crypto';
+import {existsSync} from 'node:fs';
 import {
   access,
   mkdir,
   open,
+  readdir,
   readFile,
   rename,
   rm,
@@ -72,11 +74,13 @@ export const picturesOf = (dataDir, businessId) => {
   };
 };
 
-/** A logo as a data URI for a document, or null if there is none or it has not arrived. */
-export const logoDataUri = async (dataDir, businessId, logoKey) => {
-  const logo =
-    logoKey && (await picturesOf(dataDir, businessId).read(logoKey, 'logo'));
-  return logo
-    ? `data:${logo.mimeType};base64,${logo.bytes.toString('base64')}`
-    : null;
+/** Copies these businesses' pictures from one data folder to another. */
+export const copyPictures = async (fromDir, toDir, businessIds) => {
+  for (const id of businessIds) {
+    const [from, to] = [fromDir, toDir].map(dir => join(photosIn(dir), id));
+    const names = existsSync(from) ? await readdir(from) : [];
+    for (const name of names.filter(each => !each.endsWith('.partial'))) {
+      await writeDurably(join(to, name), await readFile(join(from, name)));
+    }
+  }
 };

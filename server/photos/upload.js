@@ -1,12 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {z} from 'zod';
-import {
-  firstProblem,
-  idField,
-  recordIn,
-  removedIn,
-  updateOf,
-} from '../../core/index.js';
+import {firstProblem, idField, recordIn, updateOf} from '../../core/index.js';
 import {Refusal} from '../errors.js';
 import {LIMITS, MEGABYTE} from '../limits.js';
 import {writeBooks} from '../records/writer.js';
@@ -60,13 +54,18 @@ const readForm = async request => {
   return {...data, file};
 };
 
-/** Makes the photo's record unless a phone already has, and marks it as uploaded. */
+/** Tells other phones that a photo's file can be fetched. */
+export const markUploaded = (writer, id) => {
+  const photo = recordIn(writer.books, 'photo', id);
+  if (photo.uploadState !== 'uploaded') {
+    writer.take([updateOf('photo', {...photo, uploadState: 'uploaded'})]);
+  }
+};
+
+/** Makes the photo's record, unless a phone has already made it or removed it. */
 const filePhoto = async (writer, role, {id, file, ...fields}) => {
   await writer.load([{type: 'photo', id}]);
-  if (
-    removedIn(writer.books, 'photo', id) &&
-    !recordIn(writer.books, 'photo', id)
-  ) {
+  if (writer.stored('photo', id)?.removed) {
     return;
   }
   if (!recordIn(writer.books, 'photo', id)) {
@@ -75,10 +74,7 @@ const filePhoto = async (writer, role, {id, file, ...fields}) => {
       role,
     );
   }
-  const photo = recordIn(writer.books, 'photo', id);
-  if (photo.uploadState !== 'uploaded') {
-    writer.take([updateOf('photo', {...photo, uploadState: 'uploaded'})]);
-  }
+  markUploaded(writer, id);
 };
 
 export const takeUpload = async (app, request) => {

@@ -1,4 +1,6 @@
 import {randomBytes, randomUUID} from 'node:crypto';
+import {recordDepartures} from '../accounts/departures.js';
+import {picturesOf} from '../photos/pictureFiles.js';
 import {writeBooksIn} from './writer.js';
 
 export const newEpoch = () => randomBytes(6).toString('hex');
@@ -14,4 +16,12 @@ export const createBusiness = async trx => {
     writer.commit([{type: 'business', recordId: id, fields: {}}]),
   );
   return id;
+};
+
+/** Deletes a locked business with its pictures, records and links, and any user still in it. */
+export const eraseBusiness = async (trx, dataDir, id) => {
+  await recordDepartures(trx, [id]);
+  await trx.deleteFrom('businesses').where('id', '=', id).execute();
+  // Before the commit: after a crash here, the account is still there to be deleted again.
+  await picturesOf(dataDir, id).removeAll();
 };

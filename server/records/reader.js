@@ -32,10 +32,15 @@ export class BooksReader {
     this.businessId = businessId;
   }
 
+  /** A loaded row, removed or not, as `{fields, removed, asOf}`. */
+  stored(type, id) {
+    return this.seen.get(keyOf({type, id})) ?? null;
+  }
+
   /** Adds the rows that `narrow` picks, and gives their parents. */
   async loadWhere(narrow) {
     const rows = await narrow(recordsOf(this.db, this.businessId))
-      .select(['type', 'id', 'removed', 'fields', 'version', 'recoveredAt'])
+      .select(['type', 'id', 'removed', 'fields', 'asOf'])
       .execute();
     // What is already held may have been changed since, so it is never read over.
     const fresh = rows
@@ -87,8 +92,7 @@ export class BooksReader {
   /** A record of a job, with that job's whole file, its customer, and the business with its prices. */
   async loadJobOf(type, id) {
     await this.load([{type, id}]);
-    const jobId =
-      type === 'job' ? id : this.seen.get(keyOf({type, id}))?.fields.jobId;
+    const jobId = type === 'job' ? id : this.stored(type, id)?.fields.jobId;
     await this.loadChildrenOf([jobId]);
     await this.loadTypes(...BUSINESS_AND_PRICES);
   }

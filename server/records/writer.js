@@ -15,7 +15,7 @@ import {BooksReader, keyOf} from './reader.js';
 
 const REPLACED = [
   'version',
-  'recoveredAt',
+  'asOf',
   'parentId',
   'number',
   'removed',
@@ -26,17 +26,14 @@ const REPLACED = [
 const fromExcluded = ({ref}) =>
   Object.fromEntries(REPLACED.map(name => [name, ref(`excluded.${name}`)]));
 
-const rowOf = (
-  businessId,
-  {type, id, fields, removed, version, recoveredAt},
-) => {
+const rowOf = (businessId, {type, id, fields, removed, version, asOf}) => {
   const json = JSON.stringify(fields);
   return {
     businessId,
     type,
     id,
     version,
-    recoveredAt: recoveredAt ?? null,
+    asOf,
     parentId: parentOf(type, fields)?.id ?? null,
     number: fields.frozen ? fields.number : null,
     removed: removed ? 1 : 0,
@@ -64,7 +61,8 @@ class BooksWriter extends BooksReader {
   take(updates) {
     this.books = withRecords(this.books, updates);
     for (const update of updates) {
-      const row = {...update, version: ++this.counter};
+      const version = ++this.counter;
+      const row = {asOf: version, ...update, version};
       this.seen.set(keyOf(row), row);
       this.#unsaved.set(keyOf(row), row);
       if (row.type === 'business') {

@@ -44,6 +44,7 @@ const sendRoute = (app, type) =>
             id: idField.nullish(),
             number: numberField.nullish(),
             document: recordFields.nullish(),
+            draft: recordFields.nullish(),
           })
           .nullish(),
         response: {

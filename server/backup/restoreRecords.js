@@ -1,0 +1,79 @@
+// Takes each business in a backup back to that backup's records, in one transaction, so
+// a running server sees all of it or none. What the live database knows of people stands:
+// newer accounts, passwords, teams and every deletion.
+import {sql} from 'kysely';
+import {newEpoch} from '../records/businesses.js';
+
+const departed = sql`(select id from main.departures)`;
+const restored = sql`(select id from backup.businesses where id not in ${departed})`;
+
+const copy = (table, condition = sql`true`) =>
+  sql`insert or ignore into main.${sql.id(table)}
+      select * from backup.${sql.id(table)} where businessId in ${restored} and ${condition}`;
+
+const clear = (table, condition = sql`true`) =>
+  sql`delete from main.${sql.id(table)} where businessId in ${restored} and ${condition}`;
+
+const STEPS = [
+  sql`insert or ignore into main.departures select * from backup.departures`,
+  sql`insert or ignore into main.businesses select * from backup.businesses where id in ${restored}`,
+  copy('users', sql`id not in ${departed} and memberId not in ${departed}`),
+  clear('records', sql`type != 'member'`),
+  // The team's records that stay take versions that none of the backup's can have.
+  sql`update main.records set version = -version where businessId in ${restored}`,
+  copy('records', sql`(type != 'member' or id not in ${departed})`),
+  // A phone may repeat a change that the backup lacks, and it must then count.
+  clear('appliedChanges'),
+  copy('appliedChanges'),
+  clear('links'),
+  copy('links'),
+  copy('letterheads'),
+];
+
+// Positions given out since the backup are unknown, and new ones must pass them all.
+// No business makes a thousand changes a second for long, so the clock is above them.
+const startEpoch = async (trx, {id, counter}) => {
+  const restoredAt = Math.max(counter + 1, Date.now());
+  const kept = await trx
+    .selectFrom('records')
+    .select('version')
+    .where('businessId', '=', id)
+    .where('version', '<', 0)
+    .execute();
+  for (const [at, {version}] of kept.entries()) {
+    await trx
+      .updateTable('records')
+      .set({version: restoredAt + at + 1})
+      .where('businessId', '=', id)
+      .where('version', '=', version)
+      .execute();
+  }
+  await trx
+    .updateTable('businesses')
+    .set({epoch: newEpoch(), restoredAt, counter: restoredAt + kept.length})
+    .where('id', '=', id)
+    .execute();
+};
+
+/** Gives the ids of the businesses restored. `bringFiles(ids)` runs before any record is back. */
+export const restoreFrom = async (db, backupFile, bringFiles) => {
+  await sql`attach ${backupFile} as backup`.execute(db);
+  const ids = (await sql`select id from ${restored}`.execute(db)).rows.map(
+    ({id}) => id,
+  );
+  await bringFiles(ids);
+  await db.transaction().execute(async trx => {
+    for (const step of STEPS) {
+      await step.execute(trx);
+    }
+    const {rows} = await sql`
+      select id, max(live.counter, saved.counter) as counter
+      from main.businesses live join backup.businesses saved using (id)`.execute(
+      trx,
+    );
+    for (const business of rows) {
+      await startEpoch(trx, business);
+    }
+  });
+  return ids;
+};

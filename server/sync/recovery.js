@@ -1,0 +1,148 @@
+// After a restore, phones offer the records that they had from the server. Each is played
+// through core's rules again, in the role of whoever offers it, keeping its place in the
+// order and, if it was sent, its number and link.
+import {randomUUID} from 'node:crypto';
+import isEqual from 'fast-deep-equal';
+import {z} from 'zod';
+import {
+  applyChange,
+  idField,
+  instantField,
+  RECORD_TYPES,
+} from '../../core/index.js';
+import {COUNTERS} from '../../core/records/types/business.js';
+import {rememberLetterheads} from '../records/letterheads.js';
+import {findLink, linkToken, newLink} from '../records/links.js';
+import {numberField, recordFields} from './schemas.js';
+import {sendDocument} from './send.js';
+
+const TAKEN = {status: 200};
+
+// What the server once stamped on a record. One that makes no sense is stamped afresh.
+const lenient = schema => schema.optional().catch(undefined);
+
+const stampsOf = (fields, {restoredAt}) => {
+  const position = lenient(z.int().min(1).max(restoredAt));
+  return z
+    .object({
+      order: position,
+      sentOrder: position,
+      version: lenient(idField),
+      sendId: lenient(idField),
+      sentAt: lenient(instantField),
+      number: lenient(numberField),
+      frozen: lenient(recordFields),
+      link: lenient(
+        z
+          .string()
+          .transform(link => link.split('/').at(-1))
+          .pipe(linkToken),
+      ),
+    })
+    .parse(fields);
+};
+
+/** A draft's lines merge, so those that the offer no longer has are named for removal. */
+const withLinesReplaced = (fields, stored) => {
+  if (!Array.isArray(fields.lines) || !stored?.fields.lines) {
+    return fields;
+  }
+  const removals = stored.fields.lines.map(({id}) => ({id, remove: true}));
+  return {...fields, lines: [...removals, ...fields.lines]};
+};
+
+const replayFields = (writer, {type, id, fields, stamps}, {role, wholeAt}) => {
+  const context = writer.contextFor(role);
+  const outcome = applyChange(
+    writer.books,
+    {
+      id: stamps.version ?? randomUUID(),
+      type,
+      recordId: id,
+      fields: withLinesReplaced(fields, writer.stored(type, id)),
+    },
+    {...context, order: stamps.order ?? context.order},
+  );
+  writer.take(outcome.updates.map(update => ({...update, asOf: wholeAt})));
+  return outcome;
+};
+
+const replaySend = async (app, writer, {type, id, fields, stamps}, {role}) => {
+  const document = {...stamps.frozen, lines: fields.lines};
+  if (role === 'owner') {
+    await rememberLetterheads(writer.db, writer.businessId, [
+      document.business,
+    ]);
+  }
+  const token = (await findLink(writer.db, stamps.link))
+    ? undefined
+    : stamps.link;
+  return sendDocument(
+    writer,
+    {id: stamps.sendId, type, recordId: id, number: stamps.number, document},
+    {
+      role,
+      order: stamps.sentOrder ?? writer.counter + 1,
+      now: stamps.sentAt ?? writer.now,
+      ...newLink(app, token),
+    },
+  );
+};
+
+// Any phone's word that numbers have gone out is taken, so that none is given twice.
+const raiseCounters = (writer, offered) => {
+  const {fields, asOf} = writer.stored('business', writer.businessId);
+  const raised = Object.values(COUNTERS)
+    .filter(
+      name => Number.isInteger(offered[name]) && offered[name] > fields[name],
+    )
+    .map(name => [name, offered[name]]);
+  if (raised.length > 0) {
+    const change = {
+      id: randomUUID(),
+      type: 'business',
+      recordId: writer.businessId,
+      fields: Object.fromEntries(raised),
+    };
+    const {updates} = applyChange(
+      writer.books,
+      change,
+      writer.contextFor('server'),
+    );
+    writer.take(updates.map(update => ({...update, asOf})));
+  }
+};
+
+const recoverOne = async (app, writer, offer, phone) => {
+  const {type, id, fields, stamps} = offer;
+  const stored = writer.stored(type, id);
+  if (stored && !stored.removed && isEqual(stored.fields, fields)) {
+    return TAKEN;
+  }
+  if (stored && type === 'business') {
+    raiseCounters(writer, fields);
+  }
+  const isNewer =
+    !stored || (stored.asOf < phone.wholeAt && !stored.fields.frozen);
+  const outcome = isNewer ? replayFields(writer, offer, phone) : TAKEN;
+  // A customer holds a sent document, so it is kept however old the phone's copy is.
+  const wasSent = RECORD_TYPES[type].isDraft && stamps.frozen;
+  return wasSent && outcome.status === 200
+    ? replaySend(app, writer, offer, phone)
+    : outcome;
+};
+
+/** `phone` is `{role, restoredAt, wholeAt}`. Gives a result for each record, in order. */
+export const recoverRecords = async (app, writer, records, phone) => {
+  await writer.load([{type: 'business', id: writer.businessId}]);
+  await writer.loadFor(
+    records.map(({type, id, fields}) => ({type, recordId: id, fields})),
+  );
+  const results = [];
+  for (const record of records) {
+    const offer = {...record, stamps: stampsOf(record.fields, phone)};
+    const {status, message} = await recoverOne(app, writer, offer, phone);
+    results.push({type: record.type, id: record.id, status, message});
+  }
+  return results;
+};

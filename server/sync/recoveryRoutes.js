@@ -1,0 +1,80 @@
+import {z} from 'zod';
+import {idField, MAX_CHANGES_PER_PUSH, RECORD_TYPES} from '../../core/index.js';
+import {Refusal} from '../errors.js';
+import {picturesOf} from '../photos/pictureFiles.js';
+import {markUploaded} from '../photos/upload.js';
+import {writeBooks} from '../records/writer.js';
+import {cursorField, readCursor} from './cursors.js';
+import {recoverRecords} from './recovery.js';
+import {changeResult, recordFields, takesRecords} from './schemas.js';
+
+const offered = z.object({
+  type: z.enum(Object.keys(RECORD_TYPES)),
+  id: idField,
+  fields: recordFields,
+});
+
+/** The keys of pictures that these records name, and the photo folder lacks. */
+const missingPictures = async (pictures, writer, records) => {
+  const missing = new Set();
+  for (const {type, id} of records) {
+    const {fields = {}, removed} = writer.stored(type, id) ?? {};
+    const logoKey = (fields.frozen?.business ?? fields).logoKey;
+    if (logoKey && !(await pictures.has(logoKey, 'logo'))) {
+      missing.add(logoKey);
+    }
+    if (fields.storageKey && !removed) {
+      if (await pictures.has(fields.storageKey, 'photo')) {
+        markUploaded(writer, id);
+      } else {
+        missing.add(fields.storageKey);
+      }
+    }
+  }
+  return [...missing];
+};
+
+export const recoveryRoutes = async app => {
+  app.post(
+    '/sync/recover',
+    {
+      ...takesRecords,
+      schema: {
+        summary:
+          'Offer records again after the server was restored from a backup',
+        body: z.object({
+          cursor: cursorField.min(1),
+          records: z.array(offered).max(MAX_CHANGES_PER_PUSH),
+        }),
+        response: {
+          200: z.object({
+            results: z.array(changeResult.extend({type: z.string()})),
+            missingPictures: z.array(z.string()),
+          }),
+        },
+      },
+    },
+    async ({
+      caller: {businessId, role, epoch, restoredAt},
+      body: {cursor, records},
+    }) => {
+      const since = readCursor(cursor);
+      if (!restoredAt || since.epoch === epoch) {
+        throw new Refusal(
+          409,
+          'The server has not been restored since that cursor.',
+        );
+      }
+      const phone = {
+        role,
+        restoredAt,
+        wholeAt: Math.min(since.wholeAt, restoredAt),
+      };
+      const pictures = picturesOf(app.settings.dataDir, businessId);
+      return writeBooks(app.db, businessId, async writer => ({
+        results: await recoverRecords(app, writer, records, phone),
+        missingPictures: await missingPictures(pictures, writer, records),
+      }));
+    },
+  );
+};

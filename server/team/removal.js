@@ -1,0 +1,45 @@
+import {recordIn} from '../../core/index.js';
+import {recordDepartures} from '../accounts/departures.js';
+import {endSignInsOf} from '../accounts/signIns.js';
+import {ownBusiness, updateUser} from '../accounts/users.js';
+import {Refusal} from '../errors.js';
+
+/** A member keeps their account, which starts again with an empty business. */
+export const releaseUser = async (trx, {id, memberId}) => {
+  await recordDepartures(trx, [memberId]);
+  await endSignInsOf(trx, id);
+  await updateUser(trx, id, await ownBusiness(trx));
+};
+
+/** Removes a member record, with a tombstone that keeps nothing about the person. */
+export const strikeOff = (writer, memberId) =>
+  writer.take([{type: 'member', id: memberId, removed: true, fields: {}}]);
+
+/** Removes a member or withdraws an invite. A repeat does nothing. */
+export const removeMember = async (writer, memberId) => {
+  await writer.load([{type: 'member', id: memberId}]);
+  if (!writer.stored('member', memberId)) {
+    throw new Refusal(404, 'That person is not in your team.');
+  }
+  const member = recordIn(writer.books, 'member', memberId);
+  if (!member) {
+    return;
+  }
+  if (member.role === 'owner') {
+    throw new Refusal(409, 'The owner cannot be removed.');
+  }
+  strikeOff(writer, memberId);
+  await writer.db
+    .deleteFrom('invites')
+    .where('memberId', '=', memberId)
+    .execute();
+  const user = await writer.db
+    .selectFrom('users')
+    .select(['id', 'memberId'])
+    .where('businessId', '=', writer.businessId)
+    .where('memberId', '=', memberId)
+    .executeTakeFirst();
+  await (user
+    ? releaseUser(writer.db, user)
+    : recordDepartures(writer.db, [memberId]));
+};

@@ -1,0 +1,99 @@
+import {z} from 'zod';
+import {idField} from '../../core/index.js';
+import {done, email, signedIn} from '../accounts/schemas.js';
+import {limitBy} from '../http/rateLimits.js';
+import {writeBooks} from '../records/writer.js';
+import {acceptInvite, INVITE_DAYS, inviteMember} from './invites.js';
+import {removeMember} from './removal.js';
+
+const ENTER_CODE = 'Enter the code from your invite.';
+
+/** The owner is shown the code too, so an invite stands even if its mail fails. */
+const mailInvite = (app, to, {code, businessName}) => {
+  const text = [
+    `You are invited to join ${businessName || 'a tiling business'}.`,
+    `Sign up at ${app.origin()} or in the app with this email address, choose "I have an invite", and enter:`,
+    code,
+    `The code works for ${INVITE_DAYS} days.`,
+  ].join('\n\n');
+  return app.sendMail({to, subject: 'Your invite to a team', text}).then(
+    () => Boolean(app.settings.smtpUrl),
+    error => {
+      app.log.error({err: error}, 'An invite could not be mailed');
+      return false;
+    },
+  );
+};
+
+export const teamRoutes = async app => {
+  app.post(
+    '/members/invite',
+    {
+      config: {ownerOnly: true, rateLimit: {max: 200, timeWindow: '1 hour'}},
+      preHandler: limitBy(app, ({caller}) => caller.businessId, {
+        max: 30,
+        minutes: 60,
+      }),
+      schema: {
+        summary: 'Invite an email address into the business',
+        body: z.object({email}),
+        response: {
+          200: z.object({
+            code: z.string(),
+            memberId: z.string(),
+            mailed: z.boolean(),
+          }),
+        },
+      },
+    },
+    async ({caller, body}) => {
+      const invite = await inviteMember(app.db, caller, body.email);
+      const {code, memberId} = invite;
+      return {
+        code,
+        memberId,
+        mailed: await mailInvite(app, body.email, invite),
+      };
+    },
+  );
+
+  app.post(
+    '/members/accept',
+    {
+      preHandler: limitBy(app, ({caller}) => caller.userId, {
+        max: 10,
+        minutes: 15,
+      }),
+      schema: {
+        summary: 'Join the business that invited this account',
+        body: z.object({
+          code: z
+            .string(ENTER_CODE)
+            .trim()
+            .min(1, ENTER_CODE)
+            .max(100, ENTER_CODE),
+        }),
+        response: {200: signedIn},
+      },
+    },
+    ({caller, body}) => acceptInvite(app, caller, body.code),
+  );
+
+  app.delete(
+    '/members/:id',
+    {
+      config: {ownerOnly: true},
+      schema: {
+        summary: 'Remove a member, or withdraw an invite',
+        params: z.object({id: idField}),
+        response: {200: done},
+      },
+    },
+    async ({caller, params}) => {
+      await writeBooks(app.db, caller.businessId, writer =>
+        removeMember(writer, params.id),
+      );
+      return {message: 'Removed from the team.'};
+    },
+  );
+};

@@ -11,7 +11,7 @@ export {formatLength, lengthFigure} from './formatLength.js';
 export {SKETCH_LIMITS} from './limits.js';
 export {measureArea, outlineProblem, roundArea} from './measureArea.js';
 export {parseLength} from './parseLength.js';
-export {rectanglePoints} from './polygons.js';
+export {boundsOf, rectanglePoints} from './polygons.js';
 export {layOutPlan, viewOfFace} from './plan/layOutPlan.js';
 export {areaM2Of, faceOf, facesOf} from './sketch/faces.js';
 export {zonesOf} from './sketch/zones.js';

@@ -1,6 +1,12 @@
 // A set-out as few shapes: joints joined into long lines, and only the cut pieces.
-import {tileAlong} from './courses.js';
-import {cutPiecesOf, sumOf, surveyFace} from './layOut.js';
+import {boundsOf} from '../../geometry/polygons.js';
+import {
+  cutPiecesOf,
+  surveyFace,
+  tiledRegionOf,
+  wholeTileCountOf,
+  wholeTilesOf,
+} from './layOut.js';
 import {GRAZE_M} from './pattern.js';
 
 // More joints than this are a grey blur on a phone or a page.
@@ -72,23 +78,37 @@ const jointsRunning = (way, tiles, {pattern, edges}) => {
   return joints;
 };
 
-/** `{joints, cuts, isTooFine}` in the face's own metres; a face too fine to draw has neither. */
+// Where to strike the first chalk lines: the nearest joint to the face's left, and to its top.
+const firstJointsOf = (face, joints) => {
+  const {left, top} = boundsOf(face.points);
+  const nearest = (axis, edge) => {
+    const gaps = joints
+      .filter(([from, to]) => Math.abs(from[axis] - to[axis]) < 1e-9)
+      .map(([from]) => Math.round((from[axis] - edge) * 1000))
+      .filter(gap => gap > 0);
+    return gaps.length > 0 ? Math.min(...gaps) : null;
+  };
+  return {leftMm: nearest('x', left), topMm: nearest('y', top)};
+};
+
+/**
+ * `{region, joints, cuts}` in the face's own metres, with `firstJoints` (nulls in a slanting
+ * pattern). A face that `isTooFine` to draw has only its region.
+ */
 export const drawSetOut = (face, tiling) => {
   const survey = surveyFace(face, tiling);
-  const {pattern, runs, cuts, estimate} = survey;
-  if (estimate > 0 || sumOf(runs, run => run.count) > MOST_TILES_DRAWN) {
-    return {joints: [], cuts: [], isTooFine: true};
-  }
-  const tiles = cuts.map(cut => cut.tile);
-  for (const {tile, count} of runs) {
-    for (let step = 0; step < count; step++) {
-      tiles.push(tileAlong(pattern, tile, step));
-    }
-  }
+  const isTooFine =
+    survey.estimate > 0 || wholeTileCountOf(survey) > MOST_TILES_DRAWN;
+  const tiles = isTooFine
+    ? []
+    : [...wholeTilesOf(survey), ...survey.cuts.map(cut => cut.tile)];
+  const joints = WAYS.flatMap(way => jointsRunning(way, tiles, survey));
   return {
-    joints: WAYS.flatMap(way => jointsRunning(way, tiles, survey)),
-    cuts: cutPiecesOf(survey),
-    isTooFine: false,
+    region: tiledRegionOf(face),
+    joints,
+    cuts: isTooFine ? [] : cutPiecesOf(survey),
+    firstJoints: firstJointsOf(face, joints),
+    isTooFine,
   };
 };
 

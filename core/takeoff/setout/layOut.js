@@ -51,11 +51,22 @@ export const surveyFace = (face, tiling) => {
   return {pattern, edges, runs, cuts, estimate: 0};
 };
 
+export const wholeTileCountOf = ({runs}) => sumOf(runs, run => run.count);
+
+export const wholeTilesOf = ({pattern, runs}) => {
+  const tiles = [];
+  for (const {tile, count} of runs) {
+    for (let step = 0; step < count; step++) {
+      tiles.push(tileAlong(pattern, tile, step));
+    }
+  }
+  return tiles;
+};
+
 const countsOf = surveys => {
   const cuts = surveys.flatMap(survey => survey.cuts);
   const estimate = sumOf(surveys, survey => survey.estimate);
-  const whole =
-    estimate + sumOf(surveys, ({runs}) => sumOf(runs, run => run.count));
+  const whole = estimate + sumOf(surveys, wholeTileCountOf);
   const narrowest = cuts.reduce((m, cut) => Math.min(m, cut.widthM), Infinity);
   return {
     touched: whole + cuts.length,
@@ -82,13 +93,9 @@ export const cutPiecesOf = ({pattern, cuts}) =>
 /** A face's counts, and a piece for each tile touched: `{kind: 'whole'|'cut'|'sliver', rings}`. */
 export const layOutTiles = (face, tiling) => {
   const survey = surveyFace(face, tiling);
-  const {pattern, runs} = survey;
-  const pieces = cutPiecesOf(survey);
-  for (const {tile, count} of runs) {
-    for (let step = 0; step < count; step++) {
-      const corners = cornersOf(tileAlong(pattern, tile, step));
-      pieces.push({kind: 'whole', rings: [corners.map(pattern.toFace)]});
-    }
-  }
-  return {...countsOf([survey]), pieces};
+  const whole = wholeTilesOf(survey).map(tile => ({
+    kind: 'whole',
+    rings: [cornersOf(tile).map(survey.pattern.toFace)],
+  }));
+  return {...countsOf([survey]), pieces: whole.concat(cutPiecesOf(survey))};
 };

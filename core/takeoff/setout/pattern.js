@@ -84,7 +84,10 @@ export const patternOn = (face, tiling) => {
   const isSquareOn = motif.degrees === 0;
   const start = firstCentre(face, setOut.start, isSquareOn && size, joint);
   const originX = start.x + (setOut.acrossMm[faceIdOf(face)] ?? 0) / 1000;
-  const originY = start.y + setOut.downMm / 1000;
+  // A reveal is not part of the courses: its tiles start whole at its front edge.
+  const originY = face.isReturn
+    ? firstCentre(face, 'top_left', isSquareOn && size, joint).y
+    : start.y + setOut.downMm / 1000;
   const slantedRepeat = (Math.max(width, height) + joint) * Math.SQRT2;
 
   return {

@@ -139,6 +139,15 @@ describe('setting out', () => {
     assert.deepEqual(tilingSchema.parse(moved), moved);
   });
 
+  test('a reveal keeps one course however the walls move', () => {
+    const reveal = {...plainFace(1200, 150, 'reveal'), isReturn: true};
+    const moved = moveSetOut(tiles(600, 300, 0), plainFace(900, 900), {
+      downMm: 100,
+    });
+    assertCounts([reveal], moved, {touched: 2, slivers: 0});
+    assert.equal(moveSetOut(moved, reveal, {downMm: 50}).setOut.downMm, 100);
+  });
+
   test('slivers are avoided round a door and a window at once', () => {
     const walls = [
       {...plainFace(2430, 2350, 'a'), cutouts: [box(630, 330, 760, 2020)]},
@@ -147,6 +156,15 @@ describe('setting out', () => {
     const tiling = tiles(600, 300, 2);
     assert.ok(countTiles(walls, tiling).slivers > 5);
     assertCounts(walls, avoidSlivers(walls, tiling), {slivers: 0});
+  });
+
+  test('the first joints are measured from the left and the top', () => {
+    const face = plainFace(940, 1300);
+    const centred = restartSetOut(tiles(300, 300, 0), {start: 'centre'});
+    assert.deepEqual(drawSetOut(face, centred).firstJoints, {
+      leftMm: 170,
+      topMm: 200,
+    });
   });
 
   test('a set-out that cannot be bettered is left alone', () => {

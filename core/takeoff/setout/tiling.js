@@ -1,5 +1,6 @@
 // What is laid on a zone: the tile, its joint, the pattern and where the pattern starts.
 import {z} from 'zod';
+import {clamp} from '../../geometry/vectors.js';
 
 export const TILE_PATTERNS = [
   {value: 'straight', label: 'Straight'},
@@ -28,7 +29,9 @@ const millimetres = (name, least, most) => {
   return z.number({error}).min(least, {error}).max(most, {error});
 };
 
-const shiftMm = millimetres('A set-out’s move', -100000, 100000);
+const FURTHEST_MM = 100000;
+const shiftMm = millimetres('A set-out’s move', -FURTHEST_MM, FURTHEST_MM);
+const wholeShift = mm => clamp(Math.round(mm), -FURTHEST_MM, FURTHEST_MM) + 0;
 
 // Each face slides sideways alone, but all share `downMm`, so that courses run level round a room.
 export const setOutSchema = z.object({
@@ -62,7 +65,7 @@ export const restartSetOut = (tiling, choices) => ({
   setOut: {...setOutOf(tiling), downMm: 0, acrossMm: {}, ...choices},
 });
 
-/** The tiling slid by whole millimetres: across on this face, and down on every face. */
+/** The tiling slid by whole millimetres: across on this face, and down on every face but a reveal. */
 export const moveSetOut = (tiling, face, {acrossMm = 0, downMm = 0}) => {
   const setOut = setOutOf(tiling);
   const id = faceIdOf(face);
@@ -70,10 +73,10 @@ export const moveSetOut = (tiling, face, {acrossMm = 0, downMm = 0}) => {
     ...tiling,
     setOut: {
       ...setOut,
-      downMm: Math.round(setOut.downMm + downMm),
+      downMm: wholeShift(setOut.downMm + (face.isReturn ? 0 : downMm)),
       acrossMm: {
         ...setOut.acrossMm,
-        [id]: Math.round((setOut.acrossMm[id] ?? 0) + acrossMm),
+        [id]: wholeShift((setOut.acrossMm[id] ?? 0) + acrossMm),
       },
     },
   };

@@ -1,0 +1,44 @@
+// Looks for a set-out with fewer slivers, and says what it found.
+import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
+import {ActionButton} from '~components/Common';
+import {avoidSlivers, countTiles} from '~core';
+import {notify} from '~utils/notify';
+import {counted} from './wording';
+
+// The search holds the thread, so the button's spinner is drawn first.
+const afterPaint = () =>
+  new Promise(resolve => requestAnimationFrame(() => setTimeout(resolve)));
+
+export const AvoidSliversButton = ({faces, tiling, onChange, ...rest}) => {
+  const avoid = async () => {
+    await afterPaint();
+    const better = avoidSlivers(faces, tiling);
+    if (better === tiling) {
+      notify(
+        'No set-out with fewer slivers was found. Try turning the tiles, or another pattern.',
+      );
+      return;
+    }
+    onChange(better);
+    const {slivers} = countTiles(faces, better);
+    notify(
+      slivers === 0
+        ? 'Set out with no slivers.'
+        : `Down to ${counted(slivers, 'sliver')}, the fewest found.`,
+      {
+        tone: 'success',
+        action: {label: 'Undo', onPress: () => onChange(tiling)},
+      },
+    );
+  };
+  return (
+    <ActionButton
+      kind="second"
+      grow
+      icon={WandSparkles}
+      label="Avoid slivers"
+      onPress={avoid}
+      {...rest}
+    />
+  );
+};

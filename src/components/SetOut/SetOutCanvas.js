@@ -1,0 +1,67 @@
+// A face as large as its box allows. A finger slides the tiles, and they settle when it lifts.
+import {useMemo, useRef, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Gesture, GestureDetector} from 'react-native-gesture-handler';
+import {Card, Words} from '~components/Common';
+import {drawSetOut} from '~core';
+import {space} from '~theme';
+import {scaleToFit} from './fitFace';
+import {TileDrawing} from './TileDrawing';
+import {drawingCaption, tilingSummary} from './wording';
+
+export const SetOutCanvas = ({face, tiling, onDrag, onDrop}) => {
+  const [box, setBox] = useState(null);
+  const touched = useRef(null);
+  const drawing = useMemo(() => drawSetOut(face, tiling), [face, tiling]);
+  const scale = box && scaleToFit([face], box);
+
+  // A pan's own translation leaves out the distance that it took to be recognised.
+  const moveOf = ({absoluteX, absoluteY}) => ({
+    acrossMm: ((absoluteX - touched.current.absoluteX) / scale) * 1000,
+    downMm: ((absoluteY - touched.current.absoluteY) / scale) * 1000,
+  });
+  const pan = Gesture.Pan()
+    .withTestId('set-out-drag')
+    .runOnJS(true)
+    .enabled(scale > 0 && !drawing.isTooFine)
+    .maxPointers(1)
+    .minDistance(2)
+    .onBegin(event => (touched.current = event))
+    .onUpdate(event => onDrag(moveOf(event)))
+    .onEnd((event, isDone) => (isDone ? onDrop(moveOf(event)) : onDrag(null)));
+
+  return (
+    <Card style={styles.card}>
+      <GestureDetector gesture={pan}>
+        <View
+          accessible
+          role="img"
+          aria-label={`Tiles on ${face.name}: ${tilingSummary(tiling)}`}
+          collapsable={false}
+          style={styles.paper}
+          onLayout={event => setBox(event.nativeEvent.layout)}>
+          {scale > 0 && (
+            <View style={styles.drawing}>
+              <TileDrawing
+                face={face}
+                drawing={drawing}
+                width={box.width}
+                height={box.height}
+                scale={scale}
+              />
+            </View>
+          )}
+        </View>
+      </GestureDetector>
+      <Words variant="tiny" tone="muted" align="center">
+        {drawingCaption(drawing)}
+      </Words>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {flex: 1, padding: space.md, gap: space.xs},
+  paper: {flex: 1},
+  drawing: {position: 'absolute', pointerEvents: 'none'},
+});

@@ -1,0 +1,126 @@
+// The whole screen for a zone's set-out. It lies over the screen that opened it,
+// so that a take-off can be set out before it is saved.
+import RotateCw from 'lucide-react-native/icons/rotate-cw-square';
+import {Modal, ScrollView, StyleSheet, View} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {
+  ActionButton,
+  FilterChips,
+  Row,
+  ScreenFrame,
+  Stack,
+  ToastHost,
+  Words,
+} from '~components/Common';
+import {TILE_PATTERNS} from '~core';
+import {useSetOut} from '~hooks/useSetOut';
+import {space} from '~theme';
+import {AvoidSliversButton} from './AvoidSliversButton';
+import {NudgeButtons} from './NudgeButtons';
+import {SetOutCanvas} from './SetOutCanvas';
+import {StartButtons} from './StartButtons';
+import {TileCounts} from './TileCounts';
+import {tilingSummary} from './wording';
+
+const Labelled = ({label, children}) => (
+  <Stack gap="xs" style={styles.inset}>
+    <Words variant="label">{label}</Words>
+    {children}
+  </Stack>
+);
+
+export const SetOutEditor = ({zone, tiling: opened, onChange, onClose}) => {
+  const {faces} = zone;
+  const setOut = useSetOut(faces, opened, onChange);
+  const {tiling, face, counts} = setOut;
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label="Set-out"
+      onRequestClose={onClose}>
+      <GestureHandlerRootView style={styles.fill}>
+        <ScreenFrame
+          title="Set-out"
+          subtitle={`${tilingSummary(tiling)} · ${zone.name}`}
+          onBack={onClose}
+          tools={[
+            {icon: RotateCw, label: 'Turn the tiles', onPress: setOut.turn},
+          ]}
+          scroll={false}
+          footer={
+            <Row gap="sm">
+              {counts.slivers > 0 && (
+                <AvoidSliversButton
+                  faces={faces}
+                  tiling={tiling}
+                  onChange={setOut.change}
+                />
+              )}
+              <ActionButton grow label="Done" onPress={onClose} />
+            </Row>
+          }>
+          {faces.length > 1 && (
+            <FilterChips
+              label="Face"
+              options={faces.map(({id, name}) => ({value: id, label: name}))}
+              value={face.id}
+              onChange={setOut.showFace}
+            />
+          )}
+          <View style={[styles.canvas, faces.length === 1 && styles.first]}>
+            <SetOutCanvas
+              face={face}
+              tiling={tiling}
+              onDrag={setOut.drag}
+              onDrop={setOut.move}
+            />
+          </View>
+          <ScrollView
+            style={styles.controls}
+            contentContainerStyle={styles.controlsBody}>
+            <View style={styles.inset}>
+              <TileCounts counts={counts} tiling={tiling} />
+            </View>
+            <FilterChips
+              label="Pattern"
+              options={TILE_PATTERNS}
+              value={tiling.pattern}
+              onChange={setOut.choosePattern}
+            />
+            <Stack gap="sm">
+              <Labelled label="Start from">
+                <StartButtons
+                  value={setOut.start}
+                  onChange={setOut.startFrom}
+                />
+              </Labelled>
+              <Labelled
+                label={
+                  faces.length > 1
+                    ? 'Drag or move: courses stay level'
+                    : 'Drag the tiles, or move them'
+                }>
+                <NudgeButtons
+                  onMove={setOut.move}
+                  onlySideways={face.isReturn}
+                />
+              </Labelled>
+            </Stack>
+          </ScrollView>
+        </ScreenFrame>
+        <ToastHost inSheet />
+      </GestureHandlerRootView>
+    </Modal>
+  );
+};
+
+// The drawing's height never depends on the words under it, which change during a drag.
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  canvas: {flex: 1, paddingHorizontal: space.lg},
+  first: {paddingTop: space.md},
+  controls: {flexGrow: 0, height: 322, maxHeight: '52%'},
+  controlsBody: {paddingVertical: space.md},
+  inset: {paddingHorizontal: space.lg},
+});

@@ -1,0 +1,64 @@
+// The chosen tile drawn on a zone, with its counts and the way into the full set-out.
+// `onChange` is given the whole tiling. Nothing shows until the tile has a size.
+import Move from 'lucide-react-native/icons/move';
+import {useState} from 'react';
+import {ActionButton, Card, Row, Tappable} from '~components/Common';
+import {useCheckedTiling, useTileCounts} from '~hooks/useSetOut';
+import {AvoidSliversButton} from './AvoidSliversButton';
+import {FaceThumbnails} from './FaceThumbnails';
+import {SetOutEditor} from './SetOutEditor';
+import {TileCounts} from './TileCounts';
+import {tilingSummary} from './wording';
+
+const Preview = ({zone, tiling, onChange}) => {
+  const [isOpen, setIsOpen] = useState(false);
+  const counts = useTileCounts(zone.faces, tiling);
+  const open = () => setIsOpen(true);
+  return (
+    <Card>
+      {!counts.estimated && (
+        <Tappable
+          label={`Drawing of the tiles: ${tilingSummary(tiling)}`}
+          onPress={open}>
+          <FaceThumbnails faces={zone.faces} tiling={tiling} />
+        </Tappable>
+      )}
+      <TileCounts counts={counts} tiling={tiling} />
+      {!counts.estimated && (
+        <Row wrap gap="sm">
+          {counts.slivers > 0 && (
+            <AvoidSliversButton
+              compact
+              faces={zone.faces}
+              tiling={tiling}
+              onChange={onChange}
+            />
+          )}
+          <ActionButton
+            kind="second"
+            compact
+            grow
+            icon={Move}
+            label="Set out"
+            onPress={open}
+          />
+        </Row>
+      )}
+      {isOpen && (
+        <SetOutEditor
+          zone={zone}
+          tiling={tiling}
+          onChange={onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </Card>
+  );
+};
+
+export const SetOutPreview = ({zone, tiling, onChange}) => {
+  const checked = useCheckedTiling(tiling);
+  return checked && zone.faces.length > 0 ? (
+    <Preview zone={zone} tiling={checked} onChange={onChange} />
+  ) : null;
+};

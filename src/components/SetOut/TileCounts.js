@@ -1,0 +1,51 @@
+// Whole, cut and sliver counts, which are also the drawing's key.
+import {StyleSheet, View} from 'react-native';
+import {Row, Stack, Words, usePalette} from '~components/Common';
+import {CUT_OPACITY} from './TileDrawing';
+import {counted, countsSummary, grouped} from './wording';
+
+const Key = ({text, tone, fill, opacity}) => {
+  const palette = usePalette();
+  return (
+    <Row gap="sm">
+      <View style={[styles.swatch, {borderColor: palette.outline}]}>
+        <View style={[styles.ink, {backgroundColor: palette[fill], opacity}]} />
+      </View>
+      <Words variant="strong" tone={tone}>
+        {text}
+      </Words>
+    </Row>
+  );
+};
+
+export const TileCounts = ({counts, tiling}) => (
+  <Stack gap="xs" role="status">
+    {!counts.estimated && (
+      <Row wrap spread gap="sm">
+        <Key text={`${grouped(counts.whole)} whole`} fill="infoTint" />
+        <Key
+          text={`${grouped(counts.cut)} cut`}
+          fill="accent"
+          opacity={CUT_OPACITY}
+        />
+        <Key
+          text={
+            counts.slivers > 0
+              ? counted(counts.slivers, 'sliver')
+              : 'No slivers'
+          }
+          tone={counts.slivers > 0 ? 'error' : 'success'}
+          fill="error"
+        />
+      </Row>
+    )}
+    <Words variant="small" tone="muted">
+      {countsSummary(counts, tiling)}
+    </Words>
+  </Stack>
+);
+
+const styles = StyleSheet.create({
+  swatch: {width: 14, height: 14, borderWidth: 1},
+  ink: {flex: 1},
+});

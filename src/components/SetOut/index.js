@@ -1,0 +1,1 @@
+export {SetOutPreview} from './SetOutPreview';

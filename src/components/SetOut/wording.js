@@ -1,0 +1,34 @@
+// What the set-out says about itself.
+import {TILE_PATTERNS, sliverLimitMm} from '~core';
+
+export const grouped = count => count.toLocaleString('en-GB');
+
+export const counted = (count, noun) =>
+  `${grouped(count)} ${noun}${count === 1 ? '' : 's'}`;
+
+export const tilingSummary = ({tileWidthMm, tileHeightMm, pattern}) =>
+  `${tileWidthMm} × ${tileHeightMm} mm, ${TILE_PATTERNS.find(each => each.value === pattern).label.toLowerCase()}`;
+
+export const countsSummary = (counts, tiling) => {
+  if (counts.estimated) {
+    return `About ${counted(counts.needed, 'tile')}: too many to set out one by one. For mosaic, give the size of a sheet.`;
+  }
+  const shared = counts.needed < counts.touched ? ' when cuts share' : '';
+  const takes = `${grouped(counts.touched)} to lay, from ${counted(counts.needed, 'tile')}${shared}.`;
+  return counts.slivers > 0
+    ? `${takes} A sliver is a cut under ${Math.round(sliverLimitMm(tiling))} mm.`
+    : takes;
+};
+
+export const drawingCaption = ({isTooFine, firstJoints: {leftMm, topMm}}) => {
+  const marks = [
+    leftMm && `${leftMm} mm from the left`,
+    topMm && `${topMm} mm from the top`,
+  ].filter(Boolean);
+  if (isTooFine) {
+    return 'These tiles are too small to draw';
+  }
+  return marks.length > 0
+    ? `First joint ${marks.join(', ')}`
+    : 'Drag the tiles to move them';
+};

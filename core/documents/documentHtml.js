@@ -16,8 +16,9 @@ import {
 } from './sections/closing.js';
 import {extrasBlocks} from './sections/extras.js';
 import {partiesBlocks} from './sections/parties.js';
+import {plansBlocks} from './sections/plans.js';
 import {priceBlocks} from './sections/price.js';
-import {headedProse, SECTION_SPACE} from './sections/prose.js';
+import {headedProse, proseBlocks, SECTION_SPACE} from './sections/prose.js';
 
 const slotBlocks = slot => (slot ? [{slot, space: SECTION_SPACE}] : []);
 
@@ -26,12 +27,14 @@ const blocksOf = (printable, setting, slots) => {
   const {layout, paper} = setting;
   const isSigned = paper && document.type === 'quote';
   return [
+    proseBlocks('small', setting.head.overflow, 0),
     partiesBlocks(printable, setting),
     headedProse(layout, 'Scope of work', document.scope),
     priceBlocks(printable, setting),
     slotBlocks(slots.afterTotals),
     panelBlocks(printable, setting),
     slots.extras ? slotBlocks(slots.extras) : extrasBlocks(printable, setting),
+    plansBlocks(printable, setting),
     headedProse(layout, 'Not included', document.exclusions),
     headedProse(layout, 'Terms', document.terms, 'small'),
     isSigned ? signingBlocks(printable, setting) : slotBlocks(slots.decision),

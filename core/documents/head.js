@@ -3,6 +3,8 @@ import {formatMoney} from '../money/index.js';
 import {tidyLines} from './type/measure.js';
 
 const PICTURE = /^data:image\/(png|jpeg|webp);base64,/;
+// Past this many characters the contact details are set as text under the opening.
+const MOST_IN_LETTERHEAD = 320;
 
 const initialsOf = name =>
   (name.match(/[^\s&+'"“‘(<[.,-]\S*/g) ?? [])
@@ -22,13 +24,17 @@ export const headOf = (printable, logo) => {
   const reference = referenceOf(printable);
   const headline = printable.totalRows.filter(({strong}) => strong).pop();
   const legalName = tidyLines(business.legalName, 1);
+  const address = tidyLines(business.address, 6);
+  const contact = tidyLines(business.contactLines.join('\n'), 6);
+  const fits = (name + address + contact).length <= MOST_IN_LETTERHEAD;
   return {
     name,
     initials: initialsOf(name),
     logo: PICTURE.test(logo ?? '') ? logo : null,
     logoOnColour: business.logoOnColour,
-    address: tidyLines(business.address, 6),
-    contact: tidyLines(business.contactLines.join('\n'), 6),
+    address: fits ? address : '',
+    contact: fits ? contact : '',
+    overflow: fits ? '' : `${address}\n${contact}`,
     title: printable.title,
     number: printable.number === null ? 'Draft' : printable.number,
     reference,

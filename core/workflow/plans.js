@@ -1,13 +1,38 @@
+// What a quote freezes of each area: its drawing, and the tile on each zone.
 import * as z from 'zod';
 
+import {idField, textField} from '../records/fields.js';
 import {area} from '../records/types/area.js';
+import {tilingSchema} from '../takeoff/setout/tiling.js';
+
+const MOST_PLANS = 200;
 
 const {jobId, createdAt, ...drawing} = area.fields;
 
+const zoneTiling = z.object({
+  zoneId: idField,
+  tileName: textField(),
+  tiling: tilingSchema,
+});
+
 export const plansSchema = z
-  .array(z.object({area: z.object(drawing)}))
-  .max(200)
+  .array(
+    z.object({
+      area: z.object(drawing),
+      tilings: z.array(zoneTiling).max(MOST_PLANS).default([]),
+    }),
+  )
+  .max(MOST_PLANS, `A quote can show up to ${MOST_PLANS} areas.`)
   .default([]);
 
-/** The job's areas, as a document freezes them. */
-export const plansOf = file => file.areas.map(each => ({area: each}));
+export const plansOf = ({areas, takeOffs}) =>
+  areas.map(each => ({
+    area: each,
+    tilings: takeOffs
+      .filter(({areaId, tiling}) => areaId === each.id && tiling)
+      .map(({zoneId, tile, tiling}) => ({
+        zoneId,
+        tileName: tile?.name ?? '',
+        tiling,
+      })),
+  }));

@@ -10,17 +10,18 @@ const RAIL_TEXT = RAIL - 2 * RAIL_PAD;
 const MARGINS = {left: EDGE + RAIL + 30, right: 46};
 const RAIL_INSET = RAIL_PAD + 4;
 
-const markOf = (head, isFirst) => [
-  head.logo && isFirst
-    ? logoOf(head, {width: RAIL_TEXT, height: 104})
-    : monogramOf(head, {fill: 'brand', ink: 'onBrand'}),
-  text('heading', head.name, {pad: [6, 0, 0, 0]}),
-];
-
-const contactOf = head => [
-  text('small', head.address, {ink: 'muted'}),
-  text('small', head.contact, {ink: 'muted'}),
-];
+const identity = (head, isFirst) =>
+  stack(
+    [
+      head.logo && isFirst
+        ? logoOf(head, {width: RAIL_TEXT, height: 104})
+        : monogramOf(head, {fill: 'brand', ink: 'onBrand'}),
+      text('heading', head.name, {pad: [6, 0, 0, 0]}),
+      isFirst && text('small', head.address, {ink: 'muted'}),
+      isFirst && text('small', head.contact, {ink: 'muted'}),
+    ],
+    {gap: 8},
+  );
 
 const factsOf = head =>
   head.facts.map(({label, value}) => labelled(label, [text('body', value)]));
@@ -39,22 +40,6 @@ const titleOf = head =>
     text('heading', head.number, {ink: 'accent'}),
   ]);
 
-const railOf = (paper, upper, lower) => {
-  const [top, bottom] = [stack(upper, {gap: 8}), stack(lower, {gap: 10})];
-  const used = setBox(stack([top, bottom]), RAIL_TEXT).height;
-  return {top, bottom, spare: paper.height - 2 * (EDGE + RAIL_INSET) - used};
-};
-
-/** A letterhead too long for the side column leaves its contact lines to the main one. */
-const firstRailOf = (head, paper) => {
-  const lower = [...factsOf(head), headlineOf(head)];
-  const mark = markOf(head, true);
-  const whole = railOf(paper, [...mark, ...contactOf(head)], lower);
-  return whole.spare >= RAIL_PAD
-    ? {...whole, spilled: []}
-    : {...railOf(paper, mark, lower), spilled: contactOf(head)};
-};
-
 export const studio = {
   label: 'Studio',
   summary: 'Your details in a tinted side column, like an architect’s.',
@@ -72,15 +57,14 @@ export const studio = {
 
   opening: (head, paper) =>
     paper
-      ? stack([titleOf(head), ...firstRailOf(head, paper).spilled], {
-          gap: 8,
+      ? stack([titleOf(head)], {
           pad: [42, MARGINS.right, 26, MARGINS.left],
         })
       : stack(
           [
             stack(
               [
-                stack([...markOf(head, true), ...contactOf(head)], {gap: 8}),
+                identity(head, true),
                 row(factsOf(head), {gap: 12, wrapAt: 130}),
                 headlineOf(head),
               ],
@@ -94,11 +78,15 @@ export const studio = {
   runningHead: () => blank(EDGE + RAIL_INSET),
 
   rail: (head, paper, isFirst) => {
-    const {top, bottom, spare} = isFirst
-      ? firstRailOf(head, paper)
-      : railOf(paper, markOf(head), [
-          text('label', head.reference, {ink: 'accent'}),
-        ]);
+    const top = identity(head, isFirst);
+    const bottom = stack(
+      isFirst
+        ? [...factsOf(head), headlineOf(head)]
+        : [text('label', head.reference, {ink: 'accent'})],
+      {gap: 10},
+    );
+    const used = setBox(stack([top, bottom]), RAIL_TEXT).height;
+    const spare = Math.max(paper.height - 2 * (EDGE + RAIL_INSET) - used, 0);
     return stack(
       [
         stack([top, blank(spare), bottom], {

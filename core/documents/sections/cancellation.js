@@ -29,7 +29,10 @@ export const cancellationBlocks = ({document}, {head, layout, paper}) => {
   }
   const trader = [head.name, head.address, head.contact].filter(Boolean);
   const form = [
-    labelled('Send to', [text('body', inOneLine(trader.join('\n')))]),
+    labelled('Send to', [
+      text('body', inOneLine(trader.join('\n'))),
+      head.overflow && text('body', 'at the address on the first page'),
+    ]),
     text(
       'body',
       `I am cancelling my contract for the work in ${head.reference}.`,

@@ -4,7 +4,7 @@ import {row, text} from '../page/boxes.js';
 import {tidyLines} from '../type/measure.js';
 import {proseBlocks, SECTION_SPACE} from './prose.js';
 
-export const partiesBlocks = ({document, facts}, {layout}) => {
+export const partiesBlocks = ({document, facts}, {head, layout}) => {
   const {customer, job} = document;
   const address = tidyLines(customer.address, 6);
   const site = tidyLines(job.siteAddress, 6);
@@ -20,7 +20,7 @@ export const partiesBlocks = ({document, facts}, {layout}) => {
     {gap: 20, wrapAt: 150},
   );
   return [
-    {box: parties},
+    {box: parties, space: head.overflow ? SECTION_SPACE : 0},
     {
       box: text(layout.subject, tidyLines(job.title, 1), {tag: 'h2'}),
       space: SECTION_SPACE,

@@ -86,3 +86,10 @@ export const sentJobA = changes => {
   ledger.send('quote', quoteId);
   return printable();
 };
+
+/** Twenty clauses of thirty words. */
+export const LONG_TERMS = Array.from(
+  {length: 20},
+  (_, at) =>
+    `Clause ${at + 1}: the room must be clear, dry and lit before we arrive, and any delay that follows from its not being so is charged at the daily rate given above.`,
+).join('\n\n');

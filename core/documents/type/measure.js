@@ -9,6 +9,9 @@ const UNKNOWN_LETTER = 850;
 const UNKNOWN_SYMBOL = 1400;
 const FIRST_SYMBOL = '\u2190';
 
+// Kerning tightens real words, but can loosen a run such as WWW.
+const KERNING_ALLOWANCE = 1.06;
+
 const widthTables = {};
 
 const widthsIn = face => {
@@ -42,7 +45,7 @@ const piecesOf = (style, word, width) => {
   const pieces = [''];
   let used = 0;
   for (const character of word) {
-    const needed = textWidth(style, character);
+    const needed = textWidth(style, character) * KERNING_ALLOWANCE;
     if (used > 0 && used + needed > width) {
       pieces.push('');
       used = 0;

@@ -67,6 +67,9 @@ export const business = recordType({
     intro: longTextField,
     terms: longTextField,
     signOff: textField(500),
+    // Blank gives the usual wording.
+    quoteMessage: longTextField,
+    invoiceMessage: longTextField,
     nextQuoteNo: counterField,
     nextInvoiceNo: counterField,
     nextCreditNo: counterField,

@@ -1,0 +1,132 @@
+// The customer's own rooms: each area's first drawing beside its key, and then
+// its other walls, all to one scale.
+import {facesOf} from '../../geometry/sketch/faces.js';
+import {zonesOf} from '../../geometry/sketch/zones.js';
+import {formatArea} from '../../money/index.js';
+import {TILE_PATTERNS} from '../../takeoff/setout/tiling.js';
+import {markup} from '../markup.js';
+import {blank, figure, row, stack, text} from '../page/boxes.js';
+import {tidyLines} from '../type/measure.js';
+import {
+  drawnHeightOf,
+  planDrawingOf,
+  scaleFitting,
+  zoneColoursOf,
+} from './planDrawing.js';
+import {headingBlock} from './prose.js';
+
+const GAP = 12;
+const KEY_WIDTH = 190;
+const FIRST_HEIGHT = 270;
+const WALL_HEIGHT = 200;
+const PHONE_WIDTH = 330;
+// Any more zones than this are listed under the drawing.
+const MOST_IN_KEY = 4;
+
+const tilingText = ({tileWidthMm, tileHeightMm, pattern}) =>
+  `${tileWidthMm} × ${tileHeightMm} mm, ${TILE_PATTERNS.find(({value}) => value === pattern).label.toLowerCase()}`;
+
+const swatchOf = zone => {
+  const {fill, joint} = zoneColoursOf(zone);
+  return figure(
+    markup`<svg width="18" height="18" aria-hidden="true"><path d="M.5.5h17v17H.5z" style="fill:var(--${fill});stroke:var(--accent)"/><path d="M9 1v16M1 9h16" style="stroke:var(--${joint})"/></svg>`,
+    18,
+    {width: 18},
+  );
+};
+
+const keyEntryOf = zone =>
+  row(
+    [
+      swatchOf(zone),
+      stack([
+        text(
+          'strong',
+          `${tidyLines(zone.name, 1)}, ${formatArea(zone.areaM2)}`,
+        ),
+        text('small', tidyLines(zone.tileName, 1), {ink: 'muted'}),
+        zone.tiling && text('small', tilingText(zone.tiling), {ink: 'muted'}),
+      ]),
+    ],
+    {gap: 9},
+  );
+
+const captioned = (plan, face, size, isOnly) => {
+  const {box, unplaced} = planDrawingOf(plan, face, size);
+  return {
+    box: stack([box, !isOnly && text('label', tidyLines(face.name, 1))], {
+      align: 'center',
+    }),
+    note: unplaced.length > 0 && `${face.name}: ${unplaced.join(', ')}.`,
+  };
+};
+
+const notesUnder = drawings =>
+  drawings
+    .filter(({note}) => note)
+    .map(({note}) => ({
+      box: text('small', note, {ink: 'muted'}),
+      space: 4,
+      splits: true,
+    }));
+
+const wallBlocks = (plan, walls, {paper, width: column}) => {
+  const across =
+    column > 600 && (walls.length === 3 || walls.length > 4) ? 3 : 2;
+  const width = paper
+    ? Math.floor((column - GAP * (across - 1)) / across)
+    : PHONE_WIDTH;
+  const scale = scaleFitting(walls, {width, height: WALL_HEIGHT});
+  return Array.from({length: Math.ceil(walls.length / across)}, (_, at) => {
+    const faces = walls.slice(at * across, (at + 1) * across);
+    const height = Math.max(...faces.map(face => drawnHeightOf(face, scale)));
+    const drawings = faces.map(face =>
+      captioned(plan, face, {width, height, scale}),
+    );
+    const cells = Array.from(
+      {length: across},
+      (__, cell) => drawings[cell]?.box ?? blank(0),
+    );
+    return [
+      {box: row(cells, {gap: GAP, wrapAt: 280}), space: 8},
+      ...notesUnder(drawings),
+    ];
+  }).flat();
+};
+
+const areaBlocks = ({area, tilings = []}, setting) => {
+  const [first, ...walls] = facesOf(area).filter(face => !face.fault);
+  if (!first) {
+    return [];
+  }
+  const zones = zonesOf(area).map(zone => ({
+    ...tilings.find(({zoneId}) => zoneId === zone.id),
+    ...zone,
+  }));
+  const plan = {area, zones};
+  const width = setting.paper ? setting.width - KEY_WIDTH - GAP : PHONE_WIDTH;
+  const scale = scaleFitting([first], {width, height: FIRST_HEIGHT});
+  const size = {width, scale, height: drawnHeightOf(first, scale)};
+  const drawing = captioned(plan, first, size, walls.length === 0);
+  const entries = zones.map(keyEntryOf);
+  const key = stack(
+    [
+      text('heading', tidyLines(area.name, 1), {tag: 'h3'}),
+      ...entries.slice(0, MOST_IN_KEY),
+    ],
+    {gap: 10, width: KEY_WIDTH, pad: [setting.paper ? 12 : 0, 0, 0, 0]},
+  );
+  return [
+    {box: row([key, drawing.box], {gap: GAP, wrapAt: 280}), space: 8},
+    ...notesUnder([drawing]),
+    ...entries.slice(MOST_IN_KEY).map(box => ({box, space: 8})),
+    ...wallBlocks(plan, walls, setting),
+  ];
+};
+
+export const plansBlocks = ({document: {plans = []}}, setting) => {
+  const blocks = plans.flatMap(plan => areaBlocks(plan, setting));
+  return blocks.length > 0
+    ? [headingBlock(setting.layout, 'What we measured'), ...blocks]
+    : [];
+};

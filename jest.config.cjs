@@ -14,6 +14,7 @@ const uncompiled = [
 const as = platform => ({
   ...preset,
   displayName: platform,
+  cacheDirectory: '<rootDir>/node_modules/.cache/jest',
   haste: {...preset.haste, defaultPlatform: platform},
   roots: ['<rootDir>/src'],
   testMatch: ['**/*.test.js'],

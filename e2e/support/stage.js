@@ -4,20 +4,10 @@ import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {chromium} from 'playwright-core';
 import {chromiumProgram} from '../../scripts/support/programs.js';
-import {inProject} from '../../scripts/support/root.js';
+import {buildWebApp} from '../../scripts/support/webApp.js';
 import {newAccount} from './accounts.js';
 import {openPhone} from './phone.js';
 import {startServerProcess} from './serverProcess.js';
-
-export const buildWebApp = async (outDir, settings = {}) => {
-  const {build} = await import('vite');
-  await build({
-    configFile: inProject('vite.config.js'),
-    logLevel: 'error',
-    build: {outDir},
-    ...settings,
-  });
-};
 
 export const launchChromium = () => {
   const executablePath = chromiumProgram();

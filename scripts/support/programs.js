@@ -1,6 +1,7 @@
 // Finds the outside programs that some test suites need. It runs before anything is installed.
 import {existsSync, readdirSync} from 'node:fs';
 import {delimiter, join} from 'node:path';
+import {findChromium} from '../../server/printing/findChromium.js';
 
 const onPath = (name, otherFolders = []) =>
   [...(process.env.PATH ?? '').split(delimiter), ...otherFolders]
@@ -8,13 +9,7 @@ const onPath = (name, otherFolders = []) =>
     .find(existsSync);
 
 export const chromiumProgram = () =>
-  [
-    process.env.CHROMIUM_PATH,
-    ...['chromium', 'chromium-browser', 'google-chrome'].map(name =>
-      onPath(name),
-    ),
-    '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
-  ].find(path => path && existsSync(path));
+  process.env.CHROMIUM_PATH || findChromium();
 
 export const pdfTextProgram = () => onPath('pdftotext');
 

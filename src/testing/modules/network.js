@@ -2,6 +2,7 @@
 import {Blob, Buffer} from 'node:buffer';
 import {readFileSync} from 'node:fs';
 import {fileURLToPath} from 'node:url';
+import {gzipSync} from 'node:zlib';
 import {DeviceEventEmitter, Platform} from 'react-native';
 import {device} from '../device';
 
@@ -37,6 +38,9 @@ const requestOf = ({method, headers, data}) => {
   const {'content-type': type, ...others} = headers;
   if (Platform.OS === 'android' && !type && (data.string || data.base64)) {
     throw new Error('Payload is set but no content-type header specified');
+  }
+  if (data.string && headers['content-encoding'] === 'gzip') {
+    return {method, headers, body: gzipSync(data.string)};
   }
   if (!data.formData) {
     return {

@@ -1,0 +1,7 @@
+// `npm start`: installs what is missing, builds the browser app and becomes the server.
+import {installWhatIsMissing} from './support/install.js';
+import {buildWebApp} from './support/webApp.js';
+
+installWhatIsMissing();
+await buildWebApp();
+await import('../server/bin.js');

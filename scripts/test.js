@@ -1,0 +1,71 @@
+// `npm test [suite…]`: installs what is missing, and runs every suite that this machine can.
+import {chmodSync, mkdtempSync, rmSync} from 'node:fs';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
+import {installWhatIsMissing} from './support/install.js';
+import {stopAll} from './test/children.js';
+import {runSuites, sumOf} from './test/runSuites.js';
+import {SUITES} from './test/suites.js';
+
+const refuse = reason => {
+  console.error(reason);
+  process.exit(1);
+};
+
+const names = SUITES.map(({name}) => name);
+const asked = process.argv.slice(2);
+const unknown = asked.find(name => !names.includes(name));
+if (unknown) {
+  refuse(`There is no suite "${unknown}". Choose from: ${names.join(', ')}.`);
+}
+
+const lacking = ({needs = []}) => needs.filter(({isThere}) => !isThere());
+const wanted = SUITES.filter(
+  ({name}) => asked.length === 0 || asked.includes(name),
+);
+const leftOut = wanted
+  .filter(suite => lacking(suite).length > 0)
+  .map(
+    suite =>
+      `Left out: the ${suite.name} suite. It needs ${lacking(suite)
+        .map(({advice}) => advice)
+        .join(' and ')}.`,
+  );
+if (leftOut.length > 0 && (process.env.CI || asked.length > 0)) {
+  refuse(leftOut.join('\n'));
+}
+
+installWhatIsMissing();
+
+const scratch = mkdtempSync(join(tmpdir(), 'tiling-'));
+// PostgreSQL may run as another user, who must be able to reach its own folder in here.
+chmodSync(scratch, 0o711);
+
+const finish = async code => {
+  await stopAll();
+  rmSync(scratch, {recursive: true, force: true, maxRetries: 5});
+  process.exit(code);
+};
+for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
+  process.on(signal, () => finish(130));
+}
+
+try {
+  const results = await runSuites(
+    wanted.filter(suite => lacking(suite).length === 0),
+    scratch,
+  );
+  const {passed, failed} = sumOf(results);
+  const failing = results
+    .filter(result => result.failed > 0)
+    .map(({name}) => `Failing in ${name}`);
+  console.log(
+    ['', ...leftOut, ...failing, `${passed} passed, ${failed} failed`].join(
+      '\n',
+    ),
+  );
+  await finish(failed > 0 ? 1 : 0);
+} catch (error) {
+  console.error(error.message);
+  await finish(1);
+}

@@ -6,5 +6,6 @@ export * from './credentials.js';
 export * from './fields.js';
 export * from './line.js';
 export * from './mergeLines.js';
+export * from './recoveryOrder.js';
 export {contentsOfJob, contextOf, parentOf} from './relations.js';
 export {RECORD_TYPES} from './types/index.js';

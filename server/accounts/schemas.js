@@ -1,7 +1,16 @@
 import {z} from 'zod';
 import {requiredEmail} from '../../core/index.js';
 
-export const email = requiredEmail.toLowerCase();
+// A mail program would read these as a list or a display name, and so post a sign-in
+// link to some other mailbox than the account's.
+const NOT_ONE_ADDRESS = /[,;:<>()[\]\\"\p{C}]/u;
+
+export const email = requiredEmail
+  .toLowerCase()
+  .refine(
+    text => !NOT_ONE_ADDRESS.test(text),
+    'Enter one email address, with nothing around it.',
+  );
 
 export const secret = z
   .string()

@@ -79,12 +79,12 @@ const jointsRunning = (way, tiles, {pattern, edges}) => {
 };
 
 // Where to strike the first chalk lines: the nearest joint to the face's left, and to its top.
-const firstJointsOf = (face, joints) => {
+const firstJointsOf = (face, joints, {joint}) => {
   const {left, top} = boundsOf(face.points);
   const nearest = (axis, edge) => {
     const gaps = joints
       .filter(([from, to]) => Math.abs(from[axis] - to[axis]) < 1e-9)
-      .map(([from]) => Math.round((from[axis] - edge) * 1000))
+      .map(([from]) => Math.round((from[axis] - joint / 2 - edge) * 1000))
       .filter(gap => gap > 0);
     return gaps.length > 0 ? Math.min(...gaps) : null;
   };
@@ -107,7 +107,7 @@ export const drawSetOut = (face, tiling) => {
     region: tiledRegionOf(face),
     joints,
     cuts: isTooFine ? [] : cutPiecesOf(survey),
-    firstJoints: firstJointsOf(face, joints),
+    firstJoints: firstJointsOf(face, joints, survey.pattern),
     isTooFine,
   };
 };

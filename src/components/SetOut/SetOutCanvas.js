@@ -54,7 +54,7 @@ export const SetOutCanvas = ({face, tiling, onDrag, onDrop}) => {
         </View>
       </GestureDetector>
       <Words variant="tiny" tone="muted" align="center">
-        {drawingCaption(drawing)}
+        {drawingCaption(drawing, tiling)}
       </Words>
     </Card>
   );

@@ -82,13 +82,7 @@ export const SetOutEditor = ({zone, tiling: opened, onChange, onClose}) => {
             <View style={styles.inset}>
               <TileCounts counts={counts} tiling={tiling} />
             </View>
-            <FilterChips
-              label="Pattern"
-              options={TILE_PATTERNS}
-              value={tiling.pattern}
-              onChange={setOut.choosePattern}
-            />
-            <Stack gap="sm">
+            <Stack gap="sm" style={styles.moves}>
               <Labelled label="Start from">
                 <StartButtons
                   value={setOut.start}
@@ -107,6 +101,12 @@ export const SetOutEditor = ({zone, tiling: opened, onChange, onClose}) => {
                 />
               </Labelled>
             </Stack>
+            <FilterChips
+              label="Pattern"
+              options={TILE_PATTERNS}
+              value={tiling.pattern}
+              onChange={setOut.choosePattern}
+            />
           </ScrollView>
         </ScreenFrame>
         <ToastHost inSheet />
@@ -120,7 +120,8 @@ const styles = StyleSheet.create({
   fill: {flex: 1},
   canvas: {flex: 1, paddingHorizontal: space.lg},
   first: {paddingTop: space.md},
-  controls: {flexGrow: 0, height: 322, maxHeight: '52%'},
-  controlsBody: {paddingVertical: space.md},
+  controls: {flexGrow: 0, height: 312, maxHeight: '52%'},
+  controlsBody: {paddingTop: space.md},
+  moves: {paddingTop: space.sm},
   inset: {paddingHorizontal: space.lg},
 });

@@ -13,14 +13,14 @@ export const countsSummary = (counts, tiling) => {
   if (counts.estimated) {
     return `About ${counted(counts.needed, 'tile')}: too many to set out one by one. For mosaic, give the size of a sheet.`;
   }
-  const shared = counts.needed < counts.touched ? ' when cuts share' : '';
-  const takes = `${grouped(counts.touched)} to lay, from ${counted(counts.needed, 'tile')}${shared}.`;
-  return counts.slivers > 0
-    ? `${takes} A sliver is a cut under ${Math.round(sliverLimitMm(tiling))} mm.`
-    : takes;
+  // Always about as long, so that the buttons below stay under the thumb.
+  return `${grouped(counts.touched)} to lay, from ${counted(counts.needed, 'tile')} with offcuts reused. A sliver is a cut under ${Math.round(sliverLimitMm(tiling))} mm.`;
 };
 
-export const drawingCaption = ({isTooFine, firstJoints: {leftMm, topMm}}) => {
+export const drawingCaption = (
+  {isTooFine, firstJoints: {leftMm, topMm}},
+  tiling,
+) => {
   const marks = [
     leftMm && `${leftMm} mm from the left`,
     topMm && `${topMm} mm from the top`,
@@ -30,5 +30,5 @@ export const drawingCaption = ({isTooFine, firstJoints: {leftMm, topMm}}) => {
   }
   return marks.length > 0
     ? `First joint ${marks.join(', ')}`
-    : 'Drag the tiles to move them';
+    : tilingSummary(tiling);
 };

@@ -5,6 +5,14 @@ import {tidyLines} from './type/measure.js';
 const PICTURE = /^data:image\/(png|jpeg|webp);base64,/;
 // Past this many characters the contact details are set as text under the opening.
 const MOST_IN_LETTERHEAD = 320;
+const MOST_IN_RUNNING_HEAD = 48;
+
+const shortened = name => {
+  const characters = [...name];
+  return characters.length > MOST_IN_RUNNING_HEAD
+    ? `${characters.slice(0, MOST_IN_RUNNING_HEAD).join('')}…`
+    : name;
+};
 
 const initialsOf = name =>
   (name.match(/[^\s&+'"“‘(<[.,-]\S*/g) ?? [])
@@ -29,6 +37,7 @@ export const headOf = (printable, logo) => {
   const fits = (name + address + contact).length <= MOST_IN_LETTERHEAD;
   return {
     name,
+    shortName: shortened(name),
     initials: initialsOf(name),
     logo: PICTURE.test(logo ?? '') ? logo : null,
     logoOnColour: business.logoOnColour,

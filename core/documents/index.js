@@ -5,3 +5,5 @@ export {markup, ownMarkup} from './markup.js';
 export {PAPERS} from './page/paper.js';
 export {brandPalette, contrastBetween, parseColour} from './palette.js';
 export {printableFor, PRINTED_TYPES} from './printables.js';
+export {specimenQuote} from './specimen.js';
+export {BRAND_COLOURS, SUGGESTED_WORDING} from './suggestions.js';

@@ -3,6 +3,7 @@ import * as z from 'zod';
 
 import {idField, textField} from '../records/fields.js';
 import {area} from '../records/types/area.js';
+import {takeOffAt} from '../takeoff/jobZones.js';
 import {tilingSchema} from '../takeoff/setout/tiling.js';
 
 const MOST_PLANS = 200;
@@ -25,14 +26,15 @@ export const plansSchema = z
   .max(MOST_PLANS, `A quote can show up to ${MOST_PLANS} areas.`)
   .default([]);
 
-export const plansOf = ({areas, takeOffs}) =>
-  areas.map(each => ({
-    area: each,
-    tilings: takeOffs
-      .filter(({areaId, tiling}) => areaId === each.id && tiling)
-      .map(({zoneId, tile, tiling}) => ({
-        zoneId,
-        tileName: tile?.name ?? '',
-        tiling,
-      })),
-  }));
+const tilingsOn = (file, {id: areaId}) =>
+  file.takeOffs
+    .filter(each => each.areaId === areaId && each === takeOffAt(file, each))
+    .filter(({tiling}) => tiling)
+    .map(({zoneId, tile, tiling}) => ({
+      zoneId,
+      tileName: tile?.name ?? '',
+      tiling,
+    }));
+
+export const plansOf = file =>
+  file.areas.map(each => ({area: each, tilings: tilingsOn(file, each)}));

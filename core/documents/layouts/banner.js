@@ -104,7 +104,7 @@ export const banner = {
       [
         row(
           [
-            text('heading', head.name),
+            text('heading', head.shortName),
             text('heading', head.reference, {width: 260, align: 'right'}),
           ],
           {ink: 'accent', under: [4, 'brand'], pad: [0, 0, 8, 0]},

@@ -61,7 +61,7 @@ export const classic = {
   runningHead: head =>
     stack(
       [
-        text('serifHeading', head.name, {
+        text('serifHeading', head.shortName, {
           align: 'center',
           pad: [0, 0, 8, 0],
           under: [1, 'brand'],

@@ -11,10 +11,19 @@ const MOST_LINES_IN_A_ROW = 20;
 
 const figuresOf = (line, {currency, vatRate}) => ({
   qty: `${formatQuantity(line.qty, line.unit)} ${formatUnit(line.unit ?? '', line.qty)}`.trim(),
-  price: formatMoney(line.unitPrice, currency),
-  rate: `${vatRate} %`,
-  amount: formatMoney(line.lineTotal, currency),
+  // The customer buys these, so only the quantity matters.
+  ...(!(line.customerSupplies && line.unitPrice === 0) && {
+    price: formatMoney(line.unitPrice, currency),
+    rate: `${vatRate} %`,
+    amount: formatMoney(line.lineTotal, currency),
+  }),
 });
+
+/** "17.20 m² × £45.00" */
+const workingOf = ({qty, price, rate}, keys) =>
+  price
+    ? `${qty} × ${price}${keys.includes('rate') ? `, VAT ${rate}` : ''}`
+    : qty;
 
 const TITLES = {qty: 'Quantity', price: 'Price', rate: 'VAT', amount: 'Amount'};
 
@@ -94,11 +103,7 @@ export const lineTableOf = ({lines, keys, sums = []}, document, setting) => {
     lineRows: (line, {isPriced = true, note} = {}) => {
       const values = isPriced ? (figures.get(line) ?? {}) : {};
       const description = tidyLines(line.description, Infinity) || '–';
-      const working =
-        !paper &&
-        values.qty &&
-        keys.includes('qty') &&
-        `${values.qty} × ${values.price}${keys.includes('rate') ? `, VAT ${values.rate}` : ''}`;
+      const working = !paper && keys.includes('qty') && workingOf(values, keys);
       const chunks = paper
         ? chunksOf(
             breakLines('body', description, textRoom),

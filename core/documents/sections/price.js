@@ -1,5 +1,6 @@
 // The lines by room, in as much detail as the quote asks for, and the totals.
-import {formatMoney, lineTotalOf, sumOf} from '../../money/index.js';
+import {formatMoney, lineTotalOf} from '../../money/index.js';
+import {linesByRoom} from '../../takeoff/lines/editing.js';
 import {row, stack, text} from '../page/boxes.js';
 import {textWidth, tidyLines} from '../type/measure.js';
 import {lineTableOf} from './lineTable.js';
@@ -10,24 +11,6 @@ const TOTALS_WIDTH = 290;
 const BESIDE = {leastWidth: 600, mostCharacters: 360};
 
 export const withTotal = line => ({...line, lineTotal: lineTotalOf(line)});
-
-const roomsOf = lines => {
-  const byRoom = new Map();
-  for (const line of lines) {
-    const name = tidyLines(line.room, 1);
-    byRoom
-      .set(name, byRoom.get(name) ?? [])
-      .get(name)
-      .push(line);
-  }
-  return [...byRoom]
-    .map(([name, own]) => ({
-      name,
-      lines: own,
-      sum: sumOf(own.map(line => line.lineTotal)),
-    }))
-    .sort((one, other) => !one.name - !other.name);
-};
 
 export const figureKeysOf = ({type, business, detail = 'lines'}) => {
   if (detail !== 'lines') {
@@ -40,9 +23,13 @@ export const figureKeysOf = ({type, business, detail = 'lines'}) => {
 
 const tableBlocks = (lines, document, setting) => {
   const {detail = 'lines'} = document;
-  const rooms = roomsOf(lines);
+  const rooms = linesByRoom(lines);
   const table = lineTableOf(
-    {lines, keys: figureKeysOf(document), sums: rooms.map(({sum}) => sum)},
+    {
+      lines,
+      keys: figureKeysOf(document),
+      sums: rooms.map(({subtotal}) => subtotal),
+    },
     document,
     setting,
   );
@@ -51,7 +38,8 @@ const tableBlocks = (lines, document, setting) => {
 
   const roomBlocks = room => {
     const name =
-      room.name || (rooms.length > 1 ? 'General' : showsSums && 'The work');
+      tidyLines(room.room, 1) ||
+      ((showsSums || rooms.length > 1) && 'Whole job');
     const carry = name
       ? [table.head, table.headingRow(`${name}, continued`)]
       : [table.head];
@@ -59,7 +47,7 @@ const tableBlocks = (lines, document, setting) => {
       .flatMap(line => table.lineRows(line, {isPriced: detail === 'lines'}))
       .map(box => ({box, carry}));
     const heading = name && {
-      box: table.headingRow(name, showsSums ? room.sum : undefined),
+      box: table.headingRow(name, showsSums ? room.subtotal : undefined),
       keep: true,
       carry: [table.head],
     };

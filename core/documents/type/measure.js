@@ -67,7 +67,7 @@ const breakParagraph = (style, paragraph, width) => {
       room -= space + needed;
     } else {
       lines.push(...(needed > width ? piecesOf(style, word, width) : [word]));
-      room = width - textWidth(style, lines[lines.length - 1]);
+      room = needed > width ? 0 : width - needed;
     }
   }
   return lines;

@@ -1,5 +1,11 @@
 // Searches for the set-out with the fewest slivers, sliding the pattern one way at a time.
-import {countTiles, tiledRegionOf, sumOf, surveyFace} from './layOut.js';
+import {
+  countTiles,
+  sliverCountOf,
+  tiledRegionOf,
+  sumOf,
+  surveyFace,
+} from './layOut.js';
 import {patternOn} from './pattern.js';
 import {moveSetOut, restartSetOut} from './tiling.js';
 
@@ -11,11 +17,11 @@ const ROUNDS = 2;
 // A sliver outweighs all else; after that, the wider the narrowest cut the better, up to half a tile.
 const costOf = (faces, tiling) =>
   sumOf(faces, face => {
-    const {cuts, pattern} = surveyFace(face, tiling);
+    const survey = surveyFace(face, tiling);
+    const {cuts, pattern} = survey;
     const half = pattern.shortSide / 2;
     const narrowest = cuts.reduce((m, cut) => Math.min(m, cut.widthM), half);
-    const slivers = cuts.filter(cut => cut.isSliver).length;
-    return slivers + (1 - narrowest / half) / 100;
+    return sliverCountOf(survey) + (1 - narrowest / half) / 100;
   });
 
 // Slides that put the face's corners either on a joint or as far from one as they can all be.

@@ -93,7 +93,7 @@ const firstJointsOf = (face, joints, {joint}) => {
 
 /**
  * `{region, joints, cuts}` in the face's own metres, with `firstJoints` (nulls in a slanting
- * pattern). A face that `isTooFine` to draw has only its region.
+ * pattern). A face that `isTooFine` to draw has no joints.
  */
 export const drawSetOut = (face, tiling) => {
   const survey = surveyFace(face, tiling);
@@ -106,7 +106,7 @@ export const drawSetOut = (face, tiling) => {
   return {
     region: tiledRegionOf(face),
     joints,
-    cuts: isTooFine ? [] : cutPiecesOf(survey),
+    cuts: cutPiecesOf(survey),
     firstJoints: firstJointsOf(face, joints, survey.pattern),
     isTooFine,
   };

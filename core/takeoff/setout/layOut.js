@@ -63,16 +63,21 @@ export const wholeTilesOf = ({pattern, runs}) => {
   return tiles;
 };
 
+export const sliverCountOf = ({cuts}) =>
+  cuts.filter(cut => cut.isSliver).length;
+
 const countsOf = surveys => {
   const cuts = surveys.flatMap(survey => survey.cuts);
   const estimate = sumOf(surveys, survey => survey.estimate);
   const whole = estimate + sumOf(surveys, wholeTileCountOf);
+  const sliversByFace = surveys.map(sliverCountOf);
   const narrowest = cuts.reduce((m, cut) => Math.min(m, cut.widthM), Infinity);
   return {
     touched: whole + cuts.length,
     whole,
     cut: cuts.length,
-    slivers: cuts.filter(cut => cut.isSliver).length,
+    slivers: total(sliversByFace),
+    sliversByFace,
     narrowestMm: cuts.length > 0 ? Math.round(narrowest * 1000) : null,
     needed: whole + tilesForCuts(cuts),
     estimated: estimate > 0,

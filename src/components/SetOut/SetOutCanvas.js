@@ -23,7 +23,7 @@ export const SetOutCanvas = ({face, tiling, onDrag, onDrop}) => {
   const pan = Gesture.Pan()
     .withTestId('set-out-drag')
     .runOnJS(true)
-    .enabled(scale > 0 && !drawing.isTooFine)
+    .enabled(scale > 0)
     .maxPointers(1)
     .minDistance(2)
     .onBegin(event => (touched.current = event))

@@ -20,7 +20,7 @@ import {NudgeButtons} from './NudgeButtons';
 import {SetOutCanvas} from './SetOutCanvas';
 import {StartButtons} from './StartButtons';
 import {TileCounts} from './TileCounts';
-import {tilingSummary} from './wording';
+import {faceLabel, tilingSummary} from './wording';
 
 const Labelled = ({label, children}) => (
   <Stack gap="xs" style={styles.inset}>
@@ -63,7 +63,10 @@ export const SetOutEditor = ({zone, tiling: opened, onChange, onClose}) => {
           {faces.length > 1 && (
             <FilterChips
               label="Face"
-              options={faces.map(({id, name}) => ({value: id, label: name}))}
+              options={faces.map((each, index) => ({
+                value: each.id,
+                label: faceLabel(each, counts.sliversByFace[index]),
+              }))}
               value={face.id}
               onChange={setOut.showFace}
             />

@@ -17,6 +17,9 @@ export const countsSummary = (counts, tiling) => {
   return `${grouped(counts.touched)} to lay, from ${counted(counts.needed, 'tile')} with offcuts reused. A sliver is a cut under ${Math.round(sliverLimitMm(tiling))} mm.`;
 };
 
+export const faceLabel = ({name}, slivers) =>
+  slivers > 0 ? `${name}: ${counted(slivers, 'sliver')}` : name;
+
 export const drawingCaption = (
   {isTooFine, firstJoints: {leftMm, topMm}},
   tiling,
@@ -26,7 +29,7 @@ export const drawingCaption = (
     topMm && `${topMm} mm from the top`,
   ].filter(Boolean);
   if (isTooFine) {
-    return 'These tiles are too small to draw';
+    return 'Too fine to draw joints: only the cuts are shown';
   }
   return marks.length > 0
     ? `First joint ${marks.join(', ')}`

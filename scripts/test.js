@@ -20,8 +20,8 @@ if (unknown) {
 }
 
 const lacking = ({needs = []}) => needs.filter(({isThere}) => !isThere());
-const wanted = SUITES.filter(
-  ({name}) => asked.length === 0 || asked.includes(name),
+const wanted = SUITES.filter(({name, onlyIfAsked}) =>
+  asked.length > 0 ? asked.includes(name) : !onlyIfAsked,
 );
 const leftOut = wanted
   .filter(suite => lacking(suite).length > 0)

@@ -104,4 +104,15 @@ export const SUITES = [
   },
   {name: 'sync', parts: () => underNode(testsIn('tests'))},
   {name: 'core', parts: () => underNode(testsIn('core'))},
+  {
+    name: 'package',
+    onlyIfAsked: true,
+    needs: [CHROMIUM, PDF_TEXT],
+    parts: () => underNode(['scripts/release/package.test.js']),
+  },
+  {
+    name: 'phones',
+    onlyIfAsked: true,
+    parts: () => underNode(['scripts/release/phones.test.js']),
+  },
 ];

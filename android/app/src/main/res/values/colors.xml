@@ -1,0 +1,3 @@
+<resources>
+    <color name="bootsplash_background">#10375c</color>
+</resources>

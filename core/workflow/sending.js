@@ -93,6 +93,17 @@ const issue = (books, send, draft, document, context) => {
   };
 };
 
+/** Another phone's edits that got here first would go under the document. */
+const unseenEditsAsRevision = ({type, draft}, record, {newId, order}) => {
+  const stored = draftFieldsOf(type, record);
+  const differs = name => name in draft && !isEqual(draft[name], stored[name]);
+  if (!draft || !Object.keys(stored).some(differs)) {
+    return [];
+  }
+  const revisionOf = familyIdOf(record);
+  return [updateOf(type, {...record, id: newId(), order, revisionOf})];
+};
+
 const sendRecord = (books, send, record, context) => {
   const {type} = send;
   const posted = send.document ? freeze(type, send.document) : {};
@@ -114,7 +125,9 @@ const sendRecord = (books, send, record, context) => {
     return issue(books, send, revision, posted.document, context);
   }
   if (posted.document) {
-    return issue(books, send, record, posted.document, context);
+    const outcome = issue(books, send, record, posted.document, context);
+    const unseen = unseenEditsAsRevision(send, record, context);
+    return {...outcome, updates: [...outcome.updates, ...unseen]};
   }
   const problem = sendProblem(books, type, record, context.today);
   if (problem) {
@@ -125,8 +138,9 @@ const sendRecord = (books, send, record, context) => {
 };
 
 /**
- * Sends `{id?, type, recordId, number?, document?}`. Gives what `applyChange`
- * gives, and a `reply`; a repeat has the same reply and no updates.
+ * Sends `{id?, type, recordId, number?, document?, draft?}`, where `draft` is the
+ * record's draft fields as the sender saw them. Gives what `applyChange` gives,
+ * and a `reply`; a repeat has the same reply and no updates.
  *
  * `books` needs the business, the record's job with its file and customer
  * (tombstones too), materials and rates, and any record that has the claimed

@@ -2,7 +2,7 @@
 // refusal or a failed save is shown, and gives null or false.
 import {useCallback, useMemo, useRef} from 'react';
 import {RECORD_TYPES} from '~core';
-import {EditRefused} from '~services/sync/replica';
+import {EditRefused} from '~services/sync/queueEntries';
 import {newId} from '~utils/newId';
 import {notify} from '~utils/notify';
 import {useRecord} from './useBooks';

@@ -1,6 +1,7 @@
 // Entering and leaving an account. Leaving never touches its unsent work; only
 // the server's word that the account is gone (410) clears the device.
 import {removeFolder} from '~native/files';
+import {gzipBody} from '~native/gzipBody';
 import {
   eraseFromDevice,
   folderOf,
@@ -71,7 +72,7 @@ const enter = (account, services) => async (dispatch, getState, open) => {
 const enterReal = account => {
   const {serverUrl} = account;
   const api = createApiClient({serverUrl, tokens: tokensOf(account)});
-  const remote = createServerRemote(api);
+  const remote = createServerRemote(api, gzipBody);
   return enter(account, {storage: storageOf(account), api, remote});
 };
 

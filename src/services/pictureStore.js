@@ -34,6 +34,9 @@ export const openPictureStore = async ({store, folder, api, onChange}) => {
     onChange();
   };
 
+  const queue = (key, mimeType, fields) =>
+    note(key, {mimeType, fields, attempts: 0, state: 'pending'});
+
   const post = async (key, {mimeType, fields}) => {
     const form = new FormData();
     Object.entries({id: key, ...fields}).forEach(pair => form.append(...pair));
@@ -93,8 +96,17 @@ export const openPictureStore = async ({store, folder, api, onChange}) => {
     add: async ({uri, mimeType}, fields = {}) => {
       const key = newId();
       await keepFile(nameOf(key), uri);
-      await note(key, {mimeType, fields, attempts: 0, state: 'pending'});
+      await queue(key, mimeType, fields);
       return key;
+    },
+    /** Queues those of the pictures that a restored server lost and this device has. */
+    uploadAgain: async (keys, fieldsOf) => {
+      for (const key of keys) {
+        if (await hasFile(nameOf(key))) {
+          // The server goes by the bytes, whatever type is declared.
+          await queue(key, 'image/jpeg', fieldsOf(key));
+        }
+      }
     },
     retry: key => note(key, {...uploads[key], attempts: 0, state: 'pending'}),
     forget: async key => {

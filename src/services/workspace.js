@@ -1,6 +1,7 @@
 // Everything that belongs to one signed-in account while the app is open: its
 // books, its pictures, its kept values and the sync that keeps them current.
 import {businessIn, recordIn} from '~core';
+import {oneTabAtATime} from '~native/oneTabAtATime';
 import {newId} from '~utils/newId';
 import {openPictureStore} from './pictureStore';
 import {statusOf} from './sync/apiClient';
@@ -70,8 +71,15 @@ export const openWorkspace = async ({
     return logoKey && pictures.uriOf(logoKey).catch(() => {});
   };
 
+  // A picture that no photo record names is a logo, which has no fields.
+  const fieldsOfPicture = key => {
+    const photo = recordIn(replica.state().books, 'photo', key);
+    return photo ? {jobId: photo.jobId, kind: photo.kind} : {};
+  };
+
   const loop = createRetryLoop(async () => {
     if (!isConnected) {
+      await replica.catchUp();
       report('offline');
       return;
     }
@@ -80,8 +88,11 @@ export const openWorkspace = async ({
       if (replica.state().queue.length > 0) {
         report('syncing');
       }
-      const round = await syncRound(replica, remote, received =>
-        report('syncing', received),
+      const round = await oneTabAtATime(folder, () =>
+        syncRound(replica, remote, {
+          onReceived: received => report('syncing', received),
+          onPicturesLost: keys => pictures.uploadAgain(keys, fieldsOfPicture),
+        }),
       );
       const unawaited = new Map(round.answers);
       for (const id of awaitedSends.keys()) {

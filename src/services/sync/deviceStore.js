@@ -33,6 +33,10 @@ const migrate = async storage => {
 export const openDeviceStore = async storage => {
   await migrate(storage);
   return {
+    get: async keys => {
+      const texts = await storage.getMany(keys);
+      return keys.map(key => JSON.parse(texts[key]));
+    },
     /** For each section, its `[name, value]` pairs. */
     read: async (...sections) => {
       const found = Object.fromEntries(sections.map(name => [name, []]));

@@ -3,21 +3,24 @@
 import {
   applyChange,
   applySend,
+  draftFieldsOf,
+  freezeDraft,
   RECORD_TYPES,
   recordIn,
+  sendProblem,
   withRecords,
 } from '../../../core/index.js';
 
 // What waits on this device comes after all that the server has ordered.
 const PENDING_ORDER = 2 ** 44;
 
-// Two tabs can take the same position, so the id is part of the key.
-export const keyOfEntry = ({position, body}) => `queue/${position}/${body.id}`;
+/** The rules turned the edit down, in words for the user. */
+export class EditRefused extends Error {}
 
 export const byPosition = (a, b) =>
   a.position - b.position || (a.body.id < b.body.id ? -1 : 1);
 
-export const applyEntry = (books, {kind, position, at, body}, role) =>
+const applyEntry = (books, {kind, position, at, body}, role) =>
   (kind === 'send' ? applySend : applyChange)(books, body, {
     role,
     order: PENDING_ORDER + position,
@@ -33,29 +36,70 @@ export const replay = (books, entries, role) =>
     books,
   );
 
+const taken = (books, entry, role) => {
+  const {status, message, updates, reply} = applyEntry(books, entry, role);
+  if (status !== 200) {
+    throw new EditRefused(message);
+  }
+  return {books: withRecords(books, updates), reply};
+};
+
 /** An edit as a change: with its id, its base and the time that it was made. */
-export const changeFor = (books, edit, id, at) => {
+const changeFor = (books, edit, id, at) => {
   const {type, recordId, fields} = edit;
   if (edit.remove) {
     return {id, type, recordId, remove: true};
   }
   const rules = RECORD_TYPES[type];
   const before = recordIn(books, type, recordId);
+  const dated = {
+    ...(!before && rules.fields.createdAt && {createdAt: at}),
+    ...fields,
+    ...(rules.fields.updatedAt && {updatedAt: at}),
+  };
+  // The wire is JSON, so the device must apply exactly what JSON carries.
   const change = {
     id,
     type,
     recordId,
-    // The wire is JSON, so the device must apply exactly what JSON carries.
-    fields: JSON.parse(
-      JSON.stringify({
-        ...(!before && rules.fields.createdAt && {createdAt: at}),
-        ...fields,
-        ...(rules.fields.updatedAt && {updatedAt: at}),
-      }),
-    ),
+    fields: JSON.parse(JSON.stringify(dated)),
   };
   const isGuarded = before && rules.guard?.fields.some(name => name in fields);
   return isGuarded
     ? {...change, base: 'base' in edit ? edit.base : (before.version ?? null)}
     : change;
+};
+
+/** New entries from `position` on, and the books with them; or throws `EditRefused`. */
+export const entriesForEdits = (books, edits, {role, position, at, newId}) => {
+  let next = books;
+  const entries = edits.map((edit, offset) => {
+    const body = changeFor(next, edit, newId(), at);
+    const entry = {kind: 'change', position: position + offset, at, body};
+    next = taken(next, entry, role).books;
+    return entry;
+  });
+  return {entries, books: next};
+};
+
+/** The same for a send, which claims the next number that these books know. */
+export const entriesForSend = (books, {type, draft, today}, context) => {
+  const {role, position, at, newId} = context;
+  const problem = sendProblem(books, type, draft, today);
+  if (problem) {
+    throw new EditRefused(problem);
+  }
+  const body = {
+    id: newId(),
+    type,
+    recordId: draft.id,
+    document: freezeDraft(books, type, draft, today).document,
+    draft: draftFieldsOf(type, draft),
+  };
+  const entry = {kind: 'send', position, at, body};
+  const {books: next, reply} = taken(books, entry, role);
+  return {
+    entries: [{...entry, body: {...body, number: reply.number}}],
+    books: next,
+  };
 };

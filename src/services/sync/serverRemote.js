@@ -1,4 +1,4 @@
-// The four calls of sync, to the real server. Each gives the server's verdict,
+// The four calls of sync, and recovery, to the real server. Each gives the server's verdict,
 // or throws where there is none, so that the queue is kept and tried again.
 const VERDICTS = [400, 403, 404, 409, 413];
 
@@ -18,29 +18,47 @@ const bodyWith = (field, {data}) => {
   return data;
 };
 
-export const createServerRemote = api => {
-  // A batch that is refused whole is halved, so that one change holds up no other.
-  const push = async changes => {
+// A day's offline work shrinks tenfold; a single edit is not worth the effort.
+const GZIP_FROM_CHARACTERS = 4000;
+
+export const createServerRemote = (api, gzipBody) => {
+  // `since` lets a server that was restored stop the phone before judging its work.
+  const post = async (path, body, since) => {
+    const json = JSON.stringify(body);
+    const isLong = json.length >= GZIP_FROM_CHARACTERS;
+    return api.post(path, isLong ? await gzipBody(json) : json, {
+      params: {since},
+      transformRequest: [],
+      headers: {
+        'Content-Type': 'application/json',
+        ...(isLong && {'Content-Encoding': 'gzip'}),
+      },
+    });
+  };
+
+  // A batch that is too large is halved, so that one change holds up no other.
+  const push = async (changes, since) => {
     try {
-      return bodyWith('results', await api.post('/sync/push', {changes}));
+      return bodyWith('results', await post('/sync/push', {changes}, since));
     } catch (error) {
-      if (![400, 413].includes(error.response?.status)) {
+      if (error.response?.status !== 413) {
         throw error;
       }
       if (changes.length === 1) {
         return {results: [{id: changes[0].id, ...verdictOf(error)}]};
       }
       const half = Math.ceil(changes.length / 2);
-      const first = await push(changes.slice(0, half));
-      const second = await push(changes.slice(half));
+      const first = await push(changes.slice(0, half), since);
+      const second = await push(changes.slice(half), since);
       return {results: [...first.results, ...second.results]};
     }
   };
 
-  const send = path => (recordId, body) =>
-    api
-      .post(`/${path}/${encodeURIComponent(recordId)}/send`, body)
-      .then(reply => ({status: 200, ...bodyWith('number', reply)}), verdictOf);
+  const send = path => (recordId, body, since) =>
+    post(`/${path}/${encodeURIComponent(recordId)}/send`, body, since).then(
+      reply => ({status: 200, ...bodyWith('number', reply)}),
+      verdictOf,
+    );
 
   return {
     push,
@@ -48,5 +66,7 @@ export const createServerRemote = api => {
       bodyWith('records', await api.get('/sync/pull', {params: {since}})),
     sendQuote: send('quotes'),
     sendInvoice: send('invoices'),
+    recover: async (records, cursor) =>
+      bodyWith('results', await post('/sync/recover', {cursor, records})),
   };
 };

@@ -1,40 +1,48 @@
 // One round of sync: push the queue in order, pull what is new, then settle.
 // A round that breaks off changes nothing in the queue, and repeats are harmless.
-import {followMovedSends, MAX_CHANGES_PER_PUSH} from '../../../core/index.js';
+import {
+  followMovedSends,
+  inRecoveryOrder,
+  MAX_CHANGES_PER_PUSH,
+  RECORD_TYPES,
+  recordsIn,
+  updateOf,
+} from '../../../core/index.js';
+import {statusOf} from './apiClient.js';
 
 // Small enough to cross a poor connection within the timeout.
-const MAX_PUSH_CHARACTERS = 400000;
+const MAX_BATCH_CHARACTERS = 1000000;
 
-const nextBatch = (queue, from) => {
+/** The items from `from` that fit one request; the first always does. */
+const batchFrom = (items, from, belongs = () => true) => {
   const batch = [];
   let size = 0;
-  for (const {kind, body} of queue.slice(from, from + MAX_CHANGES_PER_PUSH)) {
-    size += JSON.stringify(body).length;
-    if (kind === 'send' || (size > MAX_PUSH_CHARACTERS && batch.length > 0)) {
+  for (const item of items.slice(from, from + MAX_CHANGES_PER_PUSH)) {
+    size += JSON.stringify(item).length;
+    if (!belongs(item) || (size > MAX_BATCH_CHARACTERS && batch.length > 0)) {
       break;
     }
-    batch.push(body);
+    batch.push(item);
   }
   return batch;
 };
 
-const pushQueue = async (queue, remote) => {
+const pushQueue = async ({queue, cursor}, remote) => {
   const answers = new Map();
   const movedTo = new Map();
   for (let at = 0; at < queue.length;) {
     if (queue[at].kind === 'send') {
       const {type, recordId, ...send} = queue[at++].body;
       const call = type === 'quote' ? remote.sendQuote : remote.sendInvoice;
-      const answer = await call(recordId, send);
+      const answer = await call(recordId, send, cursor);
       answers.set(send.id, {...answer, claimed: send.number});
       if (answer.status === 200 && answer.recordId !== recordId) {
         movedTo.set(recordId, answer.recordId);
       }
     } else {
-      const batch = nextBatch(queue, at);
-      const {results} = await remote.push(
-        batch.map(change => followMovedSends(change, movedTo)),
-      );
+      const batch = batchFrom(queue, at, ({kind}) => kind === 'change');
+      const changes = batch.map(({body}) => followMovedSends(body, movedTo));
+      const {results} = await remote.push(changes, cursor);
       results.forEach(result => answers.set(result.id, result));
       at += batch.length;
     }
@@ -42,9 +50,9 @@ const pushQueue = async (queue, remote) => {
   return answers;
 };
 
-const pullAll = async (replica, remote, onReceived) => {
+const pullSince = async (cursor, replica, remote, onReceived) => {
   let received = 0;
-  let page = await remote.pull(replica.state().cursor);
+  let page = await remote.pull(cursor);
   while (page) {
     received += page.records.length;
     // The next page travels while this one is written.
@@ -53,14 +61,42 @@ const pullAll = async (replica, remote, onReceived) => {
       page.more ? remote.pull(page.cursor) : null,
     ]);
     if (page) {
-      onReceived(received);
+      onReceived?.(received);
     }
   }
 };
 
+// What the server refuses here stays on the phone: a pull only ever adds to it.
+const offerAgain = async ({confirmed, cursor}, remote, onPicturesLost) => {
+  const records = inRecoveryOrder(
+    Object.keys(RECORD_TYPES).flatMap(type =>
+      recordsIn(confirmed, type).map(record => updateOf(type, record)),
+    ),
+  );
+  for (let at = 0; at < records.length;) {
+    const batch = batchFrom(records, at);
+    const {missingPictures} = await remote.recover(batch, cursor);
+    await onPicturesLost?.(missingPictures);
+    at += batch.length;
+  }
+};
+
 /** Gives the server's `answers` by entry id, and what was `refused` or `revised`. */
-export const syncRound = async (replica, remote, onReceived = () => {}) => {
-  const answers = await pushQueue(replica.state().queue, remote);
-  await pullAll(replica, remote, onReceived);
-  return {answers, ...(await replica.settle(answers))};
+export const syncRound = async (replica, remote, listeners = {}) => {
+  const {onReceived, onPicturesLost} = listeners;
+  const exchange = async () => {
+    const answers = await pushQueue(replica.state(), remote);
+    await pullSince(replica.state().cursor, replica, remote, onReceived);
+    return {answers, ...(await replica.settle(answers))};
+  };
+  await replica.catchUp();
+  return exchange().catch(async error => {
+    // 412: the server was restored from a backup, and lacks some of our records.
+    if (statusOf(error) !== 412) {
+      throw error;
+    }
+    await offerAgain(replica.state(), remote, onPicturesLost);
+    await pullSince(undefined, replica, remote, onReceived);
+    return exchange();
+  });
 };

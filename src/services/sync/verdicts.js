@@ -1,0 +1,42 @@
+// What becomes of the queue's entries once the server has answered them.
+import {isLateEdit, lateEditAsRevision, recordIn} from '../../../core/index.js';
+import {EditRefused, entriesForEdits} from './queueEntries.js';
+
+/**
+ * `books` are the confirmed ones with the unanswered entries replayed. An edit
+ * that came after its draft was sent is made again on a draft revision, in new
+ * `entries`; anything else that the server turned down is `refused`.
+ */
+export const takeVerdicts = (books, queue, answers, context) => {
+  const sentFromHere = new Set(
+    queue.filter(({kind}) => kind === 'send').map(({body}) => body.recordId),
+  );
+  const result = {books, entries: [], refused: [], revised: []};
+
+  const keepAsRevision = change => {
+    const edits = lateEditAsRevision(result.books, change, context.newId);
+    const position = context.position + result.entries.length;
+    const kept = entriesForEdits(result.books, edits, {...context, position});
+    result.books = kept.books;
+    result.entries.push(...kept.entries);
+    result.revised.push(recordIn(kept.books, change.type, change.recordId));
+  };
+
+  for (const entry of queue) {
+    const {status = 200, message} = answers.get(entry.body.id) ?? {};
+    const isLate = status === 409 && isLateEdit(result.books, entry.body);
+    // This phone's own send of the draft already carries its edits.
+    if (status === 200 || (isLate && sentFromHere.has(entry.body.recordId))) {
+      continue;
+    }
+    try {
+      if (!isLate) {
+        throw new EditRefused(message);
+      }
+      keepAsRevision(entry.body);
+    } catch (error) {
+      result.refused.push({...entry, status, message: error.message});
+    }
+  }
+  return result;
+};

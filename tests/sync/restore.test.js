@@ -1,0 +1,49 @@
+// The server goes back to an older backup, and the phones make it whole again.
+import assert from 'node:assert/strict';
+import {join} from 'node:path';
+import {test} from 'node:test';
+
+import {backup, restore} from '../../server/backup/commands.js';
+import {startServer} from '../../server/testing/index.js';
+import {openDevice, remoteFor} from './testing/device.js';
+
+const LINE = {id: 'tiles', description: 'Tiles', qty: 11, unitPrice: 25};
+
+test('phones give back what a restore lost, before any new send', async t => {
+  const server = await startServer({DATABASE_URL: ''});
+  t.after(() => server.stop());
+  const {account} = await server.signUp();
+  const remote = remoteFor(server.url, account);
+  const phone = await openDevice(remote);
+  const sendQuote = async () => {
+    const jobId = await phone.addJob();
+    const id = await phone.add('quote', {jobId, lines: [LINE]});
+    await phone.send('quote', id);
+    return id;
+  };
+  await phone.sync();
+  await sendQuote();
+  await phone.sync();
+  const folder = join(server.dataDir, 'backup');
+  await backup(server.app.settings, folder);
+
+  const lostId = await sendQuote();
+  await phone.sync();
+  const {jobId, link} = phone.get('quote', lostId);
+  await restore(server.app.settings, folder);
+  assert.equal((await fetch(link)).status, 404);
+  await phone.add('decision', {jobId, quoteId: lostId, outcome: 'accepted'});
+  await sendQuote();
+  await phone.sync();
+
+  const newcomer = await openDevice(remote);
+  await newcomer.sync();
+  assert.deepEqual(
+    newcomer.all('quote').map(({number}) => number),
+    ['Q-0001', 'Q-0002', 'Q-0003'],
+  );
+  assert.equal(newcomer.get('quote', lostId).link, link);
+  assert.equal(newcomer.all('decision').length, 1);
+  assert.deepEqual(phone.state().refusals, []);
+  assert.deepEqual(phone.all('quote'), newcomer.all('quote'));
+});

@@ -1,0 +1,63 @@
+// The app's own sync client, with no screens, on storage that outlasts a restart.
+import {randomUUID} from 'node:crypto';
+
+import {recordIn, recordsIn} from '../../../core/index.js';
+import {gzipBody} from '../../../src/native/gzipBody.web.js';
+import {createApiClient} from '../../../src/services/sync/apiClient.js';
+import {openDeviceStore} from '../../../src/services/sync/deviceStore.js';
+import {createMemoryStorage} from '../../../src/services/sync/memoryStorage.js';
+import {openReplica} from '../../../src/services/sync/replica.js';
+import {createServerRemote} from '../../../src/services/sync/serverRemote.js';
+import {syncRound} from '../../../src/services/sync/syncRound.js';
+
+export const remoteFor = (serverUrl, account, adapter) => {
+  let saved = account;
+  const tokens = {
+    read: async () => saved,
+    save: async next => {
+      saved = next;
+    },
+  };
+  const api = createApiClient({serverUrl, tokens, adapter});
+  return createServerRemote(api, gzipBody);
+};
+
+export const openDevice = async (
+  remote,
+  {
+    role = 'owner',
+    storage = createMemoryStorage(),
+    newId = randomUUID,
+    now = () => new Date().toISOString(),
+  } = {},
+) => {
+  const device = {
+    storage,
+    restart: async () => {
+      const store = await openDeviceStore(storage);
+      const onChange = () => {};
+      device.replica = await openReplica({store, role, newId, now, onChange});
+    },
+    state: () => device.replica.state(),
+    all: type => recordsIn(device.state().books, type),
+    get: (type, id) => recordIn(device.state().books, type, id),
+    change: (type, recordId, fields) =>
+      device.replica.commit([{type, recordId, fields}]),
+    add: async (type, fields, recordId = newId()) => {
+      await device.change(type, recordId, fields);
+      return recordId;
+    },
+    addJob: async () =>
+      device.add('job', {
+        title: 'Bathroom',
+        customerId: await device.add('customer', {
+          name: 'Example Customer',
+          phone: '07700900123',
+        }),
+      }),
+    send: (type, id) => device.replica.send(type, id, now().slice(0, 10)),
+    sync: () => syncRound(device.replica, remote),
+  };
+  await device.restart();
+  return device;
+};

@@ -1,9 +1,13 @@
 // One choice among `options`, `{value, label, count}`, as a line of chips that scrolls or wraps.
+import {useEffect, useRef} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {usePalette} from '~context/PaletteContext';
 import {radius, space} from '~theme';
 import {Tappable} from './Tappable';
 import {Words} from './Words';
+
+// How much of the chips before the chosen one stays in view.
+const PEEK = 120;
 
 export const Chip = ({label, count, selected, ...rest}) => {
   const palette = usePalette();
@@ -34,15 +38,35 @@ export const Chip = ({label, count, selected, ...rest}) => {
   );
 };
 
+/** Chips that each do something, wrapped onto as many lines as they need. */
+export const ChipLine = ({children}) => (
+  <View style={[styles.line, styles.wrapped]}>{children}</View>
+);
+
 export const FilterChips = ({label, options, value, onChange, wrap}) => {
+  // The chosen chip may be out of sight, as when Home opens a list at its last status.
+  const scroller = useRef(null);
+  const chosen = useRef(null);
+  const line = useRef(null);
+  useEffect(() => {
+    if (scroller.current) {
+      chosen.current?.measureLayout(line.current, left =>
+        scroller.current?.scrollTo({x: Math.max(0, left - PEEK)}),
+      );
+    }
+  }, [value]);
+
   const chips = (
     <View
+      ref={line}
+      collapsable={false}
       role="radiogroup"
       aria-label={label}
       style={[styles.line, wrap ? styles.wrapped : styles.inset]}>
       {options.map(option => (
         <Chip
           key={String(option.value)}
+          ref={option.value === value ? chosen : undefined}
           role="radio"
           aria-checked={option.value === value}
           selected={option.value === value}
@@ -57,6 +81,7 @@ export const FilterChips = ({label, options, value, onChange, wrap}) => {
     chips
   ) : (
     <ScrollView
+      ref={scroller}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

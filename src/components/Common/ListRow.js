@@ -8,6 +8,7 @@ import {Words} from './Words';
 
 export const ListRow = ({
   title,
+  titleLines = 2,
   subtitle,
   icon,
   tone,
@@ -25,7 +26,7 @@ export const ListRow = ({
       <Body style={styles.body} onPress={onPress} {...rest}>
         {leading}
         <View style={styles.words}>
-          <Words variant="strong" numberOfLines={2}>
+          <Words variant="strong" numberOfLines={titleLines || undefined}>
             {title}
           </Words>
           {subtitle ? (

@@ -1,6 +1,8 @@
 // A long list, each row on its own card, for a ScreenFrame with `scroll={false}`.
-// Rows are recycled, so they must keep no state of their own.
+// Rows are recycled, so they must keep no state of their own. It goes back to
+// its top when `topWhen` (a search or a filter) changes.
 import {FlashList} from '@shopify/flash-list';
+import {useEffect, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {space} from '~theme';
 import {Card} from './Card';
@@ -16,11 +18,19 @@ export const RecordList = ({
   keyOf = idOf,
   header,
   empty,
+  topWhen,
+  underChips,
   ...rest
 }) => {
   const paddingBottom = useFootRoom() + space.lg;
+  const paddingTop = underChips ? 0 : space.lg;
+  const list = useRef(null);
+  useEffect(() => {
+    list.current?.scrollToOffset({offset: 0, animated: false});
+  }, [topWhen]);
   return (
     <FlashList
+      ref={list}
       data={items}
       keyExtractor={keyOf}
       renderItem={({item}) => (
@@ -30,7 +40,7 @@ export const RecordList = ({
       )}
       ListHeaderComponent={header && <View style={styles.row}>{header}</View>}
       ListEmptyComponent={empty}
-      contentContainerStyle={{paddingTop: space.xs, paddingBottom}}
+      contentContainerStyle={{paddingTop, paddingBottom}}
       maintainVisibleContentPosition={FOLLOW_TOP}
       keyboardShouldPersistTaps="handled"
       {...rest}

@@ -40,11 +40,13 @@ export const TitleBar = ({
               numberOfLines={2}>
               {title}
             </Words>
-            {subtitle ? (
+            {typeof subtitle === 'string' && subtitle ? (
               <Words variant="small" tone="onHeaderMuted" numberOfLines={1}>
                 {subtitle}
               </Words>
-            ) : null}
+            ) : (
+              subtitle || null
+            )}
           </View>
           {tools.filter(Boolean).map(tool => (
             <IconButton key={tool.label} kind="header" {...tool} />

@@ -73,6 +73,7 @@ export const ToastHost = ({inSheet}) => {
   useEffect(() => (inSheet ? carryToastOver : undefined), [inSheet]);
   return (
     <Toast
+      type="message"
       config={config}
       position={inSheet ? 'top' : 'bottom'}
       swipeable={false}

@@ -26,6 +26,7 @@ export * from './Tappable';
 export * from './TitleBar';
 export * from './ToastHost';
 export * from './TotalRows';
+export * from './usePress';
 export * from './Words';
 export * from './form/ChoiceField';
 export * from './form/DayField';

@@ -56,6 +56,12 @@ export const useFields = (fields, {values, check, live} = {}) => {
       hookForm.reset(saved.current);
     },
 
+    /** Runs `go`, which leaves the screen, with no question about what was typed. */
+    leave: go => {
+      isSaving.current = true;
+      go();
+    },
+
     refuse: (name, message) =>
       hookForm.setError(name, {type: 'refused', message}, {shouldFocus: true}),
 

@@ -1,0 +1,33 @@
+// The app: its providers, its screens, and the layers that lie over them.
+import {StatusBar, StyleSheet} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {ConfirmHost, ToastHost} from '~components/Common';
+import {ConfirmProvider} from '~context/ConfirmContext';
+import {PaletteProvider} from '~context/PaletteContext';
+import {usePreferences} from '~hooks/usePreferences';
+import {BooksProvider} from '~providers/BooksProvider';
+import {Routes} from '~routes/Routes';
+
+const Screens = () => (
+  <PaletteProvider theme={usePreferences().theme}>
+    <ConfirmProvider>
+      <StatusBar barStyle="light-content" />
+      <Routes />
+      <ConfirmHost />
+      <ToastHost />
+    </ConfirmProvider>
+  </PaletteProvider>
+);
+
+export const App = () => (
+  <GestureHandlerRootView style={styles.fill}>
+    <SafeAreaProvider>
+      <BooksProvider>
+        <Screens />
+      </BooksProvider>
+    </SafeAreaProvider>
+  </GestureHandlerRootView>
+);
+
+const styles = StyleSheet.create({fill: {flex: 1}});

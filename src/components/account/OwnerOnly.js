@@ -1,0 +1,17 @@
+// Stands in for a screen that a team member has reached but may not use.
+import Lock from 'lucide-react-native/icons/lock';
+import {NothingYet, ScreenFrame} from '~components/Common';
+import {useAccount} from '~hooks/useAccount';
+
+export const OwnerOnly = ({title, children}) =>
+  useAccount().isOwner ? (
+    children
+  ) : (
+    <ScreenFrame title={title}>
+      <NothingYet
+        icon={Lock}
+        title="Only the owner can change this"
+        text="Ask them if something here needs to be different."
+      />
+    </ScreenFrame>
+  );

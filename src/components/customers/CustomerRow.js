@@ -1,0 +1,46 @@
+// A customer in a list: their initials, their name and where to find them.
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {ListRow, usePalette, Words} from '~components/Common';
+import {radius} from '~theme';
+import {formatPhone, oneLine} from '~utils/contact';
+
+const initialsOf = name => {
+  const letters = name.split(/\s+/).map(word => [...word][0]);
+  const last = letters.length > 1 ? letters.at(-1) : '';
+  return `${letters[0]}${last}`.toUpperCase();
+};
+
+export const Initials = ({name}) => (
+  <View
+    aria-hidden
+    style={[styles.disc, {backgroundColor: usePalette().infoTint}]}>
+    <Words variant="label" tone="info" maxFontSizeMultiplier={1.2}>
+      {initialsOf(name)}
+    </Words>
+  </View>
+);
+
+export const CustomerRow = memo(({customer, onChoose, ...rest}) => {
+  const {name, address, phone, email} = customer;
+  return (
+    <ListRow
+      label={name}
+      leading={<Initials name={name} />}
+      title={name}
+      subtitle={oneLine(address) || (phone ? formatPhone(phone) : email)}
+      onPress={onChoose && (() => onChoose(customer))}
+      {...rest}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  disc: {
+    width: 40,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+  },
+});

@@ -1,0 +1,64 @@
+// How many jobs stand at each status. Each count opens its list.
+import {StyleSheet, View} from 'react-native';
+import {Card, Tappable, usePalette, Words} from '~components/Common';
+import {statusLooks} from '~config/statuses';
+import {formatQuantity, JOB_STATUSES} from '~core';
+import {radius, space, tintOf} from '~theme';
+import {countOf} from '~utils/countOf';
+
+export const StatusCounts = ({counts, onOpen}) => {
+  const palette = usePalette();
+  return (
+    <Card style={styles.grid}>
+      {JOB_STATUSES.map(status => {
+        const {label, tone} = statusLooks[status];
+        const count = counts[status];
+        return (
+          <Tappable
+            key={status}
+            label={`${label}, ${countOf(count, 'job')}`}
+            onPress={() => onOpen(status)}
+            style={styles.cell}>
+            <View
+              style={[
+                styles.count,
+                {
+                  backgroundColor: count
+                    ? tintOf(palette, tone)
+                    : palette.ground,
+                },
+              ]}>
+              <Words variant="strong" tone={count ? tone : 'muted'}>
+                {formatQuantity(count)}
+              </Words>
+            </View>
+            <Words
+              variant="label"
+              tone={count ? 'text' : 'muted'}
+              style={styles.label}>
+              {label}
+            </Words>
+          </Tappable>
+        );
+      })}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  grid: {flexDirection: 'row', flexWrap: 'wrap', gap: 0, padding: space.sm},
+  cell: {
+    width: '50%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.sm,
+  },
+  count: {
+    minWidth: 36,
+    alignItems: 'center',
+    padding: space.xs + 2,
+    borderRadius: radius.small,
+  },
+  label: {flex: 1},
+});

@@ -1,0 +1,33 @@
+// A quiet word on whether the server has everything.
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import {Glyph, Row, Words} from '~components/Common';
+import {useSyncState} from '~hooks/useSyncState';
+
+const ICONS = {saved: CloudCheck, syncing: RefreshCw, offline: CloudOff};
+
+export const syncWordsOf = ({state, unsent}) => {
+  if (state === 'offline') {
+    return unsent > 0 ? `Offline · ${unsent} to sync` : 'Offline';
+  }
+  if (unsent > 0) {
+    return `Syncing ${unsent}`;
+  }
+  return state === 'syncing' ? 'Syncing' : 'All saved';
+};
+
+export const syncIconOf = ({state, unsent}) =>
+  ICONS[state === 'saved' && unsent > 0 ? 'syncing' : state];
+
+export const SyncMark = () => {
+  const sync = useSyncState();
+  return (
+    <Row gap="xs">
+      <Glyph icon={syncIconOf(sync)} tone="onHeaderMuted" size={16} />
+      <Words variant="small" tone="onHeaderMuted">
+        {syncWordsOf(sync)}
+      </Words>
+    </Row>
+  );
+};

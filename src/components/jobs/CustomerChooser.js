@@ -1,0 +1,107 @@
+// Whose job it is: the latest customers are one tap away, and the rest a few letters.
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import {useMemo, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {
+  ActionButton,
+  FieldFrame,
+  ListRow,
+  SearchBox,
+  Words,
+} from '~components/Common';
+import {CustomerRow} from '~components/customers/CustomerRow';
+import {NEW_CUSTOMER} from '~config/jobFields';
+import {findCustomers, recentCustomers, recordIn} from '~core';
+import {space} from '~theme';
+
+const RECENT = 3;
+const MOST_FOUND = 6;
+
+const Finder = ({books, onChoose, onAdd}) => {
+  const [query, setQuery] = useState('');
+  const sought = query.trim();
+  const found = useMemo(
+    () =>
+      sought ? findCustomers(books, sought) : recentCustomers(books, RECENT),
+    [books, sought],
+  );
+  return (
+    <>
+      <SearchBox
+        label="Find a customer"
+        placeholder="Name, phone or postcode"
+        value={query}
+        onChange={setQuery}
+      />
+      <View style={styles.rows}>
+        {found.slice(0, MOST_FOUND).map(customer => (
+          <CustomerRow
+            key={customer.id}
+            customer={customer}
+            chevron={false}
+            onChoose={onChoose}
+          />
+        ))}
+        <ListRow
+          icon={UserPlus}
+          tone="success"
+          label="New customer"
+          title="New customer"
+          subtitle={sought && `Add “${sought}”`}
+          chevron={false}
+          onPress={() => onAdd(sought)}
+        />
+      </View>
+      {found.length > MOST_FOUND && (
+        <Words variant="small" tone="muted">
+          {found.length - MOST_FOUND} more match. Keep typing to narrow them.
+        </Words>
+      )}
+    </>
+  );
+};
+
+export const CustomerChooser = ({books, value, onChange, onAdd, ...frame}) => {
+  const customer = recordIn(books, 'customer', value);
+  const change = (
+    <ActionButton
+      kind="quiet"
+      label="Change"
+      aria-label="Change customer"
+      onPress={() => onChange(null)}
+    />
+  );
+  if (value === NEW_CUSTOMER) {
+    return (
+      <View style={styles.chosen}>
+        <ListRow
+          icon={UserPlus}
+          tone="success"
+          title="New customer"
+          actions={recentCustomers(books, 1).length > 0 && change}
+        />
+      </View>
+    );
+  }
+  return customer ? (
+    <View style={styles.chosen}>
+      <CustomerRow customer={customer} actions={change} />
+    </View>
+  ) : (
+    <FieldFrame {...frame}>
+      <Finder
+        books={books}
+        onChoose={({id}) => onChange(id)}
+        onAdd={typed => {
+          onChange(NEW_CUSTOMER);
+          onAdd(typed);
+        }}
+      />
+    </FieldFrame>
+  );
+};
+
+const styles = StyleSheet.create({
+  rows: {marginHorizontal: -space.lg},
+  chosen: {marginHorizontal: -space.lg, marginVertical: -space.sm},
+});

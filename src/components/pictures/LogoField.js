@@ -1,0 +1,139 @@
+// The business's logo, from the camera or the library. `value` is its key, or null.
+import Camera from 'lucide-react-native/icons/camera';
+import ImageIcon from 'lucide-react-native/icons/image';
+import Trash from 'lucide-react-native/icons/trash';
+import {useState} from 'react';
+import {Image, StyleSheet, View} from 'react-native';
+import {
+  ActionButton,
+  FieldFrame,
+  IconButton,
+  Notice,
+  Row,
+  usePalette,
+} from '~components/Common';
+import {usePictures, usePictureUri} from '~hooks/usePictures';
+import {askForCamera} from '~native/CameraView';
+import {openDeviceSettings} from '~native/deviceSettings';
+import {pickPictures} from '~native/picker';
+import {radius, space} from '~theme';
+import {notify} from '~utils/notify';
+import {CameraSheet} from './CameraSheet';
+
+// Sharp in print at the size of a letterhead, and light in every PDF.
+const MAX_SIDE = 1000;
+
+export const LogoField = ({label = 'Logo', value, onChange, ...frame}) => {
+  const palette = usePalette();
+  const {addLogo} = usePictures();
+  const uri = usePictureUri(value);
+  const [camera, setCamera] = useState('closed');
+  const [problem, setProblem] = useState(null);
+
+  const take = async getPicture => {
+    setCamera('closed');
+    setProblem(null);
+    try {
+      const picture = await getPicture();
+      const key = picture && (await addLogo(picture));
+      if (key) {
+        onChange(key);
+      }
+    } catch (error) {
+      setProblem(error.message);
+    }
+  };
+  const choose = () =>
+    take(async () => (await pickPictures({maxSide: MAX_SIDE}))[0]);
+  const openCamera = async () =>
+    setCamera((await askForCamera()) ? 'open' : 'denied');
+  const remove = () => {
+    onChange(null);
+    notify('Logo removed.', {
+      action: {label: 'Undo', onPress: () => onChange(value)},
+    });
+  };
+
+  return (
+    <FieldFrame label={label} {...frame} problem={problem ?? frame.problem}>
+      {value ? (
+        <Row gap="xs">
+          <View
+            style={[
+              styles.paper,
+              {backgroundColor: palette.paper, borderColor: palette.border},
+            ]}>
+            {uri ? (
+              <Image
+                source={{uri}}
+                alt="Your logo"
+                aria-label="Your logo"
+                resizeMode="contain"
+                style={styles.logo}
+              />
+            ) : null}
+          </View>
+          <IconButton
+            kind="danger"
+            icon={Trash}
+            label="Remove logo"
+            onPress={remove}
+          />
+        </Row>
+      ) : null}
+      <Row gap="sm" wrap>
+        <ActionButton
+          kind="second"
+          compact
+          grow
+          icon={ImageIcon}
+          label="Library"
+          aria-label="Choose logo from library"
+          onPress={choose}
+        />
+        <ActionButton
+          kind="second"
+          compact
+          grow
+          icon={Camera}
+          label="Camera"
+          aria-label="Take logo with camera"
+          onPress={openCamera}
+        />
+      </Row>
+      {camera === 'denied' && (
+        <Notice
+          tone="warning"
+          title="The camera is not allowed"
+          text="Allow it in this device’s settings, or choose a picture from the library."
+          actions={[
+            openDeviceSettings && {
+              label: 'Open settings',
+              onPress: openDeviceSettings,
+            },
+          ]}
+        />
+      )}
+      {camera === 'open' && (
+        <CameraSheet
+          title="Photograph your logo"
+          maxSide={MAX_SIDE}
+          onPicture={picture => take(() => picture)}
+          onClose={() => setCamera('closed')}
+        />
+      )}
+    </FieldFrame>
+  );
+};
+
+const styles = StyleSheet.create({
+  paper: {
+    flex: 1,
+    height: 104,
+    marginBottom: space.xs,
+    padding: space.md,
+    borderRadius: radius.control,
+    borderWidth: 1,
+  },
+  logo: {flex: 1},
+});

@@ -1,0 +1,47 @@
+import {RECORD_TYPES} from '~core';
+import {customerFields} from './customerFields';
+
+const rules = RECORD_TYPES.job.fields;
+
+/** Stands for the customer who is being added along with the job. */
+export const NEW_CUSTOMER = 'new';
+
+const when = ({customerId}) => customerId === NEW_CUSTOMER;
+
+export const jobFields = {
+  customerId: {
+    label: 'Customer',
+    kind: 'picked',
+    missing: 'Choose a customer, or add a new one.',
+  },
+  name: {...customerFields.name, label: 'Customer’s name', when},
+  phone: {...customerFields.phone, when},
+  email: {...customerFields.email, when},
+  title: {
+    label: 'Job title',
+    schema: rules.title,
+    placeholder: 'Type one, or tap one below',
+  },
+  siteAddress: {
+    ...customerFields.address,
+    label: 'Site address',
+    schema: rules.siteAddress,
+  },
+  vatRate: {
+    label: 'VAT rate for this job',
+    kind: 'amount',
+    schema: rules.vatRate,
+    suffix: '%',
+    optional: true,
+    hint: 'Leave it empty for your usual rate.',
+  },
+};
+
+export const commonJobTitles = [
+  'Bathroom',
+  'Kitchen floor',
+  'Splashback',
+  'En suite',
+  'Hallway',
+  'Patio',
+];

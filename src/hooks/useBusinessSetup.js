@@ -1,0 +1,49 @@
+// The business's details, on first run and from Settings.
+import {useNavigation} from '@react-navigation/native';
+import {useConfirm, useFields, useLeaveGuard} from '~components/Common';
+import {businessFields} from '~config/businessFields';
+import {vatQueryOn} from '~core';
+import {notify} from '~utils/notify';
+import {useBusiness} from './useBooks';
+import {useEdits} from './useEdits';
+
+export const useBusinessSetup = isFirstRun => {
+  const navigation = useNavigation();
+  const business = useBusiness();
+  const {change} = useEdits();
+  const confirm = useConfirm();
+  const deviceZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
+  const form = useFields(businessFields, {values: business});
+  useLeaveGuard(form);
+
+  const isVatMeant = async values => {
+    const query = vatQueryOn(values);
+    const isMeant =
+      !query ||
+      (await confirm({
+        title: query.question,
+        message: query.reason,
+        confirmLabel: 'Save as it is',
+        cancelLabel: 'Change it',
+      }));
+    if (!isMeant) {
+      form.refuse(query.field, query.reason);
+    }
+    return isMeant;
+  };
+
+  const save = form.submit(async (values, changed) => {
+    const touchesVat = 'vatRate' in changed || 'vatNumber' in changed;
+    if (touchesVat && !(await isVatMeant(values))) {
+      return;
+    }
+    const fields = isFirstRun ? {...changed, timeZone: deviceZone} : changed;
+    if ((await change('business', business.id, fields)) && !isFirstRun) {
+      notify('Business details saved.', {tone: 'success'});
+      navigation.goBack();
+    }
+  });
+
+  const zones = isFirstRun ? [] : [...new Set([business.timeZone, deviceZone])];
+  return {business, form, save, zones};
+};

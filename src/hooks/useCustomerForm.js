@@ -1,0 +1,46 @@
+// Adding or editing a customer.
+import {useNavigation} from '@react-navigation/native';
+import {useConfirm, useFields, useLeaveGuard} from '~components/Common';
+import {customerFields} from '~config/customerFields';
+import {customerEdits, customerWithContact} from '~core';
+import {useBooksInView} from './useBooksInView';
+import {useEdits} from './useEdits';
+
+/** Resolves to false where the user, told of a likely double, thinks again. */
+export const useDoubleCheck = books => {
+  const confirm = useConfirm();
+  return async contact => {
+    const twin = customerWithContact(books, contact);
+    return (
+      !twin ||
+      confirm({
+        title: `Is this ${twin.name}?`,
+        message: `${twin.deleted ? 'An archived' : 'A'} customer of that name has the same phone number or email.`,
+        confirmLabel: 'Add as someone new',
+        cancelLabel: 'Go back',
+      })
+    );
+  };
+};
+
+export const useCustomerForm = customer => {
+  const navigation = useNavigation();
+  const books = useBooksInView();
+  const {add, commit} = useEdits();
+  const isNew = useDoubleCheck(books);
+  const form = useFields(customerFields, {values: customer});
+  useLeaveGuard(form);
+
+  const create = async values => {
+    const customerId = (await isNew(values)) && (await add('customer', values));
+    if (customerId) {
+      navigation.replace('CustomerDetail', {customerId});
+    }
+  };
+  const update = async (_, changed) => {
+    if (await commit(customerEdits(books, customer, changed))) {
+      navigation.goBack();
+    }
+  };
+  return {form, save: form.submit(customer ? update : create)};
+};

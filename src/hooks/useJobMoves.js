@@ -1,0 +1,69 @@
+// Moving a job by hand, taking a move back, and deleting a job that never went anywhere.
+import {useNavigation} from '@react-navigation/native';
+import {useConfirm} from '~components/Common';
+import {jobStatus, takeBackEdits, undoEdit} from '~core';
+import {notify} from '~utils/notify';
+import {useEdits} from './useEdits';
+
+const DONE = {in_progress: 'started', complete: 'complete', lost: 'lost'};
+
+export const takeBackWording = {
+  accepted: {
+    label: 'Take back “accepted”',
+    message: 'The quote goes back to waiting for an answer.',
+  },
+  in_progress: {label: 'Take back “started”'},
+  complete: {label: 'Take back “complete”'},
+  lost: {label: 'Take back “lost”'},
+  paid: {
+    label: 'Take back the last payment',
+    message: 'It stays on record as reversed, and the amount is owed again.',
+  },
+};
+
+export const useJobMoves = file => {
+  const navigation = useNavigation();
+  const {add, commit, remove} = useEdits();
+  const confirm = useConfirm();
+  const jobId = file.job.id;
+
+  const move = async to => {
+    const id = await add('move', {jobId, to});
+    if (id) {
+      notify(`Job marked ${DONE[to]}.`, {
+        tone: 'success',
+        action: {label: 'Undo', onPress: () => commit([undoEdit({id, jobId})])},
+      });
+    }
+  };
+
+  // A move is made again in one tap. A customer's answer or a payment is not, so those ask first.
+  const takeBack = async () => {
+    const {label, message} = takeBackWording[jobStatus(file)];
+    const isMeant =
+      !message ||
+      (await confirm({
+        title: `${label}?`,
+        message,
+        confirmLabel: 'Take it back',
+        danger: true,
+      }));
+    if (isMeant && (await commit(takeBackEdits(file)))) {
+      notify('Taken back.');
+    }
+  };
+
+  const deleteJob = async () => {
+    const isMeant = await confirm({
+      title: `Delete ${file.job.title}?`,
+      message: 'Its areas, notes and drafts go with it. This cannot be undone.',
+      confirmLabel: 'Delete job',
+      danger: true,
+    });
+    if (isMeant && (await remove('job', jobId))) {
+      navigation.goBack();
+    }
+  };
+
+  return {move, takeBack, deleteJob};
+};

@@ -1,0 +1,82 @@
+// Which screens there are: the way in, and then the tabs with every feature stacked above them.
+import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {useEffect, useMemo, useRef} from 'react';
+import {usePalette} from '~components/Common';
+import {useAccount} from '~hooks/useAccount';
+import {hideSplash} from '~native/splash';
+import {FirstRun} from '~screens/account/BusinessSetup';
+import {FirstSync} from '~screens/account/FirstSync';
+import {SignIn} from '~screens/account/SignIn';
+import {addresses} from './addresses';
+import {featureScreens} from './features';
+import {FloatingTabs} from './FloatingTabs';
+import {tabs} from './tabs';
+
+const Pile = createNativeStackNavigator();
+const Tab = createBottomTabNavigator();
+
+const OWN_HEADER = {headerShown: false};
+const AT_HOME = {routes: [{name: 'Tabs'}]};
+const ONE_TITLE = {enabled: false};
+
+const drawTabBar = props => <FloatingTabs {...props} />;
+
+const Tabs = () => (
+  <Tab.Navigator screenOptions={OWN_HEADER} tabBar={drawTabBar}>
+    {Object.entries(tabs).map(([name, {screen, icon}]) => (
+      <Tab.Screen key={name} name={name} component={screen} options={{icon}} />
+    ))}
+  </Tab.Navigator>
+);
+
+const SCREENS_BY_PHASE = {
+  signedOut: {SignIn},
+  firstSync: {FirstSync},
+  setup: {FirstRun},
+  ready: {Tabs, ...featureScreens},
+};
+
+const useNavigationTheme = () => {
+  const {isDark, ground} = usePalette();
+  return useMemo(() => {
+    const base = isDark ? DarkTheme : DefaultTheme;
+    return {...base, colors: {...base.colors, background: ground}};
+  }, [isDark, ground]);
+};
+
+export const Routes = () => {
+  const {phase} = useAccount();
+  const theme = useNavigationTheme();
+  const isReady = phase === 'ready';
+
+  // The page's address is followed once. After signing out it names the last account's screen.
+  const isAddressSpent = useRef(false);
+  useEffect(
+    () => () => {
+      isAddressSpent.current ||= phase === 'ready' || phase === 'setup';
+    },
+    [phase],
+  );
+
+  return phase === 'starting' ? null : (
+    <NavigationContainer
+      key={phase}
+      theme={theme}
+      linking={isReady ? addresses : undefined}
+      initialState={isReady && isAddressSpent.current ? AT_HOME : undefined}
+      documentTitle={ONE_TITLE}
+      onReady={hideSplash}>
+      <Pile.Navigator screenOptions={OWN_HEADER}>
+        {Object.entries(SCREENS_BY_PHASE[phase]).map(([name, screen]) => (
+          <Pile.Screen key={name} name={name} component={screen} />
+        ))}
+      </Pile.Navigator>
+    </NavigationContainer>
+  );
+};

@@ -1,0 +1,16 @@
+// The tabs, in the order that the bar shows them.
+import Hammer from 'lucide-react-native/icons/hammer';
+import House from 'lucide-react-native/icons/house';
+import Settings from 'lucide-react-native/icons/settings';
+import Users from 'lucide-react-native/icons/users';
+import {CustomerList} from '~screens/customers/CustomerList';
+import {Home} from '~screens/home/Home';
+import {JobList} from '~screens/jobs/JobList';
+import {Preferences} from '~screens/settings/Preferences';
+
+export const tabs = {
+  Home: {screen: Home, icon: House},
+  Jobs: {screen: JobList, icon: Hammer},
+  Customers: {screen: CustomerList, icon: Users},
+  Settings: {screen: Preferences, icon: Settings},
+};

@@ -1,0 +1,77 @@
+// The details that go on every quote and invoice.
+import LogOut from 'lucide-react-native/icons/log-out';
+import {
+  ActionButton,
+  Card,
+  Field,
+  Fields,
+  Row,
+  ScreenFrame,
+  Section,
+} from '~components/Common';
+import {LogoField} from '~components/pictures/LogoField';
+import {OwnerOnly} from '~components/account/OwnerOnly';
+import {currencyOptions} from '~config/businessFields';
+import {useBusinessSetup} from '~hooks/useBusinessSetup';
+import {useSignOut} from '~hooks/useSignOut';
+
+const SetupForm = ({isFirstRun}) => {
+  const {business, form, save, zones} = useBusinessSetup(isFirstRun);
+  const signOut = useSignOut();
+  return (
+    <ScreenFrame
+      title={isFirstRun ? 'Set up your business' : 'Business details'}
+      subtitle={
+        isFirstRun ? 'Only the name is needed now' : 'For quotes and invoices'
+      }
+      tools={[
+        isFirstRun && {icon: LogOut, label: 'Sign out', onPress: signOut},
+      ]}
+      footer={<ActionButton label="Save" onPress={save} />}>
+      <Section title="Your letterhead">
+        <Card>
+          <Field form={form} name="name" />
+          <Field form={form} name="logoKey" as={LogoField} />
+          <Fields form={form} names={['contactLines', 'address']} />
+        </Card>
+      </Section>
+      <Section title="VAT and currency">
+        <Card>
+          <Fields form={form} names={['vatNumber', 'vatRate']} />
+          <Field
+            form={form}
+            name="currency"
+            options={currencyOptions(business.currency)}
+          />
+        </Card>
+      </Section>
+      <Section title="Getting paid">
+        <Card>
+          <Row top>
+            <Fields
+              form={form}
+              names={['quoteValidityDays', 'paymentTermsDays']}
+              grow
+            />
+          </Row>
+          {zones.length > 1 && (
+            <Field
+              form={form}
+              name="timeZone"
+              options={zones.map(value => ({value, label: value}))}
+            />
+          )}
+          <Fields form={form} names={['bankDetails', 'reviewLink']} />
+        </Card>
+      </Section>
+    </ScreenFrame>
+  );
+};
+
+export const FirstRun = () => <SetupForm isFirstRun />;
+
+export const BusinessSetup = () => (
+  <OwnerOnly title="Business details">
+    <SetupForm />
+  </OwnerOnly>
+);

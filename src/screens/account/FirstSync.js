@@ -1,0 +1,45 @@
+// The wait while a device that is new to a business fetches its records.
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import {ActivityIndicator} from 'react-native';
+import {
+  ActionButton,
+  NothingYet,
+  ScreenFrame,
+  usePalette,
+} from '~components/Common';
+import {useAccount} from '~hooks/useAccount';
+import {useSignOut} from '~hooks/useSignOut';
+import {useSyncState} from '~hooks/useSyncState';
+import {countOf} from '~utils/countOf';
+
+export const FirstSync = () => {
+  const {info} = usePalette();
+  const {account} = useAccount();
+  const {state, received, syncNow} = useSyncState();
+  const signOut = useSignOut();
+  return (
+    <ScreenFrame
+      title="Getting ready"
+      subtitle={account?.email}
+      footer={<ActionButton kind="quiet" label="Sign out" onPress={signOut} />}>
+      {state === 'offline' ? (
+        <NothingYet
+          icon={CloudOff}
+          title="The server cannot be reached"
+          text="This device needs signal once, to fetch your records. After that it works without."
+          action={{label: 'Try again', onPress: syncNow}}
+        />
+      ) : (
+        <>
+          <NothingYet
+            icon={CloudDownload}
+            title="Fetching your records"
+            text={received > 0 && `${countOf(received, 'record')} so far`}
+          />
+          <ActivityIndicator aria-label="Fetching" size="large" color={info} />
+        </>
+      )}
+    </ScreenFrame>
+  );
+};

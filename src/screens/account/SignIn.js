@@ -1,0 +1,112 @@
+// Signing in, signing up, or looking round the sample business.
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Server from 'lucide-react-native/icons/server';
+import {useState} from 'react';
+import {KeyboardAvoidingView, StyleSheet} from 'react-native';
+import {ServerSheet} from '~components/account/ServerSheet';
+import {Welcome} from '~components/account/Welcome';
+import {
+  ActionButton,
+  Divider,
+  Field,
+  IconButton,
+  Notice,
+  ScrollArea,
+  Stack,
+  useFootRoom,
+  usePress,
+  Words,
+} from '~components/Common';
+import {useAccount} from '~hooks/useAccount';
+import {usePreferences} from '~hooks/usePreferences';
+import {useSignInForm} from '~hooks/useSignInForm';
+import {column, space} from '~theme';
+
+const WIDTH = 480;
+
+export const SignIn = () => {
+  const {reason, openSample} = useAccount();
+  const {serverUrl} = usePreferences();
+  const {form, isNew, failure, submit, swap, createInstead} = useSignInForm();
+  const [enter, isEntering] = usePress(submit);
+  const [showsPassword, setShowsPassword] = useState(false);
+  const [showsServer, setShowsServer] = useState(false);
+  const paddingBottom = useFootRoom() + space.lg;
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <ScrollArea contentStyle={{paddingBottom}}>
+        <Welcome width={WIDTH} />
+        <Stack style={styles.body}>
+          <Words variant="title" role="heading" aria-level={2}>
+            {isNew ? 'Create your account' : 'Sign in to your business'}
+          </Words>
+          {reason ? <Notice tone="warning" text={reason} /> : null}
+          <Field
+            form={form}
+            name="email"
+            enterKeyHint="next"
+            onSubmitEditing={() => form.hookForm.setFocus('password')}
+          />
+          <Field
+            form={form}
+            name="password"
+            secureTextEntry={!showsPassword}
+            enterKeyHint="go"
+            onSubmitEditing={enter}
+            end={
+              <IconButton
+                icon={showsPassword ? EyeOff : Eye}
+                label={showsPassword ? 'Hide password' : 'Show password'}
+                onPress={() => setShowsPassword(!showsPassword)}
+              />
+            }
+          />
+          {failure ? (
+            <Notice
+              tone="error"
+              text={failure}
+              actions={[
+                !isNew && {label: 'Create an account', onPress: createInstead},
+              ]}
+            />
+          ) : null}
+          <Stack gap="xs" style={styles.buttons}>
+            <ActionButton
+              label={isNew ? 'Sign up' : 'Sign in'}
+              busy={isEntering}
+              onPress={enter}
+            />
+            <ActionButton
+              kind="quiet"
+              label={isNew ? 'I already have an account' : 'New here? Sign up'}
+              onPress={swap}
+            />
+          </Stack>
+          <Divider />
+          <Stack gap="xs" style={styles.buttons}>
+            <ActionButton
+              kind="second"
+              label="Try the sample business"
+              onPress={openSample}
+            />
+            <ActionButton
+              kind="quiet"
+              icon={Server}
+              label={serverUrl.replace(/^\w+:\/\//, '') || 'Set the server'}
+              aria-label={`Change server ${serverUrl}`}
+              onPress={() => setShowsServer(true)}
+            />
+          </Stack>
+        </Stack>
+      </ScrollArea>
+      {showsServer && <ServerSheet onClose={() => setShowsServer(false)} />}
+    </KeyboardAvoidingView>
+  );
+};
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  body: {...column, maxWidth: WIDTH, padding: space.xl, paddingBottom: 0},
+  buttons: {marginTop: space.sm},
+});

@@ -1,0 +1,77 @@
+// A customer's details. One with jobs can be archived, and one without deleted.
+import Archive from 'lucide-react-native/icons/archive';
+import Trash from 'lucide-react-native/icons/trash';
+import {
+  ActionButton,
+  Card,
+  Fields,
+  MissingRecord,
+  ScreenFrame,
+  Stack,
+  Words,
+} from '~components/Common';
+import {jobsOfCustomer} from '~core';
+import {useBooks, useRecord} from '~hooks/useBooks';
+import {useCustomerActions} from '~hooks/useCustomerActions';
+import {useCustomerForm} from '~hooks/useCustomerForm';
+import {countOf} from '~utils/countOf';
+
+const Removal = ({customer, onGone}) => {
+  const jobCount = useBooks(books => jobsOfCustomer(books, customer.id).length);
+  const {archive, remove} = useCustomerActions(customer);
+  const leaving = act => async () => (await act()) && onGone();
+  if (jobCount === 0) {
+    return (
+      <ActionButton
+        kind="danger"
+        icon={Trash}
+        label="Delete customer"
+        onPress={leaving(remove)}
+      />
+    );
+  }
+  return customer.deleted ? null : (
+    <Stack gap="sm">
+      <ActionButton
+        kind="second"
+        icon={Archive}
+        label="Archive customer"
+        onPress={leaving(archive)}
+      />
+      <Words variant="small" tone="muted" align="center">
+        With {countOf(jobCount, 'job')} on record they cannot be deleted.
+        Archiving hides them from your list.
+      </Words>
+    </Stack>
+  );
+};
+
+const Details = ({customer, navigation}) => {
+  const {form, save} = useCustomerForm(customer);
+  return (
+    <ScreenFrame
+      title={customer ? 'Edit customer' : 'New customer'}
+      subtitle={customer?.name}
+      footer={<ActionButton label="Save customer" onPress={save} />}>
+      <Card>
+        <Fields form={form} />
+      </Card>
+      {customer && (
+        <Removal
+          customer={customer}
+          onGone={() => form.leave(() => navigation.popToTop())}
+        />
+      )}
+    </ScreenFrame>
+  );
+};
+
+export const CustomerForm = ({route, navigation}) => {
+  const customerId = route.params?.customerId;
+  const customer = useRecord('customer', customerId);
+  return customerId && !customer ? (
+    <MissingRecord what="customer" />
+  ) : (
+    <Details customer={customer} navigation={navigation} />
+  );
+};

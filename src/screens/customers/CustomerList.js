@@ -1,0 +1,80 @@
+// Every customer, by name, with the archived ones apart.
+import Plus from 'lucide-react-native/icons/plus';
+import SearchX from 'lucide-react-native/icons/search-x';
+import Users from 'lucide-react-native/icons/users';
+import {useCallback} from 'react';
+import {
+  FilterChips,
+  NothingYet,
+  RecordList,
+  ScreenFrame,
+  SearchBox,
+} from '~components/Common';
+import {CustomerRow} from '~components/customers/CustomerRow';
+import {useCustomerList} from '~hooks/useCustomerList';
+import {countOf} from '~utils/countOf';
+
+export const CustomerList = ({navigation}) => {
+  const list = useCustomerList();
+  const {found, shelf, sought} = list;
+  const add = () => navigation.navigate('CustomerForm');
+  const open = useCallback(
+    ({id}) => navigation.navigate('CustomerDetail', {customerId: id}),
+    [navigation],
+  );
+  return (
+    <ScreenFrame
+      title="Customers"
+      subtitle={countOf(list.currentCount, 'customer')}
+      action={{icon: Plus, label: 'New customer', onPress: add}}
+      inHeader={
+        <SearchBox
+          label="Search customers"
+          placeholder="Name, phone or postcode"
+          value={list.query}
+          onChange={list.setQuery}
+        />
+      }
+      scroll={false}>
+      {list.archivedCount > 0 && (
+        <FilterChips
+          label="Which customers"
+          value={shelf}
+          onChange={list.setShelf}
+          options={[
+            {value: 'current', label: 'Current', count: found.current.length},
+            {
+              value: 'archived',
+              label: 'Archived',
+              count: found.archived.length,
+            },
+          ]}
+        />
+      )}
+      <RecordList
+        items={found[shelf]}
+        topWhen={`${shelf} ${sought}`}
+        underChips={list.archivedCount > 0}
+        renderRow={customer => (
+          <CustomerRow customer={customer} onChoose={open} />
+        )}
+        empty={
+          sought ? (
+            <NothingYet
+              icon={SearchX}
+              title="No customer matches"
+              text="Try part of a name, a phone number or a postcode."
+            />
+          ) : (
+            <NothingYet
+              icon={Users}
+              title="No customers yet"
+              text="Their details, jobs and quotes are kept together here."
+              action={{label: 'Add a customer', kind: 'second', onPress: add}}
+            />
+          )
+        }
+      />
+    </ScreenFrame>
+  );
+};

@@ -1,0 +1,118 @@
+// A job and all that belongs to it, led by its next step.
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Phone from 'lucide-react-native/icons/phone';
+import {useState} from 'react';
+import {
+  ActionButton,
+  Card,
+  Divider,
+  IconButton,
+  ListRow,
+  MissingRecord,
+  Row,
+  ScreenFrame,
+  Stack,
+  StatusTag,
+  StepBar,
+  Words,
+} from '~components/Common';
+import {CustomerRow} from '~components/customers/CustomerRow';
+import {JobMenu} from '~components/jobs/JobMenu';
+import {JobNotes} from '~components/jobs/JobNotes';
+import {JOB_STAGES, jobStatus} from '~core';
+import {useJobFile, useRecord} from '~hooks/useBooks';
+import {useNextStep} from '~hooks/useNextStep';
+import {callNumber, formatPhone, oneLine} from '~utils/contact';
+
+const Whereabouts = ({job, customer, onCustomer, onEdit}) => {
+  const {name, phone, email} = customer;
+  return (
+    <Card rows>
+      <CustomerRow
+        customer={customer}
+        subtitle={phone ? formatPhone(phone) : (email ?? 'No phone or email')}
+        onChoose={onCustomer}
+        actions={
+          phone && (
+            <IconButton
+              kind="tinted"
+              icon={Phone}
+              label={`Call ${name}`}
+              onPress={() => callNumber(phone)}
+            />
+          )
+        }
+      />
+      <ListRow
+        icon={MapPin}
+        tone="neutral"
+        title={oneLine(job.siteAddress) || 'Add the site address'}
+        titleLines={0}
+        subtitle={job.siteAddress && 'Site address'}
+        onPress={onEdit}
+      />
+    </Card>
+  );
+};
+
+const OpenJob = ({file, navigation}) => {
+  const {job} = file;
+  const {id: jobId, customerId} = job;
+  const customer = useRecord('customer', customerId);
+  const step = useNextStep(file);
+  const [showsMenu, setShowsMenu] = useState(false);
+  const edit = () => navigation.navigate('JobForm', {jobId});
+  return (
+    <ScreenFrame
+      title={job.title}
+      subtitle={customer?.name}
+      tools={[
+        {
+          icon: Ellipsis,
+          label: 'Job options',
+          onPress: () => setShowsMenu(true),
+        },
+      ]}
+      footer={
+        step.take && <ActionButton label={step.label} onPress={step.take} />
+      }>
+      <Card>
+        <StepBar steps={JOB_STAGES} current={step.stage} />
+        <Divider />
+        <Row>
+          <Stack grow>
+            <Words variant="small" tone="muted">
+              {step.hint}
+            </Words>
+          </Stack>
+          <StatusTag status={jobStatus(file)} />
+        </Row>
+      </Card>
+      {customer && (
+        <Whereabouts
+          job={job}
+          customer={customer}
+          onCustomer={() => navigation.navigate('CustomerDetail', {customerId})}
+          onEdit={edit}
+        />
+      )}
+      <JobNotes job={job} />
+      <JobMenu
+        file={file}
+        visible={showsMenu}
+        onEdit={edit}
+        onClose={() => setShowsMenu(false)}
+      />
+    </ScreenFrame>
+  );
+};
+
+export const JobDetail = ({route, navigation}) => {
+  const file = useJobFile(route.params?.jobId);
+  return file ? (
+    <OpenJob file={file} navigation={navigation} />
+  ) : (
+    <MissingRecord what="job" />
+  );
+};

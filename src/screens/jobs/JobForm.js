@@ -1,0 +1,74 @@
+// A job's customer, title and site.
+import {
+  ActionButton,
+  Card,
+  Chip,
+  ChipLine,
+  Field,
+  Fields,
+  MissingRecord,
+  ScreenFrame,
+} from '~components/Common';
+import {CustomerChooser} from '~components/jobs/CustomerChooser';
+import {commonJobTitles} from '~config/jobFields';
+import {businessIn, phoneField} from '~core';
+import {useRecord} from '~hooks/useBooks';
+import {useJobForm} from '~hooks/useJobForm';
+
+// What was typed in search of a customer starts off the new one.
+const fieldFor = typed => {
+  if (typed.includes('@')) {
+    return 'email';
+  }
+  return phoneField.safeParse(typed).data ? 'phone' : 'name';
+};
+
+const Details = ({job, customerId}) => {
+  const {books, form, save, followCustomer} = useJobForm(job, customerId);
+  const {vatRate} = businessIn(books);
+  return (
+    <ScreenFrame
+      title={job ? 'Edit job' : 'New job'}
+      subtitle={job?.title}
+      footer={
+        <ActionButton label={job ? 'Save job' : 'Create job'} onPress={save} />
+      }>
+      <Card>
+        <Field
+          form={form}
+          name="customerId"
+          as={CustomerChooser}
+          books={books}
+          onChange={followCustomer}
+          onAdd={typed => typed && form.fill({[fieldFor(typed)]: typed})}
+        />
+        <Fields form={form} names={['name', 'phone', 'email']} />
+      </Card>
+      <Card>
+        <Field form={form} name="title" />
+        <ChipLine>
+          {commonJobTitles.map(title => (
+            <Chip
+              key={title}
+              label={title}
+              onPress={() => form.fill({title})}
+            />
+          ))}
+        </ChipLine>
+        <Field form={form} name="siteAddress" />
+        {job && (vatRate > 0 || job.vatRate !== null) && (
+          <Field form={form} name="vatRate" placeholder={String(vatRate)} />
+        )}
+      </Card>
+    </ScreenFrame>
+  );
+};
+
+export const JobForm = ({route: {params: {jobId, customerId} = {}}}) => {
+  const job = useRecord('job', jobId);
+  return jobId && !job ? (
+    <MissingRecord what="job" />
+  ) : (
+    <Details job={job} customerId={customerId} />
+  );
+};

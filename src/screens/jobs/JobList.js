@@ -1,0 +1,98 @@
+// Every job, newest first. Home opens it at one `status`.
+import Hammer from 'lucide-react-native/icons/hammer';
+import Plus from 'lucide-react-native/icons/plus';
+import SearchX from 'lucide-react-native/icons/search-x';
+import {useEffect, useState} from 'react';
+import {
+  FilterChips,
+  NothingYet,
+  RecordList,
+  ScreenFrame,
+  SearchBox,
+} from '~components/Common';
+import {JobRow} from '~components/jobs/JobRow';
+import {statusLooks} from '~config/statuses';
+import {JOB_STATUSES} from '~core';
+import {useJobList} from '~hooks/useJobList';
+import {countOf} from '~utils/countOf';
+
+const jobIdOf = ({job}) => job.id;
+
+export const JobList = ({route: {params}, navigation}) => {
+  const [status, setStatus] = useState(params?.status ?? 'all');
+  const [query, setQuery] = useState('');
+  const show = wanted => {
+    setStatus(wanted);
+    setQuery('');
+  };
+  useEffect(() => {
+    if (params?.status) {
+      show(params.status);
+      navigation.setParams({status: undefined});
+    }
+  }, [params?.status, navigation]);
+
+  const {files, counts, total, sought, customerNameOf} = useJobList(
+    status,
+    query,
+  );
+  const add = () => navigation.navigate('JobForm');
+  const options = ['all', ...JOB_STATUSES].map(value => ({
+    value,
+    label: statusLooks[value]?.label ?? 'All',
+    count: counts[value],
+  }));
+  return (
+    <ScreenFrame
+      title="Jobs"
+      subtitle={countOf(total, 'job')}
+      action={{icon: Plus, label: 'New job', onPress: add}}
+      inHeader={
+        <SearchBox
+          label="Search jobs"
+          placeholder="Job, customer or postcode"
+          value={query}
+          onChange={setQuery}
+        />
+      }
+      scroll={false}>
+      {total > 0 && (
+        <FilterChips
+          label="Job status"
+          options={options}
+          value={status}
+          onChange={setStatus}
+        />
+      )}
+      <RecordList
+        items={files}
+        keyOf={jobIdOf}
+        topWhen={`${status} ${sought}`}
+        underChips={total > 0}
+        renderRow={file => (
+          <JobRow file={file} customerName={customerNameOf(file)} />
+        )}
+        empty={
+          total > 0 ? (
+            <NothingYet
+              icon={SearchX}
+              title="No job matches"
+              action={{
+                label: 'Show all jobs',
+                kind: 'second',
+                onPress: () => show('all'),
+              }}
+            />
+          ) : (
+            <NothingYet
+              icon={Hammer}
+              title="No jobs yet"
+              text="A job holds the measurements, the quote and the invoice."
+              action={{label: 'Start a job', kind: 'second', onPress: add}}
+            />
+          )
+        }
+      />
+    </ScreenFrame>
+  );
+};

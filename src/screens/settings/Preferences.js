@@ -1,0 +1,108 @@
+// The Settings tab: the business, this device, and the account.
+import Layers from 'lucide-react-native/icons/layers';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Palette from 'lucide-react-native/icons/palette';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Store from 'lucide-react-native/icons/store';
+import {
+  ActionButton,
+  Card,
+  ListRow,
+  LiveField,
+  ScreenFrame,
+  Section,
+} from '~components/Common';
+import {syncIconOf, syncWordsOf} from '~components/home/SyncMark';
+import {preferenceFields} from '~config/preferenceFields';
+import {useAccount} from '~hooks/useAccount';
+import {usePreferences} from '~hooks/usePreferences';
+import {useSignOut} from '~hooks/useSignOut';
+import {useSyncState} from '~hooks/useSyncState';
+
+const SyncRow = () => {
+  const sync = useSyncState();
+  return (
+    <ListRow
+      icon={syncIconOf(sync)}
+      tone={sync.state === 'offline' ? 'warning' : 'success'}
+      label="Sync now"
+      title="Sync now"
+      subtitle={syncWordsOf(sync)}
+      chevron={false}
+      onPress={sync.syncNow}
+    />
+  );
+};
+
+export const Preferences = ({navigation}) => {
+  const {account, isOwner} = useAccount();
+  const {setPreference, ...preferences} = usePreferences();
+  const signOut = useSignOut();
+  const isSample = account?.isSample;
+  const link = (screen, icon, title, subtitle) => (
+    <ListRow
+      {...{icon, title, subtitle}}
+      label={title}
+      onPress={() => navigation.navigate(screen)}
+    />
+  );
+  return (
+    <ScreenFrame
+      title="Settings"
+      subtitle={isSample ? 'Sample business' : account?.email}>
+      {isOwner && (
+        <Section title="Your business">
+          <Card rows>
+            {link(
+              'BusinessSetup',
+              Store,
+              'Business details',
+              'Name, VAT, terms and bank details',
+            )}
+            {link(
+              'Branding',
+              Palette,
+              'Branding',
+              'How quotes and invoices look',
+            )}
+            {link(
+              'Materials',
+              Layers,
+              'Materials & Rates',
+              'Your prices and labour',
+            )}
+          </Card>
+        </Section>
+      )}
+      <Section title="On this device">
+        <Card>
+          {Object.entries(preferenceFields).map(([name, field]) => (
+            <LiveField
+              key={name}
+              field={field}
+              value={preferences[name]}
+              onValue={value => setPreference(name, value)}
+            />
+          ))}
+        </Card>
+      </Section>
+      <Section title="Your data" note={!isOwner && 'Team member'}>
+        <Card rows>
+          {!isSample && <SyncRow />}
+          {link(
+            'Privacy',
+            ShieldCheck,
+            'What the app collects',
+            'And where it goes',
+          )}
+        </Card>
+      </Section>
+      <ActionButton
+        kind="second"
+        icon={LogOut}
+        label={isSample ? 'Leave the sample' : 'Sign out'}
+        onPress={signOut}
+      />
+    </ScreenFrame>
+  );
+};

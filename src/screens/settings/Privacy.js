@@ -1,0 +1,30 @@
+// What the app collects, in plain words.
+import {Card, ScreenFrame, Stack, Words} from '~components/Common';
+
+const TOPICS = {
+  'Your account':
+    'Your email address, and your password in a scrambled form that cannot be read back.',
+  'What you enter':
+    'Your business details and logo, customers, jobs, measurements, prices, quotes, invoices and payments. They are kept on this device and on your business’s server, and your team can see them.',
+  'What your customers do':
+    'When a customer opens the link to a quote or an invoice, and any answer, name or signature that they give there.',
+  'The camera and your pictures':
+    'Only when you take or choose a picture, and only that picture.',
+  'Where it goes':
+    'To your business’s server and nowhere else, encrypted on its way across the internet. There is no advertising, tracking or analytics. A document leaves only when you share it.',
+};
+
+export const Privacy = () => (
+  <ScreenFrame title="What the app collects">
+    {Object.entries(TOPICS).map(([title, text]) => (
+      <Card key={title}>
+        <Stack gap="xs">
+          <Words variant="strong" role="heading" aria-level={2}>
+            {title}
+          </Words>
+          <Words tone="muted">{text}</Words>
+        </Stack>
+      </Card>
+    ))}
+  </ScreenFrame>
+);

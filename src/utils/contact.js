@@ -1,0 +1,24 @@
+// Hands a customer's number or address to the phone's own apps.
+import {Linking} from 'react-native';
+import {notify} from './notify';
+
+const open = (url, failure) =>
+  Linking.openURL(url).catch(() => notify(failure, {tone: 'error'}));
+
+// Numbers are stored as digits; "+" dials abroad from every country, and "00" does not.
+const dialled = phone => phone.replace(/^00/, '+');
+
+/** "07700 900123" for a British mobile; other numbers stay unspaced. */
+export const formatPhone = phone =>
+  dialled(phone).replace(/^(07\d{3}|\+447\d{3})(\d{6})$/, '$1 $2');
+
+export const callNumber = phone =>
+  open(`tel:${dialled(phone)}`, 'This device cannot make calls.');
+
+export const writeEmail = email =>
+  open(
+    `mailto:${email.split('@').map(encodeURIComponent).join('@')}`,
+    'This device has no email app set up.',
+  );
+
+export const oneLine = address => address.replace(/,?\s*\n\s*/g, ', ');

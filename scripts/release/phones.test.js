@@ -12,7 +12,7 @@ import {
 import {tmpdir} from 'node:os';
 import {join, relative} from 'node:path';
 import {after, test} from 'node:test';
-import {APP_SCHEME} from '../../server/accounts/magicLinkPage.js';
+import {magicLinkPage} from '../../server/accounts/magicLinkPage.js';
 import {readJson} from '../support/install.js';
 import {inProject} from '../support/root.js';
 
@@ -117,14 +117,13 @@ for (const platform of ['ios', 'android']) {
 }
 
 test('both projects open the links that the server makes', () => {
+  const [, scheme] = /href="(\w+):\/\/sign-in/.exec(magicLinkPage('token'));
   assert.ok(
-    read('ios/TilingQuotes/Info.plist').includes(
-      `<string>${APP_SCHEME}</string>`,
-    ),
+    read('ios/TilingQuotes/Info.plist').includes(`<string>${scheme}</string>`),
   );
   assert.ok(
     read('android/app/src/main/AndroidManifest.xml').includes(
-      `android:scheme="${APP_SCHEME}"`,
+      `android:scheme="${scheme}"`,
     ),
   );
 });

@@ -24,7 +24,7 @@ const inBags = (name, kind, answer, sumOf) => ({
   priceField: 'bagPrice',
   unit: 'bag',
   qtyOf: ({bags}) => bags,
-  amountOf: ({kg}) => ({label: 'Weight', text: `${n(kg)} kg`}),
+  amountOf: ({kg}) => `${n(kg)} kg`,
   describe: ({bagKg}) => `${name}, ${n(bagKg)} kg`,
   working: (figures, {kg, bags}) =>
     `${formatArea(figures.areaM2)} × ${sumOf(figures)} = ${n(kg)} kg, so ${formatCount(bags, 'bag')} of ${n(figures.bagKg)} kg`,
@@ -38,10 +38,7 @@ export const CALCULATORS = {
     priceField: 'm2Price',
     unit: 'm2',
     qtyOf: ({areaM2}) => areaM2,
-    amountOf: ({perimeterM}) => ({
-      label: 'Perimeter',
-      text: `${n(perimeterM)} m`,
-    }),
+    amountOf: ({perimeterM}) => `${n(perimeterM)} m round`,
     describe: ({lengthM, widthM}) => `Tiling, ${n(lengthM)} × ${n(widthM)} m`,
     working: ({lengthM, widthM}, {areaM2}) =>
       `${n(lengthM)} m × ${n(widthM)} m = ${formatArea(areaM2)}`,
@@ -54,7 +51,7 @@ export const CALCULATORS = {
     priceField: 'boxPrice',
     unit: 'box',
     qtyOf: ({boxes}) => boxes,
-    amountOf: ({tiles}) => ({label: 'Tiles', text: formatCount(tiles, 'tile')}),
+    amountOf: ({tiles}) => formatCount(tiles, 'tile'),
     describe: figures => `Tiles, ${tileSizeText(figures)}`,
     working: (figures, {tiles, boxes}) =>
       `${formatArea(figures.areaM2)} ÷ (${n(figures.tileWidthMm + figures.jointMm)} × ${n(figures.tileHeightMm + figures.jointMm)} mm) + ${n(figures.wastePercent)} % = ${formatCount(tiles, 'tile')}, so ${formatCount(boxes, 'box')} of ${figures.tilesPerBox}`,
@@ -85,7 +82,7 @@ export const CALCULATORS = {
     priceField: 'lengthPrice',
     unit: 'length',
     qtyOf: ({lengths}) => lengths,
-    amountOf: (answer, {edgeM}) => ({label: 'Edge', text: `${n(edgeM)} m`}),
+    amountOf: (answer, {edgeM}) => `for ${n(edgeM)} m`,
     describe: ({trimLengthM}) => `Trim, ${n(trimLengthM)} m`,
     working: ({edgeM, trimLengthM}, {lengths}) =>
       `${n(edgeM)} m ÷ ${n(trimLengthM)} m, rounded up = ${formatCount(lengths, 'length')}`,

@@ -7,6 +7,8 @@ import {productOfMaterial, productOfRate} from './products.js';
 
 const choicesSchema = z.object(choiceFields);
 
+export {MAX_PREPARATION} from '../records/choiceFields.js';
+
 export const NO_CHOICES = choicesSchema.parse({});
 
 /** Just the choices, with their defaults, from a take-off or a combination. */
@@ -35,15 +37,9 @@ export const withTile = (choices, tile) => ({
   },
 });
 
-/** Waste moves with the pattern, unless the tiler has set their own. */
-export const withTiling = (choices, tiling) => ({
-  ...choices,
-  tiling,
-  wastePercent:
-    choices.wastePercent === PATTERN_WASTE[choices.tiling.pattern]
-      ? PATTERN_WASTE[tiling.pattern]
-      : choices.wastePercent,
-});
+/** The waste for a new pattern, or null to leave a figure that the tiler set. */
+export const wasteAfter = (wastePercent, pattern, nextPattern) =>
+  wastePercent === PATTERN_WASTE[pattern] ? PATTERN_WASTE[nextPattern] : null;
 
 /** Without what belongs to one zone alone: its set-out and its length of trim. */
 export const reusableChoicesOf = record => {

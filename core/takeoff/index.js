@@ -17,3 +17,4 @@ export * from './lines/listPrices.js';
 export * from './lines/margin.js';
 export {calculatorLine, productLine, zoneLine} from './lines/newLines.js';
 export * from './priceTakeOff.js';
+export * from './lines/quoteToPrice.js';

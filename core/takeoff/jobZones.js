@@ -10,6 +10,7 @@ const placedZonesOf = perFile(area => {
     const names = [area.name, zones.length > 1 && zone.name].filter(Boolean);
     return {
       ...zone,
+      key: `${area.id} ${zone.id}`,
       areaId: area.id,
       room,
       label: names.join(': ') || zone.name,
@@ -32,3 +33,15 @@ export const takeOffAt = (file, {areaId, zoneId}) =>
   file.takeOffs.findLast(
     takeOff => takeOff.areaId === areaId && takeOff.zoneId === zoneId,
   ) ?? null;
+
+/** The zones that no line has been measured from. */
+export const unpricedZonesOf = (file, lines) => {
+  const sources = lines.map(line => line.source).filter(Boolean);
+  const takenOff = new Set(sources.flatMap(source => source.takeOffIds));
+  const priced = new Set(
+    [...sources, ...file.takeOffs.filter(({id}) => takenOff.has(id))].map(
+      ({areaId, zoneId}) => `${areaId} ${zoneId}`,
+    ),
+  );
+  return jobZonesOf(file).filter(zone => !priced.has(zone.key));
+};

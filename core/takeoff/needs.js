@@ -91,7 +91,7 @@ export const workingOf = needs => {
   const {amount, packs, spare, unit} = pool(needs);
   const shared = needs.length > 1 ? ` for ${needs.length} areas` : '';
   if (packs === undefined) {
-    return `${formatCount(amount, unit)}${shared}`;
+    return shared && `${formatCount(amount, unit)}${shared}`;
   }
   const bought = formatCount(packs, packOf(product).unit);
   return `${amountTextOf(product, amount)}${shared}: ${bought}${spare ? `, ${spare} spare` : ''}`;

@@ -1,24 +1,29 @@
 // What a take-off would do to the job's draft quote, before it is saved.
+import Big from 'big.js';
 import {lineTotalOf, sumOf} from '../money/index.js';
+import {perFile} from '../records/books.js';
 import {mergeLines} from '../records/mergeLines.js';
+import {pricedWithExtras} from '../workflow/quotes/extras.js';
 import {followLines, isTopUp, needsBehind} from './lines/follow.js';
 import {takeOffPatches, withTakeOff} from './lines/takeOffLines.js';
 import {pool, workingOf} from './needs.js';
 import {checkSpare, countTiles} from './setout/index.js';
 
+const NOTHING_CHOSEN = 'Choose a tile, labour or a material first.';
+
 /**
- * `{patches, lines, rows, total}`, or `{problem}`. `lines` are the whole draft's;
- * `rows` are this take-off's, each `{line, working, needs}`, and `total` is theirs.
+ * `{patches, rows, total, subtotal}`, or `{problem}`. `rows` are this take-off's
+ * lines, each `{line, working, needs}`; `total` is theirs, and `subtotal` the quote's.
  */
-export const priceTakeOff = ({file, lines, takeOff, newId}) => {
-  const patches = takeOffPatches({file, lines, takeOff, newId});
-  const merged = mergeLines(lines, patches);
-  if (merged.problem) {
-    return merged;
+export const priceTakeOff = ({file, quote, takeOff, newId}) => {
+  const patches = takeOffPatches({file, lines: quote.lines, takeOff, newId});
+  const merged = mergeLines(quote.lines, patches);
+  if (merged.problem || patches.length === 0) {
+    return {problem: merged.problem ?? NOTHING_CHOSEN};
   }
   const after = withTakeOff(file, takeOff);
-  const all = followLines(after, merged.lines).map(entry => entry.line);
-  const rows = all
+  const lines = followLines(after, merged.lines).map(entry => entry.line);
+  const rows = lines
     .filter(line => line.source?.takeOffIds.includes(takeOff.id))
     .map(line => {
       const needs = isTopUp(line) ? [] : needsBehind(after, line.source);
@@ -26,20 +31,41 @@ export const priceTakeOff = ({file, lines, takeOff, newId}) => {
     });
   return {
     patches,
-    lines: all,
     rows,
     total: sumOf(rows.map(row => lineTotalOf(row.line))),
+    subtotal: pricedWithExtras({lines, discount: quote.discount}, []).subtotal,
   };
 };
 
-/** Sets a tile line's order against what its set-outs really take (`checkSpare`). */
-export const spareTilesOn = ({line, needs}) => {
+// Laying out is the costly part, and most keystrokes leave the tiling as it was.
+const lastCountOf = perFile(() => ({}));
+const tilesTakenBy = ({zone, tiling}) => {
+  const last = lastCountOf(zone);
+  const key = JSON.stringify(tiling);
+  if (last.key !== key) {
+    Object.assign(last, {key, needed: countTiles(zone.faces, tiling).needed});
+  }
+  return last.needed;
+};
+
+/** The tile order among `rows` against what its set-outs take (`checkSpare`), or null with no tile. */
+export const spareTilesIn = rows => {
+  const row = rows.find(({needs}) => needs[0]?.product.kind === 'tile');
+  if (!row) {
+    return null;
+  }
+  const {line, needs} = row;
   const {tilesPerBox} = needs[0].product;
-  const boxes = line.source.fixedQty
-    ? Math.floor(line.qty / line.source.pack.holds)
+  const isFixed = line.source.fixedQty;
+  const boxes = isFixed
+    ? Big(line.qty)
+        .div(line.source.pack.holds)
+        .round(0, Big.roundDown)
+        .toNumber()
     : pool(needs).packs;
-  const needed = sumOf(
-    needs.map(({zone, tiling}) => countTiles(zone.faces, tiling).needed ?? 0),
-  );
-  return checkSpare({needed, ordered: boxes * tilesPerBox, tilesPerBox});
+  const needed = sumOf(needs.map(tilesTakenBy));
+  return {
+    ...checkSpare({needed, ordered: boxes * tilesPerBox, tilesPerBox}),
+    isFixed,
+  };
 };

@@ -1,6 +1,9 @@
 // What to buy for a job, from its quote's material lines, in whole packs.
 import {formatCount, sumOf} from '../money/index.js';
+import {acceptanceOf} from '../workflow/quotes/acceptance.js';
+import {draftQuoteOf, quoteToReviseOf} from '../workflow/quotes/drafts.js';
 import {packsFor} from './formulas.js';
+import {followLines} from './lines/follow.js';
 
 const WHOLE_UNITS = ['box', 'bag', 'each', 'length'];
 
@@ -8,10 +11,10 @@ const itemOf = (key, lines) => {
   const [{description, unit, source, customerSupplies}] = lines;
   const pack = source?.pack;
   // A calculator's line is already in packs, whatever the product is priced by.
-  const holds = line => (line.unit === pack?.unit ? 1 : pack?.holds);
+  const holds = unit === pack?.unit ? 1 : pack?.holds;
   const qty = sumOf(lines.map(line => line.qty));
   const bought = pack
-    ? {qty: packsFor(qty, holds(lines[0])), unit: pack.unit}
+    ? {qty: packsFor(qty, holds), unit: pack.unit}
     : {qty: WHOLE_UNITS.includes(unit) ? Math.ceil(qty) : qty, unit};
   return {
     key,
@@ -22,8 +25,7 @@ const itemOf = (key, lines) => {
   };
 };
 
-/** `[{key, name, detail, qty, unit, customerSupplies}]`, one item for each product. */
-export const shoppingListOf = lines => {
+const itemsOf = lines => {
   const products = new Map();
   for (const line of lines.filter(each => each.category === 'material')) {
     const key = [
@@ -39,10 +41,25 @@ export const shoppingListOf = lines => {
     .filter(item => item.qty > 0);
 };
 
-/** A message for a merchant. It has no prices, and nothing about the customer. */
-export const shoppingText = ({items, businessName, reference}) =>
+/**
+ * `{quote, items}`, from the accepted quote with its chosen extras, or else the
+ * newest, at today's measurements. Each product is one item.
+ */
+export const shoppingListOf = file => {
+  const accepted = acceptanceOf(file);
+  const quote = accepted?.quote ?? draftQuoteOf(file) ?? quoteToReviseOf(file);
+  const lines =
+    accepted?.lines ?? quote?.lines.filter(line => !line.optional) ?? [];
+  return {
+    quote,
+    items: itemsOf(followLines(file, lines).map(({line}) => line)),
+  };
+};
+
+/** A message for a merchant. It has no prices. */
+export const shoppingText = ({items, heading, reference}) =>
   [
-    `Order from ${businessName}`,
+    heading,
     `Reference: ${reference}`,
     '',
     ...items.map(

@@ -104,7 +104,7 @@ export const checkDiscount = linesTotal => discount => ({
 });
 
 export const zoneOption = zone => ({
-  value: `${zone.areaId} ${zone.id}`,
+  value: zone.key,
   label: zone.label,
   subtitle: formatArea(zone.areaM2),
 });

@@ -9,6 +9,7 @@ import {
   listingEdit,
   movedLine,
   removedLine,
+  unpricedZonesOf,
   waivedMinimum,
 } from '~core';
 import {newId} from '~utils/newId';
@@ -60,6 +61,7 @@ export const useDraftLines = (type, {id, jobId, lines: stored}) => {
       entries,
       lines,
       remeasured,
+      unpriced: unpricedZonesOf({areas, takeOffs}, lines),
       patch,
       save,
       add: line => patch({id: newId(), ...line}),

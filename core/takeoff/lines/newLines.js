@@ -86,6 +86,7 @@ export const calculatorLine = (calculator, figures, {zone, product} = {}) => {
       calculator,
       figures,
       pack,
+      minimumCharge: product?.minimumCharge ?? null,
       listPrice: product ? perPack(product, product.unitPrice) : null,
       ...(zone && placeOf(zone)),
     },

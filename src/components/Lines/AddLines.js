@@ -37,6 +37,7 @@ export const AddLines = ({id, jobId, ...shared}) => {
       ))}
       {adding && (
         <adding.Adder
+          id={id}
           jobId={jobId}
           onClose={() => setAdding(null)}
           {...shared}

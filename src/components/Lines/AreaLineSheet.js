@@ -17,13 +17,13 @@ import {LineTotal} from './LineTotal';
 
 const isByArea = product => product.unit === 'm2';
 
-export const AreaLineSheet = ({type, jobId, editor, currency, onClose}) => {
+export const AreaLineSheet = ({type, id, jobId, editor, currency, onClose}) => {
   const navigation = useNavigation();
   const zones = jobZonesOf(useJobFile(jobId));
   const options = zones.map(zoneOption);
   const form = useFields(areaLineFields, {values: {place: options[0]?.value}});
   const {place, product} = useFieldValues(form).values;
-  const zone = zones[options.findIndex(option => option.value === place)];
+  const zone = zones.find(({key}) => key === place);
   const line = zone && product && zoneLine(product, zone);
 
   const leaveFor = (route, params) => () => {
@@ -55,6 +55,7 @@ export const AreaLineSheet = ({type, jobId, editor, currency, onClose}) => {
               onPress={leaveFor('PriceArea', {
                 areaId: zone.areaId,
                 zoneId: zone.id,
+                quoteId: id,
               })}
             />
           )}

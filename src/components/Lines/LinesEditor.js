@@ -13,6 +13,7 @@ import {LineSheet} from './LineSheet';
 import {MarginCard} from './MarginCard';
 import {RemeasureNotice} from './RemeasureNotice';
 import {RoomCards} from './RoomCards';
+import {UnpricedZones} from './UnpricedZones';
 
 const DraftLines = ({type, draft, currency, children}) => {
   const editor = useDraftLines(type, draft);
@@ -50,6 +51,9 @@ const DraftLines = ({type, draft, currency, children}) => {
           onOpen={setOpenId}
           onMove={isReordering ? editor.move : undefined}
         />
+        {type === 'quote' && (
+          <UnpricedZones zones={editor.unpriced} quote={draft} />
+        )}
         <AddLines
           {...{type, editor, currency}}
           id={draft.id}

@@ -1,10 +1,12 @@
 // Every screen above the tabs. A feature adds its list here.
 import {customerScreens} from './customers';
 import {jobScreens} from './jobs';
+import {pricingScreens} from './pricing';
 import {settingsScreens} from './settings';
 
 export const featureScreens = {
   ...customerScreens,
   ...jobScreens,
+  ...pricingScreens,
   ...settingsScreens,
 };

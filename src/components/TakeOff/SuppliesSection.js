@@ -1,0 +1,44 @@
+// Adhesive, grout, leveller and trim, each with the one figure that varies by job.
+import {Card, Field, Section} from '~components/Common';
+import {ProductField} from '~components/Materials/ProductField';
+import {formatQuantity} from '~core';
+
+const Supply = ({kind, ...field}) => (
+  <Field
+    name={kind}
+    as={ProductField}
+    accepts={product => product.kind === kind}
+    adds={kind}
+    none="None"
+    {...field}
+  />
+);
+
+export const SuppliesSection = ({form, zone}) => (
+  <Section title="Materials">
+    <Card>
+      <Supply
+        form={form}
+        kind="adhesive"
+        onChange={adhesive =>
+          adhesive && form.fill({kgPerM2: adhesive.kgPerM2})
+        }
+      />
+      <Field form={form} name="kgPerM2" />
+      <Supply form={form} kind="grout" />
+      <Supply form={form} kind="leveller" />
+      <Field form={form} name="depthMm" />
+      <Supply form={form} kind="trim" />
+      <Field
+        form={form}
+        name="edgeM"
+        placeholder={zone.trimM > 0 ? formatQuantity(zone.trimM) : undefined}
+        hint={
+          zone.trimM > 0
+            ? 'Left empty, it follows the reveals and niches.'
+            : `All the way round is ${formatQuantity(zone.perimeterM)} m.`
+        }
+      />
+    </Card>
+  </Section>
+);

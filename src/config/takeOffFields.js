@@ -1,0 +1,131 @@
+// The form of Price this area, and how its flat fields map to a take-off's choices.
+import {
+  FIGURES,
+  RECORD_TYPES,
+  TILE_PATTERNS,
+  USUAL,
+  requiredText,
+  withTile,
+} from '~core';
+import {figureFields, moneyField} from './figureFields';
+
+const picked = (label, more) => ({
+  kind: 'picked',
+  label,
+  optional: true,
+  ...more,
+});
+const hasTile = typed => Boolean(typed.tile);
+
+export const takeOffFields = {
+  tile: picked('Tile'),
+  customerSupplies: {
+    kind: 'switch',
+    label: 'Customer supplies the tiles',
+    hint: 'The quote shows how many to buy, with no price.',
+    when: hasTile,
+  },
+  pattern: {
+    kind: 'chips',
+    label: 'Pattern',
+    options: TILE_PATTERNS,
+    initial: 'straight',
+    when: hasTile,
+  },
+  jointMm: {...figureFields.jointMm, when: hasTile},
+  wastePercent: {...figureFields.wastePercent, when: hasTile},
+  spareBoxes: {...figureFields.spareBoxes, placeholder: '0', when: hasTile},
+  setOut: picked(),
+  labour: picked('Labour'),
+  labourQty: {
+    ...figureFields.qty,
+    initial: 1,
+    when: ({labour}) => Boolean(labour) && labour.unit !== 'm2',
+  },
+  adhesive: picked('Adhesive'),
+  kgPerM2: {...figureFields.kgPerM2, when: typed => Boolean(typed.adhesive)},
+  grout: picked('Grout', {when: hasTile}),
+  trim: picked('Trim'),
+  edgeM: {
+    ...figureFields.edgeM,
+    optional: true,
+    when: typed => Boolean(typed.trim),
+  },
+  leveller: picked('Leveller'),
+  depthMm: {...figureFields.depthMm, when: typed => Boolean(typed.leveller)},
+  preparation: picked('Preparation', {blank: []}),
+};
+
+export const valuesOfChoices = ({tiling, ...choices}) => ({
+  ...choices,
+  spareBoxes: choices.spareBoxes || null,
+  pattern: tiling?.pattern ?? 'straight',
+  jointMm: tiling?.jointMm ?? USUAL.jointMm,
+  setOut: tiling?.setOut ?? null,
+  labourQty: choices.labour?.qty ?? 1,
+  kgPerM2: choices.adhesive?.kgPerM2,
+  edgeM: choices.trim?.edgeM,
+  depthMm: choices.leveller?.depthMm ?? USUAL.depthMm,
+});
+
+export const choicesOfValues = values => {
+  const {tile, pattern, jointMm, setOut, labour, adhesive, trim, leveller} =
+    values;
+  return {
+    tile,
+    tiling: tile && {...withTile({}, tile).tiling, pattern, jointMm, setOut},
+    customerSupplies: values.customerSupplies ?? false,
+    wastePercent: values.wastePercent ?? USUAL.wastePercent,
+    labour: labour && {...labour, qty: values.labourQty ?? 1},
+    adhesive: adhesive && {...adhesive, kgPerM2: values.kgPerM2},
+    grout: values.grout ?? null,
+    trim: trim && {...trim, edgeM: values.edgeM},
+    leveller: leveller && {...leveller, depthMm: values.depthMm},
+    preparation: values.preparation,
+  };
+};
+
+export const checkTakeOff =
+  zone =>
+  ({trim, edgeM}) => ({
+    edgeM:
+      trim &&
+      edgeM === null &&
+      zone.trimM === 0 &&
+      'Enter the length of edge to trim.',
+  });
+
+export const ownTileFields = currency => ({
+  name: {
+    label: 'Name',
+    initial: 'Tiles',
+    schema: requiredText('Give it a name.'),
+  },
+  tileWidthMm: figureFields.tileWidthMm,
+  tileHeightMm: figureFields.tileHeightMm,
+  tileThicknessMm: figureFields.tileThicknessMm,
+  tilesPerBox: figureFields.tilesPerBox,
+  unitPrice: moneyField('Box price', currency, {
+    optional: true,
+    hint: 'Leave it empty if the customer is buying them.',
+  }),
+});
+
+export const preparationFields = {
+  product: {kind: 'picked', label: 'Work or material'},
+  qty: {
+    kind: 'amount',
+    label: 'Quantity',
+    schema: FIGURES.qty,
+    initial: 1,
+    when: ({product}) => Boolean(product) && product.unit !== 'm2',
+  },
+};
+
+export const combinationFields = {
+  name: {
+    label: 'Name',
+    placeholder: 'Such as Porcelain floor',
+    schema: RECORD_TYPES.combination.fields.name,
+  },
+};

@@ -1,0 +1,45 @@
+// The business's saved combinations of tile, materials and labour.
+import {choicesOf, reusableChoicesOf} from '~core';
+import {notify} from '~utils/notify';
+import {useRecords} from './useBooks';
+import {useEdits} from './useEdits';
+
+export const useCombinations = () => {
+  const combinations = useRecords('combination');
+  const edits = useEdits();
+  const put = (name, choices, id) =>
+    edits.add('combination', {name, ...choices}, id);
+
+  return {
+    combinations,
+
+    save: async (name, takeOff) => {
+      const namesake = combinations.find(
+        each => each.name.toLowerCase() === name.toLowerCase(),
+      );
+      const id = await put(name, reusableChoicesOf(takeOff), namesake?.id);
+      if (id) {
+        notify(`${name} ${namesake ? 'updated' : 'saved'}`, {
+          tone: 'success',
+          action: namesake && {
+            label: 'Undo',
+            onPress: () => put(namesake.name, choicesOf(namesake), id),
+          },
+        });
+      }
+      return id;
+    },
+
+    remove: async combination => {
+      const {id, name} = combination;
+      if (await edits.remove('combination', id)) {
+        notify(`${name} deleted`, {
+          action: {
+            label: 'Undo',
+            onPress: () => put(name, choicesOf(combination), id),
+          },
+        });
+      }
+    },
+  };
+};

@@ -1,0 +1,102 @@
+// One zone's choices as they are made, priced live against the job's draft quote.
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {useFieldValues, useFields, useLeaveGuard} from '~components/Common';
+import {
+  checkTakeOff,
+  choicesOfValues,
+  takeOffFields,
+  valuesOfChoices,
+} from '~config/takeOffFields';
+import {
+  NO_CHOICES,
+  editsAddingTo,
+  jobFileIn,
+  priceTakeOff,
+  quoteToPriceIn,
+  reapplied,
+  reusableChoicesOf,
+  takeOffAt,
+} from '~core';
+import {newId} from '~utils/newId';
+import {notify} from '~utils/notify';
+import {useBooks} from './useBooks';
+import {useEdits} from './useEdits';
+import {useKept} from './useKept';
+
+export const useTakeOff = ({zone, jobId, quoteId}) => {
+  const navigation = useNavigation();
+  const books = useBooks();
+  const {commit} = useEdits();
+  const [lastChoices, remember] = useKept(
+    `choices for a ${zone.surface}`,
+    NO_CHOICES,
+  );
+  const place = {jobId, areaId: zone.areaId, zoneId: zone.id};
+  const [start] = useState(() => {
+    const saved = takeOffAt(jobFileIn(books, jobId), place);
+    return {
+      id: saved?.id ?? newId(),
+      newQuoteId: newId(),
+      values: valuesOfChoices(saved ?? reapplied(books, lastChoices).choices),
+    };
+  });
+
+  const form = useFields(takeOffFields, {
+    live: true,
+    values: start.values,
+    check: checkTakeOff(zone),
+  });
+  useLeaveGuard(form);
+  const {values, typed, isValid} = useFieldValues(form);
+
+  const fieldsOf = read => ({
+    ...place,
+    ...choicesOfValues(read),
+    spareBoxes: read.spareBoxes ?? 0,
+  });
+  const priceIn = (latest, fields) => {
+    const quote = quoteToPriceIn(latest, {jobId, quoteId}, start.newQuoteId);
+    const file = jobFileIn(latest, jobId);
+    const takeOff = {id: start.id, ...fields};
+    return {quote, takeOff, ...priceTakeOff({file, quote, takeOff, newId})};
+  };
+  const priced = isValid ? priceIn(books, fieldsOf(values)) : null;
+
+  return {
+    form,
+    typed,
+    priced,
+    isQuoted: Boolean(
+      priced?.quote.lines.some(line =>
+        line.source?.takeOffIds.includes(start.id),
+      ),
+    ),
+
+    apply: combination => {
+      const {choices, gone} = reapplied(books, combination);
+      form.fill(valuesOfChoices(choices));
+      if (gone.length > 0) {
+        notify(`No longer in Materials & Rates: ${gone.join(', ')}.`, {
+          tone: 'warning',
+        });
+      }
+    },
+
+    save: form.submit(async read => {
+      const fields = fieldsOf(read);
+      const {quote, patches, problem} = priceIn(books, fields);
+      if (problem) {
+        notify(problem, {tone: 'warning'});
+      } else if (
+        await commit([
+          {type: 'takeOff', recordId: start.id, fields},
+          ...editsAddingTo(quote, patches),
+        ])
+      ) {
+        remember(reusableChoicesOf(fields));
+        navigation.popTo('QuoteEditor', {quoteId: quote.id});
+      }
+    }),
+  };
+};

@@ -1,0 +1,78 @@
+// Price this area: the tile, materials and labour for one zone, with the total live.
+import {
+  ActionButton,
+  MissingRecord,
+  Notice,
+  Row,
+  ScreenFrame,
+  Words,
+} from '~components/Common';
+import {Combinations, SaveCombination} from '~components/TakeOff/Combinations';
+import {SuppliesSection} from '~components/TakeOff/SuppliesSection';
+import {TakeOffRows} from '~components/TakeOff/TakeOffRows';
+import {TileSection} from '~components/TakeOff/TileSection';
+import {WorkSection} from '~components/TakeOff/WorkSection';
+import {formatArea, formatMoney, zoneAt} from '~core';
+import {useBusiness, useJobFile} from '~hooks/useBooks';
+import {useTakeOff} from '~hooks/useTakeOff';
+
+const PriceZone = ({zone, jobId, quoteId}) => {
+  const {currency, vatRate} = useBusiness();
+  const {form, typed, priced, isQuoted, apply, save} = useTakeOff({
+    zone,
+    jobId,
+    quoteId,
+  });
+  const revises = priced?.quote.revises;
+
+  return (
+    <ScreenFrame
+      title="Price this area"
+      subtitle={`${zone.label} · ${formatArea(zone.areaM2)}`}
+      footer={
+        <>
+          <Row spread role="status">
+            <Words tone="muted">
+              {vatRate > 0 ? 'Quote before VAT' : 'Quote total'}
+            </Words>
+            <Words variant="title">
+              {priced?.subtotal == null
+                ? '–'
+                : formatMoney(priced.subtotal, currency)}
+            </Words>
+          </Row>
+          <ActionButton
+            label={isQuoted ? 'Update quote' : 'Add to quote'}
+            onPress={save}
+          />
+        </>
+      }>
+      {revises && (
+        <Notice
+          text={`${revises} has been sent, so this starts a revision of it.`}
+        />
+      )}
+      <Combinations onApply={apply} />
+      <TileSection {...{form, typed, zone, priced}} />
+      <WorkSection {...{form, typed, currency}} />
+      <SuppliesSection {...{form, zone}} />
+      {priced?.rows?.length > 0 && (
+        <>
+          <TakeOffRows {...{priced, currency}} />
+          <SaveCombination choices={priced.takeOff} />
+        </>
+      )}
+    </ScreenFrame>
+  );
+};
+
+export const PriceArea = ({route: {params}}) => {
+  const {jobId, quoteId, areaId, zoneId = 'main'} = params;
+  const file = useJobFile(jobId);
+  const zone = file && zoneAt(file, {areaId, zoneId});
+  return zone ? (
+    <PriceZone key={zone.key} {...{zone, jobId, quoteId}} />
+  ) : (
+    <MissingRecord what="area" />
+  );
+};

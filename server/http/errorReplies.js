@@ -1,5 +1,6 @@
 // Every failure is JSON with a `message`, and `field` where one input is at fault.
 import {Refusal} from '../errors.js';
+import {MEGABYTE} from '../limits.js';
 
 const invalid = ({validation: [issue], validationContext}) => {
   const field = issue.instancePath.slice(1).replaceAll('/', '.');
@@ -9,8 +10,11 @@ const invalid = ({validation: [issue], validationContext}) => {
   };
 };
 
+const sizeOf = bytes =>
+  bytes < MEGABYTE ? `${bytes / 1024} kB` : `${bytes / MEGABYTE} MB`;
+
 const tooLarge = request => ({
-  message: `That is too much to send at once. The limit is ${request.routeOptions.bodyLimit / 1024} kB, uncompressed.`,
+  message: `That is too much to send at once. The limit is ${sizeOf(request.routeOptions.bodyLimit)}, uncompressed.`,
 });
 
 export const replyToError = (error, request, reply) => {

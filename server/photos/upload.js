@@ -62,11 +62,11 @@ export const markUploaded = (writer, id) => {
   }
 };
 
-/** Makes the photo's record, unless a phone has already made it or removed it. */
+/** Makes the photo's record, unless a phone has. Gives false if it was since removed. */
 const filePhoto = async (writer, role, {id, file, ...fields}) => {
   await writer.load([{type: 'photo', id}]);
   if (writer.stored('photo', id)?.removed) {
-    return;
+    return false;
   }
   if (!recordIn(writer.books, 'photo', id)) {
     await writer.commit(
@@ -75,6 +75,7 @@ const filePhoto = async (writer, role, {id, file, ...fields}) => {
     );
   }
   markUploaded(writer, id);
+  return true;
 };
 
 export const takeUpload = async (app, request) => {
@@ -85,10 +86,9 @@ export const takeUpload = async (app, request) => {
   }
   const files = await (form.jobId ? preparePhoto : prepareLogo)(form.file);
   await writeBooks(app.db, businessId, async writer => {
-    if (form.jobId) {
-      await filePhoto(writer, role, form);
+    if (!form.jobId || (await filePhoto(writer, role, form))) {
+      await picturesOf(app.settings.dataDir, businessId).keep(form.id, files);
     }
-    await picturesOf(app.settings.dataDir, businessId).keep(form.id, files);
   });
   return {id: form.id, storageKey: form.id};
 };

@@ -56,14 +56,23 @@ const replayFields = (writer, {type, id, fields, stamps}, {role, wholeAt}) => {
   const outcome = applyChange(
     writer.books,
     {
-      id: stamps.version ?? randomUUID(),
+      id: randomUUID(),
       type,
       recordId: id,
       fields: withLinesReplaced(fields, writer.stored(type, id)),
     },
     {...context, order: stamps.order ?? context.order},
   );
-  writer.take(outcome.updates.map(update => ({...update, asOf: wholeAt})));
+  // Queued edits name the record's version as their base, so it must be as it was.
+  const asItWas = update =>
+    update.type === type && update.id === id
+      ? {
+          ...update,
+          fields: {...update.fields, version: stamps.version},
+          asOf: wholeAt,
+        }
+      : update;
+  writer.take(outcome.updates.map(asItWas));
   return outcome;
 };
 

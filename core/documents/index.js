@@ -7,3 +7,4 @@ export {brandPalette, contrastBetween, parseColour} from './palette.js';
 export {printableFor, PRINTED_TYPES} from './printables.js';
 export {specimenQuote} from './specimen.js';
 export {BRAND_COLOURS, SUGGESTED_WORDING} from './suggestions.js';
+export {referenceOf} from './head.js';

@@ -1,11 +1,13 @@
 // Every screen above the tabs. A feature adds its list here.
 import {customerScreens} from './customers';
+import {documentScreens} from './documents';
 import {jobScreens} from './jobs';
 import {pricingScreens} from './pricing';
 import {settingsScreens} from './settings';
 
 export const featureScreens = {
   ...customerScreens,
+  ...documentScreens,
   ...jobScreens,
   ...pricingScreens,
   ...settingsScreens,

@@ -1,0 +1,32 @@
+// A printable as the HTML that is shown on the screen, with its logo.
+import {useEffect, useMemo, useState} from 'react';
+import {documentHtml} from '~core';
+import {usePictures, usePictureUri} from './usePictures';
+
+/** `isLogoMissing` is for a logo that has not reached this device. */
+export const useDocumentHtml = (printable, medium = 'print') => {
+  const {dataUriOf} = usePictures();
+  const key = printable?.document.business.logoKey;
+  const uri = usePictureUri(key);
+  const [read, setRead] = useState(null);
+
+  // Asked again when `uri` says that the picture has arrived.
+  useEffect(() => {
+    let isWanted = true;
+    if (key) {
+      dataUriOf(key)
+        .catch(() => null)
+        .then(found => isWanted && setRead({key, logo: found}));
+    }
+    return () => {
+      isWanted = false;
+    };
+  }, [dataUriOf, key, uri]);
+
+  const logo = key && read?.key === key ? read.logo : undefined;
+  const html = useMemo(
+    () => printable && documentHtml(printable, {logo, medium}),
+    [printable, logo, medium],
+  );
+  return {html, isLogoMissing: logo === null};
+};

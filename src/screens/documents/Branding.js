@@ -1,0 +1,61 @@
+// How the business's quotes and invoices look and read.
+import {OwnerOnly} from '~components/account/OwnerOnly';
+import {
+  ActionButton,
+  Card,
+  Field,
+  Fields,
+  ScreenFrame,
+  Section,
+} from '~components/Common';
+import {ColourSwatches} from '~components/Documents/ColourSwatches';
+import {LivePreview} from '~components/Documents/LivePreview';
+import {LogoField} from '~components/pictures/LogoField';
+import {DOCUMENT_LAYOUTS} from '~core';
+import {useBranding} from '~hooks/useBranding';
+
+const BrandingForm = () => {
+  const {form, layout, html, suggest, save} = useBranding();
+  return (
+    <ScreenFrame
+      title="Branding"
+      subtitle="What your customers see"
+      footer={<ActionButton label="Save" onPress={save} />}>
+      <LivePreview html={html} />
+      <Card>
+        <Field
+          form={form}
+          name="layout"
+          hint={DOCUMENT_LAYOUTS[layout].summary}
+        />
+        <Field form={form} name="brandColour" as={ColourSwatches} />
+        <Field form={form} name="brandColour" />
+        <Field form={form} name="logoKey" as={LogoField} />
+        <Field form={form} name="logoOnColour" />
+      </Card>
+      <Section title="Letterhead">
+        <Card>
+          <Fields form={form} names={['legalName', 'address', 'paper']} />
+        </Card>
+      </Section>
+      <Section
+        title="Wording"
+        action={suggest && {label: 'Suggest wording', onPress: suggest}}>
+        <Card>
+          <Fields form={form} names={['intro', 'terms', 'signOff']} />
+        </Card>
+      </Section>
+      <Section title="Messages">
+        <Card>
+          <Fields form={form} names={['quoteMessage', 'invoiceMessage']} />
+        </Card>
+      </Section>
+    </ScreenFrame>
+  );
+};
+
+export const Branding = () => (
+  <OwnerOnly title="Branding">
+    <BrandingForm />
+  </OwnerOnly>
+);

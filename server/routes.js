@@ -3,6 +3,7 @@ import {accountRoutes} from './accounts/accountRoutes.js';
 import {magicLinkRoutes} from './accounts/magicLinkRoutes.js';
 import {signInRoutes} from './accounts/signInRoutes.js';
 import {geoRoutes} from './geo/geoRoutes.js';
+import {customerPageRoutes} from './customerPage/customerPageRoutes.js';
 import {serviceRoutes} from './http/serviceRoutes.js';
 import {webAppRoutes} from './http/webApp.js';
 import {printingRoutes} from './printing/printingRoutes.js';
@@ -22,5 +23,6 @@ export const routeGroups = [
   photoRoutes,
   geoRoutes,
   printingRoutes,
+  customerPageRoutes,
   webAppRoutes,
 ];

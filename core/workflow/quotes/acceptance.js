@@ -3,7 +3,7 @@ import {perFile} from '../../records/books.js';
 import {undoEdit} from '../facts.js';
 import {sentDocumentOf} from '../sharing/sentDocument.js';
 import {depositAskedOn} from './deposit.js';
-import {extrasTaken, pricedWithExtras} from './extras.js';
+import {extrasProblem, extrasTaken, pricedWithExtras} from './extras.js';
 import {acceptedQuoteOf, decisionOn, decisionsOn} from './quoteStatus.js';
 
 /** What a quote comes to with these extras: `priceLines`' result and its `deposit`. */
@@ -49,3 +49,27 @@ export const decisionEdit = (quote, answer, recordId) => ({
 /** Takes back every answer, so that the quote is open again. */
 export const reopeningEdits = (file, quote) =>
   decisionsOn(file, quote).map(undoEdit);
+
+/** `{field, message}` for an answer that the customer must put right, or null. */
+export const answerProblem = (quote, {outcome, by, extraIds}) => {
+  if (outcome !== 'accepted') {
+    return null;
+  }
+  const clash = extrasProblem(quote.lines, extraIds);
+  if (clash) {
+    return {field: 'extraIds', message: clash};
+  }
+  return by.replace(/[\s\u200b-\u200f.,_-]/g, '')
+    ? null
+    : {field: 'by', message: 'Type your name to accept.'};
+};
+
+/** What a quote comes to: with its chosen extras, if it is the accepted one. */
+export const worthOf = (file, quote, document) =>
+  acceptedQuoteOf(file)?.id === quote.id
+    ? acceptanceOf(file).total
+    : document.total;
+
+/** What the customer puts their name to. */
+export const acceptanceInWords = ({terms, business}) =>
+  `I accept this quote${terms.trim() && ' and its terms'}, and ask ${business.name} to carry out the work.`;

@@ -1,14 +1,13 @@
 // What a revision changed, in words. A revision's lines keep their ids.
 import isEqual from 'fast-deep-equal';
 
-import {formatMoney, formatQuantity, formatUnit} from '../../money/format.js';
+import {formatCount, formatMoney} from '../../money/format.js';
 import {sentFamilyOf} from '../revisions.js';
 import {sentDocumentOf} from '../sharing/sentDocument.js';
 
 const nameOf = ({description}) => description.split('\n')[0] || 'A line';
 
-export const quantityInWords = ({qty, unit}) =>
-  `${formatQuantity(qty, unit)} ${formatUnit(unit, qty)}`.trim();
+const quantityInWords = ({qty, unit}) => formatCount(qty, unit);
 
 const changeOfLine = (was, line, money) => {
   if (!was) {
@@ -76,3 +75,12 @@ export const revisionNoteOf = (file, quote, document) => {
     ? {previous, ...changesBetween(sentDocumentOf(previous), document)}
     : null;
 };
+
+/** A note's phrases, with no more than `mostLines` of them about lines. */
+export const changeListOf = ({lines, others}, mostLines) => [
+  ...lines.slice(0, mostLines),
+  ...(lines.length > mostLines
+    ? [`and ${lines.length - mostLines} more among the lines`]
+    : []),
+  ...others,
+];

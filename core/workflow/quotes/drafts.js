@@ -1,7 +1,8 @@
 // Which quote a job is working on, and how a new one starts.
 import {recordsIn} from '../../records/books.js';
 import {isSent} from '../../records/draftType.js';
-import {sentFamilyOf} from '../revisions.js';
+import {draftLinesOf, linesForAnotherJob} from '../../takeoff/index.js';
+import {draftFieldsOf, draftRevisionOf, sentFamilyOf} from '../revisions.js';
 import {acceptedQuoteOf} from './quoteStatus.js';
 
 /** The job's newest draft, or null. */
@@ -22,4 +23,33 @@ export const newQuoteFields = (books, jobId) => {
   }
   const {detail, depositPercent, cancellationNotice} = last;
   return {jobId, detail, depositPercent, cancellationNotice};
+};
+
+/** A new draft on another job. Its quantities no longer follow this job's areas. */
+export const quoteCopyEdit = (books, quote, jobId, newId) => ({
+  type: 'quote',
+  recordId: newId(),
+  fields: {
+    ...draftFieldsOf('quote', quote),
+    jobId,
+    revisionOf: null,
+    lines: linesForAnotherJob(
+      isSent(quote) ? quote.lines : draftLinesOf(books, quote),
+      newId,
+    ),
+  },
+});
+
+/** The revision that follows a sent quote, in draft or sent, or null. */
+export const laterVersionOf = (file, quote) => {
+  const last = sentFamilyOf(file.quotes, quote).at(-1);
+  return last.id === quote.id ? draftRevisionOf(file.quotes, quote) : last;
+};
+
+/** Its number, or what a draft is called until it has one. */
+export const quoteNameOf = (file, quote) => {
+  const revised = sentFamilyOf(file.quotes, quote).at(-1);
+  return (
+    quote.number ?? (revised ? `Revision of ${revised.number}` : 'Draft quote')
+  );
 };

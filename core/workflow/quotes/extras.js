@@ -1,5 +1,6 @@
 // Optional extras are lines that stay outside the total until they are chosen.
 // A chosen extra takes the place of the lines that it `replaces`.
+import {formatMoney} from '../../money/format.js';
 import {less} from '../../money/pennies.js';
 import {priceLines} from '../../money/priceLines.js';
 
@@ -59,14 +60,29 @@ export const pricedWithExtras = ({lines, vatRate, discount}, extraIds) => {
   return priceLines({lines: billed, vatRate, discount});
 };
 
-/** Each extra, with what it `adds` to the total (VAT and discount counted). */
+const priceInWords = (adds, currency) =>
+  adds === 0
+    ? 'No charge'
+    : `${adds > 0 ? '+' : '−'}${formatMoney(Math.abs(adds), currency)}`;
+
+/**
+ * Each extra as it is offered: `{id, name, adds, price, insteadOf}`. `adds` is
+ * its effect on the total, after any discount, VAT and the lines that it replaces.
+ */
 export const extrasOfferedIn = document =>
   document.lines
     .filter(line => line.optional)
-    .map(line => ({
-      line,
-      adds: less(pricedWithExtras(document, [line.id]).total, document.total),
-      insteadOf: document.lines.filter(
-        other => !other.optional && line.replaces.includes(other.id),
-      ),
-    }));
+    .map(({id, description, replaces}) => {
+      const adds = less(pricedWithExtras(document, [id]).total, document.total);
+      const replaced = document.lines
+        .filter(line => !line.optional && replaces.includes(line.id))
+        .map(line => line.description);
+      return {
+        id,
+        name: description || 'Extra',
+        adds,
+        price: priceInWords(adds, document.currency),
+        insteadOf:
+          replaced.length > 0 ? `In place of ${replaced.join('; ')}` : null,
+      };
+    });

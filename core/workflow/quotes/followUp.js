@@ -1,8 +1,8 @@
 // The quotes that are waiting for an answer.
-import {daysBetween} from '../../calendar/index.js';
+import {dayAt, daysBetween} from '../../calendar/index.js';
 import {jobFilesIn, perFile} from '../../records/books.js';
 import {standingFacts} from '../facts.js';
-import {lastActivityOn} from '../sharing/activities.js';
+import {activitiesOn, sharingOf} from '../sharing/activities.js';
 import {quoteStatus} from './quoteStatus.js';
 
 export const EXPIRING_WITHIN_DAYS = 7;
@@ -24,7 +24,7 @@ const unansweredIn = perFile(file =>
   ),
 );
 
-/** `[{quote, file, daysLeft, isExpiring, opened, reminded}]`, soonest to expire first. */
+/** `[{quote, file, daysLeft, isExpiring}]`, soonest to expire first. */
 export const quotesAwaitingReply = (books, today) => {
   const daysTo = new Map();
   return jobFilesIn(books)
@@ -41,8 +41,6 @@ export const quotesAwaitingReply = (books, today) => {
             file,
             daysLeft: daysTo.get(validUntil),
             isExpiring: daysTo.get(validUntil) <= EXPIRING_WITHIN_DAYS,
-            opened: lastActivityOn(file, quote, 'opened'),
-            reminded: lastActivityOn(file, quote, 'reminded'),
           };
         }),
     )
@@ -55,3 +53,19 @@ export const quotesAwaitingReply = (books, today) => {
 export const expiryInWords = daysLeft =>
   ['Expires today', 'Expires tomorrow'][daysLeft] ??
   `Expires in ${daysLeft} days`;
+
+const LATEST_NEWS = {opened: 'Opened', reminded: 'Reminded'};
+
+/** The latest news of a waiting quote: "Opened yesterday", "Sent 4 days ago". */
+export const followUpInWords = (file, quote, today, timeZone) => {
+  const news = activitiesOn(file, quote).findLast(
+    ({kind}) => LATEST_NEWS[kind],
+  );
+  if (!news && !sharingOf(file, quote).isShared) {
+    return 'Not shared yet';
+  }
+  const day = news ? dayAt(news.createdAt, timeZone) : quote.issuedAt;
+  const days = Math.max(0, daysBetween(day, today));
+  const when = ['today', 'yesterday'][days] ?? `${days} days ago`;
+  return `${LATEST_NEWS[news?.kind] ?? 'Sent'} ${when}`;
+};

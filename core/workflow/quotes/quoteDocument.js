@@ -9,13 +9,14 @@ import {quote} from '../../records/types/quote.js';
 import {documentFields} from '../documentFields.js';
 import {plansOf, plansSchema} from '../plans.js';
 import {plainTotalRows} from '../totalRows.js';
-import {revisionNoteOf} from './changes.js';
+import {changeListOf, revisionNoteOf} from './changes.js';
 import {depositAskedOn} from './deposit.js';
 import {pricedWithExtras} from './extras.js';
 
 const {jobId, createdAt, revisionOf, lines, ...choices} = quote.fields;
 
-const MOST_LINE_CHANGES = 6;
+const MAX_EXTRAS = 50;
+const MOST_LINE_CHANGES = 4;
 
 // The totals leave out the extras, which stay among the lines.
 const price = document => {
@@ -45,16 +46,15 @@ const depositStatement = document => {
   );
 };
 
-const revisionStatement = (note, {detail}) => {
-  const ofLines = detail === 'lines' ? note.lines : [];
-  const unsaid = ofLines.length - MOST_LINE_CHANGES;
-  const changes = [
-    ...ofLines.slice(0, MOST_LINE_CHANGES),
-    ...(unsaid > 0 ? [`${unsaid} more changed`] : []),
-    ...note.others,
-  ];
-  return [`This replaces ${note.previous.number}.`, ...changes].join('\n');
-};
+// A quote that hides its line prices does not give them away here.
+const revisionStatement = (note, {detail}) =>
+  [
+    `This replaces ${note.previous.number}.`,
+    ...changeListOf(
+      detail === 'lines' ? note : {...note, lines: []},
+      MOST_LINE_CHANGES,
+    ),
+  ].join('\n');
 
 const describe = ({document, file, record}) => {
   const note = revisionNoteOf(file, record, document);
@@ -76,6 +76,10 @@ export const quoteDocument = {
   schema: z.object({
     ...choices,
     ...documentFields,
+    lines: documentFields.lines.refine(
+      all => all.filter(line => line.optional).length <= MAX_EXTRAS,
+      `A quote can offer up to ${MAX_EXTRAS} optional extras.`,
+    ),
     validUntil: dayField,
     intro: longTextField,
     terms: longTextField,

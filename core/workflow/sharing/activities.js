@@ -5,9 +5,6 @@ import {isReplaced} from '../revisions.js';
 export const activitiesOn = (file, record) =>
   file.activities.filter(({documentId}) => documentId === record.id);
 
-export const lastActivityOn = (file, record, kind) =>
-  activitiesOn(file, record).findLast(each => each.kind === kind) ?? null;
-
 export const activityEdit = (record, kind, recordId, withLink = false) => ({
   type: 'activity',
   recordId,

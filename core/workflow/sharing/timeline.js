@@ -1,3 +1,4 @@
+import {dayAt, formatDay} from '../../calendar/index.js';
 import {activitiesOn} from './activities.js';
 
 const WORDS = {
@@ -33,3 +34,13 @@ export const timelineOf = (file, record, ownEvents = []) =>
       })),
     ...ownEvents,
   ].sort((a, b) => a.order - b.order);
+
+/** "3 Nov 2026, 14:05", on the business's clock. */
+export const formatMoment = (instant, timeZone) => {
+  const time = new Date(instant).toLocaleTimeString('en-GB', {
+    timeZone,
+    hour: '2-digit',
+    minute: '2-digit',
+  });
+  return `${formatDay(dayAt(instant, timeZone))}, ${time}`;
+};

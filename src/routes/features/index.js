@@ -3,6 +3,7 @@ import {customerScreens} from './customers';
 import {documentScreens} from './documents';
 import {jobScreens} from './jobs';
 import {pricingScreens} from './pricing';
+import {quoteScreens} from './quotes';
 import {settingsScreens} from './settings';
 
 export const featureScreens = {
@@ -10,5 +11,6 @@ export const featureScreens = {
   ...documentScreens,
   ...jobScreens,
   ...pricingScreens,
+  ...quoteScreens,
   ...settingsScreens,
 };

@@ -20,6 +20,7 @@ import {
 import {CustomerRow} from '~components/customers/CustomerRow';
 import {JobMenu} from '~components/jobs/JobMenu';
 import {JobNotes} from '~components/jobs/JobNotes';
+import {QuotesSection} from '~components/Quotes';
 import {JOB_STAGES, jobStatus} from '~core';
 import {useJobFile, useRecord} from '~hooks/useBooks';
 import {useNextStep} from '~hooks/useNextStep';
@@ -97,6 +98,7 @@ const OpenJob = ({file, navigation}) => {
           onEdit={edit}
         />
       )}
+      <QuotesSection jobId={jobId} />
       <JobNotes job={job} />
       <JobMenu
         file={file}

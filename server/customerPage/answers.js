@@ -1,0 +1,66 @@
+// Takes the customer's form, and records their decision.
+import {randomUUID} from 'node:crypto';
+import {
+  answerProblem,
+  decisionEdit,
+  quoteStatus,
+  RECORD_TYPES,
+} from '../../core/index.js';
+import {writeBooks} from '../records/writer.js';
+import {linkedIn} from './linkedDocument.js';
+
+const OUTCOMES = {accept: 'accepted', decline: 'declined'};
+
+// The form names an extra by its place in the list, so the page holds no record's id.
+const answerIn = ({choice, name, reason, extra}, quote) => {
+  const ticked = [extra].flat();
+  return {
+    outcome: OUTCOMES[choice],
+    via: 'link',
+    by: name,
+    reason,
+    extraIds: quote.lines
+      .filter(line => line.optional)
+      .filter((line, at) => ticked.includes(String(at)))
+      .map(({id}) => id),
+  };
+};
+
+const lengthProblem = answer => {
+  for (const field of ['by', 'reason']) {
+    const {error} = RECORD_TYPES.decision.fields[field].safeParse(
+      answer[field],
+    );
+    if (error) {
+      return {field, message: error.issues[0].message};
+    }
+  }
+  return null;
+};
+
+/**
+ * Gives `{linked}` with one of `isTaken`, `isTooLate`, or the `answer` to show
+ * again and its `problem`. The quote is judged under the business's lock, so an
+ * answer cannot slip past a revision or a second answer.
+ */
+export const takeAnswer = (db, link, form) =>
+  writeBooks(db, link.businessId, async writer => {
+    await writer.loadJobOf(link.type, link.recordId);
+    const linked = linkedIn(writer.books, link);
+    const {type, file, record, today} = linked;
+    const answer = answerIn(form, record);
+    const status = type === 'quote' && quoteStatus(file, record, today);
+    if (status !== 'sent') {
+      // A second tap on the same button has already had its way.
+      return {linked, isTaken: status === answer.outcome, isTooLate: true};
+    }
+    const problem = lengthProblem(answer) ?? answerProblem(record, answer);
+    if (problem || !answer.outcome) {
+      return {linked, answer, problem};
+    }
+    const extraIds = answer.outcome === 'accepted' ? answer.extraIds : [];
+    await writer.commit([
+      decisionEdit(record, {...answer, extraIds}, randomUUID()),
+    ]);
+    return {linked, isTaken: true};
+  });

@@ -1,0 +1,39 @@
+// The customer's page is the document's own template, with forms in its slots.
+import {documentHtml, markup, quoteStatus} from '../../core/index.js';
+import {invoiceBanner} from './invoiceBanner.js';
+import {PAGE_STYLES} from './pageStyles.js';
+import {quoteBanner} from './quoteBanner.js';
+import {quoteForms} from './quoteForms.js';
+
+const slotsOf = (linked, posted) => {
+  const {type, file, record, today, printable} = linked;
+  if (type !== 'quote') {
+    return {top: invoiceBanner(linked)};
+  }
+  const status = quoteStatus(file, record, today);
+  return {
+    top: quoteBanner(linked, status),
+    ...(status === 'sent' && quoteForms(printable.document, posted)),
+  };
+};
+
+const NOT_INDEXED = markup`<meta name="robots" content="noindex,nofollow"><link rel="icon" href="data:,">`;
+
+/** `posted` is `{answer, problem}` when a form comes back to be put right. */
+export const customerPage = (linked, logo, posted = {}) => {
+  const {css, ...slots} = slotsOf(linked, posted);
+  return documentHtml(linked.printable, {
+    logo,
+    medium: 'screen',
+    slots: {
+      ...slots,
+      head: markup`${NOT_INDEXED}<style>${PAGE_STYLES}${css}</style>`,
+    },
+  });
+};
+
+/** For when there is no document to show, and so no brand to wear. */
+export const plainPage = (title, message) =>
+  String(
+    markup`<!doctype html><html lang="en-GB"><meta charset="utf-8"><meta name="viewport" content="width=device-width,initial-scale=1">${NOT_INDEXED}<title>${title}</title><main style="max-width:28rem;margin:20vh auto;padding:0 24px;font:1.05rem/1.5 system-ui,sans-serif"><h1 style="font-size:1.5rem">${title}</h1><p>${message}</p></main></html>`,
+  );

@@ -1,0 +1,24 @@
+// Pieces that a quote's page and an invoice's share.
+import {markup} from '../../core/index.js';
+
+/** Where the document stands, above its letterhead. `tone` is good, warn or plain. */
+export const banner = ({tone = 'plain', title, lines = [], links = []}) =>
+  markup`<section class="standing ${tone}" aria-label="Where this stands"><div><h2 class="is-heading">${title}</h2>${lines
+    .filter(Boolean)
+    .map(
+      line => markup`<p class="is-body">${line}</p>`,
+    )}</div><nav>${links}</nav></section>`;
+
+export const buttonLink = (href, label, kind = 'second') =>
+  markup`<a class="button small ${kind}" href="${href}">${label}</a>`;
+
+const tokenOf = ({link}) => link.slice(link.lastIndexOf('/') + 1);
+
+export const pdfLink = record =>
+  buttonLink(`./${tokenOf(record)}/pdf`, 'Download PDF');
+
+/** Nothing if the job has changed hands since: a link is for one customer. */
+export const linkToLater = (record, later) =>
+  later.link &&
+  record.frozen.customer.name === later.frozen.customer.name &&
+  buttonLink(`./${tokenOf(later)}`, `See ${later.number}`, 'main');

@@ -1,0 +1,51 @@
+// The extras to tick, and Accept or Decline: plain forms that need no script.
+import {acceptanceInWords, extrasOfferedIn, markup} from '../../core/index.js';
+import {runningTotalOf} from './runningTotal.js';
+
+const problemAt = (problem, field) =>
+  problem?.field === field &&
+  markup`<p class="problem is-body" id="${field}-problem" role="alert">${problem.message}</p>`;
+
+const flagged = (problem, field) =>
+  problem?.field === field &&
+  markup` aria-invalid="true" aria-describedby="${field}-problem"`;
+
+const extraChoice = ({id, name, price, insteadOf}, at, tickedIds) =>
+  markup`<label class="extra"><input type="checkbox" form="accept" name="extra" id="extra-${at}" value="${at}"${
+    tickedIds.includes(id) && markup` checked`
+  }><span><span class="is-strong">${name}</span>${
+    insteadOf && markup`<span class="is-small">${insteadOf}</span>`
+  }</span><b class="is-strong">${price}</b></label>`;
+
+const extrasPart = (document, {extraIds}, {total, needsButton}) => {
+  const offered = extrasOfferedIn(document);
+  return (
+    offered.length > 0 &&
+    markup`<fieldset class="part" id="extras"><legend class="is-heading">Optional extras</legend><p class="is-body">Tick any that you would like.${
+      document.vatRate > 0 && ' These prices include VAT.'
+    }</p>${offered.map((extra, at) => extraChoice(extra, at, extraIds))}${total}${
+      needsButton &&
+      markup`<button class="button second" form="accept" formaction="#extras" formnovalidate name="choice" value="total">Update the total</button>`
+    }</fieldset>`
+  );
+};
+
+const acceptForm = (document, {by}, problem, {total, needsButton}) =>
+  markup`<form class="part boxed" id="accept" method="post" action="#answer"><h2 class="is-heading">Ready to go ahead?</h2>${
+    !needsButton && total
+  }${problemAt(problem, 'extraIds')}<label class="is-strong" for="name">Your full name</label><input id="name" name="name" value="${by}" required maxlength="200" autocomplete="name"${flagged(problem, 'by')}>${problemAt(problem, 'by')}<p class="is-small">${acceptanceInWords(document)}</p><button class="button main" name="choice" value="accept">Accept quote</button></form>`;
+
+const declineForm = ({reason}, problem) =>
+  markup`<details${problem?.field === 'reason' && markup` open`}><summary class="is-body">Not going ahead?</summary><form class="part" method="post" action="#answer"><label class="is-strong" for="reason">Your reason (optional)</label><textarea id="reason" name="reason" rows="3" maxlength="1000"${flagged(problem, 'reason')}>${reason}</textarea>${problemAt(problem, 'reason')}<button class="button second" name="choice" value="decline">Decline quote</button></form></details>`;
+
+const UNANSWERED = {by: '', reason: '', extraIds: []};
+
+/** `{css, extras, decision}`. `answer` and `problem` come from a form that was sent back. */
+export const quoteForms = (document, {answer = UNANSWERED, problem}) => {
+  const running = runningTotalOf(document, answer.extraIds);
+  return {
+    css: running.css,
+    extras: extrasPart(document, answer, running),
+    decision: markup`<div id="answer">${acceptForm(document, answer, problem, running)}${declineForm(answer, problem)}</div>`,
+  };
+};

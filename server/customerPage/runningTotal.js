@@ -1,0 +1,63 @@
+// The total with the ticked extras. With no script to add them up, the page holds
+// the total of every combination, and CSS shows the one that matches the ticks.
+import {
+  extrasProblem,
+  formatMoney,
+  markup,
+  ownMarkup,
+  totalsWithExtras,
+} from '../../core/index.js';
+
+// Five extras make 32 totals. Past that, a button asks the server instead.
+const MOST_LIVE_EXTRAS = 5;
+
+const totalRow = (document, extraIds, label, className = '') => {
+  const clash = extrasProblem(document.lines, extraIds);
+  if (clash) {
+    return markup`<p class="sum problem is-body ${className}">${clash}</p>`;
+  }
+  const {total, deposit} = totalsWithExtras(document, extraIds);
+  const money = amount => formatMoney(amount, document.currency);
+  return markup`<p class="sum ${className}"><span class="is-strong">${label}</span><b class="is-heading">${money(total)}</b>${
+    deposit.total > 0 &&
+    markup`<span class="is-small">Deposit ${money(deposit.total)}</span>`
+  }</p>`;
+};
+
+/** `{css, total, needsButton}` for a document whose `tickedIds` were last posted. */
+export const runningTotalOf = (document, tickedIds) => {
+  const ids = document.lines.filter(line => line.optional).map(({id}) => id);
+  if (ids.length === 0) {
+    return {total: totalRow(document, [], 'Total')};
+  }
+  if (ids.length > MOST_LIVE_EXTRAS) {
+    const label = `Total with ${tickedIds.length} of ${ids.length} extras`;
+    return {total: totalRow(document, tickedIds, label), needsButton: true};
+  }
+  const combinations = Array.from({length: 2 ** ids.length}, (_, count) =>
+    ids.map((id, at) => Math.floor(count / 2 ** at) % 2 === 1),
+  );
+  const rules = combinations.map((ticks, count) => {
+    const state = ticks.map(
+      (isTicked, at) =>
+        `:has(#extra-${at}${isTicked ? ':checked' : ':not(:checked)'})`,
+    );
+    return `body${state.join('')} .sum-${count}`;
+  });
+  return {
+    css: ownMarkup(
+      `.sum.live{display:none}@supports selector(:has(a)){.sum.still{display:none}${rules.join()}{display:grid}}`,
+    ),
+    total: [
+      totalRow(document, [], 'Total before extras', 'still'),
+      combinations.map((ticks, count) =>
+        totalRow(
+          document,
+          ids.filter((id, at) => ticks[at]),
+          count === 0 ? 'Total' : 'Total with your extras',
+          `live sum-${count}`,
+        ),
+      ),
+    ],
+  };
+};

@@ -1,0 +1,23 @@
+// "Opened" on the tiler's timeline: a person's visit, once a day at most.
+import {activityEdit} from '../../core/index.js';
+import {writeBooks} from '../records/writer.js';
+
+// Chat apps and mail scanners fetch a link to draw its preview, and say who they are.
+const PREVIEWER =
+  /bot\b|crawl|spider|preview|whatsapp|facebookexternalhit|scanner|proxy/i;
+
+const isCustomer = ({method, headers, query}) =>
+  method === 'GET' &&
+  query.own === undefined &&
+  /^Mozilla\//.test(headers['user-agent']) &&
+  !PREVIEWER.test(headers['user-agent']) &&
+  !headers['sec-purpose']?.includes('prefetch');
+
+export const noteVisit = async (request, {businessId, record, file, today}) => {
+  const id = `opened-${today}-${record.id.slice(-80)}`;
+  if (isCustomer(request) && !file.activities.some(each => each.id === id)) {
+    await writeBooks(request.server.db, businessId, writer =>
+      writer.commit([activityEdit(record, 'opened', id)]),
+    );
+  }
+};

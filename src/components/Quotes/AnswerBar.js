@@ -1,0 +1,44 @@
+// A sent quote's footer: record the answer, or else the step that follows it.
+import {useNavigation} from '@react-navigation/native';
+import {ActionButton, Row} from '~components/Common';
+import {successorOf} from '~core';
+import {useQuoteActions} from '~hooks/useQuoteActions';
+
+/** `onAsk(outcome)` opens the sheet that takes extras, a name or a reason. */
+export const AnswerBar = ({file, quote, status, onAsk}) => {
+  const navigation = useNavigation();
+  const {decide, openQuote, reviseQuote} = useQuoteActions();
+
+  if (status === 'replaced') {
+    const {id, number} = successorOf(file, quote);
+    return (
+      <ActionButton label={`Open ${number}`} onPress={() => openQuote(id)} />
+    );
+  }
+  if (status === 'accepted') {
+    return (
+      <ActionButton
+        label="Go to the job"
+        onPress={() => navigation.popTo('JobDetail', {jobId: quote.jobId})}
+      />
+    );
+  }
+  if (status === 'declined' || status === 'withdrawn') {
+    return <ActionButton label="Revise" onPress={() => reviseQuote(quote)} />;
+  }
+  const accept = () =>
+    quote.lines.some(line => line.optional)
+      ? onAsk('accepted')
+      : decide(quote, {outcome: 'accepted'});
+  return (
+    <Row gap="sm">
+      <ActionButton
+        grow
+        kind="second"
+        label="Mark declined"
+        onPress={() => onAsk('declined')}
+      />
+      <ActionButton grow label="Mark accepted" onPress={accept} />
+    </Row>
+  );
+};

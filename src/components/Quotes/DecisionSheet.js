@@ -1,0 +1,58 @@
+// Records the customer's answer by hand, or corrects the one on record.
+import {useState} from 'react';
+import {
+  ActionButton,
+  Field,
+  Sheet,
+  useFields,
+  useFieldValues,
+  Words,
+} from '~components/Common';
+import {decisionFields} from '~config/quoteFields';
+import {acceptedQuoteOf, decisionOn} from '~core';
+import {useQuoteActions} from '~hooks/useQuoteActions';
+import {ExtrasPicker} from './ExtrasPicker';
+
+export const DecisionSheet = ({file, quote, document, outcome, onClose}) => {
+  const {decide, reopen} = useQuoteActions();
+  const earlier = decisionOn(file, quote);
+  const standing = acceptedQuoteOf(file);
+  const [extraIds, setExtraIds] = useState(earlier?.extraIds ?? []);
+  const form = useFields(decisionFields, {values: {...earlier, outcome}});
+  const isAccepting = useFieldValues(form).typed.outcome === 'accepted';
+
+  const closeIf = isDone => isDone && onClose();
+  const save = async answer =>
+    closeIf(await decide(quote, {...answer, ...(isAccepting && {extraIds})}));
+
+  return (
+    <Sheet
+      title={earlier ? 'Correct the answer' : 'Record the answer'}
+      subtitle={`${quote.number} · ${document.customer.name}`}
+      onClose={onClose}
+      footer={
+        <>
+          <ActionButton label="Save answer" onPress={form.submit(save)} />
+          {earlier && (
+            <ActionButton
+              kind="quiet"
+              label="No answer yet"
+              onPress={async () => closeIf(await reopen(quote))}
+            />
+          )}
+        </>
+      }>
+      <Field form={form} name="outcome" />
+      {isAccepting && (
+        <ExtrasPicker {...{document, extraIds}} onChange={setExtraIds} />
+      )}
+      {isAccepting && standing && standing.id !== quote.id && (
+        <Words variant="small" tone="warning">
+          This takes the place of {standing.number}, which stands accepted.
+        </Words>
+      )}
+      <Field form={form} name="reason" />
+      <Field form={form} name="by" />
+    </Sheet>
+  );
+};

@@ -1,0 +1,49 @@
+// The body of the Quote Editor before sending. Everything saves as it is typed.
+import {Card, LiveField, Section, Stack, TotalRows} from '~components/Common';
+import {LinesEditor} from '~components/Lines';
+import {quoteFields} from '~config/quoteFields';
+import {depositAskedOn, formatMoney, plainTotalRows} from '~core';
+import {useEdits} from '~hooks/useEdits';
+import {RevisionChanges} from './RevisionChanges';
+
+export const DraftQuote = ({file, quote, document}) => {
+  const {change} = useEdits();
+  const {currency} = document;
+  const deposit = depositAskedOn(document).total;
+  const live = name => ({
+    field: quoteFields[name],
+    value: quote[name],
+    onValue: value => change('quote', quote.id, {[name]: value}),
+  });
+  return (
+    <>
+      <LinesEditor type="quote" id={quote.id}>
+        {quote.lines.length > 0 && (
+          <Card rows>
+            <TotalRows rows={plainTotalRows(document)} currency={currency} />
+          </Card>
+        )}
+        <RevisionChanges {...{file, quote, document}} />
+      </LinesEditor>
+      <Section title="On the quote">
+        <Card>
+          <Stack gap="lg">
+            <LiveField {...live('scope')} />
+            <LiveField {...live('exclusions')} />
+            <LiveField
+              {...live('depositPercent')}
+              hint={
+                deposit > 0 &&
+                `${formatMoney(deposit, currency)}, due when they accept`
+              }
+            />
+            <LiveField {...live('detail')} />
+            {(currency === 'GBP' || quote.cancellationNotice) && (
+              <LiveField {...live('cancellationNotice')} />
+            )}
+          </Stack>
+        </Card>
+      </Section>
+    </>
+  );
+};

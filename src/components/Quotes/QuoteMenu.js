@@ -1,0 +1,44 @@
+// The Quote Editor's less usual actions.
+import Ban from 'lucide-react-native/icons/ban';
+import Copy from 'lucide-react-native/icons/copy';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import {MenuSheet} from '~components/Common';
+import {sharingItems} from '~components/Sending';
+import {decisionOn, isSent} from '~core';
+import {useQuoteActions} from '~hooks/useQuoteActions';
+
+export const QuoteMenu = ({
+  file,
+  quote,
+  status,
+  flow,
+  onAsk,
+  onCopy,
+  ...sheet
+}) => {
+  const {withdraw, deleteDraft} = useQuoteActions();
+  const decision = decisionOn(file, quote);
+  const items = [
+    ...(isSent(quote) ? sharingItems(flow) : []),
+    (decision || status === 'replaced') && {
+      label: decision ? 'Correct the answer' : 'Record an answer',
+      icon: Pencil,
+      onPress: () => onAsk(status === 'declined' ? 'declined' : 'accepted'),
+    },
+    {label: 'Copy to another job', icon: Copy, onPress: onCopy},
+    ['sent', 'expired'].includes(status) && {
+      label: 'Withdraw',
+      icon: Ban,
+      danger: true,
+      onPress: () => withdraw(quote),
+    },
+    !isSent(quote) && {
+      label: 'Delete draft',
+      icon: Trash,
+      danger: true,
+      onPress: () => deleteDraft(quote),
+    },
+  ];
+  return <MenuSheet items={items} {...sheet} />;
+};

@@ -1,0 +1,53 @@
+// A quote in a list. `showJob` names its customer and job, for a list across jobs.
+import {ListRow, StatusTag} from '~components/Common';
+import {
+  documentOf,
+  formatDay,
+  formatMoney,
+  isSent,
+  jobFileIn,
+  quoteNameOf,
+  quoteStatus,
+  recordIn,
+  sharingOf,
+  worthOf,
+} from '~core';
+import {useBooksInView} from '~hooks/useBooksInView';
+import {useQuoteActions} from '~hooks/useQuoteActions';
+import {useToday} from '~hooks/useToday';
+
+const progressOf = (file, quote, status) => {
+  if (!isSent(quote)) {
+    return 'Not sent yet';
+  }
+  if (status === 'sent' && !sharingOf(file, quote).isShared) {
+    return 'Not shared yet';
+  }
+  return status === 'sent'
+    ? `Valid until ${formatDay(quote.validUntil)}`
+    : `Sent ${formatDay(quote.issuedAt)}`;
+};
+
+export const QuoteRow = ({quote: {id}, showJob}) => {
+  const books = useBooksInView();
+  const quote = recordIn(books, 'quote', id);
+  const file = jobFileIn(books, quote?.jobId);
+  const today = useToday();
+  const {openQuote} = useQuoteActions();
+  if (!file) {
+    return null;
+  }
+  const document = documentOf(books, 'quote', quote, today);
+  const status = quoteStatus(file, quote, today);
+  const name = quoteNameOf(file, quote);
+  const progress = progressOf(file, quote, status);
+  return (
+    <ListRow
+      title={showJob ? document.customer.name : name}
+      subtitle={showJob ? `${name} · ${file.job.title}\n${progress}` : progress}
+      value={formatMoney(worthOf(file, quote, document), document.currency)}
+      trailing={<StatusTag status={status} />}
+      onPress={() => openQuote(quote.id)}
+    />
+  );
+};

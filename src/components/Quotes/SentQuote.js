@@ -1,0 +1,118 @@
+// The body of the Quote Editor once the quote is sent and locked.
+import {useNavigation} from '@react-navigation/native';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import FilePen from 'lucide-react-native/icons/file-pen';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import {useMemo} from 'react';
+import {
+  ActionButton,
+  Card,
+  Notice,
+  Row,
+  Section,
+  TotalRows,
+} from '~components/Common';
+import {RemeasureNotice, RoomCards} from '~components/Lines';
+import {CustomerLink, SendNotices, Timeline} from '~components/Sending';
+import {
+  formatMoney,
+  laterVersionOf,
+  plainTotalRows,
+  QUOTE_REMINDER,
+  quoteTimelineOf,
+  remeasuredIn,
+  worthOf,
+} from '~core';
+import {useQuoteActions} from '~hooks/useQuoteActions';
+import {QuoteStanding} from './QuoteStanding';
+import {QuoteWording} from './QuoteWording';
+import {RevisionChanges} from './RevisionChanges';
+
+const RevisionNotice = ({file, quote, status}) => {
+  const {openQuote, reviseQuote} = useQuoteActions();
+  const later = laterVersionOf(file, quote);
+  if (status === 'replaced') {
+    return null;
+  }
+  if (!later) {
+    return (
+      <RemeasureNotice
+        title="Remeasured since this was sent"
+        entries={remeasuredIn(file, quote)}
+        action={{label: 'Make a revision', onPress: () => reviseQuote(quote)}}
+      />
+    );
+  }
+  return (
+    <Notice
+      icon={FilePen}
+      title={
+        later.number ? `Revised as ${later.number}` : 'A revision is in draft'
+      }
+      text={`${quote.number} stands until that is ${status === 'accepted' ? 'accepted' : 'sent'}.`}
+      actions={[
+        {label: 'Open the revision', onPress: () => openQuote(later.id)},
+      ]}
+    />
+  );
+};
+
+const NextSteps = ({quote, status, flow}) => {
+  const navigation = useNavigation();
+  const {reviseQuote} = useQuoteActions();
+  const steps = [
+    status === 'sent' && {
+      label: 'Remind',
+      icon: BellRing,
+      onPress: () => flow.startReminding(QUOTE_REMINDER),
+    },
+    {label: 'Revise', icon: FilePen, onPress: () => reviseQuote(quote)},
+    status !== 'accepted' && {
+      label: 'Sign',
+      'aria-label': 'Sign on this phone',
+      icon: PenLine,
+      onPress: () => navigation.navigate('SignQuote', {quoteId: quote.id}),
+    },
+  ];
+  return (
+    <Row wrap gap="sm">
+      {steps.filter(Boolean).map(step => (
+        <ActionButton key={step.label} kind="second" compact grow {...step} />
+      ))}
+    </Row>
+  );
+};
+
+export const SentQuote = ({file, quote, document, status, flow}) => {
+  const {lines} = quote;
+  const {currency, total} = document;
+  const entries = useMemo(() => lines.map(line => ({line})), [lines]);
+  const worth = worthOf(file, quote, document);
+  const totalRows = [
+    ...plainTotalRows(document),
+    worth !== total && {
+      label: 'With the chosen extras',
+      value: formatMoney(worth, currency),
+    },
+  ];
+  return (
+    <>
+      <SendNotices flow={flow} isSettled={status !== 'sent'} />
+      <RevisionNotice {...{file, quote, status}} />
+      <QuoteStanding {...{file, quote, document, status}} />
+      {['sent', 'expired', 'accepted'].includes(status) && (
+        <NextSteps {...{quote, status, flow}} />
+      )}
+      <Timeline events={quoteTimelineOf(file, quote)} />
+      <CustomerLink flow={flow} />
+      <Section title="Lines">
+        <RoomCards entries={entries} currency={currency} />
+        <Card rows>
+          <TotalRows rows={totalRows} currency={currency} />
+        </Card>
+      </Section>
+      <RevisionChanges {...{file, quote, document}} />
+      <QuoteWording document={document} names={['scope', 'exclusions']} />
+    </>
+  );
+};

@@ -1,0 +1,3 @@
+export * from './FollowUpSection';
+export * from './QuoteRow';
+export * from './QuotesSection';

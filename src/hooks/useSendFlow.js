@@ -1,0 +1,79 @@
+// Sending a quote or an invoice, from the Send button to the share sheet. Give
+// the result, as `flow`, to the parts in ~components/Sending.
+import {useState} from 'react';
+import {useStore} from 'react-redux';
+import {hasContact, jobFileIn, messageFor, recordIn, sendProblem} from '~core';
+import {notify} from '~utils/notify';
+import {useEdits} from './useEdits';
+import {useSend} from './useSend';
+import {useSharing} from './useSharing';
+import {todayIn} from './useToday';
+
+export const useSendFlow = (type, id) => {
+  const store = useStore();
+  const {change} = useEdits();
+  const send = useSend();
+  const {shareDocument, shareReminder, ...sharing} = useSharing(type, id);
+  const [sheet, setSheet] = useState(null);
+  const closeSheet = () => setSheet(null);
+
+  const read = () => {
+    const {books} = store.getState().workspace;
+    const record = recordIn(books, type, id);
+    const {job} = jobFileIn(books, record.jobId);
+    const customer = recordIn(books, 'customer', job.customerId);
+    return {books, record, customer, today: todayIn(books)};
+  };
+
+  const startSending = () => {
+    const {books, record, customer, today} = read();
+    const problem = sendProblem(books, type, record, today);
+    // A missing contact is put right in the sheet itself.
+    const needsContact = !hasContact(customer);
+    if (problem && !(needsContact && record.lines.length > 0)) {
+      notify(problem.replace(/^[\w.]+: /, ''), {tone: 'error'});
+      return;
+    }
+    const written = messageFor(books, type, id, today);
+    setSheet({...written, purpose: 'send', customer, needsContact});
+  };
+
+  /** `template` is as a business's message is; `extra` gives it more fields. */
+  const startReminding = (template, extra) => {
+    const {books, customer, today} = read();
+    const written = messageFor(books, type, id, today, {template, extra});
+    setSheet({...written, purpose: 'remind', customer});
+  };
+
+  // The sheet stays up meanwhile: iOS will not present over one that is closing.
+  const submitSheet = async ({message, ...contact}) => {
+    const {purpose, number, customer, needsContact} = sheet;
+    if (purpose === 'remind') {
+      if ((await shareReminder({message, number})).shared) {
+        closeSheet();
+      }
+      return;
+    }
+    if (needsContact && !(await change('customer', customer.id, contact))) {
+      return;
+    }
+    const sent = await send(type, id);
+    if (sent.problem) {
+      setSheet({...sheet, problem: sent.problem});
+      return;
+    }
+    await shareDocument(sent.id, {message, number});
+    closeSheet();
+  };
+
+  return {
+    type,
+    id,
+    sheet,
+    startSending,
+    startReminding,
+    submitSheet,
+    closeSheet,
+    ...sharing,
+  };
+};

@@ -1,0 +1,151 @@
+// Handing a sent quote or invoice to the share sheet, and noting that it went.
+import {useState} from 'react';
+import {useStore} from 'react-redux';
+import {
+  activityEdit,
+  correctionInWords,
+  finishedMessage,
+  jobFileIn,
+  linkInWords,
+  messageFor,
+  recordIn,
+  sharingOf,
+} from '~core';
+import {copyText} from '~native/clipboard';
+import {share} from '~native/share';
+import {newId} from '~utils/newId';
+import {notify} from '~utils/notify';
+import {useDocumentFile} from './useDocumentFile';
+import {useEdits} from './useEdits';
+import {useKept} from './useKept';
+import {todayIn} from './useToday';
+
+export const useSharing = (type, id) => {
+  const store = useStore();
+  const {commit} = useEdits();
+  const makeFile = useDocumentFile();
+  // The tiler's own wording waits here until a share sheet has taken it.
+  const [unshared, keepUnshared] = useKept(`message:${id}`, null);
+  const [pdfFault, setPdfFault] = useState(null);
+
+  // A send changes the number and link under a running action, so read them afresh.
+  const latest = (recordId = id) => {
+    const {books} = store.getState().workspace;
+    const record = recordIn(books, type, recordId);
+    const usual = messageFor(books, type, recordId, todayIn(books));
+    return {record, usual, file: jobFileIn(books, record.jobId)};
+  };
+
+  const note = (record, kind, message = '') =>
+    commit([
+      activityEdit(
+        record,
+        kind,
+        newId(),
+        Boolean(record.link) && message.includes(record.link),
+      ),
+    ]);
+
+  const handOver = async (record, kind, content) => {
+    const {shared, byHand} = await share(content).catch(() => {
+      notify('The share sheet did not open. Try again.', {tone: 'error'});
+      return {};
+    });
+    if (shared) {
+      await note(record, kind, content.message);
+    }
+    if (shared && byHand) {
+      const done = [
+        content.file && 'The PDF is downloaded, to attach.',
+        content.message && 'The message is copied, to paste.',
+      ];
+      notify(done.filter(Boolean).join(' '), {tone: 'success'});
+    }
+    return {shared, byHand};
+  };
+
+  const pdfOf = async recordId => {
+    setPdfFault(null);
+    try {
+      return {pdf: await makeFile(type, recordId)};
+    } catch (error) {
+      setPdfFault(error.message);
+      return null;
+    }
+  };
+
+  const shareFileAlone = async (recordId = id) => {
+    const {record} = latest(recordId);
+    const made = await pdfOf(recordId);
+    if (made?.pdf) {
+      await handOver(record, 'shared', {file: made.pdf});
+    }
+  };
+
+  /** `written` is `{message, number}`: the words, and the number that they were written for. */
+  const shareDocument = async (recordId = id, written = unshared) => {
+    const {record, usual, file} = latest(recordId);
+    const {message: words, number} = written ?? usual;
+    const {isRenumbered, wasEverShared} = sharingOf(file, record);
+    const message = [
+      isRenumbered && wasEverShared && correctionInWords(record),
+      finishedMessage(type, record, words, number),
+    ]
+      .filter(Boolean)
+      .join('\n\n');
+    keepUnshared(written ?? undefined);
+
+    const made = await pdfOf(recordId);
+    if (!made) {
+      return;
+    }
+    if (!made.pdf) {
+      await copyText(message);
+      notify('Save the PDF from the print dialog. The message is copied.');
+      return;
+    }
+    const content = {file: made.pdf, message, subject: usual.subject};
+    const {shared, byHand} = await handOver(record, 'shared', content);
+    if (shared) {
+      keepUnshared(undefined);
+    }
+    if (shared && !byHand) {
+      // WhatsApp can keep the message and lose the file, or the other way about.
+      notify('Shared. The message is copied too.', {
+        tone: 'success',
+        action: {
+          label: 'PDF missing?',
+          onPress: () => shareFileAlone(recordId),
+        },
+      });
+    }
+  };
+
+  const shareWords = (kind, wordsFor) => {
+    const {record, usual} = latest();
+    const content = {message: wordsFor(record), subject: usual.subject};
+    return handOver(record, kind, content);
+  };
+
+  return {
+    pdfFault,
+    shareDocument,
+    shareAgain: () => shareDocument(),
+    shareFileAlone: () => shareFileAlone(),
+    shareLink: () =>
+      shareWords(
+        'link_shared',
+        record => `${latest().usual.subject}. ${linkInWords(type, record)}`,
+      ),
+    shareReminder: ({message, number}) =>
+      shareWords('reminded', record =>
+        finishedMessage(type, record, message, number),
+      ),
+    markShared: () => {
+      setPdfFault(null);
+      keepUnshared(undefined);
+      return note(latest().record, 'shared');
+    },
+    dismissRenumbering: () => note(latest().record, 'renumbering_seen'),
+  };
+};

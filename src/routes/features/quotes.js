@@ -1,0 +1,4 @@
+import {QuoteEditor} from '~screens/quotes/QuoteEditor';
+import {SignQuote} from '~screens/quotes/SignQuote';
+
+export const quoteScreens = {QuoteEditor, SignQuote};

@@ -1,0 +1,82 @@
+// A quote: edited while it is a draft, and followed to its answer once it is sent.
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Eye from 'lucide-react-native/icons/eye';
+import {useState} from 'react';
+import {MissingRecord, ScreenFrame} from '~components/Common';
+import {AnswerBar} from '~components/Quotes/AnswerBar';
+import {CopyQuoteSheet} from '~components/Quotes/CopyQuoteSheet';
+import {DecisionSheet} from '~components/Quotes/DecisionSheet';
+import {DraftQuote} from '~components/Quotes/DraftQuote';
+import {QuoteMenu} from '~components/Quotes/QuoteMenu';
+import {SentQuote} from '~components/Quotes/SentQuote';
+import {SendBar, SendSheet} from '~components/Sending';
+import {quoteNameOf} from '~core';
+import {useQuote} from '~hooks/useQuote';
+import {useSendFlow} from '~hooks/useSendFlow';
+
+export const QuoteEditor = ({navigation, route}) => {
+  const {quoteId: id} = route.params;
+  const current = useQuote(id);
+  const flow = useSendFlow('quote', id);
+  const [sheet, setSheet] = useState(null);
+  if (!current) {
+    return <MissingRecord what="quote" />;
+  }
+  const {file, quote, document, status} = current;
+  const isDraft = status === 'draft';
+  const name = quoteNameOf(file, quote);
+  const onClose = () => setSheet(null);
+  const onAsk = outcome => setSheet({name: 'decision', outcome});
+
+  return (
+    <>
+      {/* Its key brings the top of the screen into view once the draft is sent. */}
+      <ScreenFrame
+        key={isDraft}
+        title={isDraft ? name : `Quote ${name}`}
+        subtitle={`${document.customer.name} · ${document.job.title}`}
+        tools={[
+          !isDraft && {
+            icon: Eye,
+            label: 'Preview PDF',
+            onPress: () =>
+              navigation.navigate('DocumentPreview', {type: 'quote', id}),
+          },
+          {
+            icon: Ellipsis,
+            label: 'More',
+            onPress: () => setSheet({name: 'menu'}),
+          },
+        ]}
+        footer={
+          isDraft ? (
+            <SendBar
+              flow={flow}
+              total={document.total}
+              currency={document.currency}
+            />
+          ) : (
+            <AnswerBar {...current} onAsk={onAsk} />
+          )
+        }>
+        {isDraft ? (
+          <DraftQuote {...current} />
+        ) : (
+          <SentQuote {...current} flow={flow} />
+        )}
+      </ScreenFrame>
+      <SendSheet flow={flow} />
+      {sheet?.name === 'menu' && (
+        <QuoteMenu
+          title={name}
+          onCopy={() => setSheet({name: 'copy'})}
+          {...{file, quote, status, flow, onAsk, onClose}}
+        />
+      )}
+      {sheet?.name === 'copy' && <CopyQuoteSheet {...{quote, onClose}} />}
+      {sheet?.name === 'decision' && (
+        <DecisionSheet {...current} outcome={sheet.outcome} onClose={onClose} />
+      )}
+    </>
+  );
+};

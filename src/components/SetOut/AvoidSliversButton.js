@@ -3,7 +3,7 @@ import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import {ActionButton} from '~components/Common';
 import {avoidSlivers, countTiles} from '~core';
 import {notify} from '~utils/notify';
-import {counted} from './wording';
+import {countOf} from '~utils/countOf';
 
 // The search holds the thread, so the button's spinner is drawn first.
 const afterPaint = () =>
@@ -24,7 +24,7 @@ export const AvoidSliversButton = ({faces, tiling, onChange, ...rest}) => {
     notify(
       slivers === 0
         ? 'Set out with no slivers.'
-        : `Down to ${counted(slivers, 'sliver')}, the fewest found.`,
+        : `Down to ${countOf(slivers, 'sliver')}, the fewest found.`,
       {
         tone: 'success',
         action: {label: 'Undo', onPress: () => onChange(tiling)},

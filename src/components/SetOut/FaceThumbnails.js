@@ -4,9 +4,9 @@ import {StyleSheet, View} from 'react-native';
 import {Words} from '~components/Common';
 import {boundsOf, drawSetOut, netAreaOf} from '~core';
 import {space} from '~theme';
+import {countOf} from '~utils/countOf';
 import {scaleToFit} from './fitFace';
 import {TileDrawing} from './TileDrawing';
-import {counted} from './wording';
 
 const MOST_SHOWN = 4;
 const TALLEST = {alone: 230, together: 120};
@@ -59,7 +59,7 @@ export const FaceThumbnails = ({faces, tiling}) => {
         ))}
       {faces.length > shown.length && (
         <Words variant="tiny" tone="muted" align="center" style={styles.more}>
-          and {counted(faces.length - shown.length, 'smaller face')}
+          and {countOf(faces.length - shown.length, 'smaller face')}
         </Words>
       )}
     </View>

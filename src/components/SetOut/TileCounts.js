@@ -1,8 +1,10 @@
 // Whole, cut and sliver counts, which are also the drawing's key.
 import {StyleSheet, View} from 'react-native';
 import {Row, Stack, Words, usePalette} from '~components/Common';
+import {formatQuantity} from '~core';
+import {countOf} from '~utils/countOf';
 import {CUT_OPACITY} from './TileDrawing';
-import {counted, countsSummary, grouped} from './wording';
+import {countsSummary} from './wording';
 
 const Key = ({text, tone, fill, opacity}) => {
   const palette = usePalette();
@@ -22,16 +24,16 @@ export const TileCounts = ({counts, tiling}) => (
   <Stack gap="xs" role="status">
     {!counts.estimated && (
       <Row wrap spread gap="sm">
-        <Key text={`${grouped(counts.whole)} whole`} fill="infoTint" />
+        <Key text={`${formatQuantity(counts.whole)} whole`} fill="infoTint" />
         <Key
-          text={`${grouped(counts.cut)} cut`}
+          text={`${formatQuantity(counts.cut)} cut`}
           fill="accent"
           opacity={CUT_OPACITY}
         />
         <Key
           text={
             counts.slivers > 0
-              ? counted(counts.slivers, 'sliver')
+              ? countOf(counts.slivers, 'sliver')
               : 'No slivers'
           }
           tone={counts.slivers > 0 ? 'error' : 'success'}

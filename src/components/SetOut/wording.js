@@ -1,24 +1,20 @@
 // What the set-out says about itself.
-import {TILE_PATTERNS, sliverLimitMm} from '~core';
-
-export const grouped = count => count.toLocaleString('en-GB');
-
-export const counted = (count, noun) =>
-  `${grouped(count)} ${noun}${count === 1 ? '' : 's'}`;
+import {TILE_PATTERNS, formatQuantity, sliverLimitMm} from '~core';
+import {countOf} from '~utils/countOf';
 
 export const tilingSummary = ({tileWidthMm, tileHeightMm, pattern}) =>
   `${tileWidthMm} × ${tileHeightMm} mm, ${TILE_PATTERNS.find(each => each.value === pattern).label.toLowerCase()}`;
 
 export const countsSummary = (counts, tiling) => {
   if (counts.estimated) {
-    return `About ${counted(counts.needed, 'tile')}: too many to set out one by one. For mosaic, give the size of a sheet.`;
+    return `About ${countOf(counts.needed, 'tile')}: too many to set out one by one. For mosaic, give the size of a sheet.`;
   }
   // Always about as long, so that the buttons below stay under the thumb.
-  return `${grouped(counts.touched)} to lay, from ${counted(counts.needed, 'tile')} with offcuts reused. A sliver is a cut under ${Math.round(sliverLimitMm(tiling))} mm.`;
+  return `${formatQuantity(counts.touched)} to lay, from ${countOf(counts.needed, 'tile')} with offcuts reused. A sliver is a cut under ${Math.round(sliverLimitMm(tiling))} mm.`;
 };
 
 export const faceLabel = ({name}, slivers) =>
-  slivers > 0 ? `${name}: ${counted(slivers, 'sliver')}` : name;
+  slivers > 0 ? `${name}: ${countOf(slivers, 'sliver')}` : name;
 
 export const drawingCaption = (
   {isTooFine, firstJoints: {leftMm, topMm}},

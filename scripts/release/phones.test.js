@@ -15,6 +15,7 @@ import {after, test} from 'node:test';
 import {magicLinkPage} from '../../server/accounts/magicLinkPage.js';
 import {readJson} from '../support/install.js';
 import {inProject} from '../support/root.js';
+import {startBundle} from './startBundle.js';
 
 const scratch = mkdtempSync(join(tmpdir(), 'tiling-bundles-'));
 after(() => rmSync(scratch, {recursive: true}));
@@ -78,7 +79,7 @@ for (const platform of ['ios', 'android']) {
     );
   });
 
-  test(`the ${platform} release bundle holds only phone code, and compiles for Hermes`, t => {
+  test(`the ${platform} release bundle holds only phone code, loads, and compiles for Hermes`, t => {
     const bundle = join(scratch, `${platform}.js`);
     run(
       process.execPath,
@@ -95,12 +96,15 @@ for (const platform of ['ios', 'android']) {
     const sources = JSON.parse(readFileSync(`${bundle}.map`)).sources.map(
       path => relative(inProject(), path),
     );
-    assert.ok(sources.includes('src/native/pdf.js'));
+    assert.ok(sources.includes('src/native/files.js'));
     assert.deepEqual(
       sources.filter(path => NOT_FOR_PHONES.test(path)),
       [],
     );
 
+    assert.ok(
+      startBundle(readFileSync(bundle, 'utf8'), bundle).includes('main'),
+    );
     run(
       ...HERMESC,
       '-w',

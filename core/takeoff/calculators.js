@@ -26,8 +26,8 @@ const inBags = (name, kind, answer, sumOf) => ({
   qtyOf: ({bags}) => bags,
   amountOf: ({kg}) => `${n(kg)} kg`,
   describe: ({bagKg}) => `${name}, ${n(bagKg)} kg`,
-  working: (figures, {kg, bags}) =>
-    `${formatArea(figures.areaM2)} × ${sumOf(figures)} = ${n(kg)} kg, so ${formatCount(bags, 'bag')} of ${n(figures.bagKg)} kg`,
+  working: (figures, {kg}) =>
+    `${formatArea(figures.areaM2)} × ${sumOf(figures)} = ${n(kg)} kg`,
 });
 
 /** `kind` is the saved material that fills it in, and `measure` the figure that an area gives it. */
@@ -53,8 +53,8 @@ export const CALCULATORS = {
     qtyOf: ({boxes}) => boxes,
     amountOf: ({tiles}) => formatCount(tiles, 'tile'),
     describe: figures => `Tiles, ${tileSizeText(figures)}`,
-    working: (figures, {tiles, boxes}) =>
-      `${formatArea(figures.areaM2)} ÷ (${n(figures.tileWidthMm + figures.jointMm)} × ${n(figures.tileHeightMm + figures.jointMm)} mm) + ${n(figures.wastePercent)} % = ${formatCount(tiles, 'tile')}, so ${formatCount(boxes, 'box')} of ${figures.tilesPerBox}`,
+    working: (figures, {tiles}) =>
+      `${formatArea(figures.areaM2)} ÷ (${n(figures.tileWidthMm + figures.jointMm)} × ${n(figures.tileHeightMm + figures.jointMm)} mm) + ${n(figures.wastePercent)} % = ${formatCount(tiles, 'tile')}`,
   },
   adhesive: inBags(
     'Adhesive',

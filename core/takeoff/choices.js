@@ -3,7 +3,7 @@ import * as z from 'zod';
 import {recordIn} from '../records/books.js';
 import {choiceFields} from '../records/choiceFields.js';
 import {PATTERN_WASTE, USUAL} from './figures.js';
-import {productOfMaterial, productOfRate} from './products.js';
+import {MATERIAL_KINDS, productOfMaterial, productOfRate} from './products.js';
 
 const choicesSchema = z.object(choiceFields);
 
@@ -14,14 +14,20 @@ export const NO_CHOICES = choicesSchema.parse({});
 /** Just the choices, with their defaults, from a take-off or a combination. */
 export const choicesOf = record => choicesSchema.parse(record);
 
+const KIND_ORDER = ['labour', ...Object.keys(MATERIAL_KINDS)];
+
+const byKindThenName = (a, b) =>
+  KIND_ORDER.indexOf(a.kind) - KIND_ORDER.indexOf(b.kind) ||
+  (a.name.toLowerCase() < b.name.toLowerCase() ? -1 : 1);
+
 const isListed = record => !record.archived;
 
-/** Everything in Materials & Rates that can be chosen today, by name. */
+/** Everything in Materials & Rates that can be chosen today. */
 export const listedProductsOf = (materials, labourRates) =>
   [
     ...labourRates.filter(isListed).map(productOfRate),
     ...materials.filter(isListed).map(productOfMaterial),
-  ].sort((a, b) => (a.name.toLowerCase() < b.name.toLowerCase() ? -1 : 1));
+  ].sort(byKindThenName);
 
 /** Another tile keeps the joint and pattern, but its set-out starts afresh. */
 export const withTile = (choices, tile) => ({

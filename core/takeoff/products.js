@@ -43,20 +43,27 @@ export const MATERIAL_KINDS = {
 };
 
 export const productOfMaterial = material => {
-  const {id, kind, name, unit, unitPrice, cost} = material;
+  const {id, kind, name, unit, unitPrice, cost, isExample} = material;
   const {units, sizes} = MATERIAL_KINDS[kind];
   const known = Object.entries(sizes).map(([size, usual]) => [
     size,
     material[size] ?? usual,
   ]);
-  const plain = {id, kind: 'other', name, unit, unitPrice, cost};
+  const plain = {id, kind: 'other', name, unit, unitPrice, cost, isExample};
   // Fields merge one by one, so a tile can arrive without its size. It is still sold by its unit.
   return units.includes(unit) && known.every(([, value]) => value !== null)
     ? {...plain, kind, ...Object.fromEntries(known)}
     : plain;
 };
 
-export const productOfRate = ({id, name, basis, price, minimumCharge}) => ({
+export const productOfRate = ({
+  id,
+  name,
+  basis,
+  price,
+  minimumCharge,
+  isExample,
+}) => ({
   id,
   kind: 'labour',
   name,
@@ -64,6 +71,7 @@ export const productOfRate = ({id, name, basis, price, minimumCharge}) => ({
   unitPrice: price,
   cost: null,
   minimumCharge,
+  isExample,
 });
 
 /** The unit that a product's line shows. */

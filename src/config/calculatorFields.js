@@ -34,14 +34,7 @@ export const calculatorFields = ({currency, lengthUnit, savesArea}) => {
   const isSavedArea = ({calculator}) => savesArea && calculator === 'rectangle';
   const names = new Set(Object.keys(CALCULATORS).flatMap(figureNamesOf));
   return {
-    calculator: {
-      kind: 'chips',
-      label: 'Calculator',
-      options: Object.entries(CALCULATORS).map(([value, {name}]) => ({
-        value,
-        label: name,
-      })),
-    },
+    calculator: {kind: 'picked'},
     ...Object.fromEntries(
       [...names].map(name => [
         name,

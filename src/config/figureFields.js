@@ -15,7 +15,7 @@ const figure = (name, label, suffix, more) => ({
 const inMetres = {parse: text => parseLength(text, 'm')};
 
 export const figureFields = {
-  ...figure('areaM2', 'Area', 'm²'),
+  ...figure('areaM2', 'Area', 'm²', {isWide: true}),
   ...figure('lengthM', 'Length', 'm', inMetres),
   ...figure('widthM', 'Width', 'm', inMetres),
   ...figure('tileWidthMm', 'Tile width', 'mm'),

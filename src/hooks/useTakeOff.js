@@ -1,6 +1,6 @@
 // One zone's choices as they are made, priced live against the job's draft quote.
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useFieldValues, useFields, useLeaveGuard} from '~components/Common';
 import {
   checkTakeOff,
@@ -16,6 +16,7 @@ import {
   quoteToPriceIn,
   reapplied,
   reusableChoicesOf,
+  spareTilesIn,
   takeOffAt,
 } from '~core';
 import {newId} from '~utils/newId';
@@ -63,12 +64,19 @@ export const useTakeOff = ({zone, jobId, quoteId}) => {
   };
   const priced = isValid ? priceIn(books, fieldsOf(values)) : null;
 
+  // The drawing and its warning hold still while a figure is half typed.
+  const last = useRef(null);
+  last.current = priced ?? last.current;
+  const lastPriced = last.current;
+
   return {
     form,
     typed,
     priced,
+    lastPriced,
+    spare: lastPriced?.rows && spareTilesIn(lastPriced.rows),
     isQuoted: Boolean(
-      priced?.quote.lines.some(line =>
+      lastPriced?.quote.lines.some(line =>
         line.source?.takeOffIds.includes(start.id),
       ),
     ),

@@ -1,25 +1,21 @@
-// Figures two abreast. One with a hint takes the whole width, so that the hint stays short.
+// Figures two abreast. One that `isWide` or has a hint takes the whole width.
 import {Field, Row} from '~components/Common';
+
+const isWide = field => field.isWide || field.hint;
 
 const inPairs = (names, fields) =>
   names.reduce((rows, name) => {
     const last = rows[rows.length - 1];
     const fits =
-      last?.length === 1 && !fields[last[0]].hint && !fields[name].hint;
+      last?.length === 1 && !isWide(fields[last[0]]) && !isWide(fields[name]);
     return fits ? [...rows.slice(0, -1), [...last, name]] : [...rows, [name]];
   }, []);
 
-export const FieldPairs = ({form, names, onChange}) =>
+export const FieldPairs = ({form, names}) =>
   inPairs(names, form.fields).map(pair => (
     <Row key={pair.join()} top>
       {pair.map(name => (
-        <Field
-          key={name}
-          grow
-          form={form}
-          name={name}
-          onChange={() => onChange?.(name)}
-        />
+        <Field key={name} grow form={form} name={name} />
       ))}
     </Row>
   ));

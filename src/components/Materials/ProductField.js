@@ -34,7 +34,7 @@ export const ProductField = ({
     ...offered.map(product => ({
       value: product.id,
       label: product.name,
-      subtitle: productSummary(product, currency),
+      subtitle: `${product.isExample ? 'Example · ' : ''}${productSummary(product, currency)}`,
     })),
     extra && {value: extra.label, label: extra.label, subtitle: extra.subtitle},
   ].filter(Boolean);
@@ -52,6 +52,11 @@ export const ProductField = ({
     <>
       <ChoiceField
         {...field}
+        hint={
+          field.hint === undefined
+            ? value && productSummary(value, currency)
+            : field.hint
+        }
         placeholder={field.placeholder ?? none}
         options={options}
         value={value?.id}

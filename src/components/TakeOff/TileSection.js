@@ -4,15 +4,13 @@ import {Card, Field, Notice, Section} from '~components/Common';
 import {FieldPairs} from '~components/Materials/FieldPairs';
 import {ProductField} from '~components/Materials/ProductField';
 import {SetOutPreview} from '~components/SetOut';
-import {formatCount, spareTilesIn, wasteAfter} from '~core';
+import {formatCount, wasteAfter} from '~core';
 import {OwnTileSheet} from './OwnTileSheet';
 
 const isTile = product => product.kind === 'tile';
 
-export const TileSection = ({form, typed, zone, priced}) => {
+export const TileSection = ({form, typed, zone, takeOff, spare}) => {
   const [isTyping, setTyping] = useState(false);
-  const takeOff = priced?.takeOff;
-  const spare = priced?.rows && spareTilesIn(priced.rows);
 
   const layAs = pattern => {
     const wastePercent = wasteAfter(
@@ -45,11 +43,11 @@ export const TileSection = ({form, typed, zone, priced}) => {
         <Field form={form} name="pattern" onChange={layAs} />
         <FieldPairs
           form={form}
-          names={typed.tile ? ['jointMm', 'wastePercent'] : []}
+          names={typed.tile ? ['jointMm', 'wastePercent', 'spareBoxes'] : []}
         />
         <Field form={form} name="customerSupplies" />
       </Card>
-      {takeOff?.tiling && (
+      {typed.tile && takeOff?.tiling && (
         <SetOutPreview
           zone={zone}
           tiling={takeOff.tiling}
@@ -77,11 +75,7 @@ export const TileSection = ({form, typed, zone, priced}) => {
           ]}
         />
       )}
-      {typed.tile && (
-        <Card>
-          <Field form={form} name="spareBoxes" />
-        </Card>
-      )}
+
       {isTyping && (
         <OwnTileSheet
           tile={typed.tile}

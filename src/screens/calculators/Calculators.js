@@ -1,37 +1,29 @@
 // Area, tiles, adhesive, grout, leveller and trim, each answering as it is typed.
 import {useState} from 'react';
 import {AnswerStrip} from '~components/Calculators/AnswerStrip';
+import {CalculatorTabs} from '~components/Calculators/CalculatorTabs';
+import {FillFrom} from '~components/Calculators/FillFrom';
 import {JobSheet} from '~components/Calculators/JobSheet';
 import {
   ActionButton,
   Card,
-  ChoiceField,
+  Divider,
   Fields,
-  FilterChips,
-  Notice,
-  PickerField,
   Row,
   ScreenFrame,
 } from '~components/Common';
 import {FieldPairs} from '~components/Materials/FieldPairs';
-import {ProductField} from '~components/Materials/ProductField';
 import {figureNamesOf} from '~config/calculatorFields';
-import {zoneOption} from '~config/lineFields';
 import {useCalculator} from '~hooks/useCalculator';
-import Sigma from 'lucide-react-native/icons/sigma';
 
 export const Calculators = ({route: {params = {}}}) => {
   const sum = useCalculator(params);
-  const {form, calculator, spec, figures, answer, file, zones} = sum;
-  const [asking, setAsking] = useState(null);
+  const {form, calculator, spec, figures, answer, file, currency} = sum;
+  const [needsJob, setNeedsJob] = useState(false);
   const canSaveArea = file && calculator === 'rectangle';
   const isAreaFirst = canSaveArea && sum.isForArea;
-  const fillsItIn = product =>
-    spec.kind
-      ? product.kind === spec.kind
-      : product.kind === 'labour' && product.unit === 'm2';
   const add = form.submit(() =>
-    file ? sum.addTo(file.job.id) : setAsking({onPick: sum.addTo}),
+    file ? sum.addTo(file.job.id) : setNeedsJob(true),
   );
 
   return (
@@ -40,7 +32,7 @@ export const Calculators = ({route: {params = {}}}) => {
       subtitle={file?.job.title ?? 'Answers as you type'}
       footer={
         <>
-          <AnswerStrip {...{spec, figures, answer}} currency={sum.currency} />
+          <AnswerStrip {...{spec, figures, answer, currency}} />
           <Row gap="sm">
             {canSaveArea && (
               <ActionButton
@@ -59,51 +51,15 @@ export const Calculators = ({route: {params = {}}}) => {
           </Row>
         </>
       }>
-      <FilterChips
-        wrap
-        label="Calculator"
-        options={form.fields.calculator.options}
-        value={calculator}
-        onChange={sum.switchTo}
-      />
+      <CalculatorTabs value={calculator} onChange={sum.switchTo} />
       <Card>
+        <FillFrom sum={sum} mayChangeJob={!params.jobId} />
+        <Divider />
         <FieldPairs form={form} names={figureNamesOf(calculator)} />
         <Fields form={form} names={['name', 'surface']} />
       </Card>
-      {answer && <Notice icon={Sigma} text={spec.working(figures, answer)} />}
-      <Card>
-        {!params.jobId && (
-          <PickerField
-            label="Job"
-            placeholder="None"
-            text={file?.job.title}
-            onPress={() => setAsking({onPick: sum.setJobId})}
-          />
-        )}
-        {spec.measure && zones.length > 0 && (
-          <ChoiceField
-            label="Measured area"
-            placeholder="None"
-            options={zones.map(zoneOption)}
-            value={sum.zone?.key}
-            onChange={sum.pickZone}
-          />
-        )}
-        <ProductField
-          label={spec.kind ? `Saved ${spec.kind}` : 'Saved rate'}
-          none="None"
-          accepts={fillsItIn}
-          adds={spec.kind ?? 'labour'}
-          value={sum.product}
-          onChange={sum.pickProduct}
-        />
-      </Card>
-      {asking && (
-        <JobSheet
-          value={file?.job.id}
-          onChange={asking.onPick}
-          onClose={() => setAsking(null)}
-        />
+      {needsJob && (
+        <JobSheet onChange={sum.addTo} onClose={() => setNeedsJob(false)} />
       )}
     </ScreenFrame>
   );

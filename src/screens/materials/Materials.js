@@ -13,9 +13,10 @@ import {
 import {MaterialSheet} from '~components/Materials/MaterialSheet';
 import {ProductRow} from '~components/Materials/ProductRow';
 import {RateSheet} from '~components/Materials/RateSheet';
+import {StarterOffer} from '~components/Materials/StarterOffer';
 import {useAccount} from '~hooks/useAccount';
 import {useBusiness, useRecords} from '~hooks/useBooks';
-import {usePriceList} from '~hooks/usePriceList';
+
 import {useProducts} from '~hooks/useProducts';
 
 const SHELVES = {
@@ -29,7 +30,7 @@ const typeOf = product =>
 export const Materials = () => {
   const {isOwner} = useAccount();
   const {currency} = useBusiness();
-  const {addExamples} = usePriceList();
+
   const products = useProducts();
   const [type, setType] = useState('material');
   const [query, setQuery] = useState('');
@@ -70,15 +71,11 @@ export const Materials = () => {
       action={add && {...add, kind: 'second', label: `Add your first ${noun}`}}
     />
   );
-  const advice = !isOwner ? (
+  const advice = isOwner ? (
+    products.length === 0 && <StarterOffer />
+  ) : (
     <Notice text="You can use these in quotes. Only the owner can change them." />
-  ) : products.length === 0 ? (
-    <Notice
-      title="Start from examples?"
-      text="Tiles, adhesive, grout and labour at typical UK prices, each marked as an example until you edit it."
-      actions={[{label: 'Add the starter list', onPress: addExamples}]}
-    />
-  ) : null;
+  );
 
   return (
     <ScreenFrame
@@ -105,12 +102,12 @@ export const Materials = () => {
       />
       <RecordList
         items={shown}
-        header={advice}
+        header={advice || undefined}
         empty={empty}
         renderRow={({product, record}) => (
           <ProductRow
             {...{product, currency}}
-            isExample={record.isExample}
+
             onPress={isOwner ? () => setEditing({record}) : undefined}
           />
         )}

@@ -7,6 +7,7 @@ import {
   ScreenFrame,
   Words,
 } from '~components/Common';
+import {StarterOffer} from '~components/Materials/StarterOffer';
 import {Combinations, SaveCombination} from '~components/TakeOff/Combinations';
 import {SuppliesSection} from '~components/TakeOff/SuppliesSection';
 import {TakeOffRows} from '~components/TakeOff/TakeOffRows';
@@ -18,12 +19,13 @@ import {useTakeOff} from '~hooks/useTakeOff';
 
 const PriceZone = ({zone, jobId, quoteId}) => {
   const {currency, vatRate} = useBusiness();
-  const {form, typed, priced, isQuoted, apply, save} = useTakeOff({
-    zone,
-    jobId,
-    quoteId,
-  });
-  const revises = priced?.quote.revises;
+  const {form, typed, priced, lastPriced, spare, isQuoted, apply, save} =
+    useTakeOff({
+      zone,
+      jobId,
+      quoteId,
+    });
+  const revises = lastPriced?.quote.revises;
 
   return (
     <ScreenFrame
@@ -31,6 +33,11 @@ const PriceZone = ({zone, jobId, quoteId}) => {
       subtitle={`${zone.label} · ${formatArea(zone.areaM2)}`}
       footer={
         <>
+          {spare?.isShort && (
+            <Words variant="small" tone="warning">
+              Too few spare tiles: see under the drawing.
+            </Words>
+          )}
           <Row spread role="status">
             <Words tone="muted">
               {vatRate > 0 ? 'Quote before VAT' : 'Quote total'}
@@ -52,8 +59,12 @@ const PriceZone = ({zone, jobId, quoteId}) => {
           text={`${revises} has been sent, so this starts a revision of it.`}
         />
       )}
+      <StarterOffer />
       <Combinations onApply={apply} />
-      <TileSection {...{form, typed, zone, priced}} />
+      <TileSection
+        takeOff={lastPriced?.takeOff}
+        {...{form, typed, zone, spare}}
+      />
       <WorkSection {...{form, typed, currency}} />
       <SuppliesSection {...{form, zone}} />
       {priced?.rows?.length > 0 && (

@@ -1,0 +1,55 @@
+// The six calculators, three abreast.
+import {StyleSheet} from 'react-native';
+import {Glyph, Row, Tappable, Words, usePalette} from '~components/Common';
+import {KIND_ICONS} from '~config/kindIcons';
+import {CALCULATORS} from '~core';
+import {radius, sizes, space} from '~theme';
+
+export const CalculatorTabs = ({value, onChange}) => {
+  const palette = usePalette();
+  return (
+    <Row wrap gap="sm" role="radiogroup" aria-label="Calculator">
+      {Object.entries(CALCULATORS).map(
+        ([calculator, {name, kind = 'area'}]) => {
+          const isCurrent = calculator === value;
+          const tone = isCurrent ? 'onSelected' : 'text';
+          const colours = {
+            backgroundColor: isCurrent ? palette.selected : palette.card,
+            borderColor: isCurrent ? palette.selected : palette.border,
+          };
+          return (
+            <Tappable
+              key={calculator}
+              role="radio"
+              label={name}
+              aria-checked={isCurrent}
+              onPress={() => onChange(calculator)}
+              style={[styles.tab, colours]}>
+              <Glyph
+                icon={KIND_ICONS[kind]}
+                tone={tone}
+                size={sizes.smallIcon}
+              />
+              <Words variant="label" tone={tone}>
+                {name}
+              </Words>
+            </Tappable>
+          );
+        },
+      )}
+    </Row>
+  );
+};
+
+const styles = StyleSheet.create({
+  tab: {
+    flexGrow: 1,
+    flexBasis: '30%',
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingTop: space.sm,
+    paddingBottom: space.xs,
+    borderRadius: radius.control,
+    borderWidth: 1,
+  },
+});

@@ -66,7 +66,7 @@ journey(
       .getByText(/Page 1 of/)
       .waitFor();
     const {fileName, text, bytes} = await phone.shared(() =>
-      phone.tap('Share PDF'),
+      phone.tap('Share draft PDF'),
     );
     assert.equal(fileName, 'Draft quote Fern Tiling.pdf');
     assert.match(text, /Total +£2,286\.62/);
@@ -104,7 +104,7 @@ journey(
     await preview.getByText('17.20 m² × £45.00').waitFor();
     assert.equal(await shapeOfLogo(preview), 1);
 
-    await phone.tap('Share PDF');
+    await phone.tap('Share draft PDF');
     assert.match(await phone.printed(), /£2,286\.62[^]*Page 1 of/);
     assert.equal(
       await shapeOfLogo(phone.page.frameLocator('iframe.printing')),

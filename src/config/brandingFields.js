@@ -14,15 +14,17 @@ const rules = RECORD_TYPES.business.fields;
 const optionsOf = table =>
   Object.entries(table).map(([value, {label}]) => ({value, label}));
 
-const prose = (name, label, hint) => ({
+const prose = (name, label, hint, rows = 4) => ({
   label,
   kind: 'multiline',
   schema: rules[name],
+  // A phone grows a field with its text, up to `rows`; a browser keeps to them.
+  input: {rows},
   hint,
 });
 
 const message = (type, label, hint) => ({
-  ...prose(`${type}Message`, label, hint),
+  ...prose(`${type}Message`, label, hint, 9),
   placeholder: DEFAULT_MESSAGES[type],
   parse: value => ({value, problem: templateProblem(value)}),
 });
@@ -37,7 +39,7 @@ export const brandingFields = {
     label: 'Colour code',
     parse: parseColour,
     input: {autoCapitalize: 'characters', autoCorrect: false},
-    hint: 'Any colour works: text is shaded to stay readable.',
+    hint: 'Any colour will print readably.',
   },
   logoKey: businessFields.logoKey,
   logoOnColour: {
@@ -55,7 +57,7 @@ export const brandingFields = {
   address: businessFields.address,
   paper: {label: 'Paper', kind: 'segments', options: optionsOf(PAPERS)},
   intro: prose('intro', 'Introduction', 'Opens every quote.'),
-  terms: prose('terms', 'Terms', 'Printed on every quote.'),
+  terms: prose('terms', 'Terms', 'Printed on every quote.', 10),
   signOff: prose('signOff', 'Sign-off', 'Ends quotes and invoices.'),
   quoteMessage: message(
     'quote',

@@ -85,7 +85,7 @@ const block = (head, paper) => {
 
 export const banner = {
   label: 'Banner',
-  summary: 'A bold block of your colour, with the price at the top.',
+  summary: 'Bold colour, with the price on top.',
   faces: ['regular', 'strong'],
   margins: {left: MARGIN, right: MARGIN},
   subject: 'subject',

@@ -26,7 +26,7 @@ const letterhead = head =>
 
 export const classic = {
   label: 'Classic',
-  summary: 'A centred letterhead and fine rules. Light on ink.',
+  summary: 'Centred, finely ruled, light on ink.',
   faces: ['regular', 'strong', 'serif'],
   margins: {left: MARGIN, right: MARGIN},
   subject: 'serifSubject',

@@ -54,6 +54,12 @@ export const factList = facts =>
     {width: 226},
   );
 
+export const factCells = facts =>
+  facts.map(({label, value}) => labelled(label, [text('body', value)]));
+
+/** The same for a phone, two to a row. */
+export const factGrid = facts => row(factCells(facts), {gap: 12, wrapAt: 140});
+
 /** The largest of `styles` that keeps `value` on one line. */
 export const fitted = (styles, value, width, options) =>
   text(

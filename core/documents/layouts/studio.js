@@ -1,7 +1,14 @@
 // Studio: the firm and the dates in a tinted side column, the job beside it.
-import {blank, row, stack, text} from '../page/boxes.js';
+import {blank, stack, text} from '../page/boxes.js';
 import {setBox} from '../page/paged.js';
-import {fitted, labelled, logoOf, monogramOf} from './parts.js';
+import {
+  factCells,
+  factGrid,
+  fitted,
+  labelled,
+  logoOf,
+  monogramOf,
+} from './parts.js';
 
 const EDGE = 26;
 const RAIL = 196;
@@ -23,9 +30,6 @@ const identity = (head, isFirst) =>
     {gap: 8},
   );
 
-const factsOf = head =>
-  head.facts.map(({label, value}) => labelled(label, [text('body', value)]));
-
 const headlineOf = ({headline}) =>
   headline &&
   labelled(
@@ -42,7 +46,7 @@ const titleOf = head =>
 
 export const studio = {
   label: 'Studio',
-  summary: 'Your details in a tinted side column, like an architect’s.',
+  summary: 'Your details in a tinted side column.',
   faces: ['regular', 'strong'],
   margins: MARGINS,
   showsFacts: true,
@@ -63,11 +67,7 @@ export const studio = {
       : stack(
           [
             stack(
-              [
-                identity(head, true),
-                row(factsOf(head), {gap: 12, wrapAt: 130}),
-                headlineOf(head),
-              ],
+              [identity(head, true), factGrid(head.facts), headlineOf(head)],
               {gap: 16, fill: 'tint', radius: 12, pad: [20, 20, 20, 20]},
             ),
             stack([titleOf(head)], {pad: [0, 8, 0, 8]}),
@@ -81,7 +81,7 @@ export const studio = {
     const top = identity(head, isFirst);
     const bottom = stack(
       isFirst
-        ? [...factsOf(head), headlineOf(head)]
+        ? [...factCells(head.facts), headlineOf(head)]
         : [text('label', head.reference, {ink: 'accent'})],
       {gap: 10},
     );

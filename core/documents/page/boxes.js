@@ -5,7 +5,7 @@
 // or under [thickness, colour] for a rule. Colours are names in the palette.
 import {markup} from '../markup.js';
 
-/** Also takes ink, align, tag, link and figures (to line up digits). Empty text makes no box. */
+/** Also takes ink, align, tag, link, figures (to line up digits) and measure (the longest line). Empty text makes no box. */
 export const text = (style, value, options) =>
   value ? {kind: 'text', style, value: String(value), ...options} : null;
 

@@ -7,9 +7,12 @@ const sum = numbers => numbers.reduce((total, number) => total + number, 0);
 
 const gapsIn = ({children, gap = 0}) => gap * Math.max(children.length - 1, 0);
 
+export const linesIn = ({lines, style, value, measure = Infinity}, width) =>
+  lines ?? breakLines(style, value, Math.min(width, measure));
+
 const CONTENTS = {
   text: (box, width) => {
-    const lines = box.lines ?? breakLines(box.style, box.value, width);
+    const lines = linesIn(box, width);
     return {
       content: lines.join('\n'),
       height: lines.length * TYPE[box.style].leading,

@@ -4,12 +4,11 @@
 //   clings  it stays on the same page as the block before it
 //   carry   boxes to repeat above it if it starts a page, such as table headings
 //   splits  its text may run on to the next page
-import {breakLines} from '../type/measure.js';
-import {setBox} from './paged.js';
+import {linesIn, setBox} from './paged.js';
 
 /** A block per line, never leaving a paragraph's first or last line alone. */
 const linesOf = (block, width) => {
-  const lines = breakLines(block.box.style, block.box.value, width);
+  const lines = linesIn(block.box, width);
   return lines.map((line, at) => ({
     box: {...block.box, lines: [line]},
     space: at === 0 ? block.space : 0,

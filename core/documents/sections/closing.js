@@ -1,6 +1,7 @@
 // How a document ends: how to pay, the place to sign, the link and the sign-off.
 import {encode} from 'uqr';
 
+import {acceptanceInWords} from '../../workflow/quotes/acceptance.js';
 import {inOneLine} from '../layouts/parts.js';
 import {markup} from '../markup.js';
 import {blank, figure, row, stack, text} from '../page/boxes.js';
@@ -66,17 +67,13 @@ export const linkBlocks = (printable, setting) =>
     : [];
 
 export const signingBlocks = ({document}, {layout}) => {
-  const terms = document.terms?.trim() ? ' and its terms' : '';
   const extras = document.lines.some(line => line.optional)
     ? [{box: writingLines(['Optional extras I would like']), keep: true}]
     : [];
   return [
     headingBlock(layout, 'To go ahead'),
     {
-      box: text(
-        'body',
-        `I accept this quote${terms}, and ask ${tidyLines(document.business.name, 1)} to carry out the work.`,
-      ),
+      box: text('body', tidyLines(acceptanceInWords(document), 1)),
       space: 6,
       keep: true,
     },

@@ -1,6 +1,6 @@
 // A table of lines. On paper its columns are as wide as their widest figure; on
 // a phone the quantity and price go under the description.
-import {formatMoney, formatQuantity, formatUnit} from '../../money/index.js';
+import {formatCount, formatMoney} from '../../money/index.js';
 import {row, stack, text} from '../page/boxes.js';
 import {breakLines, textWidth, tidyLines} from '../type/measure.js';
 
@@ -10,7 +10,7 @@ const WIDEST_QUANTITY = 96;
 const MOST_LINES_IN_A_ROW = 20;
 
 const figuresOf = (line, {currency, vatRate}) => ({
-  qty: `${formatQuantity(line.qty, line.unit)} ${formatUnit(line.unit ?? '', line.qty)}`.trim(),
+  qty: formatCount(line.qty, line.unit),
   // The customer buys these, so only the quantity matters.
   ...(!(line.customerSupplies && line.unitPrice === 0) && {
     price: formatMoney(line.unitPrice, currency),

@@ -4,6 +4,9 @@ import {paragraphsOf} from '../type/measure.js';
 
 export const SECTION_SPACE = 22;
 
+// About 95 characters: any longer, and the eye loses its place.
+const MEASURE = 560;
+
 export const headingBlock = (layout, title) => ({
   box: layout.heading(title),
   space: SECTION_SPACE,
@@ -17,7 +20,7 @@ export const proseBlocks = (style, prose, firstSpace) => {
     const space = paragraphs[at - 1] ? 2 : 8;
     return paragraph
       ? {
-          box: text(style, paragraph),
+          box: text(style, paragraph, {measure: MEASURE}),
           space: at === 0 ? firstSpace : space,
           splits: true,
         }

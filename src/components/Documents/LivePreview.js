@@ -1,33 +1,29 @@
 // The top of an example quote, which opens to show all of it.
-import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {ActionButton, Card, Sheet} from '~components/Common';
 import {HtmlView} from '~native/HtmlView';
 
-export const LivePreview = ({html}) => {
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <>
-      <Card rows>
-        <View style={styles.window}>
-          <HtmlView html={html} accessibilityLabel="Preview of your branding" />
-        </View>
-        <ActionButton
-          kind="quiet"
-          label="See the whole example"
-          onPress={() => setIsOpen(true)}
-        />
-      </Card>
-      <Sheet
-        visible={isOpen}
-        title="Example quote"
-        scroll={false}
-        onClose={() => setIsOpen(false)}>
-        <HtmlView html={html} accessibilityLabel="Example quote" />
-      </Sheet>
-    </>
-  );
-};
+export const LivePreview = ({html, isOpen, setIsOpen}) => (
+  <>
+    <Card rows>
+      <View style={styles.window}>
+        <HtmlView html={html} accessibilityLabel="Preview of your branding" />
+      </View>
+      <ActionButton
+        kind="quiet"
+        label="See the whole example"
+        onPress={() => setIsOpen(true)}
+      />
+    </Card>
+    <Sheet
+      visible={isOpen}
+      title="Example quote"
+      scroll={false}
+      onClose={() => setIsOpen(false)}>
+      <HtmlView html={html} accessibilityLabel="Example quote" />
+    </Sheet>
+  </>
+);
 
 const styles = StyleSheet.create({
   // A drag across it scrolls the form, and not the document.

@@ -1,4 +1,6 @@
 // How the business's quotes and invoices look and read.
+import Eye from 'lucide-react-native/icons/eye';
+import {useState} from 'react';
 import {OwnerOnly} from '~components/account/OwnerOnly';
 import {
   ActionButton,
@@ -16,12 +18,14 @@ import {useBranding} from '~hooks/useBranding';
 
 const BrandingForm = () => {
   const {form, layout, html, suggest, save} = useBranding();
+  const [isOpen, setIsOpen] = useState(false);
   return (
     <ScreenFrame
       title="Branding"
       subtitle="What your customers see"
+      tools={[{icon: Eye, label: 'Preview', onPress: () => setIsOpen(true)}]}
       footer={<ActionButton label="Save" onPress={save} />}>
-      <LivePreview html={html} />
+      <LivePreview {...{html, isOpen, setIsOpen}} />
       <Card>
         <Field
           form={form}

@@ -1,4 +1,5 @@
 // A quote, an invoice or a shorter paper, exactly as the customer will get it.
+import FileDown from 'lucide-react-native/icons/file-down';
 import Share from 'lucide-react-native/icons/share';
 import {StyleSheet} from 'react-native';
 import {
@@ -9,7 +10,10 @@ import {
   Segments,
   Stack,
 } from '~components/Common';
+import {SendButton, SendNotices, SendSheet} from '~components/Sending';
+import {RECORD_TYPES} from '~core';
 import {useDocumentPreview} from '~hooks/useDocumentPreview';
+import {useSendFlow} from '~hooks/useSendFlow';
 import {HtmlView} from '~native/HtmlView';
 import {space} from '~theme';
 
@@ -20,41 +24,55 @@ const MEDIA = [
 
 export const DocumentPreview = ({route}) => {
   const {type, id} = route.params;
-  const {
-    printable,
-    reference,
-    medium,
-    setMedium,
-    sharePdf,
-    html,
-    isLogoMissing,
-  } = useDocumentPreview(type, id);
+  const preview = useDocumentPreview(type, id);
+  const flow = useSendFlow(type, id);
+  const {printable, reference, sharePdf} = preview;
   if (!printable) {
     return <MissingRecord what="document" />;
   }
+  const isSendable = RECORD_TYPES[type].isDraft;
+  const isDraft = isSendable && printable.number === null;
+
   return (
     <ScreenFrame
       title={reference}
       subtitle={printable.document.customer.name}
       scroll={false}
+      tools={[
+        isDraft && {
+          icon: FileDown,
+          label: 'Share draft PDF',
+          onPress: sharePdf,
+        },
+      ]}
       footer={
-        <ActionButton icon={Share} label="Share PDF" onPress={sharePdf} />
+        isDraft ? (
+          <SendButton flow={flow} />
+        ) : (
+          <ActionButton
+            icon={Share}
+            label="Share PDF"
+            onPress={isSendable ? flow.shareAgain : sharePdf}
+          />
+        )
       }>
       <Stack gap="sm" style={styles.controls}>
         <Segments
           label="Show as"
           options={MEDIA}
-          value={medium}
-          onChange={setMedium}
+          value={preview.medium}
+          onChange={preview.setMedium}
         />
-        {isLogoMissing && (
+        {isSendable && <SendNotices flow={flow} isSettled />}
+        {preview.isLogoMissing && (
           <Notice
             tone="warning"
             text="Your logo has not reached this device yet, so a PDF made now goes without it."
           />
         )}
       </Stack>
-      <HtmlView html={html} accessibilityLabel={reference} />
+      <HtmlView html={preview.html} accessibilityLabel={reference} />
+      <SendSheet flow={flow} />
     </ScreenFrame>
   );
 };

@@ -9,3 +9,5 @@ export * from './mergeLines.js';
 export * from './recoveryOrder.js';
 export {contentsOfJob, contextOf, parentOf} from './relations.js';
 export {RECORD_TYPES} from './types/index.js';
+export * from './signInLink.js';
+export * from './describeChange.js';

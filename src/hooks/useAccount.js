@@ -1,7 +1,12 @@
 import {useMemo} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {businessIn} from '~core';
-import {enterSample, enterThrough, leaveAccount} from '~redux/accountFlows';
+import {
+  enterSample,
+  enterThrough,
+  leaveAccount,
+  setPassword,
+} from '~redux/accountFlows';
 
 const phaseOf = ({account, workspace}) => {
   if (account.isStarting) {
@@ -9,6 +14,9 @@ const phaseOf = ({account, workspace}) => {
   }
   if (!account.current) {
     return 'signedOut';
+  }
+  if (account.current.needsPassword) {
+    return 'noPassword';
   }
   const business = businessIn(workspace.books);
   if (!workspace.isWhole || !business) {
@@ -18,8 +26,8 @@ const phaseOf = ({account, workspace}) => {
 };
 
 /**
- * `phase` is starting, signedOut, firstSync, setup or ready. `reason` says why
- * the user was signed out. `signUp` and `signIn` give `{problem, field}` or `{}`.
+ * `phase` is starting, signedOut, noPassword, firstSync, setup or ready. `reason`
+ * says why the user was signed out. A refused action gives `{problem, field}`.
  */
 export const useAccount = () => {
   const dispatch = useDispatch();
@@ -31,6 +39,10 @@ export const useAccount = () => {
         dispatch(enterThrough('/auth/signup', {email, password})),
       signIn: ({email, password}) =>
         dispatch(enterThrough('/auth/login', {email, password})),
+      signInByLink: token =>
+        dispatch(enterThrough('/auth/magic-link/verify', {token})),
+      joinTeam: code => dispatch(enterThrough('/members/accept', {code})),
+      setPassword: passwords => dispatch(setPassword(passwords)),
       openSample: () => dispatch(enterSample()),
       signOut: () => dispatch(leaveAccount()),
     }),

@@ -1,7 +1,8 @@
 // Gives the app its store, and opens the account that was last signed in.
 import {useEffect, useState} from 'react';
 import {Provider} from 'react-redux';
-import {closeWorkspace, startApp} from '~redux/accountFlows';
+import {startApp} from '~redux/accountFlows';
+import {closeWorkspace} from '~redux/openAccount';
 import {createAppStore} from '~redux/store';
 
 export const BooksProvider = ({children}) => {

@@ -137,6 +137,12 @@ export const openWorkspace = async ({
     },
     commit: edits => replica.commit(edits).then(syncSoon),
     dismissRefusal: replica.dismissRefusal,
+    discardUnsent: async () => {
+      await replica.discardQueue();
+      for (const key of Object.keys(pictures.uploads())) {
+        await pictures.forget(key);
+      }
+    },
     keep: (key, value) =>
       value === undefined
         ? store.remove([`kept/${key}`])

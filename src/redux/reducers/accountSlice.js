@@ -5,6 +5,7 @@ const slice = createSlice({
   name: 'account',
   initialState: {isStarting: true, current: null, reason: null},
   reducers: {
+    opening: () => ({isStarting: true, current: null, reason: null}),
     entered: (_, {payload: current}) => ({
       isStarting: false,
       current,
@@ -19,5 +20,5 @@ const slice = createSlice({
   },
 });
 
-export const {entered, left} = slice.actions;
+export const {opening, entered, left} = slice.actions;
 export const account = slice.reducer;

@@ -1,4 +1,5 @@
 import {configureStore} from '@reduxjs/toolkit';
+import {createTurns} from '~services/sync/inTurn';
 import {account} from '../reducers/accountSlice';
 import {kept} from '../reducers/keptSlice';
 import {preferences} from '../reducers/preferencesSlice';
@@ -10,7 +11,7 @@ export const createAppStore = () =>
     reducer: {account, kept, preferences, workspace},
     middleware: standard =>
       standard({
-        thunk: {extraArgument: {workspace: null}},
+        thunk: {extraArgument: {workspace: null, inTurn: createTurns()}},
         // Both would walk every record of the books on every action.
         immutableCheck: false,
         serializableCheck: false,

@@ -1,4 +1,5 @@
 // Every screen above the tabs. A feature adds its list here.
+import {accessScreens} from './access';
 import {customerScreens} from './customers';
 import {documentScreens} from './documents';
 import {jobScreens} from './jobs';
@@ -7,6 +8,7 @@ import {quoteScreens} from './quotes';
 import {settingsScreens} from './settings';
 
 export const featureScreens = {
+  ...accessScreens,
   ...customerScreens,
   ...documentScreens,
   ...jobScreens,

@@ -137,6 +137,14 @@ export const openReplica = async ({store, role, newId, now, onChange}) => {
         return {refused, revised};
       }),
 
+    discardQueue: () =>
+      inTurn(async () => {
+        await saved.dropEntries(queue, []);
+        queue = [];
+        books = confirmed;
+        onChange();
+      }),
+
     dismissRefusal: id =>
       inTurn(async () => {
         await saved.dropRefusal(id);

@@ -1,0 +1,47 @@
+// On first run: join the business that invited this account, in place of setting one up.
+import Users from 'lucide-react-native/icons/users';
+import {useState} from 'react';
+import {
+  ActionButton,
+  Fields,
+  Sheet,
+  useFields,
+  Words,
+} from '~components/Common';
+import {joinFields} from '~config/accessFields';
+import {useAccount} from '~hooks/useAccount';
+import {showRefusal} from '~hooks/useServer';
+
+const JoinSheet = ({onClose}) => {
+  const {account, joinTeam} = useAccount();
+  const form = useFields(joinFields);
+  const join = form.submit(async ({code}) =>
+    showRefusal(form, await joinTeam(code)),
+  );
+  return (
+    <Sheet
+      title="Join a team"
+      onClose={onClose}
+      footer={<ActionButton label="Join" onPress={join} />}>
+      <Words tone="muted">
+        Enter the code that was made for {account?.email}.
+      </Words>
+      <Fields form={form} />
+    </Sheet>
+  );
+};
+
+export const JoinTeam = () => {
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <ActionButton
+        kind="second"
+        icon={Users}
+        label="I have an invite"
+        onPress={() => setOpen(true)}
+      />
+      {isOpen && <JoinSheet onClose={() => setOpen(false)} />}
+    </>
+  );
+};

@@ -1,0 +1,22 @@
+// Stands on Home for as long as a refused change waits to be read.
+import {useNavigation} from '@react-navigation/native';
+import {Notice} from '~components/Common';
+import {useRefusals} from '~hooks/useUnsynced';
+import {countOf} from '~utils/countOf';
+
+export const RefusalNotice = () => {
+  const {length} = useRefusals();
+  const navigation = useNavigation();
+  return length === 0 ? null : (
+    <Notice
+      tone="warning"
+      text={`The server turned down ${countOf(length, 'change')}. What you typed is kept.`}
+      actions={[
+        {
+          label: 'See what happened',
+          onPress: () => navigation.navigate('SyncDetail'),
+        },
+      ]}
+    />
+  );
+};

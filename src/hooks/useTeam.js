@@ -1,0 +1,45 @@
+// The owner's team. Inviting and removing need the server; the list comes by sync.
+import {useConfirm} from '~components/Common';
+import {notify} from '~utils/notify';
+import {useRecords} from './useBooks';
+import {useServer} from './useServer';
+import {useWorkspace} from './useWorkspace';
+
+const questionAbout = ({invitedEmail, status}) =>
+  status === 'active'
+    ? {
+        title: `Remove ${invitedEmail}?`,
+        message:
+          'They lose access at once, and their phone clears your records. Work that they have not synced is lost.',
+        confirmLabel: 'Remove',
+      }
+    : {
+        title: `Withdraw the invite to ${invitedEmail}?`,
+        message: 'Their code will stop working.',
+        confirmLabel: 'Withdraw',
+      };
+
+export const useTeam = () => {
+  const ask = useServer();
+  const workspace = useWorkspace();
+  const confirm = useConfirm();
+  const askThenSync = async (...request) => {
+    const result = await ask(...request);
+    if (result.data) {
+      await workspace()?.sync();
+    }
+    return result;
+  };
+  return {
+    members: useRecords('member').filter(({role}) => role !== 'owner'),
+    invite: email => askThenSync('post', '/members/invite', {email}),
+    remove: async member => {
+      if (await confirm({...questionAbout(member), danger: true})) {
+        const {problem} = await askThenSync('delete', `/members/${member.id}`);
+        if (problem) {
+          notify(problem, {tone: 'error'});
+        }
+      }
+    },
+  };
+};

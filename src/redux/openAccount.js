@@ -1,0 +1,85 @@
+// Opening and closing an account on this device. Closing never touches its
+// unsent work; only the server's word that the account is gone clears it.
+import {gzipBody} from '~native/gzipBody';
+import {
+  eraseFromDevice,
+  folderOf,
+  remember,
+  storageOf,
+  tokensOf,
+} from '~services/deviceMemory';
+import {createApiClient} from '~services/sync/apiClient';
+import {createServerRemote} from '~services/sync/serverRemote';
+import {openWorkspace} from '~services/workspace';
+import {entered, left, opening} from './reducers/accountSlice';
+import {keptLoaded} from './reducers/keptSlice';
+import {emptied, published} from './reducers/workspaceSlice';
+import {announceRound} from './syncNews';
+
+const REASONS = {
+  401: 'Please sign in again. Anything not yet synced is safe on this device.',
+  410: 'This account no longer belongs to that business, so its records have been removed from this device.',
+};
+
+export const closeWorkspace = () => (dispatch, getState, open) => {
+  open.workspace?.close();
+  open.workspace = null;
+};
+
+/** Does nothing if another account has been opened meanwhile. */
+export const closeAccount =
+  (account, {reason, erase} = {}) =>
+  (dispatch, getState, open) =>
+    open.inTurn(async () => {
+      const {current} = getState().account;
+      if (current && folderOf(current) === folderOf(account)) {
+        dispatch(closeWorkspace());
+        // The screens go first, so that none of them renders on empty books.
+        dispatch(left(reason));
+        await remember('account', null);
+        await tokensOf(account).forget();
+        dispatch(emptied());
+      }
+      if (erase) {
+        await eraseFromDevice(account);
+      }
+    });
+
+const servicesOf = account => {
+  const {serverUrl} = account;
+  const api = createApiClient({serverUrl, tokens: tokensOf(account)});
+  const remote = createServerRemote(api, gzipBody);
+  return {storage: storageOf(account), api, remote};
+};
+
+/** `services` are `{storage, remote}`, for an account that has no server. */
+export const openAccount =
+  (account, services = servicesOf(account)) =>
+  (dispatch, getState, open) =>
+    open.inTurn(async () => {
+      dispatch(closeWorkspace());
+      dispatch(opening());
+      try {
+        open.workspace = await openWorkspace({
+          ...services,
+          folder: folderOf(account),
+          role: account.role,
+          onState: state => dispatch(published(state)),
+          onRound: announceRound,
+          onShutOut: status =>
+            dispatch(
+              closeAccount(account, {
+                reason: REASONS[status],
+                erase: status === 410,
+              }),
+            ),
+        });
+        await remember('account', account.isSample ? null : account);
+        dispatch(keptLoaded(open.workspace.kept));
+        dispatch(entered(account));
+        open.workspace.sync();
+      } catch (error) {
+        dispatch(closeWorkspace());
+        dispatch(left(error.message));
+      }
+    });

@@ -1,0 +1,45 @@
+// Sets a password: the first one after a mailed link, or a new one from Settings.
+import {
+  ActionButton,
+  Card,
+  Fields,
+  ScreenFrame,
+  useFields,
+  Words,
+} from '~components/Common';
+import {changePasswordFields, firstPasswordFields} from '~config/accessFields';
+import {useAccount} from '~hooks/useAccount';
+import {showRefusal} from '~hooks/useServer';
+import {useSignOut} from '~hooks/useSignOut';
+import {notify} from '~utils/notify';
+
+export const ChoosePassword = ({navigation}) => {
+  const {account, setPassword} = useAccount();
+  const signOut = useSignOut();
+  const isFirst = account?.needsPassword;
+  const form = useFields(isFirst ? firstPasswordFields : changePasswordFields);
+  const save = form.submit(async ({password, currentPassword}) => {
+    const passwords = {password, ...(currentPassword && {currentPassword})};
+    if (!showRefusal(form, await setPassword(passwords)) && !isFirst) {
+      notify('Your password is changed.', {tone: 'success'});
+      navigation.goBack();
+    }
+  });
+  return (
+    <ScreenFrame
+      title={isFirst ? 'Choose a password' : 'Change password'}
+      subtitle={account?.email}
+      footer={<ActionButton label="Save password" onPress={save} />}>
+      <Card>
+        <Fields form={form} />
+      </Card>
+      <Words variant="small" tone="muted">
+        Other devices will ask you to sign in again. They keep any work that has
+        not synced.
+      </Words>
+      {isFirst && (
+        <ActionButton kind="quiet" label="Sign out" onPress={signOut} />
+      )}
+    </ScreenFrame>
+  );
+};

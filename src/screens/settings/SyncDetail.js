@@ -1,0 +1,95 @@
+// What has not reached the server, and what it turned down.
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import {
+  ActionButton,
+  Card,
+  ListRow,
+  NothingYet,
+  Row,
+  ScreenFrame,
+  Section,
+  Words,
+} from '~components/Common';
+import {syncIconOf, syncWordsOf} from '~components/home/SyncMark';
+import {describeChange} from '~core';
+import {useUnsynced} from '~hooks/useUnsynced';
+import {copyText} from '~native/clipboard';
+import {notify} from '~utils/notify';
+
+const RefusedCard = ({refusal, onDismiss}) => {
+  const {title, typed} = describeChange(refusal.body);
+  const copy = async () => (await copyText(typed)) && notify('Copied.');
+  return (
+    <Card>
+      <Words variant="strong">{title}</Words>
+      <Words variant="small" tone="error">
+        {refusal.message}
+      </Words>
+      {typed ? <Words selectable>{typed}</Words> : null}
+      <Row>
+        {typed ? (
+          <ActionButton
+            kind="second"
+            compact
+            grow
+            label="Copy"
+            onPress={copy}
+          />
+        ) : null}
+        <ActionButton
+          kind="second"
+          compact
+          grow
+          label="Dismiss"
+          onPress={onDismiss}
+        />
+      </Row>
+    </Card>
+  );
+};
+
+export const SyncDetail = () => {
+  const {sync, refusals, dismiss, discard} = useUnsynced();
+  return (
+    <ScreenFrame
+      title="Sync"
+      subtitle="Work is saved on this device first"
+      footer={<ActionButton label="Sync now" onPress={sync.syncNow} />}>
+      <Card rows>
+        <ListRow
+          icon={syncIconOf(sync)}
+          tone={sync.state === 'offline' ? 'warning' : 'success'}
+          title={syncWordsOf(sync)}
+          subtitle={
+            sync.unsent > 0 && 'It syncs by itself when there is signal.'
+          }
+        />
+      </Card>
+      <Section title="Not accepted by the server">
+        {refusals.length === 0 && (
+          <Card>
+            <NothingYet
+              icon={CloudCheck}
+              title="Nothing was turned down"
+              text="If a change ever is, what you typed is kept here."
+            />
+          </Card>
+        )}
+        {refusals.map(refusal => (
+          <RefusedCard
+            key={refusal.body.id}
+            refusal={refusal}
+            onDismiss={() => dismiss(refusal)}
+          />
+        ))}
+      </Section>
+      {sync.unsent > 0 && (
+        <ActionButton
+          kind="danger"
+          label="Discard unsynced work"
+          onPress={discard}
+        />
+      )}
+    </ScreenFrame>
+  );
+};

@@ -9,9 +9,10 @@ export {
 export {fitLengths} from './fitting/fitLengths.js';
 export {formatLength, lengthFigure} from './formatLength.js';
 export {SKETCH_LIMITS} from './limits.js';
-export {measureArea, outlineProblem, roundArea} from './measureArea.js';
+export {measureArea, roundArea} from './measureArea.js';
 export {parseLength} from './parseLength.js';
+export {layOutPlan} from './plan/layOutPlan.js';
 export {boundsOf, rectanglePoints} from './polygons.js';
-export {layOutPlan, viewOfFace} from './plan/layOutPlan.js';
+export {exampleAreas, sketchArea} from './sketch/examples.js';
 export {areaM2Of, faceOf, facesOf} from './sketch/faces.js';
 export {zonesOf} from './sketch/zones.js';

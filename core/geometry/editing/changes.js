@@ -1,0 +1,74 @@
+// An edit takes a sketch and one of its measured faces, and gives `{sketch}`,
+// with a `note` where it dropped something typed, or `{problem}`.
+import {times} from '../vectors.js';
+
+const swap = (items, old, fields) =>
+  items.map(item => (item === old ? {...item, ...fields} : item));
+
+export const withFace = (sketch, face, fields) =>
+  face.floorEdge
+    ? {...sketch, walls: swap(sketch.walls, face.stored, fields)}
+    : {...sketch, faces: swap(sketch.faces, face.stored, fields)};
+
+export const changedById = (items, id, fields) =>
+  swap(
+    items,
+    items.find(item => item.id === id),
+    fields,
+  );
+
+export const withFeature = (sketch, face, id, fields) =>
+  withFace(sketch, face, {
+    features: changedById(face.stored.features, id, fields),
+  });
+
+export const featureOn = (face, id) =>
+  face.features.find(feature => feature.id === id);
+
+/** Stored corners, moved to where they truly are. */
+export const trueCorners = (corners, points) =>
+  corners.map((corner, i) => ({...corner, x: points[i].x, y: points[i].y}));
+
+// A new edge is tiled as the edge that it was split from was.
+const wallsFor = (walls, corners, splitFrom) => {
+  const parent = walls.find(wall => wall.edgeId === splitFrom?.id);
+  const ids = new Set(corners.map(corner => corner.id));
+  return [
+    ...walls.filter(wall => ids.has(wall.edgeId)),
+    ...(parent
+      ? splitFrom.into.map(edgeId => ({...parent, edgeId, features: []}))
+      : []),
+  ];
+};
+
+/**
+ * Makes these true corners the drawing. Whatever stands on the face stays where
+ * it is, and whatever hung on a corner that has gone goes with it.
+ */
+export const withCorners = (sketch, face, corners, more = {}) => {
+  const {diagonals = face.stored.diagonals, splitFrom} = more;
+  const isKept = id => corners.some(corner => corner.id === id);
+  const features = face.stored.features.map(feature => {
+    const {x, y} = featureOn(face, feature.id);
+    return {
+      ...feature,
+      x,
+      y,
+      holds: feature.holds.filter(hold => isKept(hold.edgeId)),
+      corners:
+        feature.corners?.map(corner => ({
+          ...corner,
+          ...times(corner, face.scale),
+        })) ?? null,
+    };
+  });
+  const walls =
+    face.stored === sketch.faces[0]
+      ? wallsFor(sketch.walls, corners, splitFrom)
+      : sketch.walls;
+  return withFace({...sketch, walls}, face, {
+    corners,
+    diagonals: diagonals.filter(({from, to}) => isKept(from) && isKept(to)),
+    features,
+  });
+};

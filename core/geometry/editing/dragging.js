@@ -1,0 +1,191 @@
+// Dragging a corner or a whole edge. A typed length holds: a drag that would
+// change one is refused, and says which.
+import {SKETCH_LIMITS} from '../limits.js';
+import {after, before} from '../polygons.js';
+import {drawnFeatureFields, newCorner} from '../sketch/blank.js';
+import {diagonalKey} from '../plan/dimensions.js';
+import {
+  distance,
+  dot,
+  meetingOf,
+  minus,
+  plus,
+  stepFrom,
+  times,
+} from '../vectors.js';
+import {featureOn, trueCorners, withCorners, withFeature} from './changes.js';
+import {isStraightOn, lineUp, lineUpAlong} from './tracing.js';
+
+const UNCHANGED_M = 1e-4;
+
+export const nextCornerId = corners =>
+  Math.max(...corners.map(corner => corner.id)) + 1;
+
+// The outline of a face, or of a feature that was drawn on it.
+const shapeOn = (sketch, face, featureId) => {
+  const feature = featureOn(face, featureId);
+  if (!feature) {
+    return {
+      corners: trueCorners(face.stored.corners, face.corners),
+      edges: face.edges,
+      spans: face.diagonals.map(span => ({
+        key: diagonalKey(face, span),
+        name: span.name,
+        ends: [face.corners[span.from], face.corners[span.to]],
+      })),
+      prefix: '',
+      others: [],
+      store: (corners, more) => withCorners(sketch, face, corners, more),
+    };
+  }
+  return {
+    corners: trueCorners(feature.corners, feature.points),
+    edges: feature.edges,
+    spans: [],
+    prefix: `${feature.id}:`,
+    others: face.corners,
+    store: corners => {
+      const drawn = drawnFeatureFields(corners, about =>
+        trueCorners(
+          corners,
+          about.map(point => times(point, 1 / face.scale)),
+        ),
+      );
+      const fields = {...drawn, ...face.toRough(drawn), turn: 0, holds: []};
+      return withFeature(sketch, face, feature.id, fields);
+    },
+  };
+};
+
+const heldBy = (shape, moved) => {
+  const now = new Map(moved.map(corner => [corner.id, corner]));
+  const edges = shape.corners.flatMap((corner, i) =>
+    corner.lengthM === null
+      ? []
+      : {
+          key: `${shape.prefix}edge:${corner.id}`,
+          name: shape.edges[i].name,
+          ends: [corner, after(shape.corners, i)],
+          moved: [
+            now.get(corner.id),
+            after(moved, moved.indexOf(now.get(corner.id))),
+          ],
+        },
+  );
+  const spans = shape.spans.map(span => ({
+    ...span,
+    moved: span.ends.map(end => now.get(end.id)),
+  }));
+  return [...edges, ...spans].filter(
+    span =>
+      Math.abs(distance(...span.ends) - distance(...span.moved)) > UNCHANGED_M,
+  );
+};
+
+// The first of these that keeps every typed length.
+const firstAllowed = (shape, tries, guides) => {
+  const allowed = tries.find(({corners}) => !heldBy(shape, corners).length);
+  if (allowed) {
+    return {sketch: shape.store(allowed.corners, allowed), guides};
+  }
+  const held = heldBy(shape, tries[0].corners);
+  const names = held.map(span => span.name).join(' and ');
+  return {
+    problem: `${names} ${held.length > 1 ? 'were typed, so they hold' : 'was typed, so it holds'}.`,
+    heldKeys: held.map(span => span.key),
+  };
+};
+
+// Moves edge `index` to pass through `point`; its ends slide along their
+// neighbours. Where a neighbour runs straight on, a step joins the two.
+const slideEdge = ({corners, edges}, index, point) => {
+  const {along, inward, from, id} = edges[index];
+  const push = dot(minus(point, from), inward);
+  const end = (index + 1) % corners.length;
+  const slid = (at, neighbour) =>
+    meetingOf(point, along, corners[at], neighbour.along);
+  const [start, finish] = [
+    slid(index, before(edges, index)),
+    slid(end, edges[end]),
+  ];
+  const firstId = nextCornerId(corners);
+  const into = [];
+  const stepAt = at => {
+    into.push(firstId + into.length);
+    return newCorner(into[into.length - 1], at);
+  };
+  const pushed = corner => stepFrom(corner, inward, push);
+  const canStep = corners.length + 2 <= SKETCH_LIMITS.corners;
+  const hasSteps = canStep && Math.abs(push) >= SKETCH_LIMITS.shortestEdgeM;
+  const moved = corners.flatMap((corner, i) => {
+    if (i === index) {
+      return [
+        ...(!start && hasSteps ? [stepAt(corner)] : []),
+        {...corner, ...(start ?? (hasSteps ? pushed(corner) : {}))},
+        ...(!finish && hasSteps ? [stepAt(pushed(corners[end]))] : []),
+      ];
+    }
+    return i === end && finish ? {...corner, ...finish} : corner;
+  });
+  return {corners: moved, splitFrom: {id, into}};
+};
+
+const apartFrom = (shape, index, ...offsets) => [
+  ...shape.corners.filter(
+    (_, i, {length}) => !offsets.some(o => (index + o + length) % length === i),
+  ),
+  ...shape.others,
+];
+
+/** `grip` is `{index, featureId}`; `shift` is how far the finger has gone. */
+export const dragEdge = (sketch, face, grip, shift, {reachM}) => {
+  const shape = shapeOn(sketch, face, grip.featureId);
+  const {from, inward} = shape.edges[grip.index];
+  const {point, guides} = lineUpAlong(
+    stepFrom(from, inward, dot(shift, inward)),
+    inward,
+    Math.abs(inward.x * inward.y) < 0.05
+      ? apartFrom(shape, grip.index, 0, 1)
+      : [],
+    reachM,
+  );
+  return firstAllowed(shape, [slideEdge(shape, grip.index, point)], guides);
+};
+
+/** With a snap, both of the corner's edges follow it and keep their angles. */
+export const dragCorner = (sketch, face, grip, shift, {snap, reachM}) => {
+  const {index} = grip;
+  const shape = shapeOn(sketch, face, grip.featureId);
+  const {corners, edges} = shape;
+  const runsStraightAt = i =>
+    isStraightOn(before(corners, i), corners[i], after(corners, i));
+  const previous = (index + corners.length - 1) % corners.length;
+  const keepsAngles =
+    snap > 0 &&
+    corners.length > 3 &&
+    ![previous, index, (index + 1) % corners.length].some(runsStraightAt);
+  const {point, guides} = lineUp(
+    plus(corners[index], shift),
+    apartFrom(shape, index, ...(keepsAngles ? [-1, 0, 1] : [0])),
+    reachM,
+  );
+  const withCornerAt = all =>
+    all.map((corner, i) => (i === index ? {...corner, ...point} : corner));
+  if (!keepsAngles) {
+    return firstAllowed(shape, [{corners: withCornerAt(corners)}], guides);
+  }
+  const slides = [previous, index].map(i => slideEdge(shape, i, point));
+  const follow = (i, edge, neighbour) => ({
+    ...corners[i],
+    ...meetingOf(point, edge.along, corners[i], neighbour.along),
+  });
+  const both = withCornerAt(corners).map((corner, i) => {
+    if (i === previous) {
+      return follow(i, edges[i], before(edges, i));
+    }
+    return i === (index + 1) % corners.length
+      ? follow(i, edges[index], edges[i])
+      : corner;
+  });
+  return firstAllowed(shape, [{corners: both}, ...slides], guides);
+};

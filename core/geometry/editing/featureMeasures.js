@@ -1,0 +1,94 @@
+// The sizes of a feature, and its distances from the edges that it faces.
+import {fitLengths} from '../fitting/fitLengths.js';
+import {FEATURE_KINDS, shapeOfFeature} from '../sketch/featureKinds.js';
+import {gapsOf} from '../sketch/gaps.js';
+import {SMALLEST_FEATURE_M} from '../sketch/schema.js';
+import {changedById} from './changes.js';
+import {changeFeature} from './features.js';
+import {areAtAnAngle} from './snapping.js';
+
+const DEEPEST_RETURN_M = 1.5;
+
+const sizeWords = (feature, surface) =>
+  ({round: {widthM: 'diameter'}, strip: {depthM: 'height'}, drawn: {}})[
+    shapeOfFeature(feature)
+  ] ??
+  (surface === 'wall'
+    ? {widthM: 'width', depthM: 'height'}
+    : {widthM: 'length', depthM: 'width'});
+
+const fieldMeasure = (sketch, face, feature, field, words, range) => ({
+  key: `${feature.id}:${field}`,
+  label: `${feature.name} ${words}`,
+  valueM: feature[field],
+  state: 'typed',
+  range,
+  set: value => changeFeature(sketch, face, feature.id, {[field]: value}),
+});
+
+const sideMeasure = (sketch, face, feature, edge) => ({
+  key: `${feature.id}:edge:${edge.id}`,
+  label: `${feature.name} side ${edge.index + 1}`,
+  valueM: edge.lengthM,
+  state: edge.state,
+  canClear: edge.state === 'typed',
+  set: lengthM => {
+    const corners = changedById(feature.corners, edge.id, {lengthM});
+    const lengths = corners.map(corner => corner.lengthM);
+    return lengthM !== null && fitLengths({points: corners, lengths}).problem
+      ? {problem: 'These lengths cannot close. Check them on the tape.'}
+      : changeFeature(sketch, face, feature.id, {corners});
+  },
+});
+
+// A distance replaces the one from the opposite side, and keeps the one across.
+const gapMeasure = (sketch, face, feature, {edge, gapM, isHeld, from, to}) => ({
+  key: `${feature.id}:gap:${edge.id}`,
+  label: `${feature.name} from ${edge.name}`,
+  line: [edge.from, edge.to],
+  span: [from, to],
+  valueM: Math.max(gapM, 0),
+  state: isHeld ? 'typed' : 'drawn',
+  range: {min: 0},
+  canClear: isHeld,
+  set: distanceM => {
+    const across = feature.holds.filter(({edgeId}) => {
+      const other = face.edges.find(each => each.id === edgeId);
+      return other && areAtAnAngle(edge, other);
+    });
+    const added = distanceM === null ? [] : [{edgeId: edge.id, distanceM}];
+    const holds = [...across.slice(-1), ...added];
+    return changeFeature(sketch, face, feature.id, {holds});
+  },
+});
+
+export const hasReturn = (face, {kind, role}) =>
+  face.surface === 'wall' &&
+  (role === 'niche' ||
+    (role === 'cutout' && FEATURE_KINDS[kind].opens === true));
+
+export const featureMeasures = (sketch, face, feature) => {
+  const field = (...rest) => fieldMeasure(sketch, face, feature, ...rest);
+  const depthWords = feature.role === 'niche' ? 'depth' : 'reveal depth';
+  const mayHideWall = face.surface === 'floor' && feature.role === 'cutout';
+  return [
+    ...Object.entries(sizeWords(feature, face.surface)).map(([name, words]) =>
+      field(name, words, {min: SMALLEST_FEATURE_M}),
+    ),
+    ...(feature.edges ?? []).map(edge =>
+      sideMeasure(sketch, face, feature, edge),
+    ),
+    ...(hasReturn(face, feature)
+      ? [field('returnM', depthWords, {min: 0, max: DEEPEST_RETURN_M})]
+      : []),
+    ...(mayHideWall
+      ? [
+          {
+            ...field('heightM', 'height', {min: 0}),
+            hint: 'it hides the wall to here',
+          },
+        ]
+      : []),
+    ...gapsOf(face, feature).map(gap => gapMeasure(sketch, face, feature, gap)),
+  ];
+};

@@ -1,0 +1,123 @@
+// Adding, moving and changing what stands on a face.
+import {SKETCH_LIMITS} from '../limits.js';
+import {TOO_MANY_CUTOUTS} from '../measureArea.js';
+import {cornersFrom, drawnFeatureFields} from '../sketch/blank.js';
+import {facesOf} from '../sketch/faces.js';
+import {newFeature} from '../sketch/featureKinds.js';
+import {SMALLEST_FEATURE_M} from '../sketch/schema.js';
+import {plus, times} from '../vectors.js';
+import {featureOn, withFace, withFeature} from './changes.js';
+import {settleFeature, snapFeature} from './snapping.js';
+
+const TOUCH_M = 0.002;
+
+const storedOn = (face, id) =>
+  face.stored.features.find(each => each.id === id);
+
+// Zones of one name on one surface are one zone, so a shower can span two walls.
+const zoneIdFor = (sketch, face, {name, zoneId}) =>
+  (face.floorEdge ? sketch.walls : sketch.faces)
+    .flatMap(each => each.features)
+    .find(other => other.role === 'zone' && other.name === name)?.zoneId ??
+  zoneId;
+
+const withNewFeature = (sketch, face, feature) => {
+  if (face.stored.features.length >= SKETCH_LIMITS.cutouts) {
+    return {problem: TOO_MANY_CUTOUTS};
+  }
+  const added = {
+    ...feature,
+    id: sketch.nextId,
+    zoneId: feature.zoneId && zoneIdFor(sketch, face, feature),
+  };
+  return {
+    sketch: withFace({...sketch, nextId: added.id + 1}, face, {
+      features: [...face.stored.features, added],
+    }),
+    featureId: added.id,
+  };
+};
+
+export const addFeature = (sketch, face, kind) => {
+  const feature = newFeature(kind, sketch.nextId);
+  if (kind === 'enclosure' && face.surface === 'wall') {
+    feature.depthM = Math.max(face.bounds.height, SMALLEST_FEATURE_M);
+  }
+  return withNewFeature(sketch, face, settleFeature(face, feature));
+};
+
+export const addDrawnFeature = (sketch, face, kind, points) => {
+  const drawn = drawnFeatureFields(points, about =>
+    cornersFrom(about.map(point => times(point, 1 / face.scale))),
+  );
+  const feature = newFeature(kind, sketch.nextId, drawn);
+  return withNewFeature(sketch, face, {
+    ...feature,
+    ...snapFeature(face, feature, drawn, TOUCH_M),
+  });
+};
+
+export const duplicateFeature = (sketch, face, id) =>
+  withNewFeature(sketch, face, settleFeature(face, storedOn(face, id)));
+
+export const removeFeature = (sketch, face, id) => ({
+  sketch: withFace(sketch, face, {
+    features: face.stored.features.filter(feature => feature.id !== id),
+  }),
+});
+
+export const dragFeature = (sketch, face, {featureId}, shift, {reachM}) => {
+  const at = plus(featureOn(face, featureId), shift);
+  const rest = snapFeature(face, storedOn(face, featureId), at, reachM);
+  return {sketch: withFeature(sketch, face, featureId, rest)};
+};
+
+/** Changes a feature about where it now stands. */
+export const changeFeature = (sketch, face, id, fields) => ({
+  sketch: withFeature(sketch, face, id, {
+    ...face.toRough(featureOn(face, id)),
+    ...fields,
+  }),
+});
+
+export const turnFeature = (sketch, face, id, degrees) =>
+  changeFeature(sketch, face, id, {turn: ((degrees % 360) + 360) % 360});
+
+/** Naming one part of a zone names all of it. */
+export const nameFeature = (sketch, face, id, name) => {
+  const {zoneId} = storedOn(face, id);
+  const rename = holder => ({
+    ...holder,
+    features: holder.features.map(feature =>
+      feature.zoneId === zoneId ? {...feature, name} : feature,
+    ),
+  });
+  return {
+    sketch: zoneId
+      ? {
+          ...sketch,
+          faces: sketch.faces.map(rename),
+          walls: sketch.walls.map(rename),
+        }
+      : withFeature(sketch, face, id, {name}),
+  };
+};
+
+/** Runs a strip round every other wall, at the same height from the floor. */
+export const runRoundWalls = (area, face, id) => {
+  const strip = storedOn(face, id);
+  const above = face.bounds.bottom - featureOn(face, id).y;
+  const sketch = facesOf(area)
+    .filter(
+      wall => wall.surface === 'wall' && wall.id !== face.id && !wall.fault,
+    )
+    .reduce((grown, wall) => {
+      const at = wall.toRough({x: 0, y: wall.bounds.bottom - above});
+      const fields = {...strip, ...at, holds: []};
+      const old = wall.features.find(each => each.zoneId === strip.zoneId);
+      return old
+        ? withFeature(grown, wall, old.id, {...fields, id: old.id})
+        : (withNewFeature(grown, wall, fields).sketch ?? grown);
+    }, area.sketch);
+  return {sketch};
+};

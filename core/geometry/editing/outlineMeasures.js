@@ -1,0 +1,108 @@
+// The lengths of an outline that can be typed. A measure is `{key, label,
+// valueM, state, range, canClear, set}`, and `set(metres or null)` is an edit.
+// The keypad and the plain list both work from these.
+import {SKETCH_LIMITS} from '../limits.js';
+import {spanName} from '../polygons.js';
+import {outlineOf} from '../sketch/outline.js';
+import {distance} from '../vectors.js';
+import {changedById, withFace} from './changes.js';
+
+// Lengths that cannot close are refused. Clearing one is always allowed.
+const ifItCloses = (sketch, face, fields, valueM) => {
+  const {corners, diagonals} = {...face.stored, ...fields};
+  const {problem, slip} = outlineOf(corners, diagonals).fit;
+  const likeliest = slip
+    ? ` The likeliest slip is ${face.edges[slip.edge].name}.`
+    : '';
+  return problem && valueM !== null
+    ? {problem: problem + likeliest}
+    : {sketch: withFace(sketch, face, fields)};
+};
+
+export const edgeMeasure = (sketch, face, edge) => ({
+  key: `edge:${edge.id}`,
+  label: `${face.surface === 'wall' ? 'Edge' : 'Wall'} ${edge.name}`,
+  hint: edge.riseM ? 'straight across the curve' : null,
+  valueM: face.stored.corners[edge.index].lengthM ?? edge.lengthM,
+  state: edge.state,
+  canClear: edge.state === 'typed',
+  set: lengthM => {
+    const corners = changedById(face.stored.corners, edge.id, {lengthM});
+    return ifItCloses(sketch, face, {corners}, lengthM);
+  },
+});
+
+/** `way` is 'out' for a wall that bows out of the room, or 'in'. */
+export const riseMeasure = (sketch, face, edge, way) => {
+  const sense = way === 'out' ? 1 : -1;
+  return {
+    key: `rise:${edge.id}:${way}`,
+    label: `Rise of ${edge.name}`,
+    hint: `curving ${way}, at its middle`,
+    valueM: Math.max(edge.riseM * sense, 0),
+    state: 'typed',
+    range: {min: 0, max: Math.min(edge.lengthM, SKETCH_LIMITS.longestEdgeM)},
+    canClear: edge.riseM !== 0,
+    set: riseM => ({
+      sketch: withFace(sketch, face, {
+        corners: changedById(face.stored.corners, edge.id, {
+          riseM: riseM ? riseM * sense : 0,
+        }),
+      }),
+    }),
+  };
+};
+
+export const diagonalMeasure = (sketch, face, fromIndex, toIndex) => {
+  const ends = [fromIndex, toIndex].sort((a, b) => a - b);
+  const [from, to] = ends.map(index => face.corners[index]);
+  const typed = face.stored.diagonals.find(span =>
+    [span.from, span.to].every(id => id === from.id || id === to.id),
+  );
+  const others = face.stored.diagonals.filter(span => span !== typed);
+  return {
+    key: `diagonal:${from.id}:${to.id}`,
+    label: `Diagonal ${spanName(...ends)}`,
+    line: [from, to],
+    valueM: typed?.lengthM ?? distance(from, to),
+    state: typed ? 'typed' : 'drawn',
+    canClear: Boolean(typed),
+    set: lengthM => {
+      const span = {from: from.id, to: to.id, lengthM};
+      const diagonals = (lengthM === null ? others : [...others, span]).sort(
+        (a, b) => a.from - b.from || a.to - b.to,
+      );
+      return ifItCloses(sketch, face, {diagonals}, lengthM);
+    },
+  };
+};
+
+/** The measure between two corners: an edge where they are neighbours. */
+export const measureBetween = (sketch, face, fromIndex, toIndex) => {
+  const ends = [face.corners[fromIndex], face.corners[toIndex]];
+  const edge = face.edges.find(
+    ({from, to}) => ends.includes(from) && ends.includes(to),
+  );
+  return edge
+    ? edgeMeasure(sketch, face, edge)
+    : diagonalMeasure(sketch, face, fromIndex, toIndex);
+};
+
+/** A raised wall's height is its own. Its width is the floor's edge. */
+export const wallMeasures = (sketch, wall, floor) => [
+  {
+    key: 'height',
+    label: `Height of wall ${wall.floorEdge.name}`,
+    valueM: wall.bounds.height,
+    state: 'typed',
+    canClear: wall.stored.heightM !== null,
+    set: heightM => ({sketch: withFace(sketch, wall, {heightM})}),
+  },
+  {
+    ...edgeMeasure(sketch, floor, wall.floorEdge),
+    key: 'width',
+    hint: wall.floorEdge.riseM
+      ? 'straight across the curve'
+      : 'as on the floor plan',
+  },
+];

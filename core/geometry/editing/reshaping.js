@@ -1,0 +1,131 @@
+// Changes to which corners an outline has.
+import {formatLength} from '../formatLength.js';
+import {SKETCH_LIMITS} from '../limits.js';
+import {after, before} from '../polygons.js';
+import {cornersFrom, newCorner} from '../sketch/blank.js';
+import {between, stepFrom} from '../vectors.js';
+import {changedById, trueCorners, withCorners, withFace} from './changes.js';
+import {nextCornerId} from './dragging.js';
+import {TOO_MANY_CORNERS} from './tracing.js';
+
+const NOTCH_DEPTH_M = 0.4;
+
+export const startOutline = (sketch, face, points) => ({
+  sketch: withFace(sketch, face, {corners: cornersFrom(points)}),
+});
+
+/** Back to a blank drawing, without the walls that stood on it. */
+export const clearOutline = (sketch, face) => ({
+  sketch: withFace(
+    {...sketch, walls: face.stored === sketch.faces[0] ? [] : sketch.walls},
+    face,
+    {corners: [], diagonals: [], features: []},
+  ),
+});
+
+const cornersOf = face => trueCorners(face.stored.corners, face.corners);
+
+const splitProblem = (face, edge, count) => {
+  if (face.corners.length + count > SKETCH_LIMITS.corners) {
+    return TOO_MANY_CORNERS;
+  }
+  if (edge.riseM) {
+    return `Straighten ${edge.name} first.`;
+  }
+  if (
+    edge.state === 'typed' &&
+    face.diagonals.length >= SKETCH_LIMITS.diagonals
+  ) {
+    return `Remove a diagonal first: a drawing holds up to ${SKETCH_LIMITS.diagonals}.`;
+  }
+  return edge.lengthM < 5 * SKETCH_LIMITS.shortestEdgeM
+    ? `${edge.name} is too short to split.`
+    : null;
+};
+
+// The length that was typed for the whole edge still holds, from end to end.
+const splitEdge = (sketch, face, edge, points) => {
+  const problem = splitProblem(face, edge, points.length);
+  if (problem) {
+    return {problem};
+  }
+  const corners = cornersOf(face);
+  const {id, lengthM} = corners[edge.index];
+  const firstId = nextCornerId(corners);
+  const added = points.map((point, i) => newCorner(firstId + i, point));
+  const split = changedById(corners, id, {lengthM: null});
+  split.splice(edge.index + 1, 0, ...added);
+  return {
+    sketch: withCorners(sketch, face, split, {
+      splitFrom: {id, into: added.map(corner => corner.id)},
+      diagonals: [
+        ...face.stored.diagonals,
+        ...(lengthM === null ? [] : [{from: id, to: edge.to.id, lengthM}]),
+      ],
+    }),
+    cornerIds: added.map(corner => corner.id),
+  };
+};
+
+export const addCorner = (sketch, face, edge) =>
+  splitEdge(sketch, face, edge, [between(edge.from, edge.to)]);
+
+/** A notch stands into the room, like a chimney breast; an alcove goes out. */
+export const pushNotch = (sketch, face, edge, {isAlcove}) => {
+  const {width, height} = face.bounds;
+  const depth = Math.min(
+    NOTCH_DEPTH_M,
+    edge.lengthM / 3,
+    width / 4,
+    height / 4,
+  );
+  const [first, second] = [1 / 3, 2 / 3].map(share =>
+    between(edge.from, edge.to, share),
+  );
+  const pushed = point =>
+    stepFrom(point, edge.inward, isAlcove ? -depth : depth);
+  return splitEdge(sketch, face, edge, [
+    first,
+    pushed(first),
+    pushed(second),
+    second,
+  ]);
+};
+
+export const removeCorner = (sketch, face, index, lengthUnit) => {
+  const corners = cornersOf(face);
+  if (corners.length <= 3) {
+    return {problem: 'An outline needs at least 3 corners.'};
+  }
+  const [from, to] = [before(corners, index), after(corners, index)];
+  const across = face.stored.diagonals.find(span =>
+    [from.id, to.id].every(id => id === span.from || id === span.to),
+  );
+  const kept = changedById(
+    corners.filter((_, i) => i !== index),
+    from.id,
+    {lengthM: across?.lengthM ?? null, riseM: 0},
+  );
+  const wall =
+    face.stored === sketch.faces[0] &&
+    sketch.walls.find(each => each.edgeId === corners[index].id);
+  const lost = [
+    ...[
+      ...[before(face.edges, index), face.edges[index]].filter(
+        edge => edge.state === 'typed',
+      ),
+      ...face.diagonals.filter(
+        span => span.from === index || span.to === index,
+      ),
+    ].map(
+      ({name, lengthM}) => `${name} (${formatLength(lengthM, lengthUnit)})`,
+    ),
+    ...(wall ? wall.features.map(feature => feature.name) : []),
+  ];
+  return {
+    sketch: withCorners(sketch, face, kept, {
+      diagonals: face.stored.diagonals.filter(span => span !== across),
+    }),
+    note: lost.length ? `Gone with the corner: ${lost.join(', ')}.` : null,
+  };
+};

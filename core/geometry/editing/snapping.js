@@ -1,0 +1,122 @@
+// Where a feature comes to rest: dropped in, or dragged by a finger.
+import {deductionsOf} from '../clipping.js';
+import {before, centreOf} from '../polygons.js';
+import {FEATURE_KINDS, shapeOfFeature} from '../sketch/featureKinds.js';
+import {
+  degreesOf,
+  gapBetween,
+  placeFeature,
+  stretchAlong,
+} from '../sketch/placing.js';
+import {between, cross, leastBy, plus, stepFrom} from '../vectors.js';
+
+const against = edge => ({edgeId: edge.id, distanceM: 0});
+
+export const areAtAnAngle = (a, b) => Math.abs(cross(a.along, b.along)) > 0.3;
+
+// An end of the feature lines up with a corner further along its wall.
+const slideToCorner = (points, edge, reachM) => {
+  const {near, far} = stretchAlong(points, edge);
+  const slides = [0, edge.lengthM].flatMap(end => [end - near, end - far]);
+  return leastBy(slides, Math.abs, reachM) ?? 0;
+};
+
+/** The stored `x`, `y` and `holds` of a feature whose middle is let go at `at`. */
+export const snapFeature = (face, feature, at, reachM) => {
+  const loose = {...feature, ...face.toRough(at), holds: []};
+  const {points} = placeFeature(loose, face.outline);
+  const isStrip = shapeOfFeature(feature) === 'strip';
+  const gapTo = edge => Math.abs(gapBetween(points, edge));
+  const near = face.edges.filter(edge => {
+    if (
+      edge.riseM ||
+      gapTo(edge) > reachM ||
+      (isStrip && edge.inward.x ** 2 > 0.5)
+    ) {
+      return false;
+    }
+    const stretch = stretchAlong(points, edge);
+    return stretch.far > 0 && stretch.near < edge.lengthM;
+  });
+  const first = leastBy(near, gapTo);
+  const second =
+    first &&
+    leastBy(
+      near.filter(edge => areAtAnAngle(edge, first)),
+      gapTo,
+    );
+  const rest =
+    first && !second
+      ? stepFrom(at, first.along, slideToCorner(points, first, reachM))
+      : at;
+  return {
+    ...face.toRough(rest),
+    holds: [first, second].filter(Boolean).map(against),
+  };
+};
+
+const SPOTS_TRIED = 24;
+
+const cornerSpots = face =>
+  face.edges.slice(0, SPOTS_TRIED).flatMap((edge, i) => {
+    const {edges} = face;
+    const behind =
+      edge.start === edge.from
+        ? before(edges, i)
+        : edges[(i + 1) % edges.length];
+    const isInside = cross(behind.along, edge.along) > 0.3;
+    return isInside && !edge.riseM && !behind.riseM
+      ? {
+          at: edge.start,
+          turn: face.surface === 'wall' ? 0 : degreesOf(edge),
+          holds: [against(edge), against(behind)],
+        }
+      : [];
+  });
+
+const middleSpots = ({bounds}) =>
+  [0, -0.2, 0.2].flatMap(down =>
+    [0, -0.25, 0.25, -0.38, 0.38].map(across => ({
+      at: plus(centreOf(bounds), {
+        x: across * bounds.width,
+        y: down * bounds.height,
+      }),
+      turn: 0,
+      holds: [],
+    })),
+  );
+
+const floorSpots = face =>
+  face.edges
+    .filter(edge => edge.inward.y < -0.9)
+    .slice(0, 4)
+    .flatMap(edge =>
+      [0.5, 0.25, 0.75].map(share => ({
+        at: between(edge.from, edge.to, share),
+        turn: 0,
+        holds: [against(edge)],
+      })),
+    );
+
+const SPOTS = {corner: cornerSpots, floor: floorSpots, middle: () => []};
+
+/** The feature at the first of its usual spots where most of it is in the clear. */
+export const settleFeature = (face, feature) => {
+  const others = face.features
+    .filter(other => (other.role === 'zone') === (feature.role === 'zone'))
+    .map(other => other.points);
+  const spots = [
+    ...SPOTS[FEATURE_KINDS[feature.kind].stands](face),
+    ...middleSpots(face),
+  ].map(({at, turn, holds}) => ({
+    ...feature,
+    ...face.toRough(at),
+    turn: holds.length ? turn : feature.turn,
+    holds,
+  }));
+  return leastBy(spots, (spot, i) => {
+    const {points} = placeFeature(spot, face.outline);
+    const covered = deductionsOf(face.points, [...others, points]);
+    return i * 1e-4 - covered[others.length];
+  });
+};

@@ -1,0 +1,28 @@
+// What the sketch screen needs beyond the package's own interface.
+export {featureOn} from './editing/changes.js';
+export {dragCorner, dragEdge} from './editing/dragging.js';
+export * from './editing/drawings.js';
+export {featureMeasures, hasReturn} from './editing/featureMeasures.js';
+export * from './editing/features.js';
+export * from './editing/history.js';
+export * from './editing/measures.js';
+export {measureBetween} from './editing/outlineMeasures.js';
+export * from './editing/reshaping.js';
+export {STARTING_SHAPES} from './editing/startingShapes.js';
+export {closeTrail, extendTrail, nextCorner} from './editing/tracing.js';
+export {dimensionText} from './plan/dimensions.js';
+export {FINGER, hitAt} from './plan/hitting.js';
+export {featureSizeText} from './plan/labels.js';
+export {edgesPath, viewOfFace} from './plan/layOutPlan.js';
+export * from './plan/view.js';
+export {blankSketch, sketchOf} from './sketch/blank.js';
+export {
+  areaFieldsOf,
+  netM2Of,
+  sketchFaultOf,
+  unmeasuredOf,
+} from './sketch/faces.js';
+export {FEATURE_KINDS, shapeOfFeature} from './sketch/featureKinds.js';
+export {findingOn} from './sketch/findings.js';
+export {LONGEST_FEATURE_NAME} from './sketch/schema.js';
+export {between, clamp, distance, minus, plus, times} from './vectors.js';

@@ -1,0 +1,80 @@
+// What a finger on the page means.
+import {ringAreaOf, ringContains} from '../polygons.js';
+import {distance, distanceToSegment, leastBy} from '../vectors.js';
+import {toGround} from './view.js';
+
+// Half of a 48-point target.
+export const FINGER = 24;
+
+const distanceToEdge = (at, {from, curve, to}) =>
+  Math.min(
+    ...[from, ...curve].map((point, i) =>
+      distanceToSegment(at, point, curve[i] ?? to),
+    ),
+  );
+
+const outsideBy = (page, {x, y, width, height}) =>
+  Math.hypot(
+    Math.max(Math.abs(page.x - x) - width / 2, 0),
+    Math.max(Math.abs(page.y - y) - height / 2, 0),
+  );
+
+// Each thing that could be meant, with how many points the finger is off it.
+// A handicap lets the smaller target win where two overlap.
+const shapeTargets = (corners, edges, featureId, at, scale) => [
+  ...corners.map((corner, index) => ({
+    hit: {kind: 'corner', index, featureId},
+    off: distance(at, corner) * scale,
+    handicap: -14,
+  })),
+  ...edges.map(edge => ({
+    hit: {kind: 'edge', index: edge.index, featureId},
+    off: distanceToEdge(at, edge) * scale,
+    handicap: 0,
+  })),
+];
+
+const featureTarget = (feature, at, scale, isChosen) => ({
+  hit: {kind: 'feature', featureId: feature.id},
+  off: ringContains(feature.points, at) ? 0 : distance(at, feature) * scale,
+  handicap: (isChosen ? -4 : 6) + Math.min(ringAreaOf(feature.points), 10) / 10,
+});
+
+/**
+ * `{kind: 'corner' | 'edge' | 'feature' | 'label', index, featureId, key}` or
+ * null. Pass `labels` for a tap; a drag goes through them to the drawing.
+ */
+export const hitAt = (face, view, page, {featureId, labels = []}) => {
+  const at = toGround(view, page);
+  const {scale} = view;
+  const chosen = face.features.find(feature => feature.id === featureId);
+  const targets = [
+    ...labels
+      .filter(({kind}) => kind !== 'corner' && kind !== 'name')
+      .map(label => {
+        const off = outsideBy(page, label);
+        // A label is half a finger high already.
+        return {
+          hit: {kind: 'label', key: label.key},
+          off: off * 1.6,
+          handicap: off ? -2 : -40,
+        };
+      }),
+    ...(chosen?.edges
+      ? shapeTargets(chosen.points, chosen.edges, featureId, at, scale).map(
+          target => ({...target, handicap: target.handicap - 12}),
+        )
+      : []),
+    ...(face.floorEdge
+      ? []
+      : shapeTargets(face.corners, face.edges, null, at, scale)),
+    ...face.features
+      .filter(feature => !feature.isFromFloor)
+      .map(feature => featureTarget(feature, at, scale, feature === chosen)),
+  ];
+  return (
+    leastBy(targets, ({off, handicap}) =>
+      off <= FINGER ? off + handicap : NaN,
+    )?.hit ?? null
+  );
+};

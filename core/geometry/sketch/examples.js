@@ -1,0 +1,91 @@
+// Finished areas for the sample business and for tests, made by the same edits
+// that a tiler's taps make.
+import {addDrawing, raiseWalls} from '../editing/drawings.js';
+import {addFeature} from '../editing/features.js';
+import {measureAt} from '../editing/measures.js';
+import {startOutline} from '../editing/reshaping.js';
+import {STARTING_SHAPES} from '../editing/startingShapes.js';
+import {blankSketch} from './blank.js';
+import {areaFieldsOf, faceOf} from './faces.js';
+
+/** Builds an area step by step. Each step throws where the edit is refused. */
+export const sketchArea = (surface = 'floor') => {
+  const area = {surface, sketch: blankSketch()};
+  let faceId;
+  let featureId;
+  const steps = {
+    edit: makeEdit => {
+      const result = makeEdit(area.sketch, faceOf(area, faceId));
+      if (result.problem) {
+        throw new Error(result.problem);
+      }
+      area.sketch = result.sketch;
+      faceId = result.faceId ?? faceId;
+      featureId = result.featureId ?? featureId;
+      return steps;
+    },
+    on: id => steps.edit(sketch => ({sketch, faceId: id})),
+    type: (key, metres) =>
+      steps.edit((_, face) => measureAt(area, face, key).set(metres)),
+    /** A starting shape's name or some points, then lengths from the first edge on. */
+    outline: (shape, lengths = []) => {
+      const points = STARTING_SHAPES[shape]?.points ?? shape;
+      steps.edit((sketch, face) => startOutline(sketch, face, points));
+      lengths.forEach(
+        (metres, i) => metres && steps.type(`edge:${i + 1}`, metres),
+      );
+      return steps;
+    },
+    add: (kind, measures = {}) => {
+      steps.edit((sketch, face) => addFeature(sketch, face, kind));
+      Object.entries(measures).forEach(([key, metres]) =>
+        steps.type(`${featureId}:${key}`, metres),
+      );
+      return steps;
+    },
+    walls: (edgeIds, heightM) =>
+      steps.edit(sketch => raiseWalls(sketch, edgeIds, heightM)),
+    named: name => ({name, room: name, ...areaFieldsOf(area)}),
+  };
+  return steps;
+};
+
+const bathroom = () =>
+  sketchArea()
+    .outline('rectangle', [2.4, 1.9, 2.4, 1.9])
+    .add('bath')
+    .walls([1, 2, 3, 4], 2.35)
+    .on('wall-1')
+    .add('niche', {'gap:4': 0.55, 'gap:3': 0.9})
+    .on('wall-2')
+    .add('window', {returnM: 0.15, 'gap:3': 1})
+    .on('wall-3')
+    .add('door', {widthM: 0.76, depthM: 2, 'gap:4': 0.2})
+    .named('Bathroom');
+
+const kitchen = () =>
+  sketchArea()
+    .outline('l', [5.2, 3.001, 2.26, 1.56, 3.001, 4.52])
+    .type('diagonal:2:4', 3.753)
+    .type('diagonal:1:4', 4.271)
+    .type('diagonal:4:6', 3.345)
+    .add('island', {'gap:1': 1.1, 'gap:6': 1.5})
+    .named('Kitchen');
+
+const splashback = () =>
+  sketchArea('wall')
+    .outline('splashback', [1.05, 0.3, 0.9, 0.3, 1.05, 0.45, 3, 0.45])
+    .add('socket', {'gap:8': 0.3, 'gap:7': 0.18})
+    .add('socket', {'gap:6': 0.3, 'gap:7': 0.18})
+    .edit(addDrawing)
+    .outline('rectangle', [1.2, 0.45, 1.2, 0.45])
+    .add('socket', {'gap:4': 0.2, 'gap:3': 0.18})
+    .add('socket', {'gap:2': 0.2, 'gap:3': 0.18})
+    .named('Splashback');
+
+/** The fields of three area records; each needs only a `jobId`. */
+export const exampleAreas = () => ({
+  bathroom: bathroom(),
+  kitchen: kitchen(),
+  splashback: splashback(),
+});

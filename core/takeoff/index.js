@@ -11,6 +11,7 @@ export {
   draftLinesOf,
   followLines,
   isTopUp,
+  needsBehind,
   remeasuredIn,
 } from './lines/follow.js';
 export * from './lines/listPrices.js';

@@ -8,6 +8,7 @@ import {
   listedPriceOf,
   listingEdit,
   movedLine,
+  needsBehind,
   removedLine,
   unpricedZonesOf,
   waivedMinimum,
@@ -64,6 +65,14 @@ export const useDraftLines = (type, {id, jobId, lines: stored}) => {
       unpriced: unpricedZonesOf({areas, takeOffs}, lines),
       patch,
       save,
+      takeOffsBehind: ({source}) =>
+        (type === 'quote' && source?.kind === 'takeOff'
+          ? needsBehind({areas, takeOffs}, source)
+          : []
+        ).map(({zone}) => ({
+          label: zone.label,
+          params: {jobId, quoteId: id, areaId: zone.areaId, zoneId: zone.id},
+        })),
       add: line => patch({id: newId(), ...line}),
       move: (line, step) => patch(...movedLine(lines, line, step)),
       duplicate: line => patch(duplicatedLine(lines, line, newId())),
@@ -73,5 +82,5 @@ export const useDraftLines = (type, {id, jobId, lines: stored}) => {
       acceptRemeasure: () => patch(...remeasured.map(asMeasured)),
       setDiscount: discount => change(type, id, {discount}),
     };
-  }, [type, id, stored, areas, takeOffs, products, change, commit]);
+  }, [type, id, jobId, stored, areas, takeOffs, products, change, commit]);
 };

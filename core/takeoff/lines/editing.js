@@ -19,19 +19,24 @@ export const linesByRoom = lines => {
     }));
 };
 
-/** Only what differs from the line as shown. A typed quantity stays through a remeasure. */
-export const editedLine = ({line, measuredQty}, values) => {
-  const changed = Object.fromEntries(
-    Object.entries(values).filter(
-      ([name, value]) => String(value) !== String(line[name]),
-    ),
-  );
-  const isRetyped = 'qty' in changed && isMeasured(line);
+/**
+ * The patch for a line's `changed` fields. A quantity other than the measured
+ * one stays through a remeasure, and a new `listed` price counts as seen.
+ */
+export const editedLine = ({line, measuredQty, listed}, changed) => {
+  const {qty = line.qty} = changed;
   return {
     id: line.id,
     ...changed,
-    ...(isRetyped && {
-      source: {...line.source, fixedQty: values.qty !== measuredQty},
+    ...(line.source && {
+      source: {
+        ...line.source,
+        fixedQty:
+          isMeasured(line) &&
+          (qty !== line.qty || line.source.fixedQty) &&
+          qty !== measuredQty,
+        listPrice: listed?.unitPrice ?? line.source.listPrice,
+      },
     }),
   };
 };

@@ -2,7 +2,6 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {
   asMeasured,
-  atListedPrice,
   calculatorLine,
   documentOf,
   duplicatedLine,
@@ -75,8 +74,9 @@ test('a typed quantity stays through a remeasure; a typed price does not pin it'
     [24, 48, true],
   );
   assert.deepEqual([adhesive.qty, adhesive.source.fixedQty], [5, true]);
-  job.patch(asMeasured(job.entry('Adhesive')));
-  assert.equal(job.entry('Adhesive').line.qty, 6);
+  job.patch(editedLine(job.entry('Adhesive'), {qty: 6}));
+  job.remeasure(hall, 4, 3);
+  assert.equal(job.entry('Adhesive').line.qty, 3);
 });
 
 test('a sent quote never moves, and its revision follows', () => {
@@ -115,9 +115,8 @@ test('a change in Materials & Rates moves no line, and a new price is offered', 
   });
   assert.deepEqual(job.lines(), before);
   assert.equal(listedPriceOf(before[2], job.product('Adhesive')), null);
-  job.patch(
-    atListedPrice(before[3], listedPriceOf(before[3], job.product('Silicone'))),
-  );
+  const listed = listedPriceOf(before[3], job.product('Silicone'));
+  job.patch(editedLine({...job.entry('Silicone'), listed}, listed));
   const {line} = job.entry('Silicone');
   assert.deepEqual(
     [line.unitPrice, line.cost, hasOwnPrice(line)],

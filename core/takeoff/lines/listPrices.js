@@ -27,13 +27,6 @@ export const listedPriceOf = (line, product) => {
     : null;
 };
 
-export const atListedPrice = (line, {unitPrice, cost}) => ({
-  id: line.id,
-  unitPrice,
-  cost,
-  source: {...line.source, listPrice: unitPrice},
-});
-
 const BASIS_OF_UNIT = new Map([
   ['m2', 'per_m2'],
   ['day', 'per_day'],

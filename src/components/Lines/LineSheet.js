@@ -1,9 +1,8 @@
 // Edits one line, or with no `entry` types a new one.
-import Copy from 'lucide-react-native/icons/copy';
-import Trash from 'lucide-react-native/icons/trash-2';
 import {
   ActionButton,
   Field,
+  Notice,
   Row,
   Sheet,
   Words,
@@ -14,7 +13,8 @@ import {FieldPairs} from '~components/Materials/FieldPairs';
 import {checkLine, lineFields} from '~config/lineFields';
 import {formatMoney, formatUnit, isTopUp} from '~core';
 import {useAccount} from '~hooks/useAccount';
-import {LineOffers} from './LineOffers';
+import {LineActions} from './LineActions';
+import {PriceOffer, QuantityOffer} from './LineOffers';
 import {LineTotal} from './LineTotal';
 import {ReplacesField} from './ReplacesField';
 import {RoomField} from './RoomField';
@@ -57,18 +57,16 @@ const LineForm = ({type, entry, editor, currency, onClose}) => {
   const {values} = useFieldValues(form);
 
   // Only what was touched is saved, so a change from another phone meanwhile survives.
-  const save = form.submit(async (all, changed) => {
-    const fields = line
-      ? {...changed, ...(all.optional === false && {replaces: []})}
-      : all;
-    if (await editor.save(entry, fields)) {
-      onClose();
-    }
-  });
-  const closing = act => () => {
-    onClose();
-    act(line);
-  };
+  const saveThen = next =>
+    form.submit(async (all, changed) => {
+      const fields = line
+        ? {...changed, ...(changed.optional === false && {replaces: []})}
+        : all;
+      if (await editor.save(entry, fields)) {
+        onClose();
+        next?.(changed);
+      }
+    });
 
   return (
     <Sheet
@@ -80,11 +78,16 @@ const LineForm = ({type, entry, editor, currency, onClose}) => {
           <LineTotal currency={currency} line={{unit: line?.unit, ...values}} />
           <ActionButton
             label={line ? 'Save line' : 'Add line'}
-            onPress={save}
+            onPress={saveThen()}
           />
         </>
       }>
-      {entry && <LineOffers {...{entry, editor, currency, form}} />}
+      {entry?.isAdrift && (
+        <Notice
+          tone="warning"
+          text="The area or choice that this line came from has gone, so it keeps its last quantity."
+        />
+      )}
       <Field form={form} name="description" />
       <Row top>
         <Field
@@ -95,7 +98,11 @@ const LineForm = ({type, entry, editor, currency, onClose}) => {
         />
         <Field grow form={form} name="unit" />
       </Row>
+      {entry && <QuantityOffer {...{entry, form}} qty={values.qty} />}
       <FieldPairs form={form} names={['unitPrice', 'cost']} />
+      {entry && (
+        <PriceOffer {...{entry, form, currency}} unitPrice={values.unitPrice} />
+      )}
       <Field form={form} name="category" />
       <RoomField form={form} lines={editor.lines} />
       <Field form={form} name="optional" />
@@ -106,26 +113,7 @@ const LineForm = ({type, entry, editor, currency, onClose}) => {
         lines={editor.lines.filter(other => other !== line && !other.optional)}
       />
       <Field form={form} name="keep" />
-      {line && (
-        <Row gap="sm">
-          <ActionButton
-            grow
-            compact
-            kind="second"
-            icon={Copy}
-            label="Duplicate"
-            onPress={closing(editor.duplicate)}
-          />
-          <ActionButton
-            grow
-            compact
-            kind="danger"
-            icon={Trash}
-            label="Remove"
-            onPress={closing(editor.remove)}
-          />
-        </Row>
-      )}
+      {line && <LineActions {...{line, editor, saveThen, onClose}} />}
     </Sheet>
   );
 };

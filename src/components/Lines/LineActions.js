@@ -1,0 +1,46 @@
+// What else can be done with a line. Each but Remove first saves what was typed.
+import {useNavigation} from '@react-navigation/native';
+import Copy from 'lucide-react-native/icons/copy';
+import Grid from 'lucide-react-native/icons/grid-2x2';
+import Trash from 'lucide-react-native/icons/trash-2';
+import {ActionButton, Row, Stack} from '~components/Common';
+
+export const LineActions = ({line, editor, saveThen, onClose}) => {
+  const navigation = useNavigation();
+  const remove = () => {
+    onClose();
+    editor.remove(line);
+  };
+  return (
+    <Stack gap="sm">
+      {editor.takeOffsBehind(line).map(({label, params}) => (
+        <ActionButton
+          key={`${params.areaId} ${params.zoneId}`}
+          compact
+          kind="second"
+          icon={Grid}
+          label={`Change the choices for ${label}`}
+          onPress={saveThen(() => navigation.navigate('PriceArea', params))}
+        />
+      ))}
+      <Row gap="sm">
+        <ActionButton
+          grow
+          compact
+          kind="second"
+          icon={Copy}
+          label="Duplicate"
+          onPress={saveThen(changed => editor.duplicate({...line, ...changed}))}
+        />
+        <ActionButton
+          grow
+          compact
+          kind="danger"
+          icon={Trash}
+          label="Remove"
+          onPress={remove}
+        />
+      </Row>
+    </Stack>
+  );
+};

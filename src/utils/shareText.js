@@ -8,7 +8,12 @@ export const shareText = async (message, subject) => {
     return {shared: false};
   });
   if (byHand) {
-    notify('Copied. Paste it into a message.', {tone: 'success'});
+    notify(
+      shared
+        ? 'Copied. Paste it into a message.'
+        : 'This browser could not share or copy that.',
+      {tone: shared ? 'success' : 'error'},
+    );
   }
   return shared;
 };

@@ -1,0 +1,125 @@
+// The browser build as an installed app: it starts with no network, and takes updates.
+import assert from 'node:assert/strict';
+import {mkdtemp, rm} from 'node:fs/promises';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
+import {test} from 'node:test';
+import {buildWebApp} from '../scripts/support/webApp.js';
+import {eventually} from './support/index.js';
+import {setStage} from './support/stage.js';
+
+const nextVersion = {
+  name: 'next-version',
+  transformIndexHtml: () => [{tag: 'meta', attrs: {name: 'next-version'}}],
+};
+
+const cachedPaths = page =>
+  page.evaluate(async () => {
+    const stores = await Promise.all(
+      (await caches.keys()).map(name => caches.open(name)),
+    );
+    const requests = await Promise.all(stores.map(store => store.keys()));
+    return requests.flat().map(({url}) => new URL(url).pathname);
+  });
+
+test('the browser app', async t => {
+  const webDir = await mkdtemp(join(tmpdir(), 'tiling-web-'));
+  await buildWebApp(webDir);
+  const stage = await setStage({webDir});
+  t.after(async () => {
+    await stage.close();
+    await rm(webDir, {recursive: true});
+  });
+  const account = await stage.signUp();
+  const phone = await stage.open({account});
+  const {page, context} = phone;
+
+  await t.test('can be added to a home screen', async () => {
+    const devTools = await context.newCDPSession(page);
+    const {installabilityErrors} = await devTools.send(
+      'Page.getInstallabilityErrors',
+    );
+    // A test's window is a private one, and that is all that may stand in the way.
+    assert.deepEqual(
+      installabilityErrors.filter(({errorId}) => errorId !== 'in-incognito'),
+      [],
+    );
+    const {icons} = JSON.parse(
+      (await devTools.send('Page.getAppManifest')).data,
+    );
+    assert.equal(icons.length, 3);
+    for (const {src} of icons) {
+      assert.equal(
+        (await fetch(`${stage.server.url}/${src}`)).headers.get('content-type'),
+        'image/png',
+      );
+    }
+  });
+
+  await t.test(
+    'starts with no network, at any screen, in its own typeface',
+    async () => {
+      await phone.goOffline();
+      await stage.server.halt();
+      await page.goto('/?screen=CustomerForm');
+      await phone.fill('Name', 'Pat Example');
+      await phone.tap('Save customer');
+      await phone.see('Pat Example');
+      const [face] = await page.evaluate(async () =>
+        (await document.fonts.load('1em Poppins-Medium')).map(
+          ({status}) => status,
+        ),
+      );
+      assert.equal(face, 'loaded');
+    },
+  );
+
+  await t.test('takes an update without losing queued work', async () => {
+    await buildWebApp(webDir, {plugins: [nextVersion]});
+    await context.route('**/sync/**', route => route.abort());
+    await stage.server.resume();
+    await phone.goOnline();
+    await page.evaluate(() =>
+      document.dispatchEvent(new Event('visibilitychange')),
+    );
+    await phone.tap('Update');
+    await page
+      .locator('meta[name="next-version"]')
+      .waitFor({state: 'attached'});
+    await phone.see('Pat Example');
+    assert.deepEqual(await account.records('customer'), []);
+
+    await context.unrouteAll();
+    await page.reload();
+    await eventually(async () =>
+      assert.equal((await account.records('customer'))[0]?.name, 'Pat Example'),
+    );
+    assert.deepEqual(phone.faults, []);
+  });
+
+  await t.test(
+    "keeps only its own files, never the API's replies or a customer's page",
+    async () => {
+      const [{id: customerId}] = await account.records('customer');
+      await account.change('customer', customerId, {email: 'pat@example.com'});
+      const jobId = await account.add('job', {customerId, title: 'Hall floor'});
+      const lines = [
+        {id: 'tiles', description: 'Tiles', qty: 1, unitPrice: 25},
+      ];
+      const {link} = await account.send(
+        'quote',
+        await account.add('quote', {jobId, lines}),
+      );
+      assert.equal((await page.goto(link)).fromServiceWorker(), false);
+
+      const paths = await cachedPaths(page);
+      assert.ok(paths.includes('/index.html'));
+      assert.deepEqual(
+        paths.filter(
+          path => !/^\/(assets\/|icon|index\.html|manifest)/.test(path),
+        ),
+        [],
+      );
+    },
+  );
+});

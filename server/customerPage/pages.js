@@ -6,14 +6,14 @@ import {quoteBanner} from './quoteBanner.js';
 import {quoteForms} from './quoteForms.js';
 
 const slotsOf = (linked, posted) => {
-  const {type, file, record, today, printable} = linked;
+  const {type, file, record, today} = linked;
   if (type !== 'quote') {
     return {top: invoiceBanner(linked)};
   }
   const status = quoteStatus(file, record, today);
   return {
     top: quoteBanner(linked, status),
-    ...(status === 'sent' && quoteForms(printable.document, posted)),
+    ...(status === 'sent' && quoteForms(linked, posted)),
   };
 };
 

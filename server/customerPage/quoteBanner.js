@@ -39,7 +39,13 @@ const STANDINGS = {
   sent: ({record}) => ({
     title: 'Your quote is ready',
     lines: [`You can accept it until ${formatLongDay(record.validUntil)}.`],
-    links: [buttonLink('#answer', 'Accept or decline', 'main')],
+    links: [
+      buttonLink(
+        record.lines.some(line => line.optional) ? '#extras' : '#answer',
+        'Accept or decline',
+        'main',
+      ),
+    ],
   }),
   declined: ({file, record, timeZone}, firm) => ({
     title: 'This quote was declined',

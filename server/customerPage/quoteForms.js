@@ -1,5 +1,10 @@
 // The extras to tick, and Accept or Decline: plain forms that need no script.
-import {acceptanceInWords, extrasOfferedIn, markup} from '../../core/index.js';
+import {
+  acceptanceInWords,
+  extrasAgreedFor,
+  extrasOfferedIn,
+  markup,
+} from '../../core/index.js';
 import {runningTotalOf} from './runningTotal.js';
 
 const problemAt = (problem, field) =>
@@ -36,12 +41,14 @@ const acceptForm = (document, {by}, problem, {total, needsButton}) =>
   }${problemAt(problem, 'extraIds')}<label class="is-strong" for="name">Your full name</label><input id="name" name="name" value="${by}" required maxlength="200" autocomplete="name"${flagged(problem, 'by')}>${problemAt(problem, 'by')}<p class="is-small">${acceptanceInWords(document)}</p><button class="button main" name="choice" value="accept">Accept quote</button></form>`;
 
 const declineForm = ({reason}, problem) =>
-  markup`<details${problem?.field === 'reason' && markup` open`}><summary class="is-body">Not going ahead?</summary><form class="part" method="post" action="#answer"><label class="is-strong" for="reason">Your reason (optional)</label><textarea id="reason" name="reason" rows="3" maxlength="1000"${flagged(problem, 'reason')}>${reason}</textarea>${problemAt(problem, 'reason')}<button class="button second" name="choice" value="decline">Decline quote</button></form></details>`;
-
-const UNANSWERED = {by: '', reason: '', extraIds: []};
+  markup`<details${problem?.field === 'reason' && markup` open`}><summary class="is-body">Not going ahead? Decline</summary><form class="part" method="post" action="#answer"><label class="is-strong" for="reason">Your reason (optional)</label><textarea id="reason" name="reason" rows="3" maxlength="1000"${flagged(problem, 'reason')}>${reason}</textarea>${problemAt(problem, 'reason')}<button class="button second" name="choice" value="decline">Decline quote</button></form></details>`;
 
 /** `{css, extras, decision}`. `answer` and `problem` come from a form that was sent back. */
-export const quoteForms = (document, {answer = UNANSWERED, problem}) => {
+export const quoteForms = ({file, record, printable: {document}}, posted) => {
+  const {
+    answer = {by: '', reason: '', extraIds: extrasAgreedFor(file, record)},
+    problem,
+  } = posted;
   const running = runningTotalOf(document, answer.extraIds);
   return {
     css: running.css,

@@ -4,6 +4,7 @@ import {useStore} from 'react-redux';
 import {useConfirm} from '~context/ConfirmContext';
 import {
   decisionEdit,
+  decisionOn,
   draftQuoteOf,
   draftRevisionOf,
   jobFileIn,
@@ -45,7 +46,10 @@ export const useQuoteActions = () => {
 
   const decide = async (quote, answer) => {
     const id = newId();
-    const isSaved = await commit([decisionEdit(quote, answer, id)]);
+    const corrects = decisionOn(jobFileIn(books(), quote.jobId), quote)?.id;
+    const isSaved = await commit([
+      decisionEdit(quote, {...answer, corrects: corrects ?? null}, id),
+    ]);
     if (isSaved) {
       const undo = () => commit([undoEdit({id, jobId: quote.jobId})]);
       notify(`${quote.number} ${answer.outcome}.`, {

@@ -20,6 +20,16 @@ import {useEdits} from './useEdits';
 import {useKept} from './useKept';
 import {todayIn} from './useToday';
 
+// A browser with no share sheet leaves the rest to the tiler.
+const byHandWords = ({file, message}) => {
+  if (!file) {
+    return 'Message copied. Paste it into a text or an email.';
+  }
+  return message
+    ? 'PDF downloaded and message copied, ready for an email.'
+    : 'PDF downloaded.';
+};
+
 export const useSharing = (type, id) => {
   const store = useStore();
   const {commit} = useEdits();
@@ -55,11 +65,7 @@ export const useSharing = (type, id) => {
       await note(record, kind, content.message);
     }
     if (shared && byHand) {
-      const done = [
-        content.file && 'The PDF is downloaded, to attach.',
-        content.message && 'The message is copied, to paste.',
-      ];
-      notify(done.filter(Boolean).join(' '), {tone: 'success'});
+      notify(byHandWords(content), {tone: 'success'});
     }
     return {shared, byHand};
   };
@@ -86,9 +92,9 @@ export const useSharing = (type, id) => {
   const shareDocument = async (recordId = id, written = unshared) => {
     const {record, usual, file} = latest(recordId);
     const {message: words, number} = written ?? usual;
-    const {isRenumbered, wasEverShared} = sharingOf(file, record);
+    const {isRenumbered, isShared} = sharingOf(file, record);
     const message = [
-      isRenumbered && wasEverShared && correctionInWords(record),
+      isRenumbered && isShared && correctionInWords(record),
       finishedMessage(type, record, words, number),
     ]
       .filter(Boolean)

@@ -30,6 +30,8 @@ export const decision = jobRecordType({
     outcome: choiceField(['accepted', 'declined', 'withdrawn']),
     by: textField(),
     via: withDefault(choiceField(['hand', 'link', 'signature']), 'hand'),
+    // The decision that stood on the phone where this one was made.
+    corrects: optional(idField),
     extraIds: withDefault(z.array(idField).max(MAX_LINES), []),
     reason: textField(1000),
     signature: optional(signatureField),

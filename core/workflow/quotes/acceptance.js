@@ -39,7 +39,13 @@ export const acceptanceOf = perFile(file => {
 
 export const acceptedLinesOf = file => acceptanceOf(file)?.lines ?? [];
 
-/** `answer` is `{outcome, by, via, extraIds, reason, signature}`. */
+/** The extras to start ticked: those already agreed, on this quote or the one that it revises. */
+export const extrasAgreedFor = (file, quote) => {
+  const agreed = decisionOn(file, quote) ?? acceptanceOf(file)?.decision;
+  return extrasTaken(quote.lines, agreed?.extraIds ?? []).map(({id}) => id);
+};
+
+/** `answer` is `{outcome, by, via, extraIds, reason, signature, corrects}`. */
 export const decisionEdit = (quote, answer, recordId) => ({
   type: 'decision',
   recordId,

@@ -4,6 +4,7 @@ import isEqual from 'fast-deep-equal';
 import {formatCount, formatMoney} from '../../money/format.js';
 import {sentFamilyOf} from '../revisions.js';
 import {sentDocumentOf} from '../sharing/sentDocument.js';
+import {showsVat} from '../totalRows.js';
 
 const nameOf = ({description}) => description.split('\n')[0] || 'A line';
 
@@ -58,7 +59,7 @@ export const changesBetween = (before, after) => {
       !isEqual(before.discount, after.discount) &&
         moved('Discount', 'discountAmount', money),
       moved('Deposit', 'depositPercent', percent),
-      moved('VAT', 'vatRate', percent),
+      showsVat(after) && moved('VAT', 'vatRate', percent),
       moved('Total', 'total', (total, {currency}) =>
         formatMoney(total, currency),
       ),

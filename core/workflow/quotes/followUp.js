@@ -1,11 +1,12 @@
 // The quotes that are waiting for an answer.
-import {dayAt, daysBetween} from '../../calendar/index.js';
+import {addDays, dayAt, daysBetween} from '../../calendar/index.js';
 import {jobFilesIn, perFile} from '../../records/books.js';
 import {standingFacts} from '../facts.js';
 import {activitiesOn, sharingOf} from '../sharing/activities.js';
-import {quoteStatus} from './quoteStatus.js';
+import {decisionOn, quoteStatus} from './quoteStatus.js';
 
-export const EXPIRING_WITHIN_DAYS = 7;
+const EXPIRING_WITHIN_DAYS = 7;
+const NEWS_FOR_DAYS = 7;
 
 const BEFORE_ANY_EXPIRY = '0000-01-01';
 
@@ -48,6 +49,29 @@ export const quotesAwaitingReply = (books, today) => {
       (a, b) =>
         a.daysLeft - b.daysLeft || a.quote.sentOrder - b.quote.sentOrder,
     );
+};
+
+const onlineAnswersOn = perFile(file =>
+  file.quotes
+    .map(quote => ({file, quote, decision: decisionOn(file, quote)}))
+    .filter(
+      ({quote, decision}) =>
+        decision?.via === 'link' &&
+        quoteStatus(file, quote, BEFORE_ANY_EXPIRY) === decision.outcome &&
+        !standingFacts(file, 'moves').some(
+          ({order}) => order > decision.order,
+        ) &&
+        !file.invoices.some(({order}) => order > decision.order),
+    ),
+);
+
+/** `[{file, quote, decision}]`, newest first: this week's answers that no one has acted on. */
+export const freshOnlineAnswers = (books, today) => {
+  const since = addDays(today, -NEWS_FOR_DAYS);
+  return jobFilesIn(books)
+    .flatMap(onlineAnswersOn)
+    .filter(({decision}) => decision.createdAt > since)
+    .sort((a, b) => b.decision.order - a.decision.order);
 };
 
 export const expiryInWords = daysLeft =>

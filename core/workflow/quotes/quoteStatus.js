@@ -7,9 +7,18 @@ import {isReplaced, sentFamilyOf} from '../revisions.js';
 export const decisionsOn = (file, quote) =>
   standingFacts(file, 'decisions').filter(({quoteId}) => quoteId === quote.id);
 
-/** The latest standing decision on a quote, or null. */
+/**
+ * The decision that stands on a quote, or null. The latest does, except that the
+ * customer's own answer outlives one from a phone that had not yet heard of it.
+ */
 export const decisionOn = (file, quote) =>
-  decisionsOn(file, quote).at(-1) ?? null;
+  decisionsOn(file, quote).reduce(
+    (standing, next) =>
+      standing?.via === 'link' && next.corrects !== standing.id
+        ? standing
+        : next,
+    null,
+  );
 
 /** One quote at most stands accepted on a job: the one accepted last. */
 export const acceptedQuoteOf = perFile(

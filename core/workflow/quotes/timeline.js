@@ -23,6 +23,18 @@ export const decisionDetailOf = (quote, {extraIds, reason}) => {
   return names.length > 0 ? `With ${names.join('; ')}` : reason;
 };
 
+const noteOn = (file, decision, standing) => {
+  if (decision === standing) {
+    return null;
+  }
+  if (isUndone(file, decision)) {
+    return 'taken back';
+  }
+  return decision.order < standing.order
+    ? 'corrected'
+    : 'the customer had already answered';
+};
+
 const decisionEvents = (file, quote) => {
   const standing = decisionOn(file, quote);
   return file.decisions
@@ -34,12 +46,7 @@ const decisionEvents = (file, quote) => {
       kind: decision.outcome,
       text: decisionInWords(decision),
       detail: decisionDetailOf(quote, decision),
-      note:
-        decision === standing
-          ? null
-          : isUndone(file, decision)
-            ? 'Taken back'
-            : 'Corrected',
+      note: noteOn(file, decision, standing),
     }));
 };
 

@@ -20,7 +20,7 @@ export const activityEdit = (record, kind, recordId, withLink = false) => ({
 /**
  * What is still to do after a send.
  *
- * isShared      a share sheet took it, or the customer opened it, under today's number
+ * isShared      a share sheet took it, or the customer opened it
  * isRenumbered  its number was taken, and that has been neither put right nor dismissed
  * lacksLink     it went out before there was a link for the customer
  */
@@ -31,8 +31,7 @@ export const sharingOf = (file, record) => {
       ({kind, number}) => kinds.includes(kind) && number === record.number,
     );
   return {
-    isShared: happened('shared', 'link_shared', 'opened'),
-    wasEverShared: all.some(({kind}) => kind !== 'renumbering_seen'),
+    isShared: all.some(({kind}) => kind !== 'renumbering_seen'),
     isRenumbered:
       Boolean(record.formerNumber) && !happened('shared', 'renumbering_seen'),
     lacksLink:

@@ -9,7 +9,7 @@ import {
   Words,
 } from '~components/Common';
 import {decisionFields} from '~config/quoteFields';
-import {acceptedQuoteOf, decisionOn} from '~core';
+import {acceptedQuoteOf, decisionOn, extrasAgreedFor} from '~core';
 import {useQuoteActions} from '~hooks/useQuoteActions';
 import {ExtrasPicker} from './ExtrasPicker';
 
@@ -17,7 +17,7 @@ export const DecisionSheet = ({file, quote, document, outcome, onClose}) => {
   const {decide, reopen} = useQuoteActions();
   const earlier = decisionOn(file, quote);
   const standing = acceptedQuoteOf(file);
-  const [extraIds, setExtraIds] = useState(earlier?.extraIds ?? []);
+  const [extraIds, setExtraIds] = useState(() => extrasAgreedFor(file, quote));
   const form = useFields(decisionFields, {values: {...earlier, outcome}});
   const isAccepting = useFieldValues(form).typed.outcome === 'accepted';
 

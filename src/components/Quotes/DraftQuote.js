@@ -19,7 +19,7 @@ export const DraftQuote = ({file, quote, document}) => {
     <>
       <LinesEditor type="quote" id={quote.id}>
         {quote.lines.length > 0 && (
-          <Card rows>
+          <Card>
             <TotalRows rows={plainTotalRows(document)} currency={currency} />
           </Card>
         )}

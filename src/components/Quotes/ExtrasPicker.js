@@ -2,20 +2,27 @@
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check-big';
 import {useMemo} from 'react';
-import {Card, Glyph, ListRow, TotalRows} from '~components/Common';
-import {extrasOfferedIn, totalsWithExtras, withExtraToggled} from '~core';
+import {StyleSheet} from 'react-native';
+import {
+  Card,
+  Glyph,
+  ListRow,
+  Stack,
+  TotalRows,
+  Words,
+} from '~components/Common';
+import {
+  extrasOfferedIn,
+  formatMoney,
+  totalsWithExtras,
+  withExtraToggled,
+} from '~core';
+import {space} from '~theme';
 
 export const ExtrasPicker = ({document, extraIds, onChange}) => {
   const {lines, currency} = document;
   const offered = useMemo(() => extrasOfferedIn(document), [document]);
   const {total, deposit} = totalsWithExtras(document, extraIds);
-  const rows = [
-    deposit.total > 0 && {
-      label: `Deposit ${document.depositPercent} %`,
-      amount: deposit.total,
-    },
-    {label: 'Total', amount: total},
-  ];
   return (
     <Card rows>
       {offered.map(({id, name, price, insteadOf}) => {
@@ -39,7 +46,21 @@ export const ExtrasPicker = ({document, extraIds, onChange}) => {
           />
         );
       })}
-      <TotalRows rows={rows} currency={currency} />
+      <Stack gap="xs" style={styles.total}>
+        <TotalRows
+          rows={[{label: 'Total', amount: total}]}
+          currency={currency}
+        />
+        {deposit.total > 0 && (
+          <Words variant="small" tone="muted" align="right">
+            {`Of which deposit: ${formatMoney(deposit.total, currency)}`}
+          </Words>
+        )}
+      </Stack>
     </Card>
   );
 };
+
+const styles = StyleSheet.create({
+  total: {padding: space.md},
+});

@@ -25,6 +25,7 @@ import {useQuoteActions} from '~hooks/useQuoteActions';
 import {useSendFlow} from '~hooks/useSendFlow';
 import {useToday} from '~hooks/useToday';
 import {space} from '~theme';
+import {OnlineAnswers} from './OnlineAnswers';
 
 const FIRST_FEW = 3;
 const MORE_AT_ONCE = 20;
@@ -65,9 +66,7 @@ const WaitingQuote = ({file, quote, daysLeft, isExpiring, today}) => {
   );
 };
 
-export const FollowUpSection = () => {
-  const books = useBooksInView();
-  const today = useToday();
+const Awaiting = ({books, today}) => {
   const [limit, setLimit] = useState(FIRST_FEW);
   const waiting = useMemo(
     () => quotesAwaitingReply(books, today),
@@ -76,12 +75,9 @@ export const FollowUpSection = () => {
   if (waiting.length === 0) {
     return null;
   }
-  const expiring = waiting.filter(({isExpiring}) => isExpiring).length;
   const hidden = waiting.length - limit;
   return (
-    <Section
-      title="Awaiting a reply"
-      note={expiring > 0 && `${expiring} about to expire`}>
+    <Section title="Quotes awaiting a reply" note={String(waiting.length)}>
       <Card rows>
         {waiting.slice(0, limit).map(entry => (
           <WaitingQuote key={entry.quote.id} today={today} {...entry} />
@@ -95,6 +91,17 @@ export const FollowUpSection = () => {
         )}
       </Card>
     </Section>
+  );
+};
+
+export const FollowUpSection = () => {
+  const books = useBooksInView();
+  const today = useToday();
+  return (
+    <>
+      <OnlineAnswers books={books} today={today} />
+      <Awaiting books={books} today={today} />
+    </>
   );
 };
 

@@ -1,14 +1,18 @@
 // A quote in a list. `showJob` names its customer and job, for a list across jobs.
 import {ListRow, StatusTag} from '~components/Common';
 import {
+  decisionInWords,
+  decisionOn,
   documentOf,
   formatDay,
   formatMoney,
   isSent,
   jobFileIn,
+  laterVersionOf,
   quoteNameOf,
   quoteStatus,
   recordIn,
+  remeasuredIn,
   sharingOf,
   worthOf,
 } from '~core';
@@ -23,8 +27,20 @@ const progressOf = (file, quote, status) => {
   if (status === 'sent' && !sharingOf(file, quote).isShared) {
     return 'Not shared yet';
   }
-  return status === 'sent'
-    ? `Valid until ${formatDay(quote.validUntil)}`
+  const isLive = ['sent', 'expired', 'accepted'].includes(status);
+  if (
+    isLive &&
+    !laterVersionOf(file, quote) &&
+    remeasuredIn(file, quote).length > 0
+  ) {
+    return 'Remeasured since it was sent';
+  }
+  if (status === 'sent') {
+    return `Valid until ${formatDay(quote.validUntil)}`;
+  }
+  const decision = decisionOn(file, quote);
+  return decision?.outcome === status && decision.via !== 'hand'
+    ? decisionInWords(decision)
     : `Sent ${formatDay(quote.issuedAt)}`;
 };
 

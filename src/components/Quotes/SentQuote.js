@@ -15,7 +15,6 @@ import {
 import {RemeasureNotice, RoomCards} from '~components/Lines';
 import {CustomerLink, SendNotices, Timeline} from '~components/Sending';
 import {
-  formatMoney,
   laterVersionOf,
   plainTotalRows,
   QUOTE_REMINDER,
@@ -92,7 +91,7 @@ export const SentQuote = ({file, quote, document, status, flow}) => {
     ...plainTotalRows(document),
     worth !== total && {
       label: 'With the chosen extras',
-      value: formatMoney(worth, currency),
+      amount: worth,
     },
   ];
   return (
@@ -107,7 +106,7 @@ export const SentQuote = ({file, quote, document, status, flow}) => {
       <CustomerLink flow={flow} />
       <Section title="Lines">
         <RoomCards entries={entries} currency={currency} />
-        <Card rows>
+        <Card>
           <TotalRows rows={totalRows} currency={currency} />
         </Card>
       </Section>

@@ -25,7 +25,8 @@ export const RenumberedNotice = ({flow, record, customerName}) => (
 export const SendNotices = ({flow, isSettled}) => {
   const record = useRecord(flow.type, flow.id);
   const file = useJobFile(record?.jobId);
-  if (!file || !isSent(record)) {
+  // While the send sheet is up, the share is still on its way.
+  if (!file || !isSent(record) || flow.sheet?.purpose === 'send') {
     return null;
   }
   const {isShared, isRenumbered, lacksLink} = sharingOf(file, record);

@@ -11,6 +11,7 @@ import {
 } from '~components/Common';
 import {contactAndMessageFields, messageFields} from '~config/sendingFields';
 import {hasContact} from '~core';
+import {formatPhone} from '~utils/contact';
 
 const contactProblems = values =>
   !hasContact(values) && {phone: 'Enter a phone number or an email.'};
@@ -27,7 +28,9 @@ const OpenSheet = ({flow, sheet}) => {
     <Sheet
       form={form}
       title={`${isReminder ? 'Remind' : 'Send to'} ${customer.name}`}
-      subtitle={[customer.phone, customer.email].filter(Boolean).join(' · ')}
+      subtitle={[customer.phone && formatPhone(customer.phone), customer.email]
+        .filter(Boolean)
+        .join(' · ')}
       onClose={flow.closeSheet}
       footer={
         <ActionButton

@@ -28,7 +28,7 @@ const Event = ({event, timeZone, isLast}) => {
       </View>
       <View style={[styles.words, !isLast && styles.spaced]}>
         <Words variant="label" tone={note ? 'muted' : 'text'}>
-          {note ? `${text} (${note.toLowerCase()})` : text}
+          {note ? `${text} (${note})` : text}
         </Words>
         {detail ? <Words variant="small">{detail}</Words> : null}
         <Words variant="small" tone="muted">

@@ -14,13 +14,18 @@ import {ExtrasPicker} from '~components/Quotes/ExtrasPicker';
 import {QuoteWording} from '~components/Quotes/QuoteWording';
 import {SignaturePad} from '~components/Quotes/SignaturePad';
 import {signingFields} from '~config/quoteFields';
-import {acceptanceInWords, answerProblem, isSignature} from '~core';
+import {
+  acceptanceInWords,
+  answerProblem,
+  extrasAgreedFor,
+  isSignature,
+} from '~core';
 import {useQuote} from '~hooks/useQuote';
 import {useQuoteActions} from '~hooks/useQuoteActions';
 
-const Signing = ({navigation, quote, document}) => {
+const Signing = ({navigation, file, quote, document}) => {
   const {decide} = useQuoteActions();
-  const [extraIds, setExtraIds] = useState([]);
+  const [extraIds, setExtraIds] = useState(() => extrasAgreedFor(file, quote));
   const [isDrawing, setDrawing] = useState(false);
   const answer = {outcome: 'accepted', via: 'signature', extraIds};
   const form = useFields(signingFields, {

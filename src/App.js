@@ -4,6 +4,7 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {ConfirmHost, ToastHost} from '~components/Common';
 import {ConfirmProvider} from '~context/ConfirmContext';
+import {FooterProvider} from '~context/FooterContext';
 import {PaletteProvider} from '~context/PaletteContext';
 import {usePreferences} from '~hooks/usePreferences';
 import {BooksProvider} from '~providers/BooksProvider';
@@ -13,9 +14,11 @@ const Screens = () => (
   <PaletteProvider theme={usePreferences().theme}>
     <ConfirmProvider>
       <StatusBar barStyle="light-content" />
-      <Routes />
-      <ConfirmHost />
-      <ToastHost />
+      <FooterProvider>
+        <Routes />
+        <ConfirmHost />
+        <ToastHost />
+      </FooterProvider>
     </ConfirmProvider>
   </PaletteProvider>
 );

@@ -4,7 +4,7 @@ import {isSent} from '../records/draftType.js';
 import {customerKeyOf} from './customers.js';
 import {invoiceStatus} from './invoices/index.js';
 import {JOB_STATUSES, jobStatus} from './jobStatus.js';
-import {acceptedQuoteOf, quoteStatus} from './quotes/index.js';
+import {acceptedQuoteOf} from './quotes/index.js';
 import {matcherFor, searchKeyOf} from './search.js';
 
 export const isOngoing = file => !['paid', 'lost'].includes(jobStatus(file));
@@ -56,35 +56,17 @@ export const countByStatus = files => {
   return counts;
 };
 
-const chasingOf = (file, today) => ({
-  today,
-  // Once a job is lost or billed, no one is waiting for an answer.
-  quotes: ['lost', 'invoiced', 'paid'].includes(jobStatus(file))
-    ? []
-    : file.quotes.filter(quote => quoteStatus(file, quote, today) === 'sent'),
-  invoices: file.invoices.filter(
-    invoice => invoiceStatus(file, invoice, today) === 'overdue',
+const LAST_DAY = '9999-12-31';
+
+const unpaidIn = perFile(file =>
+  file.invoices.filter(
+    invoice => invoiceStatus(file, invoice, LAST_DAY) === 'overdue',
   ),
-});
+);
 
-const rememberedFor = perFile(() => ({today: null}));
-
-/** Quotes awaiting a reply and overdue invoices, each longest waiting first. */
-export const toChaseIn = (books, today) => {
-  const quotes = [];
-  const invoices = [];
-  for (const file of jobFilesIn(books)) {
-    const known = rememberedFor(file);
-    if (known.today !== today) {
-      Object.assign(known, chasingOf(file, today));
-    }
-    quotes.push(...known.quotes);
-    invoices.push(...known.invoices);
-  }
-  return {
-    quotes: quotes.sort((a, b) => a.sentOrder - b.sentOrder),
-    invoices: invoices.sort(
-      (a, b) => Number(a.dueAt > b.dueAt) - Number(a.dueAt < b.dueAt),
-    ),
-  };
-};
+/** Invoices past their due date, part paid or not, the longest overdue first. */
+export const overdueInvoicesIn = (books, today) =>
+  jobFilesIn(books)
+    .flatMap(unpaidIn)
+    .filter(({dueAt}) => dueAt < today)
+    .sort((a, b) => Number(a.dueAt > b.dueAt) - Number(a.dueAt < b.dueAt));

@@ -14,6 +14,7 @@ export const statusLooks = {
   expired: {label: 'Expired', tone: 'warning'},
   part_paid: {label: 'Part paid', tone: 'warning'},
   overdue: {label: 'Overdue', tone: 'error'},
+  withdrawn: {label: 'Withdrawn', tone: 'neutral'},
   replaced: {label: 'Replaced', tone: 'neutral'},
   credited: {label: 'Credited', tone: 'neutral'},
 };

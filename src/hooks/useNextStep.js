@@ -1,41 +1,28 @@
 // A job's next step, and what its button does.
 import {useNavigation} from '@react-navigation/native';
-import {newQuoteFields, nextStepOf, quoteToReviseOf, revisionEdit} from '~core';
-import {newId} from '~utils/newId';
-import {useEdits} from './useEdits';
+import {nextStepOf, quoteToReviseOf} from '~core';
 import {useJobMoves} from './useJobMoves';
+import {useQuoteActions} from './useQuoteActions';
 import {useToday} from './useToday';
 
 export const useNextStep = file => {
   const {navigate} = useNavigation();
-  const {commit} = useEdits();
+  const {openQuote, startQuote, reviseQuote} = useQuoteActions();
   const {move} = useJobMoves(file);
   const step = nextStepOf(file, useToday());
   const jobId = file.job.id;
 
-  const startQuote = async () => {
-    const quoteId = newId();
+  const quoteAgain = () => {
     const sent = quoteToReviseOf(file);
-    const isStarted = await commit(books => [
-      sent
-        ? revisionEdit('quote', sent, quoteId)
-        : {
-            type: 'quote',
-            recordId: quoteId,
-            fields: newQuoteFields(books, jobId),
-          },
-    ]);
-    if (isStarted) {
-      navigate('QuoteEditor', {quoteId});
-    }
+    return sent ? reviseQuote(sent) : startQuote(jobId);
   };
 
   const actions = {
     measure: () => navigate('AreaSketch', {jobId}),
     price: () => navigate('PriceArea', {jobId, areaId: step.id}),
-    buildQuote: startQuote,
-    quoteAgain: startQuote,
-    openQuote: () => navigate('QuoteEditor', {quoteId: step.id}),
+    buildQuote: () => startQuote(jobId),
+    quoteAgain,
+    openQuote: () => openQuote(step.id),
     start: () => move('in_progress'),
     complete: () => move('complete'),
     openInvoice: () => navigate('InvoiceEditor', {invoiceId: step.id}),

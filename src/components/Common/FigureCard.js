@@ -7,7 +7,7 @@ import {Row} from './Layout';
 import {Words} from './Words';
 
 // "£12,345.67" is as much as half a small phone holds at full size.
-const LONG_FIGURE = 9;
+const LONG_FIGURE = 10;
 
 export const FigureCard = ({label, value, note, icon, tone, onPress}) => (
   <Card

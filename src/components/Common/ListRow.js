@@ -1,4 +1,5 @@
 // One line of a list. `trailing` sits inside the tap; `actions` are buttons beside it.
+// It takes no label: a screen reader should say all of its words, not the title alone.
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {StyleSheet, View} from 'react-native';
 import {sizes, space} from '~theme';

@@ -11,7 +11,6 @@ export const MenuSheet = ({items, onClose, ...rest}) => (
         <ListRow
           key={label}
           title={label}
-          label={label}
           tone={danger ? 'error' : 'info'}
           chevron={false}
           onPress={() => {

@@ -4,6 +4,7 @@ import {useNavigation} from '@react-navigation/native';
 import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {usePalette} from '~context/PaletteContext';
 import {column, space} from '~theme';
+import {PinnedFooter} from './PinnedFooter';
 import {ScrollArea} from './ScrollArea';
 import {TitleBar} from './TitleBar';
 import {useFootRoom, useIsTabScreen} from './useFootRoom';
@@ -46,19 +47,7 @@ export const ScreenFrame = ({
       ) : (
         <View style={[styles.fill, column]}>{children}</View>
       )}
-      {footer ? (
-        <View
-          style={[
-            styles.footer,
-            {
-              backgroundColor: palette.card,
-              borderColor: palette.border,
-              paddingBottom: footRoom + space.md,
-            },
-          ]}>
-          <View style={styles.footerColumn}>{footer}</View>
-        </View>
-      ) : null}
+      {footer ? <PinnedFooter>{footer}</PinnedFooter> : null}
     </KeyboardAvoidingView>
   );
 };
@@ -66,6 +55,4 @@ export const ScreenFrame = ({
 const styles = StyleSheet.create({
   fill: {flex: 1},
   body: {...column, padding: space.lg, gap: space.lg},
-  footer: {borderTopWidth: 1, paddingTop: space.md},
-  footerColumn: {...column, paddingHorizontal: space.lg, gap: space.sm},
 });

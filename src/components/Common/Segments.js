@@ -5,8 +5,14 @@ import {radius, space} from '~theme';
 import {Tappable} from './Tappable';
 import {Words} from './Words';
 
+// The letters that a small phone holds across. Past that, each segment is as wide as its word needs.
+const EVEN_FIT = 22;
+
 export const Segments = ({label, options, value, onChange, disabled}) => {
   const palette = usePalette();
+  const isEven = options.every(
+    option => option.label.length * options.length <= EVEN_FIT,
+  );
   return (
     <View
       role="radiogroup"
@@ -24,6 +30,7 @@ export const Segments = ({label, options, value, onChange, disabled}) => {
             onPress={() => onChange(option.value)}
             style={[
               styles.segment,
+              isEven && styles.even,
               isChosen && {backgroundColor: palette.selected},
             ]}>
             <Words
@@ -41,6 +48,7 @@ export const Segments = ({label, options, value, onChange, disabled}) => {
 
 const styles = StyleSheet.create({
   track: {flexDirection: 'row', borderRadius: radius.control},
+  even: {flexBasis: 0},
   segment: {
     flexGrow: 1,
     flexShrink: 1,

@@ -7,6 +7,7 @@ import {useEffect} from 'react';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
+import {useFooterHeight} from '~context/FooterContext';
 import {usePalette} from '~context/PaletteContext';
 import {column, radius, sizes, space} from '~theme';
 import {carryToastOver, dismissToast} from '~utils/notify';
@@ -22,7 +23,9 @@ export const toneIcons = {
   error: CircleAlert,
 };
 
-const Message = ({text, tone, action}) => {
+const Message = ({text, tone, action, isAtFoot}) => {
+  const {bottom} = useSafeAreaInsets();
+  const footer = Math.max(useFooterHeight(), bottom + sizes.tabBar + space.md);
   const palette = usePalette();
   const isFault = tone === 'error';
   const ink = isFault ? 'error' : 'onSelected';
@@ -33,7 +36,7 @@ const Message = ({text, tone, action}) => {
   };
   // Only the action takes a touch, so a toast never stands in the way of work.
   return (
-    <View style={styles.column}>
+    <View style={[styles.column, isAtFoot && {paddingBottom: footer}]}>
       <View
         role="alert"
         style={[
@@ -52,8 +55,8 @@ const Message = ({text, tone, action}) => {
         {action && (
           <Tappable
             onPress={act}
-            style={[styles.action, {backgroundColor: palette.accent}]}>
-            <Words variant="label" tone="onAccent">
+            style={[styles.action, {borderColor: palette[ink]}]}>
+            <Words variant="strong" tone={ink}>
               {action.label}
             </Words>
           </Tappable>
@@ -64,12 +67,14 @@ const Message = ({text, tone, action}) => {
 };
 
 const config = {
-  message: ({isVisible, text1, props}) =>
-    isVisible ? <Message text={text1} {...props} /> : null,
+  message: ({isVisible, text1, position, props}) =>
+    isVisible ? (
+      <Message text={text1} isAtFoot={position === 'bottom'} {...props} />
+    ) : null,
 };
 
 export const ToastHost = ({inSheet}) => {
-  const {top, bottom} = useSafeAreaInsets();
+  const {top} = useSafeAreaInsets();
   useEffect(() => (inSheet ? carryToastOver : undefined), [inSheet]);
   return (
     <Toast
@@ -78,7 +83,7 @@ export const ToastHost = ({inSheet}) => {
       position={inSheet ? 'top' : 'bottom'}
       swipeable={false}
       topOffset={top + space.md}
-      bottomOffset={bottom + sizes.tabBar + space.xl}
+      bottomOffset={space.sm}
     />
   );
 };
@@ -105,5 +110,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: space.lg,
     borderRadius: radius.control,
+    borderWidth: 1,
   },
 });

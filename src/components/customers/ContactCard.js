@@ -13,7 +13,6 @@ export const ContactCard = ({customer: {phone, email, address}, onEdit}) => (
         icon={Phone}
         title={formatPhone(phone)}
         subtitle="Tap to call"
-        label={`Call ${formatPhone(phone)}`}
         onPress={() => callNumber(phone)}
       />
     )}
@@ -22,7 +21,6 @@ export const ContactCard = ({customer: {phone, email, address}, onEdit}) => (
         icon={Mail}
         title={email}
         subtitle="Tap to email"
-        label={`Email ${email}`}
         onPress={() => writeEmail(email)}
       />
     )}

@@ -25,7 +25,6 @@ export const CustomerRow = memo(({customer, onChoose, ...rest}) => {
   const {name, address, phone, email} = customer;
   return (
     <ListRow
-      label={name}
       leading={<Initials name={name} />}
       title={name}
       subtitle={oneLine(address) || (phone ? formatPhone(phone) : email)}

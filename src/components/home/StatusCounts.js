@@ -4,7 +4,6 @@ import {Card, Tappable, usePalette, Words} from '~components/Common';
 import {statusLooks} from '~config/statuses';
 import {formatQuantity, JOB_STATUSES} from '~core';
 import {radius, space, tintOf} from '~theme';
-import {countOf} from '~utils/countOf';
 
 export const StatusCounts = ({counts, onOpen}) => {
   const palette = usePalette();
@@ -16,7 +15,6 @@ export const StatusCounts = ({counts, onOpen}) => {
         return (
           <Tappable
             key={status}
-            label={`${label}, ${countOf(count, 'job')}`}
             onPress={() => onOpen(status)}
             style={styles.cell}>
             <View

@@ -45,7 +45,6 @@ const Finder = ({books, onChoose, onAdd}) => {
         <ListRow
           icon={UserPlus}
           tone="success"
-          label="New customer"
           title="New customer"
           subtitle={sought && `Add “${sought}”`}
           chevron={false}

@@ -1,26 +1,30 @@
 // The business at a glance: what needs chasing, and where the jobs stand.
+import Clock from 'lucide-react-native/icons/clock';
+import MailQuestionMark from 'lucide-react-native/icons/mail-question-mark';
 import Plus from 'lucide-react-native/icons/plus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import {
   Card,
+  FigureCard,
+  FigureGrid,
   NothingYet,
   Notice,
   ScreenFrame,
   Section,
 } from '~components/Common';
+import {OverdueInvoices} from '~components/home/OverdueInvoices';
 import {Shortcuts} from '~components/home/Shortcuts';
 import {StatusCounts} from '~components/home/StatusCounts';
 import {SyncMark} from '~components/home/SyncMark';
-import {ToChase} from '~components/home/ToChase';
+import {FollowUpSection} from '~components/Quotes';
+import {RenumberedNotices} from '~components/Sending';
 import {
   businessIn,
   countByStatus,
-  daysBetween,
-  jobFileIn,
   jobFilesIn,
-  outstandingOn,
+  overdueInvoicesIn,
+  quotesAwaitingReply,
   recordsIn,
-  toChaseIn,
 } from '~core';
 import {useAccount} from '~hooks/useAccount';
 import {useBooksInView} from '~hooks/useBooksInView';
@@ -29,30 +33,27 @@ import {countOf} from '~utils/countOf';
 
 const Figures = ({books, navigation}) => {
   const today = useToday();
-  const {quotes, invoices} = toChaseIn(books, today);
-  const since = day => countOf(daysBetween(day, today), 'day');
+  const quotes = quotesAwaitingReply(books, today);
+  const invoices = overdueInvoicesIn(books, today);
   return (
     <>
-      <ToChase
-        title="Overdue invoices"
-        books={books}
-        documents={invoices}
-        describe={invoice => ({
-          amount: outstandingOn(jobFileIn(books, invoice.jobId), invoice),
-          when: `${since(invoice.dueAt)} overdue`,
-        })}
-        onOpen={({id}) => navigation.navigate('InvoiceEditor', {invoiceId: id})}
-      />
-      <ToChase
-        title="Quotes awaiting a reply"
-        books={books}
-        documents={quotes}
-        describe={({total, issuedAt}) => ({
-          amount: total,
-          when: issuedAt < today ? `Sent ${since(issuedAt)} ago` : 'Sent today',
-        })}
-        onOpen={({id}) => navigation.navigate('QuoteEditor', {quoteId: id})}
-      />
+      <FigureGrid>
+        <FigureCard
+          label="Awaiting a reply"
+          value={countOf(quotes.length, 'quote')}
+          icon={MailQuestionMark}
+          onPress={() => navigation.navigate('Jobs', {status: 'quoted'})}
+        />
+        <FigureCard
+          label="Overdue"
+          value={countOf(invoices.length, 'invoice')}
+          icon={Clock}
+          tone={invoices.length > 0 ? 'error' : 'neutral'}
+          onPress={() => navigation.navigate('Jobs', {status: 'invoiced'})}
+        />
+      </FigureGrid>
+      <OverdueInvoices books={books} invoices={invoices} today={today} />
+      <FollowUpSection />
       <Section title="Jobs by status">
         <StatusCounts
           counts={countByStatus(jobFilesIn(books))}
@@ -82,6 +83,7 @@ export const Home = ({navigation}) => {
           actions={[{label: 'Leave the sample', onPress: signOut}]}
         />
       )}
+      <RenumberedNotices />
       <Shortcuts />
       {recordsIn(books, 'customer').length === 0 ? (
         <Card>

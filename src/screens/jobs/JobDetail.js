@@ -2,6 +2,7 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Phone from 'lucide-react-native/icons/phone';
+import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import {useState} from 'react';
 import {
   ActionButton,
@@ -99,6 +100,15 @@ const OpenJob = ({file, navigation}) => {
         />
       )}
       <QuotesSection jobId={jobId} />
+      {file.quotes.length > 0 && (
+        <Card rows>
+          <ListRow
+            icon={ShoppingCart}
+            title="Shopping list"
+            onPress={() => navigation.navigate('ShoppingList', {jobId})}
+          />
+        </Card>
+      )}
       <JobNotes job={job} />
       <JobMenu
         file={file}

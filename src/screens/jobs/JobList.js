@@ -37,11 +37,13 @@ export const JobList = ({route: {params}, navigation}) => {
     query,
   );
   const add = () => navigation.navigate('JobForm');
-  const options = ['all', ...JOB_STATUSES].map(value => ({
-    value,
-    label: statusLooks[value]?.label ?? 'All',
-    count: counts[value],
-  }));
+  const options = ['all', ...JOB_STATUSES]
+    .filter(value => ['all', status].includes(value) || counts[value] > 0)
+    .map(value => ({
+      value,
+      label: statusLooks[value]?.label ?? 'All',
+      count: counts[value],
+    }));
   return (
     <ScreenFrame
       title="Jobs"

@@ -25,7 +25,6 @@ const SyncRow = () => {
     <ListRow
       icon={syncIconOf(sync)}
       tone={sync.state === 'offline' ? 'warning' : 'success'}
-      label="Sync now"
       title="Sync now"
       subtitle={syncWordsOf(sync)}
       chevron={false}
@@ -42,7 +41,6 @@ export const Preferences = ({navigation}) => {
   const link = (screen, icon, title, subtitle) => (
     <ListRow
       {...{icon, title, subtitle}}
-      label={title}
       onPress={() => navigation.navigate(screen)}
     />
   );

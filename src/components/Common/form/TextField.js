@@ -71,6 +71,13 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  tall: {minHeight: 104, paddingVertical: space.md, textAlignVertical: 'top'},
+  tall: {
+    minHeight: 104,
+    maxHeight: 320,
+    // A phone's box grows with its text by itself; a browser's has to be told.
+    fieldSizing: 'content',
+    paddingVertical: space.md,
+    textAlignVertical: 'top',
+  },
   end: {marginRight: -space.sm},
 });

@@ -1,5 +1,6 @@
 // A form over fields described in src/config. It holds what was typed, and
 // gives values only once core's parsers and schemas have accepted them.
+import isEqual from 'fast-deep-equal';
 import {useRef} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import {readFields, typedOf} from '~config/fieldKinds';
@@ -30,7 +31,8 @@ export const useFields = (fields, {values, check, live} = {}) => {
     },
   });
 
-  const isChanged = name => hookForm.getValues(name) !== saved.current[name];
+  const isChanged = name =>
+    !isEqual(hookForm.getValues(name), saved.current[name]);
 
   return {
     fields,

@@ -1,0 +1,72 @@
+// Checks that any screen must pass, whatever it shows.
+import assert from 'node:assert/strict';
+import {seriousFindings} from '../support/index.js';
+
+const SMALL_PHONE = {width: 320, height: 568};
+const LEAST_TARGET = 48;
+
+// Runs in the page.
+const layoutFaults = leastTarget => {
+  const layer = [...document.querySelectorAll('[aria-modal="true"]')].at(-1);
+  const all = selector =>
+    [...(layer ?? document).querySelectorAll(selector)].filter(
+      element =>
+        element.checkVisibility() && !element.closest('[aria-hidden="true"]'),
+    );
+  const nameOf = element =>
+    (element.ariaLabel || element.textContent).slice(0, 60);
+  const scrollsSideways = element =>
+    element !== document.body &&
+    (getComputedStyle(element).overflowX === 'auto' ||
+      scrollsSideways(element.parentElement));
+  const isOffScreen = element => {
+    const {left, right} = element.getBoundingClientRect();
+    return (left < -1 || right > innerWidth + 1) && !scrollsSideways(element);
+  };
+  const isSmall = element => {
+    const {width, height} = element.getBoundingClientRect();
+    return Math.min(width, height) < leastTarget - 0.5;
+  };
+  const controls = all(
+    'button, [role=button], [role=tab], [role=radio], [role=switch]',
+  );
+  return [
+    ...[...controls, ...all('[dir=auto], input, textarea')]
+      .filter(isOffScreen)
+      .map(element => `off the screen: ${nameOf(element)}`),
+    ...controls
+      .filter(isSmall)
+      .map(element => `too small to tap: ${nameOf(element)}`),
+    ...(document.documentElement.scrollWidth > innerWidth
+      ? ['the page scrolls sideways']
+      : []),
+  ];
+};
+
+const settle = page =>
+  page.evaluate(
+    () =>
+      new Promise(resolve =>
+        requestAnimationFrame(() => requestAnimationFrame(resolve)),
+      ),
+  );
+
+/** What axe finds in light and in dark, and what is cut off or too small at 320 wide. */
+export const faultsInLook = async ({page}) => {
+  const faults = [];
+  for (const colorScheme of ['dark', 'light']) {
+    await page.emulateMedia({colorScheme});
+    await settle(page);
+    const findings = await seriousFindings(page);
+    faults.push(...findings.map(finding => `${colorScheme} ${finding}`));
+  }
+  const viewport = page.viewportSize();
+  await page.setViewportSize(SMALL_PHONE);
+  await settle(page);
+  faults.push(...(await page.evaluate(layoutFaults, LEAST_TARGET)));
+  await page.setViewportSize(viewport);
+  return faults;
+};
+
+export const looksRight = async phone =>
+  assert.deepEqual(await faultsInLook(phone), []);

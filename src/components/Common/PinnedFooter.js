@@ -1,0 +1,36 @@
+// The strip at the foot of a screen that holds its main button.
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useFooterReport} from '~context/FooterContext';
+import {usePalette} from '~context/PaletteContext';
+import {column, space} from '~theme';
+import {useFootRoom} from './useFootRoom';
+
+export const PinnedFooter = ({children}) => {
+  const {card, border} = usePalette();
+  const paddingBottom = useFootRoom() + space.md;
+  const report = useFooterReport();
+  const [height, setHeight] = useState(0);
+  useFocusEffect(
+    useCallback(() => {
+      report(height);
+      return () => report(0);
+    }, [report, height]),
+  );
+  return (
+    <View
+      onLayout={({nativeEvent}) => setHeight(nativeEvent.layout.height)}
+      style={[
+        styles.footer,
+        {backgroundColor: card, borderColor: border, paddingBottom},
+      ]}>
+      <View style={styles.column}>{children}</View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  footer: {borderTopWidth: 1, paddingTop: space.md},
+  column: {...column, paddingHorizontal: space.lg, gap: space.sm},
+});

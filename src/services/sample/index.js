@@ -1,6 +1,12 @@
-// The sample business, written into the stand-in as a phone would write it.
+// The sample business, written into the stand-in by the same rules as real work.
+import {addDays, dayAt} from '~core';
 import {newId} from '~utils/newId';
+import {openDeviceStore} from '../sync/deviceStore';
+import {createMemoryStorage} from '../sync/memoryStorage';
+import {openReplica} from '../sync/replica';
 import {createStandIn} from '../sync/standIn';
+import {syncRound} from '../sync/syncRound';
+import {writeSampleStory} from './story';
 
 export const SAMPLE_ACCOUNT = {
   userId: 'sample',
@@ -11,16 +17,39 @@ export const SAMPLE_ACCOUNT = {
 };
 
 export const openSampleServer = async () => {
-  const {businessId} = SAMPLE_ACCOUNT;
-  const now = () => new Date().toISOString();
+  const {businessId, role} = SAMPLE_ACCOUNT;
+  const today = dayAt(Date.now(), 'Europe/London');
+  // The story's dates count back from today, so it never grows stale.
+  let day = null;
+  const now = () => (day ? `${day}T09:00:00.000Z` : new Date().toISOString());
   const server = createStandIn({businessId, newId, now});
-  await server.push([
-    {
-      id: newId(),
-      type: 'business',
-      recordId: businessId,
-      fields: {name: 'Fern Tiling', vatNumber: 'GB 000 0000 00', vatRate: 20},
+  const store = await openDeviceStore(createMemoryStorage());
+  const phone = await openReplica({
+    store,
+    role,
+    newId,
+    now,
+    onChange: () => {},
+  });
+  await syncRound(phone, server);
+
+  await writeSampleStory({
+    businessId,
+    books: () => phone.state().books,
+    commit: phone.commit,
+    add: async (type, fields) => {
+      const recordId = newId();
+      await phone.commit([{type, recordId, fields}]);
+      return recordId;
     },
-  ]);
+    send: (type, id) => phone.send(type, id, day),
+    daysAgo: async days => {
+      await syncRound(phone, server);
+      day = addDays(today, -days);
+      return day;
+    },
+  });
+  await syncRound(phone, server);
+  day = null;
   return server;
 };

@@ -1,16 +1,7 @@
-import {
-  newPasswordField,
-  parseServerAddress,
-  passwordField,
-  requiredEmail,
-} from '~core';
+import {parseServerAddress, passwordField} from '~core';
+import {firstPasswordFields, mailLinkFields} from './accessFields';
 
-const email = {
-  label: 'Email',
-  kind: 'email',
-  schema: requiredEmail,
-  input: {autoComplete: 'email'},
-};
+const email = {...mailLinkFields.email, input: {autoComplete: 'email'}};
 
 export const signInFields = {
   email,
@@ -24,13 +15,7 @@ export const signInFields = {
 
 export const signUpFields = {
   email,
-  password: {
-    label: 'Password',
-    kind: 'password',
-    schema: newPasswordField,
-    input: {autoComplete: 'new-password'},
-    hint: 'At least 8 characters.',
-  },
+  password: {...firstPasswordFields.password, label: 'Password'},
 };
 
 export const serverFields = {

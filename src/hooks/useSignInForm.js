@@ -3,11 +3,9 @@ import {useState} from 'react';
 import {useFields} from '~components/Common';
 import {signInFields, signUpFields} from '~config/accountFields';
 import {useAccount} from './useAccount';
-import {usePreferences} from './usePreferences';
 
 export const useSignInForm = () => {
   const {signIn, signUp} = useAccount();
-  const {serverUrl} = usePreferences();
   const [isNew, setNew] = useState(false);
   const [failure, setFailure] = useState(null);
   const form = useFields(isNew ? signUpFields : signInFields);
@@ -15,12 +13,7 @@ export const useSignInForm = () => {
   const through = enter =>
     form.submit(async credentials => {
       setFailure(null);
-      const {problem, field} = serverUrl
-        ? await enter(credentials)
-        : {
-            problem:
-              'Set your server’s address first, at the foot of this screen.',
-          };
+      const {problem, field} = await enter(credentials);
       if (problem && form.fields[field]) {
         form.refuse(field, problem);
       } else if (problem) {

@@ -9,8 +9,10 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useEffect, useMemo, useRef} from 'react';
 import {usePalette} from '~components/Common';
 import {useAccount} from '~hooks/useAccount';
+import {useSignInLinks} from '~hooks/useSignInLinks';
 import {hideSplash} from '~native/splash';
 import {FirstRun} from '~screens/account/BusinessSetup';
+import {ChoosePassword} from '~screens/account/ChoosePassword';
 import {FirstSync} from '~screens/account/FirstSync';
 import {SignIn} from '~screens/account/SignIn';
 import {addresses} from './addresses';
@@ -37,6 +39,7 @@ const Tabs = () => (
 
 const SCREENS_BY_PHASE = {
   signedOut: {SignIn},
+  noPassword: {ChoosePassword},
   firstSync: {FirstSync},
   setup: {FirstRun},
   ready: {Tabs, ...featureScreens},
@@ -53,6 +56,7 @@ const useNavigationTheme = () => {
 export const Routes = () => {
   const {phase} = useAccount();
   const theme = useNavigationTheme();
+  useSignInLinks();
   const isReady = phase === 'ready';
 
   // The page's address is followed once. After signing out it names the last account's screen.

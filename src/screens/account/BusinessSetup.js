@@ -9,6 +9,7 @@ import {
   ScreenFrame,
   Section,
 } from '~components/Common';
+import {JoinTeam} from '~components/access/JoinTeam';
 import {LogoField} from '~components/pictures/LogoField';
 import {OwnerOnly} from '~components/account/OwnerOnly';
 import {currencyOptions} from '~config/businessFields';
@@ -28,6 +29,7 @@ const SetupForm = ({isFirstRun}) => {
         isFirstRun && {icon: LogOut, label: 'Sign out', onPress: signOut},
       ]}
       footer={<ActionButton label="Save" onPress={save} />}>
+      {isFirstRun && <JoinTeam />}
       <Section title="Your letterhead">
         <Card>
           <Field form={form} name="name" />

@@ -4,6 +4,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import Server from 'lucide-react-native/icons/server';
 import {useState} from 'react';
 import {KeyboardAvoidingView, StyleSheet} from 'react-native';
+import {MailLinkSheet} from '~components/access/MailLinkSheet';
 import {ServerSheet} from '~components/account/ServerSheet';
 import {Welcome} from '~components/account/Welcome';
 import {
@@ -31,7 +32,8 @@ export const SignIn = () => {
   const {form, isNew, failure, submit, swap, createInstead} = useSignInForm();
   const [enter, isEntering] = usePress(submit);
   const [showsPassword, setShowsPassword] = useState(false);
-  const [showsServer, setShowsServer] = useState(false);
+  const [sheet, setSheet] = useState(null);
+  const closeSheet = () => setSheet(null);
   const paddingBottom = useFootRoom() + space.lg;
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
@@ -82,6 +84,11 @@ export const SignIn = () => {
               label={isNew ? 'I already have an account' : 'New here? Sign up'}
               onPress={swap}
             />
+            <ActionButton
+              kind="quiet"
+              label="Email me a sign-in link"
+              onPress={() => setSheet('link')}
+            />
           </Stack>
           <Divider />
           <Stack gap="xs" style={styles.buttons}>
@@ -95,12 +102,18 @@ export const SignIn = () => {
               icon={Server}
               label={serverUrl.replace(/^\w+:\/\//, '') || 'Set the server'}
               aria-label={`Change server ${serverUrl}`}
-              onPress={() => setShowsServer(true)}
+              onPress={() => setSheet('server')}
             />
           </Stack>
         </Stack>
       </ScrollArea>
-      {showsServer && <ServerSheet onClose={() => setShowsServer(false)} />}
+      {sheet === 'server' && <ServerSheet onClose={closeSheet} />}
+      {sheet === 'link' && (
+        <MailLinkSheet
+          email={form.hookForm.getValues('email')}
+          onClose={closeSheet}
+        />
+      )}
     </KeyboardAvoidingView>
   );
 };

@@ -12,6 +12,7 @@ import {
   ScreenFrame,
   Section,
 } from '~components/Common';
+import {RefusalNotice} from '~components/access/RefusalNotice';
 import {OverdueInvoices} from '~components/home/OverdueInvoices';
 import {Shortcuts} from '~components/home/Shortcuts';
 import {StatusCounts} from '~components/home/StatusCounts';
@@ -83,6 +84,7 @@ export const Home = ({navigation}) => {
           actions={[{label: 'Leave the sample', onPress: signOut}]}
         />
       )}
+      <RefusalNotice />
       <RenumberedNotices />
       <Shortcuts />
       {recordsIn(books, 'customer').length === 0 ? (

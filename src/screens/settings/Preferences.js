@@ -1,9 +1,11 @@
 // The Settings tab: the business, this device, and the account.
+import KeyRound from 'lucide-react-native/icons/key-round';
 import Layers from 'lucide-react-native/icons/layers';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Palette from 'lucide-react-native/icons/palette';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Store from 'lucide-react-native/icons/store';
+import Users from 'lucide-react-native/icons/users';
 import {
   ActionButton,
   Card,
@@ -19,16 +21,15 @@ import {usePreferences} from '~hooks/usePreferences';
 import {useSignOut} from '~hooks/useSignOut';
 import {useSyncState} from '~hooks/useSyncState';
 
-const SyncRow = () => {
+const SyncRow = ({onPress}) => {
   const sync = useSyncState();
   return (
     <ListRow
       icon={syncIconOf(sync)}
       tone={sync.state === 'offline' ? 'warning' : 'success'}
-      title="Sync now"
+      title="Sync"
       subtitle={syncWordsOf(sync)}
-      chevron={false}
-      onPress={sync.syncNow}
+      onPress={onPress}
     />
   );
 };
@@ -69,6 +70,8 @@ export const Preferences = ({navigation}) => {
               'Materials & Rates',
               'Your prices and labour',
             )}
+            {!isSample &&
+              link('Team', Users, 'Team', 'Who else works with you')}
           </Card>
         </Section>
       )}
@@ -84,9 +87,12 @@ export const Preferences = ({navigation}) => {
           ))}
         </Card>
       </Section>
-      <Section title="Your data" note={!isOwner && 'Team member'}>
+      <Section title="Your account" note={!isOwner && 'Team member'}>
         <Card rows>
-          {!isSample && <SyncRow />}
+          {!isSample && (
+            <SyncRow onPress={() => navigation.navigate('SyncDetail')} />
+          )}
+          {!isSample && link('ChoosePassword', KeyRound, 'Change password')}
           {link(
             'Privacy',
             ShieldCheck,

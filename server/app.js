@@ -1,6 +1,7 @@
 // Builds the server. Routes find `db`, `settings`, `sendMail`, `printer` and `origin` on it.
 import {readFile} from 'node:fs/promises';
 import {isIPv6} from 'node:net';
+import {createSecureContext} from 'node:tls';
 import Fastify from 'fastify';
 import {openDatabase} from './database/open.js';
 import {OperatorError} from './errors.js';
@@ -14,10 +15,12 @@ import {routeGroups} from './routes.js';
 
 const readTls = async ({certFile, keyFile}) => {
   try {
-    return {cert: await readFile(certFile), key: await readFile(keyFile)};
+    const tls = {cert: await readFile(certFile), key: await readFile(keyFile)};
+    createSecureContext(tls);
+    return tls;
   } catch (error) {
     throw new OperatorError(
-      `TLS_CERT or TLS_KEY cannot be read: ${error.message}`,
+      `TLS_CERT and TLS_KEY cannot be used: ${error.message}`,
     );
   }
 };

@@ -11,12 +11,12 @@ export * from './fixtures.js';
 export {onPostgres} from './database.js';
 export {freshSite};
 
-const listen = async (env, {onRoute = () => {}, ...options}) => {
+const listen = async (env, options) => {
   const app = await buildApp(readSettings(env), {
     announce: () => {},
     ...options,
   });
-  app.addHook('onRoute', onRoute);
+
   await app.listen({host: '127.0.0.1', port: app.settings.port});
   return app;
 };
@@ -29,11 +29,14 @@ const close = async app => {
 
 /**
  * `env` holds settings by their variables' names, such as `{PUBLIC_URL: 'https://example.com'}`.
- * `options` are `buildApp`'s, and `onRoute`, which is told of every route.
+ * `options` are `buildApp`'s.
  */
 export const startServer = async (env = {}, options = {}) => {
   const site = await freshSite(env);
-  const app = await listen(site.env, options);
+  const app = await listen(site.env, options).catch(async error => {
+    await site.remove();
+    throw error;
+  });
   const url = ownAddressOf(app);
   const server = {
     app,

@@ -1,0 +1,117 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import {unzipSync} from 'fflate';
+import {
+  addDraft,
+  addJob,
+  bodyOf,
+  plainPicture,
+  recordOf,
+  serverFor,
+  TILES,
+} from '../testing/index.js';
+
+const exportOf = async owner => {
+  const files = unzipSync(await bodyOf(owner.get('/account/export')));
+  return {files, textOf: name => Buffer.from(files[name]).toString()};
+};
+
+/** The rows of a CSV file whose cells hold no comma, by heading. */
+const rowsOf = csv => {
+  const [headings, ...rows] = csv
+    .slice(1)
+    .trim()
+    .split('\r\n')
+    .map(row => row.split(','));
+  return rows.map(cells =>
+    Object.fromEntries(
+      cells.map((cell, at) => [headings[at].slice(1, -1), cell]),
+    ),
+  );
+};
+
+test('the spreadsheets hold what stands, with no cell that would run', async t => {
+  const owner = await (await serverFor(t)).signUp();
+  await owner.change('business', owner.businessId, {vatRate: 20});
+  const jobId = await addJob(owner, {title: '@Café "hall"'}, {name: '=1+2;=3'});
+  const firstId = await addDraft(owner, 'invoice', jobId);
+  await owner.send('invoice', firstId);
+  const pay = amount =>
+    owner.add('payment', {
+      jobId,
+      invoiceId: firstId,
+      amount,
+      paidOn: '2026-10-02',
+    });
+  await pay(100);
+  await owner.add('undo', {jobId, factId: await pay(55)});
+  const revisionId = await owner.add('invoice', {
+    jobId,
+    revisionOf: firstId,
+    lines: [{...TILES, qty: 12}],
+  });
+  await owner.send('invoice', revisionId);
+  await addDraft(owner, 'invoice');
+
+  const {textOf} = await exportOf(owner);
+  assert.equal(textOf('invoices.csv')[0], '\ufeff');
+  const [invoice, ...others] = rowsOf(textOf('invoices.csv'));
+  assert.deepEqual(others, []);
+  const wanted = {
+    Number: '"INV-0001-2"',
+    Issued: `"${(await recordOf(owner, 'invoice', revisionId)).issuedAt}"`,
+    Customer: `"'=1+2;=3"`,
+    Job: `"'@Café ""hall"""`,
+    Net: '300.00',
+    VAT: '60.00',
+    Total: '360.00',
+    Paid: '100.00',
+    Outstanding: '260.00',
+  };
+  assert.deepEqual(invoice, {...invoice, ...wanted});
+  assert.deepEqual(
+    rowsOf(textOf('payments.csv')).map(({Date, Invoice, Amount}) => [
+      Date,
+      Invoice,
+      Amount,
+    ]),
+    [['"2026-10-02"', '"INV-0001"', '100.00']],
+  );
+});
+
+test('the export holds every record and picture, under safe names', async t => {
+  const owner = await (await serverFor(t)).signUp();
+  const jobId = await addJob(owner, {title: '../En-suite: Zoë/2'});
+  await bodyOf(
+    owner.upload(await plainPicture().jpeg().toBuffer(), {
+      id: 'wall',
+      jobId,
+      kind: 'after',
+    }),
+  );
+  await owner.add('photo', {jobId, storageKey: 'still-on-the-phone'});
+  await bodyOf(
+    owner.upload(await plainPicture().png().toBuffer(), {id: 'fern'}),
+  );
+  await owner.change('business', owner.businessId, {logoKey: 'fern'});
+
+  const {files, textOf} = await exportOf(owner);
+  const photo = 'photos/En-suite Zoë 2/1 after wall.jpg';
+  assert.deepEqual(Object.keys(files), [
+    'invoices.csv',
+    'payments.csv',
+    'records.json',
+    'logos/fern.png',
+    photo,
+  ]);
+  assert.deepEqual(
+    Buffer.from(files[photo]),
+    await bodyOf(owner.get('/photos/wall')),
+  );
+  const exported = JSON.parse(textOf('records.json'));
+  assert.equal(
+    Object.values(exported).flat().length,
+    (await owner.pull()).records.length,
+  );
+  assert.deepEqual(exported.job, await owner.records('job'));
+});

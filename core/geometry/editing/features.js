@@ -80,12 +80,13 @@ export const changeFeature = (sketch, face, id, fields) => ({
   }),
 });
 
-export const turnFeature = (sketch, face, id, degrees) =>
-  changeFeature(sketch, face, id, {turn: ((degrees % 360) + 360) % 360});
+const withinOneTurn = degrees => ((degrees % 360) + 360) % 360;
 
-/** Naming one part of a zone names all of it. */
-export const nameFeature = (sketch, face, id, name) => {
-  const {zoneId} = storedOn(face, id);
+export const turnFeature = (sketch, face, id, degrees) =>
+  changeFeature(sketch, face, id, {turn: withinOneTurn(degrees)});
+
+// Naming one part of a zone names all of it.
+const withZoneNamed = (sketch, zoneId, name) => {
   const rename = holder => ({
     ...holder,
     features: holder.features.map(feature =>
@@ -93,14 +94,24 @@ export const nameFeature = (sketch, face, id, name) => {
     ),
   });
   return {
-    sketch: zoneId
-      ? {
-          ...sketch,
-          faces: sketch.faces.map(rename),
-          walls: sketch.walls.map(rename),
-        }
-      : withFeature(sketch, face, id, {name}),
+    ...sketch,
+    faces: sketch.faces.map(rename),
+    walls: sketch.walls.map(rename),
   };
+};
+
+/** Sets any of `name`, `turn`, `hasSill` and `isDeducted`. */
+export const describeFeature = (sketch, face, id, details) => {
+  const {isDeducted, turn, ...fields} = details;
+  const changed = changeFeature(sketch, face, id, {
+    ...fields,
+    ...(turn !== undefined && {turn: withinOneTurn(turn)}),
+    ...(isDeducted !== undefined && {role: isDeducted ? 'cutout' : 'marker'}),
+  });
+  const {zoneId} = storedOn(face, id);
+  return zoneId && fields.name
+    ? {sketch: withZoneNamed(changed.sketch, zoneId, fields.name)}
+    : changed;
 };
 
 /** Runs a strip round every other wall, at the same height from the floor. */

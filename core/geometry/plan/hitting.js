@@ -44,7 +44,8 @@ const featureTarget = (feature, at, scale, isChosen) => ({
  * `{kind: 'corner' | 'edge' | 'feature' | 'label', index, featureId, key}` or
  * null. Pass `labels` for a tap; a drag goes through them to the drawing.
  */
-export const hitAt = (face, view, page, {featureId, labels = []}) => {
+export const hitAt = (face, view, page, options) => {
+  const {featureId, labels = [], cornersOnly} = options;
   const at = toGround(view, page);
   const {scale} = view;
   const chosen = face.features.find(feature => feature.id === featureId);
@@ -71,10 +72,10 @@ export const hitAt = (face, view, page, {featureId, labels = []}) => {
     ...face.features
       .filter(feature => !feature.isFromFloor)
       .map(feature => featureTarget(feature, at, scale, feature === chosen)),
-  ];
+  ].filter(({hit}) => !cornersOnly || hit.kind === 'corner');
+  const reach = cornersOnly ? 2 * FINGER : FINGER;
   return (
-    leastBy(targets, ({off, handicap}) =>
-      off <= FINGER ? off + handicap : NaN,
-    )?.hit ?? null
+    leastBy(targets, ({off, handicap}) => (off <= reach ? off + handicap : NaN))
+      ?.hit ?? null
   );
 };

@@ -1,5 +1,6 @@
 // Every screen above the tabs. A feature adds its list here.
 import {accessScreens} from './access';
+import {areaScreens} from './areas';
 import {customerScreens} from './customers';
 import {documentScreens} from './documents';
 import {jobScreens} from './jobs';
@@ -9,6 +10,7 @@ import {settingsScreens} from './settings';
 
 export const featureScreens = {
   ...accessScreens,
+  ...areaScreens,
   ...customerScreens,
   ...documentScreens,
   ...jobScreens,

@@ -4,6 +4,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Phone from 'lucide-react-native/icons/phone';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import {useState} from 'react';
+import {AreasSection} from '~components/Areas';
 import {
   ActionButton,
   Card,
@@ -99,6 +100,7 @@ const OpenJob = ({file, navigation}) => {
           onEdit={edit}
         />
       )}
+      <AreasSection jobId={jobId} />
       <QuotesSection jobId={jobId} />
       {file.quotes.length > 0 && (
         <Card rows>

@@ -1,0 +1,109 @@
+// One area of a job: its thumbnail, and each zone with its m² and the way to price it.
+import Copy from 'lucide-react-native/icons/copy';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
+import Trash from 'lucide-react-native/icons/trash';
+import {useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {
+  ActionButton,
+  Card,
+  IconButton,
+  ListRow,
+  MenuSheet,
+  Row,
+  Words,
+} from '~components/Common';
+import {PlanThumbnail} from '~components/Sketch';
+import {formatArea, takeOffAt, zonesOf} from '~core';
+import {unmeasuredOf} from '~core/geometry/editor';
+import {useAreaActions} from '~hooks/useAreaActions';
+import {space} from '~theme';
+
+const THUMBNAIL = 64;
+
+const subtitleOf = (area, hasUnsavedWork) => {
+  if (hasUnsavedWork) {
+    return 'Has changes that are not saved yet';
+  }
+  if (unmeasuredOf(area).length) {
+    return 'Some lengths are only drawn';
+  }
+  return area.room === area.name ? null : area.room;
+};
+
+const ZoneLine = ({zone, label, isPriced, onPress}) => (
+  <Row style={styles.zone}>
+    <Words numberOfLines={2} style={styles.zoneName}>
+      {zone.name}
+    </Words>
+    <Words variant="strong">{formatArea(zone.areaM2)}</Words>
+    <ActionButton
+      kind={isPriced ? 'quiet' : 'second'}
+      compact
+      label={isPriced ? 'Priced' : 'Price'}
+      aria-label={`${isPriced ? 'Priced:' : 'Price'} ${label}`}
+      onPress={onPress}
+      style={styles.price}
+    />
+  </Row>
+);
+
+export const AreaCard = ({area, file}) => {
+  const {hasUnsavedWork, open, price, duplicate, deleteArea} =
+    useAreaActions(area);
+  const [showsMenu, setShowsMenu] = useState(false);
+  const name = area.name || 'Area';
+  const zones = zonesOf(area).filter(zone => zone.faces.length);
+  return (
+    <>
+      <Card rows>
+        <ListRow
+          leading={<PlanThumbnail area={area} width={THUMBNAIL} />}
+          title={name}
+          subtitle={subtitleOf(area, hasUnsavedWork)}
+          onPress={open}
+          actions={
+            <IconButton
+              icon={Ellipsis}
+              label={`Options for ${name}`}
+              onPress={() => setShowsMenu(true)}
+            />
+          }
+        />
+        {zones.map(zone => (
+          <ZoneLine
+            key={zone.id}
+            zone={zone}
+            label={zones.length > 1 ? `${name}: ${zone.name}` : name}
+            isPriced={Boolean(
+              takeOffAt(file, {areaId: area.id, zoneId: zone.id}),
+            )}
+            onPress={() => price(zone.id)}
+          />
+        ))}
+      </Card>
+      <MenuSheet
+        visible={showsMenu}
+        title={name}
+        onClose={() => setShowsMenu(false)}
+        items={[
+          {icon: PencilRuler, label: 'Open the sketch', onPress: open},
+          {icon: Copy, label: 'Duplicate', onPress: duplicate},
+          {
+            icon: Trash,
+            label: 'Delete area',
+            danger: true,
+            onPress: deleteArea,
+          },
+        ]}
+      />
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  zone: {padding: space.sm, paddingLeft: space.lg},
+  zoneName: {flex: 1},
+  price: {minWidth: 76},
+});

@@ -1,0 +1,26 @@
+// The floor and each wall of an area. A new area offers the usual room names here.
+import {FilterChips} from '~components/Common';
+import {ROOM_NAMES} from '~config/sketchFields';
+import {facesOf} from '~core';
+
+export const FaceTabs = ({draft, moves}) => {
+  const faces = facesOf(draft);
+  if (faces.length > 1) {
+    return (
+      <FilterChips
+        label="Drawing"
+        options={faces.map(face => ({value: face.id, label: face.name}))}
+        value={draft.faceId}
+        onChange={moves.showFace}
+      />
+    );
+  }
+  return faces[0].corners.length ? null : (
+    <FilterChips
+      label="Room"
+      options={ROOM_NAMES}
+      value={draft.name}
+      onChange={name => moves.describeArea({name})}
+    />
+  );
+};

@@ -1,0 +1,97 @@
+// The net area of the drawing in view, beside the figures that make it up.
+import {memo} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {usePalette, Words} from '~components/Common';
+import {
+  faceOf,
+  facesOf,
+  formatArea,
+  formatLength,
+  formatQuantity,
+  roundArea,
+} from '~core';
+import {netM2Of} from '~core/geometry/editor';
+import {space} from '~theme';
+
+const inM2 = areaM2 => formatQuantity(roundArea(areaM2), 'm2');
+
+const Figure = memo(({label, value, variant = 'label'}) => (
+  <View accessible style={styles.figure}>
+    <Words variant="tiny" tone="muted" numberOfLines={1}>
+      {label}
+    </Words>
+    <Words variant={variant} numberOfLines={1} style={styles.digits}>
+      {value}
+    </Words>
+  </View>
+));
+
+const partsOf = (area, face, lengthUnit) => {
+  const walls =
+    face.surface === 'wall'
+      ? facesOf(area).filter(each => each.surface === 'wall')
+      : [];
+  return [
+    ...(walls.length > 1
+      ? [['walls', 'All walls', formatArea(netM2Of(walls))]]
+      : []),
+    ['gross', 'Gross', inM2(face.grossM2)],
+    ...face.deductions.map(({id, name, areaM2}) => [
+      id,
+      name,
+      `−${inM2(areaM2)}`,
+    ]),
+    ...face.returns.map(({feature, name, areaM2}) => [
+      `+${feature.id}`,
+      name,
+      `+${inM2(areaM2)}`,
+    ]),
+    [
+      'perimeter',
+      'Perimeter',
+      formatLength(Number(face.perimeterM.toFixed(2)), lengthUnit),
+    ],
+  ];
+};
+
+export const LiveFigures = ({area, lengthUnit}) => {
+  const palette = usePalette();
+  const face = faceOf(area, area.faceId);
+  const isRough = face.edges.some(edge => edge.state === 'drawn');
+  return (
+    <View style={[styles.strip, {borderColor: palette.border}]}>
+      <Figure
+        variant="figure"
+        label={isRough ? 'Net, as drawn' : 'Net area'}
+        value={face.fault ? '– m²' : formatArea(roundArea(face.netM2))}
+      />
+      <ScrollView
+        horizontal
+        tabIndex={0}
+        role="group"
+        aria-label="How the area is made up"
+        showsHorizontalScrollIndicator={false}
+        style={[styles.scroller, {borderColor: palette.border}]}
+        contentContainerStyle={styles.parts}>
+        {!face.fault &&
+          partsOf(area, face, lengthUnit).map(([key, label, value]) => (
+            <Figure key={key} label={label} value={value} />
+          ))}
+      </ScrollView>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  strip: {
+    flexDirection: 'row',
+    gap: space.md,
+    paddingLeft: space.lg,
+    paddingVertical: space.sm,
+    borderBottomWidth: 1,
+  },
+  scroller: {flex: 1, borderLeftWidth: 1},
+  parts: {alignItems: 'center', gap: space.lg, paddingHorizontal: space.md},
+  figure: {maxWidth: 190},
+  digits: {fontVariant: ['tabular-nums']},
+});

@@ -1,0 +1,49 @@
+// The floor or wall of a laid-out plan, and what stands on it.
+import {memo} from 'react';
+import {Path} from 'react-native-svg';
+import {usePalette} from '~components/Common';
+
+const LOOKS = {
+  zone: {fill: 'warningTint', stroke: 'warning'},
+  niche: {fill: 'successTint', stroke: 'success'},
+  cutout: {fill: 'card', stroke: 'outline'},
+  marker: {stroke: 'outline', dashes: '4 3'},
+};
+
+/** A path in the palette's colours. It draws again only when its data changes. */
+export const Ink = memo(({d, fill, stroke, width = 1.5, dashes, testID}) => {
+  const palette = usePalette();
+  return d ? (
+    <Path
+      testID={testID}
+      d={d}
+      fill={fill ? palette[fill] : 'none'}
+      stroke={stroke ? palette[stroke] : 'none'}
+      strokeWidth={width}
+      strokeDasharray={dashes}
+      strokeLinejoin="round"
+      strokeLinecap="round"
+    />
+  ) : null;
+});
+
+/** The editor draws the outline's edges itself, each by its state. */
+export const PlanShapes = ({plan, lineWidth, isEdited}) => (
+  <>
+    <Ink
+      d={plan.outline}
+      fill="infoTint"
+      testID={isEdited ? 'sketch-outline' : undefined}
+    />
+    {Object.entries(LOOKS).flatMap(([role, look]) =>
+      plan.features
+        .filter(feature => feature.role === role)
+        .map(({id, path}) => (
+          <Ink key={id} d={path} width={lineWidth} {...look} />
+        )),
+    )}
+    {!isEdited && (
+      <Ink d={plan.outline} stroke="text" width={lineWidth ?? 2.5} />
+    )}
+  </>
+);

@@ -1,0 +1,74 @@
+// Turns touches into four plain calls: a tap, a drag, its end, and a pinch.
+import {useMemo, useRef} from 'react';
+import {Gesture} from 'react-native-gesture-handler';
+import {between, distance} from '~core/geometry/editor';
+
+const WOBBLE = 8;
+const SLOWEST_TAP_MS = 1500;
+
+const pointOf = ({x, y}) => ({x, y});
+
+const spreadOf = ([a, b]) => ({
+  centre: between(a, b),
+  span: distance(a, b) || 1,
+});
+
+/**
+ * `onTap(point)`, `onDrag(from, to)`, `onDragEnd(isDone)` and `onPinch(from, to,
+ * factor)`, all in points on the canvas.
+ */
+export const useFingers = handlers => {
+  const latest = useRef(handlers);
+  latest.current = handlers;
+
+  return useMemo(() => {
+    let start;
+    let spread = null;
+    let hasPinched = false;
+
+    const tap = Gesture.Tap()
+      .withTestId('sketch-tap')
+      .runOnJS(true)
+      .maxDistance(WOBBLE)
+      .maxDuration(SLOWEST_TAP_MS)
+      .onEnd((event, isDone) => {
+        if (isDone && !hasPinched) {
+          latest.current.onTap(pointOf(event));
+        }
+      });
+
+    // A pan's own translation leaves out the distance it took to be recognised.
+    const drag = Gesture.Pan()
+      .withTestId('sketch-drag')
+      .runOnJS(true)
+      .maxPointers(1)
+      .minDistance(WOBBLE)
+      .onBegin(event => (start = pointOf(event)))
+      .onChange(
+        event => hasPinched || latest.current.onDrag(start, pointOf(event)),
+      )
+      .onEnd((_, isDone) => latest.current.onDragEnd(isDone && !hasPinched));
+
+    // A browser's pinch has the wrong focal point, so it is read from the touches.
+    const pinch = Gesture.Pinch()
+      .runOnJS(true)
+      .onTouchesDown(({allTouches}) => {
+        hasPinched = allTouches.length > 1;
+        spread = hasPinched ? spreadOf(allTouches) : null;
+      })
+      .onTouchesMove(({allTouches}) => {
+        if (spread && allTouches.length > 1) {
+          const now = spreadOf(allTouches);
+          latest.current.onPinch(
+            spread.centre,
+            now.centre,
+            now.span / spread.span,
+          );
+          spread = now;
+        }
+      })
+      .onTouchesUp(() => (spread = null));
+
+    return Gesture.Simultaneous(pinch, Gesture.Race(drag, tap));
+  }, []);
+};

@@ -1,0 +1,103 @@
+// The length that is being typed, above its keypad.
+import Eraser from 'lucide-react-native/icons/eraser';
+import Spline from 'lucide-react-native/icons/spline';
+import {StyleSheet, TextInput, View} from 'react-native';
+import {Row, usePalette, Words} from '~components/Common';
+import {formatLength, parseLength} from '~core';
+import {walkOf} from '~hooks/sketch/typingMoves';
+import {lettering, radius, sizes, space} from '~theme';
+import {placeholderOf} from '../wording';
+import {Keypad} from './Keypad';
+import {Tool} from './ToolRow';
+
+const captionOf = (measure, text, lengthUnit, keys) => {
+  const {value} = parseLength(text, lengthUnit, measure.range);
+  if (value !== undefined) {
+    return `= ${formatLength(value, lengthUnit)}`;
+  }
+  const place =
+    keys.length > 1 && `${keys.indexOf(measure.key) + 1} of ${keys.length}`;
+  return (
+    (measure.state === 'workedOut' ? 'worked out' : measure.hint) || place || ''
+  );
+};
+
+export const LengthEntry = ({state, moves, measure}) => {
+  const palette = usePalette();
+  const {key, label} = measure;
+  const {text = '', problem} = state.typing[key] ?? {};
+  const keys = walkOf(state);
+  const [kind, edgeId] = key.split(':');
+  return (
+    <View style={styles.entry}>
+      <Row gap="xs" style={styles.line}>
+        <View
+          style={[
+            styles.box,
+            {borderColor: problem ? palette.error : palette.mark},
+          ]}>
+          <Words
+            variant="tiny"
+            tone="muted"
+            numberOfLines={1}
+            aria-live="polite">
+            <Words variant="tiny">{label}</Words>
+            {`  ${captionOf(measure, text, state.lengthUnit, keys)}`}
+          </Words>
+          {/* A real input, so that a keyboard and pasting work too. */}
+          <TextInput
+            autoFocus
+            aria-label={label}
+            aria-invalid={Boolean(problem)}
+            inputMode="none"
+            showSoftInputOnFocus={false}
+            autoCorrect={false}
+            autoCapitalize="none"
+            blurOnSubmit={false}
+            value={text}
+            placeholder={`${placeholderOf(measure, state.lengthUnit)} ${state.lengthUnit}`}
+            placeholderTextColor={palette.muted}
+            onChangeText={typed => moves.typeText(key, typed)}
+            onSubmitEditing={() => moves.walkOn()}
+            style={[styles.input, {color: palette.text}]}
+          />
+        </View>
+        {measure.canClear && (
+          <Tool
+            icon={Eraser}
+            text="Clear"
+            onPress={() => moves.setMeasure(key, null)}
+          />
+        )}
+        {kind === 'edge' && (
+          <Tool
+            icon={Spline}
+            text="Reshape"
+            onPress={() => moves.openSheet('reshape', Number(edgeId))}
+          />
+        )}
+      </Row>
+      <Keypad moves={moves} isLast={key === keys[keys.length - 1]} />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  entry: {gap: space.xs},
+  line: {paddingHorizontal: space.xs},
+  box: {
+    flex: 1,
+    minHeight: sizes.input,
+    justifyContent: 'center',
+    paddingHorizontal: space.md,
+    borderWidth: 2,
+    borderRadius: radius.control,
+  },
+  input: {
+    fontFamily: lettering.title.fontFamily,
+    fontSize: lettering.title.fontSize,
+    padding: 0,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});

@@ -1,0 +1,102 @@
+// The foot of the sketch: the keypad, the starting shapes or the tools.
+import {StyleSheet, View} from 'react-native';
+import {useFootRoom, usePalette} from '~components/Common';
+import {findingOn} from '~core/geometry/editor';
+import {draftOf, faceIn} from '~hooks/sketch/editorState';
+import {measureIn} from '~hooks/sketch/typingMoves';
+import {radius, space} from '~theme';
+import {LengthEntry} from './LengthEntry';
+import {Remark} from './Remark';
+import {StartTools} from './StartTools';
+import {ToolRow} from './ToolRow';
+import {toolsFor} from './tools';
+
+const START_HINT = 'Tap the corners on the grid, or start from a shape.';
+
+// The most pressing first: what was just typed, the last edit, then the drawing.
+const remarkOf = (state, face, moves) => {
+  const {entry, typing, note, chosen, isList} = state;
+  const {problem, offers = []} = typing[entry?.key] ?? {};
+  if (problem) {
+    const actions = offers.map(({label, value}) => ({
+      label,
+      onPress: () => moves.setMeasure(entry.key, value),
+    }));
+    return {tone: offers.length ? 'warning' : 'error', text: problem, actions};
+  }
+  if (note) {
+    const unlock = {
+      label: 'Unlock',
+      onPress: () => moves.release(note.heldKeys),
+    };
+    return {...note, actions: note.heldKeys ? [unlock] : []};
+  }
+  const {tone, text, key} = findingOn(face, state.lengthUnit) ?? {};
+  const isBusy = entry || chosen || draftOf(state).trail;
+  if (!tone || (tone === 'info' && isBusy) || chosen?.kind === 'diagonal') {
+    return null;
+  }
+  const retype = {label: 'Retype', onPress: () => moves.openKeypad(key)};
+  return {
+    tone,
+    text,
+    actions: key && !isList && key !== entry?.key ? [retype] : [],
+  };
+};
+
+const Body = ({state, moves}) => {
+  const draft = draftOf(state);
+  const face = faceIn(state);
+  const remark = remarkOf(state, face, moves);
+  const measure = state.entry && measureIn(state, state.entry.key);
+  if (measure) {
+    return (
+      <>
+        {remark && <Remark {...remark} />}
+        <LengthEntry state={state} moves={moves} measure={measure} />
+      </>
+    );
+  }
+  if (!face.corners.length && !draft.trail) {
+    return (
+      <>
+        <Remark text={START_HINT} {...remark} />
+        <StartTools draft={draft} moves={moves} />
+      </>
+    );
+  }
+  const {hint, tools} = toolsFor(state, face, moves);
+  return (
+    <>
+      {(remark || !state.isList) && <Remark text={hint} {...remark} />}
+      <ToolRow tools={tools} />
+    </>
+  );
+};
+
+export const SketchPanel = props => {
+  const palette = usePalette();
+  const paddingBottom = useFootRoom() + space.sm;
+  return (
+    <View
+      style={[
+        styles.panel,
+        {
+          backgroundColor: palette.card,
+          boxShadow: palette.floatShadow,
+          paddingBottom,
+        },
+      ]}>
+      <Body {...props} />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  panel: {
+    paddingTop: space.sm,
+    paddingHorizontal: space.xs,
+    borderTopLeftRadius: radius.float,
+    borderTopRightRadius: radius.float,
+  },
+});

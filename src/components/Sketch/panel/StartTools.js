@@ -1,0 +1,40 @@
+// A blank drawing: floor or wall, and the shapes to start from.
+import {StyleSheet, View} from 'react-native';
+import {Segments} from '~components/Common';
+import {STARTING_SHAPES} from '~core/geometry/editor';
+import {space} from '~theme';
+import {PlanThumbnail} from '../PlanThumbnail';
+import {ToolRow} from './ToolRow';
+
+const SURFACES = [
+  {value: 'floor', label: 'Floor'},
+  {value: 'wall', label: 'Wall'},
+];
+
+export const StartTools = ({draft, moves}) => (
+  <>
+    {draft.sketch.faces.length === 1 && (
+      <View style={styles.surface}>
+        <Segments
+          label="Surface"
+          options={SURFACES}
+          value={draft.surface}
+          onChange={surface => moves.describeArea({surface})}
+        />
+      </View>
+    )}
+    <ToolRow
+      tools={Object.values(STARTING_SHAPES)
+        .filter(shape => shape.surfaces.includes(draft.surface))
+        .map(shape => ({
+          text: shape.name,
+          picture: <PlanThumbnail area={shape} width={48} height={42} />,
+          onPress: () => moves.startShape(shape.points),
+        }))}
+    />
+  </>
+);
+
+const styles = StyleSheet.create({
+  surface: {paddingHorizontal: space.sm, paddingBottom: space.xs},
+});

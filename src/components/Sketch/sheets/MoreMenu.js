@@ -1,0 +1,52 @@
+// What is done seldom: naming, units, and starting again.
+import Eraser from 'lucide-react-native/icons/eraser';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Ruler from 'lucide-react-native/icons/ruler';
+import Trash from 'lucide-react-native/icons/trash';
+import {MenuSheet} from '~components/Common';
+import {clearOutline, removeDrawing} from '~core/geometry/editor';
+import {draftOf} from '~hooks/sketch/editorState';
+import {usePreferences} from '~hooks/usePreferences';
+
+export const MoreMenu = ({face, state, moves, discard}) => {
+  const {lengthUnit, setPreference} = usePreferences();
+  const isMetres = lengthUnit === 'm';
+  return (
+    <MenuSheet
+      title="This sketch"
+      onClose={moves.closeSheet}
+      items={[
+        {
+          icon: Pencil,
+          label: 'Name this area',
+          onPress: () => moves.openSheet('name'),
+        },
+        {
+          icon: Ruler,
+          label: isMetres ? 'Work in millimetres' : 'Work in metres',
+          onPress: () => setPreference('lengthUnit', isMetres ? 'mm' : 'm'),
+        },
+        !face.floorEdge &&
+          face.corners.length > 0 && {
+            icon: Eraser,
+            label: 'Start this drawing again',
+            subtitle: 'Undo brings it back',
+            onPress: () => moves.rework(clearOutline),
+          },
+        (face.floorEdge || draftOf(state).sketch.faces.length > 1) && {
+          icon: Trash,
+          label: `Remove ${face.name}`,
+          subtitle: 'Undo brings it back',
+          danger: true,
+          onPress: () => moves.rework(removeDrawing),
+        },
+        discard && {
+          icon: Trash,
+          label: 'Discard unsaved work',
+          danger: true,
+          onPress: discard,
+        },
+      ]}
+    />
+  );
+};

@@ -1,0 +1,27 @@
+// Whichever of the sketch's sheets is open.
+import {faceIn} from '~hooks/sketch/editorState';
+import {DiagonalSheet} from './DiagonalSheet';
+import {FeatureSheet} from './FeatureSheet';
+import {MoreMenu} from './MoreMenu';
+import {NameSheet} from './NameSheet';
+import {PresetSheet} from './PresetSheet';
+import {ReshapeMenu} from './ReshapeMenu';
+import {WallsSheet} from './WallsSheet';
+
+const SHEETS = {
+  diagonal: DiagonalSheet,
+  feature: FeatureSheet,
+  more: MoreMenu,
+  name: NameSheet,
+  reshape: ReshapeMenu,
+  subtract: PresetSheet,
+  walls: WallsSheet,
+  zone: PresetSheet,
+};
+
+export const SketchSheet = ({state, ...rest}) => {
+  const Open = SHEETS[state.sheet?.name];
+  return Open ? (
+    <Open {...state.sheet} face={faceIn(state)} state={state} {...rest} />
+  ) : null;
+};

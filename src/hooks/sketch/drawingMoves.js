@@ -1,0 +1,99 @@
+// What taps on the canvas do.
+import {
+  addDrawnFeature,
+  closeTrail,
+  distance,
+  extendTrail,
+  measureBetween,
+  outlineMeasures,
+  startOutline,
+} from '~core/geometry/editor';
+import {atRest, draftOf, edit, faceIn, record, refit, say} from './editorState';
+import {afterTyping, closeKeypad, openKeypad} from './typingMoves';
+
+/** Opens the keypad on the first length that has not been typed. */
+export const walkRound = afterTyping(state => {
+  const measures = outlineMeasures(draftOf(state), faceIn(state));
+  const next = measures.find(measure => measure.state === 'drawn');
+  return state.isList ? state : openKeypad(state, (next ?? measures[0]).key);
+});
+
+export const startShape = (state, points) =>
+  walkRound(refit(edit(state, startOutline, points)));
+
+/** `makes` is the kind of feature that the shape will be. */
+export const startTrail = afterTyping((state, makes) =>
+  record({...atRest(state), isList: false}, {trail: {makes, points: []}}),
+);
+
+export const dropTrail = state => record(state, {trail: null});
+
+export const finishTrail = state => {
+  const {makes, points} = draftOf(state).trail;
+  if (points.length < 3) {
+    return say(state, 'warning', 'A shape needs at least 3 corners.');
+  }
+  const closed = closeTrail(points, state.snap);
+  if (!makes) {
+    return startShape(state, closed);
+  }
+  const added = edit(state, addDrawnFeature, makes, closed);
+  return added.chosen
+    ? openKeypad(added, `${added.chosen.featureId}:edge:1`)
+    : added;
+};
+
+/** A touch at `at` that snaps to `point`. Back at the first corner, it closes. */
+export const placeCorner = (state, {at, point, reachM}) => {
+  const {makes = null, points = []} = draftOf(state).trail ?? {};
+  const isBack = spot => distance(spot, points[0]) <= reachM;
+  if (points.length >= 3 && (isBack(at) || isBack(point))) {
+    return finishTrail(state);
+  }
+  const {trail, problem} = extendTrail(points, point);
+  if (problem) {
+    return say(state, 'warning', problem);
+  }
+  return trail === points
+    ? state
+    : record(state, {trail: {makes, points: trail}});
+};
+
+export const choose = afterTyping((state, chosen) => ({
+  ...closeKeypad(state),
+  chosen,
+  note: null,
+}));
+
+export const typeBetween = (state, from, to) =>
+  openKeypad(
+    state,
+    measureBetween(draftOf(state).sketch, faceIn(state), from, to).key,
+  );
+
+const tapForDiagonal = (state, hit) => {
+  const from = state.chosen.index;
+  if (hit?.kind !== 'corner' || hit.index === from) {
+    return state;
+  }
+  return from === undefined
+    ? choose(state, {kind: 'diagonal', index: hit.index})
+    : typeBetween(state, from, hit.index);
+};
+
+/** `hit` is what core's `hitAt` found under the finger. */
+export const tapOn = (state, hit) => {
+  if (state.chosen?.kind === 'diagonal') {
+    return tapForDiagonal(state, hit);
+  }
+  if (hit?.kind === 'label') {
+    return openKeypad(state, hit.key);
+  }
+  if (hit?.featureId) {
+    return choose(state, {kind: 'feature', featureId: hit.featureId});
+  }
+  if (hit?.kind === 'edge') {
+    return openKeypad(state, `edge:${faceIn(state).edges[hit.index].id}`);
+  }
+  return choose(state, hit && {kind: 'corner', index: hit.index});
+};

@@ -1,0 +1,75 @@
+// What the buttons and sheets do.
+import {facesOf} from '~core';
+import {
+  addFeature,
+  featureMeasures,
+  featureOn,
+  raiseWalls,
+  releaseMeasures,
+} from '~core/geometry/editor';
+import {
+  atRest,
+  draftOf,
+  edit,
+  faceIn,
+  record,
+  refit,
+  take,
+} from './editorState';
+import {afterTyping, openKeypad} from './typingMoves';
+
+export const setSnap = (state, snap) => ({...state, snap});
+
+export const describeArea = record;
+
+export const openSheet = afterTyping((state, name, subject) => ({
+  ...state,
+  sheet: {name, subject},
+}));
+
+export const closeSheet = state => ({...state, sheet: null});
+
+export const showList = afterTyping((state, isList) =>
+  refit({...atRest(state), isList}),
+);
+
+// Looking at another drawing is not a step to undo.
+export const showFace = afterTyping((state, faceId) =>
+  refit({
+    ...atRest(state),
+    history: {
+      ...state.history,
+      present: {...draftOf(state), faceId, trail: null},
+    },
+  }),
+);
+
+/** An edit that leaves the chosen feature chosen. */
+export const adjust = afterTyping(edit);
+
+/** An edit after which nothing is chosen. */
+export const rework = afterTyping((state, change, ...rest) =>
+  refit(edit(atRest(state), change, ...rest)),
+);
+
+export const sizeFeature = state => {
+  const face = faceIn(state);
+  const feature = featureOn(face, state.chosen.featureId);
+  const [first] = featureMeasures(draftOf(state).sketch, face, feature);
+  return state.isList ? state : openKeypad(state, first.key);
+};
+
+export const dropFeature = (state, kind) => {
+  const dropped = edit(atRest(state), addFeature, kind);
+  return dropped.chosen ? sizeFeature(dropped) : dropped;
+};
+
+export const tileWalls = (state, edgeIds, heightM) => {
+  const {sketch} = raiseWalls(draftOf(state).sketch, edgeIds, heightM);
+  const faces = facesOf({...draftOf(state), sketch});
+  const shown = faces.find(face => face.floorEdge) ?? faces[0];
+  return take(state, {sketch, faceId: shown.id});
+};
+
+export const release = (state, keys) =>
+  take(state, releaseMeasures(draftOf(state), faceIn(state), keys));

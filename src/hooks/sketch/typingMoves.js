@@ -1,0 +1,113 @@
+// Typing lengths, on the keypad or in the list.
+import {parseLength} from '~core';
+import {measureAt, measuresBeside} from '~core/geometry/editor';
+import {draftOf, faceIn, refit, take} from './editorState';
+
+export const measureIn = (state, key) =>
+  measureAt(draftOf(state), faceIn(state), key);
+
+const withTyping = (state, key, typed) => {
+  const {[key]: last, ...others} = state.typing;
+  return {...state, typing: typed ? {...others, [key]: typed} : others};
+};
+
+export const typeText = (state, key, text) => withTyping(state, key, {text});
+
+/** A key of the keypad; null rubs out the last figure or unit. */
+export const pressKey = (state, typed) => {
+  const {key} = state.entry;
+  const text = state.typing[key]?.text ?? '';
+  return typeText(
+    state,
+    key,
+    typed === null ? text.replace(/\s*([a-z]+\s*|.)$/i, '') : text + typed,
+  );
+};
+
+const resultOf = (state, key) => {
+  const measure = measureIn(state, key);
+  const text = state.typing[key]?.text.trim();
+  if (!measure || text === undefined) {
+    return null;
+  }
+  if (text === '') {
+    // The keypad starts blank, so only in the list does blank mean "clear".
+    return state.isList && measure.canClear ? measure.set(null) : null;
+  }
+  const read = parseLength(text, state.lengthUnit, measure.range);
+  return read.problem ? read : measure.set(read.value);
+};
+
+/** The sketch as it would be if what is being typed were taken now. */
+export const foreseenSketch = state =>
+  (state.entry && resultOf(state, state.entry.key)?.sketch) ??
+  draftOf(state).sketch;
+
+const takeResult = (state, key, result) => {
+  if (result?.problem) {
+    const {problem, offers} = result;
+    return withTyping(state, key, {
+      text: state.typing[key]?.text ?? '',
+      problem,
+      offers,
+    });
+  }
+  const cleared = withTyping(state, key, null);
+  return result ? refit(take(cleared, result)) : cleared;
+};
+
+export const takeTyping = (state, key) =>
+  takeResult(state, key, resultOf(state, key));
+
+export const isStuck = state => Object.keys(state.typing).length > 0;
+
+export const takeAllTyping = state =>
+  Object.keys(state.typing).reduce(takeTyping, state);
+
+/** Makes a move wait until all that was typed reads well. */
+export const afterTyping =
+  move =>
+  (state, ...rest) => {
+    const settled = takeAllTyping(state);
+    return isStuck(settled) ? settled : move(settled, ...rest);
+  };
+
+export const openKeypad = afterTyping((state, key) => {
+  const featureId = Number(key.split(':')[0]);
+  return refit({
+    ...state,
+    entry: {key, firstKey: key},
+    chosen: featureId ? {kind: 'feature', featureId} : null,
+    note: null,
+  });
+});
+
+export const closeKeypad = afterTyping(state =>
+  state.entry ? refit({...state, entry: null}) : state,
+);
+
+/** The keys that "Next" goes through, from the one that it began at. */
+export const walkOf = state => {
+  const {key, firstKey} = state.entry;
+  const keys = measuresBeside(draftOf(state), faceIn(state), key).map(
+    measure => measure.key,
+  );
+  const first = Math.max(keys.indexOf(firstKey), 0);
+  return [...keys.slice(first), ...keys.slice(0, first)];
+};
+
+export const walkOn = afterTyping((state, step = 1) => {
+  const keys = walkOf(state);
+  const at = keys.indexOf(state.entry.key) + step;
+  const key = at < 0 ? keys[keys.length - 1] : keys[at];
+  return key ? {...state, entry: {...state.entry, key}} : closeKeypad(state);
+});
+
+/** Sets a measure to an offered value, or clears it with null. */
+export const setMeasure = (state, key, valueM) => {
+  const set = takeResult(state, key, measureIn(state, key).set(valueM));
+  if (!set.entry || isStuck(set)) {
+    return set;
+  }
+  return valueM === null && key.includes('edge') ? set : walkOn(set);
+};

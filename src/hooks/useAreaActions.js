@@ -1,0 +1,46 @@
+// What can be done with a saved area from its job.
+import {useNavigation} from '@react-navigation/native';
+import {useConfirm} from '~components/Common';
+import {MAX_NAME_LENGTH} from '~core';
+import {notify} from '~utils/notify';
+import {useUnsavedSketch} from './sketch/useUnsavedSketch';
+import {useEdits} from './useEdits';
+
+const COPY = ' (copy)';
+
+export const useAreaActions = area => {
+  const {id: areaId, jobId, name, surface, points, cutouts, sketch} = area;
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const {add, remove} = useEdits();
+  const [unsaved, keep] = useUnsavedSketch(jobId, areaId);
+
+  const duplicate = async () => {
+    const copy = {jobId, surface, points, cutouts, sketch};
+    const copyName = name.slice(0, MAX_NAME_LENGTH - COPY.length) + COPY;
+    if (await add('area', {...copy, name: copyName})) {
+      notify('Area duplicated.', {tone: 'success'});
+    }
+  };
+
+  const deleteArea = async () => {
+    const isMeant = await confirm({
+      title: `Delete ${name || 'this area'}?`,
+      message:
+        'Its sketch goes with it. Quotes that were sent keep their plans.',
+      confirmLabel: 'Delete area',
+      danger: true,
+    });
+    if (isMeant && (await remove('area', areaId))) {
+      keep(undefined);
+    }
+  };
+
+  return {
+    hasUnsavedWork: Boolean(unsaved),
+    open: () => navigation.navigate('AreaSketch', {jobId, areaId}),
+    price: zoneId => navigation.navigate('PriceArea', {jobId, areaId, zoneId}),
+    duplicate,
+    deleteArea,
+  };
+};

@@ -1,0 +1,3 @@
+import {AreaSketch} from '~screens/areas/AreaSketch';
+
+export const areaScreens = {AreaSketch};

@@ -1,13 +1,8 @@
 // Pricing as a tiler does it. Each step starts on the screen that it names.
+import {fillIn} from './forms.js';
+
 const startingWith = words =>
   new RegExp(`^${words.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}`);
-
-/** Fills fields in order, as `{label: value}`. */
-export const fillFigures = async (phone, figures) => {
-  for (const [label, value] of Object.entries(figures)) {
-    await phone.fill(label, value);
-  }
-};
 
 /** Opens the list under `label` and takes the option that starts with `name`. */
 export const chooseFrom = async (phone, label, name) => {
@@ -34,7 +29,7 @@ export const addMaterial = async (
   for (const chip of [kind, unit].filter(Boolean)) {
     await phone.tap(chip);
   }
-  await fillFigures(phone, {Price: price, ...figures});
+  await fillIn(phone, {Price: price, ...figures});
   await submitSheet(phone, 'Save material');
 };
 
@@ -46,7 +41,7 @@ export const addRate = async (
   await phone.tap(/^Labour rates, /);
   await phone.tap('Add rate');
   await phone.tap(basis);
-  await fillFigures(phone, {Name: name, Price: price, ...figures});
+  await fillIn(phone, {Name: name, Price: price, ...figures});
   await submitSheet(phone, 'Save rate');
 };
 
@@ -61,7 +56,7 @@ export const chooseTakeOff = async (
   if (pattern) {
     await phone.tap(pattern);
   }
-  await fillFigures(phone, figures);
+  await fillIn(phone, figures);
   for (const name of preparation) {
     await phone.tap('Add preparation');
     await chooseFrom(phone, 'Work or material', name);
@@ -98,7 +93,7 @@ export const addFreeLine = async (
   {description, qty = 1, price, figures = {}, taps = []},
 ) => {
   await phone.tap('Free text');
-  await fillFigures(phone, {
+  await fillIn(phone, {
     Description: description,
     Quantity: qty,
     'Unit price': price,
@@ -115,7 +110,7 @@ export const openLine = (phone, description) =>
 
 export const editLine = async (phone, description, figures) => {
   await openLine(phone, description);
-  await fillFigures(phone, figures);
+  await fillIn(phone, figures);
   await submitSheet(phone, 'Save line');
 };
 
@@ -126,3 +121,7 @@ export const seeLine = (phone, words) =>
     .filter({visible: true})
     .last()
     .waitFor();
+
+/** Waits for a row of sums, such as "Total £330.00". */
+export const seeSum = (phone, words) =>
+  phone.page.getByRole('group', {name: words, exact: true}).last().waitFor();

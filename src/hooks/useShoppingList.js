@@ -1,7 +1,6 @@
 // A job's shopping list, what is already in the van, and sharing the rest.
 import {shoppingListOf, shoppingText} from '~core';
-import {share} from '~native/share';
-import {notify} from '~utils/notify';
+import {shareText} from '~utils/shareText';
 import {useBusiness} from './useBooks';
 import {useKept} from './useKept';
 
@@ -18,22 +17,11 @@ export const useShoppingList = file => {
   const isInHand = item => inHand.includes(tickOf(item));
   const toBuy = ours.filter(item => !isInHand(item));
 
-  const send = async (heading, listed) => {
-    const message = shoppingText({
+  const send = (heading, listed) =>
+    shareText(
+      shoppingText({heading, reference: file.job.title, items: listed}),
       heading,
-      reference: file.job.title,
-      items: listed,
-    });
-    const {shared, byHand} = await share({message, subject: heading});
-    if (byHand) {
-      notify(
-        shared
-          ? 'List copied. Paste it into a message.'
-          : 'This browser could not share or copy the list.',
-        {tone: shared ? 'success' : 'error'},
-      );
-    }
-  };
+    );
 
   return {
     quote,

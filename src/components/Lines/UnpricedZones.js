@@ -19,7 +19,7 @@ export const UnpricedZones = ({zones, quote}) => {
         <ListRow
           key={zone.key}
           icon={Grid}
-          label={`Price ${zone.label}`}
+
           title={`Price ${zone.label}`}
           subtitle={`${formatArea(zone.areaM2)}, not on this quote`}
           onPress={() => price(zone)}

@@ -45,7 +45,8 @@ const underNode = files =>
     countsIn: output => ({
       passed: countAfter(output, 'pass'),
       failed: countAfter(output, 'fail') + countAfter(output, 'cancelled'),
-      skipped: countAfter(output, 'skipped'),
+      // Node's own count leaves out a whole `describe` that is skipped.
+      skipped: output.match(/^\s*﹣ /gm)?.length ?? 0,
     }),
   }));
 

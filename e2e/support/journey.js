@@ -5,8 +5,17 @@ import {setStage} from './stage.js';
 
 const JOURNEY_MS = 180_000;
 
-let staging;
-after(async () => (await staging)?.close());
+const stages = new Map();
+after(() =>
+  Promise.all([...stages.values()].map(async stage => (await stage).close())),
+);
+
+const stageFor = env => {
+  if (!stages.has(env)) {
+    stages.set(env, setStage({env}));
+  }
+  return stages.get(env);
+};
 
 const showWhereItStopped = async (name, phones) => {
   for (const [index, phone] of phones.entries()) {
@@ -16,10 +25,10 @@ const showWhereItStopped = async (name, phones) => {
   }
 };
 
-/** `steps` takes `{server, signUp, open}`. It fails too if any page that it opened reports a fault. */
-export const journey = (name, steps) =>
+/** Gives a `journey` whose server has the settings in `env`. */
+export const journeysWith = env => (name, steps) =>
   test(name, {timeout: JOURNEY_MS}, async t => {
-    const stage = await (staging ??= setStage());
+    const stage = await stageFor(env);
     const phones = [];
     t.after(() => Promise.all(phones.map(phone => phone.close())));
     const open = options =>
@@ -35,3 +44,6 @@ export const journey = (name, steps) =>
       [],
     );
   });
+
+/** `steps` takes `{server, signUp, open}`. It fails too if any page that it opened reports a fault. */
+export const journey = journeysWith({});

@@ -45,6 +45,36 @@ const handsOn = page => {
   };
 };
 
+const newTab = async (context, faults) => {
+  const page = await context.newPage();
+  const phone = {
+    page,
+    context,
+    faults,
+    ...handsOn(page),
+    ...deviceOf(page),
+    signIn: async ({email, password}) => {
+      await phone.fill('Email', email);
+      await phone.fill('Password', password);
+      await phone.tap('Sign in');
+      await phone.field('Password').waitFor({state: 'detached'});
+    },
+    screenshot: async name => {
+      const file = inProject(`tmp/${name}.png`);
+      await page.screenshot({path: file, animations: 'disabled'});
+      return file;
+    },
+    /** Another tab of the same browser, which shares this one's storage. */
+    openTab: async (path = '/') => {
+      const tab = await newTab(context, faults);
+      await tab.page.goto(path);
+      return tab;
+    },
+    close: () => context.close(),
+  };
+  return phone;
+};
+
 /**
  * Opens `path`, and signs `account` in through the screen if one is given.
  * Other options are Playwright's for a context, such as `viewport` and `colorScheme`.
@@ -67,28 +97,9 @@ export const openPhone = async (
   });
   context.setDefaultTimeout(PATIENCE_MS);
   const faults = watchForFaults(context, serverUrl);
-  const page = await context.newPage();
-  const phone = {
-    page,
-    context,
-    faults,
-    ...handsOn(page),
-    ...deviceOf(page),
-    signIn: async ({email, password}) => {
-      await phone.fill('Email', email);
-      await phone.fill('Password', password);
-      await phone.tap('Sign in');
-      await phone.field('Password').waitFor({state: 'detached'});
-    },
-    screenshot: async name => {
-      const file = inProject(`tmp/${name}.png`);
-      await page.screenshot({path: file, animations: 'disabled'});
-      return file;
-    },
-    close: () => context.close(),
-  };
+  const phone = await newTab(context, faults);
   onOpen?.(phone);
-  await page.goto(path);
+  await phone.page.goto(path);
   if (account) {
     await phone.signIn(account);
   }

@@ -1,5 +1,6 @@
 // The phone's photo library.
 import {launchImageLibrary} from 'react-native-image-picker';
+import {afterSheetsClose} from './afterSheetsClose';
 import {JPEG_QUALITY, MAX_SIDE, notAPicture} from './pictures';
 
 const pictureOf = ({uri, type, fileName, width, height}) => {
@@ -15,6 +16,7 @@ const pictureOf = ({uri, type, fileName, width, height}) => {
 
 /** Gives `[{uri, mimeType, name, width, height}]`, or `[]` if the user backs out. */
 export const pickPictures = async ({limit = 1, maxSide = MAX_SIDE} = {}) => {
+  await afterSheetsClose();
   const {assets = [], errorCode} = await launchImageLibrary({
     mediaType: 'photo',
     selectionLimit: limit,

@@ -1,5 +1,6 @@
 // The phone's share sheet. `shared` means that an app was chosen, never that anything arrived.
 import Share from 'react-native-share';
+import {afterSheetsClose} from './afterSheetsClose';
 import {copyText} from './clipboard';
 
 export const share = async ({file, message, subject}) => {
@@ -7,6 +8,7 @@ export const share = async ({file, message, subject}) => {
   if (message) {
     await copyText(message);
   }
+  await afterSheetsClose();
   const {success} = await Share.open({
     ...(file && {url: file.uri, type: file.mimeType}),
     ...(message && {message}),

@@ -13,6 +13,9 @@ const asNew = () => ({
   /** What the user picks in Android's calendar, as a Date. Null is a cancel. */
   day: null,
   cancelsShares: false,
+  failsToPrint: false,
+  /** The link that the app was started by. */
+  startingLink: null,
   clipboard: '',
   /** Each `{message, subject, fileName, type, text}`. A PDF's `text` is that of the HTML that was printed. */
   shares: [],

@@ -1,7 +1,14 @@
 // Puts stand-ins where the native modules would be. Every library's JavaScript runs as it does on a phone.
 import '@shopify/flash-list/jestSetup';
 import 'react-native-gesture-handler/jestSetup';
-import {AppState, NativeModules, Platform} from 'react-native';
+import {
+  AppState,
+  DeviceEventEmitter,
+  Linking,
+  NativeModules,
+  Platform,
+} from 'react-native';
+import {device} from './device';
 import {Networking, RNCNetInfo} from './modules/network';
 import * as pictures from './modules/pictures';
 import * as sharing from './modules/sharing';
@@ -27,6 +34,9 @@ NativeModules.PlatformConstants.getConstants = () => ({
   reactNativeVersion: {major: 0, minor: 86, patch: 3},
 });
 AppState.currentState = 'active';
+Linking.getInitialURL = async () => device.startingLink;
+Linking.addEventListener = (event, listener) =>
+  DeviceEventEmitter.addListener(event, listener);
 
 global.XMLHttpRequest =
   require('react-native/Libraries/Network/XMLHttpRequest').default;

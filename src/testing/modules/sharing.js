@@ -13,6 +13,9 @@ export const HtmlToPdf = {
     if (!html || fileName.length < 3 || fileName.includes('/')) {
       throw new Error('Invalid html or file name');
     }
+    if (device.failsToPrint) {
+      throw new Error('PDF_CONVERSION_ERROR');
+    }
     if (isPrinting) {
       throw new Error('CONVERSION_IN_PROGRESS');
     }

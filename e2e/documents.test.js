@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import {AWKWARD_LOGOS} from '../server/printing/testing/awkwardLogos.js';
 import {pdfPictures} from '../server/printing/testing/readPdf.js';
 import {seedJobA} from '../server/printing/testing/seedJobA.js';
-import {eventually, journey, seriousFindings} from './support/index.js';
+import {looksRight} from './steps/looks.js';
+import {eventually, journey} from './support/index.js';
 
 const frameOf = (phone, title) =>
   phone.page.frameLocator(`iframe[title="${title}"]`);
@@ -56,7 +57,7 @@ journey(
     await phone.fill('Colour code', 'greenish');
     await phone.tap('Save');
     await phone.see(/Type a colour code/);
-    assert.deepEqual(await seriousFindings(phone.page), []);
+    await looksRight(phone);
     await phone.fill('Colour code', '7a2e2e');
     await phone.tap('Save');
     await phone.see(/Branding saved/);
@@ -65,6 +66,7 @@ journey(
     await frameOf(phone, 'Draft quote')
       .getByText(/Page 1 of/)
       .waitFor();
+    await looksRight(phone);
     const {fileName, text, bytes} = await phone.shared(() =>
       phone.tap('Share draft PDF'),
     );

@@ -1,18 +1,10 @@
 // What every layout says at the top and foot of a document, as plain text.
 import {formatMoney} from '../money/index.js';
-import {tidyLines} from './type/measure.js';
+import {shortened, tidyLines} from './type/measure.js';
 
 const PICTURE = /^data:image\/(png|jpeg|webp);base64,/;
 // Past this many characters the contact details are set as text under the opening.
 const MOST_IN_LETTERHEAD = 320;
-const MOST_IN_RUNNING_HEAD = 48;
-
-const shortened = name => {
-  const characters = [...name];
-  return characters.length > MOST_IN_RUNNING_HEAD
-    ? `${characters.slice(0, MOST_IN_RUNNING_HEAD).join('')}…`
-    : name;
-};
 
 const initialsOf = name =>
   (name.match(/[^\s&+'"“‘(<[.,-]\S*/g) ?? [])

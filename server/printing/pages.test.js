@@ -25,6 +25,7 @@ after(printer.close);
 const htmlOf = (business, count) =>
   documentHtml(
     sentJobA({
+      area: null,
       business: {terms: LONG_TERMS, ...business},
       quote: {lines: numberedLines(count)},
     }),
@@ -110,6 +111,26 @@ for (const [paper, size] of [
     },
   );
 }
+
+test(
+  'a plan moves whole, however near the foot of a page it falls',
+  needsPrinting,
+  async () => {
+    for (const count of [1, 4, 7, 22, 25, 28, 31]) {
+      const printable = sentJobA({
+        quote: {lines: numberedLines(count), scope: ''},
+      });
+      const pages = pdfPages(await printer.print(documentHtml(printable)));
+      const pageWith = words => pages.find(page => words.test(page));
+      assert.match(
+        pageWith(/What we measured/),
+        /Bathroom[^]*1\.70 × 0\.70[^]*\bD\b[^]*Floor$/m,
+      );
+      assert.match(pageWith(/Window/), /Niche[^]*Wall AB +Wall BC/);
+      assert.match(pageWith(/Door/), /Wall CD +Wall DA/);
+    }
+  },
+);
 
 /* global document, Node */
 const overflowsInPage = () => {

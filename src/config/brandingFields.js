@@ -14,17 +14,15 @@ const rules = RECORD_TYPES.business.fields;
 const optionsOf = table =>
   Object.entries(table).map(([value, {label}]) => ({value, label}));
 
-const prose = (name, label, hint, rows = 4) => ({
+const prose = (name, label, hint) => ({
   label,
   kind: 'multiline',
   schema: rules[name],
-  // A phone grows a field with its text, up to `rows`; a browser keeps to them.
-  input: {rows},
   hint,
 });
 
 const message = (type, label, hint) => ({
-  ...prose(`${type}Message`, label, hint, 9),
+  ...prose(`${type}Message`, label, hint),
   placeholder: DEFAULT_MESSAGES[type],
   parse: value => ({value, problem: templateProblem(value)}),
 });
@@ -57,7 +55,7 @@ export const brandingFields = {
   address: businessFields.address,
   paper: {label: 'Paper', kind: 'segments', options: optionsOf(PAPERS)},
   intro: prose('intro', 'Introduction', 'Opens every quote.'),
-  terms: prose('terms', 'Terms', 'Printed on every quote.', 10),
+  terms: prose('terms', 'Terms', 'Printed on every quote.'),
   signOff: prose('signOff', 'Sign-off', 'Ends quotes and invoices.'),
   quoteMessage: message(
     'quote',

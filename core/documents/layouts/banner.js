@@ -4,26 +4,26 @@ import {figure, row, stack, text} from '../page/boxes.js';
 import {fitted, inOneLine, logoOf, monogramOf} from './parts.js';
 
 const MARGIN = 56;
-const TILE = {width: 46, height: 16, joint: 2};
+const TILE = {pitch: 48, height: 16, joint: 2};
 const COURSES = ['brand', 'wash'];
-const WIDEST = 860;
 
-const courseOf = (colour, course) => {
-  const {width, height, joint} = TILE;
-  const tiles = Array.from(
-    {length: Math.ceil(WIDEST / width)},
-    (_, at) =>
-      `M${(at - course / 2) * (width + joint)} ${joint + course * (height + joint)}h${width}v${height}h-${width}z`,
+/** Two courses in half bond, stretched to end on whole and half tiles: no slivers. */
+const tiledBorder = across => {
+  const {pitch, height, joint} = TILE;
+  const courses = COURSES.map((colour, course) => {
+    const tiles = Array.from(
+      {length: across + course},
+      (_, at) =>
+        `M${(at - course / 2) * pitch} ${joint + course * (height + joint)}h${pitch - joint}v${height}h${joint - pitch}z`,
+    );
+    return markup`<path d="${tiles}" style="fill:var(--${colour})"/>`;
+  });
+  const depth = COURSES.length * (height + joint);
+  return figure(
+    markup`<svg width="100%" height="${depth}" viewBox="0 0 ${across * pitch - joint} ${depth}" preserveAspectRatio="none" aria-hidden="true">${courses}</svg>`,
+    depth,
   );
-  return markup`<path d="${tiles}" style="fill:var(--${colour})"/>`;
 };
-
-const BORDER_HEIGHT = COURSES.length * (TILE.height + TILE.joint);
-
-const TILED_BORDER = figure(
-  markup`<svg width="100%" height="${BORDER_HEIGHT}" aria-hidden="true">${COURSES.map(courseOf)}</svg>`,
-  BORDER_HEIGHT,
-);
 
 const identity = head =>
   head.logo
@@ -64,7 +64,7 @@ const block = (head, paper) => {
             stack(
               [
                 text('body', head.headline.label),
-                fitted(['figure', 'subject'], head.headline.amount, 260, {
+                fitted(['headline', 'subject'], head.headline.amount, 260, {
                   pad: [0, 0, 3, 0],
                 }),
               ],
@@ -97,7 +97,9 @@ export const banner = {
   panel: {fill: 'tint', pad: [14, 16, 14, 16]},
 
   opening: (head, paper) =>
-    stack([block(head, paper), TILED_BORDER], {pad: [0, 0, 22, 0]}),
+    stack([block(head, paper), tiledBorder(paper ? 16 : 9)], {
+      pad: [0, 0, 22, 0],
+    }),
 
   runningHead: head =>
     stack(

@@ -9,7 +9,7 @@ const PLATE_PAD = 10;
  * The logo, as large as fits the space and never stretched. On a coloured ground
  * it sits on a white plate; a white logo sits on the brand colour.
  */
-export const logoOf = (head, {width, height, plate}) => {
+export const logoOf = (head, {width, height, plate, shrinks}) => {
   const backing = head.logoOnColour ? 'accent' : plate;
   const css =
     `max-width:min(100%,${width}px);max-height:${height}px;` +
@@ -19,6 +19,7 @@ export const logoOf = (head, {width, height, plate}) => {
   return figure(
     markup`<img src="${head.logo}" alt="${head.name} logo" style="${css}">`,
     height,
+    {shrinks},
   );
 };
 
@@ -58,7 +59,7 @@ export const factCells = facts =>
   facts.map(({label, value}) => labelled(label, [text('body', value)]));
 
 /** The same for a phone, two to a row. */
-export const factGrid = facts => row(factCells(facts), {gap: 12, wrapAt: 140});
+export const factGrid = facts => row(factCells(facts), {gap: 20, wrapAt: 130});
 
 /** The largest of `styles` that keeps `value` on one line. */
 export const fitted = (styles, value, width, options) =>

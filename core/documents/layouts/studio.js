@@ -21,7 +21,7 @@ const identity = (head, isFirst) =>
   stack(
     [
       head.logo && isFirst
-        ? logoOf(head, {width: RAIL_TEXT, height: 104})
+        ? logoOf(head, {width: RAIL_TEXT, height: 104, shrinks: true})
         : monogramOf(head, {fill: 'brand', ink: 'onBrand'}),
       text('heading', head.name, {pad: [6, 0, 0, 0]}),
       isFirst && text('small', head.address, {ink: 'muted'}),
@@ -34,7 +34,7 @@ const headlineOf = ({headline}) =>
   headline &&
   labelled(
     headline.label,
-    [fitted(['figure', 'subject', 'heading'], headline.amount, RAIL_TEXT)],
+    [fitted(['headline', 'subject', 'heading'], headline.amount, RAIL_TEXT)],
     {over: [2, 'brand'], pad: [12, 0, 0, 0]},
   );
 

@@ -25,7 +25,7 @@ export const row = (children, options) => ({
   kind: 'row',
 });
 
-/** Markup that draws itself within a known height. */
+/** Markup that draws itself within a known height. If it `shrinks`, what follows moves up to it. */
 export const figure = (content, height, options) => ({
   kind: 'figure',
   content,

@@ -51,7 +51,7 @@ export const setBox = (box, available) => {
     height,
     content: elementOf(
       box,
-      `width:${width}px;height:${height}px;`,
+      `width:${width}px;${box.shrinks ? 'max-' : ''}height:${height}px;`,
       inner.content,
     ),
   };

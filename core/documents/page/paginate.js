@@ -37,10 +37,10 @@ const heightOf = run =>
 
 /** Gives each page's `{space, content}` pieces. */
 export const paginate = (blocks, {width, firstRoom, laterRoom}) => {
-  const set = ({box, ...block}) => ({
-    space: 0,
-    carry: [],
+  const set = ({box, space = 0, carry = [], ...block}) => ({
     ...block,
+    space,
+    carry,
     ...setBox(box, width),
   });
   const pages = [[]];

@@ -36,12 +36,12 @@ a{color:inherit}
 
 // On a screen the pages lie on a desk, scaled to its width. The tangent turns a
 // ratio of lengths into the plain number that scale() needs.
-const paged = ({width, height}) => `
-${typeRules(({size, leading}) => `${size}px/${leading}px`, 'white-space:pre')}
+const paged = ({size, width, height}) => `
+${typeRules(style => `${style.size}px/${style.leading}px`, 'white-space:pre')}
 .page{position:relative;display:flex;flex-direction:column;width:${width}px;height:${height}px;overflow:hidden;background:var(--paper)}
 .page *{flex:none}
 .page aside{position:absolute}
-@page{size:${width}px ${height + 1}px;margin:0}
+@page{size:${size};margin:0}
 @media print{.page+.page{break-before:page}}
 @property --desk{syntax:"<length>";inherits:true;initial-value:0px}
 @media screen{

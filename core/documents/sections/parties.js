@@ -4,24 +4,26 @@ import {row, text} from '../page/boxes.js';
 import {tidyLines} from '../type/measure.js';
 import {proseBlocks, SECTION_SPACE} from './prose.js';
 
+// Past this many characters, narrow columns could outgrow a page.
+const MOST_SIDE_BY_SIDE = 400;
+
 export const partiesBlocks = ({document, facts}, {head, layout, paper}) => {
   const {customer, job} = document;
   const address = tidyLines(customer.address, 6);
   const site = tidyLines(job.siteAddress, 6);
   const hasFacts = !layout.showsFacts && facts.length > 0;
-  const parties = row(
-    [
-      labelled(document.type === 'quote' ? 'Prepared for' : 'To', [
-        text('strong', tidyLines(customer.name, 1)),
-        text('body', address),
-      ]),
-      site && site !== address && labelled('Site', [text('body', site)]),
-      paper && hasFacts && factList(facts),
-    ],
-    {gap: 20, wrapAt: 150},
-  );
+  const cells = [
+    labelled(document.type === 'quote' ? 'Prepared for' : 'To', [
+      text('strong', tidyLines(customer.name, 1)),
+      text('body', address),
+    ]),
+    site && site !== address && labelled('Site', [text('body', site)]),
+    paper && hasFacts && factList(facts),
+  ].filter(Boolean);
+  const isLong = (customer.name + address + site).length > MOST_SIDE_BY_SIDE;
+  const boxes = isLong ? cells : [row(cells, {gap: 20, wrapAt: 150})];
   return [
-    {box: parties, space: head.overflow ? SECTION_SPACE : 0},
+    ...boxes.map(box => ({box, space: isLong || head.overflow ? 12 : 0})),
     ...(!paper && hasFacts ? [{box: factGrid(facts), space: 10}] : []),
     {
       box: text(layout.subject, tidyLines(job.title, 1), {tag: 'h2'}),

@@ -5,6 +5,8 @@ import {centreOf} from '../../geometry/polygons.js';
 import {jointsOf} from '../../takeoff/setout/drawing.js';
 import {markup} from '../markup.js';
 import {figure} from '../page/boxes.js';
+import {textWidth} from '../type/measure.js';
+import {TYPE} from '../type/styles.js';
 
 const FONT_SIZE = 9.5;
 // Room for the lengths beside, above and below a drawing.
@@ -30,9 +32,12 @@ export const scaleFitting = (faces, {width, height}) =>
 export const drawnHeightOf = (face, scale) =>
   Math.ceil(Math.max(face.bounds.height * scale, 30)) + 2 * MARGIN.y;
 
-const shape = (path, fill, stroke = 'none', width = 0) =>
+const filled = (path, colour) =>
+  markup`<path d="${path}" style="fill:var(--${colour})"/>`;
+
+const ruled = (path, colour, width) =>
   path &&
-  markup`<path d="${path}" style="fill:${fill === 'none' ? fill : `var(--${fill})`};stroke:${stroke === 'none' ? stroke : `var(--${stroke})`};stroke-width:${width}"/>`;
+  markup`<path d="${path}" fill="none" stroke-width="${width}" style="stroke:var(--${colour})"/>`;
 
 const tilesOf = (zone, faceId, view) => {
   const {tiling} = zone;
@@ -46,36 +51,43 @@ const tilesOf = (zone, faceId, view) => {
     .map(part => {
       const joints = isDrawn ? jointsOf(part, tiling) : [];
       return [
-        shape(pathThrough(view, part.points, true), fill),
-        shape(
-          joints.map(ends => pathThrough(view, ends)).join(''),
-          'none',
-          joint,
-          0.7,
-        ),
+        filled(pathThrough(view, part.points, true), fill),
+        ruled(joints.map(ends => pathThrough(view, ends)).join(''), joint, 0.7),
       ];
     });
 };
 
-const FEATURE_LOOKS = {
-  cutout: ['paper', 'ink', 0.8],
-  niche: ['paper', 'accent', 0.8],
-  marker: ['paper', 'muted', 0.6],
-  zone: ['none', 'accent', 0.6],
+const FEATURE_LINES = {
+  cutout: ['ink', 0.8],
+  niche: ['accent', 0.8],
+  marker: ['muted', 0.6],
+  zone: ['accent', 0.6],
 };
 
-const labelOf = ({kind, text, detail, x, y, width, height}) => {
-  const isName = kind === 'name';
-  const size = kind === 'edge' ? FONT_SIZE : FONT_SIZE * 0.88;
-  const baseline = y + (detail ? -1.5 : 3.2);
-  const backing =
-    (isName || kind === 'diagonal') &&
-    markup`<rect x="${x - width / 2 + 3}" y="${y - height / 2 + 1}" width="${width - 6}" height="${height - 2}" rx="3" fill="#fff" fill-opacity=".85"/>`;
+const NOTE_SIZE = 8.4;
+const DETAIL_SIZE = 7.5;
+
+const widthAt = (size, words) =>
+  (textWidth('label', words ?? '') * size) / TYPE.label.size;
+
+/** Clears the joints from behind words that lie on the tiles. */
+const backingOf = ({text, detail, x, y}) => {
+  const width =
+    Math.ceil(
+      Math.max(widthAt(NOTE_SIZE, text), widthAt(DETAIL_SIZE, detail)),
+    ) + 3;
+  const height = detail ? 19 : 11;
+  return markup`<rect x="${x - width / 2}" y="${y - height / 2}" width="${width}" height="${height}" rx="2" fill="#fff"/>`;
+};
+
+const labelOf = ({kind, text, detail, x, y}) => {
+  const size = kind === 'edge' ? FONT_SIZE : NOTE_SIZE;
+  const baseline = y + (detail ? -1.5 : 3);
   const ink = kind === 'corner' ? 'accent' : 'ink';
-  const weight = isName || kind === 'corner' ? 600 : 400;
-  return markup`${backing}<text x="${x}" y="${baseline}" font-size="${size}" font-weight="${weight}" style="fill:var(--${ink})">${text}</text>${
+  const weight = kind === 'name' || kind === 'corner' ? 600 : 400;
+  return markup`<text x="${x}" y="${baseline}" font-size="${size}" font-weight="${weight}" style="fill:var(--${ink})">${text}</text>${
     detail &&
-    markup`<text x="${x}" y="${baseline + 9.5}" font-size="7.5" style="fill:var(--muted)">${detail}</text>`
+    markup`<text x="${x}" y="${baseline + 8.5}" font-size="${DETAIL_SIZE}" style="fill:var(--muted)">${detail}</text>`
   }`;
 };
 
@@ -95,10 +107,15 @@ export const planDrawingOf = ({area, zones}, face, {width, height, scale}) => {
   });
   const drawing = [
     zones.map(zone => tilesOf(zone, face.id, view)),
-    plan.features.map(({path, role}) => shape(path, ...FEATURE_LOOKS[role])),
-    shape(plan.outline, 'none', 'ink', 1.6),
-    markup`<g stroke-dasharray="3 3">${shape(plan.spans, 'none', 'muted', 0.6)}</g>`,
-    shape(plan.leaders, 'none', 'muted', 0.5),
+    plan.features
+      .filter(({role}) => role !== 'zone')
+      .map(({path}) => filled(path, 'paper')),
+    markup`<g stroke-dasharray="3 3">${ruled(plan.spans, 'muted', 0.6)}</g>`,
+    plan.labels.filter(({kind}) => kind === 'name').map(backingOf),
+    plan.features.map(({path, role}) => ruled(path, ...FEATURE_LINES[role])),
+    ruled(plan.outline, 'ink', 1.6),
+    ruled(plan.leaders, 'muted', 0.5),
+    plan.labels.filter(({kind}) => kind === 'diagonal').map(backingOf),
     plan.labels.map(labelOf),
   ];
   return {

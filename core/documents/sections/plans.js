@@ -1,5 +1,5 @@
 // The customer's own rooms: each area's first drawing beside its key, and then
-// its other walls, all to one scale.
+// its other walls, which share a scale.
 import {facesOf} from '../../geometry/sketch/faces.js';
 import {zonesOf} from '../../geometry/sketch/zones.js';
 import {formatArea} from '../../money/index.js';
@@ -22,14 +22,24 @@ const WALL_HEIGHT = 200;
 const PHONE_WIDTH = 330;
 // Any more zones than this are listed under the drawing.
 const MOST_IN_KEY = 4;
+const BETWEEN_AREAS = {over: [1, 'hair'], pad: [12, 0, 0, 0]};
 
 const tilingText = ({tileWidthMm, tileHeightMm, pattern}) =>
   `${tileWidthMm} × ${tileHeightMm} mm, ${TILE_PATTERNS.find(({value}) => value === pattern).label.toLowerCase()}`;
 
+const BRICKS = 'M1 6.5h16M1 11.5h16M9 1v5.5M5 6.5v5M13 6.5v5M9 11.5V17';
+const SWATCH_JOINTS = {
+  straight: 'M9 1v16M1 9h16',
+  brick_half: BRICKS,
+  brick_third: BRICKS,
+  diagonal: 'M9 1l8 8-8 8-8-8z',
+  herringbone: 'M1 9l8-8 8 8M1 15l8-8 8 8',
+};
+
 const swatchOf = zone => {
   const {fill, joint} = zoneColoursOf(zone);
   return figure(
-    markup`<svg width="18" height="18" aria-hidden="true"><path d="M.5.5h17v17H.5z" style="fill:var(--${fill});stroke:var(--accent)"/><path d="M9 1v16M1 9h16" style="stroke:var(--${joint})"/></svg>`,
+    markup`<svg width="18" height="18" aria-hidden="true"><path d="M.5.5h17v17H.5z" style="fill:var(--${fill});stroke:var(--accent)"/><path d="${SWATCH_JOINTS[zone.tiling?.pattern]}" fill="none" style="stroke:var(--${joint})"/></svg>`,
     18,
     {width: 18},
   );
@@ -70,31 +80,34 @@ const notesUnder = drawings =>
       splits: true,
     }));
 
-const wallBlocks = (plan, walls, {paper, width: column}) => {
-  const across =
-    column > 600 && (walls.length === 3 || walls.length > 4) ? 3 : 2;
-  const width = paper
-    ? Math.floor((column - GAP * (across - 1)) / across)
-    : PHONE_WIDTH;
-  const scale = scaleFitting(walls, {width, height: WALL_HEIGHT});
-  return Array.from({length: Math.ceil(walls.length / across)}, (_, at) => {
-    const faces = walls.slice(at * across, (at + 1) * across);
-    const height = Math.max(...faces.map(face => drawnHeightOf(face, scale)));
-    const drawings = faces.map(face =>
+/** Two to a row, and never drawn larger than the area's first drawing. */
+const wallBlocks = (plan, walls, firstScale, {paper, width: column}) => {
+  const width = paper ? Math.floor((column - GAP) / 2) : PHONE_WIDTH;
+  const scale = Math.min(
+    firstScale,
+    scaleFitting(walls, {width, height: WALL_HEIGHT}),
+  );
+  const carry = [
+    text('strong', `${tidyLines(plan.area.name, 1) || 'Plan'}, continued`),
+  ];
+  return walls.flatMap((_, at) => {
+    if (at % 2 === 1) {
+      return [];
+    }
+    const pair = walls.slice(at, at + 2);
+    const height = Math.max(...pair.map(face => drawnHeightOf(face, scale)));
+    const drawings = pair.map(face =>
       captioned(plan, face, {width, height, scale}),
     );
-    const cells = Array.from(
-      {length: across},
-      (__, cell) => drawings[cell]?.box ?? blank(0),
-    );
+    const [left, right = blank(0)] = drawings.map(({box}) => box);
     return [
-      {box: row(cells, {gap: GAP, wrapAt: 280}), space: 8},
+      {box: row([left, right], {gap: GAP, wrapAt: 280}), space: 8, carry},
       ...notesUnder(drawings),
     ];
-  }).flat();
+  });
 };
 
-const areaBlocks = ({area, tilings = []}, setting) => {
+const areaBlocks = ({area, tilings = []}, at, setting) => {
   const [first, ...walls] = facesOf(area).filter(face => !face.fault);
   if (!first) {
     return [];
@@ -114,18 +127,25 @@ const areaBlocks = ({area, tilings = []}, setting) => {
       text('heading', tidyLines(area.name, 1), {tag: 'h3'}),
       ...entries.slice(0, MOST_IN_KEY),
     ],
-    {gap: 10, width: KEY_WIDTH, pad: [setting.paper ? 12 : 0, 0, 0, 0]},
+    {gap: 10, width: KEY_WIDTH, pad: [setting.paper ? 18 : 0, 0, 0, 0]},
   );
   return [
-    {box: row([key, drawing.box], {gap: GAP, wrapAt: 280}), space: 8},
+    {
+      box: row([key, drawing.box], {
+        gap: GAP,
+        wrapAt: 280,
+        ...(at > 0 && BETWEEN_AREAS),
+      }),
+      space: at > 0 ? 16 : 4,
+    },
     ...notesUnder([drawing]),
     ...entries.slice(MOST_IN_KEY).map(box => ({box, space: 8})),
-    ...wallBlocks(plan, walls, setting),
+    ...wallBlocks(plan, walls, scale, setting),
   ];
 };
 
 export const plansBlocks = ({document: {plans = []}}, setting) => {
-  const blocks = plans.flatMap(plan => areaBlocks(plan, setting));
+  const blocks = plans.flatMap((plan, at) => areaBlocks(plan, at, setting));
   return blocks.length > 0
     ? [headingBlock(setting.layout, 'What we measured'), ...blocks]
     : [];

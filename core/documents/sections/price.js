@@ -2,7 +2,7 @@
 import {formatMoney, lineTotalOf} from '../../money/index.js';
 import {linesByRoom} from '../../takeoff/lines/editing.js';
 import {row, stack, text} from '../page/boxes.js';
-import {textWidth, tidyLines} from '../type/measure.js';
+import {shortened, textWidth, tidyLines} from '../type/measure.js';
 import {lineTableOf} from './lineTable.js';
 import {headingBlock, panelOf} from './prose.js';
 
@@ -41,7 +41,7 @@ const tableBlocks = (lines, document, setting) => {
       tidyLines(room.room, 1) ||
       ((showsSums || rooms.length > 1) && 'Whole job');
     const carry = name
-      ? [table.head, table.headingRow(`${name}, continued`)]
+      ? [table.head, table.headingRow(`${shortened(name)}, continued`)]
       : [table.head];
     const rows = room.lines
       .flatMap(line => table.lineRows(line, {isPriced: detail === 'lines'}))

@@ -1,4 +1,5 @@
 // A worked bathroom, as books and as a printable, for tests and benchmarks.
+import {exampleAreas} from '../../geometry/sketch/examples.js';
 import {openLedger} from '../../testing/ledger.js';
 import {printableOf} from '../../workflow/freezing.js';
 
@@ -56,6 +57,32 @@ export const JOB_A_QUOTE = {
   depositPercent: 25,
 };
 
+export const JOB_A_AREA = exampleAreas().bathroom;
+
+const takeOffOf = (zoneId, name, tileWidthMm, tileHeightMm, more) => ({
+  zoneId,
+  tile: {
+    id: zoneId,
+    kind: 'tile',
+    name,
+    unit: 'box',
+    unitPrice: 30,
+    tileWidthMm,
+    tileHeightMm,
+    tileThicknessMm: 9,
+    tilesPerBox: 8,
+  },
+  tiling: {tileWidthMm, tileHeightMm, ...more},
+});
+
+export const JOB_A_TAKE_OFFS = [
+  takeOffOf('main', 'Stone-effect porcelain', 330, 330, {jointMm: 3}),
+  takeOffOf('walls', 'Matt white ceramic', 600, 300, {
+    jointMm: 2,
+    pattern: 'brick_half',
+  }),
+];
+
 /** `count` numbered lines, fifteen to a room. */
 export const numberedLines = count =>
   linesFrom(
@@ -68,13 +95,19 @@ export const numberedLines = count =>
     ]),
   );
 
-/** A draft of the quote; anything given replaces the worked job's own. */
-export const draftJobA = ({business, customer, job, quote} = {}) => {
+/** A draft of the quote; anything given replaces the worked job's own, and `area: null` leaves the plan out. */
+export const draftJobA = ({business, customer, job, area, quote} = {}) => {
   const ledger = openLedger({...FERN_TILING, ...business});
   const jobId = ledger.addJob(
     {title: 'Family bathroom', ...job},
     {...EXAMPLE_CUSTOMER, ...customer},
   );
+  if (area !== null) {
+    const areaId = ledger.add('area', {jobId, ...JOB_A_AREA, ...area});
+    JOB_A_TAKE_OFFS.forEach(takeOff =>
+      ledger.add('takeOff', {jobId, areaId, ...takeOff}),
+    );
+  }
   const quoteId = ledger.add('quote', {jobId, ...JOB_A_QUOTE, ...quote});
   const printable = () =>
     printableOf(ledger.books, 'quote', quoteId, ledger.today);

@@ -88,3 +88,13 @@ export const tidyLines = (text, most) => {
     .filter(Boolean);
   return lines.join(lines.length > most ? ', ' : '\n');
 };
+
+const MOST_REPEATED = 48;
+
+/** A name as it is repeated at the top of later pages. */
+export const shortened = name => {
+  const characters = [...name];
+  return characters.length > MOST_REPEATED
+    ? `${characters.slice(0, MOST_REPEATED).join('')}…`
+    : name;
+};

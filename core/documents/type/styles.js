@@ -15,7 +15,7 @@ export const TYPE = {
   strong: style('strong', 12, 18, 16),
   heading: style('strong', 14, 20, 19, -0.01),
   subject: style('strong', 19, 25, 23, -0.015),
-  figure: style('strong', 24, 30, 26, -0.02),
+  headline: style('strong', 24, 30, 26, -0.02),
   title: style('strong', 42, 48, 36, -0.03),
   serifHeading: style('serif', 18, 22, 23),
   serifSubject: style('serif', 25, 30, 27, -0.01),

@@ -1,0 +1,275 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import fc from 'fast-check';
+
+import {
+  documentFileName,
+  documentHtml,
+  DOCUMENT_LAYOUTS,
+  markup,
+  printableFor,
+  specimenQuote,
+} from '../index.js';
+import {businessIn} from '../records/books.js';
+import {
+  draftJobA,
+  JOB_A_QUOTE,
+  JOB_A_ROWS,
+  linesFrom,
+  sentJobA,
+} from './testing/jobA.js';
+
+const MEDIA = ['print', 'screen'];
+const LINK = 'https://quotes.example.com/d/abc';
+const ENTITIES = {amp: '&', lt: '<', gt: '>', quot: '"', '#39': "'"};
+
+const bodyOf = html => html.slice(html.indexOf('<body>'));
+const textOf = html =>
+  bodyOf(html)
+    .replace(/<[^>]*>/g, ' ')
+    .replace(/&(\w+|#39);/g, (_, name) => ENTITIES[name])
+    .replace(/\s+/g, ' ');
+const printed = (changes, options) =>
+  textOf(documentHtml(sentJobA(changes), options));
+
+/** Every layout, on paper and on a phone. */
+const everyWay = (changes, check) => {
+  for (const layout of Object.keys(DOCUMENT_LAYOUTS)) {
+    const printable = sentJobA({
+      ...changes,
+      business: {...changes.business, layout},
+    });
+    MEDIA.forEach(medium => check(documentHtml(printable, {medium})));
+  }
+};
+
+test('markup in any field prints as typed, and adds no element or attribute', () => {
+  const typed = name => `<${name}>"'&amp;</style>`;
+  const fill = names =>
+    Object.fromEntries(names.map(name => [name, typed(name)]));
+  const changes = {
+    business: {
+      ...fill([
+        'name',
+        'legalName',
+        'address',
+        'vatNumber',
+        'intro',
+        'terms',
+        'signOff',
+      ]),
+      contactLines: [typed('script')],
+    },
+    customer: {name: typed('iframe'), address: typed('object')},
+    job: fill(['title', 'siteAddress']),
+    area: {name: typed('embed')},
+    quote: {
+      ...fill(['scope', 'exclusions']),
+      cancellationNotice: true,
+      lines: linesFrom([
+        [typed('video'), 1, '<b>', 5, {room: typed('form')}],
+        [typed('audio'), 1, 'each', 5, {optional: true, replaces: ['line-0']}],
+      ]),
+    },
+  };
+  const typedNames = JSON.stringify(changes).match(/(?<=<)\w+(?=>\\")/g);
+  assert.equal(typedNames.length, 18);
+
+  everyWay(changes, html => {
+    const unspaced = textOf(html).replace(/ /g, '');
+    typedNames.forEach(name => assert.ok(unspaced.includes(typed(name)), name));
+    assert.equal(html.match(/<\/style>/g).length, 1);
+    for (const tag of bodyOf(html).match(/<[^/][^>]*>/g)) {
+      assert.match(
+        tag,
+        /^<(body|section|aside|header|main|footer|div|h[1-3]|svg|g|path|rect|text)( [\w-]+="[^"<>]*")*\/?>$/,
+      );
+    }
+  });
+});
+
+test('the markup tag escapes all but its own output', () => {
+  const items = ['<', null, false, 0, markup`<b>${'&'}</b>`];
+  assert.equal(
+    String(markup`<p title="${'"'}">${items}</p>`),
+    '<p title="&quot;">&lt;0<b>&amp;</b></p>',
+  );
+});
+
+test('only a picture is taken as a logo, and only a web address as a link', () => {
+  const printable = {...sentJobA(), link: 'file:///etc', linkIsPublic: true};
+  const html = documentHtml(printable, {logo: 'https://example.com/logo.png'});
+  assert.doesNotMatch(bodyOf(html), /<img|<a /);
+});
+
+test('costs and bank details are nowhere in a quote’s source', () => {
+  everyWay({}, html => assert.doesNotMatch(bodyOf(html), /£26\.41|Sort code/));
+  assert.doesNotMatch(bodyOf(documentHtml(sentJobA({area: null}))), /26\.41/);
+});
+
+test('a trader who is not registered never shows the word VAT', () => {
+  const lines = linesFrom([
+    ...JOB_A_ROWS,
+    ['Heating', 1, 'each', 320, {optional: true}],
+  ]);
+  everyWay(
+    {
+      business: {vatNumber: null, vatRate: 0},
+      quote: {lines, cancellationNotice: true},
+    },
+    html => assert.doesNotMatch(textOf(html), /\bVAT\b/i),
+  );
+});
+
+test('a quote shows every line, room totals, or one total', () => {
+  const lines = linesFrom([
+    ['Lay the floor', 10, 'm2', 45, {room: 'Kitchen'}],
+    ['Skip', 1, 'each', 80, {room: ''}],
+    ['Tile the walls', 4, 'm2', 51],
+    ['Grout', 1, 'bag', 14, {room: 'Kitchen'}],
+  ]);
+  const amountsAt = (detail, medium) =>
+    printed(
+      {
+        quote: {lines, detail, depositPercent: 0},
+        business: {layout: 'classic'},
+      },
+      {medium},
+    )
+      .match(/£[\d.]+/g)
+      .join(' ');
+  const totals = '£748.00 £149.60 £897.60';
+  for (const medium of MEDIA) {
+    assert.equal(
+      amountsAt('lines', medium),
+      `£464.00 £45.00 £450.00 £14.00 £14.00 £204.00 £51.00 £204.00 £80.00 £80.00 £80.00 ${totals}`,
+    );
+    assert.equal(
+      amountsAt('rooms', medium),
+      `£464.00 £204.00 £80.00 ${totals}`,
+    );
+    assert.equal(amountsAt('total', medium), totals);
+  }
+});
+
+test('extras are listed after the total, with what they replace', () => {
+  const better = [
+    'Marble tiles',
+    4,
+    'box',
+    41,
+    {optional: true, replaces: ['line-5']},
+  ];
+  assert.match(
+    printed({quote: {lines: linesFrom([...JOB_A_ROWS, better])}}),
+    /Total £2,286\.62 .*Optional extras .*Marble tiles In place of “Floor tiles, 330 × 330”, so £98\.00 comes off\. 4 boxes £41\.00 £164\.00/,
+  );
+});
+
+test('tiles that the customer buys show a quantity and no price', () => {
+  const own = ['Their tiles', 9, 'box', 0, {customerSupplies: true}];
+  assert.match(
+    printed({quote: {lines: linesFrom([own, ...JOB_A_ROWS])}}),
+    /Their tiles 9 boxes Tile the walls/,
+  );
+});
+
+test('a plan shows the room, its cut-outs and its tiles as they were when sent', () => {
+  const {ledger, jobId, quoteId, printable} = draftJobA();
+  ledger.send('quote', quoteId);
+  const sent = documentHtml(printable());
+  assert.match(
+    textOf(sent),
+    /Floor, 3\.37 m² Stone-effect porcelain 330 × 330 mm, straight Walls, 17\.20 m² .*half brick 2\.40 m .*Bath 1\.70 × 0\.70/,
+  );
+  const jointsIn = html => html.match(/stroke-width="0\.7"/g)?.length;
+  assert.equal(jointsIn(sent), 5);
+
+  const {areas, takeOffs} = ledger.file(jobId);
+  ledger.change('area', areas[0].id, {name: 'Wet room'});
+  ledger.change('takeOff', takeOffs[0].id, {
+    tiling: {tileWidthMm: 10, tileHeightMm: 10},
+  });
+  assert.equal(documentHtml(printable()), sent);
+
+  const next = ledger.add('quote', {jobId, ...JOB_A_QUOTE});
+  const mosaic = documentHtml(
+    printableFor(ledger.books, 'quote', next, ledger.today),
+  );
+  assert.match(textOf(mosaic), /Wet room .*10 × 10 mm/);
+  assert.equal(jointsIn(mosaic), 4);
+});
+
+test('an area that is not drawn yet has no plan', () => {
+  assert.doesNotMatch(
+    printed({area: {sketch: null, points: [], cutouts: []}}),
+    /measured/,
+  );
+});
+
+test('the link and its QR code are printed only when the link is public', () => {
+  const htmlFor = linkIsPublic =>
+    documentHtml({...sentJobA(), link: LINK, linkIsPublic});
+  assert.match(htmlFor(true), /QR code/);
+  assert.ok(textOf(htmlFor(true)).includes(LINK));
+  assert.doesNotMatch(htmlFor(false), /QR code|quotes\.example/);
+});
+
+test('the cancellation notice and form come only when asked for', () => {
+  assert.doesNotMatch(printed({}), /cancel/i);
+  assert.match(
+    printed({quote: {cancellationNotice: true}}),
+    /Your right to cancel .*14 days.* Cancellation form .*4 Example Yard.* Quote Q-0001/,
+  );
+});
+
+test('on a phone the slots take the place of the extras and the signature', () => {
+  const lines = linesFrom([
+    ...JOB_A_ROWS,
+    ['Heating', 1, 'each', 320, {optional: true}],
+  ]);
+  const slots = Object.fromEntries(
+    ['top', 'afterTotals', 'extras', 'decision'].map(name => [
+      name,
+      markup`<p>[${name}]</p>`,
+    ]),
+  );
+  const page = printed({quote: {lines}}, {medium: 'screen', slots});
+  assert.match(
+    page,
+    /^ \[top\] .*Subtotal.*\[afterTotals\] \[extras\].*Terms.*\[decision\]/,
+  );
+  assert.doesNotMatch(page, /Heating|Signature|Page 1/);
+});
+
+test('the example quote wears the business’s own words', () => {
+  const {ledger} = draftJobA();
+  const text = textOf(
+    documentHtml(specimenQuote(businessIn(ledger.books), ledger.today)),
+  );
+  assert.match(
+    text,
+    /Fern Tiling.*Example Customer.*showing me round.*6\.01 m².*two years/,
+  );
+});
+
+test('a file name is tidy, and never a path', () => {
+  const printable = sentJobA();
+  assert.equal(documentFileName(printable), 'Quote Q-0001 Fern Tiling.pdf');
+  fc.assert(
+    fc.property(
+      fc.string({unit: 'binary', maxLength: 200}),
+      fc.string(),
+      (one, other) => {
+        const name = documentFileName({
+          ...printable,
+          document: {business: {name: `${other}\ud83d${one}`}},
+        });
+        assert.match(name, /^Quote Q-0001[^\\/:*?"<>|\r\n]*\.pdf$/);
+        assert.ok(Buffer.byteLength(name) <= 255);
+        assert.equal(decodeURIComponent(encodeURIComponent(name)), name);
+      },
+    ),
+    {seed: 5},
+  );
+});

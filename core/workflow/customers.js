@@ -21,13 +21,20 @@ const entryOf = perFile(customer => ({
 }));
 
 const byName = (a, b) => (a.name < b.name ? -1 : Number(a.name > b.name));
-const directoryOf = perFile(customers => customers.map(entryOf).sort(byName));
+const directoryOf = perFile(customers => {
+  const entries = customers.map(entryOf).sort(byName);
+  return {
+    current: entries.filter(({customer}) => !customer.deleted),
+    archived: entries.filter(({customer}) => customer.deleted),
+  };
+});
 
 /** The customers that `query` finds, by name: the current ones, or else the archived. */
 export const findCustomers = (books, query, {archived = false} = {}) => {
   const matches = matcherFor(query);
-  return directoryOf(recordsIn(books, 'customer'))
-    .filter(({customer, key}) => customer.deleted === archived && matches(key))
+  const directory = directoryOf(recordsIn(books, 'customer'));
+  return directory[archived ? 'archived' : 'current']
+    .filter(({key}) => matches(key))
     .map(({customer}) => customer);
 };
 

@@ -29,23 +29,22 @@ const jobKeyOf = perFile(({job, quotes, invoices}) =>
   ),
 );
 
-const newestFirst = perFile(files =>
-  [...files].sort((a, b) => b.job.order - a.job.order),
+const indexOf = perFile(books =>
+  jobFilesIn(books)
+    .map(file => {
+      const customer = recordIn(books, 'customer', file.job.customerId);
+      const theirs = customer ? customerKeyOf(customer) : '';
+      return {file, order: file.job.order, key: `${jobKeyOf(file)}|${theirs}`};
+    })
+    .sort((a, b) => b.order - a.order),
 );
 
 /** The files of the jobs that `query` finds, by their own details or their customer's, newest first. */
 export const findJobs = (books, query) => {
-  const files = newestFirst(jobFilesIn(books));
-  if (query.trim() === '') {
-    return files;
-  }
   const matches = matcherFor(query);
-  return files.filter(file => {
-    const customer = recordIn(books, 'customer', file.job.customerId);
-    return matches(
-      `${jobKeyOf(file)}|${customer ? customerKeyOf(customer) : ''}`,
-    );
-  });
+  return indexOf(books)
+    .filter(({key}) => matches(key))
+    .map(({file}) => file);
 };
 
 export const countByStatus = files => {

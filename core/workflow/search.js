@@ -38,7 +38,8 @@ export const matcherFor = query => {
   const sought = query.trim();
   const words = foldText(sought).split(/[\s,|]+/);
   const phones = LOOKS_LIKE_PHONE.test(sought) ? phoneFormsOf(sought) : [];
-  return key =>
-    words.every(word => key.includes(word)) ||
-    phones.some(form => key.includes(form));
+  return key => {
+    const isIn = part => key.includes(part);
+    return words.every(isIn) || phones.some(isIn);
+  };
 };

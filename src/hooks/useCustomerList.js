@@ -1,5 +1,5 @@
 // The customer list as it is searched.
-import {useDeferredValue, useMemo, useState} from 'react';
+import {useMemo, useState} from 'react';
 import {findCustomers, recordsIn} from '~core';
 import {useBooksInView} from './useBooksInView';
 
@@ -7,8 +7,6 @@ export const useCustomerList = () => {
   const books = useBooksInView();
   const [query, setQuery] = useState('');
   const [shelf, setShelf] = useState('current');
-  // The letter shows at once, and the rows follow without holding up the next one.
-  const sought = useDeferredValue(query);
 
   const all = recordsIn(books, 'customer');
   const archivedCount = useMemo(
@@ -17,15 +15,14 @@ export const useCustomerList = () => {
   );
   const found = useMemo(
     () => ({
-      current: findCustomers(books, sought),
-      archived: findCustomers(books, sought, {archived: true}),
+      current: findCustomers(books, query),
+      archived: findCustomers(books, query, {archived: true}),
     }),
-    [books, sought],
+    [books, query],
   );
   return {
     query,
     setQuery,
-    sought,
     shelf: archivedCount > 0 ? shelf : 'current',
     setShelf,
     found,

@@ -1,3 +1,4 @@
 export * from './lettering';
 export * from './measures';
 export * from './palettes';
+export * from './paint';

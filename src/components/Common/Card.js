@@ -2,7 +2,7 @@
 import {Children, Fragment} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {usePalette} from '~context/PaletteContext';
-import {radius, space} from '~theme';
+import {paintOf, radius, space} from '~theme';
 import {Divider} from './Layout';
 import {Tappable} from './Tappable';
 
@@ -15,14 +15,15 @@ const ruled = children =>
   ));
 
 export const Card = ({rows, style, children, ...rest}) => {
-  const palette = usePalette();
+  const {fill, raised} = paintOf(usePalette());
   const Panel = rest.onPress ? Tappable : View;
   return (
     <Panel
       style={[
         styles.card,
         rows ? styles.rows : styles.padded,
-        {backgroundColor: palette.card, boxShadow: palette.shadow},
+        fill.card,
+        raised,
         style,
       ]}
       {...rest}>

@@ -1,13 +1,14 @@
 // A Lucide icon in one of the palette's colours, bare or on a tinted square.
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {usePalette} from '~context/PaletteContext';
 import {radius, sizes, tintOf} from '~theme';
 
-export const Glyph = ({icon: Icon, tone = 'text', size = sizes.icon}) => (
+export const Glyph = memo(({icon: Icon, tone = 'text', size = sizes.icon}) => (
   <View aria-hidden>
     <Icon color={usePalette()[tone]} size={size} />
   </View>
-);
+));
 
 export const GlyphTile = ({icon, tone = 'info', size = 40}) => (
   <View

@@ -1,19 +1,20 @@
 // A word on a tint, and the same for the status of a job, a quote or an invoice.
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {statusLooks} from '~config/statuses';
 import {usePalette} from '~context/PaletteContext';
-import {radius, space, tintOf} from '~theme';
+import {paintOf, radius, space} from '~theme';
 import {Words} from './Words';
 
 export const Pill = ({label, tone = 'neutral'}) => (
-  <View style={[styles.pill, {backgroundColor: tintOf(usePalette(), tone)}]}>
+  <View style={[styles.pill, paintOf(usePalette()).fill[`${tone}Tint`]]}>
     <Words variant="tiny" tone={tone}>
       {label}
     </Words>
   </View>
 );
 
-export const StatusTag = ({status}) => <Pill {...statusLooks[status]} />;
+export const StatusTag = memo(({status}) => <Pill {...statusLooks[status]} />);
 
 const styles = StyleSheet.create({
   pill: {

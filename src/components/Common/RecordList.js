@@ -1,8 +1,9 @@
 // A long list, each row on its own card, for a ScreenFrame with `scroll={false}`.
 // Rows are recycled, so they must keep no state of their own. It goes back to
-// its top when `topWhen` (a search or a filter) changes.
+// its top when `topWhen` (a search or a filter) changes. Give it a steady
+// `renderRow`, and only the rows that changed are drawn again.
 import {FlashList} from '@shopify/flash-list';
-import {useEffect, useRef} from 'react';
+import {useCallback, useEffect, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {space} from '~theme';
 import {Card} from './Card';
@@ -11,6 +12,7 @@ import {useFootRoom} from './useFootRoom';
 const idOf = item => item.id;
 // Left on, it holds the view still and so hides a new first row.
 const FOLLOW_TOP = {disabled: true};
+const DRAWN_AHEAD = 120;
 
 export const RecordList = ({
   items,
@@ -26,18 +28,25 @@ export const RecordList = ({
   const paddingTop = underChips ? 0 : space.lg;
   const list = useRef(null);
   useEffect(() => {
-    list.current?.scrollToOffset({offset: 0, animated: false});
+    if (list.current?.getAbsoluteLastScrollOffset() > 0) {
+      list.current.scrollToOffset({offset: 0, animated: false});
+    }
   }, [topWhen]);
+  const renderItem = useCallback(
+    ({item}) => (
+      <View style={styles.row}>
+        <Card rows>{renderRow(item)}</Card>
+      </View>
+    ),
+    [renderRow],
+  );
   return (
     <FlashList
       ref={list}
       data={items}
       keyExtractor={keyOf}
-      renderItem={({item}) => (
-        <View style={styles.row}>
-          <Card rows>{renderRow(item)}</Card>
-        </View>
-      )}
+      renderItem={renderItem}
+      drawDistance={DRAWN_AHEAD}
       ListHeaderComponent={header && <View style={styles.row}>{header}</View>}
       ListEmptyComponent={empty}
       contentContainerStyle={{paddingTop, paddingBottom}}

@@ -1,6 +1,8 @@
-// A search field, made to sit in a header or above a list.
+// A search field, made to sit in a header or above a list. The letter shows at
+// once, and whatever `onChange` redraws follows without holding up the next one.
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
+import {startTransition, useOptimistic} from 'react';
 import {StyleSheet, TextInput, View} from 'react-native';
 import {usePalette} from '~context/PaletteContext';
 import {lettering, radius, sizes, space} from '~theme';
@@ -9,6 +11,12 @@ import {IconButton} from './IconButton';
 
 export const SearchBox = ({label, placeholder = label, value, onChange}) => {
   const palette = usePalette();
+  const [typed, showTyped] = useOptimistic(value);
+  const type = text =>
+    startTransition(() => {
+      showTyped(text);
+      onChange(text);
+    });
   return (
     <View
       style={[
@@ -21,19 +29,15 @@ export const SearchBox = ({label, placeholder = label, value, onChange}) => {
         aria-label={label}
         placeholder={placeholder}
         placeholderTextColor={palette.muted}
-        value={value}
-        onChangeText={onChange}
+        value={typed}
+        onChangeText={type}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
         style={[styles.input, {color: palette.text}]}
       />
-      {value ? (
-        <IconButton
-          icon={X}
-          label="Clear search"
-          onPress={() => onChange('')}
-        />
+      {typed ? (
+        <IconButton icon={X} label="Clear search" onPress={() => type('')} />
       ) : null}
     </View>
   );

@@ -2,7 +2,7 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {ListRow, usePalette, Words} from '~components/Common';
-import {radius} from '~theme';
+import {paintOf, radius} from '~theme';
 import {formatPhone, oneLine} from '~utils/contact';
 
 const initialsOf = name => {
@@ -12,9 +12,7 @@ const initialsOf = name => {
 };
 
 export const Initials = ({name}) => (
-  <View
-    aria-hidden
-    style={[styles.disc, {backgroundColor: usePalette().infoTint}]}>
+  <View aria-hidden style={[styles.disc, paintOf(usePalette()).fill.infoTint]}>
     <Words variant="label" tone="info" maxFontSizeMultiplier={1.2}>
       {initialsOf(name)}
     </Words>

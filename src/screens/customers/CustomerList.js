@@ -16,10 +16,17 @@ import {countOf} from '~utils/countOf';
 
 export const CustomerList = ({navigation}) => {
   const list = useCustomerList();
-  const {found, shelf, sought} = list;
+  const {found, shelf, query} = list;
   const add = () => navigation.navigate('CustomerForm');
-  const open = useCallback(
-    ({id}) => navigation.navigate('CustomerDetail', {customerId: id}),
+  const renderRow = useCallback(
+    customer => (
+      <CustomerRow
+        customer={customer}
+        onChoose={({id}) =>
+          navigation.navigate('CustomerDetail', {customerId: id})
+        }
+      />
+    ),
     [navigation],
   );
   return (
@@ -31,7 +38,7 @@ export const CustomerList = ({navigation}) => {
         <SearchBox
           label="Search customers"
           placeholder="Name, phone or postcode"
-          value={list.query}
+          value={query}
           onChange={list.setQuery}
         />
       }
@@ -53,13 +60,11 @@ export const CustomerList = ({navigation}) => {
       )}
       <RecordList
         items={found[shelf]}
-        topWhen={`${shelf} ${sought}`}
+        topWhen={`${shelf} ${query}`}
         underChips={list.archivedCount > 0}
-        renderRow={customer => (
-          <CustomerRow customer={customer} onChoose={open} />
-        )}
+        renderRow={renderRow}
         empty={
-          sought ? (
+          query ? (
             <NothingYet
               icon={SearchX}
               title="No customer matches"

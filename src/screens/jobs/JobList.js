@@ -2,7 +2,7 @@
 import Hammer from 'lucide-react-native/icons/hammer';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
-import {useEffect, useState} from 'react';
+import {useCallback, useEffect, useState} from 'react';
 import {
   FilterChips,
   NothingYet,
@@ -12,7 +12,7 @@ import {
 } from '~components/Common';
 import {JobRow} from '~components/jobs/JobRow';
 import {statusLooks} from '~config/statuses';
-import {JOB_STATUSES} from '~core';
+import {JOB_STATUSES, recordIn} from '~core';
 import {useJobList} from '~hooks/useJobList';
 import {countOf} from '~utils/countOf';
 
@@ -32,9 +32,15 @@ export const JobList = ({route: {params}, navigation}) => {
     }
   }, [params?.status, navigation]);
 
-  const {files, counts, total, sought, customerNameOf} = useJobList(
-    status,
-    query,
+  const {books, files, counts, total} = useJobList(status, query);
+  const renderRow = useCallback(
+    file => (
+      <JobRow
+        file={file}
+        customerName={recordIn(books, 'customer', file.job.customerId)?.name}
+      />
+    ),
+    [books],
   );
   const add = () => navigation.navigate('JobForm');
   const options = ['all', ...JOB_STATUSES]
@@ -69,11 +75,9 @@ export const JobList = ({route: {params}, navigation}) => {
       <RecordList
         items={files}
         keyOf={jobIdOf}
-        topWhen={`${status} ${sought}`}
+        topWhen={`${status} ${query}`}
         underChips={total > 0}
-        renderRow={file => (
-          <JobRow file={file} customerName={customerNameOf(file)} />
-        )}
+        renderRow={renderRow}
         empty={
           total > 0 ? (
             <NothingYet

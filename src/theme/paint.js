@@ -1,0 +1,27 @@
+// A palette's colours as ready-made styles, for the parts that fill a list.
+// A browser must parse an inline colour again on every render.
+import {StyleSheet} from 'react-native';
+import {darkPalette, lightPalette} from './palettes';
+
+const paintFor = ({isDark, shadow, floatShadow, ...colours}) => {
+  const each = property =>
+    StyleSheet.create(
+      Object.fromEntries(
+        Object.entries(colours).map(([name, colour]) => [
+          name,
+          {[property]: colour},
+        ]),
+      ),
+    );
+  return {
+    ink: each('color'),
+    fill: each('backgroundColor'),
+    ...StyleSheet.create({raised: {boxShadow: shadow}}),
+  };
+};
+
+const light = paintFor(lightPalette);
+const dark = paintFor(darkPalette);
+
+/** `ink[name]` colours text, `fill[name]` a ground, and `raised` is a card's shadow. */
+export const paintOf = palette => (palette.isDark ? dark : light);

@@ -17,7 +17,7 @@ export const FigureCard = ({label, value, note, icon, tone, onPress}) => (
       onPress &&
       [label, value, note].filter(part => part || part === 0).join(', ')
     }>
-    <Row gap="xs" top>
+    <Row gap="xs" top style={styles.head}>
       <Words variant="label" tone="muted" style={styles.label}>
         {label}
       </Words>
@@ -45,5 +45,7 @@ export const FigureGrid = ({children}) => (
 const styles = StyleSheet.create({
   grid: {alignItems: 'stretch'},
   card: {flexGrow: 1, flexBasis: '40%', gap: 0, padding: space.md},
-  label: {flex: 1},
+  // Figures side by side stay level when one label takes two lines.
+  head: {flexGrow: 1},
+  label: {flex: 1, paddingTop: space.xs},
 });

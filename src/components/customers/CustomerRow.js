@@ -26,6 +26,7 @@ export const CustomerRow = memo(({customer, onChoose, ...rest}) => {
       leading={<Initials name={name} />}
       title={name}
       subtitle={oneLine(address) || (phone ? formatPhone(phone) : email)}
+      chevron={false}
       onPress={onChoose && (() => onChoose(customer))}
       {...rest}
     />

@@ -38,7 +38,6 @@ const Finder = ({books, onChoose, onAdd}) => {
           <CustomerRow
             key={customer.id}
             customer={customer}
-            chevron={false}
             onChoose={onChoose}
           />
         ))}

@@ -40,7 +40,7 @@ const Figures = ({books, navigation}) => {
     <>
       <FigureGrid>
         <FigureCard
-          label="Awaiting a reply"
+          label="Awaiting reply"
           value={countOf(quotes.length, 'quote')}
           icon={MailQuestionMark}
           onPress={() => navigation.navigate('Jobs', {status: 'quoted'})}
@@ -80,7 +80,7 @@ export const Home = ({navigation}) => {
       }}>
       {isSample && (
         <Notice
-          text="This is a sample, with made-up customers. Try anything: nothing here is kept."
+          text="A sample, with made-up customers. Try anything: none of it is kept."
           actions={[{label: 'Leave the sample', onPress: signOut}]}
         />
       )}

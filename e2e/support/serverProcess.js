@@ -34,7 +34,7 @@ const launch = async ([program, ...args], env) => {
     child.kill(signal);
     await exited;
   };
-  return {url, halt};
+  return {url, halt, pid: child.pid};
 };
 
 /** `env` holds settings by their variables' names. */
@@ -47,6 +47,7 @@ export const startServerProcess = async (
   const {url} = running;
   return {
     url,
+    pid: () => running.pid,
     dataDir: site.env.DATA_DIR,
     /** Ends the process and keeps its data, for `resume`. */
     halt: signal => running.halt(signal),

@@ -56,6 +56,7 @@ journey(
     await van.see(/has been used or has expired/);
     await van.page.reload();
     await van.signIn({email: account.email, password: 'a-new-password'});
+    await goToTab(van, 'Home');
     await van.see('All saved');
     await desk.page.reload();
     await goToTab(desk, 'Customers');

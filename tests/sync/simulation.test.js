@@ -99,7 +99,7 @@ const simulate = async seed => {
     } else if (dice.chance(0.08)) {
       await network.deliverDelayed();
     } else if (dice.chance(0.001)) {
-      await server.restart?.();
+      await server.restart();
     } else {
       promises.push(
         await Promise.resolve(dice.pick(DEEDS)(phone, world)).catch(

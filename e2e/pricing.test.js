@@ -51,19 +51,19 @@ journey('the bathroom is priced, pooled and ordered', async stage => {
   await phone.page.goto(`/?screen=ShoppingList&jobId=${jobId}`);
   await phone.tap(/^Silicone/);
   await looksRight(phone);
-  const {message} = await phone.shared(() =>
-    phone.tap('Share with a merchant'),
-  );
+  await phone.tap('Share with a merchant');
+  await phone.see('Copied');
+  const message = await phone.clipboard();
   assert.deepEqual(message.split('\n'), [
     'Order from Example Tiling',
     'Reference: Bathroom',
     '',
-    '14 boxes × Wall tile (600 × 300 mm, 8 a box)',
-    '6 bags × Adhesive (20 kg)',
-    '1 bag × White grout (5 kg)',
+    '14 boxes × Wall tile, 600 × 300 mm, 8 a box',
+    '6 bags × Adhesive, 20 kg',
+    '1 bag × White grout, 5 kg',
     '3 lengths × Trim (2.5 m)',
-    '4 boxes × Floor tile (330 × 330 mm, 9 a box)',
-    '1 bag × Grey grout (5 kg)',
+    '4 boxes × Floor tile, 330 × 330 mm, 9 a box',
+    '1 bag × Grey grout, 5 kg',
   ]);
 });
 

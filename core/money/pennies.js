@@ -1,5 +1,5 @@
 // Exact decimal arithmetic. Amounts travel as plain numbers, and every sum
-// goes through Big, because binary floats lose pennies (1.15 × 42.50).
+// is done in whole numbers or Big, because binary floats lose pennies (1.15 × 42.50).
 import Big from 'big.js';
 
 /** Rounds half away from zero, to two decimals. */
@@ -7,13 +7,30 @@ export const toPenny = amount =>
   // Adding 0 turns -0 into 0.
   Big(amount).round(2, Big.roundHalfUp).toNumber() + 0;
 
-export const sumOf = amounts =>
-  amounts.reduce((sum, amount) => sum.plus(amount), Big(0)).toNumber() + 0;
+// Nearly every figure has at most four decimals. Counted in ten-thousandths it
+// is a whole number, which is as exact as Big and ten times as quick.
+const SCALE = 1e4;
+const scaled = amount => {
+  const whole = Math.round(amount * SCALE);
+  return whole / SCALE === amount && Math.abs(whole) < 1e12 ? whole : NaN;
+};
+
+export const sumOf = amounts => {
+  const whole = amounts.reduce((sum, amount) => sum + scaled(amount), 0);
+  return Number.isSafeInteger(whole) && amounts.length < 9000
+    ? whole / SCALE
+    : amounts.reduce((sum, amount) => sum.plus(amount), Big(0)).toNumber() + 0;
+};
 
 export const less = (amount, taken) => sumOf([amount, -taken]);
 
 export const percentOf = (amount, percent) =>
   toPenny(Big(amount).times(percent).times('0.01'));
 
-export const lineTotalOf = ({qty, unitPrice}) =>
-  toPenny(Big(qty).times(unitPrice));
+export const lineTotalOf = ({qty, unitPrice}) => {
+  const whole = scaled(qty) * scaled(unitPrice);
+  const halfUp = Math.abs(whole) + 5e5;
+  return Number.isSafeInteger(halfUp)
+    ? (Math.sign(whole) * ((halfUp - (halfUp % 1e6)) / 1e6)) / 100 + 0
+    : toPenny(Big(qty).times(unitPrice));
+};

@@ -2,6 +2,8 @@
 import {zonesOf} from '../geometry/sketch/zones.js';
 import {perFile} from '../records/books.js';
 
+const keyOf = (areaId, zoneId) => `${areaId} ${zoneId}`;
+
 const placedZonesOf = perFile(area => {
   // A sketch that is unfinished or crossed has no faces, and nothing to price.
   const zones = zonesOf(area).filter(zone => zone.faces.length > 0);
@@ -10,7 +12,7 @@ const placedZonesOf = perFile(area => {
     const names = [area.name, zones.length > 1 && zone.name].filter(Boolean);
     return {
       ...zone,
-      key: `${area.id} ${zone.id}`,
+      key: keyOf(area.id, zone.id),
       areaId: area.id,
       room,
       label: names.join(': ') || zone.name,
@@ -21,12 +23,15 @@ const placedZonesOf = perFile(area => {
 
 const zonesOfAreas = perFile(areas => areas.flatMap(placedZonesOf));
 
+const zonesByKey = perFile(
+  zones => new Map(zones.map(zone => [zone.key, zone])),
+);
+
 /** Every zone of every area, each with its `areaId`, `room` and a `label` to show. */
 export const jobZonesOf = file => zonesOfAreas(file.areas);
 
 export const zoneAt = (file, {areaId, zoneId}) =>
-  jobZonesOf(file).find(zone => zone.areaId === areaId && zone.id === zoneId) ??
-  null;
+  zonesByKey(jobZonesOf(file)).get(keyOf(areaId, zoneId)) ?? null;
 
 /** Two phones may each have priced a zone; the later one stands. */
 export const takeOffAt = (file, {areaId, zoneId}) =>
@@ -40,7 +45,7 @@ export const unpricedZonesOf = (file, lines) => {
   const takenOff = new Set(sources.flatMap(source => source.takeOffIds));
   const priced = new Set(
     [...sources, ...file.takeOffs.filter(({id}) => takenOff.has(id))].map(
-      ({areaId, zoneId}) => `${areaId} ${zoneId}`,
+      ({areaId, zoneId}) => keyOf(areaId, zoneId),
     ),
   );
   return jobZonesOf(file).filter(zone => !priced.has(zone.key));

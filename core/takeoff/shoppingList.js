@@ -64,6 +64,6 @@ export const shoppingText = ({items, heading, reference}) =>
     '',
     ...items.map(
       ({name, detail, qty, unit}) =>
-        `${formatCount(qty, unit)} × ${name}${detail && ` (${detail})`}`,
+        `${formatCount(qty, unit)} × ${name}${detail && `, ${detail}`}`,
     ),
   ].join('\n');

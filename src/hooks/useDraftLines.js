@@ -18,8 +18,11 @@ import {notify} from '~utils/notify';
 import {useJobFile} from './useBooks';
 import {useEdits} from './useEdits';
 import {useProducts} from './useProducts';
+import {useSteadyLines} from './useSteadyLines';
 
-export const useDraftLines = (type, {id, jobId, lines: stored}) => {
+export const useDraftLines = (type, draft) => {
+  const {id, jobId} = draft;
+  const stored = useSteadyLines(draft.lines);
   const {areas, takeOffs} = useJobFile(jobId);
   const products = useProducts();
   const {change, commit} = useEdits();

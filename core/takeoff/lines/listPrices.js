@@ -16,7 +16,7 @@ export const listedPriceOf = (line, product) => {
     return null;
   }
   const {unitPrice, cost} = product;
-  if (soldUnitOf(product) === line.unit) {
+  if (soldUnitOf(product) === (line.unit || 'each')) {
     return {unitPrice, cost};
   }
   return pack?.unit === line.unit

@@ -7,9 +7,20 @@ import {IconButton, Pill, Row, Tappable, Words} from '~components/Common';
 import {formatCount, formatMoney, hasOwnPrice, lineTotalOf} from '~core';
 import {space} from '~theme';
 
-const marksOf = ({line, wasQty, isAdrift, listedPrice, currency}) => {
+const marksOf = ({
+  line,
+  wasQty,
+  measuredQty,
+  isAdrift,
+  listedPrice,
+  currency,
+}) => {
   const isRelisted =
     listedPrice != null && listedPrice !== line.source.listPrice;
+  const measured =
+    measuredQty == null
+      ? ''
+      : `; measures ${formatCount(measuredQty, line.unit)}`;
   const replaced = line.replaces.length;
   return [
     line.optional && ['info', 'Optional extra'],
@@ -20,7 +31,7 @@ const marksOf = ({line, wasQty, isAdrift, listedPrice, currency}) => {
       ],
     wasQty != null && ['warning', `Was ${formatCount(wasQty, line.unit)}`],
     isAdrift && ['error', 'No longer measured'],
-    line.source?.fixedQty && ['neutral', 'Your quantity'],
+    line.source?.fixedQty && ['neutral', `Your quantity${measured}`],
     hasOwnPrice(line) && ['neutral', 'Your price'],
     isRelisted && [
       'warning',
@@ -39,7 +50,7 @@ const Line = ({onOpen, onMove, isFirst, isLast, note, ...facts}) => {
     : `${count} × ${formatMoney(line.unitPrice, currency)}`;
   const total = isUnpriced ? '' : formatMoney(lineTotalOf(line), currency);
   const marks = marksOf(facts);
-  const label = [name, sum, total, note, ...marks.map(([, text]) => text)]
+  const label = [name, sum, note, total, ...marks.map(([, text]) => text)]
     .filter(Boolean)
     .join(', ');
   const [Body, body] = onOpen
@@ -50,18 +61,20 @@ const Line = ({onOpen, onMove, isFirst, isLast, note, ...facts}) => {
     <Row gap="xs">
       <Body style={styles.body} {...body}>
         <Row top>
-          <Words variant="label" numberOfLines={3} style={styles.name}>
-            {name}
-          </Words>
+          <View style={styles.name}>
+            <Words variant="label" numberOfLines={3}>
+              {name}
+            </Words>
+            <Words variant="small" tone="muted">
+              {note ? `${sum}\n${note}` : sum}
+            </Words>
+          </View>
           {!onMove && (
             <Words variant="strong" tone={line.optional ? 'muted' : 'text'}>
               {total}
             </Words>
           )}
         </Row>
-        <Words variant="small" tone="muted">
-          {note ? `${sum}\n${note}` : sum}
-        </Words>
         {marks.length > 0 && (
           <Row wrap gap="xs" style={styles.marks}>
             {marks.map(([tone, text]) => (

@@ -30,11 +30,11 @@ const RoomCardList = ({entries, currency, onOpen, onMove}) => {
           </Row>
         )}
         {lines.map(line => {
-          const {wasQty, isAdrift, listed} = byId.get(line.id);
+          const {wasQty, measuredQty, isAdrift, listed} = byId.get(line.id);
           return (
             <LineRow
               key={line.id}
-              {...{line, wasQty, isAdrift, currency, onOpen}}
+              {...{line, wasQty, measuredQty, isAdrift, currency, onOpen}}
               listedPrice={listed?.unitPrice}
               onMove={isTopUp(line) ? undefined : onMove}
               isFirst={line === movable[0]}

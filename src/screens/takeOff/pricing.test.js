@@ -1,0 +1,130 @@
+import {screen} from '@testing-library/react-native';
+import {rectanglePoints} from '~core';
+import {PASSWORD, newEmail, signUpAt} from '../../../server/testing/client';
+import {device, fill, gone, renderApp, see, signUp, tap} from '../../testing';
+
+const fillAll = async values => {
+  for (const [label, value] of Object.entries(values)) {
+    await fill(label, value);
+  }
+};
+
+const seeSum = words => screen.findAllByLabelText(words);
+
+const addJob = async account => {
+  const customerId = await account.add('customer', {name: 'Example Customer'});
+  return account.add('job', {customerId, title: 'Hall floor'});
+};
+
+const TILES = {
+  Area: 11,
+  'Tile width': 300,
+  'Tile height': 300,
+  Joint: 0,
+  'Tiles per box': 8,
+};
+
+test('the tile calculator answers as it is typed, names bad figures, and adds to a quote', async () => {
+  const account = await signUp();
+  await addJob(account);
+  await renderApp({account});
+  await tap(/^Calculators/);
+  await fillAll(TILES);
+  await see('135 tiles');
+  await see('17 boxes');
+
+  await fillAll({Area: -1, 'Tile width': 0, Waste: 51, 'Tiles per box': 0});
+  await see('The area must be between 0');
+  await see('The tile width must be between');
+  await see('Waste must be between 0 and 50 %.');
+  await see('Tiles per box must be a whole number');
+  await gone('17 boxes');
+  await gone(/NaN|Infinity/);
+
+  await fillAll({...TILES, Waste: '10%', 'Box price': '1.250'});
+  await see('Do you mean 1250 or 1.25?');
+  await tap('1.25');
+  await tap('Add to quote');
+  await tap(/^Hall floor/);
+  await seeSum('Tiles, 300 × 300 mm, 17 boxes × £1.25, £21.25');
+});
+
+test('a saved material makes a line, with VAT', async () => {
+  const account = await signUp();
+  const jobId = await addJob(account);
+  await account.add('quote', {jobId});
+  await renderApp({account});
+  await tap(/^Materials/);
+  await tap('Add material');
+  await fill('Price', '12abc');
+  await tap('Save material');
+  await see('Give it a name.');
+  await see('Type a number');
+  await fillAll({Name: 'Backer board', Price: '25,00'});
+  await tap('Save material');
+  await tap(/^Backer board/);
+  await tap('Delete material');
+  await see('No materials yet');
+  await tap('Undo');
+  await see('£25.00 per m²');
+
+  await tap('Back');
+  await tap('Jobs');
+  await tap(/Hall floor/);
+  await tap('Finish the quote');
+  await tap('Saved item');
+  await tap(/^Material or rate/);
+  await tap(/^Backer board/);
+  await fill('Quantity', 11);
+  await tap('Add line');
+  await seeSum('Backer board, 11.00 m² × £25.00, £275.00');
+  await seeSum(/^VAT.* £55.00$/);
+  await seeSum('Total £330.00');
+});
+
+test("a member prices with the owner's rates and a tile of their own, and cannot edit the list", async () => {
+  const owner = await signUp();
+  await owner.add('labourRate', {name: 'Laying', price: 50});
+  await owner.add('area', {
+    jobId: await addJob(owner),
+    name: 'Hall',
+    points: rectanglePoints(4, 3),
+  });
+  const email = newEmail();
+  const member = await signUpAt(process.env.TEST_SERVER_URL, email);
+  const {code} = (await owner.post('/members/invite', {email})).body;
+  await member.post('/members/accept', {code});
+
+  await renderApp({account: {email, password: PASSWORD}});
+  await tap(/^Materials/);
+  await tap(/^Labour rates/);
+  await see('Laying');
+  expect(screen.queryByRole('button', {name: /Add|Laying/})).toBeNull();
+
+  await tap('Back');
+  await tap('Jobs');
+  await tap(/Hall floor/);
+  await tap('Price Hall');
+  await tap(/^Labour:/);
+  expect(screen.queryByRole('button', {name: /^New labour/})).toBeNull();
+  await tap(/^Laying/);
+  await tap(/^Tile:/);
+  await tap(/^Another tile/);
+  await fillAll({
+    Name: 'Slate',
+    'Tile width': 600,
+    'Tile height': 300,
+    'Tiles per box': 8,
+  });
+  await tap('Use this tile');
+  await tap('Add to quote');
+  await seeSum('Slate (customer to supply), 10 boxes to buy');
+  await seeSum('Total £720.00');
+
+  await tap('Back');
+  await tap(/^Shopping list/);
+  await tap('Share');
+  expect(device.shares.at(-1).message).toContain(
+    '10 boxes × Slate (customer to supply), 600 × 300 mm, 8 a box',
+  );
+});

@@ -116,8 +116,17 @@ export const closeTrail = (trail, snap) => {
     points: [...trail, point],
     cost: Math.min(Math.abs(offset.x), Math.abs(offset.y)) + TOUCHING_M,
   }));
+  // However it closes, the last edge must still run the way that it was tapped.
+  const keepsLastEdge = ({points}) => {
+    const next = after(points, points.indexOf(previous));
+    return (
+      points.includes(previous) &&
+      dot(minus(next, previous), minus(last, previous)) > TOUCHING_M
+    );
+  };
   const sound = [...slid, ...added]
     .map(({points, cost}) => ({points: withoutIdleCorners(points), cost}))
+    .filter(keepsLastEdge)
     .filter(
       ({points}) =>
         points.length <= SKETCH_LIMITS.corners && !ringFault(points),

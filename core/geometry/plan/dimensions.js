@@ -1,6 +1,7 @@
 // The lengths that a drawing shows, each on a line and with the key of the
 // measure that it stands for.
 import {formatLength, lengthFigure} from '../formatLength.js';
+import {boundsOf} from '../polygons.js';
 import {shapeOfFeature} from '../sketch/featureKinds.js';
 import {gapsOf} from '../sketch/gaps.js';
 import {WALL_SIDES} from '../sketch/walls.js';
@@ -59,7 +60,7 @@ export const outlineDimensions = face => {
 };
 
 /** The lines across a preset that its two sizes measure. */
-export const sizeLinesOf = ({points, ...feature}) => {
+const sizeLinesOf = ({points, ...feature}) => {
   const shape = shapeOfFeature(feature);
   if (shape === 'round') {
     return {widthM: [points[0], points[Math.floor(points.length / 2)]]};
@@ -71,23 +72,34 @@ export const sizeLinesOf = ({points, ...feature}) => {
     : {widthM: [first, second], depthM: [last, first]};
 };
 
-/** What a chosen feature shows: its sides, and its distances from the edges. */
-export const featureDimensions = (face, feature) => [
-  ...(feature.edges?.map(edge =>
-    edgeDimension(`${feature.id}:edge:${edge.id}`, edge),
-  ) ??
+const sizeDimensions = feature => {
+  const {width, height} = boundsOf(feature.points);
+  const sides =
+    feature.edges?.map(edge =>
+      edgeDimension(`${feature.id}:edge:${edge.id}`, edge),
+    ) ??
     Object.entries(sizeLinesOf(feature)).map(([field, [from, to]]) =>
       acrossDimension(`${feature.id}:${field}`, 'size', from, to, {
         state: 'typed',
         lengthM: feature[field],
       }),
-    )),
+    );
+  return sides.map(side => ({
+    ...side,
+    kind: 'size',
+    roomM: Math.abs(side.outward.x) > 0.7 ? width : height,
+  }));
+};
+
+/** What a chosen feature shows: its sides, and its distances from the edges. */
+export const featureDimensions = (face, feature) => [
+  ...sizeDimensions(feature),
   ...gapsOf(face, feature)
     .filter(({gapM}) => gapM > 0.0005)
     .map(({edge, gapM, isHeld, from, to}) =>
       acrossDimension(`${feature.id}:gap:${edge.id}`, 'gap', from, to, {
-        state: isHeld ? 'typed' : 'drawn',
-        lengthM: gapM,
+        state: isHeld ? 'typed' : 'loose',
+        lengthM: isHeld ? gapM : Math.round(gapM * 100) / 100,
       }),
     ),
 ];

@@ -24,6 +24,8 @@ const BESIDE = [
   [0.5, 3],
   [0.5, -3],
 ];
+// A feature's sizes go inside it where they fit, apart from those of the walls.
+const WITHIN = [[0.5, -1], [0.25, -1], [0.75, -1], ...BESIDE];
 const UPON = [[0.5, 0], [0.3, 0], [0.7, 0], ...BESIDE];
 
 export const placeDimension = (board, sheet, dimension) => {
@@ -40,7 +42,8 @@ export const placeDimension = (board, sheet, dimension) => {
     Math.abs(outward.x) * size.width + Math.abs(outward.y) * size.height + 4;
   const pointAt = share =>
     between(from, to, seen.first + (seen.last - seen.first) * share);
-  const spots = kind === 'edge' || kind === 'size' ? BESIDE : UPON;
+  const isRoomy = dimension.roomM * sheet.view.scale > 2.2 * thickness;
+  const spots = {edge: BESIDE, size: isRoomy ? WITHIN : BESIDE}[kind] ?? UPON;
   const label = {key, kind, state, text, anchor: pointAt(0.5)};
   return board.place(label, size, spots.length, i => {
     const [share, out] = spots[i];

@@ -24,7 +24,7 @@ export const viewOfFace = (face, {width, height, fontSize = 11, isBare}) =>
       ? face.bounds
       : {left: 0, top: 0, right: 5, bottom: 5, width: 5, height: 5},
     {width, height},
-    isBare ? {x: 4, y: 4} : {x: fontSize * 5.3, y: fontSize * 2.8},
+    isBare ? {x: 4, y: 4} : {x: fontSize * 5.6, y: fontSize * 2.8},
   );
 
 export const edgesPath = (view, edges) =>
@@ -39,8 +39,8 @@ const labelFace = (face, sheet, {focusKey, featureId, taken = []}) => {
   const board = openLabelBoard(sheet, taken);
   const chosen = face.features.find(feature => feature.id === featureId);
   const all = [
-    ...(chosen ? featureDimensions(face, chosen) : []),
     ...outlineDimensions(face),
+    ...(chosen ? featureDimensions(face, chosen) : []),
   ];
   const dimensions = [
     ...all.filter(({key}) => key === focusKey),

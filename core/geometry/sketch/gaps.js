@@ -1,7 +1,6 @@
 // The distances from a feature to the edges that it faces.
 import {TOUCHING_M} from '../limits.js';
 import {
-  distance,
   dot,
   leastBy,
   minus,
@@ -40,7 +39,7 @@ export const gapsOf = (face, feature) => {
       const from = stepFrom(feature, edge.inward, -reach);
       const to = stepFrom(from, edge.inward, gapM);
       const isHeld = held.includes(edge.id);
-      return {edge, gapM, isHeld, from, to, lengthM: distance(from, to)};
+      return {edge, gapM, isHeld, from, to};
     })
     .filter(({gapM}) => gapM > -TOUCHING_M);
 };

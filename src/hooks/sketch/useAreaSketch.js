@@ -13,7 +13,7 @@ import {
 import {useJobFile} from '~hooks/useBooks';
 import {useEdits} from '~hooks/useEdits';
 import {newId} from '~utils/newId';
-import {notify} from '~utils/notify';
+import {dismissToast, notify} from '~utils/notify';
 import {draftOf} from './editorState';
 import {isStuck, takeAllTyping} from './typingMoves';
 import {useSketchEditor} from './useSketchEditor';
@@ -83,6 +83,9 @@ export const useAreaSketch = (jobId, areaId) => {
   // A swipe across the canvas must drag a wall, and not leave the screen.
   useEffect(() => navigation.setOptions({gestureEnabled: false}), [navigation]);
 
+  // A toast from the last screen would stand over the keypad.
+  useEffect(dismissToast, []);
+
   const isOver = useRef(false);
   useEffect(() => {
     if (!isOver.current) {
@@ -104,13 +107,13 @@ export const useAreaSketch = (jobId, areaId) => {
       return;
     }
     if (final.trail?.points.length) {
-      notify('Close the shape first.', {tone: 'warning'});
+      moves.say('warning', 'Not saved yet. Close the shape first.');
       return;
     }
     const fault = sketchFaultOf(final);
     if (fault) {
       moves.showFace(fault.faceId);
-      notify(`Not saved yet. ${fault.problem}`, {tone: 'error'});
+      moves.say('error', `Not saved yet. ${fault.problem}`);
       return;
     }
     const rough = unmeasuredOf(final);

@@ -8,6 +8,9 @@ const LOOKS = {
   typed: {fill: 'selected', edge: 'selected', ink: 'onSelected'},
   workedOut: {fill: 'card', edge: 'text', ink: 'text'},
   drawn: {fill: 'card', edge: 'outline', ink: 'muted', dashes: '3 2'},
+  // What belongs to the chosen cut-out is blue, like its outline.
+  ownTyped: {fill: 'info', edge: 'info', ink: 'card'},
+  ownLoose: {fill: 'card', edge: 'info', ink: 'info', dashes: '3 2'},
   focus: {fill: 'accent', edge: 'accent', ink: 'onAccent'},
   fault: {fill: 'errorTint', edge: 'error', ink: 'error'},
 };
@@ -73,9 +76,16 @@ const Label = memo(({name, x, y, ...wording}) => (
   </G>
 ));
 
+const lookOf = (kind, state) => {
+  if (kind !== 'size' && kind !== 'gap') {
+    return state;
+  }
+  return state === 'typed' ? 'ownTyped' : 'ownLoose';
+};
+
 export const PlanLabels = ({plan, focusKey, faultKeys}) =>
   plan.labels.map(({key, kind, state, text, detail, x, y, width, height}) => {
-    const resting = faultKeys.includes(key) ? 'fault' : state;
+    const resting = faultKeys.includes(key) ? 'fault' : lookOf(kind, state);
     return (
       <Label
         key={key}

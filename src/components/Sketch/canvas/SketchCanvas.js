@@ -52,7 +52,7 @@ export const SketchCanvas = ({state, moves, children}) => {
   const area = drag?.sketch ? {...draft, sketch: drag.sketch} : draft;
   const face = faceOf(area, draft.faceId);
   const chosen = drag?.featureId ? {featureId: drag.featureId} : state.chosen;
-  const loupe = drag && loupeBox(drag.finger, page);
+  const loupe = drag?.point && loupeBox(drag.finger, page);
   const plan = layOutPlan(area, {
     ...page,
     view,
@@ -124,7 +124,7 @@ export const SketchCanvas = ({state, moves, children}) => {
             moves={moves}
           />
         )}
-        {drag && (
+        {loupe && (
           <Loupe area={area} drag={drag} scale={view.scale} box={loupe} />
         )}
       </View>

@@ -34,11 +34,15 @@ const fittedView = (face, trail, page) => {
   );
 };
 
-// The spot that the loupe shows: a corner where it has snapped to, else the finger.
-const pointMoved = (face, {kind, index, featureId}, at) =>
-  kind === 'corner'
-    ? (featureOn(face, featureId)?.points ?? face.corners)[index]
-    : at;
+// The spot that the loupe shows. A cut-out much larger than a finger needs none.
+const hiddenPoint = (face, {kind, index, featureId}, at, {scale}) => {
+  const feature = featureOn(face, featureId);
+  if (kind === 'feature') {
+    const {width, height} = boundsOf(feature.points);
+    return Math.min(width, height) * scale < 3 * FINGER ? at : null;
+  }
+  return kind === 'corner' ? (feature?.points ?? face.corners)[index] : at;
+};
 
 export const useCanvas = ({draft, state, moves, page, labelsRef}) => {
   const face = faceOf(draft, draft.faceId);
@@ -97,7 +101,7 @@ export const useCanvas = ({draft, state, moves, page, labelsRef}) => {
     return {
       ...result,
       finger,
-      point: pointMoved(now, hit, at),
+      point: hiddenPoint(now, hit, at, view),
       featureId: hit.featureId,
     };
   };

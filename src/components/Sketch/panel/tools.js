@@ -83,8 +83,8 @@ const forFace = (state, face, moves) => {
   const {isList} = state;
   const isRough = face.edges.some(edge => edge.state === 'drawn');
   const dragHint = face.floorEdge
-    ? 'Seen from inside the room. Subtract its doors and windows.'
-    : 'Tap a length to change it, or Subtract what is not tiled.';
+    ? 'Seen from inside. Subtract doors and windows.'
+    : 'Subtract what is not tiled, or save the area.';
   return {
     hint: isRough
       ? 'Tap a length to type it. Drag corners and walls to shape it.'

@@ -8,7 +8,7 @@ import {clearOutline, removeDrawing} from '~core/geometry/editor';
 import {draftOf} from '~hooks/sketch/editorState';
 import {usePreferences} from '~hooks/usePreferences';
 
-export const MoreMenu = ({face, state, moves, discard}) => {
+export const MoreMenu = ({face, state, moves, discard, otherView}) => {
   const {lengthUnit, setPreference} = usePreferences();
   const isMetres = lengthUnit === 'm';
   return (
@@ -16,6 +16,7 @@ export const MoreMenu = ({face, state, moves, discard}) => {
       title="This sketch"
       onClose={moves.closeSheet}
       items={[
+        otherView,
         {
           icon: Pencil,
           label: 'Name this area',

@@ -18,7 +18,16 @@ const ENTITIES = {
   "'": '&#39;',
 };
 
+const SPECIAL = /[&<>"']/;
+const EVERY_SPECIAL = new RegExp(SPECIAL, 'g');
+
 const sourceOf = value => {
+  if (typeof value === 'string') {
+    // Most text has nothing to escape, and looking is cheaper than replacing.
+    return SPECIAL.test(value)
+      ? value.replace(EVERY_SPECIAL, found => ENTITIES[found])
+      : value;
+  }
   if (value instanceof Markup) {
     return value.source;
   }
@@ -28,7 +37,7 @@ const sourceOf = value => {
   if (value === null || value === undefined || value === false) {
     return '';
   }
-  return String(value).replace(/[&<>"']/g, found => ENTITIES[found]);
+  return typeof value === 'number' ? `${value}` : sourceOf(String(value));
 };
 
 /**

@@ -13,7 +13,7 @@ const QR_SIZE = 104;
 const qrCodeOf = link => {
   // Trying all eight masks costs more than the rest of the document, and a
   // link's random token is already well mixed.
-  const {data, size} = encode(link, {ecc: 'M', border: 4, maskPattern: 2});
+  const {data, size} = encode(link, {ecc: 'L', border: 4, maskPattern: 2});
   const runs = data.flatMap((modules, y) =>
     [...modules.map(Number).join('').matchAll(/1+/g)].map(
       ({0: run, index}) => `M${index} ${y}h${run.length}v1h-${run.length}z`,

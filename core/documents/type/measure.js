@@ -7,17 +7,23 @@ import {TYPE} from './styles.js';
 // room than it can need: letters first, then ideographs and emoji.
 const UNKNOWN_LETTER = 850;
 const UNKNOWN_SYMBOL = 1400;
-const FIRST_SYMBOL = '\u2190';
+const FIRST_SYMBOL = 0x2190;
 
 // Kerning tightens real words, but can loosen a run such as WWW.
 const KERNING_ALLOWANCE = 1.06;
 
 const widthTables = {};
 
+/** Widths by UTF-16 code. */
 const widthsIn = face => {
-  widthTables[face] ??= new Map(
-    FACES[face].widths.map((width, at) => [FACES[face].characters[at], width]),
-  );
+  if (!widthTables[face]) {
+    const {characters, widths} = FACES[face];
+    const table = new Uint16Array(0x10000)
+      .fill(UNKNOWN_LETTER)
+      .fill(UNKNOWN_SYMBOL, FIRST_SYMBOL);
+    widths.forEach((width, at) => (table[characters.charCodeAt(at)] = width));
+    widthTables[face] = table;
+  }
   return widthTables[face];
 };
 
@@ -25,13 +31,10 @@ export const textWidth = (style, text) => {
   const {face, size, tracking} = TYPE[style];
   const widths = widthsIn(face);
   let total = 0;
-  for (const character of text) {
-    total +=
-      tracking * 1000 +
-      (widths.get(character) ??
-        (character < FIRST_SYMBOL ? UNKNOWN_LETTER : UNKNOWN_SYMBOL));
+  for (let at = 0; at < text.length; at++) {
+    total += widths[text.charCodeAt(at)];
   }
-  return (total * size) / 1000;
+  return (total / 1000 + tracking * text.length) * size;
 };
 
 export const paragraphsOf = text =>

@@ -1,10 +1,7 @@
 // The real command, as its own process.
 import assert from 'node:assert/strict';
-import {once} from 'node:events';
 import {readdir, readFile} from 'node:fs/promises';
-import {request} from 'node:http';
 import {join} from 'node:path';
-import {json} from 'node:stream/consumers';
 import {test} from 'node:test';
 import {setTimeout as delay} from 'node:timers/promises';
 import {startServerProcess} from '../e2e/support/serverProcess.js';
@@ -20,6 +17,7 @@ import {
   runBin,
   serverFor,
   signUpAt,
+  startPost,
 } from './testing/index.js';
 import {VERSION} from './version.js';
 
@@ -133,26 +131,18 @@ test('kill -9 in mid-push loses nothing acknowledged, and keeps no half of a pus
 test('a stop lets the request under way finish, and closes the database', async () => {
   const server = await startServerProcess();
   const tiler = await signUpAt(server.url);
-  const push = request(`${server.url}/sync/push`, {
-    method: 'POST',
-    headers: {
-      authorization: `Bearer ${tiler.token}`,
-      'content-type': 'application/json',
-      expect: '100-continue',
-    },
-  });
-  await once(push, 'continue');
+  const finish = await startPost(`${server.url}/sync/push`, tiler.token);
   const halted = server.halt('SIGINT');
   await delay(100);
-  push.end(
-    JSON.stringify({
-      changes: [
-        {id: 'late', type: 'customer', recordId: 'ann', fields: {name: 'Ann'}},
-      ],
-    }),
-  );
-  const [reply] = await once(push, 'response');
-  assert.deepEqual(await json(reply), {results: [{id: 'late', status: 200}]});
+  const late = {
+    id: 'late',
+    type: 'customer',
+    recordId: 'ann',
+    fields: {name: 'Ann'},
+  };
+  assert.deepEqual(await bodyOf(finish({changes: [late]})), {
+    results: [{id: 'late', status: 200}],
+  });
   await halted;
   assert.deepEqual(
     await readdir(server.dataDir),

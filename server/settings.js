@@ -50,7 +50,9 @@ const variables = z.object({
     .optional(),
   MAIL_FROM: z.string().optional(),
   CHROMIUM_PATH: z.string().optional(),
-  UNLIMITED_ADDRESSES: addresses.default([]),
+  UNLIMITED_ADDRESSES: addresses
+    .refine(list => list.every(isIP), 'takes no ranges')
+    .default([]),
   LOG_LEVEL: z
     .enum(
       ['silent', 'error', 'warn', 'info'],

@@ -14,7 +14,7 @@ import {
   createUser,
   hashPassword,
   isPasswordOf,
-  updateUser,
+  swapPasswordHash,
   userByEmail,
 } from './users.js';
 
@@ -23,14 +23,13 @@ const PROOF_MINUTES = 30;
 // A crew shares one network address, so the tight limits count by email.
 const config = {public: true, rateLimit: {max: 300, timeWindow: '1 minute'}};
 
-const mayReplacePassword = async (db, caller, currentPassword) => {
-  const user = await userByEmail(db, caller.email);
-  return (
-    !user.passwordHash ||
-    (caller.provenAt ?? '') > instantIn(-PROOF_MINUTES, 'minute') ||
-    (Boolean(currentPassword) && isPasswordOf(user, currentPassword))
-  );
-};
+const noMatch = () =>
+  new Refusal(401, 'That email and password do not match an account.');
+
+const mayReplacePassword = async (user, caller, currentPassword) =>
+  !user.passwordHash ||
+  (caller.provenAt ?? '') > instantIn(-PROOF_MINUTES, 'minute') ||
+  (Boolean(currentPassword) && isPasswordOf(user, currentPassword));
 
 export const signInRoutes = async app => {
   const {db, settings} = app;
@@ -77,12 +76,14 @@ export const signInRoutes = async app => {
     async ({body}) => {
       const user = await userByEmail(db, body.email);
       if (!(await isPasswordOf(user, body.password))) {
-        throw new Refusal(
-          401,
-          'That email and password do not match an account.',
-        );
+        throw noMatch();
       }
-      return db.transaction().execute(trx => startSignIn(app, trx, user.id));
+      return db.transaction().execute(async trx => {
+        if (!(await swapPasswordHash(trx, user, user.passwordHash))) {
+          throw noMatch();
+        }
+        return startSignIn(app, trx, user.id);
+      });
     },
   );
 
@@ -132,7 +133,11 @@ export const signInRoutes = async app => {
       },
     },
     async ({caller, body}) => {
-      if (!(await mayReplacePassword(db, caller, body.currentPassword))) {
+      const user = await userByEmail(db, caller.email);
+      if (
+        !user ||
+        !(await mayReplacePassword(user, caller, body.currentPassword))
+      ) {
         throw new Refusal(
           403,
           'Enter your current password, or sign in with an emailed link first.',
@@ -141,7 +146,12 @@ export const signInRoutes = async app => {
       }
       const passwordHash = await hashPassword(body.password);
       await db.transaction().execute(async trx => {
-        await updateUser(trx, caller.userId, {passwordHash});
+        if (!(await swapPasswordHash(trx, user, passwordHash))) {
+          throw new Refusal(
+            409,
+            'The password has just been changed on another device.',
+          );
+        }
         await endSignInsOf(trx, caller.userId, {except: caller.signInId});
       });
       return {message: 'Your password is changed.'};

@@ -30,6 +30,19 @@ export const userByEmail = (db, email) =>
 export const updateUser = (db, id, columns) =>
   db.updateTable('users').set(columns).where('id', '=', id).execute();
 
+/**
+ * Locks the user and sets the hash, unless the password changed after `user` was read.
+ * Checking a password is slow, and a sign-in must not outlive a change made meanwhile.
+ */
+export const swapPasswordHash = (trx, user, passwordHash) =>
+  trx
+    .updateTable('users')
+    .set({passwordHash})
+    .where('id', '=', user.id)
+    .where('passwordHash', user.passwordHash ? '=' : 'is', user.passwordHash)
+    .returning('id')
+    .executeTakeFirst();
+
 /** The columns that make a user the owner of a new, empty business. */
 export const ownBusiness = async trx => ({
   businessId: await createBusiness(trx),

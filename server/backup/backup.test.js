@@ -60,6 +60,27 @@ const byKey = ({records}) =>
 const logIn = (server, {email}, password = PASSWORD) =>
   server.stranger.post('/auth/login', {email, password});
 
+test("a database that was put back by hand is noticed from the owner's cursor", async t => {
+  const {server, owner} = await setUp(t);
+  const member = await addMember(server, owner);
+  const {cursor: earlier} = await owner.pull();
+  await addJob(owner);
+  const held = await owner.pull();
+  const counter = Number(earlier.split('.')[1]);
+  await server.app.db
+    .deleteFrom('records')
+    .where('version', '>', counter)
+    .execute();
+  await server.app.db.updateTable('businesses').set({counter}).execute();
+
+  const pullAs = client => client.get(`/sync/pull?since=${held.cursor}`);
+  await assertRefused(pullAs(member), 503, /owner's phone/);
+  await assertRefused(pullAs(owner), 412);
+  await assertRefused(pullAs(member), 412);
+  await offer(member, held);
+  assert.deepEqual(byKey(await owner.pull()), byKey(held));
+});
+
 describe(
   'backup and restore',
   {skip: onPostgres && 'they are for SQLite'},

@@ -2,7 +2,7 @@
 // a running server sees all of it or none. What the live database knows of people stands:
 // newer accounts, passwords, teams and every deletion.
 import {sql} from 'kysely';
-import {newEpoch} from '../records/businesses.js';
+import {epochAfter} from '../sync/epochs.js';
 
 const departed = sql`(select id from main.departures)`;
 const restored = sql`(select id from backup.businesses where id not in ${departed})`;
@@ -30,10 +30,8 @@ const STEPS = [
   copy('letterheads'),
 ];
 
-// Positions given out since the backup are unknown, and new ones must pass them all.
-// No business makes a thousand changes a second for long, so the clock is above them.
 const startEpoch = async (trx, {id, counter}) => {
-  const restoredAt = Math.max(counter + 1, Date.now());
+  const next = epochAfter(counter);
   const kept = await trx
     .selectFrom('records')
     .select('version')
@@ -43,14 +41,14 @@ const startEpoch = async (trx, {id, counter}) => {
   for (const [at, {version}] of kept.entries()) {
     await trx
       .updateTable('records')
-      .set({version: restoredAt + at + 1})
+      .set({version: next.counter + at + 1})
       .where('businessId', '=', id)
       .where('version', '=', version)
       .execute();
   }
   await trx
     .updateTable('businesses')
-    .set({epoch: newEpoch(), restoredAt, counter: restoredAt + kept.length})
+    .set({...next, counter: next.counter + kept.length})
     .where('id', '=', id)
     .execute();
 };

@@ -80,8 +80,12 @@ const records = db => [
     .addColumn('fields', 'text', required)
     .addPrimaryKeyConstraint('records_key', ['businessId', 'type', 'id']),
   index(db, 'records', 'businessId', 'version').unique(),
-  index(db, 'records', 'businessId', 'parentId'),
-  index(db, 'records', 'businessId', 'number'),
+  index(db, 'records', 'businessId', 'parentId').where(
+    'parentId',
+    'is not',
+    null,
+  ),
+  index(db, 'records', 'businessId', 'number').where('number', 'is not', null),
   businessTable(db, 'appliedChanges')
     .addColumn('id', 'text', required)
     .addPrimaryKeyConstraint('appliedChanges_key', ['businessId', 'id']),

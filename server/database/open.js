@@ -9,11 +9,15 @@ import {migrations} from './migrations.js';
 
 export const sqliteFileIn = folder => join(folder, 'records.sqlite');
 
-// WAL's default does not sync a commit, and an acknowledged write must survive.
 const PRAGMAS = [
   'journal_mode = WAL',
+  // WAL's default does not sync a commit, and an acknowledged write must survive.
   'synchronous = FULL',
   'secure_delete = ON',
+  // Otherwise each large insert keeps its undo log in a temporary file.
+  'temp_store = MEMORY',
+  // A full push writes about 750 pages, and would pay for a checkpoint every other time.
+  'wal_autocheckpoint = 4000',
 ];
 
 // Counters stay far below 2^53, and pg would give them as strings.

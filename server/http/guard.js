@@ -15,6 +15,12 @@ export const guardRoutes = app => {
       throw new Refusal(403, 'Not allowed: only the owner can do this.');
     }
   });
+  // A body can take minutes to arrive, and its sender may have been removed meanwhile.
+  app.addHook('preHandler', async request => {
+    if (request.caller && request.body) {
+      request.caller = await callerOf(request);
+    }
+  });
 };
 
 /** Behind a declared proxy, a request that did not come over TLS is turned down. */

@@ -1,4 +1,5 @@
 // What every route stands on: headers, compression, tokens, limits and the API's description.
+import {constants} from 'node:zlib';
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import jwt from '@fastify/jwt';
@@ -55,6 +56,9 @@ export const registerPlugins = async app => {
     encodings: ['br', 'gzip'],
     requestEncodings: ['gzip', 'identity'],
     globalDecompression: false,
+    // On pages of records, higher settings take twice the time and save next to nothing.
+    brotliOptions: {params: {[constants.BROTLI_PARAM_QUALITY]: 2}},
+    zlibOptions: {level: 4},
   });
   await app.register(jwt, {secret: await signingKeyOf(app.db)});
   await app.register(swagger, description);

@@ -1,9 +1,8 @@
-import {randomBytes, randomUUID} from 'node:crypto';
+import {randomUUID} from 'node:crypto';
 import {recordDepartures} from '../accounts/departures.js';
 import {picturesOf} from '../photos/pictureFiles.js';
+import {newEpoch} from '../sync/epochs.js';
 import {writeBooksIn} from './writer.js';
-
-export const newEpoch = () => randomBytes(6).toString('hex');
 
 /** An empty business, which Business Setup fills in. Its record's id is the business's id. */
 export const createBusiness = async trx => {

@@ -2,6 +2,7 @@
 // the position at which the phone last held everything.
 import {z} from 'zod';
 import {Refusal} from '../errors.js';
+import {epochAfter} from './epochs.js';
 
 export const cursorField = z
   .string()
@@ -20,25 +21,44 @@ export const readCursor = text => {
 export const writeCursor = ({epoch, position, wholeAt}) =>
   [epoch, position, ...(wholeAt === position ? [] : [wholeAt])].join('.');
 
-/**
- * Where the caller's phone has got to. A phone from before a restore is stopped here,
- * before any of its work could be refused for want of a record that the server lost.
- */
-export const cursorOf = ({caller, query}) => {
-  if (!query.since) {
-    return {epoch: caller.epoch, position: 0, wholeAt: 0};
-  }
-  const cursor = readCursor(query.since);
-  if (cursor.epoch !== caller.epoch) {
+/** Where the caller's phone has got to. */
+export const cursorOf = ({epoch}, {since}) => readCursor(since || `${epoch}.0`);
+
+const restored = () =>
+  new Refusal(
+    412,
+    'The server was restored from a backup, and needs your records again.',
+    {restored: true},
+  );
+
+// A phone that is ahead of the server shows that the database was put back by hand.
+// Only the owner's word starts an epoch, since every phone then offers all that it has.
+const refuseAhead = async (db, {businessId, role, counter}) => {
+  if (role !== 'owner') {
     throw new Refusal(
-      412,
-      'The server was restored from a backup, and needs your records again.',
-      {restored: true},
+      503,
+      "The server has lost recent records. It will carry on once the owner's phone has synced.",
     );
   }
-  return cursor;
+  await db
+    .updateTable('businesses')
+    .set(epochAfter(counter))
+    .where('id', '=', businessId)
+    .where('counter', '=', counter)
+    .execute();
+  throw restored();
 };
 
-export const requireSameEpoch = async request => {
-  cursorOf(request);
+/**
+ * A preHandler. It stops a phone from before a restore, before any of its work could be
+ * refused for want of a record that the server lost.
+ */
+export const requireSameEpoch = async ({server, caller, query}) => {
+  const cursor = cursorOf(caller, query);
+  if (cursor.epoch !== caller.epoch) {
+    throw restored();
+  }
+  if (cursor.position > caller.counter) {
+    await refuseAhead(server.db, caller);
+  }
 };

@@ -99,6 +99,7 @@ export const syncRoutes = async app => {
   app.get(
     '/sync/pull',
     {
+      preHandler: requireSameEpoch,
       schema: {
         summary: 'The records that changed since a cursor',
         querystring: sinceQuery,
@@ -111,8 +112,8 @@ export const syncRoutes = async app => {
         },
       },
     },
-    async (request, reply) => {
-      const page = await pullPage(app.db, request.caller, cursorOf(request));
+    async ({caller, query}, reply) => {
+      const page = await pullPage(app.db, caller, cursorOf(caller, query));
       return reply.type('application/json; charset=utf-8').send(page);
     },
   );

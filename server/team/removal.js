@@ -3,6 +3,7 @@ import {recordDepartures} from '../accounts/departures.js';
 import {endSignInsOf} from '../accounts/signIns.js';
 import {ownBusiness, updateUser} from '../accounts/users.js';
 import {Refusal} from '../errors.js';
+import {forgetMailTo} from '../mail/mailer.js';
 
 /** A member keeps their account, which starts again with an empty business. */
 export const releaseUser = async (trx, {id, memberId}) => {
@@ -16,7 +17,7 @@ export const strikeOff = (writer, memberId) =>
   writer.take([{type: 'member', id: memberId, removed: true, fields: {}}]);
 
 /** Removes a member or withdraws an invite. A repeat does nothing. */
-export const removeMember = async (writer, memberId) => {
+export const removeMember = async (writer, dataDir, memberId) => {
   await writer.load([{type: 'member', id: memberId}]);
   if (!writer.stored('member', memberId)) {
     throw new Refusal(404, 'That person is not in your team.');
@@ -29,6 +30,7 @@ export const removeMember = async (writer, memberId) => {
     throw new Refusal(409, 'The owner cannot be removed.');
   }
   strikeOff(writer, memberId);
+  await forgetMailTo(dataDir, member.invitedEmail);
   await writer.db
     .deleteFrom('invites')
     .where('memberId', '=', memberId)

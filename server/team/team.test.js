@@ -10,6 +10,7 @@ import {
   lastMailTo,
   newEmail,
   PASSWORD,
+  startPost,
   startServer,
 } from '../testing/index.js';
 
@@ -135,7 +136,10 @@ test('removal takes effect at once, and the account starts again empty', async (
   const owner = await server.signUp();
   const member = await addMember(server, owner);
   const remove = id => owner.request('DELETE', `/members/${id}`);
+  const finishPush = await startPost(`${server.url}/sync/push`, member.token);
+  await member.pull();
   await bodyOf(remove(member.memberId));
+  await assertRefused(finishPush({changes: []}), 410);
   await bodyOf(remove(member.memberId));
   await assertRefused(member.get('/sync/pull'), 410);
   await assertRefused(

@@ -91,7 +91,7 @@ export const teamRoutes = async app => {
     },
     async ({caller, params}) => {
       await writeBooks(app.db, caller.businessId, writer =>
-        removeMember(writer, params.id),
+        removeMember(writer, app.settings.dataDir, params.id),
       );
       return {message: 'Removed from the team.'};
     },

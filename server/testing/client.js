@@ -1,6 +1,9 @@
 // Speaks to a server over HTTP, as a phone does.
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
+import {once} from 'node:events';
+import {request as httpRequest} from 'node:http';
+import {json} from 'node:stream/consumers';
 
 export const PASSWORD = 'grout-and-spacers';
 
@@ -102,6 +105,25 @@ export const clientOf = (url, account = {}) => {
     },
   };
   return client;
+};
+
+/** Starts a POST, and once the server has taken its headers gives `finish(body)`. */
+export const startPost = async (url, token) => {
+  const post = httpRequest(url, {
+    method: 'POST',
+    headers: {
+      authorization: `Bearer ${token}`,
+      'content-type': 'application/json',
+      expect: '100-continue',
+    },
+  });
+  const answered = once(post, 'response');
+  await once(post, 'continue');
+  return async body => {
+    post.end(JSON.stringify(body));
+    const [reply] = await answered;
+    return {status: reply.statusCode, body: await json(reply)};
+  };
 };
 
 export const signUpAt = async (url, email = newEmail()) =>

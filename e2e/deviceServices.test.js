@@ -207,3 +207,23 @@ withPhone(
     assert.match(phone.faults.splice(0).join(), /Blocked script execution/);
   },
 );
+
+withPhone(
+  'a day can be typed over another, key by key',
+  async (phone, page) => {
+    await page.evaluate(() => {
+      const show = value => {
+        window.day = value;
+        twins.mount(twins.DayPicker, {
+          value,
+          onChange: show,
+          accessibilityLabel: 'Paid on',
+        });
+      };
+      show('2026-06-15');
+    });
+    // The day and the month are alike, since the system's language sets their order.
+    await phone.field('Paid on').pressSequentially('07072027');
+    assert.equal(await page.evaluate(() => window.day), '2027-07-07');
+  },
+);

@@ -3,6 +3,7 @@ import {createElement, createRef} from 'react';
 import {flushSync} from 'react-dom';
 import {createRoot} from 'react-dom/client';
 import * as camera from '~native/CameraView';
+import * as dayPicker from '~native/DayPicker';
 import * as files from '~native/files';
 import * as location from '~native/location';
 import * as pdf from '~native/pdf';
@@ -25,6 +26,7 @@ const bytesOf = async blob => [...new Uint8Array(await blob.arrayBuffer())];
 Object.assign(window, {
   twins: {
     ...camera,
+    ...dayPicker,
     ...files,
     ...location,
     ...pdf,

@@ -13,7 +13,11 @@ export const FloatingTabs = ({state, descriptors, navigation}) => {
         role="tablist"
         style={[
           styles.bar,
-          {backgroundColor: palette.card, boxShadow: palette.floatShadow},
+          {
+            backgroundColor: palette.card,
+            borderColor: palette.border,
+            boxShadow: palette.floatShadow,
+          },
         ]}>
         {state.routes.map(({key, name}, index) => {
           const isCurrent = index === state.index;
@@ -56,6 +60,7 @@ const styles = StyleSheet.create({
     height: sizes.tabBar,
     paddingHorizontal: space.xs,
     borderRadius: radius.float,
+    borderWidth: 1,
   },
   tab: {flexGrow: 1, alignItems: 'center', gap: 2},
   mark: {

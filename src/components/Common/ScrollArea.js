@@ -18,7 +18,11 @@ export const ScrollArea = ({contentStyle, children, ...rest}) => {
     [],
   );
   return (
-    <ScrollView ref={scroller} keyboardShouldPersistTaps="handled" {...rest}>
+    <ScrollView
+      ref={scroller}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
+      {...rest}>
       <View ref={content} collapsable={false} style={contentStyle}>
         <RevealContext value={reveal}>{children}</RevealContext>
       </View>

@@ -1,6 +1,7 @@
 // The layer and panel that sheets and questions share. `above` is drawn over the panel.
 import X from 'lucide-react-native/icons/x';
 import {
+  Animated,
   KeyboardAvoidingView,
   Modal,
   Pressable,
@@ -14,6 +15,7 @@ import {column, radius, space} from '~theme';
 import {IconButton} from './IconButton';
 import {Row, Stack} from './Layout';
 import {ScrollArea} from './ScrollArea';
+import {useRise} from './useRise';
 import {Words} from './Words';
 
 export const SheetPanel = ({
@@ -26,6 +28,7 @@ export const SheetPanel = ({
   children,
 }) => {
   const palette = usePalette();
+  const rise = useRise();
   const {top, bottom} = useSafeAreaInsets();
   return (
     <Modal
@@ -44,9 +47,10 @@ export const SheetPanel = ({
             onPress={onClose}
             style={[styles.outside, {minHeight: top + space.xl}]}
           />
-          <View
+          <Animated.View
             style={[
               styles.panel,
+              rise,
               !scroll && styles.tall,
               {backgroundColor: palette.card, paddingBottom: bottom + space.md},
             ]}>
@@ -75,7 +79,7 @@ export const SheetPanel = ({
                 {footer}
               </Stack>
             ) : null}
-          </View>
+          </Animated.View>
         </KeyboardAvoidingView>
         {above}
       </GestureHandlerRootView>

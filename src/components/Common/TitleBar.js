@@ -18,10 +18,13 @@ export const TitleBar = ({
 }) => {
   const {top} = useSafeAreaInsets();
   const backgroundColor = usePalette().header;
+  const shownTools = tools.filter(Boolean);
+  // Beside several buttons a title has so little room that its words would break in two.
+  const isCrowded = shownTools.length + (action ? 1 : 0) > 1;
   return (
     <View style={[styles.bar, {backgroundColor, paddingTop: top + space.md}]}>
       <View style={styles.column}>
-        <Row gap="sm" style={styles.line}>
+        <Row gap={isCrowded ? 'xs' : 'sm'} style={styles.line}>
           {onBack && (
             <IconButton
               kind="header"
@@ -37,7 +40,7 @@ export const TitleBar = ({
               tone="onHeader"
               role="heading"
               aria-level={1}
-              numberOfLines={2}>
+              numberOfLines={isCrowded ? 1 : 2}>
               {title}
             </Words>
             {typeof subtitle === 'string' && subtitle ? (
@@ -48,7 +51,7 @@ export const TitleBar = ({
               subtitle || null
             )}
           </View>
-          {tools.filter(Boolean).map(tool => (
+          {shownTools.map(tool => (
             <IconButton key={tool.label} kind="header" {...tool} />
           ))}
           {action && <IconButton kind="main" {...action} />}

@@ -1,16 +1,18 @@
-// A lone field with no Save: it calls `onValue` whenever what is typed reads well.
+// A lone field with no Save: it calls `onValue` whenever what is typed reads well,
+// and `onProblem` with what is wrong, or null, at every change.
 // It shows the typing while it has the focus or a problem, and `value` otherwise.
 import {useState} from 'react';
 import {readField, typedOf} from '~config/fieldKinds';
 import {FieldControl} from './FieldControl';
 
-export const LiveField = ({field, value, onValue, ...rest}) => {
+export const LiveField = ({field, value, onValue, onProblem, ...rest}) => {
   const [typing, setTyping] = useState(null);
   const isTyped = typeof typedOf(field) === 'string';
 
   const change = typed => {
     const read = readField(field, typed);
     setTyping(isTyped || read.problem ? {typed, ...read} : null);
+    onProblem?.(read.problem ?? null);
     if (!read.problem) {
       onValue(read.value);
     }

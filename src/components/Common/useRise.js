@@ -1,0 +1,28 @@
+// A sheet's panel rises into place, unless the device asks for less motion.
+// Modal's own slide would carry the dimmed ground up with it.
+import {useEffect, useState} from 'react';
+import {AccessibilityInfo, Animated, Easing, Platform} from 'react-native';
+
+const DISTANCE = 120;
+
+let mayMove = false;
+AccessibilityInfo.isReduceMotionEnabled().then(isReduced => {
+  mayMove = !isReduced;
+});
+
+export const useRise = () => {
+  const [translateY] = useState(
+    () => new Animated.Value(mayMove ? DISTANCE : 0),
+  );
+  useEffect(() => {
+    if (mayMove) {
+      Animated.timing(translateY, {
+        toValue: 0,
+        duration: 200,
+        easing: Easing.out(Easing.cubic),
+        useNativeDriver: Platform.OS !== 'web',
+      }).start();
+    }
+  }, [translateY]);
+  return {transform: [{translateY}]};
+};

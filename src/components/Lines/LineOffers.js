@@ -1,5 +1,5 @@
 // Where a line differs from its measurement or its listed price, the tap that goes back to it.
-import {Chip, Row, Words} from '~components/Common';
+import {Chip, Row, Words, useFieldValues} from '~components/Common';
 import {formatCount, formatMoney} from '~core';
 
 const Offer = ({text, label, onPress}) => (
@@ -11,8 +11,8 @@ const Offer = ({text, label, onPress}) => (
   </Row>
 );
 
-export const QuantityOffer = ({entry: {line, measuredQty}, qty, form}) =>
-  measuredQty !== null && qty !== measuredQty ? (
+export const QuantityOffer = ({entry: {line, measuredQty}, form}) =>
+  useFieldValues(form).values.qty !== measuredQty && measuredQty !== null ? (
     <Offer
       text="Yours stays through a remeasure."
       label={`Use ${formatCount(measuredQty, line.unit)}`}
@@ -20,8 +20,8 @@ export const QuantityOffer = ({entry: {line, measuredQty}, qty, form}) =>
     />
   ) : null;
 
-export const PriceOffer = ({entry: {listed}, unitPrice, currency, form}) =>
-  listed && unitPrice !== listed.unitPrice ? (
+export const PriceOffer = ({entry: {listed}, currency, form}) =>
+  useFieldValues(form).values.unitPrice !== listed?.unitPrice && listed ? (
     <Offer
       text="From Materials & Rates:"
       label={`Use ${formatMoney(listed.unitPrice, currency)}`}

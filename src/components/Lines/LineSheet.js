@@ -41,6 +41,14 @@ const TopUpSheet = ({entry: {line}, editor, currency, onClose}) => (
   </Sheet>
 );
 
+// Only the parts that show a figure follow the typing, which keeps each key quick.
+const TypedTotal = ({form, unit, currency}) => (
+  <LineTotal
+    currency={currency}
+    line={{unit, ...useFieldValues(form).values}}
+  />
+);
+
 const LineForm = ({type, entry, editor, currency, onClose}) => {
   const {isOwner} = useAccount();
   const line = entry?.line;
@@ -54,7 +62,6 @@ const LineForm = ({type, entry, editor, currency, onClose}) => {
     }),
     {values: line, check: checkLine},
   );
-  const {values} = useFieldValues(form);
 
   // Only what was touched is saved, so a change from another phone meanwhile survives.
   const saveThen = next =>
@@ -75,7 +82,7 @@ const LineForm = ({type, entry, editor, currency, onClose}) => {
       onClose={onClose}
       footer={
         <>
-          <LineTotal currency={currency} line={{unit: line?.unit, ...values}} />
+          <TypedTotal {...{form, currency}} unit={line?.unit} />
           <ActionButton
             label={line ? 'Save line' : 'Add line'}
             onPress={saveThen()}
@@ -94,15 +101,13 @@ const LineForm = ({type, entry, editor, currency, onClose}) => {
           grow
           form={form}
           name="qty"
-          suffix={hasUnit ? undefined : formatUnit(line.unit, values.qty)}
+          suffix={hasUnit ? undefined : formatUnit(line.unit, 2)}
         />
         <Field grow form={form} name="unit" />
       </Row>
-      {entry && <QuantityOffer {...{entry, form}} qty={values.qty} />}
+      {entry && <QuantityOffer {...{entry, form}} />}
       <FieldPairs form={form} names={['unitPrice', 'cost']} />
-      {entry && (
-        <PriceOffer {...{entry, form, currency}} unitPrice={values.unitPrice} />
-      )}
+      {entry && <PriceOffer {...{entry, form, currency}} />}
       <Field form={form} name="category" />
       <RoomField form={form} lines={editor.lines} />
       <Field form={form} name="optional" />

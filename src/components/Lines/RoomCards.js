@@ -6,6 +6,8 @@ import {formatMoney, isTopUp, linesByRoom} from '~core';
 import {space} from '~theme';
 import {LineRow} from './LineRow';
 
+const LONG_DOCUMENT = 40;
+
 const RoomCardList = ({entries, currency, onOpen, onMove}) => {
   const backgroundColor = usePalette().neutralTint;
   const byId = new Map(entries.map(entry => [entry.line.id, entry]));
@@ -16,7 +18,10 @@ const RoomCardList = ({entries, currency, onOpen, onMove}) => {
     const sum = formatMoney(subtotal, currency);
     const movable = lines.filter(line => !isTopUp(line));
     return (
-      <Card key={room} rows>
+      <Card
+        key={room}
+        rows
+        style={entries.length > LONG_DOCUMENT && styles.lazy}>
         {(room !== '' || rooms.length > 1) && (
           <Row
             accessible
@@ -50,6 +55,8 @@ const RoomCardList = ({entries, currency, onOpen, onMove}) => {
 export const RoomCards = memo(RoomCardList);
 
 const styles = StyleSheet.create({
+  // A browser then passes over rooms that are off the screen at each keystroke.
+  lazy: {contentVisibility: 'auto', containIntrinsicSize: 'auto 400px'},
   room: {paddingHorizontal: space.lg, paddingVertical: space.sm},
   name: {flex: 1},
 });

@@ -1,10 +1,11 @@
 // A line's room: typed, or one tap for a room that the draft already has.
-import {Chip, Field, Row, Stack, useFieldValues} from '~components/Common';
+import {useWatch} from 'react-hook-form';
+import {Chip, Field, Row, Stack} from '~components/Common';
 
 const MOST_OFFERED = 8;
 
 export const RoomField = ({form, lines}) => {
-  const {typed} = useFieldValues(form);
+  const current = useWatch({control: form.control, name: 'room'});
   const rooms = [...new Set(lines.map(line => line.room))].filter(Boolean);
   return (
     <Stack gap="xs">
@@ -14,8 +15,8 @@ export const RoomField = ({form, lines}) => {
           <Chip
             key={room}
             label={room}
-            selected={room === typed.room}
-            onPress={() => form.fill({room: room === typed.room ? '' : room})}
+            selected={room === current}
+            onPress={() => form.fill({room: room === current ? '' : room})}
           />
         ))}
       </Row>

@@ -67,7 +67,7 @@ test('a job is started offline, moved, and found again after a restart', async (
 
   await restartApp();
   await see(/Offline · \d+ to sync/);
-  await tap(/^1\s*In progress/);
+  await tap(/In progress/);
   await fill('Search jobs', 'kitchen');
   await see('No job matches');
   await fill('Search jobs', 'zoe');

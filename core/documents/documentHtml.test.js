@@ -242,6 +242,30 @@ test('on a phone the slots take the place of the extras and the signature', () =
   assert.doesNotMatch(page, /Heating|Signature|Page 1/);
 });
 
+test('an invoice gives each line’s VAT rate, and how to pay beside its link', () => {
+  const quote = sentJobA({area: null});
+  const invoice = {
+    ...quote,
+    document: {...quote.document, type: 'invoice'},
+    panels: [
+      {
+        title: 'How to pay',
+        text: 'Account 1',
+        facts: [{label: 'Reference', value: 'R1'}],
+      },
+    ],
+    link: LINK,
+    linkIsPublic: true,
+  };
+  const text = textOf(documentHtml(invoice));
+  assert.match(
+    text,
+    /£45\.00 20 % £774\.00.* How to pay Account 1 Reference R1 .*abc /,
+  );
+  assert.equal(text.split(LINK).length, 2);
+  assert.doesNotMatch(text, /Signature/);
+});
+
 test('the example quote wears the business’s own words', () => {
   const {ledger} = draftJobA();
   const text = textOf(

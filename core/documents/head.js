@@ -18,11 +18,14 @@ export const referenceOf = ({title, number}) =>
     ? `Draft ${title.replace(/^[A-Z](?![A-Z])/, first => first.toLowerCase())}`
     : [title, number].filter(Boolean).join(' ');
 
+export const headlineRowOf = totalRows =>
+  totalRows.filter(({strong}) => strong).pop();
+
 export const headOf = (printable, logo) => {
   const {business, currency} = printable.document;
   const name = tidyLines(business.name, 1);
   const reference = referenceOf(printable);
-  const headline = printable.totalRows.filter(({strong}) => strong).pop();
+  const headline = headlineRowOf(printable.totalRows);
   const legalName = tidyLines(business.legalName, 1);
   const address = tidyLines(business.address, 6);
   const contact = tidyLines(business.contactLines.join('\n'), 6);

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {after, before, test} from 'node:test';
 import {DOCUMENT_LAYOUTS} from '../../core/index.js';
+import {eventually} from '../../e2e/support/eventually.js';
 import {startServer} from '../testing/index.js';
 import {AWKWARD_LOGOS} from './testing/awkwardLogos.js';
 import {
@@ -184,6 +185,21 @@ test('with no Chromium the answer is a 503 that says what to do', async t => {
   assert.equal(status, 503);
   assert.match(body.message, /Chromium.*CHROMIUM_PATH/);
 });
+
+test(
+  'a printer that has been closed leaves no browser, and starts again when asked',
+  needsPrinting,
+  async () => {
+    const browsers = () =>
+      process.getActiveResourcesInfo().filter(kind => kind === 'ProcessWrap')
+        .length;
+    await server.app.printer.close();
+    await eventually(() => assert.equal(browsers(), 0));
+    const pdf = await server.app.printer.print('<p>again</p>');
+    assert.match(pdfPages(pdf)[0], /again/);
+    assert.equal(browsers(), 1);
+  },
+);
 
 test(
   'the printer runs no script, fetches nothing, and keeps documents apart',

@@ -33,7 +33,7 @@ export const classic = {
   heading: title => text('serifHeading', title, {ink: 'accent', tag: 'h2'}),
   inset: 0,
   tableHead: {ink: 'muted', under: [1, 'ink']},
-  room: {under: [1, 'hair']},
+  room: {ink: 'accent', under: [1, 'hair'], pad: [8, 0, 4, 0]},
   total: {ink: 'accent', over: [1, 'ink'], under: [2, 'brand']},
   panel: {over: [1, 'hair'], under: [1, 'hair'], pad: [12, 0, 12, 0]},
 

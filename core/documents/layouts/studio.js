@@ -55,7 +55,7 @@ export const studio = {
     text('heading', title, {tag: 'h2', over: [1, 'ink'], pad: [8, 0, 0, 0]}),
   inset: 0,
   tableHead: {ink: 'muted', under: [1, 'hair']},
-  room: {ink: 'accent', under: [1, 'hair']},
+  room: {ink: 'accent', under: [1, 'hair'], pad: [8, 0, 4, 0]},
   total: {over: [2, 'brand']},
   panel: {fill: 'tint', radius: 10, pad: [14, 16, 14, 16]},
 

@@ -1,19 +1,31 @@
 // Builds the pages: the layout's opening, running heads, blocks and numbered feet.
 import {markup} from '../markup.js';
+import {textWidth} from '../type/measure.js';
 import {row, text} from './boxes.js';
 import {setBox} from './paged.js';
 import {paginate} from './paginate.js';
 
 const FOOT_MARGIN = 34;
 const ABOVE_FOOT = 18;
+const FOLIO = 96;
+const GAP = 16;
 
-const footOf = (head, number, count) =>
+/** Small print that needs two lines breaks between its parts. */
+const smallPrintIn = ({smallPrint}, width) =>
+  textWidth('small', smallPrint) > width - FOLIO - GAP
+    ? smallPrint.replace(/ · (?!.* · )/, '\n')
+    : smallPrint;
+
+const footOf = (smallPrint, number, count) =>
   row(
     [
-      text('small', head.smallPrint),
-      text('small', `Page ${number} of ${count}`, {width: 96, align: 'right'}),
+      text('small', smallPrint),
+      text('small', `Page ${number} of ${count}`, {
+        width: FOLIO,
+        align: 'right',
+      }),
     ],
-    {ink: 'muted', gap: 16, over: [1, 'hair'], pad: [8, 0, 0, 0]},
+    {ink: 'muted', gap: GAP, over: [1, 'hair'], pad: [8, 0, 0, 0]},
   );
 
 export const columnWidthOf = (layout, paper) =>
@@ -21,9 +33,10 @@ export const columnWidthOf = (layout, paper) =>
 
 export const sheetsOf = (blocks, {head, layout, paper}) => {
   const width = columnWidthOf(layout, paper);
+  const smallPrint = smallPrintIn(head, width);
   const first = setBox(layout.opening(head, paper), paper.width);
   const later = setBox(layout.runningHead(head), paper.width);
-  const footHeight = setBox(footOf(head, 1, 1), width).height;
+  const footHeight = setBox(footOf(smallPrint, 1, 1), width).height;
   const floor = paper.height - FOOT_MARGIN - footHeight - ABOVE_FOOT;
   const pages = paginate(blocks, {
     width,
@@ -37,7 +50,7 @@ export const sheetsOf = (blocks, {head, layout, paper}) => {
       ({space, content}) =>
         markup`<div style="padding-top:${space}px">${content}</div>`,
     );
-    const foot = setBox(footOf(head, at + 1, pages.length), width);
+    const foot = setBox(footOf(smallPrint, at + 1, pages.length), width);
     return markup`<section class="page">${
       rail && markup`<aside>${setBox(rail, paper.width).content}</aside>`
     }<header>${(at === 0 ? first : later).content}</header><div class="column" style="margin-left:${

@@ -2,7 +2,6 @@
 import {encode} from 'uqr';
 
 import {acceptanceInWords} from '../../workflow/quotes/acceptance.js';
-import {inOneLine} from '../layouts/parts.js';
 import {markup} from '../markup.js';
 import {blank, figure, row, stack, text} from '../page/boxes.js';
 import {tidyLines} from '../type/measure.js';
@@ -38,33 +37,41 @@ export const writingLines = labels =>
     {gap: 18, wrapAt: 130},
   );
 
-const linkPanel = ({document, link}, {layout}) =>
-  panelOf(layout, [
-    row(
-      [
-        stack(
-          [
-            text(
-              'strong',
-              document.type === 'quote'
-                ? 'Or accept online'
-                : 'See this online',
-            ),
-            text('body', 'Scan the code with your phone’s camera, or open:'),
-            text('small', link, {ink: 'accent', link}),
-          ],
-          {gap: 2},
-        ),
-        qrCodeOf(link),
-      ],
-      {gap: 16, settle: 'center'},
-    ),
+const printedLinkOf = ({link, linkIsPublic}, {paper}) =>
+  paper && linkIsPublic && /^https?:\/\//.test(link) ? link : null;
+
+const linkWords = link =>
+  stack([
+    text('small', 'To see this online, scan the code or open:', {ink: 'muted'}),
+    text('small', link, {ink: 'accent', link}),
   ]);
 
-export const linkBlocks = (printable, setting) =>
-  setting.paper && printable.linkIsPublic && /^https?:\/\//.test(printable.link)
-    ? [{box: linkPanel(printable, setting), space: 16, clings: true}]
-    : [];
+const withQrCode = (boxes, link) =>
+  link
+    ? [
+        row([stack([...boxes, linkWords(link)], {gap: 6}), qrCodeOf(link)], {
+          gap: 16,
+          settle: 'center',
+        }),
+      ]
+    : boxes;
+
+/** The link in a panel of its own, for a document that has no other to put it in. */
+export const linkBlocks = (printable, setting) => {
+  const link = printedLinkOf(printable, setting);
+  if (!link || printable.panels?.length) {
+    return [];
+  }
+  const title =
+    printable.document.type === 'quote' && text('strong', 'Or accept online');
+  return [
+    {
+      box: panelOf(setting.layout, withQrCode([title], link)),
+      space: 16,
+      clings: true,
+    },
+  ];
+};
 
 export const signingBlocks = ({document}, {layout}) => {
   const extras = document.lines.some(line => line.optional)
@@ -82,30 +89,35 @@ export const signingBlocks = ({document}, {layout}) => {
   ];
 };
 
-/** A printable's `panels`, `[{title, text, facts}]`, such as how to pay. */
-export const panelBlocks = ({panels = []}, {layout}) =>
-  panels.map(({title, text: words, facts = []}) => ({
-    box: panelOf(layout, [
-      text('heading', title, {ink: 'accent', tag: 'h2'}),
-      row(
-        [
-          text('body', tidyLines(words, 12)),
-          facts.length > 0 &&
-            stack(
-              facts.map(({label, value}) =>
-                stack([
-                  text('label', label, {ink: 'muted'}),
-                  text('strong', inOneLine(tidyLines(value, 1))),
-                ]),
-              ),
-              {gap: 6},
-            ),
-        ],
-        {gap: 20, wrapAt: 200},
-      ),
-    ]),
-    space: SECTION_SPACE,
-  }));
+const panelContentOf = ({title, text: words, facts = []}) => [
+  text('heading', title, {ink: 'accent', tag: 'h2'}),
+  row(
+    [
+      text('body', tidyLines(words, 12)),
+      facts.length > 0 &&
+        stack(
+          facts.map(({label, value}) =>
+            stack([
+              text('label', label, {ink: 'muted'}),
+              text('strong', tidyLines(value, 1)),
+            ]),
+          ),
+          {gap: 6},
+        ),
+    ],
+    {gap: 20, wrapAt: 200},
+  ),
+];
+
+/** A printable's `panels`, such as how to pay. The last one also holds the link. */
+export const panelBlocks = (printable, setting) =>
+  (printable.panels ?? []).map((panel, at, all) => {
+    const link = at === all.length - 1 && printedLinkOf(printable, setting);
+    return {
+      box: panelOf(setting.layout, withQrCode(panelContentOf(panel), link)),
+      space: SECTION_SPACE,
+    };
+  });
 
 export const signOffBlocks = ({document}) => {
   const box = text('body', tidyLines(document.business.signOff, 6));

@@ -120,7 +120,9 @@ export const lineTableOf = ({lines, keys, sums = []}, document, setting) => {
           ]),
           'body',
           at === 0 ? values : {},
-          isLast && {under: [1, 'hair']},
+          isPriced
+            ? isLast && {under: [1, 'hair']}
+            : {pad: [2, layout.inset, 2, layout.inset]},
         );
       });
     },

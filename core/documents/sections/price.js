@@ -1,6 +1,7 @@
 // The lines by room, in as much detail as the quote asks for, and the totals.
 import {formatMoney, lineTotalOf} from '../../money/index.js';
 import {linesByRoom} from '../../takeoff/lines/editing.js';
+import {headlineRowOf} from '../head.js';
 import {row, stack, text} from '../page/boxes.js';
 import {shortened, textWidth, tidyLines} from '../type/measure.js';
 import {lineTableOf} from './lineTable.js';
@@ -62,23 +63,26 @@ const tableBlocks = (lines, document, setting) => {
 
 const totalsOf = ({totalRows, document}, {layout}) =>
   stack(
-    totalRows.map(({label, amount, strong}) => {
-      const style = strong ? 'heading' : 'body';
+    totalRows.map(totalRow => {
+      const {label, amount, strong} = totalRow;
+      const isHeadline = totalRow === headlineRowOf(totalRows);
+      const plain = strong ? 'strong' : 'body';
+      const style = isHeadline ? 'heading' : plain;
       const figure = formatMoney(amount, document.currency);
-      const padding = strong ? 7 : 3;
+      const padding = isHeadline ? 7 : 3;
       return row(
         [
           text(style, label),
           text(style, figure, {
             width: Math.ceil(textWidth(style, figure)) + 4,
             align: 'right',
-            figures: !strong,
+            figures: !isHeadline,
           }),
         ],
         {
           gap: 12,
           pad: [padding, layout.inset, padding, layout.inset],
-          ...(strong && layout.total),
+          ...(isHeadline && layout.total),
         },
       );
     }),

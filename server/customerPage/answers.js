@@ -3,7 +3,7 @@ import {randomUUID} from 'node:crypto';
 import {
   answerProblem,
   decisionEdit,
-  quoteStatus,
+  onlineStatusOf,
   RECORD_TYPES,
 } from '../../core/index.js';
 import {writeBooks} from '../records/writer.js';
@@ -49,7 +49,7 @@ export const takeAnswer = (db, link, form) =>
     const linked = linkedIn(writer.books, link);
     const {type, file, record, today} = linked;
     const answer = answerIn(form, record);
-    const status = type === 'quote' && quoteStatus(file, record, today);
+    const status = type === 'quote' && onlineStatusOf(file, record, today);
     if (status !== 'sent') {
       // A second tap on the same button has already had its way.
       return {linked, isTaken: status === answer.outcome, isTooLate: true};

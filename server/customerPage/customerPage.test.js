@@ -66,6 +66,7 @@ test('accepting records who, when and which extras, once however often it is sen
   );
   assert.ok(Date.now() - Date.parse(decision.createdAt) < 60_000);
   assert.match(await page.words(), /by Zoë Example on .* for £2,754\.62/);
+  assert.match(await page.words(), /Slate floor tiles\s+Not taken/);
   assert.equal((await page.post('choice=decline')).status, 409);
 });
 
@@ -195,8 +196,8 @@ test('the page runs nothing, loads nothing and holds nothing private', async () 
   }
 });
 
-test("an invoice's page shows what is still owed, and takes no answer", async () => {
-  const {me, jobId} = await sentJob();
+test("an invoice's page shows what is still owed, and neither it nor its quote takes an answer", async () => {
+  const {me, jobId, page: quotePage} = await sentJob();
   const lines = [{id: 'tiles', description: 'Tiles', qty: 11, unitPrice: 25}];
   const invoiceId = await me.add('invoice', {jobId, lines});
   const page = pageAt((await me.send('invoice', invoiceId)).link);
@@ -205,6 +206,8 @@ test("an invoice's page shows what is still owed, and takes no answer", async ()
   await pay(100);
   assert.match(await page.words(), /£230\.00 to pay/);
   assert.equal((await page.post(ACCEPT)).status, 409);
+  assert.equal((await quotePage.post(ACCEPT)).status, 409);
+  assert.match(await quotePage.words(), /This job has been invoiced/);
   await pay(230);
   assert.match(await page.words(), /Paid\. Thank you/);
 });

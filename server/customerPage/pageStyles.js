@@ -3,7 +3,7 @@ import {ownMarkup} from '../../core/index.js';
 
 export const PAGE_STYLES = ownMarkup(`
 .standing{display:flex;flex-wrap:wrap;align-items:center;gap:12px 20px;padding:18px 20px;border-bottom:1px solid var(--hair);background:var(--paper)}
-.standing>div{flex:1 1 260px;display:grid;gap:2px}
+.standing>div{flex:1 1 340px;display:grid;gap:2px}
 .standing nav{flex:1 1 auto;display:flex;flex-wrap:wrap;gap:8px}
 .standing.good{background:#E6F5EC}
 .standing.good h2{color:#14602F}
@@ -19,7 +19,8 @@ export const PAGE_STYLES = ownMarkup(`
 .part legend,.part h2{color:var(--accent)}
 .part .is-small{color:var(--muted)}
 .boxed{padding:20px 16px;border:1px solid var(--hair);border-top:4px solid var(--brand);border-radius:0 0 8px 8px}
-.extra{display:flex;align-items:center;gap:12px;min-height:60px;padding:12px;border:1px solid var(--hair);border-radius:8px;cursor:pointer}
+.extra{display:flex;align-items:center;gap:12px;min-height:60px;padding:12px;border:1px solid var(--hair);border-radius:8px}
+label.extra{cursor:pointer}
 .extra:has(:checked){border-color:var(--accent);background:var(--tint)}
 .extra input{flex:none;width:24px;height:24px;accent-color:var(--accent)}
 .extra>span{flex:1;display:grid}

@@ -1,18 +1,19 @@
 // The customer's page is the document's own template, with forms in its slots.
-import {documentHtml, markup, quoteStatus} from '../../core/index.js';
+import {documentHtml, markup, onlineStatusOf} from '../../core/index.js';
 import {invoiceBanner} from './invoiceBanner.js';
 import {PAGE_STYLES} from './pageStyles.js';
 import {quoteBanner} from './quoteBanner.js';
-import {quoteForms} from './quoteForms.js';
+import {chosenExtras, quoteForms} from './quoteForms.js';
 
 const slotsOf = (linked, posted) => {
   const {type, file, record, today} = linked;
   if (type !== 'quote') {
     return {top: invoiceBanner(linked)};
   }
-  const status = quoteStatus(file, record, today);
+  const status = onlineStatusOf(file, record, today);
   return {
     top: quoteBanner(linked, status),
+    ...(status === 'accepted' && {extras: chosenExtras(linked)}),
     ...(status === 'sent' && quoteForms(linked, posted)),
   };
 };

@@ -65,6 +65,10 @@ const STANDINGS = {
       `It was valid until ${formatLongDay(record.validUntil)}. Ask ${firm} whether the price still stands.`,
     ],
   }),
+  billed: () => ({
+    title: 'This job has been invoiced',
+    lines: ['The quote is here for your records, and needs no answer.'],
+  }),
   replaced: ({file, record}) => {
     const successor = successorOf(file, record);
     return {

@@ -5,7 +5,7 @@ import {
   extrasOfferedIn,
   markup,
 } from '../../core/index.js';
-import {runningTotalOf} from './runningTotal.js';
+import {runningTotalOf, totalRow} from './runningTotal.js';
 
 const problemAt = (problem, field) =>
   problem?.field === field &&
@@ -37,8 +37,10 @@ const extrasPart = (document, {extraIds}, {total, needsButton}) => {
 
 const acceptForm = (document, {by}, problem, {total, needsButton}) =>
   markup`<form class="part boxed" id="accept" method="post" action="#answer"><h2 class="is-heading">Ready to go ahead?</h2>${
-    !needsButton && total
-  }${problemAt(problem, 'extraIds')}<label class="is-strong" for="name">Your full name</label><input id="name" name="name" value="${by}" required maxlength="200" autocomplete="name"${flagged(problem, 'by')}>${problemAt(problem, 'by')}<p class="is-small">${acceptanceInWords(document)}</p><button class="button main" name="choice" value="accept">Accept quote</button></form>`;
+    problem?.field === 'extraIds'
+      ? markup`${problemAt(problem, 'extraIds')}<a class="button small" href="#extras">Change your extras</a>`
+      : !needsButton && total
+  }<label class="is-strong" for="name">Your full name</label><input id="name" name="name" value="${by}" required maxlength="200" autocomplete="name"${flagged(problem, 'by')}>${problemAt(problem, 'by')}<p class="is-small">${acceptanceInWords(document)}</p><button class="button main" name="choice" value="accept">Accept quote</button></form>`;
 
 const declineForm = ({reason}, problem) =>
   markup`<details${problem?.field === 'reason' && markup` open`}><summary class="is-body">Not going ahead? Decline</summary><form class="part" method="post" action="#answer"><label class="is-strong" for="reason">Your reason (optional)</label><textarea id="reason" name="reason" rows="3" maxlength="1000"${flagged(problem, 'reason')}>${reason}</textarea>${problemAt(problem, 'reason')}<button class="button second" name="choice" value="decline">Decline quote</button></form></details>`;
@@ -55,4 +57,18 @@ export const quoteForms = ({file, record, printable: {document}}, posted) => {
     extras: extrasPart(document, answer, running),
     decision: markup`<div id="answer">${acceptForm(document, answer, problem, running)}${declineForm(answer, problem)}</div>`,
   };
+};
+
+/** Once the quote is accepted: which of its extras were taken, and the price agreed. */
+export const chosenExtras = ({file, record, printable: {document}}) => {
+  const offered = extrasOfferedIn(document);
+  const agreed = extrasAgreedFor(file, record);
+  const rows = offered.map(
+    ({id, name, price}) =>
+      markup`<p class="extra"><span class="is-body">${name}</span><b class="is-strong">${agreed.includes(id) ? price : 'Not taken'}</b></p>`,
+  );
+  return (
+    offered.length > 0 &&
+    markup`<section class="part"><h2 class="is-heading">Optional extras</h2>${rows}${totalRow(document, agreed, 'Agreed total')}</section>`
+  );
 };

@@ -11,7 +11,7 @@ import {
 // Five extras make 32 totals. Past that, a button asks the server instead.
 const MOST_LIVE_EXTRAS = 5;
 
-const totalRow = (document, extraIds, label, className = '') => {
+export const totalRow = (document, extraIds, label, className = '') => {
   const clash = extrasProblem(document.lines, extraIds);
   if (clash) {
     return markup`<p class="sum problem is-body ${className}">${clash}</p>`;

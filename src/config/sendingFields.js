@@ -8,7 +8,6 @@ export const messageFields = {
     label: 'Message',
     kind: 'multiline',
     schema: longTextField,
-    input: {numberOfLines: 9},
   },
 };
 

@@ -1,6 +1,6 @@
 // Sending a quote or an invoice, from the Send button to the share sheet. Give
 // the result, as `flow`, to the parts in ~components/Sending.
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useStore} from 'react-redux';
 import {hasContact, jobFileIn, messageFor, recordIn, sendProblem} from '~core';
 import {notify} from '~utils/notify';
@@ -17,6 +17,11 @@ export const useSendFlow = (type, id) => {
   const [sheet, setSheet] = useState(null);
   const closeSheet = () => setSheet(null);
 
+  // A field that shows a problem has saved only part of what was typed in it.
+  const holds = useRef(new Map());
+  const holdFor = (label, problem) =>
+    problem ? holds.current.set(label, problem) : holds.current.delete(label);
+
   const read = () => {
     const {books} = store.getState().workspace;
     const record = recordIn(books, type, id);
@@ -26,6 +31,11 @@ export const useSendFlow = (type, id) => {
   };
 
   const startSending = () => {
+    const [hold] = holds.current;
+    if (hold) {
+      notify(hold.join(': '), {tone: 'error'});
+      return;
+    }
     const {books, record, customer, today} = read();
     const problem = sendProblem(books, type, record, today);
     // A missing contact is put right in the sheet itself.
@@ -70,6 +80,7 @@ export const useSendFlow = (type, id) => {
     type,
     id,
     sheet,
+    holdFor,
     startSending,
     startReminding,
     submitSheet,

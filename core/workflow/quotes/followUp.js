@@ -10,12 +10,21 @@ const NEWS_FOR_DAYS = 7;
 
 const BEFORE_ANY_EXPIRY = '0000-01-01';
 
-// A job that has since been started, lost or billed has had its answer.
-const hasMovedOn = (file, {sentOrder}) =>
-  standingFacts(file, 'moves').some(({order}) => order > sentOrder) ||
+const isBilledSince = (file, {sentOrder}) =>
   file.invoices.some(
     invoice => invoice.kind === 'final' && invoice.sentOrder > sentOrder,
   );
+
+// A job that has since been started, lost or billed has had its answer.
+const hasMovedOn = (file, quote) =>
+  standingFacts(file, 'moves').some(({order}) => order > quote.sentOrder) ||
+  isBilledSince(file, quote);
+
+/** `quoteStatus` for the customer's page, where 'billed' keeps a late answer off a finished bill. */
+export const onlineStatusOf = (file, quote, today) => {
+  const status = quoteStatus(file, quote, today);
+  return status === 'sent' && isBilledSince(file, quote) ? 'billed' : status;
+};
 
 const unansweredIn = perFile(file =>
   file.quotes.filter(

@@ -6,7 +6,7 @@ import {depositAskedOn, formatMoney, plainTotalRows} from '~core';
 import {useEdits} from '~hooks/useEdits';
 import {RevisionChanges} from './RevisionChanges';
 
-export const DraftQuote = ({file, quote, document}) => {
+export const DraftQuote = ({file, quote, document, onProblem}) => {
   const {change} = useEdits();
   const {currency} = document;
   const deposit = depositAskedOn(document).total;
@@ -14,6 +14,7 @@ export const DraftQuote = ({file, quote, document}) => {
     field: quoteFields[name],
     value: quote[name],
     onValue: value => change('quote', quote.id, {[name]: value}),
+    onProblem: problem => onProblem(quoteFields[name].label, problem),
   });
   return (
     <>

@@ -32,7 +32,6 @@ export const ExtrasPicker = ({document, extraIds, onChange}) => {
             key={id}
             role="checkbox"
             aria-checked={isTicked}
-            label={`${name}, ${price}`}
             leading={
               <Glyph
                 icon={isTicked ? SquareCheck : Square}

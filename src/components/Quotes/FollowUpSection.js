@@ -38,14 +38,15 @@ const WaitingQuote = ({file, quote, daysLeft, isExpiring, today}) => {
   return (
     <Row gap="sm" style={styles.row}>
       <Tappable style={styles.words} onPress={() => openQuote(quote.id)}>
-        <Row gap="sm" top>
-          <Words variant="strong" numberOfLines={2} style={styles.name}>
-            {customer.name}
-          </Words>
-          <Words variant="strong">{formatMoney(quote.total, currency)}</Words>
-        </Row>
+        <Words variant="strong" numberOfLines={2}>
+          {customer.name}
+        </Words>
         <Words variant="small" tone="muted">
-          {quote.number} · {followUpInWords(file, quote, today, timeZone)}
+          {[
+            quote.number,
+            formatMoney(quote.total, currency),
+            followUpInWords(file, quote, today, timeZone),
+          ].join(' · ')}
         </Words>
         {isExpiring && (
           <Words variant="tiny" tone="warning">
@@ -77,7 +78,7 @@ const Awaiting = ({books, today}) => {
   }
   const hidden = waiting.length - limit;
   return (
-    <Section title="Quotes awaiting a reply" note={String(waiting.length)}>
+    <Section title="Quotes awaiting a reply">
       <Card rows>
         {waiting.slice(0, limit).map(entry => (
           <WaitingQuote key={entry.quote.id} today={today} {...entry} />
@@ -114,5 +115,4 @@ const styles = StyleSheet.create({
     paddingRight: space.xs,
     paddingVertical: space.md,
   },
-  name: {flex: 1},
 });

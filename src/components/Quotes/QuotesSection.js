@@ -25,7 +25,6 @@ export const QuotesSection = ({jobId}) => {
           <ListRow
             icon={FileText}
             title="Build quote"
-            label="Build quote"
             subtitle="From areas, materials or your own words"
             onPress={onPress}
           />

@@ -33,7 +33,7 @@ export const QuoteEditor = ({navigation, route}) => {
       {/* Its key brings the top of the screen into view once the draft is sent. */}
       <ScreenFrame
         key={isDraft}
-        title={isDraft ? name : `Quote ${name}`}
+        title={name}
         subtitle={`${document.customer.name} · ${document.job.title}`}
         tools={[
           !isDraft && {
@@ -60,7 +60,7 @@ export const QuoteEditor = ({navigation, route}) => {
           )
         }>
         {isDraft ? (
-          <DraftQuote {...current} />
+          <DraftQuote {...current} onProblem={flow.holdFor} />
         ) : (
           <SentQuote {...current} flow={flow} />
         )}

@@ -59,7 +59,3 @@ export const unitFromText = text => {
 /** "£", for the front of a price field. */
 export const currencySignOf = currency =>
   formatMoney(0, currency).replace(/[\d.\s]/g, '');
-
-/** "£45.00 per m²" or "£8.50 each". */
-export const formatRate = ({unitPrice, unit}, currency) =>
-  `${formatMoney(unitPrice, currency)} ${unit === 'each' ? unit : `per ${formatUnit(unit)}`}`;

@@ -78,7 +78,13 @@ export const parseAmount = (typed, options) => {
   }
   const [, sign, before, innerSign, figures, after] =
     AMOUNT.exec(withoutUnit(text, options?.unit ?? '')) ?? [];
-  if (!figures || (sign && innerSign) || (before && after)) {
+  const isMoneyAsPercent = options?.unit === '%' && (before || after);
+  if (
+    !figures ||
+    (sign && innerSign) ||
+    (before && after) ||
+    isMoneyAsPercent
+  ) {
     return {problem: NOT_A_NUMBER};
   }
   // "12.50." is a full stop typed after a finished number.

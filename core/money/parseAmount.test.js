@@ -81,6 +81,7 @@ test("takes the field's own unit after the number", () => {
   assert.deepEqual(parseAmount('12,5 %', {unit: '%'}), {value: 12.5});
   assert.deepEqual(parseAmount('600MM', {unit: 'mm'}), {value: 600});
   assert.deepEqual(parseAmount('11m2', {unit: 'm²'}), {value: 11});
+  assert.ok(parseAmount('£10', {unit: '%'}).problem);
   assert.ok(parseAmount('60cm', {unit: 'mm'}).problem);
 });
 

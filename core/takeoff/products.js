@@ -1,7 +1,7 @@
 // A product is a copy of a saved material or labour rate, taken when it is
 // chosen. Take-offs price from the copy, so a later edit to the list moves nothing.
 import Big from 'big.js';
-import {formatMoney, formatQuantity, formatRate} from '../money/index.js';
+import {formatMoney, formatQuantity, formatUnit} from '../money/index.js';
 import {USUAL} from './figures.js';
 import {boxM2For} from './formulas.js';
 
@@ -117,13 +117,19 @@ export const perPack = (product, amount) =>
     .round(4)
     .toNumber();
 
-/** "£31.68 per box · 600 × 300 mm, 8 a box". */
-export const productSummary = (product, currency) =>
-  [
-    formatRate({...product, unit: soldUnitOf(product)}, currency),
+/** What a price is for: "per box · 600 × 300 mm, 8 a box". */
+export const productTerms = (product, currency) => {
+  const unit = soldUnitOf(product);
+  const singly = product.kind === 'labour' ? 'fixed' : 'each';
+  return [
+    unit === 'each' ? singly : `per ${formatUnit(unit)}`,
     packOf(product)?.detail,
     product.minimumCharge &&
       `minimum ${formatMoney(product.minimumCharge, currency)}`,
   ]
     .filter(Boolean)
     .join(' · ');
+};
+
+export const productSummary = (product, currency) =>
+  `${formatMoney(product.unitPrice, currency)} ${productTerms(product, currency)}`;

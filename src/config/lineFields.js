@@ -1,6 +1,7 @@
 // The forms that add and change a draft's lines.
 import {
-  discountSchema,
+  percentField,
+  priceField,
   formatArea,
   formatUnit,
   lineSchema,
@@ -77,7 +78,7 @@ export const checkLine = ({keep, unitPrice}) => ({
   unitPrice: keep && unitPrice < 0 && 'A saved price cannot be below zero.',
 });
 
-export const discountFields = {
+export const discountFields = ({currency, linesTotal}) => ({
   kind: {
     kind: 'segments',
     label: 'Take off',
@@ -87,20 +88,17 @@ export const discountFields = {
       {value: 'amount', label: 'An amount'},
     ],
   },
-  value: {
+  percent: {
     kind: 'amount',
     label: 'Discount',
     suffix: '%',
-    schema: discountSchema.shape.value,
+    schema: percentField,
+    when: ({kind}) => kind === 'percent',
   },
-};
-
-export const checkDiscount = linesTotal => discount => ({
-  value:
-    discountSchema.safeParse(discount).error?.issues[0].message ??
-    (discount.kind === 'amount' &&
-      discount.value > linesTotal &&
-      'That is more than the lines come to.'),
+  amount: moneyField('Discount', currency, {
+    schema: priceField.max(linesTotal, 'That is more than the lines come to.'),
+    when: ({kind}) => kind === 'amount',
+  }),
 });
 
 export const zoneOption = zone => ({

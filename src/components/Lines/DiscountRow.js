@@ -4,21 +4,18 @@ import {useState} from 'react';
 import {
   ActionButton,
   Card,
-  Field,
+  Fields,
   ListRow,
   Sheet,
-  useFieldValues,
   useFields,
 } from '~components/Common';
-import {checkDiscount, discountFields} from '~config/lineFields';
-import {currencySignOf, formatMoney, formatQuantity} from '~core';
+import {discountFields} from '~config/lineFields';
+import {formatMoney, formatQuantity} from '~core';
 
 const DiscountSheet = ({discount, linesTotal, currency, onChange, onClose}) => {
-  const form = useFields(discountFields, {
-    values: discount,
-    check: checkDiscount(linesTotal),
+  const form = useFields(discountFields({currency, linesTotal}), {
+    values: discount && {kind: discount.kind, [discount.kind]: discount.value},
   });
-  const isAmount = useFieldValues(form).typed.kind === 'amount';
   const keep = async next => (await onChange(next)) && onClose();
   return (
     <Sheet
@@ -26,14 +23,14 @@ const DiscountSheet = ({discount, linesTotal, currency, onChange, onClose}) => {
       form={form}
       onClose={onClose}
       footer={
-        <ActionButton label="Save discount" onPress={form.submit(keep)} />
+        <ActionButton
+          label="Save discount"
+          onPress={form.submit(({kind, ...typed}) =>
+            keep({kind, value: typed[kind]}),
+          )}
+        />
       }>
-      <Field form={form} name="kind" />
-      <Field
-        form={form}
-        name="value"
-        {...(isAmount && {prefix: currencySignOf(currency), suffix: null})}
-      />
+      <Fields form={form} />
       {discount && (
         <ActionButton
           kind="danger"

@@ -1,13 +1,14 @@
 // A saved material or rate in the list, with its price and size.
 import {ListRow, Pill} from '~components/Common';
-import {KIND_ICONS} from '~config/kindIcons';
-import {productSummary} from '~core';
+import {formatMoney, productTerms} from '~core';
 
 export const ProductRow = ({product, currency, onPress}) => (
   <ListRow
-    icon={KIND_ICONS[product.kind]}
     title={product.name || 'No name'}
-    subtitle={productSummary(product, currency)}
+    subtitle={productTerms(product, currency).replace(/^./, first =>
+      first.toUpperCase(),
+    )}
+    value={formatMoney(product.unitPrice, currency)}
     trailing={product.isExample && <Pill tone="warning" label="Example" />}
     onPress={onPress}
   />

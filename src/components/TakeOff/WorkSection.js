@@ -16,7 +16,7 @@ import {
 } from '~components/Common';
 import {ProductField} from '~components/Materials/ProductField';
 import {preparationFields} from '~config/takeOffFields';
-import {MAX_PREPARATION, formatCount, formatRate} from '~core';
+import {MAX_PREPARATION, formatCount, productSummary} from '~core';
 
 const isLabour = product => product.kind === 'labour';
 
@@ -77,7 +77,7 @@ export const WorkSection = ({form, typed, currency}) => {
                 {work.unit === 'm2'
                   ? ''
                   : `${formatCount(work.qty, work.unit)} at `}
-                {formatRate(work, currency)}
+                {productSummary(work, currency)}
               </Words>
             </Stack>
             <IconButton

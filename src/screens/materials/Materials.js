@@ -101,6 +101,8 @@ export const Materials = () => {
         }))}
       />
       <RecordList
+        underChips
+        topWhen={`${type} ${sought}`}
         items={shown}
         header={advice || undefined}
         empty={empty}

@@ -66,7 +66,7 @@ test('a saved material makes a line, with VAT', async () => {
   await tap('Delete material');
   await see('No materials yet');
   await tap('Undo');
-  await see('£25.00 per m²');
+  await see('£25.00');
 
   await tap('Back');
   await tap('Jobs');

@@ -6,11 +6,6 @@ const KEY_NAMES = {
   ',': 'comma',
   '+': 'plus',
   '-': 'minus',
-  mm: 'millimetres',
-  cm: 'centimetres',
-  m: 'metres',
-  ft: 'feet',
-  in: 'inches',
 };
 
 /** Presses the keypad's keys for a length such as 2.4 or '2400mm'. */
@@ -55,15 +50,24 @@ export const sketchRoom = async (phone, options = {}) => {
   await saveArea(phone);
 };
 
-const middleOf = async locator => {
-  const {x, y, width, height} = await locator.boundingBox();
+const middleOf = ({x, y, width, height}) => {
   return {x: x + width / 2, y: y + height / 2};
 };
 
 /** Touches on the canvas. Points are on the page, and `at(x, y)` is from the canvas's top left. */
 export const fingersOn = async ({page, context}) => {
   const canvas = page.getByTestId('sketch-canvas');
-  const origin = await canvas.boundingBox();
+  // The drawing is fitted again a moment after the panel beneath it changes height.
+  const fitted = async () => {
+    await page.waitForFunction(() => {
+      const box = document.querySelector('[data-testid="sketch-canvas"]');
+      return (
+        box && Math.abs(box.clientHeight - box.firstChild.clientHeight) <= 1
+      );
+    });
+    return canvas.boundingBox();
+  };
+  const origin = await fitted();
   const devTools = await context.newCDPSession(page);
   const touch = (type, points) =>
     devTools.send('Input.dispatchTouchEvent', {
@@ -110,10 +114,13 @@ export const fingersOn = async ({page, context}) => {
       }
     },
     /** The middle of a label, by its key, such as 'edge:1' or 'name:1'. */
-    label: key => middleOf(page.getByTestId(`label-${key}`)),
+    label: async key => {
+      await fitted();
+      return middleOf(await page.getByTestId(`label-${key}`).boundingBox());
+    },
     /** The outline's corners as they are drawn now, A first. */
     corners: async () => {
-      const box = await canvas.boundingBox();
+      const box = await fitted();
       const path = await page.getByTestId('sketch-outline').getAttribute('d');
       return [...path.matchAll(/([-\d.]+) ([-\d.]+)/g)].map(([, x, y]) => ({
         x: box.x + Number(x),

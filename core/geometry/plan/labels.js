@@ -2,12 +2,22 @@
 import {lengthFigure} from '../formatLength.js';
 import {before, boundsOf} from '../polygons.js';
 import {shapeOfFeature} from '../sketch/featureKinds.js';
-import {between, clamp, directionOf, stepFrom} from '../vectors.js';
+import {between, directionOf, stepFrom} from '../vectors.js';
 import {dimensionText} from './dimensions.js';
 import {labelSize} from './labelBoard.js';
 import {toPage, visibleShares} from './view.js';
 
 const LONGEST_NAME = 18;
+const FURTHEST_NAME = 90;
+
+// Where a name may go, as shares of the way to just clear of its feature.
+const AROUND = [
+  [0, 1],
+  [0, -1],
+  [1, 0],
+  [-1, 0],
+];
+const AMID = [[0, 0], [0, 0.5], [0, -0.5], ...AROUND];
 
 // Each spot is a share of the line's length, and label-widths out from it.
 const BESIDE = [
@@ -94,17 +104,18 @@ export const placeFeatureName = (board, sheet, feature, hasSize) => {
   const detail = hasSize ? featureSizeText(feature, lengthUnit) : null;
   const size = labelSize(fontSize * 0.9, text, detail);
   const {width, height} = boundsOf(feature.points);
-  // A name that would cover a small thing goes under or over it.
-  const covers =
-    size.width > 1.6 * width * view.scale ||
-    size.height > 1.6 * height * view.scale;
-  const aside = clamp((height * view.scale + size.height) / 2 + 2, 0, 90);
-  const drops = covers
-    ? [aside, -aside]
-    : [0, aside / 2, -aside / 2, aside, -aside];
+  const [across, down] = [width * view.scale, height * view.scale];
+  // A name that would cover a small thing goes beside it.
+  const covers = size.width > 1.6 * across || size.height > 1.6 * down;
+  const spots = covers ? AROUND : AMID;
+  const reach = {
+    x: (across + size.width) / 2 + 2,
+    y: Math.min((down + size.height) / 2 + 2, FURTHEST_NAME),
+  };
   const label = {key: `name:${feature.id}`, kind: 'name', text, detail};
-  return board.place(label, size, drops.length, i => ({
-    x: anchor.x,
-    y: anchor.y + drops[i],
+  const placed = board.place(label, size, spots.length, i => ({
+    x: anchor.x + spots[i][0] * reach.x,
+    y: anchor.y + spots[i][1] * reach.y,
   }));
+  return placed ?? (detail && placeFeatureName(board, sheet, feature, false));
 };

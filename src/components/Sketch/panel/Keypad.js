@@ -31,19 +31,14 @@ const figures = (...texts) => texts.map(text => figure(text));
 const rowsOf = (moves, isLast) => [
   [
     ...figures('7', '8', '9'),
-    sign('mm', 'millimetres'),
-    sign('ft', 'feet', 'ft '),
+    sign('mm'),
+    sign('ft', 'ft', 'ft '),
     {look: 'sign', icon: Delete, label: 'Rub out', types: null},
   ],
-  [
-    ...figures('4', '5', '6'),
-    sign('cm', 'centimetres'),
-    sign('in', 'inches'),
-    sign('+', 'plus'),
-  ],
+  [...figures('4', '5', '6'), sign('cm'), sign('in'), sign('+', 'plus')],
   [
     ...figures('1', '2', '3'),
-    sign('m', 'metres'),
+    sign('m'),
     {
       look: 'sign',
       icon: ArrowLeft,

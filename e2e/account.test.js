@@ -59,7 +59,8 @@ journey(
     });
     await phone.see(/a\.png.*picture/);
     await chooseLogo(await logoFile());
-    await phone.control('Remove logo').waitFor();
+    await phone.tap('Remove logo');
+    await phone.tap('Put the logo back');
 
     await fillIn(phone, {
       'Business name': '  Fern & Sons <Tiling> ',

@@ -89,6 +89,14 @@ test('a job is found by its customer and its title together', () => {
   ]);
 });
 
+test('a job is found by the number of its quote', () => {
+  const ledger = openLedger();
+  const [, jobId] = [ledger.addJob(), ledger.addJob()];
+  const lines = [{id: 'a', description: 'Tiling', qty: 1, unitPrice: 25}];
+  ledger.send('quote', ledger.add('quote', {jobId, lines}));
+  assert.deepEqual(findJobs(ledger.books, 'q-0001'), [ledger.file(jobId)]);
+});
+
 test('a new address moves enquiries and jobs with no site, and no others', () => {
   const ledger = openLedger();
   const customerId = ledger.add('customer', {name: 'A', address: 'Old'});

@@ -41,7 +41,7 @@ const openJob = () => {
 };
 
 test('each step leads to the next, from the tape to the payment', () => {
-  const {ledger, add, next, send} = openJob();
+  const {ledger, add, next, send, takeBack} = openJob();
   const expectNext = (...expected) => {
     const {stage, action, id} = next();
     assert.deepEqual([stage, action, id].slice(0, expected.length), expected);
@@ -67,6 +67,8 @@ test('each step leads to the next, from the tape to the payment', () => {
   assert.equal(next('2026-10-16').hint, 'INV-0001 was due on 15 Oct 2026.');
   add('payment', {invoiceId, amount: 330, paidOn: ledger.today});
   expectNext(5, null);
+  takeBack();
+  expectNext(4, 'openInvoice', invoiceId);
 });
 
 test('moves are taken back one by one, even when two phones made the same one', () => {

@@ -15,6 +15,7 @@ export const Sheet = ({visible = true, form, onClose, ...rest}) => {
   };
   return visible ? (
     <SheetPanel
+      isRuled
       onClose={close}
       above={
         <>

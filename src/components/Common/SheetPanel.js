@@ -24,6 +24,7 @@ export const SheetPanel = ({
   onClose,
   scroll = true,
   footer,
+  isRuled,
   above,
   children,
 }) => {
@@ -75,7 +76,13 @@ export const SheetPanel = ({
               <View style={styles.fill}>{children}</View>
             )}
             {footer ? (
-              <Stack gap="sm" style={styles.footer}>
+              <Stack
+                gap="sm"
+                style={[
+                  styles.footer,
+                  isRuled && styles.ruled,
+                  {borderColor: palette.border},
+                ]}>
                 {footer}
               </Stack>
             ) : null}
@@ -100,5 +107,6 @@ const styles = StyleSheet.create({
   head: {padding: space.sm, paddingLeft: space.lg, paddingTop: space.md},
   scroller: {flexGrow: 0},
   body: {paddingHorizontal: space.lg, paddingBottom: space.md, gap: space.lg},
+  ruled: {borderTopWidth: 1, paddingTop: space.md},
   footer: {paddingHorizontal: space.lg, paddingTop: space.sm},
 });

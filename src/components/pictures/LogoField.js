@@ -17,7 +17,6 @@ import {askForCamera} from '~native/CameraView';
 import {openDeviceSettings} from '~native/deviceSettings';
 import {pickPictures} from '~native/picker';
 import {radius, space} from '~theme';
-import {notify} from '~utils/notify';
 import {CameraSheet} from './CameraSheet';
 
 // Sharp in print at the size of a letterhead, and light in every PDF.
@@ -28,6 +27,7 @@ export const LogoField = ({label = 'Logo', value, onChange, ...frame}) => {
   const {addLogo} = usePictures();
   const uri = usePictureUri(value);
   const [camera, setCamera] = useState('closed');
+  const [removed, setRemoved] = useState(null);
   const [problem, setProblem] = useState(null);
 
   const take = async getPicture => {
@@ -49,9 +49,7 @@ export const LogoField = ({label = 'Logo', value, onChange, ...frame}) => {
     setCamera((await askForCamera()) ? 'open' : 'denied');
   const remove = () => {
     onChange(null);
-    notify('Logo removed.', {
-      action: {label: 'Undo', onPress: () => onChange(value)},
-    });
+    setRemoved(value);
   };
 
   return (
@@ -101,6 +99,13 @@ export const LogoField = ({label = 'Logo', value, onChange, ...frame}) => {
           onPress={openCamera}
         />
       </Row>
+      {removed && !value ? (
+        <ActionButton
+          kind="quiet"
+          label="Put the logo back"
+          onPress={() => onChange(removed)}
+        />
+      ) : null}
       {camera === 'denied' && (
         <Notice
           tone="warning"

@@ -1,8 +1,14 @@
 // The records that can be printed, and what describes each for the template.
 import {recordIn} from '../records/books.js';
 import {printableOf} from '../workflow/freezing.js';
+import {agreedChangeOf, receiptOf} from '../workflow/invoices/papers.js';
 
-const DESCRIBERS = {quote: printableOf, invoice: printableOf};
+const DESCRIBERS = {
+  quote: printableOf,
+  invoice: printableOf,
+  payment: receiptOf,
+  variation: agreedChangeOf,
+};
 
 export const PRINTED_TYPES = Object.keys(DESCRIBERS);
 

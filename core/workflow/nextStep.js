@@ -1,7 +1,7 @@
 // Where a job stands, and the one thing to do about it next.
 import {formatDay} from '../calendar/index.js';
 import {isSent} from '../records/draftType.js';
-import {invoiceStatus} from './invoices/index.js';
+import {draftFinalOf, invoiceStatus} from './invoices/index.js';
 import {leadingQuoteOf} from './jobList.js';
 import {jobStatus} from './jobStatus.js';
 import {quoteStatus} from './quotes/index.js';
@@ -66,8 +66,8 @@ const awaitAnswer = (file, today) => {
   return step(QUOTE, 'openQuote', label, hint, quote.id);
 };
 
-const bill = file => {
-  const draft = file.invoices.findLast(invoice => !isSent(invoice));
+const bill = (file, hint) => {
+  const draft = draftFinalOf(file);
   return draft
     ? step(
         INVOICE,
@@ -76,7 +76,7 @@ const bill = file => {
         'A draft is waiting to be sent.',
         draft.id,
       )
-    : step(INVOICE, 'createInvoice', 'Create invoice', 'The work is done.');
+    : step(INVOICE, 'createInvoice', 'Create invoice', hint);
 };
 
 const collect = (file, today) => {
@@ -84,10 +84,11 @@ const collect = (file, today) => {
     file.invoices.find(invoice =>
       statuses.includes(invoiceStatus(file, invoice, today)),
     );
-  const {id, number, dueAt} =
-    withStatus('overdue') ??
-    withStatus('sent', 'part_paid') ??
-    file.invoices.findLast(isSent);
+  const unpaid = withStatus('overdue') ?? withStatus('sent', 'part_paid');
+  if (!unpaid) {
+    return bill(file, 'Some of this job has not been billed yet.');
+  }
+  const {id, number, dueAt} = unpaid;
   const hint = `${number} ${today > dueAt ? 'was' : 'is'} due on ${formatDay(dueAt)}.`;
   return step(PAYMENT, 'openInvoice', 'Record payment', hint, id);
 };
@@ -108,7 +109,7 @@ const BY_STATUS = {
     step(WORK, 'start', 'Mark started', 'The customer has said yes.'),
   in_progress: () =>
     step(WORK, 'complete', 'Mark complete', 'The work is under way.'),
-  complete: bill,
+  complete: file => bill(file, 'The work is done.'),
   invoiced: collect,
   paid: () => step(JOB_STAGES.length, null, null, 'Paid in full.'),
 };

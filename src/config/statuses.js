@@ -16,5 +16,7 @@ export const statusLooks = {
   overdue: {label: 'Overdue', tone: 'error'},
   withdrawn: {label: 'Withdrawn', tone: 'neutral'},
   replaced: {label: 'Replaced', tone: 'neutral'},
+  issued: {label: 'Issued', tone: 'info'},
+  double: {label: 'Not counted', tone: 'warning'},
   credited: {label: 'Credited', tone: 'neutral'},
 };

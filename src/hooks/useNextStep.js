@@ -1,6 +1,7 @@
 // A job's next step, and what its button does.
 import {useNavigation} from '@react-navigation/native';
 import {nextStepOf, quoteToReviseOf} from '~core';
+import {useInvoiceActions} from './useInvoiceActions';
 import {useJobMoves} from './useJobMoves';
 import {useQuoteActions} from './useQuoteActions';
 import {useToday} from './useToday';
@@ -8,6 +9,7 @@ import {useToday} from './useToday';
 export const useNextStep = file => {
   const {navigate} = useNavigation();
   const {openQuote, startQuote, reviseQuote} = useQuoteActions();
+  const {openInvoice, startInvoice} = useInvoiceActions();
   const {move} = useJobMoves(file);
   const step = nextStepOf(file, useToday());
   const jobId = file.job.id;
@@ -25,7 +27,8 @@ export const useNextStep = file => {
     openQuote: () => openQuote(step.id),
     start: () => move('in_progress'),
     complete: () => move('complete'),
-    openInvoice: () => navigate('InvoiceEditor', {invoiceId: step.id}),
+    createInvoice: () => startInvoice(jobId),
+    openInvoice: () => openInvoice(step.id),
   };
   return {...step, take: actions[step.action]};
 };

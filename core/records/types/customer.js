@@ -5,9 +5,11 @@ import {
   instantField,
   longTextField,
   optional,
+  percentField,
   phoneField,
   requiredText,
   textField,
+  withDefault,
 } from '../fields.js';
 import {recordType} from '../recordType.js';
 
@@ -19,6 +21,10 @@ export const customer = recordType({
     email: emailField,
     address: textField(500),
     notes: longTextField,
+    // CIS and the reverse charge apply only to a contractor.
+    isContractor: flagField,
+    cisRate: withDefault(percentField, 20),
+    reverseCharge: flagField,
     createdAt: optional(instantField),
     deleted: flagField,
   },

@@ -10,11 +10,12 @@ import {labourRate} from './labourRate.js';
 import {material} from './material.js';
 import {member} from './member.js';
 import {move} from './move.js';
-import {payment} from './payment.js';
+import {payment, paymentCheck} from './payment.js';
 import {photo} from './photo.js';
 import {quote} from './quote.js';
 import {takeOff} from './takeOff.js';
 import {undo} from './undo.js';
+import {variation} from './variation.js';
 
 export const RECORD_TYPES = {
   activity,
@@ -30,8 +31,10 @@ export const RECORD_TYPES = {
   member,
   move,
   payment,
+  paymentCheck,
   photo,
   quote,
   takeOff,
   undo,
+  variation,
 };

@@ -1,12 +1,48 @@
-import {draftType} from '../draftType.js';
-import {choiceField, idField, optional, withDefault} from '../fields.js';
+import * as z from 'zod';
 
+import {draftType} from '../draftType.js';
+import {
+  choiceField,
+  dayField,
+  flagField,
+  idField,
+  optional,
+  percentField,
+  priceField,
+  textField,
+  withDefault,
+} from '../fields.js';
+
+/** How much of a job is billed early, or of an invoice credited. `gross` includes VAT. */
+export const portionSchema = z.object({
+  basis: choiceField(['percent', 'net', 'gross']),
+  value: priceField,
+});
+
+/** An invoice or a credit note. A null choice follows the job, customer or business. */
 export const invoice = draftType('invoice', {
   shelf: 'invoices',
   ignored: ['dueAt', 'paidAmount'],
-  refs: {quoteId: 'quote'},
+  refs: {quoteId: 'quote', invoiceId: 'invoice'},
   fields: {
+    kind: withDefault(
+      choiceField(['deposit', 'stage', 'final', 'credit']),
+      'final',
+    ),
     quoteId: optional(idField),
-    kind: withDefault(choiceField(['deposit', 'stage', 'final']), 'final'),
+    portion: optional(portionSchema),
+    description: textField(500),
+    // Made after a final invoice, to bill what that one left.
+    followsFinal: flagField,
+    // A credit note's invoice, and whether the job's price falls with it.
+    invoiceId: optional(idField),
+    lowersPrice: flagField,
+    vatRate: optional(percentField),
+    dueOn: optional(dayField),
+    suppliedOn: optional(dayField),
+    customerReference: textField(60),
+    cisRate: optional(percentField),
+    materialsCost: optional(priceField),
+    reverseCharge: optional(z.boolean({error: 'Give true or false.'})),
   },
 });

@@ -1,13 +1,46 @@
-import {dayField, idField, numberField, MAX_AMOUNT} from '../fields.js';
+import {toPenny} from '../../money/pennies.js';
+import {
+  choiceField,
+  dayField,
+  flagField,
+  idField,
+  priceField,
+  textField,
+  withDefault,
+} from '../fields.js';
 import {jobRecordType} from '../jobRecordType.js';
 
+export const PAYMENT_METHODS = {
+  bank: 'Bank transfer',
+  cash: 'Cash',
+  card: 'Card',
+  cheque: 'Cheque',
+  other: 'Other',
+};
+
+export const moneyField = priceField
+  .refine(amount => amount !== 0, 'Enter an amount above zero.')
+  .refine(amount => toPenny(amount) === amount, 'Use at most two decimals.');
+
+/** Money that came in or, with `isRefund`, went back. */
 export const payment = jobRecordType({
   shelf: 'payments',
   isFact: true,
   refs: {invoiceId: 'invoice'},
   fields: {
     invoiceId: idField,
-    amount: numberField(0.01, MAX_AMOUNT),
+    amount: moneyField,
     paidOn: dayField,
+    method: withDefault(choiceField(Object.keys(PAYMENT_METHODS)), 'bank'),
+    note: textField(500),
+    isRefund: flagField,
   },
+});
+
+/** The tiler's word that a payment which looks like a double is not one. */
+export const paymentCheck = jobRecordType({
+  shelf: 'paymentChecks',
+  isFact: true,
+  refs: {paymentId: 'payment'},
+  fields: {paymentId: idField},
 });

@@ -1,1 +1,15 @@
+export * from './balances.js';
+export {billsIn, isCreditNote} from './bills.js';
+export {agreementInWords, changesOn} from './changes.js';
+export * from './drafts.js';
+export * from './invoiceChecks.js';
 export * from './invoiceStatus.js';
+export * from './invoiceWording.js';
+export * from './jobAccount.js';
+export * from './lists.js';
+export * from './payments.js';
+export * from './progress.js';
+export * from './sendQuery.js';
+export * from './summaries.js';
+export * from './takings.js';
+export * from './timeline.js';

@@ -1,33 +1,52 @@
-// What is particular to an invoice when it is frozen and printed.
+// What is particular to an invoice or a credit note when it is frozen and printed.
 import * as z from 'zod';
 
-import {addDays, formatLongDay} from '../../calendar/index.js';
-import {priceLines} from '../../money/priceLines.js';
-import {dayField} from '../../records/fields.js';
+import {LARGEST_NUMBER} from '../../money/parseAmount.js';
+import {
+  dayField,
+  idField,
+  numberField,
+  optional,
+  withDefault,
+} from '../../records/fields.js';
+import {MAX_LINES} from '../../records/line.js';
 import {invoice} from '../../records/types/invoice.js';
 import {documentFields} from '../documentFields.js';
-import {plainTotalRows} from '../totalRows.js';
+import {changesSchema} from './changes.js';
+import {invoiceProblem} from './invoiceChecks.js';
+import {invoiceContent} from './invoiceContent.js';
+import {describeInvoice} from './invoiceWording.js';
+import {priceInvoice} from './priceInvoice.js';
+
+const {jobId, createdAt, revisionOf, dueOn, materialsCost, ...choices} =
+  invoice.fields;
+
+const sum = withDefault(numberField(-LARGEST_NUMBER, LARGEST_NUMBER), 0);
+const amounts = {subtotal: sum, vat: sum, materials: sum};
 
 export const invoiceDocument = {
-  schema: z.object({
-    ...documentFields,
-    kind: invoice.fields.kind,
-    dueAt: dayField,
-  }),
-  series: () => 'INV',
-  content: ({business, draft, today}) => ({
-    ...draft,
-    dueAt: addDays(today, business.paymentTermsDays),
-  }),
-  price: document => ({...document, ...priceLines(document)}),
-  problem: () => null,
-  describe: ({document}) => ({
-    title: 'Invoice',
-    totalRows: plainTotalRows(document),
-    facts: [
-      {label: 'Date', value: formatLongDay(document.issuedAt)},
-      {label: 'Due', value: formatLongDay(document.dueAt)},
-    ],
-    statements: [],
-  }),
+  schema: z
+    .object({
+      ...choices,
+      ...documentFields,
+      dueAt: dayField,
+      materials: sum,
+      changes: changesSchema,
+      // What the job's other invoices had billed, as this one's phone knew it.
+      billedBefore: z
+        .array(z.object({id: idField, familyId: idField, ...amounts}))
+        .max(MAX_LINES)
+        .default([]),
+      // What there was left to bill or to credit.
+      left: optional(z.object({...amounts, withheld: sum})),
+    })
+    .transform(content => ({
+      ...content,
+      suppliedOn: content.suppliedOn ?? content.issuedAt,
+    })),
+  series: ({kind}) => (kind === 'credit' ? 'CN' : 'INV'),
+  content: invoiceContent,
+  price: priceInvoice,
+  problem: invoiceProblem,
+  describe: describeInvoice,
 };

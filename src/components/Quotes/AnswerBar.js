@@ -1,12 +1,11 @@
 // A sent quote's footer: record the answer, or else the step that follows it.
-import {useNavigation} from '@react-navigation/native';
 import {ActionButton, Row} from '~components/Common';
+import {BillingBar} from '~components/Invoices/BillingBar';
 import {successorOf} from '~core';
 import {useQuoteActions} from '~hooks/useQuoteActions';
 
 /** `onAsk(outcome)` opens the sheet that takes extras, a name or a reason. */
 export const AnswerBar = ({file, quote, status, onAsk}) => {
-  const navigation = useNavigation();
   const {decide, openQuote, reviseQuote} = useQuoteActions();
 
   if (status === 'replaced') {
@@ -16,12 +15,7 @@ export const AnswerBar = ({file, quote, status, onAsk}) => {
     );
   }
   if (status === 'accepted') {
-    return (
-      <ActionButton
-        label="Go to the job"
-        onPress={() => navigation.popTo('JobDetail', {jobId: quote.jobId})}
-      />
-    );
+    return <BillingBar file={file} />;
   }
   if (status === 'declined' || status === 'withdrawn') {
     return <ActionButton label="Revise" onPress={() => reviseQuote(quote)} />;

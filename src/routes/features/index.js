@@ -3,6 +3,7 @@ import {accessScreens} from './access';
 import {areaScreens} from './areas';
 import {customerScreens} from './customers';
 import {documentScreens} from './documents';
+import {invoiceScreens} from './invoices';
 import {jobScreens} from './jobs';
 import {pricingScreens} from './pricing';
 import {quoteScreens} from './quotes';
@@ -13,6 +14,7 @@ export const featureScreens = {
   ...areaScreens,
   ...customerScreens,
   ...documentScreens,
+  ...invoiceScreens,
   ...jobScreens,
   ...pricingScreens,
   ...quoteScreens,

@@ -20,6 +20,7 @@ import {
   Words,
 } from '~components/Common';
 import {CustomerRow} from '~components/customers/CustomerRow';
+import {InvoicesSection} from '~components/Invoices';
 import {JobMenu} from '~components/jobs/JobMenu';
 import {JobNotes} from '~components/jobs/JobNotes';
 import {QuotesSection} from '~components/Quotes';
@@ -102,6 +103,7 @@ const OpenJob = ({file, navigation}) => {
       )}
       <AreasSection jobId={jobId} />
       <QuotesSection jobId={jobId} />
+      <InvoicesSection jobId={jobId} />
       {file.quotes.length > 0 && (
         <Card rows>
           <ListRow

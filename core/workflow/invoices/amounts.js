@@ -1,0 +1,28 @@
+// The figures of an invoice that are added up across a job. Here `vat` is all the
+// VAT that arises, whether it is charged or left to the customer to account for.
+import Big from 'big.js';
+
+import {less, sumOf, toPenny} from '../../money/pennies.js';
+
+const FIGURES = ['subtotal', 'vat', 'materials', 'withheld', 'toPay'];
+
+const eachFigure = valueOf =>
+  Object.fromEntries(FIGURES.map(name => [name, valueOf(name)]));
+
+export const amountsOf = ({frozen}) => ({
+  ...eachFigure(name => frozen[name]),
+  vat: frozen.reverseVat === 0 ? frozen.vat : frozen.reverseVat,
+});
+
+export const addAmounts = all =>
+  eachFigure(name => sumOf(all.map(amounts => amounts[name] ?? 0)));
+
+export const lessAmounts = (from, taken) =>
+  eachFigure(name => less(from[name] ?? 0, taken[name]));
+
+/** `amount` × `part` ÷ `whole`, to the penny. */
+export const shareOf = (amount, part, whole) =>
+  whole > 0 ? toPenny(Big(amount).times(part).div(whole)) : 0;
+
+export const netOfGross = (gross, vatRate) =>
+  shareOf(gross, 100, sumOf([100, vatRate]));

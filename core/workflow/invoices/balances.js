@@ -1,0 +1,58 @@
+// What is owed on each of a job's bills. Money paid over on one, such as a
+// deposit, is credit, and goes towards the job's others, oldest first.
+import {less, sumOf} from '../../money/pennies.js';
+import {perFile} from '../../records/books.js';
+import {standingFacts} from '../facts.js';
+import {familyIdOf} from '../revisions.js';
+import {billsIn} from './bills.js';
+
+export const signedAmountOf = ({amount, isRefund}) =>
+  isRefund ? -amount : amount;
+
+const openBalance = (bill, payments) => {
+  const due = bill.doubleOf ? 0 : bill.left.toPay;
+  const paid = sumOf(payments.map(signedAmountOf));
+  const balance = less(due, paid);
+  return {
+    ...bill,
+    payments,
+    paid,
+    carriedIn: 0,
+    carriedOut: 0,
+    outstanding: Math.max(balance, 0),
+    credit: balance < 0 ? -balance : 0,
+  };
+};
+
+const carry = (from, to) => {
+  const amount = Math.min(from.credit, to.outstanding);
+  from.credit = less(from.credit, amount);
+  from.paid = less(from.paid, amount);
+  from.carriedOut = sumOf([from.carriedOut, amount]);
+  to.outstanding = less(to.outstanding, amount);
+  to.paid = sumOf([to.paid, amount]);
+  to.carriedIn = sumOf([to.carriedIn, amount]);
+};
+
+/** Each bill with its `payments`, `paid`, `outstanding`, `credit`, `carriedIn` and `carriedOut`. */
+export const balancesOf = perFile(file => {
+  const {bills, billOf} = billsIn(file.invoices);
+  const payments = standingFacts(file, 'payments');
+  const balances = bills.map(bill =>
+    openBalance(
+      bill,
+      payments.filter(({invoiceId}) => billOf(invoiceId) === bill),
+    ),
+  );
+  for (const from of balances.filter(({credit}) => credit > 0)) {
+    balances
+      .filter(to => to.currency === from.currency)
+      .forEach(to => carry(from, to));
+  }
+  return balances;
+});
+
+/** The balance of an invoice's family. Null for a credit note, or before any send. */
+export const balanceOn = (file, invoice) =>
+  balancesOf(file).find(({familyId}) => familyId === familyIdOf(invoice)) ??
+  null;

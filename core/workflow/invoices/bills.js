@@ -1,0 +1,115 @@
+// Which of a job's sent invoices count, and for how much. A bill is an invoice's
+// latest revision together with its credit notes.
+import {perFile} from '../../records/books.js';
+import {isSent} from '../../records/draftType.js';
+import {familyIdOf} from '../revisions.js';
+import {amountsOf, lessAmounts} from './amounts.js';
+
+export const isCreditNote = ({kind}) => kind === 'credit';
+
+/** Each family's latest version, in the order that the families were first sent. */
+const latestVersions = invoices => {
+  const sent = invoices
+    .filter(isSent)
+    .sort((a, b) => a.sentOrder - b.sentOrder);
+  return [...new Map(sent.map(each => [familyIdOf(each), each])).values()];
+};
+
+const blankBill = invoice => {
+  const amounts = amountsOf(invoice);
+  return {
+    invoice,
+    familyId: familyIdOf(invoice),
+    currency: invoice.frozen.currency,
+    credits: [],
+    left: amounts,
+    billed: amounts,
+    isCancelled: false,
+    doubleOf: null,
+  };
+};
+
+const takeCredit = (bill, note) => {
+  const amounts = amountsOf(note);
+  bill.credits.push(note);
+  bill.left = lessAmounts(bill.left, amounts);
+  if (!note.lowersPrice && note.subtotal > 0) {
+    bill.billed = lessAmounts(bill.billed, amounts);
+    bill.isCancelled = bill.billed.subtotal <= 0;
+  }
+};
+
+export const takesOff = ({invoice}, familyId) =>
+  invoice.frozen.billedBefore.some(earlier => earlier.familyId === familyId);
+
+const areStrangers = (one, other) =>
+  !takesOff(one, other.familyId) && !takesOff(other, one.familyId);
+
+const areAlike = ({invoice: one}, {invoice: other}) =>
+  one.kind === other.kind &&
+  (one.kind !== 'stage' || one.subtotal === other.subtotal);
+
+// A final invoice bills the whole job, less what it lists. So whatever it does not
+// list would be billed twice.
+const rivalOf = (bill, standing) => {
+  const finals = standing.filter(({invoice}) => invoice.kind === 'final');
+  if (bill.invoice.kind !== 'final' && finals.length > 0) {
+    return finals.some(final => takesOff(final, bill.familyId))
+      ? null
+      : finals[0];
+  }
+  return standing.find(
+    other => areAlike(bill, other) && areStrangers(bill, other),
+  );
+};
+
+const flagDoubles = bills => {
+  const live = bills.filter(({isCancelled}) => !isCancelled);
+  const standing = [];
+  for (const bill of [
+    ...live.filter(({invoice}) => invoice.kind === 'final'),
+    ...live.filter(({invoice}) => invoice.kind !== 'final'),
+  ]) {
+    const sameMoney = standing.filter(each => each.currency === bill.currency);
+    bill.doubleOf = rivalOf(bill, sameMoney)?.invoice ?? null;
+    if (!bill.doubleOf) {
+      standing.push(bill);
+    }
+  }
+};
+
+/**
+ * `{bills, standing, surplusCredits, billOf(invoiceId)}` for a job's invoices.
+ *
+ * bill.left        its amounts after every credit note
+ * bill.billed      how much of the job it covers: only cancelled billing comes off
+ * bill.doubleOf    the invoice that already bills this, from another phone
+ * standing         the bills that are neither cancelled nor doubles
+ * surplusCredits   credit notes for more than was left, which do not count
+ */
+export const billsIn = perFile(invoices => {
+  const latest = latestVersions(invoices);
+  const bills = latest.filter(each => !isCreditNote(each)).map(blankBill);
+  const billOf = id => {
+    const record = invoices.find(each => each.id === id);
+    return record && bills.find(bill => bill.familyId === familyIdOf(record));
+  };
+  const surplusCredits = [];
+  for (const note of latest.filter(isCreditNote)) {
+    const bill = billOf(note.invoiceId);
+    if (bill && note.subtotal <= bill.left.subtotal) {
+      takeCredit(bill, note);
+    } else {
+      surplusCredits.push(note);
+    }
+  }
+  flagDoubles(bills);
+  const standing = bills.filter(bill => !bill.isCancelled && !bill.doubleOf);
+  return {bills, standing, surplusCredits, billOf};
+});
+
+/** The same, as if `record` and its revisions had never been sent. */
+export const billsBeside = (file, record) =>
+  billsIn(
+    file.invoices.filter(each => familyIdOf(each) !== familyIdOf(record)),
+  );

@@ -1,0 +1,47 @@
+// Extras and omissions agreed after the quote, as an invoice holds and prints them.
+import * as z from 'zod';
+
+import {formatDay} from '../../calendar/index.js';
+import {idField, signedField} from '../../records/fields.js';
+import {lineSchema, MAX_LINES} from '../../records/line.js';
+import {variation} from '../../records/types/variation.js';
+import {standingFacts} from '../facts.js';
+
+const {description, agreedOn, agreedBy} = variation.fields;
+
+export const changesSchema = z
+  .array(
+    z.object({
+      id: idField,
+      description,
+      agreedOn,
+      agreedBy,
+      amount: signedField,
+    }),
+  )
+  .max(MAX_LINES)
+  .default([]);
+
+export const changeOf = ({price, isOmission, materialsCost, ...agreed}) => {
+  const sign = isOmission ? -1 : 1;
+  return {
+    ...agreed,
+    amount: sign * price,
+    materials: sign * (materialsCost ?? 0),
+  };
+};
+
+export const changesOn = file =>
+  standingFacts(file, 'variations').map(changeOf);
+
+export const agreementInWords = change =>
+  `Agreed by ${change.agreedBy} on ${formatDay(change.agreedOn)}`;
+
+export const lineOfChange = change =>
+  lineSchema.parse({
+    id: change.id,
+    description: `${change.amount < 0 ? 'Omitted: ' : ''}${change.description}\n${agreementInWords(change)}`,
+    unit: 'each',
+    unitPrice: change.amount,
+    room: 'Agreed changes',
+  });

@@ -1,0 +1,151 @@
+// How each kind of invoice starts, with nothing retyped.
+import {isSent} from '../../records/draftType.js';
+import {acceptanceOf} from '../quotes/acceptance.js';
+import {revisionEdit, sentFamilyOf} from '../revisions.js';
+import {billsIn} from './bills.js';
+import {agreedWorkOf, jobAccountOf, standingFinalOf} from './jobAccount.js';
+import {INVOICE_TITLES} from './invoiceWording.js';
+
+// The agreed quantities stand, whatever is measured afterwards.
+const billedLinesOf = lines =>
+  lines.map(({lineTotal, ...line}, at) => ({
+    ...line,
+    position: at + 1,
+    source: null,
+  }));
+
+// What the tiler chose on the last invoice holds until a later quote is accepted.
+const carriedOver = file => {
+  const last = billsIn(file.invoices).standing.at(-1)?.invoice;
+  const accepted = acceptanceOf(file);
+  const isLater = last && !(accepted?.decision.order > last.sentOrder);
+  return {
+    jobId: file.job.id,
+    quoteId: accepted?.quote.id ?? null,
+    vatRate: isLater ? last.vatRate : null,
+    customerReference: last?.customerReference ?? '',
+  };
+};
+
+export const finalInvoiceFields = file => {
+  const agreed = agreedWorkOf(file);
+  return {
+    ...carriedOver(file),
+    kind: 'final',
+    followsFinal: Boolean(standingFinalOf(file)),
+    lines: billedLinesOf(agreed?.lines ?? []),
+    discount: agreed?.discount ?? null,
+  };
+};
+
+/** The deposit that the accepted quote asks for, until one is drafted or anything is billed. */
+export const depositToBill = file => {
+  const accepted = acceptanceOf(file);
+  const isStarted =
+    billsIn(file.invoices).standing.length > 0 ||
+    file.invoices.some(each => each.kind === 'deposit' && !isSent(each));
+  return accepted?.deposit.total > 0 && !isStarted ? accepted.deposit : null;
+};
+
+/** A deposit, or a stage once anything has been billed. */
+export const earlyInvoiceFields = file => {
+  const isFirst = billsIn(file.invoices).standing.length === 0;
+  const accepted = acceptanceOf(file);
+  return {
+    ...carriedOver(file),
+    kind: isFirst ? 'deposit' : 'stage',
+    portion: {
+      basis: accepted ? 'percent' : 'gross',
+      value: (isFirst && accepted?.depositPercent) || 0,
+    },
+  };
+};
+
+export const creditNoteFields = (invoice, choices) => ({
+  jobId: invoice.jobId,
+  kind: 'credit',
+  invoiceId: invoice.id,
+  lowersPrice: true,
+  portion: {basis: 'gross', value: 0},
+  customerReference: invoice.customerReference,
+  ...choices,
+});
+
+/** A credit note for all that is left of `invoice`, which leaves the job's price alone. */
+export const cancellationFields = (invoice, description = '') =>
+  creditNoteFields(invoice, {
+    lowersPrice: false,
+    portion: {basis: 'percent', value: 100},
+    description,
+  });
+
+/** A revision is issued afresh, so a due date that has passed is counted again. */
+export const invoiceRevisionEdit = (file, invoice, recordId, today) => {
+  const last = sentFamilyOf(file.invoices, invoice).at(-1);
+  const edit = revisionEdit('invoice', last, recordId);
+  const dueOn = last.dueOn >= today ? last.dueOn : null;
+  return {...edit, fields: {...edit.fields, dueOn}};
+};
+
+export const draftFinalOf = file =>
+  file.invoices.findLast(each => each.kind === 'final' && !isSent(each)) ??
+  null;
+
+/** Until a final invoice stands, and again when it no longer covers the job. */
+export const hasMoreToBill = file =>
+  !standingFinalOf(file) || jobAccountOf(file).unbilled.subtotal > 0;
+
+/** The quote accepted since a draft took its lines, with the fields that catch it up; or null. */
+export const laterQuoteFor = (file, draft) => {
+  const accepted = acceptanceOf(file);
+  if (
+    draft.kind !== 'final' ||
+    !accepted ||
+    accepted.quote.id === draft.quoteId
+  ) {
+    return null;
+  }
+  const {quote, lines, discount} = accepted;
+  const dropped = draft.lines.map(({id}) => ({id, remove: true}));
+  return {
+    quote,
+    fields: {
+      quoteId: quote.id,
+      lines: [...dropped, ...billedLinesOf(lines)],
+      discount,
+      vatRate: null,
+    },
+  };
+};
+
+/** Its number, or what a draft is called until it has one. */
+export const invoiceNameOf = (file, invoice) => {
+  const revised = sentFamilyOf(file.invoices, invoice).at(-1);
+  return (
+    invoice.number ??
+    (revised
+      ? `Revision of ${revised.number}`
+      : `Draft ${INVOICE_TITLES[invoice.kind].toLowerCase()}`)
+  );
+};
+
+/** A cancellation of `invoice` that was started and not sent, or null. */
+export const draftCreditOf = (file, invoice) =>
+  file.invoices.findLast(
+    each => each.invoiceId === invoice.id && !each.lowersPrice && !isSent(each),
+  ) ?? null;
+
+/** A credit note for what a job has been billed over its price, as far as one invoice allows. */
+export const excessCreditFields = file => {
+  const {currency, unbilled} = jobAccountOf(file);
+  const bills = billsIn(file.invoices).standing.filter(
+    bill => bill.currency === currency,
+  );
+  const {invoice, left} =
+    bills.findLast(bill => bill.left.subtotal > 0) ?? bills.at(-1);
+  return creditNoteFields(invoice, {
+    lowersPrice: false,
+    portion: {basis: 'net', value: Math.min(-unbilled.subtotal, left.subtotal)},
+    description: 'Billed over the agreed price',
+  });
+};

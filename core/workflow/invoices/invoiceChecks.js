@@ -1,0 +1,152 @@
+// What stops an invoice being sent, and what is only worth a second thought.
+import {formatDay} from '../../calendar/index.js';
+import {formatMoney} from '../../money/format.js';
+import {sumOf} from '../../money/pennies.js';
+import {familyIdOf} from '../revisions.js';
+import {showsVat} from '../totalRows.js';
+import {addAmounts} from './amounts.js';
+import {billsIn, takesOff} from './bills.js';
+import {otherBillsOf} from './invoiceContent.js';
+import {agreedWorkOf, jobAccountOf} from './jobAccount.js';
+
+const netInWords = (amount, document) =>
+  `${formatMoney(amount, document.currency)}${showsVat(document) ? ' before VAT' : ''}`;
+
+/** Why a deposit, stage or credit cannot be for this amount, or null. */
+export const portionProblem = (document, draft) => {
+  const {kind, subtotal, left} = document;
+  const isCredit = kind === 'credit';
+  if (isCredit && !left) {
+    return 'A credit note must name a sent invoice.';
+  }
+  // A credit note is withdrawn by revising it to nothing.
+  if (subtotal < 0 || (subtotal === 0 && !(isCredit && draft.revisionOf))) {
+    return 'Enter an amount above zero.';
+  }
+  return left && subtotal > left.subtotal
+    ? `That is more than there is to ${isCredit ? 'credit' : 'bill'}: ${netInWords(Math.max(left.subtotal, 0), document)} is left.`
+    : null;
+};
+
+const finalProblem = ({subtotal, total, billedBefore, ...document}) => {
+  if (subtotal >= 0 && total >= 0) {
+    return null;
+  }
+  return billedBefore.length > 0
+    ? `${netInWords(addAmounts(billedBefore).subtotal, document)} has been billed already, which is more than this comes to. Check its lines, or credit an earlier invoice.`
+    : 'This invoice comes to less than nothing. Check its prices.';
+};
+
+export const dueDateProblem = ({dueAt, issuedAt}) =>
+  dueAt < issuedAt
+    ? `The due date cannot be before the invoice date, ${formatDay(issuedAt)}.`
+    : null;
+
+// Other documents were worked out from this one's amount, and are locked.
+const dependantProblem = (document, file, draft) => {
+  const {billOf, standing} = billsIn(file.invoices);
+  const own = billOf(draft.id);
+  const final = standing.find(({invoice}) => invoice.kind === 'final');
+  if (!own) {
+    return final && document.kind !== 'final'
+      ? `${final.invoice.number} is this job’s final invoice, so nothing more can be billed early.`
+      : null;
+  }
+  const {subtotal, frozen, number} = own.invoice;
+  const later = standing.find(
+    bill => bill.invoice.kind === 'final' && takesOff(bill, own.familyId),
+  );
+  const keepsTax = ['vatRate', 'cisRate', 'reverseCharge'].every(
+    name => (document[name] || 0) === (frozen[name] || 0),
+  );
+  if (later && !(keepsTax && document.subtotal === subtotal)) {
+    return `${later.invoice.number} already takes ${number} off the job, so its amount cannot change. Use a credit note.`;
+  }
+  const credited = sumOf(own.credits.map(note => note.subtotal));
+  if (credited > 0 && !keepsTax) {
+    return `${number} has a credit note, so its VAT and CIS cannot change. Credit the rest, then bill it again.`;
+  }
+  return credited > 0 && credited > document.subtotal
+    ? `${netInWords(credited, document)} has been credited on ${number}, which is more than this comes to.`
+    : null;
+};
+
+export const invoiceProblem = ({document, file, draft}) => {
+  if (document.kind === 'credit') {
+    return portionProblem(document, draft);
+  }
+  return (
+    dependantProblem(document, file, draft) ??
+    (document.kind === 'final'
+      ? finalProblem(document)
+      : portionProblem(document, draft)) ??
+    dueDateProblem(document)
+  );
+};
+
+/** A final invoice that has gone out, which this draft would bill all over again. */
+export const rivalFinalOf = (file, draft, {currency}) =>
+  (draft.kind === 'final' &&
+    !draft.followsFinal &&
+    otherBillsOf(file, draft, currency).find(
+      bill =>
+        bill.invoice.kind === 'final' && !takesOff(bill, familyIdOf(draft)),
+    )?.invoice) ||
+  null;
+
+/** `{title, message}` to confirm before a final invoice goes, or null. */
+export const invoiceQuery = ({document, file, draft}) => {
+  const {kind, baseNet, total, billedBefore} = document;
+  if (kind !== 'final') {
+    return null;
+  }
+  const rival = rivalFinalOf(file, draft, document);
+  if (rival) {
+    return {
+      title: 'Send a second final invoice?',
+      message: `${rival.number} already bills this job. Only one of the two will count.`,
+    };
+  }
+  const agreed = draft.quoteId && agreedWorkOf(file);
+  if (agreed && baseNet > agreed.baseNet) {
+    return {
+      title: 'Bill more than was agreed?',
+      message: `These lines come to ${netInWords(baseNet, document)}, where ${netInWords(agreed.baseNet, document)} was agreed.`,
+    };
+  }
+  return total === 0 && billedBefore.length === 0
+    ? {
+        title: 'Send an invoice for nothing?',
+        message: 'Its lines come to zero, so it will count as paid.',
+      }
+    : null;
+};
+
+/** What an invoice must or should show and this one lacks: `[{name, of}]`. */
+export const missingDetailsOf = ({kind, business, customer, vatRate}) =>
+  [
+    !business.address && {name: 'your address', of: 'business'},
+    business.contactLines.length === 0 && {
+      name: 'your phone or email',
+      of: 'business',
+    },
+    vatRate > 0 &&
+      !business.vatNumber && {name: 'your VAT number', of: 'business'},
+    kind !== 'credit' &&
+      !business.bankDetails && {name: 'your bank details', of: 'business'},
+    !customer.address && {name: 'the customer’s address', of: 'customer'},
+  ].filter(Boolean);
+
+/** `{name: message}` for an extra or omission that cannot be recorded. */
+export const changeProblems = (file, {isOmission, price, agreedOn}, today) => {
+  const account = jobAccountOf(file);
+  const worth = account?.price.subtotal ?? 0;
+  return {
+    agreedOn: agreedOn > today && 'That day has not come yet.',
+    price:
+      isOmission &&
+      account &&
+      price > worth &&
+      `That is more than the whole job, which is ${formatMoney(worth, account.currency)}.`,
+  };
+};

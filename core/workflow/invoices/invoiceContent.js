@@ -1,0 +1,165 @@
+// What a draft invoice or credit note would say if it were sent today.
+import {addDays, dayAt} from '../../calendar/index.js';
+import {less, percentOf, toPenny} from '../../money/pennies.js';
+import {priceLines} from '../../money/priceLines.js';
+import {lineSchema} from '../../records/line.js';
+import {standingFacts} from '../facts.js';
+import {acceptanceOf} from '../quotes/acceptance.js';
+import {familyIdOf, sentFamilyOf} from '../revisions.js';
+import {addAmounts, lessAmounts, netOfGross, shareOf} from './amounts.js';
+import {billsBeside, takesOff} from './bills.js';
+import {changesOn} from './changes.js';
+import {agreedWorkOf, materialsCostOf} from './jobAccount.js';
+import {priceWork} from './priceInvoice.js';
+
+const termsOf = ({business, customer, file, draft}) => {
+  const accepted = acceptanceOf(file);
+  const earlier =
+    sentFamilyOf(file.invoices, draft).at(-1)?.frozen ??
+    accepted ??
+    billsBeside(file, draft).standing.findLast(
+      ({invoice}) => draft.followsFinal || invoice.kind !== 'final',
+    );
+  const vatRate =
+    draft.vatRate ?? accepted?.vatRate ?? file.job.vatRate ?? business.vatRate;
+  const {isContractor} = customer;
+  const mayReverse = isContractor && Boolean(business.vatNumber) && vatRate > 0;
+  return {
+    vatRate,
+    currency: earlier?.currency ?? business.currency,
+    cisRate: isContractor ? (draft.cisRate ?? customer.cisRate) : null,
+    reverseCharge: mayReverse
+      ? (draft.reverseCharge ?? customer.reverseCharge)
+      : null,
+  };
+};
+
+const entryOf = ({invoice, familyId, billed}) => ({
+  id: invoice.id,
+  familyId,
+  subtotal: billed.subtotal,
+  vat: billed.vat,
+  materials: billed.materials,
+});
+
+/** The bills that stand beside a draft, in its currency. */
+export const otherBillsOf = (file, draft, currency) =>
+  billsBeside(file, draft).standing.filter(bill => bill.currency === currency);
+
+const completedOn = ({file, business}) => {
+  const move = standingFacts(file, 'moves').find(({to}) => to === 'complete');
+  return move && dayAt(move.createdAt, business.timeZone);
+};
+
+const finalContent = (given, terms) => {
+  const {file, draft} = given;
+  const billedBefore = otherBillsOf(file, draft, terms.currency)
+    .filter(
+      bill =>
+        bill.invoice.kind !== 'final' ||
+        (draft.followsFinal && !takesOff(bill, familyIdOf(draft))),
+    )
+    .map(entryOf);
+  const changes = changesOn(file);
+  return {
+    billedBefore,
+    changes,
+    suppliedOn: draft.suppliedOn ?? completedOn(given) ?? given.today,
+    materials: less(
+      materialsCostOf(draft.lines, changes),
+      addAmounts(billedBefore).materials,
+    ),
+  };
+};
+
+const netOf = ({basis, value}, whole, {vatRate, reverseCharge}) => {
+  if (basis === 'percent') {
+    return percentOf(whole, value);
+  }
+  return basis === 'gross' && !reverseCharge
+    ? netOfGross(value, vatRate)
+    : toPenny(value);
+};
+
+/** The one line of a document that bills or credits a portion of `whole`. */
+const portionContent = (draft, {whole, left, terms, usualWords}) => {
+  const {portion, description} = draft;
+  const lines = portion
+    ? [
+        {
+          ...lineSchema.parse({id: 'portion', unit: 'each'}),
+          description: description || usualWords,
+          unitPrice: netOf(portion, whole, terms),
+        },
+      ]
+    : draft.lines;
+  const {subtotal} = priceLines({lines});
+  const materials = left ? shareOf(left.materials, subtotal, left.subtotal) : 0;
+  return {lines, discount: null, left, materials};
+};
+
+const earlyContent = ({file, draft}, terms) => {
+  const bills = otherBillsOf(file, draft, terms.currency);
+  const agreed = agreedWorkOf(file);
+  const changes = changesOn(file);
+  const work = agreed && {
+    ...priceWork({...agreed, changes, vatRate: terms.vatRate}),
+    materials: materialsCostOf(agreed.lines, changes),
+  };
+  // A deposit is the share that the quote asked for, whatever has been added since.
+  const isDeposit = draft.kind === 'deposit';
+  const share =
+    draft.portion?.basis === 'percent'
+      ? `, ${draft.portion.value} % of the agreed price`
+      : '';
+  return {
+    billedBefore: bills.map(entryOf),
+    ...portionContent(draft, {
+      terms,
+      whole: (isDeposit ? agreed?.baseNet : work?.subtotal) ?? 0,
+      left: work && lessAmounts(work, addAmounts(bills.map(b => b.billed))),
+      usualWords: `${isDeposit ? 'Deposit' : 'Stage payment'}${share}`,
+    }),
+  };
+};
+
+// A credit note takes its invoice's terms, whatever the customer's are today.
+const creditContent = ({file, draft}, usualTerms) => {
+  const bill = billsBeside(file, draft).billOf(draft.invoiceId);
+  const {vatRate, currency, cisRate, reverseCharge} =
+    bill?.invoice.frozen ?? usualTerms;
+  const terms = {vatRate, currency, cisRate, reverseCharge};
+  const content = portionContent(draft, {
+    terms,
+    whole: bill?.left.subtotal ?? 0,
+    left: bill?.left ?? null,
+    usualWords: draft.lowersPrice ? 'Agreed reduction' : 'Billing cancelled',
+  });
+  // A lower price does not change what the materials cost.
+  return {...terms, ...content, ...(draft.lowersPrice && {materials: 0})};
+};
+
+const BY_KIND = {
+  deposit: earlyContent,
+  stage: earlyContent,
+  final: finalContent,
+  credit: creditContent,
+};
+
+export const invoiceContent = given => {
+  const {business, draft, today} = given;
+  const terms = termsOf(given);
+  const content = {
+    ...draft,
+    ...terms,
+    dueAt: draft.dueOn ?? addDays(today, business.paymentTermsDays),
+    suppliedOn: draft.suppliedOn ?? today,
+    changes: [],
+    billedBefore: [],
+    left: null,
+    ...BY_KIND[draft.kind](given, terms),
+  };
+  const materials = draft.materialsCost ?? Math.max(content.materials, 0);
+  // What materials cost is private, unless CIS needs it stated.
+  return {...content, materials: content.cisRate === null ? 0 : materials};
+};

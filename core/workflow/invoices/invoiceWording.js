@@ -1,0 +1,165 @@
+// What an invoice or a credit note prints around its lines.
+import {formatLongDay} from '../../calendar/index.js';
+import {formatMoney} from '../../money/format.js';
+import {less, sumOf} from '../../money/pennies.js';
+import {sentFamilyOf} from '../revisions.js';
+import {plainTotalRows, showsVat} from '../totalRows.js';
+import {addAmounts} from './amounts.js';
+import {lineOfChange} from './changes.js';
+
+export const INVOICE_TITLES = {
+  deposit: 'Deposit invoice',
+  stage: 'Stage invoice',
+  final: 'Invoice',
+  credit: 'Credit note',
+};
+
+export const invoiceTitleOf = ({kind, billedBefore}) =>
+  kind === 'final' && billedBefore.length > 0
+    ? 'Final invoice'
+    : INVOICE_TITLES[kind];
+
+// Numbers are looked up, never frozen: an offline one can still change.
+const withId = (records, id) => records.find(record => record.id === id);
+
+const deductionsOf = ({kind, billedBefore}) =>
+  kind === 'final' ? billedBefore : [];
+
+const deductionRow = (file, {id, subtotal}) => {
+  const earlier = withId(file.invoices, id);
+  const name = earlier?.number ?? 'an earlier invoice';
+  const isPart = subtotal < earlier?.subtotal;
+  return {
+    label: `Less ${name}${isPart ? ', after credit' : ''}`,
+    amount: -subtotal,
+  };
+};
+
+/** The rows under the lines, for the screen and for print. The last is what changes hands. */
+export const invoiceTotalRows = (document, file) => {
+  const {kind, changes, discountAmount, work, reverseCharge, cisRate} =
+    document;
+  const rows = plainTotalRows({
+    ...document,
+    linesTotal: sumOf([work.subtotal, discountAmount]),
+    // A percentage would look wrong beside changes that it does not apply to.
+    discount: changes.length > 0 ? null : document.discount,
+  });
+  const total = rows.pop();
+  if (reverseCharge) {
+    rows.at(-1).label += ', reverse charge';
+  }
+  const deductions = deductionsOf(document).map(each =>
+    deductionRow(file, each),
+  );
+  if (deductions.length > 0) {
+    const whole = {label: 'Job price', amount: work.subtotal};
+    rows.splice(discountAmount > 0 ? 2 : 0, 0, whole, ...deductions);
+  }
+  const isCredit = kind === 'credit';
+  if (cisRate === null) {
+    return [...rows, {...total, ...(isCredit && {label: 'Total credit'})}];
+  }
+  return [
+    ...rows,
+    {...total, strong: false},
+    {label: `CIS withheld ${cisRate} %`, amount: 0 - document.withheld},
+    {
+      label: isCredit ? 'Total credit' : 'To pay',
+      amount: document.toPay,
+      strong: true,
+    },
+  ];
+};
+
+const billedBeforeNote = ({work, billedBefore, reverseCharge}, money) => {
+  const {subtotal, vat} = addAmounts(billedBefore);
+  return reverseCharge
+    ? `VAT on the whole job is ${money(work.vat)}, of which ${money(vat)} was on earlier invoices.`
+    : `The whole job is ${money(work.total)}, including ${money(work.vat)} VAT. Billed before: ${money(sumOf([subtotal, vat]))}, including ${money(vat)} VAT.`;
+};
+
+/** What the totals need said beside them: the job's VAT, the reverse charge and CIS. */
+export const invoiceNotesOf = document => {
+  const {subtotal, materials, reverseVat, vatRate} = document;
+  const money = amount => formatMoney(amount, document.currency);
+  const deductions = deductionsOf(document);
+  const labour = Math.max(less(subtotal, materials), 0);
+  return [
+    deductions.length > 0 &&
+      showsVat(document) &&
+      billedBeforeNote(document, money),
+    document.reverseCharge &&
+      (document.kind === 'credit'
+        ? `Reverse charge: Customer to account to HMRC for the VAT adjustment of ${money(-reverseVat)}.`
+        : `Reverse charge: Customer to pay the VAT to HMRC. VAT at ${vatRate} % is ${money(reverseVat)}, and is not in the total.`),
+    document.cisRate > 0 &&
+      (document.kind === 'credit'
+        ? `The CIS withheld falls by ${money(document.withheld)}.`
+        : `CIS is withheld on ${money(labour)}, after materials costing ${money(materials)}.`),
+  ].filter(Boolean);
+};
+
+const fact = (label, value) => value && {label, value};
+
+const replacementNote = (file, record, {kind, total}) => {
+  const previous = sentFamilyOf(file.invoices, record)
+    .filter(({sentOrder}) => !record.number || sentOrder < record.sentOrder)
+    .at(-1);
+  const verb = kind === 'credit' && total === 0 ? 'withdraws' : 'replaces';
+  return previous && `This ${verb} ${previous.number}.`;
+};
+
+const creditWording = (document, file) => {
+  const credited = withId(file.invoices, document.invoiceId);
+  return {
+    facts: [
+      fact('Invoice', credited?.number),
+      fact(
+        'Invoice date',
+        credited?.number && formatLongDay(credited.issuedAt),
+      ),
+    ],
+    panels: [],
+  };
+};
+
+const billWording = (document, file, record) => ({
+  facts: [
+    fact('Supply date', formatLongDay(document.suppliedOn)),
+    fact('Due', formatLongDay(document.dueAt)),
+    fact('Quote', withId(file.quotes, document.quoteId)?.number),
+  ],
+  panels: [
+    {
+      title: 'How to pay',
+      text: document.business.bankDetails,
+      facts: [
+        {label: 'Payment reference', value: record.number ?? 'Given when sent'},
+      ],
+    },
+  ],
+});
+
+export const describeInvoice = ({document, file, record}) => {
+  const wordingOf = document.kind === 'credit' ? creditWording : billWording;
+  const {facts, panels} = wordingOf(document, file, record);
+  return {
+    document: {
+      ...document,
+      lines: [...document.lines, ...document.changes.map(lineOfChange)],
+    },
+    title: invoiceTitleOf(document),
+    totalRows: invoiceTotalRows(document, file),
+    facts: [
+      fact('Date', formatLongDay(document.issuedAt)),
+      ...facts,
+      fact('Your reference', document.customerReference),
+    ].filter(Boolean),
+    statements: [
+      ...invoiceNotesOf(document),
+      replacementNote(file, record, document),
+    ].filter(Boolean),
+    panels,
+  };
+};

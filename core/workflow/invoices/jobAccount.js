@@ -1,0 +1,87 @@
+// What a job comes to, and how much of that has been billed.
+import {less, lineTotalOf, sumOf} from '../../money/pennies.js';
+import {perFile} from '../../records/books.js';
+import {acceptanceOf} from '../quotes/acceptance.js';
+import {acceptedQuoteOf, decisionOn} from '../quotes/quoteStatus.js';
+import {addAmounts, lessAmounts} from './amounts.js';
+import {billsIn} from './bills.js';
+import {changesOn} from './changes.js';
+import {priceWork} from './priceInvoice.js';
+
+const lastFinalIn = bills =>
+  bills.findLast(({invoice}) => invoice.kind === 'final')?.invoice ?? null;
+
+export const standingFinalOf = file =>
+  lastFinalIn(billsIn(file.invoices).standing);
+
+/**
+ * The job's lines and terms as they were last settled, or null: the accepted
+ * quote's, until a final invoice is sent. A cancelled one still gives its lines,
+ * so that billing again needs no retyping.
+ */
+export const agreedWorkOf = perFile(file => {
+  const quote = acceptedQuoteOf(file);
+  const final =
+    standingFinalOf(file) ?? lastFinalIn(billsIn(file.invoices).bills);
+  if (final && !(quote && decisionOn(file, quote).order > final.sentOrder)) {
+    const {quoteId, lines, discount, frozen} = final;
+    const {vatRate, currency, baseNet} = frozen;
+    return {quoteId, lines, discount, vatRate, currency, baseNet};
+  }
+  if (!quote) {
+    return null;
+  }
+  const {lines, discount, vatRate, currency, subtotal} = acceptanceOf(file);
+  const quoteId = quote.id;
+  return {quoteId, lines, discount, vatRate, currency, baseNet: subtotal};
+});
+
+/** What the materials cost the tiler. One with no cost given counts at its price. */
+export const materialsCostOf = (lines, changes) =>
+  sumOf([
+    ...lines
+      .filter(({category}) => category === 'material')
+      .map(({qty, cost, unitPrice}) =>
+        lineTotalOf({qty, unitPrice: cost ?? unitPrice}),
+      ),
+    ...changes.map(({materials}) => materials),
+  ]);
+
+const withTotal = ({subtotal, vat}) => ({
+  subtotal,
+  vat,
+  total: sumOf([subtotal, vat]),
+});
+
+/**
+ * `{currency, vatRate, price, reduced, billed, unbilled}`, the last four each with
+ * its `subtotal`, `vat` and `total`; null until there is a price. `price` is
+ * after changes and reductions, and is always `billed` plus `unbilled`.
+ */
+export const jobAccountOf = perFile(file => {
+  const agreed = agreedWorkOf(file);
+  if (!agreed) {
+    return null;
+  }
+  const {currency, vatRate} = agreed;
+  const bills = billsIn(file.invoices).standing.filter(
+    bill => bill.currency === currency,
+  );
+  const work = priceWork({...agreed, changes: changesOn(file)});
+  const covered = addAmounts(bills.map(bill => bill.billed));
+  const billed = addAmounts(bills.map(bill => bill.left));
+  const reduced = lessAmounts(covered, billed);
+  const workLess = ({subtotal, vat}) =>
+    withTotal({
+      subtotal: less(work.subtotal, subtotal),
+      vat: less(work.vat, vat),
+    });
+  return {
+    currency,
+    vatRate,
+    price: workLess(reduced),
+    reduced: withTotal(reduced),
+    billed: withTotal(billed),
+    unbilled: workLess(covered),
+  };
+});

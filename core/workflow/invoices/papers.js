@@ -1,0 +1,123 @@
+// The short papers that have no number: a receipt, and a change that was agreed.
+import {formatLongDay} from '../../calendar/index.js';
+import {formatMoney} from '../../money/format.js';
+import {less} from '../../money/pennies.js';
+import {businessIn, jobFileIn, recordIn} from '../../records/books.js';
+import {PAYMENT_METHODS} from '../../records/types/payment.js';
+import {isUndone} from '../facts.js';
+import {letterheadOf} from '../letterhead.js';
+import {plainTotalRows} from '../totalRows.js';
+import {balanceOn} from './balances.js';
+import {changeOf, changesOn, lineOfChange} from './changes.js';
+import {agreedWorkOf, jobAccountOf} from './jobAccount.js';
+import {priceWork} from './priceInvoice.js';
+
+const letter = (document, body) =>
+  `Hello ${document.customer.name},\n\n${body}\n\nThanks,\n${document.business.name}`;
+
+/** A printable with its `message`. Null for a payment on no sent invoice. */
+export const receiptOf = (books, type, id, today) => {
+  const payment = recordIn(books, type, id);
+  const file = jobFileIn(books, payment.jobId);
+  const paidOff = recordIn(books, 'invoice', payment.invoiceId);
+  const balance = paidOff && balanceOn(file, paidOff);
+  if (!balance) {
+    return null;
+  }
+  const {invoice, outstanding, credit, currency} = balance;
+  const {business, customer, job, vatRate} = invoice.frozen;
+  const document = {
+    type: 'receipt',
+    currency,
+    vatRate,
+    business,
+    customer,
+    job,
+  };
+  const money = amount => formatMoney(amount, currency);
+  const {amount, isRefund} = payment;
+  const standing = [
+    outstanding > 0
+      ? `${money(outstanding)} is still to pay on ${invoice.number}.`
+      : `There is nothing more to pay on ${invoice.number}.`,
+    credit > 0 && `${money(credit)} is held to your credit.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+  return {
+    document,
+    title: isRefund ? 'Refund' : 'Receipt',
+    facts: [
+      {label: 'Date paid', value: formatLongDay(payment.paidOn)},
+      {label: 'Method', value: PAYMENT_METHODS[payment.method]},
+      {label: 'Invoice', value: invoice.number},
+    ],
+    totalRows: [
+      {label: isRefund ? 'Refunded' : 'Received', amount, strong: true},
+    ],
+    statements: [
+      isUndone(file, payment)
+        ? 'This entry was reversed, and no longer stands.'
+        : `As of ${formatLongDay(today)}: ${standing}`,
+    ],
+    message: letter(
+      document,
+      `${isRefund ? `${money(amount)} has been refunded` : `Thank you for your payment of ${money(amount)}`} for ${job.title}. ${standing}`,
+    ),
+  };
+};
+
+/** A printable with its `message`. Its VAT is its effect on the job's, so the figures add up. */
+export const agreedChangeOf = (books, type, id) => {
+  const variation = recordIn(books, type, id);
+  const file = jobFileIn(books, variation.jobId);
+  const {job} = file;
+  const business = businessIn(books);
+  const change = changeOf(variation);
+  const agreed = agreedWorkOf(file);
+  const terms = agreed ?? {
+    baseNet: 0,
+    currency: business.currency,
+    vatRate: job.vatRate ?? business.vatRate,
+  };
+  const earlier = changesOn(file).filter(({order}) => order < change.order);
+  const before = priceWork({...terms, changes: earlier});
+  const after = priceWork({...terms, changes: [...earlier, change]});
+  const document = {
+    type: 'change',
+    currency: terms.currency,
+    vatRate: terms.vatRate,
+    business: letterheadOf(business),
+    customer: recordIn(books, 'customer', job.customerId),
+    job,
+    lines: [lineOfChange(change)],
+    subtotal: change.amount,
+    vat: less(after.vat, before.vat),
+    total: less(after.total, before.total),
+  };
+  const money = amount => formatMoney(amount, terms.currency);
+  const jobTotal = ({total}) =>
+    money(less(total, jobAccountOf(file).reduced.total));
+  const effect = agreed
+    ? `The job goes from ${jobTotal(before)} to ${jobTotal(after)}.`
+    : `It comes to ${money(document.total)}.`;
+  const quote = recordIn(books, 'quote', agreed?.quoteId);
+  return {
+    document,
+    title: 'Agreed change',
+    facts: [
+      {label: 'Date', value: formatLongDay(change.agreedOn)},
+      ...(quote ? [{label: 'Quote', value: quote.number}] : []),
+    ],
+    totalRows: plainTotalRows(document),
+    statements: [
+      isUndone(file, variation)
+        ? 'This change was taken back, and no longer stands.'
+        : effect,
+    ],
+    message: letter(
+      document,
+      `To confirm what we agreed for ${job.title}, ${variation.isOmission ? 'leaving out' : 'adding'}: ${change.description}\n\n${effect}`,
+    ),
+  };
+};

@@ -1,0 +1,76 @@
+// An invoice's totals, from its own content alone, so that the server can work
+// them out again whatever has happened on the job since.
+import {less, percentOf, sumOf} from '../../money/pennies.js';
+import {priceLines} from '../../money/priceLines.js';
+import {addAmounts, netOfGross} from './amounts.js';
+
+/** The whole job: a discount comes off the lines, and never off a change agreed later. */
+export const priceWork = ({baseNet, changes, vatRate}) => {
+  const subtotal = sumOf([baseNet, ...changes.map(({amount}) => amount)]);
+  const vat = percentOf(subtotal, vatRate);
+  return {subtotal, vat, total: sumOf([subtotal, vat])};
+};
+
+// VAT worked out afresh on the rest could be a penny off the job's.
+const restOf = (work, billedBefore) => {
+  const billed = addAmounts(billedBefore);
+  return {
+    subtotal: less(work.subtotal, billed.subtotal),
+    vat: less(work.vat, billed.vat),
+  };
+};
+
+const portionOf = ({kind, portion, left, vatRate, reverseCharge}, work) => {
+  const {subtotal} = work;
+  if (subtotal === left?.subtotal) {
+    return left;
+  }
+  const isGross =
+    portion?.basis === 'gross' &&
+    !reverseCharge &&
+    subtotal === netOfGross(portion.value, vatRate);
+  const vat = isGross
+    ? less(percentOf(portion.value, 100), subtotal)
+    : work.vat;
+  const most = kind === 'credit' && left ? Math.max(left.vat, 0) : vat;
+  return {subtotal, vat: Math.min(vat, most)};
+};
+
+const withheldFrom = (subtotal, {kind, left, cisRate, materials}) => {
+  const labour = Math.max(less(subtotal, materials), 0);
+  const withheld = percentOf(labour, cisRate ?? 0);
+  if (kind !== 'credit' || !left) {
+    return withheld;
+  }
+  return subtotal === left.subtotal
+    ? left.withheld
+    : Math.min(withheld, left.withheld);
+};
+
+/**
+ * Adds `subtotal`, `vat` and `total` as charged; `reverseVat`, which is stated and
+ * not charged; the CIS `withheld`; and `toPay`. `work` is the job before deductions.
+ */
+export const priceInvoice = document => {
+  const {kind, discount, reverseCharge} = document;
+  const {lines, linesTotal, discountAmount, ...base} = priceLines({
+    lines: document.lines.map(line => ({...line, optional: false})),
+    discount,
+  });
+  const baseNet = base.subtotal;
+  const work = priceWork({...document, baseNet});
+  const {subtotal, vat: arising} =
+    kind === 'final'
+      ? restOf(work, document.billedBefore)
+      : portionOf(document, work);
+  const vat = reverseCharge ? 0 : arising;
+  const total = sumOf([subtotal, vat]);
+  const withheld = withheldFrom(subtotal, document);
+  return {
+    ...document,
+    ...{lines, linesTotal, discountAmount, baseNet, work},
+    ...{subtotal, vat, total, withheld},
+    reverseVat: reverseCharge ? arising : 0,
+    toPay: less(total, withheld),
+  };
+};

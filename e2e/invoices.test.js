@@ -1,0 +1,121 @@
+// From an accepted quote to money in the bank, with the figures read back from the PDFs.
+import assert from 'node:assert/strict';
+import {
+  EXAMPLE_CUSTOMER,
+  FERN_TILING,
+  JOB_A_QUOTE,
+} from '../core/documents/testing/jobA.js';
+import {
+  billDeposit,
+  createInvoice,
+  markPaid,
+  seeTotal,
+} from './steps/invoices.js';
+import {looksRight} from './steps/looks.js';
+import {quotePath, sendDraft} from './steps/quotes.js';
+import {journey} from './support/index.js';
+
+const assertSays = (text, ...phrases) => {
+  const flat = text.replace(/\s+/g, ' ');
+  phrases.forEach(phrase =>
+    assert.ok(flat.includes(phrase), `"${phrase}" is not in: ${flat}`),
+  );
+};
+
+const acceptedJob = async (account, {customer, job, quote}) => {
+  const customerId = await account.add('customer', {
+    ...EXAMPLE_CUSTOMER,
+    ...customer,
+  });
+  const jobId = await account.add('job', {
+    customerId,
+    title: 'Family bathroom',
+    ...job,
+  });
+  const quoteId = await account.add('quote', {jobId, ...quote});
+  await account.send('quote', quoteId);
+  await account.add('decision', {jobId, quoteId, outcome: 'accepted'});
+  return {customerId, jobId, quoteId};
+};
+
+journey(
+  'a bathroom goes from deposit to final payment',
+  async ({signUp, open}) => {
+    const account = await signUp(FERN_TILING);
+    const {quoteId} = await acceptedJob(account, {quote: JOB_A_QUOTE});
+    const phone = await open({account, path: quotePath(quoteId)});
+
+    await billDeposit(phone);
+    const deposit = await sendDraft(phone);
+    assertSays(
+      deposit.text,
+      'Deposit invoice',
+      'INV-0001',
+      'Subtotal £476.38',
+      'VAT 20 % £95.28',
+      'Total £571.66',
+    );
+    await markPaid(phone);
+    await phone.tap('Go to the job');
+    await phone.see('The customer has said yes.');
+
+    await phone.tap(/^Add a change/);
+    await phone.fill('Price', '12abc');
+    await phone.tap('Save change');
+    await phone.see('Say what the change is.');
+    await phone.see('Type a number');
+    await looksRight(phone);
+    await phone.fill('What has changed', 'Box in the pipes');
+    await phone.fill('Price', '£120');
+    await phone.tap('Save change');
+    const change = await phone.shared(() => phone.tap('Share'));
+    assertSays(
+      change.text,
+      'Agreed change',
+      'Box in the pipes',
+      'Agreed by Zoë Example',
+      'Total £144.00',
+    );
+    assertSays(change.message, 'The job goes from £2,286.62 to £2,430.62.');
+    await seeTotal(phone, 'Job total', '£2,430.62');
+    await looksRight(phone);
+
+    await phone.tap('Mark started');
+    await phone.tap('Mark complete');
+    await createInvoice(phone);
+    await seeTotal(phone, 'Total', '£1,858.96');
+    await looksRight(phone);
+    const final = await sendDraft(phone);
+    assertSays(
+      final.text,
+      'Final invoice',
+      'Box in the pipes',
+      '£2,025.52',
+      'Less INV-0001 -£476.38',
+      'Subtotal £1,549.14',
+      'VAT 20 % £309.82',
+      'Total £1,858.96',
+      'Sort code 00-00-00',
+      'VAT no. GB000000000',
+      '12 Sample Street',
+    );
+
+    await phone.tap('Record payment');
+    await phone.fill('Amount', 0);
+    await phone.tap('Save payment');
+    await phone.see('Enter an amount above zero.');
+    await looksRight(phone);
+    await phone.fill('Amount', '1,000.00');
+    await phone.tap('Cash');
+    await phone.tap('Save payment');
+    await phone.see('Part paid');
+    await seeTotal(phone, 'Outstanding', '£858.96');
+    await looksRight(phone);
+    await markPaid(phone);
+    const receipt = await phone.shared(() => phone.tap('Share receipt'));
+    assertSays(receipt.text, 'Receipt', 'Received £858.96', 'INV-0002');
+    assertSays(receipt.message, 'There is nothing more to pay on INV-0002.');
+    await phone.tap('Go to the job');
+    await phone.see('Paid in full.');
+  },
+);

@@ -1,0 +1,58 @@
+// Records an extra or an omission, with who agreed to it and when.
+import {
+  ActionButton,
+  Field,
+  Fields,
+  Sheet,
+  useFields,
+} from '~components/Common';
+import {variationFields} from '~config/invoiceFields';
+import {agreedWorkOf, changeProblems, currencySignOf} from '~core';
+import {useRecord} from '~hooks/useBooks';
+import {useEdits} from '~hooks/useEdits';
+import {useSharePaper} from '~hooks/useSharePaper';
+import {useToday} from '~hooks/useToday';
+import {notify} from '~utils/notify';
+
+export const ChangeSheet = ({file, currency, onClose}) => {
+  const {add} = useEdits();
+  const sharePaper = useSharePaper();
+  const today = useToday();
+  const customer = useRecord('customer', file.job.customerId);
+  const form = useFields(variationFields, {
+    values: {agreedBy: customer.name, agreedOn: today},
+    check: values => changeProblems(file, values, today),
+  });
+  const prefix = currencySignOf(currency);
+
+  const save = async values => {
+    const id = await add('variation', {...values, jobId: file.job.id});
+    if (id) {
+      onClose();
+      notify('Change saved. Share it, so they have it in writing.', {
+        tone: 'success',
+        action: {label: 'Share', onPress: () => sharePaper('variation', id)},
+      });
+    }
+  };
+
+  return (
+    <Sheet
+      title="Add a change"
+      form={form}
+      onClose={onClose}
+      footer={<ActionButton label="Save change" onPress={form.submit(save)} />}>
+      <Fields form={form} names={['isOmission', 'description']} />
+      <Field
+        {...{form, prefix}}
+        name="price"
+        hint={agreedWorkOf(file)?.vatRate > 0 && 'Before VAT.'}
+      />
+      {customer.isContractor && (
+        <Field {...{form, prefix}} name="materialsCost" />
+      )}
+      <Field form={form} name="agreedBy" />
+      <Field form={form} name="agreedOn" max={today} />
+    </Sheet>
+  );
+};

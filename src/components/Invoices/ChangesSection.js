@@ -1,0 +1,96 @@
+// Extras and omissions agreed since the quote. They go on the final invoice.
+import FileDiff from 'lucide-react-native/icons/file-diff';
+import Plus from 'lucide-react-native/icons/plus';
+import Share2 from 'lucide-react-native/icons/share-2';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import {useState} from 'react';
+import {Card, ListRow, MenuSheet, Section} from '~components/Common';
+import {useConfirm} from '~context/ConfirmContext';
+import {
+  agreedWorkOf,
+  agreementInWords,
+  changesOn,
+  formatMoney,
+  undoEdit,
+} from '~core';
+import {useBusiness} from '~hooks/useBooks';
+import {useEdits} from '~hooks/useEdits';
+import {useSharePaper} from '~hooks/useSharePaper';
+import {ChangeSheet} from './ChangeSheet';
+
+export const ChangeRow = ({change, currency, onPress}) => (
+  <ListRow
+    title={change.description}
+    subtitle={agreementInWords(change)}
+    value={`${change.amount > 0 ? '+' : ''}${formatMoney(change.amount, currency)}`}
+    onPress={onPress}
+  />
+);
+
+const ChangeMenu = ({change, onClose}) => {
+  const confirm = useConfirm();
+  const {commit} = useEdits();
+  const sharePaper = useSharePaper();
+  const takeBack = async () =>
+    (await confirm({
+      title: 'Take this change back?',
+      message:
+        'It comes off the job’s price. An invoice already sent stays as it is.',
+      confirmLabel: 'Take back',
+      danger: true,
+    })) && commit([undoEdit(change)]);
+  return (
+    <MenuSheet
+      title={change.description}
+      onClose={onClose}
+      items={[
+        {
+          label: 'Share with the customer',
+          icon: Share2,
+          onPress: () => sharePaper('variation', change.id),
+        },
+        {label: 'Take it back', icon: Undo2, danger: true, onPress: takeBack},
+      ]}
+    />
+  );
+};
+
+export const ChangesSection = ({file}) => {
+  const business = useBusiness();
+  const [open, setOpen] = useState(null);
+  const agreed = agreedWorkOf(file);
+  const changes = changesOn(file);
+  if (!agreed && changes.length === 0) {
+    return null;
+  }
+  const {currency} = agreed ?? business;
+  const onPress = () => setOpen('new');
+  const onClose = () => setOpen(null);
+  return (
+    <Section
+      title="Agreed changes"
+      action={
+        changes.length > 0 && {label: 'Add a change', icon: Plus, onPress}
+      }>
+      <Card rows>
+        {changes.length === 0 && (
+          <ListRow
+            icon={FileDiff}
+            title="Add a change"
+            subtitle="An extra or an omission, agreed on site"
+            onPress={onPress}
+          />
+        )}
+        {changes.map(change => (
+          <ChangeRow
+            key={change.id}
+            {...{change, currency}}
+            onPress={() => setOpen(change)}
+          />
+        ))}
+      </Card>
+      {open === 'new' && <ChangeSheet {...{file, currency, onClose}} />}
+      {open?.id && <ChangeMenu change={open} onClose={onClose} />}
+    </Section>
+  );
+};

@@ -1,0 +1,71 @@
+// The body of the Invoice Editor before sending. Everything saves as it is typed.
+import Pencil from 'lucide-react-native/icons/pencil';
+import {useState} from 'react';
+import {Card, ListRow, Section} from '~components/Common';
+import {LinesEditor} from '~components/Lines';
+import {billsIn, formatMoney, isCreditNote} from '~core';
+import {useEdits} from '~hooks/useEdits';
+import {DraftNotices, MissingDetails} from './DraftNotices';
+import {ContractorTerms, InvoiceTerms} from './InvoiceTerms';
+import {InvoiceTotals} from './InvoiceTotals';
+import {creditEffectInWords, PortionSheet} from './PortionSheet';
+
+const Portion = ({file, invoice, document}) => {
+  const {change} = useEdits();
+  const [isOpen, setOpen] = useState(false);
+  const [{description, lineTotal}] = document.lines;
+  const credited = billsIn(file.invoices).billOf(invoice.invoiceId)?.invoice;
+  const onPress = () => setOpen(true);
+  return (
+    <Section
+      title={credited ? `Against ${credited.number}` : 'To bill'}
+      action={{label: 'Change', icon: Pencil, onPress}}>
+      <Card rows>
+        <ListRow
+          title={description}
+          titleLines={0}
+          subtitle={
+            isCreditNote(invoice)
+              ? creditEffectInWords(invoice.lowersPrice)
+              : 'The final invoice takes this off.'
+          }
+          value={formatMoney(lineTotal, document.currency)}
+          onPress={onPress}
+        />
+      </Card>
+      <InvoiceTotals {...{file, document}} />
+      {isOpen && (
+        <PortionSheet
+          file={file}
+          start={invoice}
+          label="Save"
+          onSave={fields => change('invoice', invoice.id, fields)}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </Section>
+  );
+};
+
+export const DraftInvoice = current => {
+  const {file, invoice, document} = current;
+  const isBill = !isCreditNote(invoice);
+  return (
+    <>
+      <DraftNotices {...current} />
+      {invoice.kind !== 'final' && invoice.portion ? (
+        <Portion {...current} />
+      ) : (
+        <LinesEditor
+          type="invoice"
+          id={invoice.id}
+          currency={document.currency}>
+          {invoice.lines.length > 0 && <InvoiceTotals {...{file, document}} />}
+        </LinesEditor>
+      )}
+      {isBill && document.cisRate !== null && <ContractorTerms {...current} />}
+      {isBill && <InvoiceTerms {...current} />}
+      {isBill && <MissingDetails {...current} />}
+    </>
+  );
+};

@@ -1,0 +1,76 @@
+// What a draft invoice has missed: news on its job, and details that the law asks for.
+import {useNavigation} from '@react-navigation/native';
+import {Notice} from '~components/Common';
+import {laterQuoteFor, missingDetailsOf, rivalFinalOf} from '~core';
+import {useAccount} from '~hooks/useAccount';
+import {useEdits} from '~hooks/useEdits';
+
+export const DraftNotices = ({file, invoice, document}) => {
+  const {change} = useEdits();
+  const apply = fields => () => change('invoice', invoice.id, fields);
+  const rival = rivalFinalOf(file, invoice, document);
+  const later = laterQuoteFor(file, invoice);
+  return (
+    <>
+      {rival && (
+        <Notice
+          tone="warning"
+          title={`${rival.number} already bills this job`}
+          text="Sent as it is, this would bill the work twice."
+          actions={[
+            {
+              label: `Take off ${rival.number}`,
+              onPress: apply({followsFinal: true}),
+            },
+          ]}
+        />
+      )}
+      {later && (
+        <Notice
+          tone="warning"
+          title={`${later.quote.number} is the accepted quote`}
+          text="These lines did not come from it."
+          actions={[
+            {
+              label: 'Replace them with its lines',
+              onPress: apply(later.fields),
+            },
+          ]}
+        />
+      )}
+    </>
+  );
+};
+
+const inList = names =>
+  names.length > 1
+    ? `${names.slice(0, -1).join(', ')} and ${names.at(-1)}`
+    : names[0];
+
+export const MissingDetails = ({file, document}) => {
+  const {navigate} = useNavigation();
+  const {isOwner} = useAccount();
+  const missing = missingDetailsOf(document);
+  const lacks = whose => missing.some(({of}) => of === whose);
+  const {customerId} = file.job;
+  return (
+    missing.length > 0 && (
+      <Notice
+        tone="warning"
+        title="Details to add"
+        text={`An invoice should show ${inList(missing.map(({name}) => name))}.`}
+        actions={[
+          lacks('business') &&
+            isOwner && {
+              label: 'Business details',
+              onPress: () => navigate('BusinessSetup'),
+            },
+          lacks('customer') && {
+            label: 'Edit customer',
+            onPress: () => navigate('CustomerForm', {customerId}),
+          },
+        ]}
+      />
+    )
+  );
+};

@@ -1,0 +1,88 @@
+// A draft invoice's dates and tax. Each shows what will be printed, until it is changed.
+import {Card, LiveField, Section, Stack} from '~components/Common';
+import {invoiceFields} from '~config/invoiceFields';
+import {acceptanceOf, currencySignOf, dueDateProblem, showsVat} from '~core';
+import {useBusiness} from '~hooks/useBooks';
+import {useEdits} from '~hooks/useEdits';
+import {countOf} from '~utils/countOf';
+
+const useLiveField = (invoice, document) => {
+  const {change} = useEdits();
+  return (name, value = document[name]) => ({
+    field: invoiceFields[name],
+    value,
+    onValue: typed => change('invoice', invoice.id, {[name]: typed}),
+  });
+};
+
+const vatHintOf = (file, {vatRate}) => {
+  const quoted = acceptanceOf(file)?.vatRate ?? vatRate;
+  const forJob = file.job.vatRate ?? vatRate;
+  if (quoted !== vatRate) {
+    return `The accepted quote has ${quoted} %.`;
+  }
+  return forJob !== vatRate && `The job is now set to ${forJob} %.`;
+};
+
+export const InvoiceTerms = ({file, invoice, document}) => {
+  const live = useLiveField(invoice, document);
+  const {paymentTermsDays, vatRate} = useBusiness();
+  const problem = dueDateProblem(document);
+  const terms =
+    paymentTermsDays > 0
+      ? `${countOf(paymentTermsDays, 'day')} from the day that you send it.`
+      : 'The day that you send it.';
+  return (
+    <Section title="On the invoice">
+      <Card>
+        <Stack gap="lg">
+          <LiveField
+            {...live('dueOn', document.dueAt)}
+            hint={!invoice.dueOn && terms}
+            {...(problem && {problem})}
+          />
+          <LiveField {...live('suppliedOn')} />
+          {(showsVat(document) || vatRate > 0) && (
+            <LiveField {...live('vatRate')} hint={vatHintOf(file, document)} />
+          )}
+          <LiveField {...live('customerReference')} />
+        </Stack>
+      </Card>
+    </Section>
+  );
+};
+
+const materialsHintOf = ({business, lines}) =>
+  [
+    business.vatNumber
+      ? 'Before VAT, and without your markup.'
+      : 'With the VAT that you paid, and without your markup.',
+    lines.some(
+      ({category, cost}) => category === 'material' && cost === null,
+    ) && 'A line with no cost counts at its price.',
+  ]
+    .filter(Boolean)
+    .join(' ');
+
+export const ContractorTerms = ({invoice, document}) => {
+  const live = useLiveField(invoice, document);
+  return (
+    <Section title="Contractor">
+      <Card>
+        <Stack gap="lg">
+          <LiveField {...live('cisRate')} />
+          {document.cisRate > 0 && (
+            <LiveField
+              {...live('materialsCost', document.materials)}
+              prefix={currencySignOf(document.currency)}
+              hint={materialsHintOf(document)}
+            />
+          )}
+          {document.reverseCharge !== null && (
+            <LiveField {...live('reverseCharge')} />
+          )}
+        </Stack>
+      </Card>
+    </Section>
+  );
+};

@@ -1,0 +1,39 @@
+// A job's price, and how much of it is billed, paid and owed.
+import {Card, Notice, TotalRows} from '~components/Common';
+import {
+  formatMoney,
+  jobAccountOf,
+  jobTotalRowsOf,
+  standingFinalOf,
+} from '~core';
+import {useInvoiceActions} from '~hooks/useInvoiceActions';
+
+export const JobTotals = ({file}) => {
+  const rows = jobTotalRowsOf(file);
+  return (
+    rows && (
+      <Card>
+        <TotalRows rows={rows} currency={jobAccountOf(file).currency} />
+      </Card>
+    )
+  );
+};
+
+/** As when an omission is agreed after the final invoice has gone. */
+export const OverbilledNotice = ({file}) => {
+  const {creditExcess} = useInvoiceActions();
+  const account = jobAccountOf(file);
+  if (!account || account.unbilled.subtotal >= 0) {
+    return null;
+  }
+  return (
+    <Notice
+      tone="warning"
+      title={`Billed ${formatMoney(-account.unbilled.total, account.currency)} too much`}
+      text={`The job now comes to less than its invoices. ${standingFinalOf(file) ? 'Revise the final invoice, or credit' : 'Credit'} the difference.`}
+      actions={[
+        {label: 'Credit the difference', onPress: () => creditExcess(file)},
+      ]}
+    />
+  );
+};

@@ -1,0 +1,71 @@
+// How much to bill early, or to credit, with the totals following the typing.
+import {ActionButton, Field, Sheet, TotalRows} from '~components/Common';
+import {basisOptions} from '~config/invoiceFields';
+import {
+  currencySignOf,
+  formatMoney,
+  invoiceTotalRows,
+  isCreditNote,
+} from '~core';
+import {useInvoiceActions} from '~hooks/useInvoiceActions';
+import {usePortionForm} from '~hooks/usePortionForm';
+
+export const creditEffectInWords = lowersPrice =>
+  lowersPrice
+    ? 'The job costs this much less, as agreed with the customer.'
+    : 'The job’s price stays, and this part can be billed again.';
+
+export const PortionSheet = ({file, start, label, onSave, onClose}) => {
+  const {form, typed, document, chargesVat, submit} = usePortionForm(start);
+  const {left, currency} = document;
+  const isCredit = isCreditNote(start);
+  const isPercent = typed.basis === 'percent';
+  const options = basisOptions({hasWhole: Boolean(left), chargesVat});
+  const save = async fields => (await onSave(fields)) && onClose();
+  const rest = left && formatMoney(left.subtotal, currency);
+  return (
+    <Sheet
+      title={isCredit ? 'Credit note' : 'Bill part now'}
+      subtitle={
+        rest &&
+        `${rest}${document.vatRate > 0 ? ' before VAT' : ''} left to ${isCredit ? 'credit' : 'bill'}`
+      }
+      form={form}
+      onClose={onClose}
+      footer={<ActionButton label={label} onPress={submit(save)} />}>
+      {isCredit ? (
+        <Field
+          form={form}
+          name="lowersPrice"
+          hint={creditEffectInWords(typed.lowersPrice)}
+        />
+      ) : (
+        <Field form={form} name="kind" />
+      )}
+      {options.length > 1 && (
+        <Field form={form} name="basis" options={options} />
+      )}
+      <Field
+        form={form}
+        name="value"
+        {...(isPercent
+          ? {label: 'Percentage', suffix: '%'}
+          : {prefix: currencySignOf(currency)})}
+      />
+      <Field form={form} name="description" />
+      <TotalRows rows={invoiceTotalRows(document, file)} currency={currency} />
+    </Sheet>
+  );
+};
+
+export const NewPortionSheet = ({start, ...rest}) => {
+  const {openDraft} = useInvoiceActions();
+  return (
+    <PortionSheet
+      start={start}
+      label={isCreditNote(start) ? 'Create credit note' : 'Create invoice'}
+      onSave={fields => openDraft({...start, ...fields})}
+      {...rest}
+    />
+  );
+};

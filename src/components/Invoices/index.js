@@ -1,0 +1,2 @@
+export * from './InvoiceRow';
+export * from './InvoicesSection';

@@ -1,0 +1,127 @@
+import {PAYMENT_METHODS, priceField, RECORD_TYPES} from '~core';
+
+const rules = RECORD_TYPES.invoice.fields;
+const payment = RECORD_TYPES.payment.fields;
+const variation = RECORD_TYPES.variation.fields;
+
+const optionsOf = labels =>
+  Object.entries(labels).map(([value, label]) => ({value, label}));
+
+export const cisRateField = {
+  label: 'CIS withheld',
+  kind: 'segments',
+  options: [20, 30, 0].map(value => ({value, label: `${value} %`})),
+};
+
+export const invoiceFields = {
+  dueOn: {label: 'Due date', kind: 'day', schema: rules.dueOn, optional: true},
+  suppliedOn: {
+    label: 'Supply date',
+    kind: 'day',
+    schema: rules.suppliedOn,
+    optional: true,
+  },
+  vatRate: {
+    label: 'VAT rate',
+    kind: 'amount',
+    schema: rules.vatRate,
+    suffix: '%',
+    optional: true,
+  },
+  customerReference: {
+    label: 'Their order number (optional)',
+    schema: rules.customerReference,
+  },
+  cisRate: cisRateField,
+  materialsCost: {
+    label: 'What the materials cost you',
+    kind: 'money',
+    schema: rules.materialsCost,
+    optional: true,
+  },
+  reverseCharge: {
+    label: 'Reverse charge',
+    kind: 'switch',
+    hint: 'Turn it off if they are the end user.',
+  },
+};
+
+export const basisOptions = ({hasWhole, chargesVat}) =>
+  optionsOf({
+    ...(hasWhole && {percent: 'Percent'}),
+    ...(chargesVat
+      ? {gross: 'With VAT', net: 'Before VAT'}
+      : {gross: 'Amount'}),
+  });
+
+const portionFields = {
+  basis: {label: 'Give it as', kind: 'segments'},
+  value: {label: 'Amount', kind: 'amount', schema: priceField},
+};
+
+export const earlyInvoiceForm = {
+  kind: {
+    label: 'Kind of invoice',
+    kind: 'segments',
+    options: optionsOf({deposit: 'Deposit', stage: 'Stage payment'}),
+  },
+  ...portionFields,
+  description: {label: 'What it is for (optional)', schema: rules.description},
+};
+
+export const creditNoteForm = {
+  lowersPrice: {
+    label: 'What it does',
+    kind: 'segments',
+    options: [
+      {value: true, label: 'Lower the price'},
+      {value: false, label: 'Cancel billing'},
+    ],
+  },
+  ...portionFields,
+  description: {label: 'Reason (optional)', schema: rules.description},
+};
+
+export const paymentFields = {
+  amount: {label: 'Amount', kind: 'money', schema: payment.amount},
+  method: {label: 'Method', kind: 'chips', options: optionsOf(PAYMENT_METHODS)},
+  paidOn: {
+    label: 'Date paid',
+    kind: 'day',
+    schema: payment.paidOn,
+    missing: 'Choose the day.',
+  },
+  note: {
+    label: 'Note (optional)',
+    schema: payment.note,
+    hint: 'For you. The customer does not see it.',
+  },
+};
+
+export const variationFields = {
+  isOmission: {
+    label: 'Kind of change',
+    kind: 'segments',
+    initial: false,
+    options: [
+      {value: false, label: 'Extra'},
+      {value: true, label: 'Omission'},
+    ],
+  },
+  description: {label: 'What has changed', schema: variation.description},
+  price: {label: 'Price', kind: 'money', schema: variation.price},
+  materialsCost: {
+    label: 'What its materials cost you (optional)',
+    kind: 'money',
+    schema: variation.materialsCost,
+    optional: true,
+    hint: 'CIS is not withheld on this.',
+  },
+  agreedBy: {label: 'Agreed by', kind: 'name', schema: variation.agreedBy},
+  agreedOn: {
+    label: 'Agreed on',
+    kind: 'day',
+    schema: variation.agreedOn,
+    missing: 'Choose the day.',
+  },
+};

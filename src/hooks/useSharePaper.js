@@ -1,0 +1,36 @@
+// A receipt or an agreed change, as a PDF with its message.
+import {useStore} from 'react-redux';
+import {printableFor} from '~core';
+import {share} from '~native/share';
+import {notify} from '~utils/notify';
+import {useDocumentFile} from './useDocumentFile';
+import {todayIn} from './useToday';
+
+export const useSharePaper = () => {
+  const store = useStore();
+  const makeFile = useDocumentFile();
+  return async (type, id) => {
+    const {books} = store.getState().workspace;
+    const {title, message, document} = printableFor(
+      books,
+      type,
+      id,
+      todayIn(books),
+    );
+    const subject = `${title} from ${document.business.name}`;
+    try {
+      const file = await makeFile(type, id);
+      const {byHand} = file ? await share({file, message, subject}) : {};
+      if (byHand) {
+        notify(
+          'The PDF is downloaded, to attach. The message is copied, to paste.',
+          {tone: 'success'},
+        );
+      }
+    } catch {
+      notify(`The ${title.toLowerCase()} was not shared. Try again.`, {
+        tone: 'error',
+      });
+    }
+  };
+};

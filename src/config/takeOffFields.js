@@ -85,16 +85,6 @@ export const choicesOfValues = values => {
   };
 };
 
-export const checkTakeOff =
-  zone =>
-  ({trim, edgeM}) => ({
-    edgeM:
-      trim &&
-      edgeM === null &&
-      zone.trimM === 0 &&
-      'Enter the length of edge to trim.',
-  });
-
 export const ownTileFields = currency => ({
   name: {
     label: 'Name',

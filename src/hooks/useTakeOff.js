@@ -3,7 +3,6 @@ import {useNavigation} from '@react-navigation/native';
 import {useRef, useState} from 'react';
 import {useFieldValues, useFields, useLeaveGuard} from '~components/Common';
 import {
-  checkTakeOff,
   choicesOfValues,
   takeOffFields,
   valuesOfChoices,
@@ -46,7 +45,6 @@ export const useTakeOff = ({zone, jobId, quoteId}) => {
   const form = useFields(takeOffFields, {
     live: true,
     values: start.values,
-    check: checkTakeOff(zone),
   });
   useLeaveGuard(form);
   const {values, typed, isValid} = useFieldValues(form);

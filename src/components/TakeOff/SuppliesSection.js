@@ -36,7 +36,7 @@ export const SuppliesSection = ({form, zone}) => (
         hint={
           zone.trimM > 0
             ? 'Left empty, it follows the reveals and niches.'
-            : `All the way round is ${formatQuantity(zone.perimeterM)} m.`
+            : `Left empty, no trim is added. All the way round is ${formatQuantity(zone.perimeterM)} m.`
         }
       />
     </Card>

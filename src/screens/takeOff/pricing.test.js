@@ -128,3 +128,48 @@ test("a member prices with the owner's rates and a tile of their own, and cannot
     '10 boxes × Slate (customer to supply), 600 × 300 mm, 8 a box',
   );
 });
+
+test('a rectangle is saved as an area and priced at a rate made on the spot, with an extra', async () => {
+  const account = await signUp();
+  await addJob(account);
+  await renderApp({account});
+  await tap(/^Calculators/);
+  await tap('Area');
+  await tap(/^Job:/);
+  await tap(/^Hall floor/);
+  await fillAll({Length: '2,4', Width: '900mm', Name: 'Porch'});
+  await see('2.16 m²');
+  await tap('Save area');
+  await see('Porch saved to Hall floor');
+
+  await tap('Back');
+  await tap('Jobs');
+  await tap(/Hall floor/);
+  await tap('Price Porch');
+  await tap('Add to quote');
+  await see('Choose a tile, labour or a material first.');
+  await tap(/^Labour:/);
+  await tap('New labour rate');
+  await fillAll({Name: 'Laying', Price: 45, 'Minimum charge': 150});
+  await tap('Save rate');
+  await seeSum('These lines £150.00');
+  await tap('Add to quote');
+  await tap(/^To minimum charge/);
+  await tap('Waive the minimum');
+  await seeSum('Subtotal £97.20');
+
+  await tap(/^Laying, /);
+  await tap('Duplicate');
+  await seeSum('Subtotal £194.40');
+  await tap(/^Laying, /);
+  await fillAll({Description: 'Laying diagonally', 'Unit price': 55});
+  await tap('Optional extra');
+  await tap(/^If chosen, it replaces/);
+  await tap('Laying');
+  await tap('Done');
+  await tap('Save line');
+  await seeSum(
+    /^Laying diagonally, .* £118.80, Optional extra, Replaces a line/,
+  );
+  await seeSum('Subtotal £97.20');
+});

@@ -13,6 +13,7 @@ import {
   panelBlocks,
   signingBlocks,
   signOffBlocks,
+  termsBlocks,
 } from './sections/closing.js';
 import {extrasBlocks} from './sections/extras.js';
 import {partiesBlocks} from './sections/parties.js';
@@ -34,9 +35,9 @@ const blocksOf = (printable, setting, slots) => {
     slotBlocks(slots.afterTotals),
     panelBlocks(printable, setting),
     slots.extras ? slotBlocks(slots.extras) : extrasBlocks(printable, setting),
-    plansBlocks(printable, setting),
     headedProse(layout, 'Not included', document.exclusions),
-    headedProse(layout, 'Terms', document.terms, 'small'),
+    plansBlocks(printable, setting),
+    termsBlocks(printable, setting),
     isSigned ? signingBlocks(printable, setting) : slotBlocks(slots.decision),
     linkBlocks(printable, setting),
     signOffBlocks(printable),

@@ -82,7 +82,7 @@ for (const [layout, counts] of Object.entries(PAGE_COUNTS)) {
         );
         assert.match(
           pages.find(page => /To go ahead/.test(page)),
-          /Signature[^]*With thanks/,
+          /Clause 20:[^]*Signature[^]*With thanks/,
         );
       },
     );

@@ -5,9 +5,10 @@ import {acceptanceInWords} from '../../workflow/quotes/acceptance.js';
 import {markup} from '../markup.js';
 import {blank, figure, row, stack, text} from '../page/boxes.js';
 import {tidyLines} from '../type/measure.js';
-import {headingBlock, panelOf, SECTION_SPACE} from './prose.js';
+import {headedProse, headingBlock, panelOf, SECTION_SPACE} from './prose.js';
 
 const QR_SIZE = 104;
+const SHORT_TERMS = 700;
 
 const qrCodeOf = link => {
   // Trying all eight masks costs more than the rest of the document, and a
@@ -72,6 +73,13 @@ export const linkBlocks = (printable, setting) => {
     },
   ];
 };
+
+/** The signature never leaves the terms: it takes them all with it, or their last paragraph. */
+export const termsBlocks = ({document: {terms = ''}}, {layout}) =>
+  headedProse(layout, 'Terms', terms, 'small').map((block, at, all) => ({
+    ...block,
+    keep: block.keep || terms.length <= SHORT_TERMS || at === all.length - 1,
+  }));
 
 export const signingBlocks = ({document}, {layout}) => {
   const extras = document.lines.some(line => line.optional)

@@ -5,10 +5,8 @@ import {centreOf} from '../../geometry/polygons.js';
 import {jointsOf} from '../../takeoff/setout/drawing.js';
 import {markup} from '../markup.js';
 import {figure} from '../page/boxes.js';
-import {textWidth} from '../type/measure.js';
-import {TYPE} from '../type/styles.js';
+import {backingOf, clearedLabels, FONT_SIZE, labelOf} from './planLabels.js';
 
-const FONT_SIZE = 9.5;
 // Room for the lengths beside, above and below a drawing.
 const MARGIN = {x: 46, y: 24};
 // Tiles drawn smaller than this, in pixels, would only grey the plan.
@@ -64,33 +62,6 @@ const FEATURE_LINES = {
   zone: ['accent', 0.6],
 };
 
-const NOTE_SIZE = 8.4;
-const DETAIL_SIZE = 7.5;
-
-const widthAt = (size, words) =>
-  (textWidth('label', words ?? '') * size) / TYPE.label.size;
-
-/** Clears the joints from behind words that lie on the tiles. */
-const backingOf = ({text, detail, x, y}) => {
-  const width =
-    Math.ceil(
-      Math.max(widthAt(NOTE_SIZE, text), widthAt(DETAIL_SIZE, detail)),
-    ) + 3;
-  const height = detail ? 19 : 11;
-  return markup`<rect x="${x - width / 2}" y="${y - height / 2}" width="${width}" height="${height}" rx="2" fill="#fff"/>`;
-};
-
-const labelOf = ({kind, text, detail, x, y}) => {
-  const size = kind === 'edge' ? FONT_SIZE : NOTE_SIZE;
-  const baseline = y + (detail ? -1.5 : 3);
-  const ink = kind === 'corner' ? 'accent' : 'ink';
-  const weight = kind === 'name' || kind === 'corner' ? 600 : 400;
-  return markup`<text x="${x}" y="${baseline}" font-size="${size}" font-weight="${weight}" style="fill:var(--${ink})">${text}</text>${
-    detail &&
-    markup`<text x="${x}" y="${baseline + 8.5}" font-size="${DETAIL_SIZE}" style="fill:var(--muted)">${detail}</text>`
-  }`;
-};
-
 /** `{box, unplaced}`: the drawing, and the lengths that found no room on it. */
 export const planDrawingOf = ({area, zones}, face, {width, height, scale}) => {
   const view = viewThrough(
@@ -105,18 +76,19 @@ export const planDrawingOf = ({area, zones}, face, {width, height, scale}) => {
     faceId: face.id,
     fontSize: FONT_SIZE,
   });
+  const labels = clearedLabels(plan, face);
   const drawing = [
     zones.map(zone => tilesOf(zone, face.id, view)),
     plan.features
       .filter(({role}) => role !== 'zone')
       .map(({path}) => filled(path, 'paper')),
     markup`<g stroke-dasharray="3 3">${ruled(plan.spans, 'muted', 0.6)}</g>`,
-    plan.labels.filter(({kind}) => kind === 'name').map(backingOf),
+    labels.filter(({kind}) => kind === 'name').map(backingOf),
     plan.features.map(({path, role}) => ruled(path, ...FEATURE_LINES[role])),
     ruled(plan.outline, 'ink', 1.6),
     ruled(plan.leaders, 'muted', 0.5),
-    plan.labels.filter(({kind}) => kind === 'diagonal').map(backingOf),
-    plan.labels.map(labelOf),
+    labels.filter(({kind}) => kind === 'diagonal').map(backingOf),
+    labels.map(labelOf),
   ];
   return {
     unplaced: plan.unplaced,

@@ -1,0 +1,60 @@
+// The words and figures on a plan.
+import {boundsOf} from '../../geometry/polygons.js';
+import {markup} from '../markup.js';
+import {textWidth} from '../type/measure.js';
+import {TYPE} from '../type/styles.js';
+
+export const FONT_SIZE = 9.5;
+const NOTE_SIZE = 8.4;
+const DETAIL_SIZE = 7.5;
+
+const widthAt = (size, words) =>
+  (textWidth('label', words ?? '') * size) / TYPE.label.size;
+
+const inkOf = ({text, detail}) => ({
+  width:
+    Math.ceil(
+      Math.max(widthAt(NOTE_SIZE, text), widthAt(DETAIL_SIZE, detail)),
+    ) + 2,
+  height: detail ? 19 : 11,
+});
+
+const overlap = (one, other) =>
+  Math.abs(one.x - other.x) * 2 < one.width + other.width &&
+  Math.abs(one.y - other.y) * 2 < one.height + other.height;
+
+/** A name that its own outline would strike through goes above it, if there is room. */
+export const clearedLabels = ({labels, view}, {features}) =>
+  labels.map(label => {
+    const feature = features.find(({id}) => label.key === `name:${id}`);
+    if (!feature || label.isAside) {
+      return label;
+    }
+    const {width, height} = boundsOf(feature.points);
+    const ink = inkOf(label);
+    const y = Math.round(label.y - (height * view.scale + ink.height) / 2 - 2);
+    const raised = {...label, ...ink, y};
+    const isStruck =
+      ink.width > width * view.scale || ink.height + 2 > height * view.scale;
+    const hasRoom = () =>
+      y > ink.height &&
+      !labels.some(other => other !== label && overlap(other, raised));
+    return isStruck && hasRoom() ? raised : label;
+  });
+
+/** Clears the joints from behind words that lie on the tiles. */
+export const backingOf = label => {
+  const {width, height} = inkOf(label);
+  return markup`<rect x="${label.x - width / 2}" y="${label.y - height / 2}" width="${width}" height="${height}" rx="2" fill="#fff"/>`;
+};
+
+export const labelOf = ({kind, text, detail, x, y}) => {
+  const size = kind === 'edge' ? FONT_SIZE : NOTE_SIZE;
+  const baseline = y + (detail ? -1.5 : 3);
+  const ink = kind === 'corner' ? 'accent' : 'ink';
+  const weight = kind === 'name' || kind === 'corner' ? 600 : 400;
+  return markup`<text x="${x}" y="${baseline}" font-size="${size}" font-weight="${weight}" style="fill:var(--${ink})">${text}</text>${
+    detail &&
+    markup`<text x="${x}" y="${baseline + 8.5}" font-size="${DETAIL_SIZE}" style="fill:var(--muted)">${detail}</text>`
+  }`;
+};

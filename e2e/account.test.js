@@ -115,14 +115,22 @@ journey(
 
 journey(
   'a failed sign-in becomes an account in one tap, with a logo from the camera',
-  async ({open}) => {
+  async ({open, server}) => {
     const phone = await open({permissions: ['camera']});
     await phone.tap(/^Change server/);
     await phone.fill('Server address', 'my server');
     await phone.tap('Use this server');
     await phone.see('Enter an address');
     await phone.tap('Close');
-    await phone.tap('Discard');
+    await phone.tap('Keep editing');
+    await phone.fill(
+      'Server address',
+      ` ${server.url.slice('http://'.length)}/ `,
+    );
+    await Promise.all([
+      phone.page.waitForEvent('load'),
+      phone.tap('Use this server'),
+    ]);
 
     await fillIn(phone, {Email: ' Newcomer@Example.com', Password: 'short'});
     await phone.tap('Sign in');

@@ -1,4 +1,5 @@
 // Which server this device signs in to.
+import {Linking, Platform} from 'react-native';
 import {ActionButton, Fields, Sheet, useFields} from '~components/Common';
 import {serverFields} from '~config/accountFields';
 import {usePreferences} from '~hooks/usePreferences';
@@ -7,7 +8,10 @@ export const ServerSheet = ({onClose}) => {
   const {serverUrl, setPreference} = usePreferences();
   const form = useFields(serverFields, {values: {serverUrl}});
   const save = form.submit(async values => {
-    await setPreference('serverUrl', values.serverUrl);
+    // A page may speak only to the server that it came from, so a browser goes to the other's own.
+    await (Platform.OS === 'web'
+      ? Linking.openURL(values.serverUrl, '_self')
+      : setPreference('serverUrl', values.serverUrl));
     onClose();
   });
   return (

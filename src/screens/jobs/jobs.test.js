@@ -21,6 +21,15 @@ const phone = {tap, fill, see};
 
 test('a newcomer sets up with a logo, and a denied camera leads to the settings', async () => {
   await renderApp();
+  const {host} = new URL(process.env.TEST_SERVER_URL);
+  await tap(/^Change server/);
+  await fill('Server address', `${host}/nowhere`);
+  await tap('Use this server');
+  await see(`${host}/nowhere`);
+  await tap(/^Change server/);
+  await fill('Server address', host);
+  await tap('Use this server');
+  await gone('nowhere');
   await signUpOnScreen(phone);
   device.allowed.camera = false;
   await tap('Take logo with camera');

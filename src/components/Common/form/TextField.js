@@ -30,7 +30,7 @@ export const TextField = ({
     <FieldFrame
       label={hideLabel ? null : label}
       {...{hint, problem, offers, onOffer, grow, frameRef}}>
-      <View style={boxStyle}>
+      <View collapsable={false} style={boxStyle}>
         {prefix ? <Words tone="muted">{prefix}</Words> : null}
         <TextInput
           aria-label={label}

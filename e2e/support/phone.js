@@ -58,6 +58,11 @@ const newTab = async (context, faults) => {
       await phone.fill('Password', password);
       await phone.tap('Sign in');
       await phone.field('Password').waitFor({state: 'detached'});
+      // Next comes a blank moment, and then the first sync.
+      await page
+        .locator('h1:visible', {hasNotText: 'Getting ready'})
+        .first()
+        .waitFor();
     },
     screenshot: async name => {
       const file = inProject(`tmp/${name}.png`);

@@ -64,9 +64,12 @@ export const signIn = async ({email, password}) => {
   await fill('Email', email);
   await fill('Password', password);
   await tap('Sign in');
-  await waitFor(() =>
-    expect(screen.queryAllByLabelText('Password')).toHaveLength(0),
-  );
+  // Next comes a blank moment, and then the first sync.
+  await waitFor(() => {
+    expect(screen.queryAllByLabelText('Password')).toHaveLength(0);
+    expect(screen.queryAllByText('Getting ready')).toHaveLength(0);
+    expect(screen.getAllByRole('heading')).not.toHaveLength(0);
+  });
 };
 
 /** Starts the app, and signs `account` in through the screen if one is given. */

@@ -2,7 +2,16 @@
 // the result, as `flow`, to the parts in ~components/Sending.
 import {useRef, useState} from 'react';
 import {useStore} from 'react-redux';
-import {hasContact, jobFileIn, messageFor, recordIn, sendProblem} from '~core';
+import {useConfirm} from '~context/ConfirmContext';
+import {
+  documentOf,
+  hasContact,
+  jobFileIn,
+  messageFor,
+  recordIn,
+  sendProblem,
+  sendQuery,
+} from '~core';
 import {notify} from '~utils/notify';
 import {useEdits} from './useEdits';
 import {useSend} from './useSend';
@@ -12,6 +21,7 @@ import {todayIn} from './useToday';
 export const useSendFlow = (type, id) => {
   const store = useStore();
   const {change} = useEdits();
+  const confirm = useConfirm();
   const send = useSend();
   const {shareDocument, shareReminder, ...sharing} = useSharing(type, id);
   const [sheet, setSheet] = useState(null);
@@ -30,7 +40,7 @@ export const useSendFlow = (type, id) => {
     return {books, record, customer, today: todayIn(books)};
   };
 
-  const startSending = () => {
+  const startSending = async () => {
     const [hold] = holds.current;
     if (hold) {
       notify(hold.join(': '), {tone: 'error'});
@@ -40,8 +50,13 @@ export const useSendFlow = (type, id) => {
     const problem = sendProblem(books, type, record, today);
     // A missing contact is put right in the sheet itself.
     const needsContact = !hasContact(customer);
-    if (problem && !(needsContact && record.lines.length > 0)) {
+    const {lines} = documentOf(books, type, record, today);
+    if (problem && !(needsContact && lines.length > 0)) {
       notify(problem.replace(/^[\w.]+: /, ''), {tone: 'error'});
+      return;
+    }
+    const query = sendQuery(books, type, record, today);
+    if (query && !(await confirm({...query, confirmLabel: 'Carry on'}))) {
       return;
     }
     const written = messageFor(books, type, id, today);

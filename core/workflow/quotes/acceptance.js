@@ -37,8 +37,6 @@ export const acceptanceOf = perFile(file => {
   };
 });
 
-export const acceptedLinesOf = file => acceptanceOf(file)?.lines ?? [];
-
 /** The extras to start ticked: those already agreed, on this quote or the one that it revises. */
 export const extrasAgreedFor = (file, quote) => {
   const agreed = decisionOn(file, quote) ?? acceptanceOf(file)?.decision;

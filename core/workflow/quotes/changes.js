@@ -44,7 +44,7 @@ const WORDING = {
 };
 
 /** `{lines, others}`, each a list of phrases. Only `lines` gives away line prices. */
-export const changesBetween = (before, after) => {
+const changesBetween = (before, after) => {
   const money = amount => formatMoney(amount, after.currency);
   const percent = value => `${value} %`;
   const moved = (label, name, show) =>

@@ -6,7 +6,6 @@ import fc from 'fast-check';
 import {draftJobA} from '../../documents/testing/jobA.js';
 import {
   acceptanceOf,
-  acceptedLinesOf,
   depositAskedOn,
   extrasAgreedFor,
   extrasOfferedIn,
@@ -49,7 +48,7 @@ test('an extra is offered at what it does to the total', () => {
 
 test('what was accepted has the chosen extras, and not the lines that they replace', () => {
   const {decide, file} = sentQuote();
-  assert.deepEqual(acceptedLinesOf(file()), []);
+  assert.equal(acceptanceOf(file()), null);
   decide('accepted', {extraIds: ['heating', 'marble', 'no-such-line']});
   const {subtotal, vat, total, deposit, lines} = acceptanceOf(file());
   assert.deepEqual([subtotal, vat, total], [2295.52, 459.1, 2754.62]);

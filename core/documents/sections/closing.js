@@ -127,7 +127,12 @@ export const panelBlocks = (printable, setting) =>
     };
   });
 
-export const signOffBlocks = ({document}) => {
-  const box = text('body', tidyLines(document.business.signOff, 6));
-  return box ? [{box, space: SECTION_SPACE, clings: true}] : [];
+/** Under a panel it takes one line, so as not to drag how to pay on to another page. */
+export const signOffBlocks = ({document, panels = []}) => {
+  const lines = tidyLines(document.business.signOff, 6);
+  const [words, space] =
+    panels.length > 0
+      ? [lines.replace(/\n/g, ' '), 10]
+      : [lines, SECTION_SPACE];
+  return words ? [{box: text('body', words), space, clings: true}] : [];
 };

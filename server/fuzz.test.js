@@ -3,6 +3,7 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import fc from 'fast-check';
+import {PRINTED_TYPES} from '../core/index.js';
 import {
   furnish,
   NO_CHROMIUM,
@@ -238,13 +239,16 @@ test('spoiled records offered after a restore', async () => {
 test('whatever was taken can still be pulled, printed and exported', async () => {
   await owner.pull();
   await bodyOf(owner.get('/account/export'));
-  for (const type of ['quote', 'invoice']) {
+  for (const type of PRINTED_TYPES) {
     const ids = (await owner.records(type)).map(({id}) => id);
     await neverFails(
       fc.constantFrom(...ids),
       id => owner.get(`/${type}s/${id}/pdf`),
       numRuns / 5,
     );
+  }
+  for (const type of ['quote', 'invoice']) {
+    const ids = (await owner.records(type)).map(({id}) => id);
     await neverFails(
       fc.constantFrom(...ids),
       id => owner.post(`/${type}s/${id}/send`),

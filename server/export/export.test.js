@@ -1,10 +1,12 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {unzipSync} from 'fflate';
+import {cancellationFields} from '../../core/index.js';
 import {
   addDraft,
   addJob,
   bodyOf,
+  documentIn,
   plainPicture,
   recordOf,
   serverFor,
@@ -76,6 +78,89 @@ test('the spreadsheets hold what stands, with no cell that would run', async t =
       Amount,
     ]),
     [['"2026-10-02"', '"INV-0001"', '100.00']],
+  );
+});
+
+test('credit notes and refunds are negative, and CIS and reverse charge have their columns', async t => {
+  const owner = await (await serverFor(t)).signUp();
+  await owner.change('business', owner.businessId, {
+    vatRate: 20,
+    vatNumber: 'GB000000000',
+  });
+  const jobId = await addJob(owner, {}, {isContractor: true});
+  const invoiceId = await owner.add('invoice', {
+    jobId,
+    lines: [TILES],
+    cisRate: 20,
+    materialsCost: 75,
+    reverseCharge: true,
+  });
+  await owner.send('invoice', invoiceId);
+  await owner.add('payment', {
+    jobId,
+    invoiceId,
+    amount: 235,
+    paidOn: '2026-10-02',
+  });
+  await owner.send(
+    'invoice',
+    await owner.add(
+      'invoice',
+      cancellationFields(await recordOf(owner, 'invoice', invoiceId)),
+    ),
+  );
+  await owner.add('payment', {
+    jobId,
+    invoiceId,
+    amount: 235,
+    paidOn: '2026-10-03',
+    isRefund: true,
+  });
+
+  const {textOf} = await exportOf(owner);
+  const columns = [
+    'Number',
+    'Credits',
+    'Net',
+    'VAT',
+    'Reverse charge VAT',
+    'CIS withheld',
+    'To pay',
+    'Outstanding',
+  ];
+  assert.deepEqual(
+    rowsOf(textOf('invoices.csv')).map(row =>
+      columns.map(name => row[name]).join(),
+    ),
+    [
+      '"INV-0001",,275.00,0.00,55.00,40.00,235.00,0.00',
+      '"CN-0001","INV-0001",-275.00,0.00,-55.00,-40.00,-235.00,0.00',
+    ],
+  );
+  assert.deepEqual(
+    rowsOf(textOf('payments.csv')).map(({Amount}) => Amount),
+    ['235.00', '-235.00'],
+  );
+});
+
+test('an invoice that two phones both sent is counted once', async t => {
+  const owner = await (await serverFor(t)).signUp();
+  const jobId = await addJob(owner);
+  const [first, second] = [
+    await addDraft(owner, 'invoice', jobId),
+    await addDraft(owner, 'invoice', jobId),
+  ];
+  await owner.send('invoice', first);
+  await owner.send('invoice', second, {
+    document: documentIn(await recordOf(owner, 'invoice', first)),
+  });
+  const rows = rowsOf((await exportOf(owner)).textOf('invoices.csv'));
+  assert.deepEqual(
+    rows.map(({Total, Outstanding, Status}) => [Total, Outstanding, Status]),
+    [
+      ['275.00', '275.00', '"sent"'],
+      ['', '0.00', '"double"'],
+    ],
   );
 });
 

@@ -2,13 +2,17 @@
 // are YYYY-MM-DD, which every spreadsheet reads the same way.
 import {stringify} from 'csv-stringify/sync';
 import {
+  billsIn,
   invoiceStatus,
+  isCreditNote,
   isReplaced,
   isSent,
   jobFilesIn,
   outstandingOn,
   paidAmountOf,
+  PAYMENT_METHODS,
   recordIn,
+  signedAmountOf,
   standingFacts,
 } from '../../core/index.js';
 
@@ -29,18 +33,37 @@ const csvOf = (columns, rows) =>
     },
   );
 
+const isCounted = (file, invoice) => {
+  const {billOf, surplusCredits} = billsIn(file.invoices);
+  const bill = billOf(isCreditNote(invoice) ? invoice.invoiceId : invoice.id);
+  return !bill?.doubleOf && !surplusCredits.includes(invoice);
+};
+
+// A double keeps its row, so that no number is missing, but has no amounts to add up.
+const figure =
+  name =>
+  ({file, invoice}) =>
+    isCounted(file, invoice)
+      ? (isCreditNote(invoice) ? -1 : 1) * invoice.frozen[name]
+      : null;
+
 const INVOICE_COLUMNS = {
   Number: ({invoice}) => invoice.number,
   Kind: ({invoice}) => invoice.kind,
+  Credits: ({file, invoice}) =>
+    file.invoices.find(({id}) => id === invoice.invoiceId)?.number,
   Issued: ({invoice}) => invoice.issuedAt,
-  Due: ({invoice}) => invoice.dueAt,
+  Due: ({invoice}) => (isCreditNote(invoice) ? null : invoice.dueAt),
   Customer: ({invoice}) => invoice.frozen.customer.name,
   Job: ({invoice}) => invoice.frozen.job.title,
   Currency: ({invoice}) => invoice.frozen.currency,
-  Net: ({invoice}) => invoice.subtotal,
+  Net: figure('subtotal'),
   'VAT rate %': ({invoice}) => invoice.frozen.vatRate,
-  VAT: ({invoice}) => invoice.vat,
-  Total: ({invoice}) => invoice.total,
+  VAT: figure('vat'),
+  Total: figure('total'),
+  'Reverse charge VAT': figure('reverseVat'),
+  'CIS withheld': figure('withheld'),
+  'To pay': figure('toPay'),
   Paid: ({file, invoice}) => paidAmountOf(file, invoice),
   Outstanding: ({file, invoice}) => outstandingOn(file, invoice),
   Status: ({file, invoice, today}) => invoiceStatus(file, invoice, today),
@@ -52,10 +75,12 @@ const PAYMENT_COLUMNS = {
   Customer: INVOICE_COLUMNS.Customer,
   Job: INVOICE_COLUMNS.Job,
   Currency: INVOICE_COLUMNS.Currency,
-  Amount: ({payment}) => payment.amount,
+  Amount: ({payment}) => signedAmountOf(payment),
+  Method: ({payment}) => PAYMENT_METHODS[payment.method],
+  Note: ({payment}) => payment.note,
 };
 
-/** The invoices that stand, in the order that they were sent, so that each column can be summed. */
+/** Each invoice and credit note at its latest revision, in the order that they were sent. */
 export const invoicesCsv = (books, today) =>
   csvOf(
     INVOICE_COLUMNS,

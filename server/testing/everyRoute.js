@@ -60,13 +60,20 @@ export const furnish = async server => {
     await addSent(owner, 'quote', jobId),
     await addSent(owner, 'invoice', jobId),
   ];
-  await owner.add('payment', {
+  const paymentId = await owner.add('payment', {
     jobId,
     invoiceId: invoice.id,
     amount: 100,
     paidOn: '2026-10-02',
   });
   await owner.add('decision', {jobId, quoteId: quote.id, outcome: 'accepted'});
+  const variationId = await owner.add('variation', {
+    jobId,
+    description: 'Niche',
+    price: 80,
+    agreedOn: '2026-10-02',
+    agreedBy: 'Ann',
+  });
   const picture = await plainPicture().jpeg().toBuffer();
   const photo = await bodyOf(owner.upload(picture, {jobId}));
   const invited = await bodyOf(
@@ -78,6 +85,8 @@ export const furnish = async server => {
     jobId,
     quote,
     invoice,
+    paymentId,
+    variationId,
     picture,
     photo,
     invited,
@@ -94,6 +103,8 @@ export const requestsAbout = ({
   jobId,
   quote,
   invoice,
+  paymentId,
+  variationId,
   picture,
   photo,
   invited,
@@ -155,6 +166,8 @@ export const requestsAbout = ({
     'POST /invoices/:id/send': send(invoice),
     'GET /quotes/:id/pdf': pdf(quote),
     'GET /invoices/:id/pdf': pdf(invoice),
+    'GET /payments/:id/pdf': pdf({id: paymentId}),
+    'GET /variations/:id/pdf': pdf({id: variationId}),
     'POST /photos': {
       gets: [400, 200, 200],
       form: {id: 'more', jobId, kind: 'after', takenAt: '2026-10-01T09:00:00Z'},

@@ -13,6 +13,9 @@ export const SKETCH_LIMITS = {
   // A curve is measured as many short edges, so points outnumber corners.
   outlinePoints: 1000,
   cutoutPoints: 2000,
+  // Over all of an area's drawings, since fitting them is the costly part.
+  cornersInAll: 2000,
+  diagonalsInAll: 100,
   // Keeps the products of clipping's whole-number coordinates exact enough.
   reachM: 10000,
 };

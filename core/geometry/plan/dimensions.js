@@ -72,7 +72,7 @@ const sizeLinesOf = ({points, ...feature}) => {
     : {widthM: [first, second], depthM: [last, first]};
 };
 
-const sizeDimensions = feature => {
+export const sizeDimensions = feature => {
   const {width, height} = boundsOf(feature.points);
   const sides =
     feature.edges?.map(edge =>
@@ -91,15 +91,13 @@ const sizeDimensions = feature => {
   }));
 };
 
-/** What a chosen feature shows: its sides, and its distances from the edges. */
-export const featureDimensions = (face, feature) => [
-  ...sizeDimensions(feature),
-  ...gapsOf(face, feature)
+/** A feature's distances from the edges that it faces. */
+export const gapDimensions = (face, feature) =>
+  gapsOf(face, feature)
     .filter(({gapM}) => gapM > 0.0005)
     .map(({edge, gapM, isHeld, from, to}) =>
       acrossDimension(`${feature.id}:gap:${edge.id}`, 'gap', from, to, {
         state: isHeld ? 'typed' : 'loose',
         lengthM: isHeld ? gapM : Math.round(gapM * 100) / 100,
       }),
-    ),
-];
+    );

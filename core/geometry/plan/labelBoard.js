@@ -41,7 +41,7 @@ export const openLabelBoard = (page, taken) => {
       const x = Math.round(clamp(spot.x, halfX, page.width - halfX));
       const y = Math.round(clamp(spot.y, halfY, page.height - halfY));
       if (isFree(x, y, size)) {
-        const placed = Object.assign(label, size, {x, y, isAside: i > 0});
+        const placed = Object.assign(label, size, {x, y});
         boxes.push(placed);
         labels.push(placed);
         return placed;

@@ -19,7 +19,7 @@ const AROUND = [
 ];
 const AMID = [[0, 0], [0, 0.5], [0, -0.5], ...AROUND];
 
-// Each spot is a share of the line's length, and label-widths out from it.
+// Each spot is a share of the line's length, and rows out from it.
 const BESIDE = [
   [0.5, 1],
   [0.25, 1],
@@ -36,17 +36,22 @@ const BESIDE = [
 ];
 // A feature's sizes go inside it where they fit, apart from those of the walls.
 const WITHIN = [[0.5, -1], [0.25, -1], [0.75, -1], ...BESIDE];
-const UPON = [[0.5, 0], [0.3, 0], [0.7, 0], ...BESIDE];
+const UPON = [[0.5, 0], [0.3, 0], [0.7, 0], [0.15, 0], [0.85, 0], ...BESIDE];
 
-export const placeDimension = (board, sheet, dimension) => {
+// With this many lengths the unit is left off, to make room.
+const CROWDED = 12;
+
+// Gives a function that tries the label's spots from `first` up to `last`.
+const placerOf = (board, sheet, dimension, isCrowded) => {
   const {key, kind, state, outward} = dimension;
   const from = toPage(sheet.view, dimension.from);
   const to = toPage(sheet.view, dimension.to);
   const seen = visibleShares(from, to, sheet);
   if (!seen) {
-    return null;
+    return () => null;
   }
-  const text = dimensionText(dimension.lengthM, sheet.lengthUnit, state);
+  const full = dimensionText(dimension.lengthM, sheet.lengthUnit, state);
+  const text = isCrowded ? full.replace(' m', '') : full;
   const size = labelSize(sheet.fontSize, text);
   const thickness =
     Math.abs(outward.x) * size.width + Math.abs(outward.y) * size.height + 4;
@@ -54,12 +59,40 @@ export const placeDimension = (board, sheet, dimension) => {
     between(from, to, seen.first + (seen.last - seen.first) * share);
   const isRoomy = dimension.roomM * sheet.view.scale > 2.2 * thickness;
   const spots = {edge: BESIDE, size: isRoomy ? WITHIN : BESIDE}[kind] ?? UPON;
-  const label = {key, kind, state, text, anchor: pointAt(0.5)};
-  return board.place(label, size, spots.length, i => {
-    const [share, out] = spots[i];
-    const reach = out * thickness - Math.sign(out) * (thickness / 2 - 3);
-    return stepFrom(pointAt(share), outward, reach);
-  });
+  return (first, last = spots.length) => {
+    const label = {
+      key,
+      kind,
+      state,
+      text,
+      anchor: pointAt(0.5),
+      isAside: first > 0,
+    };
+    return board.place(label, size, last - first, i => {
+      const [share, out] = spots[first + i];
+      const reach =
+        Math.sign(out) *
+        (thickness / 2 + 3 + (Math.abs(out) - 1) * (size.height + 4));
+      return stepFrom(pointAt(share), outward, reach);
+    });
+  };
+};
+
+/** Every length that can have its own spot takes it before any moves aside. Gives those left out. */
+export const placeDimensions = (board, sheet, dimensions) => {
+  const isCrowded =
+    dimensions.filter(({kind}) => kind === 'edge').length > CROWDED;
+  return (
+    dimensions
+      .map(dimension => ({
+        dimension,
+        place: placerOf(board, sheet, dimension, isCrowded),
+      }))
+      // The first is the one being typed, so it may take any spot at once.
+      .filter(({place}, i) => !(place(0, 1) || (i === 0 && place(1))))
+      .filter(({place}) => !place(1))
+      .map(({dimension}) => dimension)
+  );
 };
 
 const isOnPage = ({x, y}, {width, height}) =>

@@ -1,19 +1,21 @@
 // The dimensioned drawing of one face, as plain data. The sketch screen, the
 // thumbnails and the customer's documents all draw from this.
+import {TOUCHING_M} from '../limits.js';
 import {roundArea} from '../measureArea.js';
 import {faceOf} from '../sketch/faces.js';
 import {
   dimensionText,
-  featureDimensions,
+  gapDimensions,
   outlineDimensions,
+  sizeDimensions,
 } from './dimensions.js';
 import {openLabelBoard} from './labelBoard.js';
 import {
   placeCornerLetters,
-  placeDimension,
+  placeDimensions,
   placeFeatureName,
 } from './labels.js';
-import {pathThrough, viewFitting} from './view.js';
+import {pathThrough, toPage, viewFitting} from './view.js';
 
 const PAGE = {scale: 1, x: 0, y: 0};
 
@@ -35,27 +37,47 @@ export const edgesPath = (view, edges) =>
 const linesPath = (view, lines) =>
   lines.map(({from, to}) => pathThrough(view, [from, to])).join('');
 
-const labelFace = (face, sheet, {focusKey, featureId, taken = []}) => {
-  const board = openLabelBoard(sheet, taken);
+// No label may cover a corner.
+const CORNER = {width: 2, height: 2};
+
+const changedDimensions = (face, before) => {
+  const lengths = new Map(before.edges.map(edge => [edge.id, edge.lengthM]));
+  const edges = face.edges.filter(
+    edge => !(Math.abs(edge.lengthM - lengths.get(edge.id)) < TOUCHING_M),
+  );
+  return face.floorEdge ? [] : outlineDimensions({...face, edges});
+};
+
+const labelFace = (face, sheet, options) => {
+  const {focusKey, featureId, changedSince, taken = []} = options;
+  const corners = changedSince
+    ? []
+    : face.corners.map(corner => ({...toPage(sheet.view, corner), ...CORNER}));
+  const board = openLabelBoard(sheet, [...taken, ...corners]);
   const chosen = face.features.find(feature => feature.id === featureId);
   const all = [
-    ...outlineDimensions(face),
-    ...(chosen ? featureDimensions(face, chosen) : []),
+    ...(changedSince
+      ? changedDimensions(face, changedSince)
+      : outlineDimensions(face)),
+    ...(chosen && (chosen.edges || !changedSince)
+      ? sizeDimensions(chosen)
+      : []),
+    ...(chosen ? gapDimensions(face, chosen) : []),
   ];
   const dimensions = [
     ...all.filter(({key}) => key === focusKey),
     ...all.filter(({key}) => key !== focusKey),
   ];
-  const unplaced = dimensions
-    .filter(dimension => !placeDimension(board, sheet, dimension))
-    .map(
-      ({name, lengthM, state}) =>
-        `${name} ${dimensionText(lengthM, sheet.lengthUnit, state)}`,
-    );
-  placeCornerLetters(board, sheet, face);
-  face.features.forEach(feature =>
-    placeFeatureName(board, sheet, feature, feature !== chosen),
+  const unplaced = placeDimensions(board, sheet, dimensions).map(
+    ({name, lengthM, state}) =>
+      `${name} ${dimensionText(lengthM, sheet.lengthUnit, state)}`,
   );
+  if (!changedSince) {
+    placeCornerLetters(board, sheet, face);
+    face.features.forEach(feature =>
+      placeFeatureName(board, sheet, feature, feature !== chosen),
+    );
+  }
   const leaders = board.labels
     .filter(label => label.isAside && label.kind === 'edge')
     .map(label => ({from: label.anchor, to: label}));
@@ -83,7 +105,7 @@ const NO_LABELS = {
  * Options: `width` and `height` of the page; `lengthUnit`; `faceId` (the first
  * by default); `fontSize`; `isBare` for no labels. A screen adds its own `view`,
  * the `featureId` that is chosen, the `focusKey` of the length being typed, and
- * the boxes that are `taken` by its buttons.
+ * for a drag, the boxes that are `taken` and the face that it has `changedSince`.
  *
  * Paths are SVG path data. A label is centred on its `x` and `y`, and no two
  * overlap; lengths that found no room are listed in `unplaced`.

@@ -1,10 +1,12 @@
 // The stored form of a sketch, with its limits.
 import * as z from 'zod';
 
+import {total} from '../clipping.js';
 import {SKETCH_LIMITS} from '../limits.js';
 import {FEATURE_KINDS, shapeOfFeature} from './featureKinds.js';
 
-const {shortestEdgeM, longestEdgeM, reachM} = SKETCH_LIMITS;
+const {shortestEdgeM, longestEdgeM, reachM, cornersInAll, diagonalsInAll} =
+  SKETCH_LIMITS;
 
 export const SMALLEST_FEATURE_M = 0.04;
 export const LONGEST_FEATURE_NAME = 60;
@@ -87,6 +89,10 @@ const wall = z.object({edgeId: serial, heightM: length.nullable(), features});
 
 const hasCorner = ({corners: all}, id) => all.some(corner => corner.id === id);
 
+const cornerCountOf = holder =>
+  (holder.corners?.length ?? 0) +
+  total((holder.features ?? []).map(cornerCountOf));
+
 export const sketchSchema = z
   .object({
     faces: upTo(face, SKETCH_LIMITS.drawings, 'drawings')
@@ -110,4 +116,10 @@ export const sketchSchema = z
         ),
       ),
     'A diagonal must join two corners.',
+  )
+  .refine(
+    ({faces, walls}) =>
+      total([...faces, ...walls].map(cornerCountOf)) <= cornersInAll &&
+      total(faces.map(each => each.diagonals.length)) <= diagonalsInAll,
+    `An area holds up to ${cornersInAll} corners and ${diagonalsInAll} diagonals in all. Split it in two.`,
   );

@@ -1,7 +1,7 @@
 // The floor and each wall of an area. A new area offers the usual room names here.
 import {FilterChips} from '~components/Common';
 import {ROOM_NAMES} from '~config/sketchFields';
-import {facesOf} from '~core';
+import {faceOf, facesOf} from '~core';
 
 export const FaceTabs = ({draft, moves}) => {
   const faces = facesOf(draft);
@@ -10,7 +10,7 @@ export const FaceTabs = ({draft, moves}) => {
       <FilterChips
         label="Drawing"
         options={faces.map(face => ({value: face.id, label: face.name}))}
-        value={draft.faceId}
+        value={faceOf(draft, draft.faceId).id}
         onChange={moves.showFace}
       />
     );

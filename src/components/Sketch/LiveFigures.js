@@ -1,5 +1,5 @@
 // The net area of the drawing in view, beside the figures that make it up.
-import {memo} from 'react';
+import {createContext, memo, useContext} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {usePalette, Words} from '~components/Common';
 import {
@@ -54,33 +54,56 @@ const partsOf = (area, face, lengthUnit) => {
   ];
 };
 
-export const LiveFigures = ({area, lengthUnit}) => {
-  const palette = usePalette();
-  const face = faceOf(area, area.faceId);
+// The figures reach the scroller by context, so that a drag redraws only them.
+const FiguresContext = createContext(null);
+
+const Net = () => {
+  const {area, face} = useContext(FiguresContext);
+  const isAlone = area.sketch.faces.length + area.sketch.walls.length === 1;
+  const name = isAlone ? 'Net area' : face.name;
   const isRough = face.edges.some(edge => edge.state === 'drawn');
   return (
-    <View style={[styles.strip, {borderColor: palette.border}]}>
-      <Figure
-        variant="figure"
-        label={isRough ? 'Net, as drawn' : 'Net area'}
-        value={face.fault ? '– m²' : formatArea(roundArea(face.netM2))}
-      />
+    <Figure
+      variant="figure"
+      label={isRough ? `${name}, as drawn` : name}
+      value={face.fault ? '– m²' : formatArea(roundArea(face.netM2))}
+    />
+  );
+};
+
+const Parts = () => {
+  const {area, face, lengthUnit} = useContext(FiguresContext);
+  return face.fault
+    ? null
+    : partsOf(area, face, lengthUnit).map(([key, label, value]) => (
+        <Figure key={key} label={label} value={value} />
+      ));
+};
+
+const Strip = memo(() => {
+  const borderColor = usePalette().border;
+  return (
+    <View style={[styles.strip, {borderColor}]}>
+      <Net />
       <ScrollView
         horizontal
         tabIndex={0}
         role="group"
         aria-label="How the area is made up"
         showsHorizontalScrollIndicator={false}
-        style={[styles.scroller, {borderColor: palette.border}]}
+        style={[styles.scroller, {borderColor}]}
         contentContainerStyle={styles.parts}>
-        {!face.fault &&
-          partsOf(area, face, lengthUnit).map(([key, label, value]) => (
-            <Figure key={key} label={label} value={value} />
-          ))}
+        <Parts />
       </ScrollView>
     </View>
   );
-};
+});
+
+export const LiveFigures = memo(({area, lengthUnit}) => (
+  <FiguresContext value={{area, lengthUnit, face: faceOf(area, area.faceId)}}>
+    <Strip />
+  </FiguresContext>
+));
 
 const styles = StyleSheet.create({
   strip: {

@@ -8,7 +8,16 @@ import {
   outlineMeasures,
   startOutline,
 } from '~core/geometry/editor';
-import {atRest, draftOf, edit, faceIn, record, refit, say} from './editorState';
+import {
+  atRest,
+  draftOf,
+  edit,
+  faceIn,
+  record,
+  refit,
+  say,
+  take,
+} from './editorState';
 import {afterTyping, closeKeypad, openKeypad} from './typingMoves';
 
 /** Opens the keypad on the first length that has not been typed. */
@@ -64,6 +73,17 @@ export const choose = afterTyping((state, chosen) => ({
   chosen,
   note: null,
 }));
+
+/** The keypad closes, as the drag may have taken away what it was measuring. */
+export const takeDrag = (state, result) => {
+  const {kind, index, featureId} = result.hit;
+  const isStillChosen =
+    state.chosen?.kind === 'corner' && kind === 'corner' && !featureId;
+  return take(
+    {...atRest(state), chosen: isStillChosen ? {kind, index} : null},
+    result,
+  );
+};
 
 export const typeBetween = (state, from, to) =>
   openKeypad(

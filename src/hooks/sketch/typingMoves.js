@@ -32,16 +32,19 @@ const resultOf = (state, key) => {
   }
   if (text === '') {
     // The keypad starts blank, so only in the list does blank mean "clear".
-    return state.isList && measure.canClear ? measure.set(null) : null;
+    return key !== state.entry?.key && measure.canClear
+      ? measure.set(null)
+      : null;
   }
   const read = parseLength(text, state.lengthUnit, measure.range);
   return read.problem ? read : measure.set(read.value);
 };
 
-/** The sketch as it would be if what is being typed were taken now. */
-export const foreseenSketch = state =>
-  (state.entry && resultOf(state, state.entry.key)?.sketch) ??
-  draftOf(state).sketch;
+/** The area as it would be if what is being typed were taken now. */
+export const foreseenArea = state => {
+  const sketch = state.entry && resultOf(state, state.entry.key)?.sketch;
+  return sketch ? {...draftOf(state), sketch} : draftOf(state);
+};
 
 const takeResult = (state, key, result) => {
   if (result?.problem) {

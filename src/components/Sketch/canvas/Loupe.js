@@ -24,7 +24,8 @@ export const loupeBox = (finger, {width}) => {
   };
 };
 
-export const Loupe = ({area, drag, scale, box}) => {
+export const Loupe = ({area, drag, scale}) => {
+  const box = drag.loupe;
   const palette = usePalette();
   const view = viewThrough(
     drag.point,

@@ -21,11 +21,19 @@ const focusPath = (plan, face, focus) => {
   );
 };
 
-export const PlanMarks = ({plan, face, chosen, focus, faulty, isFault}) => {
+export const PlanMarks = ({
+  plan,
+  face,
+  chosen,
+  focus,
+  faulty,
+  isFault,
+  isDragged,
+}) => {
   const {view} = plan;
   const feature = featureOn(face, chosen?.featureId);
   const corner = face.corners[chosen?.index];
-  const handles = face.floorEdge ? [] : face.corners;
+  const handles = face.floorEdge || isDragged ? [] : face.corners;
   const isPicking = chosen?.kind === 'diagonal';
   return (
     <>

@@ -27,6 +27,9 @@ export const Ink = memo(({d, fill, stroke, width = 1.5, dashes, testID}) => {
   ) : null;
 });
 
+const pathOf = ({features}, role) =>
+  features.map(feature => (feature.role === role ? feature.path : '')).join('');
+
 /** The editor draws the outline's edges itself, each by its state. */
 export const PlanShapes = ({plan, lineWidth, isEdited}) => (
   <>
@@ -35,13 +38,9 @@ export const PlanShapes = ({plan, lineWidth, isEdited}) => (
       fill="infoTint"
       testID={isEdited ? 'sketch-outline' : undefined}
     />
-    {Object.entries(LOOKS).flatMap(([role, look]) =>
-      plan.features
-        .filter(feature => feature.role === role)
-        .map(({id, path}) => (
-          <Ink key={id} d={path} width={lineWidth} {...look} />
-        )),
-    )}
+    {Object.entries(LOOKS).map(([role, look]) => (
+      <Ink key={role} d={pathOf(plan, role)} width={lineWidth} {...look} />
+    ))}
     {!isEdited && (
       <Ink d={plan.outline} stroke="text" width={lineWidth ?? 2.5} />
     )}

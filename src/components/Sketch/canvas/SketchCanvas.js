@@ -1,32 +1,27 @@
 // The drawing under the finger, with the figures that follow it.
-import {useMemo, useRef, useState} from 'react';
+import {useMemo, useState} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {GestureDetector} from 'react-native-gesture-handler';
-import Svg from 'react-native-svg';
-import {faceOf, layOutPlan} from '~core';
-import {featureOn, findingOn} from '~core/geometry/editor';
-import {draftOf} from '~hooks/sketch/editorState';
-import {foreseenSketch, measureIn} from '~hooks/sketch/typingMoves';
-import {lettering, sizes} from '~theme';
+import Svg, {G} from 'react-native-svg';
+import {draftOf, faceIn} from '~hooks/sketch/editorState';
+import {foreseenArea} from '~hooks/sketch/typingMoves';
+import {lettering} from '~theme';
 import {LiveFigures} from '../LiveFigures';
 import {CanvasTools, TOOLS_HEIGHT} from './CanvasTools';
-import {Loupe, loupeBox} from './Loupe';
-import {gridPath, linesPath} from './paths';
-import {PlanLabels} from './PlanLabels';
-import {PlanMarks, TrailMarks} from './PlanMarks';
-import {Ink, PlanShapes} from './PlanShapes';
+import {Loupe} from './Loupe';
+import {gridPath} from './paths';
+import {PlanDrawing} from './PlanDrawing';
+import {Ink} from './PlanShapes';
+import {TouchLayer} from './TouchLayer';
 import {useCanvas} from './useCanvas';
 
 const LARGEST_TEXT = 1.4;
-const FINGERTIP = {width: sizes.target, height: sizes.target};
 
-const faultyEdges = (face, finding) => {
-  const {edges = []} = featureOn(face, finding?.featureId) ?? face;
-  return edges.filter(edge => finding?.edges.includes(edge.index));
+const transformBetween = (from, to) => {
+  const zoom = to.scale / from.scale;
+  return `matrix(${zoom} 0 0 ${zoom} ${to.x - from.x * zoom} ${to.y - from.y * zoom})`;
 };
 
 export const SketchCanvas = ({state, moves, children}) => {
-  const draft = draftOf(state);
   const {lengthUnit, entry} = state;
   const window = useWindowDimensions();
   const [size, setSize] = useState({
@@ -40,82 +35,33 @@ export const SketchCanvas = ({state, moves, children}) => {
     () => ({width: size.width, height: size.height - footRoom, fontSize}),
     [size, footRoom, fontSize],
   );
-  const labelsRef = useRef([]);
-  const {view, drag, gesture, onWheel, isTracing} = useCanvas({
-    draft,
+  const {view, shownView, drag, fingers, isTracing} = useCanvas(
     state,
     moves,
     page,
-    labelsRef,
-  });
-
-  const area = drag?.sketch ? {...draft, sketch: drag.sketch} : draft;
-  const face = faceOf(area, draft.faceId);
-  const chosen = drag?.featureId ? {featureId: drag.featureId} : state.chosen;
-  const loupe = drag?.point && loupeBox(drag.finger, page);
-  const plan = layOutPlan(area, {
-    ...page,
-    view,
-    lengthUnit,
-    faceId: face.id,
-    featureId: chosen?.featureId,
-    focusKey: entry?.key,
-    taken: drag ? [{...drag.finger, ...FINGERTIP}] : [],
-  });
-  labelsRef.current = plan.labels;
-
-  const finding = findingOn(face, lengthUnit);
-  const faulty = faultyEdges(face, finding);
-  const prefix = finding?.featureId ? `${finding.featureId}:` : '';
-  const grid = useMemo(() => gridPath(view, size), [view, size]);
-  const focus = entry && measureIn(state, entry.key);
+  );
+  const grid = useMemo(() => gridPath(shownView, size), [shownView, size]);
+  const foreseen = useMemo(() => foreseenArea(state), [state]);
 
   return (
     <>
-      <LiveFigures
-        area={entry ? {...area, sketch: foreseenSketch(state)} : area}
-        lengthUnit={lengthUnit}
-      />
+      <LiveFigures area={drag?.area ?? foreseen} lengthUnit={lengthUnit} />
       {children}
       <View
-        style={styles.fill}
+        testID="sketch-canvas"
+        style={styles.canvas}
         onLayout={event => setSize(event.nativeEvent.layout)}>
-        <GestureDetector gesture={gesture}>
-          <View
-            accessible
-            role="img"
-            aria-label={`Sketch of ${face.name}. The list holds the same measurements.`}
-            testID="sketch-canvas"
-            collapsable={false}
-            onWheel={onWheel}
-            style={styles.fill}>
-            <Svg width={size.width} height={size.height} style={styles.paper}>
-              <Ink d={grid} stroke="border" width={1} />
-              <PlanShapes plan={plan} isEdited />
-              <Ink
-                d={linesPath(view, drag?.guides ?? [])}
-                stroke="mark"
-                dashes="2 5"
-              />
-              <PlanMarks
-                {...{plan, face, chosen, focus, faulty}}
-                isFault={finding?.tone === 'error'}
-              />
-              <PlanLabels
-                plan={plan}
-                focusKey={entry?.key}
-                faultKeys={faulty.map(edge => `${prefix}edge:${edge.id}`)}
-              />
-              {isTracing && (
-                <TrailMarks
-                  view={view}
-                  points={draft.trail?.points ?? []}
-                  aim={drag?.point}
-                />
-              )}
-            </Svg>
-          </View>
-        </GestureDetector>
+        <Svg
+          aria-hidden
+          width={size.width}
+          height={size.height}
+          style={styles.paper}>
+          <Ink d={grid} stroke="border" width={1} />
+          <G transform={transformBetween(view, shownView)}>
+            <PlanDrawing {...{state, page, view, drag}} />
+          </G>
+        </Svg>
+        <TouchLayer fingers={fingers} name={faceIn(state).name} />
         {!entry && (
           <CanvasTools
             history={state.history}
@@ -124,8 +70,12 @@ export const SketchCanvas = ({state, moves, children}) => {
             moves={moves}
           />
         )}
-        {loupe && (
-          <Loupe area={area} drag={drag} scale={view.scale} box={loupe} />
+        {drag?.loupe && (
+          <Loupe
+            area={drag.area ?? draftOf(state)}
+            drag={drag}
+            scale={view.scale}
+          />
         )}
       </View>
     </>
@@ -133,6 +83,6 @@ export const SketchCanvas = ({state, moves, children}) => {
 };
 
 const styles = StyleSheet.create({
-  fill: {flex: 1, overflow: 'hidden'},
+  canvas: {flex: 1, overflow: 'hidden'},
   paper: {position: 'absolute', pointerEvents: 'none'},
 });

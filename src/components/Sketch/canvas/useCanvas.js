@@ -1,7 +1,7 @@
-// The view, and the drag in progress. Both change every frame, so they are held
-// here, and the editor hears only of a finished tap or drag.
-import {useMemo, useRef, useState} from 'react';
-import {boundsOf, faceOf} from '~core';
+// The drag in progress. It changes every frame, so it is held here, and the
+// editor hears only of a finished tap or drag.
+import {useRef, useState} from 'react';
+import {boundsOf, faceOf, layOutPlan} from '~core';
 import {
   dragCorner,
   dragEdge,
@@ -12,48 +12,32 @@ import {
   minus,
   nextCorner,
   toGround,
-  viewOfFace,
-  viewPinched,
 } from '~core/geometry/editor';
+import {draftOf, faceIn} from '~hooks/sketch/editorState';
+import {loupeBox} from './Loupe';
+import {planOptionsOf} from './PlanDrawing';
 import {useFingers} from './useFingers';
+import {useView} from './useView';
 
 // How near, in points, a thing must come to snap.
 const PULL = 10;
-const BLANK_SHEET = [
-  {x: 0, y: 0},
-  {x: 4, y: 4},
-];
 
 const DRAGS = {corner: dragCorner, edge: dragEdge, feature: dragFeature};
-
-const fittedView = (face, trail, page) => {
-  const points = [...BLANK_SHEET, ...(trail?.points ?? [])];
-  return viewOfFace(
-    face.points.length ? face : {points, bounds: boundsOf(points)},
-    page,
-  );
-};
 
 // The spot that the loupe shows. A cut-out much larger than a finger needs none.
 const hiddenPoint = (face, {kind, index, featureId}, at, {scale}) => {
   const feature = featureOn(face, featureId);
   if (kind === 'feature') {
     const {width, height} = boundsOf(feature.points);
-    return Math.min(width, height) * scale < 3 * FINGER ? at : null;
+    return Math.min(width, height) * scale < 2.5 * FINGER ? at : null;
   }
   return kind === 'corner' ? (feature?.points ?? face.corners)[index] : at;
 };
 
-export const useCanvas = ({draft, state, moves, page, labelsRef}) => {
-  const face = faceOf(draft, draft.faceId);
-  const fitted = useMemo(
-    () => fittedView(face, draft.trail, page),
-    [face, draft.trail, page],
-  );
-  const [moved, setMoved] = useState(null);
-  const view = moved?.fits === state.fits ? moved.view : fitted;
-  const holdView = next => setMoved({fits: state.fits, view: next});
-
+export const useCanvas = (state, moves, page) => {
+  const draft = draftOf(state);
+  const face = faceIn(state);
+  const {view, shownView, hold, glide} = useView(state, page);
   const [drag, setDrag] = useState(null);
   const grip = useRef(null);
   const isTracing = Boolean(draft.trail) || !face.corners.length;
@@ -66,96 +50,74 @@ export const useCanvas = ({draft, state, moves, page, labelsRef}) => {
       reachM: (2 * PULL) / view.scale,
       others: face.corners,
     };
-    const points = draft.trail?.points ?? [];
-    return {
-      ...nextCorner(points, at, options),
-      at,
-      reachM: FINGER / view.scale,
-    };
+    const corner = nextCorner(draft.trail?.points ?? [], at, options);
+    return {...corner, at, reachM: FINGER / view.scale, isAiming: true};
+  };
+
+  const moveTo = (hit, from, finger) => {
+    const at = toGround(view, finger);
+    const shift = minus(at, toGround(view, from));
+    const options = {snap: state.snap, reachM: PULL / view.scale};
+    const result = DRAGS[hit.kind](draft.sketch, face, hit, shift, options);
+    const area = {...draft, sketch: result.sketch ?? draft.sketch};
+    const point = hiddenPoint(faceOf(area, face.id), hit, at, view);
+    return {...result, area, point, hit, featureId: hit.featureId};
   };
 
   const takeGrip = from => {
-    const isTyping = Object.keys(state.typing).length > 0;
-    const hit =
-      isTracing || isTyping ? null : hitAt(face, view, from, {featureId});
-    holdView(view);
-    return {view, hit, frame: null};
-  };
-
-  const frameOf = (hit, from, finger) => {
-    const at = toGround(view, finger);
-    const result = DRAGS[hit.kind](
-      draft.sketch,
-      face,
-      hit,
-      minus(at, toGround(view, from)),
-      {
-        snap: state.snap,
-        reachM: PULL / view.scale,
-      },
-    );
-    const now = faceOf(
-      {...draft, sketch: result.sketch ?? draft.sketch},
-      face.id,
-    );
+    // Half-typed text belongs to the shape as it is, so then a drag only pans.
+    const isTyping = Object.values(state.typing).some(({text}) => text);
+    hold();
     return {
-      ...result,
-      finger,
-      point: hiddenPoint(now, hit, at, view),
-      featureId: hit.featureId,
+      hit: isTracing || isTyping ? null : hitAt(face, view, from, {featureId}),
+      last: from,
     };
   };
 
-  const gesture = useFingers({
+  const fingers = useFingers({
     onTap: finger => {
       if (isTracing) {
-        holdView(view);
+        hold();
         moves.placeCorner(aimAt(finger));
         return;
       }
-      const isPicking = state.chosen?.kind === 'diagonal';
-      const options = isPicking
-        ? {cornersOnly: true}
-        : {featureId, labels: labelsRef.current};
-      moves.tapOn(hitAt(face, view, finger, options));
+      const {labels} = layOutPlan(draft, planOptionsOf(state, page, view));
+      const cornersOnly = state.chosen?.kind === 'diagonal';
+      moves.tapOn(hitAt(face, view, finger, {featureId, labels, cornersOnly}));
     },
     onDrag: (from, finger) => {
       grip.current ??= takeGrip(from);
-      const {hit} = grip.current;
+      const {hit, last} = grip.current;
+      grip.current.last = finger;
       if (isTracing || hit) {
-        grip.current.frame = hit
-          ? frameOf(hit, from, finger)
-          : {...aimAt(finger), finger, isAiming: true};
-        setDrag(grip.current.frame);
+        const frame = hit ? moveTo(hit, from, finger) : aimAt(finger);
+        grip.current.frame = frame;
+        setDrag({
+          ...frame,
+          finger,
+          loupe: frame.point && loupeBox(finger, page),
+        });
       } else {
-        holdView(viewPinched(grip.current.view, from, finger, 1));
+        glide(last, finger, 1);
       }
     },
     onDragEnd: isDone => {
       const frame = grip.current?.frame;
       grip.current = null;
       setDrag(null);
+      hold();
       if (isDone && frame) {
-        (frame.isAiming ? moves.placeCorner : moves.take)(frame);
+        (frame.isAiming ? moves.placeCorner : moves.takeDrag)(frame);
       }
     },
-    onPinch: (from, to, factor) =>
-      setMoved(last => ({
-        fits: state.fits,
-        view: viewPinched(
-          last?.fits === state.fits ? last.view : fitted,
-          from,
-          to,
-          factor,
-        ),
-      })),
+    onPinch: glide,
+    onPinchEnd: hold,
+    onZoom: factor => {
+      const middle = {x: page.width / 2, y: page.height / 2};
+      glide(middle, middle, factor);
+      hold();
+    },
   });
 
-  // At a desk, the wheel does what a pinch does.
-  const onWheel = ({nativeEvent: {deltaY}}) => {
-    const middle = {x: page.width / 2, y: page.height / 2};
-    holdView(viewPinched(view, middle, middle, Math.exp(-deltaY / 500)));
-  };
-
-  return {view, drag, gesture, onWheel, isTracing};
+  return {view, shownView, drag, fingers, isTracing};
 };

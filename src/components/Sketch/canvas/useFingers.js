@@ -1,4 +1,4 @@
-// Turns touches into four plain calls: a tap, a drag, its end, and a pinch.
+// Turns touches into plain calls: a tap, a drag and a pinch.
 import {useMemo, useRef} from 'react';
 import {Gesture} from 'react-native-gesture-handler';
 import {between, distance} from '~core/geometry/editor';
@@ -14,8 +14,8 @@ const spreadOf = ([a, b]) => ({
 });
 
 /**
- * `onTap(point)`, `onDrag(from, to)`, `onDragEnd(isDone)` and `onPinch(from, to,
- * factor)`, all in points on the canvas.
+ * `onTap(point)`, `onDrag(from, to)`, `onDragEnd(isDone)`, `onPinch(from, to,
+ * factor)`, `onPinchEnd()` and `onZoom(factor)`, in points on the canvas.
  */
 export const useFingers = handlers => {
   const latest = useRef(handlers);
@@ -49,6 +49,13 @@ export const useFingers = handlers => {
       )
       .onEnd((_, isDone) => latest.current.onDragEnd(isDone && !hasPinched));
 
+    const endPinch = () => {
+      if (spread) {
+        spread = null;
+        latest.current.onPinchEnd();
+      }
+    };
+
     // A browser's pinch has the wrong focal point, so it is read from the touches.
     const pinch = Gesture.Pinch()
       .runOnJS(true)
@@ -67,8 +74,13 @@ export const useFingers = handlers => {
           spread = now;
         }
       })
-      .onTouchesUp(() => (spread = null));
+      .onTouchesUp(endPinch)
+      .onTouchesCancelled(endPinch);
 
-    return Gesture.Simultaneous(pinch, Gesture.Race(drag, tap));
+    return {
+      gesture: Gesture.Simultaneous(pinch, Gesture.Race(drag, tap)),
+      // At a desk, the wheel does what a pinch does.
+      onWheel: ({deltaY}) => latest.current.onZoom(Math.exp(-deltaY / 500)),
+    };
   }, []);
 };

@@ -87,7 +87,7 @@ const forFace = (state, face, moves) => {
     : 'Subtract what is not tiled, or save the area.';
   return {
     hint: isRough
-      ? 'Tap a length to type it. Drag corners and walls to shape it.'
+      ? 'Tap a length to type it, or drag a corner or wall.'
       : dragHint,
     tools: [
       !isList &&

@@ -1,0 +1,75 @@
+// One face as the editor shows it. It is drawn again only when the sketch or a
+// drag changes it: while the view glides, it is moved as a whole.
+import {memo} from 'react';
+import {faceOf, layOutPlan} from '~core';
+import {featureOn, findingOn} from '~core/geometry/editor';
+import {draftOf} from '~hooks/sketch/editorState';
+import {measureIn} from '~hooks/sketch/typingMoves';
+import {sizes} from '~theme';
+import {linesPath} from './paths';
+import {PlanLabels} from './PlanLabels';
+import {PlanMarks, TrailMarks} from './PlanMarks';
+import {Ink, PlanShapes} from './PlanShapes';
+
+const FINGERTIP = {width: sizes.target, height: sizes.target};
+
+const faultyEdges = (face, finding) => {
+  const {edges = []} = featureOn(face, finding?.featureId) ?? face;
+  return finding
+    ? edges.filter(edge => finding.edges.includes(edge.index))
+    : [];
+};
+
+export const planOptionsOf = (state, page, view) => ({
+  ...page,
+  view,
+  lengthUnit: state.lengthUnit,
+  faceId: draftOf(state).faceId,
+  featureId: state.chosen?.featureId,
+  focusKey: state.entry?.key,
+});
+
+// Under a finger, only the lengths that it is changing show, and they keep clear of it.
+const dragOptionsOf = (drag, before) => ({
+  featureId: drag.featureId,
+  changedSince: before,
+  taken: [{...drag.finger, ...FINGERTIP}, ...(drag.loupe ? [drag.loupe] : [])],
+});
+
+export const PlanDrawing = memo(({state, page, view, drag}) => {
+  const draft = draftOf(state);
+  const {entry, lengthUnit} = state;
+  const area = drag?.area ?? draft;
+  const face = faceOf(area, draft.faceId);
+  const plan = layOutPlan(area, {
+    ...planOptionsOf(state, page, view),
+    ...(drag && dragOptionsOf(drag, faceOf(draft, draft.faceId))),
+  });
+  const finding = findingOn(face, lengthUnit);
+  const faulty = faultyEdges(face, finding);
+  const prefix = finding?.featureId ? `${finding.featureId}:` : '';
+  const points = draft.trail?.points ?? [];
+  return (
+    <>
+      <PlanShapes plan={plan} isEdited />
+      {drag?.guides && (
+        <Ink d={linesPath(view, drag.guides)} stroke="mark" dashes="2 5" />
+      )}
+      <PlanMarks
+        {...{plan, face, faulty}}
+        chosen={drag ? {featureId: drag.featureId} : state.chosen}
+        focus={entry && measureIn(state, entry.key)}
+        isDragged={Boolean(drag)}
+        isFault={finding?.tone === 'error'}
+      />
+      <PlanLabels
+        plan={plan}
+        focusKey={entry?.key}
+        faultKeys={faulty.map(edge => `${prefix}edge:${edge.id}`)}
+      />
+      {(drag?.isAiming || points.length > 0) && (
+        <TrailMarks view={view} points={points} aim={drag?.point} />
+      )}
+    </>
+  );
+});

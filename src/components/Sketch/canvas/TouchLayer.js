@@ -1,0 +1,18 @@
+// A clear sheet over the drawing that takes the touches. It has no part in a
+// drag's frames, since each drawing of it would set the gestures up again.
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {GestureDetector} from 'react-native-gesture-handler';
+
+export const TouchLayer = memo(({fingers: {gesture, onWheel}, name}) => (
+  <GestureDetector gesture={gesture}>
+    <View
+      accessible
+      role="img"
+      aria-label={`Sketch of ${name}. The list holds the same measurements.`}
+      collapsable={false}
+      onWheel={onWheel}
+      style={StyleSheet.absoluteFill}
+    />
+  </GestureDetector>
+));

@@ -5,6 +5,7 @@ import {
   draftQuoteOf,
   editsAddingTo,
   exampleAreas,
+  finalInvoiceFields,
   jobFileIn,
   listedProductsOf,
   PATTERN_WASTE,
@@ -78,8 +79,10 @@ export const writeSampleStory = async phone => {
     await add('move', {jobId, to: 'in_progress'});
     await daysAgo(finishedDaysAgo);
     await add('move', {jobId, to: 'complete'});
-    const {lines} = recordIn(books(), 'quote', quoteId);
-    const id = await add('invoice', {jobId, quoteId, lines});
+    const id = await add(
+      'invoice',
+      finalInvoiceFields(jobFileIn(books(), jobId)),
+    );
     await sendAndShare('invoice', id);
     return recordIn(books(), 'invoice', id);
   };

@@ -15,7 +15,7 @@ import {changeConnection} from './modules/network';
 export {device} from './device';
 export {examplePicture} from './modules/pictures';
 
-const PRESSABLE = /^(button|link|tab|radio|checkbox|switch|menuitem)$/;
+export const PRESSABLE = /^(button|link|tab|radio|checkbox|switch|menuitem)$/;
 
 /** An account made over HTTP; see e2e/support/accounts.js. */
 export const signUp = business =>

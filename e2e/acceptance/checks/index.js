@@ -1,0 +1,1 @@
+export * from './11-teamMemberLimits.js';

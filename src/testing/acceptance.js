@@ -1,0 +1,50 @@
+// The acceptance checks' phone, under Jest. e2e/acceptance/index.js lists its verbs.
+import {cleanupAsync, screen, waitFor} from '@testing-library/react-native';
+import {TextInput} from 'react-native';
+import {device, wipeDevice} from './device';
+import * as hands from './index';
+import {abortRequests} from './modules/network';
+
+const controls = name => screen.queryAllByRole(hands.PRESSABLE, {name});
+
+const shared = async action => {
+  const before = device.shares.length;
+  await action();
+  await waitFor(() => expect(device.shares).toHaveLength(before + 1));
+  return device.shares.at(-1);
+};
+
+export const phone = {
+  ...hands,
+  shared,
+  sharedText: async action => (await shared(action)).message,
+  offers: hands.control,
+  lacks: name => waitFor(() => expect(controls(name)).toHaveLength(0)),
+  goToTab: async name => {
+    while (controls('Back').length > 0) {
+      await hands.tap('Back');
+    }
+    await hands.tap(name);
+  },
+  valueOf: async label => (await hands.field(label)).props.value,
+  isFocused: async label =>
+    TextInput.prototype.focus.mock.contexts.at(-1)?.props['aria-label'] ===
+    label,
+};
+
+export const underJest = {
+  signUp: hands.signUp,
+  eventually: waitFor,
+  open: async ({account, denies} = {}) => {
+    await cleanupAsync();
+    abortRequests();
+    wipeDevice();
+    TextInput.prototype.focus.mockClear();
+    if (denies) {
+      device.allowed[denies] = false;
+    }
+    await hands.goOnline();
+    await hands.renderApp({account});
+    return phone;
+  },
+};

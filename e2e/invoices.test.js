@@ -1,11 +1,10 @@
 // From an accepted quote to money in the bank, with the figures read back from the PDFs.
 import assert from 'node:assert/strict';
+import {FERN_TILING, JOB_A_QUOTE} from '../core/documents/testing/jobA.js';
+import {jobCLines} from '../core/workflow/invoices/testing/jobC.js';
 import {
-  EXAMPLE_CUSTOMER,
-  FERN_TILING,
-  JOB_A_QUOTE,
-} from '../core/documents/testing/jobA.js';
-import {
+  acceptedJob,
+  assertSays,
   billDeposit,
   createInvoice,
   markPaid,
@@ -14,29 +13,6 @@ import {
 import {looksRight} from './steps/looks.js';
 import {quotePath, sendDraft} from './steps/quotes.js';
 import {journey} from './support/index.js';
-
-const assertSays = (text, ...phrases) => {
-  const flat = text.replace(/\s+/g, ' ');
-  phrases.forEach(phrase =>
-    assert.ok(flat.includes(phrase), `"${phrase}" is not in: ${flat}`),
-  );
-};
-
-const acceptedJob = async (account, {customer, job, quote}) => {
-  const customerId = await account.add('customer', {
-    ...EXAMPLE_CUSTOMER,
-    ...customer,
-  });
-  const jobId = await account.add('job', {
-    customerId,
-    title: 'Family bathroom',
-    ...job,
-  });
-  const quoteId = await account.add('quote', {jobId, ...quote});
-  await account.send('quote', quoteId);
-  await account.add('decision', {jobId, quoteId, outcome: 'accepted'});
-  return {customerId, jobId, quoteId};
-};
 
 journey(
   'a bathroom goes from deposit to final payment',
@@ -117,5 +93,78 @@ journey(
     assertSays(receipt.message, 'There is nothing more to pay on INV-0002.');
     await phone.tap('Go to the job');
     await phone.see('Paid in full.');
+  },
+);
+
+// What is done to the draft, what the PDF then says, and what it must not.
+const SPLASHBACKS = [
+  {
+    says: [
+      'Reverse charge: Customer to pay the VAT to HMRC',
+      '£97.00',
+      'CIS withheld 20 % -£77.00',
+      'To pay £408.00',
+    ],
+  },
+  {
+    tap: '30 %',
+    says: ['Reverse charge', 'CIS withheld 30 % -£115.50', 'To pay £369.50'],
+  },
+  {
+    tap: 'Reverse charge',
+    says: ['VAT 20 % £97.00', 'Total £582.00', '-£77.00', 'To pay £505.00'],
+    never: /reverse/i,
+  },
+  {
+    hasNoVat: true,
+    says: ['Total £485.00', '-£73.00', 'To pay £412.00'],
+    never: /VAT/,
+  },
+];
+
+journey(
+  'a contractor’s splashback is billed under CIS and the reverse charge',
+  async ({signUp, open}) => {
+    const account = await signUp(FERN_TILING);
+    const customerId = await account.add('customer', {
+      name: 'Example Builders',
+      email: 'accounts@example.com',
+    });
+    const phone = await open({
+      account,
+      path: `/?screen=CustomerForm&customerId=${customerId}`,
+    });
+    await phone.tap(/^A contractor/);
+    await phone.tap(/^Reverse charge/);
+    await looksRight(phone);
+    await phone.tap('Save customer');
+    await phone.see('All saved');
+
+    for (const {tap, hasNoVat, says, never} of SPLASHBACKS) {
+      if (hasNoVat) {
+        await account.change('business', account.businessId, {
+          vatNumber: null,
+          vatRate: 0,
+        });
+      }
+      const {quoteId} = await acceptedJob(account, {
+        job: {customerId, title: 'Splashback'},
+        quote: {lines: jobCLines()},
+      });
+      await phone.page.goto(quotePath(quoteId));
+      await createInvoice(phone);
+      if (tap) {
+        await phone.tap(new RegExp(`^${tap}`));
+      }
+      if (hasNoVat) {
+        await phone.fill('What the materials cost you', 120);
+      }
+      await seeTotal(phone, 'To pay', says.at(-1).replace('To pay ', ''));
+      const {text} = await sendDraft(phone);
+      assertSays(text, ...says);
+      assert.ok(!never?.test(text), text);
+      await markPaid(phone);
+      await seeTotal(phone, 'Outstanding', '£0.00');
+    }
   },
 );

@@ -8,6 +8,7 @@ export * from './line.js';
 export * from './mergeLines.js';
 export * from './recoveryOrder.js';
 export {contentsOfJob, contextOf, parentOf} from './relations.js';
+export {COUNTERS} from './types/business.js';
 export {RECORD_TYPES} from './types/index.js';
 export * from './signInLink.js';
 export * from './describeChange.js';

@@ -42,3 +42,17 @@ export const takeNumber = (books, {type, draft, series, claimed}) => {
     business: businessType.settle({...business, highestIssued}),
   };
 };
+
+/** `{field, message}` where `changed` would set a counter back over a number that has gone out, or null. */
+export const counterProblemOn = ({highestIssued = {}}, changed) => {
+  const [series, highest] =
+    Object.entries(highestIssued).find(
+      ([each, count]) => changed[COUNTERS[each]] <= count,
+    ) ?? [];
+  return series
+    ? {
+        field: COUNTERS[series],
+        message: `${formatNumber(series, highest)} has been sent, so start from ${highest + 1} or more.`,
+      }
+    : null;
+};

@@ -1,8 +1,35 @@
 // Billing a job and getting paid, as a tiler does it. `sendDraft` sends an invoice too.
+import assert from 'node:assert/strict';
+import {EXAMPLE_CUSTOMER} from '../../core/documents/testing/jobA.js';
 import {fillIn} from './forms.js';
 
 export const invoicePath = invoiceId =>
   `/?screen=InvoiceEditor&invoiceId=${invoiceId}`;
+
+/** Each phrase is in a PDF's text or a message, however it is spaced. */
+export const assertSays = (text, ...phrases) => {
+  const flat = text.replace(/\s+/g, ' ');
+  phrases.forEach(phrase =>
+    assert.ok(flat.includes(phrase), `"${phrase}" is not in: ${flat}`),
+  );
+};
+
+/** A job with its quote accepted, made over HTTP. */
+export const acceptedJob = async (account, {customer, job, quote}) => {
+  const customerId = await account.add('customer', {
+    ...EXAMPLE_CUSTOMER,
+    ...customer,
+  });
+  const jobId = await account.add('job', {
+    customerId,
+    title: 'Family bathroom',
+    ...job,
+  });
+  const quoteId = await account.add('quote', {jobId, ...quote});
+  await account.send('quote', quoteId);
+  await account.add('decision', {jobId, quoteId, outcome: 'accepted'});
+  return {customerId, jobId, quoteId};
+};
 
 /** Waits for a row of totals, such as `seeTotal(phone, 'Outstanding', '£230.00')`. */
 export const seeTotal = (phone, label, amount) =>

@@ -1,46 +1,83 @@
 import {
+  balanceOn,
   formatLongDay,
   formatMoney,
+  invoiceProgressOf,
   invoiceStatus,
-  outstandingOn,
-  paidAmountOf,
+  isAwaitingPayment,
+  isCreditNote,
   sentFamilyOf,
+  sumOf,
 } from '../../core/index.js';
 import {banner, linkToLater, pdfLink} from './parts.js';
 
-const standingOf = ({file, record, today, printable}) => {
-  const money = amount => formatMoney(amount, record.frozen.currency);
-  const status = invoiceStatus(file, record, today);
-  const paid = paidAmountOf(file, record);
-  if (status === 'replaced') {
-    const latest = sentFamilyOf(file.invoices, record).at(-1);
+const replacedStanding = (file, record) => {
+  const latest = sentFamilyOf(file.invoices, record).at(-1);
+  const plea = isCreditNote(record) ? '' : ' Please do not pay this one.';
+  return {
+    tone: 'warn',
+    title: 'This has been replaced',
+    lines: [`${latest.number} takes its place.${plea}`],
+    links: [linkToLater(record, latest)],
+  };
+};
+
+const balanceStanding = (balance, status) => {
+  const {invoice, outstanding, paid, credit, credits, doubleOf} = balance;
+  const money = amount => formatMoney(amount, balance.currency);
+  const credited = sumOf(credits.map(note => note.frozen.toPay));
+  const notes = [
+    credited > 0 &&
+      `${money(credited)} credited by ${credits.map(note => note.number).join(', ')}.`,
+    credit > 0 && `${money(credit)} is held to your credit.`,
+  ];
+  if (doubleOf) {
     return {
       tone: 'warn',
-      title: 'This has been replaced',
-      lines: [`${latest.number} takes its place. Please do not pay this one.`],
-      links: [linkToLater(record, latest)],
+      title: 'Please do not pay this one yet',
+      lines: [
+        `It overlaps ${doubleOf.number}. ${invoice.frozen.business.name} will confirm which stands.`,
+      ],
     };
   }
-  if (status === 'paid' && paid > 0) {
+  if (isAwaitingPayment(status)) {
+    const isLate = status === 'overdue';
     return {
-      tone: 'good',
-      title: 'Paid. Thank you.',
-      lines: [`${money(paid)} received. There is nothing more to pay.`],
+      tone: isLate ? 'warn' : 'plain',
+      title: `${money(outstanding)} to pay`,
+      lines: [
+        `${isLate ? 'It was due on' : 'Due by'} ${formatLongDay(invoice.dueAt)}.`,
+        paid > 0 && `${money(paid)} received so far. Thank you.`,
+        ...notes,
+      ],
     };
   }
-  if (!['sent', 'part_paid', 'overdue'].includes(status)) {
-    return {
-      title: `${printable.title} ${record.number}`,
-      lines: ['There is nothing to pay on this.'],
-    };
+  return status === 'paid' && paid > 0
+    ? {
+        tone: 'good',
+        title: 'Paid. Thank you.',
+        lines: [
+          `${money(paid)} received. There is nothing more to pay.`,
+          ...notes,
+        ],
+      }
+    : {title: 'There is nothing to pay on this', lines: notes};
+};
+
+const standingOf = ({file, record, today}) => {
+  const status = invoiceStatus(file, record, today);
+  if (status === 'replaced') {
+    return replacedStanding(file, record);
   }
-  const isLate = status === 'overdue';
+  if (!isCreditNote(record)) {
+    return balanceStanding(balanceOn(file, record), status);
+  }
   return {
-    tone: isLate ? 'warn' : 'plain',
-    title: `${money(outstandingOn(file, record))} to pay`,
+    tone: status === 'double' ? 'warn' : 'plain',
+    title: `Credit note ${record.number}`,
     lines: [
-      `${isLate ? 'It was due on' : 'Due by'} ${formatLongDay(record.dueAt)}.`,
-      paid > 0 && `${money(paid)} received so far. Thank you.`,
+      `${invoiceProgressOf(file, record, today)}.`,
+      status === 'double' && 'It does not count until it is corrected.',
     ],
   };
 };

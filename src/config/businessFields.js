@@ -1,4 +1,4 @@
-import {RECORD_TYPES, requiredText} from '~core';
+import {COUNTERS, RECORD_TYPES, requiredText} from '~core';
 
 const rules = RECORD_TYPES.business.fields;
 
@@ -27,6 +27,13 @@ export const currencyOptions = current =>
   Object.entries({...CURRENCIES, [current]: CURRENCIES[current]}).map(
     ([value, name]) => ({value, label: name ? `${name} (${value})` : value}),
   );
+
+const counter = (label, series) => ({
+  label,
+  kind: 'whole',
+  schema: rules[COUNTERS[series]],
+  prefix: `${series}-`,
+});
 
 export const businessFields = {
   name: {
@@ -88,6 +95,9 @@ export const businessFields = {
     schema: rules.bankDetails,
     hint: 'Printed on invoices: account name, sort code and number.',
   },
+  nextQuoteNo: counter('Next quote number', 'Q'),
+  nextInvoiceNo: counter('Next invoice number', 'INV'),
+  nextCreditNo: counter('Next credit note number', 'CN'),
   reviewLink: {
     label: 'Review link',
     kind: 'url',

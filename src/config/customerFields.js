@@ -1,6 +1,9 @@
 import {RECORD_TYPES} from '~core';
+import {cisRateField} from './invoiceFields';
 
 const rules = RECORD_TYPES.customer.fields;
+
+const when = ({isContractor}) => isContractor;
 
 export const customerFields = {
   name: {label: 'Name', kind: 'name', schema: rules.name},
@@ -18,4 +21,21 @@ export const customerFields = {
     input: {autoCapitalize: 'words'},
   },
   notes: {label: 'Notes', kind: 'multiline', schema: rules.notes},
+  isContractor: {
+    label: 'A contractor',
+    kind: 'switch',
+    hint: 'You work for them as a subcontractor, under CIS.',
+  },
+  cisRate: {
+    ...cisRateField,
+    initial: RECORD_TYPES.customer.defaults.cisRate,
+    hint: '20 % if you are registered for CIS, 30 % if not, 0 % if you are paid gross.',
+    when,
+  },
+  reverseCharge: {
+    label: 'Reverse charge',
+    kind: 'switch',
+    hint: 'You are both VAT-registered, and they are not the end user.',
+    when,
+  },
 };

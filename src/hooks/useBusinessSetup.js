@@ -2,7 +2,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useConfirm, useFields, useLeaveGuard} from '~components/Common';
 import {businessFields} from '~config/businessFields';
-import {vatQueryOn} from '~core';
+import {counterProblemOn, vatQueryOn} from '~core';
 import {notify} from '~utils/notify';
 import {useBusiness} from './useBooks';
 import {useEdits} from './useEdits';
@@ -33,6 +33,11 @@ export const useBusinessSetup = isFirstRun => {
   };
 
   const save = form.submit(async (values, changed) => {
+    const reused = counterProblemOn(business, changed);
+    if (reused) {
+      form.refuse(reused.field, reused.message);
+      return;
+    }
     const touchesVat = 'vatRate' in changed || 'vatNumber' in changed;
     if (touchesVat && !(await isVatMeant(values))) {
       return;

@@ -3,6 +3,7 @@ import {useConfirm} from '~context/ConfirmContext';
 import {
   balanceOn,
   formatMoney,
+  PAYMENT_METHODS,
   paymentCheckEdit,
   paymentEdit,
   paymentQuery,
@@ -33,7 +34,7 @@ export const usePayments = (file, invoice) => {
     if (isSaved) {
       keepMethod(fields.method);
       notify(
-        `${money(fields.amount)} ${fields.isRefund ? 'refunded' : 'received'}.`,
+        `${money(fields.amount)} ${fields.isRefund ? 'refunded' : 'received'}: ${PAYMENT_METHODS[fields.method].toLowerCase()}.`,
         {
           tone: 'success',
           action: {label: 'Undo', onPress: () => commit([undoEdit(payment)])},

@@ -14,15 +14,12 @@ const billedLinesOf = lines =>
     source: null,
   }));
 
-// What the tiler chose on the last invoice holds until a later quote is accepted.
 const carriedOver = file => {
   const last = billsIn(file.invoices).standing.at(-1)?.invoice;
-  const accepted = acceptanceOf(file);
-  const isLater = last && !(accepted?.decision.order > last.sentOrder);
   return {
     jobId: file.job.id,
-    quoteId: accepted?.quote.id ?? null,
-    vatRate: isLater ? last.vatRate : null,
+    quoteId: acceptanceOf(file)?.quote.id ?? null,
+    vatRate: (agreedWorkOf(file) ?? last)?.vatRate ?? null,
     customerReference: last?.customerReference ?? '',
   };
 };

@@ -12,6 +12,15 @@ import {agreedWorkOf, jobAccountOf} from './jobAccount.js';
 const netInWords = (amount, document) =>
   `${formatMoney(amount, document.currency)}${showsVat(document) ? ' before VAT' : ''}`;
 
+/** What is left to bill or credit, with or before VAT as the amount is being given. */
+export const leftInWords = document => {
+  const {left, portion, reverseCharge, currency} = document;
+  const net = Math.max(left.subtotal, 0);
+  return portion?.basis === 'net' || reverseCharge || net === 0
+    ? netInWords(net, document)
+    : formatMoney(sumOf([net, left.vat]), currency);
+};
+
 /** Why a deposit, stage or credit cannot be for this amount, or null. */
 export const portionProblem = (document, draft) => {
   const {kind, subtotal, left} = document;
@@ -24,7 +33,7 @@ export const portionProblem = (document, draft) => {
     return 'Enter an amount above zero.';
   }
   return left && subtotal > left.subtotal
-    ? `That is more than there is to ${isCredit ? 'credit' : 'bill'}: ${netInWords(Math.max(left.subtotal, 0), document)} is left.`
+    ? `That is more than the ${leftInWords(document)} that there is to ${isCredit ? 'credit' : 'bill'}.`
     : null;
 };
 
@@ -123,7 +132,7 @@ export const invoiceQuery = ({document, file, draft}) => {
 };
 
 /** What an invoice must or should show and this one lacks: `[{name, of}]`. */
-export const missingDetailsOf = ({kind, business, customer, vatRate}) =>
+export const missingDetailsOf = ({kind, business, customer, job, vatRate}) =>
   [
     !business.address && {name: 'your address', of: 'business'},
     business.contactLines.length === 0 && {
@@ -134,7 +143,12 @@ export const missingDetailsOf = ({kind, business, customer, vatRate}) =>
       !business.vatNumber && {name: 'your VAT number', of: 'business'},
     kind !== 'credit' &&
       !business.bankDetails && {name: 'your bank details', of: 'business'},
-    !customer.address && {name: 'the customer’s address', of: 'customer'},
+    // The site stands in for a homeowner's address, but never for a contractor's.
+    !customer.address &&
+      (customer.isContractor || !job.siteAddress) && {
+        name: 'the customer’s address',
+        of: 'customer',
+      },
   ].filter(Boolean);
 
 /** `{name: message}` for an extra or omission that cannot be recorded. */

@@ -14,26 +14,41 @@ const lastFinalIn = bills =>
 export const standingFinalOf = file =>
   lastFinalIn(billsIn(file.invoices).standing);
 
+const lastSettledOn = file => {
+  const quote = acceptedQuoteOf(file);
+  const order = quote ? decisionOn(file, quote).order : -1;
+  const final =
+    standingFinalOf(file) ?? lastFinalIn(billsIn(file.invoices).bills);
+  if (final?.sentOrder > order) {
+    return {...final.frozen, lines: final.lines, order: final.sentOrder};
+  }
+  const accepted = acceptanceOf(file);
+  return (
+    accepted && {
+      ...accepted,
+      quoteId: quote.id,
+      baseNet: accepted.subtotal,
+      order,
+    }
+  );
+};
+
 /**
  * The job's lines and terms as they were last settled, or null: the accepted
  * quote's, until a final invoice is sent. A cancelled one still gives its lines,
  * so that billing again needs no retyping.
  */
 export const agreedWorkOf = perFile(file => {
-  const quote = acceptedQuoteOf(file);
-  const final =
-    standingFinalOf(file) ?? lastFinalIn(billsIn(file.invoices).bills);
-  if (final && !(quote && decisionOn(file, quote).order > final.sentOrder)) {
-    const {quoteId, lines, discount, frozen} = final;
-    const {vatRate, currency, baseNet} = frozen;
-    return {quoteId, lines, discount, vatRate, currency, baseNet};
-  }
-  if (!quote) {
+  const settled = lastSettledOn(file);
+  if (!settled) {
     return null;
   }
-  const {lines, discount, vatRate, currency, subtotal} = acceptanceOf(file);
-  const quoteId = quote.id;
-  return {quoteId, lines, discount, vatRate, currency, baseNet: subtotal};
+  const {quoteId, lines, discount, currency, baseNet} = settled;
+  // A rate that the tiler chose on a deposit holds for the rest of the job.
+  const early =
+    !standingFinalOf(file) && billsIn(file.invoices).standing.at(-1)?.invoice;
+  const {vatRate} = early?.sentOrder > settled.order ? early : settled;
+  return {quoteId, lines, discount, vatRate, currency, baseNet};
 });
 
 /** What the materials cost the tiler. One with no cost given counts at its price. */

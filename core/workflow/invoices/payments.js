@@ -103,7 +103,7 @@ export const paymentInWords = ({method, isRefund}) =>
     ? `Refund: ${PAYMENT_METHODS[method].toLowerCase()}`
     : PAYMENT_METHODS[method];
 
-/** What goes with a reminder. `{outstanding}` is filled in beside the usual fields. */
+/** `[template, fields]` for `messageFor`. Bank details are a field, so their braces stay text. */
 export const invoiceReminderOf = (file, invoice, today) => {
   const {paid, outstanding, currency} = balanceOn(file, invoice);
   const money = amount => formatMoney(amount, currency);
@@ -115,12 +115,8 @@ export const invoiceReminderOf = (file, invoice, today) => {
     'If it is already on its way, thank you, and please ignore this.',
     'Thanks,\n{business}',
   ];
-  return {
-    template: template.filter(Boolean).join('\n\n'),
-    extra: {
-      paid: money(paid),
-      outstanding: money(outstanding),
-      bank: bankDetails,
-    },
-  };
+  return [
+    template.filter(Boolean).join('\n\n'),
+    {paid: money(paid), outstanding: money(outstanding), bank: bankDetails},
+  ];
 };

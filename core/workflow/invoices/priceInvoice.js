@@ -32,8 +32,8 @@ const portionOf = ({kind, portion, left, vatRate, reverseCharge}, work) => {
   const vat = isGross
     ? less(percentOf(portion.value, 100), subtotal)
     : work.vat;
-  const most = kind === 'credit' && left ? Math.max(left.vat, 0) : vat;
-  return {subtotal, vat: Math.min(vat, most)};
+  const isCapped = kind === 'credit' && subtotal < left?.subtotal;
+  return {subtotal, vat: isCapped ? Math.min(vat, Math.max(left.vat, 0)) : vat};
 };
 
 const withheldFrom = (subtotal, {kind, left, cisRate, materials}) => {

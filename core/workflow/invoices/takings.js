@@ -1,5 +1,6 @@
 // What is owed and what has come in, across jobs. Each job's share is worked out
 // once, in whole pennies, so a payment costs one job's sums and a quick addition.
+import {formatMoney} from '../../money/format.js';
 import {jobFilesIn, perFile} from '../../records/books.js';
 import {balancesOf, signedAmountOf} from './balances.js';
 import {billsIn} from './bills.js';
@@ -78,6 +79,10 @@ export const takingsOf = (files, today) => {
     received: totalled(received),
   };
 };
+
+/** "£230.00 and €50.00"; empty for no sums. */
+export const formatSums = sums =>
+  sums.map(({amount, currency}) => formatMoney(amount, currency)).join(' and ');
 
 export const invoicesToCheckIn = books => {
   const found = [];

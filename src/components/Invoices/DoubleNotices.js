@@ -35,7 +35,7 @@ const DoublePayment = ({file, invoice, payment, twin}) => {
       title="Recorded twice?"
       text={`There are two entries of ${formatMoney(payment.amount, invoice.frozen.currency)}, dated ${days.join(' and ')}. Both count for now.`}
       actions={[
-        {label: 'Reverse one', onPress: () => reverse(payment)},
+        {label: 'Reverse the second', onPress: () => reverse(payment)},
         {label: 'Keep both', onPress: () => keep(payment)},
       ]}
     />

@@ -53,6 +53,7 @@ export const DraftInvoice = current => {
   return (
     <>
       <DraftNotices {...current} />
+      {isBill && <MissingDetails {...current} />}
       {invoice.kind !== 'final' && invoice.portion ? (
         <Portion {...current} />
       ) : (
@@ -65,7 +66,6 @@ export const DraftInvoice = current => {
       )}
       {isBill && document.cisRate !== null && <ContractorTerms {...current} />}
       {isBill && <InvoiceTerms {...current} />}
-      {isBill && <MissingDetails {...current} />}
     </>
   );
 };

@@ -1,15 +1,16 @@
 // An invoice or credit note in a list. `showJob` names its customer and job.
-import {ListRow, StatusTag} from '~components/Common';
+import {ListRow, StatusTag, Words} from '~components/Common';
 import {
-  balanceOn,
   documentOf,
   formatMoney,
   invoiceNameOf,
   invoiceProgressOf,
   invoiceStatus,
   invoiceTitleOf,
+  isAwaitingPayment,
   isCreditNote,
   jobFileIn,
+  outstandingOn,
   recordIn,
 } from '~core';
 import {useBooksInView} from '~hooks/useBooksInView';
@@ -29,25 +30,29 @@ export const InvoiceRow = ({invoice: {id}, showJob}) => {
   const money = amount => formatMoney(amount, document.currency);
   const status = invoiceStatus(file, invoice, today);
   const name = invoiceNameOf(file, invoice);
-  const {outstanding = 0} =
-    (invoice.number && status !== 'replaced' && balanceOn(file, invoice)) || {};
-  const what = showJob
-    ? `${name} · ${file.job.title}`
-    : invoice.number && invoiceTitleOf(document);
-  const progress = [
+  const total = isCreditNote(invoice) ? 0 - document.toPay : document.toPay;
+  // While money is owed the row shows how much, so that a list adds up to Home's figure.
+  const shown = isAwaitingPayment(status)
+    ? outstandingOn(file, invoice)
+    : total;
+  const kind = invoice.number && invoiceTitleOf(document);
+  const subtitle = [
+    showJob ? `${name} · ${file.job.title}` : kind !== 'Invoice' && kind,
     invoiceProgressOf(file, invoice, today),
-    outstanding > 0 &&
-      outstanding !== document.toPay &&
-      `${money(outstanding)} left`,
   ];
   return (
     <ListRow
       title={showJob ? document.customer.name : name}
-      subtitle={[what, progress.filter(Boolean).join(' · ')]
-        .filter(line => line && line !== 'Invoice')
-        .join('\n')}
-      value={money(isCreditNote(invoice) ? 0 - document.toPay : document.toPay)}
-      trailing={<StatusTag status={status} />}
+      subtitle={subtitle.filter(Boolean).join('\n')}
+      value={money(shown)}
+      trailing={
+        <>
+          {shown !== total && (
+            <Words variant="tiny" tone="muted">{`of ${money(total)}`}</Words>
+          )}
+          <StatusTag status={status} />
+        </>
+      }
       onPress={() => openInvoice(id)}
     />
   );

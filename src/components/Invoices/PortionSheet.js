@@ -3,9 +3,9 @@ import {ActionButton, Field, Sheet, TotalRows} from '~components/Common';
 import {basisOptions} from '~config/invoiceFields';
 import {
   currencySignOf,
-  formatMoney,
   invoiceTotalRows,
   isCreditNote,
+  leftInWords,
 } from '~core';
 import {useInvoiceActions} from '~hooks/useInvoiceActions';
 import {usePortionForm} from '~hooks/usePortionForm';
@@ -13,7 +13,7 @@ import {usePortionForm} from '~hooks/usePortionForm';
 export const creditEffectInWords = lowersPrice =>
   lowersPrice
     ? 'The job costs this much less, as agreed with the customer.'
-    : 'The job’s price stays, and this part can be billed again.';
+    : 'The job’s price stays. Work left unbilled can be billed again.';
 
 export const PortionSheet = ({file, start, label, onSave, onClose}) => {
   const {form, typed, document, chargesVat, submit} = usePortionForm(start);
@@ -22,13 +22,12 @@ export const PortionSheet = ({file, start, label, onSave, onClose}) => {
   const isPercent = typed.basis === 'percent';
   const options = basisOptions({hasWhole: Boolean(left), chargesVat});
   const save = async fields => (await onSave(fields)) && onClose();
-  const rest = left && formatMoney(left.subtotal, currency);
   return (
     <Sheet
       title={isCredit ? 'Credit note' : 'Bill part now'}
       subtitle={
-        rest &&
-        `${rest}${document.vatRate > 0 ? ' before VAT' : ''} left to ${isCredit ? 'credit' : 'bill'}`
+        left &&
+        `${leftInWords(document)} left to ${isCredit ? 'credit' : 'bill'}`
       }
       form={form}
       onClose={onClose}

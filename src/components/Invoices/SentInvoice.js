@@ -21,10 +21,8 @@ import {PaymentsSection} from './PaymentsSection';
 
 const NextSteps = ({file, invoice, status, balance, today, flow, onAsk}) => {
   const {reviseInvoice} = useInvoiceActions();
-  const remind = () => {
-    const {template, extra} = invoiceReminderOf(file, invoice, today);
-    flow.startReminding(template, extra);
-  };
+  const remind = () =>
+    flow.startReminding(...invoiceReminderOf(file, invoice, today));
   const steps = [
     isAwaitingPayment(status) && {
       label: 'Remind',

@@ -1,34 +1,62 @@
-// For Home: the invoices that are late, the longest overdue first.
-import {useNavigation} from '@react-navigation/native';
-import {Card, ListRow, Section} from '~components/Common';
-import {daysBetween, formatMoney, jobFileIn, outstandingOn} from '~core';
-import {countOf} from '~utils/countOf';
+// For Home: the invoices that are late, the longest overdue first, each with a reminder.
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import {Card, IconButton, ListRow, Section} from '~components/Common';
+import {SendSheet} from '~components/Sending';
+import {
+  formatMoney,
+  invoiceProgressOf,
+  invoiceReminderOf,
+  jobFileIn,
+  outstandingOn,
+  overdueInvoicesIn,
+} from '~core';
+import {useInvoiceActions} from '~hooks/useInvoiceActions';
+import {useSendFlow} from '~hooks/useSendFlow';
 
 const MOST_SHOWN = 3;
 
-export const OverdueInvoices = ({books, invoices, today}) => {
-  const navigation = useNavigation();
+const LateInvoice = ({file, invoice, today}) => {
+  const {id, number, frozen} = invoice;
+  const flow = useSendFlow('invoice', id);
+  const {openInvoice} = useInvoiceActions();
+  const owed = formatMoney(outstandingOn(file, invoice), frozen.currency);
+  return (
+    <>
+      <ListRow
+        title={frozen.customer.name}
+        subtitle={`${number} · ${owed} · ${invoiceProgressOf(file, invoice, today)}`}
+        onPress={() => openInvoice(id)}
+        actions={
+          <IconButton
+            kind="tinted"
+            icon={BellRing}
+            label={`Remind ${frozen.customer.name} about ${number}`}
+            onPress={() =>
+              flow.startReminding(...invoiceReminderOf(file, invoice, today))
+            }
+          />
+        }
+      />
+      <SendSheet flow={flow} />
+    </>
+  );
+};
+
+export const OverdueInvoices = ({books, today}) => {
+  const invoices = overdueInvoicesIn(books, today);
   const isCut = invoices.length > MOST_SHOWN;
   return invoices.length === 0 ? null : (
     <Section
       title="Overdue invoices"
       note={isCut && `${MOST_SHOWN} of ${invoices.length}`}>
       <Card rows>
-        {invoices.slice(0, MOST_SHOWN).map(invoice => {
-          const {id, jobId, number, dueAt, frozen} = invoice;
-          const owed = outstandingOn(jobFileIn(books, jobId), invoice);
-          return (
-            <ListRow
-              key={id}
-              title={frozen.customer.name}
-              subtitle={`${number} · ${countOf(daysBetween(dueAt, today), 'day')} late`}
-              value={formatMoney(owed, frozen.currency)}
-              onPress={() =>
-                navigation.navigate('InvoiceEditor', {invoiceId: id})
-              }
-            />
-          );
-        })}
+        {invoices.slice(0, MOST_SHOWN).map(invoice => (
+          <LateInvoice
+            key={invoice.id}
+            file={jobFileIn(books, invoice.jobId)}
+            {...{invoice, today}}
+          />
+        ))}
       </Card>
     </Section>
   );

@@ -8,11 +8,13 @@ import {
   Row,
   ScreenFrame,
   Section,
+  Words,
 } from '~components/Common';
 import {JoinTeam} from '~components/access/JoinTeam';
 import {LogoField} from '~components/pictures/LogoField';
 import {OwnerOnly} from '~components/account/OwnerOnly';
 import {currencyOptions} from '~config/businessFields';
+import {COUNTERS} from '~core';
 import {useBusinessSetup} from '~hooks/useBusinessSetup';
 import {useSignOut} from '~hooks/useSignOut';
 
@@ -64,6 +66,15 @@ const SetupForm = ({isFirstRun}) => {
             />
           )}
           <Fields form={form} names={['bankDetails', 'reviewLink']} />
+        </Card>
+      </Section>
+      <Section title="Numbering">
+        <Card>
+          <Words variant="small" tone="muted">
+            Coming from another tool or a paper book? Carry on from where you
+            were.
+          </Words>
+          <Fields form={form} names={Object.values(COUNTERS)} />
         </Card>
       </Section>
     </ScreenFrame>

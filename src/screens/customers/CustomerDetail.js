@@ -12,6 +12,7 @@ import {
 } from '~components/Common';
 import {ContactCard} from '~components/customers/ContactCard';
 import {JobRow} from '~components/jobs/JobRow';
+import {CustomerBalance} from '~components/Money/CustomerBalance';
 import {isOngoing, jobFileIn, jobsOfCustomer, recordIn} from '~core';
 import {useBooksInView} from '~hooks/useBooksInView';
 import {useCustomerActions} from '~hooks/useCustomerActions';
@@ -74,6 +75,7 @@ export const CustomerDetail = ({route, navigation}) => {
           </Card>
         </Section>
       ) : null}
+      <CustomerBalance files={files} />
       <JobGroup
         title="Ongoing jobs"
         files={files.filter(isOngoing)}

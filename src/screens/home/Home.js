@@ -1,12 +1,8 @@
 // The business at a glance: what needs chasing, and where the jobs stand.
-import Clock from 'lucide-react-native/icons/clock';
-import MailQuestionMark from 'lucide-react-native/icons/mail-question-mark';
 import Plus from 'lucide-react-native/icons/plus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import {
   Card,
-  FigureCard,
-  FigureGrid,
   NothingYet,
   Notice,
   ScreenFrame,
@@ -17,43 +13,20 @@ import {OverdueInvoices} from '~components/home/OverdueInvoices';
 import {Shortcuts} from '~components/home/Shortcuts';
 import {StatusCounts} from '~components/home/StatusCounts';
 import {SyncMark} from '~components/home/SyncMark';
+import {MoneyFigures} from '~components/Money/MoneyFigures';
 import {FollowUpSection} from '~components/Quotes';
 import {RenumberedNotices} from '~components/Sending';
-import {
-  businessIn,
-  countByStatus,
-  jobFilesIn,
-  overdueInvoicesIn,
-  quotesAwaitingReply,
-  recordsIn,
-} from '~core';
+import {businessIn, countByStatus, jobFilesIn, recordsIn} from '~core';
 import {useAccount} from '~hooks/useAccount';
 import {useBooksInView} from '~hooks/useBooksInView';
 import {useToday} from '~hooks/useToday';
-import {countOf} from '~utils/countOf';
 
 const Figures = ({books, navigation}) => {
   const today = useToday();
-  const quotes = quotesAwaitingReply(books, today);
-  const invoices = overdueInvoicesIn(books, today);
   return (
     <>
-      <FigureGrid>
-        <FigureCard
-          label="Awaiting reply"
-          value={countOf(quotes.length, 'quote')}
-          icon={MailQuestionMark}
-          onPress={() => navigation.navigate('Jobs', {status: 'quoted'})}
-        />
-        <FigureCard
-          label="Overdue"
-          value={countOf(invoices.length, 'invoice')}
-          icon={Clock}
-          tone={invoices.length > 0 ? 'error' : 'neutral'}
-          onPress={() => navigation.navigate('Jobs', {status: 'invoiced'})}
-        />
-      </FigureGrid>
-      <OverdueInvoices books={books} invoices={invoices} today={today} />
+      <MoneyFigures books={books} today={today} />
+      <OverdueInvoices books={books} today={today} />
       <FollowUpSection />
       <Section title="Jobs by status">
         <StatusCounts

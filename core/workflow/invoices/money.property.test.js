@@ -1,0 +1,211 @@
+// Any run of changes, invoices, revisions, credits, payments and reversals adds up.
+// The expected sums are worked out here in whole pennies, from the printed rows.
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import fc from 'fast-check';
+
+import {
+  balanceRowsOf,
+  balancesOf,
+  isSent,
+  jobAccountOf,
+  jobTotalRowsOf,
+  nextStepOf,
+  standingFacts,
+} from '../../index.js';
+import {oneLine, openBilledJob} from './testing/billedJob.js';
+import {jobCLines} from './testing/jobC.js';
+
+const pennies = amount => Math.round(amount * 100);
+const sum = (all, valueOf) =>
+  all.reduce((total, each) => total + pennies(valueOf(each)), 0);
+
+const pick = (all, at) => all[at % all.length];
+const sentOn = job => job.file().invoices.filter(isSent);
+const withBill = deed => (job, step) => {
+  const invoice = pick(
+    sentOn(job).filter(({kind}) => kind !== 'credit'),
+    step.at,
+  );
+  return invoice && deed(job, invoice, step);
+};
+const undoing =
+  shelf =>
+  (job, {at}) => {
+    const fact = pick(standingFacts(job.file(), shelf), at);
+    return fact && job.undo(fact);
+  };
+
+// One that gives an id has made a draft, which is sent unless it is refused.
+const DEEDS = {
+  extra: (job, {amount}) => job.change(amount),
+  omission: (job, {amount}) => job.change(-Math.ceil(amount) / 4),
+  takeBack: undoing('variations'),
+  early: (job, {amount, basis}) =>
+    job.drafts.early(basis === 'percent' ? amount % 60 : amount, basis),
+  final: job => job.drafts.final(),
+  revise: (job, {at, amount}) => {
+    const sent = pick(sentOn(job), at);
+    const changed =
+      sent?.kind === 'final'
+        ? {lines: [{id: 'more', unitPrice: amount}]}
+        : {portion: {basis: 'net', value: at % 4 ? amount : 0}};
+    return sent && job.drafts.revision(sent, changed);
+  },
+  credit: withBill((job, invoice, {amount, basis, at}) =>
+    job.drafts.credit(invoice, basis === 'percent' ? amount % 100 : amount, {
+      basis,
+      lowersPrice: at % 2 === 0,
+    }),
+  ),
+  cancel: withBill((job, invoice) => job.drafts.cancellation(invoice)),
+  pay: withBill((job, invoice, {amount, at}) =>
+    job.pay(invoice, amount, {isRefund: at % 7 === 0}),
+  ),
+  markPaid: withBill(
+    (job, invoice) =>
+      job.outstanding(invoice) > 0 &&
+      job.pay(invoice, job.outstanding(invoice)),
+  ),
+  reverse: undoing('payments'),
+};
+
+const amounts = fc.integer({min: 1, max: 40000}).map(each => each / 100);
+const runs = offline =>
+  fc.record({
+    price: amounts,
+    vatRate: fc.constantFrom(0, 5, 20),
+    customer: fc.record({
+      isContractor: fc.boolean(),
+      cisRate: fc.constantFrom(0, 20, 30),
+      reverseCharge: fc.boolean(),
+    }),
+    steps: fc.array(
+      fc.record({
+        deed: fc.constantFrom(...Object.keys(DEEDS), 'early', 'final'),
+        amount: amounts,
+        basis: fc.constantFrom('percent', 'net', 'gross'),
+        at: fc.nat(50),
+        // How many steps a send waits on a phone with no signal.
+        delay: offline ? fc.nat(3) : fc.constant(0),
+      }),
+      {minLength: 4, maxLength: 20, size: 'max'},
+    ),
+  });
+
+const play = ({price, vatRate, customer, steps}, check) => {
+  const lines = [...jobCLines(), {...oneLine(price)[0], id: 'own'}];
+  const job = openBilledJob({business: {vatRate}, customer, quote: {lines}});
+  const queued = [];
+  steps.forEach((step, at) => {
+    const draftId = DEEDS[step.deed](job, step);
+    if (typeof draftId === 'string' && !job.refusalOf(draftId)) {
+      queued.push({sync: job.sendOffline(draftId), at: at + step.delay});
+    }
+    const [sent] = queued
+      .filter(each => each.at === at)
+      .map(({sync}) => sync());
+    check(job, sent);
+  });
+};
+
+const printedRow = (job, invoice, label) =>
+  job.printable(invoice).totalRows.find(row => label.test(row.label))?.amount ??
+  0;
+
+// A credit note on a double is left out with it.
+const countedOn = job => {
+  const current = sentOn(job).filter(each => job.status(each) !== 'replaced');
+  const familyOf = ({id, revisionOf}) => revisionOf ?? id;
+  const doubles = current
+    .filter(each => job.status(each) === 'double')
+    .map(familyOf);
+  return current.filter(
+    each =>
+      !doubles.includes(familyOf(each)) &&
+      !(each.invoiceId && doubles.includes(familyOf(job.get(each.invoiceId)))),
+  );
+};
+const signed = valueOf => each =>
+  (each.kind === 'credit' ? -1 : 1) * valueOf(each);
+
+const assertAddsUp = rows => {
+  const {label, amount} = rows.at(-1);
+  assert.equal(
+    sum(rows.slice(0, -1), row => row.amount),
+    pennies(label === 'In credit' ? -amount : amount) + 0,
+  );
+};
+
+test('billed less credited less withheld less paid is what Home says is owed', () => {
+  const check = job => {
+    const counted = countedOn(job);
+    const billed = sum(
+      counted,
+      signed(each => each.total),
+    );
+    const withheld = sum(
+      counted,
+      signed(each => -printedRow(job, each, /^CIS/)),
+    );
+    const paid = sum(
+      standingFacts(job.file(), 'payments'),
+      ({amount, isRefund}) => (isRefund ? -amount : amount),
+    );
+    const {owed, credit} = job.takings();
+    const [owes, held] = [owed, credit].map(({sums}) =>
+      sum(sums, each => each.amount),
+    );
+    assert.equal(owes - held, billed - withheld - paid);
+    assert.ok(
+      owes === 0 || held === 0,
+      'Credit is used before anything is owed.',
+    );
+
+    [jobTotalRowsOf(job.file()), ...balancesOf(job.file()).map(balanceRowsOf)]
+      .filter(Boolean)
+      .forEach(assertAddsUp);
+    assert.ok(nextStepOf(job.file(), job.ledger.today).hint);
+  };
+  fc.assert(
+    fc.property(runs(true), run => play(run, check)),
+    {numRuns: 150, seed: 6},
+  );
+});
+
+test('once a final invoice is sent, a job’s invoices add up to it, net and VAT alike', () => {
+  let finals = 0;
+  const check = (job, sent) => {
+    const doubles = sentOn(job).some(each => job.status(each) === 'double');
+    if (sent?.kind !== 'final' || sent.revisionOf || doubles) {
+      return;
+    }
+    finals += 1;
+    const net =
+      sum(sent.lines, line => line.lineTotal) +
+      sum(standingFacts(job.file(), 'variations'), ({price, isOmission}) =>
+        isOmission ? -price : price,
+      );
+    const vat = Math.floor((net * sent.vatRate + 50) / 100);
+    const billing = countedOn(job).filter(each => !each.lowersPrice);
+    assert.deepEqual(
+      [
+        sum(
+          billing,
+          signed(each => each.subtotal),
+        ),
+        sum(
+          billing,
+          signed(each => each.vat + each.frozen.reverseVat),
+        ),
+      ],
+      [net, vat],
+    );
+    assert.equal(jobAccountOf(job.file()).unbilled.total, 0);
+  };
+  fc.assert(
+    fc.property(runs(false), run => play(run, check)),
+    {numRuns: 200, seed: 6},
+  );
+  assert.ok(finals > 100);
+});

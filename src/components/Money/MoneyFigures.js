@@ -1,0 +1,84 @@
+// Home's four figures. Each opens its list on the Money tab.
+import {useNavigation} from '@react-navigation/native';
+import Banknote from 'lucide-react-native/icons/banknote';
+import Clock from 'lucide-react-native/icons/clock';
+import MailQuestionMark from 'lucide-react-native/icons/mail-question-mark';
+import Wallet from 'lucide-react-native/icons/wallet';
+import {FigureCard, FigureGrid, Notice} from '~components/Common';
+import {
+  businessIn,
+  formatMoney,
+  formatSums,
+  invoicesToCheckIn,
+  jobFilesIn,
+  quotesAwaitingReply,
+  takingsOf,
+} from '~core';
+import {countOf} from '~utils/countOf';
+
+/** A tally for a FigureCard: one currency in large, and any others beneath it. */
+export const figureOf = ({sums, count}, noun, usualCurrency, ...notes) => {
+  const main = sums.find(({currency}) => currency === usualCurrency) ?? sums[0];
+  const others = formatSums(sums.filter(sum => sum !== main));
+  return {
+    value: formatMoney(main?.amount ?? 0, main?.currency ?? usualCurrency),
+    note: [others && `and ${others}`, countOf(count, noun), ...notes]
+      .filter(Boolean)
+      .join('\n'),
+  };
+};
+
+export const MoneyFigures = ({books, today}) => {
+  const {navigate} = useNavigation();
+  const {currency} = businessIn(books);
+  const {owed, overdue, received, credit} = takingsOf(jobFilesIn(books), today);
+  const toCheck = invoicesToCheckIn(books).length;
+  const opening = (list, group) => () => navigate('Money', {list, group});
+  return (
+    <>
+      {toCheck > 0 && (
+        <Notice
+          tone="warning"
+          title={`${countOf(toCheck, 'invoice')} to check`}
+          text="Something may have been billed, credited or paid twice."
+          actions={[
+            {label: 'Check now', onPress: opening('invoices', 'to_check')},
+          ]}
+        />
+      )}
+      <FigureGrid>
+        <FigureCard
+          label="Owed to you"
+          icon={Wallet}
+          onPress={opening('invoices', 'owed')}
+          {...figureOf(
+            owed,
+            'invoice',
+            currency,
+            credit.count > 0 && `${formatSums(credit.sums)} held as credit`,
+          )}
+        />
+        <FigureCard
+          label="Overdue"
+          icon={Clock}
+          tone={overdue.count > 0 ? 'error' : 'neutral'}
+          onPress={opening('invoices', 'overdue')}
+          {...figureOf(overdue, 'invoice', currency)}
+        />
+        <FigureCard
+          label="In this month"
+          icon={Banknote}
+          tone="success"
+          onPress={opening('payments', 'month')}
+          {...figureOf(received, 'payment', currency)}
+        />
+        <FigureCard
+          label="Awaiting reply"
+          icon={MailQuestionMark}
+          value={countOf(quotesAwaitingReply(books, today).length, 'quote')}
+          onPress={opening('quotes', 'waiting')}
+        />
+      </FigureGrid>
+    </>
+  );
+};

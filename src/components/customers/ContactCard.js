@@ -13,6 +13,7 @@ export const ContactCard = ({customer: {phone, email, address}, onEdit}) => (
         icon={Phone}
         title={formatPhone(phone)}
         subtitle="Tap to call"
+        chevron={false}
         onPress={() => callNumber(phone)}
       />
     )}
@@ -21,6 +22,7 @@ export const ContactCard = ({customer: {phone, email, address}, onEdit}) => (
         icon={Mail}
         title={email}
         subtitle="Tap to email"
+        chevron={false}
         onPress={() => writeEmail(email)}
       />
     )}

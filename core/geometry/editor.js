@@ -13,7 +13,7 @@ export {closeTrail, extendTrail, nextCorner} from './editing/tracing.js';
 export {dimensionText} from './plan/dimensions.js';
 export {FINGER, hitAt} from './plan/hitting.js';
 export {featureSizeText} from './plan/labels.js';
-export {edgesPath, viewOfFace} from './plan/layOutPlan.js';
+export {viewOfFace} from './plan/layOutPlan.js';
 export * from './plan/view.js';
 export {blankSketch, sketchOf} from './sketch/blank.js';
 export {

@@ -38,7 +38,7 @@ export const riseMeasure = (sketch, face, edge, way) => {
   return {
     key: `rise:${edge.id}:${way}`,
     label: `Rise of ${edge.name}`,
-    hint: `curving ${way}, at its middle`,
+    hint: 'from the straight line, at its middle',
     valueM: Math.max(edge.riseM * sense, 0),
     state: 'typed',
     range: {min: 0, max: Math.min(edge.lengthM, SKETCH_LIMITS.longestEdgeM)},

@@ -1,4 +1,4 @@
-// Words and figures on a drawing, in the order in which they deserve room.
+// Where each kind of label would like to be.
 import {lengthFigure} from '../formatLength.js';
 import {before, boundsOf} from '../polygons.js';
 import {shapeOfFeature} from '../sketch/featureKinds.js';
@@ -38,11 +38,8 @@ const BESIDE = [
 const WITHIN = [[0.5, -1], [0.25, -1], [0.75, -1], ...BESIDE];
 const UPON = [[0.5, 0], [0.3, 0], [0.7, 0], [0.15, 0], [0.85, 0], ...BESIDE];
 
-// With this many lengths the unit is left off, to make room.
-const CROWDED = 12;
-
 // Gives a function that tries the label's spots from `first` up to `last`.
-const placerOf = (board, sheet, dimension, isCrowded) => {
+const placerOf = (board, sheet, dimension) => {
   const {key, kind, state, outward} = dimension;
   const from = toPage(sheet.view, dimension.from);
   const to = toPage(sheet.view, dimension.to);
@@ -51,7 +48,7 @@ const placerOf = (board, sheet, dimension, isCrowded) => {
     return () => null;
   }
   const full = dimensionText(dimension.lengthM, sheet.lengthUnit, state);
-  const text = isCrowded ? full.replace(' m', '') : full;
+  const text = sheet.isCrowded ? full.replace(' m', '') : full;
   const size = labelSize(sheet.fontSize, text);
   const thickness =
     Math.abs(outward.x) * size.width + Math.abs(outward.y) * size.height + 4;
@@ -78,22 +75,13 @@ const placerOf = (board, sheet, dimension, isCrowded) => {
   };
 };
 
-/** Every length that can have its own spot takes it before any moves aside. Gives those left out. */
-export const placeDimensions = (board, sheet, dimensions) => {
-  const isCrowded =
-    dimensions.filter(({kind}) => kind === 'edge').length > CROWDED;
-  return (
-    dimensions
-      .map(dimension => ({
-        dimension,
-        place: placerOf(board, sheet, dimension, isCrowded),
-      }))
-      // The first is the one being typed, so it may take any spot at once.
-      .filter(({place}, i) => !(place(0, 1) || (i === 0 && place(1))))
-      .filter(({place}) => !place(1))
-      .map(({dimension}) => dimension)
-  );
-};
+/** Each length takes its own spot before any moves aside. Gives those left out. */
+export const placeDimensions = (board, sheet, dimensions) =>
+  dimensions
+    .map(dimension => ({dimension, place: placerOf(board, sheet, dimension)}))
+    .filter(({place}) => !place(0, 1))
+    .filter(({place}) => !place(1))
+    .map(({dimension}) => dimension);
 
 const isOnPage = ({x, y}, {width, height}) =>
   x >= 0 && y >= 0 && x <= width && y <= height;
@@ -139,7 +127,7 @@ export const placeFeatureName = (board, sheet, feature, hasSize) => {
   const {width, height} = boundsOf(feature.points);
   const [across, down] = [width * view.scale, height * view.scale];
   // A name that would cover a small thing goes beside it.
-  const covers = size.width > 1.6 * across || size.height > 1.6 * down;
+  const covers = size.width > 1.4 * across || size.height > 1.4 * down;
   const spots = covers ? AROUND : AMID;
   const reach = {
     x: (across + size.width) / 2 + 2,

@@ -1,104 +1,24 @@
 // The dimensioned drawing of one face, as plain data. The sketch screen, the
 // thumbnails and the customer's documents all draw from this.
-import {TOUCHING_M} from '../limits.js';
 import {roundArea} from '../measureArea.js';
+import {boundsOf, rectanglePoints} from '../polygons.js';
 import {faceOf} from '../sketch/faces.js';
-import {
-  dimensionText,
-  gapDimensions,
-  outlineDimensions,
-  sizeDimensions,
-} from './dimensions.js';
-import {openLabelBoard} from './labelBoard.js';
-import {
-  placeCornerLetters,
-  placeDimensions,
-  placeFeatureName,
-} from './labels.js';
-import {pathThrough, toPage, viewFitting} from './view.js';
+import {labelFace, NO_LABELS} from './labelFace.js';
+import {pathThrough, viewFitting} from './view.js';
 
-const PAGE = {scale: 1, x: 0, y: 0};
+const BLANK_SHEET = rectanglePoints(4, 4);
 
-/** The view that shows a whole face, with room about it for its lengths. */
-export const viewOfFace = (face, {width, height, fontSize = 11, isBare}) =>
-  viewFitting(
-    face.points.length
-      ? face.bounds
-      : {left: 0, top: 0, right: 5, bottom: 5, width: 5, height: 5},
-    {width, height},
+/**
+ * The view that shows a whole face, with room about it for its lengths. A face
+ * with no outline yet shows a blank sheet, and the `trail` that is drawn on it.
+ */
+export const viewOfFace = (face, page, trail = []) => {
+  const {fontSize = 11, isBare} = page;
+  return viewFitting(
+    face.points.length ? face.bounds : boundsOf([...BLANK_SHEET, ...trail]),
+    page,
     isBare ? {x: 4, y: 4} : {x: fontSize * 5.6, y: fontSize * 2.8},
   );
-
-export const edgesPath = (view, edges) =>
-  edges
-    .map(({from, curve, to}) => pathThrough(view, [from, ...curve, to]))
-    .join('');
-
-const linesPath = (view, lines) =>
-  lines.map(({from, to}) => pathThrough(view, [from, to])).join('');
-
-// No label may cover a corner.
-const CORNER = {width: 2, height: 2};
-
-const changedDimensions = (face, before) => {
-  const lengths = new Map(before.edges.map(edge => [edge.id, edge.lengthM]));
-  const edges = face.edges.filter(
-    edge => !(Math.abs(edge.lengthM - lengths.get(edge.id)) < TOUCHING_M),
-  );
-  return face.floorEdge ? [] : outlineDimensions({...face, edges});
-};
-
-const labelFace = (face, sheet, options) => {
-  const {focusKey, featureId, changedSince, taken = []} = options;
-  const corners = changedSince
-    ? []
-    : face.corners.map(corner => ({...toPage(sheet.view, corner), ...CORNER}));
-  const board = openLabelBoard(sheet, [...taken, ...corners]);
-  const chosen = face.features.find(feature => feature.id === featureId);
-  const all = [
-    ...(changedSince
-      ? changedDimensions(face, changedSince)
-      : outlineDimensions(face)),
-    ...(chosen && (chosen.edges || !changedSince)
-      ? sizeDimensions(chosen)
-      : []),
-    ...(chosen ? gapDimensions(face, chosen) : []),
-  ];
-  const dimensions = [
-    ...all.filter(({key}) => key === focusKey),
-    ...all.filter(({key}) => key !== focusKey),
-  ];
-  const unplaced = placeDimensions(board, sheet, dimensions).map(
-    ({name, lengthM, state}) =>
-      `${name} ${dimensionText(lengthM, sheet.lengthUnit, state)}`,
-  );
-  if (!changedSince) {
-    placeCornerLetters(board, sheet, face);
-    face.features.forEach(feature =>
-      placeFeatureName(board, sheet, feature, feature !== chosen),
-    );
-  }
-  const leaders = board.labels
-    .filter(label => label.isAside && label.kind === 'edge')
-    .map(label => ({from: label.anchor, to: label}));
-  return {
-    labels: board.labels,
-    unplaced,
-    dimensions,
-    leaders: linesPath(PAGE, leaders),
-    spans: linesPath(
-      sheet.view,
-      dimensions.filter(({kind}) => kind === 'diagonal' || kind === 'gap'),
-    ),
-  };
-};
-
-const NO_LABELS = {
-  labels: [],
-  unplaced: [],
-  dimensions: [],
-  leaders: '',
-  spans: '',
 };
 
 /**

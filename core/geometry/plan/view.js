@@ -51,6 +51,14 @@ export const pathThrough = (view, points, isClosed = false) => {
   return isClosed && path ? `${path}Z` : path;
 };
 
+export const edgesPath = (view, edges) =>
+  edges
+    .map(({from, curve, to}) => pathThrough(view, [from, ...curve, to]))
+    .join('');
+
+export const linesPath = (view, lines) =>
+  lines.map(({from, to}) => pathThrough(view, [from, to])).join('');
+
 /** The part of a line on the page that can be seen, as two shares, or null. */
 export const visibleShares = (from, to, {width, height}) => {
   let first = 0;

@@ -29,7 +29,14 @@ const measureFace = (identity, outline, stored, hidden) => {
   const sound = fault ? [] : features;
   const deducted = sound.filter(feature => feature.role === 'cutout');
   const cutouts = deducted.map(feature => feature.points);
-  const taken = deductionsOf(outline.points, cutouts);
+  // A zone has only what the cut-outs, and the zones added after it, leave.
+  const patches = sound.filter(feature => feature.role === 'zone').reverse();
+  const covering = [...deducted, ...patches];
+  const shares = deductionsOf(
+    outline.points,
+    covering.map(feature => feature.points),
+  ).map((areaM2, i) => ({id: covering[i].id, name: covering[i].name, areaM2}));
+  const deductions = shares.slice(0, deducted.length);
   const returns = returnsOf(outline.points, sound);
   const grossM2 = fault ? 0 : ringAreaOf(outline.points);
   return {
@@ -42,9 +49,10 @@ const measureFace = (identity, outline, stored, hidden) => {
     fault,
     grossM2,
     returns,
-    deductions: deducted.map(({id, name}, i) => ({id, name, areaM2: taken[i]})),
+    deductions,
+    zoneShares: shares.slice(deducted.length),
     netM2:
-      Math.max(0, grossM2 - total(taken)) +
+      Math.max(0, grossM2 - total(deductions.map(each => each.areaM2))) +
       total(returns.map(each => each.areaM2)),
     perimeterM: ringLengthOf(outline.points),
   };

@@ -3,7 +3,7 @@ import {FilterChips} from '~components/Common';
 import {ROOM_NAMES} from '~config/sketchFields';
 import {faceOf, facesOf} from '~core';
 
-export const FaceTabs = ({draft, moves}) => {
+export const FaceTabs = ({draft, moves, offersNames}) => {
   const faces = facesOf(draft);
   if (faces.length > 1) {
     return (
@@ -15,7 +15,7 @@ export const FaceTabs = ({draft, moves}) => {
       />
     );
   }
-  return faces[0].corners.length ? null : (
+  return faces[0].corners.length || !offersNames ? null : (
     <FilterChips
       label="Room"
       options={ROOM_NAMES}

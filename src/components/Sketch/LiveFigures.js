@@ -12,6 +12,7 @@ import {
 } from '~core';
 import {netM2Of} from '~core/geometry/editor';
 import {space} from '~theme';
+import {netAreaText} from './wording';
 
 const inM2 = areaM2 => formatQuantity(roundArea(areaM2), 'm2');
 
@@ -46,6 +47,7 @@ const partsOf = (area, face, lengthUnit) => {
       name,
       `+${inM2(areaM2)}`,
     ]),
+    ...face.zoneShares.map(({id, name, areaM2}) => [id, name, inM2(areaM2)]),
     [
       'perimeter',
       'Perimeter',
@@ -66,7 +68,7 @@ const Net = () => {
     <Figure
       variant="figure"
       label={isRough ? `${name}, as drawn` : name}
-      value={face.fault ? '– m²' : formatArea(roundArea(face.netM2))}
+      value={netAreaText(face)}
     />
   );
 };

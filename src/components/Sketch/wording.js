@@ -1,4 +1,7 @@
-import {lengthFigure} from '~core';
+import {formatArea, lengthFigure, roundArea} from '~core';
+
+export const netAreaText = face =>
+  face.fault ? '– m²' : formatArea(roundArea(face.netM2));
 
 /** A measure's present value, marked where it is only drawn. */
 export const placeholderOf = ({valueM, state}, lengthUnit) =>

@@ -3,60 +3,23 @@ import {useNavigation} from '@react-navigation/native';
 import {useEffect, useRef, useState} from 'react';
 import {useConfirm} from '~components/Common';
 import {areaM2Of, formatArea} from '~core';
-import {
-  areaFieldsOf,
-  blankSketch,
-  sketchFaultOf,
-  sketchOf,
-  unmeasuredOf,
-} from '~core/geometry/editor';
+import {sketchFaultOf, unmeasuredOf} from '~core/geometry/editor';
 import {useJobFile} from '~hooks/useBooks';
 import {useEdits} from '~hooks/useEdits';
 import {newId} from '~utils/newId';
 import {dismissToast, notify} from '~utils/notify';
+import {
+  changedFields,
+  differs,
+  draftFrom,
+  freeName,
+  isDrawn,
+  roughWarning,
+} from './areaDraft';
 import {draftOf} from './editorState';
 import {isStuck, takeAllTyping} from './typingMoves';
 import {useSketchEditor} from './useSketchEditor';
 import {useUnsavedSketch} from './useUnsavedSketch';
-
-const NAMES_LISTED = 8;
-
-const draftFrom = area => ({
-  name: area?.name ?? '',
-  room: area?.room ?? '',
-  surface: area?.surface ?? 'floor',
-  sketch: area ? sketchOf(area) : blankSketch(),
-  faceId: 'main',
-  trail: null,
-});
-
-const differs = (draft, saved) =>
-  ['name', 'room', 'surface', 'sketch', 'trail'].some(
-    field => draft[field] !== saved[field],
-  );
-
-const isDrawn = ({sketch, trail}) =>
-  sketch.faces[0].corners.length > 0 ||
-  sketch.faces.length > 1 ||
-  trail?.points.length > 0;
-
-const freeName = (areas, surface) => {
-  const nameAt = count => `${surface === 'wall' ? 'Wall' : 'Room'} ${count}`;
-  let count = 1;
-  while (areas.some(area => area.name === nameAt(count))) {
-    count += 1;
-  }
-  return nameAt(count);
-};
-
-const roughWarning = names => ({
-  title:
-    names.length > 1
-      ? `${names.length} lengths are only drawn`
-      : '1 length is only drawn',
-  message: `Not typed yet: ${names.slice(0, NAMES_LISTED).join(', ')}${names.length > NAMES_LISTED ? ' and more' : ''}. The area is a guess until they are.`,
-  confirmLabel: 'Save anyway',
-});
 
 export const useAreaSketch = (jobId, areaId) => {
   const navigation = useNavigation();
@@ -120,7 +83,7 @@ export const useAreaSketch = (jobId, areaId) => {
     if (rough.length && !(await confirm(roughWarning(rough)))) {
       return;
     }
-    const fields = {jobId, name, room: final.room, ...areaFieldsOf(final)};
+    const fields = {jobId, ...changedFields({...final, name}, opened.saved)};
     const {recordId, base} = opened;
     if (await commit([{type: 'area', recordId, fields, base}])) {
       notify(`${name} saved: ${formatArea(areaM2Of(final))}`, {

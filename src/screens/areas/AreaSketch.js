@@ -9,22 +9,27 @@ import {
   FaceTabs,
   LiveFigures,
   MeasureList,
+  netAreaText,
   SketchCanvas,
   SketchPanel,
   SketchSheet,
 } from '~components/Sketch';
+import {faceOf} from '~core';
 import {draftOf} from '~hooks/sketch/editorState';
+import {foreseenArea} from '~hooks/sketch/typingMoves';
 import {useAreaSketch} from '~hooks/sketch/useAreaSketch';
 
 // Narrower than this, a fourth button would crowd the area's name out.
 const ROOMY_HEADER = 360;
+// Shorter than this, the drawing needs all the height that it can get.
+const ROOMY_CANVAS = 700;
 
 export const AreaSketch = ({route: {params}}) => {
   const {job, isMissing, name, state, moves, save, discard} = useAreaSketch(
     params?.jobId,
     params?.areaId,
   );
-  const isRoomy = useWindowDimensions().width >= ROOMY_HEADER;
+  const {width, height} = useWindowDimensions();
   if (isMissing) {
     return <MissingRecord what={job ? 'area' : 'job'} />;
   }
@@ -35,13 +40,19 @@ export const AreaSketch = ({route: {params}}) => {
     label: isList ? 'Show the drawing' : 'Show as a list',
     onPress: () => moves.showList(!isList),
   };
-  const tabs = state.entry ? null : <FaceTabs draft={draft} moves={moves} />;
+  const isShort = height < ROOMY_CANVAS;
+  const hidesFigures = isShort && Boolean(state.entry);
+  const foreseen = foreseenArea(state);
+  const tabs = !state.entry && (
+    <FaceTabs draft={draft} moves={moves} offersNames={!isShort} />
+  );
   return (
     <ScreenFrame
       title={name}
+      subtitle={hidesFigures && netAreaText(faceOf(foreseen, draft.faceId))}
       scroll={false}
       tools={[
-        isRoomy && otherView,
+        width >= ROOMY_HEADER && otherView,
         {icon: Ellipsis, label: 'More', onPress: () => moves.openSheet('more')},
       ]}
       action={{icon: Check, label: 'Save area', onPress: save}}>
@@ -52,7 +63,7 @@ export const AreaSketch = ({route: {params}}) => {
           <MeasureList state={state} moves={moves} />
         </>
       ) : (
-        <SketchCanvas state={state} moves={moves}>
+        <SketchCanvas {...{state, moves, foreseen, hidesFigures}}>
           {tabs}
         </SketchCanvas>
       )}

@@ -2,11 +2,11 @@
 // drag changes it: while the view glides, it is moved as a whole.
 import {memo} from 'react';
 import {faceOf, layOutPlan} from '~core';
-import {featureOn, findingOn} from '~core/geometry/editor';
+import {featureOn, findingOn, linesPath} from '~core/geometry/editor';
 import {draftOf} from '~hooks/sketch/editorState';
 import {measureIn} from '~hooks/sketch/typingMoves';
 import {sizes} from '~theme';
-import {linesPath} from './paths';
+
 import {PlanLabels} from './PlanLabels';
 import {PlanMarks, TrailMarks} from './PlanMarks';
 import {Ink, PlanShapes} from './PlanShapes';

@@ -1,7 +1,12 @@
 // What the editor draws over a plan: edges by their state, handles, and whatever
 // is chosen, being typed or at fault.
-import {edgesPath, featureOn, pathThrough} from '~core/geometry/editor';
-import {dotsPath, linesPath} from './paths';
+import {
+  edgesPath,
+  featureOn,
+  linesPath,
+  pathThrough,
+} from '~core/geometry/editor';
+import {dotsPath} from './paths';
 import {Ink} from './PlanShapes';
 
 const isRough = edge => edge.state === 'drawn';

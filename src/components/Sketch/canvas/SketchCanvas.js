@@ -3,7 +3,7 @@ import {useMemo, useState} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import Svg, {G} from 'react-native-svg';
 import {draftOf, faceIn} from '~hooks/sketch/editorState';
-import {foreseenArea} from '~hooks/sketch/typingMoves';
+
 import {lettering} from '~theme';
 import {LiveFigures} from '../LiveFigures';
 import {CanvasTools, TOOLS_HEIGHT} from './CanvasTools';
@@ -21,7 +21,13 @@ const transformBetween = (from, to) => {
   return `matrix(${zoom} 0 0 ${zoom} ${to.x - from.x * zoom} ${to.y - from.y * zoom})`;
 };
 
-export const SketchCanvas = ({state, moves, children}) => {
+export const SketchCanvas = ({
+  state,
+  moves,
+  foreseen,
+  hidesFigures,
+  children,
+}) => {
   const {lengthUnit, entry} = state;
   const window = useWindowDimensions();
   const [size, setSize] = useState({
@@ -41,11 +47,12 @@ export const SketchCanvas = ({state, moves, children}) => {
     page,
   );
   const grid = useMemo(() => gridPath(shownView, size), [shownView, size]);
-  const foreseen = useMemo(() => foreseenArea(state), [state]);
 
   return (
     <>
-      <LiveFigures area={drag?.area ?? foreseen} lengthUnit={lengthUnit} />
+      {!hidesFigures && (
+        <LiveFigures area={drag?.area ?? foreseen} lengthUnit={lengthUnit} />
+      )}
       {children}
       <View
         testID="sketch-canvas"

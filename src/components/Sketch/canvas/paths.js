@@ -1,5 +1,5 @@
 // SVG path data for the editor's own marks, in points on the canvas.
-import {pathThrough, toPage} from '~core/geometry/editor';
+import {toPage} from '~core/geometry/editor';
 
 const GRID_STEPS_M = [0.1, 0.5, 1, 5, 10, 50];
 const FINEST_GRID = 22;
@@ -12,9 +12,6 @@ export const dotsPath = (view, points, radius) =>
       return `M${Math.round(x) - radius} ${Math.round(y)}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0`;
     })
     .join('');
-
-export const linesPath = (view, lines) =>
-  lines.map(({from, to}) => pathThrough(view, [from, to])).join('');
 
 export const gridPath = (view, {width, height}) => {
   const step =

@@ -1,30 +1,17 @@
 // Which part of the drawing the canvas shows. It fits the face until a finger
 // moves it, and again whenever the editor's `fits` rises.
 import {useMemo, useRef, useState} from 'react';
-import {boundsOf} from '~core';
 import {viewOfFace, viewPinched} from '~core/geometry/editor';
 import {draftOf, faceIn} from '~hooks/sketch/editorState';
 
-const BLANK_SHEET = [
-  {x: 0, y: 0},
-  {x: 4, y: 4},
-];
 // A glide only stretches the picture, so past this it is drawn afresh.
 const MOST_STRETCH = 1.25;
-
-const fittedView = (face, trail, page) => {
-  const points = [...BLANK_SHEET, ...(trail?.points ?? [])];
-  return viewOfFace(
-    face.points.length ? face : {points, bounds: boundsOf(points)},
-    page,
-  );
-};
 
 export const useView = (state, page) => {
   const face = faceIn(state);
   const {trail} = draftOf(state);
   const fitted = useMemo(
-    () => fittedView(face, trail, page),
+    () => viewOfFace(face, page, trail?.points),
     [face, trail, page],
   );
   const [held, setHeld] = useState(null);

@@ -11,7 +11,7 @@ import {StartTools} from './StartTools';
 import {ToolRow} from './ToolRow';
 import {toolsFor} from './tools';
 
-const START_HINT = 'Tap the corners on the grid, or start from a shape.';
+const START_HINT = 'Tap the corners, or start from a shape.';
 
 // The most pressing first: what was just typed, the last edit, then the drawing.
 const remarkOf = (state, face, moves) => {

@@ -39,9 +39,7 @@ const forTrail = ({points}, moves) => ({
 });
 
 const forFeature = (feature, {isList}, moves) => ({
-  hint: isList
-    ? feature.name
-    : `${feature.name}: drag it, or tap a size or a distance.`,
+  hint: isList ? feature.name : `${feature.name}: drag it, or tap a figure.`,
   tools: [
     !isList && tool(Ruler, 'Size', moves.sizeFeature),
     !['round', 'strip'].includes(shapeOfFeature(feature)) &&

@@ -9,10 +9,10 @@ import {addCorner, pushNotch, removeCorner} from '~core/geometry/editor';
 
 export const ReshapeMenu = ({subject: edgeId, face, state, moves}) => {
   const edge = face.edges.find(each => each.id === edgeId);
-  const curve = way => ({
+  const curve = (way, subtitle) => ({
     icon: Spline,
     label: `Curve ${way}`,
-    subtitle: 'Type how far its middle stands off the straight line',
+    subtitle,
     onPress: () => moves.openKeypad(`rise:${edgeId}:${way}`),
   });
   return (
@@ -32,8 +32,8 @@ export const ReshapeMenu = ({subject: edgeId, face, state, moves}) => {
           subtitle: 'A recess or a doorway',
           onPress: () => moves.rework(pushNotch, edge, {isAlcove: true}),
         },
-        curve('out'),
-        curve('in'),
+        curve('out', 'A bow window or an arch'),
+        curve('in', 'A wall that bulges into the room'),
         {
           icon: Plus,
           label: 'Add a corner',

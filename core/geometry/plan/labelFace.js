@@ -1,0 +1,108 @@
+// Which labels a face shows, in the order in which they deserve room.
+import {TOUCHING_M} from '../limits.js';
+import {boundsOf} from '../polygons.js';
+import {
+  dimensionText,
+  gapDimensions,
+  outlineDimensions,
+  sizeDimensions,
+} from './dimensions.js';
+import {openLabelBoard} from './labelBoard.js';
+import {
+  placeCornerLetters,
+  placeDimensions,
+  placeFeatureName,
+} from './labels.js';
+import {linesPath, toPage} from './view.js';
+
+const PAGE = {scale: 1, x: 0, y: 0};
+// With more edges than this the unit is left off, to make room.
+const CROWDED = 12;
+// A feature this small, in points, would be lost under a label.
+const SMALL = 24;
+
+export const NO_LABELS = {
+  labels: [],
+  unplaced: [],
+  dimensions: [],
+  leaders: '',
+  spans: '',
+};
+
+// No label may cover a corner or a small feature.
+const keptClear = ({corners, features}, view) => [
+  ...corners.map(corner => ({...toPage(view, corner), width: 2, height: 2})),
+  ...features
+    .map(feature => {
+      const {width, height} = boundsOf(feature.points);
+      return {
+        ...toPage(view, feature),
+        width: width * view.scale,
+        height: height * view.scale,
+      };
+    })
+    .filter(({width, height}) => Math.max(width, height) < SMALL),
+];
+
+const changedDimensions = (face, before) => {
+  const lengths = new Map(before.edges.map(edge => [edge.id, edge.lengthM]));
+  const edges = face.edges.filter(
+    edge => !(Math.abs(edge.lengthM - lengths.get(edge.id)) < TOUCHING_M),
+  );
+  return face.floorEdge ? [] : outlineDimensions({...face, edges});
+};
+
+const dimensionsOf = (face, chosen, changedSince) => [
+  ...(changedSince
+    ? changedDimensions(face, changedSince)
+    : outlineDimensions(face)),
+  ...(chosen && (chosen.edges || !changedSince) ? sizeDimensions(chosen) : []),
+  ...(chosen ? gapDimensions(face, chosen) : []),
+];
+
+export const labelFace = (face, page, options) => {
+  const {focusKey, featureId, changedSince, taken = []} = options;
+  const sheet = {...page, isCrowded: face.edges.length > CROWDED};
+  const chosen = face.features.find(feature => feature.id === featureId);
+  const dimensions = dimensionsOf(face, chosen, changedSince);
+  const board = openLabelBoard(
+    sheet,
+    changedSince ? taken : [...taken, ...keptClear(face, sheet.view)],
+  );
+  const place = isWanted =>
+    placeDimensions(board, sheet, dimensions.filter(isWanted));
+  const isFocus = ({key}) => key === focusKey;
+  const isDiagonal = ({kind}) => kind === 'diagonal';
+
+  const leftOut = [
+    ...place(isFocus),
+    ...place(each => !isFocus(each) && !isDiagonal(each)),
+  ];
+  if (!changedSince) {
+    placeCornerLetters(board, sheet, face);
+    face.features.forEach(feature =>
+      placeFeatureName(board, sheet, feature, feature !== chosen),
+    );
+  }
+  // A diagonal is long, so its label can wait and still find room.
+  leftOut.push(...place(each => !isFocus(each) && isDiagonal(each)));
+
+  return {
+    labels: board.labels,
+    dimensions,
+    unplaced: leftOut.map(
+      ({name, lengthM, state}) =>
+        `${name} ${dimensionText(lengthM, sheet.lengthUnit, state)}`,
+    ),
+    leaders: linesPath(
+      PAGE,
+      board.labels
+        .filter(label => label.isAside && label.kind === 'edge')
+        .map(label => ({from: label.anchor, to: label})),
+    ),
+    spans: linesPath(
+      sheet.view,
+      dimensions.filter(each => isDiagonal(each) || each.kind === 'gap'),
+    ),
+  };
+};

@@ -1,0 +1,49 @@
+// Between an area record and the draft that the editor works on.
+import isEqual from 'fast-deep-equal';
+import {areaFieldsOf, blankSketch, sketchOf} from '~core/geometry/editor';
+
+const NAMES_LISTED = 8;
+
+export const draftFrom = area => ({
+  name: area?.name ?? '',
+  room: area?.room ?? '',
+  surface: area?.surface ?? 'floor',
+  sketch: area ? sketchOf(area) : blankSketch(),
+  faceId: 'main',
+  trail: null,
+});
+
+export const differs = (draft, saved) =>
+  !isEqual({...draft, faceId: saved.faceId}, saved);
+
+export const isDrawn = ({sketch, trail}) =>
+  sketch.faces[0].corners.length > 0 ||
+  sketch.faces.length > 1 ||
+  trail?.points.length > 0;
+
+/** Only what has changed, so that a new name cannot clash with another phone's sketch. */
+export const changedFields = (draft, saved) => ({
+  ...(draft.name !== saved.name && {name: draft.name}),
+  ...(draft.room !== saved.room && {room: draft.room}),
+  ...(isEqual([draft.sketch, draft.surface], [saved.sketch, saved.surface])
+    ? {}
+    : areaFieldsOf(draft)),
+});
+
+export const freeName = (areas, surface) => {
+  const nameAt = count => `${surface === 'wall' ? 'Wall' : 'Room'} ${count}`;
+  let count = 1;
+  while (areas.some(area => area.name === nameAt(count))) {
+    count += 1;
+  }
+  return nameAt(count);
+};
+
+export const roughWarning = names => ({
+  title:
+    names.length > 1
+      ? `${names.length} lengths are only drawn`
+      : '1 length is only drawn',
+  message: `Not typed yet: ${names.slice(0, NAMES_LISTED).join(', ')}${names.length > NAMES_LISTED ? ' and more' : ''}. The area is a guess until they are.`,
+  confirmLabel: 'Save anyway',
+});

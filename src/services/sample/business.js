@@ -1,5 +1,7 @@
 // Who the sample business is. Every name, number and address here is made up.
-export const SAMPLE_BUSINESS = {
+import {starterListEdits} from '../../../core/index.js';
+
+const SAMPLE_BUSINESS = {
   name: 'Fern Tiling',
   legalName: 'Fern Tiling (sample business)',
   address: '4 Kiln Yard\nSampleton\nZZ1 2AB',
@@ -15,16 +17,8 @@ export const SAMPLE_BUSINESS = {
   signOff: 'We look forward to working with you.',
 };
 
-const customer = (name, count, street) => ({
-  name,
-  phone: `0770090020${count}`,
-  email: `customer${count}@example.com`,
-  address: `${street}\nSampleton\nZZ${count} 3CD`,
-});
-
-export const SAMPLE_CUSTOMERS = {
-  bathroom: customer('Alex Example', 1, '12 Orchard Lane'),
-  kitchen: customer('Sam Sample', 2, '3 Mill Row'),
-  splashback: customer('Robin Specimen', 3, '27 Station Road'),
-  hall: customer('Jo Placeholder', 4, '8 Church Walk'),
-};
+/** The edits that set it up, with the starter list of materials and rates. */
+export const sampleSetUp = (businessId, newId) => [
+  {type: 'business', recordId: businessId, fields: SAMPLE_BUSINESS},
+  ...starterListEdits(newId),
+];

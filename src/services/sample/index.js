@@ -6,7 +6,9 @@ import {createMemoryStorage} from '../sync/memoryStorage';
 import {openReplica} from '../sync/replica';
 import {createStandIn} from '../sync/standIn';
 import {syncRound} from '../sync/syncRound';
-import {writeSampleStory} from './story';
+import {sampleSetUp} from './business';
+import {tilersSteps} from './steps';
+import {tellSampleStory} from './story';
 
 export const SAMPLE_ACCOUNT = {
   userId: 'sample',
@@ -24,32 +26,25 @@ export const openSampleServer = async () => {
   const now = () => (day ? `${day}T09:00:00.000Z` : new Date().toISOString());
   const server = createStandIn({businessId, newId, now});
   const store = await openDeviceStore(createMemoryStorage());
-  const phone = await openReplica({
+  const replica = await openReplica({
     store,
     role,
     newId,
     now,
     onChange: () => {},
   });
-  await syncRound(phone, server);
+  const daysAgo = async days => {
+    await syncRound(replica, server);
+    day = addDays(today, -days);
+  };
 
-  await writeSampleStory({
-    businessId,
-    books: () => phone.state().books,
-    commit: phone.commit,
-    add: async (type, fields) => {
-      const recordId = newId();
-      await phone.commit([{type, recordId, fields}]);
-      return recordId;
-    },
-    send: (type, id) => phone.send(type, id, day),
-    daysAgo: async days => {
-      await syncRound(phone, server);
-      day = addDays(today, -days);
-      return day;
-    },
-  });
-  await syncRound(phone, server);
+  await daysAgo(42);
+  await replica.commit(sampleSetUp(businessId, newId));
+  await tellSampleStory(
+    tilersSteps({replica, newId, today: () => day}),
+    daysAgo,
+  );
+  await syncRound(replica, server);
   day = null;
   return server;
 };

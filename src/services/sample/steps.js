@@ -1,0 +1,106 @@
+// A tiler's steps with no screens, on a replica. The sample's story and the
+// benchmark's large business are both told with them, so Node runs this file too.
+import {
+  choicesOf,
+  draftQuoteOf,
+  editsAddingTo,
+  finalInvoiceFields,
+  jobFileIn,
+  listedProductsOf,
+  PATTERN_WASTE,
+  priceTakeOff,
+  quoteToPriceIn,
+  recordIn,
+  recordsIn,
+  withTile,
+} from '../../../core/index.js';
+
+/** `today()` gives the day that each step happens on. */
+export const tilersSteps = ({replica, newId, today}) => {
+  const {commit} = replica;
+  const books = () => replica.state().books;
+  const fileOf = jobId => jobFileIn(books(), jobId);
+
+  const add = async (type, fields) => {
+    const recordId = newId();
+    await commit([{type, recordId, fields}]);
+    return recordId;
+  };
+
+  const sendAndShare = async (type, id) => {
+    await replica.send(type, id, today());
+    const sent = recordIn(books(), type, id);
+    const {jobId, number} = sent;
+    await add('activity', {jobId, documentId: id, kind: 'shared', number});
+    return sent;
+  };
+
+  const price = (jobId, fields) => {
+    const takeOff = {id: newId(), jobId, spareBoxes: 0, ...fields};
+    const quote = quoteToPriceIn(books(), {jobId}, newId());
+    const {patches} = priceTakeOff({
+      file: fileOf(jobId),
+      quote,
+      takeOff,
+      newId,
+    });
+    return commit([
+      {type: 'takeOff', recordId: takeOff.id, fields: takeOff},
+      ...editsAddingTo(quote, patches),
+    ]);
+  };
+
+  return {
+    add,
+
+    /** A take-off's choices, from the starter list by name. */
+    choose: (tile, labour, {pattern = 'straight', trim} = {}) => {
+      const listed = listedProductsOf(
+        recordsIn(books(), 'material'),
+        recordsIn(books(), 'labourRate'),
+      );
+      const named = name => listed.find(product => product.name === name);
+      const choices = {
+        tiling: {pattern},
+        wastePercent: PATTERN_WASTE[pattern],
+        adhesive: named('Flexible adhesive'),
+        grout: named('Flexible grout'),
+        trim: trim && named('Metal tile trim'),
+        labour: named(labour),
+      };
+      return choicesOf(withTile(choices, named(tile)));
+    },
+
+    /** Gives the job's draft quote. `zones` are choices by zone id. */
+    measureAndPrice: async ({customer, title, area, zones, scope}) => {
+      const customerId = await add('customer', customer);
+      const siteAddress = customer.address;
+      const jobId = await add('job', {customerId, title, siteAddress});
+      const areaId = await add('area', {jobId, ...area});
+      for (const [zoneId, choices] of Object.entries(zones)) {
+        await price(jobId, {areaId, zoneId, ...choices});
+      }
+      const quote = draftQuoteOf(fileOf(jobId));
+      await commit([{type: 'quote', recordId: quote.id, fields: {scope}}]);
+      return quote;
+    },
+
+    quote: ({id}) => sendAndShare('quote', id),
+
+    answer: ({id: quoteId, jobId}, outcome) =>
+      add('decision', {jobId, quoteId, outcome}),
+
+    /** Gives the sent invoice. */
+    finishAndInvoice: async ({jobId}) => {
+      await add('move', {jobId, to: 'in_progress'});
+      await add('move', {jobId, to: 'complete'});
+      return sendAndShare(
+        'invoice',
+        await add('invoice', finalInvoiceFields(fileOf(jobId))),
+      );
+    },
+
+    pay: ({id: invoiceId, jobId, total}, amount = total) =>
+      add('payment', {jobId, invoiceId, amount, paidOn: today()}),
+  };
+};

@@ -61,7 +61,7 @@ journey('the bathroom is priced, pooled and ordered', async stage => {
     '14 boxes × Wall tile, 600 × 300 mm, 8 a box',
     '6 bags × Adhesive, 20 kg',
     '1 bag × White grout, 5 kg',
-    '3 lengths × Trim (2.5 m)',
+    '3 lengths × Trim, 2.5 m',
     '4 boxes × Floor tile, 330 × 330 mm, 9 a box',
     '1 bag × Grey grout, 5 kg',
   ]);

@@ -8,6 +8,7 @@ import {
 } from 'react-native-gesture-handler/jest-utils';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Path} from 'react-native-svg';
+import {FooterProvider} from '~context/FooterContext';
 import {
   kitchen,
   plainFace,
@@ -39,7 +40,9 @@ const show = async (zone, first) => {
   render(
     <SafeAreaProvider>
       <NavigationContainer>
-        <Pricing zone={zone} first={first} onChange={onChange} />
+        <FooterProvider>
+          <Pricing zone={zone} first={first} onChange={onChange} />
+        </FooterProvider>
       </NavigationContainer>
     </SafeAreaProvider>,
   );

@@ -3,10 +3,12 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
+import {stopFlings} from '~native/stopFlings';
 
 export const TouchLayer = memo(({fingers: {gesture, onWheel}, name}) => (
   <GestureDetector gesture={gesture}>
     <View
+      ref={stopFlings}
       accessible
       role="img"
       aria-label={`Sketch of ${name}. The list holds the same measurements.`}

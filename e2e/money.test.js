@@ -84,6 +84,9 @@ journey(
     await phone.fill('Due date', '2020-01-01');
     await phone.see('The due date cannot be before the invoice date');
     await phone.fill('Due date', '2099-01-01');
+    await phone.fill('VAT rate', '5x');
+    await phone.tap('Send');
+    await phone.see(/^VAT rate: /);
     await phone.fill('VAT rate', 5);
     await seeTotal(phone, 'Total', '£288.75');
     assertSays(

@@ -41,7 +41,10 @@ const FACTS_BEHIND = {
     ),
   in_progress: file => movesTo(file, 'in_progress'),
   complete: file => movesTo(file, 'complete'),
-  paid: file => standingFacts(file, 'payments').slice(-1),
+  paid: file =>
+    standingFacts(file, 'payments')
+      .filter(({isRefund}) => !isRefund)
+      .slice(-1),
   lost: losses,
 };
 

@@ -4,6 +4,7 @@ import {printableFor} from '~core';
 import {share} from '~native/share';
 import {notify} from '~utils/notify';
 import {useDocumentFile} from './useDocumentFile';
+import {byHandWords} from './useSharing';
 import {todayIn} from './useToday';
 
 export const useSharePaper = () => {
@@ -22,10 +23,7 @@ export const useSharePaper = () => {
       const file = await makeFile(type, id);
       const {byHand} = file ? await share({file, message, subject}) : {};
       if (byHand) {
-        notify(
-          'The PDF is downloaded, to attach. The message is copied, to paste.',
-          {tone: 'success'},
-        );
+        notify(byHandWords({file, message}), {tone: 'success'});
       }
     } catch {
       notify(`The ${title.toLowerCase()} was not shared. Try again.`, {

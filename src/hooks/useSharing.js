@@ -21,7 +21,7 @@ import {useKept} from './useKept';
 import {todayIn} from './useToday';
 
 // A browser with no share sheet leaves the rest to the tiler.
-const byHandWords = ({file, message}) => {
+export const byHandWords = ({file, message}) => {
   if (!file) {
     return 'Message copied. Paste it into a text or an email.';
   }

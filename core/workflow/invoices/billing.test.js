@@ -216,6 +216,7 @@ test('what cannot be billed is refused in words, and the draft is kept', () => {
   refuses(job.draft({}), /Add a line/);
   refuses(job.draft({lines: oneLine(-5)}), /less than nothing/);
   refuses(job.drafts.final({dueOn: '2026-09-30'}), /due date cannot be before/);
+  refuses(job.drafts.final({suppliedOn: '0026-10-01'}), /Check the year/);
   refuses(job.drafts.early(0), /above zero/);
   refuses(job.drafts.early(101), /more than the £120.00 that there is to bill/);
   refuses(

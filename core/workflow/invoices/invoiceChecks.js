@@ -6,6 +6,7 @@ import {familyIdOf} from '../revisions.js';
 import {showsVat} from '../totalRows.js';
 import {addAmounts} from './amounts.js';
 import {billsIn, takesOff} from './bills.js';
+import {isLongAgo, pastDayProblem} from './days.js';
 import {otherBillsOf} from './invoiceContent.js';
 import {agreedWorkOf, jobAccountOf} from './jobAccount.js';
 
@@ -89,7 +90,10 @@ export const invoiceProblem = ({document, file, draft}) => {
     (document.kind === 'final'
       ? finalProblem(document)
       : portionProblem(document, draft)) ??
-    dueDateProblem(document)
+    dueDateProblem(document) ??
+    (isLongAgo(document.suppliedOn)
+      ? 'Check the year of the supply date.'
+      : null)
   );
 };
 
@@ -156,7 +160,7 @@ export const changeProblems = (file, {isOmission, price, agreedOn}, today) => {
   const account = jobAccountOf(file);
   const worth = account?.price.subtotal ?? 0;
   return {
-    agreedOn: agreedOn > today && 'That day has not come yet.',
+    agreedOn: pastDayProblem(agreedOn, today),
     price:
       isOmission &&
       account &&

@@ -6,6 +6,7 @@ import {perFile} from '../../records/books.js';
 import {moneyField, PAYMENT_METHODS} from '../../records/types/payment.js';
 import {balanceOn, balancesOf} from './balances.js';
 import {billsIn} from './bills.js';
+import {pastDayProblem} from './days.js';
 
 export {moneyField, PAYMENT_METHODS};
 
@@ -63,7 +64,7 @@ export const doublePaymentsOn = perFile(file => {
 
 /** `{name: message}` for a payment or refund that cannot be recorded. */
 export const paymentProblems = (balance, payment, today) => ({
-  paidOn: payment.paidOn > today && 'That day has not come yet.',
+  paidOn: pastDayProblem(payment.paidOn, today),
   amount:
     payment.isRefund &&
     payment.amount > balance.credit &&

@@ -80,6 +80,15 @@ export const takingsOf = (files, today) => {
   };
 };
 
+/** What `quotesAwaitingReply` comes to, as `{count, sums}`. */
+export const quotedIn = waiting => {
+  const tally = newTally();
+  waiting.forEach(({quote}) =>
+    add(tally, quote.frozen.currency, inPennies(quote.total)),
+  );
+  return {...totalled(tally), count: waiting.length};
+};
+
 /** "£230.00 and €50.00"; empty for no sums. */
 export const formatSums = sums =>
   sums.map(({amount, currency}) => formatMoney(amount, currency)).join(' and ');

@@ -6,12 +6,13 @@ import {useBusiness} from '~hooks/useBooks';
 import {useEdits} from '~hooks/useEdits';
 import {countOf} from '~utils/countOf';
 
-const useLiveField = (invoice, document) => {
+const useLiveField = ({invoice, document, onProblem}) => {
   const {change} = useEdits();
   return (name, value = document[name]) => ({
     field: invoiceFields[name],
     value,
     onValue: typed => change('invoice', invoice.id, {[name]: typed}),
+    onProblem: problem => onProblem(invoiceFields[name].label, problem),
   });
 };
 
@@ -24,8 +25,9 @@ const vatHintOf = (file, {vatRate}) => {
   return forJob !== vatRate && `The job is now set to ${forJob} %.`;
 };
 
-export const InvoiceTerms = ({file, invoice, document}) => {
-  const live = useLiveField(invoice, document);
+export const InvoiceTerms = draft => {
+  const {file, invoice, document} = draft;
+  const live = useLiveField(draft);
   const {paymentTermsDays, vatRate} = useBusiness();
   const problem = dueDateProblem(document);
   const terms =
@@ -64,20 +66,19 @@ const materialsHintOf = ({business, lines}) =>
     .filter(Boolean)
     .join(' ');
 
-export const ContractorTerms = ({invoice, document}) => {
-  const live = useLiveField(invoice, document);
+export const ContractorTerms = draft => {
+  const {document} = draft;
+  const live = useLiveField(draft);
   return (
     <Section title="Contractor">
       <Card>
         <Stack gap="lg">
           <LiveField {...live('cisRate')} />
-          {document.cisRate > 0 && (
-            <LiveField
-              {...live('materialsCost', document.materials)}
-              prefix={currencySignOf(document.currency)}
-              hint={materialsHintOf(document)}
-            />
-          )}
+          <LiveField
+            {...live('materialsCost', document.materials)}
+            prefix={currencySignOf(document.currency)}
+            hint={materialsHintOf(document)}
+          />
           {document.reverseCharge !== null && (
             <LiveField {...live('reverseCharge')} />
           )}

@@ -11,6 +11,7 @@ import {
   formatSums,
   invoicesToCheckIn,
   jobFilesIn,
+  quotedIn,
   quotesAwaitingReply,
   takingsOf,
 } from '~core';
@@ -32,6 +33,7 @@ export const MoneyFigures = ({books, today}) => {
   const {navigate} = useNavigation();
   const {currency} = businessIn(books);
   const {owed, overdue, received, credit} = takingsOf(jobFilesIn(books), today);
+  const quoted = quotedIn(quotesAwaitingReply(books, today));
   const toCheck = invoicesToCheckIn(books).length;
   const opening = (list, group) => () => navigate('Money', {list, group});
   return (
@@ -75,7 +77,7 @@ export const MoneyFigures = ({books, today}) => {
         <FigureCard
           label="Awaiting reply"
           icon={MailQuestionMark}
-          value={countOf(quotesAwaitingReply(books, today).length, 'quote')}
+          {...figureOf(quoted, 'quote', currency)}
           onPress={opening('quotes', 'waiting')}
         />
       </FigureGrid>

@@ -62,7 +62,7 @@ export const InvoiceEditor = ({navigation, route}) => {
           )
         }>
         {isDraft ? (
-          <DraftInvoice {...current} />
+          <DraftInvoice {...current} onProblem={flow.holdFor} />
         ) : (
           <SentInvoice {...current} {...{flow, onAsk}} />
         )}

@@ -1,0 +1,52 @@
+import {screen, waitFor} from '@testing-library/react-native';
+import {FERN_TILING, JOB_A_QUOTE} from '../../../core/documents/testing/jobA';
+import {acceptedJob} from '../../../e2e/steps/invoices';
+import {
+  device,
+  fill,
+  goOffline,
+  renderApp,
+  see,
+  signUp,
+  tap,
+} from '../../testing';
+
+const lastShare = async count => {
+  await waitFor(() => expect(device.shares).toHaveLength(count));
+  return device.shares.at(-1);
+};
+
+test('with no signal, a stage and the rest are billed, paid and receipted', async () => {
+  const account = await signUp(FERN_TILING);
+  await acceptedJob(account, {quote: {...JOB_A_QUOTE, depositPercent: 0}});
+  await renderApp({account});
+  await tap(/^Jobs/);
+  await tap(/Family bathroom/);
+  await goOffline();
+
+  await tap(/^Bill part now/);
+  await tap('Stage payment');
+  await tap('With VAT');
+  await fill('Amount', '£3,000');
+  await tap('Create invoice');
+  await see('That is more than the £2,286.62 that there is to bill.');
+  await fill('Amount', '500,00');
+  await fill('What it is for (optional)', 'Tiles & <b>trim</b>');
+  await tap('Create invoice');
+  await tap('Send');
+  await tap('Send INV-0001');
+  const stage = await lastShare(1);
+  expect(stage.fileName).toBe('Stage invoice INV-0001 Fern Tiling.pdf');
+  expect(stage.html).toContain('Tiles &amp; &lt;b&gt;trim');
+  expect(stage.message).toContain('It comes to £500.00');
+
+  await tap('Mark paid');
+  await tap('Share receipt');
+  expect((await lastShare(2)).message).toContain('your payment of £500.00');
+  await tap('Go to the job');
+  await tap(/^Create invoice/);
+  await tap('Send');
+  await tap('Send INV-0002');
+  expect((await lastShare(3)).text).toContain('£1,786.62');
+  await screen.findByLabelText('Total £1,786.62');
+});

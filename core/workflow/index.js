@@ -9,6 +9,7 @@ export * from './letterhead.js';
 export * from './moves.js';
 export * from './nextStep.js';
 export {counterProblemOn} from './numbering.js';
+export * from './pastJobs.js';
 export * from './quotes/index.js';
 export * from './revisions.js';
 export * from './search.js';

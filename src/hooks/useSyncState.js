@@ -9,6 +9,10 @@ const summaryOf = ({workspace: {activity, received, waiting, uploads}}) => {
   return {state, unsent, received};
 };
 
+/** Whether past jobs are still being read from the device, just after a start. */
+export const useIsOpening = () =>
+  useSelector(state => state.workspace.isOpening);
+
 /** `state` is saved, syncing or offline; `received` counts a long pull's records. */
 export const useSyncState = () => {
   const workspace = useWorkspace();

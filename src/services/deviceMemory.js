@@ -1,9 +1,9 @@
 // What the device remembers apart from any account's books: who is signed in,
 // their tokens, and its preferences.
-import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {removeFolder} from '~native/files';
+import {openStorage} from '~native/storage';
 
-const device = () => createAsyncStorage('device');
+const device = () => openStorage('device');
 
 export const recall = async key => JSON.parse(await device().getItem(key));
 
@@ -15,7 +15,7 @@ export const remember = (key, value) =>
 /** Names the store and the picture folder of one user in one business. */
 export const folderOf = ({userId, businessId}) => `${userId}-${businessId}`;
 
-export const storageOf = account => createAsyncStorage(folderOf(account));
+export const storageOf = account => openStorage(folderOf(account));
 
 // By account, so that a tab left open never sends its queue as someone else.
 export const tokensOf = account => {

@@ -47,10 +47,18 @@ export const openWorkspace = async ({
 
   const publish = () => {
     if (isOpen) {
-      const {books, queue, refusals, isWhole} = replica.state();
+      const {books, queue, refusals, isWhole, isOpening} = replica.state();
       const uploads = pictures.uploads();
       const waiting = queue.length;
-      onState({books, waiting, refusals, isWhole, uploads, ...connection});
+      onState({
+        books,
+        waiting,
+        refusals,
+        isWhole,
+        isOpening,
+        uploads,
+        ...connection,
+      });
     }
   };
   const report = (activity, received = 0) => {

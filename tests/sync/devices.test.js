@@ -120,7 +120,7 @@ test('a store from a newer release is refused untouched', async () => {
   const {a} = await twoPhones();
   await a.storage.setItem('format', '999');
   const everything = async () =>
-    a.storage.getMany(await a.storage.getAllKeys());
+    a.storage.getMany(await a.storage.getKeysUnder(''));
   const stored = await everything();
   await assert.rejects(a.restart(), /newer version/);
   assert.deepEqual(await everything(), stored);
@@ -150,4 +150,63 @@ test("two tabs on one store keep each other's work, and their numbers", async ()
   const numbers = device => device.all('quote').map(({number}) => number);
   assert.deepEqual([a, tab].map(numbers), Array(2).fill(['Q-0001', 'Q-0002']));
   assert.deepEqual(tab.state().queue, []);
+});
+
+test('a phone opens on its live jobs, takes edits, and then reads the past ones', async () => {
+  const {a, jobId, remote} = await twoPhones();
+  const lostId = await a.addJob();
+  await a.add('move', {jobId: lostId, to: 'lost'});
+  await a.sync();
+  const nextYear = () => new Date(Date.now() + 365 * 86400000).toISOString();
+  const later = await openDevice(remote, {storage: a.storage, now: nextYear});
+  await later.sync();
+
+  await later.restart();
+  assert.deepEqual(
+    later.all('job').map(({id}) => id),
+    [jobId],
+  );
+  await later.change('job', jobId, {title: 'Typed meanwhile'});
+  await later.replica.catchUp();
+  assert.deepEqual(
+    later.all('job').map(({title}) => title),
+    ['Typed meanwhile', 'Bathroom'],
+  );
+
+  await later.add('quote', {jobId: lostId});
+  await later.sync();
+  await later.restart();
+  assert.equal(later.all('job').length, 2);
+});
+
+test("a later release's fields and types are kept, and its removals honoured", async () => {
+  const {a, jobId} = await twoPhones();
+  const {cursor} = a.state();
+  const stored = async () =>
+    (await a.storage.getKeysUnder('record/')).filter(key =>
+      key.includes('snag'),
+    );
+  const fields = {...a.get('job', jobId), colour: 'teal'};
+  await a.replica.receive({
+    cursor,
+    more: false,
+    records: [
+      {type: 'job', id: jobId, fields},
+      {type: 'snag', id: 's', fields: {jobId}},
+    ],
+  });
+  await a.restart();
+  await a.change('job', jobId, {title: 'Edited'});
+  assert.equal(a.get('job', jobId).colour, 'teal');
+  assert.deepEqual(Object.keys(a.state().queue[0].body.fields), [
+    'title',
+    'updatedAt',
+  ]);
+  assert.equal((await stored()).length, 1);
+  await a.replica.receive({
+    cursor,
+    more: false,
+    records: [{type: 'snag', id: 's', removed: true}],
+  });
+  assert.deepEqual(await stored(), []);
 });

@@ -6,6 +6,7 @@ import {EMPTY_BOOKS} from '~core';
 const initialState = {
   books: EMPTY_BOOKS,
   isWhole: false,
+  isOpening: false,
   activity: 'idle',
   received: 0,
   waiting: 0,

@@ -8,10 +8,10 @@ export const STORE_FORMAT = 1;
 // One AsyncStorage batch is one transaction, of fewer than 999 keys on Android.
 const BATCH = 900;
 
-/** `MIGRATIONS[n]` takes an AsyncStorage from format n to n + 1. */
+/** `MIGRATIONS[n]` takes a storage from format n to n + 1. */
 const MIGRATIONS = [async () => {}];
 
-const inBatches = items =>
+export const inBatches = items =>
   Array.from({length: Math.ceil(items.length / BATCH)}, (_, at) =>
     items.slice(at * BATCH, (at + 1) * BATCH),
   );
@@ -32,33 +32,30 @@ const migrate = async storage => {
 /** Keys are `<section>/<name>`, and values are JSON. */
 export const openDeviceStore = async storage => {
   await migrate(storage);
+  const keysIn = section => storage.getKeysUnder(`${section}/`);
+  /** The `[name, value]` pairs of up to one batch of neighbouring keys. */
+  const readRun = async keys =>
+    Object.entries(await storage.getRun(keys))
+      // Another tab can remove a key after it was listed.
+      .filter(([, text]) => text !== null)
+      .map(([key, text]) => [
+        key.slice(key.indexOf('/') + 1),
+        JSON.parse(text),
+      ]);
   return {
     get: async keys => {
       const texts = await storage.getMany(keys);
       return keys.map(key => JSON.parse(texts[key]));
     },
+    keysIn,
+    readRun,
     /** For each section, its `[name, value]` pairs. */
     read: async (...sections) => {
-      const found = Object.fromEntries(sections.map(name => [name, []]));
-      const sectionOf = key => key.slice(0, key.indexOf('/'));
-      const keys = (await storage.getAllKeys()).filter(key =>
-        sections.includes(sectionOf(key)),
-      );
-      for (const batch of inBatches(keys)) {
-        for (const [key, text] of Object.entries(
-          await storage.getMany(batch),
-        )) {
-          // Another tab can remove a key between the two reads.
-          if (text !== null) {
-            const section = sectionOf(key);
-            found[section].push([
-              key.slice(section.length + 1),
-              JSON.parse(text),
-            ]);
-          }
-        }
-      }
-      return found;
+      const pairsIn = async section => {
+        const runs = inBatches(await keysIn(section));
+        return [section, (await Promise.all(runs.map(readRun))).flat()];
+      };
+      return Object.fromEntries(await Promise.all(sections.map(pairsIn)));
     },
     /** Takes `[key, value]` pairs; the last is never stored before the rest. */
     write: async pairs => {

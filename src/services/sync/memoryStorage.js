@@ -1,14 +1,18 @@
-/** The part of AsyncStorage that the device store uses, kept in memory. */
+/** What `~native/storage` offers the device store, kept in memory. */
 export const createMemoryStorage = () => {
   const values = new Map();
   const getItem = key => values.get(key) ?? null;
+  const getMany = async keys =>
+    Object.fromEntries(keys.map(key => [key, getItem(key)]));
   return {
     getItem: async key => getItem(key),
     setItem: async (key, text) => {
       values.set(key, text);
     },
-    getAllKeys: async () => [...values.keys()],
-    getMany: async keys => Object.fromEntries(keys.map(k => [k, getItem(k)])),
+    getKeysUnder: async prefix =>
+      [...values.keys()].filter(key => key.startsWith(prefix)).sort(),
+    getMany,
+    getRun: getMany,
     setMany: async texts =>
       Object.entries(texts).forEach(([key, text]) => values.set(key, text)),
     removeMany: async keys => keys.forEach(key => values.delete(key)),

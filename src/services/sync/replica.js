@@ -25,17 +25,43 @@ export const openReplica = async ({store, role, newId, now, onChange}) => {
   // Whether `confirmed` holds pages that `books` does not show yet.
   let isBehind = false;
 
-  // The marks are read first: a write in between is then seen next time.
-  const loadIfChanged = async () => {
-    const found = await saved.readMarks();
-    if (isEqual(found, marks)) {
-      return false;
-    }
-    ({confirmed, queue, refusals} = await saved.readAll());
-    marks = found;
+  // Whether past jobs are still to be read from the store.
+  let isOpening = false;
+
+  const show = () => {
     const shown = marks.progress.more ? withoutOrphans(confirmed) : confirmed;
     books = replay(shown, queue, role);
-    return true;
+  };
+
+  // The marks are read first: a write in between is then seen next time.
+  const load = async (read, found) => {
+    const {readRest, ...loaded} = await read();
+    ({confirmed, queue, refusals} = loaded);
+    marks = found;
+    isOpening = Boolean(readRest);
+    show();
+    return readRest;
+  };
+
+  const loadIfChanged = async (mustBeWhole = false) => {
+    const found = await saved.readMarks();
+    if (!isEqual(found, marks) || (mustBeWhole && isOpening)) {
+      await load(saved.readAll, found);
+      onChange();
+    }
+  };
+
+  // Edits go on meanwhile, since they only add to the queue. Sync waits.
+  const takeInPastJobs = async readRest => {
+    const whole = await readRest();
+    await inTurn(() => {
+      if (isOpening) {
+        confirmed = whole;
+        isOpening = false;
+        show();
+        onChange();
+      }
+    });
   };
 
   const nextEntry = () => ({
@@ -81,13 +107,29 @@ export const openReplica = async ({store, role, newId, now, onChange}) => {
     return verdicts;
   };
 
-  await loadIfChanged();
+  const readRest = await load(saved.readLiveFirst, await saved.readMarks());
+  let opening = null;
 
   return {
-    state: () => ({books, confirmed, queue, refusals, ...marks.progress}),
+    state: () => ({
+      books,
+      confirmed,
+      queue,
+      refusals,
+      isOpening,
+      ...marks.progress,
+    }),
 
-    /** Takes in what another tab has stored. */
-    catchUp: () => inTurn(async () => (await loadIfChanged()) && onChange()),
+    /** Reads past jobs, the first time, and whatever another tab has stored. */
+    catchUp: async () => {
+      // If that read fails, the one after it tries again and reports why.
+      opening ??= readRest && takeInPastJobs(readRest).catch(() => {});
+      await opening;
+      await inTurn(() => loadIfChanged(true));
+    },
+
+    markPastJobs: () =>
+      inTurn(() => saved.markPastJobs(confirmed, now().slice(0, 10))),
 
     /** Saves all of the edits or none, and gives their change ids. */
     commit: edits =>
@@ -119,7 +161,7 @@ export const openReplica = async ({store, role, newId, now, onChange}) => {
           isWhole: marks.progress.isWhole || !more,
         };
         if (records.length > 0 || !isEqual(progress, marks.progress)) {
-          await saved.addPage(records, progress);
+          await saved.addPage(records, progress, confirmed);
           confirmed = withRecords(confirmed, records);
           marks = {...marks, progress};
           isBehind = true;

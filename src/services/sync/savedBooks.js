@@ -1,24 +1,13 @@
 // The replica as it lies in the device store.
-import {
-  EMPTY_BOOKS,
-  recordIn,
-  recordsIn,
-  withRecords,
-} from '../../../core/index.js';
+import {recordIn, recordsIn, withRecords} from '../../../core/index.js';
 import {byPosition} from './queueEntries.js';
+import {savedRecordsIn} from './savedRecords.js';
 
 const PROGRESS = 'sync/progress';
 const LAST_ENTRY = 'sync/lastEntry';
 
-const keyOfRecord = ({type, id}) => `record/${type}/${id}`;
-
 // Two tabs can take the same position, so the id is part of the key.
 const keyOfEntry = ({position, body}) => `queue/${position}/${body.id}`;
-
-const recordFrom = ([name, fields]) => {
-  const [type, id] = name.split('/');
-  return {type, id, fields};
-};
 
 const entriesFrom = pairs => pairs.map(([, entry]) => entry).sort(byPosition);
 
@@ -31,42 +20,49 @@ export const withoutOrphans = books =>
       .map(({id}) => ({type: 'job', id, removed: true})),
   );
 
-export const savedBooksIn = store => ({
-  /** Two small values that change with any write, which is how a tab sees another's. */
-  readMarks: async () => {
-    const [progress, lastEntry] = await store.get([PROGRESS, LAST_ENTRY]);
-    return {progress: progress ?? {isWhole: false}, lastEntry};
-  },
-
-  readAll: async () => {
-    const saved = await store.read('record', 'queue', 'refused');
+export const savedBooksIn = store => {
+  const records = savedRecordsIn(store);
+  const withQueue = readRecords => async () => {
+    const [read, saved] = await Promise.all([
+      readRecords(),
+      store.read('queue', 'refused'),
+    ]);
     return {
-      confirmed: withRecords(EMPTY_BOOKS, saved.record.map(recordFrom)),
+      ...read,
       queue: entriesFrom(saved.queue),
       refusals: entriesFrom(saved.refused),
     };
-  },
+  };
 
-  addEntries: entries =>
-    store.write([
-      ...entries.map(entry => [keyOfEntry(entry), entry]),
-      [LAST_ENTRY, entries.at(-1).body.id],
-    ]),
+  return {
+    /** Two small values that change with any write, which is how a tab sees another's. */
+    readMarks: async () => {
+      const [progress, lastEntry] = await store.get([PROGRESS, LAST_ENTRY]);
+      return {progress: progress ?? {isWhole: false}, lastEntry};
+    },
 
-  dropEntries: async (entries, refused) => {
-    await store.write(refused.map(each => [`refused/${each.body.id}`, each]));
-    await store.remove(entries.map(keyOfEntry));
-  },
+    readAll: withQueue(records.readAll),
+    readLiveFirst: withQueue(records.readLiveFirst),
+    markPastJobs: records.markPastJobs,
 
-  dropRefusal: id => store.remove([`refused/${id}`]),
+    addEntries: entries =>
+      store.write([
+        ...entries.map(entry => [keyOfEntry(entry), entry]),
+        [LAST_ENTRY, entries.at(-1).body.id],
+      ]),
 
-  // The cursor goes last, so a crash only means that the page comes again.
-  addPage: async (records, progress) => {
-    const standing = records.filter(({removed}) => !removed);
-    await store.remove(records.filter(({removed}) => removed).map(keyOfRecord));
-    await store.write([
-      ...standing.map(record => [keyOfRecord(record), record.fields]),
-      [PROGRESS, progress],
-    ]);
-  },
-});
+    dropEntries: async (entries, refused) => {
+      await store.write(refused.map(each => [`refused/${each.body.id}`, each]));
+      await store.remove(entries.map(keyOfEntry));
+    },
+
+    dropRefusal: id => store.remove([`refused/${id}`]),
+
+    // The cursor goes last, so a crash only means that the page comes again.
+    addPage: async (page, progress, confirmed) => {
+      const {keysToRemove, pairs} = await records.writesFor(page, confirmed);
+      await store.remove(keysToRemove);
+      await store.write([...pairs, [PROGRESS, progress]]);
+    },
+  };
+};

@@ -87,7 +87,9 @@ export const syncRound = async (replica, remote, listeners = {}) => {
   const exchange = async () => {
     const answers = await pushQueue(replica.state(), remote);
     await pullSince(replica.state().cursor, replica, remote, onReceived);
-    return {answers, ...(await replica.settle(answers))};
+    const verdicts = await replica.settle(answers);
+    await replica.markPastJobs();
+    return {answers, ...verdicts};
   };
   await replica.catchUp();
   return exchange().catch(async error => {

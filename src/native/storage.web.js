@@ -1,0 +1,49 @@
+// The same storage on IndexedDB. AsyncStorage's own web build makes a request
+// for each key, which takes half a minute for a large business; a range is one.
+import {openDB} from 'idb';
+
+const TABLE = 'entries';
+const databases = new Map();
+
+const databaseNamed = name => {
+  if (!databases.has(name)) {
+    const upgrade = db => db.createObjectStore(TABLE);
+    databases.set(name, openDB(name, 1, {upgrade}));
+  }
+  return databases.get(name);
+};
+
+export const openStorage = name => {
+  const inOne = async (mode, requestsOf) => {
+    const {store, done} = (await databaseNamed(name)).transaction(TABLE, mode);
+    const [results] = await Promise.all([Promise.all(requestsOf(store)), done]);
+    return results;
+  };
+  const read = requestsOf => inOne('readonly', requestsOf);
+  const write = requestsOf => inOne('readwrite', requestsOf);
+  const paired = (keys, texts) =>
+    Object.fromEntries(keys.map((key, at) => [key, texts[at] ?? null]));
+
+  const storage = {
+    getMany: async keys =>
+      paired(keys, await read(store => keys.map(key => store.get(key)))),
+    setMany: texts =>
+      write(store => Object.keys(texts).map(key => store.put(texts[key], key))),
+    removeMany: keys => write(store => keys.map(key => store.delete(key))),
+    getItem: async key => (await storage.getMany([key]))[key],
+    setItem: (key, text) => storage.setMany({[key]: text}),
+    removeItem: key => storage.removeMany([key]),
+    clear: () => write(store => [store.clear()]),
+    getKeysUnder: async prefix => {
+      const under = IDBKeyRange.bound(prefix, `${prefix}\uffff`);
+      return (await read(store => [store.getAllKeys(under)]))[0];
+    },
+    getRun: async keys => {
+      const run = IDBKeyRange.bound(keys[0], keys.at(-1));
+      return paired(
+        ...(await read(store => [store.getAllKeys(run), store.getAll(run)])),
+      );
+    },
+  };
+  return storage;
+};

@@ -191,6 +191,8 @@ journey(
       await fingers.tap((await fingers.corners())[to]);
       await walkLengths(phone, [length]);
     }
+    await fingers.tap(await fingers.label('name:1'));
+    await phone.tap('Turn');
     await phone.see('18.80 m²');
     await saveArea(phone);
     await synced(areas => assert.deepEqual(areas.map(areaM2Of), [18.8]));
@@ -225,12 +227,14 @@ journey(
     );
     await phone.tap('Undo');
 
+    const addTwoSockets = async () => {
+      for (const name of ['Subtract', 'Socket', 'Done', 'Copy', 'Done']) {
+        await phone.tap(name);
+      }
+    };
     await phone.tap('Lengths');
     await walkLengths(phone, [1.05, 0.3, 0.9, 0.3, null, 0.45, 3]);
-    await subtract(phone, 'Socket');
-    await fingers.tap(await fingers.label('name:1'));
-    await phone.tap('Copy');
-    await phone.tap('Done');
+    await addTwoSockets();
     await phone.tap('Add wall');
     await phone.tap('Rectangle');
     await keyIn(phone, 1.2);
@@ -239,9 +243,7 @@ journey(
     await phone.tap('Cancel');
     await phone.tap('Next');
     await walkLengths(phone, [0.45]);
-    await subtract(phone, 'Socket');
-    await fingers.tap(await fingers.label('name:4'));
-    await phone.tap('Copy');
+    await addTwoSockets();
     await saveArea(phone);
     await synced(([area]) => {
       assert.equal(areaM2Of(area), 2.16);

@@ -1,4 +1,5 @@
 // The job list, and the figures that Home draws from it.
+import {gatherFromJobs, perShard} from '../records/acrossJobs.js';
 import {jobFilesIn, perFile, recordIn} from '../records/books.js';
 import {isSent} from '../records/draftType.js';
 import {customerKeyOf} from './customers.js';
@@ -55,9 +56,20 @@ export const countByStatus = files => {
   return counts;
 };
 
+const countsIn = perShard(countByStatus);
+
+/** The same over every job. */
+export const statusCountsIn = books => {
+  const counts = countByStatus([]);
+  for (const part of countsIn(books)) {
+    JOB_STATUSES.forEach(status => (counts[status] += part[status]));
+  }
+  return counts;
+};
+
 const LAST_DAY = '9999-12-31';
 
-const unpaidIn = perFile(file =>
+const unpaidIn = gatherFromJobs(file =>
   file.invoices.filter(
     invoice => invoiceStatus(file, invoice, LAST_DAY) === 'overdue',
   ),
@@ -65,7 +77,6 @@ const unpaidIn = perFile(file =>
 
 /** Invoices past their due date, part paid or not, the longest overdue first. */
 export const overdueInvoicesIn = (books, today) =>
-  jobFilesIn(books)
-    .flatMap(unpaidIn)
+  unpaidIn(books)
     .filter(({dueAt}) => dueAt < today)
     .sort((a, b) => Number(a.dueAt > b.dueAt) - Number(a.dueAt < b.dueAt));

@@ -1,12 +1,6 @@
 // One of the Money tab's lists, as it is searched and filtered.
 import {useMemo} from 'react';
-import {
-  countByGroup,
-  findMoneyRows,
-  jobFilesIn,
-  moneyRowsIn,
-  takingsOf,
-} from '~core';
+import {countByGroup, findMoneyRows, moneyRowsIn, takingsIn} from '~core';
 import {useBooksInView} from './useBooksInView';
 import {useToday} from './useToday';
 
@@ -28,6 +22,6 @@ export const useMoneyList = (list, group, query) => {
       () => found.filter(({groups}) => groups.includes(group)),
       [found, group],
     ),
-    takings: useMemo(() => takingsOf(jobFilesIn(books), today), [books, today]),
+    takings: useMemo(() => takingsIn(books, today), [books, today]),
   };
 };

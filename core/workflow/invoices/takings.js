@@ -1,7 +1,7 @@
-// What is owed and what has come in, across jobs. Each job's share is worked out
-// once, in whole pennies, so a payment costs one job's sums and a quick addition.
+// What is owed and what has come in, across jobs, added up in whole pennies.
 import {formatMoney} from '../../money/format.js';
-import {jobFilesIn, perFile} from '../../records/books.js';
+import {gatherFromJobs, perShard} from '../../records/acrossJobs.js';
+import {perFile} from '../../records/books.js';
 import {balancesOf, signedAmountOf} from './balances.js';
 import {billsIn} from './bills.js';
 import {doublePaymentsOn} from './payments.js';
@@ -24,25 +24,15 @@ export const invoicesToCheckOn = perFile(file => {
   ];
 });
 
-const entriesOf = perFile(file =>
-  balancesOf(file).map(balance => ({
-    currency: balance.currency,
-    dueAt: balance.invoice.dueAt,
-    owed: inPennies(balance.outstanding),
-    credit: inPennies(balance.credit),
-    payments: balance.payments.map(payment => ({
-      month: monthOf(payment.paidOn),
-      pennies: inPennies(signedAmountOf(payment)),
-    })),
-  })),
-);
-
 const newTally = () => ({count: 0, pennies: new Map()});
 
-const add = (tally, currency, pennies) => {
-  if (pennies !== 0) {
+const addPennies = ({pennies}, currency, more) =>
+  pennies.set(currency, (pennies.get(currency) ?? 0) + more);
+
+const add = (tally, currency, amount) => {
+  if (amount !== 0) {
     tally.count += 1;
-    tally.pennies.set(currency, (tally.pennies.get(currency) ?? 0) + pennies);
+    addPennies(tally, currency, inPennies(amount));
   }
 };
 
@@ -53,24 +43,35 @@ const totalled = ({count, pennies}) => ({
     .sort((a, b) => (a.currency < b.currency ? -1 : 1)),
 });
 
-/**
- * `{owed, overdue, credit, received}` over these jobs, each `{count, sums}`.
- * `sums` has a `{currency, amount}` for each currency, since they never add.
- * `received` is this calendar month's payments, less refunds.
- */
-export const takingsOf = (files, today) => {
+// Nothing here depends on the day, so it can be kept until a job changes.
+const summaryOf = files => {
+  const balances = files.flatMap(file => balancesOf(file));
+  const byMonth = new Map();
+  for (const {payments, currency} of balances) {
+    for (const payment of payments) {
+      const month = monthOf(payment.paidOn);
+      byMonth.set(month, byMonth.get(month) ?? newTally());
+      add(byMonth.get(month), currency, signedAmountOf(payment));
+    }
+  }
+  const open = balances.filter(each => each.outstanding > 0 || each.credit > 0);
+  return {open, byMonth};
+};
+
+const takingsFrom = (summaries, today) => {
   const month = monthOf(today);
   const [owed, overdue, credit, received] = Array.from({length: 4}, newTally);
-  for (const file of files) {
-    for (const entry of entriesOf(file)) {
-      const {currency} = entry;
-      add(owed, currency, entry.owed);
-      add(overdue, currency, today > entry.dueAt ? entry.owed : 0);
-      add(credit, currency, entry.credit);
-      for (const payment of entry.payments) {
-        add(received, currency, payment.month === month ? payment.pennies : 0);
-      }
+  for (const {open, byMonth} of summaries) {
+    for (const {currency, invoice, outstanding, credit: held} of open) {
+      add(owed, currency, outstanding);
+      add(overdue, currency, today > invoice.dueAt ? outstanding : 0);
+      add(credit, currency, held);
     }
+    const paid = byMonth.get(month);
+    received.count += paid?.count ?? 0;
+    paid?.pennies.forEach((more, currency) =>
+      addPennies(received, currency, more),
+    );
   }
   return {
     owed: totalled(owed),
@@ -80,12 +81,24 @@ export const takingsOf = (files, today) => {
   };
 };
 
+/**
+ * `{owed, overdue, credit, received}` over these jobs, each `{count, sums}`.
+ * `sums` has a `{currency, amount}` for each currency, since they never add.
+ * `received` is this calendar month's payments, less refunds.
+ */
+export const takingsOf = (files, today) =>
+  takingsFrom([summaryOf(files)], today);
+
+const summariesIn = perShard(summaryOf);
+
+/** The same over the whole business. */
+export const takingsIn = (books, today) =>
+  takingsFrom(summariesIn(books), today);
+
 /** What `quotesAwaitingReply` comes to, as `{count, sums}`. */
 export const quotedIn = waiting => {
   const tally = newTally();
-  waiting.forEach(({quote}) =>
-    add(tally, quote.frozen.currency, inPennies(quote.total)),
-  );
+  waiting.forEach(({quote}) => add(tally, quote.frozen.currency, quote.total));
   return {...totalled(tally), count: waiting.length};
 };
 
@@ -93,13 +106,4 @@ export const quotedIn = waiting => {
 export const formatSums = sums =>
   sums.map(({amount, currency}) => formatMoney(amount, currency)).join(' and ');
 
-export const invoicesToCheckIn = books => {
-  const found = [];
-  for (const file of jobFilesIn(books)) {
-    const invoices = invoicesToCheckOn(file);
-    if (invoices.length > 0) {
-      found.push(...invoices);
-    }
-  }
-  return found;
-};
+export const invoicesToCheckIn = gatherFromJobs(invoicesToCheckOn);

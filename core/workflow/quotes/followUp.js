@@ -1,6 +1,6 @@
 // The quotes that are waiting for an answer.
 import {addDays, dayAt, daysBetween} from '../../calendar/index.js';
-import {jobFilesIn, perFile} from '../../records/books.js';
+import {gatherFromJobs} from '../../records/acrossJobs.js';
 import {standingFacts} from '../facts.js';
 import {activitiesOn, sharingOf} from '../sharing/activities.js';
 import {decisionOn, quoteStatus} from './quoteStatus.js';
@@ -26,41 +26,40 @@ export const onlineStatusOf = (file, quote, today) => {
   return status === 'sent' && isBilledSince(file, quote) ? 'billed' : status;
 };
 
-const unansweredIn = perFile(file =>
-  file.quotes.filter(
-    quote =>
-      quoteStatus(file, quote, BEFORE_ANY_EXPIRY) === 'sent' &&
-      !hasMovedOn(file, quote),
-  ),
+const unansweredIn = gatherFromJobs(file =>
+  file.quotes
+    .filter(
+      quote =>
+        quoteStatus(file, quote, BEFORE_ANY_EXPIRY) === 'sent' &&
+        !hasMovedOn(file, quote),
+    )
+    .map(quote => ({quote, file})),
 );
 
 /** `[{quote, file, daysLeft, isExpiring}]`, soonest to expire first. */
 export const quotesAwaitingReply = (books, today) => {
   const daysTo = new Map();
-  return jobFilesIn(books)
-    .flatMap(file =>
-      unansweredIn(file)
-        .filter(({validUntil}) => validUntil >= today)
-        .map(quote => {
-          const {validUntil} = quote;
-          if (!daysTo.has(validUntil)) {
-            daysTo.set(validUntil, daysBetween(today, validUntil));
-          }
-          return {
-            quote,
-            file,
-            daysLeft: daysTo.get(validUntil),
-            isExpiring: daysTo.get(validUntil) <= EXPIRING_WITHIN_DAYS,
-          };
-        }),
-    )
+  return unansweredIn(books)
+    .filter(({quote}) => quote.validUntil >= today)
+    .map(({quote, file}) => {
+      const {validUntil} = quote;
+      if (!daysTo.has(validUntil)) {
+        daysTo.set(validUntil, daysBetween(today, validUntil));
+      }
+      return {
+        quote,
+        file,
+        daysLeft: daysTo.get(validUntil),
+        isExpiring: daysTo.get(validUntil) <= EXPIRING_WITHIN_DAYS,
+      };
+    })
     .sort(
       (a, b) =>
         a.daysLeft - b.daysLeft || a.quote.sentOrder - b.quote.sentOrder,
     );
 };
 
-const onlineAnswersOn = perFile(file =>
+const onlineAnswersIn = gatherFromJobs(file =>
   file.quotes
     .map(quote => ({file, quote, decision: decisionOn(file, quote)}))
     .filter(
@@ -77,8 +76,7 @@ const onlineAnswersOn = perFile(file =>
 /** `[{file, quote, decision}]`, newest first: this week's answers that no one has acted on. */
 export const freshOnlineAnswers = (books, today) => {
   const since = addDays(today, -NEWS_FOR_DAYS);
-  return jobFilesIn(books)
-    .flatMap(onlineAnswersOn)
+  return onlineAnswersIn(books)
     .filter(({decision}) => decision.createdAt > since)
     .sort((a, b) => b.decision.order - a.decision.order);
 };

@@ -1,5 +1,5 @@
 // What has happened to a sent quote or invoice on its way to the customer.
-import {jobFilesIn, perFile} from '../../records/books.js';
+import {gatherFromJobs} from '../../records/acrossJobs.js';
 import {isReplaced} from '../revisions.js';
 
 export const activitiesOn = (file, record) =>
@@ -40,7 +40,8 @@ export const sharingOf = (file, record) => {
   };
 };
 
-const renumberedOn = perFile(file =>
+/** Every `{type, record}` whose customer may hold a copy with the wrong number. */
+export const renumberedIn = gatherFromJobs(file =>
   [
     ['quote', file.quotes],
     ['invoice', file.invoices],
@@ -55,6 +56,3 @@ const renumberedOn = perFile(file =>
       .map(record => ({type, record})),
   ),
 );
-
-/** Every `{type, record}` whose customer may hold a copy with the wrong number. */
-export const renumberedIn = books => jobFilesIn(books).flatMap(renumberedOn);

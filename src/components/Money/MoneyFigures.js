@@ -10,10 +10,9 @@ import {
   formatMoney,
   formatSums,
   invoicesToCheckIn,
-  jobFilesIn,
   quotedIn,
   quotesAwaitingReply,
-  takingsOf,
+  takingsIn,
 } from '~core';
 import {countOf} from '~utils/countOf';
 
@@ -32,7 +31,7 @@ export const figureOf = ({sums, count}, noun, usualCurrency, ...notes) => {
 export const MoneyFigures = ({books, today}) => {
   const {navigate} = useNavigation();
   const {currency} = businessIn(books);
-  const {owed, overdue, received, credit} = takingsOf(jobFilesIn(books), today);
+  const {owed, overdue, received, credit} = takingsIn(books, today);
   const quoted = quotedIn(quotesAwaitingReply(books, today));
   const toCheck = invoicesToCheckIn(books).length;
   const opening = (list, group) => () => navigate('Money', {list, group});

@@ -16,7 +16,7 @@ import {SyncMark} from '~components/home/SyncMark';
 import {MoneyFigures} from '~components/Money/MoneyFigures';
 import {FollowUpSection} from '~components/Quotes';
 import {RenumberedNotices} from '~components/Sending';
-import {businessIn, countByStatus, jobFilesIn, recordsIn} from '~core';
+import {businessIn, recordsIn, statusCountsIn} from '~core';
 import {useAccount} from '~hooks/useAccount';
 import {useBooksInView} from '~hooks/useBooksInView';
 import {useToday} from '~hooks/useToday';
@@ -30,7 +30,7 @@ const Figures = ({books, navigation}) => {
       <FollowUpSection />
       <Section title="Jobs by status">
         <StatusCounts
-          counts={countByStatus(jobFilesIn(books))}
+          counts={statusCountsIn(books)}
           onOpen={status => navigation.navigate('Jobs', {status})}
         />
       </Section>

@@ -10,12 +10,7 @@ import {PaymentSheet} from '~components/Invoices/PaymentSheet';
 import {NewPortionSheet} from '~components/Invoices/PortionSheet';
 import {SentInvoice} from '~components/Invoices/SentInvoice';
 import {SendBar, SendSheet} from '~components/Sending';
-import {
-  creditNoteFields,
-  invoiceNameOf,
-  invoiceTotalRows,
-  isCreditNote,
-} from '~core';
+import {creditNoteFields, invoiceNameOf, invoiceTotalRows} from '~core';
 import {useInvoice} from '~hooks/useInvoice';
 import {useSendFlow} from '~hooks/useSendFlow';
 
@@ -30,7 +25,6 @@ export const InvoiceEditor = ({navigation, route}) => {
   const {file, invoice, document, status} = current;
   const isDraft = status === 'draft';
   const name = invoiceNameOf(file, invoice);
-  const noun = isCreditNote(invoice) ? 'Credit note' : 'Invoice';
   const {label, amount} = invoiceTotalRows(document, file).at(-1);
   const onClose = () => onAsk(null);
 
@@ -39,7 +33,7 @@ export const InvoiceEditor = ({navigation, route}) => {
       {/* Its key brings the top of the screen into view once the draft is sent. */}
       <ScreenFrame
         key={isDraft}
-        title={isDraft ? name : `${noun} ${name}`}
+        title={name}
         subtitle={`${document.customer.name} · ${document.job.title}`}
         tools={[
           !isDraft && {

@@ -101,7 +101,7 @@ export const openBilledJob = ({
       core.invoiceStatus(file(), get(invoice.id), ledger.today),
     outstanding: invoice => core.outstandingOn(file(), invoice),
     jobStatus: () => core.jobStatus(file()),
-    takings: () => core.takingsOf(core.jobFilesIn(ledger.books), ledger.today),
+    takings: () => core.takingsIn(ledger.books, ledger.today),
     printable: (record, type = 'invoice') =>
       core.printableFor(ledger.books, type, record.id, ledger.today),
   };

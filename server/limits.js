@@ -1,4 +1,6 @@
 // The server's own limits, each well above real use. core has those of single records.
+import {PICTURE_LIMITS} from '../core/index.js';
+
 export const MEGABYTE = 1024 * 1024;
 
 export const LIMITS = {
@@ -6,7 +8,7 @@ export const LIMITS = {
   recordsBodyBytes: 10 * MEGABYTE,
   pageRecords: 2000,
   pageBytes: 4 * MEGABYTE,
-  pictureBytes: 25 * MEGABYTE,
-  picturePixels: 64_000_000,
+  pictureBytes: PICTURE_LIMITS.megabytes * MEGABYTE,
+  picturePixels: PICTURE_LIMITS.megapixels * 1e6,
   teamSize: 100,
 };

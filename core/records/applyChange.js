@@ -4,7 +4,7 @@ import isEqual from 'fast-deep-equal';
 import * as z from 'zod';
 
 import {applyRemoval} from './applyRemoval.js';
-import {isRecordType, updateOf} from './books.js';
+import {isRecordType, removedIn, updateOf} from './books.js';
 import {checkFields} from './checkFields.js';
 import {guardAgainstClash} from './clashes.js';
 import {isSent} from './draftType.js';
@@ -57,6 +57,9 @@ const stamped = (record, {fields}, given, {now}) => ({
 const applyFields = (books, change, context) => {
   const {type, recordId} = change;
   const rules = RECORD_TYPES[type];
+  if (rules.staysRemoved && removedIn(books, type, recordId)) {
+    return applied();
+  }
   // An edit that raced with a removal wins, from the tombstone's fields.
   const before = recordOrTombstone(books, type, recordId);
   if (type === 'business' && !before && context.role !== 'server') {

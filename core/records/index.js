@@ -12,3 +12,4 @@ export {COUNTERS} from './types/business.js';
 export {RECORD_TYPES} from './types/index.js';
 export * from './signInLink.js';
 export * from './describeChange.js';
+export {PICTURE_LIMITS} from './types/photo.js';

@@ -17,3 +17,5 @@ export * from './sending.js';
 export * from './sharing/index.js';
 export * from './totalRows.js';
 export * from './vatQuery.js';
+export * from './reviews.js';
+export * from './showcase.js';

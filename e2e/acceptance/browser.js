@@ -1,5 +1,6 @@
 // The checks' phone, in Chromium.
 import {goToTab} from '../steps/account.js';
+import {showsPictures} from '../steps/pictures.js';
 import {eventually} from '../support/index.js';
 
 const PERMISSIONS = {
@@ -16,6 +17,18 @@ const adapted = phone => ({
   valueOf: label => phone.field(label).inputValue(),
   isFocused: label =>
     phone.field(label).evaluate(input => input === document.activeElement),
+  showsPictures: count => showsPictures(phone, count),
+  restart: () => phone.page.reload(),
+  // An emptied database keeps its name, so only what is in each is read.
+  stored: async () => {
+    const {origins} = await phone.context.storageState({indexedDB: true});
+    return JSON.stringify(
+      origins.map(({localStorage, indexedDB}) => [
+        localStorage,
+        indexedDB.map(({stores}) => stores),
+      ]),
+    );
+  },
   sharedText: async action => {
     await phone.page.evaluate(() => {
       navigator.canShare = () => true;

@@ -9,8 +9,11 @@
 //   goToTab(name)               from any depth
 //   valueOf(label)              what a field holds
 //   isFocused(label)
-//   shared(action)              gives `{fileName, text, message}` of the file that was shared
+//   shared(action)              gives `{fileName, bytes, text, message}` of the file that was shared
 //   sharedText(action)          gives a message that was shared with no file
+//   showsPictures(count)        waits until the screen has drawn that many
+//   restart()                   closes the app and opens it again
+//   stored()                    all that the device keeps, as text; a file gives only its name
 import * as listed from './checks/index.js';
 
 export const checks = Object.values(listed)

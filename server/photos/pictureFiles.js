@@ -70,6 +70,11 @@ export const picturesOf = (dataDir, businessId) => {
       }
     },
 
+    removePhoto: key =>
+      Promise.all(
+        ['photo', 'thumbnail'].map(use => rm(pathOf(key, use), {force: true})),
+      ),
+
     removeAll: () => rm(folder, {recursive: true, force: true}),
   };
 };

@@ -1,5 +1,6 @@
 import {applyChange} from '../../core/index.js';
 import {insertNew} from '../database/batches.js';
+import {picturesOf} from '../photos/pictureFiles.js';
 import {writeBooks} from '../records/writer.js';
 
 const appliedAmong = async ({db, businessId}, changes) => {
@@ -17,11 +18,16 @@ const appliedAmong = async ({db, businessId}, changes) => {
 };
 
 /** Applies changes in order, in one transaction. One that was applied before is passed over. */
-export const pushChanges = async (db, {businessId, role}, changes) => {
+export const pushChanges = async (
+  {db, settings},
+  {businessId, role},
+  changes,
+) => {
   if (changes.length === 0) {
     return [];
   }
-  return writeBooks(db, businessId, async writer => {
+  const removedPhotos = [];
+  const verdicts = await writeBooks(db, businessId, async writer => {
     const applied = await appliedAmong(writer, changes);
     await writer.loadFor(changes.filter(({id}) => !applied.has(id)));
     const taken = [];
@@ -37,6 +43,9 @@ export const pushChanges = async (db, {businessId, role}, changes) => {
       );
       if (status === 200) {
         writer.take(updates);
+        removedPhotos.push(
+          ...updates.filter(({type, removed}) => type === 'photo' && removed),
+        );
         applied.add(id);
         taken.push({businessId, id});
       }
@@ -45,4 +54,8 @@ export const pushChanges = async (db, {businessId, role}, changes) => {
     await insertNew(writer.db, 'appliedChanges', taken);
     return results;
   });
+  // Only after the commit, since a file cannot be rolled back.
+  const pictures = picturesOf(settings.dataDir, businessId);
+  await Promise.all(removedPhotos.map(({id}) => pictures.removePhoto(id)));
+  return verdicts;
 };

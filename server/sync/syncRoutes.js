@@ -92,7 +92,7 @@ export const syncRoutes = async app => {
       },
     },
     async ({caller, body}) => ({
-      results: await pushChanges(app.db, caller, body.changes),
+      results: await pushChanges(app, caller, body.changes),
     }),
   );
 

@@ -27,3 +27,14 @@ export const serverFields = {
     hint: 'Whoever runs the server for your business has it.',
   },
 };
+
+export const deletionFields = {
+  confirmation: {
+    label: 'Type DELETE to confirm',
+    input: {autoCapitalize: 'characters', autoCorrect: false},
+    parse: typed =>
+      typed.trim().toUpperCase() === 'DELETE'
+        ? {value: true}
+        : {problem: 'Type the word DELETE here first.'},
+  },
+};

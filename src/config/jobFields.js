@@ -27,6 +27,19 @@ export const jobFields = {
     label: 'Site address',
     schema: rules.siteAddress,
   },
+  siteLat: {kind: 'picked', schema: rules.siteLat, optional: true},
+  siteLng: {kind: 'picked', schema: rules.siteLng, optional: true},
+  jobType: {
+    label: 'Type of job (optional)',
+    schema: rules.jobType,
+    placeholder: 'Bathroom',
+  },
+  town: {
+    label: 'Town (optional)',
+    kind: 'name',
+    schema: rules.town,
+    hint: 'A showcase caption uses these two, and never the customer or the street.',
+  },
   vatRate: {
     label: 'VAT rate for this job',
     kind: 'amount',

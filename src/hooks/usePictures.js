@@ -9,7 +9,7 @@ export const usePictures = () => {
     () => ({
       /** Gives the key for `business.logoKey`, or null if it was not saved. */
       addLogo: picked =>
-        workspace().pictures.add(picked).catch(showSaveFailure),
+        workspace().pictures.addLogo(picked).catch(showSaveFailure),
       /** Rejects for a picture that is neither on the device nor within reach. */
       dataUriOf: key => workspace().pictures.dataUriOf(key),
     }),
@@ -17,8 +17,11 @@ export const usePictures = () => {
   );
 };
 
-/** A picture's address on the device; null until it has been fetched. */
-export const usePictureUri = key => {
+/**
+ * A picture's address on the device; null until it has been fetched. `size` is
+ * 'full' or 'thumbnail'. A change in `isOnServer` makes it look again.
+ */
+export const usePictureUri = (key, {size, isOnServer} = {}) => {
   const workspace = useWorkspace();
   const isOffline = useSelector(
     state => state.workspace.activity === 'offline',
@@ -28,7 +31,7 @@ export const usePictureUri = key => {
     let isWanted = true;
     if (key) {
       workspace()
-        ?.pictures.uriOf(key)
+        ?.pictures.uriOf(key, size)
         .then(uri => isWanted && setFound({key, uri}))
         // It is asked for again when the connection returns.
         .catch(() => {});
@@ -36,6 +39,12 @@ export const usePictureUri = key => {
     return () => {
       isWanted = false;
     };
-  }, [workspace, key, isOffline]);
+  }, [workspace, key, size, isOffline, isOnServer]);
   return key && found?.key === key ? found.uri : null;
 };
+
+export const usePhotoUri = (photo, size) =>
+  usePictureUri(photo?.storageKey, {
+    size,
+    isOnServer: photo?.uploadState === 'uploaded',
+  });

@@ -38,3 +38,13 @@ export const removeFile = async name => removeIfThere(kept(name));
 
 export const removeFolder = async name =>
   removeIfThere(new Directory(Paths.document, name));
+
+/** Removes what was shared, and the copies that the camera and the picker left. */
+export const emptyCache = async () =>
+  Paths.cache.list().forEach(entry => {
+    try {
+      entry.delete();
+    } catch {
+      // iOS keeps folders of its own there, which are not ours to remove.
+    }
+  });

@@ -65,3 +65,6 @@ export const removeFolder = async name => {
   await (await database).delete(STORE, inside);
   [...objectUrls.keys()].filter(key => inside.includes(key)).forEach(forget);
 };
+
+/** A browser keeps no copy of what is picked or shared. */
+export const emptyCache = async () => {};

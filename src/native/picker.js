@@ -1,12 +1,14 @@
 // The phone's photo library.
 import {launchImageLibrary} from 'react-native-image-picker';
 import {afterSheetsClose} from './afterSheetsClose';
-import {JPEG_QUALITY, MAX_SIDE, notAPicture} from './pictures';
+import {checkBytes, JPEG_QUALITY, MAX_SIDE, notAPicture} from './pictures';
 
-const pictureOf = ({uri, type, fileName, width, height}) => {
+const pictureOf = ({uri, type, fileName, fileSize, width, height}) => {
   if (!(width > 0)) {
     throw notAPicture(fileName);
   }
+  // The system has already scaled it down, so its pixels need no check.
+  checkBytes(fileName, fileSize);
   // With a quality below 1 both systems write all else as JPEG, whatever type they report.
   const mimeType = ['image/png', 'image/gif'].includes(type)
     ? type

@@ -1,5 +1,5 @@
 // The browser's file chooser.
-import {MAX_SIDE, notAPicture} from './pictures';
+import {checkBytes, checkPixels, MAX_SIDE, notAPicture} from './pictures';
 import {scalePicture} from './scalePicture';
 
 const chooseFiles = multiple =>
@@ -20,8 +20,21 @@ const chooseFiles = multiple =>
     input.click();
   });
 
-const pictureOf = (file, maxSide) =>
-  scalePicture(file, {
+// Loading reads only the header, so a vast picture is refused before it is decoded.
+const sizeOf = file =>
+  new Promise((resolve, reject) => {
+    const image = new Image();
+    image.onload = image.onerror = ({type}) => {
+      URL.revokeObjectURL(image.src);
+      type === 'load' ? resolve(image) : reject(notAPicture(file.name));
+    };
+    image.src = URL.createObjectURL(file);
+  });
+
+const pictureOf = async (file, maxSide) => {
+  checkBytes(file.name, file.size);
+  checkPixels(file.name, await sizeOf(file));
+  return scalePicture(file, {
     name: file.name,
     // Any other format may be transparent, and only PNG keeps that.
     mimeType: /jpeg|hei[cf]/.test(file.type) ? 'image/jpeg' : 'image/png',
@@ -29,6 +42,7 @@ const pictureOf = (file, maxSide) =>
   }).catch(() => {
     throw notAPicture(file.name);
   });
+};
 
 export const pickPictures = async ({limit = 1, maxSide = MAX_SIDE} = {}) => {
   const files = await chooseFiles(limit > 1);

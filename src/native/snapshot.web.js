@@ -2,14 +2,49 @@
 import {fileNameOf} from '~core';
 import {JPEG_QUALITY} from './pictures';
 
+// html2canvas shrinks a background picture to its size on the screen, which is how an Image is
+// drawn. A canvas in its place keeps every pixel. Each picture is taken to cover its frame.
+const sharpen = (view, copy, scale) => {
+  const copies = copy.querySelectorAll('img');
+  view.querySelectorAll('img').forEach((image, at) => {
+    const width = image.offsetWidth * scale;
+    const height = image.offsetHeight * scale;
+    const zoom = Math.max(
+      width / image.naturalWidth,
+      height / image.naturalHeight,
+    );
+    const [across, down] = [
+      image.naturalWidth * zoom,
+      image.naturalHeight * zoom,
+    ];
+    const canvas = Object.assign(document.createElement('canvas'), {
+      width,
+      height,
+    });
+    canvas.style.cssText = 'position: absolute; width: 100%; height: 100%';
+    const context = canvas.getContext('2d');
+    context.imageSmoothingQuality = 'high';
+    context.drawImage(
+      image,
+      (width - across) / 2,
+      (height - down) / 2,
+      across,
+      down,
+    );
+    copies[at].parentElement.replaceChildren(canvas);
+  });
+};
+
 export const captureView = async (
   {current: view},
   {fileName, width, height},
 ) => {
   // view-shot's browser side draws with this too, but at the screen's size, and then stretches it.
   const {default: html2canvas} = await import('html2canvas');
+  const scale = width / view.offsetWidth;
   const drawn = await html2canvas(view, {
-    scale: width / view.offsetWidth,
+    scale,
+    onclone: (_, copy) => sharpen(view, copy, scale),
     logging: false,
   });
   const canvas = Object.assign(document.createElement('canvas'), {

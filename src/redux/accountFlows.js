@@ -1,7 +1,13 @@
 // The ways into an account and out of it.
 import {Platform} from 'react-native';
 import {removeFolder} from '~native/files';
-import {folderOf, recall, remember, tokensOf} from '~services/deviceMemory';
+import {
+  eraseEarlierBusinesses,
+  folderOf,
+  recall,
+  remember,
+  tokensOf,
+} from '~services/deviceMemory';
 import {openSampleServer, SAMPLE_ACCOUNT} from '~services/sample';
 import {createApiClient, describeFailure} from '~services/sync/apiClient';
 import {createMemoryStorage} from '~services/sync/memoryStorage';
@@ -94,4 +100,18 @@ export const leaveAccount = () => async (dispatch, getState) => {
       .post('/auth/logout', {refreshToken})
       .catch(() => {});
   }
+};
+
+/** Gives `{problem}` if the server did not confirm it, and then the device keeps everything. */
+export const deleteAccount = () => async (dispatch, getState, open) => {
+  const account = getState().account.current;
+  // A member's unsent work belongs to the business, which stays.
+  await open.workspace.sync();
+  const {problem} = await dispatch(askServer('delete', '/account'));
+  if (!problem) {
+    const reason = 'Your account and its data have been deleted.';
+    await dispatch(closeAccount(account, {reason, erase: true}));
+    await eraseEarlierBusinesses(account);
+  }
+  return {problem};
 };

@@ -33,6 +33,9 @@ export const closeAccount =
     open.inTurn(async () => {
       const {current} = getState().account;
       if (current && folderOf(current) === folderOf(account)) {
+        if (erase) {
+          open.workspace?.seal();
+        }
         dispatch(closeWorkspace());
         // The screens go first, so that none of them renders on empty books.
         dispatch(left(reason));

@@ -1,6 +1,6 @@
 // What the device remembers apart from any account's books: who is signed in,
 // their tokens, and its preferences.
-import {removeFolder} from '~native/files';
+import {emptyCache, removeFolder} from '~native/files';
 import {openStorage} from '~native/storage';
 
 const device = () => openStorage('device');
@@ -30,4 +30,15 @@ export const tokensOf = account => {
 export const eraseFromDevice = async account => {
   await storageOf(account).clear();
   await removeFolder(folderOf(account));
+  await emptyCache();
+};
+
+/** The businesses that a user has been in on this device without signing out, as before joining a team. */
+export const eraseEarlierBusinesses = async ({userId}) => {
+  const prefix = `tokens/${userId}-`;
+  for (const key of await device().getKeysUnder(prefix)) {
+    const account = {userId, businessId: key.slice(prefix.length)};
+    await eraseFromDevice(account);
+    await tokensOf(account).forget();
+  }
 };

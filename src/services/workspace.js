@@ -3,7 +3,7 @@
 import {businessIn, recordIn} from '~core';
 import {oneTabAtATime} from '~native/oneTabAtATime';
 import {newId} from '~utils/newId';
-import {openPictureStore} from './pictureStore';
+import {openPictureStore} from './pictures/pictureStore';
 import {statusOf} from './sync/apiClient';
 import {openDeviceStore} from './sync/deviceStore';
 import {openReplica} from './sync/replica';
@@ -67,22 +67,23 @@ export const openWorkspace = async ({
   };
 
   const now = () => new Date().toISOString();
-  const [replica, pictures, {kept}] = await Promise.all([
+  const [replica, {kept}] = await Promise.all([
     openReplica({store, role, newId, now, onChange: publish}),
-    openPictureStore({store, folder, api, onChange: publish}),
     store.read('kept'),
   ]);
+  const pictures = await openPictureStore({
+    store,
+    folder,
+    api,
+    replica,
+    isConnected: () => isConnected,
+    onChange: publish,
+  });
 
   // Documents must print with the logo where there is no signal.
   const fetchLogo = () => {
     const {logoKey} = businessIn(replica.state().books);
     return logoKey && pictures.uriOf(logoKey).catch(() => {});
-  };
-
-  // A picture that no photo record names is a logo, which has no fields.
-  const fieldsOfPicture = key => {
-    const photo = recordIn(replica.state().books, 'photo', key);
-    return photo ? {jobId: photo.jobId, kind: photo.kind} : {};
   };
 
   const loop = createRetryLoop(async () => {
@@ -99,7 +100,7 @@ export const openWorkspace = async ({
       const round = await oneTabAtATime(folder, () =>
         syncRound(replica, remote, {
           onReceived: received => report('syncing', received),
-          onPicturesLost: keys => pictures.uploadAgain(keys, fieldsOfPicture),
+          onPicturesLost: pictures.uploadAgain,
         }),
       );
       const unawaited = new Map(round.answers);
@@ -118,6 +119,7 @@ export const openWorkspace = async ({
     }
     pictures.upload();
     fetchLogo();
+    await pictures.forgetDeleted();
   });
 
   const stopWatching = watchForSyncMoments({
@@ -140,7 +142,8 @@ export const openWorkspace = async ({
     kept: Object.fromEntries(kept),
     pictures: {
       ...pictures,
-      add: (...given) => pictures.add(...given).then(syncSoon),
+      addLogo: picked => pictures.addLogo(picked).then(syncSoon),
+      addPhoto: (...given) => pictures.addPhoto(...given).then(syncSoon),
       retry: key => pictures.retry(key).then(syncSoon),
     },
     commit: edits => replica.commit(edits).then(syncSoon),
@@ -149,6 +152,10 @@ export const openWorkspace = async ({
       await replica.discardQueue();
       for (const key of Object.keys(pictures.uploads())) {
         await pictures.forget(key);
+        // The server may have the photo's record, and will now never get its file.
+        if (recordIn(replica.state().books, 'photo', key)) {
+          await replica.commit([{type: 'photo', recordId: key, remove: true}]);
+        }
       }
     },
     keep: (key, value) =>
@@ -177,6 +184,9 @@ export const openWorkspace = async ({
       const {number, link} = recordIn(replica.state().books, type, id);
       return {id, number, link};
     },
+
+    /** After this nothing more is stored, not even the reply to a request that is under way. */
+    seal: store.seal,
 
     close: () => {
       isOpen = false;

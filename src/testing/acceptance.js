@@ -1,11 +1,29 @@
 // The acceptance checks' phone, under Jest. e2e/acceptance/index.js lists its verbs.
-import {cleanupAsync, screen, waitFor} from '@testing-library/react-native';
+import {readdirSync} from 'node:fs';
+import {
+  act,
+  cleanupAsync,
+  fireEvent,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import {TextInput} from 'react-native';
-import {device, wipeDevice} from './device';
+import {device, folders, wipeDevice} from './device';
 import * as hands from './index';
 import {abortRequests} from './modules/network';
 
+const isCovered = node =>
+  Boolean(node) && (node.props['aria-hidden'] || isCovered(node.parent));
+
 const controls = name => screen.queryAllByRole(hands.PRESSABLE, {name});
+
+const pictures = () =>
+  screen.root.findAll(
+    node =>
+      node.type === 'Image' &&
+      node.props.source.uri?.endsWith('.img') &&
+      !isCovered(node),
+  );
 
 const shared = async action => {
   const before = device.shares.length;
@@ -26,6 +44,19 @@ export const phone = {
     }
     await hands.tap(name);
   },
+  // Nothing decodes a picture here, so each is told that it has loaded.
+  showsPictures: async count => {
+    await waitFor(() => expect(pictures()).toHaveLength(count));
+    await act(async () => pictures().forEach(each => fireEvent(each, 'load')));
+  },
+  restart: hands.restartApp,
+  stored: async () =>
+    JSON.stringify([
+      [...device.databases.values()].map(rows => [...rows]),
+      [folders.documents, folders.cache].map(folder =>
+        readdirSync(folder, {recursive: true}),
+      ),
+    ]),
   valueOf: async label => (await hands.field(label)).props.value,
   isFocused: async label =>
     TextInput.prototype.focus.mock.contexts.at(-1)?.props['aria-label'] ===

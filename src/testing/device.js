@@ -5,6 +5,8 @@ import {join} from 'node:path';
 
 const asNew = () => ({
   isConnected: true,
+  /** Says which requests a poor signal loses, from the path and `{method, body}`. */
+  drops: () => false,
   isStorageFull: false,
   allowed: {camera: true, location: true},
   position: {latitude: 53.8008, longitude: -1.5491},

@@ -41,6 +41,14 @@ export const tap = async name => {
   await act(async () => fireEvent.press(target));
 };
 
+/** For a button whose work stops at a question, which `tap` would wait on for ever. */
+export const tapToBeAsked = async name => {
+  const target = await control(name);
+  await act(async () => {
+    fireEvent.press(target);
+  });
+};
+
 /** Replaces a field's text, and leaves the field. */
 export const fill = async (label, value) =>
   userEvent.paste(await field(label), String(value));

@@ -7,6 +7,7 @@ import {
   Linking,
   NativeModules,
   Platform,
+  View,
 } from 'react-native';
 import {device} from './device';
 import {Networking, RNCNetInfo} from './modules/network';
@@ -33,6 +34,8 @@ NativeModules.PlatformConstants.getConstants = () => ({
   isTesting: true,
   reactNativeVersion: {major: 0, minor: 86, patch: 3},
 });
+// A mounted view has a tag on a phone, and view-shot refuses one that has none.
+View.prototype._nativeTag = 1;
 AppState.currentState = 'active';
 Linking.getInitialURL = async () => device.startingLink;
 Linking.addEventListener = (event, listener) =>

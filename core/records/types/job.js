@@ -18,6 +18,9 @@ export const job = recordType({
   fields: {
     customerId: idField,
     title: requiredText('Give the job a title.'),
+    // These two are all that a showcase caption says of the job.
+    jobType: textField(60),
+    town: textField(80),
     siteAddress: textField(500),
     siteLat: optional(numberField(-90, 90)),
     siteLng: optional(numberField(-180, 180)),

@@ -7,7 +7,12 @@ import {
 } from '../fields.js';
 import {jobRecordType} from '../jobRecordType.js';
 
+/** What a picture may be as it is picked or uploaded, before it is scaled down. */
+export const PICTURE_LIMITS = {megabytes: 25, megapixels: 64};
+
 export const photo = jobRecordType({
+  // Its file goes with it, so an edit that raced with the removal has nothing to bring back.
+  staysRemoved: true,
   shelf: 'photos',
   ignored: ['uploadState'],
   fields: {

@@ -6,24 +6,24 @@ import {ActionButton, Sheet, usePalette} from '~components/Common';
 import {CameraView} from '~native/CameraView';
 import {notify} from '~utils/notify';
 
-export const CameraSheet = ({title, maxSide, onPicture, onClose}) => {
+export const CameraSheet = ({maxSide, controls, onPicture, ...sheet}) => {
   const camera = useRef(null);
   const backgroundColor = usePalette().black;
   const shoot = () =>
-    camera.current
-      .capture()
-      .then(onPicture, () =>
-        notify('The camera did not take a picture. Try again.', {
-          tone: 'error',
-        }),
-      );
+    camera.current.capture().then(onPicture, () =>
+      notify('The camera did not take a picture. Try again.', {
+        tone: 'error',
+      }),
+    );
   return (
     <Sheet
-      title={title}
+      {...sheet}
       scroll={false}
-      onClose={onClose}
       footer={
-        <ActionButton icon={Camera} label="Take photo" onPress={shoot} />
+        <>
+          {controls}
+          <ActionButton icon={Camera} label="Take photo" onPress={shoot} />
+        </>
       }>
       <CameraView
         ref={camera}

@@ -1,6 +1,4 @@
 // The business's logo, from the camera or the library. `value` is its key, or null.
-import Camera from 'lucide-react-native/icons/camera';
-import ImageIcon from 'lucide-react-native/icons/image';
 import Trash from 'lucide-react-native/icons/trash';
 import {useState} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
@@ -8,16 +6,14 @@ import {
   ActionButton,
   FieldFrame,
   IconButton,
-  Notice,
   Row,
   usePalette,
 } from '~components/Common';
 import {usePictures, usePictureUri} from '~hooks/usePictures';
-import {askForCamera} from '~native/CameraView';
-import {openDeviceSettings} from '~native/deviceSettings';
 import {pickPictures} from '~native/picker';
 import {radius, space} from '~theme';
 import {CameraSheet} from './CameraSheet';
+import {PictureSources} from './PictureSources';
 
 // Sharp in print at the size of a letterhead, and light in every PDF.
 const MAX_SIDE = 1000;
@@ -26,12 +22,10 @@ export const LogoField = ({label = 'Logo', value, onChange, ...frame}) => {
   const palette = usePalette();
   const {addLogo} = usePictures();
   const uri = usePictureUri(value);
-  const [camera, setCamera] = useState('closed');
   const [removed, setRemoved] = useState(null);
   const [problem, setProblem] = useState(null);
 
   const take = async getPicture => {
-    setCamera('closed');
     setProblem(null);
     try {
       const picture = await getPicture();
@@ -45,8 +39,17 @@ export const LogoField = ({label = 'Logo', value, onChange, ...frame}) => {
   };
   const choose = () =>
     take(async () => (await pickPictures({maxSide: MAX_SIDE}))[0]);
-  const openCamera = async () =>
-    setCamera((await askForCamera()) ? 'open' : 'denied');
+  const viewfinder = close => (
+    <CameraSheet
+      title="Photograph your logo"
+      maxSide={MAX_SIDE}
+      onPicture={picture => {
+        close();
+        return take(() => picture);
+      }}
+      onClose={close}
+    />
+  );
   const remove = () => {
     onChange(null);
     setRemoved(value);
@@ -79,26 +82,7 @@ export const LogoField = ({label = 'Logo', value, onChange, ...frame}) => {
           />
         </Row>
       ) : null}
-      <Row gap="sm" wrap>
-        <ActionButton
-          kind="second"
-          compact
-          grow
-          icon={ImageIcon}
-          label="Library"
-          aria-label="Choose logo from library"
-          onPress={choose}
-        />
-        <ActionButton
-          kind="second"
-          compact
-          grow
-          icon={Camera}
-          label="Camera"
-          aria-label="Take logo with camera"
-          onPress={openCamera}
-        />
-      </Row>
+      <PictureSources noun="logo" onLibrary={choose} viewfinder={viewfinder} />
       {removed && !value ? (
         <ActionButton
           kind="quiet"
@@ -106,27 +90,6 @@ export const LogoField = ({label = 'Logo', value, onChange, ...frame}) => {
           onPress={() => onChange(removed)}
         />
       ) : null}
-      {camera === 'denied' && (
-        <Notice
-          tone="warning"
-          title="The camera is not allowed"
-          text="Allow it in this device’s settings, or choose a picture from the library."
-          actions={[
-            openDeviceSettings && {
-              label: 'Open settings',
-              onPress: openDeviceSettings,
-            },
-          ]}
-        />
-      )}
-      {camera === 'open' && (
-        <CameraSheet
-          title="Photograph your logo"
-          maxSide={MAX_SIDE}
-          onPicture={picture => take(() => picture)}
-          onClose={() => setCamera('closed')}
-        />
-      )}
     </FieldFrame>
   );
 };

@@ -5,6 +5,7 @@ import {customerScreens} from './customers';
 import {documentScreens} from './documents';
 import {invoiceScreens} from './invoices';
 import {jobScreens} from './jobs';
+import {photoScreens} from './photos';
 import {pricingScreens} from './pricing';
 import {quoteScreens} from './quotes';
 import {settingsScreens} from './settings';
@@ -16,6 +17,7 @@ export const featureScreens = {
   ...documentScreens,
   ...invoiceScreens,
   ...jobScreens,
+  ...photoScreens,
   ...pricingScreens,
   ...quoteScreens,
   ...settingsScreens,

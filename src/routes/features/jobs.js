@@ -1,4 +1,5 @@
 import {JobDetail} from '~screens/jobs/JobDetail';
 import {JobForm} from '~screens/jobs/JobForm';
+import {ReviewRequest} from '~screens/reviews/ReviewRequest';
 
-export const jobScreens = {JobDetail, JobForm};
+export const jobScreens = {JobDetail, JobForm, ReviewRequest};

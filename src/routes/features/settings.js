@@ -1,4 +1,6 @@
 import {BusinessSetup} from '~screens/account/BusinessSetup';
+import {DeleteData} from '~screens/settings/DeleteData';
+import {ExportData} from '~screens/settings/ExportData';
 import {Privacy} from '~screens/settings/Privacy';
 
-export const settingsScreens = {BusinessSetup, Privacy};
+export const settingsScreens = {BusinessSetup, DeleteData, ExportData, Privacy};

@@ -1,5 +1,6 @@
 // A job and all that belongs to it, led by its next step.
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Phone from 'lucide-react-native/icons/phone';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
@@ -23,13 +24,15 @@ import {CustomerRow} from '~components/customers/CustomerRow';
 import {InvoicesSection} from '~components/Invoices';
 import {JobMenu} from '~components/jobs/JobMenu';
 import {JobNotes} from '~components/jobs/JobNotes';
+import {WordOfMouth} from '~components/jobs/WordOfMouth';
+import {PhotosSection} from '~components/Photos';
 import {QuotesSection} from '~components/Quotes';
 import {JOB_STAGES, jobStatus} from '~core';
 import {useJobFile, useRecord} from '~hooks/useBooks';
 import {useNextStep} from '~hooks/useNextStep';
 import {callNumber, formatPhone, oneLine} from '~utils/contact';
 
-const Whereabouts = ({job, customer, onCustomer, onEdit}) => {
+const Whereabouts = ({job, customer, onCustomer, onEdit, onLocate}) => {
   const {name, phone, email} = customer;
   return (
     <Card rows>
@@ -53,7 +56,17 @@ const Whereabouts = ({job, customer, onCustomer, onEdit}) => {
         tone="neutral"
         title={oneLine(job.siteAddress) || 'Add the site address'}
         titleLines={0}
-        subtitle={job.siteAddress && 'Site address'}
+        subtitle={
+          job.siteAddress ? 'Site address' : 'Type it, or use your location'
+        }
+        actions={
+          <IconButton
+            kind="tinted"
+            icon={LocateFixed}
+            label="Use my location"
+            onPress={onLocate}
+          />
+        }
         onPress={onEdit}
       />
     </Card>
@@ -99,6 +112,7 @@ const OpenJob = ({file, navigation}) => {
           customer={customer}
           onCustomer={() => navigation.navigate('CustomerDetail', {customerId})}
           onEdit={edit}
+          onLocate={() => navigation.navigate('JobForm', {jobId, locate: true})}
         />
       )}
       <AreasSection jobId={jobId} />
@@ -113,6 +127,8 @@ const OpenJob = ({file, navigation}) => {
           />
         </Card>
       )}
+      <PhotosSection file={file} />
+      <WordOfMouth file={file} />
       <JobNotes job={job} />
       <JobMenu
         file={file}

@@ -10,6 +10,7 @@ import {
   ScreenFrame,
 } from '~components/Common';
 import {CustomerChooser} from '~components/jobs/CustomerChooser';
+import {MyLocation} from '~components/jobs/MyLocation';
 import {commonJobTitles} from '~config/jobFields';
 import {businessIn, phoneField} from '~core';
 import {useRecord} from '~hooks/useBooks';
@@ -51,15 +52,21 @@ const Details = ({job, customerId}) => {
             <Chip
               key={title}
               label={title}
-              onPress={() => form.fill({title})}
+              onPress={() => form.fill({title, jobType: title})}
             />
           ))}
         </ChipLine>
         <Field form={form} name="siteAddress" />
+        <MyLocation form={form} />
         {job && (vatRate > 0 || job.vatRate !== null) && (
           <Field form={form} name="vatRate" placeholder={String(vatRate)} />
         )}
       </Card>
+      {job && (
+        <Card>
+          <Fields form={form} names={['jobType', 'town']} />
+        </Card>
+      )}
     </ScreenFrame>
   );
 };

@@ -1,10 +1,12 @@
 // The Settings tab: the business, this device, and the account.
+import Download from 'lucide-react-native/icons/download';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Layers from 'lucide-react-native/icons/layers';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Palette from 'lucide-react-native/icons/palette';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Store from 'lucide-react-native/icons/store';
+import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
 import {
   ActionButton,
@@ -98,6 +100,22 @@ export const Preferences = ({navigation}) => {
             ShieldCheck,
             'What the app collects',
             'And where it goes',
+          )}
+          {!isSample &&
+            isOwner &&
+            link(
+              'ExportData',
+              Download,
+              'Export my data',
+              'Records, photos and spreadsheets',
+            )}
+          {!isSample && (
+            <ListRow
+              icon={Trash}
+              tone="error"
+              title="Delete my data"
+              onPress={() => navigation.navigate('DeleteData')}
+            />
           )}
         </Card>
       </Section>

@@ -9,9 +9,13 @@ const TOPICS = {
   'What your customers do':
     'When a customer opens the link to a quote or an invoice, and any answer, name or signature that they give there.',
   'The camera and your pictures':
-    'Only when you take or choose a picture, and only that picture.',
+    'Only when you take or choose a picture, and only that picture. Job photos are kept with their job, and the server strips the location tags from its copies.',
+  'Your location':
+    'Only when you tap “Use my location”. That one position is saved with the job, and your business’s server looks up the address.',
   'Where it goes':
     'To your business’s server and nowhere else, encrypted on its way across the internet. There is no advertising, tracking or analytics. A document leaves only when you share it.',
+  'Taking it out, or deleting it':
+    'In Settings, an owner can export everything, and anyone can delete their account. An owner’s deletion takes the whole business with it.',
 };
 
 export const Privacy = () => (

@@ -42,7 +42,11 @@ export const openDeviceStore = async storage => {
         key.slice(key.indexOf('/') + 1),
         JSON.parse(text),
       ]);
+  let isSealed = false;
   return {
+    seal: () => {
+      isSealed = true;
+    },
     get: async keys => {
       const texts = await storage.getMany(keys);
       return keys.map(key => JSON.parse(texts[key]));
@@ -61,7 +65,9 @@ export const openDeviceStore = async storage => {
     write: async pairs => {
       const texts = pairs.map(([key, value]) => [key, JSON.stringify(value)]);
       for (const batch of inBatches(texts)) {
-        await storage.setMany(Object.fromEntries(batch));
+        if (!isSealed) {
+          await storage.setMany(Object.fromEntries(batch));
+        }
       }
     },
     remove: async keys => {

@@ -2,6 +2,7 @@
 import fs from 'node:fs';
 import {fileURLToPath, pathToFileURL} from 'node:url';
 import {folders} from '../device';
+import {reach} from './network';
 
 export const uriOf = path => pathToFileURL(path).href;
 
@@ -22,6 +23,12 @@ class Entry {
 }
 
 class FileSystemDirectory extends Entry {
+  listAsRecords() {
+    return fs.readdirSync(this.path, {withFileTypes: true}).map(entry => ({
+      isDirectory: entry.isDirectory(),
+      uri: uriOf(`${this.path}/${entry.name}`),
+    }));
+  }
   create({intermediates, idempotent} = {}) {
     if (!(idempotent && this.exists)) {
       if (this.exists) {
@@ -58,6 +65,17 @@ class FileSystemFile extends Entry {
 export const FileSystem = {
   FileSystemDirectory,
   FileSystemFile,
+  downloadFileAsync: async (url, target, {headers, idempotent} = {}) => {
+    if (target.exists && !idempotent) {
+      throw new Error('The destination already exists');
+    }
+    const reply = await reach(url, {headers});
+    if (!reply.ok) {
+      throw new Error(`Unable to download a file: status ${reply.status}`);
+    }
+    fs.writeFileSync(target.path, new Uint8Array(await reply.arrayBuffer()));
+    return target.uri;
+  },
   cacheDirectory: `${uriOf(folders.cache)}/`,
   documentDirectory: `${uriOf(folders.documents)}/`,
 };

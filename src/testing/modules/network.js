@@ -14,6 +14,18 @@ let lastId = 0;
 
 export const abortRequests = () => underWay.forEach(request => request.abort());
 
+export const reach = async (url, request) => {
+  const {origin, pathname} = new URL(url);
+  if (
+    !device.isConnected ||
+    origin !== process.env.TEST_SERVER_URL ||
+    device.drops(pathname, request)
+  ) {
+    throw new Error('The network cannot be reached.');
+  }
+  return fetch(url, request);
+};
+
 const formOf = parts => {
   const form = new FormData();
   for (const {fieldName, string, uri, name, type} of parts) {
@@ -63,13 +75,7 @@ const perform = async (id, query) => {
   // An answer never comes before the request has been given its id.
   await null;
   try {
-    if (
-      !device.isConnected ||
-      new URL(query.url).origin !== process.env.TEST_SERVER_URL
-    ) {
-      throw new Error('The network cannot be reached.');
-    }
-    const reply = await fetch(query.url, {
+    const reply = await reach(query.url, {
       ...requestOf(query),
       signal: request.signal,
     });

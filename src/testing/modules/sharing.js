@@ -42,6 +42,7 @@ const attachmentAt = (uri, type) => {
   const content = readFileSync(path, 'utf8');
   return {
     fileName: basename(path),
+    bytes: readFileSync(path),
     type,
     ...(type === 'application/pdf' && {html: content, text: wordsIn(content)}),
   };

@@ -1,0 +1,25 @@
+// Any number of tiles, of which only those in view are drawn or fetched. It fills its parent.
+import {FlashList} from '@shopify/flash-list';
+import {StyleSheet, View} from 'react-native';
+import {space} from '~theme';
+import {PHOTO_COLUMNS} from './PhotoTile';
+
+// Left on, it holds the view still and so hides a new first photo.
+const FOLLOW_TOP = {disabled: true};
+
+export const PhotoGrid = ({items, renderTile, empty}) => (
+  <FlashList
+    data={items}
+    numColumns={PHOTO_COLUMNS}
+    keyExtractor={({id}) => id}
+    renderItem={({item}) => <View style={styles.cell}>{renderTile(item)}</View>}
+    ListEmptyComponent={empty}
+    maintainVisibleContentPosition={FOLLOW_TOP}
+    contentContainerStyle={styles.grid}
+  />
+);
+
+const styles = StyleSheet.create({
+  grid: {padding: space.md},
+  cell: {padding: space.xs},
+});

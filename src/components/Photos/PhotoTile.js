@@ -1,0 +1,101 @@
+// A photo's square thumbnail, with its kind and any trouble in uploading it.
+// Given `checked`, it is one of several to choose from.
+import Check from 'lucide-react-native/icons/check';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import ImageIcon from 'lucide-react-native/icons/image';
+import {Image, StyleSheet, View} from 'react-native';
+import {Glyph, GlyphTile, Pill, Tappable, usePalette} from '~components/Common';
+import {PHOTO_KINDS} from '~config/photoFields';
+import {useUploadState} from '~hooks/useJobPhotos';
+import {usePhotoUri} from '~hooks/usePictures';
+import {radius, space} from '~theme';
+
+export const PHOTO_COLUMNS = 3;
+
+const UPLOADS = {
+  pending: {icon: CloudUpload, tone: 'info', words: ', waiting to upload'},
+  failed: {icon: CloudAlert, tone: 'error', words: ', upload failed'},
+};
+
+/** Newest first, each with the number that it has in the job. */
+export const numberedPhotos = photos =>
+  photos.map((photo, at) => ({id: photo.id, photo, number: at + 1})).reverse();
+
+export const PhotoTile = ({
+  photo,
+  number,
+  checked,
+  role = 'button',
+  onPress,
+}) => {
+  const palette = usePalette();
+  const uri = usePhotoUri(photo, 'thumbnail');
+  const upload = UPLOADS[useUploadState(photo)];
+  const kind = PHOTO_KINDS[photo.kind];
+  const mark = checked
+    ? {icon: Check, tone: 'success'}
+    : checked === undefined && upload;
+  return (
+    <Tappable
+      role={role}
+      aria-checked={checked}
+      label={`${kind} photo ${number}${upload?.words ?? ''}`}
+      onPress={onPress}
+      style={[styles.tile, {backgroundColor: palette.neutralTint}]}>
+      {uri ? (
+        <Image
+          source={{uri}}
+          resizeMethod="resize"
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
+        <Glyph icon={ImageIcon} tone="muted" />
+      )}
+      {checked && (
+        <View
+          style={[
+            StyleSheet.absoluteFill,
+            styles.ring,
+            {borderColor: palette.success},
+          ]}
+        />
+      )}
+      <View style={styles.kind}>
+        <Pill label={kind} />
+      </View>
+      {mark && (
+        <View style={styles.mark}>
+          <GlyphTile icon={mark.icon} tone={mark.tone} size={30} />
+        </View>
+      )}
+    </Tappable>
+  );
+};
+
+/** Lays a few tiles out in rows. */
+export const PhotoRows = ({items, renderTile}) => (
+  <View style={styles.rows}>
+    {items.map(item => (
+      <View key={item.id} style={styles.cell}>
+        {renderTile(item)}
+      </View>
+    ))}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  tile: {
+    aspectRatio: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.control,
+    overflow: 'hidden',
+  },
+  ring: {borderWidth: 3, borderRadius: radius.control},
+  kind: {position: 'absolute', left: space.xs, bottom: space.xs},
+  mark: {position: 'absolute', right: space.xs, top: space.xs},
+  rows: {flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs},
+  // A hair under a third, so that rounding never wraps the last of a row.
+  cell: {width: `${99.9 / PHOTO_COLUMNS}%`, padding: space.xs},
+});

@@ -1,0 +1,34 @@
+// The owner's way to take a copy of everything.
+import Download from 'lucide-react-native/icons/download';
+import {useSelector} from 'react-redux';
+import {ActionButton, Card, Notice, Words} from '~components/Common';
+import {useExport} from '~hooks/useYourData';
+import {countOf} from '~utils/countOf';
+
+export const ExportCard = ({kind}) => {
+  const {problem, exportAll} = useExport();
+  const waiting = useSelector(
+    state => Object.keys(state.workspace.uploads).length,
+  );
+  return (
+    <Card>
+      <Words tone="muted">
+        One zip file with every record and photo, and your invoices and payments
+        as spreadsheets for an accountant.
+      </Words>
+      {waiting > 0 && (
+        <Notice
+          tone="warning"
+          text={`It will lack ${countOf(waiting, 'picture')} that this device has yet to upload.`}
+        />
+      )}
+      {problem ? <Notice tone="error" text={problem} /> : null}
+      <ActionButton
+        kind={kind}
+        icon={Download}
+        label="Export everything"
+        onPress={exportAll}
+      />
+    </Card>
+  );
+};

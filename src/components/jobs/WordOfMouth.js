@@ -1,0 +1,69 @@
+// Job Detail's ways to make a job win the next one: a post, and a review.
+import {useNavigation} from '@react-navigation/native';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import Star from 'lucide-react-native/icons/star';
+import {Card, ListRow} from '~components/Common';
+import {formatDay, reviewAskedOn, reviewObstacleOf} from '~core';
+import {useAccount} from '~hooks/useAccount';
+import {useBusiness} from '~hooks/useBooks';
+
+/** Stands in for the request while the business has no review link. */
+export const ReviewLinkRow = () => {
+  const {navigate} = useNavigation();
+  return useAccount().isOwner ? (
+    <ListRow
+      icon={Star}
+      tone="neutral"
+      title="Add your review link"
+      subtitle="Set it in Settings, Business details, to ask for reviews"
+      onPress={() => navigate('BusinessSetup')}
+    />
+  ) : (
+    <ListRow
+      icon={Star}
+      tone="neutral"
+      title="No review link yet"
+      subtitle="The owner can add one in Business details"
+    />
+  );
+};
+
+export const WordOfMouth = ({file}) => {
+  const {navigate} = useNavigation();
+  const business = useBusiness();
+  const {job, photos} = file;
+  const hasPhotos = photos.length > 0;
+  const obstacle = reviewObstacleOf(file, business);
+  const askedOn = reviewAskedOn(job, business);
+  if (!hasPhotos && obstacle === 'unfinished') {
+    return null;
+  }
+  return (
+    <Card rows>
+      <ListRow
+        icon={Megaphone}
+        tone={hasPhotos ? 'info' : 'neutral'}
+        title="Showcase post"
+        subtitle={
+          hasPhotos ? 'A picture and caption to share' : 'Add a photo first'
+        }
+        onPress={
+          hasPhotos
+            ? () => navigate('ShowcasePost', {jobId: job.id})
+            : undefined
+        }
+      />
+      {obstacle === 'noLink' && <ReviewLinkRow />}
+      {obstacle === null && (
+        <ListRow
+          icon={Star}
+          title="Request review"
+          subtitle={
+            askedOn ? `Asked on ${formatDay(askedOn)}` : 'Not asked yet'
+          }
+          onPress={() => navigate('ReviewRequest', {jobId: job.id})}
+        />
+      )}
+    </Card>
+  );
+};

@@ -1,0 +1,61 @@
+// Taking the business's data out, and deleting it. Both need the server.
+import {useState} from 'react';
+import {useDispatch} from 'react-redux';
+import {useFields} from '~components/Common';
+import {deletionFields} from '~config/accountFields';
+import {downloadFile} from '~native/download';
+import {share} from '~native/share';
+import {deleteAccount} from '~redux/accountFlows';
+import {tokensOf} from '~services/deviceMemory';
+import {dismissToast, notify} from '~utils/notify';
+import {useAccount} from './useAccount';
+import {useToday} from './useToday';
+import {useWorkspace} from './useWorkspace';
+
+const NO_SIGNAL =
+  'The export is made on the server, which cannot be reached. Check your signal and try again.';
+const CUT_SHORT =
+  'The export did not arrive. Check your signal and free space, and try again in a few minutes.';
+
+export const useExport = () => {
+  const {account} = useAccount();
+  const workspace = useWorkspace();
+  const today = useToday();
+  const [problem, setProblem] = useState(null);
+
+  const exportAll = async () => {
+    setProblem(null);
+    // A sync puts the latest work in the export, and leaves a token that is in date.
+    if (!(await workspace().sync())) {
+      return setProblem(NO_SIGNAL);
+    }
+    try {
+      const {token} = await tokensOf(account).read();
+      const file = await downloadFile({
+        url: `${account.serverUrl}/account/export`,
+        headers: {Authorization: `Bearer ${token}`},
+        name: `Business export ${today}.zip`,
+        mimeType: 'application/zip',
+      });
+      if ((await share({file})).byHand) {
+        notify('Your export is downloaded.', {tone: 'success'});
+      }
+    } catch {
+      setProblem(CUT_SHORT);
+    }
+  };
+
+  return {problem, exportAll};
+};
+
+export const useDeletion = () => {
+  const dispatch = useDispatch();
+  const form = useFields(deletionFields);
+  const [problem, setProblem] = useState(null);
+  const deleteAll = form.submit(async () => {
+    setProblem(null);
+    dismissToast();
+    setProblem((await dispatch(deleteAccount())).problem);
+  });
+  return {form, problem, deleteAll};
+};

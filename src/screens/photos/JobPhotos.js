@@ -1,0 +1,53 @@
+// Every photo of a job, newest first.
+import Images from 'lucide-react-native/icons/images';
+import {useState} from 'react';
+import {
+  MissingRecord,
+  NothingYet,
+  ScreenFrame,
+  Stack,
+} from '~components/Common';
+import {
+  AddPhotos,
+  numberedPhotos,
+  PhotoGrid,
+  PhotoSheet,
+  PhotoTile,
+  UploadNotice,
+} from '~components/Photos';
+import {useJobFile} from '~hooks/useBooks';
+
+export const JobPhotos = ({route}) => {
+  const file = useJobFile(route.params?.jobId);
+  const [openId, setOpenId] = useState(null);
+  if (!file) {
+    return <MissingRecord what="job" />;
+  }
+  return (
+    <ScreenFrame
+      title="Photos"
+      subtitle={file.job.title}
+      scroll={false}
+      footer={
+        <Stack gap="sm">
+          <UploadNotice photos={file.photos} />
+          <AddPhotos file={file} />
+        </Stack>
+      }>
+      <PhotoGrid
+        items={numberedPhotos(file.photos)}
+        renderTile={({id, ...tile}) => (
+          <PhotoTile {...tile} onPress={() => setOpenId(id)} />
+        )}
+        empty={
+          <NothingYet
+            icon={Images}
+            title="No photos yet"
+            text="Take one, or choose some from the library."
+          />
+        }
+      />
+      <PhotoSheet photoId={openId} onClose={() => setOpenId(null)} />
+    </ScreenFrame>
+  );
+};

@@ -192,7 +192,7 @@ journey(
       await walkLengths(phone, [length]);
     }
     await fingers.tap(await fingers.label('name:1'));
-    await phone.tap('Turn');
+    await phone.see('Island: drag it');
     await phone.see('18.80 m²');
     await saveArea(phone);
     await synced(areas => assert.deepEqual(areas.map(areaM2Of), [18.8]));

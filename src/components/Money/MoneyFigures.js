@@ -4,6 +4,7 @@ import Banknote from 'lucide-react-native/icons/banknote';
 import Clock from 'lucide-react-native/icons/clock';
 import MailQuestionMark from 'lucide-react-native/icons/mail-question-mark';
 import Wallet from 'lucide-react-native/icons/wallet';
+import {memo} from 'react';
 import {FigureCard, FigureGrid, Notice} from '~components/Common';
 import {
   businessIn,
@@ -28,13 +29,19 @@ export const figureOf = ({sums, count}, noun, usualCurrency, ...notes) => {
   };
 };
 
+const Figure = memo(({list, group, ...card}) => {
+  const {navigate} = useNavigation();
+  return (
+    <FigureCard {...card} onPress={() => navigate('Money', {list, group})} />
+  );
+});
+
 export const MoneyFigures = ({books, today}) => {
   const {navigate} = useNavigation();
   const {currency} = businessIn(books);
   const {owed, overdue, received, credit} = takingsIn(books, today);
   const quoted = quotedIn(quotesAwaitingReply(books, today));
   const toCheck = invoicesToCheckIn(books).length;
-  const opening = (list, group) => () => navigate('Money', {list, group});
   return (
     <>
       {toCheck > 0 && (
@@ -43,15 +50,20 @@ export const MoneyFigures = ({books, today}) => {
           title={`${countOf(toCheck, 'invoice')} to check`}
           text="Something may have been billed, credited or paid twice."
           actions={[
-            {label: 'Check now', onPress: opening('invoices', 'to_check')},
+            {
+              label: 'Check now',
+              onPress: () =>
+                navigate('Money', {list: 'invoices', group: 'to_check'}),
+            },
           ]}
         />
       )}
       <FigureGrid>
-        <FigureCard
+        <Figure
           label="Owed to you"
           icon={Wallet}
-          onPress={opening('invoices', 'owed')}
+          list="invoices"
+          group="owed"
           {...figureOf(
             owed,
             'invoice',
@@ -59,25 +71,28 @@ export const MoneyFigures = ({books, today}) => {
             credit.count > 0 && `${formatSums(credit.sums)} held as credit`,
           )}
         />
-        <FigureCard
+        <Figure
           label="Overdue"
           icon={Clock}
           tone={overdue.count > 0 ? 'error' : 'neutral'}
-          onPress={opening('invoices', 'overdue')}
+          list="invoices"
+          group="overdue"
           {...figureOf(overdue, 'invoice', currency)}
         />
-        <FigureCard
+        <Figure
           label="In this month"
           icon={Banknote}
           tone="success"
-          onPress={opening('payments', 'month')}
+          list="payments"
+          group="month"
           {...figureOf(received, 'payment', currency)}
         />
-        <FigureCard
+        <Figure
           label="Awaiting reply"
           icon={MailQuestionMark}
           {...figureOf(quoted, 'quote', currency)}
-          onPress={opening('quotes', 'waiting')}
+          list="quotes"
+          group="waiting"
         />
       </FigureGrid>
     </>

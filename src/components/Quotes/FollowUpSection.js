@@ -1,6 +1,6 @@
 // For Home: quotes awaiting a reply, those about to expire first, each with a reminder.
 import BellRing from 'lucide-react-native/icons/bell-ring';
-import {useMemo, useState} from 'react';
+import {memo, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {
   ActionButton,
@@ -30,7 +30,7 @@ import {OnlineAnswers} from './OnlineAnswers';
 const FIRST_FEW = 3;
 const MORE_AT_ONCE = 20;
 
-const WaitingQuote = ({file, quote, daysLeft, isExpiring, today}) => {
+const WaitingQuote = memo(({file, quote, daysLeft, isExpiring, today}) => {
   const flow = useSendFlow('quote', quote.id);
   const {timeZone} = useBusiness();
   const {openQuote} = useQuoteActions();
@@ -65,7 +65,7 @@ const WaitingQuote = ({file, quote, daysLeft, isExpiring, today}) => {
       </View>
     </Row>
   );
-};
+});
 
 const Awaiting = ({books, today}) => {
   const [limit, setLimit] = useState(FIRST_FEW);

@@ -1,5 +1,6 @@
 // For Home: the invoices that are late, the longest overdue first, each with a reminder.
 import BellRing from 'lucide-react-native/icons/bell-ring';
+import {memo} from 'react';
 import {Card, IconButton, ListRow, Section} from '~components/Common';
 import {SendSheet} from '~components/Sending';
 import {
@@ -15,7 +16,7 @@ import {useSendFlow} from '~hooks/useSendFlow';
 
 const MOST_SHOWN = 3;
 
-const LateInvoice = ({file, invoice, today}) => {
+const LateInvoice = memo(({file, invoice, today}) => {
   const {id, number, frozen} = invoice;
   const flow = useSendFlow('invoice', id);
   const {openInvoice} = useInvoiceActions();
@@ -40,7 +41,7 @@ const LateInvoice = ({file, invoice, today}) => {
       <SendSheet flow={flow} />
     </>
   );
-};
+});
 
 export const OverdueInvoices = ({books, today}) => {
   const invoices = overdueInvoicesIn(books, today);

@@ -1,47 +1,48 @@
 // How many jobs stand at each status. Each count opens its list.
+import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Card, Tappable, usePalette, Words} from '~components/Common';
 import {statusLooks} from '~config/statuses';
 import {formatQuantity, JOB_STATUSES} from '~core';
 import {radius, space, tintOf} from '~theme';
 
-export const StatusCounts = ({counts, onOpen}) => {
+const StatusCount = memo(({status, count}) => {
+  const navigation = useNavigation();
   const palette = usePalette();
+  const {label, tone} = statusLooks[status];
   return (
-    <Card style={styles.grid}>
-      {JOB_STATUSES.map(status => {
-        const {label, tone} = statusLooks[status];
-        const count = counts[status];
-        return (
-          <Tappable
-            key={status}
-            onPress={() => onOpen(status)}
-            style={styles.cell}>
-            <View
-              style={[
-                styles.count,
-                {
-                  backgroundColor: count
-                    ? tintOf(palette, tone)
-                    : palette.ground,
-                },
-              ]}>
-              <Words variant="strong" tone={count ? tone : 'muted'}>
-                {formatQuantity(count)}
-              </Words>
-            </View>
-            <Words
-              variant="label"
-              tone={count ? 'text' : 'muted'}
-              style={styles.label}>
-              {label}
-            </Words>
-          </Tappable>
-        );
-      })}
-    </Card>
+    <Tappable
+      onPress={() => navigation.navigate('Jobs', {status})}
+      style={styles.cell}>
+      <View
+        style={[
+          styles.count,
+          {
+            backgroundColor: count ? tintOf(palette, tone) : palette.ground,
+          },
+        ]}>
+        <Words variant="strong" tone={count ? tone : 'muted'}>
+          {formatQuantity(count)}
+        </Words>
+      </View>
+      <Words
+        variant="label"
+        tone={count ? 'text' : 'muted'}
+        style={styles.label}>
+        {label}
+      </Words>
+    </Tappable>
   );
-};
+});
+
+export const StatusCounts = ({counts}) => (
+  <Card style={styles.grid}>
+    {JOB_STATUSES.map(status => (
+      <StatusCount key={status} status={status} count={counts[status]} />
+    ))}
+  </Card>
+);
 
 const styles = StyleSheet.create({
   grid: {flexDirection: 'row', flexWrap: 'wrap', gap: 0, padding: space.sm},

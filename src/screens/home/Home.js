@@ -16,12 +16,15 @@ import {SyncMark} from '~components/home/SyncMark';
 import {MoneyFigures} from '~components/Money/MoneyFigures';
 import {FollowUpSection} from '~components/Quotes';
 import {RenumberedNotices} from '~components/Sending';
-import {businessIn, recordsIn, statusCountsIn} from '~core';
+import {recordsIn, statusCountsIn} from '~core';
 import {useAccount} from '~hooks/useAccount';
+import {useBooks, useBusiness} from '~hooks/useBooks';
 import {useBooksInView} from '~hooks/useBooksInView';
 import {useToday} from '~hooks/useToday';
 
-const Figures = ({books, navigation}) => {
+// Only this part follows the books, so a payment redraws no more than its figures.
+const Figures = () => {
+  const books = useBooksInView();
   const today = useToday();
   return (
     <>
@@ -29,22 +32,20 @@ const Figures = ({books, navigation}) => {
       <OverdueInvoices books={books} today={today} />
       <FollowUpSection />
       <Section title="Jobs by status">
-        <StatusCounts
-          counts={statusCountsIn(books)}
-          onOpen={status => navigation.navigate('Jobs', {status})}
-        />
+        <StatusCounts counts={statusCountsIn(books)} />
       </Section>
     </>
   );
 };
 
 export const Home = ({navigation}) => {
-  const books = useBooksInView();
+  const {name} = useBusiness() ?? {};
+  const isNew = useBooks(books => recordsIn(books, 'customer').length === 0);
   const {account, signOut} = useAccount();
   const isSample = account?.isSample;
   return (
     <ScreenFrame
-      title={businessIn(books).name || 'Home'}
+      title={name || 'Home'}
       subtitle={isSample ? 'Sample business' : <SyncMark />}
       action={{
         icon: Plus,
@@ -60,7 +61,7 @@ export const Home = ({navigation}) => {
       <RefusalNotice />
       <RenumberedNotices />
       <Shortcuts />
-      {recordsIn(books, 'customer').length === 0 ? (
+      {isNew ? (
         <Card>
           <NothingYet
             icon={UserPlus}
@@ -73,7 +74,7 @@ export const Home = ({navigation}) => {
           />
         </Card>
       ) : (
-        <Figures books={books} navigation={navigation} />
+        <Figures />
       )}
     </ScreenFrame>
   );

@@ -96,6 +96,21 @@ test('a photo that was removed before its upload ended stays removed', async () 
   await assertRefused(tiler.get('/photos/blurred'), 404);
 });
 
+test('removing a photo, or its job, takes its files, and a late edit revives nothing', async () => {
+  const ownJobId = await addJob(tiler);
+  for (const [id, removal] of [
+    ['first', {type: 'photo', recordId: 'first'}],
+    ['second', {type: 'job', recordId: ownJobId}],
+  ]) {
+    await bodyOf(tiler.upload(jpeg, {id, jobId: ownJobId}));
+    await tiler.commit([{...removal, remove: true}]);
+    await tiler.change('photo', id, {kind: 'after'});
+    assert.equal(await recordOf(tiler, 'photo', id), undefined);
+    await assertRefused(tiler.get(`/photos/${id}`), 404);
+    await assertRefused(tiler.get(`/photos/${id}?size=thumbnail`), 404);
+  }
+});
+
 test('a member adds photos, but no logo', async () => {
   const member = await addMember(server, tiler);
   await bodyOf(member.upload(jpeg, {jobId}));

@@ -56,7 +56,8 @@ export const useJobMoves = file => {
   const deleteJob = async () => {
     const isMeant = await confirm({
       title: `Delete ${file.job.title}?`,
-      message: 'Its areas, notes and drafts go with it. This cannot be undone.',
+      message:
+        'Its areas, photos, notes and drafts go with it. This cannot be undone.',
       confirmLabel: 'Delete job',
       danger: true,
     });

@@ -6,7 +6,10 @@ const summaryOf = ({workspace: {activity, received, waiting, uploads}}) => {
   const isBusy = activity === 'syncing' || waiting > 0;
   const state =
     activity === 'offline' ? activity : isBusy ? 'syncing' : 'saved';
-  return {state, unsent, received};
+  const failed = Object.values(uploads).filter(
+    upload => upload.state === 'failed',
+  ).length;
+  return {state, unsent, failed, received};
 };
 
 /** Whether past jobs are still being read from the device, just after a start. */

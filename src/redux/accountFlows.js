@@ -106,7 +106,10 @@ export const leaveAccount = () => async (dispatch, getState) => {
 export const deleteAccount = () => async (dispatch, getState, open) => {
   const account = getState().account.current;
   // A member's unsent work belongs to the business, which stays.
-  await open.workspace.sync();
+  const {sync, pictures} = open.workspace;
+  if (account.role !== 'owner' && (await sync())) {
+    await pictures.uploadPhotos();
+  }
   const {problem} = await dispatch(askServer('delete', '/account'));
   if (!problem) {
     const reason = 'Your account and its data have been deleted.';

@@ -7,12 +7,12 @@ import {useSyncState} from '~hooks/useSyncState';
 
 const ICONS = {saved: CloudCheck, syncing: RefreshCw, offline: CloudOff};
 
-export const syncWordsOf = ({state, unsent}) => {
+export const syncWordsOf = ({state, unsent, failed}) => {
   if (state === 'offline') {
     return unsent > 0 ? `Offline · ${unsent} to sync` : 'Offline';
   }
   if (unsent > 0) {
-    return `Syncing ${unsent}`;
+    return unsent === failed ? `${failed} not uploaded` : `Syncing ${unsent}`;
   }
   return state === 'syncing' ? 'Syncing' : 'All saved';
 };

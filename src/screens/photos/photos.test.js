@@ -39,6 +39,7 @@ test('a photo that will not go holds up nothing, fails after five tries, and is 
   await phone.see('1 photo failed to upload');
   expect(tries).toBe(5);
   await phone.restart();
+  await phone.see('1 not uploaded');
   await openJob(phone);
   await phone.offers('Before photo 1, upload failed');
   device.drops = () => false;
@@ -180,4 +181,32 @@ test('export and deletion say that they need signal, and deletion takes the expo
   await waitFor(async () =>
     expect(await phone.stored()).not.toContain(fileName),
   );
+});
+
+test('a member who deletes leaves their last work with the business', async () => {
+  const [owner, account] = await Promise.all([signUp(), signUp(null)]);
+  await seedJob(owner);
+  const {body} = await owner.post('/members/invite', {email: account.email});
+  const phone = await underJest.open({account});
+  await phone.tap('I have an invite');
+  await phone.fill('Invite code', body.code);
+  await phone.tap('Join');
+  await openJob(phone);
+  device.drops = () => true;
+  await phone.fill('Job notes', 'Key under the pot');
+  await takePhotos(phone, 1);
+  await phone.goToTab('Settings');
+  await phone.tap('Delete my data');
+  await phone.lacks('Export everything');
+  await phone.fill('Type DELETE to confirm', 'DELETE');
+  device.drops = () => false;
+  await phone.tap('Delete for good');
+  await phone.see('Your account and its data have been deleted.');
+  await waitFor(async () =>
+    expect(await phone.stored()).not.toContain(account.userId),
+  );
+  expect(await owner.records('job')).toMatchObject([
+    {notes: 'Key under the pot'},
+  ]);
+  expect(await uploadStates(owner)).toEqual(['uploaded']);
 });

@@ -11,7 +11,9 @@ import {
   Words,
 } from '~components/Common';
 import {syncIconOf, syncWordsOf} from '~components/home/SyncMark';
+import {UploadNotice} from '~components/Photos';
 import {describeChange} from '~core';
+import {useRecords} from '~hooks/useBooks';
 import {useUnsynced} from '~hooks/useUnsynced';
 import {copyText} from '~native/clipboard';
 import {notify} from '~utils/notify';
@@ -50,6 +52,7 @@ const RefusedCard = ({refusal, onDismiss}) => {
 
 export const SyncDetail = () => {
   const {sync, refusals, dismiss, discard} = useUnsynced();
+  const photos = useRecords('photo');
   return (
     <ScreenFrame
       title="Sync"
@@ -61,10 +64,12 @@ export const SyncDetail = () => {
           tone={sync.state === 'offline' ? 'warning' : 'success'}
           title={syncWordsOf(sync)}
           subtitle={
-            sync.unsent > 0 && 'It syncs by itself when there is signal.'
+            sync.unsent > sync.failed &&
+            'It syncs by itself when there is signal.'
           }
         />
       </Card>
+      <UploadNotice photos={photos} />
       <Section title="Not accepted by the server">
         {refusals.length === 0 && (
           <Card>

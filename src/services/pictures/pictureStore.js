@@ -97,6 +97,8 @@ export const openPictureStore = async ({
       queue.photos.run();
       return queue.logos.run();
     },
+    /** Gives each waiting job photo a try, and waits for them. */
+    uploadPhotos: queue.photos.run,
     /** Queues those of the pictures that a restored server lost and this device has. */
     uploadAgain: async keys => {
       for (const key of keys) {

@@ -1,0 +1,35 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import {jobFileIn} from '../records/books.js';
+import {openLedger} from '../testing/ledger.js';
+import {
+  isTooSoonForReview,
+  reviewAskedOn,
+  reviewObstacleOf,
+} from './reviews.js';
+
+test('a review needs a finished job and a link', () => {
+  const ledger = openLedger();
+  const customerId = ledger.add('customer', {name: 'Ann Example'});
+  const obstacleAfter = (to, reviewLink) => {
+    const jobId = ledger.add('job', {customerId, title: 'Hall'});
+    ledger.add('move', {jobId, to});
+    return reviewObstacleOf(jobFileIn(ledger.books, jobId), {reviewLink});
+  };
+  const link = 'https://example.com/review';
+  assert.equal(obstacleAfter('in_progress', link), 'unfinished');
+  assert.equal(obstacleAfter('lost', link), 'unfinished');
+  assert.equal(obstacleAfter('complete', null), 'noLink');
+  assert.equal(obstacleAfter('complete', link), null);
+});
+
+test('the 30 days are counted in the business’s own days', () => {
+  const askedOn = reviewAskedOn(
+    {reviewRequestedAt: '2026-06-30T23:30:00Z'},
+    {timeZone: 'Europe/London'},
+  );
+  assert.equal(askedOn, '2026-07-01');
+  assert.equal(isTooSoonForReview(askedOn, '2026-07-31'), true);
+  assert.equal(isTooSoonForReview(askedOn, '2026-08-01'), false);
+  assert.equal(isTooSoonForReview(null, '2026-07-01'), false);
+});

@@ -96,6 +96,9 @@ journey(
     await fingers.tap(await fingers.label('edge:5'));
     await walkLengths(phone, [0.3]);
     await phone.see('Check EF: 3.00 m would close them.');
+    await phone.tap('Save area');
+    await phone.see('A length may be mistyped');
+    await phone.tap('Cancel');
     await phone.tap('Retype');
     const keypad = await phone.field('Wall EF').boundingBox();
     assert.ok((await fingers.corners()).every(({y}) => y < keypad.y));

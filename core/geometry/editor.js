@@ -25,4 +25,4 @@ export {
 export {FEATURE_KINDS, shapeOfFeature} from './sketch/featureKinds.js';
 export {findingOn} from './sketch/findings.js';
 export {LONGEST_FEATURE_NAME} from './sketch/schema.js';
-export {between, clamp, distance, minus, plus, times} from './vectors.js';
+export {between, clamp, distance, minus} from './vectors.js';

@@ -29,6 +29,12 @@ export const featureOn = (face, id) =>
 export const trueCorners = (corners, points) =>
   corners.map((corner, i) => ({...corner, x: points[i].x, y: points[i].y}));
 
+/** Reshaping keeps the outline as it is fitted, so it would set a slip in stone. */
+export const slipProblem = ({fit, edges}) =>
+  fit.slip
+    ? `Check ${edges[fit.slip.edge].name} before reshaping, or pin the shape with a diagonal.`
+    : null;
+
 // A new edge is tiled as the edge that it was split from was.
 const wallsFor = (walls, corners, splitFrom) => {
   const parent = walls.find(wall => wall.edgeId === splitFrom?.id);

@@ -13,7 +13,13 @@ import {
   stepFrom,
   times,
 } from '../vectors.js';
-import {featureOn, trueCorners, withCorners, withFeature} from './changes.js';
+import {
+  featureOn,
+  slipProblem,
+  trueCorners,
+  withCorners,
+  withFeature,
+} from './changes.js';
 import {isStraightOn, lineUp, lineUpAlong} from './tracing.js';
 
 const UNCHANGED_M = 1e-4;
@@ -34,6 +40,7 @@ const shapeOn = (sketch, face, featureId) => {
         ends: [face.corners[span.from], face.corners[span.to]],
       })),
       prefix: '',
+      problem: slipProblem(face),
       others: [],
       store: (corners, more) => withCorners(sketch, face, corners, more),
     };
@@ -84,6 +91,9 @@ const heldBy = (shape, moved) => {
 
 // The first of these that keeps every typed length.
 const firstAllowed = (shape, tries, guides) => {
+  if (shape.problem) {
+    return {problem: shape.problem};
+  }
   const allowed = tries.find(({corners}) => !heldBy(shape, corners).length);
   if (allowed) {
     return {sketch: shape.store(allowed.corners, allowed), guides};

@@ -139,6 +139,17 @@ describe('dragging', () => {
     assertCorners(faceOf(area).features[0].points, box(1.8, 0.9, 3.2, 2.1));
   });
 
+  it('says when a cut-out leaves a typed distance', () => {
+    const area = room([4, 3]).add('island', {'gap:1': 0.5}).named('');
+    const {note} = dragging(
+      dragFeature,
+      {featureId: 1},
+      0,
+      1,
+    )(area.sketch, faceOf(area));
+    assert.match(note, /Island has left the distance that was typed/);
+  });
+
   it('reshapes a cut-out that was drawn', () => {
     const drawn = room([8]).edit((s, face) =>
       editor.addDrawnFeature(s, face, 'drawn', box(1, 1, 2, 2)),
@@ -194,6 +205,17 @@ describe('reshaping', () => {
       .edit((s, face) => removeCorner(s, face, 1))
       .named('');
     assert.equal(area.sketch.faces[0].corners[0].lengthM, 4);
+  });
+
+  it('waits until a slip has been put right', () => {
+    const slipped = room([4, 3, 1.4, 3]);
+    for (const edit of [
+      notch(true),
+      dragging(dragEdge, {index: 0}, 0, 1),
+      (s, face) => removeCorner(s, face, 0),
+    ]) {
+      assert.throws(() => slipped.edit(edit), /Check CD before reshaping/);
+    }
   });
 
   it('marks the edges that cross', () => {

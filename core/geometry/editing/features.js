@@ -68,8 +68,14 @@ export const removeFeature = (sketch, face, id) => ({
 
 export const dragFeature = (sketch, face, {featureId}, shift, {reachM}) => {
   const at = plus(featureOn(face, featureId), shift);
-  const rest = snapFeature(face, storedOn(face, featureId), at, reachM);
-  return {sketch: withFeature(sketch, face, featureId, rest)};
+  const stored = storedOn(face, featureId);
+  const rest = snapFeature(face, stored, at, reachM);
+  return {
+    sketch: withFeature(sketch, face, featureId, rest),
+    note: stored.holds.some(hold => hold.distanceM > 0)
+      ? `${stored.name} has left the distance that was typed. Undo puts it back.`
+      : null,
+  };
 };
 
 /** Changes a feature about where it now stands. */

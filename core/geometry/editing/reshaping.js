@@ -4,7 +4,13 @@ import {SKETCH_LIMITS} from '../limits.js';
 import {after, before} from '../polygons.js';
 import {cornersFrom, newCorner} from '../sketch/blank.js';
 import {between, stepFrom} from '../vectors.js';
-import {changedById, trueCorners, withCorners, withFace} from './changes.js';
+import {
+  changedById,
+  slipProblem,
+  trueCorners,
+  withCorners,
+  withFace,
+} from './changes.js';
 import {nextCornerId} from './dragging.js';
 import {TOO_MANY_CORNERS} from './tracing.js';
 
@@ -45,7 +51,7 @@ const splitProblem = (face, edge, count) => {
 
 // The length that was typed for the whole edge still holds, from end to end.
 const splitEdge = (sketch, face, edge, points) => {
-  const problem = splitProblem(face, edge, points.length);
+  const problem = slipProblem(face) ?? splitProblem(face, edge, points.length);
   if (problem) {
     return {problem};
   }
@@ -94,8 +100,12 @@ export const pushNotch = (sketch, face, edge, {isAlcove}) => {
 
 export const removeCorner = (sketch, face, index, lengthUnit) => {
   const corners = cornersOf(face);
-  if (corners.length <= 3) {
-    return {problem: 'An outline needs at least 3 corners.'};
+  const problem =
+    corners.length > 3
+      ? slipProblem(face)
+      : 'An outline needs at least 3 corners.';
+  if (problem) {
+    return {problem};
   }
   const [from, to] = [before(corners, index), after(corners, index)];
   const across = face.stored.diagonals.find(span =>

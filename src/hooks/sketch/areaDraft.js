@@ -1,6 +1,13 @@
 // Between an area record and the draft that the editor works on.
 import isEqual from 'fast-deep-equal';
-import {areaFieldsOf, blankSketch, sketchOf} from '~core/geometry/editor';
+import {facesOf} from '~core';
+import {
+  areaFieldsOf,
+  blankSketch,
+  findingOn,
+  sketchOf,
+  unmeasuredOf,
+} from '~core/geometry/editor';
 
 const NAMES_LISTED = 8;
 
@@ -39,11 +46,22 @@ export const freeName = (areas, surface) => {
   return nameAt(count);
 };
 
-export const roughWarning = names => ({
+const roughWarning = names => ({
   title:
     names.length > 1
       ? `${names.length} lengths are only drawn`
       : '1 length is only drawn',
   message: `Not typed yet: ${names.slice(0, NAMES_LISTED).join(', ')}${names.length > NAMES_LISTED ? ' and more' : ''}. The area is a guess until they are.`,
-  confirmLabel: 'Save anyway',
 });
+
+/** Why the area may be wrong, as `{title, message}`, or null. */
+export const doubtAbout = (draft, lengthUnit) => {
+  const slip = facesOf(draft)
+    .map(face => findingOn(face, lengthUnit))
+    .find(finding => finding?.tone === 'warning');
+  if (slip) {
+    return {title: 'A length may be mistyped', message: slip.text};
+  }
+  const rough = unmeasuredOf(draft);
+  return rough.length ? roughWarning(rough) : null;
+};

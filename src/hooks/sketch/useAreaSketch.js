@@ -3,7 +3,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useEffect, useRef, useState} from 'react';
 import {useConfirm} from '~components/Common';
 import {areaM2Of, formatArea} from '~core';
-import {sketchFaultOf, unmeasuredOf} from '~core/geometry/editor';
+import {sketchFaultOf} from '~core/geometry/editor';
 import {useJobFile} from '~hooks/useBooks';
 import {useEdits} from '~hooks/useEdits';
 import {newId} from '~utils/newId';
@@ -11,10 +11,10 @@ import {dismissToast, notify} from '~utils/notify';
 import {
   changedFields,
   differs,
+  doubtAbout,
   draftFrom,
   freeName,
   isDrawn,
-  roughWarning,
 } from './areaDraft';
 import {draftOf} from './editorState';
 import {isStuck, takeAllTyping} from './typingMoves';
@@ -79,8 +79,8 @@ export const useAreaSketch = (jobId, areaId) => {
       moves.say('error', `Not saved yet. ${fault.problem}`);
       return;
     }
-    const rough = unmeasuredOf(final);
-    if (rough.length && !(await confirm(roughWarning(rough)))) {
+    const doubt = doubtAbout(final, state.lengthUnit);
+    if (doubt && !(await confirm({...doubt, confirmLabel: 'Save anyway'}))) {
       return;
     }
     const fields = {jobId, ...changedFields({...final, name}, opened.saved)};

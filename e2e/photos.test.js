@@ -100,7 +100,9 @@ journey(
       await phone.see(`“${name}” ${refusal}`);
     }
 
+    const upload = phone.page.waitForRequest(/\/photos\?since=./);
     await choose(phone, await roomPhoto('red', {onItsSide: true}));
+    await upload;
     await phone.gone('vast.png');
     const {id} = await eventually(async () => {
       const [photo, ...others] = await account.records('photo');

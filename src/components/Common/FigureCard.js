@@ -6,8 +6,8 @@ import {GlyphTile} from './Glyph';
 import {Row} from './Layout';
 import {Words} from './Words';
 
-// "£12,345.67" is as much as half a small phone holds at full size.
-const LONG_FIGURE = 10;
+// "£1,234.56" is as much as half a small phone holds at full size.
+const LONG_FIGURE = 9;
 
 export const FigureCard = ({label, value, note, icon, tone, onPress}) => (
   <Card

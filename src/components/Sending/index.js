@@ -1,5 +1,6 @@
 // Sending and what follows it, for quotes and invoices alike. `flow` is from `useSendFlow`.
 export * from './CustomerLink';
+export * from './DocumentFrame';
 export * from './RenumberedNotices';
 export * from './SendBar';
 export * from './SendNotices';

@@ -1,20 +1,18 @@
 // An invoice or a credit note: edited while it is a draft, and followed until it is paid.
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Eye from 'lucide-react-native/icons/eye';
 import {useState} from 'react';
-import {MissingRecord, ScreenFrame} from '~components/Common';
+import {MissingRecord} from '~components/Common';
 import {DraftInvoice} from '~components/Invoices/DraftInvoice';
 import {InvoiceMenu} from '~components/Invoices/InvoiceMenu';
 import {PaymentBar} from '~components/Invoices/PaymentBar';
 import {PaymentSheet} from '~components/Invoices/PaymentSheet';
 import {NewPortionSheet} from '~components/Invoices/PortionSheet';
 import {SentInvoice} from '~components/Invoices/SentInvoice';
-import {SendBar, SendSheet} from '~components/Sending';
+import {DocumentFrame, SendBar} from '~components/Sending';
 import {creditNoteFields, invoiceNameOf, invoiceTotalRows} from '~core';
 import {useInvoice} from '~hooks/useInvoice';
 import {useSendFlow} from '~hooks/useSendFlow';
 
-export const InvoiceEditor = ({navigation, route}) => {
+export const InvoiceEditor = ({route}) => {
   const id = route.params?.invoiceId;
   const current = useInvoice(id);
   const flow = useSendFlow('invoice', id);
@@ -30,20 +28,10 @@ export const InvoiceEditor = ({navigation, route}) => {
 
   return (
     <>
-      {/* Its key brings the top of the screen into view once the draft is sent. */}
-      <ScreenFrame
-        key={isDraft}
+      <DocumentFrame
         title={name}
-        subtitle={`${document.customer.name} · ${document.job.title}`}
-        tools={[
-          !isDraft && {
-            icon: Eye,
-            label: 'Preview PDF',
-            onPress: () =>
-              navigation.navigate('DocumentPreview', {type: 'invoice', id}),
-          },
-          {icon: Ellipsis, label: 'More', onPress: () => onAsk('menu')},
-        ]}
+        {...{flow, document, isDraft}}
+        onMore={() => onAsk('menu')}
         footer={
           isDraft ? (
             <SendBar
@@ -60,8 +48,7 @@ export const InvoiceEditor = ({navigation, route}) => {
         ) : (
           <SentInvoice {...current} {...{flow, onAsk}} />
         )}
-      </ScreenFrame>
-      <SendSheet flow={flow} />
+      </DocumentFrame>
       {sheet === 'menu' && (
         <InvoiceMenu
           title={name}

@@ -1,20 +1,18 @@
 // A quote: edited while it is a draft, and followed to its answer once it is sent.
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Eye from 'lucide-react-native/icons/eye';
 import {useState} from 'react';
-import {MissingRecord, ScreenFrame} from '~components/Common';
+import {MissingRecord} from '~components/Common';
 import {AnswerBar} from '~components/Quotes/AnswerBar';
 import {CopyQuoteSheet} from '~components/Quotes/CopyQuoteSheet';
 import {DecisionSheet} from '~components/Quotes/DecisionSheet';
 import {DraftQuote} from '~components/Quotes/DraftQuote';
 import {QuoteMenu} from '~components/Quotes/QuoteMenu';
 import {SentQuote} from '~components/Quotes/SentQuote';
-import {SendBar, SendSheet} from '~components/Sending';
+import {DocumentFrame, SendBar} from '~components/Sending';
 import {quoteNameOf} from '~core';
 import {useQuote} from '~hooks/useQuote';
 import {useSendFlow} from '~hooks/useSendFlow';
 
-export const QuoteEditor = ({navigation, route}) => {
+export const QuoteEditor = ({route}) => {
   const {quoteId: id} = route.params;
   const current = useQuote(id);
   const flow = useSendFlow('quote', id);
@@ -30,24 +28,10 @@ export const QuoteEditor = ({navigation, route}) => {
 
   return (
     <>
-      {/* Its key brings the top of the screen into view once the draft is sent. */}
-      <ScreenFrame
-        key={isDraft}
+      <DocumentFrame
         title={name}
-        subtitle={`${document.customer.name} · ${document.job.title}`}
-        tools={[
-          !isDraft && {
-            icon: Eye,
-            label: 'Preview PDF',
-            onPress: () =>
-              navigation.navigate('DocumentPreview', {type: 'quote', id}),
-          },
-          {
-            icon: Ellipsis,
-            label: 'More',
-            onPress: () => setSheet({name: 'menu'}),
-          },
-        ]}
+        {...{flow, document, isDraft}}
+        onMore={() => setSheet({name: 'menu'})}
         footer={
           isDraft ? (
             <SendBar
@@ -64,8 +48,7 @@ export const QuoteEditor = ({navigation, route}) => {
         ) : (
           <SentQuote {...current} flow={flow} />
         )}
-      </ScreenFrame>
-      <SendSheet flow={flow} />
+      </DocumentFrame>
       {sheet?.name === 'menu' && (
         <QuoteMenu
           title={name}

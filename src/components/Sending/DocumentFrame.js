@@ -1,0 +1,30 @@
+// The screen around a quote or an invoice: its header, its tools and its send sheet.
+import {useNavigation} from '@react-navigation/native';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Eye from 'lucide-react-native/icons/eye';
+import {ScreenFrame} from '~components/Common';
+import {SendSheet} from './SendSheet';
+
+export const DocumentFrame = ({flow, document, isDraft, onMore, ...frame}) => {
+  const navigation = useNavigation();
+  const {type, id} = flow;
+  return (
+    <>
+      {/* Its key brings the top of the screen into view once the draft is sent. */}
+      <ScreenFrame
+        key={isDraft}
+        subtitle={`${document.customer.name} · ${document.job.title}`}
+        tools={[
+          !isDraft && {
+            icon: Eye,
+            label: 'Preview PDF',
+            onPress: () => navigation.navigate('DocumentPreview', {type, id}),
+          },
+          {icon: Ellipsis, label: 'More', onPress: onMore},
+        ]}
+        {...frame}
+      />
+      <SendSheet flow={flow} />
+    </>
+  );
+};

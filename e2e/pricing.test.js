@@ -170,6 +170,6 @@ journey(
     await openLine(phone, 'Skip hire');
     await phone.tap('Use £95.00');
     await phone.tap('Save line');
-    await seeSum(phone, 'Whole job £95.00');
+    await seeSum(phone, 'General £95.00');
   },
 );

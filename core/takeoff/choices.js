@@ -95,3 +95,19 @@ export const reapplied = (books, remembered) => {
   });
   return {choices, gone};
 };
+
+/**
+ * How an unpriced zone starts, from the `last` take-off of its kind. A niche or
+ * a threshold was that room's alone, and a tile that was typed in or supplied by
+ * the customer was that job's: left in unnoticed, each would misprice this one.
+ */
+export const choicesAfter = (books, last, jobId) => {
+  const {choices} = reapplied(books, last);
+  const isSameJob = last.jobId === jobId;
+  const keepsTile = isSameJob || recordIn(books, 'material', choices.tile?.id);
+  return {
+    ...withTile(choices, keepsTile ? choices.tile : null),
+    customerSupplies: isSameJob && choices.customerSupplies,
+    preparation: choices.preparation.filter(({unit}) => unit === 'm2'),
+  };
+};

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
 import {
+  choicesAfter,
   editedLine,
   reapplied,
   shoppingListOf,
@@ -200,4 +201,27 @@ test('the shopping list has each material once, in whole packs, and no prices', 
       '2 × Silicone',
     ].join('\n'),
   );
+});
+
+test('the last choices bring no other room’s niche, and no other customer’s tiles', () => {
+  const job = openPricedJob();
+  job.price(job.measure('Hall', 4, 1), {
+    tile: 'Floor tile',
+    customerSupplies: true,
+    preparation: [job.product('Niche'), job.product('Wall tiling')],
+  });
+  const [last] = job.file().takeOffs;
+  const next = (jobId, from = last) =>
+    choicesAfter(job.ledger.books, from, jobId);
+  assert.deepEqual(
+    next(job.jobId).preparation.map(({name}) => name),
+    ['Wall tiling'],
+  );
+  assert.equal(next(job.jobId).customerSupplies, true);
+  assert.equal(next('another').customerSupplies, false);
+  assert.equal(next('another').tile.name, 'Floor tile');
+
+  const typedIn = {...last, tile: {...last.tile, id: 'typed'}};
+  assert.equal(next(job.jobId, typedIn).tile.id, 'typed');
+  assert.equal(next('another', typedIn).tile, null);
 });

@@ -10,6 +10,7 @@ export * from './moves.js';
 export * from './nextStep.js';
 export {counterProblemOn} from './numbering.js';
 export * from './pastJobs.js';
+export {planChoicesOf} from './plans.js';
 export * from './quotes/index.js';
 export * from './revisions.js';
 export * from './search.js';

@@ -1,9 +1,11 @@
-// What a quote freezes of each area: its drawing, and the tile on each zone.
+// Which areas a quote shows, and what it freezes of each: its drawing, and the
+// tile on each zone.
 import * as z from 'zod';
 
 import {idField, textField} from '../records/fields.js';
 import {area} from '../records/types/area.js';
-import {takeOffAt} from '../takeoff/jobZones.js';
+import {jobZonesOf, takeOffAt, unpricedZonesOf} from '../takeoff/jobZones.js';
+import {isMeasured} from '../takeoff/lines/follow.js';
 import {tilingSchema} from '../takeoff/setout/tiling.js';
 
 const MOST_PLANS = 200;
@@ -21,20 +23,71 @@ export const plansSchema = z
     z.object({
       area: z.object(drawing),
       tilings: z.array(zoneTiling).max(MOST_PLANS).default([]),
+      leftOut: z.array(idField).max(MOST_PLANS).default([]),
     }),
   )
   .max(MOST_PLANS, `A quote can show up to ${MOST_PLANS} areas.`)
   .default([]);
 
-const tilingsOn = (file, {id: areaId}) =>
+const tilingsOn = (file, {id: areaId}, leftOut) =>
   file.takeOffs
     .filter(each => each.areaId === areaId && each === takeOffAt(file, each))
-    .filter(({tiling}) => tiling)
+    .filter(({tiling, zoneId}) => tiling && !leftOut.includes(zoneId))
     .map(({zoneId, tile, tiling}) => ({
       zoneId,
       tileName: tile?.name ?? '',
       tiling,
     }));
 
-export const plansOf = file =>
-  file.areas.map(each => ({area: each, tilings: tilingsOn(file, each)}));
+// A sketch that lost a clash between two phones is kept under this mark, which
+// is for the tiler's eyes.
+const VERSION_MARK = / \(other version\)/g;
+const withoutVersionMark = name => name.replace(VERSION_MARK, '');
+const isOtherVersion = ({name}) => withoutVersionMark(name) !== name;
+
+const plainName = name => name.trim().toLowerCase();
+
+/**
+ * `[{area, isShown, leftOut}]` for each area with something to draw. Unless the
+ * tiler says otherwise, a quote shows those that its lines are for, and a quote
+ * whose lines name none shows them all. `leftOut` has the ids of the zones that
+ * go unpriced in an area whose others are priced.
+ */
+export const planChoicesOf = (file, {lines, showsPlan = {}}) => {
+  const zones = jobZonesOf(file);
+  const unpriced = new Set(unpricedZonesOf(file, lines));
+  const typedRooms = new Set(
+    lines.filter(line => !isMeasured(line)).map(line => plainName(line.room)),
+  );
+  typedRooms.delete('');
+  const choices = file.areas.flatMap(each => {
+    const own = zones.filter(zone => zone.areaId === each.id);
+    if (own.length === 0) {
+      return [];
+    }
+    const without = own.filter(zone => unpriced.has(zone));
+    const isPriced = without.length < own.length;
+    const isSpare = !isPriced && isOtherVersion(each);
+    return {
+      area: each,
+      isSpare,
+      isQuoted:
+        isPriced || (!isSpare && typedRooms.has(plainName(own[0].room))),
+      leftOut: isPriced ? without.map(zone => zone.id) : [],
+    };
+  });
+  const namesNone = !choices.some(({isQuoted}) => isQuoted);
+  return choices.map(({isQuoted, isSpare, ...choice}) => ({
+    ...choice,
+    isShown: showsPlan[choice.area.id] ?? (namesNone ? !isSpare : isQuoted),
+  }));
+};
+
+export const plansOf = (file, draft) =>
+  planChoicesOf(file, draft)
+    .filter(({isShown}) => isShown)
+    .map(({area: each, leftOut}) => ({
+      area: {...each, name: withoutVersionMark(each.name)},
+      tilings: tilingsOn(file, each, leftOut),
+      leftOut,
+    }));

@@ -5,6 +5,7 @@ import {
   formatArea,
   formatUnit,
   lineSchema,
+  NO_ROOM,
   requiredText,
   signedField,
   unitFromText,
@@ -20,7 +21,7 @@ const qtyField = {
   initial: 1,
 };
 
-const roomField = {label: 'Room', schema: room, placeholder: 'Whole job'};
+const roomField = {label: 'Room', schema: room, placeholder: NO_ROOM};
 
 export const lineFields = ({currency, hasUnit, mayBeExtra, mayKeep}) => ({
   description: {

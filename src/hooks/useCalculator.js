@@ -72,7 +72,11 @@ export const useCalculator = ({jobId: givenJobId, quoteId, invoiceId}) => {
     }
     let quote;
     const isAdded = await edits.commit(books => {
-      quote = quoteToPriceIn(books, {jobId: toJobId, quoteId}, newId());
+      quote = quoteToPriceIn(
+        books,
+        {jobId: toJobId, quoteId, lengthUnit},
+        newId(),
+      );
       return editsAddingTo(quote, [line]);
     });
     return isAdded && navigation.popTo('QuoteEditor', {quoteId: quote.id});

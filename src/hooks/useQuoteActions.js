@@ -18,12 +18,14 @@ import {
 import {newId} from '~utils/newId';
 import {notify} from '~utils/notify';
 import {useEdits} from './useEdits';
+import {usePreferences} from './usePreferences';
 
 export const useQuoteActions = () => {
   const store = useStore();
   const navigation = useNavigation();
   const confirm = useConfirm();
   const {add, commit, remove} = useEdits();
+  const {lengthUnit} = usePreferences();
   const books = () => store.getState().workspace.books;
 
   // From one quote to another is a step sideways, so Back still leads to the job.
@@ -68,7 +70,7 @@ export const useQuoteActions = () => {
     startQuote: async jobId => {
       const id =
         draftQuoteOf(jobFileIn(books(), jobId))?.id ??
-        (await add('quote', newQuoteFields(books(), jobId)));
+        (await add('quote', newQuoteFields(books(), jobId, lengthUnit)));
       if (id) {
         openQuote(id);
       }

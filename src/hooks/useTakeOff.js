@@ -9,6 +9,7 @@ import {
 } from '~config/takeOffFields';
 import {
   NO_CHOICES,
+  choicesAfter,
   editsAddingTo,
   jobFileIn,
   priceTakeOff,
@@ -23,11 +24,13 @@ import {notify} from '~utils/notify';
 import {useBooks} from './useBooks';
 import {useEdits} from './useEdits';
 import {useKept} from './useKept';
+import {usePreferences} from './usePreferences';
 
 export const useTakeOff = ({zone, jobId, quoteId}) => {
   const navigation = useNavigation();
   const books = useBooks();
   const {commit} = useEdits();
+  const {lengthUnit} = usePreferences();
   const [lastChoices, remember] = useKept(
     `choices for a ${zone.surface}`,
     NO_CHOICES,
@@ -38,7 +41,7 @@ export const useTakeOff = ({zone, jobId, quoteId}) => {
     return {
       id: saved?.id ?? newId(),
       newQuoteId: newId(),
-      values: valuesOfChoices(saved ?? reapplied(books, lastChoices).choices),
+      values: valuesOfChoices(saved ?? choicesAfter(books, lastChoices, jobId)),
     };
   });
 
@@ -55,7 +58,11 @@ export const useTakeOff = ({zone, jobId, quoteId}) => {
     spareBoxes: read.spareBoxes ?? 0,
   });
   const priceIn = (latest, fields) => {
-    const quote = quoteToPriceIn(latest, {jobId, quoteId}, start.newQuoteId);
+    const quote = quoteToPriceIn(
+      latest,
+      {jobId, quoteId, lengthUnit},
+      start.newQuoteId,
+    );
     const file = jobFileIn(latest, jobId);
     const takeOff = {id: start.id, ...fields};
     return {quote, takeOff, ...priceTakeOff({file, quote, takeOff, newId})};
@@ -100,7 +107,7 @@ export const useTakeOff = ({zone, jobId, quoteId}) => {
           ...editsAddingTo(quote, patches),
         ])
       ) {
-        remember(reusableChoicesOf(fields));
+        remember({...reusableChoicesOf(fields), jobId});
         navigation.popTo('QuoteEditor', {quoteId: quote.id});
       }
     }),

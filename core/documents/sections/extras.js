@@ -37,11 +37,18 @@ export const extrasBlocks = ({document}, setting) => {
     const saved = sumOf(replaced.map(lineTotalOf));
     return `In place of ${names}, so ${formatMoney(saved, document.currency)} comes off.`;
   };
+  const discount =
+    document.discount?.kind === 'percent' && document.discount.value > 0
+      ? ` The ${document.discount.value} % discount comes off these too.`
+      : '';
   const vat = document.vatRate > 0 ? ' Prices are before VAT.' : '';
   return [
     headingBlock(setting.layout, 'Optional extras'),
     {
-      box: text('body', `Yours to take or leave, and not in the total.${vat}`),
+      box: text(
+        'body',
+        `Yours to take or leave, and not in the total.${vat}${discount}`,
+      ),
       space: 4,
       keep: true,
     },

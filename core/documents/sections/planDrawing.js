@@ -63,7 +63,11 @@ const FEATURE_LINES = {
 };
 
 /** `{box, unplaced}`: the drawing, and the lengths that found no room on it. */
-export const planDrawingOf = ({area, zones}, face, {width, height, scale}) => {
+export const planDrawingOf = (
+  {area, zones, lengthUnit},
+  face,
+  {width, height, scale},
+) => {
   const view = viewThrough(
     centreOf(face.bounds),
     {x: width / 2, y: height / 2},
@@ -73,6 +77,7 @@ export const planDrawingOf = ({area, zones}, face, {width, height, scale}) => {
     width,
     height,
     view,
+    lengthUnit,
     faceId: face.id,
     fontSize: FONT_SIZE,
   });

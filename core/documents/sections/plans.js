@@ -107,16 +107,26 @@ const wallBlocks = (plan, walls, firstScale, {paper, width: column}) => {
   });
 };
 
-const areaBlocks = ({area, tilings = []}, at, setting) => {
-  const [first, ...walls] = facesOf(area).filter(face => !face.fault);
+const areaBlocks = (
+  {area, tilings = [], leftOut = [], lengthUnit},
+  at,
+  setting,
+) => {
+  const [first, ...others] = facesOf(area).filter(face => !face.fault);
   if (!first) {
     return [];
   }
-  const zones = zonesOf(area).map(zone => ({
-    ...tilings.find(({zoneId}) => zoneId === zone.id),
-    ...zone,
-  }));
-  const plan = {area, zones};
+  const zones = zonesOf(area)
+    .filter(zone => !leftOut.includes(zone.id))
+    .map(zone => ({
+      ...tilings.find(({zoneId}) => zoneId === zone.id),
+      ...zone,
+    }));
+  // An untiled floor is still drawn, bare, since its corners name the walls.
+  const walls = others.filter(face =>
+    zones.some(zone => zone.faces.some(part => part.drawingId === face.id)),
+  );
+  const plan = {area, zones, lengthUnit};
   const width = setting.paper ? setting.width - KEY_WIDTH - GAP : PHONE_WIDTH;
   const scale = scaleFitting([first], {width, height: FIRST_HEIGHT});
   const size = {width, scale, height: drawnHeightOf(first, scale)};
@@ -144,9 +154,17 @@ const areaBlocks = ({area, tilings = []}, at, setting) => {
   ];
 };
 
-export const plansBlocks = ({document: {plans = []}}, setting) => {
-  const blocks = plans.flatMap((plan, at) => areaBlocks(plan, at, setting));
+export const plansBlocks = ({document: {plans = [], lengthUnit}}, setting) => {
+  const blocks = plans.flatMap((plan, at) =>
+    areaBlocks({...plan, lengthUnit}, at, setting),
+  );
   return blocks.length > 0
-    ? [headingBlock(setting.layout, 'What we measured'), ...blocks]
+    ? [
+        headingBlock(
+          setting.layout,
+          `What we measured${lengthUnit === 'mm' ? ', in millimetres' : ''}`,
+        ),
+        ...blocks,
+      ]
     : [];
 };

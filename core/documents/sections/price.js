@@ -1,6 +1,6 @@
 // The lines by room, in as much detail as the quote asks for, and the totals.
 import {formatMoney, lineTotalOf} from '../../money/index.js';
-import {linesByRoom} from '../../takeoff/lines/editing.js';
+import {linesByRoom, NO_ROOM} from '../../takeoff/lines/editing.js';
 import {headlineRowOf} from '../head.js';
 import {row, stack, text} from '../page/boxes.js';
 import {shortened, textWidth, tidyLines} from '../type/measure.js';
@@ -39,8 +39,7 @@ const tableBlocks = (lines, document, setting) => {
 
   const roomBlocks = room => {
     const name =
-      tidyLines(room.room, 1) ||
-      ((showsSums || rooms.length > 1) && 'Whole job');
+      tidyLines(room.room, 1) || ((showsSums || rooms.length > 1) && NO_ROOM);
     const carry = name
       ? [table.head, table.headingRow(`${shortened(name)}, continued`)]
       : [table.head];

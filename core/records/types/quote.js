@@ -1,7 +1,10 @@
+import * as z from 'zod';
+
 import {draftType} from '../draftType.js';
 import {
   choiceField,
   flagField,
+  idField,
   longTextField,
   percentField,
   withDefault,
@@ -16,5 +19,8 @@ export const quote = draftType('quote', {
     detail: withDefault(choiceField(['lines', 'rooms', 'total']), 'lines'),
     depositPercent: withDefault(percentField, 0),
     cancellationNotice: flagField,
+    // By area id: where the tiler has overruled which plans are printed.
+    showsPlan: withDefault(z.record(idField, z.boolean()), {}),
+    lengthUnit: withDefault(choiceField(['m', 'mm']), 'm'),
   },
 });

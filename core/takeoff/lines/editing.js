@@ -2,7 +2,13 @@
 import {lineTotalOf, sumOf} from '../../money/index.js';
 import {isMeasured, isTopUp} from './follow.js';
 
-/** Rooms in the order of their first line, then the lines that belong to no room. */
+/** Heads the lines of no one room. Beside their sum it must not read as the job's total. */
+export const NO_ROOM = 'General';
+export const CHANGES_ROOM = 'Agreed changes';
+
+const rankOf = room => ['', CHANGES_ROOM].indexOf(room);
+
+/** Rooms in the order of their first line, then the lines of no room, then agreed changes. */
 export const linesByRoom = lines => {
   const rooms = new Map();
   for (const line of lines) {
@@ -11,7 +17,7 @@ export const linesByRoom = lines => {
     group.push(line);
   }
   return [...rooms]
-    .sort(([a], [b]) => Number(a === '') - Number(b === ''))
+    .sort(([a], [b]) => rankOf(a) - rankOf(b))
     .map(([room, inRoom]) => ({
       room,
       lines: inRoom,

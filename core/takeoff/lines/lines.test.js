@@ -218,3 +218,22 @@ test('margin is after the discount, and a material with no cost earns nothing', 
   assert.deepEqual([cost, margin, percent, uncosted], [400, 400, 50, 1]);
   assert.equal(marginOf([], null).percent, null);
 });
+
+test('an invoice’s margin counts its agreed changes, undiscounted', () => {
+  const lines = [{qty: 1, unitPrice: 1000, category: 'material', cost: 400}];
+  const changes = [{amount: 120, materials: 30}];
+  const {cost, margin} = marginOf(lines, {kind: 'percent', value: 10}, changes);
+  assert.deepEqual([cost, margin], [430, 590]);
+});
+
+test('rooms come first, then the lines of no room, then agreed changes', () => {
+  const lines = ['Agreed changes', '', 'Hall'].map(room => ({
+    room,
+    qty: 1,
+    unitPrice: 1,
+  }));
+  assert.deepEqual(
+    linesByRoom(lines).map(({room}) => room),
+    ['Hall', '', 'Agreed changes'],
+  );
+});

@@ -11,7 +11,11 @@ import {revisionEdit} from '../../workflow/revisions.js';
  * The quote that new lines go on: the draft asked for or the job's own, else a
  * revision of the sent one, else a first. `opening` holds the edit that starts it.
  */
-export const quoteToPriceIn = (books, {jobId, quoteId}, newQuoteId) => {
+export const quoteToPriceIn = (
+  books,
+  {jobId, quoteId, lengthUnit},
+  newQuoteId,
+) => {
   const file = jobFileIn(books, jobId);
   const asked = recordIn(books, 'quote', quoteId);
   const draft = asked && !isSent(asked) ? asked : draftQuoteOf(file);
@@ -24,7 +28,7 @@ export const quoteToPriceIn = (books, {jobId, quoteId}, newQuoteId) => {
     : {
         type: 'quote',
         recordId: newQuoteId,
-        fields: newQuoteFields(books, jobId),
+        fields: newQuoteFields(books, jobId, lengthUnit),
       };
   return {
     lines: [],

@@ -5,6 +5,7 @@ import {formatDay} from '../../calendar/index.js';
 import {idField, signedField} from '../../records/fields.js';
 import {lineSchema, MAX_LINES} from '../../records/line.js';
 import {variation} from '../../records/types/variation.js';
+import {CHANGES_ROOM} from '../../takeoff/lines/editing.js';
 import {standingFacts} from '../facts.js';
 
 const {description, agreedOn, agreedBy} = variation.fields;
@@ -43,5 +44,5 @@ export const lineOfChange = change =>
     description: `${change.amount < 0 ? 'Omitted: ' : ''}${change.description}\n${agreementInWords(change)}`,
     unit: 'each',
     unitPrice: change.amount,
-    room: 'Agreed changes',
+    room: CHANGES_ROOM,
   });

@@ -15,14 +15,17 @@ export const quoteToReviseOf = file => {
   return quote ? sentFamilyOf(file.quotes, quote).at(-1) : null;
 };
 
-/** A new quote is laid out, and asks for a deposit, as the last one sent did. */
-export const newQuoteFields = (books, jobId) => {
+/**
+ * A new quote is laid out, and asks for a deposit, as the last one sent did. Its
+ * plans are in the unit that the tiler works in.
+ */
+export const newQuoteFields = (books, jobId, lengthUnit = 'm') => {
   const last = recordsIn(books, 'quote').findLast(isSent);
   if (!last) {
-    return {jobId};
+    return {jobId, lengthUnit};
   }
   const {detail, depositPercent, cancellationNotice} = last;
-  return {jobId, detail, depositPercent, cancellationNotice};
+  return {jobId, lengthUnit, detail, depositPercent, cancellationNotice};
 };
 
 /** A new draft on another job. Its quantities no longer follow this job's areas. */
@@ -33,6 +36,7 @@ export const quoteCopyEdit = (books, quote, jobId, newId) => ({
     ...draftFieldsOf('quote', quote),
     jobId,
     revisionOf: null,
+    showsPlan: {},
     lines: linesForAnotherJob(
       isSent(quote) ? quote.lines : draftLinesOf(books, quote),
       newId,

@@ -29,7 +29,7 @@ test('extras stay outside the total, and the deposit is what its invoice will bi
   });
   assert.deepEqual(
     printableOf(ledger.books, 'quote', quoteId, ledger.today).statements,
-    ['A deposit of 25 % (£571.66) is due when you accept.'],
+    ['A deposit of 25 % (£571.66) is invoiced when you accept.'],
   );
 });
 

@@ -13,7 +13,8 @@ import {changeListOf, revisionNoteOf} from './changes.js';
 import {depositAskedOn} from './deposit.js';
 import {pricedWithExtras} from './extras.js';
 
-const {jobId, createdAt, revisionOf, lines, ...choices} = quote.fields;
+const {jobId, createdAt, revisionOf, lines, showsPlan, ...choices} =
+  quote.fields;
 
 const MAX_EXTRAS = 50;
 const MOST_LINE_CHANGES = 4;
@@ -42,7 +43,7 @@ const depositStatement = document => {
   const {depositPercent, currency} = document;
   return (
     total > 0 &&
-    `A deposit of ${depositPercent} % (${formatMoney(total, currency)}) is due when you accept.`
+    `A deposit of ${depositPercent} % (${formatMoney(total, currency)}) is invoiced when you accept.`
   );
 };
 
@@ -91,7 +92,7 @@ export const quoteDocument = {
     validUntil: addDays(today, business.quoteValidityDays),
     intro: business.intro,
     terms: business.terms,
-    plans: plansOf(file),
+    plans: plansOf(file, draft),
   }),
   price,
   problem,

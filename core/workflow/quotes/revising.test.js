@@ -86,7 +86,8 @@ test('a copy on another job is a fresh draft whose extras replace its own lines'
 
 test('a new quote starts with the choices of the last, and none of its words', () => {
   const {ledger} = sentQuote({quote: {detail: 'rooms'}});
-  assert.deepEqual(newQuoteFields(ledger.books, 'job'), {
+  assert.deepEqual(newQuoteFields(ledger.books, 'job', 'mm'), {
+    lengthUnit: 'mm',
     jobId: 'job',
     detail: 'rooms',
     depositPercent: 25,

@@ -4,8 +4,8 @@ import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Check from 'lucide-react-native/icons/check';
 import {useMemo, useState} from 'react';
 import {Section, Stack, Words} from '~components/Common';
-import {marginOf} from '~core';
-import {useBusiness, useRecord} from '~hooks/useBooks';
+import {changesOn, marginOf} from '~core';
+import {useBusiness, useJobFile, useRecord} from '~hooks/useBooks';
 import {useDraftLines} from '~hooks/useDraftLines';
 import {AddLines} from './AddLines';
 import {DiscountRow} from './DiscountRow';
@@ -22,7 +22,12 @@ const DraftLines = ({type, draft, currency, children}) => {
   const [openId, setOpenId] = useState(null);
   const [wantsReorder, setReordering] = useState(false);
   const isReordering = wantsReorder && lines.length > 1;
-  const margin = useMemo(() => marginOf(lines, discount), [lines, discount]);
+  const file = useJobFile(draft.jobId);
+  const billed = type === 'invoice' ? file : null;
+  const margin = useMemo(
+    () => marginOf(lines, discount, billed ? changesOn(billed) : []),
+    [lines, discount, billed],
+  );
   const open = openId && entries.find(entry => entry.line.id === openId);
 
   return (

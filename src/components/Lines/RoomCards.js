@@ -2,7 +2,7 @@
 import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import {Card, Row, Words, usePalette} from '~components/Common';
-import {formatMoney, isTopUp, linesByRoom} from '~core';
+import {formatMoney, isTopUp, linesByRoom, NO_ROOM} from '~core';
 import {space} from '~theme';
 import {LineRow} from './LineRow';
 
@@ -14,7 +14,7 @@ const RoomCardList = ({entries, currency, onOpen, onMove}) => {
   const rooms = linesByRoom(entries.map(entry => entry.line));
 
   return rooms.map(({room, lines, subtotal}) => {
-    const name = room || 'Whole job';
+    const name = room || NO_ROOM;
     const sum = formatMoney(subtotal, currency);
     const movable = lines.filter(line => !isTopUp(line));
     return (

@@ -4,6 +4,7 @@ import {LinesEditor} from '~components/Lines';
 import {quoteFields} from '~config/quoteFields';
 import {depositAskedOn, formatMoney, plainTotalRows} from '~core';
 import {useEdits} from '~hooks/useEdits';
+import {QuotePlans} from './QuotePlans';
 import {RevisionChanges} from './RevisionChanges';
 
 export const DraftQuote = ({file, quote, document, onProblem}) => {
@@ -35,7 +36,7 @@ export const DraftQuote = ({file, quote, document, onProblem}) => {
               {...live('depositPercent')}
               hint={
                 deposit > 0 &&
-                `${formatMoney(deposit, currency)}, due when they accept`
+                `${formatMoney(deposit, currency)}, to invoice when they accept`
               }
             />
             <LiveField {...live('detail')} />
@@ -45,6 +46,7 @@ export const DraftQuote = ({file, quote, document, onProblem}) => {
           </Stack>
         </Card>
       </Section>
+      <QuotePlans {...{file, quote}} />
     </>
   );
 };

@@ -1,9 +1,10 @@
 // The chosen tile drawn on a zone, with its counts and the way into the full set-out.
 // `onChange` is given the whole tiling. Nothing shows until the tile has a size.
 import Move from 'lucide-react-native/icons/move';
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {ActionButton, Card, Row, Tappable} from '~components/Common';
 import {useCheckedTiling, useTileCounts} from '~hooks/useSetOut';
+import {dismissToast} from '~utils/notify';
 import {AvoidSliversButton} from './AvoidSliversButton';
 import {FaceThumbnails} from './FaceThumbnails';
 import {SetOutEditor} from './SetOutEditor';
@@ -58,6 +59,8 @@ const Preview = ({zone, tiling, onChange}) => {
 
 export const SetOutPreview = ({zone, tiling, onChange}) => {
   const checked = useCheckedTiling(tiling);
+  // The Undo of a set-out has nothing to act on once its screen has gone.
+  useEffect(() => dismissToast, []);
   return checked && zone.faces.length > 0 ? (
     <Preview zone={zone} tiling={checked} onChange={onChange} />
   ) : null;

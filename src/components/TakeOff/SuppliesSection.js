@@ -1,7 +1,13 @@
 // Adhesive, grout, leveller and trim, each with the one figure that varies by job.
 import {Card, Field, Section} from '~components/Common';
 import {ProductField} from '~components/Materials/ProductField';
-import {formatQuantity} from '~core';
+import {boundsOf, formatQuantity, sumOf} from '~core';
+
+// Walls meet at their ends, so their perimeters added up are no edge to trim.
+const likelyEdgeOf = ({surface, faces, perimeterM}) =>
+  surface === 'wall'
+    ? `Along the top is ${formatQuantity(sumOf(faces.map(face => boundsOf(face.points).width)))} m.`
+    : `All the way round is ${formatQuantity(perimeterM)} m.`;
 
 const Supply = ({kind, ...field}) => (
   <Field
@@ -36,7 +42,7 @@ export const SuppliesSection = ({form, zone}) => (
         hint={
           zone.trimM > 0
             ? 'Left empty, it follows the reveals and niches.'
-            : `Left empty, no trim is added. All the way round is ${formatQuantity(zone.perimeterM)} m.`
+            : `Left empty, no trim is added. ${likelyEdgeOf(zone)}`
         }
       />
     </Card>

@@ -1,7 +1,9 @@
 // A magic link proves a mailbox. It signs in, or signs up where there is no account.
 import {instantIn, instantNow} from '../database/instants.js';
 import {Refusal} from '../errors.js';
+import {writeBooksIn} from '../records/writer.js';
 import {digestOf, newSecret} from '../secrets.js';
+import {disbandIfUnused} from '../team/removal.js';
 import {endSignInsOf, startSignIn} from './signIns.js';
 import {createUser, updateUser, userByEmail} from './users.js';
 
@@ -57,9 +59,15 @@ const spend = async (trx, token) => {
 
 // Anyone can sign up with another's address. So unless the first proof comes from a
 // device that is already in the account, its password and sign-ins may be a stranger's.
-const takeFirstProof = async (trx, user, caller) => {
+// So may the team of a business that its true owner would take to be new.
+const takeFirstProof = async (trx, {dataDir}, user, caller) => {
   const isInside = caller?.userId === user.id;
   const passwordHash = isInside ? user.passwordHash : null;
+  if (!isInside && user.role === 'owner') {
+    await writeBooksIn(trx, user.businessId, writer =>
+      disbandIfUnused(writer, dataDir),
+    );
+  }
   await updateUser(trx, user.id, {emailProvenAt: instantNow(), passwordHash});
   if (!isInside) {
     await endSignInsOf(trx, user.id);
@@ -76,7 +84,7 @@ export const verifyMagicLink = (app, token, caller) =>
       (await createUser(trx, app.settings, {email}));
     const user = found.emailProvenAt
       ? found
-      : await takeFirstProof(trx, found, caller);
+      : await takeFirstProof(trx, app.settings, found, caller);
     const tokens = await startSignIn(app, trx, user.id, instantNow());
     return {...tokens, needsPassword: !user.passwordHash};
   });

@@ -4,6 +4,8 @@ import {text} from 'node:stream/consumers';
 import {after, test} from 'node:test';
 import {SMTPServer} from 'smtp-server';
 import {
+  addJob,
+  addMember,
   askForLink,
   assertRefused,
   bodyOf,
@@ -81,6 +83,31 @@ test('a first proof from outside erases the password and ends the other sign-ins
     }),
   );
   await bodyOf(logIn(earlier.email, 'my-own-password'));
+});
+
+test('a business that looks new at its first proof keeps no team that a stranger gave it', async () => {
+  const squatter = await server.signUp();
+  const planted = await addMember(server, squatter);
+  const late = await server.signUp();
+  const {code} = await bodyOf(
+    squatter.post('/members/invite', {email: late.email}),
+  );
+  await bodyOf(verify(await askForLink(server, squatter.email)));
+  await assertRefused(planted.get('/sync/pull'), 410);
+  await assertRefused(late.post('/members/accept', {code}), 400);
+});
+
+test('a business in use keeps its team at its first proof', async () => {
+  for (const use of [
+    addJob,
+    owner => owner.change('business', owner.businessId, {name: 'Fern Tiling'}),
+  ]) {
+    const owner = await server.signUp();
+    const member = await addMember(server, owner);
+    await use(owner);
+    await bodyOf(verify(await askForLink(server, owner.email)));
+    await bodyOf(member.get('/sync/pull'));
+  }
 });
 
 test('a proof from a signed-in device, and any later proof, disturbs nothing', async () => {

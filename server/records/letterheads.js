@@ -1,34 +1,55 @@
 // A queued document brings its own branding and bank details. They are believed only if
 // the owner has saved them, now or earlier, so a member cannot change where money goes.
-import {businessIn, letterheadOf, letterheadSchema} from '../../core/index.js';
+import {z} from 'zod';
+import {
+  businessIn,
+  letterheadOf,
+  letterheadSchema,
+  RECORD_TYPES,
+} from '../../core/index.js';
 import {insertNew} from '../database/batches.js';
 import {digestOf} from '../secrets.js';
 
-// Parsing puts the fields in one order, so that equal letterheads give equal text.
-const digestOfLetterhead = letterhead =>
-  digestOf(JSON.stringify(letterheadSchema.safeParse(letterhead).data ?? null));
+// What the business gives a quote beside its letterhead.
+const wordingSchema = z
+  .object(RECORD_TYPES.business.fields)
+  .pick({intro: true, terms: true});
 
+// Parsing puts the fields in one order, so that equal parts give equal text.
+const digestBy = (schema, source) =>
+  digestOf(JSON.stringify(schema.safeParse(source).data ?? null));
+
+/** Takes business records, or as much of one as a document holds. */
 export const rememberLetterheads = (db, businessId, businesses) =>
   insertNew(
     db,
     'letterheads',
-    businesses.map(business => ({
-      businessId,
-      digest: digestOfLetterhead(business),
-    })),
+    businesses.flatMap(business =>
+      [letterheadSchema, wordingSchema].map(schema => ({
+        businessId,
+        digest: digestBy(schema, business),
+      })),
+    ),
   );
 
 export const withSavedLetterhead = async (
   {db, businessId, books},
   document,
 ) => {
-  const wasSaved = await db
-    .selectFrom('letterheads')
-    .select('digest')
-    .where('businessId', '=', businessId)
-    .where('digest', '=', digestOfLetterhead(document.business))
-    .executeTakeFirst();
-  return wasSaved
-    ? document
-    : {...document, business: letterheadOf(businessIn(books))};
+  const wasSaved = (schema, source) =>
+    db
+      .selectFrom('letterheads')
+      .select('digest')
+      .where('businessId', '=', businessId)
+      .where('digest', '=', digestBy(schema, source))
+      .executeTakeFirst();
+  const current = businessIn(books);
+  return {
+    ...document,
+    ...(!(await wasSaved(letterheadSchema, document.business)) && {
+      business: letterheadOf(current),
+    }),
+    ...(!(await wasSaved(wordingSchema, document)) &&
+      wordingSchema.parse(current)),
+  };
 };

@@ -6,11 +6,11 @@ import isEqual from 'fast-deep-equal';
 import {z} from 'zod';
 import {
   applyChange,
+  COUNTERS,
   idField,
   instantField,
   RECORD_TYPES,
 } from '../../core/index.js';
-import {COUNTERS} from '../../core/records/types/business.js';
 import {rememberLetterheads} from '../records/letterheads.js';
 import {findLink, linkToken, newLink} from '../records/links.js';
 import {numberField, recordFields} from './schemas.js';
@@ -80,7 +80,7 @@ const replaySend = async (app, writer, {type, id, fields, stamps}, {role}) => {
   const document = {...stamps.frozen, lines: fields.lines};
   if (role === 'owner') {
     await rememberLetterheads(writer.db, writer.businessId, [
-      document.business,
+      {...document, ...document.business},
     ]);
   }
   const token = (await findLink(writer.db, stamps.link))

@@ -114,6 +114,25 @@ test('only a letterhead that the owner has saved is believed', async () => {
   assert.equal(await printedFor("The member's bank"), 'Current bank');
 });
 
+test("a member cannot put their own words in place of the owner's terms", async () => {
+  const {owner, sent} = await setUp();
+  const member = await addMember(server, owner);
+  for (const terms of ['Passing terms', 'Current terms']) {
+    await owner.change('business', owner.businessId, {terms});
+  }
+  const printedFor = async wording => {
+    const id = await addDraft(member, 'quote');
+    await member.send('quote', id, {
+      document: {...documentIn(sent), ...wording},
+    });
+    const {intro, terms} = (await recordOf(owner, 'quote', id)).frozen;
+    return intro + terms;
+  };
+  assert.equal(await printedFor({terms: 'Passing terms'}), 'Passing terms');
+  assert.equal(await printedFor({terms: 'Pay me in cash'}), 'Current terms');
+  assert.equal(await printedFor({intro: 'Pay me in cash'}), 'Current terms');
+});
+
 test('a send that cannot be made says why, and takes no number', async () => {
   const {owner} = await setUp();
   const id = await addDraft(

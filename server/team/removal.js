@@ -1,4 +1,4 @@
-import {recordIn} from '../../core/index.js';
+import {businessIn, recordIn, recordsIn} from '../../core/index.js';
 import {recordDepartures} from '../accounts/departures.js';
 import {endSignInsOf} from '../accounts/signIns.js';
 import {ownBusiness, updateUser} from '../accounts/users.js';
@@ -44,4 +44,21 @@ export const removeMember = async (writer, dataDir, memberId) => {
   await (user
     ? releaseUser(writer.db, user)
     : recordDepartures(writer.db, [memberId]));
+};
+
+/** Removes every member and invite of a business that has no name and no customer yet. */
+export const disbandIfUnused = async (writer, dataDir) => {
+  await writer.loadTypes('business', 'member');
+  await writer.loadWhere(rows =>
+    rows.where('type', '=', 'customer').where('removed', '=', 0).limit(1),
+  );
+  const {books} = writer;
+  if (businessIn(books).name || recordsIn(books, 'customer').length > 0) {
+    return;
+  }
+  for (const {id, role} of recordsIn(books, 'member')) {
+    if (role !== 'owner') {
+      await removeMember(writer, dataDir, id);
+    }
+  }
 };

@@ -68,7 +68,10 @@ const withoutUnit = (text, unit) => {
  * may be typed after the number.
  */
 export const parseAmount = (typed, options) => {
-  const text = String(typed ?? '')
+  if (!['string', 'number'].includes(typeof typed)) {
+    return {problem: NOT_A_NUMBER};
+  }
+  const text = String(typed)
     .replace(/[\u200b-\u200f\u202a-\u202e]/g, '')
     .replace(/\s+/g, ' ')
     .trim()

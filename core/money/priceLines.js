@@ -28,7 +28,9 @@ const lineProblem = lines => {
  * Each line rounds once, the discount comes off their sum, and VAT rounds once
  * on what is left. `subtotal` is the net amount, after the discount.
  */
-export const priceLines = ({lines, vatRate = 0, discount = null} = {}) => {
+export const priceLines = given => {
+  const {lines, discount} = given ?? {};
+  const vatRate = given?.vatRate ?? 0;
   const problem = Array.isArray(lines)
     ? lineProblem(lines)
     : 'Give a list of lines.';
@@ -37,6 +39,9 @@ export const priceLines = ({lines, vatRate = 0, discount = null} = {}) => {
   }
   if (!(Number.isFinite(vatRate) && vatRate >= 0 && vatRate <= 100)) {
     return {problem: 'The VAT rate must be between 0 and 100 %.'};
+  }
+  if (discount && !['amount', 'percent'].includes(discount.kind)) {
+    return {problem: 'A discount is an amount or a percent.'};
   }
   if (discount && !(isAmount(discount.value) && discount.value >= 0)) {
     return {problem: 'A discount must be a number, and not below zero.'};

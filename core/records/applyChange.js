@@ -24,7 +24,7 @@ const changeSchema = z
     id: idField,
     type: z.string().refine(isRecordType, 'There is no such type of record.'),
     recordId: idField,
-    remove: z.boolean().optional(),
+    remove: z.boolean().nullish(),
     fields: z.unknown().optional(),
   })
   .refine(({remove, fields}) => remove || isPlain(fields), {
@@ -32,7 +32,7 @@ const changeSchema = z
     error: 'Give the changed fields, or remove: true.',
   });
 
-const mayWrite = (role, {writers}) =>
+const mayWrite = (role, writers) =>
   role === 'server' || writers === 'team' || writers === role;
 
 const conflictWith = (before, type, fields) => {
@@ -116,8 +116,9 @@ export const applyChange = (books, change, context) => {
   if (!envelope.success) {
     return refused(400, firstProblem(envelope.error));
   }
-  if (!mayWrite(context.role, RECORD_TYPES[change.type])) {
-    return refused(403, 'Not allowed: only the owner can change that.');
+  const {writers} = RECORD_TYPES[change.type];
+  if (!mayWrite(context.role, writers)) {
+    return refused(403, `Not allowed: only the ${writers} can change that.`);
   }
   return change.remove
     ? applyRemoval(books, change)

@@ -2,16 +2,18 @@
 // that edit different lines both keep their work.
 import * as z from 'zod';
 
-import {firstProblem, idField} from './fields.js';
+import {firstProblem, idField, withDefault} from './fields.js';
 import {lineSchema, MAX_LINES} from './line.js';
 
 const TOO_MANY = `A document holds up to ${MAX_LINES} lines.`;
 
 /** Each is part or all of a line, or `{id, remove: true}`. */
-export const linePatchesField = z
-  .array(z.looseObject({id: idField}), {error: 'Give a list of lines.'})
-  .max(2 * MAX_LINES, TOO_MANY)
-  .default([]);
+export const linePatchesField = withDefault(
+  z
+    .array(z.looseObject({id: idField}), {error: 'Give a list of lines.'})
+    .max(2 * MAX_LINES, TOO_MANY),
+  [],
+);
 
 const byPosition = (a, b) => a.position - b.position || (a.id < b.id ? -1 : 1);
 

@@ -49,7 +49,9 @@ export const linkProblem = (books, type, record, fields) => {
       return `${field}: There is no such ${linked} on this job.`;
     }
   }
-  return null;
+  return recordOrTombstone(books, type, fields.revisionOf)?.revisionOf
+    ? `revisionOf: Name the first ${type}, and not one of its revisions.`
+    : null;
 };
 
 /**

@@ -3,6 +3,7 @@
 import Big from 'big.js';
 import * as z from 'zod';
 import {lineTotalOf, toPenny} from '../money/index.js';
+import {withDefault} from '../records/fields.js';
 import {FIGURES, USUAL} from './figures.js';
 import {
   adhesiveKgFor,
@@ -26,13 +27,13 @@ const checked = (fields, work) => {
 };
 
 const {areaM2, tileWidthMm, tileHeightMm, tileThicknessMm, bagKg} = FIGURES;
-const price = FIGURES.price.default(0);
+const price = withDefault(FIGURES.price, 0);
 const groutFields = {
   tileWidthMm,
   tileHeightMm,
   tileThicknessMm,
   jointMm: FIGURES.jointMm,
-  density: FIGURES.density.default(USUAL.density),
+  density: withDefault(FIGURES.density, USUAL.density),
 };
 
 const inBags = kgFor => figures => {
@@ -62,9 +63,9 @@ export const tileQuantity = checked(
     areaM2,
     tileWidthMm,
     tileHeightMm,
-    jointMm: FIGURES.jointMm.default(0),
-    wastePercent: FIGURES.wastePercent.default(USUAL.wastePercent),
-    tilesPerBox: FIGURES.tilesPerBox.default(1),
+    jointMm: withDefault(FIGURES.jointMm, 0),
+    wastePercent: withDefault(FIGURES.wastePercent, USUAL.wastePercent),
+    tilesPerBox: withDefault(FIGURES.tilesPerBox, 1),
     boxPrice: price,
   },
   figures => {
@@ -97,7 +98,7 @@ export const levellerQuantity = checked(
   {
     areaM2,
     depthMm: FIGURES.depthMm,
-    kgPerM2PerMm: FIGURES.kgPerM2PerMm.default(USUAL.kgPerM2PerMm),
+    kgPerM2PerMm: withDefault(FIGURES.kgPerM2PerMm, USUAL.kgPerM2PerMm),
     bagKg,
     bagPrice: price,
   },

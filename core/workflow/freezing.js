@@ -1,17 +1,26 @@
 // A document is everything that is printed but the number, which can change.
+import {formatQuantity} from '../money/format.js';
+import {LARGEST_NUMBER} from '../money/parseAmount.js';
 import {businessIn, jobFileIn, recordIn} from '../records/books.js';
 import {isSent} from '../records/draftType.js';
 import {firstProblem} from '../records/fields.js';
 import {draftLinesOf} from '../takeoff/lines/follow.js';
 import {DOCUMENT_TYPES} from './documentTypes.js';
+import {sentDocumentOf} from './sharing/sentDocument.js';
 
 /** Checks a document's content and prices it afresh: `{document}` or `{problem}`. */
 export const freeze = (type, content) => {
   const {schema, price} = DOCUMENT_TYPES[type];
   const checked = schema.safeParse(content);
-  return checked.success
-    ? {document: price({...checked.data, type})}
-    : {problem: firstProblem(checked.error, 'document')};
+  if (!checked.success) {
+    return {problem: firstProblem(checked.error, 'document')};
+  }
+  const document = price({...checked.data, type});
+  return Math.abs(document.total) > LARGEST_NUMBER
+    ? {
+        problem: `This ${type} comes to more than ${formatQuantity(LARGEST_NUMBER)}. Check its lines.`,
+      }
+    : {document};
 };
 
 const contentOf = (books, type, record, today) => {
@@ -49,7 +58,7 @@ export const freezeDraft = (books, type, draft, today) =>
  */
 export const documentOf = (books, type, record, today) =>
   isSent(record)
-    ? {...record.frozen, lines: record.lines}
+    ? sentDocumentOf(record)
     : DOCUMENT_TYPES[type].price(contentOf(books, type, record, today));
 
 /** All that the template prints. `number` is null in a draft. */

@@ -14,20 +14,24 @@ import {draftFieldsOf, familyIdOf, sentFamilyOf} from './revisions.js';
 
 export const hasContact = ({phone, email}) => Boolean(phone || email);
 
+const incompleteProblem = ({type, lines, customer}) => {
+  if (lines.length === 0) {
+    return `Add a line before you send this ${type}.`;
+  }
+  return hasContact(customer)
+    ? null
+    : `Add a phone number or an email for ${customer.name} first.`;
+};
+
 /** Why a draft cannot be sent as it stands, or null. */
 export const sendProblem = (books, type, draft, today) => {
   const {document, problem} = freezeDraft(books, type, draft, today);
-  if (problem) {
-    return problem;
-  }
-  if (document.lines.length === 0) {
-    return `Add a line before you send this ${type}.`;
-  }
-  if (!hasContact(document.customer)) {
-    return `Add a phone number or an email for ${document.customer.name} first.`;
-  }
   const file = jobFileIn(books, draft.jobId);
-  return DOCUMENT_TYPES[type].problem({document, file, draft});
+  return (
+    problem ??
+    incompleteProblem(document) ??
+    DOCUMENT_TYPES[type].problem({document, file, draft})
+  );
 };
 
 const replyFor = (record, claimed) => ({
@@ -107,8 +111,12 @@ const unseenEditsAsRevision = ({type, draft}, record, {newId, order}) => {
 const sendRecord = (books, send, record, context) => {
   const {type} = send;
   const posted = send.document ? freeze(type, send.document) : {};
-  if (posted.problem) {
-    return refused(400, posted.problem);
+  // Its customer may hold it already, so only what is wrong in itself is refused.
+  const fault = posted.document
+    ? incompleteProblem(posted.document)
+    : posted.problem;
+  if (fault) {
+    return refused(400, fault);
   }
   if (isSent(record)) {
     const earlier = earlierSend(books, send, record, posted.document);

@@ -45,12 +45,23 @@ const description = {
   },
 };
 
+// Many clients call every request JSON, even one that has no body.
+const allowEmptyJson = app => {
+  const parse = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser(
+    'application/json',
+    {parseAs: 'string'},
+    (request, text, done) => (text ? parse(request, text, done) : done(null)),
+  );
+};
+
 export const registerPlugins = async app => {
   app.setValidatorCompiler(validatorCompiler);
   // Reply schemas describe the API and are held to by the tests; checking each reply would only cost time.
   app.setSerializerCompiler(() => JSON.stringify);
   app.setErrorHandler(replyToError);
   app.setNotFoundHandler(replyNotFound);
+  allowEmptyJson(app);
   await app.register(helmet, headers);
   await app.register(compress, {
     encodings: ['br', 'gzip'],

@@ -19,7 +19,7 @@ const BUSINESS_AND_PRICES = Object.keys(RECORD_TYPES).filter(
   type => !RECORD_TYPES[type].parent && !['customer', 'member'].includes(type),
 );
 
-const isId = id => idField.safeParse(id).success;
+export const isId = id => idField.safeParse(id).success;
 
 export class BooksReader {
   books = EMPTY_BOOKS;

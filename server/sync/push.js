@@ -1,18 +1,19 @@
 import {applyChange} from '../../core/index.js';
 import {insertNew} from '../database/batches.js';
 import {picturesOf} from '../photos/pictureFiles.js';
+import {isId} from '../records/reader.js';
 import {writeBooks} from '../records/writer.js';
 
 const appliedAmong = async ({db, businessId}, changes) => {
+  const ids = changes.map(({id}) => id).filter(isId);
+  if (ids.length === 0) {
+    return new Set();
+  }
   const rows = await db
     .selectFrom('appliedChanges')
     .select('id')
     .where('businessId', '=', businessId)
-    .where(
-      'id',
-      'in',
-      changes.map(({id}) => id),
-    )
+    .where('id', 'in', ids)
     .execute();
   return new Set(rows.map(({id}) => id));
 };

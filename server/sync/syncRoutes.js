@@ -15,9 +15,9 @@ import {
 } from './schemas.js';
 import {sendDocument} from './send.js';
 
-// core checks all but the id change by change, so that one refusal holds up no other.
+// core checks each change by itself, so that one refusal holds up no other.
 const change = z
-  .looseObject({id: idField})
+  .looseObject({id: z.string('Give an id.')})
   .describe(
     '{id, type, recordId, fields, base?}, or remove: true in place of fields',
   );

@@ -123,7 +123,9 @@ const AS_DRAWN = {
  * likeliest mistyped edge where the gap is too large to be real.
  */
 export const fitLengths = shape => {
-  const {points, lengths = [], diagonals = []} = shape ?? {};
+  const points = shape?.points;
+  const lengths = shape?.lengths ?? [];
+  const diagonals = shape?.diagonals ?? [];
   const problem =
     cornersProblem(points) ??
     lengthsProblem(points, lengths) ??

@@ -16,8 +16,9 @@ export const photo = jobRecordType({
   shelf: 'photos',
   ignored: ['uploadState'],
   fields: {
-    storageKey: idField,
+    storageKey: optional(idField),
     kind: withDefault(choiceField(['before', 'after', 'progress']), 'progress'),
     takenAt: optional(instantField),
   },
+  settle: record => ({...record, storageKey: record.storageKey ?? record.id}),
 });

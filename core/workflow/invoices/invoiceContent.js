@@ -1,5 +1,6 @@
 // What a draft invoice or credit note would say if it were sent today.
 import {addDays, dayAt} from '../../calendar/index.js';
+import {LARGEST_NUMBER} from '../../money/parseAmount.js';
 import {less, percentOf, toPenny} from '../../money/pennies.js';
 import {priceLines} from '../../money/priceLines.js';
 import {lineSchema} from '../../records/line.js';
@@ -89,7 +90,8 @@ const portionContent = (draft, {whole, left, terms, usualWords}) => {
         {
           ...lineSchema.parse({id: 'portion', unit: 'each'}),
           description: description || usualWords,
-          unitPrice: netOf(portion, whole, terms),
+          // Past this it could not be priced, even to be refused.
+          unitPrice: Math.min(netOf(portion, whole, terms), LARGEST_NUMBER),
         },
       ]
     : draft.lines;

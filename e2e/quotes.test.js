@@ -79,7 +79,7 @@ journey(
     await phone.tap('Back');
     await phone.see('Answered online');
     await phone.page.goto(`/?screen=JobDetail&jobId=${jobId}`);
-    await phone.control('Mark started').waitFor();
+    await phone.see('The customer has said yes.');
     assert.deepEqual((await account.records('decision'))[0].extraIds, [
       'heating',
     ]);

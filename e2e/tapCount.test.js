@@ -59,7 +59,7 @@ journey(
     await phone.tap(/^Example Customer/);
     await phone.tap('Kitchen floor');
     await phone.tap('Create job');
-    await phone.tap('Measure an area');
+    await phone.tap('Sketch an area');
     await phone.tap('Rectangle');
     await walkLengths(phone, [4, 3]);
     await saveArea(phone);

@@ -1,7 +1,8 @@
 // Where a job stands, and the one thing to do about it next.
 import {formatDay} from '../calendar/index.js';
 import {isSent} from '../records/draftType.js';
-import {draftFinalOf, invoiceStatus} from './invoices/index.js';
+import {remeasuredIn} from '../takeoff/lines/follow.js';
+import {depositToBill, draftFinalOf, invoiceStatus} from './invoices/index.js';
 import {leadingQuoteOf} from './jobList.js';
 import {jobStatus} from './jobStatus.js';
 import {quoteStatus} from './quotes/index.js';
@@ -31,39 +32,70 @@ const finishQuote = file => {
   );
 };
 
-const firstSteps = ({areas, takeOffs}) => {
-  if (areas.length === 0) {
-    return step(
-      MEASURE,
-      'measure',
-      'Measure an area',
-      'Sketch the floor or walls to get the m².',
-    );
+const quoteAgain = (file, hint) =>
+  step(QUOTE, 'quoteAgain', 'Quote again', hint, leadingQuoteOf(file)?.id);
+
+// Pricing an area starts a draft, so with no draft nothing has been priced.
+const firstSteps = file => {
+  const [area] = file.areas;
+  if (file.quotes.length > 0) {
+    return quoteAgain(file, 'The last quote no longer stands.');
   }
-  const unpriced = areas.find(
-    ({id}) => !takeOffs.some(({areaId}) => areaId === id),
-  );
-  return unpriced
+  return area
     ? step(
         QUOTE,
         'price',
-        `Price ${unpriced.name}`,
+        `Price ${area.name}`,
         'Choose the tile and labour, and the quote follows.',
-        unpriced.id,
+        area.id,
       )
-    : step(QUOTE, 'buildQuote', 'Build quote', 'Every area is priced.');
+    : step(
+        MEASURE,
+        'measure',
+        'Sketch an area',
+        'Measure the floor or walls to get the m².',
+      );
 };
 
 const awaitAnswer = (file, today) => {
   const quote =
     file.quotes.findLast(sent => quoteStatus(file, sent, today) === 'sent') ??
     leadingQuoteOf(file);
+  if (remeasuredIn(file, quote).length > 0) {
+    const hint = `Remeasured since ${quote.number} was sent.`;
+    return step(QUOTE, 'openQuote', 'Check the quote', hint, quote.id);
+  }
   const until = formatDay(quote.validUntil);
   const [label, hint] =
     today > quote.validUntil
       ? ['Open the expired quote', `${quote.number} ran out on ${until}.`]
       : ['Record the answer', `${quote.number} is valid until ${until}.`];
   return step(QUOTE, 'openQuote', label, hint, quote.id);
+};
+
+const beforeWork = (file, today) => {
+  const hint = 'The customer has said yes.';
+  if (depositToBill(file)) {
+    return step(WORK, 'billDeposit', 'Bill the deposit', hint);
+  }
+  const deposit = file.invoices.findLast(({kind}) => kind === 'deposit');
+  const status = deposit && invoiceStatus(file, deposit, today);
+  if (status === 'draft') {
+    return step(
+      WORK,
+      'openInvoice',
+      'Finish the deposit invoice',
+      hint,
+      deposit.id,
+    );
+  }
+  const isOwed = ['sent', 'part_paid', 'overdue'].includes(status);
+  return step(
+    WORK,
+    'start',
+    'Mark started',
+    isOwed ? `The deposit on ${deposit.number} is still owed.` : hint,
+  );
 };
 
 const bill = (file, hint) => {
@@ -98,15 +130,8 @@ const BY_STATUS = {
   quoted: (file, today) => finishQuote(file) ?? awaitAnswer(file, today),
   lost: file =>
     finishQuote(file) ??
-    step(
-      QUOTE,
-      'quoteAgain',
-      'Quote again',
-      'This job was lost. Sending a new quote reopens it.',
-      leadingQuoteOf(file)?.id,
-    ),
-  accepted: () =>
-    step(WORK, 'start', 'Mark started', 'The customer has said yes.'),
+    quoteAgain(file, 'This job was lost. Sending a new quote reopens it.'),
+  accepted: beforeWork,
   in_progress: () =>
     step(WORK, 'complete', 'Mark complete', 'The work is under way.'),
   complete: file => bill(file, 'The work is done.'),

@@ -46,7 +46,8 @@ export const lineFields = ({currency, hasUnit, mayBeExtra, mayKeep}) => ({
   category: {
     kind: 'segments',
     label: 'Counts as',
-    initial: 'material',
+    // As a material, typed work would go on the merchant's order and escape CIS.
+    initial: 'other',
     options: [
       {value: 'labour', label: 'Labour'},
       {value: 'material', label: 'Material'},

@@ -9,7 +9,7 @@ import {useToday} from './useToday';
 export const useNextStep = file => {
   const {navigate} = useNavigation();
   const {openQuote, startQuote, reviseQuote} = useQuoteActions();
-  const {openInvoice, startInvoice} = useInvoiceActions();
+  const {openInvoice, startInvoice, startDeposit} = useInvoiceActions();
   const {move} = useJobMoves(file);
   const step = nextStepOf(file, useToday());
   const jobId = file.job.id;
@@ -22,9 +22,9 @@ export const useNextStep = file => {
   const actions = {
     measure: () => navigate('AreaSketch', {jobId}),
     price: () => navigate('PriceArea', {jobId, areaId: step.id}),
-    buildQuote: () => startQuote(jobId),
     quoteAgain,
     openQuote: () => openQuote(step.id),
+    billDeposit: () => startDeposit(jobId),
     start: () => move('in_progress'),
     complete: () => move('complete'),
     createInvoice: () => startInvoice(jobId),

@@ -11,7 +11,7 @@ export const sketchArea = {
     await addHallJob(account);
     const phone = await open({account});
     await openHallJob(phone);
-    await phone.tap('Measure an area');
+    await phone.tap('Sketch an area');
     await phone.tap('L-shape');
     await walkLengths(phone, [4, 2, 1, 1]);
     await phone.see('11.00');

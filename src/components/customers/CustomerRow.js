@@ -5,8 +5,13 @@ import {ListRow, usePalette, Words} from '~components/Common';
 import {paintOf, radius} from '~theme';
 import {formatPhone, oneLine} from '~utils/contact';
 
+const TITLES = /^((mr|mrs|ms|miss|mx|dr|rev|prof|and|&)\.?\s+)+(?=\S)/i;
+
 const initialsOf = name => {
-  const letters = name.split(/\s+/).map(word => [...word][0]);
+  const letters = name
+    .replace(TITLES, '')
+    .split(/\s+/)
+    .map(word => [...word][0]);
   const last = letters.length > 1 ? letters.at(-1) : '';
   return `${letters[0]}${last}`.toUpperCase();
 };

@@ -117,7 +117,6 @@ const OpenJob = ({file, navigation}) => {
       )}
       <AreasSection jobId={jobId} />
       <QuotesSection jobId={jobId} />
-      <InvoicesSection jobId={jobId} />
       {file.quotes.length > 0 && (
         <Card rows>
           <ListRow
@@ -127,6 +126,7 @@ const OpenJob = ({file, navigation}) => {
           />
         </Card>
       )}
+      <InvoicesSection jobId={jobId} />
       <PhotosSection file={file} />
       <WordOfMouth file={file} />
       <JobNotes job={job} />

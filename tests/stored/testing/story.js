@@ -1,0 +1,85 @@
+// The work that pinned data holds: a paid job from months ago, a live one with
+// most kinds of fact, and a job that was quoted with no signal.
+import {
+  addDays,
+  creditNoteFields,
+  earlyInvoiceFields,
+  jobFileIn,
+  starterListEdits,
+} from '../../../core/index.js';
+import {plainPicture} from '../../../server/testing/index.js';
+import {tilersSteps} from '../../../src/services/sample/steps.js';
+import {sampleJobs} from '../../../src/services/sample/story.js';
+import {TODAY} from './figures.js';
+
+/** `setDay` moves the clock. The device ends with work still in its queue. */
+export const tellStory = async ({
+  businessId,
+  device,
+  newId,
+  setDay,
+  upload,
+}) => {
+  let day;
+  const daysAgo = async days => {
+    await device.sync();
+    day = addDays(TODAY, -days);
+    setDay(day);
+  };
+  const {replica} = device;
+  const tiler = tilersSteps({replica, newId, today: () => day});
+  const picture = await plainPicture().png().toBuffer();
+  const sendInvoice = async fields => {
+    const id = await tiler.add('invoice', fields);
+    await device.send('invoice', id);
+    return device.get('invoice', id);
+  };
+
+  await upload(picture, {id: 'logo'});
+  await daysAgo(120);
+  await device.change('business', businessId, {
+    name: 'Example Tiling',
+    logoKey: 'logo',
+    vatNumber: 'GB000000000',
+    vatRate: 20,
+    bankDetails: 'Example Bank, 00-00-00, 00000000',
+    terms: 'Example terms.',
+  });
+  await replica.commit(starterListEdits(newId));
+  const jobs = sampleJobs(tiler);
+
+  const hall = await tiler.quote(await tiler.measureAndPrice(jobs.hall));
+  await tiler.answer(hall, 'accepted');
+  await tiler.pay(await tiler.finishAndInvoice(hall));
+
+  await daysAgo(20);
+  const draft = await tiler.measureAndPrice(jobs.bathroom);
+  const {jobId} = draft;
+  await device.change('quote', draft.id, {depositPercent: 25});
+  await tiler.answer(await tiler.quote(draft), 'accepted');
+  const file = jobFileIn(device.state().books, jobId);
+  const deposit = await sendInvoice(earlyInvoiceFields(file));
+  await tiler.pay(deposit);
+  await tiler.add('undo', {jobId, factId: await tiler.pay(deposit, 10)});
+  await tiler.add('variation', {
+    jobId,
+    description: 'Box in the pipes',
+    price: 85,
+    agreedOn: day,
+    agreedBy: 'Alex Example',
+  });
+  const final = await tiler.finishAndInvoice(draft);
+  await sendInvoice(
+    creditNoteFields(final, {portion: {basis: 'gross', value: 60}}),
+  );
+  const dropped = await tiler.add('customer', {name: 'Removed Example'});
+  await replica.commit([{type: 'customer', recordId: dropped, remove: true}]);
+  await daysAgo(0);
+  await upload(picture, {id: 'photo', jobId, kind: 'after'});
+  await device.sync();
+  await replica.markPastJobs();
+
+  await tiler.pay(final, 500);
+  await device.change('job', jobId, {notes: 'Typed with no signal.'});
+  await tiler.quote(await tiler.measureAndPrice(jobs.kitchen));
+};

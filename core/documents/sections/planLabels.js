@@ -23,24 +23,36 @@ const overlap = (one, other) =>
   Math.abs(one.x - other.x) * 2 < one.width + other.width &&
   Math.abs(one.y - other.y) * 2 < one.height + other.height;
 
-/** A name that its own outline would strike through goes above it, if there is room. */
-export const clearedLabels = ({labels, view}, {features}) =>
-  labels.map(label => {
+/**
+ * A name that its own outline would strike through goes above it, or below, or
+ * where neither has room is left off.
+ */
+export const clearedLabels = ({labels, view}, {features}) => {
+  const placed = [...labels];
+  labels.forEach((label, at) => {
     const feature = features.find(({id}) => label.key === `name:${id}`);
     if (!feature || label.isAside) {
-      return label;
+      return;
     }
     const {width, height} = boundsOf(feature.points);
     const ink = inkOf(label);
-    const y = Math.round(label.y - (height * view.scale + ink.height) / 2 - 2);
-    const raised = {...label, ...ink, y};
-    const isStruck =
-      ink.width > width * view.scale || ink.height + 2 > height * view.scale;
-    const hasRoom = () =>
-      y > ink.height &&
-      !labels.some(other => other !== label && overlap(other, raised));
-    return isStruck && hasRoom() ? raised : label;
+    if (
+      ink.width > width * view.scale ||
+      ink.height + 2 > height * view.scale
+    ) {
+      const reach = Math.round((height * view.scale + ink.height) / 2 + 2);
+      placed[at] = null;
+      placed[at] = [label.y - reach, label.y + reach]
+        .map(y => ({...label, ...ink, y}))
+        .find(
+          moved =>
+            moved.y > ink.height &&
+            !placed.some(other => other && overlap(other, moved)),
+        );
+    }
   });
+  return placed.filter(Boolean);
+};
 
 /** Clears the joints from behind words that lie on the tiles. */
 export const backingOf = label => {

@@ -27,10 +27,11 @@ export const linesByRoom = lines => {
 
 /**
  * The patch for a line's `changed` fields. A quantity other than the measured
- * one stays through a remeasure, and a new `listed` price counts as seen.
+ * one stays through a remeasure, as a typed room does through a new name, and
+ * a new `listed` price counts as seen.
  */
 export const editedLine = ({line, measuredQty, listed}, changed) => {
-  const {qty = line.qty} = changed;
+  const {qty = line.qty, room = line.room} = changed;
   return {
     id: line.id,
     ...changed,
@@ -41,6 +42,7 @@ export const editedLine = ({line, measuredQty, listed}, changed) => {
           isMeasured(line) &&
           (qty !== line.qty || line.source.fixedQty) &&
           qty !== measuredQty,
+        fixedRoom: room !== line.room || Boolean(line.source.fixedRoom),
         listPrice: listed?.unitPrice ?? line.source.listPrice,
       },
     }),

@@ -5,6 +5,7 @@ import {jobFileIn, perFile} from '../../records/books.js';
 import {CALCULATORS, measureOf} from '../calculators.js';
 import {zoneAt} from '../jobZones.js';
 import {needsOf, pool} from '../needs.js';
+import {sharedRoomOf} from './newLines.js';
 
 // Kept per take-off and zone, so that typing in a quote measures nothing again.
 const needsByZone = perFile(takeOff => perFile(zone => needsOf(takeOff, zone)));
@@ -21,14 +22,9 @@ export const needsBehind = (file, {key, takeOffIds}) =>
     .flatMap(takeOff => needsIn(file, takeOff))
     .filter(need => need.key === key);
 
-const measureAgain = (file, source) => {
-  if (source.kind === 'takeOff') {
-    const needs = needsBehind(file, source);
-    return needs.length > 0 ? pool(needs).qty : null;
-  }
-  const zone = zoneAt(file, source);
-  if (!zone || source.kind === 'area') {
-    return zone?.areaM2 ?? null;
+const qtyIn = (zone, source) => {
+  if (source.kind === 'area') {
+    return zone.areaM2;
   }
   const {answer, qtyOf, measure} = CALCULATORS[source.calculator] ?? {};
   const result = answer?.({
@@ -38,18 +34,33 @@ const measureAgain = (file, source) => {
   return !result || result.problem ? null : qtyOf(result);
 };
 
+/** Today's `{qty, room}`, or null once the area has gone. */
+const measureAgain = (file, source) => {
+  if (source.kind === 'takeOff') {
+    const needs = needsBehind(file, source);
+    return needs.length > 0
+      ? {qty: pool(needs).qty, room: sharedRoomOf(needs)}
+      : null;
+  }
+  const zone = zoneAt(file, source);
+  return zone && {qty: qtyIn(zone, source), room: zone.room};
+};
+
 export const isMeasured = ({source}) =>
   Boolean(source && (source.kind === 'takeOff' || source.areaId));
 
 const follow = (file, stored) => {
   const linked = isMeasured(stored);
-  const measuredQty = linked ? measureAgain(file, stored.source) : null;
+  const now = linked ? measureAgain(file, stored.source) : null;
+  const measuredQty = now?.qty ?? null;
+  const isRenamed = now && now.room !== stored.room && !stored.source.fixedRoom;
+  const line = isRenamed ? {...stored, room: now.room} : stored;
   const moved =
     measuredQty !== null &&
     measuredQty !== stored.qty &&
     !stored.source.fixedQty;
   return {
-    line: moved ? {...stored, qty: measuredQty} : stored,
+    line: moved ? {...line, qty: measuredQty} : line,
     measuredQty,
     wasQty: moved ? stored.qty : null,
     isAdrift: linked && measuredQty === null,

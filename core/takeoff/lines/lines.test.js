@@ -237,3 +237,17 @@ test('rooms come first, then the lines of no room, then agreed changes', () => {
     ['Hall', '', 'Agreed changes'],
   );
 });
+
+test('a draft’s lines follow an area’s new name, unless their room was typed', () => {
+  const job = openPricedJob();
+  const areaId = job.measure('Room 1', 4, 3);
+  job.price(areaId, {tile: 'Floor tile', labour: 'Floor tiling'});
+  job.add(zoneLine(job.product('Wall tiling'), job.zone(areaId)));
+  job.patch(editedLine(job.entry('Floor tile'), {room: 'Materials'}));
+  job.ledger.change('area', areaId, {name: 'Hall'});
+  job.patch(editedLine(job.entry('Floor tiling'), {unitPrice: 55}));
+  assert.deepEqual(
+    job.lines().map(({room}) => room),
+    ['Hall', 'Materials', 'Hall'],
+  );
+});

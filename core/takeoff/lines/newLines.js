@@ -39,7 +39,7 @@ export const zoneLine = (product, zone) => {
   };
 };
 
-const sharedRoomOf = needs => {
+export const sharedRoomOf = needs => {
   const {room} = needs[0].zone;
   return needs.every(need => need.zone.room === room) ? room : '';
 };

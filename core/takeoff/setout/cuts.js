@@ -73,6 +73,15 @@ const widthOf = ring => {
   return width;
 };
 
+// No tape reads finer than a millimetre, and no one cuts that off a tile.
+const SHAVING_M = 0.0009;
+
+/** True where a wall only brushes a tile, as one fitted to taped lengths may. */
+export const isBrushed = ({tile, edges}) =>
+  edges.every(edge =>
+    cornersOf(tile).every(corner => depthBehind(edge, corner) > -SHAVING_M),
+  );
+
 /** What is left of a crossed tile: its rings (a hole runs anticlockwise), area and least width. */
 export const cutTile = ({tile, edges}, region) => {
   const rings =

@@ -2,7 +2,7 @@
 import {netRegionOf, regionAreaOf, total} from '../../geometry/clipping.js';
 import {ringLengthOf} from '../../geometry/polygons.js';
 import {findTiles, tileAlong} from './courses.js';
-import {cutTile, inwardEdges} from './cuts.js';
+import {cutTile, inwardEdges, isBrushed} from './cuts.js';
 import {GRAZE_M, cornersOf, patternOn} from './pattern.js';
 import {tilesForCuts} from './sharing.js';
 
@@ -44,6 +44,7 @@ export const surveyFace = (face, tiling) => {
   for (const each of crossed) {
     const cut = cutTile(each, region);
     cut.isSliver = cut.widthM < sliverM;
+    cut.isWhole = isBrushed(each);
     if (cut.areaM2 > 0) {
       cuts.push(cut);
     }
@@ -67,9 +68,11 @@ export const sliverCountOf = ({cuts}) =>
   cuts.filter(cut => cut.isSliver).length;
 
 const countsOf = surveys => {
-  const cuts = surveys.flatMap(survey => survey.cuts);
+  const crossed = surveys.flatMap(survey => survey.cuts);
+  const cuts = crossed.filter(cut => !cut.isWhole);
   const estimate = sumOf(surveys, survey => survey.estimate);
-  const whole = estimate + sumOf(surveys, wholeTileCountOf);
+  const whole =
+    estimate + sumOf(surveys, wholeTileCountOf) + crossed.length - cuts.length;
   const sliversByFace = surveys.map(sliverCountOf);
   const narrowest = cuts.reduce((m, cut) => Math.min(m, cut.widthM), Infinity);
   return {
@@ -88,11 +91,14 @@ const countsOf = surveys => {
 export const countTiles = (faces, tiling) =>
   countsOf(faces.map(face => surveyFace(face, tiling)));
 
+const kindOf = ({isWhole, isSliver}) =>
+  isWhole ? 'whole' : isSliver ? 'sliver' : 'cut';
+
 /** A survey's cuts as `{kind, rings}` in the face's own metres. */
 export const cutPiecesOf = ({pattern, cuts}) =>
-  cuts.map(({isSliver, rings}) => ({
-    kind: isSliver ? 'sliver' : 'cut',
-    rings: rings.map(ring => ring.map(pattern.toFace)),
+  cuts.map(cut => ({
+    kind: kindOf(cut),
+    rings: cut.rings.map(ring => ring.map(pattern.toFace)),
   }));
 
 /** A face's counts, and a piece for each tile touched: `{kind: 'whole'|'cut'|'sliver', rings}`. */

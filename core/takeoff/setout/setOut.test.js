@@ -26,6 +26,11 @@ describe('the out-of-square kitchen', () => {
     assert.equal(layOutTiles(kitchen, porcelain).pieces.length, 61);
   });
 
+  test('has as many whole tiles when its fitted wall leans by half a millimetre', () => {
+    const points = [...kitchen.points.slice(0, -1), ...metres([0.5, 4520])];
+    assertCounts([{...kitchen, points}], porcelain, {whole: 35, cut: 26});
+  });
+
   test('is short at 57 tiles and at 60, and safe with 21 boxes', () => {
     const {needed} = countTiles([kitchen], porcelain);
     assert.deepEqual(checkSpare({needed, ordered: 57, tilesPerBox: 3}), {

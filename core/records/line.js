@@ -21,7 +21,7 @@ const sourceSchema = z.object({
   listPrice: optional(priceField),
   minimumCharge: optional(priceField),
   fixedQty: flagField,
-  fixedRoom: flagField,
+  fixedRoom: z.boolean().optional(),
   pack: optional(
     z.object({
       unit: textField(30),

@@ -39,7 +39,13 @@ export const DraftQuote = ({file, quote, document, onProblem}) => {
                 `${formatMoney(deposit, currency)}, to invoice when they accept`
               }
             />
-            <LiveField {...live('detail')} />
+            <LiveField
+              {...live('detail')}
+              hint={
+                quote.detail !== 'lines' &&
+                'The invoice will still show every line’s price.'
+              }
+            />
             {(currency === 'GBP' || quote.cancellationNotice) && (
               <LiveField {...live('cancellationNotice')} />
             )}

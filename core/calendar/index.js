@@ -6,6 +6,10 @@ import utc from 'dayjs/plugin/utc.js';
 dayjs.extend(utc);
 
 const DAY = 'YYYY-MM-DD';
+
+/** Nothing has expired or fallen due by this day. */
+export const EARLIEST_DAY = '0000-01-01';
+
 const zoneFormats = new Map();
 
 const formatIn = timeZone => {

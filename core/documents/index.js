@@ -3,7 +3,12 @@ export {documentFileName, fileNameOf} from './fileName.js';
 export {LAYOUTS as DOCUMENT_LAYOUTS} from './layouts/index.js';
 export {markup, ownMarkup} from './markup.js';
 export {PAPERS} from './page/paper.js';
-export {brandPalette, contrastBetween, parseColour} from './palette.js';
+export {
+  brandPalette,
+  contrastBetween,
+  parseColour,
+  WHITE as PAPER_COLOUR,
+} from './palette.js';
 export {printableFor, PRINTED_TYPES} from './printables.js';
 export {specimenQuote} from './specimen.js';
 export {BRAND_COLOURS, SUGGESTED_WORDING} from './suggestions.js';

@@ -2,7 +2,7 @@
 // keeps a contrast of 4.5 whatever the tiler picks.
 export const DEFAULT_BRAND_COLOUR = '#1F5F5B';
 
-const WHITE = '#FFFFFF';
+export const WHITE = '#FFFFFF';
 const BLACK = '#000000';
 const INK = '#1B1F23';
 const READABLE = 4.5;

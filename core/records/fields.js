@@ -3,7 +3,7 @@
 import * as z from 'zod';
 
 export const MAX_NAME_LENGTH = 200;
-export const MAX_TEXT_LENGTH = 20000;
+const MAX_TEXT_LENGTH = 20000;
 export const MAX_AMOUNT = 10000000;
 
 const thousands = count => count.toLocaleString('en-GB');
@@ -95,6 +95,9 @@ export const webLinkField = optionalText(2000).refine(
   text => text === null || /^https?:\/\/[^\s/]+\.\S+$/i.test(text),
   'Enter a link that starts with https://',
 );
+
+/** A problem without the name of its field, for a reader who never sees those names. */
+export const withoutFieldName = problem => problem.replace(/^[\w.]+: /, '');
 
 /** The first of zod's complaints, with the field that it is about. */
 export const firstProblem = (error, ...prefix) => {

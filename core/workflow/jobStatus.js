@@ -1,3 +1,4 @@
+import {EARLIEST_DAY} from '../calendar/index.js';
 import {perFile} from '../records/books.js';
 import {standingFacts} from './facts.js';
 import {billingStageOf} from './invoices/index.js';
@@ -14,12 +15,12 @@ export const JOB_STATUSES = [
   'lost',
 ];
 
-// Expiry does not move a job, so any day before every quote will do.
-const ANY_DAY = '0000-01-01';
-
+// Expiry does not move a job.
 const quotingStageOf = (file, moves) => {
   const withStatus = status =>
-    file.quotes.filter(quote => quoteStatus(file, quote, ANY_DAY) === status);
+    file.quotes.filter(
+      quote => quoteStatus(file, quote, EARLIEST_DAY) === status,
+    );
   const accepted = acceptedQuoteOf(file);
   // Marking a job lost closes what came before it, and a new quote reopens it.
   const lostAt = moves.findLast(({to}) => to === 'lost')?.order ?? -1;

@@ -1,6 +1,6 @@
 // A past job is one that nothing on Home depends on, so the app can open first
 // and fetch it from the device's store afterwards.
-import {addDays} from '../calendar/index.js';
+import {addDays, EARLIEST_DAY} from '../calendar/index.js';
 import {perFile} from '../records/books.js';
 import {invoicesToCheckOn, takingsOf} from './invoices/index.js';
 import {isOngoing} from './jobList.js';
@@ -10,7 +10,7 @@ const QUIET_DAYS = 45;
 
 /** The last day that anything happened on a settled job; null while it is live. */
 export const settledOn = perFile(file => {
-  const {owed, credit} = takingsOf([file], '0000-01-01');
+  const {owed, credit} = takingsOf([file], EARLIEST_DAY);
   const loose = owed.count + credit.count + invoicesToCheckOn(file).length;
   if (isOngoing(file) || loose > 0) {
     return null;

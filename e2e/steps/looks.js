@@ -52,7 +52,7 @@ const settle = page =>
   );
 
 /** What axe finds in light and in dark, and what is cut off or too small at 320 wide. */
-export const faultsInLook = async ({page}) => {
+const faultsInLook = async ({page}) => {
   const faults = [];
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({colorScheme});

@@ -1,4 +1,3 @@
 export {seriousFindings} from './accessibility.js';
 export {eventually} from './eventually.js';
 export {journey, journeysWith} from './journey.js';
-export {pdfText} from './pdfText.js';

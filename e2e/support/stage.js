@@ -9,7 +9,7 @@ import {newAccount} from './accounts.js';
 import {openPhone} from './phone.js';
 import {startServerProcess} from './serverProcess.js';
 
-export const launchChromium = () => {
+const launchChromium = () => {
   const executablePath = chromiumProgram();
   if (!executablePath) {
     throw new Error(

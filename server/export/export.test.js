@@ -1,12 +1,11 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {unzipSync} from 'fflate';
-import {cancellationFields} from '../../core/index.js';
+import {cancellationFields, sentDocumentOf} from '../../core/index.js';
 import {
   addDraft,
   addJob,
   bodyOf,
-  documentIn,
   plainPicture,
   recordOf,
   serverFor,
@@ -152,7 +151,7 @@ test('an invoice that two phones both sent is counted once', async t => {
   ];
   await owner.send('invoice', first);
   await owner.send('invoice', second, {
-    document: documentIn(await recordOf(owner, 'invoice', first)),
+    document: sentDocumentOf(await recordOf(owner, 'invoice', first)),
   });
   const rows = rowsOf((await exportOf(owner)).textOf('invoices.csv'));
   assert.deepEqual(

@@ -9,7 +9,7 @@ import {digestOf} from '../secrets.js';
 // Phones give up after 15 s, and should hear the reason before then.
 const SMTP_TIMEOUT_MS = 10_000;
 
-export const outboxIn = dataDir => join(dataDir, 'outbox');
+const outboxIn = dataDir => join(dataDir, 'outbox');
 
 const bySmtp = ({smtpUrl, mailFrom}) => {
   const transport = nodemailer.createTransport(

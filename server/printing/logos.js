@@ -9,7 +9,7 @@ const LOSSLESS_BYTES = 60_000;
 const dataUriOf = (format, bytes) =>
   `data:image/${format};base64,${bytes.toString('base64')}`;
 
-export const logoForPrint = async bytes => {
+const logoForPrint = async bytes => {
   const fitted = sharp(bytes, {autoOrient: true}).resize({
     ...LARGEST,
     fit: 'inside',

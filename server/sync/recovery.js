@@ -10,6 +10,7 @@ import {
   idField,
   instantField,
   RECORD_TYPES,
+  sentDocumentOf,
 } from '../../core/index.js';
 import {rememberLetterheads} from '../records/letterheads.js';
 import {findLink, linkToken, newLink} from '../records/links.js';
@@ -77,7 +78,7 @@ const replayFields = (writer, {type, id, fields, stamps}, {role, wholeAt}) => {
 };
 
 const replaySend = async (app, writer, {type, id, fields, stamps}, {role}) => {
-  const document = {...stamps.frozen, lines: fields.lines};
+  const document = sentDocumentOf(fields);
   if (role === 'owner') {
     await rememberLetterheads(writer.db, writer.businessId, [
       {...document, ...document.business},

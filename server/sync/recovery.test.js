@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {describe, test} from 'node:test';
+import {sentDocumentOf} from '../../core/index.js';
 import {findLink} from '../records/links.js';
 import {offer, ON_SQLITE, withBackupFolder} from '../testing/backups.js';
 import {
@@ -8,7 +9,6 @@ import {
   addMember,
   assertRefused,
   bodyOf,
-  documentIn,
   plainPicture,
   recordOf,
   TILES,
@@ -180,7 +180,7 @@ describe('after a restore', ON_SQLITE, () => {
     assert.equal(results.find(({type}) => type === 'business').status, 403);
     const invoice = await recordOf(owner, 'invoice', id);
     assert.deepEqual(
-      [invoice.number, documentIn(invoice).business.bankDetails],
+      [invoice.number, sentDocumentOf(invoice).business.bankDetails],
       ['INV-0001', 'First bank'],
     );
     await offer(owner, held);

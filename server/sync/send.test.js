@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
+import {sentDocumentOf} from '../../core/index.js';
 import {findLink} from '../records/links.js';
 import {
   addDraft,
   addJob,
   addMember,
   assertRefused,
-  documentIn,
   recordOf,
   startServer,
   TILES,
@@ -64,7 +64,11 @@ test('the link is a random token at the public address', async () => {
 test('a number that another job took gives way to the next, once', async () => {
   const {owner, sent} = await setUp();
   const id = await addDraft(owner, 'quote');
-  const send = {id: 'offline', number: 'Q-0001', document: documentIn(sent)};
+  const send = {
+    id: 'offline',
+    number: 'Q-0001',
+    document: sentDocumentOf(sent),
+  };
   const reply = await owner.send('quote', id, send);
   assert.deepEqual([reply.number, reply.renumbered], ['Q-0002', true]);
   assert.deepEqual(await owner.send('quote', id, send), reply);
@@ -73,7 +77,7 @@ test('a number that another job took gives way to the next, once', async () => {
 test('a different document for a sent record becomes a revision with its own link', async () => {
   const {owner, sent} = await setUp();
   const document = {
-    ...documentIn(sent),
+    ...sentDocumentOf(sent),
     lines: [{...TILES, qty: 12}],
     total: 1,
   };
@@ -103,7 +107,7 @@ test('only a letterhead that the owner has saved is believed', async () => {
     const id = await addDraft(member, 'quote');
     await member.send('quote', id, {
       document: {
-        ...documentIn(sent),
+        ...sentDocumentOf(sent),
         business: {...sent.frozen.business, bankDetails},
       },
     });
@@ -123,7 +127,7 @@ test("a member cannot put their own words in place of the owner's terms", async 
   const printedFor = async wording => {
     const id = await addDraft(member, 'quote');
     await member.send('quote', id, {
-      document: {...documentIn(sent), ...wording},
+      document: {...sentDocumentOf(sent), ...wording},
     });
     const {intro, terms} = (await recordOf(owner, 'quote', id)).frozen;
     return intro + terms;

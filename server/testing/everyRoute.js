@@ -1,5 +1,6 @@
 // A furnished business, and a well-formed request to each route about it. The route walk
 // and the fuzzer both start here, and the walk fails on a route that is not listed.
+import {sentDocumentOf} from '../../core/index.js';
 import {
   blankFace,
   blankSketch,
@@ -11,7 +12,6 @@ import {
   addDraft,
   addJob,
   addMember,
-  documentIn,
   plainPicture,
   recordOf,
 } from './fixtures.js';
@@ -119,7 +119,7 @@ export const requestsAbout = ({
     body: {
       id: 'again',
       number: sent.number,
-      document: documentIn(sent),
+      document: sentDocumentOf(sent),
       draft: sent,
     },
   });

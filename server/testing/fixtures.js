@@ -30,9 +30,6 @@ export const addDraft = async (client, type, jobId) =>
 export const recordOf = async (client, type, id) =>
   (await client.records(type)).find(record => record.id === id);
 
-/** The frozen document of a sent record, as a phone would post it. */
-export const documentIn = ({frozen, lines}) => ({...frozen, lines});
-
 /** Invites a new account into the owner's business, and gives its client there. */
 export const addMember = async (server, owner) => {
   const guest = await server.signUp();

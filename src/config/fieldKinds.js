@@ -49,7 +49,7 @@ const KINDS = {
 // The number pads have no minus key on iOS.
 const SIGNED_KEYPAD = {keyboardType: 'numbers-and-punctuation'};
 
-export const kindOf = field => KINDS[field.kind ?? 'text'];
+const kindOf = field => KINDS[field.kind ?? 'text'];
 
 export const keypadOf = field =>
   field.signed ? SIGNED_KEYPAD : kindOf(field).input;

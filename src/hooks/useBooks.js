@@ -1,5 +1,6 @@
 // Reading the books. A screen never waits for the network.
-import {useSelector} from 'react-redux';
+import {useCallback} from 'react';
+import {useSelector, useStore} from 'react-redux';
 import {businessIn, jobFileIn, recordIn, recordsIn} from '~core';
 
 /**
@@ -8,6 +9,12 @@ import {businessIn, jobFileIn, recordIn, recordsIn} from '~core';
  */
 export const useBooks = (select = books => books, isSame = undefined) =>
   useSelector(state => select(state.workspace.books), isSame);
+
+/** Gives a function that reads the books when it is called, for an action that outlasts a render. */
+export const useLatestBooks = () => {
+  const store = useStore();
+  return useCallback(() => store.getState().workspace.books, [store]);
+};
 
 export const useBusiness = () => useBooks(businessIn);
 

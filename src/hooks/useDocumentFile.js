@@ -1,8 +1,8 @@
 // A quote, an invoice or a shorter paper as a PDF, ready for the share sheet.
 import {useCallback} from 'react';
-import {useStore} from 'react-redux';
 import {documentFileName, documentHtml, printableFor} from '~core';
 import {makePdf} from '~native/pdf';
+import {useLatestBooks} from './useBooks';
 import {todayIn} from './useToday';
 import {useWorkspace} from './useWorkspace';
 
@@ -11,12 +11,12 @@ import {useWorkspace} from './useWorkspace';
  * if no PDF can be made. It gives null where a browser's print dialog took over.
  */
 export const useDocumentFile = () => {
-  const store = useStore();
+  const latestBooks = useLatestBooks();
   const workspace = useWorkspace();
   return useCallback(
     async (type, id) => {
       const {api, pictures, sync} = workspace();
-      const {books} = store.getState().workspace;
+      const books = latestBooks();
       const printable = printableFor(books, type, id, todayIn(books));
       const {logoKey, paper} = printable.document.business;
       // A logo that has not reached this phone must not hold a quote back.
@@ -39,6 +39,6 @@ export const useDocumentFile = () => {
         serverPdf,
       });
     },
-    [store, workspace],
+    [latestBooks, workspace],
   );
 };

@@ -1,7 +1,7 @@
 // Writing to the books. Each call resolves once the device has the edit. A
 // refusal or a failed save is shown, and gives null or false.
 import {useCallback, useMemo, useRef} from 'react';
-import {RECORD_TYPES} from '~core';
+import {RECORD_TYPES, withoutFieldName} from '~core';
 import {EditRefused} from '~services/sync/queueEntries';
 import {newId} from '~utils/newId';
 import {notify} from '~utils/notify';
@@ -10,7 +10,7 @@ import {useWorkspace} from './useWorkspace';
 
 export const describeSaveFailure = error =>
   error instanceof EditRefused
-    ? error.message.replace(/^[\w.]+: /, '')
+    ? withoutFieldName(error.message)
     : 'Not saved. This device may be full: free some space and try again.';
 
 export const showSaveFailure = error => {

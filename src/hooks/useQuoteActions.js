@@ -1,6 +1,5 @@
 // What can be done with a job's quotes, from any screen.
 import {StackActions, useNavigation} from '@react-navigation/native';
-import {useStore} from 'react-redux';
 import {useConfirm} from '~context/ConfirmContext';
 import {
   decisionEdit,
@@ -17,16 +16,16 @@ import {
 } from '~core';
 import {newId} from '~utils/newId';
 import {notify} from '~utils/notify';
+import {useLatestBooks} from './useBooks';
 import {useEdits} from './useEdits';
 import {usePreferences} from './usePreferences';
 
 export const useQuoteActions = () => {
-  const store = useStore();
+  const books = useLatestBooks();
   const navigation = useNavigation();
   const confirm = useConfirm();
   const {add, commit, remove} = useEdits();
   const {lengthUnit} = usePreferences();
-  const books = () => store.getState().workspace.books;
 
   // From one quote to another is a step sideways, so Back still leads to the job.
   const openQuote = quoteId => {

@@ -1,5 +1,5 @@
 import {useCallback} from 'react';
-import {useStore} from 'react-redux';
+import {useLatestBooks} from './useBooks';
 import {describeSaveFailure} from './useEdits';
 import {todayIn} from './useToday';
 import {useWorkspace} from './useWorkspace';
@@ -11,12 +11,12 @@ import {useWorkspace} from './useWorkspace';
  */
 export const useSend = () => {
   const workspace = useWorkspace();
-  const store = useStore();
+  const latestBooks = useLatestBooks();
   return useCallback(
     (type, id) =>
       workspace()
-        .send(type, id, todayIn(store.getState().workspace.books))
+        .send(type, id, todayIn(latestBooks()))
         .catch(error => ({problem: describeSaveFailure(error)})),
-    [workspace, store],
+    [workspace, latestBooks],
   );
 };

@@ -1,7 +1,6 @@
 // Sending a quote or an invoice, from the Send button to the share sheet. Give
 // the result, as `flow`, to the parts in ~components/Sending.
 import {useRef, useState} from 'react';
-import {useStore} from 'react-redux';
 import {useConfirm} from '~context/ConfirmContext';
 import {
   documentOf,
@@ -11,15 +10,17 @@ import {
   recordIn,
   sendProblem,
   sendQuery,
+  withoutFieldName,
 } from '~core';
 import {notify} from '~utils/notify';
+import {useLatestBooks} from './useBooks';
 import {useEdits} from './useEdits';
 import {useSend} from './useSend';
 import {useSharing} from './useSharing';
 import {todayIn} from './useToday';
 
 export const useSendFlow = (type, id) => {
-  const store = useStore();
+  const latestBooks = useLatestBooks();
   const {change} = useEdits();
   const confirm = useConfirm();
   const send = useSend();
@@ -33,7 +34,7 @@ export const useSendFlow = (type, id) => {
     problem ? holds.current.set(label, problem) : holds.current.delete(label);
 
   const read = () => {
-    const {books} = store.getState().workspace;
+    const books = latestBooks();
     const record = recordIn(books, type, id);
     const {job} = jobFileIn(books, record.jobId);
     const customer = recordIn(books, 'customer', job.customerId);
@@ -52,7 +53,7 @@ export const useSendFlow = (type, id) => {
     const needsContact = !hasContact(customer);
     const {lines} = documentOf(books, type, record, today);
     if (problem && !(needsContact && lines.length > 0)) {
-      notify(problem.replace(/^[\w.]+: /, ''), {tone: 'error'});
+      notify(withoutFieldName(problem), {tone: 'error'});
       return;
     }
     const query = sendQuery(books, type, record, today);

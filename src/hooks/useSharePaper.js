@@ -1,17 +1,17 @@
 // A receipt or an agreed change, as a PDF with its message.
-import {useStore} from 'react-redux';
 import {printableFor} from '~core';
 import {share} from '~native/share';
 import {notify} from '~utils/notify';
+import {useLatestBooks} from './useBooks';
 import {useDocumentFile} from './useDocumentFile';
 import {byHandWords} from './useSharing';
 import {todayIn} from './useToday';
 
 export const useSharePaper = () => {
-  const store = useStore();
+  const latestBooks = useLatestBooks();
   const makeFile = useDocumentFile();
   return async (type, id) => {
-    const {books} = store.getState().workspace;
+    const books = latestBooks();
     const {title, message, document} = printableFor(
       books,
       type,

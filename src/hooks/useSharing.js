@@ -1,6 +1,5 @@
 // Handing a sent quote or invoice to the share sheet, and noting that it went.
 import {useState} from 'react';
-import {useStore} from 'react-redux';
 import {
   activityEdit,
   correctionInWords,
@@ -15,6 +14,7 @@ import {copyText} from '~native/clipboard';
 import {share} from '~native/share';
 import {newId} from '~utils/newId';
 import {notify} from '~utils/notify';
+import {useLatestBooks} from './useBooks';
 import {useDocumentFile} from './useDocumentFile';
 import {useEdits} from './useEdits';
 import {useKept} from './useKept';
@@ -31,7 +31,7 @@ export const byHandWords = ({file, message}) => {
 };
 
 export const useSharing = (type, id) => {
-  const store = useStore();
+  const latestBooks = useLatestBooks();
   const {commit} = useEdits();
   const makeFile = useDocumentFile();
   // The tiler's own wording waits here until a share sheet has taken it.
@@ -40,7 +40,7 @@ export const useSharing = (type, id) => {
 
   // A send changes the number and link under a running action, so read them afresh.
   const latest = (recordId = id) => {
-    const {books} = store.getState().workspace;
+    const books = latestBooks();
     const record = recordIn(books, type, recordId);
     const usual = messageFor(books, type, recordId, todayIn(books));
     return {record, usual, file: jobFileIn(books, record.jobId)};

@@ -1,6 +1,6 @@
 // Prints a document's HTML to a PDF on the phone itself, so it needs no signal.
 import {generatePDF} from 'react-native-html-to-pdf';
-import {fileNameOf} from '~core';
+import {fileNameOf, PAPER_COLOUR} from '~core';
 import {shareableFrom} from './shareable';
 import {withinTime} from './withinTime';
 
@@ -19,7 +19,7 @@ const print = async ({html, fileName, paper = 'A4'}) => {
       fileName: 'document',
       ...PAPER_POINTS[paper],
       padding: 0,
-      bgColor: '#FFFFFF',
+      bgColor: PAPER_COLOUR,
       shouldPrintBackgrounds: true,
     }),
     PATIENCE_MS,

@@ -3,7 +3,7 @@ import {
   countTiles,
   sliverCountOf,
   tiledRegionOf,
-  sumOf,
+  totalBy,
   surveyFace,
 } from './layOut.js';
 import {patternOn} from './pattern.js';
@@ -16,7 +16,7 @@ const ROUNDS = 2;
 
 // A sliver outweighs all else; after that, the wider the narrowest cut the better, up to half a tile.
 const costOf = (faces, tiling) =>
-  sumOf(faces, face => {
+  totalBy(faces, face => {
     const survey = surveyFace(face, tiling);
     const {cuts, pattern} = survey;
     const half = pattern.shortSide / 2;

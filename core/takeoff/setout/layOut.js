@@ -1,6 +1,7 @@
 // Lays a tiling on a face and counts what it takes.
 import {netRegionOf, regionAreaOf, total} from '../../geometry/clipping.js';
 import {ringLengthOf} from '../../geometry/polygons.js';
+import {remember} from '../../geometry/remember.js';
 import {findTiles, tileAlong} from './courses.js';
 import {cutTile, inwardEdges, isBrushed} from './cuts.js';
 import {GRAZE_M, cornersOf, patternOn} from './pattern.js';
@@ -14,16 +15,12 @@ const MOST_TILES_ROUND_EDGES = 2500;
 export const sliverLimitMm = ({tileWidthMm, tileHeightMm}) =>
   Math.min(75, Math.min(tileWidthMm, tileHeightMm) / 4);
 
-export const sumOf = (items, valueOf) => total(items.map(valueOf));
+export const totalBy = (items, valueOf) => total(items.map(valueOf));
 
 // Records never change in place, so a face is clipped once however many set-outs are tried on it.
-const regions = new WeakMap();
-export const tiledRegionOf = face => {
-  if (!regions.has(face)) {
-    regions.set(face, face.points.length < 3 ? [] : netRegionOf(face));
-  }
-  return regions.get(face);
-};
+export const tiledRegionOf = remember(face =>
+  face.points.length < 3 ? [] : netRegionOf(face),
+);
 
 /** A face's whole tiles as runs, and its cuts, in the pattern's frame; or only an `estimate`. */
 export const surveyFace = (face, tiling) => {
@@ -31,7 +28,7 @@ export const surveyFace = (face, tiling) => {
   const region = tiledRegionOf(face).map(ring => ring.map(pattern.toPattern));
   const byArea = regionAreaOf(region) / pattern.cellM2;
   const roundEdges =
-    sumOf(region, ringLengthOf) / (pattern.shortSide + pattern.joint);
+    totalBy(region, ringLengthOf) / (pattern.shortSide + pattern.joint);
   if (byArea > MOST_TILES || roundEdges > MOST_TILES_ROUND_EDGES) {
     const estimate = Math.ceil(byArea - 1e-6);
     return {pattern, edges: [], runs: [], cuts: [], estimate};
@@ -52,7 +49,7 @@ export const surveyFace = (face, tiling) => {
   return {pattern, edges, runs, cuts, estimate: 0};
 };
 
-export const wholeTileCountOf = ({runs}) => sumOf(runs, run => run.count);
+export const wholeTileCountOf = ({runs}) => totalBy(runs, run => run.count);
 
 export const wholeTilesOf = ({pattern, runs}) => {
   const tiles = [];
@@ -70,9 +67,12 @@ export const sliverCountOf = ({cuts}) =>
 const countsOf = surveys => {
   const crossed = surveys.flatMap(survey => survey.cuts);
   const cuts = crossed.filter(cut => !cut.isWhole);
-  const estimate = sumOf(surveys, survey => survey.estimate);
+  const estimate = totalBy(surveys, survey => survey.estimate);
   const whole =
-    estimate + sumOf(surveys, wholeTileCountOf) + crossed.length - cuts.length;
+    estimate +
+    totalBy(surveys, wholeTileCountOf) +
+    crossed.length -
+    cuts.length;
   const sliversByFace = surveys.map(sliverCountOf);
   const narrowest = cuts.reduce((m, cut) => Math.min(m, cut.widthM), Infinity);
   return {

@@ -15,7 +15,7 @@ import {
   countTiles,
   layOutTiles,
 } from './index.js';
-import {sumOf} from './layOut.js';
+import {totalBy} from './layOut.js';
 import {cornersOf, patternOn} from './pattern.js';
 import {box, metres} from './testing/faces.js';
 
@@ -106,12 +106,12 @@ test('the pieces of any layout, with their joints, add up to the area', () => {
   always(250, faces, tilings, (face, tiling) => {
     const region = netRegionOf(face);
     const {pieces} = layOutTiles(face, tiling);
-    const piecesM2 = sumOf(pieces, ({rings}) => regionAreaOf(rings));
-    const jointsM2 = sumOf(clipEveryTile(face, tiling), tile => tile.jointM2);
+    const piecesM2 = totalBy(pieces, ({rings}) => regionAreaOf(rings));
+    const jointsM2 = totalBy(clipEveryTile(face, tiling), tile => tile.jointM2);
     const missing = regionAreaOf(region) - piecesM2 - jointsM2;
     // An edge may graze a tile by 0.1 mm without cutting it.
     assert.ok(
-      Math.abs(missing) <= sumOf(region, ringLengthOf) * 0.0001,
+      Math.abs(missing) <= totalBy(region, ringLengthOf) * 0.0001,
       `${missing} m² is unaccounted for`,
     );
   });
@@ -124,7 +124,7 @@ test('the tiles needed cover the pieces, at no more than two cuts to a tile', ()
       tiling,
     );
     const tileM2 = (tiling.tileWidthMm * tiling.tileHeightMm) / 1e6;
-    const piecesM2 = sumOf(pieces, ({rings}) => regionAreaOf(rings));
+    const piecesM2 = totalBy(pieces, ({rings}) => regionAreaOf(rings));
     assert.equal(pieces.length, touched);
     assert.ok(slivers <= cut);
     assert.ok(needed >= whole + cut / 2 && needed <= touched);

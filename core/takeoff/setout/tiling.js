@@ -34,7 +34,7 @@ const shiftMm = millimetres('A set-out’s move', -FURTHEST_MM, FURTHEST_MM);
 const wholeShift = mm => clamp(Math.round(mm), -FURTHEST_MM, FURTHEST_MM) + 0;
 
 // Each face slides sideways alone, but all share `downMm`, so that courses run level round a room.
-export const setOutSchema = z.object({
+const setOutSchema = z.object({
   start: oneOf(SET_OUT_STARTS, 'Start from a corner or the centre.').default(
     'top_left',
   ),

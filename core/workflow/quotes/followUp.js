@@ -1,5 +1,10 @@
 // The quotes that are waiting for an answer.
-import {addDays, dayAt, daysBetween} from '../../calendar/index.js';
+import {
+  addDays,
+  dayAt,
+  daysBetween,
+  EARLIEST_DAY,
+} from '../../calendar/index.js';
 import {gatherFromJobs} from '../../records/acrossJobs.js';
 import {standingFacts} from '../facts.js';
 import {activitiesOn, sharingOf} from '../sharing/activities.js';
@@ -7,8 +12,6 @@ import {decisionOn, quoteStatus} from './quoteStatus.js';
 
 const EXPIRING_WITHIN_DAYS = 7;
 const NEWS_FOR_DAYS = 7;
-
-const BEFORE_ANY_EXPIRY = '0000-01-01';
 
 const isBilledSince = (file, {sentOrder}) =>
   file.invoices.some(
@@ -30,7 +33,7 @@ const unansweredIn = gatherFromJobs(file =>
   file.quotes
     .filter(
       quote =>
-        quoteStatus(file, quote, BEFORE_ANY_EXPIRY) === 'sent' &&
+        quoteStatus(file, quote, EARLIEST_DAY) === 'sent' &&
         !hasMovedOn(file, quote),
     )
     .map(quote => ({quote, file})),
@@ -65,7 +68,7 @@ const onlineAnswersIn = gatherFromJobs(file =>
     .filter(
       ({quote, decision}) =>
         decision?.via === 'link' &&
-        quoteStatus(file, quote, BEFORE_ANY_EXPIRY) === decision.outcome &&
+        quoteStatus(file, quote, EARLIEST_DAY) === decision.outcome &&
         !standingFacts(file, 'moves').some(
           ({order}) => order > decision.order,
         ) &&

@@ -16,7 +16,7 @@ const initialsOf = name => {
   return `${letters[0]}${last}`.toUpperCase();
 };
 
-export const Initials = ({name}) => (
+const Initials = ({name}) => (
   <View aria-hidden style={[styles.disc, paintOf(usePalette()).fill.infoTint]}>
     <Words variant="label" tone="info" maxFontSizeMultiplier={1.2}>
       {initialsOf(name)}

@@ -10,6 +10,6 @@ const extra = (id, description, qty, unitPrice, replaces = []) => ({
 });
 
 export const HEATING = extra('heating', 'Underfloor heating', 1, 320);
-export const MARBLE = extra('marble', 'Marble floor tiles', 4, 42, ['line-5']);
-export const SLATE = extra('slate', 'Slate floor tiles', 4, 20, ['line-5']);
+const MARBLE = extra('marble', 'Marble floor tiles', 4, 42, ['line-5']);
+const SLATE = extra('slate', 'Slate floor tiles', 4, 20, ['line-5']);
 export const EXTRAS = [HEATING, MARBLE, SLATE];

@@ -90,6 +90,10 @@ journey(
     await markPaid(phone);
     const receipt = await phone.shared(() => phone.tap('Share receipt'));
     assertSays(receipt.text, 'Receipt', 'Received £858.96', 'INV-0002');
+    assert.match(
+      receipt.fileName,
+      /^Receipt INV-0002 [\d-]+ Fern Tiling\.pdf$/,
+    );
     assertSays(receipt.message, 'There is nothing more to pay on INV-0002.');
     await phone.tap('Go to the job');
     await phone.see('Paid in full.');

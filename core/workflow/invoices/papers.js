@@ -47,6 +47,7 @@ export const receiptOf = (books, type, id, today) => {
   return {
     document,
     title: isRefund ? 'Refund' : 'Receipt',
+    fileMark: `${invoice.number} ${payment.paidOn}`,
     facts: [
       {label: 'Date paid', value: formatLongDay(payment.paidOn)},
       {label: 'Method', value: PAYMENT_METHODS[payment.method]},
@@ -58,7 +59,7 @@ export const receiptOf = (books, type, id, today) => {
     statements: [
       isUndone(file, payment)
         ? 'This entry was reversed, and no longer stands.'
-        : `As of ${formatLongDay(today)}: ${standing}`,
+        : `Balance on ${formatLongDay(today)}\n${standing}`,
     ],
     message: letter(
       document,
@@ -105,6 +106,7 @@ export const agreedChangeOf = (books, type, id) => {
   return {
     document,
     title: 'Agreed change',
+    fileMark: change.agreedOn,
     facts: [
       {label: 'Date', value: formatLongDay(change.agreedOn)},
       ...(quote ? [{label: 'Quote', value: quote.number}] : []),

@@ -9,12 +9,12 @@ export const BillingBar = ({file}) => {
   const {openInvoice, startInvoice, startDeposit} = useInvoiceActions();
   const jobId = file.job.id;
   const final = standingFinalOf(file);
+  const isDepositDue = Boolean(depositToBill(file));
   const start = draftFinalOf(file) ? 'Open the invoice' : 'Create invoice';
   return (
     <Stack gap="sm">
-      {depositToBill(file) && (
+      {isDepositDue && (
         <ActionButton
-          kind="second"
           label="Bill the deposit"
           onPress={() => startDeposit(jobId)}
         />
@@ -28,6 +28,7 @@ export const BillingBar = ({file}) => {
         />
         <ActionButton
           grow
+          kind={isDepositDue ? 'second' : 'main'}
           label={final ? `Open ${final.number}` : start}
           onPress={() => (final ? openInvoice(final.id) : startInvoice(jobId))}
         />

@@ -1,7 +1,9 @@
 import {shallowEqual, useSelector} from 'react-redux';
 import {useWorkspace} from './useWorkspace';
 
-const summaryOf = ({workspace: {activity, received, waiting, uploads}}) => {
+const summaryOf = ({
+  workspace: {activity, received, waiting, uploads, isOpening},
+}) => {
   const unsent = waiting + Object.keys(uploads).length;
   const isBusy = activity === 'syncing' || waiting > 0;
   const state =
@@ -9,14 +11,14 @@ const summaryOf = ({workspace: {activity, received, waiting, uploads}}) => {
   const failed = Object.values(uploads).filter(
     upload => upload.state === 'failed',
   ).length;
-  return {state, unsent, failed, received};
+  return {state: isOpening ? 'opening' : state, unsent, failed, received};
 };
 
 /** Whether past jobs are still being read from the device, just after a start. */
 export const useIsOpening = () =>
   useSelector(state => state.workspace.isOpening);
 
-/** `state` is saved, syncing or offline; `received` counts a long pull's records. */
+/** `state` is opening, saved, syncing or offline; `received` counts a long pull's records. */
 export const useSyncState = () => {
   const workspace = useWorkspace();
   const summary = useSelector(summaryOf, shallowEqual);

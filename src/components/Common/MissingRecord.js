@@ -1,14 +1,21 @@
 // The screen for a record that has gone, as when another phone deleted it.
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import SearchX from 'lucide-react-native/icons/search-x';
+import {useIsOpening} from '~hooks/useSyncState';
 import {NothingYet} from './NothingYet';
 import {ScreenFrame} from './ScreenFrame';
 
-export const MissingRecord = ({what}) => (
-  <ScreenFrame title="Not found">
-    <NothingYet
-      icon={SearchX}
-      title={`This ${what} is not here`}
-      text="It was deleted, or has not reached this device yet."
-    />
-  </ScreenFrame>
-);
+export const MissingRecord = ({what}) =>
+  useIsOpening() ? (
+    <ScreenFrame title="One moment">
+      <NothingYet icon={Hourglass} title="Opening past jobs" />
+    </ScreenFrame>
+  ) : (
+    <ScreenFrame title="Not found">
+      <NothingYet
+        icon={SearchX}
+        title={`This ${what} is not here`}
+        text="It was deleted, or has not reached this device yet."
+      />
+    </ScreenFrame>
+  );

@@ -5,11 +5,14 @@ import {StyleSheet, View} from 'react-native';
 import {Card, Tappable, usePalette, Words} from '~components/Common';
 import {statusLooks} from '~config/statuses';
 import {formatQuantity, JOB_STATUSES} from '~core';
+import {useIsOpening} from '~hooks/useSyncState';
 import {radius, space, tintOf} from '~theme';
 
 const StatusCount = memo(({status, count}) => {
   const navigation = useNavigation();
   const palette = usePalette();
+  // These two are not all counted until the past jobs have been read.
+  const isUnknown = useIsOpening() && ['paid', 'lost'].includes(status);
   const {label, tone} = statusLooks[status];
   return (
     <Tappable
@@ -23,7 +26,7 @@ const StatusCount = memo(({status, count}) => {
           },
         ]}>
         <Words variant="strong" tone={count ? tone : 'muted'}>
-          {formatQuantity(count)}
+          {isUnknown ? '…' : formatQuantity(count)}
         </Words>
       </View>
       <Words

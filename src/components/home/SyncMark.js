@@ -5,9 +5,17 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import {Glyph, Row, Words} from '~components/Common';
 import {useSyncState} from '~hooks/useSyncState';
 
-const ICONS = {saved: CloudCheck, syncing: RefreshCw, offline: CloudOff};
+const ICONS = {
+  opening: RefreshCw,
+  saved: CloudCheck,
+  syncing: RefreshCw,
+  offline: CloudOff,
+};
 
 export const syncWordsOf = ({state, unsent, failed}) => {
+  if (state === 'opening') {
+    return 'Opening past jobs';
+  }
   if (state === 'offline') {
     return unsent > 0 ? `Offline · ${unsent} to sync` : 'Offline';
   }

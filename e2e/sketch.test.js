@@ -154,6 +154,7 @@ journey(
     await phone.see('17.20 m²');
     await looksRight(phone);
     await saveArea(phone);
+    await phone.see('Bathroom saved: floor 3.37 m², walls 17.20 m²');
     await synced(([area]) =>
       assert.deepEqual(
         zonesOf(area).map(({areaM2, trimM}) => [areaM2, trimM]),

@@ -32,7 +32,7 @@ const clipWith = operation => (region, other) =>
 export const regionOf = rings =>
   rings.map(ring => (signedAreaOf(ring) < 0 ? [...ring].reverse() : ring));
 
-export const regionLess = clipWith(difference);
+const regionLess = clipWith(difference);
 
 export const regionWithin = clipWith(intersect);
 

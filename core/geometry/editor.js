@@ -10,7 +10,7 @@ export {measureBetween} from './editing/outlineMeasures.js';
 export * from './editing/reshaping.js';
 export {STARTING_SHAPES} from './editing/startingShapes.js';
 export {closeTrail, extendTrail, nextCorner} from './editing/tracing.js';
-export {dimensionText} from './plan/dimensions.js';
+export {boundsOverlap} from './polygons.js';
 export {FINGER, hitAt} from './plan/hitting.js';
 export {featureSizeText} from './plan/labels.js';
 export {viewOfFace} from './plan/layOutPlan.js';

@@ -2,7 +2,6 @@ export {
   netAreaOf,
   netRegionOf,
   regionAreaOf,
-  regionLess,
   regionOf,
   regionWithin,
 } from './clipping.js';

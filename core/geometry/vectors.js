@@ -53,7 +53,7 @@ export const offStep = (value, step) => value - Math.round(value / step) * step;
 export const clamp = (value, least, most) =>
   Math.min(most, Math.max(least, value));
 
-export const nearestOnSegment = (point, from, to) => {
+const nearestOnSegment = (point, from, to) => {
   const along = minus(to, from);
   const share = dot(minus(point, from), along) / (dot(along, along) || 1);
   return between(from, to, clamp(share, 0, 1));

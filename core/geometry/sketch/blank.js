@@ -5,7 +5,7 @@ import {remember} from '../remember.js';
 import {distance, minus} from '../vectors.js';
 import {newFeature} from './featureKinds.js';
 
-export const DEFAULT_TILING_HEIGHT_M = 2.4;
+const DEFAULT_TILING_HEIGHT_M = 2.4;
 
 /** A corner also holds what was typed for the edge that leaves it. */
 export const newCorner = (id, {x, y}, lengthM = null) => ({

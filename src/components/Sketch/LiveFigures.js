@@ -16,11 +16,15 @@ import {netAreaText} from './wording';
 
 const inM2 = areaM2 => formatQuantity(roundArea(areaM2), 'm2');
 
+const Caption = memo(({label}) => (
+  <Words variant="tiny" tone="muted" numberOfLines={1}>
+    {label}
+  </Words>
+));
+
 const Figure = memo(({label, value, variant = 'label'}) => (
   <View accessible style={styles.figure}>
-    <Words variant="tiny" tone="muted" numberOfLines={1}>
-      {label}
-    </Words>
+    <Caption label={label} />
     <Words variant={variant} numberOfLines={1} style={styles.digits}>
       {value}
     </Words>

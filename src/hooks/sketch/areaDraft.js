@@ -1,6 +1,6 @@
 // Between an area record and the draft that the editor works on.
 import isEqual from 'fast-deep-equal';
-import {facesOf} from '~core';
+import {facesOf, formatArea, zonesOf} from '~core';
 import {
   areaFieldsOf,
   blankSketch,
@@ -64,4 +64,14 @@ export const doubtAbout = (draft, lengthUnit) => {
   }
   const rough = unmeasuredOf(draft);
   return rough.length ? roughWarning(rough) : null;
+};
+
+/** "11.00 m²", or "floor 3.37 m², walls 17.20 m²". */
+export const areasText = draft => {
+  const zones = zonesOf(draft);
+  const figureOf = ({name, areaM2}) =>
+    zones.length > 1
+      ? `${name.toLowerCase()} ${formatArea(areaM2)}`
+      : formatArea(areaM2);
+  return zones.map(figureOf).join(', ');
 };

@@ -2,13 +2,14 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useRef, useState} from 'react';
 import {useConfirm} from '~components/Common';
-import {areaM2Of, formatArea} from '~core';
+
 import {sketchFaultOf} from '~core/geometry/editor';
 import {useJobFile} from '~hooks/useBooks';
 import {useEdits} from '~hooks/useEdits';
 import {newId} from '~utils/newId';
 import {dismissToast, notify} from '~utils/notify';
 import {
+  areasText,
   changedFields,
   differs,
   doubtAbout,
@@ -86,7 +87,7 @@ export const useAreaSketch = (jobId, areaId) => {
     const fields = {jobId, ...changedFields({...final, name}, opened.saved)};
     const {recordId, base} = opened;
     if (await commit([{type: 'area', recordId, fields, base}])) {
-      notify(`${name} saved: ${formatArea(areaM2Of(final))}`, {
+      notify(`${name} saved: ${areasText(final)}`, {
         tone: 'success',
       });
       leave();

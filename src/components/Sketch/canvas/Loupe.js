@@ -2,11 +2,17 @@
 import {StyleSheet, View} from 'react-native';
 import Svg from 'react-native-svg';
 import {usePalette} from '~components/Common';
-import {layOutPlan} from '~core';
-import {clamp, viewThrough} from '~core/geometry/editor';
+import {boundsOf, faceOf} from '~core';
+import {
+  boundsOverlap,
+  clamp,
+  pathThrough,
+  toGround,
+  viewThrough,
+} from '~core/geometry/editor';
 import {dotsPath} from './paths';
 import {TrailMarks} from './PlanMarks';
-import {Ink, PlanShapes} from './PlanShapes';
+import {Ink} from './PlanShapes';
 
 const SIDE = 96;
 const LIFT = 100;
@@ -24,20 +30,21 @@ export const loupeBox = (finger, {width}) => {
   };
 };
 
+const MIDDLE = {x: SIDE / 2, y: SIDE / 2};
+const SPOT = dotsPath({scale: 1, x: 0, y: 0}, [MIDDLE], 4);
+
 export const Loupe = ({area, drag, scale}) => {
-  const box = drag.loupe;
   const palette = usePalette();
-  const view = viewThrough(
-    drag.point,
-    {x: SIDE / 2, y: SIDE / 2},
-    scale * ENLARGED,
+  const {x, y} = drag.loupe;
+  const view = viewThrough(drag.point, MIDDLE, scale * ENLARGED);
+  const {points, features} = faceOf(area, area.faceId);
+  const seen = boundsOf([
+    toGround(view, {x: 0, y: 0}),
+    toGround(view, {x: SIDE, y: SIDE}),
+  ]);
+  const near = features.filter(feature =>
+    boundsOverlap(seen, boundsOf(feature.points)),
   );
-  const plan = layOutPlan(area, {
-    ...box,
-    view,
-    faceId: area.faceId,
-    isBare: true,
-  });
   return (
     <View
       testID="loupe"
@@ -46,14 +53,23 @@ export const Loupe = ({area, drag, scale}) => {
         {
           backgroundColor: palette.ground,
           borderColor: palette.mark,
-          transform: [
-            {translateX: box.x - SIDE / 2},
-            {translateY: box.y - SIDE / 2},
-          ],
+          transform: [{translateX: x - MIDDLE.x}, {translateY: y - MIDDLE.y}],
         },
       ]}>
       <Svg width={SIDE} height={SIDE} style={styles.glass}>
-        <PlanShapes plan={plan} />
+        <Ink
+          d={pathThrough(view, points, true)}
+          fill="infoTint"
+          stroke="text"
+          width={2.5}
+        />
+        <Ink
+          d={near
+            .map(feature => pathThrough(view, feature.points, true))
+            .join('')}
+          fill="card"
+          stroke="info"
+        />
         {drag.isAiming && (
           <TrailMarks
             view={view}
@@ -61,7 +77,7 @@ export const Loupe = ({area, drag, scale}) => {
             aim={drag.point}
           />
         )}
-        <Ink d={dotsPath(view, [drag.point], 4)} fill="mark" />
+        <Ink d={SPOT} fill="mark" />
       </Svg>
     </View>
   );

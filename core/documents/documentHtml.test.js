@@ -297,3 +297,15 @@ test('a file name is tidy, and never a path', () => {
     {seed: 5},
   );
 });
+
+test('a quote without prices says how many tiles to buy, and lists no minimum charge', () => {
+  const source = {kind: 'list', minimumCharge: 150};
+  const lines = linesFrom([
+    ['Lay the floor', 1, 'm2', 50, {source, sourceId: 'rate'}],
+    ['Tiles', 2, 'box', 0, {customerSupplies: true}],
+  ]);
+  const htmlIn = detail => documentHtml(sentJobA({quote: {lines, detail}}));
+  assert.match(htmlIn('lines'), /minimum charge/);
+  assert.doesNotMatch(htmlIn('total'), /minimum charge/);
+  assert.match(htmlIn('total'), /2.boxes to buy/);
+});

@@ -86,7 +86,8 @@ export const signingBlocks = ({document}, {layout}) => {
     ? [{box: writingLines(['Optional extras I would like']), keep: true}]
     : [];
   return [
-    headingBlock(layout, 'To go ahead'),
+    // A signature is never alone on a page, with nothing above it to agree to.
+    {...headingBlock(layout, 'To go ahead'), clings: true},
     {
       box: text('body', tidyLines(acceptanceInWords(document), 1)),
       space: 6,

@@ -1,6 +1,7 @@
 // The lines by room, in as much detail as the quote asks for, and the totals.
-import {formatMoney, lineTotalOf} from '../../money/index.js';
+import {formatCount, formatMoney, lineTotalOf} from '../../money/index.js';
 import {linesByRoom, NO_ROOM} from '../../takeoff/lines/editing.js';
+import {isTopUp} from '../../takeoff/lines/follow.js';
 import {headlineRowOf} from '../head.js';
 import {row, stack, text} from '../page/boxes.js';
 import {shortened, textWidth, tidyLines} from '../type/measure.js';
@@ -37,15 +38,24 @@ const tableBlocks = (lines, document, setting) => {
   const showsSums =
     detail === 'rooms' || (detail === 'lines' && rooms.length > 1);
 
+  // With no prices the lines are a list of the work. A minimum charge is none of
+  // it, and a customer who buys the tiles still has to know how many.
+  const rowsOf = line => {
+    if (detail === 'lines') {
+      return table.lineRows(line);
+    }
+    const note =
+      line.customerSupplies && `${formatCount(line.qty, line.unit)} to buy`;
+    return isTopUp(line) ? [] : table.lineRows(line, {isPriced: false, note});
+  };
+
   const roomBlocks = room => {
     const name =
       tidyLines(room.room, 1) || ((showsSums || rooms.length > 1) && NO_ROOM);
     const carry = name
       ? [table.head, table.headingRow(`${shortened(name)}, continued`)]
       : [table.head];
-    const rows = room.lines
-      .flatMap(line => table.lineRows(line, {isPriced: detail === 'lines'}))
-      .map(box => ({box, carry}));
+    const rows = room.lines.flatMap(rowsOf).map(box => ({box, carry}));
     const heading = name && {
       box: table.headingRow(name, showsSums ? room.subtotal : undefined),
       keep: true,

@@ -3,7 +3,7 @@ import {recordsIn} from '../../records/books.js';
 import {isSent} from '../../records/draftType.js';
 import {draftLinesOf, linesForAnotherJob} from '../../takeoff/index.js';
 import {draftFieldsOf, draftRevisionOf, sentFamilyOf} from '../revisions.js';
-import {acceptedQuoteOf} from './quoteStatus.js';
+import {acceptedQuoteOf, quoteStatus} from './quoteStatus.js';
 
 /** The job's newest draft, or null. */
 export const draftQuoteOf = file =>
@@ -14,6 +14,14 @@ export const quoteToReviseOf = file => {
   const quote = acceptedQuoteOf(file) ?? file.quotes.findLast(isSent);
   return quote ? sentFamilyOf(file.quotes, quote).at(-1) : null;
 };
+
+/** The latest quote that still lacks an answer, on a job with none accepted; or null. */
+export const unansweredQuoteOf = (file, today) =>
+  acceptedQuoteOf(file)
+    ? null
+    : (file.quotes.findLast(quote =>
+        ['sent', 'expired'].includes(quoteStatus(file, quote, today)),
+      ) ?? null);
 
 /**
  * A new quote is laid out, and asks for a deposit, as the last one sent did. Its

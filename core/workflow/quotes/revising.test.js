@@ -4,6 +4,7 @@ import {test} from 'node:test';
 import {
   documentOf,
   newQuoteFields,
+  unansweredQuoteOf,
   printableOf,
   quoteCopyEdit,
 } from '../../index.js';
@@ -93,4 +94,11 @@ test('a new quote starts with the choices of the last, and none of its words', (
     depositPercent: 25,
     cancellationNotice: false,
   });
+});
+
+test('a quote is there to be billed from until it is answered, expired or not', () => {
+  const {file, quoteId, decide} = sentQuote();
+  assert.equal(unansweredQuoteOf(file(), '2030-01-01').id, quoteId);
+  decide('declined');
+  assert.equal(unansweredQuoteOf(file(), '2030-01-01'), null);
 });

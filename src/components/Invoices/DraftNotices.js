@@ -1,17 +1,45 @@
 // What a draft invoice has missed: news on its job, and details that the law asks for.
 import {useNavigation} from '@react-navigation/native';
 import {Notice} from '~components/Common';
-import {laterQuoteFor, missingDetailsOf, rivalFinalOf} from '~core';
+import {
+  laterQuoteFor,
+  missingDetailsOf,
+  rivalFinalOf,
+  unansweredQuoteOf,
+} from '~core';
 import {useAccount} from '~hooks/useAccount';
 import {useEdits} from '~hooks/useEdits';
+import {useQuoteActions} from '~hooks/useQuoteActions';
+
+// A customer says yes on the doorstep, and the quote is never marked.
+const UnansweredQuote = ({quote}) => {
+  const {decide, openQuote} = useQuoteActions();
+  return (
+    <Notice
+      title={`${quote.number} is not marked accepted`}
+      text="Once it is, this invoice can take its lines."
+      actions={[
+        quote.lines.some(line => line.optional)
+          ? {label: `Open ${quote.number}`, onPress: () => openQuote(quote.id)}
+          : {
+              label: 'Mark accepted',
+              onPress: () => decide(quote, {outcome: 'accepted'}),
+            },
+      ]}
+    />
+  );
+};
 
 export const DraftNotices = ({file, invoice, document}) => {
   const {change} = useEdits();
   const apply = fields => () => change('invoice', invoice.id, fields);
   const rival = rivalFinalOf(file, invoice, document);
   const later = laterQuoteFor(file, invoice);
+  const isEmpty = invoice.kind === 'final' && invoice.lines.length === 0;
+  const unanswered = isEmpty && unansweredQuoteOf(file, document.issuedAt);
   return (
     <>
+      {unanswered && <UnansweredQuote quote={unanswered} />}
       {rival && (
         <Notice
           tone="warning"
@@ -29,10 +57,10 @@ export const DraftNotices = ({file, invoice, document}) => {
         <Notice
           tone="warning"
           title={`${later.quote.number} is the accepted quote`}
-          text="These lines did not come from it."
+          text={isEmpty ? undefined : 'These lines did not come from it.'}
           actions={[
             {
-              label: 'Replace them with its lines',
+              label: isEmpty ? 'Use its lines' : 'Replace them with its lines',
               onPress: apply(later.fields),
             },
           ]}

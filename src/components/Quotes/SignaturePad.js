@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {ActionButton, FieldFrame, usePalette} from '~components/Common';
 import {extendedSignature, SIGNATURE_BOX} from '~core';
+import {stopFlings} from '~native/stopFlings';
 import {radius, space} from '~theme';
 import {SignatureInk} from './Signature';
 
@@ -47,6 +48,7 @@ export const SignaturePad = ({value, onChange, onDrawing, ...frame}) => {
     <FieldFrame {...frame}>
       <GestureDetector gesture={pen}>
         <View
+          ref={stopFlings}
           accessible
           role="img"
           aria-label={value ? 'Signature box, signed' : 'Signature box'}

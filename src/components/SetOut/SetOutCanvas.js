@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {Card, Words} from '~components/Common';
 import {drawSetOut} from '~core';
+import {stopFlings} from '~native/stopFlings';
 import {space} from '~theme';
 import {scaleToFit} from './fitFace';
 import {TileDrawing} from './TileDrawing';
@@ -34,6 +35,7 @@ export const SetOutCanvas = ({face, tiling, onDrag, onDrop}) => {
     <Card style={styles.card}>
       <GestureDetector gesture={pan}>
         <View
+          ref={stopFlings}
           accessible
           role="img"
           aria-label={`Tiles on ${face.name}: ${tilingSummary(tiling)}`}

@@ -21,7 +21,7 @@ const sourceSchema = z.object({
   listPrice: optional(priceField),
   minimumCharge: optional(priceField),
   fixedQty: flagField,
-  fixedRoom: z.boolean().optional(),
+  fixedRoom: flagField,
   pack: optional(
     z.object({
       unit: textField(30),

@@ -4,6 +4,7 @@ import isEqual from 'fast-deep-equal';
 
 import {jobFileIn, recordIn, updateOf, withRecords} from '../records/books.js';
 import {isSent} from '../records/draftType.js';
+import {mergeLines} from '../records/mergeLines.js';
 import {applied, refused} from '../records/outcomes.js';
 import {recordOrTombstone, revivedAncestors} from '../records/relations.js';
 import {RECORD_TYPES} from '../records/types/index.js';
@@ -97,10 +98,21 @@ const issue = (books, send, draft, document, context) => {
   };
 };
 
+// A send can be queued by an earlier release, before some field had been added.
+const withDefaults = (type, name, value) => {
+  const {data} = RECORD_TYPES[type].fields[name].safeParse(value);
+  return name === 'lines' && data ? mergeLines([], data).lines : data;
+};
+
 /** Another phone's edits that got here first would go under the document. */
 const unseenEditsAsRevision = ({type, draft}, record, {newId, order}) => {
   const stored = draftFieldsOf(type, record);
-  const differs = name => name in draft && !isEqual(draft[name], stored[name]);
+  const differs = name =>
+    name in draft &&
+    !isEqual(
+      withDefaults(type, name, draft[name]),
+      withDefaults(type, name, stored[name]),
+    );
   if (!draft || !Object.keys(stored).some(differs)) {
     return [];
   }

@@ -1,8 +1,8 @@
-// What is refused at a send, whoever froze the document.
+// What a send refuses and what it lets pass, whoever froze the document.
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 
-import {freezeDraft} from '../index.js';
+import {draftFieldsOf, freezeDraft} from '../index.js';
 import {oneLine, openBilledJob} from './invoices/testing/billedJob.js';
 
 const draftQuote = lines => {
@@ -23,6 +23,19 @@ test('a posted document needs a line and a contact, as a draft does', () => {
   assert.match(post({lines: []}).message, /Add a line/);
   assert.match(post({customer: {name: 'Ann'}}).message, /phone number/);
   assert.equal(post({}).reply.number, 'Q-0001');
+});
+
+test('a send queued before a field was added is not taken for a clash', () => {
+  const {ledger, jobId, recordId} = draftQuote(oneLine(275));
+  const stored = ledger.get('quote', recordId);
+  const {document} = freezeDraft(ledger.books, 'quote', stored, ledger.today);
+  const lines = stored.lines.map(({customerSupplies, ...older}) => older);
+  const draft = {...draftFieldsOf('quote', stored), lines};
+  ledger.trySend({type: 'quote', recordId, document, draft});
+  assert.deepEqual(
+    ledger.file(jobId).quotes.map(({number}) => number),
+    ['Q-0001'],
+  );
 });
 
 test('a total too large to keep its pennies is refused', () => {

@@ -51,7 +51,7 @@ export const PlanDrawing = memo(({state, page, view, drag}) => {
   const points = draft.trail?.points ?? [];
   return (
     <>
-      <PlanShapes plan={plan} isEdited />
+      <PlanShapes plan={plan} isEdited={!drag} />
       {drag?.guides && (
         <Ink d={linesPath(view, drag.guides)} stroke="mark" dashes="2 5" />
       )}

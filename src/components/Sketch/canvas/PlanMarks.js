@@ -38,12 +38,13 @@ export const PlanMarks = ({
   const {view} = plan;
   const feature = featureOn(face, chosen?.featureId);
   const corner = face.corners[chosen?.index];
+  const edges = isDragged ? [] : face.edges;
   const handles = face.floorEdge || isDragged ? [] : face.corners;
   const isPicking = chosen?.kind === 'diagonal';
   return (
     <>
       <Ink
-        d={edgesPath(view, face.edges.filter(isRough))}
+        d={edgesPath(view, edges.filter(isRough))}
         stroke="outline"
         width={2.5}
         dashes="7 6"
@@ -51,7 +52,7 @@ export const PlanMarks = ({
       <Ink
         d={edgesPath(
           view,
-          face.edges.filter(edge => !isRough(edge)),
+          edges.filter(edge => !isRough(edge)),
         )}
         stroke="text"
         width={3}

@@ -75,6 +75,9 @@ const awaitAnswer = (file, today) => {
 
 const beforeWork = (file, today) => {
   const hint = 'The customer has said yes.';
+  if (file.quotes.some(quote => quoteStatus(file, quote, today) === 'sent')) {
+    return awaitAnswer(file, today);
+  }
   if (depositToBill(file)) {
     return step(WORK, 'billDeposit', 'Bill the deposit', hint);
   }

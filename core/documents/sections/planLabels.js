@@ -1,5 +1,6 @@
 // The words and figures on a plan.
-import {boundsOf} from '../../geometry/polygons.js';
+import {toPage} from '../../geometry/plan/view.js';
+import {boundsOf, centreOf} from '../../geometry/polygons.js';
 import {markup} from '../markup.js';
 import {textWidth} from '../type/measure.js';
 import {TYPE} from '../type/styles.js';
@@ -31,19 +32,22 @@ export const clearedLabels = ({labels, view}, {features}) => {
   const placed = [...labels];
   labels.forEach((label, at) => {
     const feature = features.find(({id}) => label.key === `name:${id}`);
-    if (!feature || label.isAside) {
+    if (!feature) {
       return;
     }
-    const {width, height} = boundsOf(feature.points);
-    const ink = inkOf(label);
-    if (
-      ink.width > width * view.scale ||
-      ink.height + 2 > height * view.scale
-    ) {
-      const reach = Math.round((height * view.scale + ink.height) / 2 + 2);
+    const bounds = boundsOf(feature.points);
+    const outline = {
+      ...toPage(view, centreOf(bounds)),
+      width: bounds.width * view.scale,
+      height: bounds.height * view.scale,
+    };
+    const ink = {...label, ...inkOf(label)};
+    const fits = ink.width <= outline.width && ink.height + 2 <= outline.height;
+    if (!fits && overlap(ink, outline)) {
+      const reach = (outline.height + ink.height) / 2 + 2;
       placed[at] = null;
-      placed[at] = [label.y - reach, label.y + reach]
-        .map(y => ({...label, ...ink, y}))
+      placed[at] = [outline.y - reach, outline.y + reach]
+        .map(y => ({...ink, y: Math.round(y)}))
         .find(
           moved =>
             moved.y > ink.height &&

@@ -113,3 +113,6 @@ export const billsBeside = (file, record) =>
   billsIn(
     file.invoices.filter(each => familyIdOf(each) !== familyIdOf(record)),
   );
+
+/** Once anything stands billed, it is too late for a deposit. */
+export const isBilled = file => billsIn(file.invoices).standing.length > 0;

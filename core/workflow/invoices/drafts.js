@@ -2,7 +2,7 @@
 import {isSent} from '../../records/draftType.js';
 import {acceptanceOf} from '../quotes/acceptance.js';
 import {revisionEdit, sentFamilyOf} from '../revisions.js';
-import {billsIn} from './bills.js';
+import {billsIn, isBilled} from './bills.js';
 import {agreedWorkOf, jobAccountOf, standingFinalOf} from './jobAccount.js';
 import {INVOICE_TITLES} from './invoiceWording.js';
 
@@ -39,14 +39,14 @@ export const finalInvoiceFields = file => {
 export const depositToBill = file => {
   const accepted = acceptanceOf(file);
   const isStarted =
-    billsIn(file.invoices).standing.length > 0 ||
+    isBilled(file) ||
     file.invoices.some(each => each.kind === 'deposit' && !isSent(each));
   return accepted?.deposit.total > 0 && !isStarted ? accepted.deposit : null;
 };
 
 /** A deposit, or a stage once anything has been billed. */
 export const earlyInvoiceFields = file => {
-  const isFirst = billsIn(file.invoices).standing.length === 0;
+  const isFirst = !isBilled(file);
   const accepted = acceptanceOf(file);
   return {
     ...carriedOver(file),

@@ -1,5 +1,5 @@
 export * from './balances.js';
-export {billsIn, isCreditNote} from './bills.js';
+export {billsIn, isBilled, isCreditNote} from './bills.js';
 export {agreementInWords, changesOn} from './changes.js';
 export * from './drafts.js';
 export * from './invoiceChecks.js';

@@ -38,7 +38,7 @@ export const jobTotalRowsOf = file => {
       sum(({left}) => left.withheld, standing),
     ),
     deduction(
-      'Paid',
+      'Received',
       sum(({paid}) => paid),
     ),
     closingRow(

@@ -15,20 +15,20 @@ export const quoteToReviseOf = file => {
   return quote ? sentFamilyOf(file.quotes, quote).at(-1) : null;
 };
 
-/** The latest quote that still lacks an answer, on a job with none accepted; or null. */
+/** The latest quote or revision that still lacks an answer, or null. */
 export const unansweredQuoteOf = (file, today) =>
-  acceptedQuoteOf(file)
-    ? null
-    : (file.quotes.findLast(quote =>
-        ['sent', 'expired'].includes(quoteStatus(file, quote, today)),
-      ) ?? null);
+  file.quotes.findLast(quote =>
+    ['sent', 'expired'].includes(quoteStatus(file, quote, today)),
+  ) ?? null;
 
 /**
- * A new quote is laid out, and asks for a deposit, as the last one sent did. Its
+ * A new quote is laid out, and asks for a deposit, as the last new one did. Its
  * plans are in the unit that the tiler works in.
  */
 export const newQuoteFields = (books, jobId, lengthUnit = 'm') => {
-  const last = recordsIn(books, 'quote').findLast(isSent);
+  const last = recordsIn(books, 'quote').findLast(
+    quote => isSent(quote) && !quote.revisionOf,
+  );
   if (!last) {
     return {jobId, lengthUnit};
   }

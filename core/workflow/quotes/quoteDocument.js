@@ -7,6 +7,7 @@ import {lineTotalOf} from '../../money/pennies.js';
 import {dayField, longTextField} from '../../records/fields.js';
 import {quote} from '../../records/types/quote.js';
 import {documentFields} from '../documentFields.js';
+import {isBilled} from '../invoices/bills.js';
 import {plansOf, plansSchema} from '../plans.js';
 import {plainTotalRows} from '../totalRows.js';
 import {changeListOf, revisionNoteOf} from './changes.js';
@@ -89,6 +90,7 @@ export const quoteDocument = {
   series: () => 'Q',
   content: ({business, file, draft, today}) => ({
     ...draft,
+    depositPercent: isBilled(file) ? 0 : draft.depositPercent,
     validUntil: addDays(today, business.quoteValidityDays),
     intro: business.intro,
     terms: business.terms,

@@ -3,7 +3,9 @@ import {test} from 'node:test';
 
 import {
   documentOf,
+  earlyInvoiceFields,
   newQuoteFields,
+  nextStepOf,
   unansweredQuoteOf,
   printableOf,
   quoteCopyEdit,
@@ -101,4 +103,15 @@ test('a quote is there to be billed from until it is answered, expired or not', 
   assert.equal(unansweredQuoteOf(file(), '2030-01-01').id, quoteId);
   decide('declined');
   assert.equal(unansweredQuoteOf(file(), '2030-01-01'), null);
+});
+
+test('a revision after the deposit asks for no second one, and waits for its answer', () => {
+  const {ledger, file, quote, decide, revise} = sentQuote();
+  decide('accepted');
+  ledger.send('invoice', ledger.add('invoice', earlyInvoiceFields(file())));
+  const id = revise({scope: 'The hall too.'});
+  assert.equal(quote(id).frozen.depositPercent, 0);
+  assert.equal(newQuoteFields(ledger.books, 'job').depositPercent, 25);
+  assert.equal(unansweredQuoteOf(file(), ledger.today).id, id);
+  assert.equal(nextStepOf(file(), ledger.today).id, id);
 });

@@ -35,8 +35,9 @@ export const DraftNotices = ({file, invoice, document}) => {
   const apply = fields => () => change('invoice', invoice.id, fields);
   const rival = rivalFinalOf(file, invoice, document);
   const later = laterQuoteFor(file, invoice);
-  const isEmpty = invoice.kind === 'final' && invoice.lines.length === 0;
-  const unanswered = isEmpty && unansweredQuoteOf(file, document.issuedAt);
+  const isEmpty = invoice.lines.length === 0;
+  const unanswered =
+    invoice.kind === 'final' && unansweredQuoteOf(file, document.issuedAt);
   return (
     <>
       {unanswered && <UnansweredQuote quote={unanswered} />}

@@ -2,7 +2,7 @@
 import {Card, LiveField, Section, Stack, TotalRows} from '~components/Common';
 import {LinesEditor} from '~components/Lines';
 import {quoteFields} from '~config/quoteFields';
-import {depositAskedOn, formatMoney, plainTotalRows} from '~core';
+import {depositAskedOn, formatMoney, isBilled, plainTotalRows} from '~core';
 import {useEdits} from '~hooks/useEdits';
 import {QuotePlans} from './QuotePlans';
 import {RevisionChanges} from './RevisionChanges';
@@ -32,13 +32,15 @@ export const DraftQuote = ({file, quote, document, onProblem}) => {
           <Stack gap="lg">
             <LiveField {...live('scope')} />
             <LiveField {...live('exclusions')} />
-            <LiveField
-              {...live('depositPercent')}
-              hint={
-                deposit > 0 &&
-                `${formatMoney(deposit, currency)}, to invoice when they accept`
-              }
-            />
+            {!isBilled(file) && (
+              <LiveField
+                {...live('depositPercent')}
+                hint={
+                  deposit > 0 &&
+                  `${formatMoney(deposit, currency)}, to invoice when they accept`
+                }
+              />
+            )}
             <LiveField
               {...live('detail')}
               hint={

@@ -17,6 +17,15 @@ export const sentFamilyOf = (documents, record) =>
 export const isReplaced = (documents, record) =>
   isSent(record) && sentFamilyOf(documents, record).at(-1).id !== record.id;
 
+/** Its number, or what a draft is called until it has one. */
+export const nameAmong = (documents, record, firstDraftName) => {
+  const revised = sentFamilyOf(documents, record).at(-1);
+  return (
+    record.number ??
+    (revised ? `Revision of ${revised.number}` : firstDraftName)
+  );
+};
+
 export const draftRevisionOf = (documents, record) =>
   familyOf(documents, record).find(other => !isSent(other)) ?? null;
 

@@ -1,11 +1,9 @@
 import {PAYMENT_METHODS, priceField, RECORD_TYPES} from '~core';
+import {optionsOf} from './optionsOf';
 
 const rules = RECORD_TYPES.invoice.fields;
 const payment = RECORD_TYPES.payment.fields;
 const variation = RECORD_TYPES.variation.fields;
-
-const optionsOf = labels =>
-  Object.entries(labels).map(([value, label]) => ({value, label}));
 
 export const cisRateField = {
   label: 'CIS withheld',

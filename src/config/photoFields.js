@@ -1,4 +1,5 @@
 import {longTextField} from '~core';
+import {optionsOf} from './optionsOf';
 
 export const PHOTO_KINDS = {
   before: 'Before',
@@ -6,9 +7,7 @@ export const PHOTO_KINDS = {
   after: 'After',
 };
 
-export const photoKindOptions = Object.entries(PHOTO_KINDS).map(
-  ([value, label]) => ({value, label}),
-);
+export const photoKindOptions = optionsOf(PHOTO_KINDS);
 
 export const showcaseLayoutOptions = [
   {value: 'single', label: 'Single'},

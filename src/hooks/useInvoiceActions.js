@@ -1,7 +1,4 @@
 // What can be done with a job's invoices and credit notes, from any screen.
-import {StackActions, useNavigation} from '@react-navigation/native';
-import {useStore} from 'react-redux';
-import {useConfirm} from '~context/ConfirmContext';
 import {
   cancellationFields,
   draftCreditOf,
@@ -14,37 +11,17 @@ import {
   jobFileIn,
 } from '~core';
 import {newId} from '~utils/newId';
-import {useEdits} from './useEdits';
+import {useLatestBooks} from './useBooks';
+import {useDraftEditor} from './useDraftEditor';
 import {todayIn} from './useToday';
 
 export const useInvoiceActions = () => {
-  const store = useStore();
-  const navigation = useNavigation();
-  const confirm = useConfirm();
-  const {add, remove} = useEdits();
-  const books = () => store.getState().workspace.books;
-
-  // From one invoice to another is a step sideways, so Back still leads to the job.
-  const openInvoice = invoiceId => {
-    const {routes, index} = navigation.getState();
-    if (routes[index].name === 'InvoiceEditor') {
-      navigation.dispatch(StackActions.replace('InvoiceEditor', {invoiceId}));
-    } else {
-      navigation.navigate('InvoiceEditor', {invoiceId});
-    }
-  };
-
-  /** Opens `draft` if there is one, and otherwise a new one of `fields`. */
-  const openDraft = async (fields, draft) => {
-    const id = draft?.id ?? (await add('invoice', fields));
-    if (id) {
-      openInvoice(id);
-    }
-    return Boolean(id);
-  };
+  const books = useLatestBooks();
+  const {open, openDraft, deleteDraft} = useDraftEditor('invoice');
 
   return {
-    openInvoice,
+    openInvoice: open,
+    deleteDraft,
     openDraft,
 
     startInvoice: jobId => {
@@ -76,18 +53,6 @@ export const useInvoiceActions = () => {
     creditExcess: file => {
       const fields = excessCreditFields(file);
       return openDraft(fields, draftCreditOf(file, {id: fields.invoiceId}));
-    },
-
-    deleteDraft: async invoice => {
-      const isSure = await confirm({
-        title: 'Delete this draft?',
-        message: 'It has not been sent. The rest of the job is kept.',
-        confirmLabel: 'Delete',
-        danger: true,
-      });
-      if (isSure && (await remove('invoice', invoice.id))) {
-        navigation.goBack();
-      }
     },
   };
 };

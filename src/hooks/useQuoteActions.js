@@ -1,5 +1,4 @@
 // What can be done with a job's quotes, from any screen.
-import {StackActions, useNavigation} from '@react-navigation/native';
 import {useConfirm} from '~context/ConfirmContext';
 import {
   decisionEdit,
@@ -17,33 +16,16 @@ import {
 import {newId} from '~utils/newId';
 import {notify} from '~utils/notify';
 import {useLatestBooks} from './useBooks';
+import {useDraftEditor} from './useDraftEditor';
 import {useEdits} from './useEdits';
 import {usePreferences} from './usePreferences';
 
 export const useQuoteActions = () => {
   const books = useLatestBooks();
-  const navigation = useNavigation();
   const confirm = useConfirm();
-  const {add, commit, remove} = useEdits();
+  const {commit} = useEdits();
+  const {open, openDraft, deleteDraft} = useDraftEditor('quote');
   const {lengthUnit} = usePreferences();
-
-  // From one quote to another is a step sideways, so Back still leads to the job.
-  const openQuote = quoteId => {
-    const {routes, index} = navigation.getState();
-    if (routes[index].name === 'QuoteEditor') {
-      navigation.dispatch(StackActions.replace('QuoteEditor', {quoteId}));
-    } else {
-      navigation.navigate('QuoteEditor', {quoteId});
-    }
-  };
-
-  const openNew = async edit => {
-    const isSaved = await commit([edit]);
-    if (isSaved) {
-      openQuote(edit.recordId);
-    }
-    return isSaved;
-  };
 
   const decide = async (quote, answer) => {
     const id = newId();
@@ -62,31 +44,31 @@ export const useQuoteActions = () => {
   };
 
   return {
-    openQuote,
+    openQuote: open,
+    deleteDraft,
     decide,
 
     /** Opens the job's draft, or starts one. */
-    startQuote: async jobId => {
-      const id =
-        draftQuoteOf(jobFileIn(books(), jobId))?.id ??
-        (await add('quote', newQuoteFields(books(), jobId, lengthUnit)));
-      if (id) {
-        openQuote(id);
-      }
-    },
+    startQuote: jobId =>
+      openDraft(
+        newQuoteFields(books(), jobId, lengthUnit),
+        draftQuoteOf(jobFileIn(books(), jobId)),
+      ),
 
     /** Opens the draft revision, or starts one from the version sent last. */
-    reviseQuote: async quote => {
+    reviseQuote: quote => {
       const {quotes} = jobFileIn(books(), quote.jobId);
-      const draft = draftRevisionOf(quotes, quote);
       const last = sentFamilyOf(quotes, quote).at(-1);
-      return draft
-        ? openQuote(draft.id)
-        : openNew(revisionEdit('quote', last, newId()));
+      return openDraft(
+        revisionEdit('quote', last).fields,
+        draftRevisionOf(quotes, quote),
+      );
     },
 
     copyQuote: async (quote, job) => {
-      if (await openNew(quoteCopyEdit(books(), quote, job.id, newId))) {
+      if (
+        await openDraft(quoteCopyEdit(books(), quote, job.id, newId).fields)
+      ) {
         notify(`Copied to ${job.title}. Check its quantities.`, {
           tone: 'success',
         });
@@ -104,17 +86,5 @@ export const useQuoteActions = () => {
         confirmLabel: 'Withdraw',
         danger: true,
       })) && decide(quote, {outcome: 'withdrawn'}),
-
-    deleteDraft: async quote => {
-      const isSure = await confirm({
-        title: 'Delete this draft?',
-        message: 'Its lines go with it. The job’s areas are kept.',
-        confirmLabel: 'Delete',
-        danger: true,
-      });
-      if (isSure && (await remove('quote', quote.id))) {
-        navigation.goBack();
-      }
-    },
   };
 };

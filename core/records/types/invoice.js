@@ -14,7 +14,7 @@ import {
 } from '../fields.js';
 
 /** How much of a job is billed early, or of an invoice credited. `gross` includes VAT. */
-export const portionSchema = z.object({
+const portionSchema = z.object({
   basis: choiceField(['percent', 'net', 'gross']),
   value: priceField,
 });

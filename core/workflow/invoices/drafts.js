@@ -1,7 +1,7 @@
 // How each kind of invoice starts, with nothing retyped.
 import {isSent} from '../../records/draftType.js';
 import {acceptanceOf} from '../quotes/acceptance.js';
-import {revisionEdit, sentFamilyOf} from '../revisions.js';
+import {nameAmong, revisionEdit, sentFamilyOf} from '../revisions.js';
 import {billsIn, isBilled} from './bills.js';
 import {agreedWorkOf, jobAccountOf, standingFinalOf} from './jobAccount.js';
 import {INVOICE_TITLES} from './invoiceWording.js';
@@ -115,16 +115,12 @@ export const laterQuoteFor = (file, draft) => {
   };
 };
 
-/** Its number, or what a draft is called until it has one. */
-export const invoiceNameOf = (file, invoice) => {
-  const revised = sentFamilyOf(file.invoices, invoice).at(-1);
-  return (
-    invoice.number ??
-    (revised
-      ? `Revision of ${revised.number}`
-      : `Draft ${INVOICE_TITLES[invoice.kind].toLowerCase()}`)
+export const invoiceNameOf = (file, invoice) =>
+  nameAmong(
+    file.invoices,
+    invoice,
+    `Draft ${INVOICE_TITLES[invoice.kind].toLowerCase()}`,
   );
-};
 
 /** A cancellation of `invoice` that was started and not sent, or null. */
 export const draftCreditOf = (file, invoice) =>

@@ -3,6 +3,7 @@ import {less, lineTotalOf, sumOf} from '../../money/pennies.js';
 import {perFile} from '../../records/books.js';
 import {acceptanceOf} from '../quotes/acceptance.js';
 import {acceptedQuoteOf, decisionOn} from '../quotes/quoteStatus.js';
+import {sentDocumentOf} from '../sharing/sentDocument.js';
 import {addAmounts, lessAmounts} from './amounts.js';
 import {billsIn} from './bills.js';
 import {changesOn} from './changes.js';
@@ -20,7 +21,7 @@ const lastSettledOn = file => {
   const final =
     standingFinalOf(file) ?? lastFinalIn(billsIn(file.invoices).bills);
   if (final?.sentOrder > order) {
-    return {...final.frozen, lines: final.lines, order: final.sentOrder};
+    return {...sentDocumentOf(final), order: final.sentOrder};
   }
   const accepted = acceptanceOf(file);
   return (

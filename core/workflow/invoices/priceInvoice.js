@@ -1,6 +1,6 @@
 // An invoice's totals, from its own content alone, so that the server can work
 // them out again whatever has happened on the job since.
-import {less, percentOf, sumOf} from '../../money/pennies.js';
+import {less, percentOf, sumOf, toPenny} from '../../money/pennies.js';
 import {priceLines} from '../../money/priceLines.js';
 import {addAmounts, netOfGross} from './amounts.js';
 
@@ -29,9 +29,7 @@ const portionOf = ({kind, portion, left, vatRate, reverseCharge}, work) => {
     portion?.basis === 'gross' &&
     !reverseCharge &&
     subtotal === netOfGross(portion.value, vatRate);
-  const vat = isGross
-    ? less(percentOf(portion.value, 100), subtotal)
-    : work.vat;
+  const vat = isGross ? less(toPenny(portion.value), subtotal) : work.vat;
   const isCapped = kind === 'credit' && subtotal < left?.subtotal;
   return {subtotal, vat: isCapped ? Math.min(vat, Math.max(left.vat, 0)) : vat};
 };

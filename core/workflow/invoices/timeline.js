@@ -1,24 +1,12 @@
 import {formatMoney} from '../../money/format.js';
-import {sentFamilyOf} from '../revisions.js';
-import {timelineOf} from '../sharing/timeline.js';
+import {
+  factEvent,
+  revisionEvents,
+  sendEvent,
+  timelineOf,
+} from '../sharing/timeline.js';
 import {balanceOn} from './balances.js';
 import {paymentHistoryOf} from './payments.js';
-
-const sendEvent = (record, kind, text) => ({
-  id: record.id,
-  order: record.sentOrder,
-  at: record.sentAt,
-  kind,
-  text,
-});
-
-const factEvent = ({id, order, createdAt}, kind, text) => ({
-  id,
-  order,
-  at: createdAt,
-  kind,
-  text,
-});
 
 export const invoiceTimelineOf = (file, invoice) => {
   const money = amount => formatMoney(amount, invoice.frozen.currency);
@@ -40,8 +28,6 @@ export const invoiceTimelineOf = (file, invoice) => {
         `${money(note.frozen.toPay)} credited by ${note.number}`,
       ),
     ),
-    ...sentFamilyOf(file.invoices, invoice)
-      .filter(({sentOrder}) => sentOrder > invoice.sentOrder)
-      .map(later => sendEvent(later, 'revised', `Revised as ${later.number}`)),
+    ...revisionEvents(file.invoices, invoice),
   ]);
 };

@@ -2,7 +2,12 @@
 import {recordsIn} from '../../records/books.js';
 import {isSent} from '../../records/draftType.js';
 import {draftLinesOf, linesForAnotherJob} from '../../takeoff/index.js';
-import {draftFieldsOf, draftRevisionOf, sentFamilyOf} from '../revisions.js';
+import {
+  draftFieldsOf,
+  draftRevisionOf,
+  nameAmong,
+  sentFamilyOf,
+} from '../revisions.js';
 import {acceptedQuoteOf, quoteStatus} from './quoteStatus.js';
 
 /** The job's newest draft, or null. */
@@ -58,10 +63,5 @@ export const laterVersionOf = (file, quote) => {
   return last.id === quote.id ? draftRevisionOf(file.quotes, quote) : last;
 };
 
-/** Its number, or what a draft is called until it has one. */
-export const quoteNameOf = (file, quote) => {
-  const revised = sentFamilyOf(file.quotes, quote).at(-1);
-  return (
-    quote.number ?? (revised ? `Revision of ${revised.number}` : 'Draft quote')
-  );
-};
+export const quoteNameOf = (file, quote) =>
+  nameAmong(file.quotes, quote, 'Draft quote');

@@ -1,6 +1,5 @@
 import {isUndone} from '../facts.js';
-import {sentFamilyOf} from '../revisions.js';
-import {timelineOf} from '../sharing/timeline.js';
+import {factEvent, revisionEvents, timelineOf} from '../sharing/timeline.js';
 import {extrasTaken} from './extras.js';
 import {decisionOn} from './quoteStatus.js';
 
@@ -40,29 +39,14 @@ const decisionEvents = (file, quote) => {
   return file.decisions
     .filter(({quoteId}) => quoteId === quote.id)
     .map(decision => ({
-      id: decision.id,
-      order: decision.order,
-      at: decision.createdAt,
-      kind: decision.outcome,
-      text: decisionInWords(decision),
+      ...factEvent(decision, decision.outcome, decisionInWords(decision)),
       detail: decisionDetailOf(quote, decision),
       note: noteOn(file, decision, standing),
     }));
 };
 
-const revisionEvents = (file, quote) =>
-  sentFamilyOf(file.quotes, quote)
-    .filter(({sentOrder}) => sentOrder > quote.sentOrder)
-    .map(revision => ({
-      id: revision.id,
-      order: revision.sentOrder,
-      at: revision.sentAt,
-      kind: 'revised',
-      text: `Revised as ${revision.number}`,
-    }));
-
 export const quoteTimelineOf = (file, quote) =>
   timelineOf(file, quote, [
     ...decisionEvents(file, quote),
-    ...revisionEvents(file, quote),
+    ...revisionEvents(file.quotes, quote),
   ]);

@@ -1,4 +1,5 @@
 import {dayAt, formatDay} from '../../calendar/index.js';
+import {sentFamilyOf} from '../revisions.js';
 import {activitiesOn} from './activities.js';
 
 const WORDS = {
@@ -8,6 +9,27 @@ const WORDS = {
   reminded: 'Reminder shared',
 };
 
+export const sendEvent = ({id, sentOrder, sentAt}, kind, text) => ({
+  id,
+  order: sentOrder,
+  at: sentAt,
+  kind,
+  text,
+});
+
+export const factEvent = ({id, order, createdAt}, kind, text) => ({
+  id,
+  order,
+  at: createdAt,
+  kind,
+  text,
+});
+
+export const revisionEvents = (documents, record) =>
+  sentFamilyOf(documents, record)
+    .filter(({sentOrder}) => sentOrder > record.sentOrder)
+    .map(later => sendEvent(later, 'revised', `Revised as ${later.number}`));
+
 /**
  * A sent document's history, oldest first: `[{id, order, at, kind, text, detail,
  * note}]`. `ownEvents` are those of its type, such as decisions or payments.
@@ -15,22 +37,15 @@ const WORDS = {
 export const timelineOf = (file, record, ownEvents = []) =>
   [
     {
-      id: record.id,
-      order: record.sentOrder,
-      at: record.sentAt,
-      kind: 'sent',
-      text: `Sent as ${record.number}`,
+      ...sendEvent(record, 'sent', `Sent as ${record.number}`),
       detail: record.formerNumber && `${record.formerNumber} had been taken`,
     },
     ...activitiesOn(file, record)
       .filter(({kind}) => WORDS[kind])
-      .map(({id, order, createdAt, kind, number}) => ({
-        id,
-        order,
-        at: createdAt,
-        kind,
-        text: WORDS[kind],
-        detail: number === record.number ? null : `As ${number}`,
+      .map(activity => ({
+        ...factEvent(activity, activity.kind, WORDS[activity.kind]),
+        detail:
+          activity.number === record.number ? null : `As ${activity.number}`,
       })),
     ...ownEvents,
   ].sort((a, b) => a.order - b.order);

@@ -1,0 +1,3 @@
+/** `{value: label}` as the options of a choice. */
+export const optionsOf = labels =>
+  Object.entries(labels).map(([value, label]) => ({value, label}));

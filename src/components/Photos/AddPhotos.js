@@ -1,8 +1,8 @@
 // The ways to add photos to a job. The camera stays open, since a room takes several.
 import {useState} from 'react';
 import {Notice, Segments} from '~components/Common';
-import {CameraSheet} from '~components/pictures/CameraSheet';
-import {PictureSources} from '~components/pictures/PictureSources';
+import {CameraSheet} from '~components/Pictures/CameraSheet';
+import {PictureSources} from '~components/Pictures/PictureSources';
 import {photoKindOptions} from '~config/photoFields';
 import {useNewPhotos} from '~hooks/useJobPhotos';
 import {countOf} from '~utils/countOf';

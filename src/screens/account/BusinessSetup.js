@@ -10,9 +10,9 @@ import {
   Section,
   Words,
 } from '~components/Common';
-import {JoinTeam} from '~components/access/JoinTeam';
-import {LogoField} from '~components/pictures/LogoField';
-import {OwnerOnly} from '~components/account/OwnerOnly';
+import {JoinTeam} from '~components/Access/JoinTeam';
+import {LogoField} from '~components/Pictures/LogoField';
+import {OwnerOnly} from '~components/Account/OwnerOnly';
 import {currencyOptions} from '~config/businessFields';
 import {COUNTERS} from '~core';
 import {useBusinessSetup} from '~hooks/useBusinessSetup';

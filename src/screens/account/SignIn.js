@@ -4,9 +4,9 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import Server from 'lucide-react-native/icons/server';
 import {useState} from 'react';
 import {KeyboardAvoidingView, StyleSheet} from 'react-native';
-import {MailLinkSheet} from '~components/access/MailLinkSheet';
-import {ServerSheet} from '~components/account/ServerSheet';
-import {Welcome} from '~components/account/Welcome';
+import {MailLinkSheet} from '~components/Access/MailLinkSheet';
+import {ServerSheet} from '~components/Account/ServerSheet';
+import {Welcome} from '~components/Account/Welcome';
 import {
   ActionButton,
   Divider,

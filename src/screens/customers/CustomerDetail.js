@@ -10,8 +10,8 @@ import {
   Section,
   Words,
 } from '~components/Common';
-import {ContactCard} from '~components/customers/ContactCard';
-import {JobRow} from '~components/jobs/JobRow';
+import {ContactCard} from '~components/Customers/ContactCard';
+import {JobRow} from '~components/Jobs/JobRow';
 import {CustomerBalance} from '~components/Money/CustomerBalance';
 import {isOngoing, jobFileIn, jobsOfCustomer, recordIn} from '~core';
 import {useBooksInView} from '~hooks/useBooksInView';

@@ -10,7 +10,7 @@ import {
   ScreenFrame,
   SearchBox,
 } from '~components/Common';
-import {CustomerRow} from '~components/customers/CustomerRow';
+import {CustomerRow} from '~components/Customers/CustomerRow';
 import {useCustomerList} from '~hooks/useCustomerList';
 import {countOf} from '~utils/countOf';
 

@@ -1,7 +1,7 @@
 // How the business's quotes and invoices look and read.
 import Eye from 'lucide-react-native/icons/eye';
 import {useState} from 'react';
-import {OwnerOnly} from '~components/account/OwnerOnly';
+import {OwnerOnly} from '~components/Account/OwnerOnly';
 import {
   ActionButton,
   Card,
@@ -12,7 +12,7 @@ import {
 } from '~components/Common';
 import {ColourSwatches} from '~components/Documents/ColourSwatches';
 import {LivePreview} from '~components/Documents/LivePreview';
-import {LogoField} from '~components/pictures/LogoField';
+import {LogoField} from '~components/Pictures/LogoField';
 import {DOCUMENT_LAYOUTS} from '~core';
 import {useBranding} from '~hooks/useBranding';
 

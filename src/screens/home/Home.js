@@ -8,11 +8,11 @@ import {
   ScreenFrame,
   Section,
 } from '~components/Common';
-import {RefusalNotice} from '~components/access/RefusalNotice';
-import {OverdueInvoices} from '~components/home/OverdueInvoices';
-import {Shortcuts} from '~components/home/Shortcuts';
-import {StatusCounts} from '~components/home/StatusCounts';
-import {SyncMark} from '~components/home/SyncMark';
+import {RefusalNotice} from '~components/Access/RefusalNotice';
+import {OverdueInvoices} from '~components/Home/OverdueInvoices';
+import {Shortcuts} from '~components/Home/Shortcuts';
+import {StatusCounts} from '~components/Home/StatusCounts';
+import {SyncMark} from '~components/Home/SyncMark';
 import {MoneyFigures} from '~components/Money/MoneyFigures';
 import {FollowUpSection} from '~components/Quotes';
 import {RenumberedNotices} from '~components/Sending';

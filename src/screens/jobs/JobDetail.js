@@ -20,11 +20,11 @@ import {
   StepBar,
   Words,
 } from '~components/Common';
-import {CustomerRow} from '~components/customers/CustomerRow';
+import {CustomerRow} from '~components/Customers/CustomerRow';
 import {InvoicesSection} from '~components/Invoices';
-import {JobMenu} from '~components/jobs/JobMenu';
-import {JobNotes} from '~components/jobs/JobNotes';
-import {WordOfMouth} from '~components/jobs/WordOfMouth';
+import {JobMenu} from '~components/Jobs/JobMenu';
+import {JobNotes} from '~components/Jobs/JobNotes';
+import {WordOfMouth} from '~components/Jobs/WordOfMouth';
 import {PhotosSection} from '~components/Photos';
 import {QuotesSection} from '~components/Quotes';
 import {JOB_STAGES, jobStatus} from '~core';

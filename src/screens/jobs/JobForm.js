@@ -9,8 +9,8 @@ import {
   MissingRecord,
   ScreenFrame,
 } from '~components/Common';
-import {CustomerChooser} from '~components/jobs/CustomerChooser';
-import {MyLocation} from '~components/jobs/MyLocation';
+import {CustomerChooser} from '~components/Jobs/CustomerChooser';
+import {MyLocation} from '~components/Jobs/MyLocation';
 import {commonJobTitles} from '~config/jobFields';
 import {businessIn, phoneField} from '~core';
 import {useRecord} from '~hooks/useBooks';

@@ -10,7 +10,7 @@ import {
   ScreenFrame,
   SearchBox,
 } from '~components/Common';
-import {JobRow} from '~components/jobs/JobRow';
+import {JobRow} from '~components/Jobs/JobRow';
 import {statusLooks} from '~config/statuses';
 import {JOB_STATUSES, recordIn} from '~core';
 import {useJobList} from '~hooks/useJobList';

@@ -14,8 +14,8 @@ import {
   Notice,
   ScreenFrame,
 } from '~components/Common';
-import {CustomerRow} from '~components/customers/CustomerRow';
-import {ReviewLinkRow} from '~components/jobs/WordOfMouth';
+import {CustomerRow} from '~components/Customers/CustomerRow';
+import {ReviewLinkRow} from '~components/Jobs/WordOfMouth';
 import {formatDay, reviewObstacleOf} from '~core';
 import {useBusiness, useJobFile, useRecord} from '~hooks/useBooks';
 import {useReviewRequest} from '~hooks/useReviewRequest';

@@ -1,6 +1,6 @@
 // Deleting the account and, for an owner, the whole business.
 import Trash from 'lucide-react-native/icons/trash';
-import {ExportCard} from '~components/account/ExportCard';
+import {ExportCard} from '~components/Account/ExportCard';
 import {
   ActionButton,
   Card,

@@ -2,8 +2,8 @@
 import Database from 'lucide-react-native/icons/database';
 import Images from 'lucide-react-native/icons/images';
 import Table from 'lucide-react-native/icons/table';
-import {ExportCard} from '~components/account/ExportCard';
-import {OwnerOnly} from '~components/account/OwnerOnly';
+import {ExportCard} from '~components/Account/ExportCard';
+import {OwnerOnly} from '~components/Account/OwnerOnly';
 import {Card, ListRow, ScreenFrame, Section} from '~components/Common';
 
 const TITLE = 'Export my data';

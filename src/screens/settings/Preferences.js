@@ -16,7 +16,7 @@ import {
   ScreenFrame,
   Section,
 } from '~components/Common';
-import {syncIconOf, syncWordsOf} from '~components/home/SyncMark';
+import {syncIconOf, syncWordsOf} from '~components/Home/SyncMark';
 import {preferenceFields} from '~config/preferenceFields';
 import {useAccount} from '~hooks/useAccount';
 import {usePreferences} from '~hooks/usePreferences';

@@ -10,7 +10,7 @@ import {
   Section,
   Words,
 } from '~components/Common';
-import {syncIconOf, syncWordsOf} from '~components/home/SyncMark';
+import {syncIconOf, syncWordsOf} from '~components/Home/SyncMark';
 import {UploadNotice} from '~components/Photos';
 import {describeChange} from '~core';
 import {useRecords} from '~hooks/useBooks';

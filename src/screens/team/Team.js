@@ -3,8 +3,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import {useState} from 'react';
-import {InviteSheet} from '~components/access/InviteSheet';
-import {OwnerOnly} from '~components/account/OwnerOnly';
+import {InviteSheet} from '~components/Access/InviteSheet';
+import {OwnerOnly} from '~components/Account/OwnerOnly';
 import {
   Card,
   IconButton,

@@ -9,7 +9,7 @@ import {
   SearchBox,
   Words,
 } from '~components/Common';
-import {CustomerRow} from '~components/customers/CustomerRow';
+import {CustomerRow} from '~components/Customers/CustomerRow';
 import {NEW_CUSTOMER} from '~config/jobFields';
 import {findCustomers, recentCustomers, recordIn} from '~core';
 import {space} from '~theme';

@@ -1,20 +1,30 @@
-import {useEffect, useReducer} from 'react';
+import {useSyncExternalStore} from 'react';
 import {businessIn, dayAt} from '~core';
 import {useBooks} from './useBooks';
 
+const MINUTE_MS = 60000;
+
 const zoneIn = books => businessIn(books)?.timeZone ?? 'UTC';
 
-export const todayIn = books => dayAt(Date.now(), zoneIn(books));
+// Every row of a list asks, and Intl is slow. A day only turns on a whole minute.
+let known = {};
+const todayAt = timeZone => {
+  const minute = Math.floor(Date.now() / MINUTE_MS);
+  if (known.minute !== minute || known.timeZone !== timeZone) {
+    known = {minute, timeZone, day: dayAt(Date.now(), timeZone)};
+  }
+  return known.day;
+};
+
+const everyMinute = listener => {
+  const timer = setInterval(listener, MINUTE_MS);
+  return () => clearInterval(timer);
+};
+
+export const todayIn = books => todayAt(zoneIn(books));
 
 /** The business's calendar day. A screen left open follows it past midnight. */
 export const useToday = () => {
   const timeZone = useBooks(zoneIn);
-  const today = dayAt(Date.now(), timeZone);
-  const [, renderAgain] = useReducer(count => count + 1, 0);
-  useEffect(() => {
-    const check = () => dayAt(Date.now(), timeZone) !== today && renderAgain();
-    const timer = setInterval(check, 30000);
-    return () => clearInterval(timer);
-  }, [timeZone, today]);
-  return today;
+  return useSyncExternalStore(everyMinute, () => todayAt(timeZone));
 };

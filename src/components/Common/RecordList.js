@@ -5,6 +5,7 @@
 import {FlashList} from '@shopify/flash-list';
 import {useCallback, useEffect, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {WhileShown} from '~native/WhileShown';
 import {space} from '~theme';
 import {Card} from './Card';
 import {useFootRoom} from './useFootRoom';
@@ -41,19 +42,21 @@ export const RecordList = ({
     [renderRow],
   );
   return (
-    <FlashList
-      ref={list}
-      data={items}
-      keyExtractor={keyOf}
-      renderItem={renderItem}
-      drawDistance={DRAWN_AHEAD}
-      ListHeaderComponent={header && <View style={styles.row}>{header}</View>}
-      ListEmptyComponent={empty}
-      contentContainerStyle={{paddingTop, paddingBottom}}
-      maintainVisibleContentPosition={FOLLOW_TOP}
-      keyboardShouldPersistTaps="handled"
-      {...rest}
-    />
+    <WhileShown>
+      <FlashList
+        ref={list}
+        data={items}
+        keyExtractor={keyOf}
+        renderItem={renderItem}
+        drawDistance={DRAWN_AHEAD}
+        ListHeaderComponent={header && <View style={styles.row}>{header}</View>}
+        ListEmptyComponent={empty}
+        contentContainerStyle={{paddingTop, paddingBottom}}
+        maintainVisibleContentPosition={FOLLOW_TOP}
+        keyboardShouldPersistTaps="handled"
+        {...rest}
+      />
+    </WhileShown>
   );
 };
 

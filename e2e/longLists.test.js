@@ -1,0 +1,36 @@
+import assert from 'node:assert/strict';
+
+import {goToTab} from './steps/account.js';
+import {journey} from './support/index.js';
+
+journey(
+  'a covered list draws no more rows, and keeps its place',
+  async ({signUp, open}) => {
+    const account = await signUp();
+    await account.commit(
+      Array.from({length: 400}, (_, at) => ({
+        type: 'customer',
+        recordId: `c${at}`,
+        fields: {name: `Example ${1000 + at}`},
+      })),
+    );
+    const phone = await open({account});
+    const {page} = phone;
+    const rowsDrawn = () => page.getByText(/^Example \d{4}$/).count();
+    await goToTab(phone, 'Customers');
+    await phone.text('Example 1003').hover();
+    await page.mouse.wheel(0, 3000);
+    await phone.gone('Example 1003');
+    const row = phone.text(/^Example 10\d\d$/).nth(6);
+    await row.scrollIntoViewIfNeeded();
+    const [name, {y}] = [await row.textContent(), await row.boundingBox()];
+
+    await phone.text(name).tap();
+    await phone.tap('New job');
+    await phone.field('Job title').waitFor();
+    assert.ok((await rowsDrawn()) < 60, `${await rowsDrawn()} rows`);
+    await goToTab(phone, 'Customers');
+    assert.equal((await phone.text(name).boundingBox()).y, y);
+    assert.ok((await rowsDrawn()) < 60, `${await rowsDrawn()} rows`);
+  },
+);

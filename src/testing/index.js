@@ -7,6 +7,7 @@ import {
   userEvent,
   waitFor,
 } from '@testing-library/react-native';
+import {DeviceEventEmitter} from 'react-native';
 import {newAccount} from '../../e2e/support/accounts';
 import {App} from '../App';
 import {changeConnection} from './modules/network';
@@ -62,6 +63,10 @@ export const gone = words =>
 
 export const goOffline = () => act(async () => changeConnection(false));
 export const goOnline = () => act(async () => changeConnection(true));
+
+/** Opens a link while the app is running. */
+export const openLink = url =>
+  act(async () => DeviceEventEmitter.emit('url', {url}));
 
 export const signIn = async ({email, password}) => {
   await fill('Email', email);

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {AWKWARD_LOGOS} from '../server/printing/testing/awkwardLogos.js';
 import {pdfPictures} from '../server/printing/testing/readPdf.js';
-import {seedJobA} from '../server/printing/testing/seedJobA.js';
+import {seedBathroom} from '../server/printing/testing/seedBathroom.js';
 import {looksRight} from './steps/looks.js';
 import {eventually, journey} from './support/index.js';
 
@@ -21,7 +21,7 @@ journey(
   'branding follows each change, and reaches the quote’s PDF',
   async ({signUp, open}) => {
     const account = await signUp();
-    const {quoteId} = await seedJobA(account);
+    const {quoteId} = await seedBathroom(account);
     const phone = await open({account, path: '/?screen=Branding'});
     const preview = frameOf(phone, 'Preview of your branding');
 
@@ -87,7 +87,7 @@ journey(
   'a logo chosen with no signal is on the preview and the printout',
   async ({signUp, open}) => {
     const account = await signUp();
-    const {quoteId} = await seedJobA(account);
+    const {quoteId} = await seedBathroom(account);
     const phone = await open({account, path: '/?screen=Branding'});
     await phone.see('Brand colour');
     await phone.goOffline();

@@ -1,7 +1,10 @@
 // From an accepted quote to money in the bank, with the figures read back from the PDFs.
 import assert from 'node:assert/strict';
-import {FERN_TILING, JOB_A_QUOTE} from '../core/documents/testing/jobA.js';
-import {jobCLines} from '../core/workflow/invoices/testing/jobC.js';
+import {
+  FERN_TILING,
+  BATHROOM_QUOTE,
+} from '../core/documents/testing/bathroom.js';
+import {splashbackLines} from '../core/workflow/invoices/testing/splashback.js';
 import {
   acceptedJob,
   assertSays,
@@ -18,7 +21,7 @@ journey(
   'a bathroom goes from deposit to final payment',
   async ({signUp, open}) => {
     const account = await signUp(FERN_TILING);
-    const {quoteId} = await acceptedJob(account, {quote: JOB_A_QUOTE});
+    const {quoteId} = await acceptedJob(account, {quote: BATHROOM_QUOTE});
     const phone = await open({account, path: quotePath(quoteId)});
 
     await billDeposit(phone);
@@ -153,7 +156,7 @@ journey(
       }
       const {quoteId} = await acceptedJob(account, {
         job: {customerId, title: 'Splashback'},
-        quote: {lines: jobCLines()},
+        quote: {lines: splashbackLines()},
       });
       await phone.page.goto(quotePath(quoteId));
       await createInvoice(phone);

@@ -1,6 +1,6 @@
 // Chasing, correcting and settling: Home's figures, the Money tab and two phones at once.
 import assert from 'node:assert/strict';
-import {FERN_TILING} from '../core/documents/testing/jobA.js';
+import {FERN_TILING} from '../core/documents/testing/bathroom.js';
 import {oneLine} from '../core/workflow/invoices/testing/billedJob.js';
 import {goToTab} from './steps/account.js';
 import {

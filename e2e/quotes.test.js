@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import {rectanglePoints} from '../core/index.js';
 import {EXTRAS} from '../core/workflow/quotes/testing/extras.js';
-import {seedJobA} from '../server/printing/testing/seedJobA.js';
+import {seedBathroom} from '../server/printing/testing/seedBathroom.js';
 import {looksRight} from './steps/looks.js';
 import {
   acceptOnline,
@@ -19,9 +19,9 @@ import {eventually, journeysWith, seriousFindings} from './support/index.js';
 // Only ever written into links: the tests open each link's path on the local server.
 const journey = journeysWith({PUBLIC_URL: 'https://quotes.example.com'});
 
-const openJobA = async ({signUp, open}, prepare) => {
+const openBathroom = async ({signUp, open}, prepare) => {
   const account = await signUp();
-  const job = await seedJobA(account);
+  const job = await seedBathroom(account);
   await prepare?.(account, job);
   const phone = await open({account, path: quotePath(job.quoteId)});
   await phone.see('Tile the walls');
@@ -36,7 +36,7 @@ const linkIn = message => /https:\S+/.exec(message)[0];
 journey(
   'the customer ticks an extra and accepts, and the job follows',
   async stage => {
-    const {account, phone, jobId} = await openJobA(stage, withExtras);
+    const {account, phone, jobId} = await openBathroom(stage, withExtras);
     await phone.fill('Not included', 'Moving the radiator.');
     await phone.fill('Deposit', '120');
     await phone.tap('Send');
@@ -89,7 +89,7 @@ journey(
 journey(
   'a missing contact and a cancelled share each leave a next step',
   async stage => {
-    const {account, phone} = await openJobA(stage, (me, {customerId}) =>
+    const {account, phone} = await openBathroom(stage, (me, {customerId}) =>
       me.change('customer', customerId, {phone: null}),
     );
     await phone.cancelShares();
@@ -131,7 +131,7 @@ journey(
   'an offline send is offered its link, or told that its number was taken',
   async stage => {
     const lines = [{id: 'line', description: 'Tile the walls', unitPrice: 50}];
-    const {account, phone, jobId} = await openJobA(stage, (me, job) =>
+    const {account, phone, jobId} = await openBathroom(stage, (me, job) =>
       me.add('quote', {jobId: job.jobId, lines}, 'second'),
     );
     await phone.goOffline();
@@ -166,7 +166,7 @@ journey(
 journey(
   'a remeasure offers a revision, which is signed on the phone and copied',
   async stage => {
-    const {account, phone} = await openJobA(stage, async (me, job) => {
+    const {account, phone} = await openBathroom(stage, async (me, job) => {
       const {jobId, quoteId, customerId} = job;
       const floor = {jobId, name: 'Floor', points: rectanglePoints(3.37, 1)};
       await me.add('area', floor, 'floor');

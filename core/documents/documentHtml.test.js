@@ -12,12 +12,12 @@ import {
 } from '../index.js';
 import {businessIn} from '../records/books.js';
 import {
-  draftJobA,
-  JOB_A_QUOTE,
-  JOB_A_ROWS,
+  draftBathroom,
+  BATHROOM_QUOTE,
+  BATHROOM_ROWS,
   linesFrom,
-  sentJobA,
-} from './testing/jobA.js';
+  sentBathroom,
+} from './testing/bathroom.js';
 
 const MEDIA = ['print', 'screen'];
 const LINK = 'https://quotes.example.com/d/abc';
@@ -30,12 +30,12 @@ const textOf = html =>
     .replace(/&(\w+|#39);/g, (_, name) => ENTITIES[name])
     .replace(/\s+/g, ' ');
 const printed = (changes, options) =>
-  textOf(documentHtml(sentJobA(changes), options));
+  textOf(documentHtml(sentBathroom(changes), options));
 
 /** Every layout, on paper and on a phone. */
 const everyWay = (changes, check) => {
   for (const layout of Object.keys(DOCUMENT_LAYOUTS)) {
-    const printable = sentJobA({
+    const printable = sentBathroom({
       ...changes,
       business: {...changes.business, layout},
     });
@@ -97,19 +97,26 @@ test('the markup tag escapes all but its own output', () => {
 });
 
 test('only a picture is taken as a logo, and only a web address as a link', () => {
-  const printable = {...sentJobA(), link: 'file:///etc', linkIsPublic: true};
+  const printable = {
+    ...sentBathroom(),
+    link: 'file:///etc',
+    linkIsPublic: true,
+  };
   const html = documentHtml(printable, {logo: 'https://example.com/logo.png'});
   assert.doesNotMatch(bodyOf(html), /<img|<a /);
 });
 
 test('costs and bank details are nowhere in a quote’s source', () => {
   everyWay({}, html => assert.doesNotMatch(bodyOf(html), /£26\.41|Sort code/));
-  assert.doesNotMatch(bodyOf(documentHtml(sentJobA({area: null}))), /26\.41/);
+  assert.doesNotMatch(
+    bodyOf(documentHtml(sentBathroom({area: null}))),
+    /26\.41/,
+  );
 });
 
 test('a trader who is not registered never shows the word VAT', () => {
   const lines = linesFrom([
-    ...JOB_A_ROWS,
+    ...BATHROOM_ROWS,
     ['Heating', 1, 'each', 320, {optional: true}],
   ]);
   everyWay(
@@ -161,7 +168,7 @@ test('extras are listed after the total, with what they replace', () => {
     {optional: true, replaces: ['line-5']},
   ];
   assert.match(
-    printed({quote: {lines: linesFrom([...JOB_A_ROWS, better])}}),
+    printed({quote: {lines: linesFrom([...BATHROOM_ROWS, better])}}),
     /Total £2,286\.62 .*Optional extras .*Marble tiles In place of “Floor tiles, 330 × 330”, so £98\.00 comes off\. 4 boxes £41\.00 £164\.00/,
   );
 });
@@ -169,13 +176,13 @@ test('extras are listed after the total, with what they replace', () => {
 test('tiles that the customer buys show a quantity and no price', () => {
   const own = ['Their tiles', 9, 'box', 0, {customerSupplies: true}];
   assert.match(
-    printed({quote: {lines: linesFrom([own, ...JOB_A_ROWS])}}),
+    printed({quote: {lines: linesFrom([own, ...BATHROOM_ROWS])}}),
     /Their tiles 9 boxes Tile the walls/,
   );
 });
 
 test('a plan shows the room, its cut-outs and its tiles as they were when sent', () => {
-  const {ledger, jobId, quoteId, printable} = draftJobA();
+  const {ledger, jobId, quoteId, printable} = draftBathroom();
   ledger.send('quote', quoteId);
   const sent = documentHtml(printable());
   assert.match(
@@ -192,7 +199,7 @@ test('a plan shows the room, its cut-outs and its tiles as they were when sent',
   });
   assert.equal(documentHtml(printable()), sent);
 
-  const next = ledger.add('quote', {jobId, ...JOB_A_QUOTE});
+  const next = ledger.add('quote', {jobId, ...BATHROOM_QUOTE});
   const mosaic = documentHtml(
     printableFor(ledger.books, 'quote', next, ledger.today),
   );
@@ -209,7 +216,7 @@ test('an area that is not drawn yet has no plan', () => {
 
 test('the link and its QR code are printed only when the link is public', () => {
   const htmlFor = linkIsPublic =>
-    documentHtml({...sentJobA(), link: LINK, linkIsPublic});
+    documentHtml({...sentBathroom(), link: LINK, linkIsPublic});
   assert.match(htmlFor(true), /QR code/);
   assert.ok(textOf(htmlFor(true)).includes(LINK));
   assert.doesNotMatch(htmlFor(false), /QR code|quotes\.example/);
@@ -225,7 +232,7 @@ test('the cancellation notice and form come only when asked for', () => {
 
 test('on a phone the slots take the place of the extras and the signature', () => {
   const lines = linesFrom([
-    ...JOB_A_ROWS,
+    ...BATHROOM_ROWS,
     ['Heating', 1, 'each', 320, {optional: true}],
   ]);
   const slots = Object.fromEntries(
@@ -243,7 +250,7 @@ test('on a phone the slots take the place of the extras and the signature', () =
 });
 
 test('an invoice gives each line’s VAT rate, and how to pay beside its link', () => {
-  const quote = sentJobA({area: null});
+  const quote = sentBathroom({area: null});
   const invoice = {
     ...quote,
     document: {...quote.document, type: 'invoice'},
@@ -267,7 +274,7 @@ test('an invoice gives each line’s VAT rate, and how to pay beside its link', 
 });
 
 test('the example quote wears the business’s own words', () => {
-  const {ledger} = draftJobA();
+  const {ledger} = draftBathroom();
   const text = textOf(
     documentHtml(specimenQuote(businessIn(ledger.books), ledger.today)),
   );
@@ -278,7 +285,7 @@ test('the example quote wears the business’s own words', () => {
 });
 
 test('a file name is tidy, and never a path', () => {
-  const printable = sentJobA();
+  const printable = sentBathroom();
   assert.equal(documentFileName(printable), 'Quote Q-0001 Fern Tiling.pdf');
   fc.assert(
     fc.property(
@@ -304,7 +311,7 @@ test('a quote without prices says how many tiles to buy, and lists no minimum ch
     ['Lay the floor', 1, 'm2', 50, {source, sourceId: 'rate'}],
     ['Tiles', 2, 'box', 0, {customerSupplies: true}],
   ]);
-  const htmlIn = detail => documentHtml(sentJobA({quote: {lines, detail}}));
+  const htmlIn = detail => documentHtml(sentBathroom({quote: {lines, detail}}));
   assert.match(htmlIn('lines'), /minimum charge/);
   assert.doesNotMatch(htmlIn('total'), /minimum charge/);
   assert.match(htmlIn('total'), /2.boxes to buy/);

@@ -1,6 +1,6 @@
 // Billing a job and getting paid, as a tiler does it. `sendDraft` sends an invoice too.
 import assert from 'node:assert/strict';
-import {EXAMPLE_CUSTOMER} from '../../core/documents/testing/jobA.js';
+import {EXAMPLE_CUSTOMER} from '../../core/documents/testing/bathroom.js';
 import {fillIn} from './forms.js';
 
 export const invoicePath = invoiceId =>

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import {after, before, test} from 'node:test';
 import {freezeDraft, revisionEdit} from '../../core/index.js';
-import {draftJobA} from '../../core/documents/testing/jobA.js';
+import {draftBathroom} from '../../core/documents/testing/bathroom.js';
 import {EXTRAS, HEATING} from '../../core/workflow/quotes/testing/extras.js';
 import {needsPrinting, pdfPages} from '../printing/testing/readPdf.js';
-import {seedJobA} from '../printing/testing/seedJobA.js';
+import {seedBathroom} from '../printing/testing/seedBathroom.js';
 import {startServer} from '../testing/index.js';
 
 const PHONE = {'user-agent': 'Mozilla/5.0 (iPhone) Safari/604.1'};
@@ -36,7 +36,7 @@ const pageAt = (link, {stranger} = server) => {
 
 const sentJob = async ({prepare, document, at = server} = {}) => {
   const me = await at.signUp();
-  const job = await seedJobA(me);
+  const job = await seedBathroom(me);
   await me.change('quote', job.quoteId, {lines: EXTRAS});
   await prepare?.(me, job);
   const {link} = await me.send('quote', job.quoteId, {document});
@@ -126,7 +126,7 @@ test("opening decides nothing, and only a person's visit counts, once a day", as
 });
 
 test('an expired, replaced or withdrawn quote says so, and cannot be accepted', async () => {
-  const {ledger, quoteId} = draftJobA();
+  const {ledger, quoteId} = draftBathroom();
   const draft = ledger.get('quote', quoteId);
   const {document} = freezeDraft(ledger.books, 'quote', draft, '2020-01-01');
   const expired = await sentJob({document});

@@ -6,8 +6,8 @@ import {EXTREMES} from '../../core/documents/testing/extremes.js';
 import {
   LONG_TERMS,
   numberedLines,
-  sentJobA,
-} from '../../core/documents/testing/jobA.js';
+  sentBathroom,
+} from '../../core/documents/testing/bathroom.js';
 import {DOCUMENT_LAYOUTS, documentHtml} from '../../core/index.js';
 import {chromiumProgram} from '../../scripts/support/programs.js';
 import {openPrinter} from './printer.js';
@@ -24,7 +24,7 @@ after(printer.close);
 
 const htmlOf = (business, count) =>
   documentHtml(
-    sentJobA({
+    sentBathroom({
       area: null,
       business: {terms: LONG_TERMS, ...business},
       quote: {lines: numberedLines(count)},
@@ -117,7 +117,7 @@ test(
   needsPrinting,
   async () => {
     for (const count of [1, 4, 7, 22, 25, 28, 31]) {
-      const printable = sentJobA({
+      const printable = sentBathroom({
         quote: {lines: numberedLines(count), scope: ''},
       });
       const pages = pdfPages(await printer.print(documentHtml(printable)));
@@ -172,7 +172,7 @@ test(
     const page = await browser.newPage({viewport: {width: 320, height: 600}});
     for (const layout of Object.keys(DOCUMENT_LAYOUTS)) {
       for (const [name, changes] of Object.entries(EXTREMES)) {
-        const printable = sentJobA({
+        const printable = sentBathroom({
           ...changes,
           business: {...changes.business, layout},
         });

@@ -11,7 +11,7 @@ import {
   pdfPictures,
   poppler,
 } from './testing/readPdf.js';
-import {seedJobA} from './testing/seedJobA.js';
+import {seedBathroom} from './testing/seedBathroom.js';
 
 const SIZE_LIMIT = 300_000;
 
@@ -24,9 +24,9 @@ before(async () => {
 });
 after(() => server.stop());
 
-const withJobA = async (at = server) => {
+const withBathroom = async (at = server) => {
   const me = await at.signUp();
-  const job = await seedJobA(me);
+  const job = await seedBathroom(me);
   return {
     me,
     ...job,
@@ -42,7 +42,7 @@ test(
   'a draft says so on every page, and a sent quote has its number and link',
   needsPrinting,
   async () => {
-    const {me, quoteId, pdf} = await withJobA();
+    const {me, quoteId, pdf} = await withBathroom();
     const draft = await pdf();
     pdfPages(draft.body).forEach(page => assert.match(page, /Draft quote/));
     assert.match(
@@ -70,7 +70,7 @@ test(
   'accents and currency signs print in the embedded fonts',
   needsPrinting,
   async () => {
-    const {me, customerId, brand, pdf} = await withJobA();
+    const {me, customerId, brand, pdf} = await withBathroom();
     const name = 'Łukasz Çelik-Müller, Tŷ Ŵyn, Ștefan Ødegård';
     await me.change('customer', customerId, {name});
     for (const [currency, sign] of [
@@ -103,7 +103,7 @@ for (const [name, {shape, logoOnColour}] of Object.entries(AWKWARD_LOGOS)) {
     `a logo that is ${name} prints upright, sharp and unstretched`,
     needsPrinting,
     async () => {
-      const {me, brand, pdf} = await withJobA();
+      const {me, brand, pdf} = await withBathroom();
       await brand({logoKey: await upload(me, name), logoOnColour});
       for (const layout of Object.keys(DOCUMENT_LAYOUTS)) {
         await brand({layout});
@@ -133,7 +133,7 @@ test(
   'a sent quote is the same, dot for dot, after every detail has changed',
   needsPrinting,
   async () => {
-    const {me, customerId, jobId, quoteId, brand, pdf} = await withJobA();
+    const {me, customerId, jobId, quoteId, brand, pdf} = await withBathroom();
     const dots = async () =>
       poppler('pdftoppm', ['-r', '50', '-'], (await pdf()).body);
     await brand({logoKey: await upload(me, 'wide')});
@@ -172,7 +172,7 @@ test(
 );
 
 test('only the business that holds a document can print it', async () => {
-  const {quoteId} = await withJobA();
+  const {quoteId} = await withBathroom();
   const path = `/quotes/${quoteId}/pdf`;
   assert.equal((await server.stranger.get(path)).status, 401);
   assert.equal((await (await server.signUp()).get(path)).status, 404);
@@ -181,7 +181,7 @@ test('only the business that holds a document can print it', async () => {
 test('with no Chromium the answer is a 503 that says what to do', async t => {
   const bare = await startServer({CHROMIUM_PATH: `${server.dataDir}/none`});
   t.after(bare.stop);
-  const {status, body} = await (await withJobA(bare)).pdf();
+  const {status, body} = await (await withBathroom(bare)).pdf();
   assert.equal(status, 503);
   assert.match(body.message, /Chromium.*CHROMIUM_PATH/);
 });

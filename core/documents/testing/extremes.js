@@ -1,5 +1,5 @@
 // Quotes with every field that cannot run on to another page at its limit, filled in different awkward ways.
-import {linesFrom} from './jobA.js';
+import {linesFrom} from './bathroom.js';
 
 const filledWith = filler => {
   const fill = length =>

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 
-import {JOB_A_QUOTE, linesFrom} from '../../documents/testing/jobA.js';
+import {BATHROOM_QUOTE, linesFrom} from '../../documents/testing/bathroom.js';
 import {
   changeProblems,
   counterProblemOn,
@@ -46,7 +46,7 @@ test('an invoice matches the accepted quote, with its discount and chosen extras
 });
 
 test('a deposit and the final invoice add up to the bathroom, VAT included', () => {
-  const job = openBilledJob({quote: JOB_A_QUOTE});
+  const job = openBilledJob({quote: BATHROOM_QUOTE});
   const deposit = job.early();
   assert.deepEqual(totalsOf(deposit), [476.38, 95.28, 571.66]);
   job.pay(deposit, 571.66);
@@ -219,7 +219,7 @@ test('numbers start where they are set, each series apart, and never go back', (
 });
 
 test('new details never rewrite a sent invoice', () => {
-  const job = openBilledJob({quote: JOB_A_QUOTE});
+  const job = openBilledJob({quote: BATHROOM_QUOTE});
   job.early();
   const final = job.final();
   const before = documentHtml(job.printable(final));

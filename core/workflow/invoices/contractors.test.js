@@ -3,7 +3,7 @@ import {test} from 'node:test';
 
 import {documentHtml} from '../../index.js';
 import {openBilledJob} from './testing/billedJob.js';
-import {jobCLines} from './testing/jobC.js';
+import {splashbackLines} from './testing/splashback.js';
 
 const CONTRACTOR = {isContractor: true, cisRate: 20, reverseCharge: true};
 
@@ -28,7 +28,7 @@ for (const [name, setting, costShare, expected] of [
     const job = openBilledJob({
       business: setting.business,
       customer: {...CONTRACTOR, ...setting.customer},
-      quote: {lines: jobCLines(costShare)},
+      quote: {lines: splashbackLines(costShare)},
     });
     const invoice = job.final();
     const {vat, reverseVat, withheld, toPay} = invoice.frozen;
@@ -51,7 +51,7 @@ for (const [name, setting, costShare, expected] of [
 test('under CIS a deposit takes its share of the materials, and a credit gives back what was withheld', () => {
   const job = openBilledJob({
     customer: CONTRACTOR,
-    quote: {lines: jobCLines()},
+    quote: {lines: splashbackLines()},
   });
   const [deposit, final] = [job.early(40), job.final()];
   assert.deepEqual(

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 
-import {JOB_A_QUOTE} from '../../documents/testing/jobA.js';
+import {BATHROOM_QUOTE} from '../../documents/testing/bathroom.js';
 import {balanceOn, invoicesToCheckOn, jobAccountOf} from '../../index.js';
 import {oneLine, openBilledJob, totalsOf} from './testing/billedJob.js';
 
@@ -52,7 +52,7 @@ test('a reduction on the deposit is not billed back by the final invoice', () =>
 });
 
 test('cancelled billing is billed again with nothing retyped, and its payments follow', () => {
-  const job = openBilledJob({quote: JOB_A_QUOTE});
+  const job = openBilledJob({quote: BATHROOM_QUOTE});
   job.pay(job.early(), 571.66);
   job.change(120);
   const wrong = job.final();
@@ -126,7 +126,7 @@ test('the same deposit or credit note from two phones counts once', () => {
 });
 
 test('a send that is repeated takes no second number', () => {
-  const job = openBilledJob({quote: JOB_A_QUOTE});
+  const job = openBilledJob({quote: BATHROOM_QUOTE});
   job.early();
   job.change(120);
   const sync = job.sendOffline(job.drafts.final());

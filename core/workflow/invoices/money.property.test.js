@@ -14,7 +14,7 @@ import {
   standingFacts,
 } from '../../index.js';
 import {oneLine, openBilledJob} from './testing/billedJob.js';
-import {jobCLines} from './testing/jobC.js';
+import {splashbackLines} from './testing/splashback.js';
 
 const pennies = amount => Math.round(amount * 100);
 const sum = (all, valueOf) =>
@@ -94,7 +94,7 @@ const runs = offline =>
   });
 
 const play = ({price, vatRate, customer, steps}, check) => {
-  const lines = [...jobCLines(), {...oneLine(price)[0], id: 'own'}];
+  const lines = [...splashbackLines(), {...oneLine(price)[0], id: 'own'}];
   const job = openBilledJob({business: {vatRate}, customer, quote: {lines}});
   const queued = [];
   steps.forEach((step, at) => {

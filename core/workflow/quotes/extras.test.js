@@ -3,7 +3,7 @@ import {test} from 'node:test';
 
 import fc from 'fast-check';
 
-import {draftJobA} from '../../documents/testing/jobA.js';
+import {draftBathroom} from '../../documents/testing/bathroom.js';
 import {
   acceptanceOf,
   depositAskedOn,
@@ -80,7 +80,7 @@ test('a revision starts with the extras that were already agreed', () => {
 
 test('a quote of extras alone, of too many, or of less than nothing is not sent', () => {
   const refusal = lines => {
-    const {ledger, quoteId} = draftJobA({quote: {lines}});
+    const {ledger, quoteId} = draftBathroom({quote: {lines}});
     return ledger.trySend({type: 'quote', recordId: quoteId}).message;
   };
   const many = Array.from({length: 51}, (_, at) => ({...HEATING, id: `${at}`}));

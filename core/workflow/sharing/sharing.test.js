@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 
-import {draftJobA} from '../../documents/testing/jobA.js';
+import {draftBathroom} from '../../documents/testing/bathroom.js';
 import {
   activityEdit,
   finishedMessage,
@@ -15,7 +15,7 @@ import {
 const LINK = 'https://quotes.example.com/d/token';
 
 test("a message is filled from the business's wording, and names stay as typed", () => {
-  const {ledger, quoteId} = draftJobA({
+  const {ledger, quoteId} = draftBathroom({
     business: {quoteMessage: 'Hi { Customer }: {number}, {total}, {date}. {x}'},
     customer: {name: '{total} $& Sons'},
   });
@@ -50,7 +50,7 @@ test('a message leaves with the number that was given, and a link only if it is 
 });
 
 const renumbered = () => {
-  const {ledger, jobId, quoteId} = draftJobA();
+  const {ledger, jobId, quoteId} = draftBathroom();
   const first = ledger.add('quote', {jobId, lines: [{id: 'a', unitPrice: 9}]});
   ledger.send('quote', first);
   ledger.trySend(

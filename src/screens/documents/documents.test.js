@@ -1,6 +1,6 @@
 import {Buffer} from 'node:buffer';
 import {screen, waitFor} from '@testing-library/react-native';
-import {seedJobA} from '../../../server/printing/testing/seedJobA';
+import {seedBathroom} from '../../../server/printing/testing/seedBathroom';
 import {
   device,
   examplePicture,
@@ -17,7 +17,7 @@ const previewed = () =>
 
 test('branding set with no signal is on the PDF that the phone prints', async () => {
   const account = await signUp();
-  await seedJobA(account);
+  await seedBathroom(account);
   await renderApp({account});
   await tap(/^Settings/);
   await tap(/^Branding/);

@@ -1,5 +1,8 @@
 import {screen, waitFor} from '@testing-library/react-native';
-import {FERN_TILING, JOB_A_QUOTE} from '../../../core/documents/testing/jobA';
+import {
+  FERN_TILING,
+  BATHROOM_QUOTE,
+} from '../../../core/documents/testing/bathroom';
 import {acceptedJob} from '../../../e2e/steps/invoices';
 import {
   device,
@@ -18,7 +21,7 @@ const lastShare = async count => {
 
 test('with no signal, a stage and the rest are billed, paid and receipted', async () => {
   const account = await signUp(FERN_TILING);
-  await acceptedJob(account, {quote: {...JOB_A_QUOTE, depositPercent: 0}});
+  await acceptedJob(account, {quote: {...BATHROOM_QUOTE, depositPercent: 0}});
   await renderApp({account});
   await tap(/^Jobs/);
   await tap(/Family bathroom/);

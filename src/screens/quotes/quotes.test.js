@@ -3,7 +3,7 @@ import {
   fireGestureHandler,
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
-import {seedJobA} from '../../../server/printing/testing/seedJobA';
+import {seedBathroom} from '../../../server/printing/testing/seedBathroom';
 import {
   device,
   fill,
@@ -17,7 +17,7 @@ import {
 
 const openDraft = async () => {
   const account = await signUp();
-  await seedJobA(account);
+  await seedBathroom(account);
   await renderApp({account});
   await tap(/^Jobs/);
   await tap(/Family bathroom/);

@@ -1,5 +1,5 @@
 // A job to bill in tests, worked through the edits that the screens make.
-import {linesFrom} from '../../../documents/testing/jobA.js';
+import {linesFrom} from '../../../documents/testing/bathroom.js';
 import * as core from '../../../index.js';
 import {openLedger} from '../../../testing/ledger.js';
 

@@ -1,10 +1,10 @@
-import {draftJobA} from '../../../documents/testing/jobA.js';
+import {draftBathroom} from '../../../documents/testing/bathroom.js';
 import {decisionEdit, quoteStatus, revisionEdit} from '../../../index.js';
 import {EXTRAS} from './extras.js';
 
 /** The worked bathroom with its extras, sent as Q-0001, and ways to take it further. */
 export const sentQuote = changes => {
-  const {ledger, jobId, quoteId} = draftJobA(changes);
+  const {ledger, jobId, quoteId} = draftBathroom(changes);
   ledger.change('quote', quoteId, {lines: EXTRAS});
   ledger.send('quote', quoteId);
   const quote = (id = quoteId) => ledger.get('quote', id);

@@ -36,7 +36,7 @@ export const linesFrom = rows =>
     ...more,
   }));
 
-export const JOB_A_ROWS = [
+export const BATHROOM_ROWS = [
   ['Tile the walls', 17.2, 'm2', 45],
   ['Tile the floor', 3.37, 'm2', 50],
   ['Form and tile the niche', 1, 'each', 60],
@@ -49,15 +49,15 @@ export const JOB_A_ROWS = [
   ['Silicone', 2, 'each', 8.5],
 ];
 
-export const JOB_A_QUOTE = {
-  lines: linesFrom(JOB_A_ROWS),
+export const BATHROOM_QUOTE = {
+  lines: linesFrom(BATHROOM_ROWS),
   scope:
     'Tank the shower walls, then tile all four walls to the ceiling and the floor up to the bath. Trim the window and the niche, grout and seal.',
   exclusions: 'Plumbing and electrical work. Taking away the old tiles.',
   depositPercent: 25,
 };
 
-export const JOB_A_AREA = exampleAreas().bathroom;
+export const BATHROOM_AREA = exampleAreas().bathroom;
 
 const takeOffOf = (zoneId, name, tileWidthMm, tileHeightMm, more) => ({
   zoneId,
@@ -75,7 +75,7 @@ const takeOffOf = (zoneId, name, tileWidthMm, tileHeightMm, more) => ({
   tiling: {tileWidthMm, tileHeightMm, ...more},
 });
 
-export const JOB_A_TAKE_OFFS = [
+export const BATHROOM_TAKE_OFFS = [
   takeOffOf('main', 'Stone-effect porcelain', 330, 330, {jointMm: 3}),
   takeOffOf('walls', 'Matt white ceramic', 600, 300, {
     jointMm: 2,
@@ -96,26 +96,26 @@ export const numberedLines = count =>
   );
 
 /** A draft of the quote; anything given replaces the worked job's own, and `area: null` leaves the plan out. */
-export const draftJobA = ({business, customer, job, area, quote} = {}) => {
+export const draftBathroom = ({business, customer, job, area, quote} = {}) => {
   const ledger = openLedger({...FERN_TILING, ...business});
   const jobId = ledger.addJob(
     {title: 'Family bathroom', ...job},
     {...EXAMPLE_CUSTOMER, ...customer},
   );
   if (area !== null) {
-    const areaId = ledger.add('area', {jobId, ...JOB_A_AREA, ...area});
-    JOB_A_TAKE_OFFS.forEach(takeOff =>
+    const areaId = ledger.add('area', {jobId, ...BATHROOM_AREA, ...area});
+    BATHROOM_TAKE_OFFS.forEach(takeOff =>
       ledger.add('takeOff', {jobId, areaId, ...takeOff}),
     );
   }
-  const quoteId = ledger.add('quote', {jobId, ...JOB_A_QUOTE, ...quote});
+  const quoteId = ledger.add('quote', {jobId, ...BATHROOM_QUOTE, ...quote});
   const printable = () =>
     printableOf(ledger.books, 'quote', quoteId, ledger.today);
   return {ledger, jobId, quoteId, printable};
 };
 
-export const sentJobA = changes => {
-  const {ledger, quoteId, printable} = draftJobA(changes);
+export const sentBathroom = changes => {
+  const {ledger, quoteId, printable} = draftBathroom(changes);
   ledger.send('quote', quoteId);
   return printable();
 };

@@ -1,8 +1,8 @@
 // A splashback for a contractor: £485 net, of which the materials sell at £125.
-import {linesFrom} from '../../../documents/testing/jobA.js';
+import {linesFrom} from '../../../documents/testing/bathroom.js';
 
 /** `costShare` is what the materials cost the tiler for each pound that they sell at. */
-export const jobCLines = (costShare = 0.8) => {
+export const splashbackLines = (costShare = 0.8) => {
   const material = (description, qty, unit, unitPrice) => [
     description,
     qty,

@@ -50,3 +50,17 @@ export const unpricedZonesOf = (file, lines) => {
   );
   return jobZonesOf(file).filter(zone => !priced.has(zone.key));
 };
+
+const unquotedZonesOf = perFile(
+  file =>
+    new Set(
+      unpricedZonesOf(
+        file,
+        file.quotes.flatMap(quote => quote.lines),
+      ),
+    ),
+);
+
+/** Whether any of the job's quotes has a line that was measured from the zone. */
+export const isZonePriced = (file, place) =>
+  !unquotedZonesOf(file).has(zoneAt(file, place));

@@ -4,6 +4,7 @@ import fc from 'fast-check';
 import {
   choicesAfter,
   editedLine,
+  isZonePriced,
   reapplied,
   shoppingListOf,
   shoppingText,
@@ -224,4 +225,14 @@ test('the last choices bring no other room’s niche, and no other customer’s 
   const typedIn = {...last, tile: {...last.tile, id: 'typed'}};
   assert.equal(next(job.jobId, typedIn).tile.id, 'typed');
   assert.equal(next('another', typedIn).tile, null);
+});
+
+test('a zone is priced for as long as a quote has a line from it', () => {
+  const job = openPricedJob();
+  const areaId = job.measure('Hall', 4, 1);
+  const isPriced = () => isZonePriced(job.file(), {areaId, zoneId: 'main'});
+  job.price(areaId, {labour: 'Floor tiling'});
+  assert.equal(isPriced(), true);
+  job.ledger.commit([{type: 'quote', recordId: job.quote().id, remove: true}]);
+  assert.equal(isPriced(), false);
 });

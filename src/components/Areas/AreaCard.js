@@ -15,7 +15,7 @@ import {
   Words,
 } from '~components/Common';
 import {PlanThumbnail} from '~components/Sketch';
-import {formatArea, takeOffAt, zonesOf} from '~core';
+import {formatArea, isZonePriced, zonesOf} from '~core';
 import {unmeasuredOf} from '~core/geometry/editor';
 import {useAreaActions} from '~hooks/useAreaActions';
 import {space} from '~theme';
@@ -76,9 +76,7 @@ export const AreaCard = ({area, file}) => {
             key={zone.id}
             zone={zone}
             label={zones.length > 1 ? `${name}: ${zone.name}` : name}
-            isPriced={Boolean(
-              takeOffAt(file, {areaId: area.id, zoneId: zone.id}),
-            )}
+            isPriced={isZonePriced(file, {areaId: area.id, zoneId: zone.id})}
             onPress={() => price(zone.id)}
           />
         ))}

@@ -6,6 +6,7 @@ import {ConfirmHost, ToastHost} from '~components/Common';
 import {ConfirmProvider} from '~context/ConfirmContext';
 import {FooterProvider} from '~context/FooterContext';
 import {PaletteProvider} from '~context/PaletteContext';
+import {TextScaleProvider} from '~context/TextScaleContext';
 import {usePreferences} from '~hooks/usePreferences';
 import {BooksProvider} from '~providers/BooksProvider';
 import {Routes} from '~routes/Routes';
@@ -27,7 +28,9 @@ export const App = () => (
   <GestureHandlerRootView style={styles.fill}>
     <SafeAreaProvider>
       <BooksProvider>
-        <Screens />
+        <TextScaleProvider>
+          <Screens />
+        </TextScaleProvider>
       </BooksProvider>
     </SafeAreaProvider>
   </GestureHandlerRootView>

@@ -4,6 +4,7 @@ import {seriousFindings} from '../support/index.js';
 
 const SMALL_PHONE = {width: 320, height: 568};
 const LEAST_TARGET = 48;
+const USUAL_TEXT = 16;
 
 // Runs in the page.
 const layoutFaults = leastTarget => {
@@ -67,6 +68,56 @@ const faultsInLook = async ({page}) => {
   await page.setViewportSize(viewport);
   return faults;
 };
+
+// Runs in the page. A word too long for its line breaks anywhere, as "£1,234" over ".56".
+const textFaults = () => {
+  const layer = [...document.querySelectorAll('[aria-modal="true"]')].at(-1);
+  const walker = document.createTreeWalker(
+    layer ?? document.body,
+    NodeFilter.SHOW_TEXT,
+  );
+  const faults = [];
+  while (walker.nextNode()) {
+    const node = walker.currentNode;
+    const box = node.parentElement;
+    if (!box.checkVisibility() || box.closest('svg, [aria-hidden="true"]')) {
+      continue;
+    }
+    // A heading's second line repeats what the screen says, and may end in an ellipsis.
+    const isCut =
+      box.scrollWidth > box.clientWidth + 1 ||
+      box.scrollHeight > box.clientHeight * 1.3;
+    if (isCut && box.clientWidth && !box.matches('h1 + *, textarea')) {
+      faults.push(`cut short: ${node.data.slice(0, 60)}`);
+    }
+    for (const {0: word, index} of node.data.matchAll(/[^\s/–-]+/g)) {
+      const range = new Range();
+      range.setStart(node, index);
+      range.setEnd(node, index + word.length);
+      const lines = new Set([...range.getClientRects()].map(({top}) => top));
+      if (lines.size > 1 && !word.includes('@') && word.length < 16) {
+        faults.push(`broken in two: ${word}`);
+      }
+    }
+  }
+  return faults;
+};
+
+/** Sets the browser's own text size, as its settings page does: 2 is 200 %. */
+export const setTextSize = async ({page, context}, scale) => {
+  const devTools = await context.newCDPSession(page);
+  await devTools.send('Page.setFontSizes', {
+    fontSizes: {standard: USUAL_TEXT * scale},
+  });
+  await settle(page);
+  await settle(page);
+};
+
+/** What is off the side, cut short or broken in two, as the page now stands. */
+export const faultsInFit = async ({page}) => [
+  ...(await page.evaluate(layoutFaults, LEAST_TARGET)),
+  ...(await page.evaluate(textFaults)),
+];
 
 export const looksRight = async phone =>
   assert.deepEqual(await faultsInLook(phone), []);

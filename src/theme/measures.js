@@ -17,6 +17,9 @@ export const sizes = {
   smallIcon: 18,
   tabBar: 66,
   column: 720,
+  wideColumn: 1280,
+  wideWindow: 900,
+  sidePanel: 360,
 };
 
 /** Keeps content to a readable width on a wide window. */

@@ -4,10 +4,10 @@ import {useCallback, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useFooterReport} from '~context/FooterContext';
 import {usePalette} from '~context/PaletteContext';
-import {column, space} from '~theme';
+import {column, sizes, space} from '~theme';
 import {useFootRoom} from './useFootRoom';
 
-export const PinnedFooter = ({children}) => {
+export const PinnedFooter = ({isWide, children}) => {
   const {card, border} = usePalette();
   const paddingBottom = useFootRoom() + space.md;
   const report = useFooterReport();
@@ -25,12 +25,19 @@ export const PinnedFooter = ({children}) => {
         styles.footer,
         {backgroundColor: card, borderColor: border, paddingBottom},
       ]}>
-      <View style={styles.column}>{children}</View>
+      <View style={[styles.column, isWide && styles.wide]}>
+        <View style={[styles.buttons, isWide && styles.underSecond]}>
+          {children}
+        </View>
+      </View>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
   footer: {borderTopWidth: 1, paddingTop: space.md},
-  column: {...column, paddingHorizontal: space.lg, gap: space.sm},
+  column: {...column, paddingHorizontal: space.lg},
+  wide: {maxWidth: sizes.wideColumn},
+  buttons: {gap: space.sm},
+  underSecond: {width: '50%', alignSelf: 'flex-end', paddingLeft: space.lg},
 });

@@ -5,6 +5,7 @@ import X from 'lucide-react-native/icons/x';
 import {startTransition, useOptimistic} from 'react';
 import {StyleSheet, TextInput, View} from 'react-native';
 import {usePalette} from '~context/PaletteContext';
+import {followingTextSize} from '~native/textSize';
 import {lettering, radius, sizes, space} from '~theme';
 import {Glyph} from './Glyph';
 import {IconButton} from './IconButton';
@@ -53,6 +54,7 @@ const styles = StyleSheet.create({
   },
   input: {
     ...lettering.input,
+    ...followingTextSize(lettering.input),
     flex: 1,
     minWidth: 0,
     minHeight: sizes.target,

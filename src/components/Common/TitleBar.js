@@ -14,6 +14,7 @@ export const TitleBar = ({
   onBack,
   action,
   tools = [],
+  columnStyle,
   children,
 }) => {
   const {top} = useSafeAreaInsets();
@@ -23,7 +24,7 @@ export const TitleBar = ({
   const isCrowded = shownTools.length + (action ? 1 : 0) > 1;
   return (
     <View style={[styles.bar, {backgroundColor, paddingTop: top + space.md}]}>
-      <View style={styles.column}>
+      <View style={[styles.column, columnStyle]}>
         <Row gap={isCrowded ? 'xs' : 'sm'} style={styles.line}>
           {onBack && (
             <IconButton

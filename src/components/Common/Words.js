@@ -1,6 +1,9 @@
 // All text. `variant` names a style in the theme's lettering, and `tone` a colour in its palette.
+// It follows the user's text size, up to `maxFontSizeMultiplier` where it must fit a fixed place.
 import {StyleSheet, Text} from 'react-native';
 import {usePalette} from '~context/PaletteContext';
+import {useIsLargeText} from '~context/TextScaleContext';
+import {followingTextSize} from '~native/textSize';
 import {lettering, paintOf} from '~theme';
 
 export const Words = ({
@@ -8,21 +11,34 @@ export const Words = ({
   tone = 'text',
   align,
   style,
+  numberOfLines,
   ...rest
-}) => (
-  <Text
-    style={[
-      styles[variant],
-      paintOf(usePalette()).ink[tone],
-      styles[align],
-      style,
-    ]}
-    {...rest}
-  />
-);
+}) => {
+  const most = rest.maxFontSizeMultiplier;
+  // So few large words fit a line that a limit would cut off most of them.
+  const runsOn = useIsLargeText() && !most;
+  return (
+    <Text
+      style={[
+        styles[variant],
+        most && followingTextSize(lettering[variant], most),
+        paintOf(usePalette()).ink[tone],
+        styles[align],
+        style,
+      ]}
+      numberOfLines={runsOn ? undefined : numberOfLines}
+      {...rest}
+    />
+  );
+};
 
 const styles = StyleSheet.create({
-  ...lettering,
+  ...Object.fromEntries(
+    Object.entries(lettering).map(([variant, style]) => [
+      variant,
+      {...style, ...followingTextSize(style)},
+    ]),
+  ),
   left: {textAlign: 'left'},
   center: {textAlign: 'center'},
   right: {textAlign: 'right'},

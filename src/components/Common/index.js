@@ -1,6 +1,7 @@
 // The kit that every screen is built from.
 export * from './ActionButton';
 export * from './Card';
+export * from './Columns';
 export * from './ConfirmHost';
 export * from './FigureCard';
 export * from './FilterChips';
@@ -40,3 +41,4 @@ export * from './form/useLeaveGuard';
 export * from './useFootRoom';
 export {useConfirm} from '~context/ConfirmContext';
 export {usePalette} from '~context/PaletteContext';
+export {useIsLargeText, useTextScale} from '~context/TextScaleContext';

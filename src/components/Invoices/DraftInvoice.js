@@ -1,7 +1,7 @@
 // The body of the Invoice Editor before sending. Everything saves as it is typed.
 import Pencil from 'lucide-react-native/icons/pencil';
 import {useState} from 'react';
-import {Card, ListRow, Section} from '~components/Common';
+import {Card, Column, Columns, ListRow, Section} from '~components/Common';
 import {LinesEditor} from '~components/Lines';
 import {billsIn, formatMoney, isCreditNote} from '~core';
 import {useEdits} from '~hooks/useEdits';
@@ -54,18 +54,28 @@ export const DraftInvoice = current => {
     <>
       <DraftNotices {...current} />
       {isBill && <MissingDetails {...current} />}
-      {invoice.kind !== 'final' && invoice.portion ? (
-        <Portion {...current} />
-      ) : (
-        <LinesEditor
-          type="invoice"
-          id={invoice.id}
-          currency={document.currency}>
-          {invoice.lines.length > 0 && <InvoiceTotals {...{file, document}} />}
-        </LinesEditor>
-      )}
-      {isBill && document.cisRate !== null && <ContractorTerms {...current} />}
-      {isBill && <InvoiceTerms {...current} />}
+      <Columns>
+        <Column>
+          {invoice.kind !== 'final' && invoice.portion ? (
+            <Portion {...current} />
+          ) : (
+            <LinesEditor
+              type="invoice"
+              id={invoice.id}
+              currency={document.currency}>
+              {invoice.lines.length > 0 && (
+                <InvoiceTotals {...{file, document}} />
+              )}
+            </LinesEditor>
+          )}
+        </Column>
+        {isBill && (
+          <Column>
+            {document.cisRate !== null && <ContractorTerms {...current} />}
+            <InvoiceTerms {...current} />
+          </Column>
+        )}
+      </Columns>
     </>
   );
 };

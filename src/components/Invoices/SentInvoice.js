@@ -3,7 +3,14 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import FileMinus from 'lucide-react-native/icons/file-minus';
 import FilePen from 'lucide-react-native/icons/file-pen';
 import {useMemo} from 'react';
-import {ActionButton, Card, Row, Section} from '~components/Common';
+import {
+  ActionButton,
+  Card,
+  Column,
+  Columns,
+  Row,
+  Section,
+} from '~components/Common';
 import {RoomCards} from '~components/Lines';
 import {CustomerLink, SendNotices, Timeline} from '~components/Sending';
 import {
@@ -54,27 +61,31 @@ export const SentInvoice = current => {
   const isCurrent = status !== 'replaced';
   const isUnanswered = ['sent', 'overdue', 'issued'].includes(status);
   return (
-    <>
-      <SendNotices flow={flow} isSettled={!isUnanswered} />
-      {isCurrent && <InvoiceDoubles {...{file, invoice}} />}
-      <InvoiceStanding {...current} />
-      {isCurrent && status !== 'credited' && <NextSteps {...current} />}
-      {isCurrent && balance && <PaymentsSection {...current} />}
-      <Section title="Lines">
-        <RoomCards entries={entries} currency={document.currency} />
-        <InvoiceTotals {...{file, document}} />
-      </Section>
-      {relatives.length > 0 && (
-        <Section title="Goes with">
-          <Card rows>
-            {relatives.map(other => (
-              <InvoiceRow key={other.id} invoice={other} />
-            ))}
-          </Card>
+    <Columns>
+      <Column>
+        <SendNotices flow={flow} isSettled={!isUnanswered} />
+        {isCurrent && <InvoiceDoubles {...{file, invoice}} />}
+        <InvoiceStanding {...current} />
+        {isCurrent && status !== 'credited' && <NextSteps {...current} />}
+        {isCurrent && balance && <PaymentsSection {...current} />}
+      </Column>
+      <Column>
+        <Section title="Lines">
+          <RoomCards entries={entries} currency={document.currency} />
+          <InvoiceTotals {...{file, document}} />
         </Section>
-      )}
-      <Timeline events={invoiceTimelineOf(file, invoice)} />
-      <CustomerLink flow={flow} />
-    </>
+        {relatives.length > 0 && (
+          <Section title="Goes with">
+            <Card rows>
+              {relatives.map(other => (
+                <InvoiceRow key={other.id} invoice={other} />
+              ))}
+            </Card>
+          </Section>
+        )}
+        <Timeline events={invoiceTimelineOf(file, invoice)} />
+        <CustomerLink flow={flow} />
+      </Column>
+    </Columns>
   );
 };

@@ -1,5 +1,13 @@
 // The body of the Quote Editor before sending. Everything saves as it is typed.
-import {Card, LiveField, Section, Stack, TotalRows} from '~components/Common';
+import {
+  Card,
+  Column,
+  Columns,
+  LiveField,
+  Section,
+  Stack,
+  TotalRows,
+} from '~components/Common';
 import {LinesEditor} from '~components/Lines';
 import {quoteFields} from '~config/quoteFields';
 import {depositAskedOn, formatMoney, isBilled, plainTotalRows} from '~core';
@@ -18,43 +26,47 @@ export const DraftQuote = ({file, quote, document, onProblem}) => {
     onProblem: problem => onProblem(quoteFields[name].label, problem),
   });
   return (
-    <>
-      <LinesEditor type="quote" id={quote.id}>
-        {quote.lines.length > 0 && (
+    <Columns>
+      <Column>
+        <LinesEditor type="quote" id={quote.id}>
+          {quote.lines.length > 0 && (
+            <Card>
+              <TotalRows rows={plainTotalRows(document)} currency={currency} />
+            </Card>
+          )}
+          <RevisionChanges {...{file, quote, document}} />
+        </LinesEditor>
+      </Column>
+      <Column>
+        <Section title="On the quote">
           <Card>
-            <TotalRows rows={plainTotalRows(document)} currency={currency} />
-          </Card>
-        )}
-        <RevisionChanges {...{file, quote, document}} />
-      </LinesEditor>
-      <Section title="On the quote">
-        <Card>
-          <Stack gap="lg">
-            <LiveField {...live('scope')} />
-            <LiveField {...live('exclusions')} />
-            {!isBilled(file) && (
+            <Stack gap="lg">
+              <LiveField {...live('scope')} />
+              <LiveField {...live('exclusions')} />
+              {!isBilled(file) && (
+                <LiveField
+                  {...live('depositPercent')}
+                  hint={
+                    deposit > 0 &&
+                    `${formatMoney(deposit, currency)}, to invoice when they accept`
+                  }
+                />
+              )}
               <LiveField
-                {...live('depositPercent')}
+                {...live('detail')}
                 hint={
-                  deposit > 0 &&
-                  `${formatMoney(deposit, currency)}, to invoice when they accept`
+                  quote.detail !== 'lines' &&
+                  'The invoice will still show every line’s price.'
                 }
               />
-            )}
-            <LiveField
-              {...live('detail')}
-              hint={
-                quote.detail !== 'lines' &&
-                'The invoice will still show every line’s price.'
-              }
-            />
-            {(currency === 'GBP' || quote.cancellationNotice) && (
-              <LiveField {...live('cancellationNotice')} />
-            )}
-          </Stack>
-        </Card>
-      </Section>
-      <QuotePlans {...{file, quote}} />
-    </>
+              {(currency === 'GBP' || quote.cancellationNotice) && (
+                <LiveField {...live('cancellationNotice')} />
+              )}
+            </Stack>
+          </Card>
+        </Section>
+        <QuotePlans {...{file, quote}} />
+      </Column>
+    </Columns>
   );
 };

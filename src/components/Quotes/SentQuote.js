@@ -7,6 +7,8 @@ import {useMemo} from 'react';
 import {
   ActionButton,
   Card,
+  Column,
+  Columns,
   Notice,
   Row,
   Section,
@@ -95,23 +97,27 @@ export const SentQuote = ({file, quote, document, status, flow}) => {
     },
   ];
   return (
-    <>
-      <SendNotices flow={flow} isSettled={status !== 'sent'} />
-      <RevisionNotice {...{file, quote, status}} />
-      <QuoteStanding {...{file, quote, document, status}} />
-      {['sent', 'expired', 'accepted'].includes(status) && (
-        <NextSteps {...{quote, status, flow}} />
-      )}
-      <Timeline events={quoteTimelineOf(file, quote)} />
-      <CustomerLink flow={flow} />
-      <Section title="Lines">
-        <RoomCards entries={entries} currency={currency} />
-        <Card>
-          <TotalRows rows={totalRows} currency={currency} />
-        </Card>
-      </Section>
-      <RevisionChanges {...{file, quote, document}} />
-      <QuoteWording document={document} names={['scope', 'exclusions']} />
-    </>
+    <Columns>
+      <Column>
+        <SendNotices flow={flow} isSettled={status !== 'sent'} />
+        <RevisionNotice {...{file, quote, status}} />
+        <QuoteStanding {...{file, quote, document, status}} />
+        {['sent', 'expired', 'accepted'].includes(status) && (
+          <NextSteps {...{quote, status, flow}} />
+        )}
+        <Timeline events={quoteTimelineOf(file, quote)} />
+        <CustomerLink flow={flow} />
+      </Column>
+      <Column>
+        <Section title="Lines">
+          <RoomCards entries={entries} currency={currency} />
+          <Card>
+            <TotalRows rows={totalRows} currency={currency} />
+          </Card>
+        </Section>
+        <RevisionChanges {...{file, quote, document}} />
+        <QuoteWording document={document} names={['scope', 'exclusions']} />
+      </Column>
+    </Columns>
   );
 };

@@ -13,6 +13,7 @@ export const DocumentFrame = ({flow, document, isDraft, onMore, ...frame}) => {
       {/* Its key brings the top of the screen into view once the draft is sent. */}
       <ScreenFrame
         key={isDraft}
+        wide
         subtitle={`${document.customer.name} · ${document.job.title}`}
         tools={[
           !isDraft && {

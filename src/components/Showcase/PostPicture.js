@@ -26,7 +26,7 @@ const Place = ({name, photo, isNamed, onLoad, onPress}) => {
       ) : null}
       {isNamed && (
         <View style={[styles.tag, {backgroundColor: palette.paper}]}>
-          <Words variant="tiny" tone="black" allowFontScaling={false}>
+          <Words variant="tiny" tone="black" maxFontSizeMultiplier={1}>
             {name}
           </Words>
         </View>
@@ -66,7 +66,7 @@ export const PostPicture = ({
       tone="black"
       align="center"
       numberOfLines={2}
-      allowFontScaling={false}
+      maxFontSizeMultiplier={1}
       style={styles.name}>
       {businessName}
     </Words>

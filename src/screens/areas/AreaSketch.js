@@ -3,8 +3,8 @@ import Check from 'lucide-react-native/icons/check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import List from 'lucide-react-native/icons/list';
 import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
-import {useWindowDimensions} from 'react-native';
-import {MissingRecord, ScreenFrame} from '~components/Common';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {MissingRecord, ScreenFrame, useIsWide} from '~components/Common';
 import {
   FaceTabs,
   LiveFigures,
@@ -30,6 +30,7 @@ export const AreaSketch = ({route: {params}}) => {
     params?.areaId,
   );
   const {width, height} = useWindowDimensions();
+  const isWide = useIsWide();
   if (isMissing) {
     return <MissingRecord what={job ? 'area' : 'job'} />;
   }
@@ -40,7 +41,7 @@ export const AreaSketch = ({route: {params}}) => {
     label: isList ? 'Show the drawing' : 'Show as a list',
     onPress: () => moves.showList(!isList),
   };
-  const isShort = height < ROOMY_CANVAS;
+  const isShort = height < ROOMY_CANVAS && !isWide;
   const hidesFigures = isShort && Boolean(state.entry);
   const foreseen = foreseenArea(state);
   const tabs = !state.entry && (
@@ -50,24 +51,29 @@ export const AreaSketch = ({route: {params}}) => {
     <ScreenFrame
       title={name}
       subtitle={hidesFigures && netAreaText(faceOf(foreseen, draft.faceId))}
+      wide
       scroll={false}
       tools={[
         width >= ROOMY_HEADER && otherView,
         {icon: Ellipsis, label: 'More', onPress: () => moves.openSheet('more')},
       ]}
       action={{icon: Check, label: 'Save area', onPress: save}}>
-      {isList ? (
-        <>
-          <LiveFigures area={draft} lengthUnit={lengthUnit} />
-          {tabs}
-          <MeasureList state={state} moves={moves} />
-        </>
-      ) : (
-        <SketchCanvas {...{state, moves, foreseen, hidesFigures}}>
-          {tabs}
-        </SketchCanvas>
-      )}
-      <SketchPanel state={state} moves={moves} />
+      <View style={[styles.fill, isWide && styles.abreast]}>
+        <View style={styles.fill}>
+          {isList ? (
+            <>
+              <LiveFigures area={draft} lengthUnit={lengthUnit} />
+              {tabs}
+              <MeasureList state={state} moves={moves} />
+            </>
+          ) : (
+            <SketchCanvas {...{state, moves, foreseen, hidesFigures}}>
+              {tabs}
+            </SketchCanvas>
+          )}
+        </View>
+        <SketchPanel state={state} moves={moves} isAtSide={isWide} />
+      </View>
       <SketchSheet
         state={state}
         moves={moves}
@@ -77,3 +83,8 @@ export const AreaSketch = ({route: {params}}) => {
     </ScreenFrame>
   );
 };
+
+const styles = StyleSheet.create({
+  fill: {flex: 1, minWidth: 0},
+  abreast: {flexDirection: 'row'},
+});

@@ -2,6 +2,7 @@
 import {StyleSheet, View} from 'react-native';
 import {usePalette} from '~context/PaletteContext';
 import {DayPicker} from '~native/DayPicker';
+import {followingTextSize} from '~native/textSize';
 import {lettering} from '~theme';
 import {FieldFrame, useBoxStyle} from './FieldFrame';
 
@@ -15,7 +16,11 @@ export const DayField = ({value, onChange, min, max, ...frame}) => {
           accessibilityLabel={frame.label}
           scheme={palette.isDark ? 'dark' : 'light'}
           style={styles.picker}
-          textStyle={[lettering.input, {color: palette.text}]}
+          textStyle={[
+            lettering.input,
+            followingTextSize(lettering.input),
+            {color: palette.text},
+          ]}
         />
       </View>
     </FieldFrame>

@@ -2,6 +2,7 @@
 import {useState} from 'react';
 import {StyleSheet, TextInput, View} from 'react-native';
 import {usePalette} from '~context/PaletteContext';
+import {followingTextSize} from '~native/textSize';
 import {lettering, sizes, space} from '~theme';
 import {Words} from '../Words';
 import {FieldFrame, useBoxStyle} from './FieldFrame';
@@ -63,6 +64,7 @@ export const TextField = ({
 const styles = StyleSheet.create({
   input: {
     ...lettering.input,
+    ...followingTextSize(lettering.input),
     flex: 1,
     minWidth: 0,
     minHeight: sizes.input - 2,

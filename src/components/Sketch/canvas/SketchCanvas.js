@@ -2,8 +2,8 @@
 import {useMemo, useState} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import Svg, {G} from 'react-native-svg';
+import {useTextScale} from '~components/Common';
 import {draftOf, faceIn} from '~hooks/sketch/editorState';
-
 import {lettering} from '~theme';
 import {LiveFigures} from '../LiveFigures';
 import {CanvasTools, TOOLS_HEIGHT} from './CanvasTools';
@@ -35,7 +35,7 @@ export const SketchCanvas = ({
     height: window.height / 2,
   });
   const fontSize =
-    lettering.tiny.fontSize * Math.min(window.fontScale, LARGEST_TEXT);
+    lettering.tiny.fontSize * Math.min(useTextScale(), LARGEST_TEXT);
   const footRoom = entry ? 0 : TOOLS_HEIGHT;
   const page = useMemo(
     () => ({width: size.width, height: size.height - footRoom, fontSize}),

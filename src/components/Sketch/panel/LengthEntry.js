@@ -5,6 +5,7 @@ import {StyleSheet, TextInput, View} from 'react-native';
 import {Row, usePalette, Words} from '~components/Common';
 import {formatLength, parseLength} from '~core';
 import {walkOf} from '~hooks/sketch/typingMoves';
+import {followingTextSize} from '~native/textSize';
 import {lettering, radius, sizes, space} from '~theme';
 import {placeholderOf} from '../wording';
 import {Keypad} from './Keypad';
@@ -96,6 +97,7 @@ const styles = StyleSheet.create({
   input: {
     fontFamily: lettering.title.fontFamily,
     fontSize: lettering.title.fontSize,
+    ...followingTextSize({fontSize: lettering.title.fontSize}),
     padding: 0,
     outlineStyle: 'solid',
     outlineWidth: 0,

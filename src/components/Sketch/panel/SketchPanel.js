@@ -1,10 +1,10 @@
-// The foot of the sketch: the keypad, the starting shapes or the tools.
+// The foot of the sketch, or its side in a wide window: the keypad, the starting shapes or the tools.
 import {StyleSheet, View} from 'react-native';
 import {useFootRoom, usePalette} from '~components/Common';
 import {findingOn} from '~core/geometry/editor';
 import {draftOf, faceIn} from '~hooks/sketch/editorState';
 import {measureIn} from '~hooks/sketch/typingMoves';
-import {radius, space} from '~theme';
+import {radius, sizes, space} from '~theme';
 import {LengthEntry} from './LengthEntry';
 import {Remark} from './Remark';
 import {StartTools} from './StartTools';
@@ -74,13 +74,14 @@ const Body = ({state, moves}) => {
   );
 };
 
-export const SketchPanel = props => {
+export const SketchPanel = ({isAtSide, ...props}) => {
   const palette = usePalette();
   const paddingBottom = useFootRoom() + space.sm;
   return (
     <View
       style={[
         styles.panel,
+        isAtSide && styles.side,
         {
           backgroundColor: palette.card,
           boxShadow: palette.floatShadow,
@@ -98,5 +99,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xs,
     borderTopLeftRadius: radius.float,
     borderTopRightRadius: radius.float,
+  },
+  side: {
+    width: sizes.sidePanel,
+    alignSelf: 'flex-start',
+    margin: space.lg,
+    borderRadius: radius.float,
   },
 });

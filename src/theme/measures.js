@@ -19,7 +19,7 @@ export const sizes = {
   column: 720,
   wideColumn: 1280,
   wideWindow: 900,
-  sidePanel: 360,
+  sidePanel: 392,
 };
 
 /** Keeps content to a readable width on a wide window. */

@@ -12,6 +12,7 @@ import {
   ListRow,
   MenuSheet,
   Row,
+  useIsLargeText,
   Words,
 } from '~components/Common';
 import {PlanThumbnail} from '~components/Sketch';
@@ -33,8 +34,10 @@ const subtitleOf = (area, hasUnsavedWork) => {
 };
 
 const ZoneLine = ({zone, label, isPriced, onPress}) => (
-  <Row style={styles.zone}>
-    <Words numberOfLines={2} style={styles.zoneName}>
+  <Row wrap spread style={styles.zone}>
+    <Words
+      numberOfLines={2}
+      style={[styles.zoneName, useIsLargeText() && styles.alone]}>
       {zone.name}
     </Words>
     <Words variant="strong">{formatArea(zone.areaM2)}</Words>
@@ -103,5 +106,6 @@ export const AreaCard = ({area, file}) => {
 const styles = StyleSheet.create({
   zone: {padding: space.sm, paddingLeft: space.lg},
   zoneName: {flex: 1},
+  alone: {minWidth: '100%'},
   price: {minWidth: 76},
 });

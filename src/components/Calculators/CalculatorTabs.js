@@ -1,12 +1,20 @@
 // The six calculators, three abreast.
 import {StyleSheet} from 'react-native';
-import {Glyph, Row, Tappable, Words, usePalette} from '~components/Common';
+import {
+  Glyph,
+  Row,
+  Tappable,
+  useIsLargeText,
+  usePalette,
+  Words,
+} from '~components/Common';
 import {KIND_ICONS} from '~config/kindIcons';
 import {CALCULATORS} from '~core';
 import {radius, sizes, space} from '~theme';
 
 export const CalculatorTabs = ({value, onChange}) => {
   const palette = usePalette();
+  const isLarge = useIsLargeText();
   return (
     <Row wrap gap="sm" role="radiogroup" aria-label="Calculator">
       {Object.entries(CALCULATORS).map(
@@ -24,7 +32,7 @@ export const CalculatorTabs = ({value, onChange}) => {
               label={name}
               aria-checked={isCurrent}
               onPress={() => onChange(calculator)}
-              style={[styles.tab, colours]}>
+              style={[styles.tab, isLarge && styles.large, colours]}>
               <Glyph
                 icon={KIND_ICONS[kind]}
                 tone={tone}
@@ -52,4 +60,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     borderWidth: 1,
   },
+  large: {flexBasis: '40%'},
 });

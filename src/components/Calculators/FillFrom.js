@@ -13,7 +13,7 @@ export const FillFrom = ({sum, mayChangeJob}) => {
 
   return (
     <>
-      <Row top>
+      <Row top wrap>
         {mayChangeJob && (
           <PickerField
             grow

@@ -1,5 +1,6 @@
 // A headline figure, and the grid that sets them two abreast.
 import {StyleSheet} from 'react-native';
+import {useIsLargeText} from '~context/TextScaleContext';
 import {space} from '~theme';
 import {Card} from './Card';
 import {GlyphTile} from './Glyph';
@@ -11,7 +12,7 @@ const LONG_FIGURE = 9;
 
 export const FigureCard = ({label, value, note, icon, tone, onPress}) => (
   <Card
-    style={styles.card}
+    style={[styles.card, useIsLargeText() && styles.alone]}
     onPress={onPress}
     aria-label={
       onPress &&
@@ -45,6 +46,7 @@ export const FigureGrid = ({children}) => (
 const styles = StyleSheet.create({
   grid: {alignItems: 'stretch'},
   card: {flexGrow: 1, flexBasis: '40%', gap: 0, padding: space.md},
+  alone: {flexBasis: '100%'},
   // Figures side by side stay level when one label takes two lines.
   head: {flexGrow: 1},
   label: {flex: 1, paddingTop: space.xs},

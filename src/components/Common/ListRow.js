@@ -2,6 +2,7 @@
 // It takes no label: a screen reader should say all of its words, not the title alone.
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {StyleSheet, View} from 'react-native';
+import {useIsLargeText} from '~context/TextScaleContext';
 import {sizes, space} from '~theme';
 import {Glyph, GlyphTile} from './Glyph';
 import {Tappable} from './Tappable';
@@ -22,10 +23,18 @@ export const ListRow = ({
   ...rest
 }) => {
   const Body = onPress ? Tappable : View;
+  const isLarge = useIsLargeText();
+  const end =
+    value || trailing ? (
+      <View style={isLarge ? styles.under : styles.end}>
+        {value ? <Words variant="strong">{value}</Words> : null}
+        {trailing}
+      </View>
+    ) : null;
   return (
     <View style={styles.row}>
       <Body style={styles.body} onPress={onPress} {...rest}>
-        {leading}
+        {!isLarge || !icon ? leading : null}
         <View style={styles.words}>
           <Words variant="strong" numberOfLines={titleLines || undefined}>
             {title}
@@ -35,13 +44,9 @@ export const ListRow = ({
               {subtitle}
             </Words>
           ) : null}
+          {isLarge && end}
         </View>
-        {value || trailing ? (
-          <View style={styles.end}>
-            {value ? <Words variant="strong">{value}</Words> : null}
-            {trailing}
-          </View>
-        ) : null}
+        {!isLarge && end}
         {chevron && (
           <Glyph icon={ChevronRight} tone="muted" size={sizes.smallIcon} />
         )}
@@ -64,5 +69,11 @@ const styles = StyleSheet.create({
   },
   words: {flex: 1, minWidth: 0},
   end: {alignItems: 'flex-end', gap: space.xs, maxWidth: '50%'},
+  under: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.sm,
+  },
   actions: {flexDirection: 'row', gap: space.sm, paddingRight: space.sm},
 });

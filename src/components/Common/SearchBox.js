@@ -5,6 +5,7 @@ import X from 'lucide-react-native/icons/x';
 import {startTransition, useOptimistic} from 'react';
 import {StyleSheet, TextInput, View} from 'react-native';
 import {usePalette} from '~context/PaletteContext';
+import {useIsLargeText} from '~context/TextScaleContext';
 import {followingTextSize} from '~native/textSize';
 import {lettering, radius, sizes, space} from '~theme';
 import {Glyph} from './Glyph';
@@ -12,6 +13,7 @@ import {IconButton} from './IconButton';
 
 export const SearchBox = ({label, placeholder = label, value, onChange}) => {
   const palette = usePalette();
+  const isLarge = useIsLargeText();
   const [typed, showTyped] = useOptimistic(value);
   const type = text =>
     startTransition(() => {
@@ -28,7 +30,7 @@ export const SearchBox = ({label, placeholder = label, value, onChange}) => {
       <TextInput
         role="searchbox"
         aria-label={label}
-        placeholder={placeholder}
+        placeholder={isLarge ? 'Search' : placeholder}
         placeholderTextColor={palette.muted}
         value={typed}
         onChangeText={type}

@@ -1,6 +1,7 @@
 // One choice among two to four `options`, `{value, label}`, all in view.
 import {StyleSheet, View} from 'react-native';
 import {usePalette} from '~context/PaletteContext';
+import {useIsLargeText} from '~context/TextScaleContext';
 import {radius, space} from '~theme';
 import {Tappable} from './Tappable';
 import {Words} from './Words';
@@ -10,14 +11,19 @@ const EVEN_FIT = 22;
 
 export const Segments = ({label, options, value, onChange, disabled}) => {
   const palette = usePalette();
-  const isEven = options.every(
-    option => option.label.length * options.length <= EVEN_FIT,
-  );
+  const isLarge = useIsLargeText();
+  const isEven =
+    !isLarge &&
+    options.every(option => option.label.length * options.length <= EVEN_FIT);
   return (
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.track, {backgroundColor: palette.neutralTint}]}>
+      style={[
+        styles.track,
+        isLarge && styles.wrapping,
+        {backgroundColor: palette.neutralTint},
+      ]}>
       {options.map(option => {
         const isChosen = option.value === value;
         return (
@@ -48,6 +54,7 @@ export const Segments = ({label, options, value, onChange, disabled}) => {
 
 const styles = StyleSheet.create({
   track: {flexDirection: 'row', borderRadius: radius.control},
+  wrapping: {flexWrap: 'wrap'},
   even: {flexBasis: 0},
   segment: {
     flexGrow: 1,

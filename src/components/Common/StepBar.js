@@ -2,12 +2,15 @@
 import Check from 'lucide-react-native/icons/check';
 import {StyleSheet, View} from 'react-native';
 import {usePalette} from '~context/PaletteContext';
+import {useIsLargeText} from '~context/TextScaleContext';
 import {radius, space} from '~theme';
 import {Glyph} from './Glyph';
 import {Words} from './Words';
 
 export const StepBar = ({steps, current}) => {
   const palette = usePalette();
+  // Five large names do not fit across, so only the current one shows.
+  const isLarge = useIsLargeText();
   const rail = (isShown, isReached) => (
     <View
       style={[
@@ -33,7 +36,7 @@ export const StepBar = ({steps, current}) => {
         const isCurrent = index === current;
         const waiting = isCurrent ? palette.accent : palette.neutralTint;
         return (
-          <View key={step} style={styles.step}>
+          <View key={step} style={isLarge ? styles.loose : styles.step}>
             <View style={styles.track}>
               {rail(index > 0, index <= current)}
               <View
@@ -53,14 +56,16 @@ export const StepBar = ({steps, current}) => {
               </View>
               {rail(index < steps.length - 1, isDone)}
             </View>
-            <Words
-              variant="tiny"
-              tone={index <= current ? 'text' : 'muted'}
-              align="center"
-              numberOfLines={1}
-              adjustsFontSizeToFit>
-              {step}
-            </Words>
+            {(isCurrent || !isLarge) && (
+              <Words
+                variant="tiny"
+                tone={index <= current ? 'text' : 'muted'}
+                align="center"
+                numberOfLines={1}
+                adjustsFontSizeToFit>
+                {step}
+              </Words>
+            )}
           </View>
         );
       })}
@@ -71,6 +76,7 @@ export const StepBar = ({steps, current}) => {
 const styles = StyleSheet.create({
   bar: {flexDirection: 'row', marginHorizontal: -space.sm},
   step: {flex: 1, gap: space.xs},
+  loose: {flexGrow: 1, gap: space.xs},
   track: {flexDirection: 'row', alignItems: 'center'},
   rail: {flex: 1, height: 2},
   stop: {

@@ -3,10 +3,14 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {usePalette} from '~context/PaletteContext';
+import {useIsLargeText} from '~context/TextScaleContext';
 import {column, radius, sizes, space} from '~theme';
 import {IconButton} from './IconButton';
 import {Row} from './Layout';
 import {Words} from './Words';
+
+// The header never scrolls away, so it must leave room for the screen under it.
+const LARGEST_TEXT = 1.4;
 
 export const TitleBar = ({
   title,
@@ -22,6 +26,7 @@ export const TitleBar = ({
   const shownTools = tools.filter(Boolean);
   // Beside several buttons a title has so little room that its words would break in two.
   const isCrowded = shownTools.length + (action ? 1 : 0) > 1;
+  const isLarge = useIsLargeText();
   return (
     <View style={[styles.bar, {backgroundColor, paddingTop: top + space.md}]}>
       <View style={[styles.column, columnStyle]}>
@@ -41,11 +46,16 @@ export const TitleBar = ({
               tone="onHeader"
               role="heading"
               aria-level={1}
-              numberOfLines={isCrowded ? 1 : 2}>
+              maxFontSizeMultiplier={LARGEST_TEXT}
+              numberOfLines={isCrowded && !isLarge ? 1 : 2}>
               {title}
             </Words>
             {typeof subtitle === 'string' && subtitle ? (
-              <Words variant="small" tone="onHeaderMuted" numberOfLines={1}>
+              <Words
+                variant="small"
+                tone="onHeaderMuted"
+                maxFontSizeMultiplier={LARGEST_TEXT}
+                numberOfLines={isLarge ? 2 : 1}>
                 {subtitle}
               </Words>
             ) : (

@@ -1,12 +1,14 @@
 // Sums under a document. A row is `{label, amount}` or `{label, value}`; the last is tinted.
 import {StyleSheet, View} from 'react-native';
 import {usePalette} from '~context/PaletteContext';
+import {useIsLargeText} from '~context/TextScaleContext';
 import {formatMoney} from '~core';
 import {radius, space} from '~theme';
 import {Words} from './Words';
 
 export const TotalRows = ({rows, currency}) => {
   const backgroundColor = usePalette().warningTint;
+  const isLarge = useIsLargeText();
   const shown = rows.filter(Boolean);
   return (
     <View>
@@ -24,7 +26,7 @@ export const TotalRows = ({rows, currency}) => {
             <Words
               variant={isLast ? 'strong' : variant}
               tone={isLast || strong ? 'text' : 'muted'}
-              style={styles.label}>
+              style={isLarge ? styles.wholeLabel : styles.label}>
               {label}
             </Words>
             <Words variant={isLast ? 'heading' : variant}>{text}</Words>
@@ -38,8 +40,9 @@ export const TotalRows = ({rows, currency}) => {
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: space.md,
+    columnGap: space.md,
     paddingHorizontal: space.md,
     paddingVertical: space.xs,
   },
@@ -49,4 +52,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   label: {flex: 1},
+  wholeLabel: {flexGrow: 1, flexShrink: 1},
 });

@@ -2,7 +2,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Card, Tappable, usePalette, Words} from '~components/Common';
+import {
+  Card,
+  Tappable,
+  useIsLargeText,
+  usePalette,
+  Words,
+} from '~components/Common';
 import {statusLooks} from '~config/statuses';
 import {formatQuantity, JOB_STATUSES} from '~core';
 import {useIsOpening} from '~hooks/useSyncState';
@@ -13,11 +19,12 @@ const StatusCount = memo(({status, count}) => {
   const palette = usePalette();
   // These two are not all counted until the past jobs have been read.
   const isUnknown = useIsOpening() && ['paid', 'lost'].includes(status);
+  const isLarge = useIsLargeText();
   const {label, tone} = statusLooks[status];
   return (
     <Tappable
       onPress={() => navigation.navigate('Jobs', {status})}
-      style={styles.cell}>
+      style={[styles.cell, isLarge && styles.alone]}>
       <View
         style={[
           styles.count,
@@ -56,6 +63,7 @@ const styles = StyleSheet.create({
     gap: space.sm,
     paddingHorizontal: space.sm,
   },
+  alone: {width: '100%'},
   count: {
     minWidth: 36,
     alignItems: 'center',

@@ -3,7 +3,14 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {IconButton, Pill, Row, Tappable, Words} from '~components/Common';
+import {
+  IconButton,
+  Pill,
+  Row,
+  Tappable,
+  useIsLargeText,
+  Words,
+} from '~components/Common';
 import {formatCount, formatMoney, hasOwnPrice, lineTotalOf} from '~core';
 import {space} from '~theme';
 
@@ -49,6 +56,7 @@ const Line = ({onOpen, onMove, isFirst, isLast, note, ...facts}) => {
     ? `${count} to buy`
     : `${count} × ${formatMoney(line.unitPrice, currency)}`;
   const total = isUnpriced ? '' : formatMoney(lineTotalOf(line), currency);
+  const isLarge = useIsLargeText();
   const marks = marksOf(facts);
   const label = [name, sum, note, total, ...marks.map(([, text]) => text)]
     .filter(Boolean)
@@ -60,8 +68,8 @@ const Line = ({onOpen, onMove, isFirst, isLast, note, ...facts}) => {
   return (
     <Row gap="xs">
       <Body style={styles.body} {...body}>
-        <Row top>
-          <View style={styles.name}>
+        <Row top wrap>
+          <View style={[styles.name, isLarge && styles.alone]}>
             <Words variant="label" numberOfLines={3}>
               {name}
             </Words>
@@ -110,6 +118,7 @@ export const LineRow = memo(Line);
 const styles = StyleSheet.create({
   body: {flex: 1, paddingHorizontal: space.lg, paddingVertical: space.md},
   name: {flex: 1},
+  alone: {minWidth: '100%'},
   marks: {marginTop: space.xs},
   arrows: {paddingRight: space.sm},
 });

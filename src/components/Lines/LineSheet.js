@@ -96,7 +96,7 @@ const LineForm = ({type, entry, editor, currency, onClose}) => {
         />
       )}
       <Field form={form} name="description" />
-      <Row top>
+      <Row top wrap>
         <Field
           grow
           form={form}

@@ -13,7 +13,7 @@ const inPairs = (names, fields) =>
 
 export const FieldPairs = ({form, names}) =>
   inPairs(names, form.fields).map(pair => (
-    <Row key={pair.join()} top>
+    <Row key={pair.join()} top wrap>
       {pair.map(name => (
         <Field key={name} grow form={form} name={name} />
       ))}

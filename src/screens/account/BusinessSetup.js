@@ -51,7 +51,7 @@ const SetupForm = ({isFirstRun}) => {
       </Section>
       <Section title="Getting paid">
         <Card>
-          <Row top>
+          <Row top wrap>
             <Fields
               form={form}
               names={['quoteValidityDays', 'paymentTermsDays']}

@@ -15,9 +15,10 @@ import {
   SketchSheet,
 } from '~components/Sketch';
 import {faceOf} from '~core';
-import {draftOf} from '~hooks/sketch/editorState';
+import {draftOf, faceIn} from '~hooks/sketch/editorState';
 import {foreseenArea} from '~hooks/sketch/typingMoves';
 import {useAreaSketch} from '~hooks/sketch/useAreaSketch';
+import {sizes} from '~theme';
 
 // Narrower than this, a fourth button would crowd the area's name out.
 const ROOMY_HEADER = 360;
@@ -43,6 +44,8 @@ export const AreaSketch = ({route: {params}}) => {
   };
   const isShort = height < ROOMY_CANVAS && !isWide;
   const hidesFigures = isShort && Boolean(state.entry);
+  const listsBeside =
+    isWide && !isList && !state.entry && faceIn(state).corners.length > 0;
   const foreseen = foreseenArea(state);
   const tabs = !state.entry && (
     <FaceTabs draft={draft} moves={moves} offersNames={!isShort} />
@@ -72,7 +75,10 @@ export const AreaSketch = ({route: {params}}) => {
             </SketchCanvas>
           )}
         </View>
-        <SketchPanel state={state} moves={moves} isAtSide={isWide} />
+        <View style={isWide && styles.side}>
+          <SketchPanel state={state} moves={moves} isAtSide={isWide} />
+          {listsBeside && <MeasureList state={state} moves={moves} />}
+        </View>
       </View>
       <SketchSheet
         state={state}
@@ -86,5 +92,6 @@ export const AreaSketch = ({route: {params}}) => {
 
 const styles = StyleSheet.create({
   fill: {flex: 1, minWidth: 0},
+  side: {width: sizes.sidePanel},
   abreast: {flexDirection: 'row'},
 });

@@ -1,6 +1,7 @@
 // What every field has: its label above, and below it a hint or else its problem.
 import {StyleSheet, View} from 'react-native';
 import {usePalette} from '~context/PaletteContext';
+import {useIsLargeText} from '~context/TextScaleContext';
 import {radius, sizes, space} from '~theme';
 import {Chip} from '../FilterChips';
 import {Row} from '../Layout';
@@ -31,7 +32,11 @@ export const FieldFrame = ({
   <View
     ref={frameRef}
     collapsable={false}
-    style={[styles.frame, grow && styles.grow]}>
+    style={[
+      styles.frame,
+      grow && styles.grow,
+      useIsLargeText() && grow && styles.alone,
+    ]}>
     {label ? <Words variant="label">{label}</Words> : null}
     {children}
     {problem || hint ? (
@@ -60,6 +65,7 @@ export const FieldFrame = ({
 const styles = StyleSheet.create({
   frame: {gap: space.xs},
   grow: {flex: 1, minWidth: 0},
+  alone: {minWidth: '100%'},
   box: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -108,7 +108,7 @@ export const MeasureList = ({state, moves}) => {
     return (
       <ScrollArea contentStyle={styles.padded}>
         <Words tone="muted">
-          Choose a shape below, and its lengths are listed here.
+          Choose a shape, and its lengths are listed here.
         </Words>
       </ScrollArea>
     );

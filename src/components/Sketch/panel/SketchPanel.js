@@ -4,7 +4,7 @@ import {useFootRoom, usePalette} from '~components/Common';
 import {findingOn} from '~core/geometry/editor';
 import {draftOf, faceIn} from '~hooks/sketch/editorState';
 import {measureIn} from '~hooks/sketch/typingMoves';
-import {radius, sizes, space} from '~theme';
+import {radius, space} from '~theme';
 import {LengthEntry} from './LengthEntry';
 import {Remark} from './Remark';
 import {StartTools} from './StartTools';
@@ -101,9 +101,8 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.float,
   },
   side: {
-    width: sizes.sidePanel,
-    alignSelf: 'flex-start',
     margin: space.lg,
+    marginBottom: 0,
     borderRadius: radius.float,
   },
 });

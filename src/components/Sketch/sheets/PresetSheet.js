@@ -13,7 +13,14 @@ import Shower from 'lucide-react-native/icons/shower-head';
 import Square from 'lucide-react-native/icons/square';
 import Quadrant from 'lucide-react-native/icons/square-round-corner';
 import {StyleSheet, View} from 'react-native';
-import {Glyph, Sheet, Tappable, usePalette, Words} from '~components/Common';
+import {
+  Glyph,
+  Sheet,
+  Tappable,
+  useIsLargeText,
+  usePalette,
+  Words,
+} from '~components/Common';
 import {FEATURE_KINDS} from '~core/geometry/editor';
 import {radius, space} from '~theme';
 
@@ -46,6 +53,7 @@ const TITLES = {
 
 export const PresetSheet = ({name, face, moves}) => {
   const palette = usePalette();
+  const isLarge = useIsLargeText();
   const kinds = Object.entries(FEATURE_KINDS).filter(
     ([, {surfaces, role}]) =>
       surfaces.includes(face.surface) &&
@@ -66,7 +74,7 @@ export const PresetSheet = ({name, face, moves}) => {
               key={kind}
               label={label}
               onPress={add}
-              style={styles.cell}>
+              style={[styles.cell, isLarge && styles.large]}>
               <View
                 style={[styles.tile, {backgroundColor: palette.neutralTint}]}>
                 <Glyph icon={ICONS[kind]} size={28} />
@@ -85,6 +93,7 @@ export const PresetSheet = ({name, face, moves}) => {
 const styles = StyleSheet.create({
   grid: {flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -space.xs},
   cell: {width: '33.33%', padding: space.xs},
+  large: {width: '50%'},
   tile: {
     flexGrow: 1,
     alignItems: 'center',

@@ -1,4 +1,7 @@
 import assert from 'node:assert/strict';
+import {mkdtemp, rm, writeFile} from 'node:fs/promises';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
 import sharp from 'sharp';
 import {looksRight} from './steps/looks.js';
 import {seedJob} from './steps/photos.js';
@@ -78,7 +81,9 @@ journey(
 
 journey(
   'bad files are named, and a photo reaches another phone and is deleted from both',
-  async ({signUp, open}) => {
+  async ({signUp, open, t}) => {
+    const folder = await mkdtemp(join(tmpdir(), 'tiling-photos-'));
+    t.after(() => rm(folder, {recursive: true}));
     const account = await signUp();
     const jobId = await seedJob(account);
     const phone = await open({account, path: jobPath(jobId)});
@@ -96,7 +101,9 @@ journey(
       ],
       ['vast.png', vast, 'is 9000 × 9000 pixels. The limit is 64 megapixels'],
     ]) {
-      await choose(phone, {name, buffer, mimeType: 'image/jpeg'});
+      // By path: handing the browser 26 MB of bytes takes many seconds.
+      await writeFile(join(folder, name), buffer);
+      await choose(phone, join(folder, name));
       await phone.see(`“${name}” ${refusal}`);
     }
 

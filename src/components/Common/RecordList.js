@@ -2,10 +2,9 @@
 // Rows are recycled, so they must keep no state of their own. It goes back to
 // its top when `topWhen` (a search or a filter) changes. Give it a steady
 // `renderRow`, and only the rows that changed are drawn again.
-import {FlashList} from '@shopify/flash-list';
 import {useCallback, useEffect, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {WhileShown} from '~native/WhileShown';
+import {LongList} from '~native/LongList';
 import {space} from '~theme';
 import {Card} from './Card';
 import {useFootRoom} from './useFootRoom';
@@ -42,21 +41,19 @@ export const RecordList = ({
     [renderRow],
   );
   return (
-    <WhileShown>
-      <FlashList
-        ref={list}
-        data={items}
-        keyExtractor={keyOf}
-        renderItem={renderItem}
-        drawDistance={DRAWN_AHEAD}
-        ListHeaderComponent={header && <View style={styles.row}>{header}</View>}
-        ListEmptyComponent={empty}
-        contentContainerStyle={{paddingTop, paddingBottom}}
-        maintainVisibleContentPosition={FOLLOW_TOP}
-        keyboardShouldPersistTaps="handled"
-        {...rest}
-      />
-    </WhileShown>
+    <LongList
+      ref={list}
+      data={items}
+      keyExtractor={keyOf}
+      renderItem={renderItem}
+      drawDistance={DRAWN_AHEAD}
+      ListHeaderComponent={header && <View style={styles.row}>{header}</View>}
+      ListEmptyComponent={empty}
+      contentContainerStyle={{paddingTop, paddingBottom}}
+      maintainVisibleContentPosition={FOLLOW_TOP}
+      keyboardShouldPersistTaps="handled"
+      {...rest}
+    />
   );
 };
 

@@ -1,7 +1,6 @@
 // Any number of tiles, of which only those in view are drawn or fetched. It fills its parent.
-import {FlashList} from '@shopify/flash-list';
 import {StyleSheet, View} from 'react-native';
-import {WhileShown} from '~native/WhileShown';
+import {LongList} from '~native/LongList';
 import {space} from '~theme';
 import {PHOTO_COLUMNS} from './PhotoTile';
 
@@ -9,19 +8,15 @@ import {PHOTO_COLUMNS} from './PhotoTile';
 const FOLLOW_TOP = {disabled: true};
 
 export const PhotoGrid = ({items, renderTile, empty}) => (
-  <WhileShown>
-    <FlashList
-      data={items}
-      numColumns={PHOTO_COLUMNS}
-      keyExtractor={({id}) => id}
-      renderItem={({item}) => (
-        <View style={styles.cell}>{renderTile(item)}</View>
-      )}
-      ListEmptyComponent={empty}
-      maintainVisibleContentPosition={FOLLOW_TOP}
-      contentContainerStyle={styles.grid}
-    />
-  </WhileShown>
+  <LongList
+    data={items}
+    numColumns={PHOTO_COLUMNS}
+    keyExtractor={({id}) => id}
+    renderItem={({item}) => <View style={styles.cell}>{renderTile(item)}</View>}
+    ListEmptyComponent={empty}
+    maintainVisibleContentPosition={FOLLOW_TOP}
+    contentContainerStyle={styles.grid}
+  />
 );
 
 const styles = StyleSheet.create({

@@ -3,7 +3,7 @@
 //
 // Nothing in this folder imports React Native or an alias, so that Node runs
 // the same client in the sync tests and the benchmark.
-export const STORE_FORMAT = 1;
+const STORE_FORMAT = 1;
 
 // One AsyncStorage batch is one transaction, of fewer than 999 keys on Android.
 const BATCH = 900;

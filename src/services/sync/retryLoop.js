@@ -4,9 +4,9 @@ const FIRST_WAIT_MS = 1000;
 const LONGEST_WAIT_MS = 60000;
 
 /** The jitter keeps phones that lost a server together from returning together. */
-export const backoffMs = (failures, random = Math.random()) =>
+const backoffMs = failures =>
   Math.min(FIRST_WAIT_MS * 2 ** (failures - 1), LONGEST_WAIT_MS) *
-  (0.5 + random / 2);
+  (0.5 + Math.random() / 2);
 
 export const createRetryLoop = work => {
   let running = null;

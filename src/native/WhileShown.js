@@ -1,2 +1,0 @@
-// A covered screen keeps its layout on a phone, so its list needs no holding.
-export const WhileShown = ({children}) => children;

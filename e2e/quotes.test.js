@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import {rectanglePoints} from '../core/index.js';
 import {EXTRAS} from '../core/workflow/quotes/testing/extras.js';
 import {seedBathroom} from '../server/printing/testing/seedBathroom.js';
-import {looksRight} from './steps/looks.js';
+import {faultsInFit, looksRight, setTextSize} from './steps/looks.js';
 import {
   acceptOnline,
   markDeclined,
@@ -59,6 +59,9 @@ journey(
       javaScriptEnabled: true,
     });
     assert.deepEqual(await seriousFindings(reader.page), []);
+    await reader.page.setViewportSize({width: 320, height: 568});
+    await setTextSize(reader, 2);
+    assert.deepEqual(await faultsInFit(reader), []);
     const customer = await openAsCustomer(stage.open, link);
     const extra = name => customer.page.getByRole('checkbox', {name});
     await extra('Marble').check();

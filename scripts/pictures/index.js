@@ -49,6 +49,7 @@ const shootScreens = async phone => {
 
   await openSampleJob(phone, 'Kitchen floor');
   await phone.tap(/^Priced/);
+  await phone.tap(/^Add \d+ box/);
   await phone.control(/^Drawing of the tiles/).evaluate(drawing => {
     drawing.style.scrollMarginTop = '28px';
     drawing.scrollIntoView();
@@ -56,7 +57,8 @@ const shootScreens = async phone => {
   await take('price');
   await phone.tap('Set out');
   await take('setOut');
-  await phone.tap('Back');
+  await phone.tap('Done');
+  await phone.tap('Update quote');
 
   await openSampleJob(phone, 'Kitchen floor');
   await phone.tap('Finish the quote');

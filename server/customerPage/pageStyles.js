@@ -25,8 +25,8 @@ label.extra{cursor:pointer}
 .extra input{flex:none;width:24px;height:24px;accent-color:var(--accent)}
 .extra>span{flex:1;display:grid}
 .extra b{flex:none}
-.sum{display:grid;grid-template-columns:1fr auto;align-items:baseline;column-gap:12px;padding:12px;border-radius:8px;background:var(--tint)}
-.sum .is-small{grid-column:1/-1;text-align:right}
+.sum{display:flex;flex-wrap:wrap;justify-content:space-between;align-items:baseline;column-gap:12px;padding:12px;border-radius:8px;background:var(--tint)}
+.sum .is-small{flex-basis:100%;text-align:right}
 #name,#reason{width:100%;min-height:54px;padding:12px;border:1px solid var(--muted);border-radius:8px;background:var(--paper);color:var(--ink);font:inherit}
 #name[aria-invalid],#reason[aria-invalid]{border-color:#B3261E}
 .problem{color:#B3261E}

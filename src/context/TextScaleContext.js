@@ -3,12 +3,21 @@ import {createContext, useContext} from 'react';
 import {useSystemTextScale} from '~native/textSize';
 
 const LARGE = 1.3;
+const LARGEST_PINNED = 1.4;
 
 const TextScaleContext = createContext(1);
+const TextLimitContext = createContext(undefined);
 
 export const TextScaleProvider = ({children}) => (
   <TextScaleContext value={useSystemTextScale()}>{children}</TextScaleContext>
 );
+
+/** For parts that never scroll away: their text grows only so far, to leave room for the rest. */
+export const PinnedText = ({children}) => (
+  <TextLimitContext value={LARGEST_PINNED}>{children}</TextLimitContext>
+);
+
+export const useTextLimit = () => useContext(TextLimitContext);
 
 export const useTextScale = () => useContext(TextScaleContext);
 

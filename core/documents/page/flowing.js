@@ -1,11 +1,15 @@
 // Sets a box for a screen of any width, where the browser breaks the lines.
 import {elementOf} from './boxes.js';
 
+const REM = 16;
+const NARROWEST_WORDS = 96;
+
+// In rem, so that a row wraps sooner for a reader with large text.
 const shareOf = (child, {wrapAt}) => {
   if (wrapAt) {
-    return `flex:1 1 ${wrapAt}px;`;
+    return `flex:1 1 ${wrapAt / REM}rem;`;
   }
-  return child.width ? 'flex:none;' : 'flex:1 1 0;';
+  return child.width ? 'flex:none;' : `flex:1 1 ${NARROWEST_WORDS / REM}rem;`;
 };
 
 const CONTENTS = {
@@ -19,7 +23,7 @@ export const flowBox = (box, share = '') =>
   elementOf(
     box,
     share +
-      (box.wrapAt ? 'flex-wrap:wrap;' : '') +
+      (box.kind === 'row' ? 'flex-wrap:wrap;' : '') +
       (box.kind === 'figure' && !box.content ? `height:${box.height}px;` : ''),
     CONTENTS[box.kind](box),
   );

@@ -4,6 +4,7 @@ import {useCallback, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useFooterReport} from '~context/FooterContext';
 import {usePalette} from '~context/PaletteContext';
+import {PinnedText} from '~context/TextScaleContext';
 import {column, sizes, space} from '~theme';
 import {useFootRoom} from './useFootRoom';
 
@@ -27,7 +28,7 @@ export const PinnedFooter = ({isWide, children}) => {
       ]}>
       <View style={[styles.column, isWide && styles.wide]}>
         <View style={[styles.buttons, isWide && styles.underSecond]}>
-          {children}
+          <PinnedText>{children}</PinnedText>
         </View>
       </View>
     </View>

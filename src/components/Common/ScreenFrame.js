@@ -21,6 +21,7 @@ export const ScreenFrame = ({
   wide,
   scroll = true,
   scrollEnabled,
+  isOnlyText,
   footer,
   children,
 }) => {
@@ -47,6 +48,8 @@ export const ScreenFrame = ({
       {scroll ? (
         <ScrollArea
           scrollEnabled={scrollEnabled}
+          // With no control inside it to land on, a keyboard could not scroll it.
+          tabIndex={isOnlyText ? 0 : undefined}
           contentStyle={[styles.body, widened, {paddingBottom}]}>
           {children}
         </ScrollArea>

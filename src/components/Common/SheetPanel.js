@@ -11,6 +11,7 @@ import {
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {usePalette} from '~context/PaletteContext';
+import {PinnedText} from '~context/TextScaleContext';
 import {column, radius, space} from '~theme';
 import {IconButton} from './IconButton';
 import {Row, Stack} from './Layout';
@@ -57,14 +58,16 @@ export const SheetPanel = ({
             ]}>
             <Row style={styles.head}>
               <View style={styles.fill}>
-                <Words variant="heading" role="heading" aria-level={2}>
-                  {title}
-                </Words>
-                {subtitle ? (
-                  <Words variant="small" tone="muted">
-                    {subtitle}
+                <PinnedText>
+                  <Words variant="heading" role="heading" aria-level={2}>
+                    {title}
                   </Words>
-                ) : null}
+                  {subtitle ? (
+                    <Words variant="small" tone="muted">
+                      {subtitle}
+                    </Words>
+                  ) : null}
+                </PinnedText>
               </View>
               <IconButton icon={X} label="Close" onPress={onClose} />
             </Row>
@@ -83,7 +86,7 @@ export const SheetPanel = ({
                   isRuled && styles.ruled,
                   {borderColor: palette.border},
                 ]}>
-                {footer}
+                <PinnedText>{footer}</PinnedText>
               </Stack>
             ) : null}
           </Animated.View>

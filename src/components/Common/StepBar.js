@@ -48,6 +48,7 @@ export const StepBar = ({steps, current}) => {
                   <Glyph icon={Check} tone="onSelected" size={16} />
                 ) : (
                   <Words
+                    maxFontSizeMultiplier={1.4}
                     variant="tiny"
                     tone={isCurrent ? 'onAccent' : 'neutral'}>
                     {index + 1}

@@ -3,14 +3,11 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {usePalette} from '~context/PaletteContext';
-import {useIsLargeText} from '~context/TextScaleContext';
+import {PinnedText, useIsLargeText} from '~context/TextScaleContext';
 import {column, radius, sizes, space} from '~theme';
 import {IconButton} from './IconButton';
 import {Row} from './Layout';
 import {Words} from './Words';
-
-// The header never scrolls away, so it must leave room for the screen under it.
-const LARGEST_TEXT = 1.4;
 
 export const TitleBar = ({
   title,
@@ -41,26 +38,26 @@ export const TitleBar = ({
             />
           )}
           <View style={styles.words}>
-            <Words
-              variant={onBack ? 'heading' : 'title'}
-              tone="onHeader"
-              role="heading"
-              aria-level={1}
-              maxFontSizeMultiplier={LARGEST_TEXT}
-              numberOfLines={isCrowded && !isLarge ? 1 : 2}>
-              {title}
-            </Words>
-            {typeof subtitle === 'string' && subtitle ? (
+            <PinnedText>
               <Words
-                variant="small"
-                tone="onHeaderMuted"
-                maxFontSizeMultiplier={LARGEST_TEXT}
-                numberOfLines={isLarge ? 2 : 1}>
-                {subtitle}
+                variant={onBack ? 'heading' : 'title'}
+                tone="onHeader"
+                role="heading"
+                aria-level={1}
+                numberOfLines={isCrowded && !isLarge ? 1 : 2}>
+                {title}
               </Words>
-            ) : (
-              subtitle || null
-            )}
+              {typeof subtitle === 'string' && subtitle ? (
+                <Words
+                  variant="small"
+                  tone="onHeaderMuted"
+                  numberOfLines={isLarge ? 2 : 1}>
+                  {subtitle}
+                </Words>
+              ) : (
+                subtitle || null
+              )}
+            </PinnedText>
           </View>
           {shownTools.map(tool => (
             <IconButton key={tool.label} kind="header" {...tool} />

@@ -9,6 +9,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import {useFooterHeight} from '~context/FooterContext';
 import {usePalette} from '~context/PaletteContext';
+import {PinnedText} from '~context/TextScaleContext';
 import {column, radius, sizes, space} from '~theme';
 import {carryToastOver, dismissToast} from '~utils/notify';
 import {Glyph} from './Glyph';
@@ -69,7 +70,9 @@ const Message = ({text, tone, action, isAtFoot}) => {
 const config = {
   message: ({isVisible, text1, position, props}) =>
     isVisible ? (
-      <Message text={text1} isAtFoot={position === 'bottom'} {...props} />
+      <PinnedText>
+        <Message text={text1} isAtFoot={position === 'bottom'} {...props} />
+      </PinnedText>
     ) : null,
 };
 

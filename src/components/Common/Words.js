@@ -2,9 +2,12 @@
 // It follows the user's text size, up to `maxFontSizeMultiplier` where it must fit a fixed place.
 import {StyleSheet, Text} from 'react-native';
 import {usePalette} from '~context/PaletteContext';
-import {useIsLargeText} from '~context/TextScaleContext';
+import {useIsLargeText, useTextLimit} from '~context/TextScaleContext';
 import {followingTextSize} from '~native/textSize';
 import {lettering, paintOf} from '~theme';
+
+// It starts at twice the size of the body, and a price must not break in two.
+const LARGEST_DISPLAY = 1.25;
 
 export const Words = ({
   variant = 'body',
@@ -12,9 +15,11 @@ export const Words = ({
   align,
   style,
   numberOfLines,
+  maxFontSizeMultiplier = variant === 'display' ? LARGEST_DISPLAY : undefined,
   ...rest
 }) => {
-  const most = rest.maxFontSizeMultiplier;
+  const limit = useTextLimit();
+  const most = maxFontSizeMultiplier ?? limit;
   // So few large words fit a line that a limit would cut off most of them.
   const runsOn = useIsLargeText() && !most;
   return (
@@ -26,6 +31,7 @@ export const Words = ({
         styles[align],
         style,
       ]}
+      maxFontSizeMultiplier={most}
       numberOfLines={runsOn ? undefined : numberOfLines}
       {...rest}
     />

@@ -41,4 +41,8 @@ export * from './form/useLeaveGuard';
 export * from './useFootRoom';
 export {useConfirm} from '~context/ConfirmContext';
 export {usePalette} from '~context/PaletteContext';
-export {useIsLargeText, useTextScale} from '~context/TextScaleContext';
+export {
+  PinnedText,
+  useIsLargeText,
+  useTextScale,
+} from '~context/TextScaleContext';

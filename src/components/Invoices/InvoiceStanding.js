@@ -41,7 +41,7 @@ export const InvoiceStanding = ({
   return (
     <Card>
       <Stack gap="xs">
-        <Row spread>
+        <Row spread wrap gap="xs">
           <Words variant="label" tone="muted">
             {label}
           </Words>

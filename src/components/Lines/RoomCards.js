@@ -1,7 +1,7 @@
 // Lines grouped by room, each room with its subtotal. With no `onOpen` they are only read.
 import {memo} from 'react';
 import {StyleSheet} from 'react-native';
-import {Card, Row, Words, usePalette} from '~components/Common';
+import {Card, Row, useIsLargeText, usePalette, Words} from '~components/Common';
 import {formatMoney, isTopUp, linesByRoom, NO_ROOM} from '~core';
 import {space} from '~theme';
 import {LineRow} from './LineRow';
@@ -10,6 +10,7 @@ const LONG_DOCUMENT = 40;
 
 const RoomCardList = ({entries, currency, onOpen, onMove}) => {
   const backgroundColor = usePalette().neutralTint;
+  const isLarge = useIsLargeText();
   const byId = new Map(entries.map(entry => [entry.line.id, entry]));
   const rooms = linesByRoom(entries.map(entry => entry.line));
 
@@ -24,11 +25,16 @@ const RoomCardList = ({entries, currency, onOpen, onMove}) => {
         style={entries.length > LONG_DOCUMENT && styles.lazy}>
         {(room !== '' || rooms.length > 1) && (
           <Row
+            wrap
+            gap="xs"
             accessible
             role="group"
             aria-label={`${name} ${sum}`}
             style={[styles.room, {backgroundColor}]}>
-            <Words variant="label" numberOfLines={2} style={styles.name}>
+            <Words
+              variant="label"
+              numberOfLines={2}
+              style={[styles.name, isLarge && styles.alone]}>
               {name}
             </Words>
             <Words variant="label">{sum}</Words>
@@ -58,5 +64,6 @@ const styles = StyleSheet.create({
   // A browser then passes over rooms that are off the screen at each keystroke.
   lazy: {contentVisibility: 'auto', containIntrinsicSize: 'auto 400px'},
   room: {paddingHorizontal: space.lg, paddingVertical: space.sm},
-  name: {flex: 1},
+  name: {flex: 1, marginRight: space.sm},
+  alone: {minWidth: '100%'},
 });

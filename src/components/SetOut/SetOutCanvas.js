@@ -55,7 +55,11 @@ export const SetOutCanvas = ({face, tiling, onDrag, onDrop}) => {
           )}
         </View>
       </GestureDetector>
-      <Words variant="tiny" tone="muted" align="center">
+      <Words
+        variant="tiny"
+        tone="muted"
+        align="center"
+        maxFontSizeMultiplier={1.2}>
         {drawingCaption(drawing, tiling)}
       </Words>
     </Card>

@@ -1,7 +1,7 @@
 // The net area of the drawing in view, beside the figures that make it up.
 import {createContext, memo, useContext} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {usePalette, Words} from '~components/Common';
+import {PinnedText, usePalette, Words} from '~components/Common';
 import {
   faceOf,
   facesOf,
@@ -107,7 +107,9 @@ const Strip = memo(() => {
 
 export const LiveFigures = memo(({area, lengthUnit}) => (
   <FiguresContext value={{area, lengthUnit, face: faceOf(area, area.faceId)}}>
-    <Strip />
+    <PinnedText>
+      <Strip />
+    </PinnedText>
   </FiguresContext>
 ));
 

@@ -19,7 +19,7 @@ const TOPICS = {
 };
 
 export const Privacy = () => (
-  <ScreenFrame title="What the app collects">
+  <ScreenFrame title="What the app collects" isOnlyText>
     {Object.entries(TOPICS).map(([title, text]) => (
       <Card key={title}>
         <Stack gap="xs">

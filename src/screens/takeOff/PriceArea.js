@@ -34,12 +34,12 @@ const PriceZone = ({zone, jobId, quoteId}) => {
       footer={
         <>
           {spare?.isShort && (
-            <Words variant="small" tone="warning" maxFontSizeMultiplier={1.3}>
+            <Words variant="small" tone="warning">
               Too few spare tiles: see under the drawing.
             </Words>
           )}
           <Row spread wrap gap="xs" role="status">
-            <Words tone="muted" maxFontSizeMultiplier={1.3}>
+            <Words tone="muted">
               {vatRate > 0 ? 'Quote before VAT' : 'Quote total'}
             </Words>
             <Words variant="title">

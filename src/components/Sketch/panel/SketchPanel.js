@@ -1,6 +1,6 @@
 // The foot of the sketch, or its side in a wide window: the keypad, the starting shapes or the tools.
 import {StyleSheet, View} from 'react-native';
-import {useFootRoom, usePalette} from '~components/Common';
+import {PinnedText, useFootRoom, usePalette} from '~components/Common';
 import {findingOn} from '~core/geometry/editor';
 import {draftOf, faceIn} from '~hooks/sketch/editorState';
 import {measureIn} from '~hooks/sketch/typingMoves';
@@ -88,7 +88,9 @@ export const SketchPanel = ({isAtSide, ...props}) => {
           paddingBottom,
         },
       ]}>
-      <Body {...props} />
+      <PinnedText>
+        <Body {...props} />
+      </PinnedText>
     </View>
   );
 };

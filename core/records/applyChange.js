@@ -11,6 +11,7 @@ import {isSent} from './draftType.js';
 import {firstProblem, idField} from './fields.js';
 import {mergeLines} from './mergeLines.js';
 import {applied, refused} from './outcomes.js';
+import {sizeProblem} from './recordSize.js';
 import {linkProblem, recordOrTombstone, revivedAncestors} from './relations.js';
 import {RECORD_TYPES} from './types/index.js';
 
@@ -92,7 +93,9 @@ const applyFields = (books, change, context) => {
   record = rules.settle?.(record, before) ?? record;
 
   const refusal =
-    linkProblem(books, type, record, fields) ?? rules.problem?.(record, books);
+    linkProblem(books, type, record, fields) ??
+    rules.problem?.(record, books) ??
+    sizeProblem(type, record);
   if (refusal) {
     return refused(400, refusal);
   }

@@ -4,6 +4,7 @@ import {LARGEST_NUMBER} from '../money/parseAmount.js';
 import {businessIn, jobFileIn, recordIn} from '../records/books.js';
 import {isSent} from '../records/draftType.js';
 import {firstProblem} from '../records/fields.js';
+import {sizeProblem} from '../records/recordSize.js';
 import {draftLinesOf} from '../takeoff/lines/follow.js';
 import {DOCUMENT_TYPES} from './documentTypes.js';
 import {sentDocumentOf} from './sharing/sentDocument.js';
@@ -16,11 +17,11 @@ export const freeze = (type, content) => {
     return {problem: firstProblem(checked.error, 'document')};
   }
   const document = price({...checked.data, type});
-  return Math.abs(document.total) > LARGEST_NUMBER
-    ? {
-        problem: `This ${type} comes to more than ${formatQuantity(LARGEST_NUMBER)}. Check its lines.`,
-      }
-    : {document};
+  const problem =
+    Math.abs(document.total) > LARGEST_NUMBER
+      ? `This ${type} comes to more than ${formatQuantity(LARGEST_NUMBER)}. Check its lines.`
+      : sizeProblem(type, document);
+  return problem ? {problem} : {document};
 };
 
 const contentOf = (books, type, record, today) => {

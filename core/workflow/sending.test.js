@@ -173,3 +173,27 @@ test('the furthest standing fact gives the status, and each can be undone', () =
   ledger.send('quote', draftQuote(ledger, jobId));
   assert.equal(status(), 'quoted');
 });
+
+test('1,000 real lines are sent, but nothing too large for a phone to read back', () => {
+  const ledger = openLedger();
+  const lines = description =>
+    Array.from({length: 1000}, (_, at) => ({
+      ...TILES,
+      id: `l${at}`,
+      description,
+    }));
+  const recordId = draftQuote(ledger);
+  const huge = lines('é'.repeat(1000)).slice(1);
+  const edit = {type: 'quote', recordId, fields: {lines: huge}};
+  assert.match(ledger.tryChange(edit).message, /more than 900 kB/);
+  const document = {...frozen(ledger, recordId), lines: huge};
+  assert.match(
+    ledger.trySend({type: 'quote', recordId, document}).message,
+    /more than 900 kB/,
+  );
+  const real = ledger.add('quote', {
+    jobId: ledger.addJob(),
+    lines: lines('Tile the wall. '.repeat(10)),
+  });
+  assert.equal(ledger.send('quote', real).number, 'Q-0001');
+});

@@ -1,0 +1,14 @@
+// Android cannot read back a stored value of 2 MB, which would lock a phone out
+// of its books. A queued send holds a draft and its document, so each gets half.
+const MAX_RECORD_BYTES = 900000;
+
+// At most: a character that is not ASCII takes two or three bytes.
+const bytesIn = text => text.length + 2 * text.replace(/[ -~]+/g, '').length;
+
+/** Why a record or a frozen document is too large to keep, or null. */
+export const sizeProblem = (type, value) => {
+  const text = JSON.stringify(value);
+  return text.length * 3 > MAX_RECORD_BYTES && bytesIn(text) > MAX_RECORD_BYTES
+    ? `This ${type} holds more than ${MAX_RECORD_BYTES / 1000} kB. Shorten it, or split it in two.`
+    : null;
+};

@@ -46,6 +46,7 @@ journey('nothing is cut off at 320 wide with text at 200 %', async ({open}) => {
   await visit(/^Kitchen$/, 'Net area');
   await visit('Lengths', 'Reshape', 'Done');
   await phone.tap('Back');
+  await visit('Sketch an area', 'L-shape', 'Back');
   await visit(/^Priced/, 'Spare boxes');
   await visit('Set out', 'Start from', 'Done');
   await phone.tap('Back');

@@ -19,11 +19,11 @@ export const PAGE_STYLES = ownMarkup(`
 .part legend,.part h2{color:var(--accent)}
 .part .is-small{color:var(--muted)}
 .boxed{padding:20px 16px;border:1px solid var(--hair);border-top:4px solid var(--brand);border-radius:0 0 8px 8px}
-.extra{display:flex;align-items:center;gap:12px;min-height:60px;padding:12px;border:1px solid var(--hair);border-radius:8px}
+.extra{display:flex;flex-wrap:wrap;align-items:center;gap:12px;min-height:60px;padding:12px;border:1px solid var(--hair);border-radius:8px}
 label.extra{cursor:pointer}
 .extra:has(:checked){border-color:var(--accent);background:var(--tint)}
 .extra input{flex:none;width:24px;height:24px;accent-color:var(--accent)}
-.extra>span{flex:1;display:grid}
+.extra>span{flex:1 1 6rem;display:grid}
 .extra b{flex:none}
 .sum{display:flex;flex-wrap:wrap;justify-content:space-between;align-items:baseline;column-gap:12px;padding:12px;border-radius:8px;background:var(--tint)}
 .sum .is-small{flex-basis:100%;text-align:right}

@@ -56,13 +56,14 @@ export const AreaCard = ({area, file}) => {
   const {hasUnsavedWork, open, price, duplicate, deleteArea} =
     useAreaActions(area);
   const [showsMenu, setShowsMenu] = useState(false);
+  const isLarge = useIsLargeText();
   const name = area.name || 'Area';
   const zones = zonesOf(area).filter(zone => zone.faces.length);
   return (
     <>
       <Card rows>
         <ListRow
-          leading={<PlanThumbnail area={area} width={THUMBNAIL} />}
+          leading={!isLarge && <PlanThumbnail area={area} width={THUMBNAIL} />}
           title={name}
           subtitle={subtitleOf(area, hasUnsavedWork)}
           onPress={open}

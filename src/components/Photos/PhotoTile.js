@@ -5,7 +5,14 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import ImageIcon from 'lucide-react-native/icons/image';
 import {Image, StyleSheet, View} from 'react-native';
-import {Glyph, GlyphTile, Pill, Tappable, usePalette} from '~components/Common';
+import {
+  Glyph,
+  GlyphTile,
+  Pill,
+  PinnedText,
+  Tappable,
+  usePalette,
+} from '~components/Common';
 import {PHOTO_KINDS} from '~config/photoFields';
 import {useUploadState} from '~hooks/useJobPhotos';
 import {usePhotoUri} from '~hooks/usePictures';
@@ -62,7 +69,9 @@ export const PhotoTile = ({
         />
       )}
       <View style={styles.kind}>
-        <Pill label={kind} />
+        <PinnedText>
+          <Pill label={kind} />
+        </PinnedText>
       </View>
       {mark && (
         <View style={styles.mark}>

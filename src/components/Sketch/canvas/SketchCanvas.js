@@ -2,7 +2,7 @@
 import {useMemo, useState} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import Svg, {G} from 'react-native-svg';
-import {useTextScale} from '~components/Common';
+import {PinnedText, useTextScale} from '~components/Common';
 import {draftOf, faceIn} from '~hooks/sketch/editorState';
 import {lettering} from '~theme';
 import {LiveFigures} from '../LiveFigures';
@@ -53,7 +53,7 @@ export const SketchCanvas = ({
       {!hidesFigures && (
         <LiveFigures area={drag?.area ?? foreseen} lengthUnit={lengthUnit} />
       )}
-      {children}
+      <PinnedText>{children}</PinnedText>
       <View
         testID="sketch-canvas"
         style={styles.canvas}
@@ -70,12 +70,14 @@ export const SketchCanvas = ({
         </Svg>
         <TouchLayer fingers={fingers} name={faceIn(state).name} />
         {!entry && (
-          <CanvasTools
-            history={state.history}
-            snap={state.snap}
-            showsSnap={isTracing || state.chosen?.kind === 'corner'}
-            moves={moves}
-          />
+          <PinnedText>
+            <CanvasTools
+              history={state.history}
+              snap={state.snap}
+              showsSnap={isTracing || state.chosen?.kind === 'corner'}
+              moves={moves}
+            />
+          </PinnedText>
         )}
         {drag?.loupe && (
           <Loupe

@@ -13,6 +13,9 @@ const lastLinkTo = async (server, email) => {
   return /http\S+/.exec(await readFile(files.at(-1), 'utf8'))[0];
 };
 
+// Playwright can miss a page's requests once a service worker has claimed it.
+const INTERCEPTABLE = {serviceWorkers: 'block'};
+
 const customersOf = async account =>
   (await account.records('customer')).map(({name}) => name).sort();
 
@@ -127,7 +130,7 @@ journey(
   'unsent work waits for its own account, until it is discarded',
   async ({signUp, open}) => {
     const [account, other] = [await signUp(), await signUp()];
-    const phone = await open({account});
+    const phone = await open({account, ...INTERCEPTABLE});
     await phone.see('Add your first customer');
     const failPushes = () =>
       phone.context.route('**/sync/push*', route =>
@@ -170,7 +173,7 @@ journey(
   'a change that is not allowed is put back, and can still be read',
   async ({signUp, open}) => {
     const account = await signUp();
-    const phone = await open({account});
+    const phone = await open({account, ...INTERCEPTABLE});
     await phone.see('Add your first customer');
     // The screens offer nothing that the server forbids, so the verdict is supplied.
     await phone.context.route('**/sync/push*', route => {

@@ -9,6 +9,9 @@ import {createMemoryStorage} from '../../../src/services/sync/memoryStorage.js';
 import {openReplica} from '../../../src/services/sync/replica.js';
 import {createServerRemote} from '../../../src/services/sync/serverRemote.js';
 import {syncRound} from '../../../src/services/sync/syncRound.js';
+import {timeFirst} from '../../../src/services/sync/timeFirst.js';
+
+export const idAsTheAppMakes = () => timeFirst(randomUUID());
 
 export const remoteFor = (serverUrl, account, adapter) => {
   let saved = account;
@@ -27,7 +30,7 @@ export const openDevice = async (
   {
     role = 'owner',
     storage = createMemoryStorage(),
-    newId = randomUUID,
+    newId = idAsTheAppMakes,
     now = () => new Date().toISOString(),
   } = {},
 ) => {

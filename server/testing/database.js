@@ -9,14 +9,17 @@ const run = async statement => {
   await client.query(statement).finally(() => client.end());
 };
 
-/** A schema of its own in TEST_DATABASE_URL, or nothing where that is not set. */
+/**
+ * A database of its own on TEST_DATABASE_URL's server, or nothing where that is not set.
+ * A schema would not do: Kysely inspects them all, and fails as another test drops its own.
+ */
 export const freshDatabase = async () => {
   if (!onPostgres) {
     return {url: undefined, drop: async () => {}};
   }
-  const schema = `test_${randomUUID().replaceAll('-', '')}`;
-  await run(`create schema ${schema}`);
+  const name = `test_${randomUUID().replaceAll('-', '')}`;
+  await run(`create database ${name} template template0`);
   const url = new URL(process.env.TEST_DATABASE_URL);
-  url.searchParams.set('options', `-c search_path=${schema}`);
-  return {url: url.href, drop: () => run(`drop schema ${schema} cascade`)};
+  url.pathname = `/${name}`;
+  return {url: url.href, drop: () => run(`drop database ${name} with (force)`)};
 };

@@ -1,5 +1,5 @@
 // A real server for tests: on a free port, with a temporary folder, and on a fresh
-// schema of TEST_DATABASE_URL where that is set.
+// database at TEST_DATABASE_URL where that is set.
 import {setTimeout as delay} from 'node:timers/promises';
 import {buildApp, ownAddressOf} from '../app.js';
 import {readSettings} from '../settings.js';

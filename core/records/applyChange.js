@@ -9,6 +9,7 @@ import {checkFields} from './checkFields.js';
 import {guardAgainstClash} from './clashes.js';
 import {isSent} from './draftType.js';
 import {firstProblem, idField} from './fields.js';
+import {merged} from './merged.js';
 import {mergeLines} from './mergeLines.js';
 import {applied, refused} from './outcomes.js';
 import {sizeProblem} from './recordSize.js';
@@ -47,10 +48,7 @@ const conflictWith = (before, type, fields) => {
     : null;
 };
 
-const blankRecord = (id, {defaults}, {order}) => ({...defaults, id, order});
-
-const stamped = (record, {fields}, given, {now}) => ({
-  ...record,
+const stampsFor = (record, {fields}, given, {now}) => ({
   ...(fields.createdAt && {createdAt: record.createdAt ?? now}),
   ...(fields.updatedAt && {updatedAt: given.updatedAt ?? now}),
 });
@@ -78,18 +76,17 @@ const applyFields = (books, change, context) => {
     return refused(400, 'jobId: A record cannot move to another job.');
   }
 
-  let record = {
-    ...(before ?? blankRecord(recordId, rules, context)),
-    ...fields,
-  };
+  let record = before
+    ? merged(before, fields)
+    : merged(rules.defaults, {id: recordId, order: context.order}, fields);
   if (rules.isDraft && fields.lines) {
-    const merged = mergeLines(before?.lines ?? [], fields.lines);
-    if (merged.problem) {
-      return refused(400, merged.problem);
+    const joined = mergeLines(before?.lines ?? [], fields.lines);
+    if (joined.problem) {
+      return refused(400, joined.problem);
     }
-    record.lines = merged.lines;
+    record.lines = joined.lines;
   }
-  record = stamped(record, rules, fields, context);
+  Object.assign(record, stampsFor(record, rules, fields, context));
   record = rules.settle?.(record, before) ?? record;
 
   const refusal =

@@ -1,6 +1,7 @@
 // The books: an immutable index of a business's records, by type and by job.
 // Whatever a write does not touch keeps its identity, so screens and derived
 // figures recompute only for the job that changed.
+import {merged} from './merged.js';
 import {EMPTY_MAP, openForWriting, valueAt, valuesOf} from './shardedMap.js';
 import {RECORD_TYPES} from './types/index.js';
 
@@ -102,7 +103,7 @@ export const withRecords = (books, updates) => {
     if (!isRecordType(type)) {
       continue;
     }
-    const record = fields && {...fields, id};
+    const record = fields && merged(fields, {id});
     const before = valueAt(next[type], id);
     if (removed) {
       writerFor(type).delete(id);

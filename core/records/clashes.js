@@ -5,6 +5,8 @@
 // its own offline edits never clashes with itself.
 import isEqual from 'fast-deep-equal';
 
+import {merged} from './merged.js';
+
 export const bothNotesKept = {
   fields: ['notes'],
   resolve: (record, before, {newId}) => {
@@ -38,7 +40,7 @@ export const guardAgainstClash = (guard, change, record, before, context) => {
   if (!guard?.fields.some(name => name in change.fields)) {
     return [record];
   }
-  const stamped = {...record, version: change.id};
+  const stamped = merged(record, {version: change.id});
   const clashes =
     before &&
     change.base !== undefined &&

@@ -3,6 +3,7 @@ import {mkdir} from 'node:fs/promises';
 import {join} from 'node:path';
 import Sqlite from 'better-sqlite3';
 import {Kysely, Migrator, PostgresDialect, sql, SqliteDialect} from 'kysely';
+import {LRUCache} from 'lru-cache';
 import pg from 'pg';
 import {OperatorError} from '../errors.js';
 import {migrations} from './migrations.js';
@@ -20,6 +21,8 @@ const PRAGMAS = [
   'wal_autocheckpoint = 4000',
 ];
 
+const KEPT_SQL_CHARACTERS = 100_000;
+
 // Counters stay far below 2^53, and pg would give them as strings.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 
@@ -31,8 +34,20 @@ const postgresAt = connectionString => {
   return new PostgresDialect({pool});
 };
 
+// Kysely would compile each statement afresh, which can take as long as running it.
+const keepingStatements = sqlite => {
+  const statements = new LRUCache({
+    maxSize: KEPT_SQL_CHARACTERS,
+    sizeCalculation: (_, text) => text.length,
+    memoMethod: text => sqlite.prepare(text),
+  });
+  return {prepare: text => statements.memo(text), close: () => sqlite.close()};
+};
+
 const sqliteIn = folder =>
-  new SqliteDialect({database: async () => new Sqlite(sqliteFileIn(folder))});
+  new SqliteDialect({
+    database: async () => keepingStatements(new Sqlite(sqliteFileIn(folder))),
+  });
 
 const refuseNewer = async (db, schema) => {
   const tables = await db.introspection.getTables({

@@ -69,7 +69,8 @@ export const registerPlugins = async app => {
     globalDecompression: false,
     // On pages of records, higher settings take twice the time and save next to nothing.
     brotliOptions: {params: {[constants.BROTLI_PARAM_QUALITY]: 2}},
-    zlibOptions: {level: 4},
+    // Each chunk is a trip to another thread, so a large one unzips a push sooner.
+    zlibOptions: {level: 4, chunkSize: 128 * 1024},
   });
   await app.register(jwt, {secret: await signingKeyOf(app.db)});
   await app.register(swagger, description);

@@ -19,7 +19,9 @@ const BUSINESS_AND_PRICES = Object.keys(RECORD_TYPES).filter(
   type => !RECORD_TYPES[type].parent && !['customer', 'member'].includes(type),
 );
 
-export const isId = id => idField.safeParse(id).success;
+// Most of what is not an id is null, and zod is slow to describe a failure.
+export const isId = id =>
+  typeof id === 'string' && idField.safeParse(id).success;
 
 export class BooksReader {
   books = EMPTY_BOOKS;

@@ -46,6 +46,9 @@ class BooksWriter extends BooksReader {
   #unsaved = new Map();
   #businessStates = [];
 
+  /** The characters of JSON that `save` stored. */
+  savedSize = 0;
+
   constructor(trx, businessId, counter) {
     super(trx, businessId);
     this.counter = counter;
@@ -62,13 +65,19 @@ class BooksWriter extends BooksReader {
     this.books = withRecords(this.books, updates);
     for (const update of updates) {
       const version = ++this.counter;
-      const row = {asOf: version, ...update, version};
-      this.seen.set(keyOf(row), row);
-      this.#unsaved.set(keyOf(row), row);
+      const row = {version, asOf: version, ...update};
+      const key = keyOf(row);
+      this.seen.set(key, row);
+      this.#unsaved.set(key, row);
       if (row.type === 'business') {
         this.#businessStates.push(row.fields);
       }
     }
+  }
+
+  /** Each record that was taken, as it stands now. */
+  taken() {
+    return [...this.#unsaved.values()];
   }
 
   /** Loads all that `applyChange` will read for these changes, which may be malformed. */
@@ -102,7 +111,8 @@ class BooksWriter extends BooksReader {
       return;
     }
     const {db, businessId, counter} = this;
-    const rows = [...this.#unsaved.values()].map(row => rowOf(businessId, row));
+    const rows = this.taken().map(row => rowOf(businessId, row));
+    this.savedSize = rows.reduce((sum, {size}) => sum + size, 0);
     for (const batch of batchesOf(rows)) {
       await db
         .insertInto('records')

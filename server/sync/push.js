@@ -1,8 +1,10 @@
-import {applyChange} from '../../core/index.js';
+import {abridgeRecords, applyChange} from '../../core/index.js';
 import {insertNew} from '../database/batches.js';
+import {LIMITS} from '../limits.js';
 import {picturesOf} from '../photos/pictureFiles.js';
 import {isId} from '../records/reader.js';
 import {writeBooks} from '../records/writer.js';
+import {writeCursor} from './cursors.js';
 
 const appliedAmong = async ({db, businessId}, changes) => {
   const ids = changes.map(({id}) => id).filter(isId);
@@ -18,45 +20,72 @@ const appliedAmong = async ({db, businessId}, changes) => {
   return new Set(rows.map(({id}) => id));
 };
 
+const applyInOrder = async (writer, role, changes) => {
+  const {businessId, counter: position} = writer;
+  const applied = await appliedAmong(writer, changes);
+  await writer.loadFor(changes.filter(({id}) => !applied.has(id)));
+  const held = writer.books;
+  const taken = [];
+  let hasRepeat = false;
+  const results = changes.map(change => {
+    const {id} = change;
+    if (applied.has(id)) {
+      hasRepeat = true;
+      return {id, status: 200};
+    }
+    const {status, message, updates} = applyChange(
+      writer.books,
+      change,
+      writer.contextFor(role),
+    );
+    if (status === 200) {
+      writer.take(updates);
+      applied.add(id);
+      taken.push(change);
+    }
+    return {id: typeof id === 'string' ? id : null, status, message};
+  });
+  await insertNew(
+    writer.db,
+    'appliedChanges',
+    taken.map(({id}) => ({businessId, id})),
+  );
+  return {results, writer, position, held, taken, hasRepeat};
+};
+
+// A phone that had missed nothing needs only what this push made, and so no pull.
+const pageAfter = ({writer, position, held, taken, hasRepeat}, cursor) => {
+  const hadAll = cursor?.position === position && cursor.wholeAt === position;
+  if (!hadAll || hasRepeat || writer.savedSize > LIMITS.pageBytes) {
+    return undefined;
+  }
+  const {counter} = writer;
+  return {
+    records: abridgeRecords(writer.taken(), held, taken),
+    cursor: writeCursor({...cursor, position: counter, wholeAt: counter}),
+    more: false,
+  };
+};
+
 /** Applies changes in order, in one transaction. One that was applied before is passed over. */
 export const pushChanges = async (
   {db, settings},
   {businessId, role},
-  changes,
+  {changes, cursor},
 ) => {
   if (changes.length === 0) {
-    return [];
+    return {results: []};
   }
-  const removedPhotos = [];
-  const verdicts = await writeBooks(db, businessId, async writer => {
-    const applied = await appliedAmong(writer, changes);
-    await writer.loadFor(changes.filter(({id}) => !applied.has(id)));
-    const taken = [];
-    const results = changes.map(change => {
-      const {id} = change;
-      if (applied.has(id)) {
-        return {id, status: 200};
-      }
-      const {status, message, updates} = applyChange(
-        writer.books,
-        change,
-        writer.contextFor(role),
-      );
-      if (status === 200) {
-        writer.take(updates);
-        removedPhotos.push(
-          ...updates.filter(({type, removed}) => type === 'photo' && removed),
-        );
-        applied.add(id);
-        taken.push({businessId, id});
-      }
-      return {id, status, message};
-    });
-    await insertNew(writer.db, 'appliedChanges', taken);
-    return results;
-  });
+  const pushed = await writeBooks(db, businessId, writer =>
+    applyInOrder(writer, role, changes),
+  );
   // Only after the commit, since a file cannot be rolled back.
   const pictures = picturesOf(settings.dataDir, businessId);
-  await Promise.all(removedPhotos.map(({id}) => pictures.removePhoto(id)));
-  return verdicts;
+  await Promise.all(
+    pushed.writer
+      .taken()
+      .filter(({type, removed}) => type === 'photo' && removed)
+      .map(({id}) => pictures.removePhoto(id)),
+  );
+  return {results: pushed.results, page: pageAfter(pushed, cursor)};
 };

@@ -1,10 +1,9 @@
 import {z} from 'zod';
 import {idField, MAX_CHANGES_PER_PUSH} from '../../core/index.js';
 import {Refusal} from '../errors.js';
-import {LIMITS} from '../limits.js';
 import {newLink} from '../records/links.js';
 import {writeBooks} from '../records/writer.js';
-import {cursorOf, requireSameEpoch, sinceQuery} from './cursors.js';
+import {cursorOf, readCursor, requireSameEpoch, sinceQuery} from './cursors.js';
 import {pullPage} from './pull.js';
 import {pushChanges} from './push.js';
 import {
@@ -17,7 +16,8 @@ import {sendDocument} from './send.js';
 
 // core checks each change by itself, so that one refusal holds up no other.
 const change = z
-  .looseObject({id: z.string('Give an id.')})
+  .unknown()
+  .transform(given => (typeof given === 'object' && given) || {})
   .describe(
     '{id, type, recordId, fields, base?}, or remove: true in place of fields',
   );
@@ -27,6 +27,14 @@ const pulledRecord = z.object({
   id: z.string(),
   fields: recordFields.optional(),
   removed: z.literal(true).optional(),
+});
+
+const pageOf = record =>
+  z.object({records: z.array(record), cursor: z.string(), more: z.boolean()});
+
+const pushReply = z.object({
+  results: z.array(changeResult.extend({id: z.string().nullable()})),
+  page: pageOf(pulledRecord.extend({rest: recordFields.optional()})).optional(),
 });
 
 const sendRoute = (app, type) =>
@@ -88,12 +96,11 @@ export const syncRoutes = async app => {
               `Send at most ${MAX_CHANGES_PER_PUSH} changes at once.`,
             ),
         }),
-        response: {200: z.object({results: z.array(changeResult)})},
+        response: {200: pushReply},
       },
     },
-    async ({caller, body}) => ({
-      results: await pushChanges(app, caller, body.changes),
-    }),
+    ({caller, body: {changes}, query: {since}}) =>
+      pushChanges(app, caller, {changes, cursor: since && readCursor(since)}),
   );
 
   app.get(
@@ -103,13 +110,7 @@ export const syncRoutes = async app => {
       schema: {
         summary: 'The records that changed since a cursor',
         querystring: sinceQuery,
-        response: {
-          200: z.object({
-            records: z.array(pulledRecord).max(LIMITS.pageRecords),
-            cursor: z.string(),
-            more: z.boolean(),
-          }),
-        },
+        response: {200: pageOf(pulledRecord)},
       },
     },
     async ({caller, query}, reply) => {

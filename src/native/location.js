@@ -5,7 +5,7 @@ import {
   requestForegroundPermissionsAsync,
 } from 'expo-location';
 import {FIX_MS, NO_FIX, locationDenied} from './locationFaults';
-import {withinTime} from './withinTime';
+import {withinTime} from '~utils/withinTime';
 
 /** Gives `{lat, lng}`, or throws a message for the user, with `denied` if permission was refused. */
 export const currentPosition = async () => {

@@ -2,7 +2,7 @@
 import {generatePDF} from 'react-native-html-to-pdf';
 import {fileNameOf, PAPER_COLOUR} from '~core';
 import {shareableFrom} from './shareable';
-import {withinTime} from './withinTime';
+import {withinTime} from '~utils/withinTime';
 
 const PAPER_POINTS = {
   A4: {width: 595, height: 842},

@@ -3,6 +3,7 @@
 import {businessIn, recordIn} from '~core';
 import {oneTabAtATime} from '~native/oneTabAtATime';
 import {newId} from '~utils/newId';
+import {withinTime} from '~utils/withinTime';
 import {openPictureStore} from './pictures/pictureStore';
 import {statusOf} from './sync/apiClient';
 import {openDeviceStore} from './sync/deviceStore';
@@ -15,15 +16,6 @@ import {watchForSyncMoments} from './syncMoments';
 const AFTER_EDIT_MS = 400;
 // A tiler on one bar of signal should not stand waiting for a number.
 const NUMBER_WAIT_MS = 5000;
-
-const withinWait = async (work, waitMs) => {
-  let timer;
-  const waited = new Promise(resolve => {
-    timer = setTimeout(resolve, waitMs);
-  });
-  await Promise.race([work, waited]);
-  clearTimeout(timer);
-};
 
 /**
  * `onState` gets what the screens read, `onRound` each round's outcome, and
@@ -174,7 +166,8 @@ export const openWorkspace = async ({
     send: async (type, recordId, today) => {
       const sendId = await replica.send(type, recordId, today);
       awaitedSends.set(sendId, null);
-      await withinWait(loop.run(), NUMBER_WAIT_MS);
+      // Once the wait is over, the number that this phone claimed will do.
+      await withinTime(loop.run(), NUMBER_WAIT_MS).catch(() => {});
       const answer = awaitedSends.get(sendId);
       awaitedSends.delete(sendId);
       if (answer && answer.status !== 200) {

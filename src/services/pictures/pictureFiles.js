@@ -8,6 +8,7 @@ import {
   saveBytes,
   uploadPart,
 } from '~native/files';
+import {requireOurs} from '../sync/apiClient';
 
 // Android times a whole request, and a photo is slow on one bar of signal.
 const TRANSFER_TIMEOUT_MS = 120000;
@@ -26,10 +27,7 @@ export const openPictureFiles = ({folder, api, signal}) => {
       params: {size},
       responseType: 'arraybuffer',
     });
-    // A hotel's sign-in page answers too, and must not be kept as the picture.
-    if (!headers['content-type']?.startsWith('image/')) {
-      throw new Error('That reply did not come from the server.');
-    }
+    requireOurs(headers['content-type']?.startsWith('image/'));
     await saveBytes(nameOf(key, size), data);
   };
 
@@ -68,9 +66,7 @@ export const openPictureFiles = ({folder, api, signal}) => {
         ...transfer,
         params: {since},
       });
-      if (data?.storageKey !== key) {
-        throw new Error('That reply did not come from the server.');
-      }
+      requireOurs(data?.storageKey === key);
     },
     uriOf: async (key, size = 'full') => fileUri(await fetched(key, size)),
     dataUriOf: async key =>

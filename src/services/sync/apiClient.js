@@ -5,6 +5,13 @@ const TIMEOUT_MS = 15000;
 
 export const statusOf = error => error.response?.status;
 
+/** A hotel's sign-in page answers too, and must not be taken for the server. */
+export const requireOurs = isOurs => {
+  if (!isOurs) {
+    throw new Error('That reply did not come from the server.');
+  }
+};
+
 /** A failed request, in words for the user. */
 export const describeFailure = error => {
   if (!error.isAxiosError) {

@@ -3,6 +3,8 @@
 //
 // Nothing in this folder imports React Native or an alias, so that Node runs
 // the same client in the sync tests and the benchmark.
+import {inBatches} from '../../../core/index.js';
+
 const STORE_FORMAT = 1;
 
 // One AsyncStorage batch is one transaction, of fewer than 999 keys on Android.
@@ -11,10 +13,7 @@ const BATCH = 900;
 /** `MIGRATIONS[n]` takes a storage from format n to n + 1. */
 const MIGRATIONS = [async () => {}];
 
-export const inBatches = items =>
-  Array.from({length: Math.ceil(items.length / BATCH)}, (_, at) =>
-    items.slice(at * BATCH, (at + 1) * BATCH),
-  );
+export const inStoreBatches = keys => inBatches(keys, BATCH);
 
 const migrate = async storage => {
   const found = Number(await storage.getItem('format'));
@@ -56,7 +55,7 @@ export const openDeviceStore = async storage => {
     /** For each section, its `[name, value]` pairs. */
     read: async (...sections) => {
       const pairsIn = async section => {
-        const runs = inBatches(await keysIn(section));
+        const runs = inStoreBatches(await keysIn(section));
         return [section, (await Promise.all(runs.map(readRun))).flat()];
       };
       return Object.fromEntries(await Promise.all(sections.map(pairsIn)));
@@ -64,14 +63,14 @@ export const openDeviceStore = async storage => {
     /** Takes `[key, value]` pairs; the last is never stored before the rest. */
     write: async pairs => {
       const texts = pairs.map(([key, value]) => [key, JSON.stringify(value)]);
-      for (const batch of inBatches(texts)) {
+      for (const batch of inStoreBatches(texts)) {
         if (!isSealed) {
           await storage.setMany(Object.fromEntries(batch));
         }
       }
     },
     remove: async keys => {
-      for (const batch of inBatches(keys)) {
+      for (const batch of inStoreBatches(keys)) {
         await storage.removeMany(batch);
       }
     },

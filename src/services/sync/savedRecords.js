@@ -11,7 +11,7 @@ import {
   settledOn,
   withRecords,
 } from '../../../core/index.js';
-import {inBatches} from './deviceStore.js';
+import {inStoreBatches} from './deviceStore.js';
 
 // No id holds a "!", so it stands for the records that belong to no job.
 const NO_JOB = '!';
@@ -43,8 +43,8 @@ const runsOf = (keys, past) => {
     run.push(key);
   }
   return {
-    live: runs.live.flatMap(inBatches),
-    past: runs.past.flatMap(inBatches),
+    live: runs.live.flatMap(inStoreBatches),
+    past: runs.past.flatMap(inStoreBatches),
   };
 };
 

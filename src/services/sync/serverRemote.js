@@ -1,8 +1,10 @@
 // The four calls of sync, and recovery, to the real server. Each gives the server's verdict,
 // or throws where there is none, so that the queue is kept and tried again.
+import {requireOurs} from './apiClient.js';
+
 const VERDICTS = [400, 403, 404, 409, 413];
 
-// A hotel's sign-in page answers too, but not in our words.
+// A refusal that is not in our words came from something in between.
 const verdictOf = error => {
   const {status, data} = error.response ?? {};
   if (VERDICTS.includes(status) && typeof data?.message === 'string') {
@@ -12,9 +14,7 @@ const verdictOf = error => {
 };
 
 const bodyWith = (field, {data}) => {
-  if (data?.[field] === undefined) {
-    throw new Error('That reply did not come from the server.');
-  }
+  requireOurs(data?.[field] !== undefined);
   return data;
 };
 

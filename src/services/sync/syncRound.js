@@ -1,6 +1,7 @@
-// One round of sync: push the queue in order, pull what is new, then settle.
+// One round of sync: push the queue in order, take in what is new, then settle.
 // A round that breaks off changes nothing in the queue, and repeats are harmless.
 import {
+  completeRecords,
   followMovedSends,
   inRecoveryOrder,
   MAX_CHANGES_PER_PUSH,
@@ -27,27 +28,42 @@ const batchFrom = (items, from, belongs = () => true) => {
   return batch;
 };
 
-const pushQueue = async ({queue, cursor}, remote) => {
+/** Says whether the reply brought all that is new, as it does for a phone that had missed nothing. */
+const pushBatch = async (changes, replica, remote, answers) => {
+  const {confirmed, cursor} = replica.state();
+  const {results, page} = await remote.push(changes, cursor);
+  results.forEach(result => answers.set(result.id, result));
+  if (page) {
+    const taken = changes.filter(({id}) => answers.get(id).status === 200);
+    const records = completeRecords(page.records, confirmed, taken);
+    await replica.receive({...page, records});
+  }
+  return Boolean(page);
+};
+
+const pushQueue = async (replica, remote) => {
+  const {queue} = replica.state();
   const answers = new Map();
   const movedTo = new Map();
+  let isCurrent = false;
   for (let at = 0; at < queue.length;) {
     if (queue[at].kind === 'send') {
       const {type, recordId, ...send} = queue[at++].body;
       const call = type === 'quote' ? remote.sendQuote : remote.sendInvoice;
-      const answer = await call(recordId, send, cursor);
+      const answer = await call(recordId, send, replica.state().cursor);
       answers.set(send.id, {...answer, claimed: send.number});
       if (answer.status === 200 && answer.recordId !== recordId) {
         movedTo.set(recordId, answer.recordId);
       }
+      isCurrent = false;
     } else {
       const batch = batchFrom(queue, at, ({kind}) => kind === 'change');
       const changes = batch.map(({body}) => followMovedSends(body, movedTo));
-      const {results} = await remote.push(changes, cursor);
-      results.forEach(result => answers.set(result.id, result));
+      isCurrent = await pushBatch(changes, replica, remote, answers);
       at += batch.length;
     }
   }
-  return answers;
+  return {answers, isCurrent};
 };
 
 const pullSince = async (cursor, replica, remote, onReceived) => {
@@ -85,8 +101,10 @@ const offerAgain = async ({confirmed, cursor}, remote, onPicturesLost) => {
 export const syncRound = async (replica, remote, listeners = {}) => {
   const {onReceived, onPicturesLost} = listeners;
   const exchange = async () => {
-    const answers = await pushQueue(replica.state(), remote);
-    await pullSince(replica.state().cursor, replica, remote, onReceived);
+    const {answers, isCurrent} = await pushQueue(replica, remote);
+    if (!isCurrent) {
+      await pullSince(replica.state().cursor, replica, remote, onReceived);
+    }
     const verdicts = await replica.settle(answers);
     await replica.markPastJobs();
     return {answers, ...verdicts};

@@ -1,4 +1,4 @@
-// A time limit for a device call that has none of its own.
+// A time limit for work that has none of its own.
 export const withinTime = (work, ms, message) => {
   let timer;
   const late = new Promise((_, reject) => {

@@ -1,8 +1,9 @@
-// Builds the server. Routes find `db`, `settings`, `sendMail`, `printer` and `origin` on it.
+// Builds the server. Routes find `db`, `settings`, `signingKey`, `sendMail`, `printer` and `origin` on it.
 import {readFile} from 'node:fs/promises';
 import {isIPv6} from 'node:net';
 import {createSecureContext} from 'node:tls';
 import Fastify from 'fastify';
+import {settleDepartures} from './backup/applyDepartures.js';
 import {openDatabase} from './database/open.js';
 import {OperatorError} from './errors.js';
 import {replyToError} from './http/errorReplies.js';
@@ -12,6 +13,7 @@ import {LIMITS} from './limits.js';
 import {mailerFor} from './mail/mailer.js';
 import {openPrinter} from './printing/printer.js';
 import {routeGroups} from './routes.js';
+import {signingKeyOf} from './seals.js';
 
 const readTls = async ({certFile, keyFile}) => {
   try {
@@ -47,7 +49,12 @@ export const buildApp = async (
   });
   const db = await openDatabase(settings);
   app.addHook('onClose', () => db.destroy());
+  await settleDepartures(db, settings).catch(async error => {
+    await db.destroy();
+    throw error;
+  });
   app.decorate('db', db);
+  app.decorate('signingKey', await signingKeyOf(db));
   app.decorate('settings', settings);
   app.decorate('sendMail', mailerFor(settings, announce));
   app.decorate('printer', openPrinter(settings));

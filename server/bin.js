@@ -16,6 +16,7 @@ Settings, from the environment:
   PORT              3000; 0 picks a free port
   HOST              127.0.0.1; any other address needs TLS or TRUST_PROXY
   DATA_DIR          ~/.tiling-business-quoting; the database, photos and outbox
+  DEPARTURES_FILE   DATA_DIR/departures.txt; who was deleted. Best on another disk
   DATABASE_URL      postgres://... to use PostgreSQL in place of SQLite
   PUBLIC_URL        The address that links to customers are built from
   TLS_CERT, TLS_KEY PEM files, to serve HTTPS

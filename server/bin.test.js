@@ -144,20 +144,20 @@ test('a stop lets the request under way finish, and closes the database', async 
     results: [{id: 'late', status: 200}],
   });
   await halted;
-  assert.deepEqual(
-    await readdir(server.dataDir),
-    onPostgres ? [] : ['records.sqlite'],
-  );
+  assert.deepEqual(await readdir(server.dataDir), [
+    'departures.txt',
+    ...(onPostgres ? [] : ['records.sqlite']),
+  ]);
   await server.stop();
 });
 
-test(
-  'two processes on one PostgreSQL share tokens, numbers and photos',
-  {skip: !onPostgres && 'it needs TEST_DATABASE_URL'},
-  async t => {
+if (onPostgres) {
+  test('two processes on one PostgreSQL share tokens, numbers, photos and limits', async t => {
     const site = await freshSite();
     const servers = await Promise.all(
-      [1, 2].map(() => startServerProcess(site.env)),
+      [1, 2].map(() =>
+        startServerProcess({...site.env, UNLIMITED_ADDRESSES: ''}),
+      ),
     );
     t.after(async () => {
       await Promise.all(servers.map(({stop}) => stop()));
@@ -185,5 +185,18 @@ test(
       phones[0].upload(await plainPicture().png().toBuffer()),
     );
     await bodyOf(phones[1].get(`/photos/${id}`));
-  },
-);
+
+    const asked = await Promise.all(
+      Array.from({length: 10}, (_, at) =>
+        phones[at % 2].post('/auth/magic-link', {email: account.email}),
+      ),
+    );
+    assert.deepEqual(asked.map(({status}) => status).sort(), [
+      ...Array(5).fill(200),
+      ...Array(5).fill(429),
+    ]);
+    await phones[0].post('/auth/login');
+    const {headers} = await phones[1].post('/auth/login');
+    assert.equal(headers.get('x-ratelimit-remaining'), '298');
+  });
+}

@@ -6,6 +6,8 @@ import {fileURLToPath} from 'node:url';
 import {z} from 'zod';
 import {OperatorError} from './errors.js';
 
+export const departureListIn = folder => join(folder, 'departures.txt');
+
 const PORT_RULE = 'must be a whole number from 0 to 65535';
 
 const addresses = z
@@ -34,6 +36,7 @@ const variables = z.object({
   WEB_DIR: z
     .string()
     .default(fileURLToPath(new URL('../dist/web', import.meta.url))),
+  DEPARTURES_FILE: z.string().optional(),
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
@@ -95,6 +98,9 @@ export const readSettings = env => {
     port: set.PORT,
     host: set.HOST,
     dataDir: resolve(set.DATA_DIR),
+    departuresFile: resolve(
+      set.DEPARTURES_FILE ?? departureListIn(set.DATA_DIR),
+    ),
     webDir: resolve(set.WEB_DIR),
     databaseUrl: set.DATABASE_URL,
     publicUrl: set.PUBLIC_URL,

@@ -68,6 +68,12 @@ const applyFields = (books, change, context) => {
   if (problem) {
     return refused(400, problem);
   }
+  if (context.role !== 'server' && rules.isWitnessed?.(fields)) {
+    return refused(
+      403,
+      'Not allowed: only the server can say what a customer did online.',
+    );
+  }
   const conflict = before && conflictWith(before, type, fields);
   if (conflict) {
     return refused(409, conflict);

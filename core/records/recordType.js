@@ -8,6 +8,7 @@
  * refs        {field: type}: other records of the same job that it names
  * writers     'team' (the default), 'owner' or 'server'
  * isFact      only ever added; an `undo` takes it back
+ * isWitnessed (fields) => whether the server saw it happen, and so alone may write it
  * staysRemoved  an edit does not bring it back
  * guard       what happens when two phones change the same field (clashes.js)
  * settle      (record, before) => the record to store

@@ -41,7 +41,8 @@ export const openLedger = (business = {}) => {
     /** These two give the outcome; the rest fail the test on a refusal. */
     tryChange: (change, context) => run(applyChange, change, context),
     trySend: (send, context) => run(applySend, send, context),
-    commit: edits => edits.forEach(edit => taken(ledger.tryChange(edit))),
+    commit: (edits, context) =>
+      edits.forEach(edit => taken(ledger.tryChange(edit, context))),
     change: (type, recordId, fields) =>
       ledger.commit([{type, recordId, fields}]),
     add: (type, fields) => {

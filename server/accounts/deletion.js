@@ -1,5 +1,6 @@
 // "Delete my data". An owner takes the business with them, and a member leaves it whole.
 import {sql} from 'kysely';
+import {listDepartures} from '../backup/departureList.js';
 import {forgetMailTo} from '../mail/mailer.js';
 import {eraseBusiness} from '../records/businesses.js';
 import {writeBooks} from '../records/writer.js';
@@ -27,7 +28,7 @@ const closeBusiness = async ({db, businessId}, dataDir) => {
 
 // secure_delete zeroes freed pages, but old rows linger in the log and in the slack of
 // pages that were split. Rewriting the file and emptying the log leaves neither.
-const scrubSqlite = db =>
+export const scrubSqlite = db =>
   db.connection().execute(async connection => {
     const run = statement => statement.execute(connection);
     // The rewrite goes through a copy of the whole database, which must not be in memory.
@@ -37,9 +38,10 @@ const scrubSqlite = db =>
   });
 
 export const deleteAccount = async (
-  {db, settings},
+  app,
   {userId, memberId, businessId, role, email},
 ) => {
+  const {db, settings} = app;
   await writeBooks(db, businessId, async writer => {
     const addresses = [email];
     if (role === 'owner') {
@@ -57,6 +59,7 @@ export const deleteAccount = async (
       addresses.map(address => forgetMailTo(settings.dataDir, address)),
     );
   });
+  await listDepartures(app);
   if (!settings.databaseUrl) {
     await scrubSqlite(db);
   }

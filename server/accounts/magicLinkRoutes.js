@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {listDepartures} from '../backup/departureList.js';
 import {limitBy} from '../http/rateLimits.js';
 import {magicLinkPage} from './magicLinkPage.js';
 import {mailMagicLink, verifyMagicLink} from './magicLinks.js';
@@ -46,11 +47,14 @@ export const magicLinkRoutes = async app => {
         response: {200: signedIn.extend({needsPassword: z.boolean()})},
       },
     },
-    async request =>
-      verifyMagicLink(
-        app,
-        request.body.token,
-        await callerOf(request).catch(() => null),
-      ),
+    async request => {
+      const caller = await callerOf(request).catch(() => null);
+      const tokens = await verifyMagicLink(app, request.body.token, caller);
+      // The proof that erases a stranger's password may also remove their team.
+      if (tokens.needsPassword) {
+        await listDepartures(app);
+      }
+      return tokens;
+    },
   );
 };

@@ -15,7 +15,7 @@ export const email = requiredEmail
 export const secret = z
   .string()
   .trim()
-  .regex(/^[\w.-]{1,200}$/, 'That is not a code from this server.');
+  .regex(/^[\w.-]{1,2000}$/, 'That is not a code from this server.');
 
 export const signedIn = z.object({
   token: z.string(),

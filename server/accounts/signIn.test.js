@@ -164,7 +164,7 @@ test("a token from another server's key is refused, and tokens outlive a restart
   await tiler.pull();
 });
 
-test('guessing is limited without locking out a crew at the same address', async () => {
+test('guessing is limited without locking out a crew at the same address', async t => {
   const [target, mate] = [await server.signUp(), await server.signUp()];
   for (let guess = 0; guess < 20; guess++) {
     await assertRefused(logIn(target.email, `guess-${guess}`), 401);
@@ -176,6 +176,9 @@ test('guessing is limited without locking out a crew at the same address', async
   );
   assert.ok(Number(headers.get('retry-after')) > 0);
   await bodyOf(logIn(mate.email));
+
+  t.mock.timers.enable({apis: ['Date'], now: Date.now() + 5 * 60_000});
+  await bodyOf(logIn(target.email));
 });
 
 test('closed sign-up lets in only those who are invited', async t => {

@@ -3,6 +3,7 @@ import {newPasswordField, passwordField} from '../../core/index.js';
 import {instantIn} from '../database/instants.js';
 import {Refusal} from '../errors.js';
 import {limitBy} from '../http/rateLimits.js';
+import {bringBackLostAccount} from './lostAccounts.js';
 import {done, email, secret, signedIn} from './schemas.js';
 import {
   endSignIn,
@@ -97,7 +98,13 @@ export const signInRoutes = async app => {
         response: {200: signedIn},
       },
     },
-    ({body}) => refreshSignIn(app, body.refreshToken),
+    ({body: {refreshToken}}) =>
+      refreshSignIn(app, refreshToken).catch(async error => {
+        if (error.statusCode === 401) {
+          await bringBackLostAccount(app, refreshToken);
+        }
+        throw error;
+      }),
   );
 
   app.post(

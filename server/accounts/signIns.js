@@ -3,22 +3,12 @@
 import {randomUUID} from 'node:crypto';
 import {instantIn, instantNow} from '../database/instants.js';
 import {Refusal} from '../errors.js';
-import {digestOf, newSecret} from '../secrets.js';
+import {digestOf} from '../secrets.js';
 import {hasDeparted} from './departures.js';
+import {memberIdIn, newRefreshToken} from './refreshTokens.js';
 
 const TOKEN_LIFE = '1h';
 const REFRESH_DAYS = 180;
-
-/** Made on first start and kept in the database, so that every process shares it. */
-export const signingKeyOf = async db => {
-  const {value} = await db
-    .insertInto('serverSecrets')
-    .values({name: 'tokens', value: newSecret() + newSecret()})
-    .onConflict(clash => clash.column('name').doUpdateSet({name: 'tokens'}))
-    .returning('value')
-    .executeTakeFirstOrThrow();
-  return value;
-};
 
 // 410 clears a device, so it is given only for a departure that is on record.
 const signedOut = async (db, memberId = '') =>
@@ -60,13 +50,11 @@ export const callerOf = async request => {
 };
 
 const issueTokens = async (app, trx, signInId, parentDigest = null) => {
-  const {userId, email, memberId, businessId, role} = await signInsWithUsers(
-    trx,
-  )
+  const account = await signInsWithUsers(trx)
     .where('signIns.id', '=', signInId)
     .executeTakeFirstOrThrow();
-  // It names its member, so that a phone that was away for long can still be told 410.
-  const refreshToken = `${memberId}.${newSecret()}`;
+  const {userId, email, memberId, businessId, role} = account;
+  const refreshToken = newRefreshToken(app.signingKey, account);
   await trx
     .insertInto('refreshTokens')
     .values({
@@ -99,7 +87,7 @@ export const refreshSignIn = (app, refreshToken) =>
       .where('expiresAt', '>', instantNow())
       .executeTakeFirst();
     if (!held) {
-      throw await signedOut(trx, refreshToken.split('.')[0]);
+      throw await signedOut(trx, memberIdIn(refreshToken));
     }
     await trx
       .deleteFrom('refreshTokens')

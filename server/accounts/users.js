@@ -74,7 +74,7 @@ export const createUser = async (trx, settings, columns) => {
   if (!user) {
     throw new Refusal(
       409,
-      'That email already has an account. Sign in instead.',
+      'That email already has an account. Sign in instead, with its password or an emailed link.',
       {field: 'email'},
     );
   }

@@ -1,29 +1,38 @@
 import assert from 'node:assert/strict';
 import {readdir} from 'node:fs/promises';
 import {join} from 'node:path';
-import {describe, test} from 'node:test';
+import {test} from 'node:test';
 import {readSettings} from '../settings.js';
-import {offer, ON_SQLITE, withBackupFolder} from '../testing/backups.js';
+import {
+  logIn,
+  offer,
+  signedInAgain,
+  withBackupFolder,
+} from '../testing/backups.js';
 import {
   addDraft,
   addJob,
   addMember,
   assertRefused,
   bodyOf,
-  clientOf,
+  onPostgres,
   PASSWORD,
   plainPicture,
   runBin,
-  serverFor,
 } from '../testing/index.js';
 import {backup, restore} from './commands.js';
 
 const jpeg = await plainPicture().jpeg().toBuffer();
 
-const logIn = (server, {email}, password = PASSWORD) =>
-  server.stranger.post('/auth/login', {email, password});
-
-describe('backup and restore', ON_SQLITE, () => {
+if (onPostgres) {
+  test('the commands send the operator of PostgreSQL to the manual', async () => {
+    const env = {DATABASE_URL: process.env.TEST_DATABASE_URL};
+    await assert.rejects(
+      backup(readSettings(env), 'none'),
+      /see docs\/hosting/,
+    );
+  });
+} else {
   test('the commands work beside a running server, and its phones are told', async t => {
     const {server, folder, owner} = await withBackupFolder(t);
     const jobId = await addJob(owner);
@@ -99,28 +108,23 @@ describe('backup and restore', ON_SQLITE, () => {
     assert.deepEqual(await newcomer.pull(), theirs);
     assert.deepEqual(await readdir(join(server.dataDir, 'photos')), []);
   });
+}
 
-  test('a new machine gets the photos, and asks phones for those that it lacks', async t => {
-    const {owner, backUp, putBack} = await withBackupFolder(t);
-    const jobId = await addJob(owner);
-    await bodyOf(owner.upload(jpeg, {id: 'early', jobId}));
-    await backUp();
-    await bodyOf(owner.upload(jpeg, {id: 'late', jobId}));
-    await bodyOf(owner.upload(jpeg, {id: 'logo'}));
-    await owner.change('business', owner.businessId, {logoKey: 'logo'});
-    const held = await owner.pull();
+test('a new machine gets the photos, and asks phones for those that it lacks', async t => {
+  const {server, owner, backUp, loseDisk} = await withBackupFolder(t);
+  const jobId = await addJob(owner);
+  await bodyOf(owner.upload(jpeg, {id: 'early', jobId}));
+  await backUp();
+  await bodyOf(owner.upload(jpeg, {id: 'late', jobId}));
+  await bodyOf(owner.upload(jpeg, {id: 'logo'}));
+  await owner.change('business', owner.businessId, {logoKey: 'logo'});
+  const held = await owner.pull();
 
-    const machine = await serverFor(t);
-    await putBack(machine);
-    await assertRefused(
-      clientOf(machine.url, owner.account).get('/sync/pull'),
-      401,
-    );
-    const moved = clientOf(machine.url, await bodyOf(logIn(machine, owner)));
-    await bodyOf(moved.get('/photos/early?size=thumbnail'));
-    assert.deepEqual((await offer(moved, held)).missingPictures, [
-      'logo',
-      'late',
-    ]);
-  });
+  await loseDisk();
+  const moved = await signedInAgain(server, owner);
+  await bodyOf(moved.get('/photos/early?size=thumbnail'));
+  assert.deepEqual((await offer(moved, held)).missingPictures, [
+    'logo',
+    'late',
+  ]);
 });

@@ -4,9 +4,13 @@ import {existsSync} from 'node:fs';
 import {copyFile, mkdir, readdir, rename, rm} from 'node:fs/promises';
 import {join, resolve} from 'node:path';
 import {sql} from 'kysely';
+import {departuresIn} from '../accounts/departures.js';
 import {openDatabase, sqliteFileIn} from '../database/open.js';
 import {OperatorError} from '../errors.js';
 import {copyPictures} from '../photos/pictureFiles.js';
+import {departureListIn} from '../settings.js';
+import {applyDepartures, settleDepartures} from './applyDepartures.js';
+import {departuresAround, writeDepartureList} from './departureList.js';
 import {restoreFrom} from './restoreRecords.js';
 
 const requireSqlite = ({databaseUrl}) => {
@@ -47,6 +51,7 @@ export const backup = async (settings, folder) => {
   const partial = resolve(folder, 'unfinished.sqlite');
   const ids = await withDatabase(settings.dataDir, async db => {
     await sql`vacuum into ${partial}`.execute(db);
+    await writeDepartureList(db, departureListIn(folder));
     return businessIdsIn(db);
   });
   // A file is stored before its record, so copying files second misses none.
@@ -65,12 +70,19 @@ export const restore = async (settings, folder) => {
   await mkdir(scratch, {recursive: true, mode: 0o700});
   try {
     await copyFile(sqliteFileIn(folder), sqliteFileIn(scratch));
-    await withDatabase(scratch, businessIdsIn);
-    const ids = await withDatabase(settings.dataDir, db =>
-      restoreFrom(db, sqliteFileIn(scratch), restored =>
+    const ids = await withDatabase(settings.dataDir, async db => {
+      // Whoever has departed leaves the copy first, and so is never in the live database.
+      await withDatabase(scratch, async copy => {
+        await settleDepartures(db, settings, [
+          ...(await departuresIn(copy)),
+          ...(await departuresAround(folder)),
+        ]);
+        await applyDepartures(copy, {dataDir: scratch}, await departuresIn(db));
+      });
+      return restoreFrom(db, sqliteFileIn(scratch), restored =>
         copyPictures(folder, settings.dataDir, restored),
-      ),
-    );
+      );
+    });
     return `Restored ${counted(ids)}. Phones will send what is newer when they next connect.`;
   } finally {
     await rm(scratch, {recursive: true, force: true});

@@ -5,7 +5,11 @@ import {sql} from 'kysely';
 import {epochAfter} from '../sync/epochs.js';
 
 const departed = sql`(select id from main.departures)`;
-const restored = sql`(select id from backup.businesses where id not in ${departed})`;
+// An owner who is in another business by now has left this one empty.
+const restored = sql`(
+  select id from backup.businesses where id not in ${departed} and id not in (
+    select saved.businessId from backup.users saved join main.users live using (id)
+    where saved.role = 'owner' and saved.businessId != live.businessId))`;
 
 const copy = (table, condition = sql`true`) =>
   sql`insert or ignore into main.${sql.id(table)}
@@ -15,19 +19,24 @@ const clear = (table, condition = sql`true`) =>
   sql`delete from main.${sql.id(table)} where businessId in ${restored} and ${condition}`;
 
 const STEPS = [
-  sql`insert or ignore into main.departures select * from backup.departures`,
+  // Its keys sign nothing new, but show which tokens and records were the server's own.
+  sql`insert or ignore into main.serverSecrets select value, value from backup.serverSecrets`,
   sql`insert or ignore into main.businesses select * from backup.businesses where id in ${restored}`,
   copy('users', sql`id not in ${departed} and memberId not in ${departed}`),
-  clear('records', sql`type != 'member'`),
+  clear(
+    'records',
+    sql`(type != 'member' or (removed and id not in ${departed}))`,
+  ),
   // The team's records that stay take versions that none of the backup's can have.
   sql`update main.records set version = -version where businessId in ${restored}`,
-  copy('records', sql`(type != 'member' or id not in ${departed})`),
+  copy('records', sql`(type != 'member' or removed or id not in ${departed})`),
   // A phone may repeat a change that the backup lacks, and it must then count.
   clear('appliedChanges'),
   copy('appliedChanges'),
   clear('links'),
   copy('links'),
   copy('letterheads'),
+  copy('removals'),
 ];
 
 const startEpoch = async (trx, {id, counter}) => {

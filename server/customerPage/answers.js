@@ -8,6 +8,7 @@ import {
 } from '../../core/index.js';
 import {writeBooks} from '../records/writer.js';
 import {linkedIn} from './linkedDocument.js';
+import {commitWitnessed} from './witnessed.js';
 
 const OUTCOMES = {accept: 'accepted', decline: 'declined'};
 
@@ -43,8 +44,8 @@ const lengthProblem = answer => {
  * again and its `problem`. The quote is judged under the business's lock, so an
  * answer cannot slip past a revision or a second answer.
  */
-export const takeAnswer = (db, link, form) =>
-  writeBooks(db, link.businessId, async writer => {
+export const takeAnswer = (app, link, form) =>
+  writeBooks(app.db, link.businessId, async writer => {
     await writer.loadJobOf(link.type, link.recordId);
     const linked = linkedIn(writer.books, link);
     const {type, file, record, today} = linked;
@@ -59,8 +60,10 @@ export const takeAnswer = (db, link, form) =>
       return {linked, answer, problem};
     }
     const extraIds = answer.outcome === 'accepted' ? answer.extraIds : [];
-    await writer.commit([
+    await commitWitnessed(
+      app,
+      writer,
       decisionEdit(record, {...answer, extraIds}, randomUUID()),
-    ]);
+    );
     return {linked, isTaken: true};
   });

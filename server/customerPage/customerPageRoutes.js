@@ -99,7 +99,7 @@ export const customerPageRoutes = async app => {
     async ({params: {token}, body}, reply) => {
       const link = await linkFor(app.db, token);
       const {linked, isTaken, isTooLate, ...posted} = await takeAnswer(
-        app.db,
+        app,
         link,
         body,
       );

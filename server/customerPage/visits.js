@@ -1,6 +1,7 @@
 // "Opened" on the tiler's timeline: a person's visit, once a day at most.
 import {activityEdit} from '../../core/index.js';
 import {writeBooks} from '../records/writer.js';
+import {commitWitnessed} from './witnessed.js';
 
 // Chat apps and mail scanners fetch a link to draw its preview, and say who they are.
 const PREVIEWER =
@@ -17,7 +18,11 @@ export const noteVisit = async (request, {businessId, record, file, today}) => {
   const id = `opened-${today}-${record.id.slice(-80)}`;
   if (isCustomer(request) && !file.activities.some(each => each.id === id)) {
     await writeBooks(request.server.db, businessId, writer =>
-      writer.commit([activityEdit(record, 'opened', id)]),
+      commitWitnessed(
+        request.server,
+        writer,
+        activityEdit(record, 'opened', id),
+      ),
     );
   }
 };

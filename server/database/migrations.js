@@ -64,6 +64,11 @@ const accounts = db => [
   index(db, 'invites', 'businessId'),
   // Ids alone, of members, users and businesses that were deleted on purpose.
   db.schema.createTable('departures').addColumn('id', 'text', key),
+  db.schema
+    .createTable('rateCounts')
+    .addColumn('digest', 'text', key)
+    .addColumn('count', 'integer', required)
+    .addColumn('endsAt', 'bigint', required),
 ];
 
 const records = db => [
@@ -89,6 +94,12 @@ const records = db => [
   businessTable(db, 'appliedChanges')
     .addColumn('id', 'text', required)
     .addPrimaryKeyConstraint('appliedChanges_key', ['businessId', 'id']),
+  // Records that a phone saw removed by position `asOf`, as it told a restored server.
+  businessTable(db, 'removals')
+    .addColumn('id', 'text', required)
+    .addColumn('type', 'text', required)
+    .addColumn('asOf', 'bigint', required)
+    .addPrimaryKeyConstraint('removals_key', ['businessId', 'id', 'type']),
   businessTable(db, 'links')
     .addColumn('token', 'text', key)
     .addColumn('type', 'text', required)

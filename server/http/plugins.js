@@ -8,7 +8,6 @@ import {
   jsonSchemaTransform,
   validatorCompiler,
 } from 'fastify-type-provider-zod';
-import {signingKeyOf} from '../accounts/signIns.js';
 import {VERSION} from '../version.js';
 import {replyNotFound, replyToError} from './errorReplies.js';
 import {guardRoutes, requireTls} from './guard.js';
@@ -72,7 +71,7 @@ export const registerPlugins = async app => {
     // Each chunk is a trip to another thread, so a large one unzips a push sooner.
     zlibOptions: {level: 4, chunkSize: 128 * 1024},
   });
-  await app.register(jwt, {secret: await signingKeyOf(app.db)});
+  await app.register(jwt, {secret: app.signingKey});
   await app.register(swagger, description);
   await registerRateLimits(app);
   if (app.settings.trustProxy && !app.settings.allowPlainHttp) {

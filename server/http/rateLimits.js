@@ -1,5 +1,6 @@
 import rateLimit from '@fastify/rate-limit';
 import {Refusal} from '../errors.js';
+import {sharedCountsOf} from './sharedCounts.js';
 
 const tooMany = ttl => {
   const minutes = Math.ceil(ttl / 60_000);
@@ -14,14 +15,16 @@ export const registerRateLimits = app =>
   app.register(rateLimit, {
     global: false,
     cache: 50_000,
+    // SQLite has one process, whose memory will do.
+    store: app.settings.databaseUrl && sharedCountsOf(app),
     allowList: request => app.settings.unlimitedAddresses.includes(request.ip),
     errorResponseBuilder: (request, {ttl}) => tooMany(ttl),
   });
 
 /** A further limit, as a preHandler, that counts by something in the request. */
-export const limitBy = (app, keyGenerator, {max, minutes}) => {
+export const limitBy = (app, keyOf, {max, minutes}) => {
   const count = app.createRateLimit({
-    keyGenerator,
+    keyGenerator: request => `${request.routeOptions.url} ${keyOf(request)}`,
     max,
     timeWindow: minutes * 60_000,
   });

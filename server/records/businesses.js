@@ -5,8 +5,7 @@ import {newEpoch} from '../sync/epochs.js';
 import {writeBooksIn} from './writer.js';
 
 /** An empty business, which Business Setup fills in. Its record's id is the business's id. */
-export const createBusiness = async trx => {
-  const id = randomUUID();
+export const createBusiness = async (trx, id = randomUUID()) => {
   await trx
     .insertInto('businesses')
     .values({id, epoch: newEpoch(), counter: 0})

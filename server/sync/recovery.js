@@ -12,8 +12,16 @@ import {
   RECORD_TYPES,
   sentDocumentOf,
 } from '../../core/index.js';
+import {wasWitnessed} from '../customerPage/witnessed.js';
 import {rememberLetterheads} from '../records/letterheads.js';
 import {findLink, linkToken, newLink} from '../records/links.js';
+import {keyOf} from '../records/reader.js';
+import {recoverMember} from '../team/recoveredTeam.js';
+import {
+  removalsAmong,
+  replayRemoval,
+  wasRemovedLater,
+} from './recoveredRemovals.js';
 import {numberField, recordFields} from './schemas.js';
 import {sendDocument} from './send.js';
 
@@ -52,9 +60,9 @@ const withLinesReplaced = (fields, stored) => {
   return {...fields, lines: [...removals, ...fields.lines]};
 };
 
-const replayFields = (writer, {type, id, fields, stamps}, {role, wholeAt}) => {
+const outcomeOf = (writer, {type, id, fields, stamps}, role) => {
   const context = writer.contextFor(role);
-  const outcome = applyChange(
+  return applyChange(
     writer.books,
     {
       id: randomUUID(),
@@ -64,16 +72,35 @@ const replayFields = (writer, {type, id, fields, stamps}, {role, wholeAt}) => {
     },
     {...context, order: stamps.order ?? context.order},
   );
+};
+
+const replayFields = async (writer, offer, phone) => {
+  const seal = (await wasWitnessed(writer, offer))
+    ? offer.fields.seal
+    : undefined;
+  const outcome = outcomeOf(writer, offer, seal ? 'server' : phone.role);
+  const isOwn = update => keyOf(update) === keyOf(offer);
   // Queued edits name the record's version as their base, so it must be as it was.
   const asItWas = update =>
-    update.type === type && update.id === id
+    isOwn(update)
       ? {
           ...update,
-          fields: {...update.fields, version: stamps.version},
-          asOf: wholeAt,
+          fields: {...update.fields, version: offer.stamps.version, seal},
+          asOf: phone.wholeAt,
         }
       : update;
-  writer.take(outcome.updates.map(asItWas));
+  // Its tombstone keeps the fields, since an edit still queued on this phone brings it back.
+  const asRemoved = update => ({
+    ...update,
+    removed: true,
+    asOf: offer.removedAt,
+  });
+  const updates = outcome.updates.map(asItWas);
+  writer.take(
+    wasRemovedLater(writer, offer, phone)
+      ? updates.filter(isOwn).map(asRemoved)
+      : updates,
+  );
   return outcome;
 };
 
@@ -125,6 +152,12 @@ const raiseCounters = (writer, offered) => {
 
 const recoverOne = async (app, writer, offer, phone) => {
   const {type, id, fields, stamps} = offer;
+  if (type === 'member' && phone.role === 'owner') {
+    return recoverMember(writer, app.settings.dataDir, offer, phone);
+  }
+  if (offer.removed) {
+    return replayRemoval(writer, offer, phone);
+  }
   const stored = writer.stored(type, id);
   if (stored && !stored.removed && isEqual(stored.fields, fields)) {
     return TAKEN;
@@ -134,7 +167,7 @@ const recoverOne = async (app, writer, offer, phone) => {
   }
   const isNewer =
     !stored || (stored.asOf < phone.wholeAt && !stored.fields.frozen);
-  const outcome = isNewer ? replayFields(writer, offer, phone) : TAKEN;
+  const outcome = isNewer ? await replayFields(writer, offer, phone) : TAKEN;
   // A customer holds a sent document, so it is kept however old the phone's copy is.
   const wasSent = RECORD_TYPES[type].isDraft && stamps.frozen;
   return wasSent && outcome.status === 200
@@ -142,15 +175,25 @@ const recoverOne = async (app, writer, offer, phone) => {
     : outcome;
 };
 
-/** `phone` is `{role, restoredAt, wholeAt}`. Gives a result for each record, in order. */
+/** `phone` is the caller, with its `wholeAt`. Gives a result for each record, in order. */
 export const recoverRecords = async (app, writer, records, phone) => {
   await writer.load([{type: 'business', id: writer.businessId}]);
   await writer.loadFor(
-    records.map(({type, id, fields}) => ({type, recordId: id, fields})),
+    records.map(({type, id, fields, removed}) => ({
+      type,
+      recordId: id,
+      fields,
+      remove: removed,
+    })),
   );
+  const removals = await removalsAmong(writer, records);
   const results = [];
   for (const record of records) {
-    const offer = {...record, stamps: stampsOf(record.fields, phone)};
+    const offer = {
+      ...record,
+      stamps: stampsOf(record.fields ?? {}, phone),
+      removedAt: removals.get(keyOf(record)),
+    };
     const {status, message} = await recoverOne(app, writer, offer, phone);
     results.push({type: record.type, id: record.id, status, message});
   }

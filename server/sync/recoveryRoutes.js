@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {idField, MAX_CHANGES_PER_PUSH, RECORD_TYPES} from '../../core/index.js';
+import {listDepartures} from '../backup/departureList.js';
 import {Refusal} from '../errors.js';
 import {picturesOf} from '../photos/pictureFiles.js';
 import {markUploaded} from '../photos/upload.js';
@@ -8,19 +9,25 @@ import {cursorField, readCursor} from './cursors.js';
 import {recoverRecords} from './recovery.js';
 import {changeResult, recordFields, takesRecords} from './schemas.js';
 
-const offered = z.object({
-  type: z.enum(Object.keys(RECORD_TYPES)),
-  id: idField,
-  fields: recordFields,
-});
+const offered = z
+  .object({
+    type: z.enum(Object.keys(RECORD_TYPES)),
+    id: idField,
+    fields: recordFields.optional(),
+    removed: z.literal(true).optional(),
+  })
+  .refine(({fields, removed}) => Boolean(fields) !== Boolean(removed), {
+    path: ['fields'],
+    error: 'Give the fields, or removed: true.',
+  });
 
-/** The keys of pictures that these records name, and the photo folder lacks. */
-const missingPictures = async (pictures, writer, records) => {
+/** The keys of pictures that these records name, the photo folder lacks, and `role` may upload. */
+const missingPictures = async (pictures, writer, records, role) => {
   const missing = new Set();
   for (const {type, id} of records) {
     const {fields = {}, removed} = writer.stored(type, id) ?? {};
     const logoKey = (fields.frozen?.business ?? fields).logoKey;
-    if (logoKey && !(await pictures.has(logoKey, 'logo'))) {
+    if (role === 'owner' && logoKey && !(await pictures.has(logoKey, 'logo'))) {
       missing.add(logoKey);
     }
     if (fields.storageKey && !removed) {
@@ -54,10 +61,8 @@ export const recoveryRoutes = async app => {
         },
       },
     },
-    async ({
-      caller: {businessId, role, epoch, restoredAt},
-      body: {cursor, records},
-    }) => {
+    async ({caller, body: {cursor, records}}) => {
+      const {businessId, epoch, restoredAt} = caller;
       const since = readCursor(cursor);
       if (!restoredAt || since.epoch === epoch) {
         throw new Refusal(
@@ -66,15 +71,35 @@ export const recoveryRoutes = async app => {
         );
       }
       const phone = {
-        role,
-        restoredAt,
+        ...caller,
         wholeAt: Math.min(since.wholeAt, restoredAt),
       };
       const pictures = picturesOf(app.settings.dataDir, businessId);
-      return writeBooks(app.db, businessId, async writer => ({
-        results: await recoverRecords(app, writer, records, phone),
-        missingPictures: await missingPictures(pictures, writer, records),
-      }));
+      const {writer, ...reply} = await writeBooks(
+        app.db,
+        businessId,
+        async open => ({
+          writer: open,
+          results: await recoverRecords(app, open, records, phone),
+          missingPictures: await missingPictures(
+            pictures,
+            open,
+            records,
+            caller.role,
+          ),
+        }),
+      );
+      // Only after the commit, since a file cannot be rolled back.
+      const gone = records.filter(
+        ({type, id}) => writer.stored(type, id)?.removed,
+      );
+      for (const {id} of gone.filter(({type}) => type === 'photo')) {
+        await pictures.removePhoto(id);
+      }
+      if (gone.some(({type}) => type === 'member')) {
+        await listDepartures(app);
+      }
+      return reply;
     },
   );
 };

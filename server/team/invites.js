@@ -26,7 +26,7 @@ const halfCode = () =>
 const digestOfCode = code =>
   digestOf(code.toUpperCase().replace(/[^A-Z\d]/g, ''));
 
-const activeMember = ({memberId, userId, email}, role) => ({
+export const activeMember = ({memberId, userId, email}, role) => ({
   type: 'member',
   recordId: memberId,
   fields: {userId, role, invitedEmail: email, status: 'active'},
@@ -86,21 +86,25 @@ const spendInvite = async (trx, email, code) => {
   return invite;
 };
 
-const refuseUnlessEmpty = async ({db, businessId}, {role, memberId}) => {
+export const hasOwnRecords = async ({db, businessId}, ownerMemberId) =>
+  Boolean(
+    await recordsOf(db, businessId)
+      .select('id')
+      .where('removed', '=', 0)
+      .where('type', '!=', 'business')
+      .where('id', '!=', ownerMemberId)
+      .limit(1)
+      .executeTakeFirst(),
+  );
+
+const refuseUnlessEmpty = async (writer, {role, memberId}) => {
   if (role !== 'owner') {
     throw new Refusal(
       409,
       "You are already in a team. Ask that business's owner to remove you first.",
     );
   }
-  const ownRecord = await recordsOf(db, businessId)
-    .select('id')
-    .where('removed', '=', 0)
-    .where('type', '!=', 'business')
-    .where('id', '!=', memberId)
-    .limit(1)
-    .executeTakeFirst();
-  if (ownRecord) {
+  if (await hasOwnRecords(writer, memberId)) {
     throw new Refusal(
       409,
       'This account has records of its own, which joining would lose. Ask for an invite to another email address.',

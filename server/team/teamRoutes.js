@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {idField} from '../../core/index.js';
 import {done, email, signedIn} from '../accounts/schemas.js';
+import {listDepartures} from '../backup/departureList.js';
 import {limitBy} from '../http/rateLimits.js';
 import {writeBooks} from '../records/writer.js';
 import {acceptInvite, INVITE_DAYS, inviteMember} from './invites.js';
@@ -76,7 +77,11 @@ export const teamRoutes = async app => {
         response: {200: signedIn},
       },
     },
-    ({caller, body}) => acceptInvite(app, caller, body.code),
+    async ({caller, body}) => {
+      const tokens = await acceptInvite(app, caller, body.code);
+      await listDepartures(app);
+      return tokens;
+    },
   );
 
   app.delete(
@@ -93,6 +98,7 @@ export const teamRoutes = async app => {
       await writeBooks(app.db, caller.businessId, writer =>
         removeMember(writer, app.settings.dataDir, params.id),
       );
+      await listDepartures(app);
       return {message: 'Removed from the team.'};
     },
   );

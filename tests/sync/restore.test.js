@@ -9,7 +9,7 @@ import {openDevice, remoteFor} from './testing/device.js';
 
 const LINE = {id: 'tiles', description: 'Tiles', qty: 11, unitPrice: 25};
 
-test('phones give back what a restore lost, before any new send', async t => {
+test('phones give back what a restore lost, and its removals, before any new send', async t => {
   const server = await startServer({DATABASE_URL: ''});
   t.after(() => server.stop());
   const {account} = await server.signUp();
@@ -23,12 +23,17 @@ test('phones give back what a restore lost, before any new send', async t => {
   };
   await phone.sync();
   await sendQuote();
+  const droppedId = await phone.addJob();
   await phone.sync();
   const folder = join(server.dataDir, 'backup');
   await backup(server.app.settings, folder);
 
   const lostId = await sendQuote();
+  await phone.replica.commit([
+    {type: 'job', recordId: droppedId, remove: true},
+  ]);
   await phone.sync();
+  await phone.restart();
   const {jobId, link} = phone.get('quote', lostId);
   await restore(server.app.settings, folder);
   assert.equal((await fetch(link)).status, 404);
@@ -43,6 +48,7 @@ test('phones give back what a restore lost, before any new send', async t => {
     ['Q-0001', 'Q-0002', 'Q-0003'],
   );
   assert.equal(newcomer.get('quote', lostId).link, link);
+  assert.equal(newcomer.get('job', droppedId), null);
   assert.equal(newcomer.all('decision').length, 1);
   assert.deepEqual(phone.state().refusals, []);
   assert.deepEqual(phone.all('quote'), newcomer.all('quote'));

@@ -5,6 +5,8 @@ import {jobRecordType} from '../jobRecordType.js';
 export const activity = jobRecordType({
   shelf: 'activities',
   isFact: true,
+  isWitnessed: ({kind}) => kind === 'opened',
+  ignored: ['seal'],
   fields: {
     documentId: idField,
     kind: choiceField([

@@ -24,6 +24,8 @@ const signatureField = z
 export const decision = jobRecordType({
   shelf: 'decisions',
   isFact: true,
+  isWitnessed: ({via}) => via === 'link',
+  ignored: ['seal'],
   refs: {quoteId: 'quote'},
   fields: {
     quoteId: idField,

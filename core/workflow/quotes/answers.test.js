@@ -127,7 +127,7 @@ test('a quote is followed up until it is answered, expires or its job moves on',
   ledger.commit([activityEdit(quote(), 'shared', 'a')]);
   assert.equal(news(), 'Sent 4 days ago');
   ledger.today = '2026-10-04';
-  ledger.commit([activityEdit(quote(), 'opened', 'b')]);
+  ledger.commit([activityEdit(quote(), 'opened', 'b')], {role: 'server'});
   assert.equal(news(), 'Opened yesterday');
 
   ledger.add('move', {jobId, to: 'lost'});

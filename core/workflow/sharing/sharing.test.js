@@ -62,9 +62,10 @@ const renumbered = () => {
     ledger,
     sharing: () => sharingOf(ledger.file(jobId), quote),
     note: (kind, {number = quote.number, withLink} = {}) =>
-      ledger.commit([
-        activityEdit({...quote, number}, kind, ledger.newId(), withLink),
-      ]),
+      ledger.commit(
+        [activityEdit({...quote, number}, kind, ledger.newId(), withLink)],
+        {role: kind === 'opened' ? 'server' : 'owner'},
+      ),
   };
 };
 

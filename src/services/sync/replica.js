@@ -128,6 +128,8 @@ export const openReplica = async ({store, role, newId, now, onChange}) => {
       await inTurn(() => loadIfChanged(true));
     },
 
+    readRemovals: saved.readRemovals,
+
     markPastJobs: () =>
       inTurn(() => saved.markPastJobs(confirmed, now().slice(0, 10))),
 

@@ -1,6 +1,7 @@
 // The replica as it lies in the device store.
 import {recordIn, recordsIn, withRecords} from '../../../core/index.js';
 import {byPosition} from './queueEntries.js';
+import {readRemovals, removalMarksOf} from './removalMarks.js';
 import {savedRecordsIn} from './savedRecords.js';
 
 const PROGRESS = 'sync/progress';
@@ -43,6 +44,7 @@ export const savedBooksIn = store => {
 
     readAll: withQueue(records.readAll),
     readLiveFirst: withQueue(records.readLiveFirst),
+    readRemovals: () => readRemovals(store),
     markPastJobs: records.markPastJobs,
 
     addEntries: entries =>
@@ -62,7 +64,11 @@ export const savedBooksIn = store => {
     addPage: async (page, progress, confirmed) => {
       const {keysToRemove, pairs} = await records.writesFor(page, confirmed);
       await store.remove(keysToRemove);
-      await store.write([...pairs, [PROGRESS, progress]]);
+      await store.write([
+        ...pairs,
+        ...removalMarksOf(page),
+        [PROGRESS, progress],
+      ]);
     },
   };
 };

@@ -8,6 +8,7 @@ import {
   RECORD_TYPES,
   recordsIn,
   updateOf,
+  withRemovals,
 } from '../../../core/index.js';
 import {statusOf} from './apiClient.js';
 
@@ -83,12 +84,14 @@ const pullSince = async (cursor, replica, remote, onReceived) => {
 };
 
 // What the server refuses here stays on the phone: a pull only ever adds to it.
-const offerAgain = async ({confirmed, cursor}, remote, onPicturesLost) => {
-  const records = inRecoveryOrder(
+const offerAgain = async (replica, remote, onPicturesLost) => {
+  const {confirmed, cursor} = replica.state();
+  const held = inRecoveryOrder(
     Object.keys(RECORD_TYPES).flatMap(type =>
       recordsIn(confirmed, type).map(record => updateOf(type, record)),
     ),
   );
+  const records = withRemovals(held, await replica.readRemovals());
   for (let at = 0; at < records.length;) {
     const batch = batchFrom(records, at);
     const {missingPictures} = await remote.recover(batch, cursor);
@@ -115,7 +118,7 @@ export const syncRound = async (replica, remote, listeners = {}) => {
     if (statusOf(error) !== 412) {
       throw error;
     }
-    await offerAgain(replica.state(), remote, onPicturesLost);
+    await offerAgain(replica, remote, onPicturesLost);
     await pullSince(undefined, replica, remote, onReceived);
     return exchange();
   });

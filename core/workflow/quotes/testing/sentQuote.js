@@ -22,7 +22,9 @@ export const sentQuote = changes => {
         {outcome, ...answer},
         ledger.newId(),
       );
-      ledger.commit([edit]);
+      ledger.commit([edit], {
+        role: answer?.via === 'link' ? 'server' : 'owner',
+      });
       return ledger.get('decision', edit.recordId);
     },
     revise: (fields = {}) => {

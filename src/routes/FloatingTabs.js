@@ -1,12 +1,16 @@
 // The floating tab bar, with an orange mark over the current tab.
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Glyph, Tappable, usePalette, Words} from '~components/Common';
 import {column, radius, sizes, space} from '~theme';
 
+// The five names fit a 320-point bar at 120 %, and a wider one in proportion, up to 200 %.
+const largestTextAt = width => Math.min(2, (1.2 * width) / 320);
+
 export const FloatingTabs = ({state, descriptors, navigation}) => {
   const palette = usePalette();
   const {bottom} = useSafeAreaInsets();
+  const largestText = largestTextAt(useWindowDimensions().width);
   return (
     <View style={[styles.dock, {bottom: bottom + space.sm}]}>
       <View
@@ -41,7 +45,7 @@ export const FloatingTabs = ({state, descriptors, navigation}) => {
                 variant="tiny"
                 tone={tone}
                 numberOfLines={1}
-                maxFontSizeMultiplier={1.2}>
+                maxFontSizeMultiplier={largestText}>
                 {name}
               </Words>
             </Tappable>
@@ -62,11 +66,12 @@ const styles = StyleSheet.create({
     borderRadius: radius.float,
     borderWidth: 1,
   },
-  tab: {flexGrow: 1, alignItems: 'center', gap: 2},
+  tab: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 2},
   mark: {
+    position: 'absolute',
+    top: 0,
     width: 32,
     height: 3,
-    marginBottom: space.sm,
     borderBottomLeftRadius: 3,
     borderBottomRightRadius: 3,
   },

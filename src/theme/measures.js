@@ -18,7 +18,7 @@ export const sizes = {
   tabBar: 66,
   column: 720,
   wideColumn: 1280,
-  wideWindow: 900,
+  wideWindow: 740,
   sidePanel: 392,
 };
 

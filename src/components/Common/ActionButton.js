@@ -1,8 +1,10 @@
 // A button with words. While an async `onPress` runs it spins and takes no second tap.
 import {ActivityIndicator, StyleSheet} from 'react-native';
 import {usePalette} from '~context/PaletteContext';
+import {useIsLargeText} from '~context/TextScaleContext';
 import {radius, sizes, space} from '~theme';
 import {Glyph} from './Glyph';
+import {Row} from './Layout';
 import {Tappable} from './Tappable';
 import {usePress} from './usePress';
 import {Words} from './Words';
@@ -57,6 +59,11 @@ export const ActionButton = ({
     </Tappable>
   );
 };
+
+/** Buttons that `grow` to share a line. With large text, any that does not fit takes the next. */
+export const ButtonRow = props => (
+  <Row gap="sm" wrap={useIsLargeText()} {...props} />
+);
 
 const styles = StyleSheet.create({
   button: {

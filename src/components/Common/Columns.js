@@ -1,8 +1,12 @@
-// Two stacks: side by side on a desk or a tablet on its side, and one above the other on a phone.
+// Two stacks: side by side on a tablet or at a desk, and one above the other on a phone.
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useIsLargeText} from '~context/TextScaleContext';
 import {sizes, space} from '~theme';
 
-export const useIsWide = () => useWindowDimensions().width >= sizes.wideWindow;
+// Large text needs half as much again before it reads well in two columns.
+export const useIsWide = () =>
+  useWindowDimensions().width >=
+  sizes.wideWindow * (useIsLargeText() ? 1.5 : 1);
 
 export const Columns = ({children}) => (
   <View style={useIsWide() ? styles.abreast : styles.stacked}>{children}</View>
@@ -13,7 +17,7 @@ export const Column = ({children}) => (
 );
 
 const styles = StyleSheet.create({
-  abreast: {flexDirection: 'row', alignItems: 'flex-start', gap: space.xxl},
+  abreast: {flexDirection: 'row', alignItems: 'flex-start', gap: space.xl},
   stacked: {gap: space.lg},
   half: {flex: 1, minWidth: 0},
 });

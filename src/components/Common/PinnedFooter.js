@@ -40,5 +40,5 @@ const styles = StyleSheet.create({
   column: {...column, paddingHorizontal: space.lg},
   wide: {maxWidth: sizes.wideColumn},
   buttons: {gap: space.sm},
-  underSecond: {width: '50%', alignSelf: 'flex-end', paddingLeft: space.lg},
+  underSecond: {width: '50%', alignSelf: 'flex-end', paddingLeft: space.md},
 });

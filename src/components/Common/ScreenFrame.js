@@ -1,62 +1,101 @@
 // Every screen: the header, a body that scrolls or fills, and a pinned footer.
 // It keeps all three clear of the keyboard, the safe areas and the tab bar.
+// A header or footer that would leave the body no room scrolls with it instead.
+// With `isDrawing`, the header gives up height sooner, and its words scroll sideways.
 // A `wide` screen has a layout of its own for a wide window; the rest keep to a column.
 import {useNavigation} from '@react-navigation/native';
 import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {usePalette} from '~context/PaletteContext';
+import {useIsCramped} from '~context/TextScaleContext';
 import {column, sizes, space} from '~theme';
 import {useIsWide} from './Columns';
 import {PinnedFooter} from './PinnedFooter';
 import {ScrollArea} from './ScrollArea';
-import {TitleBar} from './TitleBar';
+import {TitleBar, titleVariantOf} from './TitleBar';
 import {useFootRoom, useIsTabScreen} from './useFootRoom';
+import {useHeadingFit} from './useHeadingFit';
 
 export const ScreenFrame = ({
   title,
   subtitle,
   action,
-  tools,
+  tools = [],
   onBack,
   inHeader,
   wide,
   scroll = true,
   scrollEnabled,
   isOnlyText,
+  isDrawing,
   footer,
   children,
 }) => {
   const palette = usePalette();
   const navigation = useNavigation();
+  const {top} = useSafeAreaInsets();
   const footRoom = useFootRoom();
+  const isCramped = useIsCramped();
   const canGoBack = !useIsTabScreen() && navigation.canGoBack();
+  const goBack = onBack ?? (canGoBack ? () => navigation.goBack() : null);
   const paddingBottom = space.xl + (footer ? 0 : footRoom);
   const isWide = useIsWide() && wide;
   const widened = isWide && styles.widened;
+
+  const shownTools = tools.filter(Boolean);
+  const {isBelow, isTall, isTowering} = useHeadingFit(
+    [
+      [title, titleVariantOf(goBack)],
+      [subtitle, 'small'],
+    ],
+    [goBack, action, ...shownTools].filter(Boolean).length,
+    isWide ? sizes.wideColumn : sizes.column,
+  );
+  const headerScrolls = scroll && (isTall || isCramped);
+  const footerScrolls = scroll && isCramped;
+  const wrapped = isBelow ? 'below' : 'beside';
+  const isSideways = isDrawing
+    ? isTall || (isCramped && isBelow)
+    : !scroll && isTowering;
+  const header = (
+    <TitleBar
+      {...{title, subtitle, action}}
+      columnStyle={widened}
+      tools={shownTools}
+      words={isSideways ? 'sideways' : wrapped}
+      top={headerScrolls ? 0 : top}
+      isTight={isCramped && !scroll}
+      onBack={goBack}>
+      {inHeader}
+    </TitleBar>
+  );
+  const foot = footer ? (
+    <PinnedFooter isWide={isWide}>{footer}</PinnedFooter>
+  ) : null;
+
   return (
     <KeyboardAvoidingView
       behavior="padding"
       style={[styles.fill, {backgroundColor: palette.ground}]}>
-      <TitleBar
-        columnStyle={widened}
-        title={title}
-        subtitle={subtitle}
-        action={action}
-        tools={tools}
-        onBack={onBack ?? (canGoBack ? () => navigation.goBack() : null)}>
-        {inHeader}
-      </TitleBar>
+      {headerScrolls ? (
+        <View style={{height: top, backgroundColor: palette.header}} />
+      ) : (
+        header
+      )}
       {scroll ? (
         <ScrollArea
           scrollEnabled={scrollEnabled}
           // With no control inside it to land on, a keyboard could not scroll it.
           tabIndex={isOnlyText ? 0 : undefined}
+          head={headerScrolls && header}
+          foot={footerScrolls && foot}
           contentStyle={[styles.body, widened, {paddingBottom}]}>
           {children}
         </ScrollArea>
       ) : (
         <View style={[styles.fill, column, widened]}>{children}</View>
       )}
-      {footer ? <PinnedFooter isWide={isWide}>{footer}</PinnedFooter> : null}
+      {!footerScrolls && foot}
     </KeyboardAvoidingView>
   );
 };

@@ -1,18 +1,18 @@
 // A scrolling body that lets a field inside it ask to be brought into view.
+// `head` and `foot` scroll with it, outside its padding.
 import {createContext, useCallback, useContext, useRef} from 'react';
-import {ScrollView, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {space} from '~theme';
 
 const RevealContext = createContext(null);
 
 export const useReveal = () => useContext(RevealContext);
 
-export const ScrollArea = ({contentStyle, children, ...rest}) => {
+export const ScrollArea = ({contentStyle, head, foot, children, ...rest}) => {
   const scroller = useRef(null);
-  const content = useRef(null);
   const reveal = useCallback(
     view =>
-      view.measureLayout(content.current, (_, top) =>
+      view.measureLayout(scroller.current.getInnerViewRef(), (_, top) =>
         scroller.current?.scrollTo({y: Math.max(0, top - space.xl)}),
       ),
     [],
@@ -22,10 +22,15 @@ export const ScrollArea = ({contentStyle, children, ...rest}) => {
       ref={scroller}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
+      contentContainerStyle={foot && styles.grow}
       {...rest}>
-      <View ref={content} collapsable={false} style={contentStyle}>
+      {head}
+      <View style={[contentStyle, foot && styles.grow]}>
         <RevealContext value={reveal}>{children}</RevealContext>
       </View>
+      {foot}
     </ScrollView>
   );
 };
+
+const styles = StyleSheet.create({grow: {flexGrow: 1}});

@@ -1,4 +1,5 @@
 // The layer and panel that sheets and questions share. `above` is drawn over the panel.
+// A head or foot that would leave the body no room scrolls with it.
 import X from 'lucide-react-native/icons/x';
 import {
   Animated,
@@ -11,11 +12,16 @@ import {
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {usePalette} from '~context/PaletteContext';
-import {PinnedText} from '~context/TextScaleContext';
+import {
+  PinnedText,
+  useIsCramped,
+  useIsLargeText,
+} from '~context/TextScaleContext';
 import {column, radius, space} from '~theme';
 import {IconButton} from './IconButton';
 import {Row, Stack} from './Layout';
 import {ScrollArea} from './ScrollArea';
+import {useHeadingFit} from './useHeadingFit';
 import {useRise} from './useRise';
 import {Words} from './Words';
 
@@ -32,6 +38,45 @@ export const SheetPanel = ({
   const palette = usePalette();
   const rise = useRise();
   const {top, bottom} = useSafeAreaInsets();
+  const isCramped = useIsCramped();
+  const isLarge = useIsLargeText();
+  const {isTall} = useHeadingFit(
+    [
+      [title, 'heading'],
+      [subtitle, 'small'],
+    ],
+    1,
+  );
+  const headScrolls = scroll && (isTall || isCramped);
+  const footScrolls = scroll && isCramped;
+  const head = (
+    <Row top={isTall} style={styles.head}>
+      <View style={styles.fill}>
+        <PinnedText>
+          <Words variant="heading" role="heading" aria-level={2}>
+            {title}
+          </Words>
+          {subtitle ? (
+            <Words variant="small" tone="muted">
+              {subtitle}
+            </Words>
+          ) : null}
+        </PinnedText>
+      </View>
+      <IconButton icon={X} label="Close" onPress={onClose} />
+    </Row>
+  );
+  const foot = footer ? (
+    <Stack
+      gap="sm"
+      style={[
+        styles.footer,
+        isRuled && styles.ruled,
+        {borderColor: palette.border},
+      ]}>
+      <PinnedText>{footer}</PinnedText>
+    </Stack>
+  ) : null;
   return (
     <Modal
       transparent
@@ -53,42 +98,22 @@ export const SheetPanel = ({
             style={[
               styles.panel,
               rise,
-              !scroll && styles.tall,
+              !scroll && (isLarge ? styles.whole : styles.tall),
               {backgroundColor: palette.card, paddingBottom: bottom + space.md},
             ]}>
-            <Row style={styles.head}>
-              <View style={styles.fill}>
-                <PinnedText>
-                  <Words variant="heading" role="heading" aria-level={2}>
-                    {title}
-                  </Words>
-                  {subtitle ? (
-                    <Words variant="small" tone="muted">
-                      {subtitle}
-                    </Words>
-                  ) : null}
-                </PinnedText>
-              </View>
-              <IconButton icon={X} label="Close" onPress={onClose} />
-            </Row>
+            {!headScrolls && head}
             {scroll ? (
-              <ScrollArea style={styles.scroller} contentStyle={styles.body}>
+              <ScrollArea
+                head={headScrolls && head}
+                foot={footScrolls && foot}
+                style={styles.scroller}
+                contentStyle={styles.body}>
                 {children}
               </ScrollArea>
             ) : (
               <View style={styles.fill}>{children}</View>
             )}
-            {footer ? (
-              <Stack
-                gap="sm"
-                style={[
-                  styles.footer,
-                  isRuled && styles.ruled,
-                  {borderColor: palette.border},
-                ]}>
-                <PinnedText>{footer}</PinnedText>
-              </Stack>
-            ) : null}
+            {!footScrolls && foot}
           </Animated.View>
         </KeyboardAvoidingView>
         {above}
@@ -107,6 +132,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.float,
   },
   tall: {flexBasis: '85%'},
+  whole: {flexBasis: '100%'},
   head: {padding: space.sm, paddingLeft: space.lg, paddingTop: space.md},
   scroller: {flexGrow: 0},
   body: {paddingHorizontal: space.lg, paddingBottom: space.md, gap: space.lg},

@@ -2,7 +2,7 @@
 import Check from 'lucide-react-native/icons/check';
 import {StyleSheet, View} from 'react-native';
 import {usePalette} from '~context/PaletteContext';
-import {useIsLargeText} from '~context/TextScaleContext';
+import {useIsLargeText, useTextScale} from '~context/TextScaleContext';
 import {radius, space} from '~theme';
 import {Glyph} from './Glyph';
 import {Words} from './Words';
@@ -11,6 +11,7 @@ export const StepBar = ({steps, current}) => {
   const palette = usePalette();
   // Five large names do not fit across, so only the current one shows.
   const isLarge = useIsLargeText();
+  const stopSize = Math.max(28, 18 * useTextScale());
   const rail = (isShown, isReached) => (
     <View
       style={[
@@ -42,13 +43,16 @@ export const StepBar = ({steps, current}) => {
               <View
                 style={[
                   styles.stop,
-                  {backgroundColor: isDone ? palette.selected : waiting},
+                  {
+                    width: stopSize,
+                    height: stopSize,
+                    backgroundColor: isDone ? palette.selected : waiting,
+                  },
                 ]}>
                 {isDone ? (
                   <Glyph icon={Check} tone="onSelected" size={16} />
                 ) : (
                   <Words
-                    maxFontSizeMultiplier={1.4}
                     variant="tiny"
                     tone={isCurrent ? 'onAccent' : 'neutral'}>
                     {index + 1}
@@ -81,8 +85,6 @@ const styles = StyleSheet.create({
   track: {flexDirection: 'row', alignItems: 'center'},
   rail: {flex: 1, height: 2},
   stop: {
-    minWidth: 28,
-    minHeight: 28,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.round,

@@ -1,31 +1,57 @@
-// The navy header: back, a title and subtitle, and the screen's buttons.
+// The navy header: back, a title and subtitle, and the screen's buttons. Its words are
+// never cut: they wrap, go below the buttons, or, with no height to spare, scroll sideways.
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import {StyleSheet, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {usePalette} from '~context/PaletteContext';
-import {PinnedText, useIsLargeText} from '~context/TextScaleContext';
+import {PinnedText} from '~context/TextScaleContext';
 import {column, radius, sizes, space} from '~theme';
 import {IconButton} from './IconButton';
 import {Row} from './Layout';
 import {Words} from './Words';
 
+export const titleVariantOf = onBack => (onBack ? 'heading' : 'title');
+
+/** `words` is 'beside', 'below' or 'sideways'. `top` is the room left for the status bar. */
 export const TitleBar = ({
   title,
   subtitle,
   onBack,
   action,
-  tools = [],
+  tools,
+  words,
+  top,
+  isTight,
   columnStyle,
   children,
 }) => {
-  const {top} = useSafeAreaInsets();
   const backgroundColor = usePalette().header;
-  const shownTools = tools.filter(Boolean);
-  // Beside several buttons a title has so little room that its words would break in two.
-  const isCrowded = shownTools.length + (action ? 1 : 0) > 1;
-  const isLarge = useIsLargeText();
+  const isCrowded = tools.length + (action ? 1 : 0) > 1;
+  const heading = (
+    <PinnedText>
+      <Words
+        variant={titleVariantOf(onBack)}
+        tone="onHeader"
+        role="heading"
+        aria-level={1}>
+        {title}
+      </Words>
+      {typeof subtitle === 'string' && subtitle ? (
+        <Words variant="small" tone="onHeaderMuted">
+          {subtitle}
+        </Words>
+      ) : (
+        subtitle || null
+      )}
+    </PinnedText>
+  );
+  const paddingTop = top + (isTight ? space.xs : space.md);
   return (
-    <View style={[styles.bar, {backgroundColor, paddingTop: top + space.md}]}>
+    <View
+      style={[
+        styles.bar,
+        isTight && styles.tight,
+        {backgroundColor, paddingTop},
+      ]}>
       <View style={[styles.column, columnStyle]}>
         <Row gap={isCrowded ? 'xs' : 'sm'} style={styles.line}>
           {onBack && (
@@ -37,33 +63,23 @@ export const TitleBar = ({
               style={styles.back}
             />
           )}
-          <View style={styles.words}>
-            <PinnedText>
-              <Words
-                variant={onBack ? 'heading' : 'title'}
-                tone="onHeader"
-                role="heading"
-                aria-level={1}
-                numberOfLines={isCrowded && !isLarge ? 1 : 2}>
-                {title}
-              </Words>
-              {typeof subtitle === 'string' && subtitle ? (
-                <Words
-                  variant="small"
-                  tone="onHeaderMuted"
-                  numberOfLines={isLarge ? 2 : 1}>
-                  {subtitle}
-                </Words>
-              ) : (
-                subtitle || null
-              )}
-            </PinnedText>
-          </View>
-          {shownTools.map(tool => (
+          {words === 'sideways' ? (
+            <ScrollView
+              horizontal
+              tabIndex={0}
+              style={styles.words}
+              contentContainerStyle={styles.lines}>
+              {heading}
+            </ScrollView>
+          ) : (
+            <View style={styles.words}>{words === 'beside' && heading}</View>
+          )}
+          {tools.map(tool => (
             <IconButton key={tool.label} kind="header" {...tool} />
           ))}
           {action && <IconButton kind="main" {...action} />}
         </Row>
+        {words === 'below' && <View>{heading}</View>}
         {children}
       </View>
     </View>
@@ -76,8 +92,10 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: radius.header,
     borderBottomRightRadius: radius.header,
   },
+  tight: {paddingBottom: space.sm},
   column: {...column, paddingHorizontal: space.lg, gap: space.md},
   line: {minHeight: sizes.target},
   back: {marginRight: space.xs},
   words: {flex: 1, minWidth: 0},
+  lines: {flexDirection: 'column'},
 });

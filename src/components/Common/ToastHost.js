@@ -9,7 +9,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import {useFooterHeight} from '~context/FooterContext';
 import {usePalette} from '~context/PaletteContext';
-import {PinnedText} from '~context/TextScaleContext';
+import {PinnedText, useIsLargeText} from '~context/TextScaleContext';
 import {column, radius, sizes, space} from '~theme';
 import {carryToastOver, dismissToast} from '~utils/notify';
 import {Glyph} from './Glyph';
@@ -28,6 +28,7 @@ const Message = ({text, tone, action, isAtFoot}) => {
   const {bottom} = useSafeAreaInsets();
   const footer = Math.max(useFooterHeight(), bottom + sizes.tabBar + space.md);
   const palette = usePalette();
+  const isLarge = useIsLargeText();
   const isFault = tone === 'error';
   const ink = isFault ? 'error' : 'onSelected';
   useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
@@ -42,13 +43,14 @@ const Message = ({text, tone, action, isAtFoot}) => {
         role="alert"
         style={[
           styles.toast,
+          !isLarge && styles.abreast,
           {
             backgroundColor: isFault ? palette.errorTint : palette.selected,
             boxShadow: palette.floatShadow,
           },
         ]}>
         <View style={styles.message}>
-          <Glyph icon={toneIcons[tone] ?? Info} tone={ink} />
+          {!isLarge && <Glyph icon={toneIcons[tone] ?? Info} tone={ink} />}
           <Words variant="label" tone={ink} style={styles.text}>
             {text}
           </Words>
@@ -57,7 +59,7 @@ const Message = ({text, tone, action, isAtFoot}) => {
           <Tappable
             onPress={act}
             style={[styles.action, {borderColor: palette[ink]}]}>
-            <Words variant="strong" tone={ink}>
+            <Words variant="strong" tone={ink} align="center">
               {action.label}
             </Words>
           </Tappable>
@@ -93,15 +95,15 @@ export const ToastHost = ({inSheet}) => {
 
 const styles = StyleSheet.create({
   column: {...column, paddingHorizontal: space.lg, pointerEvents: 'box-none'},
+  abreast: {flexDirection: 'row', alignItems: 'center'},
   toast: {
-    flexDirection: 'row',
-    alignItems: 'center',
     padding: space.xs,
     borderRadius: radius.card,
     pointerEvents: 'box-none',
   },
   message: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,

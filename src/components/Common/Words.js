@@ -21,7 +21,7 @@ export const Words = ({
   const limit = useTextLimit();
   const most = maxFontSizeMultiplier ?? limit;
   // So few large words fit a line that a limit would cut off most of them.
-  const runsOn = useIsLargeText() && !most;
+  const runsOn = useIsLargeText() && !maxFontSizeMultiplier;
   return (
     <Text
       style={[

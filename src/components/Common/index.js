@@ -24,7 +24,6 @@ export * from './Sheet';
 export * from './StepBar';
 export * from './SwitchRow';
 export * from './Tappable';
-export * from './TitleBar';
 export * from './ToastHost';
 export * from './TotalRows';
 export * from './usePress';
@@ -43,6 +42,7 @@ export {useConfirm} from '~context/ConfirmContext';
 export {usePalette} from '~context/PaletteContext';
 export {
   PinnedText,
+  useIsCramped,
   useIsLargeText,
   useTextScale,
 } from '~context/TextScaleContext';

@@ -1,7 +1,7 @@
 // A customer in a list: their initials, their name and where to find them.
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {ListRow, usePalette, Words} from '~components/Common';
+import {ListRow, useIsLargeText, usePalette, Words} from '~components/Common';
 import {paintOf, radius} from '~theme';
 import {formatPhone, oneLine} from '~utils/contact';
 
@@ -18,7 +18,7 @@ const initialsOf = name => {
 
 const Initials = ({name}) => (
   <View aria-hidden style={[styles.disc, paintOf(usePalette()).fill.infoTint]}>
-    <Words variant="label" tone="info" maxFontSizeMultiplier={1.2}>
+    <Words variant="label" tone="info">
       {initialsOf(name)}
     </Words>
   </View>
@@ -26,9 +26,10 @@ const Initials = ({name}) => (
 
 export const CustomerRow = memo(({customer, onChoose, ...rest}) => {
   const {name, address, phone, email} = customer;
+  const isLarge = useIsLargeText();
   return (
     <ListRow
-      leading={<Initials name={name} />}
+      leading={!isLarge && <Initials name={name} />}
       title={name}
       subtitle={oneLine(address) || (phone ? formatPhone(phone) : email)}
       chevron={false}

@@ -31,7 +31,7 @@ export const syncIconOf = ({state, unsent}) =>
 export const SyncMark = () => {
   const sync = useSyncState();
   return (
-    <Row gap="xs">
+    <Row gap="xs" wrap>
       <Glyph icon={syncIconOf(sync)} tone="onHeaderMuted" size={16} />
       <Words variant="small" tone="onHeaderMuted">
         {syncWordsOf(sync)}

@@ -1,6 +1,6 @@
 // An accepted quote's footer: one tap from here to its invoice.
 import {useNavigation} from '@react-navigation/native';
-import {ActionButton, Row, Stack} from '~components/Common';
+import {ActionButton, ButtonRow, Stack} from '~components/Common';
 import {depositToBill, draftFinalOf, standingFinalOf} from '~core';
 import {useInvoiceActions} from '~hooks/useInvoiceActions';
 
@@ -19,7 +19,7 @@ export const BillingBar = ({file}) => {
           onPress={() => startDeposit(jobId)}
         />
       )}
-      <Row gap="sm">
+      <ButtonRow>
         <ActionButton
           grow
           kind="second"
@@ -32,7 +32,7 @@ export const BillingBar = ({file}) => {
           label={final ? `Open ${final.number}` : start}
           onPress={() => (final ? openInvoice(final.id) : startInvoice(jobId))}
         />
-      </Row>
+      </ButtonRow>
     </Stack>
   );
 };

@@ -1,6 +1,6 @@
 // A sent invoice's footer: take the money, or else the step that follows.
 import {useNavigation} from '@react-navigation/native';
-import {ActionButton, Row} from '~components/Common';
+import {ActionButton, ButtonRow} from '~components/Common';
 import {isAwaitingPayment, sentFamilyOf} from '~core';
 import {useInvoiceActions} from '~hooks/useInvoiceActions';
 import {usePayments} from '~hooks/usePayments';
@@ -36,11 +36,11 @@ export const PaymentBar = ({file, invoice, status, balance, onAsk}) => {
         toJob,
       ];
   return (
-    <Row gap="sm">
+    <ButtonRow>
       {second && (
         <ActionButton key={second.label} grow kind="second" {...second} />
       )}
       <ActionButton key={main.label} grow {...main} />
-    </Row>
+    </ButtonRow>
   );
 };

@@ -1,5 +1,5 @@
 // A sent quote's footer: record the answer, or else the step that follows it.
-import {ActionButton, Row} from '~components/Common';
+import {ActionButton, ButtonRow} from '~components/Common';
 import {BillingBar} from '~components/Invoices/BillingBar';
 import {successorOf} from '~core';
 import {useQuoteActions} from '~hooks/useQuoteActions';
@@ -25,7 +25,7 @@ export const AnswerBar = ({file, quote, status, onAsk}) => {
       ? onAsk('accepted')
       : decide(quote, {outcome: 'accepted'});
   return (
-    <Row gap="sm">
+    <ButtonRow>
       <ActionButton
         grow
         kind="second"
@@ -33,6 +33,6 @@ export const AnswerBar = ({file, quote, status, onAsk}) => {
         onPress={() => onAsk('declined')}
       />
       <ActionButton grow label="Mark accepted" onPress={accept} />
-    </Row>
+    </ButtonRow>
   );
 };

@@ -2,7 +2,7 @@
 import {useNavigation} from '@react-navigation/native';
 import Send from 'lucide-react-native/icons/send';
 import {StyleSheet, View} from 'react-native';
-import {ActionButton, Row, Words} from '~components/Common';
+import {ActionButton, ButtonRow, Row, Words} from '~components/Common';
 import {formatMoney} from '~core';
 
 export const SendButton = ({flow, ...rest}) => (
@@ -25,7 +25,7 @@ export const SendBar = ({flow, total, currency, label = 'Total'}) => {
         </Words>
         <Words variant="heading">{formatMoney(total, currency)}</Words>
       </View>
-      <Row gap="sm" style={styles.buttons}>
+      <ButtonRow style={styles.buttons}>
         <ActionButton
           kind="second"
           label="Preview"
@@ -34,13 +34,13 @@ export const SendBar = ({flow, total, currency, label = 'Total'}) => {
           onPress={() => navigation.navigate('DocumentPreview', {type, id})}
         />
         <SendButton flow={flow} style={styles.button} />
-      </Row>
+      </ButtonRow>
     </Row>
   );
 };
 
 const styles = StyleSheet.create({
   total: {flexGrow: 2},
-  buttons: {flexGrow: 1},
+  buttons: {flexGrow: 1, flexShrink: 1},
   button: {flexGrow: 1},
 });

@@ -1,14 +1,30 @@
 // A face as large as its box allows. A finger slides the tiles, and they settle when it lifts.
 import {useMemo, useRef, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
-import {Card, Words} from '~components/Common';
+import {Card, useIsLargeText, Words} from '~components/Common';
 import {drawSetOut} from '~core';
 import {stopFlings} from '~native/stopFlings';
 import {space} from '~theme';
 import {scaleToFit} from './fitFace';
 import {TileDrawing} from './TileDrawing';
 import {drawingCaption, tilingSummary} from './wording';
+
+// Large, it keeps to one line that scrolls, to leave the drawing its height.
+const Caption = ({text}) => {
+  const words = (
+    <Words variant="tiny" tone="muted" align="center">
+      {text}
+    </Words>
+  );
+  return useIsLargeText() ? (
+    <ScrollView horizontal tabIndex={0} style={styles.caption}>
+      {words}
+    </ScrollView>
+  ) : (
+    words
+  );
+};
 
 export const SetOutCanvas = ({face, tiling, onDrag, onDrop}) => {
   const [box, setBox] = useState(null);
@@ -55,19 +71,14 @@ export const SetOutCanvas = ({face, tiling, onDrag, onDrop}) => {
           )}
         </View>
       </GestureDetector>
-      <Words
-        variant="tiny"
-        tone="muted"
-        align="center"
-        maxFontSizeMultiplier={1.2}>
-        {drawingCaption(drawing, tiling)}
-      </Words>
+      <Caption text={drawingCaption(drawing, tiling)} />
     </Card>
   );
 };
 
 const styles = StyleSheet.create({
   card: {flex: 1, padding: space.md, gap: space.xs},
+  caption: {flexGrow: 0},
   paper: {flex: 1},
   drawing: {position: 'absolute', pointerEvents: 'none'},
 });

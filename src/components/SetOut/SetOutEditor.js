@@ -5,11 +5,12 @@ import {Modal, ScrollView, StyleSheet, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {
   ActionButton,
-  FilterChips,
   Row,
+  FilterChips,
   ScreenFrame,
   Stack,
   ToastHost,
+  useIsLargeText,
   Words,
 } from '~components/Common';
 import {TILE_PATTERNS} from '~core';
@@ -33,6 +34,15 @@ export const SetOutEditor = ({zone, tiling: opened, onChange, onClose}) => {
   const {faces} = zone;
   const setOut = useSetOut(faces, opened, onChange);
   const {tiling, face, counts} = setOut;
+  // With large text the two buttons would take a line each from the drawing.
+  const isLarge = useIsLargeText();
+  const avoid = counts.slivers > 0 && (
+    <AvoidSliversButton
+      faces={faces}
+      tiling={tiling}
+      onChange={setOut.change}
+    />
+  );
   return (
     <Modal
       statusBarTranslucent
@@ -48,15 +58,10 @@ export const SetOutEditor = ({zone, tiling: opened, onChange, onClose}) => {
             {icon: RotateCw, label: 'Turn the tiles', onPress: setOut.turn},
           ]}
           scroll={false}
+          isDrawing
           footer={
             <Row gap="sm">
-              {counts.slivers > 0 && (
-                <AvoidSliversButton
-                  faces={faces}
-                  tiling={tiling}
-                  onChange={setOut.change}
-                />
-              )}
+              {!isLarge && avoid}
               <ActionButton grow label="Done" onPress={onClose} />
             </Row>
           }>
@@ -82,9 +87,10 @@ export const SetOutEditor = ({zone, tiling: opened, onChange, onClose}) => {
           <ScrollView
             style={styles.controls}
             contentContainerStyle={styles.controlsBody}>
-            <View style={styles.inset}>
+            <Stack gap="sm" style={styles.inset}>
               <TileCounts counts={counts} tiling={tiling} />
-            </View>
+              {isLarge && avoid}
+            </Stack>
             <Stack gap="sm" style={styles.moves}>
               <Labelled label="Start from">
                 <StartButtons

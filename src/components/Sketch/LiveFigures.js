@@ -1,7 +1,12 @@
 // The net area of the drawing in view, beside the figures that make it up.
 import {createContext, memo, useContext} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {PinnedText, usePalette, Words} from '~components/Common';
+import {
+  PinnedText,
+  useIsLargeText,
+  usePalette,
+  Words,
+} from '~components/Common';
 import {
   faceOf,
   facesOf,
@@ -23,7 +28,7 @@ const Caption = memo(({label}) => (
 ));
 
 const Figure = memo(({label, value, variant = 'label'}) => (
-  <View accessible style={styles.figure}>
+  <View accessible style={!useIsLargeText() && styles.figure}>
     <Caption label={label} />
     <Words variant={variant} numberOfLines={1} style={styles.digits}>
       {value}
@@ -88,17 +93,20 @@ const Parts = () => {
 
 const Strip = memo(() => {
   const borderColor = usePalette().border;
+  // Large, the net area alone takes the width, so it scrolls with the rest.
+  const isLarge = useIsLargeText();
   return (
-    <View style={[styles.strip, {borderColor}]}>
-      <Net />
+    <View style={[styles.strip, isLarge && styles.tight, {borderColor}]}>
+      {!isLarge && <Net />}
       <ScrollView
         horizontal
         tabIndex={0}
         role="group"
         aria-label="How the area is made up"
         showsHorizontalScrollIndicator={false}
-        style={[styles.scroller, {borderColor}]}
+        style={[styles.scroller, !isLarge && styles.ruled, {borderColor}]}
         contentContainerStyle={styles.parts}>
+        {isLarge && <Net />}
         <Parts />
       </ScrollView>
     </View>
@@ -121,7 +129,9 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     borderBottomWidth: 1,
   },
-  scroller: {flex: 1, borderLeftWidth: 1},
+  tight: {paddingLeft: space.xs, paddingVertical: 0},
+  scroller: {flex: 1},
+  ruled: {borderLeftWidth: 1},
   parts: {alignItems: 'center', gap: space.lg, paddingHorizontal: space.md},
   figure: {maxWidth: 190},
   digits: {fontVariant: ['tabular-nums']},

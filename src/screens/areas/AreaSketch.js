@@ -4,7 +4,12 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import List from 'lucide-react-native/icons/list';
 import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {MissingRecord, ScreenFrame, useIsWide} from '~components/Common';
+import {
+  MissingRecord,
+  ScreenFrame,
+  useIsLargeText,
+  useIsWide,
+} from '~components/Common';
 import {
   FaceTabs,
   LiveFigures,
@@ -32,6 +37,7 @@ export const AreaSketch = ({route: {params}}) => {
   );
   const {width, height} = useWindowDimensions();
   const isWide = useIsWide();
+  const isLarge = useIsLargeText();
   if (isMissing) {
     return <MissingRecord what={job ? 'area' : 'job'} />;
   }
@@ -42,8 +48,12 @@ export const AreaSketch = ({route: {params}}) => {
     label: isList ? 'Show the drawing' : 'Show as a list',
     onPress: () => moves.showList(!isList),
   };
+  // An upright tablet gives the drawing its whole width, and the lengths sit beside the tools.
+  const isAtSide = isWide && width > height;
+  const isAtFoot = isWide && !isAtSide;
   const isShort = height < ROOMY_CANVAS && !isWide;
-  const hidesFigures = isShort && Boolean(state.entry);
+  const hidesFigures =
+    (isShort || (isLarge && !isWide)) && Boolean(state.entry);
   const listsBeside =
     isWide && !isList && !state.entry && faceIn(state).corners.length > 0;
   const foreseen = foreseenArea(state);
@@ -55,13 +65,14 @@ export const AreaSketch = ({route: {params}}) => {
       title={name}
       subtitle={hidesFigures && netAreaText(faceOf(foreseen, draft.faceId))}
       wide
+      isDrawing
       scroll={false}
       tools={[
-        width >= ROOMY_HEADER && otherView,
+        width >= ROOMY_HEADER * (isLarge ? 1.5 : 1) && otherView,
         {icon: Ellipsis, label: 'More', onPress: () => moves.openSheet('more')},
       ]}
       action={{icon: Check, label: 'Save area', onPress: save}}>
-      <View style={[styles.fill, isWide && styles.abreast]}>
+      <View style={[styles.fill, isAtSide && styles.abreast]}>
         <View style={styles.fill}>
           {isList ? (
             <>
@@ -75,8 +86,17 @@ export const AreaSketch = ({route: {params}}) => {
             </SketchCanvas>
           )}
         </View>
-        <View style={isWide && styles.side}>
-          <SketchPanel state={state} moves={moves} isAtSide={isWide} />
+        <View
+          style={[
+            isAtSide && styles.side,
+            isAtFoot && listsBeside && styles.foot,
+          ]}>
+          <SketchPanel
+            state={state}
+            moves={moves}
+            isAtSide={isWide && (isAtSide || listsBeside)}
+            style={isAtFoot && listsBeside && styles.tools}
+          />
           {listsBeside && <MeasureList state={state} moves={moves} />}
         </View>
       </View>
@@ -93,5 +113,7 @@ export const AreaSketch = ({route: {params}}) => {
 const styles = StyleSheet.create({
   fill: {flex: 1, minWidth: 0},
   side: {width: sizes.sidePanel},
+  foot: {flexDirection: 'row-reverse', height: '30%'},
+  tools: {width: '46%', alignSelf: 'flex-start', marginLeft: 0},
   abreast: {flexDirection: 'row'},
 });

@@ -6,10 +6,10 @@ import {FillFrom} from '~components/Calculators/FillFrom';
 import {JobSheet} from '~components/Calculators/JobSheet';
 import {
   ActionButton,
+  ButtonRow,
   Card,
   Divider,
   Fields,
-  Row,
   ScreenFrame,
 } from '~components/Common';
 import {FieldPairs} from '~components/Materials/FieldPairs';
@@ -33,7 +33,7 @@ export const Calculators = ({route: {params = {}}}) => {
       footer={
         <>
           <AnswerStrip {...{spec, figures, answer, currency}} />
-          <Row gap="sm">
+          <ButtonRow>
             {canSaveArea && (
               <ActionButton
                 grow
@@ -48,7 +48,7 @@ export const Calculators = ({route: {params = {}}}) => {
               label={params.invoiceId ? 'Add to invoice' : 'Add to quote'}
               onPress={add}
             />
-          </Row>
+          </ButtonRow>
         </>
       }>
       <CalculatorTabs value={calculator} onChange={sum.switchTo} />

@@ -5,10 +5,13 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Phone from 'lucide-react-native/icons/phone';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import {useState} from 'react';
+import {StyleSheet} from 'react-native';
 import {AreasSection} from '~components/Areas';
 import {
   ActionButton,
   Card,
+  Column,
+  Columns,
   Divider,
   IconButton,
   ListRow,
@@ -18,6 +21,7 @@ import {
   Stack,
   StatusTag,
   StepBar,
+  useIsLargeText,
   Words,
 } from '~components/Common';
 import {CustomerRow} from '~components/Customers/CustomerRow';
@@ -79,9 +83,11 @@ const OpenJob = ({file, navigation}) => {
   const customer = useRecord('customer', customerId);
   const step = useNextStep(file);
   const [showsMenu, setShowsMenu] = useState(false);
+  const isLarge = useIsLargeText();
   const edit = () => navigation.navigate('JobForm', {jobId});
   return (
     <ScreenFrame
+      wide
       title={job.title}
       subtitle={customer?.name}
       tools={[
@@ -94,42 +100,54 @@ const OpenJob = ({file, navigation}) => {
       footer={
         step.take && <ActionButton label={step.label} onPress={step.take} />
       }>
-      <Card>
-        <StepBar steps={JOB_STAGES} current={step.stage} />
-        <Divider />
-        <Row>
-          <Stack grow>
-            <Words variant="small" tone="muted">
-              {step.hint}
-            </Words>
-          </Stack>
-          <StatusTag status={jobStatus(file)} />
-        </Row>
-      </Card>
-      {customer && (
-        <Whereabouts
-          job={job}
-          customer={customer}
-          onCustomer={() => navigation.navigate('CustomerDetail', {customerId})}
-          onEdit={edit}
-          onLocate={() => navigation.navigate('JobForm', {jobId, locate: true})}
-        />
-      )}
-      <AreasSection jobId={jobId} />
-      <QuotesSection jobId={jobId} />
-      {file.quotes.length > 0 && (
-        <Card rows>
-          <ListRow
-            icon={ShoppingCart}
-            title="Shopping list"
-            onPress={() => navigation.navigate('ShoppingList', {jobId})}
-          />
-        </Card>
-      )}
-      <InvoicesSection jobId={jobId} />
-      <PhotosSection file={file} />
-      <WordOfMouth file={file} />
-      <JobNotes job={job} />
+      <Columns>
+        <Column>
+          {' '}
+          <Card>
+            <StepBar steps={JOB_STAGES} current={step.stage} />
+            <Divider />
+            <Row wrap={isLarge}>
+              <Stack grow={!isLarge} style={isLarge && styles.line}>
+                <Words variant="small" tone="muted">
+                  {step.hint}
+                </Words>
+              </Stack>
+              <StatusTag status={jobStatus(file)} />
+            </Row>
+          </Card>
+          {customer && (
+            <Whereabouts
+              job={job}
+              customer={customer}
+              onCustomer={() =>
+                navigation.navigate('CustomerDetail', {customerId})
+              }
+              onEdit={edit}
+              onLocate={() =>
+                navigation.navigate('JobForm', {jobId, locate: true})
+              }
+            />
+          )}
+          <AreasSection jobId={jobId} />
+        </Column>
+        <Column>
+          {' '}
+          <QuotesSection jobId={jobId} />
+          {file.quotes.length > 0 && (
+            <Card rows>
+              <ListRow
+                icon={ShoppingCart}
+                title="Shopping list"
+                onPress={() => navigation.navigate('ShoppingList', {jobId})}
+              />
+            </Card>
+          )}
+          <InvoicesSection jobId={jobId} />
+          <PhotosSection file={file} />
+          <WordOfMouth file={file} />
+          <JobNotes job={job} />
+        </Column>
+      </Columns>
       <JobMenu
         file={file}
         visible={showsMenu}
@@ -148,3 +166,5 @@ export const JobDetail = ({route, navigation}) => {
     <MissingRecord what="job" />
   );
 };
+
+const styles = StyleSheet.create({line: {width: '100%'}});

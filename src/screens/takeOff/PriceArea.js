@@ -1,6 +1,8 @@
 // Price this area: the tile, materials and labour for one zone, with the total live.
 import {
   ActionButton,
+  Column,
+  Columns,
   MissingRecord,
   Notice,
   Row,
@@ -29,6 +31,7 @@ const PriceZone = ({zone, jobId, quoteId}) => {
 
   return (
     <ScreenFrame
+      wide
       title="Price this area"
       subtitle={`${zone.label} · ${formatArea(zone.areaM2)}`}
       footer={
@@ -61,18 +64,26 @@ const PriceZone = ({zone, jobId, quoteId}) => {
       )}
       <StarterOffer />
       <Combinations onApply={apply} />
-      <TileSection
-        takeOff={lastPriced?.takeOff}
-        {...{form, typed, zone, spare}}
-      />
-      <WorkSection {...{form, typed, currency}} />
-      <SuppliesSection {...{form, zone}} />
-      {priced?.rows?.length > 0 && (
-        <>
-          <TakeOffRows {...{priced, currency}} />
-          <SaveCombination choices={priced.takeOff} />
-        </>
-      )}
+      <Columns>
+        <Column>
+          {' '}
+          <TileSection
+            takeOff={lastPriced?.takeOff}
+            {...{form, typed, zone, spare}}
+          />
+        </Column>
+        <Column>
+          {' '}
+          <WorkSection {...{form, typed, currency}} />
+          <SuppliesSection {...{form, zone}} />
+          {priced?.rows?.length > 0 && (
+            <>
+              <TakeOffRows {...{priced, currency}} />
+              <SaveCombination choices={priced.takeOff} />
+            </>
+          )}
+        </Column>
+      </Columns>{' '}
     </ScreenFrame>
   );
 };

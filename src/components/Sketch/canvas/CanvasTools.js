@@ -59,6 +59,8 @@ const styles = StyleSheet.create({
     right: space.sm,
     bottom: space.sm,
     flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    rowGap: space.xs,
     justifyContent: 'space-between',
     pointerEvents: 'box-none',
   },

@@ -2,7 +2,7 @@
 import {useMemo, useState} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import Svg, {G} from 'react-native-svg';
-import {PinnedText, useTextScale} from '~components/Common';
+import {PinnedText, useIsCramped, useTextScale} from '~components/Common';
 import {draftOf, faceIn} from '~hooks/sketch/editorState';
 import {lettering} from '~theme';
 import {LiveFigures} from '../LiveFigures';
@@ -14,7 +14,8 @@ import {Ink} from './PlanShapes';
 import {TouchLayer} from './TouchLayer';
 import {useCanvas} from './useCanvas';
 
-const LARGEST_TEXT = 1.4;
+// On a small phone, larger labels would hide the plan. The list has the same lengths at any size.
+const LARGEST_TEXT = {cramped: 1.4, roomy: 2};
 
 const transformBetween = (from, to) => {
   const zoom = to.scale / from.scale;
@@ -34,8 +35,9 @@ export const SketchCanvas = ({
     width: window.width,
     height: window.height / 2,
   });
+  const largestText = LARGEST_TEXT[useIsCramped() ? 'cramped' : 'roomy'];
   const fontSize =
-    lettering.tiny.fontSize * Math.min(useTextScale(), LARGEST_TEXT);
+    lettering.tiny.fontSize * Math.min(useTextScale(), largestText);
   const footRoom = entry ? 0 : TOOLS_HEIGHT;
   const page = useMemo(
     () => ({width: size.width, height: size.height - footRoom, fontSize}),

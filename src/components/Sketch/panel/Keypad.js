@@ -3,7 +3,13 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Delete from 'lucide-react-native/icons/delete';
 import {memo} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {Glyph, Tappable, usePalette, Words} from '~components/Common';
+import {
+  Glyph,
+  Tappable,
+  useIsLargeText,
+  usePalette,
+  Words,
+} from '~components/Common';
 import {radius, sizes} from '~theme';
 
 const TALL_WINDOW = 760;
@@ -28,49 +34,44 @@ const sign = (text, label, types = text) => ({
 });
 const figures = (...texts) => texts.map(text => figure(text));
 
-const rowsOf = (moves, isLast) => [
-  [
-    ...figures('7', '8', '9'),
-    sign('mm'),
-    sign('ft', 'ft', 'ft '),
-    {look: 'sign', icon: Delete, label: 'Rub out', types: null},
-  ],
-  [...figures('4', '5', '6'), sign('cm'), sign('in'), sign('+', 'plus')],
-  [
-    ...figures('1', '2', '3'),
-    sign('m'),
-    {
-      look: 'sign',
-      icon: ArrowLeft,
-      label: 'Previous',
-      onPress: () => moves.walkOn(-1),
-    },
-    sign('−', 'minus'),
-  ],
-  [
-    figure(',', 'comma'),
-    figure('0'),
-    figure('.', 'point'),
-    ...(isLast
-      ? [
-          {
-            look: 'main',
-            text: 'Done',
-            share: 3,
-            onPress: () => moves.closeKeypad(),
-          },
-        ]
-      : [
-          {
-            look: 'sign',
-            text: 'Done',
-            variant: 'tiny',
-            onPress: () => moves.closeKeypad(),
-          },
-          {look: 'main', text: 'Next', onPress: () => moves.walkOn()},
-        ]),
-  ],
+const RUB_OUT = {look: 'sign', icon: Delete, label: 'Rub out', types: null};
+const [MM, CM, M] = ['mm', 'cm', 'm'].map(unit => sign(unit));
+const [FT, IN] = [sign('ft', 'ft', 'ft '), sign('in')];
+const [PLUS, MINUS] = [sign('+', 'plus'), sign('−', 'minus')];
+const FIGURES = [
+  figures('7', '8', '9'),
+  figures('4', '5', '6'),
+  figures('1', '2', '3'),
+  [figure(',', 'comma'), figure('0'), figure('.', 'point')],
 ];
+
+const rowsOf = (moves, isLast, isLarge) => {
+  const previous = {
+    look: 'sign',
+    icon: ArrowLeft,
+    label: 'Previous',
+    onPress: () => moves.walkOn(-1),
+  };
+  const done = {text: 'Done', onPress: () => moves.closeKeypad()};
+  const onward = isLast
+    ? [{...done, look: 'main', share: 3}]
+    : [
+        {...done, look: 'sign', ...(isLarge ? {share: 2} : {variant: 'tiny'})},
+        {look: 'main', text: 'Next', onPress: () => moves.walkOn()},
+      ];
+  const wider = key => ({...key, share: 1.6});
+  // Large units need wider keys, so there are five across and a fifth row.
+  const signs = isLarge
+    ? [
+        [wider(MM), RUB_OUT],
+        [wider(CM), PLUS],
+        [wider(M), MINUS],
+        [wider(FT), IN],
+        [previous, ...onward],
+      ]
+    : [[MM, FT, RUB_OUT], [CM, IN, PLUS], [M, previous, MINUS], onward];
+  return signs.map((keys, row) => [...(FIGURES[row] ?? []), ...keys]);
+};
 
 // The gap between keys is inside each target, so six fit a 320-wide phone.
 const Key = ({look, text, label = text, icon, onPress, height, ...own}) => {
@@ -85,7 +86,7 @@ const Key = ({look, text, label = text, icon, onPress, height, ...own}) => {
         {icon ? (
           <Glyph icon={icon} tone={ink} />
         ) : (
-          <Words variant={variant} tone={ink} maxFontSizeMultiplier={1.3}>
+          <Words variant={variant} tone={ink}>
             {text}
           </Words>
         )}
@@ -97,9 +98,10 @@ const Key = ({look, text, label = text, icon, onPress, height, ...own}) => {
 export const Keypad = memo(({moves, isLast}) => {
   const height =
     useWindowDimensions().height < TALL_WINDOW ? sizes.target : sizes.input;
+  const isLarge = useIsLargeText();
   return (
     <View role="group" aria-label="Keypad">
-      {rowsOf(moves, isLast).map((keys, row) => (
+      {rowsOf(moves, isLast, isLarge).map((keys, row) => (
         <View key={row} style={styles.row}>
           {keys.map(({types, ...key}) => (
             <Key

@@ -1,14 +1,28 @@
 // One sentence above the tools: a hint, or something to know, with what to do about it.
-import {StyleSheet, View} from 'react-native';
-import {ActionButton, usePalette, Words} from '~components/Common';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {
+  ActionButton,
+  useIsLargeText,
+  usePalette,
+  Words,
+} from '~components/Common';
 import {radius, sizes, space, tintOf} from '~theme';
+
+// With large text it scrolls within this share of the window, so that the drawing stays in view.
+const MOST_OF_WINDOW = 0.15;
 
 export const Remark = ({tone, text, actions = []}) => {
   const palette = usePalette();
-  return (
+  const isLarge = useIsLargeText();
+  const maxHeight = useWindowDimensions().height * MOST_OF_WINDOW;
+  const remark = (
     <View
       role={tone === 'error' ? 'alert' : 'status'}
-      style={[styles.remark, tone && {backgroundColor: tintOf(palette, tone)}]}>
+      style={[
+        styles.remark,
+        !isLarge && styles.abreast,
+        tone && {backgroundColor: tintOf(palette, tone)},
+      ]}>
       <Words
         variant="small"
         tone={tone ?? 'muted'}
@@ -21,12 +35,18 @@ export const Remark = ({tone, text, actions = []}) => {
       ))}
     </View>
   );
+  return isLarge ? (
+    <ScrollView key={text} tabIndex={0} persistentScrollbar style={{maxHeight}}>
+      {remark}
+    </ScrollView>
+  ) : (
+    remark
+  );
 };
 
 const styles = StyleSheet.create({
+  abreast: {flexDirection: 'row', alignItems: 'center'},
   remark: {
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: space.xs,
     minHeight: sizes.target,
     marginHorizontal: space.xs,
@@ -34,5 +54,5 @@ const styles = StyleSheet.create({
     padding: space.xs,
     borderRadius: radius.control,
   },
-  text: {flex: 1, paddingHorizontal: space.sm},
+  text: {flexGrow: 1, flexShrink: 1, paddingHorizontal: space.sm},
 });

@@ -74,7 +74,7 @@ const Body = ({state, moves}) => {
   );
 };
 
-export const SketchPanel = ({isAtSide, ...props}) => {
+export const SketchPanel = ({isAtSide, style, ...props}) => {
   const palette = usePalette();
   const paddingBottom = useFootRoom() + space.sm;
   return (
@@ -82,6 +82,7 @@ export const SketchPanel = ({isAtSide, ...props}) => {
       style={[
         styles.panel,
         isAtSide && styles.side,
+        style,
         {
           backgroundColor: palette.card,
           boxShadow: palette.floatShadow,

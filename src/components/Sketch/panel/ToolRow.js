@@ -1,6 +1,12 @@
-// A row of tools, each a picture over a word.
-import {StyleSheet, View} from 'react-native';
-import {Glyph, Tappable, Words} from '~components/Common';
+// A row of tools, each a picture over a word. It wraps, or with no height to spare it scrolls.
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {
+  Glyph,
+  Tappable,
+  useIsCramped,
+  useIsLargeText,
+  Words,
+} from '~components/Common';
 import {sizes, space} from '~theme';
 
 export const Tool = ({
@@ -14,30 +20,36 @@ export const Tool = ({
 }) => (
   <Tappable label={label} style={[styles.tool, style]} {...rest}>
     {picture ?? <Glyph icon={icon} tone={tone} />}
-    <Words
-      variant="tiny"
-      tone={tone}
-      align="center"
-      numberOfLines={1}
-      maxFontSizeMultiplier={1.3}>
+    <Words variant="tiny" tone={tone} align="center">
       {text}
     </Words>
   </Tappable>
 );
 
 /** False tools are skipped. */
-export const ToolRow = ({tools}) => (
-  <View style={styles.row}>
-    {tools.filter(Boolean).map(({onPress, ...tool}) => (
+export const ToolRow = ({tools}) => {
+  const isLarge = useIsLargeText();
+  const buttons = tools
+    .filter(Boolean)
+    .map(({onPress, ...tool}) => (
       <Tool
         key={tool.text}
-        style={styles.shared}
+        style={[styles.shared, isLarge && styles.apart]}
         onPress={() => onPress()}
         {...tool}
       />
-    ))}
-  </View>
-);
+    ));
+  return useIsCramped() ? (
+    <ScrollView
+      horizontal
+      persistentScrollbar
+      contentContainerStyle={styles.shared}>
+      {buttons}
+    </ScrollView>
+  ) : (
+    <View style={styles.row}>{buttons}</View>
+  );
+};
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', flexWrap: 'wrap'},
@@ -48,5 +60,6 @@ const styles = StyleSheet.create({
     gap: 2,
     paddingVertical: space.xs,
   },
+  apart: {paddingHorizontal: space.md},
   shared: {flexGrow: 1},
 });

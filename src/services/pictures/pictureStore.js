@@ -104,7 +104,7 @@ export const openPictureStore = async ({
       for (const key of keys) {
         if (await files.has(key)) {
           // The server goes by the bytes, whatever type is declared.
-          const isPhoto = Boolean(photoIn('books', key));
+          const isPhoto = Boolean(photoIn('confirmed', key));
           await queue.add(key, {mimeType: 'image/jpeg', isPhoto});
         }
       }

@@ -13,7 +13,7 @@ import {timeFirst} from '../../../src/services/sync/timeFirst.js';
 
 export const idAsTheAppMakes = () => timeFirst(randomUUID());
 
-export const remoteFor = (serverUrl, account, adapter) => {
+export const apiFor = (serverUrl, account, adapter) => {
   let saved = account;
   const tokens = {
     read: async () => saved,
@@ -21,9 +21,11 @@ export const remoteFor = (serverUrl, account, adapter) => {
       saved = next;
     },
   };
-  const api = createApiClient({serverUrl, tokens, adapter});
-  return createServerRemote(api, gzipBody);
+  return createApiClient({serverUrl, tokens, adapter});
 };
+
+export const remoteFor = (serverUrl, account, adapter) =>
+  createServerRemote(apiFor(serverUrl, account, adapter), gzipBody);
 
 export const openDevice = async (
   remote,

@@ -14,7 +14,7 @@ export const customerKeyOf = perFile(({name, phone, email, address}) =>
   searchKeyOf(name, phone, email, address),
 );
 
-const entryOf = perFile(customer => ({
+export const directoryEntryOf = perFile(customer => ({
   customer,
   name: foldText(customer.name),
   key: customerKeyOf(customer),
@@ -22,7 +22,7 @@ const entryOf = perFile(customer => ({
 
 const byName = (a, b) => (a.name < b.name ? -1 : Number(a.name > b.name));
 const directoryOf = perFile(customers => {
-  const entries = customers.map(entryOf).sort(byName);
+  const entries = customers.map(directoryEntryOf).sort(byName);
   return {
     current: entries.filter(({customer}) => !customer.deleted),
     archived: entries.filter(({customer}) => customer.deleted),

@@ -20,3 +20,4 @@ export * from './totalRows.js';
 export * from './vatQuery.js';
 export * from './reviews.js';
 export * from './showcase.js';
+export * from './rehearsal.js';

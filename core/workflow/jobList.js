@@ -1,6 +1,6 @@
 // The job list, and the figures that Home draws from it.
 import {gatherFromJobs, perShard} from '../records/acrossJobs.js';
-import {jobFilesIn, perFile, recordIn} from '../records/books.js';
+import {jobFileIn, perFile, recordIn, recordsIn} from '../records/books.js';
 import {isSent} from '../records/draftType.js';
 import {customerKeyOf} from './customers.js';
 import {invoiceStatus} from './invoices/index.js';
@@ -19,7 +19,7 @@ export const leadingQuoteOf = file =>
     .at(0) ??
   null;
 
-const jobKeyOf = perFile(({job, quotes, invoices}) =>
+export const jobKeyOf = perFile(({job, quotes, invoices}) =>
   searchKeyOf(
     job.title,
     job.siteAddress,
@@ -30,22 +30,26 @@ const jobKeyOf = perFile(({job, quotes, invoices}) =>
   ),
 );
 
-const indexOf = perFile(books =>
-  jobFilesIn(books)
-    .map(file => {
-      const customer = recordIn(books, 'customer', file.job.customerId);
-      const theirs = customer ? customerKeyOf(customer) : '';
-      return {file, order: file.job.order, key: `${jobKeyOf(file)}|${theirs}`};
-    })
-    .sort((a, b) => b.order - a.order),
+const newestFirstIn = perFile(books =>
+  recordsIn(books, 'job')
+    .map(({id}) => jobFileIn(books, id))
+    .reverse(),
+);
+
+const keysIn = perFile(books =>
+  newestFirstIn(books).map(file => {
+    const customer = recordIn(books, 'customer', file.job.customerId);
+    return `${jobKeyOf(file)}|${customer ? customerKeyOf(customer) : ''}`;
+  }),
 );
 
 /** The files of the jobs that `query` finds, by their own details or their customer's, newest first. */
 export const findJobs = (books, query) => {
-  const matches = matcherFor(query);
-  return indexOf(books)
-    .filter(({key}) => matches(key))
-    .map(({file}) => file);
+  if (query.trim() === '') {
+    return newestFirstIn(books);
+  }
+  const [matches, keys] = [matcherFor(query), keysIn(books)];
+  return newestFirstIn(books).filter((_, at) => matches(keys[at]));
 };
 
 export const countByStatus = files => {

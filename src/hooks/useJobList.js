@@ -1,14 +1,27 @@
 // The job list as it is searched and filtered. `status` may also be 'all'.
 import {useMemo} from 'react';
-import {countByStatus, findJobs, jobFilesIn, jobStatus} from '~core';
+import {
+  countByStatus,
+  findJobs,
+  jobStatus,
+  recordsIn,
+  statusCountsIn,
+} from '~core';
 import {useBooksInView} from './useBooksInView';
 
 export const useJobList = (status, query) => {
   const books = useBooksInView();
   const found = useMemo(() => findJobs(books, query), [books, query]);
+  const total = recordsIn(books, 'job').length;
   const counts = useMemo(
-    () => ({all: found.length, ...countByStatus(found)}),
-    [found],
+    () => ({
+      all: found.length,
+      // Home has counted them all already.
+      ...(found.length === total
+        ? statusCountsIn(books)
+        : countByStatus(found)),
+    }),
+    [books, found, total],
   );
   const files = useMemo(
     () =>
@@ -17,5 +30,5 @@ export const useJobList = (status, query) => {
         : found.filter(file => jobStatus(file) === status),
     [found, status],
   );
-  return {books, files, counts, total: jobFilesIn(books).length};
+  return {books, files, counts, total};
 };

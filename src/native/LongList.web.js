@@ -1,21 +1,51 @@
-// FlashList, kept from two things that only a browser does to it.
-import {useIsFocused} from '@react-navigation/native';
-import {FlashList} from '@shopify/flash-list';
-import {useRef} from 'react';
-import {Freeze} from 'react-freeze';
-import {View} from 'react-native';
+// FlashList lays a browser's page out five times before its first frame, so the
+// browser has FlatList. Rows are keyed by their place, which recycles them
+// through a search as FlashList does.
+import {useImperativeHandle, useRef} from 'react';
+import {FlatList, useWindowDimensions, View} from 'react-native';
 
-// A row's size is reported a moment late, when its cell may hold another row
-// and its own index be gone. So the report goes to the cell's latest listener.
-const Cell = ({onLayout, index, ...rest}) => {
-  const latest = useRef(null);
-  latest.current = onLayout;
-  return <View onLayout={event => latest.current(event)} {...rest} />;
-};
+// Enough rows of two lines to fill a window under its header.
+const WINDOW_PER_ROW = 90;
 
-// A covered screen's rows have no height, and it would draw every one to fill the view.
-export const LongList = props => (
-  <Freeze freeze={!useIsFocused()}>
-    <FlashList CellRendererComponent={Cell} {...props} />
-  </Freeze>
+const placeOf = (_, place) => String(place);
+
+// FlashList shares out the width itself.
+const inColumn = (renderItem, columns) => cell => (
+  <View style={{width: `${100 / columns}%`}}>{renderItem(cell)}</View>
 );
+
+export const LongList = ({
+  ref,
+  keyExtractor,
+  drawDistance,
+  renderItem,
+  ...rest
+}) => {
+  const list = useRef(null);
+  const offset = useRef(0);
+  useImperativeHandle(
+    ref,
+    () => ({
+      getAbsoluteLastScrollOffset: () => offset.current,
+      scrollToOffset: to => list.current.scrollToOffset(to),
+    }),
+    [],
+  );
+  return (
+    <FlatList
+      ref={list}
+      keyExtractor={placeOf}
+      initialNumToRender={Math.floor(
+        useWindowDimensions().height / WINDOW_PER_ROW,
+      )}
+      renderItem={
+        rest.numColumns ? inColumn(renderItem, rest.numColumns) : renderItem
+      }
+      windowSize={2}
+      onScroll={({nativeEvent}) =>
+        (offset.current = nativeEvent.contentOffset.y)
+      }
+      {...rest}
+    />
+  );
+};

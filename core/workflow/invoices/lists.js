@@ -70,7 +70,7 @@ const ROWS_OF = {
 
 const memoryOf = perFile(() => ({}));
 
-const rowsOn = (file, list, today) => {
+export const moneyRowsOn = (file, list, today) => {
   const memory = memoryOf(file);
   if (memory[list]?.today !== today) {
     memory[list] = {today, rows: ROWS_OF[list](file, today)};
@@ -87,7 +87,7 @@ const newestFirst = (a, b) =>
  */
 export const moneyRowsIn = (books, list, today) => {
   const rows = jobFilesIn(books)
-    .flatMap(file => rowsOn(file, list, today))
+    .flatMap(file => moneyRowsOn(file, list, today))
     .sort(newestFirst);
   if (list !== 'quotes') {
     return rows;

@@ -1,0 +1,25 @@
+// Once the books are all here, gets the long lists ready between other work.
+import {useEffect} from 'react';
+import {rehearsalOfLists} from '~core';
+import {useLatestBooks} from './useBooks';
+import {useIsOpening} from './useSyncState';
+import {todayIn} from './useToday';
+
+export const useListsReady = () => {
+  const latestBooks = useLatestBooks();
+  const isOpening = useIsOpening();
+  useEffect(() => {
+    let timer;
+    const take = ([step, ...rest]) => {
+      step();
+      timer = rest.length > 0 && setTimeout(take, 0, rest);
+    };
+    if (!isOpening) {
+      timer = setTimeout(() => {
+        const books = latestBooks();
+        take(rehearsalOfLists(books, todayIn(books)));
+      });
+    }
+    return () => clearTimeout(timer);
+  }, [isOpening, latestBooks]);
+};

@@ -1,47 +1,31 @@
-// Writes this release's device store and server database to tests/stored/<version>,
+// Writes this release's device store and server databases to tests/stored/<version>,
 // which every later release must open whole.
 import {existsSync} from 'node:fs';
-import {cp, mkdir, writeFile} from 'node:fs/promises';
+import {chmod, cp, mkdir, mkdtemp, rm, writeFile} from 'node:fs/promises';
+import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {mock} from 'node:test';
 import Sqlite from 'better-sqlite3';
 import {sqliteFileIn} from '../server/database/open.js';
 import {photosIn} from '../server/photos/pictureFiles.js';
-import {
-  addMember,
-  bodyOf,
-  clientOf,
-  PASSWORD,
-  startServer,
-} from '../server/testing/index.js';
+import {departureListIn} from '../server/settings.js';
+import {signedInAgain} from '../server/testing/backups.js';
+import {addMember, bodyOf, startServer} from '../server/testing/index.js';
 import {VERSION} from '../server/version.js';
 import {figuresOf} from '../tests/stored/testing/figures.js';
 import {tellStory} from '../tests/stored/testing/story.js';
 import {openDevice, remoteFor} from '../tests/sync/testing/device.js';
+import {openPhone} from '../tests/sync/testing/phone.js';
+import {postgresDumpOf, sqliteDumpOf} from '../tests/stored/testing/dumps.js';
 import {inProject} from './support/root.js';
+import {stopAll} from './test/children.js';
+import {startPostgres} from './test/postgres.js';
 
 const FORGET_SECRETS = `
   delete from serverSecrets;
   delete from refreshTokens;
   delete from signIns;
   update users set passwordHash = null`;
-
-const dumpOf = db =>
-  db
-    .prepare('select type, name, sql from sqlite_master where sql is not null')
-    .all()
-    .flatMap(({type, name, sql}) => {
-      const cells = db
-        .pragma(`table_info("${name}")`)
-        .map(column => `quote("${column.name}")`);
-      const rows =
-        type === 'table'
-          ? db.prepare(`select ${cells} from "${name}"`).raw().all()
-          : [];
-      return [sql, ...rows.map(row => `INSERT INTO "${name}" VALUES (${row})`)];
-    })
-    .map(statement => `${statement};\n`)
-    .join('');
 
 const storeOf = async storage => {
   const texts = await storage.getMany(await storage.getKeysUnder(''));
@@ -64,25 +48,41 @@ if (existsSync(folder)) {
 }
 
 mock.timers.enable({apis: ['Date'], now: new Date('2026-06-01T09:00:00Z')});
-const server = await startServer({PUBLIC_URL: 'https://quotes.example.com'});
+const server = await startServer({
+  PUBLIC_URL: 'https://quotes.example.com',
+  DATABASE_URL: undefined,
+});
+const scratch = await mkdtemp(join(tmpdir(), 'tiling-pin-'));
+// PostgreSQL may run as another user, who must reach its folder.
+await chmod(scratch, 0o711);
 try {
   const owner = await server.signUp('owner@example.com');
   await addMember(server, owner);
+  const {memberId} = await addMember(server, owner);
+  await bodyOf(owner.request('DELETE', `/members/${memberId}`));
   let count = 0;
   const newId = () => `id-${++count}`;
   const device = await openDevice(remoteFor(server.url, owner.account), {
     newId,
   });
+  const pictures = join(scratch, 'pictures');
+  await mkdir(pictures);
+  // A token does not outlast a move of the clock.
+  const signIn = () => signedInAgain(server, owner);
   await tellStory({
     businessId: owner.businessId,
     device,
     newId,
+    scratch,
+    signIn,
     setDay: day => mock.timers.setTime(Date.parse(`${day}T09:00:00Z`)),
-    // A token does not outlast a move of the clock.
-    upload: async (...parts) => {
-      const login = {email: owner.email, password: PASSWORD};
-      const account = await bodyOf(server.stranger.post('/auth/login', login));
-      await bodyOf(clientOf(server.url, account).upload(...parts));
+    onPhone: async work => {
+      const phone = await openPhone(server.url, (await signIn()).account, {
+        folder: pictures,
+        storage: device.storage,
+      });
+      await work(phone).finally(phone.close);
+      await device.replica.catchUp();
     },
   });
 
@@ -91,8 +91,10 @@ try {
   const tokens = db.prepare('select token from links').pluck().all();
   const {books, confirmed} = device.state();
   const figures = {device: figuresOf(books), server: figuresOf(confirmed)};
+  const databaseUrl = await startPostgres(join(scratch, 'postgres'));
   const files = {
-    'server.sql': dumpOf(db),
+    'sqlite.sql': sqliteDumpOf(db),
+    'postgres.sql': await postgresDumpOf(db, {databaseUrl, dataDir: scratch}),
     'device.json': await storeOf(device.storage),
     'figures.json': JSON.stringify(figures, null, 2),
   };
@@ -101,8 +103,14 @@ try {
   for (const [name, text] of Object.entries(files)) {
     await writeFile(join(folder, name), withExampleLinks(text, tokens));
   }
-  await cp(photosIn(server.dataDir), photosIn(folder), {recursive: true});
+  await cp(pictures, join(folder, 'pictures'), {recursive: true});
+  for (const pathIn of [photosIn, departureListIn]) {
+    await cp(pathIn(server.dataDir), pathIn(join(folder, 'data')), {
+      recursive: true,
+    });
+  }
   console.log(`Pinned in tests/stored/${VERSION}`);
 } finally {
-  await server.stop();
+  await Promise.all([server.stop(), stopAll()]);
+  await rm(scratch, {recursive: true});
 }

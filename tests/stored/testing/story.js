@@ -7,19 +7,19 @@ import {
   jobFileIn,
   starterListEdits,
 } from '../../../core/index.js';
-import {plainPicture} from '../../../server/testing/index.js';
+import {bodyOf, plainPicture} from '../../../server/testing/index.js';
 import {tilersSteps} from '../../../src/services/sample/steps.js';
 import {sampleJobs} from '../../../src/services/sample/story.js';
 import {TODAY} from './figures.js';
+import {leaveUnfinished, meetRefusals} from './unfinished.js';
 
-/** `setDay` moves the clock. The device ends with work still in its queue. */
-export const tellStory = async ({
-  businessId,
-  device,
-  newId,
-  setDay,
-  upload,
-}) => {
+/**
+ * `setDay` moves the clock, `signIn` gives a client for the owner, and `onPhone`
+ * runs the whole workspace on the device's store. It ends with work still queued.
+ */
+export const tellStory = async cast => {
+  const {businessId, device, newId, setDay, signIn} = cast;
+  const upload = async (...parts) => bodyOf((await signIn()).upload(...parts));
   let day;
   const daysAgo = async days => {
     await device.sync();
@@ -75,11 +75,13 @@ export const tellStory = async ({
   const dropped = await tiler.add('customer', {name: 'Removed Example'});
   await replica.commit([{type: 'customer', recordId: dropped, remove: true}]);
   await daysAgo(0);
+  await meetRefusals({...cast, owner: await signIn()});
   await upload(picture, {id: 'photo', jobId, kind: 'after'});
   await device.sync();
   await replica.markPastJobs();
 
   await tiler.pay(final, 500);
   await device.change('job', jobId, {notes: 'Typed with no signal.'});
-  await tiler.quote(await tiler.measureAndPrice(jobs.kitchen));
+  const kitchen = await tiler.quote(await tiler.measureAndPrice(jobs.kitchen));
+  await leaveUnfinished(cast, kitchen.jobId);
 };

@@ -6,15 +6,19 @@ import {createServerRemote} from '../../../src/services/sync/serverRemote.js';
 import {apiFor} from './device.js';
 
 register('./appModules.js', import.meta.url);
-const {openWorkspace} = await import('../../../src/services/workspace.js');
+
+/** Imports a file of `src` that uses its aliases. */
+export const importFromApp = path => import(`../../../src/${path}`);
+
+const {openWorkspace} = await importFromApp('services/workspace.js');
 
 /** Its pictures are kept in `folder`. Close it, or its retries keep the process alive. */
 export const openPhone = async (
   serverUrl,
   account,
-  {folder, storage = createMemoryStorage(), adapter},
+  {folder, storage = createMemoryStorage()},
 ) => {
-  const api = apiFor(serverUrl, account, adapter);
+  const api = apiFor(serverUrl, account);
   let state;
   const workspace = await openWorkspace({
     storage,

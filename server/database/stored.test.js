@@ -1,0 +1,34 @@
+// Every release's database, from tests/stored, must open whole and give the same figures.
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import {EMPTY_BOOKS, withRecords} from '../../core/index.js';
+import {figuresOf} from '../../tests/stored/testing/figures.js';
+import {assertHolds, RELEASES} from '../../tests/stored/testing/releases.js';
+import {readDepartureList} from '../backup/departureList.js';
+import {addDraft, assertRefused, bodyOf} from '../testing/index.js';
+
+for (const {name, pathOf, figures, openServer} of RELEASES) {
+  test(`a database of ${name} opens whole, with its links, pictures and departures`, async t => {
+    const {rows, server, owner} = await openServer(t);
+    const {records} = await owner.pull();
+    const books = withRecords(EMPTY_BOOKS, records);
+    rows
+      .filter(({businessId}) => businessId === owner.businessId)
+      .forEach(row => assertHolds(books, row));
+    assert.deepEqual(figuresOf(books), figures.server);
+    for (const {fields} of records.filter(each => each.fields?.link)) {
+      const page = await bodyOf(owner.get(new URL(fields.link).pathname));
+      assert.ok(page.includes(fields.number), `${fields.number} has its page`);
+    }
+    for (const path of ['logo', 'photo', 'photo?size=thumbnail']) {
+      await bodyOf(owner.get(`/photos/${path}`));
+    }
+    const [departed] = await readDepartureList(pathOf('data/departures.txt'));
+    await assertRefused(
+      server.stranger.post('/auth/refresh', {refreshToken: `${departed}.old`}),
+      410,
+    );
+    const next = await owner.send('invoice', await addDraft(owner, 'invoice'));
+    assert.equal(next.number, 'INV-0004');
+  });
+}

@@ -35,6 +35,12 @@ const iconBarrel = {
   message: 'Import lucide-react-native/icons/<name>; the barrel adds 1.9 MB.',
 };
 
+const looseText = {
+  selector:
+    'JSXElement:not([openingElement.name.name=/(Words|Text)$/]) > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.value=/./])',
+  message: 'A phone cannot draw text, even a space, that is outside <Words>.',
+};
+
 module.exports = {
   root: true,
   extends: ['eslint:recommended', '@react-native'],
@@ -62,6 +68,7 @@ module.exports = {
       rules: {
         ...forbid(server, deviceServices, iconBarrel),
         'react-native/no-color-literals': 'error',
+        'no-restricted-syntax': ['error', looseText],
       },
     },
     {

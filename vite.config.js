@@ -46,7 +46,12 @@ export default defineConfig(({mode}) => ({
   plugins: [offlineShell],
   define: {global: 'globalThis', __DEV__: mode === 'development'},
   resolve: {
-    alias: {...aliases, 'react-native': 'react-native-web'},
+    alias: {
+      ...aliases,
+      'react-native': 'react-native-web',
+      // The same icons as plain SVG, with no layer of components between.
+      'lucide-react-native': 'lucide-react',
+    },
     extensions: ['.web.js', '.js', '.mjs', '.json'],
   },
   // Read a CommonJS package's default export as Metro does, not as Node does.

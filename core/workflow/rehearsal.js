@@ -1,24 +1,27 @@
 // The first opening of a long list works out a status and a search key for every
-// row. Done beforehand in short steps, the answers are remembered and it opens at once.
+// row, and that of a job measures its sketches. Done beforehand in short steps,
+// the answers are remembered and the screen opens at once.
 import {jobFilesIn, recordsIn} from '../records/books.js';
 import {inBatches} from '../records/inBatches.js';
+import {jobZonesOf} from '../takeoff/jobZones.js';
 import {directoryEntryOf, findCustomers} from './customers.js';
 import {moneyRowsIn, moneyRowsOn} from './invoices/index.js';
 import {findJobs, jobKeyOf} from './jobList.js';
 
 const ROWS_PER_STEP = 50;
+const LIKELIEST_JOBS = 20;
 
-const stepsOver = (items, work) =>
-  inBatches(items, ROWS_PER_STEP).map(batch => () => batch.forEach(work));
+const stepsOver = (items, perStep, work) =>
+  inBatches(items, perStep).map(batch => () => batch.forEach(work));
 
 /** Functions to call in turn, with the screen given a moment between them. */
-export const rehearsalOfLists = (books, today) => [
-  ...stepsOver(recordsIn(books, 'customer'), directoryEntryOf),
-  ...stepsOver(jobFilesIn(books), file => {
+export const rehearsalOf = (books, today) => [
+  ...stepsOver(findJobs(books, '').slice(0, LIKELIEST_JOBS), 1, jobZonesOf),
+  ...stepsOver(recordsIn(books, 'customer'), ROWS_PER_STEP, directoryEntryOf),
+  ...stepsOver(jobFilesIn(books), ROWS_PER_STEP, file => {
     jobKeyOf(file);
     moneyRowsOn(file, 'invoices', today);
   }),
-  () => findJobs(books, 'any'),
   () => findCustomers(books, ''),
   () => moneyRowsIn(books, 'invoices', today),
 ];

@@ -1,5 +1,6 @@
 // A printable as the HTML that is shown on the screen, with its logo.
 import {useEffect, useMemo, useState} from 'react';
+import {useHasOpened} from '~components/Common';
 import {documentHtml} from '~core';
 import {usePictures, usePictureUri} from './usePictures';
 
@@ -24,9 +25,11 @@ export const useDocumentHtml = (printable, medium = 'print') => {
   }, [dataUriOf, key, uri]);
 
   const logo = key && read?.key === key ? read.logo : undefined;
+  // The screen opens first, and the pages follow.
+  const shown = useHasOpened() ? printable : null;
   const html = useMemo(
-    () => printable && documentHtml(printable, {logo, medium}),
-    [printable, logo, medium],
+    () => shown && documentHtml(shown, {logo, medium}),
+    [shown, logo, medium],
   );
   return {html, isLogoMissing: logo === null};
 };

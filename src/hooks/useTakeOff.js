@@ -1,7 +1,12 @@
 // One zone's choices as they are made, priced live against the job's draft quote.
 import {useNavigation} from '@react-navigation/native';
 import {useRef, useState} from 'react';
-import {useFieldValues, useFields, useLeaveGuard} from '~components/Common';
+import {
+  useFieldValues,
+  useFields,
+  useHasOpened,
+  useLeaveGuard,
+} from '~components/Common';
 import {
   choicesOfValues,
   takeOffFields,
@@ -74,12 +79,15 @@ export const useTakeOff = ({zone, jobId, quoteId}) => {
   last.current = priced ?? last.current;
   const lastPriced = last.current;
 
+  // Counting the spare lays out every tile, which is no reason to open late.
+  const rowsToCount = useHasOpened() && lastPriced?.rows;
+
   return {
     form,
     typed,
     priced,
     lastPriced,
-    spare: lastPriced?.rows && spareTilesIn(lastPriced.rows),
+    spare: rowsToCount ? spareTilesIn(rowsToCount) : null,
     isQuoted: Boolean(
       lastPriced?.quote.lines.some(line =>
         line.source?.takeOffIds.includes(start.id),

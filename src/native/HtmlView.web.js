@@ -1,14 +1,16 @@
-// Shows a document's HTML in a frame with scripts off.
+// Shows a document's HTML in a frame with scripts off, once there is some.
 import {StyleSheet, View} from 'react-native';
 
 export const HtmlView = ({html, style, accessibilityLabel = 'Document'}) => (
   <View style={[styles.holder, style]}>
-    <iframe
-      title={accessibilityLabel}
-      sandbox="allow-same-origin"
-      srcDoc={html}
-      style={filling}
-    />
+    {html && (
+      <iframe
+        title={accessibilityLabel}
+        sandbox="allow-same-origin"
+        srcDoc={html}
+        style={filling}
+      />
+    )}
   </View>
 );
 

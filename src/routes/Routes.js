@@ -9,6 +9,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useEffect, useMemo, useRef} from 'react';
 import {usePalette} from '~components/Common';
 import {useAccount} from '~hooks/useAccount';
+import {useRehearsal} from '~hooks/useRehearsal';
 import {useSignInLinks} from '~hooks/useSignInLinks';
 import {hideSplash} from '~native/splash';
 import {FirstRun} from '~screens/account/BusinessSetup';
@@ -29,13 +30,21 @@ const ONE_TITLE = {enabled: false};
 
 const drawTabBar = props => <FloatingTabs {...props} />;
 
-const Tabs = () => (
-  <Tab.Navigator screenOptions={OWN_HEADER} tabBar={drawTabBar}>
-    {Object.entries(tabs).map(([name, {screen, icon}]) => (
-      <Tab.Screen key={name} name={name} component={screen} options={{icon}} />
-    ))}
-  </Tab.Navigator>
-);
+const Tabs = () => {
+  useRehearsal();
+  return (
+    <Tab.Navigator screenOptions={OWN_HEADER} tabBar={drawTabBar}>
+      {Object.entries(tabs).map(([name, {screen, icon}]) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={screen}
+          options={{icon}}
+        />
+      ))}
+    </Tab.Navigator>
+  );
+};
 
 const SCREENS_BY_PHASE = {
   signedOut: {SignIn},

@@ -1,4 +1,4 @@
-// A palette's colours as ready-made styles, for the parts that fill a list.
+// A palette's colours as ready-made styles, for the parts that a screen has many of.
 // A browser must parse an inline colour again on every render.
 import {StyleSheet} from 'react-native';
 import {darkPalette, lightPalette} from './palettes';
@@ -16,6 +16,7 @@ const paintFor = ({isDark, shadow, floatShadow, ...colours}) => {
   return {
     ink: each('color'),
     fill: each('backgroundColor'),
+    edge: each('borderColor'),
     ...StyleSheet.create({raised: {boxShadow: shadow}}),
   };
 };
@@ -23,5 +24,5 @@ const paintFor = ({isDark, shadow, floatShadow, ...colours}) => {
 const light = paintFor(lightPalette);
 const dark = paintFor(darkPalette);
 
-/** `ink[name]` colours text, `fill[name]` a ground, and `raised` is a card's shadow. */
+/** `ink[name]` colours text, `fill[name]` a ground and `edge[name]` a border. `raised` is a card's shadow. */
 export const paintOf = palette => (palette.isDark ? dark : light);

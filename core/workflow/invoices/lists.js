@@ -68,27 +68,35 @@ const ROWS_OF = {
     ),
 };
 
-const memoryOf = perFile(() => ({}));
-
-export const moneyRowsOn = (file, list, today) => {
-  const memory = memoryOf(file);
-  if (memory[list]?.today !== today) {
-    memory[list] = {today, rows: ROWS_OF[list](file, today)};
-  }
-  return memory[list].rows;
+/** Keeps each list's rows with their subject, until the day turns. */
+const keptForTheDay = rowsOf => {
+  const memoryOf = perFile(() => ({}));
+  return (subject, list, today) => {
+    const memory = memoryOf(subject);
+    if (memory[list]?.today !== today) {
+      memory[list] = {today, rows: rowsOf(subject, list, today)};
+    }
+    return memory[list].rows;
+  };
 };
+
+export const moneyRowsOn = keptForTheDay((file, list, today) =>
+  ROWS_OF[list](file, today),
+);
 
 const newestFirst = (a, b) =>
   a.day === b.day ? b.place - a.place : a.day < b.day ? 1 : -1;
+
+const sortedRowsOf = keptForTheDay((files, list, today) =>
+  files.flatMap(file => moneyRowsOn(file, list, today)).sort(newestFirst),
+);
 
 /**
  * Every row of 'invoices', 'quotes' or 'payments': `{id, record, file, groups}`.
  * `groups` are its status and any other chip that it belongs under.
  */
 export const moneyRowsIn = (books, list, today) => {
-  const rows = jobFilesIn(books)
-    .flatMap(file => moneyRowsOn(file, list, today))
-    .sort(newestFirst);
+  const rows = sortedRowsOf(jobFilesIn(books), list, today);
   if (list !== 'quotes') {
     return rows;
   }

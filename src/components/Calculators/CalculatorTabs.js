@@ -10,10 +10,10 @@ import {
 } from '~components/Common';
 import {KIND_ICONS} from '~config/kindIcons';
 import {CALCULATORS} from '~core';
-import {radius, sizes, space} from '~theme';
+import {paintOf, radius, sizes, space} from '~theme';
 
 export const CalculatorTabs = ({value, onChange}) => {
-  const palette = usePalette();
+  const {fill, edge} = paintOf(usePalette());
   const isLarge = useIsLargeText();
   return (
     <Row wrap gap="sm" role="radiogroup" aria-label="Calculator">
@@ -21,10 +21,9 @@ export const CalculatorTabs = ({value, onChange}) => {
         ([calculator, {name, kind = 'area'}]) => {
           const isCurrent = calculator === value;
           const tone = isCurrent ? 'onSelected' : 'text';
-          const colours = {
-            backgroundColor: isCurrent ? palette.selected : palette.card,
-            borderColor: isCurrent ? palette.selected : palette.border,
-          };
+          const colours = isCurrent
+            ? [fill.selected, edge.selected]
+            : [fill.card, edge.border];
           return (
             <Tappable
               key={calculator}

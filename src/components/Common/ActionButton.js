@@ -2,7 +2,7 @@
 import {ActivityIndicator, StyleSheet} from 'react-native';
 import {usePalette} from '~context/PaletteContext';
 import {useIsLargeText} from '~context/TextScaleContext';
-import {radius, sizes, space} from '~theme';
+import {paintOf, radius, sizes, space} from '~theme';
 import {Glyph} from './Glyph';
 import {Row} from './Layout';
 import {Tappable} from './Tappable';
@@ -40,7 +40,8 @@ export const ActionButton = ({
         styles.button,
         compact ? styles.compact : styles.full,
         grow && styles.grow,
-        {backgroundColor: palette[fill], borderColor: palette[edge]},
+        paintOf(palette).fill[fill],
+        paintOf(palette).edge[edge],
         style,
       ]}
       {...rest}>

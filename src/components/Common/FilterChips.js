@@ -2,7 +2,7 @@
 import {useEffect, useRef} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {usePalette} from '~context/PaletteContext';
-import {radius, space} from '~theme';
+import {paintOf, radius, space} from '~theme';
 import {Tappable} from './Tappable';
 import {Words} from './Words';
 
@@ -10,7 +10,7 @@ import {Words} from './Words';
 const PEEK = 120;
 
 export const Chip = ({label, count, selected, ...rest}) => {
-  const palette = usePalette();
+  const {fill, edge} = paintOf(usePalette());
   const ink = selected ? 'onSelected' : 'text';
   return (
     <Tappable
@@ -20,10 +20,8 @@ export const Chip = ({label, count, selected, ...rest}) => {
       <View
         style={[
           styles.chip,
-          {
-            backgroundColor: selected ? palette.selected : palette.card,
-            borderColor: selected ? palette.selected : palette.border,
-          },
+          fill[selected ? 'selected' : 'card'],
+          edge[selected ? 'selected' : 'border'],
         ]}>
         <Words variant="label" tone={ink} style={styles.label}>
           {label}

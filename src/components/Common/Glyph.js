@@ -2,19 +2,20 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {usePalette} from '~context/PaletteContext';
-import {radius, sizes, tintOf} from '~theme';
+import {paintOf, radius, sizes} from '~theme';
+
+const UNSHRUNK = {flexShrink: 0};
 
 export const Glyph = memo(({icon: Icon, tone = 'text', size = sizes.icon}) => (
-  <View aria-hidden>
-    <Icon color={usePalette()[tone]} size={size} />
-  </View>
+  <Icon aria-hidden color={usePalette()[tone]} size={size} style={UNSHRUNK} />
 ));
 
 export const GlyphTile = ({icon, tone = 'info', size = 40}) => (
   <View
     style={[
       styles.tile,
-      {width: size, height: size, backgroundColor: tintOf(usePalette(), tone)},
+      {width: size, height: size},
+      paintOf(usePalette()).fill[`${tone}Tint`],
     ]}>
     <Glyph icon={icon} tone={tone} size={size / 2} />
   </View>

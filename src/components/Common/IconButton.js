@@ -1,7 +1,7 @@
 // A square button with an icon alone; `label` is what a screen reader says.
 import {StyleSheet} from 'react-native';
 import {usePalette} from '~context/PaletteContext';
-import {radius} from '~theme';
+import {paintOf, radius} from '~theme';
 import {Glyph} from './Glyph';
 import {Tappable} from './Tappable';
 import {usePress} from './usePress';
@@ -21,7 +21,7 @@ export const IconButton = ({icon, kind = 'plain', onPress, style, ...rest}) => {
   return (
     <Tappable
       onPress={press}
-      style={[styles.button, {backgroundColor: palette[fill]}, style]}
+      style={[styles.button, paintOf(palette).fill[fill], style]}
       {...rest}>
       <Glyph icon={icon} tone={ink} />
     </Tappable>

@@ -1,10 +1,10 @@
 // Spacing without a style sheet. `gap` names a step in the theme's space.
 import {StyleSheet, View} from 'react-native';
 import {usePalette} from '~context/PaletteContext';
-import {space} from '~theme';
+import {paintOf, space} from '~theme';
 
 export const Stack = ({gap = 'md', grow, style, ...rest}) => (
-  <View style={[{gap: space[gap]}, grow && styles.grow, style]} {...rest} />
+  <View style={[gaps[gap], grow && styles.grow, style]} {...rest} />
 );
 
 /** `grow` on a child shares out the width; `top` suits fields, whose errors hang below. */
@@ -12,7 +12,7 @@ export const Row = ({gap = 'md', grow, top, wrap, spread, style, ...rest}) => (
   <View
     style={[
       styles.row,
-      {gap: space[gap]},
+      gaps[gap],
       grow && styles.grow,
       top && styles.top,
       wrap && styles.wrap,
@@ -24,7 +24,11 @@ export const Row = ({gap = 'md', grow, top, wrap, spread, style, ...rest}) => (
 );
 
 export const Divider = () => (
-  <View style={[styles.divider, {backgroundColor: usePalette().border}]} />
+  <View style={[styles.divider, paintOf(usePalette()).fill.border]} />
+);
+
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, {gap}])),
 );
 
 const styles = StyleSheet.create({

@@ -31,35 +31,43 @@ export const ListRow = ({
         {trailing}
       </View>
     ) : null;
-  return (
-    <View style={styles.row}>
-      <Body style={styles.body} onPress={onPress} {...rest}>
-        {!isLarge || !icon ? leading : null}
-        <View style={styles.words}>
-          <Words variant="strong" numberOfLines={titleLines || undefined}>
-            {title}
+  const body = (
+    <Body
+      style={[styles.body, actions && styles.beside]}
+      onPress={onPress}
+      {...rest}>
+      {!isLarge || !icon ? leading : null}
+      <View style={styles.words}>
+        <Words variant="strong" numberOfLines={titleLines || undefined}>
+          {title}
+        </Words>
+        {subtitle ? (
+          <Words variant="small" tone="muted" numberOfLines={3}>
+            {subtitle}
           </Words>
-          {subtitle ? (
-            <Words variant="small" tone="muted" numberOfLines={3}>
-              {subtitle}
-            </Words>
-          ) : null}
-          {isLarge && end}
-        </View>
-        {!isLarge && end}
-        {chevron && (
-          <Glyph icon={ChevronRight} tone="muted" size={sizes.smallIcon} />
-        )}
-      </Body>
-      {actions && <View style={styles.actions}>{actions}</View>}
+        ) : null}
+        {isLarge && end}
+      </View>
+      {!isLarge && end}
+      {chevron && (
+        <Glyph icon={ChevronRight} tone="muted" size={sizes.smallIcon} />
+      )}
+    </Body>
+  );
+  return actions ? (
+    <View style={styles.row}>
+      {body}
+      <View style={styles.actions}>{actions}</View>
     </View>
+  ) : (
+    body
   );
 };
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center'},
+  beside: {flex: 1},
   body: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,

@@ -34,9 +34,9 @@ export const RecordList = ({
   }, [topWhen]);
   const renderItem = useCallback(
     ({item}) => (
-      <View style={styles.row}>
-        <Card rows>{renderRow(item)}</Card>
-      </View>
+      <Card rows style={styles.row}>
+        {renderRow(item)}
+      </Card>
     ),
     [renderRow],
   );
@@ -58,5 +58,5 @@ export const RecordList = ({
 };
 
 const styles = StyleSheet.create({
-  row: {paddingHorizontal: space.lg, paddingBottom: space.sm},
+  row: {marginHorizontal: space.lg, marginBottom: space.sm},
 });

@@ -13,6 +13,7 @@ export * from './MenuSheet';
 export * from './MissingRecord';
 export * from './NothingYet';
 export * from './Notice';
+export * from './OutOfSight';
 export * from './Pill';
 export * from './RecordList';
 export * from './ScreenFrame';

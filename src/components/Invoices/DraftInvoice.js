@@ -1,7 +1,14 @@
 // The body of the Invoice Editor before sending. Everything saves as it is typed.
 import Pencil from 'lucide-react-native/icons/pencil';
 import {useState} from 'react';
-import {Card, Column, Columns, ListRow, Section} from '~components/Common';
+import {
+  Card,
+  Column,
+  Columns,
+  ListRow,
+  OutOfSight,
+  Section,
+} from '~components/Common';
 import {LinesEditor} from '~components/Lines';
 import {billsIn, formatMoney, isCreditNote} from '~core';
 import {useEdits} from '~hooks/useEdits';
@@ -71,8 +78,10 @@ export const DraftInvoice = current => {
         </Column>
         {isBill && (
           <Column>
-            {document.cisRate !== null && <ContractorTerms {...current} />}
-            <InvoiceTerms {...current} />
+            <OutOfSight>
+              {document.cisRate !== null && <ContractorTerms {...current} />}
+              <InvoiceTerms {...current} />
+            </OutOfSight>
           </Column>
         )}
       </Columns>

@@ -8,6 +8,7 @@ import {
   Card,
   Column,
   Columns,
+  OutOfSight,
   Row,
   Section,
 } from '~components/Common';
@@ -74,17 +75,19 @@ export const SentInvoice = current => {
           <RoomCards entries={entries} currency={document.currency} />
           <InvoiceTotals {...{file, document}} />
         </Section>
-        {relatives.length > 0 && (
-          <Section title="Goes with">
-            <Card rows>
-              {relatives.map(other => (
-                <InvoiceRow key={other.id} invoice={other} />
-              ))}
-            </Card>
-          </Section>
-        )}
-        <Timeline events={invoiceTimelineOf(file, invoice)} />
-        <CustomerLink flow={flow} />
+        <OutOfSight>
+          {relatives.length > 0 && (
+            <Section title="Goes with">
+              <Card rows>
+                {relatives.map(other => (
+                  <InvoiceRow key={other.id} invoice={other} />
+                ))}
+              </Card>
+            </Section>
+          )}
+          <Timeline events={invoiceTimelineOf(file, invoice)} />
+          <CustomerLink flow={flow} />
+        </OutOfSight>
       </Column>
     </Columns>
   );

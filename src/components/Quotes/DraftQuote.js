@@ -4,6 +4,7 @@ import {
   Column,
   Columns,
   LiveField,
+  OutOfSight,
   Section,
   Stack,
   TotalRows,
@@ -38,34 +39,36 @@ export const DraftQuote = ({file, quote, document, onProblem}) => {
         </LinesEditor>
       </Column>
       <Column>
-        <Section title="On the quote">
-          <Card>
-            <Stack gap="lg">
-              <LiveField {...live('scope')} />
-              <LiveField {...live('exclusions')} />
-              {!isBilled(file) && (
+        <OutOfSight>
+          <Section title="On the quote">
+            <Card>
+              <Stack gap="lg">
+                <LiveField {...live('scope')} />
+                <LiveField {...live('exclusions')} />
+                {!isBilled(file) && (
+                  <LiveField
+                    {...live('depositPercent')}
+                    hint={
+                      deposit > 0 &&
+                      `${formatMoney(deposit, currency)}, to invoice when they accept`
+                    }
+                  />
+                )}
                 <LiveField
-                  {...live('depositPercent')}
+                  {...live('detail')}
                   hint={
-                    deposit > 0 &&
-                    `${formatMoney(deposit, currency)}, to invoice when they accept`
+                    quote.detail !== 'lines' &&
+                    'The invoice will still show every line’s price.'
                   }
                 />
-              )}
-              <LiveField
-                {...live('detail')}
-                hint={
-                  quote.detail !== 'lines' &&
-                  'The invoice will still show every line’s price.'
-                }
-              />
-              {(currency === 'GBP' || quote.cancellationNotice) && (
-                <LiveField {...live('cancellationNotice')} />
-              )}
-            </Stack>
-          </Card>
-        </Section>
-        <QuotePlans {...{file, quote}} />
+                {(currency === 'GBP' || quote.cancellationNotice) && (
+                  <LiveField {...live('cancellationNotice')} />
+                )}
+              </Stack>
+            </Card>
+          </Section>
+          <QuotePlans {...{file, quote}} />
+        </OutOfSight>
       </Column>
     </Columns>
   );

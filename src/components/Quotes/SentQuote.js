@@ -10,6 +10,7 @@ import {
   Column,
   Columns,
   Notice,
+  OutOfSight,
   Row,
   Section,
   TotalRows,
@@ -109,14 +110,16 @@ export const SentQuote = ({file, quote, document, status, flow}) => {
         <CustomerLink flow={flow} />
       </Column>
       <Column>
-        <Section title="Lines">
-          <RoomCards entries={entries} currency={currency} />
-          <Card>
-            <TotalRows rows={totalRows} currency={currency} />
-          </Card>
-        </Section>
-        <RevisionChanges {...{file, quote, document}} />
-        <QuoteWording document={document} names={['scope', 'exclusions']} />
+        <OutOfSight>
+          <Section title="Lines">
+            <RoomCards entries={entries} currency={currency} />
+            <Card>
+              <TotalRows rows={totalRows} currency={currency} />
+            </Card>
+          </Section>
+          <RevisionChanges {...{file, quote, document}} />
+          <QuoteWording document={document} names={['scope', 'exclusions']} />
+        </OutOfSight>
       </Column>
     </Columns>
   );

@@ -1,6 +1,6 @@
 // The tile, how it is laid, and whether the order leaves enough spare.
 import {useState} from 'react';
-import {Card, Field, Notice, Section} from '~components/Common';
+import {Card, Field, Notice, OutOfSight, Section} from '~components/Common';
 import {FieldPairs} from '~components/Materials/FieldPairs';
 import {ProductField} from '~components/Materials/ProductField';
 import {SetOutPreview} from '~components/SetOut';
@@ -47,35 +47,38 @@ export const TileSection = ({form, typed, zone, takeOff, spare}) => {
         />
         <Field form={form} name="customerSupplies" />
       </Card>
-      {typed.tile && takeOff?.tiling && (
-        <SetOutPreview
-          zone={zone}
-          tiling={takeOff.tiling}
-          onChange={({pattern, setOut}) => {
-            layAs(pattern);
-            form.fill({setOut});
-          }}
-        />
-      )}
-      {spare?.isShort && (
-        <Notice
-          tone="warning"
-          title="Too few spare tiles"
-          text={
-            spare.isFixed
-              ? `${spare.message} That is your own quantity, so raise it on the quote.`
-              : spare.message
-          }
-          actions={[
-            !spare.isFixed && {
-              label: `Add ${formatCount(spare.extraBoxes, 'box')}`,
-              onPress: () =>
-                form.fill({spareBoxes: takeOff.spareBoxes + spare.extraBoxes}),
-            },
-          ]}
-        />
-      )}
-
+      <OutOfSight>
+        {typed.tile && takeOff?.tiling && (
+          <SetOutPreview
+            zone={zone}
+            tiling={takeOff.tiling}
+            onChange={({pattern, setOut}) => {
+              layAs(pattern);
+              form.fill({setOut});
+            }}
+          />
+        )}
+        {spare?.isShort && (
+          <Notice
+            tone="warning"
+            title="Too few spare tiles"
+            text={
+              spare.isFixed
+                ? `${spare.message} That is your own quantity, so raise it on the quote.`
+                : spare.message
+            }
+            actions={[
+              !spare.isFixed && {
+                label: `Add ${formatCount(spare.extraBoxes, 'box')}`,
+                onPress: () =>
+                  form.fill({
+                    spareBoxes: takeOff.spareBoxes + spare.extraBoxes,
+                  }),
+              },
+            ]}
+          />
+        )}
+      </OutOfSight>
       {isTyping && (
         <OwnTileSheet
           tile={typed.tile}

@@ -5,6 +5,7 @@ import {
   Card,
   Field,
   Fields,
+  OutOfSight,
   Row,
   ScreenFrame,
   Section,
@@ -39,44 +40,46 @@ const SetupForm = ({isFirstRun}) => {
           <Fields form={form} names={['contactLines', 'address']} />
         </Card>
       </Section>
-      <Section title="VAT and currency">
-        <Card>
-          <Fields form={form} names={['vatNumber', 'vatRate']} />
-          <Field
-            form={form}
-            name="currency"
-            options={currencyOptions(business.currency)}
-          />
-        </Card>
-      </Section>
-      <Section title="Getting paid">
-        <Card>
-          <Row top wrap>
-            <Fields
-              form={form}
-              names={['quoteValidityDays', 'paymentTermsDays']}
-              grow
-            />
-          </Row>
-          {zones.length > 1 && (
+      <OutOfSight>
+        <Section title="VAT and currency">
+          <Card>
+            <Fields form={form} names={['vatNumber', 'vatRate']} />
             <Field
               form={form}
-              name="timeZone"
-              options={zones.map(value => ({value, label: value}))}
+              name="currency"
+              options={currencyOptions(business.currency)}
             />
-          )}
-          <Fields form={form} names={['bankDetails', 'reviewLink']} />
-        </Card>
-      </Section>
-      <Section title="Numbering">
-        <Card>
-          <Words variant="small" tone="muted">
-            Coming from another tool or a paper book? Carry on from where you
-            were.
-          </Words>
-          <Fields form={form} names={Object.values(COUNTERS)} />
-        </Card>
-      </Section>
+          </Card>
+        </Section>
+        <Section title="Getting paid">
+          <Card>
+            <Row top wrap>
+              <Fields
+                form={form}
+                names={['quoteValidityDays', 'paymentTermsDays']}
+                grow
+              />
+            </Row>
+            {zones.length > 1 && (
+              <Field
+                form={form}
+                name="timeZone"
+                options={zones.map(value => ({value, label: value}))}
+              />
+            )}
+            <Fields form={form} names={['bankDetails', 'reviewLink']} />
+          </Card>
+        </Section>
+        <Section title="Numbering">
+          <Card>
+            <Words variant="small" tone="muted">
+              Coming from another tool or a paper book? Carry on from where you
+              were.
+            </Words>
+            <Fields form={form} names={Object.values(COUNTERS)} />
+          </Card>
+        </Section>
+      </OutOfSight>
     </ScreenFrame>
   );
 };

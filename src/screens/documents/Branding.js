@@ -7,6 +7,7 @@ import {
   Card,
   Field,
   Fields,
+  OutOfSight,
   ScreenFrame,
   Section,
 } from '~components/Common';
@@ -37,23 +38,25 @@ const BrandingForm = () => {
         <Field form={form} name="logoKey" as={LogoField} />
         <Field form={form} name="logoOnColour" />
       </Card>
-      <Section title="Letterhead">
-        <Card>
-          <Fields form={form} names={['legalName', 'address', 'paper']} />
-        </Card>
-      </Section>
-      <Section
-        title="Wording"
-        action={suggest && {label: 'Suggest wording', onPress: suggest}}>
-        <Card>
-          <Fields form={form} names={['intro', 'terms', 'signOff']} />
-        </Card>
-      </Section>
-      <Section title="Messages">
-        <Card>
-          <Fields form={form} names={['quoteMessage', 'invoiceMessage']} />
-        </Card>
-      </Section>
+      <OutOfSight>
+        <Section title="Letterhead">
+          <Card>
+            <Fields form={form} names={['legalName', 'address', 'paper']} />
+          </Card>
+        </Section>
+        <Section
+          title="Wording"
+          action={suggest && {label: 'Suggest wording', onPress: suggest}}>
+          <Card>
+            <Fields form={form} names={['intro', 'terms', 'signOff']} />
+          </Card>
+        </Section>
+        <Section title="Messages">
+          <Card>
+            <Fields form={form} names={['quoteMessage', 'invoiceMessage']} />
+          </Card>
+        </Section>
+      </OutOfSight>
     </ScreenFrame>
   );
 };

@@ -16,6 +16,7 @@ import {
   IconButton,
   ListRow,
   MissingRecord,
+  OutOfSight,
   Row,
   ScreenFrame,
   Stack,
@@ -102,7 +103,6 @@ const OpenJob = ({file, navigation}) => {
       }>
       <Columns>
         <Column>
-          {' '}
           <Card>
             <StepBar steps={JOB_STAGES} current={step.stage} />
             <Divider />
@@ -131,21 +131,22 @@ const OpenJob = ({file, navigation}) => {
           <AreasSection jobId={jobId} />
         </Column>
         <Column>
-          {' '}
-          <QuotesSection jobId={jobId} />
-          {file.quotes.length > 0 && (
-            <Card rows>
-              <ListRow
-                icon={ShoppingCart}
-                title="Shopping list"
-                onPress={() => navigation.navigate('ShoppingList', {jobId})}
-              />
-            </Card>
-          )}
-          <InvoicesSection jobId={jobId} />
-          <PhotosSection file={file} />
-          <WordOfMouth file={file} />
-          <JobNotes job={job} />
+          <OutOfSight>
+            <QuotesSection jobId={jobId} />
+            {file.quotes.length > 0 && (
+              <Card rows>
+                <ListRow
+                  icon={ShoppingCart}
+                  title="Shopping list"
+                  onPress={() => navigation.navigate('ShoppingList', {jobId})}
+                />
+              </Card>
+            )}
+            <InvoicesSection jobId={jobId} />
+            <PhotosSection file={file} />
+            <WordOfMouth file={file} />
+            <JobNotes job={job} />
+          </OutOfSight>
         </Column>
       </Columns>
       <JobMenu

@@ -13,6 +13,7 @@ import {
   Card,
   ListRow,
   LiveField,
+  OutOfSight,
   ScreenFrame,
   Section,
 } from '~components/Common';
@@ -89,42 +90,44 @@ export const Preferences = ({navigation}) => {
           ))}
         </Card>
       </Section>
-      <Section title="Your account" note={!isOwner && 'Team member'}>
-        <Card rows>
-          {!isSample && (
-            <SyncRow onPress={() => navigation.navigate('SyncDetail')} />
-          )}
-          {!isSample && link('ChoosePassword', KeyRound, 'Change password')}
-          {link(
-            'Privacy',
-            ShieldCheck,
-            'What the app collects',
-            'And where it goes',
-          )}
-          {!isSample &&
-            isOwner &&
-            link(
-              'ExportData',
-              Download,
-              'Export my data',
-              'Records, photos and spreadsheets',
+      <OutOfSight>
+        <Section title="Your account" note={!isOwner && 'Team member'}>
+          <Card rows>
+            {!isSample && (
+              <SyncRow onPress={() => navigation.navigate('SyncDetail')} />
             )}
-          {!isSample && (
-            <ListRow
-              icon={Trash}
-              tone="error"
-              title="Delete my data"
-              onPress={() => navigation.navigate('DeleteData')}
-            />
-          )}
-        </Card>
-      </Section>
-      <ActionButton
-        kind="second"
-        icon={LogOut}
-        label={isSample ? 'Leave the sample' : 'Sign out'}
-        onPress={signOut}
-      />
+            {!isSample && link('ChoosePassword', KeyRound, 'Change password')}
+            {link(
+              'Privacy',
+              ShieldCheck,
+              'What the app collects',
+              'And where it goes',
+            )}
+            {!isSample &&
+              isOwner &&
+              link(
+                'ExportData',
+                Download,
+                'Export my data',
+                'Records, photos and spreadsheets',
+              )}
+            {!isSample && (
+              <ListRow
+                icon={Trash}
+                tone="error"
+                title="Delete my data"
+                onPress={() => navigation.navigate('DeleteData')}
+              />
+            )}
+          </Card>
+        </Section>
+        <ActionButton
+          kind="second"
+          icon={LogOut}
+          label={isSample ? 'Leave the sample' : 'Sign out'}
+          onPress={signOut}
+        />
+      </OutOfSight>
     </ScreenFrame>
   );
 };

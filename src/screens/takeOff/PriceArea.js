@@ -5,6 +5,7 @@ import {
   Columns,
   MissingRecord,
   Notice,
+  OutOfSight,
   Row,
   ScreenFrame,
   Words,
@@ -66,24 +67,24 @@ const PriceZone = ({zone, jobId, quoteId}) => {
       <Combinations onApply={apply} />
       <Columns>
         <Column>
-          {' '}
           <TileSection
             takeOff={lastPriced?.takeOff}
             {...{form, typed, zone, spare}}
           />
         </Column>
         <Column>
-          {' '}
-          <WorkSection {...{form, typed, currency}} />
-          <SuppliesSection {...{form, zone}} />
-          {priced?.rows?.length > 0 && (
-            <>
-              <TakeOffRows {...{priced, currency}} />
-              <SaveCombination choices={priced.takeOff} />
-            </>
-          )}
+          <OutOfSight>
+            <WorkSection {...{form, typed, currency}} />
+            <SuppliesSection {...{form, zone}} />
+            {priced?.rows?.length > 0 && (
+              <>
+                <TakeOffRows {...{priced, currency}} />
+                <SaveCombination choices={priced.takeOff} />
+              </>
+            )}
+          </OutOfSight>
         </Column>
-      </Columns>{' '}
+      </Columns>
     </ScreenFrame>
   );
 };

@@ -2,7 +2,7 @@
 import {StyleSheet, View} from 'react-native';
 import {usePalette} from '~context/PaletteContext';
 import {useIsLargeText} from '~context/TextScaleContext';
-import {radius, sizes, space} from '~theme';
+import {paintOf, radius, sizes, space} from '~theme';
 import {Chip} from '../FilterChips';
 import {Row} from '../Layout';
 import {Words} from '../Words';
@@ -10,12 +10,14 @@ import {Words} from '../Words';
 /** The outline of a field's control. */
 export const useBoxStyle = ({problem, isFocused}) => {
   const palette = usePalette();
-  const resting = isFocused ? palette.info : palette.outline;
-  const borderColor = problem ? palette.error : resting;
+  const {fill, edge} = paintOf(palette);
+  const resting = isFocused ? 'info' : 'outline';
+  const tone = problem ? 'error' : resting;
   return [
     styles.box,
-    {backgroundColor: palette.card, borderColor},
-    isFocused && {boxShadow: `0px 0px 0px 1px ${borderColor}`},
+    fill.card,
+    edge[tone],
+    isFocused && {boxShadow: `0px 0px 0px 1px ${palette[tone]}`},
   ];
 };
 

@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {StyleSheet, TextInput, View} from 'react-native';
 import {usePalette} from '~context/PaletteContext';
 import {followingTextSize} from '~native/textSize';
-import {lettering, sizes, space} from '~theme';
+import {lettering, paintOf, sizes, space} from '~theme';
 import {Words} from '../Words';
 import {FieldFrame, useBoxStyle} from './FieldFrame';
 
@@ -50,7 +50,7 @@ export const TextField = ({
           style={[
             styles.input,
             input.multiline && styles.tall,
-            {color: palette.text},
+            paintOf(palette).ink.text,
           ]}
           {...input}
         />

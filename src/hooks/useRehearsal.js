@@ -1,11 +1,11 @@
-// Once the books are all here, gets the long lists ready between other work.
+// Once the books are all here, gets the heavier screens ready between other work.
 import {useEffect} from 'react';
-import {rehearsalOfLists} from '~core';
+import {rehearsalOf} from '~core';
 import {useLatestBooks} from './useBooks';
 import {useIsOpening} from './useSyncState';
 import {todayIn} from './useToday';
 
-export const useListsReady = () => {
+export const useRehearsal = () => {
   const latestBooks = useLatestBooks();
   const isOpening = useIsOpening();
   useEffect(() => {
@@ -17,7 +17,7 @@ export const useListsReady = () => {
     if (!isOpening) {
       timer = setTimeout(() => {
         const books = latestBooks();
-        take(rehearsalOfLists(books, todayIn(books)));
+        take(rehearsalOf(books, todayIn(books)));
       });
     }
     return () => clearTimeout(timer);

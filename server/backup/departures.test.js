@@ -19,6 +19,7 @@ import {
   plainPicture,
   serverFor,
 } from '../testing/index.js';
+import {restore} from './commands.js';
 
 const refresh = (server, {refreshToken}) =>
   server.stranger.post('/auth/refresh', {refreshToken});
@@ -89,6 +90,23 @@ if (!onPostgres) {
     await backUp('tuesday');
     await loseDisk();
     await assertAllStayGone();
+  });
+
+  test('restoring too old a backup first costs no member their place', async t => {
+    const {server, owner, folder, backUp, loseDisk} = await withBackupFolder(t);
+    await backUp();
+    const member = await addMember(server, owner);
+    await backUp('tuesday');
+    const held = await owner.pull();
+    await loseDisk();
+    const boss = await signedInAgain(server, owner);
+    await offer(boss, held);
+    const without = await boss.pull();
+
+    await restore(server.app.settings, join(folder, '../tuesday'));
+    await offer(boss, without);
+    assert.ok((await teamOf(boss)).includes(member.userId));
+    assert.equal((await signedInAgain(server, member)).role, 'member');
   });
 }
 

@@ -15,7 +15,7 @@ export const removalsAmong = async ({db, businessId}, records) => {
   return new Map(rows.map(row => [keyOf(row), row.asOf]));
 };
 
-const noteRemoval = ({db, businessId}, {type, id}, asOf) =>
+export const noteRemoval = ({db, businessId}, {type, id}, asOf) =>
   db
     .insertInto('removals')
     .values({businessId, type, id, asOf})

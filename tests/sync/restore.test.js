@@ -4,6 +4,10 @@ import {join} from 'node:path';
 import {test} from 'node:test';
 
 import {backup, restore} from '../../server/backup/commands.js';
+import {
+  signedInByLink,
+  withBackupFolder,
+} from '../../server/testing/backups.js';
 import {startServer} from '../../server/testing/index.js';
 import {openDevice, remoteFor} from './testing/device.js';
 
@@ -52,4 +56,24 @@ test('phones give back what a restore lost, and its removals, before any new sen
   assert.equal(newcomer.all('decision').length, 1);
   assert.deepEqual(phone.state().refusals, []);
   assert.deepEqual(phone.all('quote'), newcomer.all('quote'));
+});
+
+test('a phone gives back an account made after the backup, and then its queue', async t => {
+  const {server, backUp, loseDisk} = await withBackupFolder(t);
+  await backUp();
+  const tiler = await server.signUp();
+  const phone = await openDevice(remoteFor(server.url, tiler.account));
+  const jobId = await phone.addJob();
+  await phone.sync();
+  await phone.change('job', jobId, {notes: 'Typed with no signal.'});
+
+  await loseDisk();
+  await assert.rejects(phone.sync(), {status: 401});
+  const back = await signedInByLink(server, tiler);
+  const remote = remoteFor(server.url, back.account);
+  await (await openDevice(remote, {storage: phone.storage})).sync();
+  assert.deepEqual(
+    (await back.records('job')).map(({id, notes}) => [id, notes]),
+    [[jobId, 'Typed with no signal.']],
+  );
 });

@@ -2,7 +2,7 @@
 import {elementOf} from './boxes.js';
 
 const REM = 16;
-const NARROWEST_WORDS = 96;
+const NARROWEST_WORDS = 112;
 
 // In rem, so that a row wraps sooner for a reader with large text.
 const shareOf = (child, {wrapAt}) => {

@@ -8,6 +8,12 @@ export const useIsWide = () =>
   useWindowDimensions().width >=
   sizes.wideWindow * (useIsLargeText() ? 1.5 : 1);
 
+/** Wide, and wider than it is high, so that a drawing has room for a panel beside it. */
+export const useIsOnItsSide = () => {
+  const {width, height} = useWindowDimensions();
+  return useIsWide() && width > height;
+};
+
 export const Columns = ({children}) => (
   <View style={useIsWide() ? styles.abreast : styles.stacked}>{children}</View>
 );

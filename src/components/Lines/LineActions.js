@@ -3,7 +3,7 @@ import {useNavigation} from '@react-navigation/native';
 import Copy from 'lucide-react-native/icons/copy';
 import Grid from 'lucide-react-native/icons/grid-2x2';
 import Trash from 'lucide-react-native/icons/trash-2';
-import {ActionButton, Row, Stack} from '~components/Common';
+import {ActionButton, ButtonRow, Stack} from '~components/Common';
 
 export const LineActions = ({line, editor, saveThen, onClose}) => {
   const navigation = useNavigation();
@@ -23,7 +23,7 @@ export const LineActions = ({line, editor, saveThen, onClose}) => {
           onPress={saveThen(() => navigation.navigate('PriceArea', params))}
         />
       ))}
-      <Row gap="sm">
+      <ButtonRow>
         <ActionButton
           grow
           compact
@@ -40,7 +40,7 @@ export const LineActions = ({line, editor, saveThen, onClose}) => {
           label="Remove"
           onPress={remove}
         />
-      </Row>
+      </ButtonRow>
     </Stack>
   );
 };

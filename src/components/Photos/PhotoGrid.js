@@ -2,7 +2,7 @@
 import {StyleSheet, View} from 'react-native';
 import {LongList} from '~native/LongList';
 import {space} from '~theme';
-import {PHOTO_COLUMNS} from './PhotoTile';
+import {usePhotoColumns} from './PhotoTile';
 
 // Left on, it holds the view still and so hides a new first photo.
 const FOLLOW_TOP = {disabled: true};
@@ -10,7 +10,7 @@ const FOLLOW_TOP = {disabled: true};
 export const PhotoGrid = ({items, renderTile, empty}) => (
   <LongList
     data={items}
-    numColumns={PHOTO_COLUMNS}
+    numColumns={usePhotoColumns()}
     keyExtractor={({id}) => id}
     renderItem={({item}) => <View style={styles.cell}>{renderTile(item)}</View>}
     ListEmptyComponent={empty}

@@ -11,6 +11,7 @@ import {
   Pill,
   PinnedText,
   Tappable,
+  useIsLargeText,
   usePalette,
 } from '~components/Common';
 import {PHOTO_KINDS} from '~config/photoFields';
@@ -18,7 +19,8 @@ import {useUploadState} from '~hooks/useJobPhotos';
 import {usePhotoUri} from '~hooks/usePictures';
 import {radius, space} from '~theme';
 
-export const PHOTO_COLUMNS = 3;
+// A third of a phone is too narrow for “Progress” in large text.
+export const usePhotoColumns = () => (useIsLargeText() ? 2 : 3);
 
 const UPLOADS = {
   pending: {icon: CloudUpload, tone: 'info', words: ', waiting to upload'},
@@ -37,6 +39,7 @@ export const PhotoTile = ({
   onPress,
 }) => {
   const palette = usePalette();
+  const isLarge = useIsLargeText();
   const uri = usePhotoUri(photo, 'thumbnail');
   const upload = UPLOADS[useUploadState(photo)];
   const kind = PHOTO_KINDS[photo.kind];
@@ -68,7 +71,7 @@ export const PhotoTile = ({
           ]}
         />
       )}
-      <View style={styles.kind}>
+      <View style={[styles.kind, isLarge && styles.centred]}>
         <PinnedText>
           <Pill label={kind} />
         </PinnedText>
@@ -83,15 +86,19 @@ export const PhotoTile = ({
 };
 
 /** Lays a few tiles out in rows. */
-export const PhotoRows = ({items, renderTile}) => (
-  <View style={styles.rows}>
-    {items.map(item => (
-      <View key={item.id} style={styles.cell}>
-        {renderTile(item)}
-      </View>
-    ))}
-  </View>
-);
+export const PhotoRows = ({items, renderTile}) => {
+  // A hair under its share, so that rounding never wraps the last of a row.
+  const width = `${99.9 / usePhotoColumns()}%`;
+  return (
+    <View style={styles.rows}>
+      {items.map(item => (
+        <View key={item.id} style={[styles.cell, {width}]}>
+          {renderTile(item)}
+        </View>
+      ))}
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
   tile: {
@@ -103,8 +110,8 @@ const styles = StyleSheet.create({
   },
   ring: {borderWidth: 3, borderRadius: radius.control},
   kind: {position: 'absolute', left: space.xs, bottom: space.xs},
+  centred: {left: -space.sm, right: -space.sm, alignItems: 'center'},
   mark: {position: 'absolute', right: space.xs, top: space.xs},
   rows: {flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs},
-  // A hair under a third, so that rounding never wraps the last of a row.
-  cell: {width: `${99.9 / PHOTO_COLUMNS}%`, padding: space.xs},
+  cell: {padding: space.xs},
 });

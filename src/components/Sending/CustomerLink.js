@@ -7,7 +7,7 @@ import {
   ActionButton,
   Card,
   IconButton,
-  Row,
+  ButtonRow,
   Section,
   Stack,
   Words,
@@ -57,7 +57,7 @@ export const CustomerLink = ({flow}) => {
             {explanationOf(flow.type, record, isSample)}
           </Words>
           {link && !isSample && (
-            <Row gap="sm">
+            <ButtonRow>
               <ActionButton
                 kind="second"
                 compact
@@ -78,7 +78,7 @@ export const CustomerLink = ({flow}) => {
                 label="Open the customer’s page"
                 onPress={() => openPage(link)}
               />
-            </Row>
+            </ButtonRow>
           )}
         </Stack>
       </Card>

@@ -11,11 +11,12 @@ import {
   Stack,
   ToastHost,
   useIsLargeText,
+  useIsOnItsSide,
   Words,
 } from '~components/Common';
 import {TILE_PATTERNS} from '~core';
 import {useSetOut} from '~hooks/useSetOut';
-import {space} from '~theme';
+import {sizes, space} from '~theme';
 import {AvoidSliversButton} from './AvoidSliversButton';
 import {NudgeButtons} from './NudgeButtons';
 import {SetOutCanvas} from './SetOutCanvas';
@@ -34,6 +35,7 @@ export const SetOutEditor = ({zone, tiling: opened, onChange, onClose}) => {
   const {faces} = zone;
   const setOut = useSetOut(faces, opened, onChange);
   const {tiling, face, counts} = setOut;
+  const isAtSide = useIsOnItsSide();
   // With large text the two buttons would take a line each from the drawing.
   const isLarge = useIsLargeText();
   const avoid = counts.slivers > 0 && (
@@ -59,6 +61,7 @@ export const SetOutEditor = ({zone, tiling: opened, onChange, onClose}) => {
           ]}
           scroll={false}
           isDrawing
+          wide={isAtSide}
           footer={
             <Row gap="sm">
               {!isLarge && avoid}
@@ -76,47 +79,53 @@ export const SetOutEditor = ({zone, tiling: opened, onChange, onClose}) => {
               onChange={setOut.showFace}
             />
           )}
-          <View style={[styles.canvas, faces.length === 1 && styles.first]}>
-            <SetOutCanvas
-              face={face}
-              tiling={tiling}
-              onDrag={setOut.drag}
-              onDrop={setOut.move}
-            />
+          <View style={[styles.fill, isAtSide && styles.abreast]}>
+            <View
+              style={[
+                styles.canvas,
+                (faces.length === 1 || isAtSide) && styles.first,
+              ]}>
+              <SetOutCanvas
+                face={face}
+                tiling={tiling}
+                onDrag={setOut.drag}
+                onDrop={setOut.move}
+              />
+            </View>
+            <ScrollView
+              style={isAtSide ? styles.side : styles.controls}
+              contentContainerStyle={styles.controlsBody}>
+              <Stack gap="sm" style={styles.inset}>
+                <TileCounts counts={counts} tiling={tiling} />
+                {isLarge && avoid}
+              </Stack>
+              <Stack gap="sm" style={styles.moves}>
+                <Labelled label="Start from">
+                  <StartButtons
+                    value={setOut.start}
+                    onChange={setOut.startFrom}
+                  />
+                </Labelled>
+                <Labelled
+                  label={
+                    faces.length > 1
+                      ? 'Drag or move: courses stay level'
+                      : 'Drag the tiles, or move them'
+                  }>
+                  <NudgeButtons
+                    onMove={setOut.move}
+                    onlySideways={face.isReturn}
+                  />
+                </Labelled>
+              </Stack>
+              <FilterChips
+                label="Pattern"
+                options={TILE_PATTERNS}
+                value={tiling.pattern}
+                onChange={setOut.choosePattern}
+              />
+            </ScrollView>
           </View>
-          <ScrollView
-            style={styles.controls}
-            contentContainerStyle={styles.controlsBody}>
-            <Stack gap="sm" style={styles.inset}>
-              <TileCounts counts={counts} tiling={tiling} />
-              {isLarge && avoid}
-            </Stack>
-            <Stack gap="sm" style={styles.moves}>
-              <Labelled label="Start from">
-                <StartButtons
-                  value={setOut.start}
-                  onChange={setOut.startFrom}
-                />
-              </Labelled>
-              <Labelled
-                label={
-                  faces.length > 1
-                    ? 'Drag or move: courses stay level'
-                    : 'Drag the tiles, or move them'
-                }>
-                <NudgeButtons
-                  onMove={setOut.move}
-                  onlySideways={face.isReturn}
-                />
-              </Labelled>
-            </Stack>
-            <FilterChips
-              label="Pattern"
-              options={TILE_PATTERNS}
-              value={tiling.pattern}
-              onChange={setOut.choosePattern}
-            />
-          </ScrollView>
         </ScreenFrame>
         <ToastHost inSheet />
       </GestureHandlerRootView>
@@ -130,6 +139,8 @@ const styles = StyleSheet.create({
   canvas: {flex: 1, paddingHorizontal: space.lg},
   first: {paddingTop: space.md},
   controls: {flexGrow: 0, height: 312, maxHeight: '52%'},
+  abreast: {flexDirection: 'row', paddingBottom: space.md},
+  side: {flexGrow: 0, width: sizes.sidePanel},
   controlsBody: {paddingTop: space.md},
   moves: {paddingTop: space.sm},
   inset: {paddingHorizontal: space.lg},

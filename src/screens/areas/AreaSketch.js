@@ -8,6 +8,7 @@ import {
   MissingRecord,
   ScreenFrame,
   useIsLargeText,
+  useIsOnItsSide,
   useIsWide,
 } from '~components/Common';
 import {
@@ -38,6 +39,7 @@ export const AreaSketch = ({route: {params}}) => {
   const {width, height} = useWindowDimensions();
   const isWide = useIsWide();
   const isLarge = useIsLargeText();
+  const isAtSide = useIsOnItsSide();
   if (isMissing) {
     return <MissingRecord what={job ? 'area' : 'job'} />;
   }
@@ -49,7 +51,6 @@ export const AreaSketch = ({route: {params}}) => {
     onPress: () => moves.showList(!isList),
   };
   // An upright tablet gives the drawing its whole width, and the lengths sit beside the tools.
-  const isAtSide = isWide && width > height;
   const isAtFoot = isWide && !isAtSide;
   const isShort = height < ROOMY_CANVAS && !isWide;
   const hidesFigures =

@@ -28,7 +28,7 @@ const RefusedCard = ({refusal, onDismiss}) => {
         {refusal.message}
       </Words>
       {typed ? <Words selectable>{typed}</Words> : null}
-      <Row>
+      <Row wrap>
         {typed ? (
           <ActionButton
             kind="second"

@@ -1,4 +1,4 @@
-// The foot of the sketch, or its side in a wide window: the keypad, the starting shapes or the tools.
+// The foot of the sketch, or a card beside its lengths in a wide window: the keypad, the starting shapes or the tools.
 import {StyleSheet, View} from 'react-native';
 import {PinnedText, useFootRoom, usePalette} from '~components/Common';
 import {findingOn} from '~core/geometry/editor';

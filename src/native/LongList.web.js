@@ -1,51 +1,89 @@
-// FlashList lays a browser's page out five times before its first frame, so the
-// browser has FlatList. Rows are keyed by their place, which recycles them
-// through a search as FlashList does.
-import {useImperativeHandle, useRef} from 'react';
-import {FlatList, useWindowDimensions, View} from 'react-native';
+// The part of FlashList that the app uses. FlashList itself lays a browser's page
+// out five times before its first frame; here rows flow, and are measured afterwards.
+import {measureElement, useVirtualizer} from '@tanstack/react-virtual';
+import {memo, useImperativeHandle, useRef} from 'react';
+import {StyleSheet, View} from 'react-native';
 
-// Enough rows of two lines to fill a window under its header.
-const WINDOW_PER_ROW = 90;
+const USUAL_ROW = 100;
+const SHORTEST_HEADER = 100;
 
-const placeOf = (_, place) => String(place);
+// A covered screen has no size, which must not be taken for its own.
+const watchWindow = ({scrollElement}, report) => {
+  const observer = new ResizeObserver(
+    ([{contentRect}]) => contentRect.height > 0 && report(contentRect),
+  );
+  observer.observe(scrollElement);
+  return () => observer.disconnect();
+};
 
-// FlashList shares out the width itself.
-const inColumn = (renderItem, columns) => cell => (
-  <View style={{width: `${100 / columns}%`}}>{renderItem(cell)}</View>
-);
+const heightOf = (row, change, list) =>
+  (change && measureElement(row, change, list)) ||
+  (list.itemSizeCache.get(Number(row.dataset.index)) ?? USUAL_ROW);
 
 export const LongList = ({
   ref,
-  keyExtractor,
-  drawDistance,
+  data,
   renderItem,
-  ...rest
+  numColumns = 1,
+  ListHeaderComponent: header,
+  ListEmptyComponent: empty,
+  contentContainerStyle,
 }) => {
-  const list = useRef(null);
-  const offset = useRef(0);
-  useImperativeHandle(
-    ref,
-    () => ({
-      getAbsoluteLastScrollOffset: () => offset.current,
-      scrollToOffset: to => list.current.scrollToOffset(to),
-    }),
-    [],
-  );
+  const scroller = useRef(null);
+  const headerRows = header ? 1 : 0;
+  const list = useVirtualizer({
+    count: headerRows + Math.ceil(data.length / numColumns),
+    getScrollElement: () => scroller.current,
+    estimateSize: () => USUAL_ROW,
+    initialRect: {width: innerWidth, height: innerHeight - SHORTEST_HEADER},
+    observeElementRect: watchWindow,
+    measureElement: heightOf,
+    useFlushSync: false,
+  });
+  useImperativeHandle(ref, () => ({
+    getAbsoluteLastScrollOffset: () => list.scrollOffset,
+    scrollToOffset: ({offset}) => list.scrollToOffset(offset),
+  }));
+
+  // Keyed by their place, rows are recycled through a search.
+  const cellsOf = row => {
+    const from = (row - headerRows) * numColumns;
+    return data
+      .slice(from, from + numColumns)
+      .map((item, at) => <Cell key={at} {...{item, renderItem}} />);
+  };
+  const rows = list.getVirtualItems();
+  const grid = {
+    display: 'grid',
+    gridTemplateColumns: `repeat(${numColumns}, minmax(0, 1fr))`,
+  };
+  const room = {
+    paddingTop: rows.at(0)?.start,
+    paddingBottom: list.getTotalSize() - (rows.at(-1)?.end ?? 0),
+  };
   return (
-    <FlatList
-      ref={list}
-      keyExtractor={placeOf}
-      initialNumToRender={Math.floor(
-        useWindowDimensions().height / WINDOW_PER_ROW,
-      )}
-      renderItem={
-        rest.numColumns ? inColumn(renderItem, rest.numColumns) : renderItem
-      }
-      windowSize={2}
-      onScroll={({nativeEvent}) =>
-        (offset.current = nativeEvent.contentOffset.y)
-      }
-      {...rest}
-    />
+    <View ref={scroller} style={styles.scroller}>
+      <View style={contentContainerStyle}>
+        <div style={room}>
+          {rows.map(({index}) => (
+            <div
+              key={index}
+              ref={list.measureElement}
+              data-index={index}
+              style={grid}>
+              {index < headerRows ? header : cellsOf(index)}
+            </div>
+          ))}
+        </div>
+        {data.length === 0 && empty}
+      </View>
+    </View>
   );
 };
+
+const Cell = memo(({item, renderItem}) => renderItem({item}));
+
+const styles = StyleSheet.create({
+  // The list keeps its own place when a row above turns out taller.
+  scroller: {flex: 1, overflowY: 'auto', overflowAnchor: 'none'},
+});

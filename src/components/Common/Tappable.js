@@ -18,7 +18,7 @@ export const Tappable = ({label, style, disabled, ...rest}) => (
 );
 
 const styles = StyleSheet.create({
-  target: {minHeight: sizes.target, minWidth: sizes.target},
+  target: {minHeight: sizes.target, minWidth: sizes.target, userSelect: 'none'},
   pressed: {opacity: 0.65},
   disabled: {opacity: 0.5},
 });

@@ -9,6 +9,7 @@ import {notify} from '~utils/notify';
 import {useBusiness} from './useBooks';
 import {useDocumentHtml} from './useDocumentHtml';
 import {useEdits} from './useEdits';
+import {useKeptTyping} from './useKeptTyping';
 import {useToday} from './useToday';
 
 // Each redraw reloads a web view, so typing is given a moment to pause.
@@ -41,6 +42,7 @@ export const useBranding = () => {
   const {change} = useEdits();
   const form = useFields(brandingFields, {values: business});
   useLeaveGuard(form);
+  useKeptTyping(form);
 
   const values = useSettledValues(form);
   const shown = useMemo(() => ({...business, ...values}), [business, values]);

@@ -6,6 +6,7 @@ import {counterProblemOn, vatQueryOn} from '~core';
 import {notify} from '~utils/notify';
 import {useBusiness} from './useBooks';
 import {useEdits} from './useEdits';
+import {useKeptTyping} from './useKeptTyping';
 
 export const useBusinessSetup = isFirstRun => {
   const navigation = useNavigation();
@@ -15,6 +16,7 @@ export const useBusinessSetup = isFirstRun => {
   const deviceZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
   const form = useFields(businessFields, {values: business});
   useLeaveGuard(form);
+  useKeptTyping(form);
 
   const isVatMeant = async values => {
     const query = vatQueryOn(values);

@@ -5,6 +5,7 @@ import {customerFields} from '~config/customerFields';
 import {customerEdits, customerWithContact} from '~core';
 import {useBooksInView} from './useBooksInView';
 import {useEdits} from './useEdits';
+import {useKeptTyping} from './useKeptTyping';
 
 /** Resolves to false where the user, told of a likely double, thinks again. */
 export const useDoubleCheck = books => {
@@ -30,6 +31,7 @@ export const useCustomerForm = customer => {
   const isNew = useDoubleCheck(books);
   const form = useFields(customerFields, {values: customer});
   useLeaveGuard(form);
+  useKeptTyping(form, customer?.id);
 
   const create = async values => {
     const customerId = (await isNew(values)) && (await add('customer', values));

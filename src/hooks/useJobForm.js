@@ -8,6 +8,7 @@ import {newId} from '~utils/newId';
 import {useBooksInView} from './useBooksInView';
 import {useDoubleCheck} from './useCustomerForm';
 import {useEdits} from './useEdits';
+import {useKeptTyping} from './useKeptTyping';
 
 const startingValues = (books, customerId) => {
   const customer = recordIn(books, 'customer', customerId);
@@ -25,6 +26,7 @@ export const useJobForm = (job, givenCustomerId) => {
   const values = job ?? startingValues(books, givenCustomerId);
   const form = useFields(jobFields, {values});
   useLeaveGuard(form);
+  useKeptTyping(form, job?.id ?? givenCustomerId);
 
   // The site follows the chosen customer, unless something else was typed there.
   const addressOf = id => recordIn(books, 'customer', id)?.address ?? '';

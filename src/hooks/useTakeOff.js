@@ -29,6 +29,7 @@ import {notify} from '~utils/notify';
 import {useBooks} from './useBooks';
 import {useEdits} from './useEdits';
 import {useKept} from './useKept';
+import {useKeptTyping} from './useKeptTyping';
 import {usePreferences} from './usePreferences';
 
 export const useTakeOff = ({zone, jobId, quoteId}) => {
@@ -55,6 +56,7 @@ export const useTakeOff = ({zone, jobId, quoteId}) => {
     values: start.values,
   });
   useLeaveGuard(form);
+  useKeptTyping(form, zone.key);
   const {values, typed, isValid} = useFieldValues(form);
 
   const fieldsOf = read => ({

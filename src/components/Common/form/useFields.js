@@ -34,6 +34,12 @@ export const useFields = (fields, {values, check, live} = {}) => {
   const isChanged = name =>
     !isEqual(hookForm.getValues(name), saved.current[name]);
 
+  const retype = (name, typed) =>
+    hookForm.setValue(name, typed, {
+      shouldDirty: true,
+      shouldValidate: live || hookForm.formState.isSubmitted,
+    });
+
   return {
     fields,
     check,
@@ -43,14 +49,15 @@ export const useFields = (fields, {values, check, live} = {}) => {
 
     /** Sets fields from saved values, as if they had been typed. */
     fill: given =>
-      Object.entries(given).forEach(([name, value]) => {
-        if (fields[name]) {
-          hookForm.setValue(name, typedOf(fields[name], value), {
-            shouldDirty: true,
-            shouldValidate: live || hookForm.formState.isSubmitted,
-          });
-        }
-      }),
+      Object.entries(given).forEach(
+        ([name, value]) =>
+          fields[name] && retype(name, typedOf(fields[name], value)),
+      ),
+
+    /** Each changed field's `[name, typed]`, whether or not it reads well. */
+    typedChanges: () =>
+      Object.entries(hookForm.getValues()).filter(([name]) => isChanged(name)),
+    retype,
 
     /** Starts again from `given`, with nothing counted as changed. */
     reset: given => {

@@ -14,6 +14,8 @@ const uncompiled = [
 const as = platform => ({
   ...preset,
   displayName: platform,
+  // One id, so that each platform finds what the other has compiled.
+  id: 'app',
   cacheDirectory: '<rootDir>/node_modules/.cache/jest',
   haste: {...preset.haste, defaultPlatform: platform},
   roots: ['<rootDir>/src'],
@@ -32,8 +34,33 @@ const as = platform => ({
     '^lucide-react-native/icons/(.+)$':
       '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
   },
+  transform: {
+    ...preset.transform,
+    '^.+\\.(js|ts|tsx)$': '<rootDir>/src/testing/transformer.cjs',
+  },
+  // Reading a global is slow in Jest's sandbox, so these are handed to each module.
+  sandboxInjectedGlobals: [
+    'Array',
+    'Boolean',
+    'Date',
+    'Error',
+    'JSON',
+    'Map',
+    'Math',
+    'Number',
+    'Object',
+    'Promise',
+    'RegExp',
+    'Set',
+    'String',
+    'WeakMap',
+  ],
   transformIgnorePatterns: [`node_modules/(?!${uncompiled.join('|')})`],
-  setupFiles: [...preset.setupFiles, '<rootDir>/src/testing/installModules.js'],
+  setupFiles: [
+    ...preset.setupFiles,
+    '<rootDir>/src/testing/installModules.js',
+    '<rootDir>/src/testing/lighten.js',
+  ],
   setupFilesAfterEnv: ['<rootDir>/src/testing/betweenTests.js'],
 });
 

@@ -8,11 +8,12 @@ import {after, test} from 'node:test';
 import sharp from 'sharp';
 import {inProject} from '../scripts/support/root.js';
 import {buildWebApp} from '../scripts/support/webApp.js';
+import {LEAN_CHROMIUM} from './support/leanChromium.js';
 import {setStage} from './support/stage.js';
 
 const webDir = await mkdtemp(join(tmpdir(), 'tiling-twins-'));
 await buildWebApp(webDir, {root: inProject('e2e/support/twins')});
-const stage = await setStage({webDir});
+const stage = await setStage({webDir, flags: LEAN_CHROMIUM});
 after(async () => {
   await stage.close();
   await rm(webDir, {recursive: true});

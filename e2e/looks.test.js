@@ -44,7 +44,7 @@ journey('nothing is cut off at 320 wide with text at 200 %', async ({open}) => {
 
   await visit(/^Kitchen floor/, 'Shopping list');
   await visit(/^Kitchen$/, 'Net area');
-  await visit('Lengths', 'Reshape', 'Done');
+  await visit('Lengths', 'Wall AB', 'Done');
   await phone.tap('Back');
   await visit('Sketch an area', 'L-shape', 'Back');
   await visit(/^Priced/, 'Spare boxes');

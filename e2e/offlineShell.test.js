@@ -1,16 +1,31 @@
 // The browser build as an installed app: it starts with no network, and takes updates.
 import assert from 'node:assert/strict';
-import {mkdtemp, rm} from 'node:fs/promises';
+import {createHash} from 'node:crypto';
+import {cp, mkdtemp, readFile, rm, writeFile} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {test} from 'node:test';
 import {buildWebApp} from '../scripts/support/webApp.js';
 import {eventually} from './support/index.js';
+import {LEAN_CHROMIUM} from './support/leanChromium.js';
 import {setStage} from './support/stage.js';
 
-const nextVersion = {
-  name: 'next-version',
-  transformIndexHtml: () => [{tag: 'meta', attrs: {name: 'next-version'}}],
+const revisionOf = text => createHash('md5').update(text).digest('hex');
+
+// What a second build would do to a changed page: the service worker lists each file by its hash.
+const releaseNextVersion = async webDir => {
+  const [pageFile, workerFile] = ['index.html', 'sw.js'].map(name =>
+    join(webDir, name),
+  );
+  const page = await readFile(pageFile, 'utf8');
+  const worker = await readFile(workerFile, 'utf8');
+  assert.ok(worker.includes(revisionOf(page)));
+  const next = page.replace('</head>', '<meta name="next-version"></head>');
+  await writeFile(pageFile, next);
+  await writeFile(
+    workerFile,
+    worker.replace(revisionOf(page), revisionOf(next)),
+  );
 };
 
 const cachedPaths = page =>
@@ -24,8 +39,10 @@ const cachedPaths = page =>
 
 test('the browser app', async t => {
   const webDir = await mkdtemp(join(tmpdir(), 'tiling-web-'));
-  await buildWebApp(webDir);
-  const stage = await setStage({webDir});
+  await (process.env.WEB_DIR
+    ? cp(process.env.WEB_DIR, webDir, {recursive: true})
+    : buildWebApp(webDir));
+  const stage = await setStage({webDir, flags: LEAN_CHROMIUM});
   t.after(async () => {
     await stage.close();
     await rm(webDir, {recursive: true});
@@ -75,7 +92,7 @@ test('the browser app', async t => {
   );
 
   await t.test('takes an update without losing queued work', async () => {
-    await buildWebApp(webDir, {plugins: [nextVersion]});
+    await releaseNextVersion(webDir);
     await context.route('**/sync/**', route => route.abort());
     await stage.server.resume();
     await phone.goOnline();

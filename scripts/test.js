@@ -4,6 +4,7 @@ import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {installWhatIsMissing} from './support/install.js';
 import {stopAll} from './test/children.js';
+import {quickFolder} from './test/quickFolder.js';
 import {runSuites, sumOf} from './test/runSuites.js';
 import {SUITES} from './test/suites.js';
 
@@ -37,7 +38,11 @@ if (leftOut.length > 0 && (process.env.CI || asked.length > 0)) {
 
 installWhatIsMissing();
 
-const scratch = mkdtempSync(join(tmpdir(), 'tiling-'));
+// The release suites install and run programs there, which a folder in memory may forbid.
+const needsDisk = wanted.some(({onlyIfAsked}) => onlyIfAsked);
+const scratch = mkdtempSync(
+  join(needsDisk ? tmpdir() : quickFolder(), 'tiling-'),
+);
 // PostgreSQL may run as another user, who must be able to reach its own folder in here.
 chmodSync(scratch, 0o711);
 

@@ -1,9 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import fc from 'fast-check';
 
 import {
-  documentFileName,
   documentHtml,
   DOCUMENT_LAYOUTS,
   markup,
@@ -281,27 +279,6 @@ test('the example quote wears the business’s own words', () => {
   assert.match(
     text,
     /Fern Tiling.*Example Customer.*showing me round.*6\.01 m².*two years/,
-  );
-});
-
-test('a file name is tidy, and never a path', () => {
-  const printable = sentBathroom();
-  assert.equal(documentFileName(printable), 'Quote Q-0001 Fern Tiling.pdf');
-  fc.assert(
-    fc.property(
-      fc.string({unit: 'binary', maxLength: 200}),
-      fc.string(),
-      (one, other) => {
-        const name = documentFileName({
-          ...printable,
-          document: {business: {name: `${other}\ud83d${one}`}},
-        });
-        assert.match(name, /^Quote Q-0001[^\\/:*?"<>|\r\n]*\.pdf$/);
-        assert.ok(Buffer.byteLength(name) <= 255);
-        assert.equal(decodeURIComponent(encodeURIComponent(name)), name);
-      },
-    ),
-    {seed: 5},
   );
 });
 

@@ -83,11 +83,10 @@ const textFaults = () => {
     if (!box.checkVisibility() || box.closest('svg, [aria-hidden="true"]')) {
       continue;
     }
-    // A heading's second line repeats what the screen says, and may end in an ellipsis.
     const isCut =
       box.scrollWidth > box.clientWidth + 1 ||
       box.scrollHeight > box.clientHeight * 1.3;
-    if (isCut && box.clientWidth && !box.matches('h1 + *, textarea')) {
+    if (isCut && box.clientWidth && !box.matches('textarea')) {
       faults.push(`cut short: ${node.data.slice(0, 60)}`);
     }
     for (const {0: word, index} of node.data.matchAll(/[^\s/–-]+/g)) {

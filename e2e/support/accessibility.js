@@ -1,11 +1,24 @@
-import axe from 'axe-core';
+import {readFileSync} from 'node:fs';
+import {createRequire} from 'node:module';
+
+const AXE = readFileSync(
+  createRequire(import.meta.url).resolve('axe-core/axe.min.js'),
+  'utf8',
+);
 
 /** axe's serious and critical findings on a page, each as one line. */
 export const seriousFindings = async page => {
-  await page.evaluate(axe.source);
-  const {violations} = await page.evaluate(() =>
-    window.axe.run({iframes: false}),
-  );
+  if (await page.evaluate(() => !window.axe)) {
+    await page.evaluate(AXE);
+  }
+  const violations = await page.evaluate(async () => {
+    const options = {
+      iframes: false,
+      resultTypes: ['violations'],
+      selectors: false,
+    };
+    return (await window.axe.run(options)).violations;
+  });
   return violations
     .filter(({impact}) => impact === 'serious' || impact === 'critical')
     .flatMap(({id, nodes}) =>

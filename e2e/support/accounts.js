@@ -1,5 +1,11 @@
 // Accounts made over HTTP, so that a test starts where its subject does.
-import {PASSWORD, newEmail, signUpAt} from '../../server/testing/client.js';
+import {
+  bodyOf,
+  clientOf,
+  PASSWORD,
+  newEmail,
+  signUpAt,
+} from '../../server/testing/client.js';
 
 const BUSINESS = {
   name: 'Example Tiling',
@@ -21,4 +27,15 @@ export const newAccount = async (url, business = {}) => {
     });
   }
   return {...client, email, password: PASSWORD};
+};
+
+/** Signs in over HTTP, and gives the `[key, text]` pairs that src/services/deviceMemory.js would then hold. */
+export const signedInEntries = async (serverUrl, {email, password}) => {
+  const {token, refreshToken, userId, businessId, role} = await bodyOf(
+    clientOf(serverUrl).post('/auth/login', {email, password}),
+  );
+  return [
+    ['account', {userId, businessId, email, role, serverUrl}],
+    [`tokens/${userId}-${businessId}`, {token, refreshToken}],
+  ].map(([key, value]) => [key, JSON.stringify(value)]);
 };

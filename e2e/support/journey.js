@@ -1,6 +1,8 @@
-// A browser test. The journeys of one file share a server and Chromium, and nothing else.
+// A browser test. Journeys share a server and Chromium, and each has accounts and storage of its own.
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
+import {LEAN_CHROMIUM} from './leanChromium.js';
+import {sparesOn} from './spares.js';
 import {setStage} from './stage.js';
 
 const JOURNEY_MS = 180_000;
@@ -10,9 +12,11 @@ after(() =>
   Promise.all([...stages.values()].map(async stage => (await stage).close())),
 );
 
+const withSpares = stage => ({...stage, ...sparesOn(stage)});
+
 const stageFor = env => {
   if (!stages.has(env)) {
-    stages.set(env, setStage({env}));
+    stages.set(env, setStage({env, flags: LEAN_CHROMIUM}).then(withSpares));
   }
   return stages.get(env);
 };
@@ -30,7 +34,13 @@ export const journeysWith = env => (name, steps) =>
   test(name, {timeout: JOURNEY_MS}, async t => {
     const stage = await stageFor(env);
     const phones = [];
-    t.after(() => Promise.all(phones.map(phone => phone.close())));
+    let putAway = phone => phone.close();
+    // The first phone is the warmest, and the last one given back is the next to be lent.
+    t.after(async () => {
+      for (const phone of phones.reverse()) {
+        await putAway(phone);
+      }
+    });
     const open = options =>
       stage.open({...options, onOpen: phone => phones.push(phone)});
     try {
@@ -43,6 +53,7 @@ export const journeysWith = env => (name, steps) =>
       phones.flatMap(phone => phone.faults),
       [],
     );
+    putAway = stage.giveBack;
   });
 
 /** `steps` takes `{server, signUp, open}`. It fails too if any page that it opened reports a fault. */

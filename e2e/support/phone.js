@@ -5,6 +5,16 @@ import {watchForFaults} from './faults.js';
 
 const PATIENCE_MS = 15_000;
 
+export const USUAL_PHONE = {
+  viewport: {width: 390, height: 844},
+  hasTouch: true,
+  isMobile: true,
+  locale: 'en-GB',
+  timezoneId: 'Europe/London',
+  reducedMotion: 'reduce',
+  permissions: ['clipboard-read', 'clipboard-write'],
+};
+
 const PRESSABLE = [
   'button',
   'link',
@@ -58,12 +68,14 @@ const newTab = async (context, faults) => {
       await phone.fill('Password', password);
       await phone.tap('Sign in');
       await phone.field('Password').waitFor({state: 'detached'});
-      // Next comes a blank moment, and then the first sync.
-      await page
+      await phone.signedIn();
+    },
+    // First comes a blank moment, and then the first sync.
+    signedIn: () =>
+      page
         .locator('h1:visible', {hasNotText: 'Getting ready'})
         .first()
-        .waitFor();
-    },
+        .waitFor(),
     screenshot: async name => {
       const file = inProject(`tmp/${name}.png`);
       await page.screenshot({path: file, animations: 'disabled'});
@@ -91,13 +103,7 @@ export const openPhone = async (
 ) => {
   const context = await browser.newContext({
     baseURL: serverUrl,
-    viewport: {width: 390, height: 844},
-    hasTouch: true,
-    isMobile: true,
-    locale: 'en-GB',
-    timezoneId: 'Europe/London',
-    reducedMotion: 'reduce',
-    permissions: ['clipboard-read', 'clipboard-write'],
+    ...USUAL_PHONE,
     ...options,
   });
   context.setDefaultTimeout(PATIENCE_MS);

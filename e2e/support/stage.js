@@ -9,7 +9,7 @@ import {newAccount} from './accounts.js';
 import {openPhone} from './phone.js';
 import {startServerProcess} from './serverProcess.js';
 
-const launchChromium = () => {
+const launchChromium = flags => {
   const executablePath = chromiumProgram();
   if (!executablePath) {
     throw new Error(
@@ -18,7 +18,7 @@ const launchChromium = () => {
   }
   return chromium.launch({
     executablePath,
-    args: ['--use-fake-device-for-media-stream'],
+    args: ['--use-fake-device-for-media-stream=fps=5', ...flags],
   });
 };
 
@@ -27,6 +27,7 @@ export const setStage = async ({
   webDir = process.env.WEB_DIR,
   env,
   command,
+  flags = [],
 } = {}) => {
   const ownBuild =
     webDir || command ? null : await mkdtemp(join(tmpdir(), 'tiling-web-'));
@@ -37,7 +38,7 @@ export const setStage = async ({
     {WEB_DIR: command ? undefined : (ownBuild ?? webDir), ...env},
     command,
   );
-  const browser = await launchChromium().catch(async error => {
+  const browser = await launchChromium(flags).catch(async error => {
     await server.stop();
     throw error;
   });

@@ -5,6 +5,16 @@ import {setTimeout as pause} from 'node:timers/promises';
 import {postgresProgram} from '../support/programs.js';
 import {start} from './children.js';
 
+// It never has to outlive a crash of its own, and no database lives long enough to need tending.
+const SETTINGS = [
+  'fsync=off',
+  'full_page_writes=off',
+  'autovacuum=off',
+  'jit=off',
+  'wal_level=minimal',
+  'max_wal_senders=0',
+];
+
 const idOfPostgres = flag => Number(execFileSync('id', [flag, 'postgres']));
 
 // PostgreSQL refuses to run as root.
@@ -31,7 +41,17 @@ export const startPostgres = async folder => {
   }
   const server = start(
     postgresProgram('postgres'),
-    ['-D', folder, '-k', folder, '-h', '', '-p', '5432', '-F'],
+    [
+      '-D',
+      folder,
+      '-k',
+      folder,
+      '-h',
+      '',
+      '-p',
+      '5432',
+      ...SETTINGS.map(each => `--${each}`),
+    ],
     options,
   );
   while (!server.output().includes('ready to accept connections')) {

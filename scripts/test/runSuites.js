@@ -1,9 +1,12 @@
-// Runs suites part by part, as many parts at once as there are cores.
+// Runs suites part by part, with every core kept busy.
 import {availableParallelism} from 'node:os';
 import {join} from 'node:path';
 import {start} from './children.js';
 
 const HUNG_MS = 25 * 60_000;
+
+// The extra one uses the time that the others spend waiting for a frame, a timer or the disk.
+const PARTS_AT_ONCE = availableParallelism() + 1;
 
 const NONE = {passed: 0, failed: 0, skipped: 0};
 
@@ -23,7 +26,7 @@ const runPart = async (part, env) => {
   const {code, output} = await child.ended;
   clearTimeout(limit);
   const counts = part.countsIn(output);
-  // A file that crashed, hung or held no test reports no failure of its own.
+  // A part that crashed, hung or held no test reports no failure of its own.
   const isBroken = code !== 0 || counts.passed + counts.skipped === 0;
   return {...counts, failed: Math.max(counts.failed, Number(isBroken)), output};
 };
@@ -78,6 +81,6 @@ export const runSuites = async (suites, scratch) => {
       }
     }
   };
-  await Promise.all(Array.from({length: availableParallelism()}, work));
+  await Promise.all(Array.from({length: PARTS_AT_ONCE}, work));
   return results;
 };

@@ -1,5 +1,6 @@
 // The suites of `npm test`, slowest first, so that the short ones fill the gaps at the end.
 import {readdirSync} from 'node:fs';
+import {availableParallelism} from 'node:os';
 import {join} from 'node:path';
 import {
   chromiumProgram,
@@ -8,6 +9,7 @@ import {
 } from '../support/programs.js';
 import {inProject} from '../support/root.js';
 import {buildWebApp} from '../support/webApp.js';
+import {underJest, underNode} from './parts.js';
 import {startPostgres} from './postgres.js';
 
 const CHROMIUM = {
@@ -21,10 +23,11 @@ const PDF_TEXT = {
 };
 const POSTGRES = {
   isThere: () =>
-    process.env.TEST_DATABASE_URL ||
-    (process.getuid && postgresProgram('initdb')),
+    ['pg_dump', 'psql'].every(postgresProgram) &&
+    (process.env.TEST_DATABASE_URL ||
+      (process.getuid && postgresProgram('initdb'))),
   advice:
-    'PostgreSQL (apt install postgresql, or brew install postgresql, or set TEST_DATABASE_URL)',
+    'PostgreSQL (apt install postgresql, or brew install postgresql), or its pg_dump and psql with TEST_DATABASE_URL',
 };
 
 const testsIn = folder =>
@@ -35,65 +38,38 @@ const testsIn = folder =>
 
 const isPrinting = file => file.startsWith(join('server', 'printing'));
 
-const countAfter = (output, word) =>
-  Number(new RegExp(`^ℹ ${word} (\\d+)$`, 'm').exec(output)?.[1] ?? 0);
+const serverTests = () => testsIn('server').filter(file => !isPrinting(file));
 
-const underNode = files =>
-  files.map(file => ({
-    name: file,
-    args: ['--test-reporter=spec', file],
-    countsIn: output => ({
-      passed: countAfter(output, 'pass'),
-      failed: countAfter(output, 'fail') + countAfter(output, 'cancelled'),
-      // Node's own count leaves out a whole `describe` that is skipped.
-      skipped: output.match(/^\s*﹣ /gm)?.length ?? 0,
-    }),
-  }));
+// Each share pays for a server and a browser of its own, so more would gain little.
+const BROWSERS = Math.min(availableParallelism(), 4);
 
-const underJest = platform => [
-  {
-    name: `jest as ${platform}`,
-    args: [
-      'node_modules/jest/bin/jest.js',
-      '--runInBand',
-      '--selectProjects',
-      platform,
-    ],
-    countsIn: output => {
-      const line = /^Tests: .*/m.exec(output)?.[0] ?? '';
-      const count = word =>
-        Number(new RegExp(`(\\d+) ${word}`).exec(line)?.[1] ?? 0);
-      return {
-        passed: count('passed'),
-        failed: count('failed'),
-        skipped: count('skipped'),
-      };
-    },
-  },
-];
+const dealtInto = (count, files) =>
+  Array.from({length: count}, (_, share) =>
+    files.filter((file, at) => at % count === share),
+  );
 
 /** `prepare(folder)` gives the settings that the suite's processes need. */
 export const SUITES = [
   {name: 'ios', parts: () => underJest('ios')},
-  {name: 'android', parts: () => underJest('android')},
   {
     name: 'browser',
     needs: [CHROMIUM, PDF_TEXT],
-    parts: () => underNode(testsIn('e2e')),
+    parts: () =>
+      dealtInto(BROWSERS, testsIn('e2e')).flatMap(files =>
+        // Loaded first, it keeps its server and browser until the last file has ended.
+        underNode(files, ['--import=./e2e/support/journey.js']),
+      ),
     prepare: async folder => {
       await buildWebApp(folder);
       return {WEB_DIR: folder};
     },
   },
-  {
-    name: 'printing',
-    needs: [CHROMIUM, PDF_TEXT],
-    parts: () => underNode(testsIn('server').filter(isPrinting)),
-  },
+  // By now it finds the app compiled.
+  {name: 'android', parts: () => underJest('android')},
   {
     name: 'postgres',
     needs: [POSTGRES],
-    parts: () => underNode(testsIn('server').filter(file => !isPrinting(file))),
+    parts: () => underNode(serverTests()),
     prepare: async folder => ({
       TEST_DATABASE_URL:
         process.env.TEST_DATABASE_URL || (await startPostgres(folder)),
@@ -101,9 +77,14 @@ export const SUITES = [
   },
   {
     name: 'server',
-    parts: () => underNode(testsIn('server').filter(file => !isPrinting(file))),
+    parts: () => underNode(serverTests()),
   },
   {name: 'sync', parts: () => underNode(testsIn('tests'))},
+  {
+    name: 'printing',
+    needs: [CHROMIUM, PDF_TEXT],
+    parts: () => underNode(testsIn('server').filter(isPrinting)),
+  },
   {name: 'core', parts: () => underNode(testsIn('core'))},
   {
     name: 'package',

@@ -37,7 +37,7 @@ export const phone = {
   shared,
   sharedText: async action => (await shared(action)).message,
   offers: hands.control,
-  lacks: name => waitFor(() => expect(controls(name)).toHaveLength(0)),
+  lacks: name => waitFor(() => hands.expectNone(controls(name))),
   goToTab: async name => {
     while (controls('Back').length > 0) {
       await hands.tap('Back');
@@ -46,7 +46,7 @@ export const phone = {
   },
   // Nothing decodes a picture here, so each is told that it has loaded.
   showsPictures: async count => {
-    await waitFor(() => expect(pictures()).toHaveLength(count));
+    await waitFor(() => expect(pictures().length).toBe(count));
     await act(async () => pictures().forEach(each => fireEvent(each, 'load')));
   },
   restart: hands.restartApp,

@@ -4,7 +4,6 @@ import {removeDisk, wipeDevice} from './device';
 import {abortRequests, changeConnection} from './modules/network';
 
 configure({asyncUtilTimeout: 20_000});
-
 beforeEach(() => {
   wipeDevice();
   // NetInfo remembers the last state that it was told.

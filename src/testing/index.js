@@ -1,4 +1,5 @@
 // Runs the whole app in a test, against the real server.
+import assert from 'node:assert';
 import {
   act,
   fireEvent,
@@ -8,7 +9,8 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 import {DeviceEventEmitter} from 'react-native';
-import {newAccount} from '../../e2e/support/accounts';
+import {openStorage} from '~native/storage';
+import {newAccount, signedInEntries} from '../../e2e/support/accounts';
 import {App} from '../App';
 import {changeConnection} from './modules/network';
 
@@ -22,22 +24,23 @@ export const signUp = business =>
   newAccount(process.env.TEST_SERVER_URL, business);
 
 // A sheet comes last in the tree, and covers any control of the same name.
-export const control = async name =>
-  (await screen.findAllByRole(PRESSABLE, {name})).at(-1);
+export const control = async (name, state) =>
+  (await screen.findAllByRole(PRESSABLE, {name, ...state})).at(-1);
 
 export const field = label =>
   waitFor(() => {
     const input = screen
-      .getAllByLabelText(label)
+      .queryAllByLabelText(label)
       .findLast(({type}) => type === 'TextInput');
-    expect(input).toBeDefined();
+    assert(input, `No field is labelled ${label}.`);
     return input;
   });
 
+/** Fails by a count: Jest would take seconds to print the elements, at each try of a wait. */
+export const expectNone = elements => expect(elements.length).toBe(0);
+
 export const tap = async name => {
-  const target = await waitFor(() =>
-    screen.getAllByRole(PRESSABLE, {name, disabled: false, busy: false}).at(-1),
-  );
+  const target = await control(name, {disabled: false, busy: false});
   await act(async () => fireEvent.press(target));
 };
 
@@ -57,9 +60,7 @@ export const see = async words =>
   (await screen.findAllByText(words, {exact: false}))[0];
 
 export const gone = words =>
-  waitFor(() =>
-    expect(screen.queryAllByText(words, {exact: false})).toHaveLength(0),
-  );
+  waitFor(() => expectNone(screen.queryAllByText(words, {exact: false})));
 
 export const goOffline = () => act(async () => changeConnection(false));
 export const goOnline = () => act(async () => changeConnection(true));
@@ -68,24 +69,31 @@ export const goOnline = () => act(async () => changeConnection(true));
 export const openLink = url =>
   act(async () => DeviceEventEmitter.emit('url', {url}));
 
+// First comes a blank moment, and then the first sync.
+const signedIn = () =>
+  waitFor(() => {
+    expectNone(screen.queryAllByText('Getting ready'));
+    expect(screen.queryAllByRole('heading')).not.toHaveLength(0);
+    expectNone(screen.queryAllByLabelText('Password'));
+  });
+
 export const signIn = async ({email, password}) => {
   await fill('Email', email);
   await fill('Password', password);
   await tap('Sign in');
-  // Next comes a blank moment, and then the first sync.
-  await waitFor(() => {
-    expect(screen.queryAllByLabelText('Password')).toHaveLength(0);
-    expect(screen.queryAllByText('Getting ready')).toHaveLength(0);
-    expect(screen.getAllByRole('heading')).not.toHaveLength(0);
-  });
+  await signedIn();
 };
 
-/** Starts the app, and signs `account` in through the screen if one is given. */
+/** Starts the app, on a phone where `account` has signed in if one is given. */
 export const renderApp = async ({account} = {}) => {
+  if (account) {
+    const entries = await signedInEntries(process.env.TEST_SERVER_URL, account);
+    await openStorage('device').setMany(Object.fromEntries(entries));
+  }
   render(<App />);
   await act(async () => {});
   if (account) {
-    await signIn(account);
+    await signedIn();
   }
 };
 

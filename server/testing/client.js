@@ -1,13 +1,14 @@
 // Speaks to a server over HTTP, as a phone does.
 import assert from 'node:assert/strict';
-import {randomUUID} from 'node:crypto';
+import {randomBytes, randomUUID} from 'node:crypto';
 import {once} from 'node:events';
 import {request as httpRequest} from 'node:http';
 import {json} from 'node:stream/consumers';
 
 export const PASSWORD = 'grout-and-spacers';
 
-export const newEmail = () => `tiler-${randomUUID().slice(0, 8)}@example.com`;
+export const newEmail = () =>
+  `tiler-${randomBytes(8).toString('hex')}@example.com`;
 
 const isRaw = body => body instanceof FormData || body instanceof Uint8Array;
 

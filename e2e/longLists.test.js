@@ -25,9 +25,18 @@ journey(
     await row.scrollIntoViewIfNeeded();
     const [name, {y}] = [await row.textContent(), await row.boundingBox()];
 
+    const scroller = await row.evaluateHandle(node => {
+      while (node.scrollTop === 0) {
+        node = node.parentElement;
+      }
+      return node;
+    });
+
     await phone.text(name).tap();
     await phone.tap('New job');
     await phone.field('Job title').waitFor();
+    // As when the tap came in mid-scroll, and the list hears of it once it is covered.
+    await scroller.dispatchEvent('scroll');
     assert.ok((await rowsDrawn()) < 60, `${await rowsDrawn()} rows`);
     await goToTab(phone, 'Customers');
     assert.equal((await phone.text(name).boundingBox()).y, y);

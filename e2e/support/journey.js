@@ -1,11 +1,16 @@
 // A browser test. Journeys share a server and Chromium, and each has accounts and storage of its own.
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
+import {lightChromiumProgram} from '../../scripts/support/programs.js';
 import {LEAN_CHROMIUM} from './leanChromium.js';
 import {sparesOn} from './spares.js';
 import {setStage} from './stage.js';
 
 const JOURNEY_MS = 180_000;
+
+const program = lightChromiumProgram();
+// The light build has no way to ask for the camera. deviceServices.test.js has it asked for and refused.
+const flags = [...LEAN_CHROMIUM, '--use-fake-ui-for-media-stream'];
 
 const stages = new Map();
 after(() =>
@@ -16,7 +21,12 @@ const withSpares = stage => ({...stage, ...sparesOn(stage)});
 
 const stageFor = env => {
   if (!stages.has(env)) {
-    stages.set(env, setStage({env, flags: LEAN_CHROMIUM}).then(withSpares));
+    stages.set(
+      env,
+      setStage({env: {CHROMIUM_PATH: program, ...env}, program, flags}).then(
+        withSpares,
+      ),
+    );
   }
   return stages.get(env);
 };

@@ -28,12 +28,13 @@ const V8 = [
   '--no-maglev',
   '--no-flush-bytecode',
   '--single-threaded-gc',
-  '--min-semi-space-size=64',
+  '--min-semi-space-size=16',
   '--max-semi-space-size=64',
 ];
 
 export const LEAN_CHROMIUM = [
   '--disable-gpu',
+  '--in-process-gpu',
   '--disable-software-rasterizer',
   `--disable-features=${UNWANTED.join()}`,
   `--js-flags=${V8.join(' ')}`,

@@ -37,10 +37,13 @@ const launch = async ([program, ...args], env) => {
   return {url, halt, pid: child.pid};
 };
 
+// `npm test` gives Node flags that suit a short life. A benchmark's server has none.
+const NODE_FLAGS = process.env.TEST_SERVER_FLAGS?.split(' ') ?? [];
+
 /** `env` holds settings by their variables' names. */
 export const startServerProcess = async (
   env = {},
-  command = [process.execPath, inProject('server/bin.js')],
+  command = [process.execPath, ...NODE_FLAGS, inProject('server/bin.js')],
 ) => {
   const site = await freshSite({UNLIMITED_ADDRESSES: '127.0.0.1', ...env});
   let running = await launch(command, site.env);

@@ -9,8 +9,7 @@ import {newAccount} from './accounts.js';
 import {openPhone} from './phone.js';
 import {startServerProcess} from './serverProcess.js';
 
-const launchChromium = flags => {
-  const executablePath = chromiumProgram();
+const launchChromium = (executablePath, flags) => {
   if (!executablePath) {
     throw new Error(
       'Chromium was not found. Put it on the PATH, or set CHROMIUM_PATH.',
@@ -27,6 +26,7 @@ export const setStage = async ({
   webDir = process.env.WEB_DIR,
   env,
   command,
+  program = chromiumProgram(),
   flags = [],
 } = {}) => {
   const ownBuild =
@@ -38,7 +38,7 @@ export const setStage = async ({
     {WEB_DIR: command ? undefined : (ownBuild ?? webDir), ...env},
     command,
   );
-  const browser = await launchChromium(flags).catch(async error => {
+  const browser = await launchChromium(program, flags).catch(async error => {
     await server.stop();
     throw error;
   });

@@ -11,6 +11,12 @@ const onPath = (name, otherFolders = []) =>
 export const chromiumProgram = () =>
   process.env.CHROMIUM_PATH || findChromium();
 
+/** Chromium's own build with no windows, where it is installed: it does the same work for less. */
+export const lightChromiumProgram = () =>
+  process.env.CHROMIUM_PATH ||
+  onPath('chromium-headless-shell') ||
+  findChromium();
+
 export const pdfTextProgram = () => onPath('pdftotext');
 
 // Debian keeps PostgreSQL's server programs off the PATH.

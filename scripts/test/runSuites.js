@@ -50,6 +50,7 @@ export const runSuites = async (suites, scratch) => {
     ...process.env,
     TMPDIR: scratch,
     TEST_DATABASE_URL: undefined,
+    TEST_SERVER_FLAGS: '--no-opt --single-threaded-gc',
     FORCE_COLOR: '0',
   };
   const queue = [];

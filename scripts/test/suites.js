@@ -4,6 +4,7 @@ import {availableParallelism} from 'node:os';
 import {join} from 'node:path';
 import {
   chromiumProgram,
+  lightChromiumProgram,
   pdfTextProgram,
   postgresProgram,
 } from '../support/programs.js';
@@ -71,15 +72,17 @@ export const SUITES = [
     needs: [POSTGRES],
     parts: () => underNode(serverTests()),
     prepare: async folder => ({
+      CHROMIUM_PATH: lightChromiumProgram(),
       TEST_DATABASE_URL:
         process.env.TEST_DATABASE_URL || (await startPostgres(folder)),
     }),
   },
+  {name: 'sync', parts: () => underNode(testsIn('tests'))},
   {
     name: 'server',
     parts: () => underNode(serverTests()),
+    prepare: () => ({CHROMIUM_PATH: lightChromiumProgram()}),
   },
-  {name: 'sync', parts: () => underNode(testsIn('tests'))},
   {
     name: 'printing',
     needs: [CHROMIUM, PDF_TEXT],

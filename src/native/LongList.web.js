@@ -1,6 +1,10 @@
 // The part of FlashList that the app uses. FlashList itself lays a browser's page
 // out five times before its first frame; here rows flow, and are measured afterwards.
-import {measureElement, useVirtualizer} from '@tanstack/react-virtual';
+import {
+  measureElement,
+  observeElementOffset,
+  useVirtualizer,
+} from '@tanstack/react-virtual';
 import {memo, useImperativeHandle, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 
@@ -15,6 +19,15 @@ const watchWindow = ({scrollElement}, report) => {
   observer.observe(scrollElement);
   return () => observer.disconnect();
 };
+
+// Nor has it a place, and the place is read once more a moment after each scroll.
+const watchPlace = (list, report) =>
+  observeElementOffset(list, (offset, isScrolling) =>
+    report(
+      list.scrollElement?.clientHeight ? offset : list.scrollOffset,
+      isScrolling,
+    ),
+  );
 
 const heightOf = (row, change, list) =>
   (change && measureElement(row, change, list)) ||
@@ -37,6 +50,7 @@ export const LongList = ({
     estimateSize: () => USUAL_ROW,
     initialRect: {width: innerWidth, height: innerHeight - SHORTEST_HEADER},
     observeElementRect: watchWindow,
+    observeElementOffset: watchPlace,
     measureElement: heightOf,
     useFlushSync: false,
   });

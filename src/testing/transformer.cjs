@@ -1,7 +1,8 @@
-// Compiles for Jest. Babel is slow, so it reads only the app, with the phone's own settings,
-// and React Native, whose Flow nothing else can read. Sucrase takes the other libraries.
+// Compiles for Jest. Babel is slow, so it reads only `src`, with the phone's own settings,
+// and React Native, whose Flow nothing else can read. Sucrase takes `core` and the other libraries.
 const {createHash} = require('node:crypto');
 const {readFileSync} = require('node:fs');
+const {join, sep} = require('node:path');
 const babel = require('babel-jest').default.createTransformer();
 const sucrase = require('sucrase');
 
@@ -11,6 +12,8 @@ const settings = [
   require.resolve('../../babel.config.cjs'),
   require.resolve('../../package-lock.json'),
 ].reduce((hash, file) => hash.update(readFileSync(file)), createHash('sha1'));
+
+const SOURCE = join(__dirname, '..', sep);
 
 const SYNTAX = {
   js: ['flow', 'jsx'],
@@ -32,7 +35,7 @@ module.exports = {
   getCacheKey: (source, path, {instrument}) =>
     settings.copy().update([instrument, path, source].join('\0')).digest('hex'),
   process: (source, path, options) =>
-    path.includes('node_modules') && !source.includes('@flow')
-      ? bySucrase(source, path)
-      : babel.process(source, path, options),
+    path.startsWith(SOURCE) || source.includes('@flow')
+      ? babel.process(source, path, options)
+      : bySucrase(source, path),
 };

@@ -2,7 +2,13 @@
 import Eraser from 'lucide-react-native/icons/eraser';
 import Spline from 'lucide-react-native/icons/spline';
 import {StyleSheet, TextInput, View} from 'react-native';
-import {Row, usePalette, Words} from '~components/Common';
+import {
+  IconButton,
+  Row,
+  useIsLargeText,
+  usePalette,
+  Words,
+} from '~components/Common';
 import {formatLength, parseLength} from '~core';
 import {walkOf} from '~hooks/sketch/typingMoves';
 import {followingTextSize} from '~native/textSize';
@@ -22,6 +28,14 @@ const captionOf = (measure, text, lengthUnit, keys) => {
     (measure.state === 'workedOut' ? 'worked out' : measure.hint) || place || ''
   );
 };
+
+// Large words beside the box would leave it no room for the length.
+const SideTool = ({text, ...tool}) =>
+  useIsLargeText() ? (
+    <IconButton label={text} {...tool} />
+  ) : (
+    <Tool text={text} {...tool} />
+  );
 
 export const LengthEntry = ({state, moves, measure}) => {
   const palette = usePalette();
@@ -64,14 +78,14 @@ export const LengthEntry = ({state, moves, measure}) => {
           />
         </View>
         {measure.canClear && (
-          <Tool
+          <SideTool
             icon={Eraser}
             text="Clear"
             onPress={() => moves.setMeasure(key, null)}
           />
         )}
         {kind === 'edge' && (
-          <Tool
+          <SideTool
             icon={Spline}
             text="Reshape"
             onPress={() => moves.openSheet('reshape', Number(edgeId))}

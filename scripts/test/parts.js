@@ -22,10 +22,16 @@ export const underNode = (files, options = []) => [
     countsIn: output => {
       const count = word =>
         countIn(output, new RegExp(`^ℹ ${word} (\\d+)$`, 'm'));
-      const withNoTests = files.filter(file => !output.includes(`▶ ${file}`));
+      // Node counts no failure for a file that has no tests, or that fails outside them.
+      const brokenFiles = files.filter(
+        file => !output.includes(`▶ ${file}`) || output.includes(`✖ ${file}`),
+      );
       return {
-        passed: count('pass'),
-        failed: count('fail') + count('cancelled') + withNoTests.length,
+        passed: Math.max(count('pass') - 1, 0),
+        failed: Math.max(
+          count('fail') + count('cancelled'),
+          brokenFiles.length,
+        ),
         // Node's own count leaves out a whole `describe` that is skipped.
         skipped: output.match(/^\s*﹣ /gm)?.length ?? 0,
       };

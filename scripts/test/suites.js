@@ -77,12 +77,12 @@ export const SUITES = [
         process.env.TEST_DATABASE_URL || (await startPostgres(folder)),
     }),
   },
-  {name: 'sync', parts: () => underNode(testsIn('tests'))},
   {
     name: 'server',
     parts: () => underNode(serverTests()),
     prepare: () => ({CHROMIUM_PATH: lightChromiumProgram()}),
   },
+  {name: 'sync', parts: () => underNode(testsIn('tests'))},
   {
     name: 'printing',
     needs: [CHROMIUM, PDF_TEXT],

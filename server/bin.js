@@ -1,4 +1,6 @@
 #!/usr/bin/env node
+// Before any schema is made. Compiled, they check a push in half the time.
+import 'zod/compile';
 import {OperatorError} from './errors.js';
 import {readSettings} from './settings.js';
 import {VERSION} from './version.js';

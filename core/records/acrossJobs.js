@@ -1,11 +1,12 @@
 // Figures over every job. Each shard of the books remembers its part, so after a
 // change only the few jobs that share its shard are read again.
 import {perFile} from './books.js';
+import {valuesOf} from './shardedMap.js';
 
 /** From `derive(files)`, a function of the books that gives each shard's result. */
 export const perShard = derive => {
   const resultOf = perFile(shard =>
-    derive([...shard.values()].filter(file => file.job)),
+    derive(valuesOf([shard]).filter(file => file.job)),
   );
   return books => books.files.map(shard => resultOf(shard));
 };

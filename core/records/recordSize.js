@@ -5,8 +5,17 @@ const MAX_RECORD_BYTES = 900000;
 // At most: a character that is not ASCII takes two or three bytes.
 const bytesIn = text => text.length + 2 * text.replace(/[ -~]+/g, '').length;
 
+// No type has a hundred fields, so a record of these alone is far inside the limit.
+const isBrief = field =>
+  typeof field === 'string'
+    ? field.length <= 1000
+    : !field || typeof field !== 'object';
+
 /** Why a record or a frozen document is too large to keep, or null. */
 export const sizeProblem = (type, value) => {
+  if (Object.values(value).every(isBrief)) {
+    return null;
+  }
   const text = JSON.stringify(value);
   return text.length * 3 > MAX_RECORD_BYTES && bytesIn(text) > MAX_RECORD_BYTES
     ? `This ${type} holds more than ${MAX_RECORD_BYTES / 1000} kB. Shorten it, or split it in two.`

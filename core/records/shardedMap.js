@@ -1,40 +1,54 @@
-// An immutable map in shards. A write copies one shard and shares the rest,
-// so a save costs about the same with 50,000 records as with 500.
+// An immutable map in shards, each of a few leaves. A write copies one leaf and shares
+// the rest, so a save costs about the same with 50,000 records as with 500.
 const SHARDS = 256;
+const LEAVES = 4;
 const NOTHING = new Map();
+const EMPTY_SHARD = new Array(LEAVES).fill(NOTHING);
 
-export const EMPTY_MAP = Object.freeze(new Array(SHARDS).fill(NOTHING));
+export const EMPTY_MAP = Object.freeze(new Array(SHARDS).fill(EMPTY_SHARD));
 
 // Ids differ most at their ends, whether they are random or counted.
-const shardOf = key => {
+const placeOf = key => {
   let hash = 0;
   for (let at = Math.max(0, key.length - 4); at < key.length; at++) {
     hash = hash * 31 + key.charCodeAt(at);
   }
-  return hash % SHARDS;
+  return hash % (SHARDS * LEAVES);
 };
 
-export const valueAt = (map, key) => map[shardOf(key)].get(key);
+const shardAt = place => place % SHARDS;
+const leafAt = place => Math.floor(place / SHARDS);
 
-export const valuesOf = map => {
+export const valueAt = (map, key) => {
+  const place = placeOf(key);
+  return map[shardAt(place)][leafAt(place)].get(key);
+};
+
+/** Those of a map, or of any list of its shards. */
+export const valuesOf = shards => {
   const values = [];
-  map.forEach(shard => shard.forEach(value => values.push(value)));
+  const take = value => values.push(value);
+  shards.forEach(shard => shard.forEach(leaf => leaf.forEach(take)));
   return values;
 };
 
 /** A private copy to write a batch into; `map` is the result. */
 export const openForWriting = original => {
   const map = [...original];
-  const shardFor = key => {
-    const at = shardOf(key);
-    if (map[at] === original[at]) {
-      map[at] = new Map(original[at]);
+  const leafFor = key => {
+    const place = placeOf(key);
+    const [shard, leaf] = [shardAt(place), leafAt(place)];
+    if (map[shard] === original[shard]) {
+      map[shard] = [...original[shard]];
     }
-    return map[at];
+    if (map[shard][leaf] === original[shard][leaf]) {
+      map[shard][leaf] = new Map(original[shard][leaf]);
+    }
+    return map[shard][leaf];
   };
   return {
     map,
-    set: (key, value) => shardFor(key).set(key, value),
-    delete: key => valueAt(map, key) && shardFor(key).delete(key),
+    set: (key, value) => leafFor(key).set(key, value),
+    delete: key => valueAt(map, key) && leafFor(key).delete(key),
   };
 };

@@ -39,7 +39,12 @@ const testsIn = folder =>
 
 const isPrinting = file => file.startsWith(join('server', 'printing'));
 
-const serverTests = () => testsIn('server').filter(file => !isPrinting(file));
+// With compiled schemas, as the command has them.
+const serverParts = () =>
+  underNode(
+    testsIn('server').filter(file => !isPrinting(file)),
+    ['--import=zod/compile'],
+  );
 
 // Each share pays for a server and a browser of its own, so more would gain little.
 const BROWSERS = Math.min(availableParallelism(), 4);
@@ -70,7 +75,7 @@ export const SUITES = [
   {
     name: 'postgres',
     needs: [POSTGRES],
-    parts: () => underNode(serverTests()),
+    parts: serverParts,
     prepare: async folder => ({
       CHROMIUM_PATH: lightChromiumProgram(),
       TEST_DATABASE_URL:
@@ -79,7 +84,7 @@ export const SUITES = [
   },
   {
     name: 'server',
-    parts: () => underNode(serverTests()),
+    parts: serverParts,
     prepare: () => ({CHROMIUM_PATH: lightChromiumProgram()}),
   },
   {name: 'sync', parts: () => underNode(testsIn('tests'))},

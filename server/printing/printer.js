@@ -1,5 +1,6 @@
 // Prints HTML to PDF, one document at a time, in a Chromium that stays warm from
 // the first. The page runs no script and reaches no network.
+import {existsSync} from 'node:fs';
 import {Refusal} from '../errors.js';
 import {findChromium} from './findChromium.js';
 
@@ -16,7 +17,8 @@ const unavailable = cause =>
   );
 
 const openPage = async executablePath => {
-  if (!executablePath) {
+  // Playwright would leave two temporary folders behind for each try.
+  if (!existsSync(executablePath ?? '')) {
     throw unavailable();
   }
   // It takes a third of a second to load, which a server that never prints is spared.

@@ -12,7 +12,13 @@ export const useKeptTyping = (form, subject = 'new') => {
   const navigation = useNavigation();
   const route = useRoute();
   const key = `typing:${route.name}:${subject}`;
-  const [earlier, setKept] = useKept(key);
+  const [earlier, setEarlier] = useKept(key);
+
+  // Straight to the device, so that no letter redraws the form. If that is full, Save says so.
+  const keep = changes =>
+    workspace()
+      ?.keep(key, changes.length > 0 ? changes : undefined)
+      .catch(() => {});
 
   const start = useEffectEvent(() => {
     let isKept = Boolean(earlier);
@@ -20,13 +26,9 @@ export const useKeptTyping = (form, subject = 'new') => {
       earlier.forEach(([name, typed]) => form.retype(name, typed));
       notify('What you had typed here is back. It is not saved yet.');
     }
-    // Straight to the device, so that no letter redraws the form. If that is full, Save says so.
     const {unsubscribe} = form.hookForm.watch(() => {
-      const changes = form.typedChanges();
       isKept = true;
-      workspace()
-        ?.keep(key, changes.length > 0 ? changes : undefined)
-        .catch(() => {});
+      keep(form.typedChanges());
     });
     return () => {
       unsubscribe();
@@ -34,7 +36,8 @@ export const useKeptTyping = (form, subject = 'new') => {
       const {routes} = navigation.getState();
       const wasLeft = routes.every(open => open.key !== route.key);
       if (isKept && (wasLeft || !form.hasChanges())) {
-        setKept(undefined);
+        keep([]);
+        setEarlier(undefined);
       }
     };
   });

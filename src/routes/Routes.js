@@ -25,6 +25,8 @@ const Pile = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
 
 const OWN_HEADER = {headerShown: false};
+// A swipe across the sketch must drag a wall, and not leave the screen.
+const OPTIONS = {AreaSketch: {gestureEnabled: false}};
 const AT_HOME = {routes: [{name: 'Tabs'}]};
 const ONE_TITLE = {enabled: false};
 
@@ -87,7 +89,12 @@ export const Routes = () => {
       onReady={hideSplash}>
       <Pile.Navigator screenOptions={OWN_HEADER}>
         {Object.entries(SCREENS_BY_PHASE[phase]).map(([name, screen]) => (
-          <Pile.Screen key={name} name={name} component={screen} />
+          <Pile.Screen
+            key={name}
+            name={name}
+            component={screen}
+            options={OPTIONS[name]}
+          />
         ))}
       </Pile.Navigator>
     </NavigationContainer>

@@ -23,8 +23,10 @@ export const notify = (text, {tone = 'info', action} = {}) => {
 };
 
 export const dismissToast = () => {
-  latest = null;
-  Toast.hide();
+  if (latest) {
+    latest = null;
+    Toast.hide();
+  }
 };
 
 /** A toast raised in a sheet would go with it, and take its Undo along. */

@@ -1,4 +1,4 @@
-// For what starts below the foot of a phone's screen. It is drawn just after the
+// For what is not seen at first, mostly below the foot of a phone's screen. It is drawn just after the
 // first frame, so the screen opens as soon as the part in view is ready.
 import {useDeferredValue} from 'react';
 

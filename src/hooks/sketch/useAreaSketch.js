@@ -44,9 +44,6 @@ export const useAreaSketch = (jobId, areaId) => {
   const name = draft.name || freeName(areas, draft.surface);
   const hasChanges = areaId ? differs(draft, opened.saved) : isDrawn(draft);
 
-  // A swipe across the canvas must drag a wall, and not leave the screen.
-  useEffect(() => navigation.setOptions({gestureEnabled: false}), [navigation]);
-
   // A toast from the last screen would stand over the keypad.
   useEffect(dismissToast, []);
 

@@ -3,6 +3,7 @@
 import {
   completeRecords,
   followMovedSends,
+  inBatches,
   inRecoveryOrder,
   MAX_CHANGES_PER_PUSH,
   RECORD_TYPES,
@@ -12,21 +13,11 @@ import {
 } from '../../../core/index.js';
 import {statusOf} from './apiClient.js';
 
-// Small enough to cross a poor connection within the timeout.
-const MAX_BATCH_CHARACTERS = 1000000;
-
-/** The items from `from` that fit one request; the first always does. */
-const batchFrom = (items, from, belongs = () => true) => {
-  const batch = [];
-  let size = 0;
-  for (const item of items.slice(from, from + MAX_CHANGES_PER_PUSH)) {
-    size += JSON.stringify(item).length;
-    if (!belongs(item) || (size > MAX_BATCH_CHARACTERS && batch.length > 0)) {
-      break;
-    }
-    batch.push(item);
-  }
-  return batch;
+/** The changes from `from` that go in one push: up to the next send. */
+const changesFrom = (queue, from) => {
+  const next = queue.slice(from, from + MAX_CHANGES_PER_PUSH);
+  const sendAt = next.findIndex(({kind}) => kind === 'send');
+  return sendAt < 0 ? next : next.slice(0, sendAt);
 };
 
 /** Says whether the reply brought all that is new, as it does for a phone that had missed nothing. */
@@ -58,7 +49,7 @@ const pushQueue = async (replica, remote) => {
       }
       isCurrent = false;
     } else {
-      const batch = batchFrom(queue, at, ({kind}) => kind === 'change');
+      const batch = changesFrom(queue, at);
       const changes = batch.map(({body}) => followMovedSends(body, movedTo));
       isCurrent = await pushBatch(changes, replica, remote, answers);
       at += batch.length;
@@ -92,11 +83,9 @@ const offerAgain = async (replica, remote, onPicturesLost) => {
     ),
   );
   const records = withRemovals(held, await replica.readRemovals());
-  for (let at = 0; at < records.length;) {
-    const batch = batchFrom(records, at);
-    const {missingPictures} = await remote.recover(batch, cursor);
+  for (const batch of inBatches(records, MAX_CHANGES_PER_PUSH)) {
+    const missingPictures = await remote.recover(batch, cursor);
     await onPicturesLost?.(missingPictures);
-    at += batch.length;
   }
 };
 

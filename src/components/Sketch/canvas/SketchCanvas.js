@@ -2,7 +2,12 @@
 import {useMemo, useState} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import Svg, {G} from 'react-native-svg';
-import {PinnedText, useIsCramped, useTextScale} from '~components/Common';
+import {
+  OutOfSight,
+  PinnedText,
+  useIsCramped,
+  useTextScale,
+} from '~components/Common';
 import {draftOf, faceIn} from '~hooks/sketch/editorState';
 import {lettering} from '~theme';
 import {LiveFigures} from '../LiveFigures';
@@ -70,7 +75,9 @@ export const SketchCanvas = ({
             <PlanDrawing {...{state, page, view, drag}} />
           </G>
         </Svg>
-        <TouchLayer fingers={fingers} name={faceIn(state).name} />
+        <OutOfSight>
+          <TouchLayer fingers={fingers} name={faceIn(state).name} />
+        </OutOfSight>
         {!entry && (
           <PinnedText>
             <CanvasTools

@@ -140,6 +140,8 @@ journey(
       await goToTab(phone, 'Settings');
       await phone.tap('Sign out');
       await phone.tap('Sign out anyway');
+      // Until then the account is still trying, and a push that got through would be its own.
+      await phone.see('Sign in to your business');
     };
     await failPushes();
     await addOffline(phone, 'Waiting Example');

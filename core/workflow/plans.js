@@ -48,10 +48,10 @@ const isOtherVersion = ({name}) => withoutVersionMark(name) !== name;
 const plainName = name => name.trim().toLowerCase();
 
 /**
- * `[{area, isShown, leftOut}]` for each area with something to draw. Unless the
- * tiler says otherwise, a quote shows those that its lines are for, and a quote
- * whose lines name none shows them all. `leftOut` has the ids of the zones that
- * go unpriced in an area whose others are priced.
+ * `[{area, isShown, leftOut}]` for each area with something to draw, in the order
+ * of the quote's rooms. Unless the tiler says otherwise, a quote shows those that
+ * its lines are for, and a quote whose lines name none shows them all. `leftOut`
+ * has the ids of the zones that go unpriced in an area whose others are priced.
  */
 export const planChoicesOf = (file, {lines, showsPlan = {}}) => {
   const zones = jobZonesOf(file);
@@ -70,6 +70,7 @@ export const planChoicesOf = (file, {lines, showsPlan = {}}) => {
     const isSpare = !isPriced && isOtherVersion(each);
     return {
       area: each,
+      room: plainName(own[0].room),
       isSpare,
       isQuoted:
         isPriced || (!isSpare && typedRooms.has(plainName(own[0].room))),
@@ -77,7 +78,11 @@ export const planChoicesOf = (file, {lines, showsPlan = {}}) => {
     };
   });
   const namesNone = !choices.some(({isQuoted}) => isQuoted);
-  return choices.map(({isQuoted, isSpare, ...choice}) => ({
+  const rooms = [...new Set(lines.map(line => plainName(line.room)))];
+  const placeOf = ({room}) =>
+    rooms.includes(room) ? rooms.indexOf(room) : rooms.length;
+  choices.sort((a, b) => placeOf(a) - placeOf(b));
+  return choices.map(({isQuoted, isSpare, room, ...choice}) => ({
     ...choice,
     isShown: showsPlan[choice.area.id] ?? (namesNone ? !isSpare : isQuoted),
   }));

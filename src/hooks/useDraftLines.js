@@ -8,6 +8,7 @@ import {
   listedPriceOf,
   listingEdit,
   movedLine,
+  movedRoom,
   needsBehind,
   removedLine,
   unpricedZonesOf,
@@ -78,6 +79,7 @@ export const useDraftLines = (type, draft) => {
         })),
       add: line => patch({id: newId(), ...line}),
       move: (line, step) => patch(...movedLine(lines, line, step)),
+      moveRoom: (room, step) => patch(...movedRoom(lines, room, step)),
       duplicate: line => patch(duplicatedLine(lines, line, newId())),
       remove: line => undoable('Line removed', removedLine(stored, line.id)),
       waive: topUp =>

@@ -125,6 +125,8 @@ export const panelBlocks = (printable, setting) =>
     return {
       box: panelOf(setting.layout, withQrCode(panelContentOf(panel), link)),
       space: SECTION_SPACE,
+      // How to pay is never on a page without how much.
+      clings: true,
     };
   });
 

@@ -73,6 +73,28 @@ export const movedLine = (lines, line, step) => {
   ];
 };
 
+/** The rooms that can change places. The rest always come last. */
+export const movableRoomsOf = rooms =>
+  rooms.filter(({room}) => rankOf(room) < 0);
+
+/** Swaps a room, lines and all, with the one above (-1) or below (1) it; none at either end. */
+export const movedRoom = (lines, room, step) => {
+  const rooms = linesByRoom(lines.filter(line => !isTopUp(line)));
+  const movable = movableRoomsOf(rooms);
+  const from = movable.findIndex(each => each.room === room);
+  const to = from + step;
+  if (!movable[from] || !movable[to]) {
+    return [];
+  }
+  [rooms[from], rooms[to]] = [rooms[to], rooms[from]];
+  // Rooms' lines are mingled in the order that they were added, so all are numbered again.
+  return rooms
+    .flatMap(each => each.lines)
+    .flatMap(({id, position}, at) =>
+      position === at + 1 ? [] : {id, position: at + 1},
+    );
+};
+
 const unmeasured = ({source}) =>
   source && {
     kind: 'list',

@@ -1,18 +1,10 @@
 // One line: what it is, its sum, and a mark for anything that is not as measured or listed.
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {
-  IconButton,
-  Pill,
-  Row,
-  Tappable,
-  useIsLargeText,
-  Words,
-} from '~components/Common';
+import {Pill, Row, Tappable, useIsLargeText, Words} from '~components/Common';
 import {formatCount, formatMoney, hasOwnPrice, lineTotalOf} from '~core';
 import {space} from '~theme';
+import {MoveButtons} from './MoveButtons';
 
 const marksOf = ({
   line,
@@ -66,8 +58,8 @@ const Line = ({onOpen, onMove, isFirst, isLast, note, ...facts}) => {
     : [View, {accessible: true, role: 'group', 'aria-label': label}];
 
   return (
-    <Row gap="xs">
-      <Body style={styles.body} {...body}>
+    <Row gap="xs" wrap={isLarge}>
+      <Body style={[styles.body, isLarge && styles.alone]} {...body}>
         <Row top wrap>
           <View style={[styles.name, isLarge && styles.alone]}>
             <Words variant="label" numberOfLines={3}>
@@ -92,22 +84,10 @@ const Line = ({onOpen, onMove, isFirst, isLast, note, ...facts}) => {
         )}
       </Body>
       {onMove && (
-        <Row gap="xs" style={styles.arrows}>
-          <IconButton
-            kind="tinted"
-            icon={ArrowUp}
-            label={`Move ${name} up`}
-            disabled={isFirst}
-            onPress={() => onMove(line, -1)}
-          />
-          <IconButton
-            kind="tinted"
-            icon={ArrowDown}
-            label={`Move ${name} down`}
-            disabled={isLast}
-            onPress={() => onMove(line, 1)}
-          />
-        </Row>
+        <MoveButtons
+          {...{name, isFirst, isLast}}
+          onMove={step => onMove(line, step)}
+        />
       )}
     </Row>
   );
@@ -120,5 +100,4 @@ const styles = StyleSheet.create({
   name: {flex: 1},
   alone: {minWidth: '100%'},
   marks: {marginTop: space.xs},
-  arrows: {paddingRight: space.sm},
 });

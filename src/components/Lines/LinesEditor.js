@@ -55,6 +55,7 @@ const DraftLines = ({type, draft, currency, children}) => {
           currency={currency}
           onOpen={setOpenId}
           onMove={isReordering ? editor.move : undefined}
+          onMoveRoom={isReordering ? editor.moveRoom : undefined}
         />
         {type === 'quote' && (
           <UnpricedZones zones={editor.unpriced} quote={draft} />

@@ -2,21 +2,51 @@
 import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import {Card, Row, useIsLargeText, usePalette, Words} from '~components/Common';
-import {formatMoney, isTopUp, linesByRoom, NO_ROOM} from '~core';
+import {
+  formatMoney,
+  isTopUp,
+  linesByRoom,
+  movableRoomsOf,
+  NO_ROOM,
+} from '~core';
 import {space} from '~theme';
 import {LineRow} from './LineRow';
+import {MoveButtons} from './MoveButtons';
 
 const LONG_DOCUMENT = 40;
 
-const RoomCardList = ({entries, currency, onOpen, onMove}) => {
+const RoomHeading = ({name, sum, move}) => {
   const backgroundColor = usePalette().neutralTint;
   const isLarge = useIsLargeText();
+  return (
+    <Row wrap gap="xs" style={{backgroundColor}}>
+      <Row
+        wrap
+        gap="xs"
+        accessible
+        role="group"
+        aria-label={`${name} ${sum}`}
+        style={[styles.room, isLarge && styles.alone]}>
+        <Words
+          variant="label"
+          numberOfLines={2}
+          style={[styles.name, isLarge && styles.alone]}>
+          {name}
+        </Words>
+        {!move && <Words variant="label">{sum}</Words>}
+      </Row>
+      {move && <MoveButtons kind="plain" name={`all of ${name}`} {...move} />}
+    </Row>
+  );
+};
+
+const RoomCardList = ({entries, currency, onOpen, onMove, onMoveRoom}) => {
   const byId = new Map(entries.map(entry => [entry.line.id, entry]));
   const rooms = linesByRoom(entries.map(entry => entry.line));
+  const named = movableRoomsOf(rooms).map(({room}) => room);
 
   return rooms.map(({room, lines, subtotal}) => {
     const name = room || NO_ROOM;
-    const sum = formatMoney(subtotal, currency);
     const movable = lines.filter(line => !isTopUp(line));
     return (
       <Card
@@ -24,21 +54,19 @@ const RoomCardList = ({entries, currency, onOpen, onMove}) => {
         rows
         style={entries.length > LONG_DOCUMENT && styles.lazy}>
         {(room !== '' || rooms.length > 1) && (
-          <Row
-            wrap
-            gap="xs"
-            accessible
-            role="group"
-            aria-label={`${name} ${sum}`}
-            style={[styles.room, {backgroundColor}]}>
-            <Words
-              variant="label"
-              numberOfLines={2}
-              style={[styles.name, isLarge && styles.alone]}>
-              {name}
-            </Words>
-            <Words variant="label">{sum}</Words>
-          </Row>
+          <RoomHeading
+            name={name}
+            sum={formatMoney(subtotal, currency)}
+            move={
+              onMoveRoom &&
+              named.length > 1 &&
+              named.includes(room) && {
+                isFirst: room === named[0],
+                isLast: room === named[named.length - 1],
+                onMove: step => onMoveRoom(room, step),
+              }
+            }
+          />
         )}
         {lines.map(line => {
           const {wasQty, measuredQty, isAdrift, listed} = byId.get(line.id);
@@ -63,7 +91,7 @@ export const RoomCards = memo(RoomCardList);
 const styles = StyleSheet.create({
   // A browser then passes over rooms that are off the screen at each keystroke.
   lazy: {contentVisibility: 'auto', containIntrinsicSize: 'auto 400px'},
-  room: {paddingHorizontal: space.lg, paddingVertical: space.sm},
+  room: {flex: 1, paddingHorizontal: space.lg, paddingVertical: space.sm},
   name: {flex: 1, marginRight: space.sm},
   alone: {minWidth: '100%'},
 });

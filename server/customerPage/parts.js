@@ -1,5 +1,6 @@
 // Pieces that a quote's page and an invoice's share.
 import {markup} from '../../core/index.js';
+import {tokenIn} from '../records/links.js';
 
 /** Where the document stands, above its letterhead. `tone` is good, warn or plain. */
 export const banner = ({tone = 'plain', title, lines = [], links = []}) =>
@@ -12,13 +13,11 @@ export const banner = ({tone = 'plain', title, lines = [], links = []}) =>
 export const buttonLink = (href, label, kind = 'second') =>
   markup`<a class="button small ${kind}" href="${href}">${label}</a>`;
 
-const tokenOf = ({link}) => link.slice(link.lastIndexOf('/') + 1);
-
 export const pdfLink = record =>
-  buttonLink(`./${tokenOf(record)}/pdf`, 'Download PDF');
+  buttonLink(`./${tokenIn(record.link)}/pdf`, 'Download PDF');
 
 /** Nothing if the job has changed hands since: a link is for one customer. */
 export const linkToLater = (record, later) =>
   later.link &&
   record.frozen.customer.name === later.frozen.customer.name &&
-  buttonLink(`./${tokenOf(later)}`, `See ${later.number}`, 'main');
+  buttonLink(`./${tokenIn(later.link)}`, `See ${later.number}`, 'main');

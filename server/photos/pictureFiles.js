@@ -70,9 +70,13 @@ export const picturesOf = (dataDir, businessId) => {
       }
     },
 
-    removePhoto: key =>
+    /** Takes what a writer took. Call it after the commit, since a file cannot be rolled back. */
+    dropRemovedPhotos: records =>
       Promise.all(
-        ['photo', 'thumbnail'].map(use => rm(pathOf(key, use), {force: true})),
+        records
+          .filter(({type, removed}) => type === 'photo' && removed)
+          .flatMap(({id}) => [pathOf(id, 'photo'), pathOf(id, 'thumbnail')])
+          .map(path => rm(path, {force: true})),
       ),
 
     removeAll: () => rm(folder, {recursive: true, force: true}),

@@ -1,8 +1,12 @@
 import assert from 'node:assert/strict';
+import {readdir} from 'node:fs/promises';
+import {tmpdir} from 'node:os';
 import {after, before, test} from 'node:test';
 import {DOCUMENT_LAYOUTS} from '../../core/index.js';
 import {eventually} from '../../e2e/support/eventually.js';
+import {tempFolderFor} from '../testing/backups.js';
 import {startServer} from '../testing/index.js';
+import {openPrinter} from './printer.js';
 import {AWKWARD_LOGOS} from './testing/awkwardLogos.js';
 import {
   needsPrinting,
@@ -184,6 +188,20 @@ test('with no Chromium the answer is a 503 that says what to do', async t => {
   const {status, body} = await (await withBathroom(bare)).pdf();
   assert.equal(status, 503);
   assert.match(body.message, /Chromium.*CHROMIUM_PATH/);
+});
+
+test('a Chromium that is missing or will not start leaves no temporary folder', async t => {
+  const folder = await tempFolderFor(t);
+  const usual = tmpdir();
+  process.env.TMPDIR = folder;
+  t.after(() => (process.env.TMPDIR = usual));
+  // Nothing, a folder, and a program that stops at once.
+  for (const chromiumPath of [`${folder}/none`, folder, process.execPath]) {
+    await assert.rejects(openPrinter({chromiumPath}).print('<p>'), {
+      statusCode: 503,
+    });
+    await eventually(async () => assert.deepEqual(await readdir(folder), []));
+  }
 });
 
 test(

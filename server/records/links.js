@@ -10,6 +10,8 @@ export const newLink = (app, token = newSecret()) => ({
   linkIsPublic: Boolean(app.settings.publicUrl),
 });
 
+export const tokenIn = link => link.slice(link.lastIndexOf('/') + 1);
+
 /** `{businessId, type, recordId}` for a token, or null. Any text is safe to ask about. */
 export const findLink = async (db, token) =>
   (linkToken.safeParse(token).success &&

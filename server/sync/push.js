@@ -56,12 +56,15 @@ const applyInOrder = async (writer, role, changes) => {
 // A phone that had missed nothing needs only what this push made, and so no pull.
 const pageAfter = ({writer, position, held, taken, hasRepeat}, cursor) => {
   const hadAll = cursor?.position === position && cursor.wholeAt === position;
-  if (!hadAll || hasRepeat || writer.savedSize > LIMITS.pageBytes) {
+  const made = writer.taken();
+  const fitsPage =
+    made.length <= LIMITS.pageRecords && writer.savedSize <= LIMITS.pageBytes;
+  if (!hadAll || hasRepeat || !fitsPage) {
     return undefined;
   }
   const {counter} = writer;
   return {
-    records: abridgeRecords(writer.taken(), held, taken),
+    records: abridgeRecords(made, held, taken),
     cursor: writeCursor({...cursor, position: counter, wholeAt: counter}),
     more: false,
   };
@@ -79,13 +82,8 @@ export const pushChanges = async (
   const pushed = await writeBooks(db, businessId, writer =>
     applyInOrder(writer, role, changes),
   );
-  // Only after the commit, since a file cannot be rolled back.
-  const pictures = picturesOf(settings.dataDir, businessId);
-  await Promise.all(
-    pushed.writer
-      .taken()
-      .filter(({type, removed}) => type === 'photo' && removed)
-      .map(({id}) => pictures.removePhoto(id)),
+  await picturesOf(settings.dataDir, businessId).dropRemovedPhotos(
+    pushed.writer.taken(),
   );
   return {results: pushed.results, page: pageAfter(pushed, cursor)};
 };

@@ -54,6 +54,18 @@ test('a removal holds whichever phone comes first, for records older and newer t
   assert.equal((await recordOf(owner, 'job', newer.id)).title, 'Bathroom');
 });
 
+test("a job's removal takes its photos' files, though the phone names no photo", async t => {
+  const {owner, backUp, putBack} = await withBackupFolder(t);
+  const {id, photoId} = await addFullJob(owner);
+  await backUp();
+  await remove(owner, 'job', id);
+  const {cursor} = await owner.pull();
+  await putBack();
+  await bodyOf(owner.get(`/photos/${photoId}`));
+  await offer(owner, {cursor, records: [{type: 'job', id, removed: true}]});
+  await assertRefused(owner.get(`/photos/${photoId}`), 404);
+});
+
 test('work done since the restore outlives a removal from before it', async t => {
   const {owner, backUp, putBack} = await withBackupFolder(t);
   const jobId = await addJob(owner);

@@ -3,18 +3,15 @@
 // order and, if it was sent, its number and link.
 import {randomUUID} from 'node:crypto';
 import isEqual from 'fast-deep-equal';
-import {z} from 'zod';
 import {
   applyChange,
   COUNTERS,
-  idField,
-  instantField,
   RECORD_TYPES,
   sentDocumentOf,
 } from '../../core/index.js';
 import {wasWitnessed} from '../customerPage/witnessed.js';
 import {rememberLetterheads} from '../records/letterheads.js';
-import {findLink, linkToken, newLink} from '../records/links.js';
+import {findLink, newLink} from '../records/links.js';
 import {keyOf} from '../records/reader.js';
 import {recoverMember} from '../team/recoveredTeam.js';
 import {
@@ -22,34 +19,10 @@ import {
   replayRemoval,
   wasRemovedLater,
 } from './recoveredRemovals.js';
-import {numberField, recordFields} from './schemas.js';
+import {stampsOf} from './recoveredStamps.js';
 import {sendDocument} from './send.js';
 
 const TAKEN = {status: 200};
-
-// What the server once stamped on a record. One that makes no sense is stamped afresh.
-const lenient = schema => schema.optional().catch(undefined);
-
-const stampsOf = (fields, {restoredAt}) => {
-  const position = lenient(z.int().min(1).max(restoredAt));
-  return z
-    .object({
-      order: position,
-      sentOrder: position,
-      version: lenient(idField),
-      sendId: lenient(idField),
-      sentAt: lenient(instantField),
-      number: lenient(numberField),
-      frozen: lenient(recordFields),
-      link: lenient(
-        z
-          .string()
-          .transform(link => link.split('/').at(-1))
-          .pipe(linkToken),
-      ),
-    })
-    .parse(fields);
-};
 
 /** A draft's lines merge, so those that the offer no longer has are named for removal. */
 const withLinesReplaced = (fields, stored) => {
@@ -150,18 +123,19 @@ const raiseCounters = (writer, offered) => {
   }
 };
 
-const recoverOne = async (app, writer, offer, phone) => {
-  const {type, id, fields, stamps} = offer;
+const recoverOne = async (app, writer, record, phone) => {
+  const {type, id, fields} = record;
   if (type === 'member' && phone.role === 'owner') {
-    return recoverMember(writer, app.settings.dataDir, offer, phone);
+    return recoverMember(writer, app.settings.dataDir, record, phone);
   }
-  if (offer.removed) {
-    return replayRemoval(writer, offer, phone);
+  if (record.removed) {
+    return replayRemoval(writer, record, phone);
   }
   const stored = writer.stored(type, id);
   if (stored && !stored.removed && isEqual(stored.fields, fields)) {
     return TAKEN;
   }
+  const offer = {...record, stamps: stampsOf(fields, phone)};
   if (stored && type === 'business') {
     raiseCounters(writer, fields);
   }
@@ -169,7 +143,7 @@ const recoverOne = async (app, writer, offer, phone) => {
     !stored || (stored.asOf < phone.wholeAt && !stored.fields.frozen);
   const outcome = isNewer ? await replayFields(writer, offer, phone) : TAKEN;
   // A customer holds a sent document, so it is kept however old the phone's copy is.
-  const wasSent = RECORD_TYPES[type].isDraft && stamps.frozen;
+  const wasSent = RECORD_TYPES[type].isDraft && offer.stamps.frozen;
   return wasSent && outcome.status === 200
     ? replaySend(app, writer, offer, phone)
     : outcome;
@@ -189,11 +163,7 @@ export const recoverRecords = async (app, writer, records, phone) => {
   const removals = await removalsAmong(writer, records);
   const results = [];
   for (const record of records) {
-    const offer = {
-      ...record,
-      stamps: stampsOf(record.fields ?? {}, phone),
-      removedAt: removals.get(keyOf(record)),
-    };
+    const offer = {...record, removedAt: removals.get(keyOf(record))};
     const {status, message} = await recoverOne(app, writer, offer, phone);
     results.push({type: record.type, id: record.id, status, message});
   }

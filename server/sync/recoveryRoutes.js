@@ -89,14 +89,9 @@ export const recoveryRoutes = async app => {
           ),
         }),
       );
-      // Only after the commit, since a file cannot be rolled back.
-      const gone = records.filter(
-        ({type, id}) => writer.stored(type, id)?.removed,
-      );
-      for (const {id} of gone.filter(({type}) => type === 'photo')) {
-        await pictures.removePhoto(id);
-      }
-      if (gone.some(({type}) => type === 'member')) {
+      const taken = writer.taken();
+      await pictures.dropRemovedPhotos(taken);
+      if (taken.some(({type, removed}) => type === 'member' && removed)) {
         await listDepartures(app);
       }
       return reply;

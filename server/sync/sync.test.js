@@ -139,6 +139,41 @@ test('pages are bounded by count and by size, compressed, and miss nothing', asy
   assert.equal((await tiler.pull(rest.cursor)).records.length, 300);
 });
 
+test('a push that makes more than a page leaves its records to pull', async () => {
+  const tiler = await server.signUp();
+  const jobIds = [];
+  for (let count = 0; count < LIMITS.pageRecords / 100; count++) {
+    const jobId = await addJob(tiler);
+    await tiler.commit(
+      Array.from({length: 101}, (_, at) => ({
+        type: 'move',
+        recordId: `m${count}-${at}`,
+        fields: {jobId, to: 'lost'},
+      })),
+    );
+    jobIds.push(jobId);
+  }
+  const pageAfterRemoving = async ids => {
+    const {cursor} = await tiler.pull();
+    const changes = ids.map(id => ({
+      id,
+      type: 'job',
+      recordId: id,
+      remove: true,
+    }));
+    const {results, page} = await bodyOf(
+      tiler.post(`/sync/push?since=${cursor}`, {changes}),
+    );
+    assert.ok(results.every(({status}) => status === 200));
+    return page;
+  };
+  assert.equal(
+    (await pageAfterRemoving([await addJob(tiler)])).records.length,
+    1,
+  );
+  assert.equal(await pageAfterRemoving(jobIds), undefined);
+});
+
 test('a phone that follows the cursor misses nothing while others write', async () => {
   const tiler = await server.signUp();
   const writing = Promise.all(

@@ -1,20 +1,31 @@
-import {useCallback} from 'react';
+import {useCallback, useRef} from 'react';
 import {useSelector, useStore} from 'react-redux';
 import {keptSet} from '~redux/reducers/keptSlice';
 import {showSaveFailure} from './useEdits';
 import {useWorkspace} from './useWorkspace';
 
-/** A JSON value kept on this device for this account. Set undefined to drop it. */
+/**
+ * A JSON value kept on this device for this account. Set undefined to drop it.
+ * With `{isQuiet: true}` it goes to the device alone, for the app's next start:
+ * nothing is redrawn, and a failure is not shown.
+ */
 export const useKept = (key, initial) => {
   const store = useStore();
   const workspace = useWorkspace();
   const value = useSelector(state => state.kept[key]);
+  const isDeviceAhead = useRef(false);
   const setValue = useCallback(
-    next => {
-      if (next !== store.getState().kept[key]) {
-        store.dispatch(keptSet({key, value: next}));
-        workspace()?.keep(key, next).catch(showSaveFailure);
+    (next, {isQuiet = false} = {}) => {
+      if (next === store.getState().kept[key] && !isDeviceAhead.current) {
+        return;
       }
+      isDeviceAhead.current = isQuiet;
+      if (!isQuiet) {
+        store.dispatch(keptSet({key, value: next}));
+      }
+      workspace()
+        ?.keep(key, next)
+        .catch(error => isQuiet || showSaveFailure(error));
     },
     [store, workspace, key],
   );

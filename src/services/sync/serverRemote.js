@@ -1,7 +1,7 @@
 // The four calls of sync, and recovery, to the real server. Each gives the server's verdict,
 // or throws where there is none, so that the queue is kept and tried again.
 import {inBatches} from '../../../core/index.js';
-import {requireOurs} from './apiClient.js';
+import {requireOurs, statusOf} from './apiClient.js';
 
 const VERDICTS = [400, 403, 404, 409, 413];
 
@@ -25,8 +25,6 @@ const GZIP_FROM_CHARACTERS = 4000;
 // Small enough to cross a poor connection within the timeout.
 const MOST_CHARACTERS = 1000000;
 
-const halvesOf = items => inBatches(items, Math.ceil(items.length / 2));
-
 export const createServerRemote = (api, gzipBody) => {
   // `since` lets a server that was restored stop the phone before judging its work.
   const post = async (path, json, since) => {
@@ -41,42 +39,48 @@ export const createServerRemote = (api, gzipBody) => {
     });
   };
 
-  const pushHalves = async (changes, since) => {
-    const [first, second] = halvesOf(changes);
-    const {results} = await push(first, since);
-    return {results: [...results, ...(await push(second, since)).results]};
+  /**
+   * Posts `bodyOf(items)` and gives its reply, in a list. A body that is too large
+   * goes in parts, each with a reply, so that one item holds up no other.
+   */
+  const postInParts = async (path, items, bodyOf, since) => {
+    const json = JSON.stringify(bodyOf(items));
+    const isSingle = items.length <= 1;
+    if (isSingle || json.length <= MOST_CHARACTERS) {
+      try {
+        return [bodyWith('results', await post(path, json, since))];
+      } catch (error) {
+        if (statusOf(error) !== 413) {
+          throw error;
+        }
+        if (isSingle) {
+          return [{results: items.map(({id}) => ({id, ...verdictOf(error)}))}];
+        }
+      }
+    }
+    // One more than would just do, since items differ in size.
+    const partCount = Math.ceil(json.length / MOST_CHARACTERS) + 1;
+    const replies = [];
+    for (const part of inBatches(items, Math.ceil(items.length / partCount))) {
+      replies.push(...(await postInParts(path, part, bodyOf, since)));
+    }
+    return replies;
   };
 
-  // A batch that is too large is halved, so that one change holds up no other.
-  const push = async (changes, since) => {
-    const json = JSON.stringify({changes});
-    if (json.length > MOST_CHARACTERS && changes.length > 1) {
-      return pushHalves(changes, since);
-    }
-    try {
-      return bodyWith('results', await post('/sync/push', json, since));
-    } catch (error) {
-      if (error.response?.status !== 413) {
-        throw error;
-      }
-      return changes.length > 1
-        ? pushHalves(changes, since)
-        : {results: [{id: changes[0].id, ...verdictOf(error)}]};
-    }
+  const push = async (all, since) => {
+    const bodyOf = changes => ({changes});
+    const replies = await postInParts('/sync/push', all, bodyOf, since);
+    // A part's page would lack what the other parts made.
+    return replies.length === 1
+      ? replies[0]
+      : {results: replies.flatMap(({results}) => results)};
   };
 
   /** Gives the keys of the pictures that the server lacks. */
-  const recover = async (records, cursor) => {
-    const json = JSON.stringify({cursor, records});
-    if (json.length > MOST_CHARACTERS && records.length > 1) {
-      const [first, second] = halvesOf(records);
-      return [
-        ...(await recover(first, cursor)),
-        ...(await recover(second, cursor)),
-      ];
-    }
-    return bodyWith('results', await post('/sync/recover', json))
-      .missingPictures;
+  const recover = async (all, cursor) => {
+    const bodyOf = records => ({cursor, records});
+    const replies = await postInParts('/sync/recover', all, bodyOf);
+    return replies.flatMap(({missingPictures = []}) => missingPictures);
   };
 
   const send = path => (recordId, body, since) =>

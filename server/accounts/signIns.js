@@ -16,6 +16,7 @@ const signedOut = async (db, memberId = '') =>
     ? new Refusal(
         410,
         'This account was deleted, or removed from the business.',
+        {departed: true},
       )
     : new Refusal(401, 'Sign in to carry on.');
 

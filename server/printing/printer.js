@@ -16,14 +16,14 @@ const unavailable = cause =>
     {cause},
   );
 
-const openPage = async executablePath => {
+const launch = async executablePath => {
   // Playwright would leave two temporary folders behind for each try.
   if (!existsSync(executablePath ?? '')) {
     throw unavailable();
   }
   // It takes a third of a second to load, which a server that never prints is spared.
   const {chromium} = await import('playwright-core');
-  const browser = await chromium
+  return chromium
     .launch({
       executablePath,
       args: [
@@ -38,6 +38,9 @@ const openPage = async executablePath => {
     .catch(error => {
       throw unavailable(error);
     });
+};
+
+const openPage = async browser => {
   const page = await browser.newPage({javaScriptEnabled: false, offline: true});
   page.setDefaultTimeout(PATIENCE_MS);
   await page.emulateMedia({media: 'print'});
@@ -45,22 +48,25 @@ const openPage = async executablePath => {
 };
 
 export const openPrinter = ({chromiumPath} = {}) => {
+  let browser;
   let page;
   let queue = Promise.resolve();
   let waiting = 0;
 
   const shut = async () => {
-    const browser = page?.context().browser();
+    const old = browser;
+    browser = null;
     page = null;
-    await browser?.close();
+    await old?.close();
   };
 
   const printNow = async html => {
-    if (!page || page.isClosed()) {
-      await shut();
-      page = await openPage(chromiumPath ?? findChromium());
-    }
     try {
+      if (!page || page.isClosed()) {
+        await shut();
+        browser = await launch(chromiumPath ?? findChromium());
+        page = await openPage(browser);
+      }
       await page.setContent(html);
       return await page.pdf({preferCSSPageSize: true, printBackground: true});
     } catch (error) {

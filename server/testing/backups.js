@@ -14,10 +14,10 @@ import {askForLink, bodyOf, clientOf, PASSWORD, serverFor} from './index.js';
 
 const MANUAL = new URL('../../docs/hosting.md', import.meta.url);
 
-export const runPostgres = (program, url, ...args) =>
+const runPostgres = (program, url, ...args) =>
   promisify(execFile)(postgresProgram(program), ['--dbname', url, ...args]);
 
-export const runSqlFile = (url, file, ...args) =>
+const runSqlFile = (url, file, ...args) =>
   runPostgres('psql', url, '-X1', '--set=ON_ERROR_STOP=1', '-f', file, ...args);
 
 const copyPhotos = (from, to) =>

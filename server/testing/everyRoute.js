@@ -1,6 +1,7 @@
 // A furnished business, and a well-formed request to each route about it. The route walk
 // and the fuzzer both start here, and the walk fails on a route that is not listed.
 import {sentDocumentOf} from '../../core/index.js';
+import {tokenIn} from '../records/links.js';
 import {
   blankFace,
   blankSketch,
@@ -112,7 +113,7 @@ export const requestsAbout = ({
   cursor,
 }) => {
   const open = request => ({gets: 'public', ...request});
-  const link = {token: quote.link.split('/').at(-1)};
+  const link = {token: tokenIn(quote.link)};
   const send = sent => ({
     gets: [404, 200, 200],
     params: {id: sent.id},

@@ -3,7 +3,11 @@ import axios from 'axios';
 
 const TIMEOUT_MS = 15000;
 
-export const statusOf = error => error.response?.status;
+/** A 410 clears the device, unsent work and all, so one from a proxy or a host counts for nothing. */
+export const statusOf = ({response}) =>
+  response?.status === 410 && !response.data?.departed
+    ? undefined
+    : response?.status;
 
 /** A hotel's sign-in page answers too, and must not be taken for the server. */
 export const requireOurs = isOurs => {
@@ -42,6 +46,7 @@ export const createApiClient = ({serverUrl, tokens, adapter}) => {
   const refresh = async () => {
     const {refreshToken} = await tokens.read();
     const {data} = await axios.post('/auth/refresh', {refreshToken}, settings);
+    requireOurs(data?.refreshToken);
     await tokens.save(data);
   };
 

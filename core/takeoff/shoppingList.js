@@ -1,5 +1,6 @@
-// What to buy for a job, from its quote's material lines, in whole packs.
-import {formatCount, sumOf} from '../money/index.js';
+// What to buy for a job, from its quote and agreed changes, in whole packs.
+import {formatCount, less, sumOf} from '../money/index.js';
+import {standingFacts} from '../workflow/facts.js';
 import {acceptanceOf} from '../workflow/quotes/acceptance.js';
 import {draftQuoteOf, quoteToReviseOf} from '../workflow/quotes/drafts.js';
 import {packsFor} from './formulas.js';
@@ -41,20 +42,58 @@ const itemsOf = lines => {
     .filter(item => item.qty > 0);
 };
 
+// A change recorded before changes listed their materials has no `supplies`.
+const suppliesOf = ({supplies = [], isOmission}) =>
+  supplies.map(line => (isOmission ? {...line, qty: -line.qty} : line));
+
 /**
- * `{quote, items}`, from the accepted quote with its chosen extras, or else the
- * newest, at today's measurements. Each product is one item.
+ * `{quote, changes, items}`, from the accepted quote with its chosen extras, or else
+ * the newest, at today's measurements. `changes` are the agreed changes that add
+ * materials or take them off. Each product is one item.
  */
 export const shoppingListOf = file => {
   const accepted = acceptanceOf(file);
   const quote = accepted?.quote ?? draftQuoteOf(file) ?? quoteToReviseOf(file);
   const lines =
     accepted?.lines ?? quote?.lines.filter(line => !line.optional) ?? [];
+  const changes = standingFacts(file, 'variations').filter(
+    change => suppliesOf(change).length > 0,
+  );
   return {
     quote,
-    items: itemsOf(followLines(file, lines).map(({line}) => line)),
+    changes,
+    items: itemsOf([
+      ...followLines(file, lines).map(({line}) => line),
+      ...changes.flatMap(suppliesOf),
+    ]),
   };
 };
+
+// A tick is an item's key and the quantity that was in hand when it was ticked.
+const splitTick = tick => {
+  const gap = tick.lastIndexOf(' ');
+  return [tick.slice(0, gap), Number(tick.slice(gap + 1))];
+};
+
+/** Each item with how much is `needed` and `inHand`, and as its `qty` what is still to buy. */
+export const lessInHand = (items, ticks) => {
+  const ticked = new Map(ticks.map(splitTick));
+  return items.map(item => {
+    const inHand = ticked.get(item.key) ?? 0;
+    return {
+      ...item,
+      inHand,
+      needed: item.qty,
+      qty: Math.max(less(item.qty, inHand), 0),
+    };
+  });
+};
+
+/** Ticks all of one of those items, or unticks it if all was in hand. */
+export const toggledTicks = (ticks, {key, qty, needed}) => [
+  ...ticks.filter(tick => splitTick(tick)[0] !== key),
+  ...(qty > 0 ? [`${key} ${needed}`] : []),
+];
 
 /** A message for a merchant. It has no prices. */
 export const shoppingText = ({items, heading, reference}) =>

@@ -1,5 +1,6 @@
 import {PAYMENT_METHODS, priceField, RECORD_TYPES} from '~core';
 import {optionsOf} from './optionsOf';
+import {quoteFields} from './quoteFields';
 
 const rules = RECORD_TYPES.invoice.fields;
 const payment = RECORD_TYPES.payment.fields;
@@ -30,6 +31,7 @@ export const invoiceFields = {
     label: 'Their order number (optional)',
     schema: rules.customerReference,
   },
+  detail: quoteFields.detail,
   cisRate: cisRateField,
   materialsCost: {
     label: 'What the materials cost you',
@@ -113,7 +115,13 @@ export const variationFields = {
     kind: 'money',
     schema: variation.materialsCost,
     optional: true,
-    hint: 'CIS is not withheld on this.',
+    hint: 'CIS is not withheld on this. Left empty, it is the cost of those listed.',
+  },
+  supplies: {
+    label: 'Materials (optional)',
+    kind: 'picked',
+    schema: variation.supplies,
+    initial: [],
   },
   agreedBy: {label: 'Agreed by', kind: 'name', schema: variation.agreedBy},
   agreedOn: {

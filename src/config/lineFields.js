@@ -119,3 +119,11 @@ export const savedLineFields = {
   qty: qtyField,
   room: roomField,
 };
+
+export const supplyFields = {
+  product: {kind: 'picked', label: 'Material', missing: 'Choose a material.'},
+  qty: {
+    ...qtyField,
+    schema: qtyField.schema.refine(qty => qty > 0, 'Enter more than zero.'),
+  },
+};

@@ -1,5 +1,5 @@
 // A job's shopping list, what is already in the van, and sharing the rest.
-import {shoppingListOf, shoppingText} from '~core';
+import {lessInHand, shoppingListOf, shoppingText, toggledTicks} from '~core';
 import {shareText} from '~utils/shareText';
 import {useBusiness} from './useBooks';
 import {useKept} from './useKept';
@@ -8,14 +8,14 @@ const NONE = [];
 
 export const useShoppingList = file => {
   const business = useBusiness();
-  const [inHand, setInHand] = useKept(`in hand for ${file.job.id}`, NONE);
-  const {quote, items} = shoppingListOf(file);
-  const ours = items.filter(item => !item.customerSupplies);
+  const [ticks, setTicks] = useKept(`in hand for ${file.job.id}`, NONE);
+  const {quote, changes, items} = shoppingListOf(file);
+  const ours = lessInHand(
+    items.filter(item => !item.customerSupplies),
+    ticks,
+  );
   const theirs = items.filter(item => item.customerSupplies);
-  // A tick is for that quantity, so an item comes back when a remeasure changes it.
-  const tickOf = item => `${item.key} ${item.qty}`;
-  const isInHand = item => inHand.includes(tickOf(item));
-  const toBuy = ours.filter(item => !isInHand(item));
+  const toBuy = ours.filter(item => item.qty > 0);
 
   const send = (heading, listed) =>
     shareText(
@@ -25,16 +25,11 @@ export const useShoppingList = file => {
 
   return {
     quote,
+    changes,
     ours,
     theirs,
     toBuy,
-    isInHand,
-    toggle: item =>
-      setInHand(
-        isInHand(item)
-          ? inHand.filter(tick => tick !== tickOf(item))
-          : [...inHand, tickOf(item)],
-      ),
+    toggle: item => setTicks(toggledTicks(ticks, item)),
     shareOrder: () => send(`Order from ${business.name}`, toBuy),
     shareTheirs: () => send(`Tiles to buy, from ${business.name}`, theirs),
   };

@@ -99,6 +99,29 @@ export const lineTableOf = ({lines, keys, sums = []}, document, setting) => {
         layout.room,
       ),
 
+    /** A priced line, with the `work` that it covers in small print below. */
+    lumpSumRows: (line, work) => {
+      const values = figures.get(line);
+      const chunks = paper
+        ? chunksOf(
+            breakLines('small', work || ' ', textRoom),
+            MOST_LINES_IN_A_ROW,
+          )
+        : [null];
+      return chunks.map((chunk, at) =>
+        rowOf(
+          stack([
+            at === 0 && text('body', tidyLines(line.description, 1)),
+            !paper && text('small', workingOf(values, keys), {ink: 'muted'}),
+            text('small', work, {ink: 'muted', lines: chunk}),
+          ]),
+          'body',
+          at === 0 ? values : {},
+          at === chunks.length - 1 && {under: [1, 'hair']},
+        ),
+      );
+    },
+
     /** One row, or several for a very long description. */
     lineRows: (line, {isPriced = true, note} = {}) => {
       const values = isPriced ? (figures.get(line) ?? {}) : {};

@@ -23,6 +23,20 @@ export const figureKeysOf = ({type, business, detail = 'lines'}) => {
   return ['qty', 'price', ...rate, 'amount'];
 };
 
+/** What a lump sum pays for, as a sentence for each room. */
+const workIn = lines => {
+  const rooms = linesByRoom(
+    lines.filter(line => !isTopUp(line) && !line.customerSupplies),
+  );
+  return rooms
+    .map(({room, lines: inRoom}) => {
+      const names = inRoom.map(line => tidyLines(line.description, 1));
+      const lead = rooms.length > 1 ? `${tidyLines(room, 1) || NO_ROOM}: ` : '';
+      return lead + [...new Set(names)].filter(Boolean).join('; ');
+    })
+    .join('\n');
+};
+
 const tableBlocks = (lines, document, setting) => {
   const {detail = 'lines'} = document;
   const rooms = linesByRoom(lines);
@@ -41,6 +55,9 @@ const tableBlocks = (lines, document, setting) => {
   // With no prices the lines are a list of the work. A minimum charge is none of
   // it, and a customer who buys the tiles still has to know how many.
   const rowsOf = line => {
+    if (line.includes) {
+      return table.lumpSumRows(line, workIn(line.includes));
+    }
     if (detail === 'lines') {
       return table.lineRows(line);
     }

@@ -69,7 +69,6 @@ const splitEdge = (sketch, face, edge, points) => {
         ...(lengthM === null ? [] : [{from: id, to: edge.to.id, lengthM}]),
       ],
     }),
-    cornerIds: added.map(corner => corner.id),
   };
 };
 

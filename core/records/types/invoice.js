@@ -12,6 +12,7 @@ import {
   textField,
   withDefault,
 } from '../fields.js';
+import {quote} from './quote.js';
 
 /** How much of a job is billed early, or of an invoice credited. `gross` includes VAT. */
 const portionSchema = z.object({
@@ -32,6 +33,7 @@ export const invoice = draftType('invoice', {
     quoteId: optional(idField),
     portion: optional(portionSchema),
     description: textField(500),
+    detail: quote.fields.detail,
     // Made after a final invoice, to bill what that one left.
     followsFinal: flagField,
     // A credit note's invoice, and whether the job's price falls with it.

@@ -2,7 +2,7 @@
 // VAT that arises, whether it is charged or left to the customer to account for.
 import Big from 'big.js';
 
-import {less, sumOf, toPenny} from '../../money/pennies.js';
+import {less, lineTotalOf, sumOf, toPenny} from '../../money/pennies.js';
 
 const FIGURES = ['subtotal', 'vat', 'materials', 'withheld', 'toPay'];
 
@@ -26,3 +26,13 @@ export const shareOf = (amount, part, whole) =>
 
 export const netOfGross = (gross, vatRate) =>
   shareOf(gross, 100, sumOf([100, vatRate]));
+
+/** What the materials among `lines` cost the tiler. One with no cost given counts at its price. */
+export const materialsIn = lines =>
+  sumOf(
+    lines
+      .filter(({category}) => category === 'material')
+      .map(({qty, cost, unitPrice}) =>
+        lineTotalOf({qty, unitPrice: cost ?? unitPrice}),
+      ),
+  );

@@ -1,5 +1,6 @@
 // What is owed on each of a job's bills. Money paid over on one, such as a
 // deposit, is credit, and goes towards the job's others, oldest first.
+import {formatMoney} from '../../money/format.js';
 import {less, sumOf} from '../../money/pennies.js';
 import {perFile} from '../../records/books.js';
 import {standingFacts} from '../facts.js';
@@ -56,3 +57,19 @@ export const balancesOf = perFile(file => {
 export const balanceOn = (file, invoice) =>
   balancesOf(file).find(({familyId}) => familyId === familyIdOf(invoice)) ??
   null;
+
+/** The balances of the job's other invoices that are still to be paid. */
+export const owedBeside = (file, invoice) =>
+  balancesOf(file).filter(
+    ({familyId, outstanding}) =>
+      familyId !== familyIdOf(invoice) && outstanding > 0,
+  );
+
+/** For a customer, who would otherwise take one invoice's figure for all that they owe. */
+export const owedBesideInWords = (file, invoice) =>
+  owedBeside(file, invoice)
+    .map(
+      ({invoice: {number}, outstanding, currency}) =>
+        `${formatMoney(outstanding, currency)} is still to pay on ${number}.`,
+    )
+    .join(' ');

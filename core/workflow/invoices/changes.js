@@ -7,6 +7,7 @@ import {lineSchema, MAX_LINES} from '../../records/line.js';
 import {variation} from '../../records/types/variation.js';
 import {CHANGES_ROOM} from '../../takeoff/lines/editing.js';
 import {standingFacts} from '../facts.js';
+import {materialsIn} from './amounts.js';
 
 const {description, agreedOn, agreedBy} = variation.fields;
 
@@ -23,12 +24,18 @@ export const changesSchema = z
   .max(MAX_LINES)
   .default([]);
 
-export const changeOf = ({price, isOmission, materialsCost, ...agreed}) => {
+export const changeOf = ({
+  price,
+  isOmission,
+  materialsCost,
+  supplies = [],
+  ...agreed
+}) => {
   const sign = isOmission ? -1 : 1;
   return {
     ...agreed,
     amount: sign * price,
-    materials: sign * (materialsCost ?? 0),
+    materials: sign * (materialsCost ?? materialsIn(supplies)),
   };
 };
 

@@ -32,6 +32,7 @@ export const finalInvoiceFields = file => {
     followsFinal: Boolean(standingFinalOf(file)),
     lines: billedLinesOf(agreed?.lines ?? []),
     discount: agreed?.discount ?? null,
+    detail: agreed?.detail ?? 'lines',
   };
 };
 
@@ -102,7 +103,7 @@ export const laterQuoteFor = (file, draft) => {
   ) {
     return null;
   }
-  const {quote, lines, discount} = accepted;
+  const {quote, lines, discount, detail} = accepted;
   const dropped = draft.lines.map(({id}) => ({id, remove: true}));
   return {
     quote,
@@ -110,6 +111,7 @@ export const laterQuoteFor = (file, draft) => {
       quoteId: quote.id,
       lines: [...dropped, ...billedLinesOf(lines)],
       discount,
+      detail,
       vatRate: null,
     },
   };

@@ -6,6 +6,7 @@ import {sentFamilyOf} from '../revisions.js';
 import {plainTotalRows, showsVat} from '../totalRows.js';
 import {addAmounts} from './amounts.js';
 import {lineOfChange} from './changes.js';
+import {linesShownOn} from './lumpSums.js';
 
 export const INVOICE_TITLES = {
   deposit: 'Deposit invoice',
@@ -147,7 +148,8 @@ export const describeInvoice = ({document, file, record}) => {
   return {
     document: {
       ...document,
-      lines: [...document.lines, ...document.changes.map(lineOfChange)],
+      detail: 'lines',
+      lines: [...linesShownOn(document), ...document.changes.map(lineOfChange)],
     },
     title: invoiceTitleOf(document),
     totalRows: invoiceTotalRows(document, file),

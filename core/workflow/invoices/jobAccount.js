@@ -1,10 +1,10 @@
 // What a job comes to, and how much of that has been billed.
-import {less, lineTotalOf, sumOf} from '../../money/pennies.js';
+import {less, sumOf} from '../../money/pennies.js';
 import {perFile} from '../../records/books.js';
 import {acceptanceOf} from '../quotes/acceptance.js';
 import {acceptedQuoteOf, decisionOn} from '../quotes/quoteStatus.js';
 import {sentDocumentOf} from '../sharing/sentDocument.js';
-import {addAmounts, lessAmounts} from './amounts.js';
+import {addAmounts, lessAmounts, materialsIn} from './amounts.js';
 import {billsIn} from './bills.js';
 import {changesOn} from './changes.js';
 import {priceWork} from './priceInvoice.js';
@@ -44,24 +44,16 @@ export const agreedWorkOf = perFile(file => {
   if (!settled) {
     return null;
   }
-  const {quoteId, lines, discount, currency, baseNet} = settled;
+  const {quoteId, lines, discount, detail, currency, baseNet} = settled;
   // A rate that the tiler chose on a deposit holds for the rest of the job.
   const early =
     !standingFinalOf(file) && billsIn(file.invoices).standing.at(-1)?.invoice;
   const {vatRate} = early?.sentOrder > settled.order ? early : settled;
-  return {quoteId, lines, discount, vatRate, currency, baseNet};
+  return {quoteId, lines, discount, detail, vatRate, currency, baseNet};
 });
 
-/** What the materials cost the tiler. One with no cost given counts at its price. */
 export const materialsCostOf = (lines, changes) =>
-  sumOf([
-    ...lines
-      .filter(({category}) => category === 'material')
-      .map(({qty, cost, unitPrice}) =>
-        lineTotalOf({qty, unitPrice: cost ?? unitPrice}),
-      ),
-    ...changes.map(({materials}) => materials),
-  ]);
+  sumOf([materialsIn(lines), ...changes.map(({materials}) => materials)]);
 
 const withTotal = ({subtotal, vat}) => ({
   subtotal,

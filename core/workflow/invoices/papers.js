@@ -7,7 +7,7 @@ import {PAYMENT_METHODS} from '../../records/types/payment.js';
 import {isUndone} from '../facts.js';
 import {letterheadOf} from '../letterhead.js';
 import {plainTotalRows} from '../totalRows.js';
-import {balanceOn} from './balances.js';
+import {balanceOn, owedBesideInWords} from './balances.js';
 import {changeOf, changesOn, lineOfChange} from './changes.js';
 import {agreedWorkOf, jobAccountOf} from './jobAccount.js';
 import {priceWork} from './priceInvoice.js';
@@ -40,6 +40,7 @@ export const receiptOf = (books, type, id, today) => {
     outstanding > 0
       ? `${money(outstanding)} is still to pay on ${invoice.number}.`
       : `There is nothing more to pay on ${invoice.number}.`,
+    owedBesideInWords(file, invoice),
     credit > 0 && `${money(credit)} is held to your credit.`,
   ]
     .filter(Boolean)

@@ -1,10 +1,10 @@
 // Recording payments, and noticing one that two phones have both recorded.
 import {daysBetween, formatDay} from '../../calendar/index.js';
 import {formatMoney} from '../../money/format.js';
-import {less} from '../../money/pennies.js';
+import {less, sumOf} from '../../money/pennies.js';
 import {perFile} from '../../records/books.js';
 import {moneyField, PAYMENT_METHODS} from '../../records/types/payment.js';
-import {balanceOn, balancesOf} from './balances.js';
+import {balanceOn, balancesOf, owedBeside} from './balances.js';
 import {billsIn} from './bills.js';
 import {pastDayProblem} from './days.js';
 
@@ -71,6 +71,29 @@ export const paymentProblems = (balance, payment, today) => ({
     `Only ${formatMoney(balance.credit, balance.currency)} is held as credit.`,
 });
 
+// One transfer often settles a deposit and the final invoice together.
+const overpaymentQuery = (file, invoice, over) => {
+  const {outstanding, currency} = balanceOn(file, invoice);
+  const money = amount => formatMoney(amount, currency);
+  const others = owedBeside(file, invoice).filter(
+    each => each.currency === currency,
+  );
+  const owed = sumOf(others.map(each => each.outstanding));
+  const numbers = others.map(each => each.invoice.number).join(' and ');
+  const elsewhere = owed > 0 ? ` here, and ${money(owed)} on ${numbers}` : '';
+  const standing = `${money(outstanding)} is outstanding${elsewhere}.`;
+  if (over <= owed) {
+    return {
+      title: `Put ${money(over)} towards ${others.length > 1 ? 'the job’s other invoices' : numbers}?`,
+      message: standing,
+    };
+  }
+  return {
+    title: `Record ${money(less(over, owed))} more than is owed?`,
+    message: `${standing} The rest will be held as credit on this job.`,
+  };
+};
+
 /** `{title, message}` to confirm before a payment is recorded, or null. */
 export const paymentQuery = (file, invoice, payment) => {
   const {outstanding, currency} = balanceOn(file, invoice);
@@ -81,11 +104,8 @@ export const paymentQuery = (file, invoice, payment) => {
     twin &&
     `${money(twin.amount)} is already on record for ${formatDay(twin.paidOn)}.`;
   if (over > 0) {
-    return {
-      title: `Record ${money(over)} more than is owed?`,
-      message:
-        `${money(outstanding)} is outstanding. The rest will be held as credit on this job. ${repeat ?? ''}`.trim(),
-    };
+    const {title, message} = overpaymentQuery(file, invoice, over);
+    return {title, message: `${message} ${repeat ?? ''}`.trim()};
   }
   return twin && {title: 'Record the same amount again?', message: repeat};
 };

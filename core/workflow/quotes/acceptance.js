@@ -15,7 +15,7 @@ export const totalsWithExtras = (document, extraIds) => {
 /**
  * The job's accepted quote with its chosen extras, or null: `{quote, decision,
  * extras, lines, discount, vatRate, currency, depositPercent, deposit,
- * linesTotal, discountAmount, subtotal, vat, total}`.
+ * detail, linesTotal, discountAmount, subtotal, vat, total}`.
  */
 export const acceptanceOf = perFile(file => {
   const quote = acceptedQuoteOf(file);
@@ -24,7 +24,7 @@ export const acceptanceOf = perFile(file => {
   }
   const decision = decisionOn(file, quote);
   const document = sentDocumentOf(quote);
-  const {discount, vatRate, currency, depositPercent} = document;
+  const {discount, vatRate, currency, depositPercent, detail} = document;
   return {
     quote,
     decision,
@@ -33,6 +33,7 @@ export const acceptanceOf = perFile(file => {
     vatRate,
     currency,
     depositPercent,
+    detail,
     ...totalsWithExtras(document, decision.extraIds),
   };
 });

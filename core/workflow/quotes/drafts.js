@@ -1,5 +1,5 @@
 // Which quote a job is working on, and how a new one starts.
-import {recordsIn} from '../../records/books.js';
+import {recordIn, recordsIn} from '../../records/books.js';
 import {isSent} from '../../records/draftType.js';
 import {draftLinesOf, linesForAnotherJob} from '../../takeoff/index.js';
 import {
@@ -26,13 +26,23 @@ export const unansweredQuoteOf = (file, today) =>
     ['sent', 'expired'].includes(quoteStatus(file, quote, today)),
   ) ?? null;
 
+const isForContractor = (books, jobId) => {
+  const {customerId} = recordIn(books, 'job', jobId) ?? {};
+  return Boolean(recordIn(books, 'customer', customerId)?.isContractor);
+};
+
 /**
- * A new quote is laid out, and asks for a deposit, as the last new one did. Its
- * plans are in the unit that the tiler works in.
+ * A new quote is laid out, and asks for a deposit, as the last new one to the same
+ * kind of customer did: a homeowner has a right to cancel, and a contractor has
+ * none. Its plans are in the unit that the tiler works in.
  */
 export const newQuoteFields = (books, jobId, lengthUnit = 'm') => {
+  const isTrade = isForContractor(books, jobId);
   const last = recordsIn(books, 'quote').findLast(
-    quote => isSent(quote) && !quote.revisionOf,
+    quote =>
+      isSent(quote) &&
+      !quote.revisionOf &&
+      isForContractor(books, quote.jobId) === isTrade,
   );
   if (!last) {
     return {jobId, lengthUnit};
@@ -50,6 +60,11 @@ export const quoteCopyEdit = (books, quote, jobId, newId) => ({
     jobId,
     revisionOf: null,
     showsPlan: {},
+    ...(isForContractor(books, jobId) !==
+      isForContractor(books, quote.jobId) && {
+      cancellationNotice:
+        newQuoteFields(books, jobId).cancellationNotice ?? false,
+    }),
     lines: linesForAnotherJob(
       isSent(quote) ? quote.lines : draftLinesOf(books, quote),
       newId,

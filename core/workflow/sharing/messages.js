@@ -1,10 +1,11 @@
 // The words that go with a document into the share sheet.
 import {formatLongDay} from '../../calendar/index.js';
 import {formatMoney} from '../../money/format.js';
-import {businessIn, recordIn} from '../../records/books.js';
+import {businessIn, jobFileIn, recordIn} from '../../records/books.js';
 import {isSent} from '../../records/draftType.js';
 import {DOCUMENT_TYPES} from '../documentTypes.js';
 import {printableOf} from '../freezing.js';
+import {owedBesideInWords} from '../invoices/balances.js';
 import {takeNumber} from '../numbering.js';
 
 export const MESSAGE_FIELDS = [
@@ -54,6 +55,14 @@ const filled = (template, values) =>
       : typed,
   );
 
+// It follows the paragraph that names the invoice, so that it comes before the sign-off.
+const withOwed = template => {
+  const paragraphs = template.split('\n\n');
+  const at = paragraphs.findIndex(each => /\{\s*number\s*\}/i.test(each));
+  paragraphs.splice(at + 1 || paragraphs.length, 0, 'As well as this, {owed}');
+  return paragraphs.join('\n\n');
+};
+
 /**
  * `{number, title, subject, message}` from `template`, or else the business's
  * own. A draft is given the number that it expects. `extra` adds fields.
@@ -70,17 +79,22 @@ export const messageFor = (books, type, id, today, {template, extra} = {}) => {
       ? CREDIT_NOTE_MESSAGE
       : businessIn(books)[`${type}Message`]?.trim() || DEFAULT_MESSAGES[type];
   const {amount} = totalRows.findLast(({strong}) => strong);
+  const owed =
+    series === 'INV' &&
+    owedBesideInWords(jobFileIn(books, record.jobId), record);
+  const wording = template ?? usual;
   return {
     number,
     title,
     subject: `${title} ${number} from ${document.business.name}`,
-    message: filled(template ?? usual, {
+    message: filled(owed ? withOwed(wording) : wording, {
       customer: document.customer.name,
       job: document.job.title,
       number,
       total: formatMoney(amount, document.currency),
       date: formatLongDay(document.validUntil ?? document.dueAt ?? today),
       business: document.business.name,
+      owed,
       ...extra,
     }),
   };

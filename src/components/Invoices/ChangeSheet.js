@@ -4,6 +4,7 @@ import {
   Field,
   Fields,
   Sheet,
+  useFieldValues,
   useFields,
 } from '~components/Common';
 import {variationFields} from '~config/invoiceFields';
@@ -13,6 +14,7 @@ import {useEdits} from '~hooks/useEdits';
 import {useSharePaper} from '~hooks/useSharePaper';
 import {useToday} from '~hooks/useToday';
 import {notify} from '~utils/notify';
+import {SuppliesField} from './SuppliesField';
 
 export const ChangeSheet = ({file, currency, onClose}) => {
   const {add} = useEdits();
@@ -23,6 +25,7 @@ export const ChangeSheet = ({file, currency, onClose}) => {
     values: {agreedBy: customer.name, agreedOn: today},
     check: values => changeProblems(file, values, today),
   });
+  const {isOmission} = useFieldValues(form).values;
   const prefix = currencySignOf(currency);
 
   const save = async values => {
@@ -47,6 +50,16 @@ export const ChangeSheet = ({file, currency, onClose}) => {
         {...{form, prefix}}
         name="price"
         hint={agreedWorkOf(file)?.vatRate > 0 && 'Before VAT.'}
+      />
+      <Field
+        form={form}
+        name="supplies"
+        as={SuppliesField}
+        hint={
+          isOmission
+            ? 'They come off the shopping list.'
+            : 'They go on the shopping list. The price above covers them.'
+        }
       />
       {customer.isContractor && (
         <Field {...{form, prefix}} name="materialsCost" />

@@ -21,13 +21,14 @@ import {ChangeSheet} from './ChangeSheet';
 export const ChangeRow = ({change, currency, onPress}) => (
   <ListRow
     title={change.description}
+    titleLines={0}
     subtitle={agreementInWords(change)}
     value={`${change.amount > 0 ? '+' : ''}${formatMoney(change.amount, currency)}`}
     onPress={onPress}
   />
 );
 
-const ChangeMenu = ({change, onClose}) => {
+const ChangeMenu = ({change, currency, onClose}) => {
   const confirm = useConfirm();
   const {commit} = useEdits();
   const sharePaper = useSharePaper();
@@ -41,7 +42,7 @@ const ChangeMenu = ({change, onClose}) => {
     })) && commit([undoEdit(change)]);
   return (
     <MenuSheet
-      title={change.description}
+      title={`${change.amount < 0 ? 'Omission' : 'Extra'} of ${formatMoney(Math.abs(change.amount), currency)}`}
       onClose={onClose}
       items={[
         {
@@ -90,7 +91,7 @@ export const ChangesSection = ({file}) => {
         ))}
       </Card>
       {open === 'new' && <ChangeSheet {...{file, currency, onClose}} />}
-      {open?.id && <ChangeMenu change={open} onClose={onClose} />}
+      {open?.id && <ChangeMenu change={open} {...{currency, onClose}} />}
     </Section>
   );
 };

@@ -38,6 +38,9 @@ export const InvoiceTerms = draft => {
     <Section title="On the invoice">
       <Card>
         <Stack gap="lg">
+          {invoice.kind === 'final' && (
+            <LiveField {...live('detail', document.detail ?? 'lines')} />
+          )}
           <LiveField
             {...live('dueOn', document.dueAt)}
             hint={!invoice.dueOn && terms}

@@ -31,5 +31,9 @@ export const MoveButtons = ({
 );
 
 const styles = StyleSheet.create({
-  arrows: {marginLeft: 'auto', paddingRight: space.sm},
+  arrows: {
+    marginLeft: 'auto',
+    paddingRight: space.sm,
+    paddingVertical: space.xs,
+  },
 });

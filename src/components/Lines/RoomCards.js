@@ -25,7 +25,7 @@ const RoomHeading = ({name, sum, move}) => {
         gap="xs"
         accessible
         role="group"
-        aria-label={`${name} ${sum}`}
+        aria-label={`${name} ${sum}`.trim()}
         style={[styles.room, isLarge && styles.alone]}>
         <Words
           variant="label"
@@ -56,7 +56,11 @@ const RoomCardList = ({entries, currency, onOpen, onMove, onMoveRoom}) => {
         {(room !== '' || rooms.length > 1) && (
           <RoomHeading
             name={name}
-            sum={formatMoney(subtotal, currency)}
+            sum={
+              lines.every(line => line.optional)
+                ? ''
+                : formatMoney(subtotal, currency)
+            }
             move={
               onMoveRoom &&
               named.length > 1 &&

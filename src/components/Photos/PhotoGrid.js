@@ -7,12 +7,13 @@ import {usePhotoColumns} from './PhotoTile';
 // Left on, it holds the view still and so hides a new first photo.
 const FOLLOW_TOP = {disabled: true};
 
-export const PhotoGrid = ({items, renderTile, empty}) => (
+export const PhotoGrid = ({items, renderTile, header, empty}) => (
   <LongList
     data={items}
     numColumns={usePhotoColumns()}
     keyExtractor={({id}) => id}
     renderItem={({item}) => <View style={styles.cell}>{renderTile(item)}</View>}
+    ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
     ListEmptyComponent={empty}
     maintainVisibleContentPosition={FOLLOW_TOP}
     contentContainerStyle={styles.grid}
@@ -21,5 +22,7 @@ export const PhotoGrid = ({items, renderTile, empty}) => (
 
 const styles = StyleSheet.create({
   grid: {padding: space.md},
+  // A browser lays each row out as a grid.
+  header: {padding: space.xs, gridColumn: '1 / -1'},
   cell: {padding: space.xs},
 });

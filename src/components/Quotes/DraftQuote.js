@@ -57,8 +57,7 @@ export const DraftQuote = ({file, quote, document, onProblem}) => {
                 <LiveField
                   {...live('detail')}
                   hint={
-                    quote.detail !== 'lines' &&
-                    'The invoice will still show every line’s price.'
+                    quote.detail !== 'lines' && 'The invoice will do the same.'
                   }
                 />
                 {(currency === 'GBP' || quote.cancellationNotice) && (

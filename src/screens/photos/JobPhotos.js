@@ -1,12 +1,7 @@
 // Every photo of a job, newest first.
 import Images from 'lucide-react-native/icons/images';
 import {useState} from 'react';
-import {
-  MissingRecord,
-  NothingYet,
-  ScreenFrame,
-  Stack,
-} from '~components/Common';
+import {MissingRecord, NothingYet, ScreenFrame} from '~components/Common';
 import {
   AddPhotos,
   numberedPhotos,
@@ -28,17 +23,13 @@ export const JobPhotos = ({route}) => {
       title="Photos"
       subtitle={file.job.title}
       scroll={false}
-      footer={
-        <Stack gap="sm">
-          <UploadNotice photos={file.photos} />
-          <AddPhotos file={file} />
-        </Stack>
-      }>
+      footer={<AddPhotos file={file} />}>
       <PhotoGrid
         items={numberedPhotos(file.photos)}
         renderTile={({id, ...tile}) => (
           <PhotoTile {...tile} onPress={() => setOpenId(id)} />
         )}
+        header={<UploadNotice photos={file.photos} />}
         empty={
           <NothingYet
             icon={Images}

@@ -14,9 +14,18 @@ import {
   Section,
   Words,
 } from '~components/Common';
-import {formatCount} from '~core';
+import {formatCount, formatQuantity} from '~core';
 import {useJobFile} from '~hooks/useBooks';
 import {useShoppingList} from '~hooks/useShoppingList';
+import {countOf} from '~utils/countOf';
+
+const sourcesOf = ({quote, changes}) =>
+  [
+    quote && (quote.number ?? 'Draft quote'),
+    changes.length > 0 && countOf(changes.length, 'change'),
+  ]
+    .filter(Boolean)
+    .join(' and ');
 
 const Item = ({item, ...row}) => (
   <ListRow
@@ -27,9 +36,34 @@ const Item = ({item, ...row}) => (
   />
 );
 
+const ItemToTick = ({item, onPress}) => {
+  const {detail, qty, needed, inHand, unit} = item;
+  const isTicked = qty === 0;
+  const isShort = !isTicked && inHand > 0;
+  const had = `${formatCount(needed, unit)} in all, and you have ${formatQuantity(inHand)}`;
+  return (
+    <Item
+      item={{
+        ...item,
+        qty: isTicked ? needed : qty,
+        detail: isShort ? `${detail}\n${had}`.trim() : detail,
+      }}
+      role="checkbox"
+      aria-checked={isTicked}
+      leading={
+        <Glyph
+          icon={isTicked ? CircleCheck : Circle}
+          tone={isTicked ? 'success' : 'muted'}
+        />
+      }
+      onPress={onPress}
+    />
+  );
+};
+
 const JobList = ({file}) => {
   const list = useShoppingList(file);
-  const {quote, ours, theirs} = list;
+  const {ours, theirs} = list;
   return (
     <ScreenFrame
       title="Shopping list"
@@ -51,26 +85,15 @@ const JobList = ({file}) => {
         />
       )}
       {ours.length > 0 && (
-        <Section title="To buy" note={quote.number ?? 'Draft quote'}>
+        <Section title="To buy" note={sourcesOf(list)}>
           <Card rows>
-            {ours.map(item => {
-              const isInHand = list.isInHand(item);
-              return (
-                <Item
-                  key={item.key}
-                  item={item}
-                  role="checkbox"
-                  aria-checked={isInHand}
-                  leading={
-                    <Glyph
-                      icon={isInHand ? CircleCheck : Circle}
-                      tone={isInHand ? 'success' : 'muted'}
-                    />
-                  }
-                  onPress={() => list.toggle(item)}
-                />
-              );
-            })}
+            {ours.map(item => (
+              <ItemToTick
+                key={item.key}
+                item={item}
+                onPress={() => list.toggle(item)}
+              />
+            ))}
           </Card>
           <Words variant="small" tone="muted">
             Quantities follow today’s measurements. Tick what you already have,

@@ -1,0 +1,30 @@
+// An invoice that hides its line prices. A VAT invoice must still give a quantity,
+// a price and a rate for all that it charges, so the job or each room is billed as
+// one item, which lists the lines that it `includes`.
+import {lineSchema} from '../../records/line.js';
+import {linesByRoom, NO_ROOM} from '../../takeoff/lines/editing.js';
+
+const WORK_ROOM = 'The work';
+
+const lumpSum = (description, {lines, subtotal}, {changes}) => ({
+  ...lineSchema.parse({id: lines[0].id, unit: 'each'}),
+  description,
+  unitPrice: subtotal,
+  room: changes.length > 0 ? WORK_ROOM : '',
+  includes: lines,
+});
+
+/** An invoice's own lines, in as much detail as its customer is to see. */
+export const linesShownOn = document => {
+  const {detail = 'lines', lines, linesTotal, job, kind} = document;
+  if (detail === 'lines' || kind !== 'final' || lines.length === 0) {
+    return lines;
+  }
+  const rooms = linesByRoom(lines);
+  if (detail === 'total') {
+    const all = rooms.flatMap(room => room.lines);
+    return [lumpSum(job.title, {lines: all, subtotal: linesTotal}, document)];
+  }
+  const nameless = rooms.length > 1 ? NO_ROOM : job.title;
+  return rooms.map(each => lumpSum(each.room || nameless, each, document));
+};

@@ -1,0 +1,44 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+
+import {messageFor, paymentQuery} from '../../index.js';
+import {oneLine, openBilledJob} from './testing/billedJob.js';
+
+/** A £1,200 job: £100 is left on its £300 deposit, and its £900 final invoice is a draft. */
+const partPaidDeposit = () => {
+  const job = openBilledJob({quote: {lines: oneLine(1000)}});
+  const deposit = job.early(25);
+  job.pay(deposit, 200);
+  return {job, deposit, finalId: job.drafts.final()};
+};
+
+test('an invoice’s message and its receipt say what is still owed on the job’s others', () => {
+  const {job, deposit, finalId} = partPaidDeposit();
+  const {ledger} = job;
+  const message = () =>
+    messageFor(ledger.books, 'invoice', finalId, ledger.today).message;
+  assert.match(
+    message(),
+    /As well as this, £100\.00 is still to pay on INV-0001\.\n\nThanks,/,
+  );
+
+  const payment = job.pay(job.send(finalId), 900);
+  assert.match(
+    job.printable(payment, 'payment').message,
+    /nothing more to pay on INV-0002\. £100\.00 is still to pay on INV-0001\./,
+  );
+  job.pay(deposit, 100);
+  assert.doesNotMatch(message(), /INV-0001/);
+});
+
+test('a payment is called too much only by what it exceeds the whole job’s balance', () => {
+  const {job, deposit, finalId} = partPaidDeposit();
+  job.send(finalId);
+  const queryOn = amount =>
+    paymentQuery(job.file(), deposit, {amount, paidOn: job.ledger.today});
+  assert.deepEqual(queryOn(1000), {
+    title: 'Put £900.00 towards INV-0002?',
+    message: '£100.00 is outstanding here, and £900.00 on INV-0002.',
+  });
+  assert.equal(queryOn(1020).title, 'Record £20.00 more than is owed?');
+});

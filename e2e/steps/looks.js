@@ -1,10 +1,12 @@
 // Checks that any screen must pass, whatever it shows.
 import assert from 'node:assert/strict';
 import {seriousFindings} from '../support/index.js';
+import {USUAL_TEXT} from '../support/phone.js';
 
 const SMALL_PHONE = {width: 320, height: 568};
 const LEAST_TARGET = 48;
-const USUAL_TEXT = 16;
+// Dark changes only colours, so every other rule would repeat what it finds in light.
+const COLOUR_RULES = ['color-contrast', 'link-in-text-block'];
 
 // Runs in the page.
 const layoutFaults = leastTarget => {
@@ -55,10 +57,10 @@ const settle = page =>
 /** What axe finds in light and in dark, and what is cut off or too small at 320 wide. */
 const faultsInLook = async ({page}) => {
   const faults = [];
-  for (const colorScheme of ['dark', 'light']) {
+  for (const [colorScheme, rules] of [['dark', COLOUR_RULES], ['light']]) {
     await page.emulateMedia({colorScheme});
     await settle(page);
-    const findings = await seriousFindings(page);
+    const findings = await seriousFindings(page, rules);
     faults.push(...findings.map(finding => `${colorScheme} ${finding}`));
   }
   const viewport = page.viewportSize();
@@ -103,8 +105,7 @@ const textFaults = () => {
 };
 
 /** Sets the browser's own text size, as its settings page does: 2 is 200 %. */
-export const setTextSize = async ({page, context}, scale) => {
-  const devTools = await context.newCDPSession(page);
+export const setTextSize = async ({page, devTools}, scale) => {
   await devTools.send('Page.setFontSizes', {
     fontSizes: {standard: USUAL_TEXT * scale},
   });

@@ -6,19 +6,20 @@ const AXE = readFileSync(
   'utf8',
 );
 
-/** axe's serious and critical findings on a page, each as one line. */
-export const seriousFindings = async page => {
+/** axe's serious and critical findings on a page, each as one line. `rules` names the only ones to run. */
+export const seriousFindings = async (page, rules) => {
   if (await page.evaluate(() => !window.axe)) {
     await page.evaluate(AXE);
   }
-  const violations = await page.evaluate(async () => {
+  const violations = await page.evaluate(async runOnly => {
     const options = {
+      runOnly,
       iframes: false,
       resultTypes: ['violations'],
       selectors: false,
     };
     return (await window.axe.run(options)).violations;
-  });
+  }, rules);
   return violations
     .filter(({impact}) => impact === 'serious' || impact === 'critical')
     .flatMap(({id, nodes}) =>

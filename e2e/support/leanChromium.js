@@ -6,6 +6,12 @@ const UNWANTED = [
   'WebUIOmniboxAimPopup',
   'WebUIOmniboxFullPopup',
   'SpareRendererForSitePerProcess',
+  // Each page load would get a new frame and compositor.
+  'RenderDocument',
+  // The allocator's guards and its thrift, which hands back memory that is soon needed again.
+  'PartitionAllocBackupRefPtr',
+  'PartitionAllocMemoryReclaimer',
+  'PartitionAllocSchedulerLoopQuarantine',
   // This list replaces Playwright's, so what it turns off is turned off again.
   'AimEnabled',
   'AvoidCorsURLLoaderRestartOnRedirect',
@@ -36,6 +42,7 @@ export const LEAN_CHROMIUM = [
   '--disable-gpu',
   '--in-process-gpu',
   '--disable-software-rasterizer',
+  '--disable-site-isolation-trials',
   `--disable-features=${UNWANTED.join()}`,
   `--js-flags=${V8.join(' ')}`,
 ];

@@ -2,8 +2,11 @@
 import {inProject} from '../../scripts/support/root.js';
 import {deviceOf} from './device.js';
 import {watchForFaults} from './faults.js';
+import {locatorsOn} from './locators.js';
 
 const PATIENCE_MS = 15_000;
+
+export const USUAL_TEXT = 16;
 
 export const USUAL_PHONE = {
   viewport: {width: 390, height: 844},
@@ -15,34 +18,8 @@ export const USUAL_PHONE = {
   permissions: ['clipboard-read', 'clipboard-write'],
 };
 
-const PRESSABLE = [
-  'button',
-  'link',
-  'tab',
-  'radio',
-  'checkbox',
-  'switch',
-  'menuitem',
-  'option',
-];
-
 const handsOn = page => {
-  const control = name =>
-    PRESSABLE.map(role => page.getByRole(role, {name, exact: true})).reduce(
-      (all, next) => all.or(next),
-    );
-  const field = label =>
-    page
-      .getByLabel(label, {exact: true})
-      .and(page.locator('input, textarea'))
-      .filter({visible: true})
-      .last();
-  // A tab that is not the current one stays in the page, hidden only from screen readers.
-  const text = words =>
-    page
-      .getByText(words)
-      .filter({visible: true})
-      .and(page.locator(':not([aria-hidden="true"] *)'));
+  const {control, field, text} = locatorsOn(page);
   return {
     control,
     field,
@@ -61,6 +38,7 @@ const newTab = async (context, faults) => {
     page,
     context,
     faults,
+    devTools: await context.newCDPSession(page),
     ...handsOn(page),
     ...deviceOf(page),
     signIn: async ({email, password}) => {

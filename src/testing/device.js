@@ -26,7 +26,7 @@ const asNew = () => ({
 
 export const device = asNew();
 
-export const disk = mkdtempSync(join(tmpdir(), 'tiling-phone-'));
+const disk = mkdtempSync(join(tmpdir(), 'tiling-phone-'));
 export const folders = {
   cache: join(disk, 'cache'),
   documents: join(disk, 'documents'),

@@ -13,6 +13,7 @@
     <link rel="icon" href="/icon.svg" type="image/svg+xml" />
     <link rel="apple-touch-icon" href="/icon-full.png" />
     <link rel="stylesheet" href="./page.css" />
+    <link rel="stylesheet" href="./elements.css" />
   </head>
   <body>
     <div id="root"></div>

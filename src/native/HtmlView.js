@@ -1,11 +1,10 @@
 // Shows a document's HTML with scripts off, once there is some. Its links go nowhere.
 import {WebView} from 'react-native-webview';
 
-export const HtmlView = ({html, style, accessibilityLabel = 'Document'}) =>
+export const HtmlView = ({html, accessibilityLabel = 'Document'}) =>
   html && (
     <WebView
       accessibilityLabel={accessibilityLabel}
-      containerStyle={style}
       source={{html}}
       javaScriptEnabled={false}
       // An origin outside this list would be handed to the system's browser unasked.

@@ -1,8 +1,8 @@
 // Shows a document's HTML in a frame with scripts off, once there is some.
 import {StyleSheet, View} from 'react-native';
 
-export const HtmlView = ({html, style, accessibilityLabel = 'Document'}) => (
-  <View style={[styles.holder, style]}>
+export const HtmlView = ({html, accessibilityLabel = 'Document'}) => (
+  <View style={styles.holder}>
     {html && (
       <iframe
         title={accessibilityLabel}

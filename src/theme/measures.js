@@ -1,5 +1,5 @@
 // Spacing, corners and sizes, in points.
-export const space = {xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32};
+export const space = {xs: 4, sm: 8, md: 12, lg: 16, xl: 24};
 
 export const radius = {
   small: 8,

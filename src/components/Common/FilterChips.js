@@ -9,7 +9,7 @@ import {Words} from './Words';
 // How much of the chips before the chosen one stays in view.
 const PEEK = 120;
 
-export const Chip = ({label, count, selected, ...rest}) => {
+export const Chip = ({label, count, selected, ref, ...rest}) => {
   const {fill, edge} = paintOf(usePalette());
   const ink = selected ? 'onSelected' : 'text';
   return (
@@ -18,6 +18,7 @@ export const Chip = ({label, count, selected, ...rest}) => {
       style={styles.target}
       {...rest}>
       <View
+        {...(ref && {ref})}
         style={[
           styles.chip,
           fill[selected ? 'selected' : 'card'],

@@ -1,0 +1,50 @@
+/* React Native's defaults, for the bare elements in src/native. With :where, any style overrides them. */
+:where(.view, .text) {
+  position: relative;
+  box-sizing: border-box;
+  margin: 0;
+  padding: 0;
+  border: 0 solid black;
+  background: none;
+}
+:where(.view) {
+  z-index: 0;
+  display: flex;
+  flex-direction: column;
+  flex-shrink: 0;
+  align-content: flex-start;
+  align-items: stretch;
+  min-width: 0;
+  min-height: 0;
+}
+:where(.text) {
+  display: inline;
+  font-weight: normal;
+  text-align: start;
+  white-space: pre-wrap;
+  overflow-wrap: break-word;
+}
+:where(.one-line) {
+  max-width: 100%;
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+:where(.two-lines, .three-lines) {
+  display: -webkit-box;
+  max-width: 100%;
+  overflow: clip;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
+}
+:where(.three-lines) {
+  -webkit-line-clamp: 3;
+}
+
+.press:enabled {
+  cursor: pointer;
+  touch-action: manipulation;
+}
+.press:enabled:active {
+  opacity: 0.65;
+}

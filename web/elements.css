@@ -41,6 +41,10 @@
   -webkit-line-clamp: 3;
 }
 
+.lucide {
+  flex-shrink: 0;
+}
+
 .press:enabled {
   cursor: pointer;
   touch-action: manipulation;

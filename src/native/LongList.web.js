@@ -5,7 +5,7 @@ import {
   observeElementOffset,
   useVirtualizer,
 } from '@tanstack/react-virtual';
-import {memo, useImperativeHandle, useRef} from 'react';
+import {memo, useDeferredValue, useImperativeHandle, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 const USUAL_ROW = 100;
@@ -43,10 +43,12 @@ export const LongList = ({
   contentContainerStyle,
 }) => {
   const scroller = useRef(null);
+  // Finding its place would lay the page out, and draw the rows again, before the first frame.
+  const hasOpened = useDeferredValue(true, false);
   const headerRows = header ? 1 : 0;
   const list = useVirtualizer({
     count: headerRows + Math.ceil(data.length / numColumns),
-    getScrollElement: () => scroller.current,
+    getScrollElement: () => (hasOpened ? scroller.current : null),
     estimateSize: () => USUAL_ROW,
     initialRect: {width: innerWidth, height: innerHeight - SHORTEST_HEADER},
     observeElementRect: watchWindow,
@@ -82,7 +84,7 @@ export const LongList = ({
           {rows.map(({index}) => (
             <div
               key={index}
-              ref={list.measureElement}
+              ref={hasOpened ? list.measureElement : null}
               data-index={index}
               style={grid}>
               {index < headerRows ? header : cellsOf(index)}

@@ -4,10 +4,8 @@ import {StyleSheet, View} from 'react-native';
 import {usePalette} from '~context/PaletteContext';
 import {paintOf, radius, sizes} from '~theme';
 
-const UNSHRUNK = {flexShrink: 0};
-
 export const Glyph = memo(({icon: Icon, tone = 'text', size = sizes.icon}) => (
-  <Icon aria-hidden color={usePalette()[tone]} size={size} style={UNSHRUNK} />
+  <Icon aria-hidden color={usePalette()[tone]} size={size} />
 ));
 
 export const GlyphTile = ({icon, tone = 'info', size = 40}) => (

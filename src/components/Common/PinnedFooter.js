@@ -5,11 +5,11 @@ import {StyleSheet, View} from 'react-native';
 import {useFooterReport} from '~context/FooterContext';
 import {usePalette} from '~context/PaletteContext';
 import {PinnedText} from '~context/TextScaleContext';
-import {column, sizes, space} from '~theme';
+import {column, paintOf, sizes, space} from '~theme';
 import {useFootRoom} from './useFootRoom';
 
 export const PinnedFooter = ({isWide, children}) => {
-  const {card, border} = usePalette();
+  const {fill, edge} = paintOf(usePalette());
   const paddingBottom = useFootRoom() + space.md;
   const report = useFooterReport();
   const [height, setHeight] = useState(0);
@@ -22,10 +22,7 @@ export const PinnedFooter = ({isWide, children}) => {
   return (
     <View
       onLayout={({nativeEvent}) => setHeight(nativeEvent.layout.height)}
-      style={[
-        styles.footer,
-        {backgroundColor: card, borderColor: border, paddingBottom},
-      ]}>
+      style={[styles.footer, fill.card, edge.border, {paddingBottom}]}>
       <View style={[styles.column, isWide && styles.wide]}>
         <View style={[styles.buttons, isWide && styles.underSecond]}>
           <PinnedText>{children}</PinnedText>

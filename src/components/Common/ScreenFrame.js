@@ -8,7 +8,7 @@ import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {usePalette} from '~context/PaletteContext';
 import {useIsCramped} from '~context/TextScaleContext';
-import {column, sizes, space} from '~theme';
+import {column, paintOf, sizes, space} from '~theme';
 import {useIsWide} from './Columns';
 import {PinnedFooter} from './PinnedFooter';
 import {ScrollArea} from './ScrollArea';
@@ -31,7 +31,7 @@ export const ScreenFrame = ({
   footer,
   children,
 }) => {
-  const palette = usePalette();
+  const {fill} = paintOf(usePalette());
   const navigation = useNavigation();
   const {top} = useSafeAreaInsets();
   const footRoom = useFootRoom();
@@ -74,14 +74,8 @@ export const ScreenFrame = ({
   ) : null;
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[styles.fill, {backgroundColor: palette.ground}]}>
-      {headerScrolls ? (
-        <View style={{height: top, backgroundColor: palette.header}} />
-      ) : (
-        header
-      )}
+    <KeyboardAvoidingView behavior="padding" style={[styles.fill, fill.ground]}>
+      {headerScrolls ? <View style={[fill.header, {height: top}]} /> : header}
       {scroll ? (
         <ScrollArea
           scrollEnabled={scrollEnabled}

@@ -7,12 +7,13 @@ import {StyleSheet, TextInput, View} from 'react-native';
 import {usePalette} from '~context/PaletteContext';
 import {useIsLargeText} from '~context/TextScaleContext';
 import {followingTextSize} from '~native/textSize';
-import {lettering, radius, sizes, space} from '~theme';
+import {lettering, paintOf, radius, sizes, space} from '~theme';
 import {Glyph} from './Glyph';
 import {IconButton} from './IconButton';
 
 export const SearchBox = ({label, placeholder = label, value, onChange}) => {
   const palette = usePalette();
+  const {fill, edge, ink} = paintOf(palette);
   const isLarge = useIsLargeText();
   const [typed, showTyped] = useOptimistic(value);
   const type = text =>
@@ -21,11 +22,7 @@ export const SearchBox = ({label, placeholder = label, value, onChange}) => {
       onChange(text);
     });
   return (
-    <View
-      style={[
-        styles.box,
-        {backgroundColor: palette.card, borderColor: palette.outline},
-      ]}>
+    <View style={[styles.box, fill.card, edge.outline]}>
       <Glyph icon={Search} tone="muted" size={sizes.smallIcon} />
       <TextInput
         role="searchbox"
@@ -37,7 +34,7 @@ export const SearchBox = ({label, placeholder = label, value, onChange}) => {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        style={[styles.input, {color: palette.text}]}
+        style={[styles.input, ink.text]}
       />
       {typed ? (
         <IconButton icon={X} label="Clear search" onPress={() => type('')} />

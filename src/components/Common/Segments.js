@@ -2,7 +2,7 @@
 import {StyleSheet, View} from 'react-native';
 import {usePalette} from '~context/PaletteContext';
 import {useIsLargeText} from '~context/TextScaleContext';
-import {radius, space} from '~theme';
+import {paintOf, radius, space} from '~theme';
 import {Tappable} from './Tappable';
 import {Words} from './Words';
 
@@ -10,7 +10,7 @@ import {Words} from './Words';
 const EVEN_FIT = 22;
 
 export const Segments = ({label, options, value, onChange, disabled}) => {
-  const palette = usePalette();
+  const {fill} = paintOf(usePalette());
   const isLarge = useIsLargeText();
   const isEven =
     !isLarge &&
@@ -19,11 +19,7 @@ export const Segments = ({label, options, value, onChange, disabled}) => {
     <View
       role="radiogroup"
       aria-label={label}
-      style={[
-        styles.track,
-        isLarge && styles.wrapping,
-        {backgroundColor: palette.neutralTint},
-      ]}>
+      style={[styles.track, isLarge && styles.wrapping, fill.neutralTint]}>
       {options.map(option => {
         const isChosen = option.value === value;
         return (
@@ -37,7 +33,7 @@ export const Segments = ({label, options, value, onChange, disabled}) => {
             style={[
               styles.segment,
               isEven && styles.even,
-              isChosen && {backgroundColor: palette.selected},
+              isChosen && fill.selected,
             ]}>
             <Words
               variant="label"

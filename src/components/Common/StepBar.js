@@ -3,23 +3,19 @@ import Check from 'lucide-react-native/icons/check';
 import {StyleSheet, View} from 'react-native';
 import {usePalette} from '~context/PaletteContext';
 import {useIsLargeText, useTextScale} from '~context/TextScaleContext';
-import {radius, space} from '~theme';
+import {paintOf, radius, space} from '~theme';
 import {Glyph} from './Glyph';
 import {Words} from './Words';
 
 export const StepBar = ({steps, current}) => {
-  const palette = usePalette();
+  const {fill} = paintOf(usePalette());
   // Five large names do not fit across, so only the current one shows.
   const isLarge = useIsLargeText();
-  const stopSize = Math.max(28, 18 * useTextScale());
+  const across = Math.max(28, 18 * useTextScale());
+  const stopSize = {width: across, height: across};
   const rail = (isShown, isReached) => (
     <View
-      style={[
-        styles.rail,
-        isShown && {
-          backgroundColor: palette[isReached ? 'selected' : 'border'],
-        },
-      ]}
+      style={[styles.rail, isShown && fill[isReached ? 'selected' : 'border']]}
     />
   );
   return (
@@ -35,7 +31,7 @@ export const StepBar = ({steps, current}) => {
       {steps.map((step, index) => {
         const isDone = index < current;
         const isCurrent = index === current;
-        const waiting = isCurrent ? palette.accent : palette.neutralTint;
+        const waiting = isCurrent ? fill.accent : fill.neutralTint;
         return (
           <View key={step} style={isLarge ? styles.loose : styles.step}>
             <View style={styles.track}>
@@ -43,11 +39,8 @@ export const StepBar = ({steps, current}) => {
               <View
                 style={[
                   styles.stop,
-                  {
-                    width: stopSize,
-                    height: stopSize,
-                    backgroundColor: isDone ? palette.selected : waiting,
-                  },
+                  stopSize,
+                  isDone ? fill.selected : waiting,
                 ]}>
                 {isDone ? (
                   <Glyph icon={Check} tone="onSelected" size={16} />

@@ -1,12 +1,12 @@
 // A yes or no. The whole row is the target, since a switch alone is too small for a dusty thumb.
 import {StyleSheet, View} from 'react-native';
 import {usePalette} from '~context/PaletteContext';
-import {radius, space} from '~theme';
+import {paintOf, radius, space} from '~theme';
 import {Tappable} from './Tappable';
 import {Words} from './Words';
 
 export const SwitchRow = ({label, hint, value, onChange, disabled}) => {
-  const palette = usePalette();
+  const {fill} = paintOf(usePalette());
   return (
     <Tappable
       role="switch"
@@ -27,9 +27,9 @@ export const SwitchRow = ({label, hint, value, onChange, disabled}) => {
         style={[
           styles.track,
           value && styles.on,
-          {backgroundColor: value ? palette.selected : palette.outline},
+          value ? fill.selected : fill.outline,
         ]}>
-        <View style={[styles.thumb, {backgroundColor: palette.card}]} />
+        <View style={[styles.thumb, fill.card]} />
       </View>
     </Tappable>
   );

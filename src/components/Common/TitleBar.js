@@ -4,7 +4,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {usePalette} from '~context/PaletteContext';
 import {PinnedText} from '~context/TextScaleContext';
-import {column, radius, sizes, space} from '~theme';
+import {column, paintOf, radius, sizes, space} from '~theme';
 import {IconButton} from './IconButton';
 import {Row} from './Layout';
 import {Words} from './Words';
@@ -24,7 +24,7 @@ export const TitleBar = ({
   columnStyle,
   children,
 }) => {
-  const backgroundColor = usePalette().header;
+  const {fill} = paintOf(usePalette());
   const isCrowded = tools.length + (action ? 1 : 0) > 1;
   const heading = (
     <PinnedText>
@@ -47,11 +47,7 @@ export const TitleBar = ({
   const paddingTop = top + (isTight ? space.xs : space.md);
   return (
     <View
-      style={[
-        styles.bar,
-        isTight && styles.tight,
-        {backgroundColor, paddingTop},
-      ]}>
+      style={[styles.bar, isTight && styles.tight, fill.header, {paddingTop}]}>
       <View style={[styles.column, columnStyle]}>
         <Row gap={isCrowded ? 'xs' : 'sm'} style={styles.line}>
           {onBack && (

@@ -2,7 +2,11 @@
 // It follows the user's text size, up to `maxFontSizeMultiplier` where it must fit a fixed place.
 import {StyleSheet, Text} from 'react-native';
 import {usePalette} from '~context/PaletteContext';
-import {useIsLargeText, useTextLimit} from '~context/TextScaleContext';
+import {
+  useIsLargeText,
+  useTextLimit,
+  useTextScale,
+} from '~context/TextScaleContext';
 import {followingTextSize} from '~native/textSize';
 import {lettering, paintOf} from '~theme';
 
@@ -20,13 +24,14 @@ export const Words = ({
 }) => {
   const limit = useTextLimit();
   const most = maxFontSizeMultiplier ?? limit;
+  const isCapped = useTextScale() > most;
   // So few large words fit a line that a limit would cut off most of them.
   const runsOn = useIsLargeText() && !maxFontSizeMultiplier;
   return (
     <Text
       style={[
         styles[variant],
-        most && followingTextSize(lettering[variant], most),
+        isCapped && followingTextSize(lettering[variant], most),
         paintOf(usePalette()).ink[tone],
         styles[align],
         style,

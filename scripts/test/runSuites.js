@@ -55,18 +55,19 @@ export const runSuites = async (suites, scratch) => {
   };
   const queue = [];
   for (const {name, parts, prepare} of suites) {
-    const suite = {name, parts: parts(), results: []};
+    const suite = {name, prepare, parts: parts(), results: []};
     if (suite.parts.length === 0) {
       throw new Error(`The ${name} suite has no tests.`);
     }
-    const env = {...baseEnv, ...(await prepare?.(join(scratch, name)))};
-    queue.push(...suite.parts.map(part => ({suite, part, env})));
+    queue.push(...suite.parts.map(part => ({suite, part})));
   }
 
   const results = [];
   const work = async () => {
     while (queue.length > 0) {
-      const {suite, part, env} = queue.shift();
+      const {suite, part} = queue.shift();
+      suite.prepared ??= suite.prepare?.(join(scratch, suite.name));
+      const env = {...baseEnv, ...(await suite.prepared)};
       const startedAt = Date.now();
       const result = {
         ...(await runPart(part, env)),

@@ -15,8 +15,6 @@ import {abortRequests} from './modules/network';
 const isCovered = node =>
   Boolean(node) && (node.props['aria-hidden'] || isCovered(node.parent));
 
-const controls = name => screen.queryAllByRole(hands.PRESSABLE, {name});
-
 const pictures = () =>
   screen.root.findAll(
     node =>
@@ -37,9 +35,10 @@ export const phone = {
   shared,
   sharedText: async action => (await shared(action)).message,
   offers: hands.control,
-  lacks: name => waitFor(() => hands.expectNone(controls(name))),
+  lacks: name =>
+    waitFor(() => expect(Boolean(hands.lastControl(name))).toBe(false)),
   goToTab: async name => {
-    while (controls('Back').length > 0) {
+    while (hands.lastControl('Back')) {
       await hands.tap('Back');
     }
     await hands.tap(name);

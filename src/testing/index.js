@@ -7,6 +7,7 @@ import {
   screen,
   userEvent,
   waitFor,
+  within,
 } from '@testing-library/react-native';
 import {DeviceEventEmitter} from 'react-native';
 import {openStorage} from '~native/storage';
@@ -17,15 +18,28 @@ import {changeConnection} from './modules/network';
 export {device} from './device';
 export {examplePicture} from './modules/pictures';
 
-export const PRESSABLE = /^(button|link|tab|radio|checkbox|switch|menuitem)$/;
+const PRESSABLE = /^(button|link|tab|radio|checkbox|switch|menuitem)$/;
 
 /** An account made over HTTP; see e2e/support/accounts.js. */
 export const signUp = business =>
   newAccount(process.env.TEST_SERVER_URL, business);
 
-// A sheet comes last in the tree, and covers any control of the same name.
-export const control = async (name, state) =>
-  (await screen.findAllByRole(PRESSABLE, {name, ...state})).at(-1);
+const isCalled = (name, {queryAllByText, queryAllByLabelText}) =>
+  queryAllByText(name).length > 0 || queryAllByLabelText(name).length > 0;
+
+// A sheet comes last in the tree, and covers any control of the same name. A hidden control
+// has no name. The role query's own `name` would try every control, which is slow.
+export const lastControl = (name, state) =>
+  screen
+    .queryAllByRole(PRESSABLE, {...state, includeHiddenElements: true})
+    .findLast(each => isCalled(name, within(each)));
+
+export const control = (name, state) =>
+  waitFor(() => {
+    const found = lastControl(name, state);
+    assert(found, `No control is called ${name}.`);
+    return found;
+  });
 
 export const field = label =>
   waitFor(() => {

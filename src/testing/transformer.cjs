@@ -1,9 +1,10 @@
 // Compiles for Jest. Babel is slow, so it reads only `src`, with the phone's own settings,
-// and React Native, whose Flow nothing else can read. Sucrase takes `core` and the other libraries.
+// and the few files of React Native that nothing else can. Sucrase takes `core` and the rest.
 const {createHash} = require('node:crypto');
 const {readFileSync} = require('node:fs');
 const {join, sep} = require('node:path');
 const babel = require('babel-jest').default.createTransformer();
+const removeFlowTypes = require('flow-remove-types');
 const sucrase = require('sucrase');
 
 const settings = [
@@ -14,6 +15,18 @@ const settings = [
 ].reduce((hash, file) => hash.update(readFileSync(file)), createHash('sha1'));
 
 const SOURCE = join(__dirname, '..', sep);
+
+// Flow's own declarations and private fields, which would be lost with the types.
+const MORE_THAN_TYPES =
+  /^(export )?(default )?(component|hook|enum) |^ +#\w+:/m;
+
+const needsBabel = (source, path) =>
+  path.startsWith(SOURCE) ||
+  (source.includes('@flow') && MORE_THAN_TYPES.test(source));
+
+// Sucrase knows only the older half of Flow. This touches only files marked `@flow`.
+const withoutFlow = source =>
+  removeFlowTypes(source, {ignoreUninitializedFields: true}).toString();
 
 const SYNTAX = {
   js: ['flow', 'jsx'],
@@ -35,7 +48,7 @@ module.exports = {
   getCacheKey: (source, path, {instrument}) =>
     settings.copy().update([instrument, path, source].join('\0')).digest('hex'),
   process: (source, path, options) =>
-    path.startsWith(SOURCE) || source.includes('@flow')
+    needsBabel(source, path)
       ? babel.process(source, path, options)
-      : bySucrase(source, path),
+      : bySucrase(withoutFlow(source), path),
 };

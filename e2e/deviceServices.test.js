@@ -19,12 +19,15 @@ after(async () => {
   await rm(webDir, {recursive: true});
 });
 
+// A window is slow to open, so tests that need no options share one.
+const usual = await stage.open();
+const reloaded = () => usual.page.reload().then(() => usual);
+
 const withPhone = (name, steps, options) =>
   test(name, async () => {
-    const phone = await stage.open(options);
+    const phone = await (options ? stage.open(options) : reloaded());
     await steps(phone, phone.page);
-    assert.deepEqual(phone.faults, []);
-    await phone.close();
+    assert.deepEqual(phone.faults.splice(0), []);
   });
 
 const plain = (width, height, background) =>

@@ -33,19 +33,22 @@ const assertOneLine = ({code, stderr}, words) => {
   assert.equal(stderr.trim().split('\n').length, 1);
 };
 
-test('it has --help and --version, and names a command that it does not know', async () => {
-  assert.match(
-    (await runBin(['--help'], {})).stdout,
-    /^Usage: .*PORT.*DATA_DIR/s,
-  );
-  assert.equal((await runBin(['--version'], {})).stdout.trim(), VERSION);
-  assertOneLine(await runBin(['begin'], {}), /"begin" is not a command/);
-  assertOneLine(await runBin(['backup'], {}), /Name one folder/);
-  assertOneLine(
-    await runBin([], {PORT: 'eighty'}),
-    /^PORT must be a whole number/,
-  );
-});
+// No database is named here, so once is enough.
+if (!onPostgres) {
+  test('it has --help and --version, and names a command that it does not know', async () => {
+    assert.match(
+      (await runBin(['--help'], {})).stdout,
+      /^Usage: .*PORT.*DATA_DIR/s,
+    );
+    assert.equal((await runBin(['--version'], {})).stdout.trim(), VERSION);
+    assertOneLine(await runBin(['begin'], {}), /"begin" is not a command/);
+    assertOneLine(await runBin(['backup'], {}), /Name one folder/);
+    assertOneLine(
+      await runBin([], {PORT: 'eighty'}),
+      /^PORT must be a whole number/,
+    );
+  });
+}
 
 test('a busy port gets a plain message', async t => {
   const {url, env} = await serverFor(t);

@@ -2,7 +2,7 @@
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
 import {inProject} from '../../scripts/support/root.js';
-import {freshSite} from '../../server/testing/site.js';
+import {freshSite, NODE_FLAGS} from '../../server/testing/site.js';
 
 const launch = async ([program, ...args], env) => {
   const child = spawn(program, args, {
@@ -36,9 +36,6 @@ const launch = async ([program, ...args], env) => {
   };
   return {url, halt, pid: child.pid};
 };
-
-// `npm test` gives Node flags that suit a short life. A benchmark's server has none.
-const NODE_FLAGS = process.env.TEST_SERVER_FLAGS?.split(' ') ?? [];
 
 /** `env` holds settings by their variables' names. */
 export const startServerProcess = async (

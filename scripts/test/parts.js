@@ -5,8 +5,6 @@ const ON_A_BUSY_MACHINE = [
   '--single-threaded-gc',
   '--min-semi-space-size=32',
   '--max-semi-space-size=128',
-  '--initial-old-space-size=1024',
-  '--no-flush-bytecode',
 ];
 
 const countIn = (text, pattern) => Number(pattern.exec(text)?.[1] ?? 0);

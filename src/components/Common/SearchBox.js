@@ -1,8 +1,6 @@
-// A search field, made to sit in a header or above a list. The letter shows at
-// once, and whatever `onChange` redraws follows without holding up the next one.
+// A search field, made to sit in a header or above a list.
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import {startTransition, useOptimistic} from 'react';
 import {StyleSheet, TextInput, View} from 'react-native';
 import {usePalette} from '~context/PaletteContext';
 import {useIsLargeText} from '~context/TextScaleContext';
@@ -15,12 +13,6 @@ export const SearchBox = ({label, placeholder = label, value, onChange}) => {
   const palette = usePalette();
   const {fill, edge, ink} = paintOf(palette);
   const isLarge = useIsLargeText();
-  const [typed, showTyped] = useOptimistic(value);
-  const type = text =>
-    startTransition(() => {
-      showTyped(text);
-      onChange(text);
-    });
   return (
     <View style={[styles.box, fill.card, edge.outline]}>
       <Glyph icon={Search} tone="muted" size={sizes.smallIcon} />
@@ -29,15 +21,19 @@ export const SearchBox = ({label, placeholder = label, value, onChange}) => {
         aria-label={label}
         placeholder={isLarge ? 'Search' : placeholder}
         placeholderTextColor={palette.muted}
-        value={typed}
-        onChangeText={type}
+        value={value}
+        onChangeText={onChange}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
         style={[styles.input, ink.text]}
       />
-      {typed ? (
-        <IconButton icon={X} label="Clear search" onPress={() => type('')} />
+      {value ? (
+        <IconButton
+          icon={X}
+          label="Clear search"
+          onPress={() => onChange('')}
+        />
       ) : null}
     </View>
   );

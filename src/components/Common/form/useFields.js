@@ -1,8 +1,8 @@
 // A form over fields described in src/config. It holds what was typed, and
 // gives values only once core's parsers and schemas have accepted them.
 import isEqual from 'fast-deep-equal';
-import {useRef} from 'react';
-import {useForm, useWatch} from 'react-hook-form';
+import {useRef, useState} from 'react';
+import {createFormControl, useWatch} from 'react-hook-form';
 import {readFields, typedOf} from '~config/fieldKinds';
 
 const typedFrom = (fields, values) =>
@@ -13,6 +13,24 @@ const typedFrom = (fields, values) =>
     ]),
   );
 
+// `useForm` would draw the whole screen a second time before its first frame.
+const openForm = (defaultValues, live, read) => {
+  const hookForm = createFormControl({
+    defaultValues,
+    mode: live ? 'onChange' : 'onSubmit',
+    resolver: typed => {
+      const {isValid, values, problems} = read(typed);
+      return {values: isValid ? values : {}, errors: problems};
+    },
+  });
+  let isTried = false;
+  hookForm.subscribe({
+    formState: {isSubmitted: true},
+    callback: ({isSubmitted}) => (isTried = isSubmitted),
+  });
+  return {hookForm, hasBeenTried: () => isTried};
+};
+
 /**
  * `values` fill the form at first. `check(values)` gives `{name: message}` for
  * rules across fields. `live` names problems while typing, and not only on Save.
@@ -22,14 +40,11 @@ export const useFields = (fields, {values, check, live} = {}) => {
   const isSaving = useRef(false);
   saved.current ??= typedFrom(fields, values);
 
-  const hookForm = useForm({
-    defaultValues: saved.current,
-    mode: live ? 'onChange' : 'onSubmit',
-    resolver: typed => {
-      const read = readFields(fields, typed, check);
-      return {values: read.isValid ? read.values : {}, errors: read.problems};
-    },
-  });
+  const readNow = useRef(null);
+  readNow.current = typed => readFields(fields, typed, check);
+  const [{hookForm, hasBeenTried}] = useState(() =>
+    openForm(saved.current, live, typed => readNow.current(typed)),
+  );
 
   const isChanged = name =>
     !isEqual(hookForm.getValues(name), saved.current[name]);
@@ -37,7 +52,7 @@ export const useFields = (fields, {values, check, live} = {}) => {
   const retype = (name, typed) =>
     hookForm.setValue(name, typed, {
       shouldDirty: true,
-      shouldValidate: live || hookForm.formState.isSubmitted,
+      shouldValidate: live || hasBeenTried(),
     });
 
   return {

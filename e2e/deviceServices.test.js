@@ -8,11 +8,20 @@ import {after, test} from 'node:test';
 import sharp from 'sharp';
 import {inProject} from '../scripts/support/root.js';
 import {buildWebApp} from '../scripts/support/webApp.js';
+import viteConfig from '../vite.config.js';
 import {LEAN_CHROMIUM} from './support/leanChromium.js';
 import {setStage} from './support/stage.js';
 
 const webDir = await mkdtemp(join(tmpdir(), 'tiling-twins-'));
-await buildWebApp(webDir, {root: inProject('e2e/support/twins')});
+const appConfig = viteConfig({mode: 'production'});
+await buildWebApp(webDir, {
+  ...appConfig,
+  configFile: false,
+  root: inProject('e2e/support/twins'),
+  // This page has no use for a service worker, which takes longer to build than the rest.
+  plugins: [],
+  build: {...appConfig.build, outDir: webDir},
+});
 const stage = await setStage({webDir, flags: LEAN_CHROMIUM});
 after(async () => {
   await stage.close();

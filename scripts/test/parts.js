@@ -1,10 +1,12 @@
 // A part is one process of a test run: its `args` for Node, and how to read its output.
 
 // With every core busy, helper threads only get in the way, and a small heap is collected too often.
+// No run lasts long enough to repay the compiler's inlining.
 const ON_A_BUSY_MACHINE = [
   '--single-threaded-gc',
   '--min-semi-space-size=32',
   '--max-semi-space-size=128',
+  '--no-turbo-inlining',
 ];
 
 const countIn = (text, pattern) => Number(pattern.exec(text)?.[1] ?? 0);

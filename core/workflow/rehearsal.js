@@ -23,5 +23,7 @@ export const rehearsalOf = (books, today) => [
     moneyRowsOn(file, 'invoices', today);
   }),
   () => findCustomers(books, ''),
+  // Any letter will do to have the jobs' search keys joined up.
+  () => findJobs(books, 'a'),
   () => moneyRowsIn(books, 'invoices', today),
 ];

@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import {goToTab, openSample} from './steps/account.js';
 import {faultsInFit, looksRight, setTextSize} from './steps/looks.js';
 import {openSampleJob} from './steps/sample.js';
-import {journey} from './support/index.js';
+import {eventually, journey} from './support/index.js';
 
 const SMALL_PHONE = {width: 320, height: 568};
 const DESK = {width: 1280, height: 800};
@@ -96,6 +96,15 @@ journey(
     await phone.tap('Back');
     await phone.tap('Finish the quote');
     await seeInSecondHalf('Scope of work');
+    // With a keyboard, Space and Enter each work a control once.
+    const notice = phone.control('14-day cancellation notice');
+    const isOn = async () =>
+      (await notice.getAttribute('aria-checked')) === 'true';
+    for (const key of ['Space', 'Enter']) {
+      const wasOn = await isOn();
+      await notice.press(key);
+      await eventually(async () => assert.equal(await isOn(), !wasOn));
+    }
 
     await openSampleJob(phone, 'Herringbone splashback');
     await phone.tap(/^INV-0001/);

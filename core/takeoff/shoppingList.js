@@ -42,8 +42,7 @@ const itemsOf = lines => {
     .filter(item => item.qty > 0);
 };
 
-// A change recorded before changes listed their materials has no `supplies`.
-const suppliesOf = ({supplies = [], isOmission}) =>
+const suppliesOf = ({supplies, isOmission}) =>
   supplies.map(line => (isOmission ? {...line, qty: -line.qty} : line));
 
 /**

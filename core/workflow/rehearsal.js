@@ -3,6 +3,7 @@
 // the answers are remembered and the screen opens at once.
 import {jobFilesIn, recordsIn} from '../records/books.js';
 import {inBatches} from '../records/inBatches.js';
+import {lineSchema} from '../records/line.js';
 import {jobZonesOf} from '../takeoff/jobZones.js';
 import {directoryEntryOf, findCustomers} from './customers.js';
 import {moneyRowsIn, moneyRowsOn} from './invoices/index.js';
@@ -16,6 +17,8 @@ const stepsOver = (items, perStep, work) =>
 
 /** Functions to call in turn, with the screen given a moment between them. */
 export const rehearsalOf = (books, today) => [
+  // A schema is put together on its first use.
+  () => lineSchema.safeParse({}),
   ...stepsOver(findJobs(books, '').slice(0, LIKELIEST_JOBS), 1, jobZonesOf),
   ...stepsOver(recordsIn(books, 'customer'), ROWS_PER_STEP, directoryEntryOf),
   ...stepsOver(jobFilesIn(books), ROWS_PER_STEP, file => {

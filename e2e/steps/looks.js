@@ -57,6 +57,8 @@ const settle = page =>
 /** What axe finds in light and in dark, and what is cut off or too small at 320 wide. */
 const faultsInLook = async ({page}) => {
   const faults = [];
+  // Chromium keeps a tapped button dim for a moment.
+  await page.waitForFunction(() => !document.querySelector('button:active'));
   for (const [colorScheme, rules] of [['dark', COLOUR_RULES], ['light']]) {
     await page.emulateMedia({colorScheme});
     await settle(page);

@@ -28,7 +28,7 @@ export const changeOf = ({
   price,
   isOmission,
   materialsCost,
-  supplies = [],
+  supplies,
   ...agreed
 }) => {
   const sign = isOmission ? -1 : 1;

@@ -1,6 +1,7 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor, within} from '@testing-library/react-native';
 import {rectanglePoints} from '~core';
 import {PASSWORD, newEmail, signUpAt} from '../../../server/testing/client';
+import {acceptedJob} from '../../../e2e/steps/invoices';
 import {device, fill, gone, renderApp, see, signUp, tap} from '../../testing';
 
 const fillAll = async values => {
@@ -172,4 +173,70 @@ test('a rectangle is saved as an area and priced at a rate made on the spot, wit
     /^Laying diagonally, .* £118.80, Optional extra, Replaces a line/,
   );
   await seeSum('Subtotal £97.20');
+});
+
+const line = (id, room, unitPrice, more) => ({
+  id,
+  description: `Tiling, ${id}`,
+  room,
+  unitPrice,
+  ...more,
+});
+
+test('rooms change places, and a room of extras alone shows no sum', async () => {
+  const account = await signUp();
+  await account.add('quote', {
+    jobId: await addJob(account),
+    lines: [
+      line('first', 'Hall', 100),
+      line('second', 'Porch', 50, {optional: true}),
+    ],
+  });
+  await renderApp({account});
+  await tap('Jobs');
+  await tap(/Hall floor/);
+  await tap('Finish the quote');
+  const rooms = () =>
+    screen
+      .getAllByLabelText(/^(Hall|Porch)( £|$)/)
+      .map(({props}) => props['aria-label']);
+  expect(rooms()).toEqual(['Hall £100.00', 'Porch']);
+
+  await tap('Reorder');
+  await tap('Move all of Porch up');
+  await waitFor(() => expect(rooms()).toEqual(['Porch', 'Hall £100.00']));
+});
+
+test('a change’s materials are shopped for, and the invoice keeps to one total', async () => {
+  const account = await signUp();
+  await account.add('material', {name: 'Backer board', unitPrice: 25});
+  await acceptedJob(account, {
+    quote: {
+      detail: 'total',
+      lines: [line('walls', 'Bathroom', 311), line('floor', 'Bathroom', 122)],
+    },
+  });
+  await renderApp({account});
+  await tap('Jobs');
+  await tap(/Family bathroom/);
+  await tap(/^Add a change/);
+  await fillAll({'What has changed': 'Board the wall', Price: 120});
+  await tap('Add a material');
+  await tap(/^Material:/);
+  await tap(/^Backer board/);
+  await fill('Quantity', 3);
+  await tap('Add to the change');
+  await tap('Save change');
+  await tap(/^Shopping list/);
+  const toBuy = await screen.findByRole('checkbox', {name: 'Backer board'});
+  expect(within(toBuy).getByText('3')).toBeTruthy();
+
+  await tap('Back');
+  await tap(/^Create invoice/);
+  await tap('Send');
+  await tap('Send INV-0001');
+  await waitFor(() => expect(device.shares).toHaveLength(1));
+  const {text} = device.shares.at(-1);
+  expect(text).toContain('£433.00');
+  expect(text).not.toContain('£311.00');
 });

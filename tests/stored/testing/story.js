@@ -55,7 +55,7 @@ export const tellStory = async cast => {
   await daysAgo(20);
   const draft = await tiler.measureAndPrice(jobs.bathroom);
   const {jobId} = draft;
-  await device.change('quote', draft.id, {depositPercent: 25});
+  await device.change('quote', draft.id, {depositPercent: 25, detail: 'rooms'});
   await tiler.answer(await tiler.quote(draft), 'accepted');
   const file = jobFileIn(device.state().books, jobId);
   const deposit = await sendInvoice(earlyInvoiceFields(file));
@@ -65,6 +65,7 @@ export const tellStory = async cast => {
     jobId,
     description: 'Box in the pipes',
     price: 85,
+    supplies: [{id: newId(), description: 'Backer board', qty: 2}],
     agreedOn: day,
     agreedBy: 'Alex Example',
   });

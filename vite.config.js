@@ -49,6 +49,7 @@ export default defineConfig(({mode}) => ({
     alias: {
       ...aliases,
       'react-native': here('web/reactNative.js'),
+      'react-native-svg': here('web/reactNativeSvg.js'),
       // The same icons as plain SVG, with no layer of components between.
       'lucide-react-native': 'lucide-react',
     },

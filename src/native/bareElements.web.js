@@ -7,7 +7,7 @@ import {cssOf} from './cssOf';
 const areAttributes = props =>
   Object.keys(props).every(name => name === 'role' || name.startsWith('aria-'));
 
-// `accessible` and `collapsable` mean nothing in a browser.
+// The props that are taken out and not used mean nothing in a browser.
 export const BareView = ({
   style,
   children,
@@ -32,6 +32,7 @@ export const BareText = ({
   children,
   numberOfLines,
   maxFontSizeMultiplier,
+  adjustsFontSizeToFit,
   ...rest
 }) => {
   const Tag = rest.role === 'heading' ? `h${rest['aria-level'] ?? 1}` : 'div';

@@ -34,7 +34,10 @@ export const ProductField = ({
     ...offered.map(product => ({
       value: product.id,
       label: product.name,
-      subtitle: `${product.isExample ? 'Example · ' : ''}${productSummary(product, currency)}`,
+      // Worded only once the list is open, and not at each key in the form.
+      get subtitle() {
+        return `${product.isExample ? 'Example · ' : ''}${productSummary(product, currency)}`;
+      },
     })),
     extra && {value: extra.label, label: extra.label, subtitle: extra.subtitle},
   ].filter(Boolean);

@@ -17,9 +17,11 @@ const stepsOver = (items, perStep, work) =>
 
 /** Functions to call in turn, with the screen given a moment between them. */
 export const rehearsalOf = (books, today) => [
-  // A schema is put together on its first use.
-  () => lineSchema.safeParse({}),
-  ...stepsOver(findJobs(books, '').slice(0, LIKELIEST_JOBS), 1, jobZonesOf),
+  ...stepsOver(findJobs(books, '').slice(0, LIKELIEST_JOBS), 1, file => {
+    jobZonesOf(file);
+    // Each part of a schema is put together on its first use, which pricing would wait for.
+    lineSchema.safeParse(file.quotes.at(-1)?.lines.at(0));
+  }),
   ...stepsOver(recordsIn(books, 'customer'), ROWS_PER_STEP, directoryEntryOf),
   ...stepsOver(jobFilesIn(books), ROWS_PER_STEP, file => {
     jobKeyOf(file);

@@ -1,9 +1,11 @@
 // Opening and closing an account on this device. Closing never touches its
 // unsent work; only the server's word that the account is gone clears it.
+import isEqual from 'fast-deep-equal';
 import {gzipBody} from '~native/gzipBody';
 import {
   eraseFromDevice,
   folderOf,
+  recall,
   remember,
   storageOf,
   tokensOf,
@@ -63,6 +65,7 @@ export const openAccount =
       dispatch(closeWorkspace());
       dispatch(opening());
       try {
+        const last = recall('account').catch(() => {});
         open.workspace = await openWorkspace({
           ...services,
           folder: folderOf(account),
@@ -77,7 +80,11 @@ export const openAccount =
               }),
             ),
         });
-        await remember('account', account.isSample ? null : account);
+        const lasting = account.isSample ? null : account;
+        // At most starts it is the same one, and Home need not wait for a write.
+        if (!isEqual(lasting, await last)) {
+          await remember('account', lasting);
+        }
         dispatch(keptLoaded(open.workspace.kept));
         dispatch(entered(account));
         open.workspace.sync();

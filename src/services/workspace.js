@@ -59,12 +59,13 @@ export const openWorkspace = async ({
   };
 
   const now = () => new Date().toISOString();
-  const [replica, {kept}] = await Promise.all([
+  const [replica, {kept, upload}] = await Promise.all([
     openReplica({store, role, newId, now, onChange: publish}),
-    store.read('kept'),
+    store.read('kept', 'upload'),
   ]);
-  const pictures = await openPictureStore({
+  const pictures = openPictureStore({
     store,
+    savedUploads: upload,
     folder,
     api,
     replica,

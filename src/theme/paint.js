@@ -1,7 +1,6 @@
 // A palette's colours as ready-made styles, for the parts that a screen has many of.
 // A browser must parse an inline colour again on every render.
 import {StyleSheet} from 'react-native';
-import {darkPalette, lightPalette} from './palettes';
 
 const paintFor = ({isDark, shadow, floatShadow, ...colours}) => {
   const each = property =>
@@ -21,8 +20,8 @@ const paintFor = ({isDark, shadow, floatShadow, ...colours}) => {
   };
 };
 
-const light = paintFor(lightPalette);
-const dark = paintFor(darkPalette);
+const paints = {};
 
 /** `ink[name]` colours text, `fill[name]` a ground and `edge[name]` a border. `raised` is a card's shadow. */
-export const paintOf = palette => (palette.isDark ? dark : light);
+export const paintOf = palette =>
+  (paints[palette.isDark] ??= paintFor(palette));

@@ -5,8 +5,9 @@ import {newId} from '~utils/newId';
 import {openPictureFiles} from './pictureFiles';
 import {openUploadQueue} from './uploadQueue';
 
-export const openPictureStore = async ({
+export const openPictureStore = ({
   store,
+  savedUploads,
   folder,
   api,
   replica,
@@ -18,8 +19,9 @@ export const openPictureStore = async ({
   const photoIn = (which, key) =>
     recordIn(replica.state()[which], 'photo', key);
 
-  const queue = await openUploadQueue({
+  const queue = openUploadQueue({
     store,
+    saved: savedUploads,
     onChange,
     // A photo waits until the server has its record, and so its job.
     mayGo: (key, {isPhoto}) =>

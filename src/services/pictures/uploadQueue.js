@@ -9,9 +9,9 @@ const REFUSALS = [400, 403, 404, 413, 415];
 // A lapsed sign-in, a restore and a rate limit stop every picture, and are the fault of none.
 const STOPPAGES = [401, 410, 412, 429];
 
-/** `mayGo(key, upload)` holds a picture back, and `post(key, upload)` sends it. */
-export const openUploadQueue = async ({store, mayGo, post, onChange}) => {
-  let uploads = Object.fromEntries((await store.read('upload')).upload);
+/** `saved` is the store's `upload` section. `mayGo(key, upload)` holds a picture back, and `post(key, upload)` sends it. */
+export const openUploadQueue = ({store, saved, mayGo, post, onChange}) => {
+  let uploads = Object.fromEntries(saved);
   const inTurn = createTurns();
 
   // `next` gets the entry as it then stands, and gives its successor or nothing.

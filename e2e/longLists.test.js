@@ -43,3 +43,31 @@ journey(
     assert.ok((await rowsDrawn()) < 60, `${await rowsDrawn()} rows`);
   },
 );
+
+journey(
+  'a tab that was drawn ahead opens with what has changed since',
+  async ({signUp, open}) => {
+    const account = await signUp();
+    const customerId = await account.add('customer', {name: 'Ann Example'});
+    await account.commit(
+      Array.from({length: 12}, (_, at) => ({
+        type: 'job',
+        recordId: `j${at}`,
+        fields: {customerId, title: `Floor ${at}`},
+      })),
+    );
+    const phone = await open({account});
+    await phone.page.getByText('12 jobs').waitFor({state: 'attached'});
+    await phone.tap('New job');
+    await phone.tap(/^Ann Example/);
+    await phone.fill('Job title', 'Porch');
+    await phone.tap('Create job');
+    await phone.see('Sketch an area');
+    await goToTab(phone, 'Jobs');
+    await phone.see('13 jobs');
+    await phone.see('Porch');
+    await phone.text('Floor 11').hover();
+    await phone.page.mouse.wheel(0, 3000);
+    await phone.see('Floor 0');
+  },
+);

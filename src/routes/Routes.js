@@ -6,9 +6,11 @@ import {
   NavigationContainer,
 } from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {useEffect, useMemo, useRef} from 'react';
+import {useDeferredValue, useEffect, useMemo, useRef} from 'react';
 import {usePalette} from '~components/Common';
+import {recordsIn} from '~core';
 import {useAccount} from '~hooks/useAccount';
+import {useBooks} from '~hooks/useBooks';
 import {useRehearsal} from '~hooks/useRehearsal';
 import {useSignInLinks} from '~hooks/useSignInLinks';
 import {hideSplash} from '~native/splash';
@@ -29,13 +31,17 @@ const OWN_HEADER = {headerShown: false};
 const OPTIONS = {AreaSketch: {gestureEnabled: false}};
 const AT_HOME = {routes: [{name: 'Tabs'}]};
 const ONE_TITLE = {enabled: false};
+const SCREENFUL = 6;
 
 const drawTabBar = props => <FloatingTabs {...props} />;
 
 const Tabs = () => {
   useRehearsal();
+  // Once they have lists that fill the screen, the other tabs are drawn ahead, between touches.
+  const isFull = useBooks(books => recordsIn(books, 'job').length > SCREENFUL);
+  const lazy = !useDeferredValue(isFull, false);
   return (
-    <Tab.Navigator screenOptions={OWN_HEADER} tabBar={drawTabBar}>
+    <Tab.Navigator screenOptions={{...OWN_HEADER, lazy}} tabBar={drawTabBar}>
       {Object.entries(tabs).map(([name, {screen, icon}]) => (
         <Tab.Screen
           key={name}

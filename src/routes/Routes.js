@@ -6,13 +6,12 @@ import {
   NavigationContainer,
 } from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {useDeferredValue, useEffect, useMemo, useRef} from 'react';
+import {useEffect, useMemo, useRef} from 'react';
 import {usePalette} from '~components/Common';
-import {recordsIn} from '~core';
 import {useAccount} from '~hooks/useAccount';
-import {useBooks} from '~hooks/useBooks';
 import {useRehearsal} from '~hooks/useRehearsal';
 import {useSignInLinks} from '~hooks/useSignInLinks';
+import {useTabsAhead} from '~hooks/useTabsAhead';
 import {hideSplash} from '~native/splash';
 import {FirstRun} from '~screens/account/BusinessSetup';
 import {ChoosePassword} from '~screens/account/ChoosePassword';
@@ -31,15 +30,12 @@ const OWN_HEADER = {headerShown: false};
 const OPTIONS = {AreaSketch: {gestureEnabled: false}};
 const AT_HOME = {routes: [{name: 'Tabs'}]};
 const ONE_TITLE = {enabled: false};
-const SCREENFUL = 6;
 
 const drawTabBar = props => <FloatingTabs {...props} />;
 
 const Tabs = () => {
   useRehearsal();
-  // Once they have lists that fill the screen, the other tabs are drawn ahead, between touches.
-  const isFull = useBooks(books => recordsIn(books, 'job').length > SCREENFUL);
-  const lazy = !useDeferredValue(isFull, false);
+  const lazy = !useTabsAhead();
   return (
     <Tab.Navigator screenOptions={{...OWN_HEADER, lazy}} tabBar={drawTabBar}>
       {Object.entries(tabs).map(([name, {screen, icon}]) => (

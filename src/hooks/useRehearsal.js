@@ -1,13 +1,18 @@
 // Once the books are all here, gets the heavier screens ready between other work.
-import {useEffect} from 'react';
-import {rehearsalOf} from '~core';
+import {startTransition, useEffect, useState} from 'react';
+import {recordsIn, rehearsalOf} from '~core';
 import {useLatestBooks} from './useBooks';
 import {useIsOpening} from './useSyncState';
 import {todayIn} from './useToday';
 
+// Shorter lists open at once anyway.
+const SCREENFUL = 6;
+
+/** Turns true, at the end, if the other tabs are worth drawing ahead. */
 export const useRehearsal = () => {
   const latestBooks = useLatestBooks();
   const isOpening = useIsOpening();
+  const [drawsTabs, setDrawsTabs] = useState(false);
   useEffect(() => {
     let timer;
     const take = ([step, ...rest]) => {
@@ -17,9 +22,14 @@ export const useRehearsal = () => {
     if (!isOpening) {
       timer = setTimeout(() => {
         const books = latestBooks();
-        take(rehearsalOf(books, todayIn(books)));
+        const isFull = recordsIn(books, 'job').length > SCREENFUL;
+        take([
+          ...rehearsalOf(books, todayIn(books)),
+          () => isFull && startTransition(() => setDrawsTabs(true)),
+        ]);
       });
     }
     return () => clearTimeout(timer);
   }, [isOpening, latestBooks]);
+  return drawsTabs;
 };

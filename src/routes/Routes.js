@@ -11,7 +11,6 @@ import {usePalette} from '~components/Common';
 import {useAccount} from '~hooks/useAccount';
 import {useRehearsal} from '~hooks/useRehearsal';
 import {useSignInLinks} from '~hooks/useSignInLinks';
-import {useTabsAhead} from '~hooks/useTabsAhead';
 import {hideSplash} from '~native/splash';
 import {FirstRun} from '~screens/account/BusinessSetup';
 import {ChoosePassword} from '~screens/account/ChoosePassword';
@@ -34,8 +33,7 @@ const ONE_TITLE = {enabled: false};
 const drawTabBar = props => <FloatingTabs {...props} />;
 
 const Tabs = () => {
-  useRehearsal();
-  const lazy = !useTabsAhead();
+  const lazy = !useRehearsal();
   return (
     <Tab.Navigator screenOptions={{...OWN_HEADER, lazy}} tabBar={drawTabBar}>
       {Object.entries(tabs).map(([name, {screen, icon}]) => (

@@ -5,25 +5,22 @@ import {useState} from 'react';
 import {
   ActionButton,
   Card,
-  Field,
   FieldFrame,
   IconButton,
   ListRow,
   Sheet,
-  useFieldValues,
   useFields,
 } from '~components/Common';
-import {ProductField} from '~components/Materials/ProductField';
+import {ProductAmount} from '~components/Materials/ProductAmount';
 import {supplyFields} from '~config/lineFields';
-import {formatCount, formatUnit, productLine, soldUnitOf} from '~core';
+import {formatCount, productLine} from '~core';
 import {newId} from '~utils/newId';
 
 const isMaterial = ({kind}) => kind !== 'labour';
 
 const SupplySheet = ({onAdd, onClose}) => {
   const form = useFields(supplyFields);
-  const {product, qty} = useFieldValues(form).values;
-  const add = form.submit(() => {
+  const add = form.submit(({product, qty}) => {
     onAdd({id: newId(), ...productLine(product, qty)});
     onClose();
   });
@@ -33,18 +30,7 @@ const SupplySheet = ({onAdd, onClose}) => {
       form={form}
       onClose={onClose}
       footer={<ActionButton label="Add to the change" onPress={add} />}>
-      <Field
-        form={form}
-        name="product"
-        as={ProductField}
-        accepts={isMaterial}
-        adds="other"
-      />
-      <Field
-        form={form}
-        name="qty"
-        suffix={product && formatUnit(soldUnitOf(product), qty)}
-      />
+      <ProductAmount form={form} accepts={isMaterial} />
     </Sheet>
   );
 };

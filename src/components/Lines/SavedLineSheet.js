@@ -1,18 +1,15 @@
 // Adds something from Materials & Rates at a typed quantity.
 import {
   ActionButton,
-  Field,
   Sheet,
   useFieldValues,
   useFields,
 } from '~components/Common';
-import {ProductField} from '~components/Materials/ProductField';
+import {ProductAmount} from '~components/Materials/ProductAmount';
 import {savedLineFields} from '~config/lineFields';
-import {formatUnit, productLine, soldUnitOf} from '~core';
+import {productLine} from '~core';
 import {LineTotal} from './LineTotal';
 import {RoomField} from './RoomField';
-
-const anything = () => true;
 
 export const SavedLineSheet = ({editor, currency, onClose}) => {
   const form = useFields(savedLineFields);
@@ -26,18 +23,7 @@ export const SavedLineSheet = ({editor, currency, onClose}) => {
       form={form}
       onClose={onClose}
       footer={<ActionButton label="Add line" onPress={add} />}>
-      <Field
-        form={form}
-        name="product"
-        as={ProductField}
-        accepts={anything}
-        adds="other"
-      />
-      <Field
-        form={form}
-        name="qty"
-        suffix={product && formatUnit(soldUnitOf(product), qty)}
-      />
+      <ProductAmount form={form} />
       <RoomField form={form} lines={editor.lines} />
       <LineTotal {...{line, currency}} />
     </Sheet>

@@ -5,8 +5,9 @@ import {
   observeElementOffset,
   useVirtualizer,
 } from '@tanstack/react-virtual';
-import {memo, useDeferredValue, useImperativeHandle, useRef} from 'react';
+import {memo, useImperativeHandle, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useHasOpened} from '~utils/useHasOpened';
 
 const USUAL_ROW = 100;
 const SHORTEST_HEADER = 100;
@@ -44,7 +45,7 @@ export const LongList = ({
 }) => {
   const scroller = useRef(null);
   // Finding its place would lay the page out, and draw the rows again, before the first frame.
-  const hasOpened = useDeferredValue(true, false);
+  const hasOpened = useHasOpened();
   const headerRows = header ? 1 : 0;
   const list = useVirtualizer({
     count: headerRows + Math.ceil(data.length / numColumns),

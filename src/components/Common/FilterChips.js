@@ -18,6 +18,7 @@ export const Chip = ({label, count, selected, ref, ...rest}) => {
       style={styles.target}
       {...rest}>
       <View
+        // A browser's button cannot be measured, and a view with no ref is cheaper there.
         {...(ref && {ref})}
         style={[
           styles.chip,

@@ -1,8 +1,7 @@
 // For what is not seen at first, mostly below the foot of a phone's screen. It is drawn just after the
 // first frame, so the screen opens as soon as the part in view is ready.
-import {useDeferredValue} from 'react';
+import {useHasOpened} from '~utils/useHasOpened';
 
-/** False for the first frame alone. */
-export const useHasOpened = () => useDeferredValue(true, false);
+export {useHasOpened};
 
 export const OutOfSight = ({children}) => (useHasOpened() ? children : null);

@@ -17,6 +17,7 @@ export {viewOfFace} from './plan/layOutPlan.js';
 export * from './plan/view.js';
 export {blankSketch, sketchOf} from './sketch/blank.js';
 export {
+  adjustmentsOn,
   areaFieldsOf,
   netM2Of,
   sketchFaultOf,

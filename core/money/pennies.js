@@ -34,3 +34,18 @@ export const lineTotalOf = ({qty, unitPrice}) => {
     ? (Math.sign(whole) * ((halfUp - (halfUp % 1e6)) / 1e6)) / 100 + 0
     : toPenny(Big(qty).times(unitPrice));
 };
+
+/**
+ * Each of `parts` to two decimals, so that they add up to `sum`, which is their own
+ * sum rounded. Those nearest to the next hundredth go up, and the rest go down.
+ */
+export const roundedToSum = (parts, sum) => {
+  // Float noise goes first, so that an exact part never moves.
+  const exact = parts.map(part => Math.round(part * 1e7) / 1e5);
+  const whole = exact.map(Math.floor);
+  const over = at => exact[at] - whole[at];
+  const raised = [...parts.keys()]
+    .sort((a, b) => over(b) - over(a) || a - b)
+    .slice(0, Math.round(sum * 100) - sumOf(whole));
+  return whole.map((each, at) => (each + (raised.includes(at) ? 1 : 0)) / 100);
+};

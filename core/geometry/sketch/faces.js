@@ -1,4 +1,5 @@
 // A face is one drawing of an area, measured: the floor, or one wall.
+import {less, roundedToSum} from '../../money/pennies.js';
 import {deductionsOf, total} from '../clipping.js';
 import {cutoutCountProblem, roundArea} from '../measureArea.js';
 import {ringAreaOf, ringLengthOf} from '../polygons.js';
@@ -115,6 +116,22 @@ export const facesOf = area => {
 };
 
 export const netM2Of = faces => roundArea(total(faces.map(face => face.netM2)));
+
+/**
+ * `[{id, name, areaM2, sign}]`: what each cut-out takes off a face, and each reveal
+ * adds. They are rounded to lead from the rounded gross to the rounded net.
+ */
+export const adjustmentsOn = ({grossM2, netM2, deductions, returns}) => {
+  const parts = [
+    ...deductions.map(each => ({...each, sign: -1})),
+    ...returns.map(each => ({...each, id: `+${each.feature.id}`, sign: 1})),
+  ];
+  const shown = roundedToSum(
+    parts.map(({areaM2, sign}) => sign * areaM2),
+    less(roundArea(netM2), roundArea(grossM2)),
+  );
+  return parts.map((part, at) => ({...part, areaM2: Math.abs(shown[at])}));
+};
 
 /** The area's own surface. Walls raised from a floor are a zone of their own. */
 export const areaM2Of = area =>

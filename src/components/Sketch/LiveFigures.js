@@ -15,7 +15,7 @@ import {
   formatQuantity,
   roundArea,
 } from '~core';
-import {netM2Of} from '~core/geometry/editor';
+import {adjustmentsOn, netM2Of} from '~core/geometry/editor';
 import {space} from '~theme';
 import {netAreaText} from './wording';
 
@@ -46,15 +46,10 @@ const partsOf = (area, face, lengthUnit) => {
       ? [['walls', 'All walls', formatArea(netM2Of(walls))]]
       : []),
     ['gross', 'Gross', inM2(face.grossM2)],
-    ...face.deductions.map(({id, name, areaM2}) => [
+    ...adjustmentsOn(face).map(({id, name, areaM2, sign}) => [
       id,
       name,
-      `−${inM2(areaM2)}`,
-    ]),
-    ...face.returns.map(({feature, name, areaM2}) => [
-      `+${feature.id}`,
-      name,
-      `+${inM2(areaM2)}`,
+      `${sign < 0 ? '−' : '+'}${inM2(areaM2)}`,
     ]),
     ...face.zoneShares.map(({id, name, areaM2}) => [id, name, inM2(areaM2)]),
     [

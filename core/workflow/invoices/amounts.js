@@ -2,7 +2,13 @@
 // VAT that arises, whether it is charged or left to the customer to account for.
 import Big from 'big.js';
 
-import {less, lineTotalOf, sumOf, toPenny} from '../../money/pennies.js';
+import {
+  less,
+  lineTotalOf,
+  percentOf,
+  sumOf,
+  toPenny,
+} from '../../money/pennies.js';
 
 const FIGURES = ['subtotal', 'vat', 'materials', 'withheld', 'toPay'];
 
@@ -26,6 +32,18 @@ export const shareOf = (amount, part, whole) =>
 
 export const netOfGross = (gross, vatRate) =>
   shareOf(gross, 100, sumOf([100, vatRate]));
+
+/**
+ * The net to bill for `percent` of a price. Customers check it against the total
+ * with VAT, so it is the net that comes to that. At 20 % no net comes to one total
+ * in six (£0.03, £0.09…), and then it is the percentage of the net.
+ */
+export const netForPercent = (subtotal, percent, vatRate) => {
+  const grossOf = net => sumOf([net, percentOf(net, vatRate)]);
+  const asked = percentOf(grossOf(subtotal), percent);
+  const net = netOfGross(asked, vatRate);
+  return grossOf(net) === asked ? net : percentOf(subtotal, percent);
+};
 
 /** What the materials among `lines` cost the tiler. One with no cost given counts at its price. */
 export const materialsIn = lines =>

@@ -1,13 +1,19 @@
 // What a draft invoice or credit note would say if it were sent today.
 import {addDays, dayAt} from '../../calendar/index.js';
 import {LARGEST_NUMBER} from '../../money/parseAmount.js';
-import {less, percentOf, toPenny} from '../../money/pennies.js';
+import {less, toPenny} from '../../money/pennies.js';
 import {priceLines} from '../../money/priceLines.js';
 import {lineSchema} from '../../records/line.js';
 import {standingFacts} from '../facts.js';
 import {acceptanceOf} from '../quotes/acceptance.js';
 import {familyIdOf, sentFamilyOf} from '../revisions.js';
-import {addAmounts, lessAmounts, netOfGross, shareOf} from './amounts.js';
+import {
+  addAmounts,
+  lessAmounts,
+  netForPercent,
+  netOfGross,
+  shareOf,
+} from './amounts.js';
 import {billsBeside, takesOff} from './bills.js';
 import {changesOn} from './changes.js';
 import {agreedWorkOf, materialsCostOf} from './jobAccount.js';
@@ -75,7 +81,7 @@ const finalContent = (given, terms) => {
 
 const netOf = ({basis, value}, whole, {vatRate, reverseCharge}) => {
   if (basis === 'percent') {
-    return percentOf(whole, value);
+    return netForPercent(whole, value, reverseCharge ? 0 : vatRate);
   }
   return basis === 'gross' && !reverseCharge
     ? netOfGross(value, vatRate)

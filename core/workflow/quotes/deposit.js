@@ -1,8 +1,9 @@
 import {percentOf, sumOf} from '../../money/pennies.js';
+import {netForPercent} from '../invoices/amounts.js';
 
-/** The deposit as its invoice will bill it: a share of the net, then VAT on that. */
+/** The deposit as its invoice will bill it. */
 export const depositAskedOn = ({subtotal, vatRate, depositPercent}) => {
-  const net = percentOf(subtotal, depositPercent);
+  const net = netForPercent(subtotal, depositPercent, vatRate);
   const vat = percentOf(net, vatRate);
   return {subtotal: net, vat, total: sumOf([net, vat])};
 };

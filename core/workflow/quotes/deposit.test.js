@@ -1,0 +1,59 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import fc from 'fast-check';
+
+import {depositAskedOn, less, percentOf, sumOf} from '../../index.js';
+import {
+  oneLine,
+  openBilledJob,
+  totalsOf,
+} from '../invoices/testing/billedJob.js';
+
+const quoted = (net, more) =>
+  openBilledJob({quote: {lines: oneLine(net), depositPercent: 25}, ...more});
+
+test('a percentage is of the total that the customer sees', () => {
+  // The total is £1,200.06. A quarter of the net, with its VAT, would be £300.01.
+  const job = quoted(1000.05);
+  assert.deepEqual(totalsOf(job.early()), [250.02, 50, 300.02]);
+  assert.deepEqual(totalsOf(job.early(25)), [250.02, 50, 300.02]);
+});
+
+test('under the reverse charge a percentage is of the net, which is all that is paid', () => {
+  const job = quoted(1000.05, {
+    customer: {isContractor: true, cisRate: 0, reverseCharge: true},
+  });
+  assert.deepEqual(totalsOf(job.early()), [250.01, 0, 250.01]);
+});
+
+test('a deposit is its share of the total wherever a net comes to that, and the final makes up the rest', () => {
+  fc.assert(
+    fc.property(
+      fc.integer({min: 100, max: 5e6}),
+      fc.constantFrom(0, 5, 13.5, 20),
+      fc.constantFrom(10, 25, 33.3, 50, 100),
+      (pennies, vatRate, depositPercent) => {
+        const job = openBilledJob({
+          business: {vatRate},
+          quote: {lines: oneLine(pennies / 100), depositPercent},
+        });
+        const [quote] = job.file().quotes;
+        const deposit = job.early();
+        const asked = depositAskedOn({...quote, vatRate, depositPercent});
+        assert.deepEqual(totalsOf(deposit), totalsOf(asked));
+        assert.equal(deposit.vat, percentOf(deposit.subtotal, vatRate));
+
+        const share = percentOf(quote.total, depositPercent);
+        const canBeBilled = [-0.01, 0, 0.01]
+          .map(step => sumOf([deposit.subtotal, step]))
+          .some(net => sumOf([net, percentOf(net, vatRate)]) === share);
+        assert.equal(
+          Math.abs(less(deposit.total, share)),
+          canBeBilled ? 0 : 0.01,
+        );
+        assert.equal(sumOf([deposit.total, job.final().total]), quote.total);
+      },
+    ),
+    {seed: 1},
+  );
+});

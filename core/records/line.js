@@ -45,6 +45,12 @@ export const lineSchema = z.object({
   unit: textField(30),
   unitPrice: withDefault(signedField, 0),
   room: textField(),
+  // A material that is pooled over several rooms: how much of it each area takes.
+  sharedBy: optional(
+    z
+      .array(z.object({room: textField(), share: numberField(0, 1)}))
+      .max(MAX_LINES),
+  ),
   category: withDefault(choiceField(['labour', 'material', 'other']), 'other'),
   cost: optional(priceField),
   sourceId: optional(idField),

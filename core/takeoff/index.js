@@ -19,3 +19,4 @@ export * from './lines/margin.js';
 export {calculatorLine, productLine, zoneLine} from './lines/newLines.js';
 export * from './priceTakeOff.js';
 export * from './lines/quoteToPrice.js';
+export * from './lines/sharedLines.js';

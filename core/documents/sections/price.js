@@ -2,6 +2,7 @@
 import {formatCount, formatMoney, lineTotalOf} from '../../money/index.js';
 import {linesByRoom, NO_ROOM} from '../../takeoff/lines/editing.js';
 import {isTopUp} from '../../takeoff/lines/follow.js';
+import {sharedOut} from '../../takeoff/lines/sharedLines.js';
 import {headlineRowOf} from '../head.js';
 import {row, stack, text} from '../page/boxes.js';
 import {shortened, textWidth, tidyLines} from '../type/measure.js';
@@ -39,7 +40,7 @@ const workIn = lines => {
 
 const tableBlocks = (lines, document, setting) => {
   const {detail = 'lines'} = document;
-  const rooms = linesByRoom(lines);
+  const rooms = linesByRoom(detail === 'rooms' ? sharedOut(lines) : lines);
   const table = lineTableOf(
     {
       lines,

@@ -5,7 +5,7 @@ import {jobFileIn, perFile} from '../../records/books.js';
 import {CALCULATORS, measureOf} from '../calculators.js';
 import {zoneAt} from '../jobZones.js';
 import {needsOf, pool} from '../needs.js';
-import {sharedRoomOf} from './newLines.js';
+import {sharedRoomOf, sharesOf} from './newLines.js';
 
 // Kept per take-off and zone, so that typing in a quote measures nothing again.
 const needsByZone = perFile(takeOff => perFile(zone => needsOf(takeOff, zone)));
@@ -34,12 +34,16 @@ const qtyIn = (zone, source) => {
   return !result || result.problem ? null : qtyOf(result);
 };
 
-/** Today's `{qty, room}`, or null once the area has gone. */
+/** Today's `{qty, room, sharedBy}`, or null once the area has gone. */
 const measureAgain = (file, source) => {
   if (source.kind === 'takeOff') {
     const needs = needsBehind(file, source);
     return needs.length > 0
-      ? {qty: pool(needs).qty, room: sharedRoomOf(needs)}
+      ? {
+          qty: pool(needs).qty,
+          room: sharedRoomOf(needs),
+          sharedBy: sharesOf(needs),
+        }
       : null;
   }
   const zone = zoneAt(file, source);
@@ -54,7 +58,9 @@ const follow = (file, stored) => {
   const now = linked ? measureAgain(file, stored.source) : null;
   const measuredQty = now?.qty ?? null;
   const isRenamed = now && now.room !== stored.room && !stored.source.fixedRoom;
-  const line = isRenamed ? {...stored, room: now.room} : stored;
+  const named = isRenamed ? {...stored, room: now.room} : stored;
+  const {sharedBy = null} = now ?? stored;
+  const line = sharedBy || stored.sharedBy ? {...named, sharedBy} : named;
   const moved =
     measuredQty !== null &&
     measuredQty !== stored.qty &&

@@ -1,5 +1,6 @@
 // New lines from each source. A line's `source` is all that it needs to follow
 // a remeasure, and to know a price or quantity that the tiler has overridden.
+import {sumOf} from '../../money/index.js';
 import {CALCULATORS} from '../calculators.js';
 import {packOf, perPack, soldUnitOf} from '../products.js';
 
@@ -42,6 +43,21 @@ export const zoneLine = (product, zone) => {
 export const sharedRoomOf = needs => {
   const {room} = needs[0].zone;
   return needs.every(need => need.zone.room === room) ? room : '';
+};
+
+/** `[{room, share}]` by what each need takes, spare boxes included; null within one room. */
+export const sharesOf = needs => {
+  if (sharedRoomOf(needs)) {
+    return null;
+  }
+  const taken = needs.map(
+    ({amount, spare, product}) =>
+      Number(amount) + spare * (product.tilesPerBox ?? 0),
+  );
+  const all = sumOf(taken);
+  return all > 0
+    ? needs.map(({zone}, at) => ({room: zone.room, share: taken[at] / all}))
+    : null;
 };
 
 /** One product, pooled over the take-offs that need it. */

@@ -3,6 +3,7 @@
 // one item, which lists the lines that it `includes`.
 import {lineSchema} from '../../records/line.js';
 import {linesByRoom, NO_ROOM} from '../../takeoff/lines/editing.js';
+import {sharedOut} from '../../takeoff/lines/sharedLines.js';
 
 const WORK_ROOM = 'The work';
 
@@ -20,11 +21,10 @@ export const linesShownOn = document => {
   if (detail === 'lines' || kind !== 'final' || lines.length === 0) {
     return lines;
   }
-  const rooms = linesByRoom(lines);
   if (detail === 'total') {
-    const all = rooms.flatMap(room => room.lines);
-    return [lumpSum(job.title, {lines: all, subtotal: linesTotal}, document)];
+    return [lumpSum(job.title, {lines, subtotal: linesTotal}, document)];
   }
+  const rooms = linesByRoom(sharedOut(lines));
   const nameless = rooms.length > 1 ? NO_ROOM : job.title;
   return rooms.map(each => lumpSum(each.room || nameless, each, document));
 };

@@ -11,10 +11,21 @@ import {
 } from '~components/Common';
 import {LinesEditor} from '~components/Lines';
 import {quoteFields} from '~config/quoteFields';
-import {depositAskedOn, formatMoney, isBilled, plainTotalRows} from '~core';
+import {
+  depositAskedOn,
+  formatMoney,
+  isBilled,
+  isShared,
+  plainTotalRows,
+} from '~core';
 import {useEdits} from '~hooks/useEdits';
 import {QuotePlans} from './QuotePlans';
 import {RevisionChanges} from './RevisionChanges';
+
+const detailHint = ({detail, lines}) =>
+  detail === 'rooms' && lines.some(isShared)
+    ? 'Each room’s price includes its share of the pooled materials. The invoice will do the same.'
+    : detail !== 'lines' && 'The invoice will do the same.';
 
 export const DraftQuote = ({file, quote, document, onProblem}) => {
   const {change} = useEdits();
@@ -54,12 +65,7 @@ export const DraftQuote = ({file, quote, document, onProblem}) => {
                     }
                   />
                 )}
-                <LiveField
-                  {...live('detail')}
-                  hint={
-                    quote.detail !== 'lines' && 'The invoice will do the same.'
-                  }
-                />
+                <LiveField {...live('detail')} hint={detailHint(document)} />
                 {(currency === 'GBP' || quote.cancellationNotice) && (
                   <LiveField {...live('cancellationNotice')} />
                 )}

@@ -94,6 +94,16 @@ test('after a quote by room, each room is one item, until the tiler chooses othe
   assert.equal(wordsOf(job.printable(first), 'print'), byRoom);
 });
 
+test('tiles that the customer buys make no item of £0.00', () => {
+  const theirs = {id: 'theirs', description: 'Tiles', customerSupplies: true};
+  const job = openBilledJob({
+    quote: {lines: [...TWO_ROOMS, theirs], detail: 'rooms'},
+  });
+  const [quote] = job.file().quotes;
+  assertSays(wordsOf(job.printable(quote, 'quote'), 'print'), 'General Tiles');
+  assert.doesNotMatch(wordsOf(job.printable(job.final()), 'print'), /General/);
+});
+
 test('a draft that catches up with a later quote takes its detail too', () => {
   const job = openBilledJob({quote: {lines: TWO_ROOMS}});
   const id = job.drafts.final();

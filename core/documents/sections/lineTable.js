@@ -1,6 +1,7 @@
 // A table of lines. On paper its columns are as wide as their widest figure; on
 // a phone the quantity and price go under the description.
 import {formatCount, formatMoney} from '../../money/index.js';
+import {isUnpriced} from '../../takeoff/lines/editing.js';
 import {row, stack, text} from '../page/boxes.js';
 import {breakLines, textWidth, tidyLines} from '../type/measure.js';
 
@@ -11,8 +12,7 @@ const MOST_LINES_IN_A_ROW = 20;
 
 const figuresOf = (line, {currency, vatRate}) => ({
   qty: formatCount(line.qty, line.unit),
-  // The customer buys these, so only the quantity matters.
-  ...(!(line.customerSupplies && line.unitPrice === 0) && {
+  ...(!isUnpriced(line) && {
     price: formatMoney(line.unitPrice, currency),
     rate: `${vatRate} %`,
     amount: formatMoney(line.lineTotal, currency),
@@ -123,7 +123,7 @@ export const lineTableOf = ({lines, keys, sums = []}, document, setting) => {
     },
 
     /** One row, or several for a very long description. */
-    lineRows: (line, {isPriced = true, note} = {}) => {
+    lineRows: (line, {isPriced = true, isRuled = isPriced, note} = {}) => {
       const values = isPriced ? (figures.get(line) ?? {}) : {};
       const description = tidyLines(line.description, Infinity) || '–';
       const working = !paper && keys.includes('qty') && workingOf(values, keys);
@@ -143,7 +143,7 @@ export const lineTableOf = ({lines, keys, sums = []}, document, setting) => {
           ]),
           'body',
           at === 0 ? values : {},
-          isPriced
+          isRuled
             ? isLast && {under: [1, 'hair']}
             : {pad: [2, layout.inset, 2, layout.inset]},
         );

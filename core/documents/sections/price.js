@@ -1,6 +1,6 @@
 // The lines by room, in as much detail as the quote asks for, and the totals.
 import {formatCount, formatMoney, lineTotalOf} from '../../money/index.js';
-import {linesByRoom, NO_ROOM} from '../../takeoff/lines/editing.js';
+import {isUnpriced, linesByRoom, NO_ROOM} from '../../takeoff/lines/editing.js';
 import {isTopUp} from '../../takeoff/lines/follow.js';
 import {sharedOut} from '../../takeoff/lines/sharedLines.js';
 import {headlineRowOf} from '../head.js';
@@ -52,6 +52,7 @@ const tableBlocks = (lines, document, setting) => {
   );
   const showsSums =
     detail === 'rooms' || (detail === 'lines' && rooms.length > 1);
+  const lastListed = rooms.at(-1).lines.findLast(line => !isTopUp(line));
 
   // With no prices the lines are a list of the work. A minimum charge is none of
   // it, and a customer who buys the tiles still has to know how many.
@@ -64,7 +65,13 @@ const tableBlocks = (lines, document, setting) => {
     }
     const note =
       line.customerSupplies && `${formatCount(line.qty, line.unit)} to buy`;
-    return isTopUp(line) ? [] : table.lineRows(line, {isPriced: false, note});
+    return isTopUp(line)
+      ? []
+      : table.lineRows(line, {
+          isPriced: false,
+          isRuled: line === lastListed,
+          note,
+        });
   };
 
   const roomBlocks = room => {
@@ -74,8 +81,9 @@ const tableBlocks = (lines, document, setting) => {
       ? [table.head, table.headingRow(`${shortened(name)}, continued`)]
       : [table.head];
     const rows = room.lines.flatMap(rowsOf).map(box => ({box, carry}));
+    const hasSum = showsSums && !room.lines.every(isUnpriced);
     const heading = name && {
-      box: table.headingRow(name, showsSums ? room.subtotal : undefined),
+      box: table.headingRow(name, hasSum ? room.subtotal : undefined),
       keep: true,
       carry: [table.head],
     };

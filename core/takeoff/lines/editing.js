@@ -8,6 +8,10 @@ export const CHANGES_ROOM = 'Agreed changes';
 
 const rankOf = room => ['', CHANGES_ROOM].indexOf(room);
 
+/** The customer buys these, so only the quantity matters. */
+export const isUnpriced = ({customerSupplies, unitPrice}) =>
+  customerSupplies && unitPrice === 0;
+
 /** Rooms in the order of their first line, then the lines of no room, then agreed changes. */
 export const linesByRoom = lines => {
   const rooms = new Map();

@@ -2,7 +2,7 @@
 // a price and a rate for all that it charges, so the job or each room is billed as
 // one item, which lists the lines that it `includes`.
 import {lineSchema} from '../../records/line.js';
-import {linesByRoom, NO_ROOM} from '../../takeoff/lines/editing.js';
+import {isUnpriced, linesByRoom, NO_ROOM} from '../../takeoff/lines/editing.js';
 import {sharedOut} from '../../takeoff/lines/sharedLines.js';
 
 const WORK_ROOM = 'The work';
@@ -24,7 +24,7 @@ export const linesShownOn = document => {
   if (detail === 'total') {
     return [lumpSum(job.title, {lines, subtotal: linesTotal}, document)];
   }
-  const rooms = linesByRoom(sharedOut(lines));
+  const rooms = linesByRoom(sharedOut(lines).filter(line => !isUnpriced(line)));
   const nameless = rooms.length > 1 ? NO_ROOM : job.title;
   return rooms.map(each => lumpSum(each.room || nameless, each, document));
 };

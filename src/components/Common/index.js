@@ -25,6 +25,7 @@ export * from './Sheet';
 export * from './StepBar';
 export * from './SwitchRow';
 export * from './Tappable';
+export * from './TickRow';
 export * from './ToastHost';
 export * from './TotalRows';
 export * from './usePress';

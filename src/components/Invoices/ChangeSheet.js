@@ -1,10 +1,10 @@
 // Records an extra or an omission, with who agreed to it and when.
+import {useWatch} from 'react-hook-form';
 import {
   ActionButton,
   Field,
   Fields,
   Sheet,
-  useFieldValues,
   useFields,
 } from '~components/Common';
 import {variationFields} from '~config/invoiceFields';
@@ -25,7 +25,7 @@ export const ChangeSheet = ({file, currency, onClose}) => {
     values: {agreedBy: customer.name, agreedOn: today},
     check: values => changeProblems(file, values, today),
   });
-  const {isOmission} = useFieldValues(form).values;
+  const isOmission = useWatch({control: form.control, name: 'isOmission'});
   const prefix = currencySignOf(currency);
 
   const save = async values => {

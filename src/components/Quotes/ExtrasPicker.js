@@ -1,16 +1,7 @@
 // A quote's optional extras to tick, and what it then comes to.
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check-big';
 import {useMemo} from 'react';
 import {StyleSheet} from 'react-native';
-import {
-  Card,
-  Glyph,
-  ListRow,
-  Stack,
-  TotalRows,
-  Words,
-} from '~components/Common';
+import {Card, Stack, TickRow, TotalRows, Words} from '~components/Common';
 import {
   extrasOfferedIn,
   formatMoney,
@@ -25,26 +16,16 @@ export const ExtrasPicker = ({document, extraIds, onChange}) => {
   const {total, deposit} = totalsWithExtras(document, extraIds);
   return (
     <Card rows>
-      {offered.map(({id, name, price, insteadOf}) => {
-        const isTicked = extraIds.includes(id);
-        return (
-          <ListRow
-            key={id}
-            role="checkbox"
-            aria-checked={isTicked}
-            leading={
-              <Glyph
-                icon={isTicked ? SquareCheck : Square}
-                tone={isTicked ? 'success' : 'muted'}
-              />
-            }
-            title={name}
-            subtitle={insteadOf}
-            value={price}
-            onPress={() => onChange(withExtraToggled(lines, extraIds, id))}
-          />
-        );
-      })}
+      {offered.map(({id, name, price, insteadOf}) => (
+        <TickRow
+          key={id}
+          isTicked={extraIds.includes(id)}
+          title={name}
+          subtitle={insteadOf}
+          value={price}
+          onPress={() => onChange(withExtraToggled(lines, extraIds, id))}
+        />
+      ))}
       <Stack gap="xs" style={styles.total}>
         <TotalRows
           rows={[{label: 'Total', amount: total}]}

@@ -1,17 +1,15 @@
 // What to buy for a job, in whole boxes and bags, to share with a merchant.
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Share from 'lucide-react-native/icons/share-2';
 import Cart from 'lucide-react-native/icons/shopping-cart';
 import {
   ActionButton,
   Card,
-  Glyph,
   ListRow,
   MissingRecord,
   NothingYet,
   ScreenFrame,
   Section,
+  TickRow,
   Words,
 } from '~components/Common';
 import {formatCount, formatQuantity} from '~core';
@@ -27,35 +25,17 @@ const sourcesOf = ({quote, changes}) =>
     .filter(Boolean)
     .join(' and ');
 
-const Item = ({item, ...row}) => (
-  <ListRow
-    title={item.name}
-    subtitle={item.detail}
-    value={formatCount(item.qty, item.unit)}
-    {...row}
-  />
-);
-
 const ItemToTick = ({item, onPress}) => {
   const {detail, qty, needed, inHand, unit} = item;
   const isTicked = qty === 0;
   const isShort = !isTicked && inHand > 0;
   const had = `${formatCount(needed, unit)} in all, and you have ${formatQuantity(inHand)}`;
   return (
-    <Item
-      item={{
-        ...item,
-        qty: isTicked ? needed : qty,
-        detail: isShort ? `${detail}\n${had}`.trim() : detail,
-      }}
-      role="checkbox"
-      aria-checked={isTicked}
-      leading={
-        <Glyph
-          icon={isTicked ? CircleCheck : Circle}
-          tone={isTicked ? 'success' : 'muted'}
-        />
-      }
+    <TickRow
+      isTicked={isTicked}
+      title={item.name}
+      subtitle={isShort ? `${detail}\n${had}`.trim() : detail}
+      value={formatCount(isTicked ? needed : qty, unit)}
       onPress={onPress}
     />
   );
@@ -107,7 +87,12 @@ const JobList = ({file}) => {
           action={{label: 'Share', icon: Share, onPress: list.shareTheirs}}>
           <Card rows>
             {theirs.map(item => (
-              <Item key={item.key} item={item} />
+              <ListRow
+                key={item.key}
+                title={item.name}
+                subtitle={item.detail}
+                value={formatCount(item.qty, item.unit)}
+              />
             ))}
           </Card>
         </Section>

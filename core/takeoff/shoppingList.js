@@ -8,12 +8,10 @@ import {followLines} from './lines/follow.js';
 
 const WHOLE_UNITS = ['box', 'bag', 'each', 'length'];
 
-const itemOf = (key, lines) => {
-  const [{description, unit, source, customerSupplies}] = lines;
+const itemOf = ({key, description, qty, unit, source, customerSupplies}) => {
   const pack = source?.pack;
   // A calculator's line is already in packs, whatever the product is priced by.
   const holds = unit === pack?.unit ? 1 : pack?.holds;
-  const qty = sumOf(lines.map(line => line.qty));
   const bought = pack
     ? {qty: packsFor(qty, holds), unit: pack.unit}
     : {qty: WHOLE_UNITS.includes(unit) ? Math.ceil(qty) : qty, unit};
@@ -26,7 +24,8 @@ const itemOf = (key, lines) => {
   };
 };
 
-const itemsOf = lines => {
+/** One line for each material, with its `key` and all its quantity. */
+const materialsAmong = lines => {
   const products = new Map();
   for (const line of lines.filter(each => each.category === 'material')) {
     const key = [
@@ -38,19 +37,18 @@ const itemsOf = lines => {
     products.set(key, [...(products.get(key) ?? []), line]);
   }
   return [...products]
-    .map(([key, same]) => itemOf(key, same))
-    .filter(item => item.qty > 0);
+    .map(([key, same]) => ({
+      ...same[0],
+      key,
+      qty: sumOf(same.map(line => line.qty)),
+    }))
+    .filter(({qty}) => qty > 0);
 };
 
 const suppliesOf = ({supplies, isOmission}) =>
   supplies.map(line => (isOmission ? {...line, qty: -line.qty} : line));
 
-/**
- * `{quote, changes, items}`, from the accepted quote with its chosen extras, or else
- * the newest, at today's measurements. `changes` are the agreed changes that add
- * materials or take them off. Each product is one item.
- */
-export const shoppingListOf = file => {
+const linesToShopFor = file => {
   const accepted = acceptanceOf(file);
   const quote = accepted?.quote ?? draftQuoteOf(file) ?? quoteToReviseOf(file);
   const lines =
@@ -61,12 +59,29 @@ export const shoppingListOf = file => {
   return {
     quote,
     changes,
-    items: itemsOf([
+    lines: [
       ...followLines(file, lines).map(({line}) => line),
       ...changes.flatMap(suppliesOf),
-    ]),
+    ],
   };
 };
+
+/**
+ * `{quote, changes, items}`, from the accepted quote with its chosen extras, or else
+ * the newest, at today's measurements. `changes` are the agreed changes that add
+ * materials or take them off. Each product is one item.
+ */
+export const shoppingListOf = file => {
+  const {quote, changes, lines} = linesToShopFor(file);
+  return {quote, changes, items: materialsAmong(lines).map(itemOf)};
+};
+
+/** What an omission can still take off, beyond its `supplies` so far: a line for each material. */
+export const materialsToOmit = (file, supplies) =>
+  materialsAmong([
+    ...linesToShopFor(file).lines,
+    ...suppliesOf({supplies, isOmission: true}),
+  ]);
 
 // A tick is an item's key and the quantity that was in hand when it was ticked.
 const splitTick = tick => {

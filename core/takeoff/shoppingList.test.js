@@ -4,6 +4,7 @@ import {test} from 'node:test';
 import {
   formatCount,
   lessInHand,
+  materialsToOmit,
   productLine,
   shoppingListOf,
   toggledTicks,
@@ -55,6 +56,29 @@ test('agreed changes add materials to the list and take them off, until they are
     [extra, omission].map(id => undoEdit(ledger.get('variation', id))),
   );
   assert.deepEqual(listed(), asQuoted);
+});
+
+test('an omission takes off any material on the job, typed or saved, at the quote’s cost', () => {
+  const typed = {description: 'Oak threshold', category: 'material', cost: 12};
+  const job = openBilledJob({
+    customer: {isContractor: true, cisRate: 20},
+    quote: {
+      lines: [
+        ...oneLine(1000),
+        {...typed, id: 'hall', qty: 2, unitPrice: 18},
+        {...typed, id: 'porch', qty: 1, unitPrice: 18},
+      ],
+    },
+  });
+  const counts = items => items.map(({qty}) => qty);
+  const offered = materialsToOmit(job.file(), []);
+  assert.deepEqual(counts(offered), [3]);
+
+  const supplies = [{...offered[0], qty: 2}];
+  assert.deepEqual(counts(materialsToOmit(job.file(), supplies)), [1]);
+  job.change(-36, {supplies});
+  assert.deepEqual(counts(shoppingListOf(job.file()).items), [1]);
+  assert.equal(job.final().frozen.materials, 12);
 });
 
 test('when more is needed of something ticked, only the difference is to buy', () => {

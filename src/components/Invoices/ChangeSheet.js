@@ -52,7 +52,7 @@ export const ChangeSheet = ({file, currency, onClose}) => {
         hint={agreedWorkOf(file)?.vatRate > 0 && 'Before VAT.'}
       />
       <Field
-        form={form}
+        {...{form, file, isOmission}}
         name="supplies"
         as={SuppliesField}
         hint={

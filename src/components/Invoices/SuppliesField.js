@@ -5,23 +5,64 @@ import {useState} from 'react';
 import {
   ActionButton,
   Card,
+  ChoiceField,
+  Field,
   FieldFrame,
   IconButton,
   ListRow,
   Sheet,
   useFields,
+  useFieldValues,
 } from '~components/Common';
 import {ProductAmount} from '~components/Materials/ProductAmount';
 import {supplyFields} from '~config/lineFields';
-import {formatCount, productLine} from '~core';
+import {formatCount, formatUnit, materialsToOmit, productLine} from '~core';
 import {newId} from '~utils/newId';
 
 const isMaterial = ({kind}) => kind !== 'labour';
 
-const SupplySheet = ({onAdd, onClose}) => {
-  const form = useFields(supplyFields);
+const onTheJob = ({qty, unit}) => `${formatCount(qty, unit)} on the job`;
+
+const JobMaterialField = ({lines, value, onChange, ...field}) => (
+  <ChoiceField
+    {...field}
+    hint={value && onTheJob(value)}
+    options={lines.map(line => ({
+      value: line.key,
+      label: line.description,
+      subtitle: onTheJob(line),
+    }))}
+    value={value?.key}
+    onChange={key => onChange(lines.find(line => line.key === key))}
+  />
+);
+
+const JobMaterialAmount = ({form, lines}) => {
+  const {product, qty} = useFieldValues(form).values;
+  return (
+    <>
+      <Field form={form} name="product" as={JobMaterialField} lines={lines} />
+      <Field
+        form={form}
+        name="qty"
+        suffix={product && formatUnit(product.unit, qty)}
+      />
+    </>
+  );
+};
+
+/** With `toOmit`, it chooses among those lines of the job, and not from Materials & Rates. */
+const SupplySheet = ({toOmit, onAdd, onClose}) => {
+  const form = useFields(supplyFields, {
+    check: ({product, qty}) => ({
+      qty:
+        toOmit &&
+        qty > product.qty &&
+        `That is more than the ${onTheJob(product)}.`,
+    }),
+  });
   const add = form.submit(({product, qty}) => {
-    onAdd({id: newId(), ...productLine(product, qty)});
+    onAdd({...(toOmit ? product : productLine(product)), qty, id: newId()});
     onClose();
   });
   return (
@@ -30,12 +71,22 @@ const SupplySheet = ({onAdd, onClose}) => {
       form={form}
       onClose={onClose}
       footer={<ActionButton label="Add to the change" onPress={add} />}>
-      <ProductAmount form={form} accepts={isMaterial} />
+      {toOmit ? (
+        <JobMaterialAmount form={form} lines={toOmit} />
+      ) : (
+        <ProductAmount form={form} accepts={isMaterial} />
+      )}
     </Sheet>
   );
 };
 
-export const SuppliesField = ({value, onChange, ...frame}) => {
+export const SuppliesField = ({
+  file,
+  isOmission,
+  value,
+  onChange,
+  ...frame
+}) => {
   const [isAdding, setAdding] = useState(false);
   return (
     <FieldFrame {...frame}>
@@ -66,6 +117,7 @@ export const SuppliesField = ({value, onChange, ...frame}) => {
       />
       {isAdding && (
         <SupplySheet
+          toOmit={isOmission && materialsToOmit(file, value)}
           onAdd={line => onChange([...value, line])}
           onClose={() => setAdding(false)}
         />

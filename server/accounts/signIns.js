@@ -18,7 +18,7 @@ const signedOut = async (db, memberId = '') =>
         'This account was deleted, or removed from the business.',
         {departed: true},
       )
-    : new Refusal(401, 'Sign in to carry on.');
+    : new Refusal(401, 'Sign in to carry on.', {signedOut: true});
 
 const signInsWithUsers = db =>
   db

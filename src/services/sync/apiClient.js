@@ -3,11 +3,14 @@ import axios from 'axios';
 
 const TIMEOUT_MS = 15000;
 
-/** A 410 clears the device, unsent work and all, so one from a proxy or a host counts for nothing. */
-export const statusOf = ({response}) =>
-  response?.status === 410 && !response.data?.departed
-    ? undefined
-    : response?.status;
+// A 401 signs the user out and a 410 clears the device, so the server marks its own.
+const OUR_MARKS = {401: 'signedOut', 410: 'departed'};
+
+/** Undefined for either of those from a proxy or a Wi-Fi portal, as with no reply at all. */
+export const statusOf = ({response}) => {
+  const mark = OUR_MARKS[response?.status];
+  return mark && !response.data?.[mark] ? undefined : response?.status;
+};
 
 /** A hotel's sign-in page answers too, and must not be taken for the server. */
 export const requireOurs = isOurs => {
@@ -56,7 +59,8 @@ export const createApiClient = ({serverUrl, tokens, adapter}) => {
   });
 
   api.interceptors.response.use(null, async error => {
-    if (statusOf(error) !== 401 || error.config.isRepeat) {
+    // Any 401 is worth a refresh: a download's body is bytes, so its mark is not read.
+    if (error.response?.status !== 401 || error.config.isRepeat) {
       throw error;
     }
     refreshing ??= refresh().finally(() => {

@@ -65,7 +65,8 @@ const withoutUnit = (text, unit) => {
 /**
  * Gives `{value}` or `{problem}`. Text with two readings, such as "1.250", also
  * gives `offers`: `[{label, value, text}]`. The field's own `unit` ("%", "mm")
- * may be typed after the number.
+ * may be typed after the number. A comma groups thousands beside a £ or $, typed or
+ * the field's own `sign`, and in any sum that is `inPennies`.
  */
 export const parseAmount = (typed, options) => {
   if (!['string', 'number'].includes(typeof typed)) {
@@ -101,7 +102,9 @@ export const parseAmount = (typed, options) => {
     return {problem: NOT_A_NUMBER};
   }
   // Pounds and dollars are never written with a decimal comma and three decimals.
-  const commaGroups = /[£$]|gbp/.test(before ?? after) && figures.includes(',');
+  const commaGroups =
+    figures.includes(',') &&
+    (options?.inPennies || /[£$]|gbp/.test(before ?? after ?? options?.sign));
   if (values.length > 1 && !commaGroups) {
     return askWhich([...values].reverse());
   }

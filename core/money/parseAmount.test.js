@@ -56,6 +56,22 @@ test('asks about an amount with two readings', () => {
   }
 });
 
+test('a comma groups thousands in pounds and dollars, and wherever there are only two decimals', () => {
+  for (const field of [{sign: '£'}, {sign: 'A$'}, {inPennies: true}]) {
+    const read = text => parseAmount(text, field).value;
+    assert.deepEqual(['1,000', '12,500', '0,125', '1,25', '1.250'].map(read), [
+      1000,
+      12500,
+      0.125,
+      1.25,
+      undefined,
+    ]);
+  }
+  // A tile can cost €1,125, and a quantity can have three decimals too.
+  assert.ok(parseAmount('1,125', {sign: '€'}).offers);
+  assert.ok(parseAmount('1,125', {unit: 'm²'}).offers);
+});
+
 test('refuses what is not one number', () => {
   const cases = [
     ...['', ' ', '12abc', 'abc', '£', '.', '-', '1e3', '0x10', 'NaN'],

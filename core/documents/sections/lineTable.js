@@ -143,9 +143,12 @@ export const lineTableOf = ({lines, keys, sums = []}, document, setting) => {
           ]),
           'body',
           at === 0 ? values : {},
-          isRuled
-            ? isLast && {under: [1, 'hair']}
-            : {pad: [2, layout.inset, 2, layout.inset]},
+          {
+            ...(isRuled && isLast && {under: [1, 'hair']}),
+            ...(!isPriced && {
+              pad: [2, layout.inset, isRuled ? 6 : 2, layout.inset],
+            }),
+          },
         );
       });
     },

@@ -41,6 +41,22 @@
   -webkit-line-clamp: 3;
 }
 
+.layer {
+  position: absolute;
+  inset: 0;
+  contain: strict;
+}
+/* It keeps its layout, but is not painted, read out or reached by keys. */
+.covered {
+  content-visibility: hidden;
+  pointer-events: none;
+}
+@supports not (content-visibility: hidden) {
+  .covered {
+    visibility: hidden;
+  }
+}
+
 .lucide {
   flex-shrink: 0;
 }

@@ -1,11 +1,7 @@
 // The browser's entry: mounts the same App that the phones run.
 import {AppRegistry} from 'react-native';
-import {enableScreens} from 'react-native-screens';
 import {App} from '../src/App';
 import {keepUpToDate} from './updates';
-
-// As on a phone, so that a tab that is out of view is neither laid out nor painted.
-enableScreens();
 
 AppRegistry.registerComponent('main', () => App);
 AppRegistry.runApplication('main', {rootTag: document.getElementById('root')});

@@ -1,16 +1,15 @@
 // Which screens there are: the way in, and then the tabs with every feature stacked above them.
-import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {
   DarkTheme,
   DefaultTheme,
   NavigationContainer,
 } from '@react-navigation/native';
-import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useEffect, useMemo, useRef} from 'react';
-import {usePalette} from '~components/Common';
+import {OverTabBar, usePalette} from '~components/Common';
 import {useAccount} from '~hooks/useAccount';
 import {useRehearsal} from '~hooks/useRehearsal';
 import {useSignInLinks} from '~hooks/useSignInLinks';
+import {createPile, createTabs} from '~native/navigators';
 import {hideSplash} from '~native/splash';
 import {FirstRun} from '~screens/account/BusinessSetup';
 import {ChoosePassword} from '~screens/account/ChoosePassword';
@@ -21,8 +20,8 @@ import {featureScreens} from './features';
 import {FloatingTabs} from './FloatingTabs';
 import {tabs} from './tabs';
 
-const Pile = createNativeStackNavigator();
-const Tab = createBottomTabNavigator();
+const Pile = createPile();
+const Tab = createTabs();
 
 const OWN_HEADER = {headerShown: false};
 // A swipe across the sketch must drag a wall, and not leave the screen.
@@ -35,16 +34,18 @@ const drawTabBar = props => <FloatingTabs {...props} />;
 const Tabs = () => {
   const lazy = !useRehearsal();
   return (
-    <Tab.Navigator screenOptions={{...OWN_HEADER, lazy}} tabBar={drawTabBar}>
-      {Object.entries(tabs).map(([name, {screen, icon}]) => (
-        <Tab.Screen
-          key={name}
-          name={name}
-          component={screen}
-          options={{icon}}
-        />
-      ))}
-    </Tab.Navigator>
+    <OverTabBar value>
+      <Tab.Navigator screenOptions={{...OWN_HEADER, lazy}} tabBar={drawTabBar}>
+        {Object.entries(tabs).map(([name, {screen, icon}]) => (
+          <Tab.Screen
+            key={name}
+            name={name}
+            component={screen}
+            options={{icon}}
+          />
+        ))}
+      </Tab.Navigator>
+    </OverTabBar>
   );
 };
 

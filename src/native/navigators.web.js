@@ -1,0 +1,73 @@
+// React Navigation's routers, with each screen as one layer of the page. Its own views
+// throw a covered screen's layout away, and build headers and animations that go unused.
+import {
+  createNavigatorFactory,
+  StackRouter,
+  TabRouter,
+  useNavigationBuilder,
+  useTheme,
+} from '@react-navigation/native';
+import {memo, useState} from 'react';
+
+// Measuring anything inside a covered layer makes the browser lay it out now, ready for its turn.
+const layOut = layer => {
+  layer?.firstElementChild?.getBoundingClientRect();
+};
+
+const Screen = memo(({descriptor}) => descriptor.render());
+
+const Layer = ({descriptor, isCovered}) => {
+  const [isEarly] = useState(isCovered);
+  return (
+    <div
+      ref={isEarly ? layOut : null}
+      className={isCovered ? 'view layer covered' : 'view layer'}
+      style={{background: useTheme().colors.background}}
+      aria-hidden={isCovered}>
+      <Screen descriptor={descriptor} />
+    </div>
+  );
+};
+
+const layersOf = ({routes, index}, descriptors) =>
+  routes.map(({key}) => ({
+    key,
+    descriptor: descriptors[key],
+    isCovered: key !== routes[index].key,
+  }));
+
+const Pile = options => {
+  const {state, descriptors, render} = useNavigationBuilder(
+    StackRouter,
+    options,
+  );
+  return render(
+    layersOf(state, descriptors).map(({key, ...layer}) => (
+      <Layer key={key} {...layer} />
+    )),
+  );
+};
+
+const Tabs = ({tabBar, ...options}) => {
+  const {state, descriptors, navigation, render} = useNavigationBuilder(
+    TabRouter,
+    options,
+  );
+  const [visited] = useState(() => new Set());
+  visited.add(state.routes[state.index].key);
+  return render(
+    <>
+      {layersOf(state, descriptors)
+        .filter(
+          ({key, descriptor}) => visited.has(key) || !descriptor.options.lazy,
+        )
+        .map(({key, ...layer}) => (
+          <Layer key={key} {...layer} />
+        ))}
+      {tabBar({state, descriptors, navigation})}
+    </>,
+  );
+};
+
+export const createPile = createNavigatorFactory(Pile);
+export const createTabs = createNavigatorFactory(Tabs);

@@ -13,7 +13,8 @@ const exact = {autoCapitalize: 'none', autoCorrect: false};
 const number = (inputMode, minDecimals) => ({
   input: {inputMode, selectTextOnFocus: true},
   show: value => (value == null ? '' : amountText(value, minDecimals)),
-  read: (text, {suffix}) => parseAmount(text, {unit: suffix}),
+  read: (text, {prefix, suffix, inPennies}) =>
+    parseAmount(text, {sign: prefix, unit: suffix, inPennies}),
   isNumber: true,
 });
 

@@ -36,6 +36,7 @@ export const invoiceFields = {
   materialsCost: {
     label: 'What the materials cost you',
     kind: 'money',
+    inPennies: true,
     schema: rules.materialsCost,
     optional: true,
   },
@@ -56,7 +57,7 @@ export const basisOptions = ({hasWhole, chargesVat}) =>
 
 const portionFields = {
   basis: {label: 'Give it as', kind: 'segments'},
-  value: {label: 'Amount', kind: 'amount', schema: priceField},
+  value: {label: 'Amount', kind: 'amount', inPennies: true, schema: priceField},
 };
 
 export const earlyInvoiceForm = {
@@ -83,7 +84,12 @@ export const creditNoteForm = {
 };
 
 export const paymentFields = {
-  amount: {label: 'Amount', kind: 'money', schema: payment.amount},
+  amount: {
+    label: 'Amount',
+    kind: 'money',
+    inPennies: true,
+    schema: payment.amount,
+  },
   method: {label: 'Method', kind: 'chips', options: optionsOf(PAYMENT_METHODS)},
   paidOn: {
     label: 'Date paid',
@@ -109,10 +115,16 @@ export const variationFields = {
     ],
   },
   description: {label: 'What has changed', schema: variation.description},
-  price: {label: 'Price', kind: 'money', schema: variation.price},
+  price: {
+    label: 'Price',
+    kind: 'money',
+    inPennies: true,
+    schema: variation.price,
+  },
   materialsCost: {
     label: 'What its materials cost you (optional)',
     kind: 'money',
+    inPennies: true,
     schema: variation.materialsCost,
     optional: true,
     hint: 'CIS is not withheld on this. Left empty, it is the cost of those listed.',

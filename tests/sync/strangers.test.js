@@ -45,6 +45,22 @@ test("only the server's own 410 counts, since it clears the device", async () =>
   assert.equal(await statusAfter({status: 401}), 410);
 });
 
+test("only the server's own 401 signs the user out", async () => {
+  const owner = await server.signUp();
+  const statusAfter = async (...replies) =>
+    statusOf(
+      await failureOf(apiFor(server.url, owner.account, answering(...replies))),
+    );
+  for (const data of ['<h1>Log in to the Wi-Fi</h1>', {message: 'No entry'}]) {
+    const portal = {status: 401, data};
+    assert.equal(await statusAfter(portal, portal), undefined);
+    assert.equal(await statusAfter(portal, null, portal), undefined);
+  }
+  const {refreshToken} = owner.account;
+  await bodyOf(owner.post('/auth/logout', {refreshToken}));
+  assert.equal(await statusAfter(), 401);
+});
+
 test('a page that answers a refresh does not take the place of the tokens', async () => {
   const {account} = await server.signUp();
   const api = apiFor(

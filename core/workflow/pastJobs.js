@@ -22,9 +22,9 @@ export const settledOn = perFile(file => {
     .slice(0, 10);
 });
 
-export const pastJobIdsAmong = (files, today) => {
+export const liveJobIdsAmong = (files, today) => {
   const quietSince = addDays(today, -QUIET_DAYS);
   return files
-    .filter(file => settledOn(file) !== null && settledOn(file) < quietSince)
+    .filter(file => settledOn(file) === null || settledOn(file) >= quietSince)
     .map(({job}) => job.id);
 };

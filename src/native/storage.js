@@ -1,5 +1,6 @@
 // AsyncStorage, with the two bulk reads that opening a large business needs.
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import sortedIndex from 'lodash/sortedIndex';
 
 export const openStorage = name => {
   const storage = createAsyncStorage(name);
@@ -9,12 +10,17 @@ export const openStorage = name => {
     ...storage,
     /** In sorted order. */
     getKeysUnder: async prefix => {
-      listing ??= storage.getAllKeys().finally(() => {
-        listing = null;
-      });
-      return (await listing).filter(key => key.startsWith(prefix)).sort();
+      listing ??= storage
+        .getAllKeys()
+        .then(keys => keys.sort())
+        .finally(() => {
+          listing = null;
+        });
+      const keys = await listing;
+      const end = sortedIndex(keys, `${prefix}\uffff`);
+      return keys.slice(sortedIndex(keys, prefix), end);
     },
-    /** As `getMany`, for keys that are neighbours in that order. */
-    getRun: keys => storage.getMany(keys),
+    /** The `[key, text]` pairs of keys that are neighbours in that order. */
+    getRun: async keys => Object.entries(await storage.getMany(keys)),
   };
 };

@@ -15,18 +15,22 @@ const databaseNamed = name => {
 
 export const openStorage = name => {
   const inOne = async (mode, requestsOf) => {
-    const {store, done} = (await databaseNamed(name)).transaction(TABLE, mode);
-    const [results] = await Promise.all([Promise.all(requestsOf(store)), done]);
-    return results;
+    const transaction = (await databaseNamed(name)).transaction(TABLE, mode);
+    const results = Promise.all(requestsOf(transaction.store));
+    // Left to itself it waits to hear from this page again, and is lost if the page closes first.
+    transaction.commit();
+    return (await Promise.all([results, transaction.done]))[0];
   };
   const read = requestsOf => inOne('readonly', requestsOf);
   const write = requestsOf => inOne('readwrite', requestsOf);
   const paired = (keys, texts) =>
-    Object.fromEntries(keys.map((key, at) => [key, texts[at] ?? null]));
+    keys.map((key, at) => [key, texts[at] ?? null]);
 
   const storage = {
     getMany: async keys =>
-      paired(keys, await read(store => keys.map(key => store.get(key)))),
+      Object.fromEntries(
+        paired(keys, await read(store => keys.map(key => store.get(key)))),
+      ),
     setMany: texts =>
       write(store => Object.keys(texts).map(key => store.put(texts[key], key))),
     removeMany: keys => write(store => keys.map(key => store.delete(key))),

@@ -4,6 +4,7 @@
 import assert from 'node:assert/strict';
 import {cp} from 'node:fs/promises';
 import {test} from 'node:test';
+import partition from 'lodash/partition.js';
 
 import {documentHtml, printableOf, recordIn} from '../../core/index.js';
 import {tempFolderFor} from '../../server/testing/backups.js';
@@ -82,7 +83,10 @@ for (const {name, pathOf, figures, stored, openServer} of RELEASES) {
     assert.deepEqual([waiting, refusals], [0, before.refusals]);
     assert.deepEqual(figuresOf(books), figures.device);
     assert.deepEqual(recordIn(books, 'quote', send.recordId).frozen, frozen);
-    const [failed, ...pending] = Object.keys(before.uploads);
+    const [[failed], pending] = partition(
+      Object.keys(before.uploads),
+      key => before.uploads[key].state === 'failed',
+    );
     assert.deepEqual(uploads, {[failed]: before.uploads[failed]});
     assert.equal(pending.length, 2);
     for (const key of pending) {

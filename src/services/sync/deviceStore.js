@@ -13,7 +13,7 @@ const BATCH = 900;
 /** `MIGRATIONS[n]` takes a storage from format n to n + 1. */
 const MIGRATIONS = [async () => {}];
 
-export const inStoreBatches = keys => inBatches(keys, BATCH);
+const inStoreBatches = keys => inBatches(keys, BATCH);
 
 const migrate = async storage => {
   const found = Number(await storage.getItem('format'));
@@ -34,7 +34,7 @@ export const openDeviceStore = async storage => {
   const keysIn = section => storage.getKeysUnder(`${section}/`);
   /** The `[name, value]` pairs of up to one batch of neighbouring keys. */
   const readRun = async keys =>
-    Object.entries(await storage.getRun(keys))
+    (await storage.getRun(keys))
       // Another tab can remove a key after it was listed.
       .filter(([, text]) => text !== null)
       .map(([key, text]) => [

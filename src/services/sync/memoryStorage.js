@@ -12,7 +12,7 @@ export const createMemoryStorage = () => {
     getKeysUnder: async prefix =>
       [...values.keys()].filter(key => key.startsWith(prefix)).sort(),
     getMany,
-    getRun: getMany,
+    getRun: async keys => keys.map(key => [key, getItem(key)]),
     setMany: async texts =>
       Object.entries(texts).forEach(([key, text]) => values.set(key, text)),
     removeMany: async keys => keys.forEach(key => values.delete(key)),

@@ -1,20 +1,28 @@
 // Confirmed records in the device store, as `record/<job id>/<type>/<id>`, so
-// that a job's records are neighbours. A `past/<job id>` key lets the app open
-// without waiting for that job. It is only a hint, and never decides what is kept.
+// that a job's records are neighbours. A list of the live jobs lets the app open
+// without touching the past ones. It is only a hint, and never decides what is kept.
+import isEqual from 'fast-deep-equal';
+
 import {
   EMPTY_BOOKS,
+  inBatches,
   isRecordType,
   jobFileIn,
   jobFilesIn,
-  pastJobIdsAmong,
+  liveJobIdsAmong,
   recordIn,
   settledOn,
   withRecords,
 } from '../../../core/index.js';
-import {inStoreBatches} from './deviceStore.js';
+
+// Null while no job is past.
+const LIVE_JOBS = 'sync/liveJobs';
 
 // No id holds a "!", so it stands for the records that belong to no job.
 const NO_JOB = '!';
+
+// Few enough that a tap never waits long for its turn.
+const RECORDS_PER_STEP = 200;
 
 const jobIdOf = ({type, id, fields}) =>
   type === 'job' ? id : (fields?.jobId ?? NO_JOB);
@@ -23,52 +31,41 @@ const keyOf = record => `record/${jobIdOf(record)}/${record.type}/${record.id}`;
 
 const jobIdInKey = key => key.slice(7, key.indexOf('/', 7));
 
-const hintOf = jobId => `past/${jobId}`;
-
 const recordFrom = ([name, fields]) => {
   const [, type, id] = name.split('/');
   return {type, id, fields};
 };
 
-/** Sorted keys as runs of neighbours, for live jobs and for past ones. */
-const runsOf = (keys, past) => {
-  const runs = {live: [], past: []};
-  let [run, side] = [];
+const booksFrom = sections =>
+  withRecords(EMPTY_BOOKS, Object.values(sections).flat().map(recordFrom));
+
+/** Sorted keys as runs of neighbours, leaving out those of `jobIds`. */
+const runsApartFrom = (keys, jobIds) => {
+  const runs = [[]];
   for (const key of keys) {
-    const belongs = past.has(jobIdInKey(key)) ? runs.past : runs.live;
-    if (belongs !== side) {
-      [run, side] = [[], belongs];
-      side.push(run);
+    if (!jobIds.has(jobIdInKey(key))) {
+      runs.at(-1).push(key);
+    } else if (runs.at(-1).length > 0) {
+      runs.push([]);
     }
-    run.push(key);
   }
-  return {
-    live: runs.live.flatMap(inStoreBatches),
-    past: runs.past.flatMap(inStoreBatches),
-  };
+  return runs.flatMap(run => inBatches(run, RECORDS_PER_STEP));
 };
 
 export const savedRecordsIn = store => {
-  let past = new Set();
   let markedOn = null;
 
-  const list = async () => {
-    const [keys, hints] = await Promise.all(
-      ['record', 'past'].map(store.keysIn),
-    );
-    past = new Set(hints.map(key => key.slice('past/'.length)));
-    return runsOf(keys, past);
-  };
+  // Read each time, since another tab may have changed it.
+  const readLiveJobIds = async () => (await store.get([LIVE_JOBS]))[0];
 
-  const readAtOnce = async runs => {
-    const pairs = (await Promise.all(runs.map(store.readRun))).flat();
-    return withRecords(EMPTY_BOOKS, pairs.map(recordFrom));
-  };
+  const readAll = async () => ({
+    confirmed: booksFrom(await store.read('record')),
+  });
 
   // A run at a time, with its figures worked out, so the screen keeps answering.
-  const readInSteps = async (books, runs) => {
+  const readInSteps = async (books, readJobIds) => {
     let whole = books;
-    for (const run of runs) {
+    for (const run of runsApartFrom(await store.keysIn('record'), readJobIds)) {
       const records = (await store.readRun(run)).map(recordFrom);
       whole = withRecords(whole, records);
       records
@@ -89,47 +86,55 @@ export const savedRecordsIn = store => {
     );
   };
 
+  const revivalOf = async keys => {
+    const live = await readLiveJobIds();
+    const wanted = live && new Set([...live, ...keys.map(jobIdInKey)]);
+    wanted?.delete(NO_JOB);
+    return wanted?.size > live?.length ? [[LIVE_JOBS, [...wanted].sort()]] : [];
+  };
+
   return {
-    readAll: async () => {
-      const runs = await list();
-      return {confirmed: await readAtOnce([...runs.live, ...runs.past])};
-    },
+    readAll,
 
     /** `readRest`, where there are past jobs, gives the books with them too. */
     readLiveFirst: async () => {
-      const runs = await list();
-      const confirmed = await readAtOnce(runs.live);
+      const live = await readLiveJobIds();
+      if (!live) {
+        return readAll();
+      }
+      const first = [NO_JOB, ...live];
+      const confirmed = booksFrom(
+        await store.read(...first.map(jobId => `record/${jobId}`)),
+      );
       return {
         confirmed,
-        readRest:
-          runs.past.length > 0 && (() => readInSteps(confirmed, runs.past)),
+        readRest: () => readInSteps(confirmed, new Set(first)),
       };
     },
 
-    /** What stores a pulled page. A job that it touches is no longer past. */
+    /** What stores a pulled page. A job that it touches is live. */
     writesFor: async (page, confirmed) => {
       const pairs = page
         .filter(({removed}) => !removed)
         .map(record => [keyOf(record), record.fields]);
-      const gone = await keysOfRemoved(
+      const keysToRemove = await keysOfRemoved(
         page.filter(({removed}) => removed),
         confirmed,
       );
-      const touched = new Set(
-        [...pairs.map(([key]) => key), ...gone].map(jobIdInKey),
-      );
-      const revived = [...touched].filter(id => past.delete(id));
-      return {keysToRemove: [...revived.map(hintOf), ...gone], pairs};
+      const touched = [...pairs.map(([key]) => key), ...keysToRemove];
+      return {keysToRemove, pairs: [...(await revivalOf(touched)), ...pairs]};
     },
 
     /** Jobs become past by the day, so once a day is enough. */
     markPastJobs: async (confirmed, today) => {
       if (markedOn !== today) {
-        const wanted = new Set(pastJobIdsAmong(jobFilesIn(confirmed), today));
-        const added = [...wanted].filter(id => !past.has(id));
-        await store.remove([...past].filter(id => !wanted.has(id)).map(hintOf));
-        await store.write(added.map(id => [hintOf(id), true]));
-        [past, markedOn] = [wanted, today];
+        const files = jobFilesIn(confirmed);
+        const live = liveJobIdsAmong(files, today).sort();
+        const wanted = live.length < files.length ? live : null;
+        if (!isEqual(wanted, await readLiveJobIds())) {
+          await store.write([[LIVE_JOBS, wanted]]);
+        }
+        markedOn = today;
       }
     },
   };

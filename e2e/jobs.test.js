@@ -50,7 +50,7 @@ journey(
     await phone.page.evaluate(() => {
       window.open = url => (window.opened = url);
     });
-    await phone.control('+447700 900456 Tap to call').waitFor();
+    await phone.control('+44 7700 900456 Tap to call').waitFor();
     await phone.tap('Edit customer');
     await phone.tap('Delete customer');
     await phone.see('1 customer');
@@ -200,5 +200,25 @@ journey(
       assert.equal(again?.revisionOf, quoteId);
       assert.equal(again.lines[0].unitPrice, 25);
     });
+  },
+);
+
+journey(
+  'typing is kept through a reload in the same instant',
+  async ({signUp, open}) => {
+    const phone = await open({account: await signUp()});
+    await phone.tap('Add your first customer');
+    await phone.field('Name').evaluate(field =>
+      field.addEventListener('input', () =>
+        setTimeout(() => {
+          location.reload();
+          // The page is busy until it goes, so it hears nothing back from its store.
+          for (const until = Date.now() + 300; Date.now() < until;);
+        }),
+      ),
+    );
+    await phone.fill('Name', 'Pat Example');
+    await phone.see('What you had typed here is back');
+    assert.equal(await phone.field('Name').inputValue(), 'Pat Example');
   },
 );

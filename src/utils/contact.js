@@ -10,7 +10,9 @@ const dialled = phone => phone.replace(/^00/, '+');
 
 /** "07700 900123" for a British mobile; other numbers stay unspaced. */
 export const formatPhone = phone =>
-  dialled(phone).replace(/^(07\d{3}|\+447\d{3})(\d{6})$/, '$1 $2');
+  dialled(phone)
+    .replace(/^(07\d{3})(\d{6})$/, '$1 $2')
+    .replace(/^\+44(7\d{3})(\d{6})$/, '+44 $1 $2');
 
 export const callNumber = phone =>
   open(`tel:${dialled(phone)}`, 'This device cannot make calls.');

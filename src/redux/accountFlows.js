@@ -23,7 +23,7 @@ export const startApp = () => async dispatch => {
     recall('account'),
     dispatch(loadPreferences()),
   ]);
-  await dispatch(account ? openAccount(account) : left());
+  await dispatch(account ? openAccount(account, {isRemembered: true}) : left());
 };
 
 const serverUrlIn = ({account, preferences}) =>
@@ -77,7 +77,7 @@ export const enterSample = () => async dispatch => {
   await removeFolder(folderOf(SAMPLE_ACCOUNT));
   const remote = await openSampleServer();
   const storage = createMemoryStorage();
-  await dispatch(openAccount(SAMPLE_ACCOUNT, {storage, remote}));
+  await dispatch(openAccount(SAMPLE_ACCOUNT, {services: {storage, remote}}));
 };
 
 export const setPassword = passwords => async (dispatch, getState) => {

@@ -1,11 +1,9 @@
 // Opening and closing an account on this device. Closing never touches its
 // unsent work; only the server's word that the account is gone clears it.
-import isEqual from 'fast-deep-equal';
 import {gzipBody} from '~native/gzipBody';
 import {
   eraseFromDevice,
   folderOf,
-  recall,
   remember,
   storageOf,
   tokensOf,
@@ -59,13 +57,12 @@ const servicesOf = account => {
 
 /** `services` are `{storage, remote}`, for an account that has no server. */
 export const openAccount =
-  (account, services = servicesOf(account)) =>
+  (account, {services = servicesOf(account), isRemembered} = {}) =>
   (dispatch, getState, open) =>
     open.inTurn(async () => {
       dispatch(closeWorkspace());
       dispatch(opening());
       try {
-        const last = recall('account').catch(() => {});
         open.workspace = await openWorkspace({
           ...services,
           folder: folderOf(account),
@@ -80,10 +77,8 @@ export const openAccount =
               }),
             ),
         });
-        const lasting = account.isSample ? null : account;
-        // At most starts it is the same one, and Home need not wait for a write.
-        if (!isEqual(lasting, await last)) {
-          await remember('account', lasting);
+        if (!isRemembered) {
+          await remember('account', account.isSample ? null : account);
         }
         dispatch(keptLoaded(open.workspace.kept));
         dispatch(entered(account));

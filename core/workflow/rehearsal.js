@@ -3,11 +3,12 @@
 // the answers are remembered and the screen opens at once.
 import {jobFilesIn, recordsIn} from '../records/books.js';
 import {inBatches} from '../records/inBatches.js';
-import {lineSchema} from '../records/line.js';
-import {jobZonesOf} from '../takeoff/jobZones.js';
+import {jobZonesOf, zoneAt} from '../takeoff/jobZones.js';
+import {priceTakeOff} from '../takeoff/priceTakeOff.js';
 import {directoryEntryOf, findCustomers} from './customers.js';
 import {moneyRowsIn, moneyRowsOn} from './invoices/index.js';
 import {findJobs, jobKeyOf} from './jobList.js';
+import {draftQuoteOf} from './quotes/drafts.js';
 
 const ROWS_PER_STEP = 50;
 const LIKELIEST_JOBS = 20;
@@ -15,13 +16,23 @@ const LIKELIEST_JOBS = 20;
 const stepsOver = (items, perStep, work) =>
   inBatches(items, perStep).map(batch => () => batch.forEach(work));
 
+// Each part of a schema is put together on its first use, which pricing would wait for.
+const measureAndPrice = file => {
+  jobZonesOf(file);
+  const takeOff = file.takeOffs.findLast(place => zoneAt(file, place));
+  const quote = draftQuoteOf(file);
+  if (takeOff && quote) {
+    priceTakeOff({file, quote, takeOff, newId: () => 'unsaved'});
+  }
+};
+
 /** Functions to call in turn, with the screen given a moment between them. */
 export const rehearsalOf = (books, today) => [
-  ...stepsOver(findJobs(books, '').slice(0, LIKELIEST_JOBS), 1, file => {
-    jobZonesOf(file);
-    // Each part of a schema is put together on its first use, which pricing would wait for.
-    lineSchema.safeParse(file.quotes.at(-1)?.lines.at(0));
-  }),
+  ...stepsOver(
+    findJobs(books, '').slice(0, LIKELIEST_JOBS),
+    1,
+    measureAndPrice,
+  ),
   ...stepsOver(recordsIn(books, 'customer'), ROWS_PER_STEP, directoryEntryOf),
   ...stepsOver(jobFilesIn(books), ROWS_PER_STEP, file => {
     jobKeyOf(file);

@@ -1,10 +1,6 @@
 // The part of FlashList that the app uses. FlashList itself lays a browser's page
 // out five times before its first frame; here rows flow, and are measured afterwards.
-import {
-  measureElement,
-  observeElementOffset,
-  useVirtualizer,
-} from '@tanstack/react-virtual';
+import {measureElement, useVirtualizer} from '@tanstack/react-virtual';
 import {memo, useImperativeHandle, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useHasOpened} from '~utils/useHasOpened';
@@ -12,27 +8,11 @@ import {useHasOpened} from '~utils/useHasOpened';
 const USUAL_ROW = 100;
 const SHORTEST_HEADER = 100;
 
-// A covered screen has no size, which must not be taken for its own.
-const watchWindow = ({scrollElement}, report) => {
-  const observer = new ResizeObserver(
-    ([{contentRect}]) => contentRect.height > 0 && report(contentRect),
-  );
-  observer.observe(scrollElement);
-  return () => observer.disconnect();
-};
-
-// Nor has it a place, and the place is read once more a moment after each scroll.
-const watchPlace = (list, report) =>
-  observeElementOffset(list, (offset, isScrolling) =>
-    report(
-      list.scrollElement?.clientHeight ? offset : list.scrollOffset,
-      isScrolling,
-    ),
-  );
-
+// Until the browser reports a row's height, asking for it would lay the page out.
 const heightOf = (row, change, list) =>
-  (change && measureElement(row, change, list)) ||
-  (list.itemSizeCache.get(Number(row.dataset.index)) ?? USUAL_ROW);
+  change
+    ? measureElement(row, change, list)
+    : (list.itemSizeCache.get(Number(row.dataset.index)) ?? USUAL_ROW);
 
 export const LongList = ({
   ref,
@@ -52,8 +32,6 @@ export const LongList = ({
     getScrollElement: () => (hasOpened ? scroller.current : null),
     estimateSize: () => USUAL_ROW,
     initialRect: {width: innerWidth, height: innerHeight - SHORTEST_HEADER},
-    observeElementRect: watchWindow,
-    observeElementOffset: watchPlace,
     measureElement: heightOf,
     useFlushSync: false,
   });

@@ -5,7 +5,9 @@ import {cssOf} from './cssOf';
 
 // By name and not by value, so that an element stays the same kind from one render to the next.
 const areAttributes = props =>
-  Object.keys(props).every(name => name === 'role' || name.startsWith('aria-'));
+  Object.keys(props).every(
+    name => name === 'role' || name === 'ref' || name.startsWith('aria-'),
+  );
 
 // The props that are taken out and not used mean nothing in a browser.
 export const BareView = ({

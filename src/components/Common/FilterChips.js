@@ -2,6 +2,7 @@
 import {useEffect, useRef} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {usePalette} from '~context/PaletteContext';
+import {placeWithin} from '~native/placeWithin';
 import {paintOf, radius, space} from '~theme';
 import {Tappable} from './Tappable';
 import {Words} from './Words';
@@ -9,7 +10,7 @@ import {Words} from './Words';
 // How much of the chips before the chosen one stays in view.
 const PEEK = 120;
 
-export const Chip = ({label, count, selected, ref, ...rest}) => {
+export const Chip = ({label, count, selected, ...rest}) => {
   const {fill, edge} = paintOf(usePalette());
   const ink = selected ? 'onSelected' : 'text';
   return (
@@ -18,8 +19,6 @@ export const Chip = ({label, count, selected, ref, ...rest}) => {
       style={styles.target}
       {...rest}>
       <View
-        // A browser's button cannot be measured, and a view with no ref is cheaper there.
-        {...(ref && {ref})}
         style={[
           styles.chip,
           fill[selected ? 'selected' : 'card'],
@@ -49,8 +48,8 @@ export const FilterChips = ({label, options, value, onChange, wrap}) => {
   const chosen = useRef(null);
   const line = useRef(null);
   useEffect(() => {
-    if (scroller.current) {
-      chosen.current?.measureLayout(line.current, left =>
+    if (scroller.current && chosen.current) {
+      placeWithin(chosen.current, line.current, left =>
         scroller.current?.scrollTo({x: Math.max(0, left - PEEK)}),
       );
     }

@@ -2,6 +2,7 @@
 // `head` and `foot` scroll with it, outside its padding.
 import {createContext, useCallback, useContext, useRef} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
+import {placeWithin} from '~native/placeWithin';
 import {space} from '~theme';
 
 const RevealContext = createContext(null);
@@ -12,7 +13,7 @@ export const ScrollArea = ({contentStyle, head, foot, children, ...rest}) => {
   const scroller = useRef(null);
   const reveal = useCallback(
     view =>
-      view.measureLayout(scroller.current.getInnerViewRef(), (_, top) =>
+      placeWithin(view, scroller.current.getInnerViewRef(), (_, top) =>
         scroller.current?.scrollTo({y: Math.max(0, top - space.xl)}),
       ),
     [],

@@ -17,6 +17,7 @@ export * from './search.js';
 export * from './sending.js';
 export * from './sharing/index.js';
 export * from './totalRows.js';
+export {chargedRateOf} from './reverseCharge.js';
 export * from './vatQuery.js';
 export * from './reviews.js';
 export * from './showcase.js';

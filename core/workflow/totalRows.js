@@ -6,6 +6,7 @@ export const showsVat = ({business, vatRate}) =>
 export const plainTotalRows = document => {
   const {discount, discountAmount, linesTotal, subtotal, vat, total} = document;
   const percent = discount?.kind === 'percent' ? ` ${discount.value} %` : '';
+  const reversed = document.reverseCharge ? ', reverse charge' : '';
   return [
     discountAmount > 0 && {label: 'Before discount', amount: linesTotal},
     discountAmount > 0 && {
@@ -13,7 +14,10 @@ export const plainTotalRows = document => {
       amount: -discountAmount,
     },
     showsVat(document) && {label: 'Subtotal', amount: subtotal},
-    showsVat(document) && {label: `VAT ${document.vatRate} %`, amount: vat},
+    showsVat(document) && {
+      label: `VAT ${document.vatRate} %${reversed}`,
+      amount: vat,
+    },
     {label: 'Total', amount: total, strong: true},
   ].filter(Boolean);
 };

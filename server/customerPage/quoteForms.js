@@ -1,6 +1,7 @@
 // The extras to tick, and Accept or Decline: plain forms that need no script.
 import {
   acceptanceInWords,
+  chargedRateOf,
   extrasAgreedFor,
   extrasOfferedIn,
   markup,
@@ -27,7 +28,7 @@ const extrasPart = (document, {extraIds}, {total, needsButton}) => {
   return (
     offered.length > 0 &&
     markup`<fieldset class="part" id="extras"><legend class="is-heading">Optional extras</legend><p class="is-body">Tick any that you would like.${
-      document.vatRate > 0 && ' These prices include VAT.'
+      chargedRateOf(document) > 0 && ' These prices include VAT.'
     }</p>${offered.map((extra, at) => extraChoice(extra, at, extraIds))}${total}${
       needsButton &&
       markup`<button class="button second" form="accept" formaction="#extras" formnovalidate name="choice" value="total">Update the total</button>`

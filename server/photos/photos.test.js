@@ -129,6 +129,8 @@ test('what is not a usable picture is refused by name and cause', async () => {
   );
   const cases = [
     ['notes.txt', 'Measure the hall', 400, /^notes\.txt is not a JPEG/],
+    ['blob', 'Measure the hall', 400, /^The file is not a JPEG/],
+    ['refused.full.img', cutShort, 400, /^The file is damaged/],
     ['empty.png', '', 400, /^empty\.png is not/],
     [
       'logo.svg',

@@ -15,14 +15,19 @@ const uploadFields = z.object({
   takenAt: z.string().optional(),
 });
 
-const nameOf = ({filename}) => filename?.slice(0, 100) || 'The file';
+// A browser calls a nameless file "blob", and the app names one by its id. Neither means anything to a user.
+const nameOf = ({filename}, id) =>
+  !filename || filename === 'blob' || filename.startsWith(`${id}.`)
+    ? 'The file'
+    : filename.slice(0, 100);
 
 const readParts = async request => {
   const form = {fields: new Map()};
   for await (const part of request.parts({throwFileSizeLimit: false})) {
     if (part.type === 'file') {
       const bytes = await part.toBuffer();
-      form.file = {bytes, name: nameOf(part), isCutShort: part.file.truncated};
+      const name = nameOf(part, form.fields.get('id'));
+      form.file = {bytes, name, isCutShort: part.file.truncated};
     } else if (part.value !== '') {
       form.fields.set(part.fieldname, part.value);
     }

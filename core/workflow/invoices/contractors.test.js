@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 
-import {documentHtml} from '../../index.js';
+import {linesFrom} from '../../documents/testing/bathroom.js';
+import * as core from '../../index.js';
 import {openBilledJob} from './testing/billedJob.js';
 import {splashbackLines} from './testing/splashback.js';
 
@@ -33,9 +34,11 @@ for (const [name, setting, costShare, expected] of [
     const invoice = job.final();
     const {vat, reverseVat, withheld, toPay} = invoice.frozen;
     assert.deepEqual([vat, reverseVat, withheld, toPay], expected);
-    const html = documentHtml(job.printable(invoice), {
-      medium: 'screen',
-    }).replace(/<style>.*<\/style>/s, '');
+    const html = core
+      .documentHtml(job.printable(invoice), {
+        medium: 'screen',
+      })
+      .replace(/<style>.*<\/style>/s, '');
     assert.equal(
       /Reverse charge: Customer to pay the VAT/.test(html),
       reverseVat > 0,
@@ -68,4 +71,36 @@ test('under CIS a deposit takes its share of the materials, and a credit gives b
     [job.outstanding(final), job.status(final)],
     [0, 'credited'],
   );
+});
+
+test('under the reverse charge the quote, a change and the job ask for what is billed', () => {
+  const lines = linesFrom([
+    ['Tiling', 1, 'each', 1000.05],
+    ['Sealing', 1, 'each', 80, {optional: true}],
+  ]);
+  const job = openBilledJob({
+    customer: CONTRACTOR,
+    quote: {lines, depositPercent: 25},
+  });
+  const {books, today} = job.ledger;
+  const [quote] = job.file().quotes;
+  const {document, statements} = job.printable(quote, 'quote');
+  assert.deepEqual(statements, [
+    'Reverse charge: Customer to pay the VAT to HMRC. VAT at 20 % is £200.01, and is not in the total.',
+    'A deposit of 25 % (£250.01) is invoiced when you accept.',
+  ]);
+  assert.match(
+    core.messageFor(books, 'quote', quote.id, today).message,
+    /It comes to £1,000\.05/,
+  );
+  assert.equal(core.extrasOfferedIn(document)[0].price, '+£80.00');
+  assert.equal(job.early().total, 250.01);
+
+  assert.match(
+    job.printable(job.change(100), 'variation').message,
+    /from £1,000\.05 to £1,100\.05/,
+  );
+  const {price, unbilled} = core.jobAccountOf(job.file());
+  assert.deepEqual([price.total, unbilled.total], [1100.05, 850.04]);
+  assert.equal(job.final().total, 850.04);
 });

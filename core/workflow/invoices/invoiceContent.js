@@ -6,6 +6,7 @@ import {priceLines} from '../../money/priceLines.js';
 import {lineSchema} from '../../records/line.js';
 import {standingFacts} from '../facts.js';
 import {acceptanceOf} from '../quotes/acceptance.js';
+import {chargedRateOf, mayReverseCharge} from '../reverseCharge.js';
 import {familyIdOf, sentFamilyOf} from '../revisions.js';
 import {
   addAmounts,
@@ -30,12 +31,11 @@ const termsOf = ({business, customer, file, draft}) => {
   const vatRate =
     draft.vatRate ?? accepted?.vatRate ?? file.job.vatRate ?? business.vatRate;
   const {isContractor} = customer;
-  const mayReverse = isContractor && Boolean(business.vatNumber) && vatRate > 0;
   return {
     vatRate,
     currency: earlier?.currency ?? business.currency,
     cisRate: isContractor ? (draft.cisRate ?? customer.cisRate) : null,
-    reverseCharge: mayReverse
+    reverseCharge: mayReverseCharge(business, customer, vatRate)
       ? (draft.reverseCharge ?? customer.reverseCharge)
       : null,
   };
@@ -79,12 +79,12 @@ const finalContent = (given, terms) => {
   };
 };
 
-const netOf = ({basis, value}, whole, {vatRate, reverseCharge}) => {
+const netOf = ({basis, value}, whole, terms) => {
   if (basis === 'percent') {
-    return netForPercent(whole, value, reverseCharge ? 0 : vatRate);
+    return netForPercent(whole, value, chargedRateOf(terms));
   }
-  return basis === 'gross' && !reverseCharge
-    ? netOfGross(value, vatRate)
+  return basis === 'gross' && !terms.reverseCharge
+    ? netOfGross(value, terms.vatRate)
     : toPenny(value);
 };
 

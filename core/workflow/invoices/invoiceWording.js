@@ -2,6 +2,7 @@
 import {formatLongDay} from '../../calendar/index.js';
 import {formatMoney} from '../../money/format.js';
 import {less, sumOf} from '../../money/pennies.js';
+import {reverseChargeInWords} from '../reverseCharge.js';
 import {sentFamilyOf} from '../revisions.js';
 import {plainTotalRows, showsVat} from '../totalRows.js';
 import {addAmounts} from './amounts.js';
@@ -38,8 +39,7 @@ const deductionRow = (file, {id, subtotal}) => {
 
 /** The rows under the lines, for the screen and for print. The last is what changes hands. */
 export const invoiceTotalRows = (document, file) => {
-  const {kind, changes, discountAmount, work, reverseCharge, cisRate} =
-    document;
+  const {kind, changes, discountAmount, work, cisRate} = document;
   const rows = plainTotalRows({
     ...document,
     linesTotal: sumOf([work.subtotal, discountAmount]),
@@ -47,9 +47,6 @@ export const invoiceTotalRows = (document, file) => {
     discount: changes.length > 0 ? null : document.discount,
   });
   const total = rows.pop();
-  if (reverseCharge) {
-    rows.at(-1).label += ', reverse charge';
-  }
   const deductions = deductionsOf(document).map(each =>
     deductionRow(file, each),
   );
@@ -82,7 +79,7 @@ const billedBeforeNote = ({work, billedBefore, reverseCharge}, money) => {
 
 /** What the totals need said beside them: the job's VAT, the reverse charge and CIS. */
 export const invoiceNotesOf = document => {
-  const {subtotal, materials, reverseVat, vatRate} = document;
+  const {subtotal, materials, reverseVat} = document;
   const money = amount => formatMoney(amount, document.currency);
   const deductions = deductionsOf(document);
   const labour = Math.max(less(subtotal, materials), 0);
@@ -93,7 +90,7 @@ export const invoiceNotesOf = document => {
     document.reverseCharge &&
       (document.kind === 'credit'
         ? `Reverse charge: Customer to account to HMRC for the VAT adjustment of ${money(-reverseVat)}.`
-        : `Reverse charge: Customer to pay the VAT to HMRC. VAT at ${vatRate} % is ${money(reverseVat)}, and is not in the total.`),
+        : reverseChargeInWords(document, reverseVat)),
     document.cisRate > 0 &&
       (document.kind === 'credit'
         ? `The CIS withheld falls by ${money(document.withheld)}.`

@@ -1,5 +1,5 @@
 // What a job comes to, and how much of that has been billed.
-import {less, sumOf} from '../../money/pennies.js';
+import {sumOf} from '../../money/pennies.js';
 import {perFile} from '../../records/books.js';
 import {acceptanceOf} from '../quotes/acceptance.js';
 import {acceptedQuoteOf, decisionOn} from '../quotes/quoteStatus.js';
@@ -48,12 +48,25 @@ export const agreedWorkOf = perFile(file => {
   // A rate that the tiler chose on a deposit holds for the rest of the job.
   const early =
     !standingFinalOf(file) && billsIn(file.invoices).standing.at(-1)?.invoice;
-  const {vatRate} = early?.sentOrder > settled.order ? early : settled;
-  return {quoteId, lines, discount, detail, vatRate, currency, baseNet};
+  const {vatRate, reverseCharge} =
+    early?.sentOrder > settled.order ? early : settled;
+  return {
+    quoteId,
+    lines,
+    discount,
+    detail,
+    vatRate,
+    reverseCharge,
+    currency,
+    baseNet,
+  };
 });
 
 export const materialsCostOf = (lines, changes) =>
   sumOf([materialsIn(lines), ...changes.map(({materials}) => materials)]);
+
+const asCharged = (amounts, {reverseCharge}) =>
+  reverseCharge ? {...amounts, vat: 0} : amounts;
 
 const withTotal = ({subtotal, vat}) => ({
   subtotal,
@@ -65,6 +78,7 @@ const withTotal = ({subtotal, vat}) => ({
  * `{currency, vatRate, price, reduced, billed, unbilled}`, the last four each with
  * its `subtotal`, `vat` and `total`; null until there is a price. `price` is
  * after changes and reductions, and is always `billed` plus `unbilled`.
+ * VAT that is reverse charged is in none of them.
  */
 export const jobAccountOf = perFile(file => {
   const agreed = agreedWorkOf(file);
@@ -77,19 +91,16 @@ export const jobAccountOf = perFile(file => {
   );
   const work = priceWork({...agreed, changes: changesOn(file)});
   const covered = addAmounts(bills.map(bill => bill.billed));
-  const billed = addAmounts(bills.map(bill => bill.left));
-  const reduced = lessAmounts(covered, billed);
-  const workLess = ({subtotal, vat}) =>
-    withTotal({
-      subtotal: less(work.subtotal, subtotal),
-      vat: less(work.vat, vat),
-    });
+  const chargedOn = part =>
+    addAmounts(bills.map(bill => asCharged(bill[part], bill.invoice.frozen)));
+  const billed = chargedOn('left');
+  const unbilled = asCharged(lessAmounts(work, covered), agreed);
   return {
     currency,
     vatRate,
-    price: workLess(reduced),
-    reduced: withTotal(reduced),
+    price: withTotal(addAmounts([billed, unbilled])),
+    reduced: withTotal(lessAmounts(chargedOn('billed'), billed)),
     billed: withTotal(billed),
-    unbilled: workLess(covered),
+    unbilled: withTotal(unbilled),
   };
 });

@@ -6,6 +6,7 @@ import {businessIn, jobFileIn, recordIn} from '../../records/books.js';
 import {PAYMENT_METHODS} from '../../records/types/payment.js';
 import {isUndone} from '../facts.js';
 import {letterheadOf} from '../letterhead.js';
+import {chargedRateOf} from '../reverseCharge.js';
 import {plainTotalRows} from '../totalRows.js';
 import {balanceOn, owedBesideInWords} from './balances.js';
 import {changeOf, changesOn, lineOfChange} from './changes.js';
@@ -83,12 +84,14 @@ export const agreedChangeOf = (books, type, id) => {
     vatRate: job.vatRate ?? business.vatRate,
   };
   const earlier = changesOn(file).filter(({order}) => order < change.order);
-  const before = priceWork({...terms, changes: earlier});
-  const after = priceWork({...terms, changes: [...earlier, change]});
+  const charged = {...terms, vatRate: chargedRateOf(terms)};
+  const before = priceWork({...charged, changes: earlier});
+  const after = priceWork({...charged, changes: [...earlier, change]});
   const document = {
     type: 'change',
     currency: terms.currency,
     vatRate: terms.vatRate,
+    reverseCharge: terms.reverseCharge,
     business: letterheadOf(business),
     customer: recordIn(books, 'customer', job.customerId),
     job,

@@ -22,16 +22,11 @@ export const jobTotalRowsOf = file => {
   const standing = balances.filter(({doubleOf}) => !doubleOf);
   const sum = (valueOf, some = balances) => sumOf(some.map(valueOf));
   const {price, unbilled} = account;
-  const reversed = standing.filter(({invoice}) => invoice.frozen.reverseCharge);
   return [
     {label: 'Job total', amount: price.total},
     deduction(
       unbilled.total > 0 ? 'Not billed yet' : 'Billed over',
       unbilled.total,
-    ),
-    deduction(
-      'VAT, reverse charged',
-      sum(({left}) => left.vat, reversed),
     ),
     deduction(
       'CIS withheld',

@@ -14,8 +14,8 @@ export const totalsWithExtras = (document, extraIds) => {
 
 /**
  * The job's accepted quote with its chosen extras, or null: `{quote, decision,
- * extras, lines, discount, vatRate, currency, depositPercent, deposit,
- * detail, linesTotal, discountAmount, subtotal, vat, total}`.
+ * extras, lines, discount, vatRate, reverseCharge, currency, depositPercent,
+ * deposit, detail, linesTotal, discountAmount, subtotal, vat, total}`.
  */
 export const acceptanceOf = perFile(file => {
   const quote = acceptedQuoteOf(file);
@@ -31,6 +31,7 @@ export const acceptanceOf = perFile(file => {
     extras: extrasTaken(quote.lines, decision.extraIds),
     discount,
     vatRate,
+    reverseCharge: document.reverseCharge,
     currency,
     depositPercent,
     detail,

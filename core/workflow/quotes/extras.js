@@ -3,6 +3,7 @@
 import {formatMoney} from '../../money/format.js';
 import {less} from '../../money/pennies.js';
 import {priceLines} from '../../money/priceLines.js';
+import {chargedRateOf} from '../reverseCharge.js';
 
 const chosenAmong = (lines, extraIds) => {
   const ids = new Set(extraIds);
@@ -49,7 +50,8 @@ export const withExtraToggled = (lines, extraIds, id) => {
 };
 
 /** The lines and totals to be billed with these extras; none is optional now. */
-export const pricedWithExtras = ({lines, vatRate, discount}, extraIds) => {
+export const pricedWithExtras = (document, extraIds) => {
+  const {lines, discount} = document;
   const taken = new Set(extrasTaken(lines, extraIds));
   const replaced = new Set([...taken].flatMap(extra => extra.replaces));
   const billed = lines
@@ -57,7 +59,11 @@ export const pricedWithExtras = ({lines, vatRate, discount}, extraIds) => {
     .map(line =>
       line.optional ? {...line, optional: false, replaces: []} : line,
     );
-  return priceLines({lines: billed, vatRate, discount});
+  return priceLines({
+    lines: billed,
+    vatRate: chargedRateOf(document),
+    discount,
+  });
 };
 
 const priceInWords = (adds, currency) =>

@@ -3,12 +3,13 @@ import * as z from 'zod';
 
 import {addDays, formatLongDay} from '../../calendar/index.js';
 import {formatMoney} from '../../money/format.js';
-import {lineTotalOf} from '../../money/pennies.js';
-import {dayField, longTextField} from '../../records/fields.js';
+import {lineTotalOf, percentOf} from '../../money/pennies.js';
+import {dayField, flagField, longTextField} from '../../records/fields.js';
 import {quote} from '../../records/types/quote.js';
 import {documentFields} from '../documentFields.js';
 import {isBilled} from '../invoices/bills.js';
 import {plansOf, plansSchema} from '../plans.js';
+import {mayReverseCharge, reverseChargeInWords} from '../reverseCharge.js';
 import {plainTotalRows} from '../totalRows.js';
 import {changeListOf, revisionNoteOf} from './changes.js';
 import {depositAskedOn} from './deposit.js';
@@ -68,6 +69,11 @@ const describe = ({document, file, record}) => {
       {label: 'Valid until', value: formatLongDay(document.validUntil)},
     ],
     statements: [
+      document.reverseCharge &&
+        reverseChargeInWords(
+          document,
+          percentOf(document.subtotal, document.vatRate),
+        ),
       depositStatement(document),
       note && revisionStatement(note, document),
     ].filter(Boolean),
@@ -82,14 +88,22 @@ export const quoteDocument = {
       all => all.filter(line => line.optional).length <= MAX_EXTRAS,
       `A quote can offer up to ${MAX_EXTRAS} optional extras.`,
     ),
+    reverseCharge: flagField,
     validUntil: dayField,
     intro: longTextField,
     terms: longTextField,
     plans: plansSchema,
   }),
   series: () => 'Q',
-  content: ({business, file, draft, today}) => ({
+  content: ({business, customer, file, draft, today}) => ({
     ...draft,
+    reverseCharge:
+      customer.reverseCharge &&
+      mayReverseCharge(
+        business,
+        customer,
+        file.job.vatRate ?? business.vatRate,
+      ),
     depositPercent: isBilled(file) ? 0 : draft.depositPercent,
     validUntil: addDays(today, business.quoteValidityDays),
     intro: business.intro,

@@ -2,6 +2,7 @@ import {screen, waitFor} from '@testing-library/react-native';
 import {
   FERN_TILING,
   BATHROOM_QUOTE,
+  linesFrom,
 } from '../../../core/documents/testing/bathroom';
 import {acceptedJob} from '../../../e2e/steps/invoices';
 import {
@@ -52,4 +53,31 @@ test('with no signal, a stage and the rest are billed, paid and receipted', asyn
   await tap('Send INV-0002');
   expect((await lastShare(3)).text).toContain('£1,786.62');
   await screen.findByLabelText('Total £1,786.62');
+});
+
+test('an omission takes some of a material off the shopping list', async () => {
+  const account = await signUp(FERN_TILING);
+  const lines = linesFrom([
+    ['Wall tiles', 14, 'box', 30, {category: 'material'}],
+  ]);
+  await acceptedJob(account, {quote: {lines}});
+  await renderApp({account});
+  await tap(/^Jobs/);
+  await tap(/Family bathroom/);
+
+  await tap(/^Add a change/);
+  await tap('Omission');
+  await fill('What has changed', 'Half height only');
+  await fill('Price', 120);
+  await tap('Add a material');
+  await tap(/^Material: /);
+  await tap('14 boxes on the job');
+  await fill('Quantity', 15);
+  await tap('Add to the change');
+  await see('That is more than the 14 boxes on the job.');
+  await fill('Quantity', 4);
+  await tap('Add to the change');
+  await tap('Save change');
+  await tap(/^Shopping list/);
+  await see('10 boxes');
 });

@@ -1,0 +1,12 @@
+// Under the reverse charge VAT is stated, and the customer pays it to HMRC.
+import {formatMoney} from '../money/format.js';
+
+export const mayReverseCharge = (business, customer, vatRate) =>
+  customer.isContractor && Boolean(business.vatNumber) && vatRate > 0;
+
+/** The rate of the VAT that is added to what the customer pays. */
+export const chargedRateOf = ({vatRate, reverseCharge}) =>
+  reverseCharge ? 0 : vatRate;
+
+export const reverseChargeInWords = ({vatRate, currency}, vat) =>
+  `Reverse charge: Customer to pay the VAT to HMRC. VAT at ${vatRate} % is ${formatMoney(vat, currency)}, and is not in the total.`;

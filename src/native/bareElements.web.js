@@ -15,14 +15,15 @@ export const BareView = ({
   children,
   accessible,
   collapsable,
+  testID,
   ...rest
 }) =>
   areAttributes(rest) ? (
-    <div {...cssOf('view', style)} {...rest}>
+    <div data-testid={testID} {...cssOf('view', style)} {...rest}>
       {children}
     </div>
   ) : (
-    <FullView style={style} {...rest}>
+    <FullView {...{style, testID}} {...rest}>
       {children}
     </FullView>
   );

@@ -90,16 +90,16 @@ export const setPassword = passwords => async (dispatch, getState) => {
   return result;
 };
 
-export const leaveAccount = () => async (dispatch, getState) => {
+export const leaveAccount = () => (dispatch, getState) => {
   const account = getState().account.current;
-  const {refreshToken} = await tokensOf(account).read();
-  await dispatch(closeAccount(account));
-  if (!account.isSample) {
-    // With no signal the token is only forgotten, and expires by itself.
+  // With no signal the token is only forgotten, and expires by itself.
+  const revoke = ({refreshToken}) =>
     createApiClient(account)
       .post('/auth/logout', {refreshToken})
       .catch(() => {});
-  }
+  return dispatch(
+    closeAccount(account, {withTokens: account.isSample ? null : revoke}),
+  );
 };
 
 /** Gives `{problem}` if the server did not confirm it, and then the device keeps everything. */

@@ -26,9 +26,9 @@ export const closeWorkspace = () => (dispatch, getState, open) => {
   open.workspace = null;
 };
 
-/** Does nothing if another account has been opened meanwhile. */
+/** Does nothing if another account has been opened meanwhile. `withTokens` gets them before they are forgotten. */
 export const closeAccount =
-  (account, {reason, erase} = {}) =>
+  (account, {reason, erase, withTokens} = {}) =>
   (dispatch, getState, open) =>
     open.inTurn(async () => {
       const {current} = getState().account;
@@ -40,6 +40,7 @@ export const closeAccount =
         // The screens go first, so that none of them renders on empty books.
         dispatch(left(reason));
         await remember('account', null);
+        withTokens?.(await tokensOf(account).read());
         await tokensOf(account).forget();
         dispatch(emptied());
       }

@@ -151,7 +151,13 @@ journey(
     await phone.signIn(other);
     await phone.see('Add your first customer');
     await goToTab(phone, 'Settings');
-    await phone.tap('Sign out');
+    const [told] = await Promise.all([
+      phone.page.waitForResponse('**/auth/logout'),
+      phone.tap('Sign out'),
+    ]);
+    const spent = told.request().postDataJSON();
+    assert.notEqual(spent.refreshToken, '-');
+    assert.equal((await other.post('/auth/refresh', spent)).status, 401);
     assert.deepEqual(await customersOf(account), []);
     await phone.signIn(account);
     await eventually(async () =>

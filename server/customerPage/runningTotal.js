@@ -46,7 +46,7 @@ export const runningTotalOf = (document, tickedIds) => {
   });
   return {
     css: ownMarkup(
-      `.sum.live{display:none}@supports selector(:has(a)){.sum.still{display:none}${rules.join()}{display:grid}}`,
+      `.sum.live{display:none}@supports selector(:has(a)){.sum.still{display:none}${rules.join()}{display:flex}}`,
     ),
     total: [
       totalRow(document, [], 'Total before extras', 'still'),

@@ -73,3 +73,18 @@ export const owedBesideInWords = (file, invoice) =>
         `${formatMoney(outstanding, currency)} is still to pay on ${number}.`,
     )
     .join(' ');
+
+/** For a customer, who would otherwise pay twice what is already in. The invoice may be a draft. */
+export const paidAheadInWords = (file, invoice, {toPay, currency}) => {
+  const own = balanceOn(file, invoice);
+  const held = balancesOf(file)
+    .filter(other => other !== own && other.currency === currency)
+    .map(({credit}) => credit);
+  const paid = sumOf([own?.paid ?? 0, ...held]);
+  const credited = own?.credits.map(({frozen}) => frozen.toPay) ?? [];
+  const left = less(toPay, sumOf([paid, ...credited]));
+  return (
+    paid > 0 &&
+    `After what you have already paid, ${left > 0 ? formatMoney(left, currency) : 'nothing'} is left to pay on it.`
+  );
+};

@@ -42,3 +42,21 @@ test('a payment is called too much only by what it exceeds the whole job’s bal
   });
   assert.equal(queryOn(1020).title, 'Record £20.00 more than is owed?');
 });
+
+test('an invoice’s message takes off what has been paid ahead of it', () => {
+  const {job, deposit, finalId} = partPaidDeposit();
+  const {ledger} = job;
+  const message = id =>
+    messageFor(ledger.books, 'invoice', id, ledger.today).message;
+  assert.doesNotMatch(message(finalId), /already paid/);
+  job.pay(deposit, 150);
+  assert.match(message(finalId), /£900\.00 .*already paid, £850\.00 is left/s);
+
+  const final = job.send(finalId);
+  assert.match(message(finalId), /already paid, £850\.00 is left/);
+  job.pay(final, 400);
+  job.credit(final, 100);
+  assert.match(message(job.drafts.revision(final)), /paid, £330\.00 is left/);
+  job.pay(final, 330);
+  assert.match(message(finalId), /already paid, nothing is left/);
+});

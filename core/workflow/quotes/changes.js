@@ -2,9 +2,12 @@
 import isEqual from 'fast-deep-equal';
 
 import {formatCount, formatMoney} from '../../money/format.js';
+import {isBilled} from '../invoices/bills.js';
 import {sentFamilyOf} from '../revisions.js';
 import {sentDocumentOf} from '../sharing/sentDocument.js';
 import {showsVat} from '../totalRows.js';
+import {extrasTaken, pricedWithExtras} from './extras.js';
+import {decisionOn} from './quoteStatus.js';
 
 const nameOf = ({description}) => description.split('\n')[0] || 'A line';
 
@@ -44,7 +47,7 @@ const WORDING = {
 };
 
 /** `{lines, others}`, each a list of phrases. Only `lines` gives away line prices. */
-const changesBetween = (before, after) => {
+const changesBetween = (before, after, {extraIds, wasBilled}) => {
   const money = amount => formatMoney(amount, after.currency);
   const percent = value => `${value} %`;
   const moved = (label, name, show) =>
@@ -58,11 +61,14 @@ const changesBetween = (before, after) => {
         .map(name => WORDING[name]),
       !isEqual(before.discount, after.discount) &&
         moved('Discount', 'discountAmount', money),
-      moved('Deposit', 'depositPercent', percent),
+      !wasBilled && moved('Deposit', 'depositPercent', percent),
       showsVat(after) && moved('VAT', 'vatRate', percent),
       moved('Total', 'total', (total, {currency}) =>
         formatMoney(total, currency),
       ),
+      extrasTaken(after.lines, extraIds).length > 0 &&
+        `With the extras already chosen, it comes to ${money(pricedWithExtras(after, extraIds).total)}`,
+      wasBilled && 'What has been invoiced counts towards this total',
     ].filter(Boolean),
   };
 };
@@ -71,10 +77,26 @@ const changesBetween = (before, after) => {
 export const revisionNoteOf = (file, quote, document) => {
   const family = sentFamilyOf(file.quotes, quote);
   const at = family.findIndex(({id}) => id === quote.id);
-  const previous = at < 0 ? family.at(-1) : family[at - 1];
-  return previous
-    ? {previous, ...changesBetween(sentDocumentOf(previous), document)}
-    : null;
+  const earlier = at < 0 ? family : family.slice(0, at);
+  const previous = earlier.at(-1);
+  if (!previous) {
+    return null;
+  }
+  const agreed = earlier
+    .map(each => decisionOn(file, each))
+    .findLast(decision => decision?.outcome === 'accepted');
+  const since = {
+    extraIds: agreed?.extraIds ?? [],
+    wasBilled: isBilled({
+      invoices: file.invoices.filter(
+        ({sentOrder}) => sentOrder < (quote.sentOrder ?? Infinity),
+      ),
+    }),
+  };
+  return {
+    previous,
+    ...changesBetween(sentDocumentOf(previous), document, since),
+  };
 };
 
 /** A note's phrases, with no more than `mostLines` of them about lines. */

@@ -115,3 +115,16 @@ test('a revision after the deposit asks for no second one, and waits for its ans
   assert.equal(unansweredQuoteOf(file(), ledger.today).id, id);
   assert.equal(nextStepOf(file(), ledger.today).id, id);
 });
+
+test('a revision gives its total with the agreed extras, and does not seem to waive the deposit', () => {
+  const {ledger, file, decide, revise} = sentQuote();
+  decide('accepted', {extraIds: ['heating']});
+  const early = revise({lines: [{id: 'line-3', unitPrice: 140}]});
+  ledger.send('invoice', ledger.add('invoice', earlyInvoiceFields(file())));
+  const late = revise();
+  const noteOn = id =>
+    printableOf(ledger.books, 'quote', id, ledger.today).statements.at(-1);
+  assert.match(noteOn(early), /already chosen, it comes to £2,658\.62$/);
+  assert.match(noteOn(late), /£2,670\.62\nWhat has been invoiced counts/);
+  assert.doesNotMatch(noteOn(late), /Deposit/);
+});

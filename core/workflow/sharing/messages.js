@@ -5,7 +5,7 @@ import {businessIn, jobFileIn, recordIn} from '../../records/books.js';
 import {isSent} from '../../records/draftType.js';
 import {DOCUMENT_TYPES} from '../documentTypes.js';
 import {printableOf} from '../freezing.js';
-import {owedBesideInWords} from '../invoices/balances.js';
+import {owedBesideInWords, paidAheadInWords} from '../invoices/balances.js';
 import {takeNumber} from '../numbering.js';
 
 export const MESSAGE_FIELDS = [
@@ -59,7 +59,7 @@ const filled = (template, values) =>
 const withOwed = template => {
   const paragraphs = template.split('\n\n');
   const at = paragraphs.findIndex(each => /\{\s*number\s*\}/i.test(each));
-  paragraphs.splice(at + 1 || paragraphs.length, 0, 'As well as this, {owed}');
+  paragraphs.splice(at + 1 || paragraphs.length, 0, '{owed}');
   return paragraphs.join('\n\n');
 };
 
@@ -79,9 +79,15 @@ export const messageFor = (books, type, id, today, {template, extra} = {}) => {
       ? CREDIT_NOTE_MESSAGE
       : businessIn(books)[`${type}Message`]?.trim() || DEFAULT_MESSAGES[type];
   const {amount} = totalRows.findLast(({strong}) => strong);
-  const owed =
-    series === 'INV' &&
-    owedBesideInWords(jobFileIn(books, record.jobId), record);
+  const file = jobFileIn(books, record.jobId);
+  const beside = series === 'INV' && owedBesideInWords(file, record);
+  // A reminder brings its own template, which gives the balance.
+  const owed = [
+    series === 'INV' && !template && paidAheadInWords(file, record, document),
+    beside && `As well as this, ${beside}`,
+  ]
+    .filter(Boolean)
+    .join(' ');
   const wording = template ?? usual;
   return {
     number,

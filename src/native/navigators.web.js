@@ -17,12 +17,14 @@ const layOut = layer => {
 const Screen = memo(({descriptor}) => descriptor.render());
 
 const Layer = ({descriptor, isCovered}) => {
+  const {background} = useTheme().colors;
   const [isEarly] = useState(isCovered);
   return (
     <div
       ref={isEarly ? layOut : null}
       className={isCovered ? 'view layer covered' : 'view layer'}
-      style={{background: useTheme().colors.background}}
+      // A covered layer's own box is still painted, and may lie over the tab in view.
+      style={isCovered ? null : {background}}
       aria-hidden={isCovered}>
       <Screen descriptor={descriptor} />
     </div>

@@ -3,8 +3,9 @@ import assert from 'node:assert/strict';
 import {goToTab, openSample} from './steps/account.js';
 import {acceptedJob, invoicePath} from './steps/invoices.js';
 import {faultsInFit, looksRight, setTextSize} from './steps/looks.js';
+import {roomPhoto} from './steps/pictures.js';
 import {openSampleJob} from './steps/sample.js';
-import {journey} from './support/index.js';
+import {eventually, journey} from './support/index.js';
 
 const SMALL_PHONE = {width: 320, height: 568};
 const TABLET = {width: 768, height: 1024};
@@ -75,12 +76,32 @@ const walkFirstRun = async (phone, account) => {
   await phone.tap('Save');
 
   await goToTab(phone, 'Settings');
+  for (const [way, landmark] of [
+    [/^Sync/, 'Nothing was turned down'],
+    [/^Change password/, 'New password'],
+    [/^Export my data/, 'What is in it'],
+    [/^Delete my data/, 'Delete for good'],
+  ]) {
+    await phone.tap(way);
+    await phone.see(landmark);
+    await fits(phone);
+    await phone.tap('Back');
+  }
   await phone.tap(/^Team/);
   await phone.tap('Invite someone');
   await phone.fill('Their email', 'sam@example.com');
   await phone.tap('Send invite');
   await phone.see('Their code');
   await passes(phone);
+
+  // In a sheet as tall as this, a toast stands clear of the title and Close.
+  await phone.tap('Share the code');
+  await phone.control('Close').scrollIntoViewIfNeeded();
+  await eventually(async () => {
+    const toast = await phone.page.getByRole('alert').last().boundingBox();
+    const close = await phone.control('Close').boundingBox();
+    assert.ok(toast.y >= close.y + close.height);
+  });
 };
 
 const walkInvoice = async (phone, account) => {
@@ -103,6 +124,12 @@ const walkInvoice = async (phone, account) => {
   await assertDoubles(phone, [/received: /, /^Undo$/]);
   await phone.tap('Undo');
   await phone.see('Record payment');
+
+  const {buffer} = await roomPhoto('teal');
+  await account.upload(buffer, {jobId, kind: 'progress'});
+  await phone.page.goto(`/?screen=JobPhotos&jobId=${jobId}`);
+  await phone.control(/^Progress photo/).waitFor();
+  await fits(phone);
 
   await phone.page.goto(new URL(link).pathname);
   await phone.see('Example Tiling Contractors');

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import sharp from 'sharp';
 
 import {goToTab} from './steps/account.js';
 import {journey} from './support/index.js';
@@ -65,6 +66,9 @@ journey(
     await phone.see('Sketch an area');
     await goToTab(phone, 'Jobs');
     await phone.see('13 jobs');
+    // The tabs that come after it in the page must paint nothing over it.
+    const words = await phone.text('13 jobs').screenshot();
+    assert.ok((await sharp(words).stats()).entropy > 0, 'the tab is blank');
     await phone.see('Porch');
     await phone.text('Floor 11').hover();
     await phone.page.mouse.wheel(0, 3000);

@@ -35,7 +35,9 @@ journey('nothing is cut off at 320 wide with text at 200 %', async ({open}) => {
   await fits('Owed to you');
   await visit('Calculators', 'Tile width', 'Back');
   await visit('Materials', 'Metro tile', 'Back');
+  await visit('New job', 'Job title', 'Back');
   await visit('Customers', 'Alex Example');
+  await visit('New customer', 'Save customer', 'Back');
   await visit('Money', /^INV-0002/);
   await visit('Settings', 'On this device');
   await visit(/^Business details/, 'Your letterhead', 'Back');
@@ -43,6 +45,7 @@ journey('nothing is cut off at 320 wide with text at 200 %', async ({open}) => {
   await visit('Jobs', 'Kitchen floor');
 
   await visit(/^Kitchen floor/, 'Shopping list');
+  await visit('Shopping list', 'To buy', 'Back');
   await visit(/^Kitchen$/, 'Net area');
   await visit('Lengths', 'Wall AB', 'Done');
   await phone.tap('Back');
@@ -51,6 +54,7 @@ journey('nothing is cut off at 320 wide with text at 200 %', async ({open}) => {
   await visit('Set out', 'Start from', 'Done');
   await phone.tap('Back');
   await visit('Finish the quote', 'Scope of work');
+  await visit(/^Floor tiling/, 'Description', 'Close');
   await visit('Send', /^Send to /, 'Close');
 
   await openSampleJob(phone, 'Family bathroom');
@@ -70,6 +74,12 @@ journey('the plainer screens pass axe in light and dark', async ({open}) => {
   await phone.see('Your location');
   await looksRight(phone);
   await openSampleJob(phone, 'Hall floor');
+  // A field does not get the focus back from a sheet, which would bring its keyboard up.
+  await phone.field('Job notes').focus();
+  await phone.tap('Job options');
+  await phone.tap('Close');
+  await phone.page.getByRole('dialog').waitFor({state: 'detached'});
+  assert.equal(await phone.page.locator('textarea:focus').count(), 0);
   await phone.tap(/^Request review/);
   await phone.see('Review link');
   await looksRight(phone);
@@ -90,6 +100,10 @@ journey(
     await phone.fill('Wall AB', '5.25');
     await phone.field('Wall AB').press('Enter');
     await phone.gone('18.80 m²');
+    // A touch leaves the field in focus. Undo takes back its typing, and no more.
+    await phone.fill('Wall AB', '5.3');
+    await phone.tap('Undo');
+    assert.equal(await phone.field('Wall AB').inputValue(), '5.25');
     await phone.tap('Undo');
     await phone.see('18.80 m²');
 

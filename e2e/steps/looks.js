@@ -101,6 +101,11 @@ const textFaults = () => {
       if (lines.size > 1 && !word.includes('@') && word.length < 16) {
         faults.push(`broken in two: ${word}`);
       }
+      const {left, right} = range.getBoundingClientRect();
+      const button = box.closest('button')?.getBoundingClientRect();
+      if (left < button?.left - 1 || right > button?.right + 1) {
+        faults.push(`outside its button: ${word}`);
+      }
     }
   }
   return faults;

@@ -1,29 +1,43 @@
 // A bottom sheet that stays clear of the keyboard. With `scroll={false}` it is
 // tall and its body fills it, for a long list. Given a `form`, it asks before
 // closing on something typed.
+import {useLayoutEffect, useRef} from 'react';
+import {Keyboard} from 'react-native';
 import {ConfirmHost} from './ConfirmHost';
 import {useDiscardCheck} from './form/useLeaveGuard';
 import {SheetPanel} from './SheetPanel';
-import {ToastHost} from './ToastHost';
+import {SheetToastHost} from './ToastHost';
+
+// A field left in focus would take it back as the sheet closed, with its keyboard and a jump to it.
+// Drawn before the panel, this leaves a field of the sheet's own free to take the focus.
+const KeyboardAway = () => {
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+  return null;
+};
 
 export const Sheet = ({visible = true, form, onClose, ...rest}) => {
   const mayDiscard = useDiscardCheck();
+  const heights = useRef({outside: 0, head: 0});
   const close = async () => {
     if (!form?.hasChanges() || (await mayDiscard())) {
       onClose();
     }
   };
   return visible ? (
-    <SheetPanel
-      isRuled
-      onClose={close}
-      above={
-        <>
-          <ConfirmHost />
-          <ToastHost inSheet />
-        </>
-      }
-      {...rest}
-    />
+    <>
+      <KeyboardAway />
+      <SheetPanel
+        isRuled
+        onClose={close}
+        onHeight={(part, height) => (heights.current[part] = height)}
+        above={
+          <>
+            <ConfirmHost />
+            <SheetToastHost heights={heights} />
+          </>
+        }
+        {...rest}
+      />
+    </>
   ) : null;
 };

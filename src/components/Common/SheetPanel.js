@@ -33,6 +33,7 @@ export const SheetPanel = ({
   footer,
   isRuled,
   above,
+  onHeight,
   children,
 }) => {
   const palette = usePalette();
@@ -49,8 +50,12 @@ export const SheetPanel = ({
   );
   const headScrolls = scroll && (isTall || isCramped);
   const footScrolls = scroll && isCramped;
+  const measure =
+    part =>
+    ({nativeEvent}) =>
+      onHeight?.(part, nativeEvent.layout.height);
   const head = (
-    <Row top={isTall} style={styles.head}>
+    <Row top={isTall} onLayout={measure('head')} style={styles.head}>
       <View style={styles.fill}>
         <PinnedText>
           <Words variant="heading" role="heading" aria-level={2}>
@@ -92,6 +97,7 @@ export const SheetPanel = ({
             aria-hidden
             tabIndex={-1}
             onPress={onClose}
+            onLayout={measure('outside')}
             style={[styles.outside, {minHeight: top + space.xl}]}
           />
           <Animated.View
@@ -124,7 +130,8 @@ export const SheetPanel = ({
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
-  outside: {flexGrow: 1},
+  // A browser gives it the focus as the sheet opens, and would ring it.
+  outside: {flexGrow: 1, outlineStyle: 'solid', outlineWidth: 0},
   panel: {
     ...column,
     flexShrink: 1,

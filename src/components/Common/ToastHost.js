@@ -3,8 +3,13 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import {useEffect} from 'react';
-import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {useEffect, useState} from 'react';
+import {
+  AccessibilityInfo,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import {useFooterHeight} from '~context/FooterContext';
@@ -78,22 +83,49 @@ const config = {
     ) : null,
 };
 
-export const ToastHost = ({inSheet}) => {
-  const {top} = useSafeAreaInsets();
+export const ToastHost = ({inSheet, ...placing}) => {
   useEffect(() => (inSheet ? carryToastOver : undefined), [inSheet]);
   return (
     <Toast
       type="message"
       config={config}
-      position={inSheet ? 'top' : 'bottom'}
+      position="bottom"
       swipeable={false}
-      topOffset={top + space.md}
       bottomOffset={space.sm}
+      {...placing}
     />
   );
 };
 
+/** Over a sheet it stands at the top, or under the head of one that reaches that high. */
+export const SheetToastHost = ({heights}) => {
+  const insets = useSafeAreaInsets();
+  const third = useWindowDimensions().height / 3;
+  const [headFoot, setHeadFoot] = useState(0);
+  const clearHead = () => {
+    const {outside, head} = heights.current;
+    setHeadFoot(outside < third ? outside + head : 0);
+  };
+  return (
+    <View style={[styles.layer, {top: Math.max(headFoot, insets.top)}]}>
+      <ToastHost
+        inSheet
+        position="top"
+        topOffset={space.md}
+        onShow={clearHead}
+      />
+    </View>
+  );
+};
+
 const styles = StyleSheet.create({
+  layer: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    pointerEvents: 'box-none',
+  },
   column: {...column, paddingHorizontal: space.lg, pointerEvents: 'box-none'},
   abreast: {flexDirection: 'row', alignItems: 'center'},
   toast: {

@@ -6,13 +6,14 @@ import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Ruler from 'lucide-react-native/icons/ruler';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {ActionButton, Row} from '~components/Common';
+import {ActionButton, Row, useIsLargeText} from '~components/Common';
 import {AreaLineSheet} from './AreaLineSheet';
 import {LineSheet} from './LineSheet';
 import {SavedLineSheet} from './SavedLineSheet';
 
 export const AddLines = ({id, jobId, ...shared}) => {
   const navigation = useNavigation();
+  const isLarge = useIsLargeText();
   const [adding, setAdding] = useState(null);
   const calculate = () =>
     navigation.navigate('Calculators', {jobId, [`${shared.type}Id`]: id});
@@ -30,7 +31,7 @@ export const AddLines = ({id, jobId, ...shared}) => {
           key={button.label}
           kind="second"
           compact
-          style={styles.source}
+          style={[styles.source, isLarge && styles.roomy]}
           onPress={Adder ? () => setAdding({Adder}) : calculate}
           {...button}
         />
@@ -47,4 +48,7 @@ export const AddLines = ({id, jobId, ...shared}) => {
   );
 };
 
-const styles = StyleSheet.create({source: {flexGrow: 1, flexBasis: '40%'}});
+const styles = StyleSheet.create({
+  source: {flexGrow: 1, flexBasis: '40%'},
+  roomy: {flexBasis: 'auto'},
+});

@@ -1,12 +1,7 @@
 // The sketch editor's state, and the moves that every other move builds on.
 // A move is a pure function from one state, and its arguments, to the next.
 import {faceOf} from '~core';
-import {
-  recordStep,
-  redoStep,
-  startHistory,
-  undoStep,
-} from '~core/geometry/editor';
+import {recordStep, startHistory} from '~core/geometry/editor';
 
 /**
  * `draft` is what is undone and kept: `{name, room, surface, sketch, faceId,
@@ -71,12 +66,8 @@ export const take = (state, result) => {
 export const edit = (state, change, ...rest) =>
   take(state, change(draftOf(state).sketch, faceIn(state), ...rest));
 
-const travel = step => state => {
+export const travel = (state, step) => {
   const moved = {...atRest(state), history: step(state.history)};
   // Corners that are being tapped out must stay where the finger left them.
   return draftOf(moved).trail ? moved : refit(moved);
 };
-
-export const undo = travel(undoStep);
-
-export const redo = travel(redoStep);

@@ -5,7 +5,9 @@ import {
   featureMeasures,
   featureOn,
   raiseWalls,
+  redoStep,
   releaseMeasures,
+  undoStep,
 } from '~core/geometry/editor';
 import {
   atRest,
@@ -15,8 +17,14 @@ import {
   record,
   refit,
   take,
+  travel,
 } from './editorState';
-import {afterTyping, openKeypad} from './typingMoves';
+import {afterTyping, openKeypad, takeAllTyping} from './typingMoves';
+
+// What is being typed is the last step, and not the one before it.
+export const undo = state => travel(takeAllTyping(state), undoStep);
+
+export const redo = state => travel(state, redoStep);
 
 export const setSnap = (state, snap) => ({...state, snap});
 

@@ -54,6 +54,18 @@ export const useAreaSketch = (jobId, areaId) => {
     }
   }, [draft, hasChanges, keep, opened]);
 
+  // Going back blurs no field, so a length may still be waiting to be taken.
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', () => {
+        const typed = draftOf(takeAllTyping(state));
+        if (!isOver.current && differs(typed, draftOf(state))) {
+          keep({draft: typed, base: opened.base});
+        }
+      }),
+    [navigation, state, keep, opened],
+  );
+
   const leave = () => {
     isOver.current = true;
     keep(undefined);

@@ -2,7 +2,7 @@
 import {useMemo, useState} from 'react';
 import {usePreferences} from '~hooks/usePreferences';
 import * as drawingMoves from './drawingMoves';
-import {openEditor, redo, refit, say, undo} from './editorState';
+import {openEditor, refit, say} from './editorState';
 import * as toolMoves from './toolMoves';
 import {
   closeKeypad,
@@ -18,7 +18,7 @@ import {
 const MOVES = {
   ...drawingMoves,
   ...toolMoves,
-  ...{undo, redo, refit, say},
+  ...{refit, say},
   ...{openKeypad, closeKeypad, pressKey, walkOn},
   ...{setMeasure, takeAllTyping, takeTyping, typeText},
 };

@@ -127,9 +127,17 @@ test('every length and cut-out can be edited from the list', async () => {
   await tap('Run it round every wall');
   await see('1.10 m²');
 
-  // Typing that has not been left yet is saved too.
-  const height = await field('Height of wall AB');
-  await act(async () => fireEvent.changeText(height, '1.4'));
+  // Typing that has not been left yet is kept through Back, and saved too.
+  const typeHeight = async text => {
+    const height = await field('Height of wall AB');
+    await act(async () => fireEvent.changeText(height, text));
+  };
+  await typeHeight('1.3');
+  await tap('Back');
+  await tap(/^Hall/);
+  await tap('Show as a list');
+  expect((await field('Height of wall AB')).props.value).toBe('1.30');
+  await typeHeight('1.4');
   await saveArea(phone);
   await see('20.30 m²');
   await waitFor(() =>

@@ -1,5 +1,6 @@
 // `npm test [suite…]`: installs what is missing, and runs every suite that this machine can.
-import {chmodSync, mkdtempSync, rmSync} from 'node:fs';
+import {chmodSync, mkdtempSync} from 'node:fs';
+import {rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {installWhatIsMissing} from './support/install.js';
@@ -48,7 +49,8 @@ chmodSync(scratch, 0o711);
 
 const finish = async code => {
   await stopAll();
-  rmSync(scratch, {recursive: true, force: true, maxRetries: 5});
+  // A closing browser may still be writing there, and only this `rm` looks again when it retries.
+  await rm(scratch, {recursive: true, force: true, maxRetries: 5});
   process.exit(code);
 };
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {

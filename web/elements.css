@@ -49,7 +49,7 @@
 /* It keeps its layout, but is not painted, read out or reached by keys. */
 .covered {
   content-visibility: hidden;
-  pointer-events: none;
+  z-index: -1;
 }
 @supports not (content-visibility: hidden) {
   .covered {

@@ -23,7 +23,7 @@ const Layer = ({descriptor, isCovered}) => {
     <div
       ref={isEarly ? layOut : null}
       className={isCovered ? 'view layer covered' : 'view layer'}
-      // A covered layer's own box is still painted, and may lie over the tab in view.
+      // A covered layer's own box would still be painted.
       style={isCovered ? null : {background}}
       aria-hidden={isCovered}>
       <Screen descriptor={descriptor} />

@@ -88,9 +88,12 @@ export const savedRecordsIn = store => {
 
   const revivalOf = async keys => {
     const live = await readLiveJobIds();
-    const wanted = live && new Set([...live, ...keys.map(jobIdInKey)]);
-    wanted?.delete(NO_JOB);
-    return wanted?.size > live?.length ? [[LIVE_JOBS, [...wanted].sort()]] : [];
+    if (!live) {
+      return [];
+    }
+    const wanted = new Set([...live, ...keys.map(jobIdInKey)]);
+    wanted.delete(NO_JOB);
+    return wanted.size > live.length ? [[LIVE_JOBS, [...wanted].sort()]] : [];
   };
 
   return {

@@ -146,7 +146,8 @@ test('the log holds no token, link or customer detail, even of a failure', async
     owner.refreshToken,
     '@example',
     quote.link.split('/').at(-1),
-    '07700',
+    // Whole, since a few digits can turn up in a request's timing.
+    '7700900123',
     'lat=',
   ]) {
     assert.ok(!log.includes(secret), secret);

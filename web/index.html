@@ -12,6 +12,26 @@
     <title>Tiling Quotes</title>
     <link rel="icon" href="/icon.svg" type="image/svg+xml" />
     <link rel="apple-touch-icon" href="/icon-full.png" />
+    <link
+      rel="preload"
+      as="font"
+      crossorigin
+      href="../src/assets/fonts/Poppins-Regular.ttf" />
+    <link
+      rel="preload"
+      as="font"
+      crossorigin
+      href="../src/assets/fonts/Poppins-Medium.ttf" />
+    <link
+      rel="preload"
+      as="font"
+      crossorigin
+      href="../src/assets/fonts/Poppins-SemiBold.ttf" />
+    <link
+      rel="preload"
+      as="font"
+      crossorigin
+      href="../src/assets/fonts/Poppins-Bold.ttf" />
     <link rel="stylesheet" href="./page.css" />
     <link rel="stylesheet" href="./elements.css" />
   </head>

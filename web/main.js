@@ -1,11 +1,3 @@
-// The browser's entry: mounts the same App that the phones run.
-import {AppRegistry} from 'react-native';
-import {App} from '../src/App';
-import {keepUpToDate} from './updates';
-
-AppRegistry.registerComponent('main', () => App);
-AppRegistry.runApplication('main', {rootTag: document.getElementById('root')});
-
-keepUpToDate();
-// Unsent work exists only here, so ask the browser not to clear it when space runs short.
-navigator.storage?.persist();
+// The browser's entry. The app starts just after the script's own body has ended. Libraries throw
+// and catch as they load, and with that body on the stack Chromium would parse all of it again.
+import('./mount');

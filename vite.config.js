@@ -1,5 +1,6 @@
 // Builds the phone app's own source for a browser, through react-native-web.
 import {fileURLToPath} from 'node:url';
+import React from 'react';
 import {defineConfig} from 'vite';
 import {VitePWA} from 'vite-plugin-pwa';
 import aliases from './aliases.cjs';
@@ -30,7 +31,7 @@ const offlineShell = VitePWA({
     ],
   },
   workbox: {
-    globPatterns: ['**/*.{html,js,css,svg,png,ttf,woff2}'],
+    globPatterns: ['**/*.{html,js,css,svg,png,woff2}'],
     maximumFileSizeToCacheInBytes: 8_000_000,
     ignoreURLParametersMatching: [/./],
     navigateFallback: null,
@@ -47,11 +48,29 @@ const classicScript = {
     html.replace('type="module" crossorigin', 'defer'),
 };
 
+// React is CommonJS, so at every start each file that imports it would copy all its exports.
+const ONE_REACT = '\0react';
+const oneReact = {
+  name: 'one-react',
+  apply: 'build',
+  enforce: 'pre',
+  resolveId: {
+    filter: {id: /^react$/},
+    handler: (_, importer, {kind}) =>
+      kind === 'import-statement' && importer !== ONE_REACT ? ONE_REACT : null,
+  },
+  load: {
+    filter: {id: new RegExp(`^${ONE_REACT}$`)},
+    handler: () =>
+      `import React from 'react'; export default React; export const {${Object.keys(React)}} = React;`,
+  },
+};
+
 export default defineConfig(({mode}) => ({
   root: here('web'),
   // The phone build's .env is not for the browser.
   envDir: false,
-  plugins: [classicScript, offlineShell],
+  plugins: [classicScript, oneReact, offlineShell],
   define: {global: 'globalThis', __DEV__: mode === 'development'},
   resolve: {
     alias: {

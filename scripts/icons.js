@@ -15,6 +15,7 @@ const markAlone = rounded
 
 const ANDROID = 'android/app/src/main/res/mipmap-xxxhdpi';
 const ICONS = [
+  ['web/public/icon-32.png', rounded, 32],
   ['web/public/icon-192.png', rounded, 192],
   ['web/public/icon-512.png', rounded, 512],
   ['web/public/icon-full.png', square, 512],

@@ -10,28 +10,29 @@
       name="description"
       content="From the tape measure to a paid invoice, with or without signal." />
     <title>Tiling Quotes</title>
-    <link rel="icon" href="/icon.svg" type="image/svg+xml" />
+    <!-- Chromium decodes it again for every screen, and an SVG costs it a whole document. -->
+    <link rel="icon" href="/icon-32.png" />
     <link rel="apple-touch-icon" href="/icon-full.png" />
     <link
       rel="preload"
       as="font"
       crossorigin
-      href="../src/assets/fonts/Poppins-Regular.ttf" />
+      href="./fonts/Poppins-Regular.woff2" />
     <link
       rel="preload"
       as="font"
       crossorigin
-      href="../src/assets/fonts/Poppins-Medium.ttf" />
+      href="./fonts/Poppins-Medium.woff2" />
     <link
       rel="preload"
       as="font"
       crossorigin
-      href="../src/assets/fonts/Poppins-SemiBold.ttf" />
+      href="./fonts/Poppins-SemiBold.woff2" />
     <link
       rel="preload"
       as="font"
       crossorigin
-      href="../src/assets/fonts/Poppins-Bold.ttf" />
+      href="./fonts/Poppins-Bold.woff2" />
     <link rel="stylesheet" href="./page.css" />
     <link rel="stylesheet" href="./elements.css" />
   </head>

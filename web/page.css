@@ -1,25 +1,25 @@
 /* A family for each weight, named as on the phones. The range of weights stops a browser from thickening them. */
 @font-face {
   font-family: 'Poppins-Regular';
-  src: url('../src/assets/fonts/Poppins-Regular.ttf');
+  src: url('./fonts/Poppins-Regular.woff2');
   font-weight: 100 900;
   font-display: swap;
 }
 @font-face {
   font-family: 'Poppins-Medium';
-  src: url('../src/assets/fonts/Poppins-Medium.ttf');
+  src: url('./fonts/Poppins-Medium.woff2');
   font-weight: 100 900;
   font-display: swap;
 }
 @font-face {
   font-family: 'Poppins-SemiBold';
-  src: url('../src/assets/fonts/Poppins-SemiBold.ttf');
+  src: url('./fonts/Poppins-SemiBold.woff2');
   font-weight: 100 900;
   font-display: swap;
 }
 @font-face {
   font-family: 'Poppins-Bold';
-  src: url('../src/assets/fonts/Poppins-Bold.ttf');
+  src: url('./fonts/Poppins-Bold.woff2');
   font-weight: 100 900;
   font-display: swap;
 }

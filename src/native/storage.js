@@ -1,12 +1,13 @@
-// AsyncStorage, with the two bulk reads that opening a large business needs.
+// AsyncStorage, with the bulk reads that opening a large business needs.
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import sortedIndex from 'lodash/sortedIndex';
+import {withBulkReads} from '~services/sync/bulkReads';
 
 export const openStorage = name => {
   const storage = createAsyncStorage(name);
   // It can only list every key, so callers at the same moment share one listing.
   let listing = null;
-  return {
+  return withBulkReads({
     ...storage,
     /** In sorted order. */
     getKeysUnder: async prefix => {
@@ -20,7 +21,5 @@ export const openStorage = name => {
       const end = sortedIndex(keys, `${prefix}\uffff`);
       return keys.slice(sortedIndex(keys, prefix), end);
     },
-    /** The `[key, text]` pairs of keys that are neighbours in that order. */
-    getRun: async keys => Object.entries(await storage.getMany(keys)),
-  };
+  });
 };

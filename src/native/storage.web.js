@@ -7,11 +7,16 @@ const databases = new Map();
 
 const databaseNamed = name => {
   if (!databases.has(name)) {
-    const upgrade = db => db.createObjectStore(TABLE);
+    // Each entry holds its own key, so that one request reads both.
+    const upgrade = db => db.createObjectStore(TABLE, {keyPath: 'key'});
     databases.set(name, openDB(name, 1, {upgrade}));
   }
   return databases.get(name);
 };
+
+const under = prefix => IDBKeyRange.bound(prefix, `${prefix}\uffff`);
+
+const pairsOf = entries => entries.map(({key, text}) => [key, text]);
 
 export const openStorage = name => {
   const inOne = async (mode, requestsOf) => {
@@ -23,31 +28,32 @@ export const openStorage = name => {
   };
   const read = requestsOf => inOne('readonly', requestsOf);
   const write = requestsOf => inOne('readwrite', requestsOf);
-  const paired = (keys, texts) =>
-    keys.map((key, at) => [key, texts[at] ?? null]);
+  const readRanges = async ranges =>
+    (await read(store => ranges.map(range => store.getAll(range)))).map(
+      pairsOf,
+    );
 
   const storage = {
-    getMany: async keys =>
-      Object.fromEntries(
-        paired(keys, await read(store => keys.map(key => store.get(key)))),
-      ),
+    getMany: async keys => {
+      const found = await read(store => keys.map(key => store.get(key)));
+      return Object.fromEntries(
+        keys.map((key, at) => [key, found[at]?.text ?? null]),
+      );
+    },
     setMany: texts =>
-      write(store => Object.keys(texts).map(key => store.put(texts[key], key))),
+      write(store =>
+        Object.entries(texts).map(([key, text]) => store.put({key, text})),
+      ),
     removeMany: keys => write(store => keys.map(key => store.delete(key))),
     getItem: async key => (await storage.getMany([key]))[key],
     setItem: (key, text) => storage.setMany({[key]: text}),
     removeItem: key => storage.removeMany([key]),
     clear: () => write(store => [store.clear()]),
-    getKeysUnder: async prefix => {
-      const under = IDBKeyRange.bound(prefix, `${prefix}\uffff`);
-      return (await read(store => [store.getAllKeys(under)]))[0];
-    },
-    getRun: async keys => {
-      const run = IDBKeyRange.bound(keys[0], keys.at(-1));
-      return paired(
-        ...(await read(store => [store.getAllKeys(run), store.getAll(run)])),
-      );
-    },
+    getKeysUnder: async prefix =>
+      (await read(store => [store.getAllKeys(under(prefix))]))[0],
+    getUnder: prefixes => readRanges(prefixes.map(under)),
+    getRun: async keys =>
+      (await readRanges([IDBKeyRange.bound(keys[0], keys.at(-1))]))[0],
   };
   return storage;
 };

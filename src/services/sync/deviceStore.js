@@ -3,17 +3,18 @@
 //
 // Nothing in this folder imports React Native or an alias, so that Node runs
 // the same client in the sync tests and the benchmark.
-import {inBatches} from '../../../core/index.js';
+import {inStoreBatches} from './bulkReads.js';
 
 const STORE_FORMAT = 1;
-
-// One AsyncStorage batch is one transaction, of fewer than 999 keys on Android.
-const BATCH = 900;
 
 /** `MIGRATIONS[n]` takes a storage from format n to n + 1. */
 const MIGRATIONS = [async () => {}];
 
-const inStoreBatches = keys => inBatches(keys, BATCH);
+const valuesIn = pairs =>
+  pairs.map(([key, text]) => [
+    key.slice(key.indexOf('/') + 1),
+    JSON.parse(text),
+  ]);
 
 const migrate = async storage => {
   const found = Number(await storage.getItem('format'));
@@ -32,15 +33,6 @@ const migrate = async storage => {
 export const openDeviceStore = async storage => {
   await migrate(storage);
   const keysIn = section => storage.getKeysUnder(`${section}/`);
-  /** The `[name, value]` pairs of up to one batch of neighbouring keys. */
-  const readRun = async keys =>
-    (await storage.getRun(keys))
-      // Another tab can remove a key after it was listed.
-      .filter(([, text]) => text !== null)
-      .map(([key, text]) => [
-        key.slice(key.indexOf('/') + 1),
-        JSON.parse(text),
-      ]);
   let isSealed = false;
   return {
     seal: () => {
@@ -51,14 +43,14 @@ export const openDeviceStore = async storage => {
       return keys.map(key => JSON.parse(texts[key]));
     },
     keysIn,
-    readRun,
+    /** The `[name, value]` pairs of neighbouring keys. */
+    readRun: async keys => valuesIn(await storage.getRun(keys)),
     /** For each section, its `[name, value]` pairs. */
     read: async (...sections) => {
-      const pairsIn = async section => {
-        const runs = inStoreBatches(await keysIn(section));
-        return [section, (await Promise.all(runs.map(readRun))).flat()];
-      };
-      return Object.fromEntries(await Promise.all(sections.map(pairsIn)));
+      const found = await storage.getUnder(sections.map(name => `${name}/`));
+      return Object.fromEntries(
+        sections.map((name, at) => [name, valuesIn(found[at])]),
+      );
     },
     /** Takes `[key, value]` pairs; the last is never stored before the rest. */
     write: async pairs => {

@@ -1,21 +1,21 @@
+import {withBulkReads} from './bulkReads.js';
+
 /** What `~native/storage` offers the device store, kept in memory. */
 export const createMemoryStorage = () => {
   const values = new Map();
   const getItem = key => values.get(key) ?? null;
-  const getMany = async keys =>
-    Object.fromEntries(keys.map(key => [key, getItem(key)]));
-  return {
+  return withBulkReads({
     getItem: async key => getItem(key),
     setItem: async (key, text) => {
       values.set(key, text);
     },
     getKeysUnder: async prefix =>
       [...values.keys()].filter(key => key.startsWith(prefix)).sort(),
-    getMany,
-    getRun: async keys => keys.map(key => [key, getItem(key)]),
+    getMany: async keys =>
+      Object.fromEntries(keys.map(key => [key, getItem(key)])),
     setMany: async texts =>
       Object.entries(texts).forEach(([key, text]) => values.set(key, text)),
     removeMany: async keys => keys.forEach(key => values.delete(key)),
     clear: async () => values.clear(),
-  };
+  });
 };

@@ -20,7 +20,8 @@
 :where(.text) {
   display: inline;
   font-weight: normal;
-  text-align: start;
+  /* A name written from right to left still lines up with the rest. */
+  text-align: left;
   white-space: pre-wrap;
   overflow-wrap: break-word;
 }
@@ -67,4 +68,12 @@
 }
 .press:enabled:active {
   opacity: 0.65;
+}
+/* Above react-native-web's modals. */
+.last-tap {
+  position: fixed;
+  z-index: 10000;
+  border-radius: 50%;
+  touch-action: manipulation;
+  user-select: none;
 }

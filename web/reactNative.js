@@ -5,3 +5,4 @@ export {
   BareText as Text,
   BareView as View,
 } from '~native/bareElements';
+export {ClosableModal as Modal} from '~native/modals';

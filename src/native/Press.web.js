@@ -1,4 +1,4 @@
-// A browser's own button, which knows touch, mouse and keys, and dims by web/page.css.
+// A browser's own button, which knows touch, mouse and keys, and dims by web/elements.css.
 import {cssOf} from './cssOf';
 
 // A touch then brings its click alone, with no imitation of a mouse first. As on a phone, it moves no focus.

@@ -14,7 +14,7 @@ const stepThrough = (from, style) => {
   return style ? from.after.get(style) : from;
 };
 
-/** `base` is a class in web/page.css, which any style overrides. */
+/** `base` is a class in web/elements.css, which any style overrides. */
 export const cssOf = (base, style) => {
   const [classes, inline] = (stepThrough(known, style).css ??= StyleSheet([
     style,

@@ -8,6 +8,16 @@ import {
   useTheme,
 } from '@react-navigation/native';
 import {memo, useState} from 'react';
+import {closeTopModal} from './modals';
+
+const isBackOrForward = () => window.event?.type === 'popstate';
+
+// Only a move that removes a screen can be refused. Any other takes the sheet away with the screen.
+const screenListeners = {
+  beforeRemove: event =>
+    isBackOrForward() && closeTopModal() && event.preventDefault(),
+  blur: () => isBackOrForward() && closeTopModal(),
+};
 
 // Measuring anything inside a covered layer makes the browser lay it out now, ready for its turn.
 const layOut = layer => {
@@ -39,10 +49,10 @@ const layersOf = ({routes, index}, descriptors) =>
   }));
 
 const Pile = options => {
-  const {state, descriptors, render} = useNavigationBuilder(
-    StackRouter,
-    options,
-  );
+  const {state, descriptors, render} = useNavigationBuilder(StackRouter, {
+    ...options,
+    screenListeners,
+  });
   return render(
     layersOf(state, descriptors).map(({key, ...layer}) => (
       <Layer key={key} {...layer} />
@@ -53,7 +63,7 @@ const Pile = options => {
 const Tabs = ({tabBar, ...options}) => {
   const {state, descriptors, navigation, render} = useNavigationBuilder(
     TabRouter,
-    options,
+    {...options, screenListeners},
   );
   const [visited] = useState(() => new Set());
   visited.add(state.routes[state.index].key);

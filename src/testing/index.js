@@ -53,16 +53,17 @@ export const field = label =>
 /** Fails by a count: Jest would take seconds to print the elements, at each try of a wait. */
 export const expectNone = elements => expect(elements.length).toBe(0);
 
-export const tap = async name => {
+/** `touch` is a finger's `{pageX, pageY, timestamp}`. Without one, a screen reader has pressed. */
+export const tap = async (name, touch = {}) => {
   const target = await control(name, {disabled: false, busy: false});
-  await act(async () => fireEvent.press(target));
+  await act(async () => fireEvent.press(target, {nativeEvent: touch}));
 };
 
 /** For a button whose work stops at a question, which `tap` would wait on for ever. */
 export const tapToBeAsked = async name => {
   const target = await control(name);
   await act(async () => {
-    fireEvent.press(target);
+    fireEvent.press(target, {nativeEvent: {}});
   });
 };
 

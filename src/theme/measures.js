@@ -22,6 +22,9 @@ export const sizes = {
   sidePanel: 392,
 };
 
+/** A tap this soon after another, and this near to it, is part of it. */
+export const doubleTap = {ms: 400, reach: 32};
+
 /** Keeps content to a readable width on a wide window. */
 export const column = {
   width: '100%',

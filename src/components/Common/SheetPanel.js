@@ -17,6 +17,7 @@ import {
   useIsCramped,
   useIsLargeText,
 } from '~context/TextScaleContext';
+import {oncePerDoubleTap} from '~native/doubleTaps';
 import {column, radius, space} from '~theme';
 import {IconButton} from './IconButton';
 import {Row, Stack} from './Layout';
@@ -96,7 +97,7 @@ export const SheetPanel = ({
           <Pressable
             aria-hidden
             tabIndex={-1}
-            onPress={onClose}
+            onPress={oncePerDoubleTap(onClose)}
             onLayout={measure('outside')}
             style={[styles.outside, {minHeight: top + space.xl}]}
           />

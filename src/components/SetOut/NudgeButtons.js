@@ -24,6 +24,7 @@ export const NudgeButtons = ({onMove, onlySideways}) => {
       {WAYS.map(({name, icon, x, y}) => (
         <IconButton
           key={name}
+          repeats
           kind="tinted"
           icon={icon}
           label={`Move ${name}`}
@@ -35,6 +36,7 @@ export const NudgeButtons = ({onMove, onlySideways}) => {
       <ActionButton
         kind="second"
         compact
+        repeats
         label={`${step} mm`}
         aria-label={`${step} mm a move. Change`}
         style={styles.step}

@@ -57,7 +57,12 @@ export const SetOutEditor = ({zone, tiling: opened, onChange, onClose}) => {
           subtitle={`${tilingSummary(tiling)} · ${zone.name}`}
           onBack={onClose}
           tools={[
-            {icon: RotateCw, label: 'Turn the tiles', onPress: setOut.turn},
+            {
+              icon: RotateCw,
+              label: 'Turn the tiles',
+              repeats: true,
+              onPress: setOut.turn,
+            },
           ]}
           scroll={false}
           isDrawing

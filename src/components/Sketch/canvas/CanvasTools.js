@@ -25,12 +25,14 @@ export const CanvasTools = memo(({history, snap, showsSnap, moves}) => {
     <View style={styles.tools}>
       <View style={raised}>
         <IconButton
+          repeats
           icon={Undo}
           label="Undo"
           disabled={!history.past.length}
           onPress={moves.undo}
         />
         <IconButton
+          repeats
           icon={Redo}
           label="Redo"
           disabled={!history.future.length}

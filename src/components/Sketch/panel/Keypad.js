@@ -52,7 +52,7 @@ const rowsOf = (moves, isLast, isLarge) => {
     label: 'Previous',
     onPress: () => moves.walkOn(-1),
   };
-  const done = {text: 'Done', onPress: () => moves.closeKeypad()};
+  const done = {text: 'Done', closes: true, onPress: () => moves.closeKeypad()};
   const onward = isLast
     ? [{...done, look: 'main', share: 3}]
     : [
@@ -74,11 +74,21 @@ const rowsOf = (moves, isLast, isLarge) => {
 };
 
 // The gap between keys is inside each target, so six fit a 320-wide phone.
-const Key = ({look, text, label = text, icon, onPress, height, ...own}) => {
+const Key = ({
+  look,
+  text,
+  label = text,
+  icon,
+  onPress,
+  height,
+  closes,
+  ...own
+}) => {
   const {fill, ink, variant, share} = {...LOOKS[look], ...own};
   const minWidth = sizes.target * Math.floor(share);
   return (
     <Tappable
+      repeats={!closes}
       label={label}
       onPress={onPress}
       style={{flex: share, minWidth, height}}>

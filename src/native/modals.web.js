@@ -1,0 +1,24 @@
+// Android's back button asks the top modal to close. These let a browser's do the same.
+import {useEffect, useRef} from 'react';
+import {Modal} from 'react-native-web';
+
+const closers = [];
+
+/** Says whether there was one to ask. */
+export const closeTopModal = () => {
+  const top = closers.at(-1);
+  top?.current();
+  return Boolean(top);
+};
+
+export const ClosableModal = props => {
+  const closer = useRef(null);
+  closer.current = props.onRequestClose;
+  useEffect(() => {
+    closers.push(closer);
+    return () => {
+      closers.splice(closers.indexOf(closer), 1);
+    };
+  }, []);
+  return <Modal {...props} />;
+};

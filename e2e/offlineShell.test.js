@@ -74,6 +74,16 @@ test('the browser app', async t => {
   });
 
   await t.test(
+    'is one classic script, whose compiled copy a browser keeps',
+    async () => {
+      const types = await page.evaluate(() =>
+        [...document.scripts].map(({type}) => type),
+      );
+      assert.deepEqual(types, ['']);
+    },
+  );
+
+  await t.test(
     'starts with no network, at any screen, in its own typeface',
     async () => {
       await phone.goOffline();
@@ -82,12 +92,12 @@ test('the browser app', async t => {
       await phone.fill('Name', 'Pat Example');
       await phone.tap('Save customer');
       await phone.see('Pat Example');
-      const [face] = await page.evaluate(async () =>
-        (await document.fonts.load('1em Poppins-Medium')).map(
+      const faces = await page.evaluate(async () =>
+        (await document.fonts.load('1em Poppins-Medium', 'Raj राज')).map(
           ({status}) => status,
         ),
       );
-      assert.equal(face, 'loaded');
+      assert.deepEqual(faces, ['loaded', 'loaded']);
     },
   );
 

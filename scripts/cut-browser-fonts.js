@@ -1,9 +1,15 @@
-// `node scripts/cut-browser-fonts.js`: copies the app's typeface for the browser, without
-// its Devanagari. That is most of each file, and a browser checks all of a file at every start.
+// `node scripts/cut-browser-fonts.js`: copies the app's typeface for the browser, with its
+// Devanagari apart. That is most of each file, and a browser checks all of a file that it loads.
 import {mkdir, readdir, readFile, writeFile} from 'node:fs/promises';
 import {create} from 'fontkit';
 import subsetFont from 'subset-font';
 import {inProject} from './support/root.js';
+
+// The range that web/fonts.css gives the second part.
+const PARTS = {
+  '': /[^\u0900-\u097f]/gu,
+  '-Devanagari': /[\u0900-\u097f]|\u200c|\u200d/gu,
+};
 
 const files = await readdir(inProject('src/assets/fonts'));
 
@@ -11,10 +17,12 @@ await mkdir(inProject('web/fonts'), {recursive: true});
 for (const file of files.filter(name => name.endsWith('.ttf'))) {
   const whole = await readFile(inProject(`src/assets/fonts/${file}`));
   const letters = String.fromCodePoint(...create(whole).characterSet);
-  await writeFile(
-    inProject(`web/fonts/${file.replace('.ttf', '.woff2')}`),
-    await subsetFont(whole, letters.replace(/\p{Script=Devanagari}/gu, ''), {
-      targetFormat: 'woff2',
-    }),
-  );
+  for (const [part, wanted] of Object.entries(PARTS)) {
+    await writeFile(
+      inProject(`web/fonts/${file.replace('.ttf', `${part}.woff2`)}`),
+      await subsetFont(whole, letters.match(wanted).join(''), {
+        targetFormat: 'woff2',
+      }),
+    );
+  }
 }

@@ -33,6 +33,7 @@
       as="font"
       crossorigin
       href="./fonts/Poppins-Bold.woff2" />
+    <link rel="stylesheet" href="./fonts.css" />
     <link rel="stylesheet" href="./page.css" />
     <link rel="stylesheet" href="./elements.css" />
   </head>

@@ -4,7 +4,7 @@ import {once} from 'node:events';
 import {test} from 'node:test';
 import {Worker} from 'node:worker_threads';
 
-const RUNS = Number(process.env.SIMULATION_RUNS ?? 200);
+const RUNS = Number(process.env.SIMULATION_RUNS ?? (process.env.CI ? 200 : 50));
 const FIRST_SEED = Number(process.env.SIMULATION_SEED ?? 1);
 
 test(`${RUNS} runs converge, lose nothing and number with no double or gap`, async () => {

@@ -15,6 +15,7 @@ export * from './quotes/index.js';
 export * from './revisions.js';
 export * from './search.js';
 export * from './sending.js';
+export * from './sendQueries.js';
 export * from './sharing/index.js';
 export * from './totalRows.js';
 export {chargedRateOf} from './reverseCharge.js';

@@ -27,7 +27,7 @@ export const useAreaActions = area => {
     const isMeant = await confirm({
       title: `Delete ${name || 'this area'}?`,
       message:
-        'Its sketch goes with it. Quotes that were sent keep their plans.',
+        'Its sketch goes with it. A draft quote will offer to remove its lines, and quotes that were sent stay as they are.',
       confirmLabel: 'Delete area',
       danger: true,
     });

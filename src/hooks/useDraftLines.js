@@ -10,10 +10,12 @@ import {
   movedLine,
   movedRoom,
   needsBehind,
-  removedLine,
+  removedLines,
   unpricedZonesOf,
+  untiedLine,
   waivedMinimum,
 } from '~core';
+import {countOf} from '~utils/countOf';
 import {newId} from '~utils/newId';
 import {notify} from '~utils/notify';
 import {useJobFile} from './useBooks';
@@ -37,6 +39,9 @@ export const useDraftLines = (type, draft) => {
     }));
     const lines = entries.map(entry => entry.line);
     const remeasured = entries.filter(entry => entry.wasQty !== null);
+    const adrift = entries
+      .filter(entry => entry.isAdrift)
+      .map(entry => entry.line);
     const patch = (...patches) => change(type, id, {lines: patches});
     const undoable = async (said, {patches, undo}) => {
       if (await patch(...patches)) {
@@ -66,6 +71,7 @@ export const useDraftLines = (type, draft) => {
       entries,
       lines,
       remeasured,
+      adrift,
       unpriced: unpricedZonesOf({areas, takeOffs}, lines),
       patch,
       save,
@@ -81,7 +87,16 @@ export const useDraftLines = (type, draft) => {
       move: (line, step) => patch(...movedLine(lines, line, step)),
       moveRoom: (room, step) => patch(...movedRoom(lines, room, step)),
       duplicate: line => patch(duplicatedLine(lines, line, newId())),
-      remove: line => undoable('Line removed', removedLine(stored, line.id)),
+      remove: line => undoable('Line removed', removedLines(stored, [line.id])),
+      removeAdrift: () =>
+        undoable(
+          `${countOf(adrift.length, 'line')} removed`,
+          removedLines(
+            stored,
+            adrift.map(line => line.id),
+          ),
+        ),
+      keepAdrift: () => patch(...adrift.map(untiedLine)),
       waive: topUp =>
         undoable('Minimum charge waived', waivedMinimum(stored, topUp)),
       acceptRemeasure: () => patch(...remeasured.map(asMeasured)),

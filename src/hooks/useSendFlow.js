@@ -9,7 +9,7 @@ import {
   messageFor,
   recordIn,
   sendProblem,
-  sendQuery,
+  sendQueries,
   withoutFieldName,
 } from '~core';
 import {notify} from '~utils/notify';
@@ -56,9 +56,10 @@ export const useSendFlow = (type, id) => {
       notify(withoutFieldName(problem), {tone: 'error'});
       return;
     }
-    const query = sendQuery(books, type, record, today);
-    if (query && !(await confirm({...query, confirmLabel: 'Carry on'}))) {
-      return;
+    for (const query of sendQueries(books, type, record, today)) {
+      if (!(await confirm({...query, confirmLabel: 'Carry on'}))) {
+        return;
+      }
     }
     const written = messageFor(books, type, id, today);
     setSheet({...written, purpose: 'send', customer, needsContact});

@@ -107,6 +107,9 @@ const unmeasured = ({source}) =>
     pack: source.pack,
   };
 
+/** Keeps a line whose area has gone, as one that follows no area. */
+export const untiedLine = line => ({id: line.id, source: unmeasured(line)});
+
 /** The copy sits under its original, and keeps the quantity that it was copied at. */
 export const duplicatedLine = (lines, line, id) => {
   const next = lines.find(({position}) => position > line.position);
@@ -118,19 +121,22 @@ export const duplicatedLine = (lines, line, id) => {
   };
 };
 
-/** `{patches, undo}`. An extra that replaced the line lets go of it. */
-export const removedLine = (lines, id) => {
-  const extras = lines.filter(line => line.replaces.includes(id));
+/** `{patches, undo}`. An extra that replaced one of the lines lets go of it. */
+export const removedLines = (lines, ids) => {
+  const goes = id => ids.includes(id);
+  const extras = lines.filter(
+    ({id, replaces}) => !goes(id) && replaces.some(goes),
+  );
   return {
     patches: [
-      {id, remove: true},
+      ...ids.map(id => ({id, remove: true})),
       ...extras.map(extra => ({
         id: extra.id,
-        replaces: extra.replaces.filter(other => other !== id),
+        replaces: extra.replaces.filter(id => !goes(id)),
       })),
     ],
     undo: [
-      lines.find(line => line.id === id),
+      ...lines.filter(({id}) => goes(id)),
       ...extras.map(extra => ({id: extra.id, replaces: extra.replaces})),
     ],
   };

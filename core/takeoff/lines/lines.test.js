@@ -14,7 +14,9 @@ import {
   movedLine,
   productLine,
   remeasuredIn,
-  removedLine,
+  removedLines,
+  sendQueries,
+  untiedLine,
   waivedMinimum,
   zoneLine,
 } from '../../index.js';
@@ -102,6 +104,27 @@ test('a line whose area has gone keeps its quantity, and says so', () => {
   );
 });
 
+test('lines whose area has gone are queried at sending, until removed or kept', () => {
+  const {job, hall} = hallJob();
+  const {ledger} = job;
+  const queries = () =>
+    sendQueries(ledger.books, 'quote', job.quote(), ledger.today);
+  assert.deepEqual(queries(), []);
+  ledger.commit([{type: 'area', recordId: hall, remove: true}]);
+  assert.match(queries()[0].message, /Floor tiling, and 2 more\./);
+
+  const adrift = job.lines().slice(0, 3);
+  const {patches, undo} = removedLines(
+    job.lines(),
+    adrift.map(({id}) => id),
+  );
+  job.patch(...patches);
+  assert.deepEqual([quantitiesOf(job), queries()], [[2], []]);
+  job.patch(...undo);
+  job.patch(...adrift.map(untiedLine));
+  assert.deepEqual([quantitiesOf(job), queries()], [[12, 19, 3, 2], []]);
+});
+
 test('a change in Materials & Rates moves no line, and a new price is offered', () => {
   const {job} = hallJob();
   const before = job.lines();
@@ -171,7 +194,7 @@ test('rooms have subtotals, and lines move, duplicate and come back within them'
 
   job.patch({id: silicone.id, optional: true, replaces: [labour.id]});
   const before = job.lines();
-  const {patches, undo} = removedLine(before, labour.id);
+  const {patches, undo} = removedLines(before, [labour.id]);
   job.patch(...patches);
   assert.deepEqual(job.entry('Silicone').line.replaces, []);
   job.patch(...undo);

@@ -39,6 +39,16 @@ const takeCredit = (bill, note) => {
   }
 };
 
+/** A bill as a later invoice records it. */
+export const billedEntryOf = ({invoice, familyId, billed}) => ({
+  id: invoice.id,
+  familyId,
+  subtotal: billed.subtotal,
+  vat: billed.vat,
+  vatRate: invoice.frozen.vatRate,
+  materials: billed.materials,
+});
+
 export const takesOff = ({invoice}, familyId) =>
   invoice.frozen.billedBefore.some(earlier => earlier.familyId === familyId);
 

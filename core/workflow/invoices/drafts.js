@@ -3,7 +3,12 @@ import {isSent} from '../../records/draftType.js';
 import {acceptanceOf} from '../quotes/acceptance.js';
 import {nameAmong, revisionEdit, sentFamilyOf} from '../revisions.js';
 import {billsIn, isBilled} from './bills.js';
-import {agreedWorkOf, jobAccountOf, standingFinalOf} from './jobAccount.js';
+import {
+  agreedWorkOf,
+  isBilledOver,
+  jobAccountOf,
+  standingFinalOf,
+} from './jobAccount.js';
 import {INVOICE_TITLES} from './invoiceWording.js';
 
 // The agreed quantities stand, whatever is measured afterwards.
@@ -89,9 +94,26 @@ export const draftFinalOf = file =>
   file.invoices.findLast(each => each.kind === 'final' && !isSent(each)) ??
   null;
 
-/** Until a final invoice stands, and again when it no longer covers the job. */
+/** Until a final invoice stands, and again when it no longer covers the job. An excess is credited first. */
 export const hasMoreToBill = file =>
-  !standingFinalOf(file) || jobAccountOf(file).unbilled.subtotal > 0;
+  standingFinalOf(file)
+    ? jobAccountOf(file).unbilled.subtotal > 0
+    : !isBilledOver(file);
+
+/** The rate that a draft needs, where the business has joined or left VAT since the job's last document; or null. */
+export const newVatRateFor = (file, draft, {vatRate}, business) => {
+  const last =
+    billsIn(file.invoices).standing.at(-1)?.invoice ??
+    acceptanceOf(file)?.quote;
+  const isRegistered = Boolean(business.vatNumber);
+  const hasChanged =
+    last && Boolean(last.frozen.business.vatNumber) !== isRegistered;
+  const needed = isRegistered ? (file.job.vatRate ?? business.vatRate) : 0;
+  const correctsAnother = draft.kind === 'credit' || draft.revisionOf;
+  return hasChanged && !correctsAnother && Boolean(needed) !== Boolean(vatRate)
+    ? needed
+    : null;
+};
 
 /** The quote accepted since a draft took its lines, with the fields that catch it up; or null. */
 export const laterQuoteFor = (file, draft) => {

@@ -9,7 +9,6 @@ export * from './jobAccount.js';
 export * from './lists.js';
 export * from './payments.js';
 export * from './progress.js';
-export * from './sendQuery.js';
 export * from './summaries.js';
 export * from './takings.js';
 export * from './timeline.js';

@@ -15,7 +15,7 @@ import {
   netOfGross,
   shareOf,
 } from './amounts.js';
-import {billsBeside, takesOff} from './bills.js';
+import {billedEntryOf, billsBeside, takesOff} from './bills.js';
 import {changesOn} from './changes.js';
 import {agreedWorkOf, materialsCostOf} from './jobAccount.js';
 import {priceWork} from './priceInvoice.js';
@@ -41,14 +41,6 @@ const termsOf = ({business, customer, file, draft}) => {
   };
 };
 
-const entryOf = ({invoice, familyId, billed}) => ({
-  id: invoice.id,
-  familyId,
-  subtotal: billed.subtotal,
-  vat: billed.vat,
-  materials: billed.materials,
-});
-
 /** The bills that stand beside a draft, in its currency. */
 export const otherBillsOf = (file, draft, currency) =>
   billsBeside(file, draft).standing.filter(bill => bill.currency === currency);
@@ -66,7 +58,7 @@ const finalContent = (given, terms) => {
         bill.invoice.kind !== 'final' ||
         (draft.followsFinal && !takesOff(bill, familyIdOf(draft))),
     )
-    .map(entryOf);
+    .map(billedEntryOf);
   const changes = changesOn(file);
   return {
     billedBefore,
@@ -108,10 +100,11 @@ const portionContent = (draft, {whole, left, terms, usualWords}) => {
 
 const earlyContent = ({file, draft}, terms) => {
   const bills = otherBillsOf(file, draft, terms.currency);
+  const billedBefore = bills.map(billedEntryOf);
   const agreed = agreedWorkOf(file);
   const changes = changesOn(file);
   const work = agreed && {
-    ...priceWork({...agreed, changes, vatRate: terms.vatRate}),
+    ...priceWork({...agreed, changes, vatRate: terms.vatRate}, billedBefore),
     materials: materialsCostOf(agreed.lines, changes),
   };
   // A deposit is the share that the quote asked for, whatever has been added since.
@@ -121,7 +114,7 @@ const earlyContent = ({file, draft}, terms) => {
       ? `, ${draft.portion.value} % of the agreed price`
       : '';
   return {
-    billedBefore: bills.map(entryOf),
+    billedBefore,
     ...portionContent(draft, {
       terms,
       whole: (isDeposit ? agreed?.baseNet : work?.subtotal) ?? 0,

@@ -34,7 +34,14 @@ export const invoiceDocument = {
       changes: changesSchema,
       // What the job's other invoices had billed, as this one's phone knew it.
       billedBefore: z
-        .array(z.object({id: idField, familyId: idField, ...amounts}))
+        .array(
+          z.object({
+            id: idField,
+            familyId: idField,
+            vatRate: choices.vatRate,
+            ...amounts,
+          }),
+        )
         .max(MAX_LINES)
         .default([]),
       // What there was left to bill or to credit.

@@ -5,7 +5,7 @@ import {acceptanceOf} from '../quotes/acceptance.js';
 import {acceptedQuoteOf, decisionOn} from '../quotes/quoteStatus.js';
 import {sentDocumentOf} from '../sharing/sentDocument.js';
 import {addAmounts, lessAmounts, materialsIn} from './amounts.js';
-import {billsIn} from './bills.js';
+import {billedEntryOf, billsIn} from './bills.js';
 import {changesOn} from './changes.js';
 import {priceWork} from './priceInvoice.js';
 
@@ -89,7 +89,10 @@ export const jobAccountOf = perFile(file => {
   const bills = billsIn(file.invoices).standing.filter(
     bill => bill.currency === currency,
   );
-  const work = priceWork({...agreed, changes: changesOn(file)});
+  const work = priceWork(
+    {...agreed, changes: changesOn(file)},
+    bills.map(billedEntryOf),
+  );
   const covered = addAmounts(bills.map(bill => bill.billed));
   const chargedOn = part =>
     addAmounts(bills.map(bill => asCharged(bill[part], bill.invoice.frozen)));
@@ -104,3 +107,5 @@ export const jobAccountOf = perFile(file => {
     unbilled: withTotal(unbilled),
   };
 });
+
+export const isBilledOver = file => jobAccountOf(file)?.unbilled.subtotal < 0;

@@ -209,3 +209,35 @@ test('once a final invoice is sent, a job’s invoices add up to it, net and VAT
   );
   assert.ok(finals > 100);
 });
+
+test('whatever rates a job is billed at, each invoice’s VAT is its own rate of its own net', () => {
+  const rates = fc.constantFrom(0, 5, 20);
+  const stages = fc.array(fc.tuple(fc.integer({min: 1, max: 30}), rates), {
+    minLength: 1,
+    maxLength: 3,
+  });
+  const check = (price, early, lastRate) => {
+    const job = openBilledJob({quote: {lines: oneLine(price + 100)}});
+    const sent = early.map(([percent, vatRate]) => {
+      const id = job.drafts.early(percent);
+      job.ledger.change('invoice', id, {vatRate});
+      return job.send(id);
+    });
+    sent.push(job.final({vatRate: lastRate}));
+    for (const {subtotal, vat, vatRate} of sent) {
+      // The last takes up the others' rounding, of half a penny each at most.
+      const drift = pennies(vat) - (pennies(subtotal) * vatRate) / 100;
+      assert.ok(Math.abs(drift) <= sent.length / 2);
+    }
+    const {price: whole, unbilled} = jobAccountOf(job.file());
+    assert.equal(unbilled.total, 0);
+    assert.equal(
+      pennies(whole.total),
+      sum(sent, each => each.total),
+    );
+  };
+  fc.assert(fc.property(amounts, stages, rates, check), {
+    numRuns: 100,
+    seed: 6,
+  });
+});

@@ -9,6 +9,7 @@ import {letterheadOf} from '../letterhead.js';
 import {chargedRateOf} from '../reverseCharge.js';
 import {plainTotalRows} from '../totalRows.js';
 import {balanceOn, owedBesideInWords} from './balances.js';
+import {billsIn} from './bills.js';
 import {changeOf, changesOn, lineOfChange} from './changes.js';
 import {agreedWorkOf, jobAccountOf} from './jobAccount.js';
 import {priceWork} from './priceInvoice.js';
@@ -70,6 +71,15 @@ export const receiptOf = (books, type, id, today) => {
   };
 };
 
+const chargedOn = (file, currency) =>
+  billsIn(file.invoices)
+    .standing.filter(bill => bill.currency === currency)
+    .map(({billed, invoice: {frozen}}) => ({
+      subtotal: billed.subtotal,
+      vat: frozen.reverseCharge ? 0 : billed.vat,
+      vatRate: chargedRateOf(frozen),
+    }));
+
 /** A printable with its `message`. Its VAT is its effect on the job's, so the figures add up. */
 export const agreedChangeOf = (books, type, id) => {
   const variation = recordIn(books, type, id);
@@ -85,8 +95,9 @@ export const agreedChangeOf = (books, type, id) => {
   };
   const earlier = changesOn(file).filter(({order}) => order < change.order);
   const charged = {...terms, vatRate: chargedRateOf(terms)};
-  const before = priceWork({...charged, changes: earlier});
-  const after = priceWork({...charged, changes: [...earlier, change]});
+  const billed = chargedOn(file, terms.currency);
+  const before = priceWork({...charged, changes: earlier}, billed);
+  const after = priceWork({...charged, changes: [...earlier, change]}, billed);
   const document = {
     type: 'change',
     currency: terms.currency,

@@ -2,12 +2,25 @@
 // them out again whatever has happened on the job since.
 import {less, percentOf, sumOf, toPenny} from '../../money/pennies.js';
 import {priceLines} from '../../money/priceLines.js';
-import {addAmounts, netOfGross} from './amounts.js';
+import {addAmounts, netOfGross, shareOf} from './amounts.js';
 
-/** The whole job: a discount comes off the lines, and never off a change agreed later. */
-export const priceWork = ({baseNet, changes, vatRate}) => {
+// Each invoice was a tax point, so work that was billed at another rate keeps its VAT.
+const vatOn = (subtotal, vatRate, billed) => {
+  const apart = addAmounts(
+    billed.filter(each => (each.vatRate ?? vatRate) !== vatRate),
+  );
+  return apart.subtotal > Math.max(subtotal, 0)
+    ? shareOf(apart.vat, subtotal, apart.subtotal)
+    : sumOf([apart.vat, percentOf(less(subtotal, apart.subtotal), vatRate)]);
+};
+
+/**
+ * The whole job: a discount comes off the lines, and never off a change agreed later.
+ * `billed` has the `subtotal`, `vat` and `vatRate` of each invoice for a part of it.
+ */
+export const priceWork = ({baseNet, changes, vatRate}, billed) => {
   const subtotal = sumOf([baseNet, ...changes.map(({amount}) => amount)]);
-  const vat = percentOf(subtotal, vatRate);
+  const vat = vatOn(subtotal, vatRate, billed);
   return {subtotal, vat, total: sumOf([subtotal, vat])};
 };
 
@@ -56,11 +69,10 @@ export const priceInvoice = document => {
     discount,
   });
   const baseNet = base.subtotal;
-  const work = priceWork({...document, baseNet});
+  const takenOff = kind === 'final' ? document.billedBefore : [];
+  const work = priceWork({...document, baseNet}, takenOff);
   const {subtotal, vat: arising} =
-    kind === 'final'
-      ? restOf(work, document.billedBefore)
-      : portionOf(document, work);
+    kind === 'final' ? restOf(work, takenOff) : portionOf(document, work);
   const vat = reverseCharge ? 0 : arising;
   const total = sumOf([subtotal, vat]);
   const withheld = withheldFrom(subtotal, document);

@@ -4,10 +4,12 @@ import {Notice} from '~components/Common';
 import {
   laterQuoteFor,
   missingDetailsOf,
+  newVatRateFor,
   rivalFinalOf,
   unansweredQuoteOf,
 } from '~core';
 import {useAccount} from '~hooks/useAccount';
+import {useBusiness} from '~hooks/useBooks';
 import {useEdits} from '~hooks/useEdits';
 import {useQuoteActions} from '~hooks/useQuoteActions';
 
@@ -35,6 +37,7 @@ export const DraftNotices = ({file, invoice, document}) => {
   const apply = fields => () => change('invoice', invoice.id, fields);
   const rival = rivalFinalOf(file, invoice, document);
   const later = laterQuoteFor(file, invoice);
+  const vatRate = newVatRateFor(file, invoice, document, useBusiness());
   const isEmpty = invoice.lines.length === 0;
   const unanswered =
     invoice.kind === 'final' && unansweredQuoteOf(file, document.issuedAt);
@@ -50,6 +53,19 @@ export const DraftNotices = ({file, invoice, document}) => {
             {
               label: `Take off ${rival.number}`,
               onPress: apply({followsFinal: true}),
+            },
+          ]}
+        />
+      )}
+      {vatRate !== null && (
+        <Notice
+          tone="warning"
+          title={`You are ${vatRate ? 'now' : 'no longer'} VAT-registered`}
+          text="This draft has the rate that the job began with. Invoices already sent keep theirs."
+          actions={[
+            {
+              label: vatRate ? `Add ${vatRate} % VAT` : 'Take off the VAT',
+              onPress: apply({vatRate}),
             },
           ]}
         />

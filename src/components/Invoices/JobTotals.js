@@ -2,6 +2,7 @@
 import {Card, Notice, TotalRows} from '~components/Common';
 import {
   formatMoney,
+  isBilledOver,
   jobAccountOf,
   jobTotalRowsOf,
   standingFinalOf,
@@ -23,7 +24,7 @@ export const JobTotals = ({file}) => {
 export const OverbilledNotice = ({file}) => {
   const {creditExcess} = useInvoiceActions();
   const account = jobAccountOf(file);
-  if (!account || account.unbilled.subtotal >= 0) {
+  if (!isBilledOver(file)) {
     return null;
   }
   return (

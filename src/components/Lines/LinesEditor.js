@@ -11,7 +11,7 @@ import {AddLines} from './AddLines';
 import {DiscountRow} from './DiscountRow';
 import {LineSheet} from './LineSheet';
 import {MarginCard} from './MarginCard';
-import {RemeasureNotice} from './RemeasureNotice';
+import {AdriftNotice, RemeasureNotice} from './RemeasureNotice';
 import {RoomCards} from './RoomCards';
 import {UnpricedZones} from './UnpricedZones';
 
@@ -32,6 +32,11 @@ const DraftLines = ({type, draft, currency, children}) => {
 
   return (
     <Stack gap="lg">
+      <AdriftNotice
+        lines={editor.adrift}
+        onRemove={editor.removeAdrift}
+        onKeep={editor.keepAdrift}
+      />
       <RemeasureNotice
         entries={editor.remeasured}
         action={{label: 'Got it', onPress: editor.acceptRemeasure}}

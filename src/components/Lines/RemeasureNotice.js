@@ -1,4 +1,4 @@
-// Says which quantities a remeasure has moved. `entries` come from core's `remeasuredIn`.
+// Says which lines a change to the job's areas has moved, or left behind.
 import Ruler from 'lucide-react-native/icons/ruler';
 import {Notice} from '~components/Common';
 import {formatCount} from '~core';
@@ -8,17 +8,46 @@ const MOST_LISTED = 5;
 const changeText = ({line, wasQty}) =>
   `${line.description}: ${formatCount(wasQty, line.unit)} to ${formatCount(line.qty, line.unit)}`;
 
+const listed = texts => {
+  const unlisted = texts.length - MOST_LISTED;
+  return [
+    ...texts.slice(0, MOST_LISTED),
+    ...(unlisted > 0 ? [`and ${unlisted} more`] : []),
+  ].join('\n');
+};
+
+/** `entries` come from core's `remeasuredIn`. */
 export const RemeasureNotice = ({
   entries,
   title = 'The lines have followed a remeasure',
   action,
-}) => {
-  const unlisted = entries.length - MOST_LISTED;
-  const text = [
-    ...entries.slice(0, MOST_LISTED).map(changeText),
-    ...(unlisted > 0 ? [`and ${unlisted} more`] : []),
-  ].join('\n');
-  return entries.length > 0 ? (
-    <Notice tone="warning" icon={Ruler} {...{title, text}} actions={[action]} />
-  ) : null;
+}) =>
+  entries.length > 0 && (
+    <Notice
+      tone="warning"
+      icon={Ruler}
+      title={title}
+      text={listed(entries.map(changeText))}
+      actions={[action]}
+    />
+  );
+
+const adriftText = ({room, description, qty, unit}) =>
+  `${room && `${room}: `}${description}, ${formatCount(qty, unit)}`;
+
+export const AdriftNotice = ({lines, onRemove, onKeep}) => {
+  const them = lines.length > 1 ? 'them' : 'it';
+  return (
+    lines.length > 0 && (
+      <Notice
+        tone="error"
+        title="Still charged, though the area has gone"
+        text={listed(lines.map(adriftText))}
+        actions={[
+          {label: `Remove ${them}`, onPress: onRemove},
+          {label: `Keep ${them}`, onPress: onKeep},
+        ]}
+      />
+    )
+  );
 };

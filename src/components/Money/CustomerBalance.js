@@ -1,7 +1,7 @@
 // What a customer owes across their jobs, and the invoices behind it.
 import {Card, FigureCard, FigureGrid, Section} from '~components/Common';
 import {InvoiceRow} from '~components/Invoices';
-import {balancesOf, takingsOf} from '~core';
+import {balancesOf, isBilledOver, takingsOf} from '~core';
 import {useBusiness} from '~hooks/useBooks';
 import {useToday} from '~hooks/useToday';
 import {figureOf} from './MoneyFigures';
@@ -20,6 +20,7 @@ export const CustomerBalance = ({files}) => {
             label="Owes"
             {...figure(owed)}
             {...(owed.count === 0 && {note: 'All paid up'})}
+            {...(files.some(isBilledOver) && {note: 'A credit note is due'})}
           />
           {overdue.count > 0 && (
             <FigureCard label="Overdue" tone="error" {...figure(overdue)} />

@@ -10,14 +10,22 @@ import {
   Stack,
   Words,
 } from '~components/Common';
-import {jobsOfCustomer} from '~core';
+import {formatSums, jobFileIn, jobsOfCustomer, takingsOf} from '~core';
 import {useBooks, useRecord} from '~hooks/useBooks';
 import {useCustomerActions} from '~hooks/useCustomerActions';
 import {useCustomerForm} from '~hooks/useCustomerForm';
+import {useToday} from '~hooks/useToday';
 import {countOf} from '~utils/countOf';
 
 const Removal = ({customer, onGone}) => {
   const jobCount = useBooks(books => jobsOfCustomer(books, customer.id).length);
+  const today = useToday();
+  const owed = useBooks(books => {
+    const files = jobsOfCustomer(books, customer.id).map(({id}) =>
+      jobFileIn(books, id),
+    );
+    return formatSums(takingsOf(files, today).owed.sums);
+  });
   const {archive, remove} = useCustomerActions(customer);
   const leaving = act => async () => (await act()) && onGone();
   if (jobCount === 0) {
@@ -41,6 +49,7 @@ const Removal = ({customer, onGone}) => {
       <Words variant="small" tone="muted" align="center">
         With {countOf(jobCount, 'job')} on record they cannot be deleted.
         Archiving hides them from your list.
+        {owed && ` They still owe ${owed}, which stays on Home and Money.`}
       </Words>
     </Stack>
   );

@@ -73,7 +73,11 @@ export const CustomerList = ({navigation}) => {
           ) : (
             <NothingYet
               icon={Users}
-              title="No customers yet"
+              title={
+                list.archivedCount > 0
+                  ? 'No current customers'
+                  : 'No customers yet'
+              }
               text="Their details, jobs and quotes are kept together here."
               action={{label: 'Add a customer', kind: 'second', onPress: add}}
             />

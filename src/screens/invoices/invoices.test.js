@@ -13,6 +13,7 @@ import {
   see,
   signUp,
   tap,
+  tapToBeAsked,
 } from '../../testing';
 
 const lastShare = async count => {
@@ -80,4 +81,52 @@ test('an omission takes some of a material off the shopping list', async () => {
   await tap('Save change');
   await tap(/^Shopping list/);
   await see('10 boxes');
+});
+
+const draftTheDeposit = async business => {
+  const account = await signUp(business);
+  const lines = linesFrom([['Tiling', 1, 'each', 2000]]);
+  await acceptedJob(account, {quote: {lines, depositPercent: 25}});
+  await renderApp({account});
+  await tap(/^Jobs/);
+  await tap(/Family bathroom/);
+  await tap(/^Bill the deposit/);
+};
+
+test('a double tap on Send stops at the message, and a later or further tap counts', async () => {
+  await draftTheDeposit(FERN_TILING);
+  await tap('Send', {pageX: 300, pageY: 800, timestamp: 1000});
+  await tap('Send INV-0001', {pageX: 310, pageY: 790, timestamp: 1250});
+  await see('Draft deposit invoice');
+  expect(device.shares).toEqual([]);
+  await tap('Send INV-0001', {pageX: 310, pageY: 790, timestamp: 1500});
+  await lastShare(1);
+  await tap('Back', {pageX: 30, pageY: 60, timestamp: 1600});
+
+  await tap(/^Zoë Example/);
+  await tap('Edit customer');
+  await see('They still owe £600.00');
+});
+
+test('a business that registers after the deposit adds VAT to the rest alone', async () => {
+  await draftTheDeposit({...FERN_TILING, vatNumber: null, vatRate: 0});
+  await tap('Send');
+  await tap('Send INV-0001');
+  await tap('Back');
+  await tap('Back');
+  await tap('Settings');
+  await tap(/^Business details/);
+  await fill(/^VAT number/, 'GB123456789');
+  await fill('VAT rate', 20);
+  await tap(/^Save/);
+
+  await tap('Jobs');
+  await tap(/Family bathroom/);
+  await tap(/^Create invoice/);
+  await see('You are now VAT-registered');
+  await tapToBeAsked('Send');
+  await see('Charge no VAT?');
+  await tap('Cancel');
+  await tap('Add 20 % VAT');
+  await screen.findByLabelText('Total £1,800.00');
 });

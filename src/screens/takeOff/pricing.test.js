@@ -2,7 +2,16 @@ import {screen, waitFor, within} from '@testing-library/react-native';
 import {rectanglePoints} from '~core';
 import {PASSWORD, newEmail, signUpAt} from '../../../server/testing/client';
 import {acceptedJob} from '../../../e2e/steps/invoices';
-import {device, fill, gone, renderApp, see, signUp, tap} from '../../testing';
+import {
+  device,
+  fill,
+  gone,
+  renderApp,
+  see,
+  signUp,
+  tap,
+  tapToBeAsked,
+} from '../../testing';
 
 const fillAll = async values => {
   for (const [label, value] of Object.entries(values)) {
@@ -173,6 +182,36 @@ test('a rectangle is saved as an area and priced at a rate made on the spot, wit
     /^Laying diagonally, .* £118.80, Optional extra, Replaces a line/,
   );
   await seeSum('Subtotal £97.20');
+});
+
+test('a deleted room’s lines are pointed out, and removed or kept in one tap', async () => {
+  const account = await signUp();
+  await account.add('labourRate', {name: 'Laying', price: 50});
+  await account.add('area', {
+    jobId: await addJob(account),
+    name: 'Hall',
+    points: rectanglePoints(4, 3),
+  });
+  await renderApp({account});
+  await tap('Jobs');
+  await tap(/Hall floor/);
+  await tap('Price Hall');
+  await tap(/^Labour:/);
+  await tap(/^Laying/);
+  await tap('Add to quote');
+  await tap('Back');
+  await tap('Options for Hall');
+  await tapToBeAsked('Delete area');
+  await tap('Delete area');
+
+  await tap('Finish the quote');
+  await see('Hall: Laying, 12.00 m²');
+  await tap('Remove it');
+  await see('No lines yet');
+  await tap('Undo');
+  await tap('Keep it');
+  await gone('the area has gone');
+  await seeSum('Total £720.00');
 });
 
 const line = (id, room, unitPrice, more) => ({

@@ -3,6 +3,19 @@ import {formatLength} from '../formatLength.js';
 
 const NOTICEABLE_M = 0.001;
 
+const OPENINGS = ['door', 'window', 'niche'];
+
+// An opening may rise above the tiling. Past an end, its wall has been split or shortened.
+const overhangOn = ({features, points: outline}) => {
+  const ends = outline.map(({x}) => x);
+  const isPastAnEnd = ({x}) =>
+    x < Math.min(...ends) - NOTICEABLE_M ||
+    x > Math.max(...ends) + NOTICEABLE_M;
+  return features.find(
+    ({kind, points}) => OPENINGS.includes(kind) && points.some(isPastAnEnd),
+  );
+};
+
 /** `{tone, text, edges, key}` or null. `key` is the measure to look at again. */
 export const findingOn = (face, lengthUnit) => {
   const {fault, fit, edges} = face;
@@ -33,6 +46,14 @@ export const findingOn = (face, lengthUnit) => {
       text: `The sides of ${slipped.name} miss closing by ${formatLength(slipped.fit.gapM, lengthUnit)}.`,
       edges: [slipped.fit.slip.edge],
       featureId: slipped.id,
+    };
+  }
+  const overhang = face.surface === 'wall' && overhangOn(face);
+  if (overhang) {
+    return {
+      tone: 'warning',
+      text: `${overhang.name} runs past the end of ${face.name}, and only the part on it counts.`,
+      edges: [],
     };
   }
   const idle = face.deductions.find(({areaM2}) => areaM2 < 1e-6);

@@ -1,7 +1,12 @@
 import assert from 'node:assert/strict';
 import {describe, it} from 'node:test';
 
-import {describeFeature, findingOn, runRoundWalls} from '../editor.js';
+import {
+  addCorner,
+  describeFeature,
+  findingOn,
+  runRoundWalls,
+} from '../editor.js';
 import {
   areaM2Of,
   exampleAreas,
@@ -54,6 +59,20 @@ describe('walls', () => {
       ['Floor', 4.51, 0],
       ['Walls', 8.48, 0],
     ]);
+  });
+
+  it('warn of a window that runs past their end, and not of one above them', () => {
+    const walled = room()
+      .walls([1], 1.2)
+      .on('wall-1')
+      .add('window', {widthM: 1, 'gap:4': 1.2, 'gap:3': 1});
+    const finding = () => findingOn(faceOf(walled.named(''), 'wall-1'), 'm');
+    assert.equal(finding(), null);
+    walled
+      .on('main')
+      .edit((sketch, face) => addCorner(sketch, face, face.edges[0]));
+    assert.match(finding().text, /^Window runs past the end of Wall AB/);
+    assert.equal(finding().tone, 'warning');
   });
 
   it('are hidden by a bath only where it stands against them', () => {

@@ -43,8 +43,12 @@ const forFeature = (feature, {isList}, moves) => ({
   tools: [
     !isList && tool(Ruler, 'Size', moves.sizeFeature),
     !['round', 'strip'].includes(shapeOfFeature(feature)) &&
-      tool(Rotate, 'Turn', () =>
-        moves.adjust(turnFeature, feature.id, Math.round(feature.turn) + 90),
+      tool(
+        Rotate,
+        'Turn',
+        () =>
+          moves.adjust(turnFeature, feature.id, Math.round(feature.turn) + 90),
+        {repeats: true},
       ),
     tool(Copy, 'Copy', () => moves.adjust(duplicateFeature, feature.id)),
     tool(Sliders, 'Details', () => moves.openSheet('feature', feature.id)),

@@ -64,6 +64,16 @@ journey(
     const phone = await open({account});
     const go = step => phone.page.evaluate(by => history.go(by), step);
     const isAt = screen => phone.page.waitForURL(new RegExp(`=${screen}\\b`));
+    await phone.tap('Settings');
+    await phone.tap(/^Business details/);
+    await phone.fill('Business name', 'Fern & Son');
+    await phone.tap(/^Currency:/);
+    await go(-1);
+    await phone.control('Close').waitFor({state: 'detached'});
+    await isAt('BusinessSetup');
+    await phone.tap('Back');
+    await phone.tap('Discard');
+
     await phone.tap('Jobs');
     await phone.tap(/Family bathroom/);
     await phone.tap(/^Create invoice/);

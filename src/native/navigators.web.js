@@ -14,8 +14,12 @@ const isBackOrForward = () => window.event?.type === 'popstate';
 
 // Only a move that removes a screen can be refused. Any other takes the sheet away with the screen.
 const screenListeners = {
-  beforeRemove: event =>
-    isBackOrForward() && closeTopModal() && event.preventDefault(),
+  beforeRemove: event => {
+    if (isBackOrForward() && closeTopModal()) {
+      event.preventDefault();
+      event.data.wasForSheet = true;
+    }
+  },
   blur: () => isBackOrForward() && closeTopModal(),
 };
 

@@ -21,7 +21,7 @@ export const useLeaveGuard = form => {
   const mayDiscard = useDiscardCheck();
   const {isDirty} = useFormState({control: form.control});
   usePreventRemove(isDirty, async ({data}) => {
-    if (!form.hasChanges() || (await mayDiscard())) {
+    if (!data.wasForSheet && (!form.hasChanges() || (await mayDiscard()))) {
       navigation.dispatch(data.action);
     }
   });

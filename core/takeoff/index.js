@@ -20,3 +20,4 @@ export {calculatorLine, productLine, zoneLine} from './lines/newLines.js';
 export * from './priceTakeOff.js';
 export * from './lines/quoteToPrice.js';
 export * from './lines/sharedLines.js';
+export {droppedTakeOff, partPricedZonesOf} from './lines/takeOffLines.js';

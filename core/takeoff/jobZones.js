@@ -33,11 +33,17 @@ export const jobZonesOf = file => zonesOfAreas(file.areas);
 export const zoneAt = (file, {areaId, zoneId}) =>
   zonesByKey(jobZonesOf(file)).get(keyOf(areaId, zoneId)) ?? null;
 
-/** Two phones may each have priced a zone; the later one stands. */
-export const takeOffAt = (file, {areaId, zoneId}) =>
-  file.takeOffs.findLast(
+export const isFromTakeOff = (line, takeOffId) =>
+  Boolean(line.source?.takeOffIds.includes(takeOffId));
+
+/** The take-off behind these lines for a zone, or else the zone's latest. */
+export const takeOffAt = (file, lines, {areaId, zoneId}) => {
+  const here = file.takeOffs.filter(
     takeOff => takeOff.areaId === areaId && takeOff.zoneId === zoneId,
-  ) ?? null;
+  );
+  const isBehind = ({id}) => lines.some(line => isFromTakeOff(line, id));
+  return here.findLast(isBehind) ?? here.at(-1) ?? null;
+};
 
 /** The zones that no line has been measured from. */
 export const unpricedZonesOf = (file, lines) => {

@@ -4,32 +4,40 @@ import {lineTotalOf, sumOf} from '../money/index.js';
 import {perFile} from '../records/books.js';
 import {mergeLines} from '../records/mergeLines.js';
 import {pricedWithExtras} from '../workflow/quotes/extras.js';
+import {isFromTakeOff} from './jobZones.js';
 import {followLines, isTopUp, needsBehind} from './lines/follow.js';
-import {takeOffPatches, withTakeOff} from './lines/takeOffLines.js';
+import {
+  takeOffPatches,
+  takeOffToChange,
+  withTakeOff,
+} from './lines/takeOffLines.js';
 import {pool, workingOf} from './needs.js';
 import {checkSpare, countTiles} from './setout/index.js';
 
 const NOTHING_CHOSEN = 'Choose a tile, labour or a material first.';
 
 /**
- * `{patches, rows, total, subtotal}`, or `{problem}`. `rows` are this take-off's
+ * `{takeOff, patches, rows, total, subtotal}`, or `{takeOff, problem}`. `rows` are its
  * lines, each `{line, working, needs}`; `total` is theirs, and `subtotal` the quote's.
  */
-export const priceTakeOff = ({file, quote, takeOff, newId}) => {
-  const patches = takeOffPatches({file, lines: quote.lines, takeOff, newId});
+export const priceTakeOff = ({file, quote, fields, newId}) => {
+  const {id, ...own} = takeOffToChange({file, quote, place: fields, newId});
+  const takeOff = {...fields, id};
+  const patches = takeOffPatches({...own, takeOff, newId});
   const merged = mergeLines(quote.lines, patches);
   if (merged.problem || patches.length === 0) {
-    return {problem: merged.problem ?? NOTHING_CHOSEN};
+    return {takeOff, problem: merged.problem ?? NOTHING_CHOSEN};
   }
   const after = withTakeOff(file, takeOff);
   const lines = followLines(after, merged.lines).map(entry => entry.line);
   const rows = lines
-    .filter(line => line.source?.takeOffIds.includes(takeOff.id))
+    .filter(line => isFromTakeOff(line, id))
     .map(line => {
       const needs = isTopUp(line) ? [] : needsBehind(after, line.source);
       return {line, needs, working: needs.length > 0 ? workingOf(needs) : ''};
     });
   return {
+    takeOff,
     patches,
     rows,
     total: sumOf(rows.map(row => lineTotalOf(row.line))),

@@ -29,9 +29,11 @@ export const plansSchema = z
   .max(MOST_PLANS, `A quote can show up to ${MOST_PLANS} areas.`)
   .default([]);
 
-const tilingsOn = (file, {id: areaId}, leftOut) =>
+const tilingsOn = (file, lines, {id: areaId}, leftOut) =>
   file.takeOffs
-    .filter(each => each.areaId === areaId && each === takeOffAt(file, each))
+    .filter(
+      each => each.areaId === areaId && each === takeOffAt(file, lines, each),
+    )
     .filter(({tiling, zoneId}) => tiling && !leftOut.includes(zoneId))
     .map(({zoneId, tile, tiling}) => ({
       zoneId,
@@ -93,6 +95,6 @@ export const plansOf = (file, draft) =>
     .filter(({isShown}) => isShown)
     .map(({area: each, leftOut}) => ({
       area: {...each, name: withoutVersionMark(each.name)},
-      tilings: tilingsOn(file, each, leftOut),
+      tilings: tilingsOn(file, draft.lines, each, leftOut),
       leftOut,
     }));

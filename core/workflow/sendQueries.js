@@ -2,6 +2,7 @@
 import {formatMoney} from '../money/format.js';
 import {businessIn, jobFileIn} from '../records/books.js';
 import {followLines} from '../takeoff/lines/follow.js';
+import {partPricedZonesOf} from '../takeoff/lines/takeOffLines.js';
 import {documentOf} from './freezing.js';
 import {changesOn} from './invoices/changes.js';
 import {invoiceQuery, jobAccountOf, newVatRateFor} from './invoices/index.js';
@@ -16,6 +17,19 @@ const adriftQuery = ({file, draft}) => {
     first && {
       title: 'Charge for an area that has gone?',
       message: `No longer measured, and still in the price: ${first.line.description}${more}.`,
+    }
+  );
+};
+
+// Any other line that is missing was removed on purpose. Trim can be needed only after a remeasure.
+const trimQuery = ({file, draft}) => {
+  const lacking = partPricedZonesOf(file, draft.lines)
+    .filter(({missing}) => missing.some(({kind}) => kind === 'trim'))
+    .map(({zone}) => zone.label);
+  return (
+    lacking.length > 0 && {
+      title: 'Send it without the trim?',
+      message: `Trim is chosen for ${lacking.join(' and ')}, but is not on this quote. Price the area again to add it.`,
     }
   );
 };
@@ -52,7 +66,7 @@ const vatChangeQuery = ({file, draft, document, business}) => {
 };
 
 const QUERIES = {
-  quote: [adriftQuery, belowBilledQuery],
+  quote: [adriftQuery, trimQuery, belowBilledQuery],
   invoice: [adriftQuery, vatChangeQuery, invoiceQuery],
 };
 

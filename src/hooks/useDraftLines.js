@@ -10,6 +10,7 @@ import {
   movedLine,
   movedRoom,
   needsBehind,
+  partPricedZonesOf,
   removedLines,
   unpricedZonesOf,
   untiedLine,
@@ -32,8 +33,9 @@ export const useDraftLines = (type, draft) => {
 
   // Typing elsewhere in the draft leaves these inputs alone, so no line is drawn again.
   return useMemo(() => {
+    const file = {areas, takeOffs};
     const listed = new Map(products.map(product => [product.id, product]));
-    const entries = followLines({areas, takeOffs}, stored).map(entry => ({
+    const entries = followLines(file, stored).map(entry => ({
       ...entry,
       listed: listedPriceOf(entry.line, listed.get(entry.line.sourceId)),
     }));
@@ -72,12 +74,15 @@ export const useDraftLines = (type, draft) => {
       lines,
       remeasured,
       adrift,
-      unpriced: unpricedZonesOf({areas, takeOffs}, lines),
+      unpriced: [
+        ...unpricedZonesOf(file, lines).map(zone => ({zone})),
+        ...partPricedZonesOf(file, lines),
+      ],
       patch,
       save,
       takeOffsBehind: ({source}) =>
         (type === 'quote' && source?.kind === 'takeOff'
-          ? needsBehind({areas, takeOffs}, source)
+          ? needsBehind(file, source)
           : []
         ).map(({zone}) => ({
           label: zone.label,
@@ -87,11 +92,13 @@ export const useDraftLines = (type, draft) => {
       move: (line, step) => patch(...movedLine(lines, line, step)),
       moveRoom: (room, step) => patch(...movedRoom(lines, room, step)),
       duplicate: line => patch(duplicatedLine(lines, line, newId())),
-      remove: line => undoable('Line removed', removedLines(stored, [line.id])),
+      remove: line =>
+        undoable('Line removed', removedLines(file, stored, [line.id])),
       removeAdrift: () =>
         undoable(
           `${countOf(adrift.length, 'line')} removed`,
           removedLines(
+            file,
             stored,
             adrift.map(line => line.id),
           ),

@@ -15,7 +15,9 @@ import {
 import {
   NO_CHOICES,
   choicesAfter,
+  droppedTakeOff,
   editsAddingTo,
+  isFromTakeOff,
   jobFileIn,
   priceTakeOff,
   quoteToPriceIn,
@@ -35,26 +37,22 @@ import {usePreferences} from './usePreferences';
 export const useTakeOff = ({zone, jobId, quoteId}) => {
   const navigation = useNavigation();
   const books = useBooks();
-  const {commit} = useEdits();
+  const {change, commit} = useEdits();
   const {lengthUnit} = usePreferences();
   const [lastChoices, remember] = useKept(
     `choices for a ${zone.surface}`,
     NO_CHOICES,
   );
   const place = {jobId, areaId: zone.areaId, zoneId: zone.id};
-  const [start] = useState(() => {
-    const saved = takeOffAt(jobFileIn(books, jobId), place);
-    return {
-      id: saved?.id ?? newId(),
-      newQuoteId: newId(),
-      values: valuesOfChoices(saved ?? choicesAfter(books, lastChoices, jobId)),
-    };
-  });
+  const [newQuoteId] = useState(newId);
+  const file = jobFileIn(books, jobId);
+  const quote = quoteToPriceIn(books, {jobId, quoteId, lengthUnit}, newQuoteId);
+  const saved = takeOffAt(file, quote.lines, place);
+  const [start] = useState(() =>
+    valuesOfChoices(saved ?? choicesAfter(books, lastChoices, jobId)),
+  );
 
-  const form = useFields(takeOffFields, {
-    live: true,
-    values: start.values,
-  });
+  const form = useFields(takeOffFields, {live: true, values: start});
   useLeaveGuard(form);
   useKeptTyping(form, zone.key);
   const {values, typed, isValid} = useFieldValues(form);
@@ -64,17 +62,9 @@ export const useTakeOff = ({zone, jobId, quoteId}) => {
     ...choicesOfValues(read),
     spareBoxes: read.spareBoxes ?? 0,
   });
-  const priceIn = (latest, fields) => {
-    const quote = quoteToPriceIn(
-      latest,
-      {jobId, quoteId, lengthUnit},
-      start.newQuoteId,
-    );
-    const file = jobFileIn(latest, jobId);
-    const takeOff = {id: start.id, ...fields};
-    return {quote, takeOff, ...priceTakeOff({file, quote, takeOff, newId})};
-  };
-  const priced = isValid ? priceIn(books, fieldsOf(values)) : null;
+  const price = fields => priceTakeOff({file, quote, fields, newId});
+  const priced = isValid ? price(fieldsOf(values)) : null;
+  const openQuote = () => navigation.popTo('QuoteEditor', {quoteId: quote.id});
 
   // The drawing and its warning hold still while a figure is half typed.
   const last = useRef(null);
@@ -90,11 +80,21 @@ export const useTakeOff = ({zone, jobId, quoteId}) => {
     priced,
     lastPriced,
     spare: rowsToCount ? spareTilesIn(rowsToCount) : null,
-    isQuoted: Boolean(
-      lastPriced?.quote.lines.some(line =>
-        line.source?.takeOffIds.includes(start.id),
-      ),
-    ),
+    revises: quote.revises,
+    isQuoted: quote.lines.some(line => isFromTakeOff(line, saved?.id)),
+
+    drop: async () => {
+      const {patches, undo} = droppedTakeOff(file, quote.lines, saved);
+      if (await commit(editsAddingTo(quote, patches))) {
+        notify(`${zone.label} is off the quote.`, {
+          action: {
+            label: 'Undo',
+            onPress: () => change('quote', quote.id, {lines: undo}),
+          },
+        });
+        form.leave(openQuote);
+      }
+    },
 
     apply: combination => {
       const {choices, gone} = reapplied(books, combination);
@@ -108,17 +108,17 @@ export const useTakeOff = ({zone, jobId, quoteId}) => {
 
     save: form.submit(async read => {
       const fields = fieldsOf(read);
-      const {quote, patches, problem} = priceIn(books, fields);
+      const {takeOff, patches, problem} = price(fields);
       if (problem) {
         notify(problem, {tone: 'warning'});
       } else if (
         await commit([
-          {type: 'takeOff', recordId: start.id, fields},
+          {type: 'takeOff', recordId: takeOff.id, fields},
           ...editsAddingTo(quote, patches),
         ])
       ) {
         remember({...reusableChoicesOf(fields), jobId});
-        navigation.popTo('QuoteEditor', {quoteId: quote.id});
+        openQuote();
       }
     }),
   };

@@ -1,5 +1,6 @@
 // What the tiler does to a draft's lines, each as the patches to save.
 import {lineTotalOf, sumOf} from '../../money/index.js';
+import {zoneAt} from '../jobZones.js';
 import {isMeasured, isTopUp} from './follow.js';
 
 /** Heads the lines of no one room. Beside their sum it must not read as the job's total. */
@@ -121,23 +122,40 @@ export const duplicatedLine = (lines, line, id) => {
   };
 };
 
-/** `{patches, undo}`. An extra that replaced one of the lines lets go of it. */
-export const removedLines = (lines, ids) => {
-  const goes = id => ids.includes(id);
-  const extras = lines.filter(
-    ({id, replaces}) => !goes(id) && replaces.some(goes),
+/**
+ * `{patches, undo}`. An extra that replaced one of the lines lets go of it. Where their
+ * zone has gone the pooled lines let go of that, so that it comes back unpriced.
+ */
+export const removedLines = (file, lines, ids) => {
+  const removed = lines.filter(({id}) => ids.includes(id));
+  const hasZone = takeOffId =>
+    file.takeOffs.some(each => each.id === takeOffId && zoneAt(file, each));
+  const gone = new Set([
+    ...ids,
+    ...removed
+      .flatMap(({source}) => source?.takeOffIds ?? [])
+      .filter(id => !hasZone(id)),
+  ]);
+  const stays = id => !gone.has(id);
+  const tied = lines.filter(
+    ({id, replaces, source}) =>
+      stays(id) && ![...replaces, ...(source?.takeOffIds ?? [])].every(stays),
   );
   return {
     patches: [
       ...ids.map(id => ({id, remove: true})),
-      ...extras.map(extra => ({
-        id: extra.id,
-        replaces: extra.replaces.filter(id => !goes(id)),
+      ...tied.map(({id, replaces, source}) => ({
+        id,
+        replaces: replaces.filter(stays),
+        source: source && {
+          ...source,
+          takeOffIds: source.takeOffIds.filter(stays),
+        },
       })),
     ],
     undo: [
-      ...lines.filter(({id}) => goes(id)),
-      ...extras.map(extra => ({id: extra.id, replaces: extra.replaces})),
+      ...removed,
+      ...tied.map(({id, replaces, source}) => ({id, replaces, source})),
     ],
   };
 };

@@ -133,6 +133,8 @@ export const draftLinesOf = (books, draft) =>
     entry => entry.line,
   );
 
-/** The lines that a remeasure has moved. On a sent quote they call for a revision. */
+/** The lines that a remeasure has moved or left adrift. On a sent quote they call for a revision. */
 export const remeasuredIn = (file, {lines}) =>
-  followLines(file, lines).filter(entry => entry.wasQty !== null);
+  followLines(file, lines).filter(
+    entry => entry.wasQty !== null || entry.isAdrift,
+  );

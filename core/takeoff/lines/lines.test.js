@@ -115,6 +115,7 @@ test('lines whose area has gone are queried at sending, until removed or kept', 
 
   const adrift = job.lines().slice(0, 3);
   const {patches, undo} = removedLines(
+    job.file(),
     job.lines(),
     adrift.map(({id}) => id),
   );
@@ -194,7 +195,7 @@ test('rooms have subtotals, and lines move, duplicate and come back within them'
 
   job.patch({id: silicone.id, optional: true, replaces: [labour.id]});
   const before = job.lines();
-  const {patches, undo} = removedLines(before, [labour.id]);
+  const {patches, undo} = removedLines(job.file(), before, [labour.id]);
   job.patch(...patches);
   assert.deepEqual(job.entry('Silicone').line.replaces, []);
   job.patch(...undo);

@@ -10,7 +10,6 @@ import {
   quoteToPriceIn,
   recordsIn,
   rectanglePoints,
-  takeOffAt,
   withTile,
   zoneAt,
 } from '../../index.js';
@@ -67,15 +66,14 @@ export const openPricedJob = (prices = WORKED_PRICES.bathroom) => {
         ...Object.fromEntries(named),
         ...place,
       };
-      const id = takeOffAt(file(), place)?.id ?? ledger.newId();
       const priced = priceTakeOff({
         file: file(),
         quote: quote(),
-        takeOff: {id, ...fields},
+        fields,
         newId: ledger.newId,
       });
       assert.equal(priced.problem, undefined);
-      ledger.change('takeOff', id, fields);
+      ledger.change('takeOff', priced.takeOff.id, fields);
       patch(...priced.patches);
       return priced;
     },

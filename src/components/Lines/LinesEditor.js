@@ -34,6 +34,7 @@ const DraftLines = ({type, draft, currency, children}) => {
     <Stack gap="lg">
       <AdriftNotice
         lines={editor.adrift}
+        currency={currency}
         onRemove={editor.removeAdrift}
         onKeep={editor.keepAdrift}
       />

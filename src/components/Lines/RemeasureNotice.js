@@ -1,12 +1,14 @@
 // Says which lines a change to the job's areas has moved, or left behind.
 import Ruler from 'lucide-react-native/icons/ruler';
 import {Notice} from '~components/Common';
-import {formatCount} from '~core';
+import {formatCount, formatMoney, lineTotalOf} from '~core';
 
 const MOST_LISTED = 5;
 
-const changeText = ({line, wasQty}) =>
-  `${line.description}: ${formatCount(wasQty, line.unit)} to ${formatCount(line.qty, line.unit)}`;
+const changeText = ({line, wasQty, isAdrift}) =>
+  isAdrift
+    ? `${line.description}: no longer measured`
+    : `${line.description}: ${formatCount(wasQty, line.unit)} to ${formatCount(line.qty, line.unit)}`;
 
 const listed = texts => {
   const unlisted = texts.length - MOST_LISTED;
@@ -32,10 +34,9 @@ export const RemeasureNotice = ({
     />
   );
 
-const adriftText = ({room, description, qty, unit}) =>
-  `${room && `${room}: `}${description}, ${formatCount(qty, unit)}`;
-
-export const AdriftNotice = ({lines, onRemove, onKeep}) => {
+export const AdriftNotice = ({lines, currency, onRemove, onKeep}) => {
+  const adriftText = line =>
+    `${line.room && `${line.room}: `}${line.description}, ${formatMoney(lineTotalOf(line), currency)}`;
   const them = lines.length > 1 ? 'them' : 'it';
   return (
     lines.length > 0 && (

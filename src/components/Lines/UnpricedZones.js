@@ -15,13 +15,18 @@ export const UnpricedZones = ({zones, quote}) => {
     });
   return zones.length > 0 ? (
     <Card rows>
-      {zones.map(zone => (
+      {zones.map(({zone, missing}) => (
         <ListRow
           key={zone.key}
           icon={Grid}
-
-          title={`Price ${zone.label}`}
-          subtitle={`${formatArea(zone.areaM2)}, not on this quote`}
+          title={
+            missing ? `${zone.label} is part priced` : `Price ${zone.label}`
+          }
+          subtitle={
+            missing
+              ? `Left out: ${missing.map(({name}) => name).join(', ')}`
+              : `${formatArea(zone.areaM2)}, not on this quote`
+          }
           onPress={() => price(zone)}
         />
       ))}

@@ -39,11 +39,7 @@ export const SuppliesSection = ({form, zone}) => (
         form={form}
         name="edgeM"
         placeholder={zone.trimM > 0 ? formatQuantity(zone.trimM) : undefined}
-        hint={
-          zone.trimM > 0
-            ? 'Left empty, it follows the reveals and niches.'
-            : `Left empty, no trim is added. ${likelyEdgeOf(zone)}`
-        }
+        hint={`Left empty, ${zone.trimM > 0 ? 'it follows the reveals and niches' : 'no trim is added'}. ${likelyEdgeOf(zone)}`}
       />
     </Card>
   </Section>

@@ -22,13 +22,8 @@ import {useTakeOff} from '~hooks/useTakeOff';
 
 const PriceZone = ({zone, jobId, quoteId}) => {
   const {currency, vatRate} = useBusiness();
-  const {form, typed, priced, lastPriced, spare, isQuoted, apply, save} =
-    useTakeOff({
-      zone,
-      jobId,
-      quoteId,
-    });
-  const revises = lastPriced?.quote.revises;
+  const {form, typed, priced, lastPriced, spare, revises, isQuoted, ...deeds} =
+    useTakeOff({zone, jobId, quoteId});
 
   return (
     <ScreenFrame
@@ -54,7 +49,7 @@ const PriceZone = ({zone, jobId, quoteId}) => {
           </Row>
           <ActionButton
             label={isQuoted ? 'Update quote' : 'Add to quote'}
-            onPress={save}
+            onPress={deeds.save}
           />
         </>
       }>
@@ -64,7 +59,7 @@ const PriceZone = ({zone, jobId, quoteId}) => {
         />
       )}
       <StarterOffer />
-      <Combinations onApply={apply} />
+      <Combinations onApply={deeds.apply} />
       <Columns>
         <Column>
           <TileSection
@@ -81,6 +76,13 @@ const PriceZone = ({zone, jobId, quoteId}) => {
                 <TakeOffRows {...{priced, currency}} />
                 <SaveCombination choices={priced.takeOff} />
               </>
+            )}
+            {isQuoted && (
+              <ActionButton
+                kind="danger"
+                label="Take off this quote"
+                onPress={deeds.drop}
+              />
             )}
           </OutOfSight>
         </Column>

@@ -7,6 +7,7 @@ import {
   ListRow,
   MissingRecord,
   NothingYet,
+  Notice,
   ScreenFrame,
   Section,
   TickRow,
@@ -62,6 +63,13 @@ const JobList = ({file}) => {
           icon={Cart}
           title="Nothing to buy yet"
           text="Price an area or put materials on the quote, and they are listed here."
+        />
+      )}
+      {list.adrift.length > 0 && (
+        <Notice
+          tone="warning"
+          title="Still listed, though the area has gone"
+          text={`${list.adrift.join('\n')}\nChange the quote to take ${list.adrift.length > 1 ? 'them' : 'it'} off.`}
         />
       )}
       {ours.length > 0 && (

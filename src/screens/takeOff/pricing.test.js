@@ -184,7 +184,7 @@ test('a rectangle is saved as an area and priced at a rate made on the spot, wit
   await seeSum('Subtotal £97.20');
 });
 
-test('a deleted room’s lines are pointed out, and removed or kept in one tap', async () => {
+test('a room comes off a quote in one tap, and a deleted one’s lines are removed or kept', async () => {
   const account = await signUp();
   await account.add('labourRate', {name: 'Laying', price: 50});
   await account.add('area', {
@@ -200,12 +200,17 @@ test('a deleted room’s lines are pointed out, and removed or kept in one tap',
   await tap(/^Laying/);
   await tap('Add to quote');
   await tap('Back');
+  await tap('Priced: Hall');
+  await tap('Take off this quote');
+  await see('12.00 m², not on this quote');
+  await tap('Undo');
+  await tap('Back');
   await tap('Options for Hall');
   await tapToBeAsked('Delete area');
   await tap('Delete area');
 
   await tap('Finish the quote');
-  await see('Hall: Laying, 12.00 m²');
+  await see('Hall: Laying, £600.00');
   await tap('Remove it');
   await see('No lines yet');
   await tap('Undo');

@@ -35,17 +35,17 @@ export const tilersSteps = ({replica, newId, today}) => {
     return sent;
   };
 
-  const price = (jobId, fields) => {
-    const takeOff = {id: newId(), jobId, spareBoxes: 0, ...fields};
+  const price = (jobId, choices) => {
+    const fields = {jobId, spareBoxes: 0, ...choices};
     const quote = quoteToPriceIn(books(), {jobId}, newId());
-    const {patches} = priceTakeOff({
+    const {takeOff, patches} = priceTakeOff({
       file: fileOf(jobId),
       quote,
-      takeOff,
+      fields,
       newId,
     });
     return commit([
-      {type: 'takeOff', recordId: takeOff.id, fields: takeOff},
+      {type: 'takeOff', recordId: takeOff.id, fields},
       ...editsAddingTo(quote, patches),
     ]);
   };

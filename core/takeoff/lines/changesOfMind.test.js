@@ -1,0 +1,155 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import fc from 'fast-check';
+import {
+  droppedTakeOff,
+  editedLine,
+  partPricedZonesOf,
+  remeasuredIn,
+  removedLines,
+  sendQueries,
+  shoppingListOf,
+  sketchArea,
+  takeOffAt,
+  unpricedZonesOf,
+} from '../../index.js';
+import {openPricedJob} from '../testing/pricedJob.js';
+
+const CHOICES = {
+  tile: 'Floor tile',
+  adhesive: 'Adhesive',
+  labour: 'Floor tiling',
+};
+
+const twoRooms = () => {
+  const job = openPricedJob();
+  const rooms = [job.measure('Hall', 4, 3), job.measure('Kitchen', 5, 4)];
+  rooms.forEach(room => job.price(room, CHOICES));
+  return {job, rooms, kitchen: rooms[1]};
+};
+
+const accept = ({ledger, jobId, quote}) => {
+  const {id} = quote();
+  ledger.send('quote', id);
+  ledger.add('decision', {jobId, quoteId: id, outcome: 'accepted'});
+  return ledger.get('quote', id);
+};
+
+const remove = ({ledger}, type, recordId) =>
+  ledger.commit([{type, recordId, remove: true}]);
+
+test('whatever a revision is priced with, the accepted quote and the next revision are as they were', () => {
+  const pricings = fc.array(
+    fc.record({
+      room: fc.nat(1),
+      tile: fc.constantFrom('Floor tile', 'Wall tile', undefined),
+      adhesive: fc.constantFrom('Adhesive', null),
+      wastePercent: fc.nat(30),
+    }),
+    {minLength: 1, maxLength: 4},
+  );
+  const check = steps => {
+    const {job, rooms} = twoRooms();
+    const sent = accept(job);
+    const [{items}, counts] = [shoppingListOf(job.file()), job.counts()];
+    for (const {room, ...choices} of steps) {
+      job.price(rooms[room], {...CHOICES, ...choices});
+      assert.deepEqual(shoppingListOf(job.file()).items, items);
+      assert.deepEqual(remeasuredIn(job.file(), job.quote()), []);
+    }
+    assert.ok(job.file().takeOffs.length <= 4);
+    remove(job, 'quote', job.quote().id);
+    assert.deepEqual(remeasuredIn(job.file(), sent), []);
+    assert.deepEqual(job.counts(), counts);
+  };
+  fc.assert(fc.property(pricings, check), {seed: 9, numRuns: 25});
+});
+
+test('a revision keeps a typed price, and draws the tile that it charges for', () => {
+  const {job, kitchen} = twoRooms();
+  const labour = job.entries().at(-1);
+  job.patch(editedLine(labour, {unitPrice: 61}));
+  accept(job);
+  const tilesOn = ({frozen}) =>
+    frozen.plans.map(({tilings}) => tilings.map(each => each.tileName));
+
+  job.price(kitchen, {...CHOICES, tile: 'Wall tile'});
+  remove(job, 'quote', job.quote().id);
+  job.add({description: 'Skip'});
+  assert.deepEqual(tilesOn(accept(job)), [['Floor tile'], ['Floor tile']]);
+
+  job.price(kitchen, {...CHOICES, tile: 'Wall tile'});
+  const kept = job.lines().find(({id}) => id === labour.line.id);
+  assert.deepEqual([kept.qty, kept.unitPrice], [20, 61]);
+  assert.deepEqual(tilesOn(accept(job)), [['Floor tile'], ['Wall tile']]);
+});
+
+test('a room is taken off a quote with its share of the pooled lines, and put back', () => {
+  const {job, kitchen} = twoRooms();
+  const before = job.lines();
+  const {lines} = job.quote();
+  const takeOff = takeOffAt(job.file(), lines, {
+    areaId: kitchen,
+    zoneId: 'main',
+  });
+  const {patches, undo} = droppedTakeOff(job.file(), lines, takeOff);
+  job.patch(...patches);
+
+  const alone = openPricedJob();
+  alone.price(alone.measure('Hall', 4, 3), CHOICES);
+  assert.deepEqual(job.counts(), alone.counts());
+  assert.deepEqual(unpricedZonesOf(job.file(), job.lines()), [
+    job.zone(kitchen),
+  ]);
+  job.patch(...undo);
+  assert.deepEqual(job.lines(), before);
+});
+
+test('a zone that comes back after its lines were removed is unpriced', () => {
+  const {job, kitchen} = twoRooms();
+  const {jobId, name, points} = job.ledger.get('area', kitchen);
+  remove(job, 'area', kitchen);
+  const adrift = job
+    .entries()
+    .filter(entry => entry.isAdrift)
+    .map(({line}) => line.id);
+  job.patch(...removedLines(job.file(), job.quote().lines, adrift).patches);
+  const counts = job.counts();
+  job.ledger.change('area', kitchen, {jobId, name, points});
+  assert.deepEqual(job.counts(), counts);
+  assert.deepEqual(unpricedZonesOf(job.file(), job.lines()), [
+    job.zone(kitchen),
+  ]);
+});
+
+test('a room deleted after acceptance calls for a revision, and is named on the shopping list', () => {
+  const job = openPricedJob();
+  const kitchen = job.measure('Kitchen', 5, 4);
+  job.price(kitchen, {tile: 'Wall tile'});
+  const sent = accept(job);
+  remove(job, 'area', kitchen);
+  assert.equal(remeasuredIn(job.file(), sent).length, 1);
+  assert.deepEqual(shoppingListOf(job.file()).adrift, ['Wall tile']);
+});
+
+test('trim that only a remeasure calls for is pointed out, and queried at sending', () => {
+  const job = openPricedJob();
+  const {ledger, jobId} = job;
+  const wall = () => sketchArea('wall').outline('rectangle', [3, 2.4]);
+  const areaId = ledger.add('area', {jobId, ...wall().named('Shower')});
+  const choices = {tile: 'Wall tile', trim: 'Trim'};
+  const findings = () => [
+    ...partPricedZonesOf(job.file(), job.lines()).flatMap(({missing}) =>
+      missing.map(({name}) => name),
+    ),
+    ...sendQueries(ledger.books, 'quote', job.quote(), ledger.today).map(
+      ({title}) => title,
+    ),
+  ];
+  job.price(areaId, choices);
+  assert.deepEqual(findings(), []);
+  ledger.change('area', areaId, wall().add('niche').named('Shower'));
+  assert.deepEqual(findings(), ['Trim', 'Send it without the trim?']);
+  job.price(areaId, choices);
+  assert.deepEqual(findings(), []);
+});

@@ -44,7 +44,7 @@ const contentOf = (books, type, record, today) => {
     currency: own.currency ?? business.currency,
     vatRate: own.vatRate ?? file.job.vatRate ?? business.vatRate,
     business,
-    customer,
+    customer: own.customer ?? customer,
     job: file.job,
   };
 };

@@ -1,6 +1,8 @@
 // Moving a job by hand, and taking a move back.
+import {formatMoney} from '../money/format.js';
 import {isSent} from '../records/draftType.js';
 import {standingFacts, undoEdit} from './facts.js';
+import {balancesOf, billsIn} from './invoices/index.js';
 import {jobStatus} from './jobStatus.js';
 import {acceptedQuoteOf} from './quotes/index.js';
 
@@ -59,3 +61,30 @@ export const takeBackEdits = file =>
 /** Nothing that has been sent is ever deleted, so neither is its job. */
 export const mayDeleteJob = ({quotes, invoices}) =>
   !quotes.some(isSent) && !invoices.some(isSent);
+
+/** What backing out of a job leaves standing, or null. */
+export const billingLeftInWords = file => {
+  const each = balancesOf(file)
+    .filter(({left, paid}) => left.toPay > 0 || paid > 0)
+    .map(
+      ({invoice, paid, currency}) =>
+        `${invoice.number} stands, with ${paid > 0 ? formatMoney(paid, currency) : 'nothing'} paid.`,
+    );
+  return each.length > 0
+    ? `${each.join(' ')} Credit or refund whatever you are not keeping.`
+    : null;
+};
+
+/** `{title, message}` to confirm before a job goes to another customer, or null. */
+export const handoverQuery = file => {
+  const sent = billsIn(file.invoices).standing.map(
+    ({invoice}) =>
+      `${invoice.number} is made out to ${invoice.frozen.customer.name}.`,
+  );
+  return sent.length > 0
+    ? {
+        title: 'Move its invoices too?',
+        message: `${sent.join(' ')} What is owed moves with the job. Revise an invoice to put it in the new name.`,
+      }
+    : null;
+};

@@ -8,5 +8,8 @@ export const mayReverseCharge = (business, customer, vatRate) =>
 export const chargedRateOf = ({vatRate, reverseCharge}) =>
   reverseCharge ? 0 : vatRate;
 
+export const asCharged = figures =>
+  figures.reverseCharge ? {...figures, vat: 0, vatRate: 0} : figures;
+
 export const reverseChargeInWords = ({vatRate, currency}, vat) =>
   `Reverse charge: Customer to pay the VAT to HMRC. VAT at ${vatRate} % is ${formatMoney(vat, currency)}, and is not in the total.`;

@@ -1,9 +1,9 @@
 // Starting a job, with its customer if they are new, or editing one.
 import {useNavigation} from '@react-navigation/native';
 import {useRef} from 'react';
-import {useFields, useLeaveGuard} from '~components/Common';
+import {useConfirm, useFields, useLeaveGuard} from '~components/Common';
 import {jobFields, NEW_CUSTOMER} from '~config/jobFields';
-import {recentCustomers, recordIn} from '~core';
+import {handoverQuery, jobFileIn, recentCustomers, recordIn} from '~core';
 import {newId} from '~utils/newId';
 import {useBooksInView} from './useBooksInView';
 import {useDoubleCheck} from './useCustomerForm';
@@ -22,6 +22,7 @@ export const useJobForm = (job, givenCustomerId) => {
   const navigation = useNavigation();
   const books = useBooksInView();
   const {commit} = useEdits();
+  const confirm = useConfirm();
   const isNewCustomer = useDoubleCheck(books);
   const values = job ?? startingValues(books, givenCustomerId);
   const form = useFields(jobFields, {values});
@@ -42,6 +43,11 @@ export const useJobForm = (job, givenCustomerId) => {
 
   const save = form.submit(async (all, changed) => {
     const {name, phone, email, ...fields} = job ? changed : all;
+    const query =
+      job && changed.customerId && handoverQuery(jobFileIn(books, job.id));
+    if (query && !(await confirm({...query, confirmLabel: 'Move the job'}))) {
+      return;
+    }
     const edits = [];
     if (all.customerId === NEW_CUSTOMER) {
       const customer = {name, phone, email, address: all.siteAddress};

@@ -1,7 +1,7 @@
 // Moving a job by hand, taking a move back, and deleting a job that never went anywhere.
 import {useNavigation} from '@react-navigation/native';
 import {useConfirm} from '~components/Common';
-import {jobStatus, takeBackEdits, undoEdit} from '~core';
+import {billingLeftInWords, jobStatus, takeBackEdits, undoEdit} from '~core';
 import {notify} from '~utils/notify';
 import {useEdits} from './useEdits';
 
@@ -28,6 +28,15 @@ export const useJobMoves = file => {
   const jobId = file.job.id;
 
   const move = async to => {
+    const message = to === 'lost' && billingLeftInWords(file);
+    const question = {
+      title: 'Mark this job lost?',
+      message,
+      confirmLabel: 'Mark lost',
+    };
+    if (message && !(await confirm(question))) {
+      return;
+    }
     const id = await add('move', {jobId, to});
     if (id) {
       notify(`Job marked ${DONE[to]}.`, {
@@ -39,12 +48,14 @@ export const useJobMoves = file => {
 
   // A move is made again in one tap. A customer's answer or a payment is not, so those ask first.
   const takeBack = async () => {
-    const {label, message} = takeBackWording[jobStatus(file)];
+    const status = jobStatus(file);
+    const {label, message} = takeBackWording[status];
+    const billing = status === 'accepted' && billingLeftInWords(file);
     const isMeant =
       !message ||
       (await confirm({
         title: `${label}?`,
-        message,
+        message: billing ? `${message} ${billing}` : message,
         confirmLabel: 'Take it back',
         danger: true,
       }));

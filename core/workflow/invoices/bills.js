@@ -46,6 +46,7 @@ export const billedEntryOf = ({invoice, familyId, billed}) => ({
   subtotal: billed.subtotal,
   vat: billed.vat,
   vatRate: invoice.frozen.vatRate,
+  reverseCharge: Boolean(invoice.frozen.reverseCharge),
   materials: billed.materials,
 });
 

@@ -100,20 +100,22 @@ export const hasMoreToBill = file =>
     ? jobAccountOf(file).unbilled.subtotal > 0
     : !isBilledOver(file);
 
-/** The rate that a draft needs, where the business has joined or left VAT since the job's last document; or null. */
-export const newVatRateFor = (file, draft, {vatRate}, business) => {
-  const last =
-    billsIn(file.invoices).standing.at(-1)?.invoice ??
-    acceptanceOf(file)?.quote;
+/** The rate to use in place of `vatRate`, where the business has joined or left VAT since the job was priced; or null. */
+export const newVatRateOn = (file, {vatRate}, business) => {
+  const first =
+    acceptanceOf(file)?.quote ?? billsIn(file.invoices).standing[0]?.invoice;
   const isRegistered = Boolean(business.vatNumber);
   const hasChanged =
-    last && Boolean(last.frozen.business.vatNumber) !== isRegistered;
+    first && Boolean(first.frozen.business.vatNumber) !== isRegistered;
   const needed = isRegistered ? (file.job.vatRate ?? business.vatRate) : 0;
-  const correctsAnother = draft.kind === 'credit' || draft.revisionOf;
-  return hasChanged && !correctsAnother && Boolean(needed) !== Boolean(vatRate)
-    ? needed
-    : null;
+  return hasChanged && Boolean(needed) !== Boolean(vatRate) ? needed : null;
 };
+
+/** The same for a draft. A correction keeps the rate of what it corrects. */
+export const newVatRateFor = (file, draft, document, business) =>
+  draft.kind === 'credit' || draft.revisionOf
+    ? null
+    : newVatRateOn(file, document, business);
 
 /** The quote accepted since a draft took its lines, with the fields that catch it up; or null. */
 export const laterQuoteFor = (file, draft) => {

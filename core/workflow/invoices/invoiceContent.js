@@ -124,7 +124,7 @@ const earlyContent = ({file, draft}, terms) => {
   };
 };
 
-// A credit note takes its invoice's terms, whatever the customer's are today.
+// A credit note takes its invoice's terms and addressee, whatever the job's are today.
 const creditContent = ({file, draft}, usualTerms) => {
   const bill = billsBeside(file, draft).billOf(draft.invoiceId);
   const {vatRate, currency, cisRate, reverseCharge} =
@@ -137,7 +137,12 @@ const creditContent = ({file, draft}, usualTerms) => {
     usualWords: draft.lowersPrice ? 'Agreed reduction' : 'Billing cancelled',
   });
   // A lower price does not change what the materials cost.
-  return {...terms, ...content, ...(draft.lowersPrice && {materials: 0})};
+  return {
+    ...terms,
+    ...content,
+    customer: bill?.invoice.frozen.customer,
+    ...(draft.lowersPrice && {materials: 0}),
+  };
 };
 
 const BY_KIND = {

@@ -39,6 +39,7 @@ export const invoiceDocument = {
             id: idField,
             familyId: idField,
             vatRate: choices.vatRate,
+            reverseCharge: choices.reverseCharge,
             ...amounts,
           }),
         )

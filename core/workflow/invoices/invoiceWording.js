@@ -2,7 +2,7 @@
 import {formatLongDay} from '../../calendar/index.js';
 import {formatMoney} from '../../money/format.js';
 import {less, sumOf} from '../../money/pennies.js';
-import {reverseChargeInWords} from '../reverseCharge.js';
+import {asCharged, reverseChargeInWords} from '../reverseCharge.js';
 import {sentFamilyOf} from '../revisions.js';
 import {plainTotalRows, showsVat} from '../totalRows.js';
 import {addAmounts} from './amounts.js';
@@ -70,11 +70,15 @@ export const invoiceTotalRows = (document, file) => {
   ];
 };
 
-const billedBeforeNote = ({work, billedBefore, reverseCharge}, money) => {
-  const {subtotal, vat} = addAmounts(billedBefore);
-  return reverseCharge
-    ? `VAT on the whole job is ${money(work.vat)}, of which ${money(vat)} was on earlier invoices.`
-    : `The whole job is ${money(work.total)}, including ${money(work.vat)} VAT. Billed before: ${money(sumOf([subtotal, vat]))}, including ${money(vat)} VAT.`;
+const billedBeforeNote = (document, money) => {
+  const {work, billedBefore, reverseCharge} = document;
+  if (reverseCharge) {
+    return `VAT on the whole job is ${money(work.vat)}, of which ${money(addAmounts(billedBefore).vat)} was on earlier invoices.`;
+  }
+  const inWords = ({subtotal, vat}) =>
+    `${money(sumOf([subtotal, vat]))}, including ${money(vat)} VAT`;
+  const before = addAmounts(billedBefore.map(asCharged));
+  return `The whole job is ${inWords(addAmounts([before, document]))}. Billed before: ${inWords(before)}.`;
 };
 
 /** What the totals need said beside them: the job's VAT, the reverse charge and CIS. */

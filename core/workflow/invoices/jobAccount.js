@@ -3,6 +3,7 @@ import {sumOf} from '../../money/pennies.js';
 import {perFile} from '../../records/books.js';
 import {acceptanceOf} from '../quotes/acceptance.js';
 import {acceptedQuoteOf, decisionOn} from '../quotes/quoteStatus.js';
+import {asCharged} from '../reverseCharge.js';
 import {sentDocumentOf} from '../sharing/sentDocument.js';
 import {addAmounts, lessAmounts, materialsIn} from './amounts.js';
 import {billedEntryOf, billsIn} from './bills.js';
@@ -65,8 +66,8 @@ export const agreedWorkOf = perFile(file => {
 export const materialsCostOf = (lines, changes) =>
   sumOf([materialsIn(lines), ...changes.map(({materials}) => materials)]);
 
-const asCharged = (amounts, {reverseCharge}) =>
-  reverseCharge ? {...amounts, vat: 0} : amounts;
+const chargedOf = (amounts, {reverseCharge}) =>
+  asCharged({...amounts, reverseCharge});
 
 const withTotal = ({subtotal, vat}) => ({
   subtotal,
@@ -95,9 +96,9 @@ export const jobAccountOf = perFile(file => {
   );
   const covered = addAmounts(bills.map(bill => bill.billed));
   const chargedOn = part =>
-    addAmounts(bills.map(bill => asCharged(bill[part], bill.invoice.frozen)));
+    addAmounts(bills.map(bill => chargedOf(bill[part], bill.invoice.frozen)));
   const billed = chargedOn('left');
-  const unbilled = asCharged(lessAmounts(work, covered), agreed);
+  const unbilled = chargedOf(lessAmounts(work, covered), agreed);
   return {
     currency,
     vatRate,

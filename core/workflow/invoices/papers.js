@@ -6,13 +6,13 @@ import {businessIn, jobFileIn, recordIn} from '../../records/books.js';
 import {PAYMENT_METHODS} from '../../records/types/payment.js';
 import {isUndone} from '../facts.js';
 import {letterheadOf} from '../letterhead.js';
-import {chargedRateOf} from '../reverseCharge.js';
 import {plainTotalRows} from '../totalRows.js';
 import {balanceOn, owedBesideInWords} from './balances.js';
 import {billsIn} from './bills.js';
 import {changeOf, changesOn, lineOfChange} from './changes.js';
-import {agreedWorkOf, jobAccountOf} from './jobAccount.js';
-import {priceWork} from './priceInvoice.js';
+import {newVatRateOn} from './drafts.js';
+import {agreedWorkOf, jobAccountOf, standingFinalOf} from './jobAccount.js';
+import {priceAsCharged} from './priceInvoice.js';
 
 const letter = (document, body) =>
   `Hello ${document.customer.name},\n\n${body}\n\nThanks,\n${document.business.name}`;
@@ -71,15 +71,6 @@ export const receiptOf = (books, type, id, today) => {
   };
 };
 
-const chargedOn = (file, currency) =>
-  billsIn(file.invoices)
-    .standing.filter(bill => bill.currency === currency)
-    .map(({billed, invoice: {frozen}}) => ({
-      subtotal: billed.subtotal,
-      vat: frozen.reverseCharge ? 0 : billed.vat,
-      vatRate: chargedRateOf(frozen),
-    }));
-
 /** A printable with its `message`. Its VAT is its effect on the job's, so the figures add up. */
 export const agreedChangeOf = (books, type, id) => {
   const variation = recordIn(books, type, id);
@@ -88,16 +79,21 @@ export const agreedChangeOf = (books, type, id) => {
   const business = businessIn(books);
   const change = changeOf(variation);
   const agreed = agreedWorkOf(file);
-  const terms = agreed ?? {
+  const settled = agreed ?? {
     baseNet: 0,
     currency: business.currency,
     vatRate: job.vatRate ?? business.vatRate,
   };
+  const isBilled = standingFinalOf(file)?.sentOrder > change.order;
+  const newRate = isBilled ? null : newVatRateOn(file, settled, business);
+  const terms = {...settled, vatRate: newRate ?? settled.vatRate};
   const earlier = changesOn(file).filter(({order}) => order < change.order);
-  const charged = {...terms, vatRate: chargedRateOf(terms)};
-  const billed = chargedOn(file, terms.currency);
-  const before = priceWork({...charged, changes: earlier}, billed);
-  const after = priceWork({...charged, changes: [...earlier, change]}, billed);
+  const {standing} = billsIn(file.invoices);
+  const before = priceAsCharged({...terms, changes: earlier}, standing);
+  const after = priceAsCharged(
+    {...terms, changes: [...earlier, change]},
+    standing,
+  );
   const document = {
     type: 'change',
     currency: terms.currency,

@@ -124,11 +124,13 @@ export const paymentInWords = ({method, isRefund}) =>
     ? `Refund: ${PAYMENT_METHODS[method].toLowerCase()}`
     : PAYMENT_METHODS[method];
 
-/** `[template, fields]` for `messageFor`. Bank details are a field, so their braces stay text. */
-export const invoiceReminderOf = (file, invoice, today) => {
+export const hasOldBankDetails = ({frozen}, business) =>
+  frozen.business.bankDetails !== business.bankDetails;
+
+/** `[template, fields]` for `messageFor`. Today's bank details are a field, so their braces stay text. */
+export const invoiceReminderOf = (file, invoice, {bankDetails}, today) => {
   const {paid, outstanding, currency} = balanceOn(file, invoice);
   const money = amount => formatMoney(amount, currency);
-  const {bankDetails} = invoice.frozen.business;
   const template = [
     'Hello {customer},',
     `A reminder that invoice {number} for {job} ${today > invoice.dueAt ? 'was' : 'is'} due on {date}. ${paid > 0 ? 'Thank you for the {paid} paid so far; ' : ''}{outstanding} is still to pay.`,

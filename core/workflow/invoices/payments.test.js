@@ -169,7 +169,12 @@ for (const zone of [
     assert.deepEqual(job.takings().received.sums, pounds(100));
 
     const {books, today} = job.ledger;
-    const [template, extra] = invoiceReminderOf(job.file(), invoice, today);
+    const [template, extra] = invoiceReminderOf(
+      job.file(),
+      invoice,
+      job.ledger.get('business', 'business'),
+      today,
+    );
     const {message} = messageFor(books, 'invoice', invoice.id, today, {
       template,
       extra,

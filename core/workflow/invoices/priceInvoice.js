@@ -2,7 +2,9 @@
 // them out again whatever has happened on the job since.
 import {less, percentOf, sumOf, toPenny} from '../../money/pennies.js';
 import {priceLines} from '../../money/priceLines.js';
+import {asCharged} from '../reverseCharge.js';
 import {addAmounts, netOfGross, shareOf} from './amounts.js';
+import {billedEntryOf} from './bills.js';
 
 // Each invoice was a tax point, so work that was billed at another rate keeps its VAT.
 const vatOn = (subtotal, vatRate, billed) => {
@@ -23,6 +25,16 @@ export const priceWork = ({baseNet, changes, vatRate}, billed) => {
   const vat = vatOn(subtotal, vatRate, billed);
   return {subtotal, vat, total: sumOf([subtotal, vat])};
 };
+
+/** The same as the customer pays it, beside the job's `bills`. */
+export const priceAsCharged = (work, bills) =>
+  priceWork(
+    asCharged(work),
+    bills
+      .filter(bill => bill.currency === work.currency)
+      .map(billedEntryOf)
+      .map(asCharged),
+  );
 
 // VAT worked out afresh on the rest could be a penny off the job's.
 const restOf = (work, billedBefore) => {

@@ -2,7 +2,8 @@
 import isEqual from 'fast-deep-equal';
 
 import {formatCount, formatMoney} from '../../money/format.js';
-import {isBilled} from '../invoices/bills.js';
+import {billsIn} from '../invoices/bills.js';
+import {priceAsCharged} from '../invoices/priceInvoice.js';
 import {sentFamilyOf} from '../revisions.js';
 import {sentDocumentOf} from '../sharing/sentDocument.js';
 import {showsVat} from '../totalRows.js';
@@ -46,8 +47,20 @@ const WORDING = {
   terms: 'Terms reworded',
 };
 
+// Work that was billed keeps its VAT, whatever the revision's rate is.
+const billedInWords = (document, agreed, bills) => {
+  const {total} = priceAsCharged(
+    {...document, baseNet: agreed.subtotal, changes: []},
+    bills,
+  );
+  return total === agreed.total
+    ? 'What has been invoiced counts towards this total'
+    : `What has been invoiced counts towards it and keeps its own VAT, so the job comes to ${formatMoney(total, document.currency)}`;
+};
+
 /** `{lines, others}`, each a list of phrases. Only `lines` gives away line prices. */
-const changesBetween = (before, after, {extraIds, wasBilled}) => {
+const changesBetween = (before, after, {extraIds, bills}) => {
+  const wasBilled = bills.length > 0;
   const money = amount => formatMoney(amount, after.currency);
   const percent = value => `${value} %`;
   const moved = (label, name, show) =>
@@ -68,7 +81,8 @@ const changesBetween = (before, after, {extraIds, wasBilled}) => {
       ),
       extrasTaken(after.lines, extraIds).length > 0 &&
         `With the extras already chosen, it comes to ${money(pricedWithExtras(after, extraIds).total)}`,
-      wasBilled && 'What has been invoiced counts towards this total',
+      wasBilled &&
+        billedInWords(after, pricedWithExtras(after, extraIds), bills),
     ].filter(Boolean),
   };
 };
@@ -87,11 +101,11 @@ export const revisionNoteOf = (file, quote, document) => {
     .findLast(decision => decision?.outcome === 'accepted');
   const since = {
     extraIds: agreed?.extraIds ?? [],
-    wasBilled: isBilled({
-      invoices: file.invoices.filter(
+    bills: billsIn(
+      file.invoices.filter(
         ({sentOrder}) => sentOrder < (quote.sentOrder ?? Infinity),
       ),
-    }),
+    ).standing,
   };
   return {
     previous,

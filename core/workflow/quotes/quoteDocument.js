@@ -7,7 +7,7 @@ import {lineTotalOf, percentOf} from '../../money/pennies.js';
 import {dayField, flagField, longTextField} from '../../records/fields.js';
 import {quote} from '../../records/types/quote.js';
 import {documentFields} from '../documentFields.js';
-import {isBilled} from '../invoices/bills.js';
+import {billsIn, isBilled} from '../invoices/bills.js';
 import {plansOf, plansSchema} from '../plans.js';
 import {mayReverseCharge, reverseChargeInWords} from '../reverseCharge.js';
 import {plainTotalRows} from '../totalRows.js';
@@ -97,6 +97,8 @@ export const quoteDocument = {
   series: () => 'Q',
   content: ({business, customer, file, draft, today}) => ({
     ...draft,
+    // What was billed could not be taken off a price in another currency.
+    currency: billsIn(file.invoices).standing.at(-1)?.currency,
     reverseCharge:
       customer.reverseCharge &&
       mayReverseCharge(

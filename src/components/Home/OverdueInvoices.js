@@ -12,12 +12,14 @@ import {
   overdueInvoicesIn,
 } from '~core';
 import {useInvoiceActions} from '~hooks/useInvoiceActions';
+import {useBusiness} from '~hooks/useBooks';
 import {useSendFlow} from '~hooks/useSendFlow';
 
 const MOST_SHOWN = 3;
 
 const LateInvoice = memo(({file, invoice, today}) => {
   const {id, number, frozen} = invoice;
+  const business = useBusiness();
   const flow = useSendFlow('invoice', id);
   const {openInvoice} = useInvoiceActions();
   const owed = formatMoney(outstandingOn(file, invoice), frozen.currency);
@@ -33,7 +35,9 @@ const LateInvoice = memo(({file, invoice, today}) => {
             icon={BellRing}
             label={`Remind ${frozen.customer.name} about ${number}`}
             onPress={() =>
-              flow.startReminding(...invoiceReminderOf(file, invoice, today))
+              flow.startReminding(
+                ...invoiceReminderOf(file, invoice, business, today),
+              )
             }
           />
         }

@@ -8,6 +8,7 @@ import {
   Card,
   Column,
   Columns,
+  Notice,
   OutOfSight,
   Row,
   Section,
@@ -15,11 +16,13 @@ import {
 import {RoomCards} from '~components/Lines';
 import {CustomerLink, SendNotices, Timeline} from '~components/Sending';
 import {
+  hasOldBankDetails,
   invoiceReminderOf,
   invoiceTimelineOf,
   isAwaitingPayment,
   relativesOf,
 } from '~core';
+import {useBusiness} from '~hooks/useBooks';
 import {useInvoiceActions} from '~hooks/useInvoiceActions';
 import {InvoiceDoubles} from './DoubleNotices';
 import {InvoiceRow} from './InvoiceRow';
@@ -29,8 +32,9 @@ import {PaymentsSection} from './PaymentsSection';
 
 const NextSteps = ({file, invoice, status, balance, today, flow, onAsk}) => {
   const {reviseInvoice} = useInvoiceActions();
+  const business = useBusiness();
   const remind = () =>
-    flow.startReminding(...invoiceReminderOf(file, invoice, today));
+    flow.startReminding(...invoiceReminderOf(file, invoice, business, today));
   const steps = [
     isAwaitingPayment(status) && {
       label: 'Remind',
@@ -46,11 +50,20 @@ const NextSteps = ({file, invoice, status, balance, today, flow, onAsk}) => {
       },
   ];
   return (
-    <Row wrap gap="sm">
-      {steps.filter(Boolean).map(step => (
-        <ActionButton key={step.label} kind="second" compact grow {...step} />
-      ))}
-    </Row>
+    <>
+      {isAwaitingPayment(status) && hasOldBankDetails(invoice, business) && (
+        <Notice
+          tone="warning"
+          title="Your bank details have changed"
+          text="A reminder gives the new ones. Revise this invoice to put them on its PDF and its page."
+        />
+      )}
+      <Row wrap gap="sm">
+        {steps.filter(Boolean).map(step => (
+          <ActionButton key={step.label} kind="second" compact grow {...step} />
+        ))}
+      </Row>
+    </>
   );
 };
 

@@ -40,7 +40,7 @@ export const DraftQuote = ({file, quote, document, onProblem}) => {
   return (
     <Columns>
       <Column>
-        <LinesEditor type="quote" id={quote.id}>
+        <LinesEditor type="quote" id={quote.id} currency={currency}>
           {quote.lines.length > 0 && (
             <Card>
               <TotalRows rows={plainTotalRows(document)} currency={currency} />

@@ -108,7 +108,7 @@ test('a double tap on Send stops at the message, and a later or further tap coun
   await see('They still owe £600.00');
 });
 
-test('a business that registers after the deposit adds VAT to the rest alone', async () => {
+test('a new VAT number and bank account after the deposit are each pointed out', async () => {
   await draftTheDeposit({...FERN_TILING, vatNumber: null, vatRate: 0});
   await tap('Send');
   await tap('Send INV-0001');
@@ -118,6 +118,7 @@ test('a business that registers after the deposit adds VAT to the rest alone', a
   await tap(/^Business details/);
   await fill(/^VAT number/, 'GB123456789');
   await fill('VAT rate', 20);
+  await fill(/^Bank details/, 'New Bank');
   await tap(/^Save/);
 
   await tap('Jobs');
@@ -129,4 +130,12 @@ test('a business that registers after the deposit adds VAT to the rest alone', a
   await tap('Cancel');
   await tap('Add 20 % VAT');
   await screen.findByLabelText('Total £1,800.00');
+
+  await tap('Back');
+  await tap('Job options');
+  await tapToBeAsked(/^Mark lost/);
+  await see('INV-0001 stands, with nothing paid.');
+  await tap('Cancel');
+  await tap(/INV-0001/);
+  await see('Your bank details have changed');
 });

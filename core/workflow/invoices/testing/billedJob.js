@@ -62,6 +62,13 @@ export const openBilledJob = ({
     ),
     refusalOf: id =>
       core.sendProblem(ledger.books, 'invoice', get(id), ledger.today),
+    queryOn: (type, id) =>
+      core.sendQueries(
+        ledger.books,
+        type,
+        ledger.get(type, id),
+        ledger.today,
+      )[0]?.title,
     /** Freezes a draft now, as a phone with no signal does. Call the result to sync it. */
     sendOffline: recordId => {
       const {document} = core.freezeDraft(

@@ -80,6 +80,9 @@ journey(
     await phone.tap('Free text');
     await phone.fill('Description', 'Skip hire');
 
+    const asking = phone.page.waitForEvent('dialog');
+    await phone.page.evaluate(() => setTimeout(() => location.reload()));
+    await (await asking).dismiss();
     await go(-1);
     await phone.tap('Keep editing');
     assert.equal(await phone.field('Description').inputValue(), 'Skip hire');

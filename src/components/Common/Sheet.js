@@ -3,6 +3,7 @@
 // closing on something typed.
 import {useLayoutEffect, useRef} from 'react';
 import {Keyboard} from 'react-native';
+import {useAskBeforeLeavingApp} from '~native/leavingApp';
 import {ConfirmHost} from './ConfirmHost';
 import {useDiscardCheck} from './form/useLeaveGuard';
 import {SheetPanel} from './SheetPanel';
@@ -18,6 +19,7 @@ const KeyboardAway = () => {
 export const Sheet = ({visible = true, form, onClose, ...rest}) => {
   const mayDiscard = useDiscardCheck();
   const heights = useRef({outside: 0, head: 0});
+  useAskBeforeLeavingApp(() => visible && form?.hasChanges());
   const close = async () => {
     if (!form?.hasChanges() || (await mayDiscard())) {
       onClose();

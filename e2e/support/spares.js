@@ -18,10 +18,8 @@ const storeOnDevice = entries =>
     opening.onerror = () => reject(opening.error);
     opening.onsuccess = () => resolve(opening.result.close());
     opening.onupgradeneeded = () => {
-      const store = opening.result.createObjectStore('entries', {
-        keyPath: 'key',
-      });
-      entries.forEach(([key, text]) => store.put({key, text}));
+      const store = opening.result.createObjectStore('entries');
+      entries.forEach(([key, text]) => store.put(text, key));
     };
   });
 

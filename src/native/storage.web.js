@@ -7,8 +7,7 @@ const databases = new Map();
 
 const databaseNamed = name => {
   if (!databases.has(name)) {
-    // Each entry holds its own key, so that one request reads both.
-    const upgrade = db => db.createObjectStore(TABLE, {keyPath: 'key'});
+    const upgrade = db => db.createObjectStore(TABLE);
     databases.set(name, openDB(name, 1, {upgrade}));
   }
   return databases.get(name);
@@ -16,7 +15,12 @@ const databaseNamed = name => {
 
 const under = prefix => IDBKeyRange.bound(prefix, `${prefix}\uffff`);
 
-const pairsOf = entries => entries.map(({key, text}) => [key, text]);
+const paired = (keys, texts) => keys.map((key, at) => [key, texts[at] ?? null]);
+
+const pairsIn = async (store, range) =>
+  paired(
+    ...(await Promise.all([store.getAllKeys(range), store.getAll(range)])),
+  );
 
 export const openStorage = name => {
   const inOne = async (mode, requestsOf) => {
@@ -28,22 +32,16 @@ export const openStorage = name => {
   };
   const read = requestsOf => inOne('readonly', requestsOf);
   const write = requestsOf => inOne('readwrite', requestsOf);
-  const readRanges = async ranges =>
-    (await read(store => ranges.map(range => store.getAll(range)))).map(
-      pairsOf,
-    );
+  const readRanges = ranges =>
+    read(store => ranges.map(range => pairsIn(store, range)));
 
   const storage = {
-    getMany: async keys => {
-      const found = await read(store => keys.map(key => store.get(key)));
-      return Object.fromEntries(
-        keys.map((key, at) => [key, found[at]?.text ?? null]),
-      );
-    },
-    setMany: texts =>
-      write(store =>
-        Object.entries(texts).map(([key, text]) => store.put({key, text})),
+    getMany: async keys =>
+      Object.fromEntries(
+        paired(keys, await read(store => keys.map(key => store.get(key)))),
       ),
+    setMany: texts =>
+      write(store => Object.keys(texts).map(key => store.put(texts[key], key))),
     removeMany: keys => write(store => keys.map(key => store.delete(key))),
     getItem: async key => (await storage.getMany([key]))[key],
     setItem: (key, text) => storage.setMany({[key]: text}),

@@ -35,24 +35,12 @@ export const slipProblem = ({fit, edges}) =>
     ? `Check ${edges[fit.slip.edge].name} before reshaping, or pin the shape with a diagonal.`
     : null;
 
-// A new edge is tiled as the edge that it was split from was.
-const wallsFor = (walls, corners, splitFrom) => {
-  const parent = walls.find(wall => wall.edgeId === splitFrom?.id);
-  const ids = new Set(corners.map(corner => corner.id));
-  return [
-    ...walls.filter(wall => ids.has(wall.edgeId)),
-    ...(parent
-      ? splitFrom.into.map(edgeId => ({...parent, edgeId, features: []}))
-      : []),
-  ];
-};
-
 /**
  * Makes these true corners the drawing. Whatever stands on the face stays where
  * it is, and whatever hung on a corner that has gone goes with it.
  */
 export const withCorners = (sketch, face, corners, more = {}) => {
-  const {diagonals = face.stored.diagonals, splitFrom} = more;
+  const {diagonals = face.stored.diagonals, walls: all = sketch.walls} = more;
   const isKept = id => corners.some(corner => corner.id === id);
   const features = face.stored.features.map(feature => {
     const {x, y} = featureOn(face, feature.id);
@@ -70,7 +58,7 @@ export const withCorners = (sketch, face, corners, more = {}) => {
   });
   const walls =
     face.stored === sketch.faces[0]
-      ? wallsFor(sketch.walls, corners, splitFrom)
+      ? all.filter(wall => isKept(wall.edgeId))
       : sketch.walls;
   return withFace({...sketch, walls}, face, {
     corners,

@@ -183,6 +183,27 @@ describe('reshaping', () => {
     }
   });
 
+  it('keeps the walls that were worked out, through a notch and its removal', () => {
+    const steps = room([4, 3])
+      .edit(notch(false))
+      .type('edge:1', 3)
+      .type('edge:5', 0.15)
+      .type('edge:6', 0.3);
+    assertNear(faceOf(steps.named('')).netM2, 11.955);
+    for (let count = 0; count < 4; count++) {
+      steps.edit((s, face) => removeCorner(s, face, 1, 'm'));
+    }
+    assertNear(faceOf(steps.named('')).netM2, 12);
+  });
+
+  it('warns of a room that has become shorter than its bath', () => {
+    const steps = room([3, 2]).add('bath');
+    const finding = () => editor.findingOn(faceOf(steps.named('')), 'm');
+    assert.equal(finding(), null);
+    steps.type('edge:1', 1.3);
+    assert.match(finding().text, /^Bath runs past the end of the room/);
+  });
+
   it('tiles the sides of a notch in a tiled wall', () => {
     const {sketch} = room().walls([1], 2).edit(notch(false)).named('');
     assert.equal(sketch.walls.length, 5);

@@ -3,6 +3,7 @@ import {formatLength} from '../formatLength.js';
 import {SKETCH_LIMITS} from '../limits.js';
 import {after, before} from '../polygons.js';
 import {cornersFrom, newCorner} from '../sketch/blank.js';
+import {outlineOf} from '../sketch/outline.js';
 import {between, stepFrom} from '../vectors.js';
 import {
   changedById,
@@ -12,6 +13,7 @@ import {
   withFace,
 } from './changes.js';
 import {nextCornerId} from './dragging.js';
+import {splitWalls} from './splitWalls.js';
 import {TOO_MANY_CORNERS} from './tracing.js';
 
 const NOTCH_DEPTH_M = 0.4;
@@ -49,6 +51,17 @@ const splitProblem = (face, edge, count) => {
     : null;
 };
 
+// A wall that followed from the tape would go slack beside the new edges, so it takes its length as typed.
+const withKnownLengths = (face, split, corners, diagonals) => {
+  const {edges} = outlineOf(corners, diagonals);
+  return corners.map((corner, at) => {
+    const was = face.edges.find(({id}) => id === corner.id && id !== split.id);
+    return was?.state === 'workedOut' && edges[at].state === 'drawn'
+      ? {...corner, lengthM: was.lengthM}
+      : corner;
+  });
+};
+
 // The length that was typed for the whole edge still holds, from end to end.
 const splitEdge = (sketch, face, edge, points) => {
   const problem = slipProblem(face) ?? splitProblem(face, edge, points.length);
@@ -61,14 +74,22 @@ const splitEdge = (sketch, face, edge, points) => {
   const added = points.map((point, i) => newCorner(firstId + i, point));
   const split = changedById(corners, id, {lengthM: null});
   split.splice(edge.index + 1, 0, ...added);
+  const diagonals = [
+    ...face.stored.diagonals,
+    ...(lengthM === null ? [] : [{from: id, to: edge.to.id, lengthM}]),
+  ];
   return {
-    sketch: withCorners(sketch, face, split, {
-      splitFrom: {id, into: added.map(corner => corner.id)},
-      diagonals: [
-        ...face.stored.diagonals,
-        ...(lengthM === null ? [] : [{from: id, to: edge.to.id, lengthM}]),
-      ],
-    }),
+    sketch: withCorners(
+      sketch,
+      face,
+      withKnownLengths(face, edge, split, diagonals),
+      {
+        diagonals,
+        ...(face.stored === sketch.faces[0] && {
+          walls: splitWalls(sketch, edge, added),
+        }),
+      },
+    ),
   };
 };
 

@@ -55,6 +55,7 @@ export const snapFeature = (face, feature, at, reachM) => {
   };
 };
 
+const USUAL_SILL_M = 0.9;
 const SPOTS_TRIED = 24;
 
 const cornerSpots = face =>
@@ -98,22 +99,37 @@ const floorSpots = face =>
       })),
     );
 
-const SPOTS = {corner: cornerSpots, floor: floorSpots, middle: () => []};
+// A window stays at its height on a half-tiled wall, though most of it is then above the tiling.
+const sillSpots = (face, {depthM}) =>
+  middleSpots(face).map(spot => ({
+    ...spot,
+    at: {...spot.at, y: face.bounds.bottom - USUAL_SILL_M - depthM / 2},
+  }));
+
+const orMiddle = spotsOn => face => [...spotsOn(face), ...middleSpots(face)];
+
+const SPOTS = {
+  corner: orMiddle(cornerSpots),
+  floor: orMiddle(floorSpots),
+  middle: middleSpots,
+  // A wall drawn alone may start at a worktop, and not at the floor.
+  sill: (face, feature) =>
+    face.floorEdge ? sillSpots(face, feature) : middleSpots(face),
+};
 
 /** The feature at the first of its usual spots where most of it is in the clear. */
 export const settleFeature = (face, feature) => {
   const others = face.features
     .filter(other => (other.role === 'zone') === (feature.role === 'zone'))
     .map(other => other.points);
-  const spots = [
-    ...SPOTS[FEATURE_KINDS[feature.kind].stands](face),
-    ...middleSpots(face),
-  ].map(({at, turn, holds}) => ({
-    ...feature,
-    ...face.toRough(at),
-    turn: holds.length ? turn : feature.turn,
-    holds,
-  }));
+  const spots = SPOTS[FEATURE_KINDS[feature.kind].stands](face, feature).map(
+    ({at, turn, holds}) => ({
+      ...feature,
+      ...face.toRough(at),
+      turn: holds.length ? turn : feature.turn,
+      holds,
+    }),
+  );
   return leastBy(spots, (spot, i) => {
     const {points} = placeFeature(spot, face.outline);
     const covered = deductionsOf(face.points, [...others, points]);

@@ -9,7 +9,7 @@ const kind = (name, surfaces, [widthM, depthM], rest) => ({
   depthM,
   role: 'cutout',
   shape: 'box',
-  // Where it is first put: in a 'corner', on the 'floor' line, or in the 'middle'.
+  // Where it is first put: in a 'corner', on the 'floor' line, on a 'sill', or in the 'middle'.
   stands: 'middle',
   // How high it hides a wall that it stands against.
   heightM: 0,
@@ -36,7 +36,7 @@ export const FEATURE_KINDS = {
   }),
   pillar: kind('Round pillar', FLOOR, [0.3, 0.3], {shape: 'round'}),
   door: kind('Door', WALL, [0.762, 1.981], {stands: 'floor', opens: true}),
-  window: kind('Window', WALL, [0.9, 1], {opens: true}),
+  window: kind('Window', WALL, [0.9, 1], {stands: 'sill', opens: true}),
   niche: kind('Niche', WALL, [0.6, 0.3], {role: 'niche', returnM: 0.09}),
   socket: kind('Socket', WALL, [0.146, 0.086], {role: 'marker'}),
   box: kind('Rectangle', BOTH, [0.6, 0.6], {opens: true}),

@@ -3,18 +3,21 @@ import {formatLength} from '../formatLength.js';
 
 const NOTICEABLE_M = 0.001;
 
-const OPENINGS = ['door', 'window', 'niche'];
+// The corner of a bath pokes this far through a wall that is out of square.
+const POKES_M = 0.05;
 
-// An opening may rise above the tiling. Past an end, its wall has been split or shortened.
-const overhangOn = ({features, points: outline}) => {
-  const ends = outline.map(({x}) => x);
-  const isPastAnEnd = ({x}) =>
-    x < Math.min(...ends) - NOTICEABLE_M ||
-    x > Math.max(...ends) + NOTICEABLE_M;
-  return features.find(
-    ({kind, points}) => OPENINGS.includes(kind) && points.some(isPastAnEnd),
-  );
-};
+const OPENINGS = ['door', 'window', 'niche'];
+const FITTINGS = ['bath', 'tray', 'quadrant', 'island', 'units'];
+
+// An opening may rise above the tiling, so only the ends of its wall bound it.
+const overhangOn = ({features, bounds: {left, right, top, bottom}}) =>
+  features.find(({kind, points}) => {
+    const isFitting = FITTINGS.includes(kind);
+    const isPast = ({x, y}) =>
+      Math.max(left - x, x - right) > POKES_M ||
+      (isFitting && Math.max(top - y, y - bottom) > POKES_M);
+    return (isFitting || OPENINGS.includes(kind)) && points.some(isPast);
+  });
 
 /** `{tone, text, edges, key}` or null. `key` is the measure to look at again. */
 export const findingOn = (face, lengthUnit) => {
@@ -48,11 +51,11 @@ export const findingOn = (face, lengthUnit) => {
       featureId: slipped.id,
     };
   }
-  const overhang = face.surface === 'wall' && overhangOn(face);
+  const overhang = overhangOn(face);
   if (overhang) {
     return {
       tone: 'warning',
-      text: `${overhang.name} runs past the end of ${face.name}, and only the part on it counts.`,
+      text: `${overhang.name} runs past the end of ${face.surface === 'wall' ? face.name : 'the room'}, and only the part within counts.`,
       edges: [],
     };
   }

@@ -13,11 +13,18 @@ import {shapeOfFeature} from './featureKinds.js';
 import {gapBetween} from './placing.js';
 import {sharesAcross} from './returns.js';
 
+// The middle of a window can be above the tiling, and it is still measured from the wall's ends.
+const outlookOf = ({bounds}, {x, y}) => ({
+  x,
+  y: Math.max(y, bounds.top + 0.001),
+});
+
 const facedEdges = (face, feature) =>
   (shapeOfFeature(feature) === 'strip' ? [90, 270] : [180, 90, 0, 270]).map(
     degrees => {
       const look = towards(toRadians(feature.turn + degrees));
-      const reaches = sharesAcross(feature, plus(feature, look), face.corners);
+      const from = outlookOf(face, feature);
+      const reaches = sharesAcross(from, plus(from, look), face.corners);
       return leastBy(face.edges, (edge, i) =>
         reaches[i] > 0 && dot(edge.inward, look) < -0.5 ? reaches[i] : NaN,
       );

@@ -5,6 +5,7 @@ import {
   addCorner,
   describeFeature,
   findingOn,
+  pushNotch,
   runRoundWalls,
 } from '../editor.js';
 import {
@@ -65,7 +66,7 @@ describe('walls', () => {
     const walled = room()
       .walls([1], 1.2)
       .on('wall-1')
-      .add('window', {widthM: 1, 'gap:4': 1.2, 'gap:3': 1});
+      .add('window', {widthM: 1, 'gap:4': 0.6, 'gap:3': 1});
     const finding = () => findingOn(faceOf(walled.named(''), 'wall-1'), 'm');
     assert.equal(finding(), null);
     walled
@@ -73,6 +74,32 @@ describe('walls', () => {
       .edit((sketch, face) => addCorner(sketch, face, face.edges[0]));
     assert.match(finding().text, /^Window runs past the end of Wall AB/);
     assert.equal(finding().tone, 'warning');
+  });
+
+  it('take a new window at the usual sill, however high they are tiled', () => {
+    const area = room().walls([1], 1.2).on('wall-1').add('window').named('');
+    assertNear(faceOf(area, 'wall-1').deductions[0].areaM2, 0.27);
+  });
+
+  it('keep a door where it stood, and a strip all along, when they gain a notch', () => {
+    for (const [gap, wallId] of [
+      ['gap:4', 'wall-1'],
+      ['gap:2', 'wall-8'],
+    ]) {
+      const area = sketchArea()
+        .outline('rectangle', [4, 3])
+        .walls([1], 2.4)
+        .on('wall-1')
+        .add('door', {widthM: 0.8, [gap]: 0.1})
+        .add('strip')
+        .on('main')
+        .edit((sketch, face) => pushNotch(sketch, face, face.edges[0], {}))
+        .named('');
+      const kindsOn = id => faceOf(area, id).features.map(({kind}) => kind);
+      assert.deepEqual(kindsOn(wallId), ['door', 'strip']);
+      assert.deepEqual(kindsOn('wall-6'), ['strip']);
+      assertNear(faceOf(area, wallId).deductions[0].areaM2, 0.8 * 1.981);
+    }
   });
 
   it('are hidden by a bath only where it stands against them', () => {

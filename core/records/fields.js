@@ -91,10 +91,16 @@ export const phoneField = blankAsNull(string(60).transform(phoneDigits)).refine(
   'Enter a phone number in digits, such as 07700 900123.',
 );
 
-export const webLinkField = optionalText(2000).refine(
-  text => text === null || /^https?:\/\/[^\s/]+\.\S+$/i.test(text),
-  'Enter a link that starts with https://',
-);
+// A browser's address bar leaves out the scheme, and so do people who copy from it by eye.
+const withScheme = text =>
+  /^[a-z\d-]+(\.[a-z\d-]+)+(\/|$)/i.test(text ?? '') ? `https://${text}` : text;
+
+export const webLinkField = optionalText(2000)
+  .transform(withScheme)
+  .refine(
+    text => text === null || /^https?:\/\/[^\s/]+\.\S+$/i.test(text),
+    'Enter a link that starts with https://',
+  );
 
 /** A problem without the name of its field, for a reader who never sees those names. */
 export const withoutFieldName = problem => problem.replace(/^[\w.]+: /, '');

@@ -33,3 +33,12 @@ test('the 30 days are counted in the business’s own days', () => {
   assert.equal(isTooSoonForReview(askedOn, '2026-08-01'), false);
   assert.equal(isTooSoonForReview(null, '2026-07-01'), false);
 });
+
+test('a review link may be typed without its https://', () => {
+  const ledger = openLedger();
+  ledger.change('business', 'business', {reviewLink: ' example.com/r/review '});
+  assert.equal(
+    ledger.get('business', 'business').reviewLink,
+    'https://example.com/r/review',
+  );
+});

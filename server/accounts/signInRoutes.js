@@ -147,7 +147,9 @@ export const signInRoutes = async app => {
       ) {
         throw new Refusal(
           403,
-          'Enter your current password, or sign in with an emailed link first.',
+          body.currentPassword
+            ? 'That is not your current password. Try again, or sign in with an emailed link first.'
+            : 'Enter your current password, or sign in with an emailed link first.',
           {field: 'currentPassword'},
         );
       }

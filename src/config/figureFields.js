@@ -12,6 +12,9 @@ const figure = (name, label, suffix, more) => ({
   },
 });
 
+// A figure past this is taken for millimetres.
+const LONGEST_TRIM_M = 500;
+
 const inMetres = {parse: text => parseLength(text, 'm')};
 
 export const figureFields = {
@@ -38,7 +41,9 @@ export const figureFields = {
     hint: '1.5 to 1.75; see the bag.',
   }),
   ...figure('depthMm', 'Depth', 'mm'),
-  ...figure('edgeM', 'Edge to trim', 'm'),
+  ...figure('edgeM', 'Edge to trim', 'm', {
+    parse: text => parseLength(text, 'm', {min: 0, max: LONGEST_TRIM_M}),
+  }),
   ...figure('trimLengthM', 'One length', 'm', inMetres),
   ...figure('qty', 'Quantity'),
 };

@@ -51,7 +51,7 @@ export const useSendFlow = (type, id) => {
     const problem = sendProblem(books, type, record, today);
     // A missing contact is put right in the sheet itself.
     const needsContact = !hasContact(customer);
-    const {lines} = documentOf(books, type, record, today);
+    const {lines, customer: addressee} = documentOf(books, type, record, today);
     if (problem && !(needsContact && lines.length > 0)) {
       notify(withoutFieldName(problem), {tone: 'error'});
       return;
@@ -62,7 +62,12 @@ export const useSendFlow = (type, id) => {
       }
     }
     const written = messageFor(books, type, id, today);
-    setSheet({...written, purpose: 'send', customer, needsContact});
+    setSheet({
+      ...written,
+      purpose: 'send',
+      customer: {...customer, ...addressee},
+      needsContact,
+    });
   };
 
   /** `template` is as a business's message is; `extra` gives it more fields. */

@@ -45,7 +45,9 @@ test('registering for VAT taxes only what is billed afterwards', () => {
   job.become(REGISTERED);
   const change = job.change(100);
   const effect = () => job.printable(change, 'variation').statements;
-  assert.deepEqual(effect(), ['The job goes from £2,300.00 to £2,420.00.']);
+  assert.deepEqual(effect(), [
+    'With 20 % VAT now on what is still to bill, the job goes from £2,300.00 to £2,420.00.',
+  ]);
 
   const id = job.drafts.final();
   assert.equal(job.queryOn('invoice', id), 'Charge no VAT?');
@@ -105,6 +107,12 @@ test('a final invoice says what a reverse-charge deposit really charged', () => 
   job.ledger.change('customer', job.file().job.customerId, {
     isContractor: false,
   });
+  const change = job.change(100);
+  assert.match(
+    job.printable(change, 'variation').message,
+    /from £2,300.00 to £2,420.00/,
+  );
+  job.undo(change);
   assert.deepEqual(job.printable(job.final()).statements, [
     'The whole job is £2,300.00, including £300.00 VAT. Billed before: £500.00, including £0.00 VAT.',
   ]);

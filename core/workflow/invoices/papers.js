@@ -6,6 +6,7 @@ import {businessIn, jobFileIn, recordIn} from '../../records/books.js';
 import {PAYMENT_METHODS} from '../../records/types/payment.js';
 import {isUndone} from '../facts.js';
 import {letterheadOf} from '../letterhead.js';
+import {chargedRateOf, mayReverseCharge} from '../reverseCharge.js';
 import {plainTotalRows} from '../totalRows.js';
 import {balanceOn, owedBesideInWords} from './balances.js';
 import {billsIn} from './bills.js';
@@ -71,6 +72,13 @@ export const receiptOf = (books, type, id, today) => {
   };
 };
 
+const withTodaysVat = (file, terms, business, customer) => {
+  const vatRate = newVatRateOn(file, terms, business) ?? terms.vatRate;
+  const reverseCharge =
+    mayReverseCharge(business, customer, vatRate) && customer.reverseCharge;
+  return {...terms, vatRate, reverseCharge};
+};
+
 /** A printable with its `message`. Its VAT is its effect on the job's, so the figures add up. */
 export const agreedChangeOf = (books, type, id) => {
   const variation = recordIn(books, type, id);
@@ -84,9 +92,11 @@ export const agreedChangeOf = (books, type, id) => {
     currency: business.currency,
     vatRate: job.vatRate ?? business.vatRate,
   };
+  const customer = recordIn(books, 'customer', job.customerId);
   const isBilled = standingFinalOf(file)?.sentOrder > change.order;
-  const newRate = isBilled ? null : newVatRateOn(file, settled, business);
-  const terms = {...settled, vatRate: newRate ?? settled.vatRate};
+  const terms = isBilled
+    ? settled
+    : withTodaysVat(file, settled, business, customer);
   const earlier = changesOn(file).filter(({order}) => order < change.order);
   const {standing} = billsIn(file.invoices);
   const before = priceAsCharged({...terms, changes: earlier}, standing);
@@ -100,7 +110,7 @@ export const agreedChangeOf = (books, type, id) => {
     vatRate: terms.vatRate,
     reverseCharge: terms.reverseCharge,
     business: letterheadOf(business),
-    customer: recordIn(books, 'customer', job.customerId),
+    customer,
     job,
     lines: [lineOfChange(change)],
     subtotal: change.amount,
@@ -110,8 +120,13 @@ export const agreedChangeOf = (books, type, id) => {
   const money = amount => formatMoney(amount, terms.currency);
   const jobTotal = ({total}) =>
     money(less(total, jobAccountOf(file).reduced.total));
+  const rate = chargedRateOf(terms);
+  const opening =
+    rate === chargedRateOf(settled)
+      ? 'The'
+      : `With ${rate ? `${rate} %` : 'no'} VAT now on what is still to bill, the`;
   const effect = agreed
-    ? `The job goes from ${jobTotal(before)} to ${jobTotal(after)}.`
+    ? `${opening} job goes from ${jobTotal(before)} to ${jobTotal(after)}.`
     : `It comes to ${money(document.total)}.`;
   const quote = recordIn(books, 'quote', agreed?.quoteId);
   return {

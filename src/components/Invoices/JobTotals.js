@@ -1,20 +1,31 @@
 // A job's price, and how much of it is billed, paid and owed.
-import {Card, Notice, TotalRows} from '~components/Common';
+import {Card, Notice, TotalRows, Words} from '~components/Common';
 import {
   formatMoney,
   isBilledOver,
   jobAccountOf,
   jobTotalRowsOf,
+  newVatRateOn,
   standingFinalOf,
 } from '~core';
+import {useBusiness} from '~hooks/useBooks';
 import {useInvoiceActions} from '~hooks/useInvoiceActions';
 
 export const JobTotals = ({file}) => {
+  const business = useBusiness();
   const rows = jobTotalRowsOf(file);
+  const account = jobAccountOf(file);
   return (
     rows && (
       <Card>
-        <TotalRows rows={rows} currency={jobAccountOf(file).currency} />
+        <TotalRows rows={rows} currency={account.currency} />
+        {account.unbilled.subtotal > 0 &&
+          newVatRateOn(file, account, business) !== null && (
+            <Words variant="small" tone="warning">
+              What is not billed yet is shown at the old VAT rate. The next
+              invoice offers the new one.
+            </Words>
+          )}
       </Card>
     )
   );

@@ -20,4 +20,5 @@ export {calculatorLine, productLine, zoneLine} from './lines/newLines.js';
 export * from './priceTakeOff.js';
 export * from './lines/quoteToPrice.js';
 export * from './lines/sharedLines.js';
-export {droppedTakeOff, partPricedZonesOf} from './lines/takeOffLines.js';
+export * from './lines/gaps.js';
+export {droppedTakeOff} from './lines/takeOffLines.js';

@@ -56,29 +56,24 @@ const linesToShopFor = file => {
   const changes = standingFacts(file, 'variations').filter(
     change => suppliesOf(change).length > 0,
   );
-  const entries = followLines(file, lines);
   return {
     quote,
     changes,
-    adrift: entries.filter(({isAdrift}) => isAdrift).map(({line}) => line),
-    lines: [...entries.map(({line}) => line), ...changes.flatMap(suppliesOf)],
+    lines: [
+      ...followLines(file, lines).map(({line}) => line),
+      ...changes.flatMap(suppliesOf),
+    ],
   };
 };
 
 /**
- * `{quote, changes, items, adrift}`, from the accepted quote with its chosen extras, or else
+ * `{quote, changes, items}`, from the accepted quote with its chosen extras, or else
  * the newest, at today's measurements. `changes` are the agreed changes that add
- * materials or take them off. Each product is one item. `adrift` names those that are
- * still on the quote for an area that has gone.
+ * materials or take them off. Each product is one item.
  */
 export const shoppingListOf = file => {
-  const {quote, changes, lines, adrift} = linesToShopFor(file);
-  return {
-    quote,
-    changes,
-    items: materialsAmong(lines).map(itemOf),
-    adrift: materialsAmong(adrift).map(line => line.description),
-  };
+  const {quote, changes, lines} = linesToShopFor(file);
+  return {quote, changes, items: materialsAmong(lines).map(itemOf)};
 };
 
 /** What an omission can still take off, beyond its `supplies` so far: a line for each material. */

@@ -22,7 +22,7 @@ const measureAndPrice = file => {
   const takeOff = file.takeOffs.findLast(place => zoneAt(file, place));
   const quote = draftQuoteOf(file);
   if (takeOff && quote) {
-    priceTakeOff({file, quote, fields: takeOff, newId: () => 'unsaved'});
+    priceTakeOff({file, quote, fields: takeOff});
   }
 };
 

@@ -1,12 +1,18 @@
 // What is worth a second thought before a draft is sent.
 import {formatMoney} from '../money/format.js';
 import {businessIn, jobFileIn} from '../records/books.js';
+import {isSent} from '../records/draftType.js';
 import {followLines} from '../takeoff/lines/follow.js';
-import {partPricedZonesOf} from '../takeoff/lines/takeOffLines.js';
+import {
+  partPricedZonesOf,
+  strandedExtrasIn,
+  zonesPricedElsewhere,
+} from '../takeoff/lines/gaps.js';
 import {documentOf} from './freezing.js';
 import {changesOn} from './invoices/changes.js';
 import {invoiceQuery, jobAccountOf, newVatRateFor} from './invoices/index.js';
 import {priceWork} from './invoices/priceInvoice.js';
+import {sentFamilyOf} from './revisions.js';
 
 const adriftQuery = ({file, draft}) => {
   const [first, ...others] = followLines(file, draft.lines).filter(
@@ -21,18 +27,52 @@ const adriftQuery = ({file, draft}) => {
   );
 };
 
-// Any other line that is missing was removed on purpose. Trim can be needed only after a remeasure.
-const trimQuery = ({file, draft}) => {
-  const lacking = partPricedZonesOf(file, draft.lines)
-    .filter(({missing}) => missing.some(({kind}) => kind === 'trim'))
-    .map(({zone}) => zone.label);
+const partPricedQuery = ({file, draft}) => {
+  const gaps = partPricedZonesOf(file, draft.lines).map(
+    ({zone, missing}) =>
+      `${missing.map(({name}) => name).join(', ')} for ${zone.label}`,
+  );
   return (
-    lacking.length > 0 && {
-      title: 'Send it without the trim?',
-      message: `Trim is chosen for ${lacking.join(' and ')}, but is not on this quote. Price the area again to add it.`,
+    gaps.length > 0 && {
+      title: 'Send it part priced?',
+      message: `Chosen, but not on this quote: ${gaps.join('; ')}. Price the area again to add it.`,
     }
   );
 };
+
+// Two phones with no signal can each start a draft, or each revise a quote.
+const leftOutQuery = ({file, draft}) => {
+  const last = sentFamilyOf(file.quotes, draft).at(-1);
+  const others = file.quotes.filter(quote => !isSent(quote) || quote === last);
+  const zones = zonesPricedElsewhere(
+    file,
+    draft.lines,
+    others.flatMap(({lines}) => lines),
+  );
+  return (
+    zones.length > 0 && {
+      title: `Leave out ${zones.length > 1 ? 'some areas' : 'an area'}?`,
+      message: `Priced on another quote for this job, but not on this one: ${zones.map(({label}) => label).join(', ')}.`,
+    }
+  );
+};
+
+const strandedExtraQuery = ({draft}) => {
+  const [extra] = strandedExtrasIn(draft.lines);
+  return (
+    extra && {
+      title: 'Offer this extra on top?',
+      message: `${extra.description} was in place of a line that has gone. Open it to choose what it replaces now.`,
+    }
+  );
+};
+
+const allDiscountedQuery = ({document: {subtotal, discountAmount}}) =>
+  subtotal === 0 &&
+  discountAmount > 0 && {
+    title: 'Send a quote for nothing?',
+    message: 'Its discount takes off the whole price.',
+  };
 
 const belowBilledQuery = ({file, document}) => {
   const {billed, currency} = jobAccountOf(file) ?? {};
@@ -66,7 +106,14 @@ const vatChangeQuery = ({file, draft, document, business}) => {
 };
 
 const QUERIES = {
-  quote: [adriftQuery, trimQuery, belowBilledQuery],
+  quote: [
+    adriftQuery,
+    partPricedQuery,
+    leftOutQuery,
+    strandedExtraQuery,
+    allDiscountedQuery,
+    belowBilledQuery,
+  ],
   invoice: [adriftQuery, vatChangeQuery, invoiceQuery],
 };
 

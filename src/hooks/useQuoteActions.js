@@ -10,8 +10,8 @@ import {
   quoteCopyEdit,
   reopeningEdits,
   revisionEdit,
-  sentFamilyOf,
   undoEdit,
+  versionToReviseOf,
 } from '~core';
 import {newId} from '~utils/newId';
 import {notify} from '~utils/notify';
@@ -55,13 +55,12 @@ export const useQuoteActions = () => {
         draftQuoteOf(jobFileIn(books(), jobId)),
       ),
 
-    /** Opens the draft revision, or starts one from the version sent last. */
+    /** Opens the draft revision, or starts one. */
     reviseQuote: quote => {
-      const {quotes} = jobFileIn(books(), quote.jobId);
-      const last = sentFamilyOf(quotes, quote).at(-1);
+      const file = jobFileIn(books(), quote.jobId);
       return openDraft(
-        revisionEdit('quote', last).fields,
-        draftRevisionOf(quotes, quote),
+        revisionEdit('quote', versionToReviseOf(file, quote)).fields,
+        draftRevisionOf(file.quotes, quote),
       );
     },
 

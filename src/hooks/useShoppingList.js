@@ -9,7 +9,7 @@ const NONE = [];
 export const useShoppingList = file => {
   const business = useBusiness();
   const [ticks, setTicks] = useKept(`in hand for ${file.job.id}`, NONE);
-  const {quote, changes, items, adrift} = shoppingListOf(file);
+  const {quote, changes, items} = shoppingListOf(file);
   const ours = lessInHand(
     items.filter(item => !item.customerSupplies),
     ticks,
@@ -26,7 +26,6 @@ export const useShoppingList = file => {
   return {
     quote,
     changes,
-    adrift,
     ours,
     theirs,
     toBuy,

@@ -62,7 +62,7 @@ export const useTakeOff = ({zone, jobId, quoteId}) => {
     ...choicesOfValues(read),
     spareBoxes: read.spareBoxes ?? 0,
   });
-  const price = fields => priceTakeOff({file, quote, fields, newId});
+  const price = fields => priceTakeOff({file, quote, fields});
   const priced = isValid ? price(fieldsOf(values)) : null;
   const openQuote = () => navigation.popTo('QuoteEditor', {quoteId: quote.id});
 

@@ -15,10 +15,10 @@ const show = () =>
   });
 
 /** `tone` is 'info', 'success', 'warning' or 'error'; `action` is `{label, onPress}`. */
-export const notify = (text, {tone = 'info', action} = {}) => {
+export const notify = (text, {tone = 'info', action, about} = {}) => {
   const needsTime = action || tone === 'error' || tone === 'warning';
   const until = Date.now() + (needsTime ? LONG_MS : BRIEF_MS);
-  latest = {text, props: {tone, action}, until};
+  latest = {text, props: {tone, action}, until, about};
   show();
 };
 
@@ -26,6 +26,12 @@ export const dismissToast = () => {
   if (latest) {
     latest = null;
     Toast.hide();
+  }
+};
+
+export const dismissToastAbout = about => {
+  if (latest?.about === about) {
+    dismissToast();
   }
 };
 

@@ -1,7 +1,8 @@
 // What the tiler does to a draft's lines, each as the patches to save.
 import {lineTotalOf, sumOf} from '../../money/index.js';
+import {sourcePatch} from '../../records/mergeLines.js';
 import {zoneAt} from '../jobZones.js';
-import {isMeasured, isTopUp} from './follow.js';
+import {isMeasured, isTopUp, topUpIdOf} from './follow.js';
 
 /** Heads the lines of no one room. Beside their sum it must not read as the job's total. */
 export const NO_ROOM = 'General';
@@ -41,16 +42,16 @@ export const editedLine = ({line, measuredQty, listed}, changed) => {
     id: line.id,
     ...changed,
     ...(line.source && {
-      source: {
-        ...line.source,
+      source: sourcePatch(line.source, {
         fixedQty:
           isMeasured(line) &&
           (qty !== line.qty || line.source.fixedQty) &&
           qty !== measuredQty,
         fixedRoom: room !== line.room || Boolean(line.source.fixedRoom),
         listPrice: listed?.unitPrice ?? line.source.listPrice,
-      },
+      }),
     }),
+    ifAbsent: line,
   };
 };
 
@@ -58,7 +59,8 @@ export const editedLine = ({line, measuredQty, listed}, changed) => {
 export const asMeasured = ({line, measuredQty}) => ({
   id: line.id,
   qty: measuredQty,
-  source: {...line.source, fixedQty: false},
+  source: sourcePatch(line.source, {fixedQty: false}),
+  ifAbsent: null,
 });
 
 /** Swaps a line with the one above (-1) or below (1) it in its room; none at either end. */
@@ -73,8 +75,8 @@ export const movedLine = (lines, line, step) => {
   // Two phones can give their lines the same position.
   const nudge = other.position === line.position ? step / 1000 : 0;
   return [
-    {id: line.id, position: other.position + nudge},
-    {id: other.id, position: line.position},
+    {id: line.id, position: other.position + nudge, ifAbsent: null},
+    {id: other.id, position: line.position, ifAbsent: null},
   ];
 };
 
@@ -96,7 +98,7 @@ export const movedRoom = (lines, room, step) => {
   return rooms
     .flatMap(each => each.lines)
     .flatMap(({id, position}, at) =>
-      position === at + 1 ? [] : {id, position: at + 1},
+      position === at + 1 ? [] : {id, position: at + 1, ifAbsent: null},
     );
 };
 
@@ -109,7 +111,11 @@ const unmeasured = ({source}) =>
   };
 
 /** Keeps a line whose area has gone, as one that follows no area. */
-export const untiedLine = line => ({id: line.id, source: unmeasured(line)});
+export const untiedLine = line => ({
+  id: line.id,
+  source: unmeasured(line),
+  ifAbsent: line,
+});
 
 /** The copy sits under its original, and keeps the quantity that it was copied at. */
 export const duplicatedLine = (lines, line, id) => {
@@ -146,6 +152,7 @@ export const removedLines = (file, lines, ids) => {
       ...ids.map(id => ({id, remove: true})),
       ...tied.map(({id, replaces, source}) => ({
         id,
+        ifAbsent: null,
         replaces: replaces.filter(stays),
         source: source && {
           ...source,
@@ -153,10 +160,7 @@ export const removedLines = (file, lines, ids) => {
         },
       })),
     ],
-    undo: [
-      ...removed,
-      ...tied.map(({id, replaces, source}) => ({id, replaces, source})),
-    ],
+    undo: [...removed, ...tied],
   };
 };
 
@@ -168,7 +172,8 @@ export const waivedMinimum = (lines, topUp) => {
   return {
     patches: rated.map(({id, source}) => ({
       id,
-      source: {...source, minimumCharge: null},
+      source: sourcePatch(source, {minimumCharge: null}),
+      ifAbsent: null,
     })),
     undo: rated.map(({id, source}) => ({id, source})),
   };
@@ -178,6 +183,7 @@ export const waivedMinimum = (lines, topUp) => {
 export const linesForAnotherJob = (lines, newId) => {
   const kept = lines.filter(line => !isTopUp(line));
   const ids = new Map(kept.map(line => [line.id, newId()]));
+  kept.forEach(({id}) => ids.set(topUpIdOf(id), topUpIdOf(ids.get(id))));
   return kept.map(line => ({
     ...line,
     id: ids.get(line.id),

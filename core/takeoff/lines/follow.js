@@ -79,6 +79,8 @@ const followerFor = perFile(areas =>
 
 const TOP_UP = {kind: 'minimum', areaId: null, zoneId: null, listPrice: null};
 
+export const topUpIdOf = lineId => `${lineId.slice(0, 96)}.min`;
+
 // A rate's minimum applies once to the document, however many areas use the rate.
 const topUpsOf = lines => {
   const byRate = new Map();
@@ -95,7 +97,7 @@ const topUpsOf = lines => {
     if (earned > 0 && unitPrice > 0) {
       topUps.set(last.id, {
         ...last,
-        id: `${last.id.slice(0, 96)}.min`,
+        id: topUpIdOf(last.id),
         description: `To minimum charge: ${last.description}`.slice(0, 2000),
         qty: 1,
         unit: 'each',

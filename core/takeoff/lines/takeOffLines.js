@@ -1,10 +1,12 @@
 // Brings a draft's lines into line with one take-off, leaving the tiler's own
 // wording, prices and fixed quantities alone.
+import {sourcePatch} from '../../records/mergeLines.js';
 import {NO_CHOICES} from '../choices.js';
-import {isFromTakeOff, takeOffAt, zoneAt} from '../jobZones.js';
+import {isFromTakeOff} from '../jobZones.js';
 import {pool} from '../needs.js';
 import {needsBehind, needsIn} from './follow.js';
 import {pooledLine} from './newLines.js';
+import {lineIdFor} from './takeOffIds.js';
 
 export const withTakeOff = (file, takeOff) => ({
   ...file,
@@ -13,40 +15,25 @@ export const withTakeOff = (file, takeOff) => ({
     : [...file.takeOffs, takeOff],
 });
 
-/**
- * `{id, file, lines}` for changing a zone's take-off on a draft. One that another quote
- * is built on is copied first, so that a revision never moves the quote that it revises.
- */
-export const takeOffToChange = ({file, quote, place, newId}) => {
-  const {lines} = quote;
-  const old = takeOffAt(file, lines, place);
-  const isShared = file.quotes.some(
-    other =>
-      other.id !== quote.id &&
-      other.lines.some(line => isFromTakeOff(line, old?.id)),
-  );
-  if (!isShared) {
-    return {id: old?.id ?? newId(), file, lines};
-  }
-  const id = newId();
-  const renamed = parts => parts.map(part => (part === old.id ? id : part));
-  const onCopy = ({source, ...line}) => ({
+const handedOver = (lines, fromId, toId) => {
+  const renamed = parts => parts.map(part => (part === fromId ? toId : part));
+  return lines.map(({source, ...line}) => ({
     ...line,
     source: source && {
       ...source,
       key: renamed(source.key.split('|')).join('|'),
       takeOffIds: renamed(source.takeOffIds),
     },
-  });
-  return {id, file: withTakeOff(file, {...old, id}), lines: lines.map(onCopy)};
+  }));
 };
 
-const repooled = (line, needs, needsBefore) => {
+const repooled = (line, needs, needsBefore, isChosen) => {
   const fresh = pooledLine(needs, pool(needs).qty);
   const before = needsBefore.length > 0 ? pooledLine(needsBefore) : line;
   const {source} = line;
   // A price picked or typed afresh in the take-off was asked for.
   const isRepriced =
+    isChosen &&
     fresh.unitPrice !== before.unitPrice &&
     line.unitPrice === source.listPrice &&
     needs.every(({product}) => product.unitPrice === fresh.unitPrice);
@@ -54,23 +41,33 @@ const repooled = (line, needs, needsBefore) => {
     (line[field] === before[field] ? fresh : line)[field];
   return {
     id: line.id,
-    qty: source.fixedQty ? line.qty : fresh.qty,
+    ...(!source.fixedQty && {qty: fresh.qty}),
     room: follows('room'),
     description: follows('description'),
     ...(isRepriced && {unitPrice: fresh.unitPrice, cost: fresh.cost}),
-    source: {
-      ...source,
-      takeOffIds: fresh.source.takeOffIds,
-      ...(isRepriced && {listPrice: fresh.unitPrice}),
-    },
+    source: sourcePatch(source, isRepriced && {listPrice: fresh.unitPrice}),
   };
 };
 
-/**
- * The patches for `lines` once `takeOff` is saved into `file`. An optional extra
- * is priced apart, so another area's needs never pool into it.
- */
-export const takeOffPatches = ({file, lines, takeOff, newId}) => {
+// An extra that stood in for the old tile stands in for the new one.
+const withSuccessors = (lines, removed, added) => {
+  const soleOf = (some, kind) => {
+    const [one, other] = some.filter(each => each.kind === kind);
+    return other ? null : one?.id;
+  };
+  const successors = new Map(
+    removed.map(({kind}) => [soleOf(removed, kind), soleOf(added, kind)]),
+  );
+  return lines
+    .filter(({replaces}) => replaces.some(id => successors.get(id)))
+    .map(({id, replaces}) => ({
+      id,
+      replaces: replaces.map(other => successors.get(other) ?? other),
+      ifAbsent: null,
+    }));
+};
+
+const patchesFor = ({file, lines, takeOff, replacedId}) => {
   const after = withTakeOff(file, takeOff);
   const wanted = new Set(needsIn(after, takeOff).map(need => need.key));
   const pooled = lines.filter(line => line.source?.kind === 'takeOff');
@@ -83,43 +80,58 @@ export const takeOffPatches = ({file, lines, takeOff, newId}) => {
   const left = pooled.filter(
     line => isOurs(line) && !wanted.has(line.source.key),
   );
+  const [added, removed] = [[], []];
 
-  return [...joined, ...left].map(line => {
+  const patches = [...joined, ...left].map(line => {
     const {key, takeOffIds = []} = line.source ?? line;
     const needs = needsBehind(after, {
       key,
       takeOffIds: [...takeOffIds, takeOff.id],
     });
     if (!line.id) {
-      return {id: newId(), ...pooledLine(needs, pool(needs).qty)};
+      const id = lineIdFor(needs[0], [...lines, ...added]);
+      added.push({id, kind: needs[0].product.kind});
+      return {
+        id,
+        joins: takeOff.id,
+        ifAbsent: pooledLine(needs, pool(needs).qty),
+      };
     }
-    return needs.length > 0
-      ? repooled(line, needs, needsBehind(file, line.source))
-      : {id: line.id, remove: true};
+    const needsBefore = needsBehind(file, line.source);
+    if (needs.length === 0) {
+      removed.push({id: line.id, kind: needsBefore[0]?.product.kind});
+      return {id: line.id, remove: true};
+    }
+    return {
+      ...repooled(line, needs, needsBefore, wanted.has(key)),
+      ...(wanted.has(key)
+        ? {
+            joins: takeOff.id,
+            leaves: replacedId,
+            ifAbsent: {...line, source: null},
+          }
+        : {leaves: replacedId ?? takeOff.id, ifAbsent: null}),
+    };
   });
+  return [...patches, ...withSuccessors(lines, removed, added)];
 };
+
+/**
+ * The patches for `lines` once `takeOff` is saved into `file`, in place of any that it has
+ * `replaced`. An optional extra is priced apart, so another area's needs never pool into it.
+ */
+export const takeOffPatches = ({file, lines, takeOff, replaced}) =>
+  replaced
+    ? patchesFor({
+        file: withTakeOff(file, {...replaced, id: takeOff.id}),
+        lines: handedOver(lines, replaced.id, takeOff.id),
+        takeOff,
+        replacedId: replaced.id,
+      })
+    : patchesFor({file, lines, takeOff});
 
 /** `{patches, undo}` that take a zone's own lines off, and its share of the pooled ones. */
 export const droppedTakeOff = (file, lines, takeOff) => ({
-  patches: takeOffPatches({file, lines, takeOff: {...takeOff, ...NO_CHOICES}}),
+  patches: patchesFor({file, lines, takeOff: {...takeOff, ...NO_CHOICES}}),
   undo: lines.filter(line => isFromTakeOff(line, takeOff.id)),
 });
-
-/** `[{zone, missing}]`: each zone that is priced, with the products chosen for it that no line has. */
-export const partPricedZonesOf = (file, lines) => {
-  const keysByTakeOff = new Map();
-  for (const {source} of lines) {
-    source?.takeOffIds.forEach(id =>
-      keysByTakeOff.set(id, [...(keysByTakeOff.get(id) ?? []), source.key]),
-    );
-  }
-  return file.takeOffs
-    .filter(({id}) => keysByTakeOff.has(id))
-    .map(takeOff => ({
-      zone: zoneAt(file, takeOff),
-      missing: needsIn(file, takeOff)
-        .filter(({key}) => !keysByTakeOff.get(takeOff.id).includes(key))
-        .map(need => need.product),
-    }))
-    .filter(({missing}) => missing.length > 0);
-};

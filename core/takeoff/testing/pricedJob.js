@@ -70,7 +70,6 @@ export const openPricedJob = (prices = WORKED_PRICES.bathroom) => {
         file: file(),
         quote: quote(),
         fields,
-        newId: ledger.newId,
       });
       assert.equal(priced.problem, undefined);
       ledger.change('takeOff', priced.takeOff.id, fields);

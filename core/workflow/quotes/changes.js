@@ -12,11 +12,26 @@ import {decisionOn} from './quoteStatus.js';
 
 const nameOf = ({description}) => description.split('\n')[0] || 'A line';
 
+// With its room, where another room has a line of the same name.
+const namerAmong = lines => {
+  const rooms = new Map();
+  lines.forEach(line =>
+    rooms.set(
+      nameOf(line),
+      (rooms.get(nameOf(line)) ?? new Set()).add(line.room),
+    ),
+  );
+  return line =>
+    line.room && rooms.get(nameOf(line)).size > 1
+      ? `${nameOf(line)} (${line.room})`
+      : nameOf(line);
+};
+
 const quantityInWords = ({qty, unit}) => formatCount(qty, unit);
 
-const changeOfLine = (was, line, money) => {
+const changeOfLine = (was, line, money, named) => {
   if (!was) {
-    return `Added${line.optional ? ' as an extra' : ''}: ${nameOf(line)}`;
+    return `Added${line.optional ? ' as an extra' : ''}: ${named(line)}`;
   }
   const parts = [
     was.description !== line.description && `was “${nameOf(was)}”`,
@@ -27,17 +42,20 @@ const changeOfLine = (was, line, money) => {
     was.optional !== line.optional &&
       (line.optional ? 'now an optional extra' : 'now included'),
   ].filter(Boolean);
-  return parts.length > 0 && `${nameOf(line)}: ${parts.join(', ')}`;
+  return parts.length > 0 && `${named(line)}: ${parts.join(', ')}`;
 };
 
 const changesOfLines = (before, after, money) => {
   const earlier = new Map(before.map(line => [line.id, line]));
+  const named = namerAmong([...before, ...after]);
   const kept = new Set(after.map(({id}) => id));
   return [
-    ...after.map(line => changeOfLine(earlier.get(line.id), line, money)),
+    ...after.map(line =>
+      changeOfLine(earlier.get(line.id), line, money, named),
+    ),
     ...before
       .filter(({id}) => !kept.has(id))
-      .map(line => `Removed: ${nameOf(line)}`),
+      .map(line => `Removed: ${named(line)}`),
   ].filter(Boolean);
 };
 
@@ -59,7 +77,7 @@ const billedInWords = (document, agreed, bills) => {
 };
 
 /** `{lines, others}`, each a list of phrases. Only `lines` gives away line prices. */
-const changesBetween = (before, after, {extraIds, bills}) => {
+const changesBetween = (before, after, {extraIds, bills, accepted}) => {
   const wasBilled = bills.length > 0;
   const money = amount => formatMoney(amount, after.currency);
   const percent = value => `${value} %`;
@@ -79,6 +97,8 @@ const changesBetween = (before, after, {extraIds, bills}) => {
       moved('Total', 'total', (total, {currency}) =>
         formatMoney(total, currency),
       ),
+      accepted &&
+        `${accepted.number}, which was accepted, came to ${formatMoney(accepted.total, accepted.frozen.currency)}`,
       extrasTaken(after.lines, extraIds).length > 0 &&
         `With the extras already chosen, it comes to ${money(pricedWithExtras(after, extraIds).total)}`,
       wasBilled &&
@@ -100,6 +120,9 @@ export const revisionNoteOf = (file, quote, document) => {
     .map(each => decisionOn(file, each))
     .findLast(decision => decision?.outcome === 'accepted');
   const since = {
+    accepted: earlier.find(
+      each => each !== previous && each.id === agreed?.quoteId,
+    ),
     extraIds: agreed?.extraIds ?? [],
     bills: billsIn(
       file.invoices.filter(

@@ -8,16 +8,26 @@ import {
   nameAmong,
   sentFamilyOf,
 } from '../revisions.js';
-import {acceptedQuoteOf, quoteStatus} from './quoteStatus.js';
+import {acceptedQuoteOf, decisionOn, quoteStatus} from './quoteStatus.js';
 
 /** The job's newest draft, or null. */
 export const draftQuoteOf = file =>
   file.quotes.findLast(quote => !isSent(quote)) ?? null;
 
+/** The version sent last, unless all since this accepted one were turned down. */
+export const versionToReviseOf = (file, quote) => {
+  const family = sentFamilyOf(file.quotes, quote);
+  const isTurnedDown = each =>
+    ['declined', 'withdrawn'].includes(decisionOn(file, each)?.outcome);
+  return acceptedQuoteOf(file)?.id === quote.id
+    ? family.findLast(each => !isTurnedDown(each))
+    : family.at(-1);
+};
+
 /** The sent quote that a change of price should revise, or null. */
 export const quoteToReviseOf = file => {
   const quote = acceptedQuoteOf(file) ?? file.quotes.findLast(isSent);
-  return quote ? sentFamilyOf(file.quotes, quote).at(-1) : null;
+  return quote ? versionToReviseOf(file, quote) : null;
 };
 
 /** The latest quote or revision that still lacks an answer, or null. */
@@ -74,7 +84,7 @@ export const quoteCopyEdit = (books, quote, jobId, newId) => ({
 
 /** The revision that follows a sent quote, in draft or sent, or null. */
 export const laterVersionOf = (file, quote) => {
-  const last = sentFamilyOf(file.quotes, quote).at(-1);
+  const last = versionToReviseOf(file, quote);
   return last.id === quote.id ? draftRevisionOf(file.quotes, quote) : last;
 };
 

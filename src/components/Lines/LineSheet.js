@@ -69,7 +69,10 @@ const LineForm = ({type, entry, editor, currency, onClose}) => {
       const fields = line
         ? {...changed, ...(changed.optional === false && {replaces: []})}
         : all;
-      if (await editor.save(entry, fields)) {
+      // Going on to something else is no answer to a new listed price.
+      const seen =
+        next && !('unitPrice' in changed) ? {...entry, listed: null} : entry;
+      if (await editor.save(seen, fields)) {
         onClose();
         next?.(changed);
       }

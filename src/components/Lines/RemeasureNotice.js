@@ -5,9 +5,12 @@ import {formatCount, formatMoney, lineTotalOf} from '~core';
 
 const MOST_LISTED = 5;
 
+const nameOf = ({room, description}) =>
+  room ? `${room}: ${description}` : description;
+
 const changeText = ({line, wasQty, isAdrift}) =>
   isAdrift
-    ? `${line.description}: no longer measured`
+    ? `${nameOf(line)}, no longer measured`
     : `${line.description}: ${formatCount(wasQty, line.unit)} to ${formatCount(line.qty, line.unit)}`;
 
 const listed = texts => {
@@ -36,7 +39,7 @@ export const RemeasureNotice = ({
 
 export const AdriftNotice = ({lines, currency, onRemove, onKeep}) => {
   const adriftText = line =>
-    `${line.room && `${line.room}: `}${line.description}, ${formatMoney(lineTotalOf(line), currency)}`;
+    `${nameOf(line)}, ${formatMoney(lineTotalOf(line), currency)}`;
   const them = lines.length > 1 ? 'them' : 'it';
   return (
     lines.length > 0 && (

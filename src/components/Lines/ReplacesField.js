@@ -10,7 +10,7 @@ import {
 
 export const ReplacesField = ({lines, value, onChange, options, ...field}) => {
   const [isOpen, setOpen] = useState(false);
-  const ids = value ?? [];
+  const ids = lines.map(({id}) => id).filter(id => value?.includes(id));
   const close = () => setOpen(false);
   return (
     <PickerField

@@ -27,6 +27,7 @@ export const AvoidSliversButton = ({faces, tiling, onChange, ...rest}) => {
         : `Down to ${countOf(slivers, 'sliver')}, the fewest found.`,
       {
         tone: 'success',
+        about: 'setOut',
         action: {label: 'Undo', onPress: () => onChange(tiling)},
       },
     );

@@ -4,7 +4,7 @@ import Move from 'lucide-react-native/icons/move';
 import {useEffect, useState} from 'react';
 import {ActionButton, Card, Row, Tappable} from '~components/Common';
 import {useCheckedTiling, useTileCounts} from '~hooks/useSetOut';
-import {dismissToast} from '~utils/notify';
+import {dismissToastAbout} from '~utils/notify';
 import {AvoidSliversButton} from './AvoidSliversButton';
 import {FaceThumbnails} from './FaceThumbnails';
 import {SetOutEditor} from './SetOutEditor';
@@ -60,7 +60,7 @@ const Preview = ({zone, tiling, onChange}) => {
 export const SetOutPreview = ({zone, tiling, onChange}) => {
   const checked = useCheckedTiling(tiling);
   // The Undo of a set-out has nothing to act on once its screen has gone.
-  useEffect(() => dismissToast, []);
+  useEffect(() => () => dismissToastAbout('setOut'), []);
   return checked && zone.faces.length > 0 ? (
     <Preview zone={zone} tiling={checked} onChange={onChange} />
   ) : null;

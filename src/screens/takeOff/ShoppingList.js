@@ -7,13 +7,13 @@ import {
   ListRow,
   MissingRecord,
   NothingYet,
-  Notice,
   ScreenFrame,
   Section,
   TickRow,
   Words,
 } from '~components/Common';
-import {formatCount, formatQuantity} from '~core';
+import {RemeasureNotice} from '~components/Lines';
+import {formatCount, formatQuantity, remeasuredIn} from '~core';
 import {useJobFile} from '~hooks/useBooks';
 import {useShoppingList} from '~hooks/useShoppingList';
 import {countOf} from '~utils/countOf';
@@ -44,7 +44,7 @@ const ItemToTick = ({item, onPress}) => {
 
 const JobList = ({file}) => {
   const list = useShoppingList(file);
-  const {ours, theirs} = list;
+  const {quote, ours, theirs} = list;
   return (
     <ScreenFrame
       title="Shopping list"
@@ -65,11 +65,12 @@ const JobList = ({file}) => {
           text="Price an area or put materials on the quote, and they are listed here."
         />
       )}
-      {list.adrift.length > 0 && (
-        <Notice
-          tone="warning"
-          title="Still listed, though the area has gone"
-          text={`${list.adrift.join('\n')}\nChange the quote to take ${list.adrift.length > 1 ? 'them' : 'it'} off.`}
+      {quote && (
+        <RemeasureNotice
+          title={`Remeasured since ${quote.number ?? 'it was priced'}`}
+          entries={remeasuredIn(file, quote).filter(
+            ({line}) => line.category === 'material',
+          )}
         />
       )}
       {ours.length > 0 && (

@@ -144,6 +144,9 @@ test('a rectangle is saved as an area and priced at a rate made on the spot, wit
   await addJob(account);
   await renderApp({account});
   await tap(/^Calculators/);
+  await tap('Trim');
+  await fill('Edge to trim', 5600);
+  await see('Did you mean 5600 mm');
   await tap('Area');
   await tap(/^Job:/);
   await tap(/^Hall floor/);
@@ -187,6 +190,14 @@ test('a rectangle is saved as an area and priced at a rate made on the spot, wit
 test('a room comes off a quote in one tap, and a deleted one’s lines are removed or kept', async () => {
   const account = await signUp();
   await account.add('labourRate', {name: 'Laying', price: 50});
+  await account.add('material', {
+    name: 'Slate',
+    kind: 'tile',
+    unit: 'box',
+    tileWidthMm: 600,
+    tileHeightMm: 300,
+    tilesPerBox: 8,
+  });
   await account.add('area', {
     jobId: await addJob(account),
     name: 'Hall',
@@ -201,6 +212,8 @@ test('a room comes off a quote in one tap, and a deleted one’s lines are remov
   await tap('Add to quote');
   await tap('Back');
   await tap('Priced: Hall');
+  await tap(/^Tile:/);
+  await tap(/^Slate/);
   await tap('Take off this quote');
   await see('12.00 m², not on this quote');
   await tap('Undo');

@@ -42,7 +42,6 @@ export const tilersSteps = ({replica, newId, today}) => {
       file: fileOf(jobId),
       quote,
       fields,
-      newId,
     });
     return commit([
       {type: 'takeOff', recordId: takeOff.id, fields},

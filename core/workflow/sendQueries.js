@@ -1,5 +1,5 @@
 // What is worth a second thought before a draft is sent.
-import {formatMoney} from '../money/format.js';
+import {formatCount, formatMoney} from '../money/format.js';
 import {businessIn, jobFileIn} from '../records/books.js';
 import {isSent} from '../records/draftType.js';
 import {followLines} from '../takeoff/lines/follow.js';
@@ -12,6 +12,7 @@ import {documentOf} from './freezing.js';
 import {changesOn} from './invoices/changes.js';
 import {invoiceQuery, jobAccountOf, newVatRateFor} from './invoices/index.js';
 import {priceWork} from './invoices/priceInvoice.js';
+import {isTurnedDown} from './quotes/drafts.js';
 import {sentFamilyOf} from './revisions.js';
 
 const adriftQuery = ({file, draft}) => {
@@ -21,8 +22,8 @@ const adriftQuery = ({file, draft}) => {
   const more = others.length > 0 ? `, and ${others.length} more` : '';
   return (
     first && {
-      title: 'Charge for an area that has gone?',
-      message: `No longer measured, and still in the price: ${first.line.description}${more}.`,
+      title: 'Charge for what is no longer measured?',
+      message: `Still in the price, though the area or choice has gone: ${first.line.description}${more}.`,
     }
   );
 };
@@ -42,7 +43,9 @@ const partPricedQuery = ({file, draft}) => {
 
 // Two phones with no signal can each start a draft, or each revise a quote.
 const leftOutQuery = ({file, draft}) => {
-  const last = sentFamilyOf(file.quotes, draft).at(-1);
+  const last = sentFamilyOf(file.quotes, draft).findLast(
+    quote => !isTurnedDown(file, quote),
+  );
   const others = file.quotes.filter(quote => !isSent(quote) || quote === last);
   const zones = zonesPricedElsewhere(
     file,
@@ -53,6 +56,27 @@ const leftOutQuery = ({file, draft}) => {
     zones.length > 0 && {
       title: `Leave out ${zones.length > 1 ? 'some areas' : 'an area'}?`,
       message: `Priced on another quote for this job, but not on this one: ${zones.map(({label}) => label).join(', ')}.`,
+    }
+  );
+};
+
+// A typed quantity stays as rooms come and go.
+const typedQuantityQuery = ({file, draft}) => {
+  const odd = followLines(file, draft.lines)
+    .filter(
+      ({line: {category, qty}, measuredQty}) =>
+        category === 'material' &&
+        measuredQty > 0 &&
+        (qty < measuredQty || qty > 2 * measuredQty + 1),
+    )
+    .map(
+      ({line, measuredQty}) =>
+        `${line.description} is typed as ${formatCount(line.qty, line.unit)}, and measures ${formatCount(measuredQty, line.unit)}.`,
+    );
+  return (
+    odd.length > 0 && {
+      title: 'Keep the typed quantity?',
+      message: odd.join(' '),
     }
   );
 };
@@ -110,6 +134,7 @@ const QUERIES = {
     adriftQuery,
     partPricedQuery,
     leftOutQuery,
+    typedQuantityQuery,
     strandedExtraQuery,
     allDiscountedQuery,
     belowBilledQuery,

@@ -148,7 +148,7 @@ test('changing a password needs the current one, and ends the other sign-ins', a
   const change = currentPassword =>
     phone.post('/auth/password', {password: 'a-new-password', currentPassword});
   await assertRefused(change(), 403);
-  await assertRefused(change('a-guess'), 403);
+  await assertRefused(change('a-guess'), 403, /not your current password/);
   await bodyOf(change(PASSWORD));
   await assertRefused(pullAs(laptop), 401);
   await bodyOf(pullAs(phone.account));

@@ -1,5 +1,6 @@
 // A tiled wall whose edge is split: each piece is tiled as it was, and what is on it stays where it stood.
 import {TOUCHING_M} from '../limits.js';
+import {boundsOf} from '../polygons.js';
 import {faceOf} from '../sketch/faces.js';
 import {shapeOfFeature} from '../sketch/featureKinds.js';
 import {stretchAlong} from '../sketch/placing.js';
@@ -27,15 +28,21 @@ export const splitWalls = (sketch, edge, added) => {
     if (shapeOfFeature(feature) === 'strip') {
       return feature;
     }
-    const {x} = featureOn(face, feature.id);
-    const lostSides = [
-      piece.near > TOUCHING_M && WALL_SIDES.left,
-      piece.far < edge.lengthM - TOUCHING_M && WALL_SIDES.right,
-    ];
+    const {x, points} = featureOn(face, feature.id);
+    const losesLeft = piece.near > TOUCHING_M;
+    const losesRight = piece.far < edge.lengthM - TOUCHING_M;
+    const lostSides = [losesLeft && WALL_SIDES.left, WALL_SIDES.right];
     const holds = feature.holds.filter(
       ({edgeId}) => !lostSides.includes(edgeId),
     );
-    return pieceAt(x) === piece ? {...feature, x: x - piece.near, holds} : [];
+    // The new corners are only rough, so it keeps its distance from the end that is true.
+    if (!losesRight) {
+      const distanceM = Math.max(edge.lengthM - boundsOf(points).right, 0);
+      holds.push({edgeId: WALL_SIDES.right, distanceM});
+    }
+    return pieceAt(x) === piece
+      ? {...feature, x: x - piece.near, holds: holds.slice(-2)}
+      : [];
   };
   return [
     ...sketch.walls.filter(wall => wall !== whole),

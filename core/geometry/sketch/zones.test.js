@@ -94,6 +94,8 @@ describe('walls', () => {
         .add('strip')
         .on('main')
         .edit((sketch, face) => pushNotch(sketch, face, face.edges[0], {}))
+        .type('edge:1', 1)
+        .type('edge:6', 2)
         .named('');
       const kindsOn = id => faceOf(area, id).features.map(({kind}) => kind);
       assert.deepEqual(kindsOn(wallId), ['door', 'strip']);

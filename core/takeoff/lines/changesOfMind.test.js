@@ -233,3 +233,41 @@ test('after a declined revision, the next starts from the accepted quote and nam
     ),
   );
 });
+
+test('an extra replaces the rooms that it was offered for, as they come and change', () => {
+  const {job, rooms} = twoRooms();
+  const {id, qty} = job.entry('Floor tile').line;
+  job.add({description: 'Marble', optional: true, replaces: [id]});
+  const replaced = () =>
+    job
+      .lines()
+      .filter(line => job.entry('Marble').line.replaces.includes(line.id));
+  job.price(job.measure('Porch', 2, 2), CHOICES);
+  assert.deepEqual(
+    replaced().map(line => line.qty),
+    [qty],
+  );
+  job.price(rooms[0], {...CHOICES, tile: 'Wall tile'});
+  assert.deepEqual(
+    replaced().map(line => line.room),
+    ['Kitchen', 'Hall'],
+  );
+});
+
+test('a tile that is an optional extra stays one when another is chosen', () => {
+  const job = openPricedJob();
+  const hall = job.measure('Hall', 4, 3);
+  job.price(hall, CHOICES);
+  job.patch(editedLine(job.entry('Floor tile'), {optional: true}));
+  job.price(hall, {...CHOICES, tile: 'Wall tile'});
+  assert.equal(job.entry('Wall tile').line.optional, true);
+});
+
+test('a quantity that was rounded up is queried once another room needs more', () => {
+  const {job} = twoRooms();
+  const tile = job.entry('Floor tile');
+  job.patch(editedLine(tile, {qty: tile.line.qty + 1}));
+  assert.deepEqual(queriesOn(job), []);
+  job.price(job.measure('Porch', 3, 3), CHOICES);
+  assert.deepEqual(queriesOn(job), ['Keep the typed quantity?']);
+});

@@ -6,6 +6,7 @@ import {isFromTakeOff} from '../jobZones.js';
 import {pool} from '../needs.js';
 import {needsBehind, needsIn} from './follow.js';
 import {pooledLine} from './newLines.js';
+import {successorPatches} from './successors.js';
 import {lineIdFor} from './takeOffIds.js';
 
 export const withTakeOff = (file, takeOff) => ({
@@ -49,38 +50,22 @@ const repooled = (line, needs, needsBefore, isChosen) => {
   };
 };
 
-// An extra that stood in for the old tile stands in for the new one.
-const withSuccessors = (lines, removed, added) => {
-  const soleOf = (some, kind) => {
-    const [one, other] = some.filter(each => each.kind === kind);
-    return other ? null : one?.id;
-  };
-  const successors = new Map(
-    removed.map(({kind}) => [soleOf(removed, kind), soleOf(added, kind)]),
-  );
-  return lines
-    .filter(({replaces}) => replaces.some(id => successors.get(id)))
-    .map(({id, replaces}) => ({
-      id,
-      replaces: replaces.map(other => successors.get(other) ?? other),
-      ifAbsent: null,
-    }));
-};
-
 const patchesFor = ({file, lines, takeOff, replacedId}) => {
   const after = withTakeOff(file, takeOff);
   const wanted = new Set(needsIn(after, takeOff).map(need => need.key));
   const pooled = lines.filter(line => line.source?.kind === 'takeOff');
   const isOurs = line => isFromTakeOff(line, takeOff.id);
+  const replaceable = new Set(lines.flatMap(line => line.replaces));
+  const isOpen = line => !line.optional && !replaceable.has(line.id);
   const joined = [...wanted].map(
     key =>
       pooled.find(line => line.source.key === key && isOurs(line)) ??
-      pooled.find(line => line.source.key === key && !line.optional) ?? {key},
+      pooled.find(line => line.source.key === key && isOpen(line)) ?? {key},
   );
   const left = pooled.filter(
     line => isOurs(line) && !wanted.has(line.source.key),
   );
-  const [added, removed] = [[], []];
+  const [added, givenUp] = [[], []];
 
   const patches = [...joined, ...left].map(line => {
     const {key, takeOffIds = []} = line.source ?? line;
@@ -98,8 +83,11 @@ const patchesFor = ({file, lines, takeOff, replacedId}) => {
       };
     }
     const needsBefore = needsBehind(file, line.source);
-    if (needs.length === 0) {
-      removed.push({id: line.id, kind: needsBefore[0]?.product.kind});
+    const isRemoved = needs.length === 0;
+    if (!wanted.has(key)) {
+      givenUp.push({...line, isRemoved, kind: needsBefore[0]?.product.kind});
+    }
+    if (isRemoved) {
       return {id: line.id, remove: true};
     }
     return {
@@ -113,12 +101,12 @@ const patchesFor = ({file, lines, takeOff, replacedId}) => {
         : {leaves: replacedId ?? takeOff.id, ifAbsent: null}),
     };
   });
-  return [...patches, ...withSuccessors(lines, removed, added)];
+  return [...patches, ...successorPatches(lines, givenUp, added)];
 };
 
 /**
  * The patches for `lines` once `takeOff` is saved into `file`, in place of any that it has
- * `replaced`. An optional extra is priced apart, so another area's needs never pool into it.
+ * `replaced`. Another area's needs never pool into an optional extra, or a line that one replaces.
  */
 export const takeOffPatches = ({file, lines, takeOff, replaced}) =>
   replaced

@@ -14,13 +14,14 @@ import {acceptedQuoteOf, decisionOn, quoteStatus} from './quoteStatus.js';
 export const draftQuoteOf = file =>
   file.quotes.findLast(quote => !isSent(quote)) ?? null;
 
+export const isTurnedDown = (file, quote) =>
+  ['declined', 'withdrawn'].includes(decisionOn(file, quote)?.outcome);
+
 /** The version sent last, unless all since this accepted one were turned down. */
 export const versionToReviseOf = (file, quote) => {
   const family = sentFamilyOf(file.quotes, quote);
-  const isTurnedDown = each =>
-    ['declined', 'withdrawn'].includes(decisionOn(file, each)?.outcome);
   return acceptedQuoteOf(file)?.id === quote.id
-    ? family.findLast(each => !isTurnedDown(each))
+    ? family.findLast(each => !isTurnedDown(file, each))
     : family.at(-1);
 };
 

@@ -45,7 +45,7 @@ export const AdriftNotice = ({lines, currency, onRemove, onKeep}) => {
     lines.length > 0 && (
       <Notice
         tone="error"
-        title="Still charged, though the area has gone"
+        title="Still charged, but no longer measured"
         text={listed(lines.map(adriftText))}
         actions={[
           {label: `Remove ${them}`, onPress: onRemove},

@@ -228,7 +228,7 @@ test('a room comes off a quote in one tap, and a deleted one’s lines are remov
   await see('No lines yet');
   await tap('Undo');
   await tap('Keep it');
-  await gone('the area has gone');
+  await gone('Still charged');
   await seeSum('Total £720.00');
 });
 

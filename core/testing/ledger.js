@@ -7,6 +7,7 @@ import {
   EMPTY_BOOKS,
   jobFileIn,
   recordIn,
+  sendQueries,
   withRecords,
 } from '../index.js';
 
@@ -51,6 +52,11 @@ export const openLedger = (business = {}) => {
       return recordId;
     },
     send: (type, recordId) => taken(ledger.trySend({type, recordId})).reply,
+    /** The title of each question that sending this draft would ask. */
+    queriesOn: (type, draft) =>
+      sendQueries(ledger.books, type, draft, ledger.today).map(
+        ({title}) => title,
+      ),
     addJob: (job = {}, customer = {}) =>
       ledger.add('job', {
         title: 'Bathroom',

@@ -15,10 +15,8 @@ import {priceWork} from './invoices/priceInvoice.js';
 import {isTurnedDown} from './quotes/drafts.js';
 import {sentFamilyOf} from './revisions.js';
 
-const adriftQuery = ({file, draft}) => {
-  const [first, ...others] = followLines(file, draft.lines).filter(
-    entry => entry.isAdrift,
-  );
+const adriftQuery = ({entries}) => {
+  const [first, ...others] = entries.filter(entry => entry.isAdrift);
   const more = others.length > 0 ? `, and ${others.length} more` : '';
   return (
     first && {
@@ -61,8 +59,8 @@ const leftOutQuery = ({file, draft}) => {
 };
 
 // A typed quantity stays as rooms come and go.
-const typedQuantityQuery = ({file, draft}) => {
-  const odd = followLines(file, draft.lines)
+const typedQuantityQuery = ({entries}) => {
+  const odd = entries
     .filter(
       ({line: {category, qty}, measuredQty}) =>
         category === 'material' &&
@@ -144,10 +142,12 @@ const QUERIES = {
 
 /** Each `{title, message}` to confirm. */
 export const sendQueries = (books, type, draft, today) => {
+  const file = jobFileIn(books, draft.jobId);
   const given = {
     draft,
     document: documentOf(books, type, draft, today),
-    file: jobFileIn(books, draft.jobId),
+    file,
+    entries: followLines(file, draft.lines),
     business: businessIn(books),
   };
   return QUERIES[type].map(query => query(given)).filter(Boolean);

@@ -10,7 +10,6 @@ import {
   printableFor,
   remeasuredIn,
   removedLines,
-  sendQueries,
   shoppingListOf,
   sketchArea,
   takeOffAt,
@@ -45,11 +44,6 @@ const drop = (job, areaId) => {
   job.patch(...patches);
   return undo;
 };
-
-const queriesOn = ({ledger, quote}) =>
-  sendQueries(ledger.books, 'quote', quote(), ledger.today).map(
-    ({title}) => title,
-  );
 
 const remove = ({ledger}, type, recordId) =>
   ledger.commit([{type, recordId, remove: true}]);
@@ -151,7 +145,7 @@ test('trim that only a remeasure calls for is pointed out, and queried at sendin
     ...partPricedZonesOf(job.file(), job.lines()).flatMap(({missing}) =>
       missing.map(({name}) => name),
     ),
-    ...queriesOn(job),
+    ...job.queries(),
   ];
   job.price(areaId, choices);
   assert.deepEqual(findings(), []);
@@ -171,7 +165,7 @@ test('taking one room off leaves the price that was agreed for another', () => {
   accept(job);
   drop(job, hall);
   assert.equal(job.entry('Floor tile').line.unitPrice, unitPrice);
-  assert.deepEqual(queriesOn(job), ['Leave out an area?']);
+  assert.deepEqual(job.queries(), ['Leave out an area?']);
 });
 
 test('an extra follows the tile that it replaces, and is queried if there is none', () => {
@@ -187,9 +181,9 @@ test('an extra follows the tile that it replaces, and is queried if there is non
   job.price(hall, {...CHOICES, tile: 'Wall tile'});
   assert.deepEqual(job.entry('Marble').line.replaces, [idOf('Wall tile')]);
   drop(job, hall);
-  assert.deepEqual(queriesOn(job), ['Offer this extra on top?']);
+  assert.deepEqual(job.queries(), ['Offer this extra on top?']);
   job.price(hall, {...CHOICES, tile: 'Wall tile'});
-  assert.deepEqual(queriesOn(job), []);
+  assert.deepEqual(job.queries(), []);
 });
 
 test('a copy’s extra still replaces the minimum charge', () => {
@@ -205,7 +199,7 @@ test('a discount that has outgrown the quote is queried', () => {
   job.ledger.change('quote', job.quote().id, {
     discount: {kind: 'amount', value: 200},
   });
-  assert.deepEqual(queriesOn(job), ['Send a quote for nothing?']);
+  assert.deepEqual(job.queries(), ['Send a quote for nothing?']);
 });
 
 test('after a declined revision, the next starts from the accepted quote and names its price', () => {
@@ -267,7 +261,7 @@ test('a quantity that was rounded up is queried once another room needs more', (
   const {job} = twoRooms();
   const tile = job.entry('Floor tile');
   job.patch(editedLine(tile, {qty: tile.line.qty + 1}));
-  assert.deepEqual(queriesOn(job), []);
+  assert.deepEqual(job.queries(), []);
   job.price(job.measure('Porch', 3, 3), CHOICES);
-  assert.deepEqual(queriesOn(job), ['Keep the typed quantity?']);
+  assert.deepEqual(job.queries(), ['Keep the typed quantity?']);
 });

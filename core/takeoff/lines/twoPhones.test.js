@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
-import {editedLine, movedLine, sendQueries} from '../../index.js';
+import {editedLine, movedLine} from '../../index.js';
 import {openPricedJob} from '../testing/pricedJob.js';
 
 const CHOICES = {
@@ -41,11 +41,6 @@ const threeRooms = () => {
   return {job, rooms, price};
 };
 
-const queriesOn = ({ledger, quote}) =>
-  sendQueries(ledger.books, 'quote', quote(), ledger.today).map(
-    ({title}) => title,
-  );
-
 test('whichever rooms each prices, on a draft or a revision, the quote is as one phone would make it', () => {
   const some = minLength => fc.shuffledSubarray([0, 1, 2], {minLength});
   const check = (before, isRevision, mine, theirs) => {
@@ -59,7 +54,7 @@ test('whichever rooms each prices, on a draft or a revision, the quote is as one
     const alone = threeRooms();
     alone.price([...before, ...mine, ...theirs])();
     assert.deepEqual(job.counts().sort(), alone.job.counts().sort());
-    assert.deepEqual(queriesOn(job), []);
+    assert.deepEqual(job.queries(), []);
   };
   fc.assert(fc.property(some(0), fc.boolean(), some(1), some(1), check), {
     seed: 9,
@@ -90,7 +85,7 @@ test('of two tiles for one room the later stands, and the other’s line is quer
     ['Floor tile'],
   );
   assert.equal(job.lines().length, 6);
-  assert.equal(queriesOn(job).length, 1);
+  assert.equal(job.queries().length, 1);
 });
 
 test('a removed line comes back whole if the other phone edited it, and not if it only moved it', () => {
@@ -117,5 +112,5 @@ test('where each starts a draft, sending one asks about the other’s room', () 
   const job = openPricedJob();
   const rooms = [job.measure('Kitchen', 4, 3), job.measure('Hall', 5, 1)];
   offline(job, ...rooms.map(room => () => job.price(room, CHOICES)));
-  assert.deepEqual(queriesOn(job), ['Leave out an area?']);
+  assert.deepEqual(job.queries(), ['Leave out an area?']);
 });

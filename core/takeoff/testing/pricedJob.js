@@ -39,6 +39,7 @@ export const openPricedJob = (prices = WORKED_PRICES.bathroom) => {
     product,
     patch,
     add: line => patch({id: ledger.newId(), ...line}),
+    queries: () => ledger.queriesOn('quote', quote()),
     lines: () => entries().map(({line}) => line),
     entry: description =>
       entries().find(({line}) => line.description === description),

@@ -79,6 +79,8 @@ const billedInWords = (document, agreed, bills) => {
 /** `{lines, others}`, each a list of phrases. Only `lines` gives away line prices. */
 const changesBetween = (before, after, {extraIds, bills, accepted}) => {
   const wasBilled = bills.length > 0;
+  const hasExtras = extrasTaken(after.lines, extraIds).length > 0;
+  const agreed = hasExtras ? pricedWithExtras(after, extraIds) : after;
   const money = amount => formatMoney(amount, after.currency);
   const percent = value => `${value} %`;
   const moved = (label, name, show) =>
@@ -99,10 +101,9 @@ const changesBetween = (before, after, {extraIds, bills, accepted}) => {
       ),
       accepted &&
         `${accepted.number}, which was accepted, came to ${formatMoney(accepted.total, accepted.frozen.currency)}`,
-      extrasTaken(after.lines, extraIds).length > 0 &&
-        `With the extras already chosen, it comes to ${money(pricedWithExtras(after, extraIds).total)}`,
-      wasBilled &&
-        billedInWords(after, pricedWithExtras(after, extraIds), bills),
+      hasExtras &&
+        `With the extras already chosen, it comes to ${money(agreed.total)}`,
+      wasBilled && billedInWords(after, agreed, bills),
     ].filter(Boolean),
   };
 };

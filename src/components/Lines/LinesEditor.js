@@ -5,7 +5,7 @@ import Check from 'lucide-react-native/icons/check';
 import {useMemo, useState} from 'react';
 import {Section, Stack, Words} from '~components/Common';
 import {changesOn, marginOf} from '~core';
-import {useBusiness, useJobFile, useRecord} from '~hooks/useBooks';
+import {useJobFile, useRecord} from '~hooks/useBooks';
 import {useDraftLines} from '~hooks/useDraftLines';
 import {AddLines} from './AddLines';
 import {DiscountRow} from './DiscountRow';
@@ -93,12 +93,7 @@ const DraftLines = ({type, draft, currency, children}) => {
 
 export const LinesEditor = ({type, id, currency, children}) => {
   const draft = useRecord(type, id);
-  const business = useBusiness();
   return (
-    draft && (
-      <DraftLines {...{type, draft}} currency={currency ?? business.currency}>
-        {children}
-      </DraftLines>
-    )
+    draft && <DraftLines {...{type, draft, currency}}>{children}</DraftLines>
   );
 };

@@ -62,13 +62,7 @@ export const openBilledJob = ({
     ),
     refusalOf: id =>
       core.sendProblem(ledger.books, 'invoice', get(id), ledger.today),
-    queryOn: (type, id) =>
-      core.sendQueries(
-        ledger.books,
-        type,
-        ledger.get(type, id),
-        ledger.today,
-      )[0]?.title,
+    queryOn: (type, id) => ledger.queriesOn(type, ledger.get(type, id))[0],
     /** Freezes a draft now, as a phone with no signal does. Call the result to sync it. */
     sendOffline: recordId => {
       const {document} = core.freezeDraft(

@@ -1,4 +1,5 @@
 // A headline figure, and the grid that sets them two abreast.
+import {Children, createContext, useContext} from 'react';
 import {StyleSheet} from 'react-native';
 import {useIsLargeText} from '~context/TextScaleContext';
 import {space} from '~theme';
@@ -9,6 +10,8 @@ import {Words} from './Words';
 
 // "£1,234.56" is as much as half a small phone holds at full size.
 const LONG_FIGURE = 9;
+
+const VariantContext = createContext('figure');
 
 export const FigureCard = ({label, value, note, icon, tone, onPress}) => (
   <Card
@@ -25,7 +28,7 @@ export const FigureCard = ({label, value, note, icon, tone, onPress}) => (
       {icon && <GlyphTile icon={icon} tone={tone} size={30} />}
     </Row>
     <Words
-      variant={String(value).length > LONG_FIGURE ? 'heading' : 'figure'}
+      variant={useContext(VariantContext)}
       tone={tone === 'error' ? tone : 'text'}>
       {value}
     </Words>
@@ -37,11 +40,19 @@ export const FigureCard = ({label, value, note, icon, tone, onPress}) => (
   </Card>
 );
 
-export const FigureGrid = ({children}) => (
-  <Row wrap style={styles.grid}>
-    {children}
-  </Row>
-);
+/** Its figures share one size, or the smallest amount would look the largest. */
+export const FigureGrid = ({children}) => {
+  const isLong = Children.toArray(children).some(
+    ({props}) => String(props.value).length > LONG_FIGURE,
+  );
+  return (
+    <Row wrap style={styles.grid}>
+      <VariantContext value={isLong ? 'heading' : 'figure'}>
+        {children}
+      </VariantContext>
+    </Row>
+  );
+};
 
 const styles = StyleSheet.create({
   grid: {alignItems: 'stretch'},

@@ -23,4 +23,8 @@ export const writeEmail = email =>
     'This device has no email app set up.',
   );
 
-export const oneLine = address => address.replace(/,?\s*\n\s*/g, ', ');
+/** An address for a row on screen, where a line never ends inside its postcode. */
+export const oneLine = address =>
+  address
+    .replace(/,?\s*\n\s*/g, ', ')
+    .replace(/\b([a-z]{1,2}\d[a-z\d]?) (\d[a-z]{2})\b/gi, '$1\u00a0$2');

@@ -4,6 +4,7 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {usePalette} from '~context/PaletteContext';
 import {placeWithin} from '~native/placeWithin';
 import {paintOf, radius, space} from '~theme';
+import {useIsWide} from './Columns';
 import {Tappable} from './Tappable';
 import {Words} from './Words';
 
@@ -43,6 +44,7 @@ export const ChipLine = ({children}) => (
 );
 
 export const FilterChips = ({label, options, value, onChange, wrap}) => {
+  const isWide = useIsWide();
   // The chosen chip may be out of sight, as when Home opens a list at its last status.
   const scroller = useRef(null);
   const chosen = useRef(null);
@@ -82,7 +84,8 @@ export const FilterChips = ({label, options, value, onChange, wrap}) => {
     <ScrollView
       ref={scroller}
       horizontal
-      showsHorizontalScrollIndicator={false}
+      // At a desk, a mouse has only the bar to reach the last chips by.
+      showsHorizontalScrollIndicator={isWide}
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}>
       {chips}

@@ -21,7 +21,7 @@ const dragging =
   (sketch, face) =>
     drag(sketch, face, grip, {x, y}, options);
 
-const traced = (taps, snap = 90) =>
+const traced = (taps, snap = 90, closingReachM) =>
   editor.closeTrail(
     taps.reduce(
       (trail, at) =>
@@ -32,6 +32,7 @@ const traced = (taps, snap = 90) =>
       [],
     ),
     snap,
+    closingReachM,
   );
 
 const assertCorners = (points, expected) => {
@@ -67,6 +68,30 @@ describe('tracing', () => {
     );
     const free = ring(0, 0, 4, 0.7, 2.5, 3);
     assertCorners(traced(free, 0), free);
+  });
+
+  it('keeps a plain slope, whichever edge it is and however the shape is closed', () => {
+    const underStairs = ring(0, 1.6, 2.5, 0, 2.5, 2.2, 0, 2.2);
+    assertCorners(
+      traced(ring(0, 1.6, 2.5, 0, 2.6, 2.2, 0.1, 2.3)),
+      underStairs,
+    );
+    assertCorners(traced(ring(2.5, 0, 2.6, 2.2, 0, 2.3, 0.1, 1.6), 90, 0.2), [
+      ...underStairs.slice(1),
+      underStairs[0],
+    ]);
+    const gable = ring(0, 1.2, 2, 0, 4, 1.2, 4, 3, 0, 3);
+    assertCorners(
+      traced(ring(0, 1.2, 2, 0, 4, 1.3, 4.1, 3, 0.1, 3.1), 90, 0.2),
+      gable,
+    );
+  });
+
+  it('squares up a short edge that a finger missed by its own width', () => {
+    assertCorners(
+      traced(ring(0, 0, 4, 0, 4, 2.6, 3.6, 2.85, 3.85, 3, 0, 3), 90, 0.2),
+      ring(0, 0, 4, 0, 4, 2.6, 3.6, 2.6, 3.6, 3, 0, 3),
+    );
   });
 
   it('lines up with an earlier corner, and shows which', () => {

@@ -44,11 +44,26 @@ export const lineUpAlong = (at, along, corners, reachM) => {
   return guide ? {point: guide.to, guides: [guide]} : {point: at, guides: []};
 };
 
+// A snap corrects a rough tap. One that misses it by this much, in angle and in reach, means a slope.
+const PLAIN_SLANT = toRadians(22.5);
+const PLAIN_REACHES = 1.5;
+
+const isPlainSlant = (from, to, snap, reachM) => {
+  const off = Math.abs(offStep(headingOf(from, to), toRadians(snap)));
+  return (
+    off > PLAIN_SLANT &&
+    distance(from, to) * Math.sin(off) > PLAIN_REACHES * reachM
+  );
+};
+
 /** Where a touch puts the next corner. `others` are more corners to line up with. */
 export const nextCorner = (trail, at, {snap, reachM, others = []}) => {
   const last = trail[trail.length - 1];
   if (!last || !snap) {
     return lineUp(at, [...trail, ...others], last ? reachM / 2 : reachM);
+  }
+  if (isPlainSlant(last, at, snap, reachM)) {
+    return lineUp(at, [...trail.slice(0, -1), ...others], reachM);
   }
   const heading = headingOf(last, at);
   const along = towards(heading - offStep(heading, toRadians(snap)));
@@ -87,14 +102,18 @@ const withoutIdleCorners = points => {
 
 /**
  * Joins the last corner to the first without leaving the snap: by sliding the
- * last corner along its edge, or else by adding one.
+ * last corner along its edge, or else by adding one. `reachM` is given for a tap
+ * on the first corner, which may mean a slope like any other tap.
  */
-export const closeTrail = (trail, snap) => {
+export const closeTrail = (trail, snap, reachM = Infinity) => {
   if (!snap) {
     return trail;
   }
   const [first] = trail;
   const [previous, last] = trail.slice(-2);
+  if (isPlainSlant(last, first, snap, reachM)) {
+    return trail;
+  }
   const slid = Array.from({length: 180 / snap}, (_, i) =>
     meetingOf(
       last,

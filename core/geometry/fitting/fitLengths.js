@@ -18,12 +18,21 @@ import {
   turnedBy,
 } from '../vectors.js';
 import {easeChain, workedOutEdges} from './chain.js';
+import {
+  edgesIn,
+  hasSwungWild,
+  slantsOf,
+  slopeDrawnSquare,
+  withTwinsTied,
+} from './slants.js';
 import {isGapTooLarge, likeliestSlip} from './slips.js';
 
 // Spare diagonals may disagree by what a sagging tape explains.
 const DIAGONAL_TOLERANCE_M = 0.02;
 // With diagonals to vouch for it, a room may be this far out and still be real.
 const VOUCHED_BEND_DEGREES = 12;
+
+const UNBENT = {mayBend: false};
 
 const isLength = value => typeof value === 'number' && isEdgeLength(value);
 
@@ -64,19 +73,37 @@ const scaleOf = (points, drawn, typed, diagonals) =>
 
 const worstMissOf = laid => Math.max(0, ...laid.diagonalMisses);
 
+const gapOf = laid => (laid.gapM > TOUCHING_M ? laid.gapM : 0);
+
 const isTrue = laid =>
   laid.gapM <= TOUCHING_M && worstMissOf(laid) <= 100 * TOUCHING_M;
 
-// Untyped edges take the slack first. Corners bend only for what is left.
-const closeChain = (chain, square) => {
+// The chain without its diagonals, as near as it closes with its right angles kept.
+const swingChain = (chain, square) => {
+  if (isTrue(square) || !chain.slants.length) {
+    return square;
+  }
+  const swung = easeChain(withTwinsTied({...chain, diagonals: []}), UNBENT);
+  return swung.gapM < square.gapM ? swung : square;
+};
+
+// Untyped edges take the slack first, then slants swing. Corners bend only for what is left.
+const closeChain = (chain, square, swung) => {
   const pinned = chain.diagonals.length
-    ? easeChain(chain, {mayBend: false})
+    ? easeChain({...chain, slants: []}, UNBENT)
     : square;
   if (isTrue(pinned)) {
     return pinned;
   }
-  const lengths = square.isSqueezed ? chain.lengths : square.lengths;
-  return easeChain({...chain, lengths}, {mayBend: true});
+  // Diagonals know the angles better than the guess that twins are alike.
+  const start = chain.diagonals.length ? square : swung;
+  const eased = {
+    ...chain,
+    headings: start.headings,
+    lengths: start.isSqueezed ? chain.lengths : start.lengths,
+  };
+  const unbent = chain.slants.length ? easeChain(eased, UNBENT) : pinned;
+  return isTrue(unbent) ? unbent : easeChain(eased, {mayBend: true});
 };
 
 const refusalOf = (chain, laid) => {
@@ -96,9 +123,14 @@ const refusalOf = (chain, laid) => {
     : 'These lengths cannot close. Check them on the tape.';
 };
 
-// The first corner stays put, and the longest wall stays as it was drawn.
+// The first corner stays put, and the longest square wall stays as it was drawn.
 const settle = (points, drawn, chain, laid) => {
-  const anchor = leastBy([...drawn.keys()], i => -drawn[i] + i * TOUCHING_M);
+  const slanted = edgesIn(chain.slants);
+  const firm = [...drawn.keys()].filter(i => !slanted.includes(i));
+  const anchor = leastBy(
+    firm.length ? firm : slanted,
+    i => -drawn[i] + i * TOUCHING_M,
+  );
   const turn = towards(
     chain.headings[anchor] -
       headingOf(laid.points[anchor], laid.points[anchor + 1]),
@@ -108,6 +140,8 @@ const settle = (points, drawn, chain, laid) => {
 
 const AS_DRAWN = {
   gapM: 0,
+  missM: 0,
+  swung: [],
   bendDegrees: 0,
   diagonalMissM: 0,
   scale: 1,
@@ -118,7 +152,8 @@ const AS_DRAWN = {
 /**
  * `lengths[i]` is typed for the edge from point `i`, or null; a diagonal is
  * `{from, to, lengthM}`. Gives the fitted `points`; `gapM`, by which the lengths
- * miss closing at the drawn angles; `bendDegrees`, the most that a corner gave;
+ * miss closing at the drawn angles; `swung`, the slanted edges that changed their
+ * angle; `missM`, the gap that they left; `bendDegrees`, the most that a corner gave;
  * `workedOut`, the untyped edges that follow from the rest; and `slip`, the
  * likeliest mistyped edge where the gap is too large to be real.
  */
@@ -141,28 +176,42 @@ export const fitLengths = shape => {
 
   const drawn = points.map((point, i) => distance(point, after(points, i)));
   const scale = scaleOf(points, drawn, typed, diagonals);
-  const chain = {
+  const asDrawn = {
     headings: points.map((point, i) => headingOf(point, after(points, i))),
     lengths: typed.map((lengthM, i) => lengthM ?? drawn[i] * scale),
     slack,
+    slants: [],
+    diagonals: [],
+  };
+  const square = easeChain(asDrawn, UNBENT);
+  const slants = slantsOf(asDrawn.headings);
+  const chain = {
+    ...asDrawn,
+    slants: slants.length ? slants : slopeDrawnSquare(asDrawn, square),
     diagonals,
   };
-  const square = easeChain({...chain, diagonals: []}, {mayBend: false});
-  const laid = closeChain(chain, square);
+  const swung = swingChain(chain, square);
+  const laid = closeChain(chain, square, swung);
+  const likely = hasSwungWild(chain, swung) ? square : swung;
   const bendDegrees = toDegrees(Math.max(0, ...laid.bends.map(Math.abs)));
   const refusal = refusalOf(chain, laid);
   const isVouchedFor =
     !refusal && diagonals.length > 0 && bendDegrees < VOUCHED_BEND_DEGREES;
   const slip =
-    isGapTooLarge(chain, square) && !isVouchedFor
-      ? likeliestSlip(drawn, typed, square)
+    isGapTooLarge(chain, likely) && !isVouchedFor
+      ? likeliestSlip(drawn, typed, chain, likely)
       : null;
   if (refusal) {
     return {problem: refusal, slip};
   }
   return {
     points: settle(points, drawn, chain, laid),
-    gapM: square.gapM > TOUCHING_M ? square.gapM : 0,
+    gapM: gapOf(square),
+    missM: gapOf(slip ? likely : swung),
+    swung: edgesIn(chain.slants).filter(
+      edge =>
+        toDegrees(Math.abs(laid.headings[edge] - chain.headings[edge])) >= 1,
+    ),
     bendDegrees,
     diagonalMissM: worstMissOf(laid),
     scale,

@@ -1,5 +1,7 @@
 // What the tiler should know about a face, in one sentence.
+import {isSquare, pitchOf} from '../fitting/slants.js';
 import {formatLength} from '../formatLength.js';
+import {headingOf, toDegrees} from '../vectors.js';
 
 const NOTICEABLE_M = 0.001;
 
@@ -19,6 +21,31 @@ const overhangOn = ({features, bounds: {left, right, top, bottom}}) =>
     return (isFitting || OPENINGS.includes(kind)) && points.some(isPast);
   });
 
+// A slip can hide in a slant's angle, so the tiler is told what it came to.
+const pitchesOn = ({fit: {swung = []}, edges}) => {
+  const pitches = swung.flatMap(at => {
+    const {name, from, to} = edges[at];
+    const pitch = pitchOf(headingOf(from, to));
+    return isSquare(pitch) ? [] : `${name} at ${Math.round(toDegrees(pitch))}°`;
+  });
+  return (
+    [1, 2].includes(pitches.length) &&
+    `The lengths put ${pitches.join(' and ')}.`
+  );
+};
+
+// Two heights that differ are a slip or a slope, and only the top's length can tell which.
+const slopeHintOn = ({surface, edges, fit}) => {
+  const top = edges.find(({inward}) => inward.y > 0.5);
+  return surface === 'wall' &&
+    edges.length === 4 &&
+    top &&
+    top.state !== 'typed' &&
+    (top.index + fit.slip.edge) % 2
+    ? ` If ${top.name} slopes, type its length too.`
+    : '';
+};
+
 /** `{tone, text, edges, key}` or null. `key` is the measure to look at again. */
 export const findingOn = (face, lengthUnit) => {
   const {fault, fit, edges} = face;
@@ -37,7 +64,7 @@ export const findingOn = (face, lengthUnit) => {
     const {id, name, index} = edges[fit.slip.edge];
     return {
       tone: 'warning',
-      text: `The lengths miss closing by ${formatLength(fit.gapM, lengthUnit)}. Check ${name}: ${formatLength(fit.slip.lengthM, lengthUnit)} would close them.`,
+      text: `The lengths miss closing by ${formatLength(fit.missM, lengthUnit)}. Check ${name}: ${formatLength(fit.slip.lengthM, lengthUnit)} would close them.${slopeHintOn(face)}`,
       edges: [index],
       key: `edge:${id}`,
     };
@@ -46,7 +73,7 @@ export const findingOn = (face, lengthUnit) => {
   if (slipped) {
     return {
       tone: 'warning',
-      text: `The sides of ${slipped.name} miss closing by ${formatLength(slipped.fit.gapM, lengthUnit)}.`,
+      text: `The sides of ${slipped.name} miss closing by ${formatLength(slipped.fit.missM, lengthUnit)}.`,
       edges: [slipped.fit.slip.edge],
       featureId: slipped.id,
     };
@@ -62,11 +89,12 @@ export const findingOn = (face, lengthUnit) => {
   const idle = face.deductions.find(({areaM2}) => areaM2 < 1e-6);
   const isPinned = face.diagonals.length >= edges.length - 3;
   const text = [
-    fit.gapM >= NOTICEABLE_M &&
-      `Out of square by ${formatLength(fit.gapM, 'mm')}.`,
+    pitchesOn(face),
+    fit.missM >= NOTICEABLE_M &&
+      `Out of square by ${formatLength(fit.missM, 'mm')}.`,
     fit.bendDegrees >= 0.05 &&
       `Corners bend by up to ${fit.bendDegrees.toFixed(1)}°.`,
-    fit.gapM >= NOTICEABLE_M && !isPinned && 'Diagonals pin the true shape.',
+    fit.missM >= NOTICEABLE_M && !isPinned && 'Diagonals pin the true shape.',
     fit.diagonalMissM >= NOTICEABLE_M &&
       `The diagonals disagree by ${formatLength(fit.diagonalMissM, 'mm')}.`,
     idle && `${idle.name} takes nothing off where it stands.`,

@@ -54,6 +54,11 @@ const faultOf = (fit, edges, points) => {
   }
   const edgeAt = edges.flatMap(edge => [edge, ...edge.curve.map(() => edge)]);
   const fault = ringFault(points, 'The outline', at => edgeAt[at].name);
+  if (fault && fit.slip) {
+    const {name, index} = edges[fit.slip.edge];
+    const problem = `These lengths make the outline cross itself. The likeliest slip is ${name}.`;
+    return {problem, edges: [index]};
+  }
   return fault && {...fault, edges: fault.edges.map(at => edgeAt[at].index)};
 };
 

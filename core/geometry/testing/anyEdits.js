@@ -121,7 +121,7 @@ const frozen = value => {
 /** Every area that a run of edits passes through, frozen so that none can be altered. */
 export const editedAreas = fc
   .tuple(
-    fc.constantFrom('rectangle', 'l', 'u', 't', 'bay'),
+    fc.constantFrom('rectangle', 'l', 'u', 't', 'bay', 'cutCorner'),
     fc.array(steps, {minLength: 4, maxLength: 20, size: 'max'}),
   )
   .map(([shape, run]) =>

@@ -37,12 +37,12 @@ export const startTrail = afterTyping((state, makes) =>
 
 export const dropTrail = state => record(state, {trail: null});
 
-export const finishTrail = state => {
+export const finishTrail = (state, reachM) => {
   const {makes, points} = draftOf(state).trail;
   if (points.length < 3) {
     return say(state, 'warning', 'A shape needs at least 3 corners.');
   }
-  const closed = closeTrail(points, state.snap);
+  const closed = closeTrail(points, state.snap, reachM);
   if (!makes) {
     return startShape(state, closed);
   }
@@ -57,7 +57,7 @@ export const placeCorner = (state, {at, point, reachM}) => {
   const {makes = null, points = []} = draftOf(state).trail ?? {};
   const isBack = spot => distance(spot, points[0]) <= reachM;
   if (points.length >= 3 && (isBack(at) || isBack(point))) {
-    return finishTrail(state);
+    return finishTrail(state, reachM);
   }
   const {trail, problem} = extendTrail(points, point);
   if (problem) {

@@ -1,14 +1,18 @@
 // An edit takes a sketch and one of its measured faces, and gives `{sketch}`,
 // with a `note` where it dropped something typed, or `{problem}`.
 import {times} from '../vectors.js';
+import {letGo, standOnWalls} from './keptPlaces.js';
 
 const swap = (items, old, fields) =>
   items.map(item => (item === old ? {...item, ...fields} : item));
 
-export const withFace = (sketch, face, fields) =>
-  face.floorEdge
-    ? {...sketch, walls: swap(sketch.walls, face.stored, fields)}
-    : {...sketch, faces: swap(sketch.faces, face.stored, fields)};
+export const withFace = (sketch, face, fields) => {
+  if (face.floorEdge) {
+    return {...sketch, walls: swap(sketch.walls, face.stored, fields)};
+  }
+  const changed = {...sketch, faces: swap(sketch.faces, face.stored, fields)};
+  return fields.corners || fields.diagonals ? standOnWalls(changed) : changed;
+};
 
 export const changedById = (items, id, fields) =>
   swap(
@@ -19,7 +23,9 @@ export const changedById = (items, id, fields) =>
 
 export const withFeature = (sketch, face, id, fields) =>
   withFace(sketch, face, {
-    features: changedById(face.stored.features, id, fields),
+    features: face.stored.features.map(feature =>
+      feature.id === id ? letGo({...feature, ...fields}) : feature,
+    ),
   });
 
 export const featureOn = (face, id) =>
@@ -37,7 +43,8 @@ export const slipProblem = ({fit, edges}) =>
 
 /**
  * Makes these true corners the drawing. Whatever stands on the face stays where
- * it is, and whatever hung on a corner that has gone goes with it.
+ * it is, and whatever hung on a corner that has gone goes with it. `more` may give
+ * new `diagonals` and `walls`, and `turnedId`, an edge that no longer runs as it did.
  */
 export const withCorners = (sketch, face, corners, more = {}) => {
   const {diagonals = face.stored.diagonals, walls: all = sketch.walls} = more;
@@ -48,7 +55,9 @@ export const withCorners = (sketch, face, corners, more = {}) => {
       ...feature,
       x,
       y,
-      holds: feature.holds.filter(hold => isKept(hold.edgeId)),
+      holds: feature.holds.filter(
+        ({edgeId}) => isKept(edgeId) && edgeId !== more.turnedId,
+      ),
       corners:
         feature.corners?.map(corner => ({
           ...corner,

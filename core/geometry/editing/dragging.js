@@ -20,6 +20,7 @@ import {
   withCorners,
   withFeature,
 } from './changes.js';
+import {steppedWalls} from './reshapedWalls.js';
 import {isStraightOn, lineUp, lineUpAlong} from './tracing.js';
 
 const UNCHANGED_M = 1e-4;
@@ -42,7 +43,10 @@ const shapeOn = (sketch, face, featureId) => {
       prefix: '',
       problem: slipProblem(face),
       others: [],
-      store: (corners, more) => withCorners(sketch, face, corners, more),
+      store: (corners, {steps}) =>
+        withCorners(sketch, face, corners, {
+          walls: steppedWalls(sketch, face, steps),
+        }),
     };
   }
   return {
@@ -137,7 +141,7 @@ const slideEdge = ({corners, edges}, index, point) => {
     }
     return i === end && finish ? {...corner, ...finish} : corner;
   });
-  return {corners: moved, splitFrom: {id, into}};
+  return {corners: moved, steps: {edgeId: id, ids: into}};
 };
 
 const apartFrom = (shape, index, ...offsets) => [

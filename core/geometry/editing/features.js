@@ -7,6 +7,7 @@ import {newFeature} from '../sketch/featureKinds.js';
 import {SMALLEST_FEATURE_M} from '../sketch/schema.js';
 import {plus, times} from '../vectors.js';
 import {featureOn, withFace, withFeature} from './changes.js';
+import {letGo} from './keptPlaces.js';
 import {settleFeature, snapFeature} from './snapping.js';
 
 const TOUCH_M = 0.002;
@@ -26,7 +27,7 @@ const withNewFeature = (sketch, face, feature) => {
     return {problem: TOO_MANY_CUTOUTS};
   }
   const added = {
-    ...feature,
+    ...letGo(feature),
     id: sketch.nextId,
     zoneId: feature.zoneId && zoneIdFor(sketch, face, feature),
   };

@@ -13,8 +13,8 @@ import {
   withFace,
 } from './changes.js';
 import {nextCornerId} from './dragging.js';
-import {splitWalls} from './splitWalls.js';
-import {TOO_MANY_CORNERS} from './tracing.js';
+import {joinWalls, splitWalls} from './reshapedWalls.js';
+import {isStraightOn, TOO_MANY_CORNERS} from './tracing.js';
 
 const NOTCH_DEPTH_M = 0.4;
 
@@ -85,9 +85,7 @@ const splitEdge = (sketch, face, edge, points) => {
       withKnownLengths(face, edge, split, diagonals),
       {
         diagonals,
-        ...(face.stored === sketch.faces[0] && {
-          walls: splitWalls(sketch, edge, added),
-        }),
+        walls: splitWalls(sketch, face, edge, added),
       },
     ),
   };
@@ -136,26 +134,26 @@ export const removeCorner = (sketch, face, index, lengthUnit) => {
     from.id,
     {lengthM: across?.lengthM ?? null, riseM: 0},
   );
-  const wall =
-    face.stored === sketch.faces[0] &&
-    sketch.walls.find(each => each.edgeId === corners[index].id);
+  const joined = joinWalls(sketch, face, index);
+  if (joined.problem) {
+    return joined;
+  }
   const lost = [
-    ...[
-      ...[before(face.edges, index), face.edges[index]].filter(
-        edge => edge.state === 'typed',
-      ),
-      ...face.diagonals.filter(
-        span => span.from === index || span.to === index,
-      ),
-    ].map(
-      ({name, lengthM}) => `${name} (${formatLength(lengthM, lengthUnit)})`,
+    ...[before(face.edges, index), face.edges[index]].filter(
+      edge => edge.state === 'typed',
     ),
-    ...(wall ? wall.features.map(feature => feature.name) : []),
+    ...face.diagonals.filter(span => span.from === index || span.to === index),
+  ].map(({name, lengthM}) => `${name} (${formatLength(lengthM, lengthUnit)})`);
+  const notes = [
+    lost.length && `Gone with the corner: ${lost.join(', ')}.`,
+    joined.note,
   ];
   return {
     sketch: withCorners(sketch, face, kept, {
       diagonals: face.stored.diagonals.filter(span => span !== across),
+      walls: joined.walls,
+      turnedId: isStraightOn(from, corners[index], to) ? null : from.id,
     }),
-    note: lost.length ? `Gone with the corner: ${lost.join(', ')}.` : null,
+    note: notes.filter(Boolean).join(' ') || null,
   };
 };

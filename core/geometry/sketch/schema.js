@@ -57,6 +57,16 @@ const feature = pointSchema
     holds: z
       .array(z.object({edgeId: serial, distanceM: within(0, longestEdgeM)}))
       .max(2),
+    // Only on a wall that was reshaped round it; see editing/keptPlaces.js.
+    kept: pointSchema
+      .extend({
+        from: serial,
+        to: serial,
+        cornerId: serial,
+        facing: within(-4, 4),
+        isHeld: z.boolean(),
+      })
+      .optional(),
   })
   .refine(
     each => shapeOfFeature(each) !== 'drawn' || each.corners?.length >= 3,

@@ -1,0 +1,111 @@
+// The tiled walls of a floor that gains or loses corners. Each piece is tiled as
+// its wall was, and what is on the wall keeps its place in the room.
+import {SKETCH_LIMITS} from '../limits.js';
+import {TOO_MANY_CUTOUTS} from '../measureArea.js';
+import {before} from '../polygons.js';
+import {faceOf} from '../sketch/faces.js';
+import {shapeOfFeature} from '../sketch/featureKinds.js';
+import {WALL_SIDES, wallIdOf} from '../sketch/walls.js';
+import {featureOn} from './changes.js';
+import {keptAt, letGo, spotOf} from './keptPlaces.js';
+
+const isStrip = feature => shapeOfFeature(feature) === 'strip';
+
+const wallOn = (sketch, floor, edgeId) =>
+  floor.stored === sketch.faces[0] &&
+  sketch.walls.find(wall => wall.edgeId === edgeId);
+
+// A strip runs all along the wall, so each new piece has it too.
+const piecesLike = (wall, edgeIds) =>
+  edgeIds.map(edgeId => ({
+    ...wall,
+    edgeId,
+    features: wall.features.filter(isStrip),
+  }));
+
+// Its height is taken from the floor, as the next wall may be tiled higher or lower.
+const keptBetween = (sketch, floor, edge, from, to) => feature => {
+  const face = faceOf({sketch}, wallIdOf(edge.id));
+  const placed = featureOn(face, feature.id);
+  return {
+    ...feature,
+    ...face.toRough(placed),
+    holds: feature.holds.filter(({edgeId}) => edgeId !== WALL_SIDES.top),
+    kept: keptAt(spotOf(placed, floor, edge), edge, from, to),
+  };
+};
+
+/** The walls once `edge` has gained the corners `added`. */
+export const splitWalls = (sketch, floor, edge, added) => {
+  const whole = wallOn(sketch, floor, edge.id);
+  if (!whole) {
+    return sketch.walls;
+  }
+  const keep = keptBetween(sketch, floor, edge, edge.from, edge.to);
+  const features = whole.features.map(feature =>
+    isStrip(feature) || feature.kept ? feature : keep(feature),
+  );
+  return [
+    ...sketch.walls.filter(wall => wall !== whole),
+    {...whole, features},
+    ...piecesLike(
+      whole,
+      added.map(corner => corner.id),
+    ),
+  ];
+};
+
+/** The walls once a drag has joined an edge to its neighbours by the steps `ids`. */
+export const steppedWalls = (sketch, floor, {edgeId, ids = []} = {}) => {
+  const wall = ids.length > 0 && wallOn(sketch, floor, edgeId);
+  return wall ? [...sketch.walls, ...piecesLike(wall, ids)] : sketch.walls;
+};
+
+const isSameStrip = (a, b) =>
+  isStrip(a) &&
+  isStrip(b) &&
+  (a.id === b.id || (a.zoneId === b.zoneId && a.y === b.y));
+
+/** `{walls, note}` once the corner at `index` has gone, or `{problem}`. */
+export const joinWalls = (sketch, floor, index) => {
+  const edges = [before(floor.edges, index), floor.edges[index]];
+  const [{from}, {to, id: goneId}] = edges;
+  const hangsOnCorner = ({kept}) => [kept?.from, kept?.to].includes(goneId);
+  const parts = edges
+    .map(edge => ({edge, wall: wallOn(sketch, floor, edge.id)}))
+    .filter(part => part.wall)
+    .sort((a, b) => b.edge.lengthM - a.edge.lengthM);
+  const features = parts
+    .flatMap(({edge, wall}) =>
+      wall.features.map(feature =>
+        isStrip(feature) || (feature.kept && !hangsOnCorner(feature))
+          ? feature
+          : keptBetween(sketch, floor, edge, from, to)(feature),
+      ),
+    )
+    .filter((each, i, all) => !all.slice(0, i).some(a => isSameStrip(a, each)));
+  if (features.length > SKETCH_LIMITS.cutouts) {
+    return {problem: TOO_MANY_CUTOUTS};
+  }
+  const others = sketch.walls
+    .filter(wall => !parts.some(part => part.wall === wall))
+    .map(wall => ({
+      ...wall,
+      features: wall.features.map(each =>
+        hangsOnCorner(each) ? letGo(each) : each,
+      ),
+    }));
+  if (!parts.length) {
+    return {walls: floor.stored === sketch.faces[0] ? others : sketch.walls};
+  }
+  const moved = features.filter(each => !isStrip(each)).map(each => each.name);
+  return {
+    walls: [...others, {...parts[0].wall, edgeId: from.id, features}],
+    note: [
+      parts.length === 1 && 'All of the joined wall is tiled.',
+      moved.length && `Moved to the joined wall: ${moved.join(', ')}.`,
+    ]
+      .filter(Boolean)
+      .join(' '),
+  };
+};

@@ -60,7 +60,7 @@ journey(
   'the browser’s Back closes the top sheet, and asks before typing is lost',
   async ({signUp, open}) => {
     const account = await signUp(FERN_TILING);
-    await acceptedJob(account, {quote});
+    const {jobId} = await acceptedJob(account, {quote});
     const phone = await open({account});
     const go = step => phone.page.evaluate(by => history.go(by), step);
     const isAt = screen => phone.page.waitForURL(new RegExp(`=${screen}\\b`));
@@ -98,5 +98,41 @@ journey(
     await go(1);
     await phone.gone('Edit job');
     await phone.see('Free text');
+
+    // A reload makes the app forget its history, which the browser still has.
+    await phone.page.reload();
+    await phone.tap('Free text');
+    await go(-1);
+    await phone.gone('Description');
+    await isAt('InvoiceEditor');
+    // With work unsent, signing out asks first: a sheet over a tab.
+    await phone.goOffline();
+    await phone.tap('Free text');
+    await phone.fill('Description', 'Skip hire');
+    await phone.fill('Unit price', 90);
+    await phone.tap('Add line');
+    await phone.control('Close').waitFor({state: 'detached'});
+    await go(-1);
+    await isAt('JobDetail');
+    await go(-1);
+    await isAt('Jobs');
+    await phone.tap('Settings');
+    await phone.tap('Sign out');
+    await phone.see('not synced yet');
+    await go(-1);
+    await phone.gone('not synced yet');
+    await isAt('Settings');
+    await phone.see('Business details');
+    await phone.goOnline();
+
+    // Opened by its address, a screen has nothing of the app's behind it.
+    await phone.page.goto(`/?screen=JobDetail&jobId=${jobId}`);
+    await phone.tap('Job options');
+    await phone.see('Edit job');
+    await go(-1);
+    await phone.gone('Edit job');
+    await isAt('JobDetail');
+    await go(-1);
+    await isAt('Settings');
   },
 );

@@ -1,9 +1,11 @@
-import {useEffect} from 'react';
+import {useEffect, useEffectEvent} from 'react';
 
-/** The browser's own question, on a reload or a Back out of the app, while `hasTyping()`. */
-export const useAskBeforeLeavingApp = hasTyping =>
+/** The browser's own question, on a reload or a closed tab, while `hasTyping()`. */
+export const useAskBeforeLeavingApp = hasTyping => {
+  const ask = useEffectEvent(event => hasTyping() && event.preventDefault());
   useEffect(() => {
-    const ask = event => hasTyping() && event.preventDefault();
-    window.addEventListener('beforeunload', ask);
-    return () => window.removeEventListener('beforeunload', ask);
-  }, [hasTyping]);
+    const listener = event => ask(event);
+    window.addEventListener('beforeunload', listener);
+    return () => window.removeEventListener('beforeunload', listener);
+  }, []);
+};

@@ -1,6 +1,7 @@
 // Android's back button asks the top modal to close. These let a browser's do the same.
 import {useEffect, useRef} from 'react';
 import {Modal} from 'react-native-web';
+import {takeBack} from './browserBack';
 
 const closers = [];
 
@@ -16,7 +17,9 @@ export const ClosableModal = props => {
   closer.current = props.onRequestClose;
   useEffect(() => {
     closers.push(closer);
+    const giveBack = takeBack(closeTopModal);
     return () => {
+      giveBack();
       closers.splice(closers.indexOf(closer), 1);
     };
   }, []);

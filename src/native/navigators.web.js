@@ -7,11 +7,13 @@ import {
   useNavigationBuilder,
   useTheme,
 } from '@react-navigation/native';
-import {memo, useState} from 'react';
+import {memo, useLayoutEffect, useState} from 'react';
+import {expectOwnMove} from './browserBack';
 import {closeTopModal} from './modals';
 
 const isBackOrForward = () => window.event?.type === 'popstate';
 
+// For Forward, and for Back where browserBack.web.js cannot take it.
 // Only a move that removes a screen can be refused. Any other takes the sheet away with the screen.
 const screenListeners = {
   beforeRemove: event => {
@@ -57,6 +59,7 @@ const Pile = options => {
     ...options,
     screenListeners,
   });
+  useLayoutEffect(() => expectOwnMove, [state.routes.length]);
   return render(
     layersOf(state, descriptors).map(({key, ...layer}) => (
       <Layer key={key} {...layer} />

@@ -59,6 +59,12 @@ journey(
     });
     await phone.see(/a\.png.*picture/);
     await chooseLogo(await logoFile());
+    // A white logo would be lost on the paper beside it.
+    const onColour = await phone.page
+      .getByRole('img', {name: 'Your logo on your colour'})
+      .first()
+      .screenshot();
+    assert.ok((await sharp(onColour).stats()).dominant.g < 128);
     await phone.tap('Remove logo');
     await phone.tap('Put the logo back');
 

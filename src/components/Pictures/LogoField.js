@@ -9,6 +9,8 @@ import {
   Row,
   usePalette,
 } from '~components/Common';
+import {brandPalette} from '~core';
+import {useBusiness} from '~hooks/useBooks';
 import {usePictures, usePictureUri} from '~hooks/usePictures';
 import {pickPictures} from '~native/picker';
 import {radius, space} from '~theme';
@@ -18,8 +20,31 @@ import {PictureSources} from './PictureSources';
 // Sharp in print at the size of a letterhead, and light in every PDF.
 const MAX_SIDE = 1000;
 
+const WHITE_LOGO_HINT =
+  'Lost on white? “My logo is white”, in Branding, prints it on your colour.';
+
+// A document sets the logo on paper or on the brand colour. Any logo shows on one of the two.
+const OnGround = ({uri, label, ground}) => (
+  <View
+    style={[
+      styles.ground,
+      {backgroundColor: ground, borderColor: usePalette().border},
+    ]}>
+    {uri ? (
+      <Image
+        source={{uri}}
+        alt={label}
+        aria-label={label}
+        resizeMode="contain"
+        style={styles.logo}
+      />
+    ) : null}
+  </View>
+);
+
 export const LogoField = ({label = 'Logo', value, onChange, ...frame}) => {
   const palette = usePalette();
+  const {brandColour} = useBusiness();
   const {addLogo} = usePictures();
   const uri = usePictureUri(value);
   const [removed, setRemoved] = useState(null);
@@ -56,24 +81,19 @@ export const LogoField = ({label = 'Logo', value, onChange, ...frame}) => {
   };
 
   return (
-    <FieldFrame label={label} {...frame} problem={problem ?? frame.problem}>
+    <FieldFrame
+      label={label}
+      {...frame}
+      hint={value ? WHITE_LOGO_HINT : frame.hint}
+      problem={problem ?? frame.problem}>
       {value ? (
         <Row gap="xs">
-          <View
-            style={[
-              styles.paper,
-              {backgroundColor: palette.paper, borderColor: palette.border},
-            ]}>
-            {uri ? (
-              <Image
-                source={{uri}}
-                alt="Your logo"
-                aria-label="Your logo"
-                resizeMode="contain"
-                style={styles.logo}
-              />
-            ) : null}
-          </View>
+          <OnGround uri={uri} label="Your logo" ground={palette.paper} />
+          <OnGround
+            uri={uri}
+            label="Your logo on your colour"
+            ground={brandPalette(brandColour).accent}
+          />
           <IconButton
             kind="danger"
             icon={Trash}
@@ -95,7 +115,7 @@ export const LogoField = ({label = 'Logo', value, onChange, ...frame}) => {
 };
 
 const styles = StyleSheet.create({
-  paper: {
+  ground: {
     flex: 1,
     height: 104,
     marginBottom: space.xs,

@@ -50,6 +50,12 @@ journey(
     await phone.see('First joint 600 mm from the left, 590 mm from the top');
     await phone.tap('Avoid slivers');
     await phone.see('Set out with no slivers');
+    const toast = await phone.page.getByRole('alert').boundingBox();
+    const counts = await phone
+      .text(/^\d+ whole$/)
+      .last()
+      .boundingBox();
+    assert.ok(toast.y + toast.height < counts.y, 'it is above the controls');
     const firstJoints = await phone.text('First joint').innerText();
     await phone.tap('Done');
     await phone.gone('First joint');

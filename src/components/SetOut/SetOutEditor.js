@@ -96,6 +96,8 @@ export const SetOutEditor = ({zone, tiling: opened, onChange, onClose}) => {
                 onDrag={setOut.drag}
                 onDrop={setOut.move}
               />
+              {/* Every other part of this screen is a control. */}
+              <ToastHost inSheet position="top" topOffset={space.sm} />
             </View>
             <ScrollView
               style={isAtSide ? styles.side : styles.controls}
@@ -132,7 +134,6 @@ export const SetOutEditor = ({zone, tiling: opened, onChange, onClose}) => {
             </ScrollView>
           </View>
         </ScreenFrame>
-        <ToastHost inSheet />
       </GestureHandlerRootView>
     </Modal>
   );

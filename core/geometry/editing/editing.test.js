@@ -5,6 +5,7 @@ import * as editor from '../editor.js';
 import {
   areaM2Of,
   faceOf,
+  layOutPlan,
   rectanglePoints as box,
   sketchArea,
 } from '../index.js';
@@ -206,6 +207,18 @@ describe('reshaping', () => {
       assertNear(sidesOf(faceOf(steps.named('')).corners)[4], 1.8);
       assert.equal(m2(steps), areaM2);
     }
+  });
+
+  it('names the whole length of a notched wall, and no other', () => {
+    const area = room([4, 3])
+      .edit(notch(false))
+      .type('diagonal:1:3', 5)
+      .named('');
+    const {labels} = layOutPlan(area, {width: 600, height: 500});
+    assert.deepEqual(
+      labels.filter(({kind}) => kind === 'diagonal').map(({text}) => text),
+      ['AF 4.00 m', '5.00 m'],
+    );
   });
 
   it('keeps the walls that were worked out, through a notch and its removal', () => {

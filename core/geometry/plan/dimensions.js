@@ -5,7 +5,7 @@ import {boundsOf} from '../polygons.js';
 import {shapeOfFeature} from '../sketch/featureKinds.js';
 import {gapsOf} from '../sketch/gaps.js';
 import {WALL_SIDES} from '../sketch/walls.js';
-import {between, directionOf, stepFrom} from '../vectors.js';
+import {between, cross, directionOf, stepFrom} from '../vectors.js';
 
 /** Millimetres go bare, as on any drawing. A length that is only drawn is rough. */
 export const dimensionText = (lengthM, unit, state) => {
@@ -37,6 +37,12 @@ const acrossDimension = (key, kind, from, to, fields) => {
 export const diagonalKey = (face, {from, to}) =>
   `diagonal:${face.corners[from].id}:${face.corners[to].id}`;
 
+// The whole length of a notched wall lies over its pieces, and would be read as one of theirs.
+const liesAlongWall = ({corners, edges}, {from, to}) => {
+  const along = directionOf(corners[from], corners[to]);
+  return [from, to].some(at => Math.abs(cross(edges[at].along, along)) < 0.05);
+};
+
 export const outlineDimensions = face => {
   if (face.floorEdge) {
     const side = id => face.edges.find(edge => edge.id === id);
@@ -53,7 +59,12 @@ export const outlineDimensions = face => {
         'diagonal',
         face.corners[span.from],
         face.corners[span.to],
-        {name: span.name, state: 'typed', lengthM: span.lengthM},
+        {
+          name: span.name,
+          showsName: liesAlongWall(face, span),
+          state: 'typed',
+          lengthM: span.lengthM,
+        },
       ),
     ),
   ];

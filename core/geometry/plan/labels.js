@@ -48,7 +48,8 @@ const placerOf = (board, sheet, dimension) => {
     return () => null;
   }
   const full = dimensionText(dimension.lengthM, sheet.lengthUnit, state);
-  const text = sheet.isCrowded ? full.replace(' m', '') : full;
+  const figure = sheet.isCrowded ? full.replace(' m', '') : full;
+  const text = dimension.showsName ? `${dimension.name} ${figure}` : figure;
   const size = labelSize(sheet.fontSize, text);
   const thickness =
     Math.abs(outward.x) * size.width + Math.abs(outward.y) * size.height + 4;

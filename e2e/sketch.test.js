@@ -253,5 +253,19 @@ journey(
       assert.equal(areaM2Of(area), 2.16);
       assert.equal(area.sketch.faces.flatMap(face => face.features).length, 4);
     });
+
+    // Under the stairs, the slope is tapped last and with the usual snap.
+    await phone.tap('Sketch an area');
+    await phone.tap('Wall');
+    await (
+      await fingersOn(phone)
+    ).trace([
+      [320, 60],
+      [326, 280],
+      [64, 286],
+      [60, 210],
+    ]);
+    await walkLengths(phone, [2.2, 2.5, 0.6]);
+    await phone.see('3.50 m²');
   },
 );

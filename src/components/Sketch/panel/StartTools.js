@@ -24,6 +24,8 @@ export const StartTools = ({draft, moves}) => (
       </View>
     )}
     <ToolRow
+      key={draft.surface}
+      scrolls
       tools={Object.values(STARTING_SHAPES)
         .filter(shape => shape.surfaces.includes(draft.surface))
         .map(shape => ({

@@ -26,20 +26,24 @@ export const Tool = ({
   </Tappable>
 );
 
-/** False tools are skipped. */
-export const ToolRow = ({tools}) => {
+/** False tools are skipped. A row that `scrolls` never wraps. */
+export const ToolRow = ({tools, scrolls}) => {
   const isLarge = useIsLargeText();
   const buttons = tools
     .filter(Boolean)
     .map(({onPress, ...tool}) => (
       <Tool
         key={tool.text}
-        style={[styles.shared, isLarge && styles.apart]}
+        style={[
+          styles.shared,
+          scrolls && styles.spaced,
+          isLarge && styles.apart,
+        ]}
         onPress={() => onPress()}
         {...tool}
       />
     ));
-  return useIsCramped() ? (
+  return useIsCramped() || scrolls ? (
     <ScrollView
       horizontal
       persistentScrollbar
@@ -60,6 +64,7 @@ const styles = StyleSheet.create({
     gap: 2,
     paddingVertical: space.xs,
   },
+  spaced: {paddingHorizontal: space.xs},
   apart: {paddingHorizontal: space.md},
   shared: {flexGrow: 1},
 });

@@ -4,6 +4,7 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {Card, useIsLargeText, Words} from '~components/Common';
 import {drawSetOut} from '~core';
+import {inThisFrame} from '~native/inThisFrame';
 import {stopFlings} from '~native/stopFlings';
 import {space} from '~theme';
 import {scaleToFit} from './fitFace';
@@ -44,7 +45,7 @@ export const SetOutCanvas = ({face, tiling, onDrag, onDrop}) => {
     .maxPointers(1)
     .minDistance(2)
     .onBegin(event => (touched.current = event))
-    .onUpdate(event => onDrag(moveOf(event)))
+    .onUpdate(inThisFrame(event => onDrag(moveOf(event))))
     .onEnd((event, isDone) => (isDone ? onDrop(moveOf(event)) : onDrag(null)));
 
   return (

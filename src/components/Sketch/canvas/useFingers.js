@@ -2,6 +2,7 @@
 import {useMemo, useRef} from 'react';
 import {Gesture} from 'react-native-gesture-handler';
 import {between, distance} from '~core/geometry/editor';
+import {inThisFrame} from '~native/inThisFrame';
 
 const WOBBLE = 8;
 const SLOWEST_TAP_MS = 1500;
@@ -45,7 +46,9 @@ export const useFingers = handlers => {
       .minDistance(WOBBLE)
       .onBegin(event => (start = pointOf(event)))
       .onChange(
-        event => hasPinched || latest.current.onDrag(start, pointOf(event)),
+        inThisFrame(
+          event => hasPinched || latest.current.onDrag(start, pointOf(event)),
+        ),
       )
       .onEnd((_, isDone) => latest.current.onDragEnd(isDone && !hasPinched));
 
@@ -63,17 +66,19 @@ export const useFingers = handlers => {
         hasPinched = allTouches.length > 1;
         spread = hasPinched ? spreadOf(allTouches) : null;
       })
-      .onTouchesMove(({allTouches}) => {
-        if (spread && allTouches.length > 1) {
-          const now = spreadOf(allTouches);
-          latest.current.onPinch(
-            spread.centre,
-            now.centre,
-            now.span / spread.span,
-          );
-          spread = now;
-        }
-      })
+      .onTouchesMove(
+        inThisFrame(({allTouches}) => {
+          if (spread && allTouches.length > 1) {
+            const now = spreadOf(allTouches);
+            latest.current.onPinch(
+              spread.centre,
+              now.centre,
+              now.span / spread.span,
+            );
+            spread = now;
+          }
+        }),
+      )
       .onTouchesUp(endPinch)
       .onTouchesCancelled(endPinch);
 

@@ -1,8 +1,12 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 
-import {viewThrough} from '../geometry/plan/view.js';
+import {boxesOverlap} from '../geometry/plan/labelBoard.js';
+import {layOutPlan} from '../geometry/plan/layOutPlan.js';
+import {boxAround, viewThrough} from '../geometry/plan/view.js';
 import {rectanglePoints} from '../geometry/polygons.js';
+import {sketchArea} from '../geometry/sketch/examples.js';
+import {faceOf} from '../geometry/sketch/faces.js';
 import {clearedLabels} from './sections/planLabels.js';
 
 // A strip 200 wide and 10 deep on the page, with its middle at 100, 105.
@@ -19,4 +23,19 @@ test('a name on a plan is never struck through by its own outline', () => {
   assert.equal(heightOfName(nameAt(105)), 93);
   assert.equal(heightOfName(nameAt(105), blockAt(90)), 118);
   assert.equal(heightOfName(nameAt(105), blockAt(90), blockAt(120)), undefined);
+});
+
+const stripPastADoor = sketchArea('wall')
+  .outline('rectangle', [4, 2.35, 4, 2.35])
+  .add('strip')
+  .add('door', {'gap:4': 1.6})
+  .named('Bathroom');
+const page = {width: 500, height: 320};
+
+test('a strip is named on the tiles, and never in the doorway that it runs past', () => {
+  const plan = layOutPlan(stripPastADoor, page);
+  const name = plan.labels.find(({text}) => text === 'Feature strip');
+  const [door] = faceOf(stripPastADoor).cutouts;
+  assert.equal(name.detail, '0.10 high');
+  assert.equal(boxesOverlap(name, boxAround(plan.view, door)), false);
 });

@@ -62,6 +62,8 @@ const FEATURE_LINES = {
   zone: ['accent', 0.6],
 };
 
+const outlineOf = ({path, role}) => ruled(path, ...FEATURE_LINES[role]);
+
 /** `{box, unplaced}`: the drawing, and the lengths that found no room on it. */
 export const planDrawingOf = (
   {area, zones, lengthUnit},
@@ -82,14 +84,15 @@ export const planDrawingOf = (
     fontSize: FONT_SIZE,
   });
   const labels = clearedLabels(plan, face);
+  const fittings = plan.features.filter(({role}) => role !== 'zone');
   const drawing = [
     zones.map(zone => tilesOf(zone, face.id, view)),
-    plan.features
-      .filter(({role}) => role !== 'zone')
-      .map(({path}) => filled(path, 'paper')),
+    // A zone's lines stop at a door or a window, as its tiles do.
+    plan.features.filter(({role}) => role === 'zone').map(outlineOf),
+    fittings.map(({path}) => filled(path, 'paper')),
     markup`<g stroke-dasharray="3 3">${ruled(plan.spans, 'muted', 0.6)}</g>`,
     labels.filter(({kind}) => kind === 'name').map(backingOf),
-    plan.features.map(({path, role}) => ruled(path, ...FEATURE_LINES[role])),
+    fittings.map(outlineOf),
     ruled(plan.outline, 'ink', 1.6),
     ruled(plan.leaders, 'muted', 0.5),
     labels.filter(({kind}) => kind === 'diagonal').map(backingOf),

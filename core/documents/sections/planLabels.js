@@ -1,6 +1,6 @@
 // The words and figures on a plan.
-import {toPage} from '../../geometry/plan/view.js';
-import {boundsOf, centreOf} from '../../geometry/polygons.js';
+import {boxesOverlap} from '../../geometry/plan/labelBoard.js';
+import {boxAround} from '../../geometry/plan/view.js';
 import {markup} from '../markup.js';
 import {textWidth} from '../type/measure.js';
 import {TYPE} from '../type/styles.js';
@@ -20,10 +20,6 @@ const inkOf = ({text, detail}) => ({
   height: detail ? 19 : 11,
 });
 
-const overlap = (one, other) =>
-  Math.abs(one.x - other.x) * 2 < one.width + other.width &&
-  Math.abs(one.y - other.y) * 2 < one.height + other.height;
-
 /**
  * A name that its own outline would strike through goes above it, or below, or
  * where neither has room is left off.
@@ -35,15 +31,10 @@ export const clearedLabels = ({labels, view}, {features}) => {
     if (!feature) {
       return;
     }
-    const bounds = boundsOf(feature.points);
-    const outline = {
-      ...toPage(view, centreOf(bounds)),
-      width: bounds.width * view.scale,
-      height: bounds.height * view.scale,
-    };
+    const outline = boxAround(view, feature.points);
     const ink = {...label, ...inkOf(label)};
     const fits = ink.width <= outline.width && ink.height + 2 <= outline.height;
-    if (!fits && overlap(ink, outline)) {
+    if (!fits && boxesOverlap(ink, outline)) {
       const reach = (outline.height + ink.height) / 2 + 2;
       placed[at] = null;
       placed[at] = [outline.y - reach, outline.y + reach]
@@ -51,7 +42,7 @@ export const clearedLabels = ({labels, view}, {features}) => {
         .find(
           moved =>
             moved.y > ink.height &&
-            !placed.some(other => other && overlap(other, moved)),
+            !placed.some(other => other && boxesOverlap(other, moved)),
         );
     }
   });

@@ -1,6 +1,5 @@
 // Which labels a face shows, in the order in which they deserve room.
 import {TOUCHING_M} from '../limits.js';
-import {boundsOf} from '../polygons.js';
 import {
   dimensionText,
   gapDimensions,
@@ -13,7 +12,7 @@ import {
   placeDimensions,
   placeFeatureName,
 } from './labels.js';
-import {linesPath, toPage} from './view.js';
+import {boxAround, linesPath, toPage} from './view.js';
 
 const PAGE = {scale: 1, x: 0, y: 0};
 // With more edges than this the unit is left off, to make room.
@@ -33,14 +32,7 @@ export const NO_LABELS = {
 const keptClear = ({corners, features}, view) => [
   ...corners.map(corner => ({...toPage(view, corner), width: 2, height: 2})),
   ...features
-    .map(feature => {
-      const {width, height} = boundsOf(feature.points);
-      return {
-        ...toPage(view, feature),
-        width: width * view.scale,
-        height: height * view.scale,
-      };
-    })
+    .map(feature => boxAround(view, feature.points))
     .filter(({width, height}) => Math.max(width, height) < SMALL),
 ];
 
@@ -81,7 +73,7 @@ export const labelFace = (face, page, options) => {
   if (!changedSince) {
     placeCornerLetters(board, sheet, face);
     face.features.forEach(feature =>
-      placeFeatureName(board, sheet, feature, feature !== chosen),
+      placeFeatureName(board, sheet, face, feature, feature !== chosen),
     );
   }
   // A diagonal is long, so its label can wait and still find room.

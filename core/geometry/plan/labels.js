@@ -1,11 +1,11 @@
 // Where each kind of label would like to be.
 import {lengthFigure} from '../formatLength.js';
-import {before, boundsOf} from '../polygons.js';
+import {before} from '../polygons.js';
 import {shapeOfFeature} from '../sketch/featureKinds.js';
 import {between, directionOf, stepFrom} from '../vectors.js';
 import {dimensionText} from './dimensions.js';
-import {labelSize} from './labelBoard.js';
-import {toPage, visibleShares} from './view.js';
+import {boxesOverlap, labelSize} from './labelBoard.js';
+import {boxAround, toPage, visibleShares} from './view.js';
 
 const LONGEST_NAME = 18;
 const FURTHEST_NAME = 90;
@@ -18,6 +18,8 @@ const AROUND = [
   [-1, 0],
 ];
 const AMID = [[0, 0], [0, 0.5], [0, -0.5], ...AROUND];
+// Shares of a zone's width by which its name may move aside.
+const ALONG = [0, -0.15, 0.15, -0.3, 0.3];
 
 // Each spot is a share of the line's length, and rows out from it.
 const BESIDE = [
@@ -106,7 +108,7 @@ export const featureSizeText = (feature, unit) => {
   const [width, depth] = [feature.widthM, feature.depthM].map(lengthM =>
     lengthFigure(lengthM, unit),
   );
-  const texts = {drawn: null, round: `Ø ${width}`, strip: depth};
+  const texts = {drawn: null, round: `Ø ${width}`, strip: `${depth} high`};
   const shape = shapeOfFeature(feature);
   return shape in texts ? texts[shape] : `${width} × ${depth}`;
 };
@@ -116,7 +118,20 @@ const shortened = name =>
     ? `${[...name].slice(0, LONGEST_NAME - 1).join('')}…`
     : name;
 
-export const placeFeatureName = (board, sheet, feature, hasSize) => {
+// A zone runs on behind doors and fittings, and its name would pass for theirs.
+const spotsOnTiles = (spots, size, across, face, view) => {
+  const whole = boxAround(view, face.points);
+  const untiled = face.cutouts.map(ring => boxAround(view, ring));
+  return ALONG.flatMap(share =>
+    spots.map(({x, y}) => ({x: x + share * across, y, ...size})),
+  ).filter(
+    spot =>
+      Math.abs(spot.x - whole.x) * 2 + size.width <= whole.width &&
+      !untiled.some(box => boxesOverlap(box, spot)),
+  );
+};
+
+export const placeFeatureName = (board, sheet, face, feature, hasSize) => {
   const {view, fontSize, lengthUnit} = sheet;
   const anchor = toPage(view, feature);
   if (!isOnPage(anchor, sheet)) {
@@ -125,19 +140,24 @@ export const placeFeatureName = (board, sheet, feature, hasSize) => {
   const text = shortened(feature.name);
   const detail = hasSize ? featureSizeText(feature, lengthUnit) : null;
   const size = labelSize(fontSize * 0.9, text, detail);
-  const {width, height} = boundsOf(feature.points);
-  const [across, down] = [width * view.scale, height * view.scale];
+  const {width: across, height: down} = boxAround(view, feature.points);
   // A name that would cover a small thing goes beside it.
   const covers = size.width > 1.4 * across || size.height > 1.4 * down;
-  const spots = covers ? AROUND : AMID;
   const reach = {
     x: (across + size.width) / 2 + 2,
     y: Math.min((down + size.height) / 2 + 2, FURTHEST_NAME),
   };
   const label = {key: `name:${feature.id}`, kind: 'name', text, detail};
-  const placed = board.place(label, size, spots.length, i => ({
-    x: anchor.x + spots[i][0] * reach.x,
-    y: anchor.y + spots[i][1] * reach.y,
+  const near = (covers ? AROUND : AMID).map(([x, y]) => ({
+    x: anchor.x + x * reach.x,
+    y: anchor.y + y * reach.y,
   }));
-  return placed ?? (detail && placeFeatureName(board, sheet, feature, false));
+  const spots =
+    feature.role === 'zone'
+      ? spotsOnTiles(near, size, across, face, view)
+      : near;
+  const placed = board.place(label, size, spots.length, i => spots[i]);
+  return (
+    placed ?? (detail && placeFeatureName(board, sheet, face, feature, false))
+  );
 };

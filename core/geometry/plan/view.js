@@ -1,5 +1,5 @@
 // A view puts metres on a page: a point lands at `{x, y}` plus itself × `scale`.
-import {centreOf} from '../polygons.js';
+import {boundsOf, centreOf} from '../polygons.js';
 import {clamp} from '../vectors.js';
 
 const SCALE_RANGE = [2, 4000];
@@ -13,6 +13,16 @@ export const toGround = (view, point) => ({
   x: (point.x - view.x) / view.scale,
   y: (point.y - view.y) / view.scale,
 });
+
+/** `{x, y, width, height}` on the page, about its middle. */
+export const boxAround = (view, points) => {
+  const bounds = boundsOf(points);
+  return {
+    ...toPage(view, centreOf(bounds)),
+    width: bounds.width * view.scale,
+    height: bounds.height * view.scale,
+  };
+};
 
 /** The view at this scale that shows `ground` at `page`. */
 export const viewThrough = (ground, page, scale) => ({

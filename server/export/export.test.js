@@ -63,6 +63,8 @@ test('the spreadsheets hold what stands, with no cell that would run', async t =
     Issued: `"${(await recordOf(owner, 'invoice', revisionId)).issuedAt}"`,
     Customer: `"'=1+2;=3"`,
     Job: `"'@Café ""hall"""`,
+    Supplied: `"${(await recordOf(owner, 'invoice', revisionId)).suppliedOn}"`,
+    'CIS materials': '',
     Net: '300.00',
     VAT: '60.00',
     Total: '360.00',
@@ -123,8 +125,11 @@ test('credit notes and refunds are negative, and CIS and reverse charge have the
     'Net',
     'VAT',
     'Reverse charge VAT',
+    'CIS materials',
     'CIS withheld',
     'To pay',
+    'Credited',
+    'Paid',
     'Outstanding',
   ];
   assert.deepEqual(
@@ -132,8 +137,8 @@ test('credit notes and refunds are negative, and CIS and reverse charge have the
       columns.map(name => row[name]).join(),
     ),
     [
-      '"INV-0001",,275.00,0.00,55.00,40.00,235.00,0.00',
-      '"CN-0001","INV-0001",-275.00,0.00,-55.00,-40.00,-235.00,0.00',
+      '"INV-0001",,275.00,0.00,55.00,75.00,40.00,235.00,235.00,0.00,0.00',
+      '"CN-0001","INV-0001",-275.00,0.00,-55.00,-75.00,-40.00,-235.00,-235.00,0.00,0.00',
     ],
   );
   assert.deepEqual(

@@ -2,6 +2,7 @@
 // are YYYY-MM-DD, which every spreadsheet reads the same way.
 import {stringify} from 'csv-stringify/sync';
 import {
+  balanceOn,
   billsIn,
   invoiceStatus,
   isCreditNote,
@@ -14,6 +15,7 @@ import {
   recordIn,
   signedAmountOf,
   standingFacts,
+  sumOf,
 } from '../../core/index.js';
 
 // The mark at the start tells Excel that the text is UTF-8. A cell that starts as a
@@ -47,12 +49,19 @@ const figure =
       ? (isCreditNote(invoice) ? -1 : 1) * invoice.frozen[name]
       : null;
 
+// A credit note hands its amount to its invoice, so each row adds across and the column comes to nothing.
+const credited = ({file, invoice}) =>
+  isCreditNote(invoice)
+    ? figure('toPay')({file, invoice})
+    : sumOf(balanceOn(file, invoice).credits.map(({frozen}) => frozen.toPay));
+
 const INVOICE_COLUMNS = {
   Number: ({invoice}) => invoice.number,
   Kind: ({invoice}) => invoice.kind,
   Credits: ({file, invoice}) =>
     file.invoices.find(({id}) => id === invoice.invoiceId)?.number,
   Issued: ({invoice}) => invoice.issuedAt,
+  Supplied: ({invoice}) => invoice.frozen.suppliedOn,
   Due: ({invoice}) => (isCreditNote(invoice) ? null : invoice.dueAt),
   Customer: ({invoice}) => invoice.frozen.customer.name,
   Job: ({invoice}) => invoice.frozen.job.title,
@@ -62,8 +71,11 @@ const INVOICE_COLUMNS = {
   VAT: figure('vat'),
   Total: figure('total'),
   'Reverse charge VAT': figure('reverseVat'),
+  'CIS materials': row =>
+    row.invoice.frozen.cisRate === null ? null : figure('materials')(row),
   'CIS withheld': figure('withheld'),
   'To pay': figure('toPay'),
+  Credited: credited,
   Paid: ({file, invoice}) => paidAmountOf(file, invoice),
   Outstanding: ({file, invoice}) => outstandingOn(file, invoice),
   Status: ({file, invoice, today}) => invoiceStatus(file, invoice, today),

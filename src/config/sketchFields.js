@@ -13,6 +13,12 @@ export const ROOM_NAMES = [
   'Splashback',
 ].map(name => ({value: name, label: name}));
 
+/** What a usual name says of an area that is still blank. */
+export const blankAreaNamed = name => ({
+  name,
+  ...(name === 'Splashback' && {surface: 'wall'}),
+});
+
 export const areaNameFields = {
   name: {label: 'Area name', schema: RECORD_TYPES.area.fields.name},
   room: {

@@ -1,6 +1,6 @@
 // The floor and each wall of an area. A new area offers the usual room names here.
 import {FilterChips} from '~components/Common';
-import {ROOM_NAMES} from '~config/sketchFields';
+import {blankAreaNamed, ROOM_NAMES} from '~config/sketchFields';
 import {faceOf, facesOf} from '~core';
 
 export const FaceTabs = ({draft, moves, offersNames}) => {
@@ -20,7 +20,7 @@ export const FaceTabs = ({draft, moves, offersNames}) => {
       label="Room"
       options={ROOM_NAMES}
       value={draft.name}
-      onChange={name => moves.describeArea({name})}
+      onChange={name => moves.describeArea(blankAreaNamed(name))}
     />
   );
 };

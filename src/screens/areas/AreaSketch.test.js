@@ -146,3 +146,14 @@ test('every length and cut-out can be edited from the list', async () => {
     ).toBeTruthy(),
   );
 });
+
+test('a splashback is sketched as a wall', async () => {
+  await startOnJob();
+  await sketchRoom(phone, {
+    name: 'Splashback',
+    shape: 'Rectangle',
+    lengths: [3.2, 0.6],
+  });
+  await see('1.92 m²');
+  await see('Wall');
+});

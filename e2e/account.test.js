@@ -65,6 +65,7 @@ journey(
       .first()
       .screenshot();
     assert.ok((await sharp(onColour).stats()).dominant.g < 128);
+    await phone.tap(/^My logo is white/);
     await phone.tap('Remove logo');
     await phone.tap('Put the logo back');
 
@@ -97,6 +98,7 @@ journey(
     const expected = {
       name: 'Fern & Sons <Tiling>',
       contactLines: ['07700 900100', 'office@example.com'],
+      logoOnColour: true,
       vatRate: 13.5,
       vatNumber: 'IE0000000X',
       currency: 'EUR',

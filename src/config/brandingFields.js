@@ -40,12 +40,7 @@ export const brandingFields = {
     hint: 'Any colour will print readably.',
   },
   logoKey: businessFields.logoKey,
-  logoOnColour: {
-    label: 'My logo is white',
-    kind: 'switch',
-    hint: 'Sets it on your colour, so that it shows.',
-    when: typed => Boolean(typed.logoKey),
-  },
+  logoOnColour: businessFields.logoOnColour,
   legalName: {
     label: 'Legal name',
     kind: 'name',

@@ -43,6 +43,12 @@ export const businessFields = {
     schema: requiredText('Enter your business name.'),
   },
   logoKey: {label: 'Logo', kind: 'picked', optional: true},
+  logoOnColour: {
+    label: 'My logo is white',
+    kind: 'switch',
+    hint: 'Sets it on your colour, so that it shows.',
+    when: typed => Boolean(typed.logoKey),
+  },
   contactLines: {
     label: 'Contact lines',
     kind: 'lines',

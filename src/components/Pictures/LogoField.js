@@ -20,9 +20,6 @@ import {PictureSources} from './PictureSources';
 // Sharp in print at the size of a letterhead, and light in every PDF.
 const MAX_SIDE = 1000;
 
-const WHITE_LOGO_HINT =
-  'Lost on white? “My logo is white”, in Branding, prints it on your colour.';
-
 // A document sets the logo on paper or on the brand colour. Any logo shows on one of the two.
 const OnGround = ({uri, label, ground}) => (
   <View
@@ -81,11 +78,7 @@ export const LogoField = ({label = 'Logo', value, onChange, ...frame}) => {
   };
 
   return (
-    <FieldFrame
-      label={label}
-      {...frame}
-      hint={value ? WHITE_LOGO_HINT : frame.hint}
-      problem={problem ?? frame.problem}>
+    <FieldFrame label={label} {...frame} problem={problem ?? frame.problem}>
       {value ? (
         <Row gap="xs">
           <OnGround uri={uri} label="Your logo" ground={palette.paper} />

@@ -37,7 +37,10 @@ const SetupForm = ({isFirstRun}) => {
         <Card>
           <Field form={form} name="name" />
           <Field form={form} name="logoKey" as={LogoField} />
-          <Fields form={form} names={['contactLines', 'address']} />
+          <Fields
+            form={form}
+            names={['logoOnColour', 'contactLines', 'address']}
+          />
         </Card>
       </Section>
       <OutOfSight>

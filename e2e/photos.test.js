@@ -47,6 +47,8 @@ journey(
 
     await phone.goOffline();
     await phone.tap(/^Showcase post/);
+    await phone.fill('Town (optional)', 'Exampleton');
+    await phone.see('Our latest job in Exampleton');
     const post = await sharePost(phone);
     assert.deepEqual([post.width, post.height], [1080, 1080]);
     assert.deepEqual(coloursIn(post, 0.24), ['yellow', 'blue', 'lime', 'red']);
@@ -61,6 +63,7 @@ journey(
     await phone.tap('Top left: choose its photo');
     await phone.tap(/^Before photo 1/);
     await phone.fill('Caption', 'Four walls, one week');
+    await phone.fill('Type of job (optional)', 'Hallway');
     const swapped = await sharePost(phone);
     assert.deepEqual(coloursIn(swapped, 0.24), [
       'red',

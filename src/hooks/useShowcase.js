@@ -1,5 +1,5 @@
 // A showcase post: its photos, layout and caption, and handing it to the share sheet.
-import {useRef, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useFields, useLeaveGuard} from '~components/Common';
 import {captionFields} from '~config/photoFields';
 import {
@@ -14,21 +14,35 @@ import {share} from '~native/share';
 import {captureView} from '~native/snapshot';
 import {notify} from '~utils/notify';
 import {useBusiness} from './useBooks';
+import {useEdits} from './useEdits';
 
 // Instagram's full width, in pixels.
 const SIDE = 1080;
 
+/** The caption follows its draft until it is edited. */
+const useCaptionForm = draft => {
+  const form = useFields(captionFields, {values: {caption: draft}});
+  useLeaveGuard(form);
+  const followed = useRef(draft);
+  useEffect(() => {
+    const caption = form.hookForm.getValues('caption');
+    if (caption === followed.current && caption !== draft) {
+      form.reset({caption: draft});
+    }
+    followed.current = draft;
+  }, [draft, form]);
+  return form;
+};
+
 export const useShowcase = ({job, photos}) => {
   const business = useBusiness();
+  const {change} = useEdits();
   const picture = useRef(null);
   const [pickedIds, setPickedIds] = useState(() => suggestedPhotoIds(photos));
   const [layout, setLayout] = useState(() => suggestedLayoutFor(photos));
   const [placed, setPlaced] = useState({});
   const [loaded, setLoaded] = useState({});
-  const form = useFields(captionFields, {
-    values: {caption: showcaseCaptionFor(job, business)},
-  });
-  useLeaveGuard(form);
+  const form = useCaptionForm(showcaseCaptionFor(job, business));
 
   const picked = pickedIds.flatMap(id =>
     photos.filter(photo => photo.id === id),
@@ -89,6 +103,7 @@ export const useShowcase = ({job, photos}) => {
       }
     },
     place: (name, id) => setPlaced(placeInShowcase(filled, name, id)),
+    describeJob: fields => change('job', job.id, fields),
     togglePhoto,
     sharePost,
   };

@@ -7,8 +7,10 @@ import {
   Card,
   Fields,
   ListRow,
+  LiveField,
   MissingRecord,
   Notice,
+  OutOfSight,
   ScreenFrame,
   Segments,
   Stack,
@@ -16,6 +18,7 @@ import {
 } from '~components/Common';
 import {PickSheet, PlaceSheet} from '~components/Showcase/ChoosingSheets';
 import {PostPicture} from '~components/Showcase/PostPicture';
+import {jobFields} from '~config/jobFields';
 import {showcaseLayoutOptions} from '~config/photoFields';
 import {useJobFile} from '~hooks/useBooks';
 import {useShowcase} from '~hooks/useShowcase';
@@ -75,6 +78,16 @@ const Post = ({file}) => {
       </Card>
       <Card>
         <Fields form={post.form} />
+        <OutOfSight>
+          {['jobType', 'town'].map(name => (
+            <LiveField
+              key={name}
+              field={jobFields[name]}
+              value={job[name]}
+              onValue={value => post.describeJob({[name]: value})}
+            />
+          ))}
+        </OutOfSight>
       </Card>
       {isPicking && (
         <PickSheet

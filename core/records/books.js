@@ -71,6 +71,10 @@ const jobsByCustomer = perFile(jobs => {
 export const jobsOfCustomer = (books, customerId) =>
   jobsByCustomer(books.job).get(customerId) ?? EMPTY_FILE.areas;
 
+/** Oldest first. */
+export const jobFilesOfCustomer = (books, customerId) =>
+  jobsOfCustomer(books, customerId).map(({id}) => jobFileIn(books, id));
+
 const refile = (file, type, id, record) => {
   if (type === 'job') {
     return {...file, job: record};

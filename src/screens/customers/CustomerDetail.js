@@ -13,7 +13,7 @@ import {
 import {ContactCard} from '~components/Customers/ContactCard';
 import {JobRow} from '~components/Jobs/JobRow';
 import {CustomerBalance} from '~components/Money/CustomerBalance';
-import {isOngoing, jobFileIn, jobsOfCustomer, recordIn} from '~core';
+import {isOngoing, jobFilesOfCustomer, recordIn} from '~core';
 import {useBooksInView} from '~hooks/useBooksInView';
 import {useCustomerActions} from '~hooks/useCustomerActions';
 import {countOf} from '~utils/countOf';
@@ -40,9 +40,7 @@ export const CustomerDetail = ({route, navigation}) => {
   if (!customer) {
     return <MissingRecord what="customer" />;
   }
-  const files = jobsOfCustomer(books, customerId)
-    .map(({id}) => jobFileIn(books, id))
-    .reverse();
+  const files = jobFilesOfCustomer(books, customerId).reverse();
   const edit = () => navigation.navigate('CustomerForm', {customerId});
   return (
     <ScreenFrame

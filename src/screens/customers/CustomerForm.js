@@ -10,7 +10,7 @@ import {
   Stack,
   Words,
 } from '~components/Common';
-import {formatSums, jobFileIn, jobsOfCustomer, takingsOf} from '~core';
+import {formatSums, jobFilesOfCustomer, jobsOfCustomer, takingsOf} from '~core';
 import {useBooks, useRecord} from '~hooks/useBooks';
 import {useCustomerActions} from '~hooks/useCustomerActions';
 import {useCustomerForm} from '~hooks/useCustomerForm';
@@ -21,9 +21,7 @@ const Removal = ({customer, onGone}) => {
   const jobCount = useBooks(books => jobsOfCustomer(books, customer.id).length);
   const today = useToday();
   const owed = useBooks(books => {
-    const files = jobsOfCustomer(books, customer.id).map(({id}) =>
-      jobFileIn(books, id),
-    );
+    const files = jobFilesOfCustomer(books, customer.id);
     return formatSums(takingsOf(files, today).owed.sums);
   });
   const {archive, remove} = useCustomerActions(customer);

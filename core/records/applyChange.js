@@ -4,7 +4,7 @@ import isEqual from 'fast-deep-equal';
 import * as z from 'zod';
 
 import {applyRemoval} from './applyRemoval.js';
-import {isRecordType, removedIn, updateOf} from './books.js';
+import {isRecordType, recordIn, removedIn, updateOf} from './books.js';
 import {checkFields} from './checkFields.js';
 import {guardAgainstClash} from './clashes.js';
 import {isSent} from './draftType.js';
@@ -77,6 +77,9 @@ const applyFields = (books, change, context) => {
   const conflict = before && conflictWith(before, type, fields);
   if (conflict) {
     return refused(409, conflict);
+  }
+  if (Object.keys(fields).length === 0 && recordIn(books, type, recordId)) {
+    return applied();
   }
   if (before && fields.jobId && fields.jobId !== before.jobId) {
     return refused(400, 'jobId: A record cannot move to another job.');

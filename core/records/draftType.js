@@ -1,7 +1,7 @@
 import {idField, optional} from './fields.js';
 import {jobRecordType} from './jobRecordType.js';
 import {discountSchema} from './line.js';
-import {linePatchesField} from './mergeLines.js';
+import {linePatchesField} from './linePatches.js';
 
 /** What `applySend` writes, and what is derived from it. */
 const SET_BY_SENDING = [

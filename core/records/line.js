@@ -21,6 +21,7 @@ const sourceSchema = z.object({
   listPrice: optional(priceField),
   minimumCharge: optional(priceField),
   fixedQty: flagField,
+  measuredWhenTyped: optional(signedField),
   fixedRoom: flagField,
   pack: optional(
     z.object({

@@ -1,73 +1,119 @@
-// A change to a draft carries only the lines that it touched, so two phones
-// that edit different lines both keep their work.
-import * as z from 'zod';
+// A change to a draft carries only what it did to each line, so two phones that
+// work on the same draft both keep their work.
+import isEqual from 'fast-deep-equal';
 
-import {firstProblem, idField, withDefault} from './fields.js';
+import {firstProblem} from './fields.js';
 import {lineSchema, MAX_LINES} from './line.js';
-
-const TOO_MANY = `A document holds up to ${MAX_LINES} lines.`;
-
-const patchSchema = z.looseObject({
-  id: idField,
-  // One take-off that a pooled line gains or loses. The whole list would undo another phone's.
-  joins: idField.optional(),
-  leaves: idField.optional(),
-  // What to start from where the line is not there; null drops the patch.
-  ifAbsent: z.looseObject({}).nullish(),
-});
-
-/** Each is part or all of a line, or `{id, remove: true}`. */
-export const linePatchesField = withDefault(
-  z
-    .array(patchSchema, {error: 'Give a list of lines.'})
-    .max(2 * MAX_LINES, TOO_MANY),
-  [],
-);
+import {bringsLineBack, TOO_MANY_LINES} from './linePatches.js';
+import {
+  handOver,
+  isPooled,
+  join,
+  leave,
+  linesServing,
+  splitOffUnseen,
+} from './pools.js';
 
 const byPosition = (a, b) => a.position - b.position || (a.id < b.id ? -1 : 1);
 
-const sourceAfter = (before, {source = before?.source, joins, leaves}) => {
-  if (source?.kind !== 'takeOff') {
-    return source;
+const poolsPatchedBy = (draft, patch) => {
+  const {seen, joins, leaves, returns} = patch;
+  const zones = joins ? [joins] : (returns ?? seen.source.takeOffIds);
+  const serving = () => linesServing(draft, seen, zones);
+  if (leaves) {
+    leave(draft, seen, leaves);
   }
-  const ids = [
-    source.takeOffIds ?? before?.source?.takeOffIds ?? [],
-    joins ?? [],
-  ].flat();
-  return {...source, takeOffIds: [...new Set(ids)].filter(id => id !== leaves)};
+  if (joins) {
+    handOver(draft, joins);
+  }
+  if (joins || returns || (serving().length === 0 && bringsLineBack(patch))) {
+    join(draft, patch, zones);
+  }
+  // Each of these settles which zones the line is for.
+  if (patch.optional || patch.replacedBy || 'source' in patch) {
+    serving().forEach(line => splitOffUnseen(draft, line, patch));
+  }
+  return serving();
 };
 
+/** The lines that a patch is for, once any pools have changed as it says. */
+const linesPatchedBy = (draft, patch) => {
+  const {id, seen} = patch;
+  const named = draft.get(id);
+  if (!seen) {
+    return [named ?? {id}];
+  }
+  const isTied = line => line.source?.takeOffIds.length > 0;
+  if (isPooled(seen) && (patch.joins || [seen, named ?? seen].every(isTied))) {
+    return poolsPatchedBy(draft, patch);
+  }
+  return named ? [named] : bringsLineBack(patch) ? [{...seen, id}] : [];
+};
+
+const TYPED_MARKS = {qty: 'fixedQty', room: 'fixedRoom'};
+
+const followedBy = (line, {seen = line, follows = {}}) =>
+  Object.fromEntries(
+    Object.entries(follows).filter(([name]) =>
+      Object.hasOwn(TYPED_MARKS, name)
+        ? !line.source?.[TYPED_MARKS[name]]
+        : isEqual(line[name], seen[name]),
+    ),
+  );
+
+const sourceTyped = ({qty, measuredQty}) => ({
+  fixedQty: qty !== measuredQty,
+  measuredWhenTyped: qty === measuredQty ? null : measuredQty,
+});
+
+const patched = (line, patch, typed) => ({
+  ...line,
+  ...followedBy(line, patch),
+  ...(typed && {qty: typed.qty}),
+  source: line.source && {
+    ...line.source,
+    ...patch.sourceFields,
+    ...(typed && sourceTyped(typed)),
+  },
+  ...patch,
+  id: line.id,
+});
+
+const pointExtraAt = (draft, lines, {id, replacedBy}) => {
+  const extra = draft.get(replacedBy);
+  if (extra) {
+    const ids = lines.map(line => line.id);
+    const replaces = extra.replaces.flatMap(each => (each === id ? ids : each));
+    draft.set(extra.id, {...extra, replaces: [...new Set(replaces)]});
+  }
+};
+
+/** `{lines}` or `{problem}`. */
 export const mergeLines = (lines, patches) => {
-  const merged = new Map(lines.map(line => [line.id, line]));
+  const draft = new Map(lines.map(line => [line.id, line]));
   let last = lines.at(-1)?.position ?? 0;
   for (const [at, patch] of patches.entries()) {
     if (patch.remove === true) {
-      merged.delete(patch.id);
+      draft.delete(patch.id);
       continue;
     }
-    const before = merged.get(patch.id) ?? patch.ifAbsent;
-    if (before === null) {
-      continue;
+    const found = linesPatchedBy(draft, patch);
+    for (const before of found) {
+      // A typed quantity is charged once, even if its line has since been split.
+      const typed = before === found[0] && patch.typed;
+      const line = lineSchema.safeParse({
+        position: last + 1,
+        ...patched(before, patch, typed),
+      });
+      if (!line.success) {
+        return {problem: firstProblem(line.error, 'lines', at)};
+      }
+      draft.set(before.id, line.data);
     }
-    const line = lineSchema.safeParse({
-      position: last + 1,
-      ...before,
-      ...patch,
-      source: sourceAfter(before, patch),
-    });
-    if (!line.success) {
-      return {problem: firstProblem(line.error, 'lines', at)};
-    }
-    merged.set(patch.id, line.data);
-    last = Math.max(last, line.data.position);
+    pointExtraAt(draft, found, patch);
+    last = Math.max(last, ...found.map(({id}) => draft.get(id).position));
   }
-  return merged.size > MAX_LINES
-    ? {problem: `lines: ${TOO_MANY}`}
-    : {lines: [...merged.values()].sort(byPosition)};
+  return draft.size > MAX_LINES
+    ? {problem: `lines: ${TOO_MANY_LINES}`}
+    : {lines: [...draft.values()].sort(byPosition)};
 };
-
-/** A line's source with some `changed` fields, for a patch that leaves its take-offs as they are. */
-export const sourcePatch = ({takeOffIds, ...source}, changed) => ({
-  ...source,
-  ...changed,
-});

@@ -10,6 +10,7 @@ export * from './lines/editing.js';
 export {
   draftLinesOf,
   followLines,
+  isOutdated,
   isTopUp,
   needsBehind,
   remeasuredIn,

@@ -2,6 +2,7 @@
 // until the same product has been pooled over every zone that uses it.
 import Big from 'big.js';
 import {formatCount, formatQuantity, toPenny} from '../money/index.js';
+import {zoneIdIn} from '../records/pools.js';
 import {
   MIXING_EXTRA_PERCENT,
   adhesiveKgFor,
@@ -36,7 +37,7 @@ const amountsOf = (takeOff, zone) => {
 // Labour is billed zone by zone. Materials pool unless their packs differ.
 const keyOf = (takeOff, product, customerSupplies) =>
   (product.kind === 'labour'
-    ? [product.id, product.unit, takeOff.id]
+    ? [product.id, product.unit, zoneIdIn(takeOff.id)]
     : [product.id, product.unit, packOf(product)?.detail, customerSupplies]
   ).join('|');
 

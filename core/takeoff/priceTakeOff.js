@@ -6,7 +6,7 @@ import {mergeLines} from '../records/mergeLines.js';
 import {pricedWithExtras} from '../workflow/quotes/extras.js';
 import {isFromTakeOff} from './jobZones.js';
 import {followLines, isTopUp, needsBehind} from './lines/follow.js';
-import {takeOffToChange} from './lines/takeOffIds.js';
+import {takeOffIdFor} from './lines/takeOffIds.js';
 import {takeOffPatches, withTakeOff} from './lines/takeOffLines.js';
 import {pool, workingOf} from './needs.js';
 import {checkSpare, countTiles} from './setout/index.js';
@@ -18,9 +18,9 @@ const NOTHING_CHOSEN = 'Choose a tile, labour or a material first.';
  * lines, each `{line, working, needs}`; `total` is theirs, and `subtotal` the quote's.
  */
 export const priceTakeOff = ({file, quote, fields}) => {
-  const {id, replaced} = takeOffToChange(file, quote, fields);
+  const id = takeOffIdFor(file, quote, fields);
   const takeOff = {...fields, id};
-  const patches = takeOffPatches({file, lines: quote.lines, takeOff, replaced});
+  const patches = takeOffPatches({file, lines: quote.lines, takeOff});
   const merged = mergeLines(quote.lines, patches);
   if (merged.problem || patches.length === 0) {
     return {takeOff, problem: merged.problem ?? NOTHING_CHOSEN};

@@ -2,7 +2,7 @@
 import {formatCount, formatMoney} from '../money/format.js';
 import {businessIn, jobFileIn} from '../records/books.js';
 import {isSent} from '../records/draftType.js';
-import {followLines} from '../takeoff/lines/follow.js';
+import {followLines, isOutdated} from '../takeoff/lines/follow.js';
 import {
   partPricedZonesOf,
   strandedExtrasIn,
@@ -58,19 +58,24 @@ const leftOutQuery = ({file, draft}) => {
   );
 };
 
+const isFarFromMeasured = ({line: {category, qty}, measuredQty}) =>
+  category === 'material' &&
+  measuredQty > 0 &&
+  (qty < measuredQty || qty > 2 * measuredQty + 1);
+
+const typedInWords = entry => {
+  const {line, measuredQty} = entry;
+  const count = qty => formatCount(qty, line.unit);
+  return isOutdated(entry)
+    ? `${line.description} was typed as ${count(line.qty)} when it measured ${count(line.source.measuredWhenTyped)}. It now measures ${count(measuredQty)}.`
+    : `${line.description} is typed as ${count(line.qty)}, and measures ${count(measuredQty)}.`;
+};
+
 // A typed quantity stays as rooms come and go.
 const typedQuantityQuery = ({entries}) => {
   const odd = entries
-    .filter(
-      ({line: {category, qty}, measuredQty}) =>
-        category === 'material' &&
-        measuredQty > 0 &&
-        (qty < measuredQty || qty > 2 * measuredQty + 1),
-    )
-    .map(
-      ({line, measuredQty}) =>
-        `${line.description} is typed as ${formatCount(line.qty, line.unit)}, and measures ${formatCount(measuredQty, line.unit)}.`,
-    );
+    .filter(entry => isOutdated(entry) || isFarFromMeasured(entry))
+    .map(typedInWords);
   return (
     odd.length > 0 && {
       title: 'Keep the typed quantity?',

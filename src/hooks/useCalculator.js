@@ -9,6 +9,7 @@ import {
   calculatorLine,
   editsAddingTo,
   jobZonesOf,
+  lineEdits,
   measureOf,
   perPack,
   quoteToPriceIn,
@@ -66,7 +67,7 @@ export const useCalculator = ({jobId: givenJobId, quoteId, invoiceId}) => {
     };
     if (invoiceId) {
       return (
-        (await edits.change('invoice', invoiceId, {lines: [line]})) &&
+        (await edits.commit(lineEdits('invoice', invoiceId, [line]))) &&
         navigation.goBack()
       );
     }

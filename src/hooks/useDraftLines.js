@@ -3,8 +3,8 @@ import {useMemo} from 'react';
 import {
   asMeasured,
   duplicatedLine,
-  editedLine,
   followLines,
+  lineEdits,
   listedPriceOf,
   listingEdit,
   movedLine,
@@ -12,6 +12,7 @@ import {
   needsBehind,
   partPricedZonesOf,
   removedLines,
+  savedLine,
   unpricedZonesOf,
   untiedLine,
   waivedMinimum,
@@ -44,28 +45,20 @@ export const useDraftLines = (type, draft) => {
     const adrift = entries
       .filter(entry => entry.isAdrift)
       .map(entry => entry.line);
-    const patch = (...patches) => change(type, id, {lines: patches});
+    const patch = (...patches) => commit(lineEdits(type, id, patches));
     const undoable = async (said, {patches, undo}) => {
       if (await patch(...patches)) {
         notify(said, {action: {label: 'Undo', onPress: () => patch(...undo)}});
       }
     };
 
-    const save = (entry, {keep, ...values}) => {
-      const line = entry ? editedLine(entry, values) : {id: newId(), ...values};
-      const whole = {...entry?.line, ...values};
-      const listing = keep && listingEdit(whole, newId());
-      const link = listing && {
-        sourceId: listing.recordId,
-        source: {
-          kind: 'list',
-          ...(line.source ?? entry?.line.source),
-          listPrice: whole.unitPrice,
-        },
-      };
+    const save = (opened, {keep, ...values}) => {
+      const entry = opened ?? {line: {id: newId()}, isNew: true};
+      const listing = keep && listingEdit({...entry.line, ...values}, newId());
+      const patches = savedLine(lines, entry, values, listing?.recordId);
       return commit([
         ...(listing ? [listing] : []),
-        {type, recordId: id, fields: {lines: [{...line, ...link}]}},
+        ...lineEdits(type, id, patches),
       ]);
     };
 

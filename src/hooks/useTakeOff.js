@@ -20,6 +20,7 @@ import {
   isFromTakeOff,
   jobFileIn,
   priceTakeOff,
+  pricingEdits,
   quoteToPriceIn,
   reapplied,
   reusableChoicesOf,
@@ -108,15 +109,10 @@ export const useTakeOff = ({zone, jobId, quoteId}) => {
 
     save: form.submit(async read => {
       const fields = fieldsOf(read);
-      const {takeOff, patches, problem} = price(fields);
-      if (problem) {
-        notify(problem, {tone: 'warning'});
-      } else if (
-        await commit([
-          {type: 'takeOff', recordId: takeOff.id, fields},
-          ...editsAddingTo(quote, patches),
-        ])
-      ) {
+      const chosen = price(fields);
+      if (chosen.problem) {
+        notify(chosen.problem, {tone: 'warning'});
+      } else if (await commit(pricingEdits(quote, chosen))) {
         remember({...reusableChoicesOf(fields), jobId});
         openQuote();
       }

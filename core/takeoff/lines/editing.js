@@ -1,8 +1,9 @@
 // What the tiler does to a draft's lines, each as the patches to save.
 import {lineTotalOf, sumOf} from '../../money/index.js';
-import {sourcePatch} from '../../records/mergeLines.js';
+import {patchOf, returnOf} from '../../records/linePatches.js';
+import {isPooled} from '../../records/pools.js';
 import {zoneAt} from '../jobZones.js';
-import {isMeasured, isTopUp, topUpIdOf} from './follow.js';
+import {isMeasured, isOutdated, isTopUp, topUpIdOf} from './follow.js';
 
 /** Heads the lines of no one room. Beside their sum it must not read as the job's total. */
 export const NO_ROOM = 'General';
@@ -32,36 +33,52 @@ export const linesByRoom = lines => {
 };
 
 /**
- * The patch for a line's `changed` fields. A quantity other than the measured
- * one stays through a remeasure, as a typed room does through a new name, and
- * a new `listed` price counts as seen.
+ * The patch for a line's `changed` fields. A quantity other than the measured one
+ * stays through a remeasure, as a typed room does through a new name. A new
+ * measure beside a typed quantity counts as seen, and so does a new `listed` price.
  */
-export const editedLine = ({line, measuredQty, listed}, changed) => {
-  const {qty = line.qty, room = line.room} = changed;
-  return {
-    id: line.id,
+export const editedLine = (entry, changed) => {
+  const {line, measuredQty, listed} = entry;
+  const {qty = line.qty, room = line.room, ...others} = changed;
+  const isTyped = qty !== line.qty || isOutdated(entry);
+  return patchOf(line, {
+    ...others,
+    ...(isTyped && (isMeasured(line) ? {typed: {qty, measuredQty}} : {qty})),
+    ...(room !== line.room && {room}),
+    sourceFields: {
+      ...(room !== line.room && {fixedRoom: true}),
+      ...(listed && {listPrice: listed.unitPrice}),
+    },
+  });
+};
+
+/**
+ * The patches that save a line from its form: a new one's `entry` is `{line: {id}, isNew}`.
+ * `listedAs` is the id under which it has just been added to Materials & Rates.
+ */
+export const savedLine = (lines, entry, changed, listedAs) => {
+  const {id, source} = entry.line;
+  const {unitPrice} = {...entry.line, ...changed};
+  const fields = {
     ...changed,
-    ...(line.source && {
-      source: sourcePatch(line.source, {
-        fixedQty:
-          isMeasured(line) &&
-          (qty !== line.qty || line.source.fixedQty) &&
-          qty !== measuredQty,
-        fixedRoom: room !== line.room || Boolean(line.source.fixedRoom),
-        listPrice: listed?.unitPrice ?? line.source.listPrice,
-      }),
-    }),
-    ifAbsent: line,
+    ...(listedAs && {sourceId: listedAs}),
+    ...(listedAs && !source && {source: {kind: 'list', listPrice: unitPrice}}),
   };
+  const listed = listedAs ? {unitPrice} : entry.listed;
+  return [
+    entry.isNew ? {id, ...fields} : editedLine({...entry, listed}, fields),
+    ...lines
+      .filter(line => isPooled(line) && changed.replaces?.includes(line.id))
+      .map(line => patchOf(line, {replacedBy: id})),
+  ];
 };
 
 /** Takes the measured quantity, which also clears a change that was being shown. */
-export const asMeasured = ({line, measuredQty}) => ({
-  id: line.id,
-  qty: measuredQty,
-  source: sourcePatch(line.source, {fixedQty: false}),
-  ifAbsent: null,
-});
+export const asMeasured = ({line, measuredQty}) =>
+  patchOf(line, {follows: {qty: measuredQty}});
+
+// A move needs nothing of the line but its id, and a room's can touch a thousand.
+const placed = ({id}, position) => patchOf({id}, {position});
 
 /** Swaps a line with the one above (-1) or below (1) it in its room; none at either end. */
 export const movedLine = (lines, line, step) => {
@@ -74,10 +91,7 @@ export const movedLine = (lines, line, step) => {
   }
   // Two phones can give their lines the same position.
   const nudge = other.position === line.position ? step / 1000 : 0;
-  return [
-    {id: line.id, position: other.position + nudge, ifAbsent: null},
-    {id: other.id, position: line.position, ifAbsent: null},
-  ];
+  return [placed(line, other.position + nudge), placed(other, line.position)];
 };
 
 /** The rooms that can change places. The rest always come last. */
@@ -97,8 +111,8 @@ export const movedRoom = (lines, room, step) => {
   // Rooms' lines are mingled in the order that they were added, so all are numbered again.
   return rooms
     .flatMap(each => each.lines)
-    .flatMap(({id, position}, at) =>
-      position === at + 1 ? [] : {id, position: at + 1, ifAbsent: null},
+    .flatMap((line, at) =>
+      line.position === at + 1 ? [] : placed(line, at + 1),
     );
 };
 
@@ -111,11 +125,7 @@ const unmeasured = ({source}) =>
   };
 
 /** Keeps a line whose area has gone, as one that follows no area. */
-export const untiedLine = line => ({
-  id: line.id,
-  source: unmeasured(line),
-  ifAbsent: line,
-});
+export const untiedLine = line => patchOf(line, {source: unmeasured(line)});
 
 /** The copy sits under its original, and keeps the quantity that it was copied at. */
 export const duplicatedLine = (lines, line, id) => {
@@ -128,6 +138,42 @@ export const duplicatedLine = (lines, line, id) => {
   };
 };
 
+// Each of these is `[patch, undo]`.
+const removal = (lines, line) => [
+  isPooled(line) && line.source.takeOffIds.length > 0
+    ? patchOf(line, {leaves: line.source.takeOffIds})
+    : {id: line.id, remove: true},
+  returnOf(lines, line),
+];
+
+const lettingGoOfLines = (line, ids) => {
+  const replaces = line.replaces.filter(id => !ids.includes(id));
+  return (
+    replaces.length < line.replaces.length && [
+      patchOf(line, {follows: {replaces}}),
+      patchOf({...line, replaces}, {follows: {replaces: line.replaces}}),
+    ]
+  );
+};
+
+// A line that has no other zone stays, adrift, until it is removed or kept itself.
+const lettingGoOfZones = (lines, line, gone) => {
+  const all = line.source?.takeOffIds ?? [];
+  const leaves = all.filter(id => gone.includes(id));
+  return (
+    leaves.length > 0 &&
+    leaves.length < all.length && [
+      patchOf(line, {leaves}),
+      returnOf(lines, line, leaves),
+    ]
+  );
+};
+
+const withUndo = pairs => ({
+  patches: pairs.map(([patch]) => patch),
+  undo: pairs.map(([, undo]) => undo),
+});
+
 /**
  * `{patches, undo}`. An extra that replaced one of the lines lets go of it. Where their
  * zone has gone the pooled lines let go of that, so that it comes back unpriced.
@@ -136,48 +182,35 @@ export const removedLines = (file, lines, ids) => {
   const removed = lines.filter(({id}) => ids.includes(id));
   const hasZone = takeOffId =>
     file.takeOffs.some(each => each.id === takeOffId && zoneAt(file, each));
-  const gone = new Set([
-    ...ids,
-    ...removed
-      .flatMap(({source}) => source?.takeOffIds ?? [])
-      .filter(id => !hasZone(id)),
+  const gone = removed
+    .flatMap(({source}) => source?.takeOffIds ?? [])
+    .filter(id => !hasZone(id));
+  return withUndo([
+    ...removed.map(line => removal(lines, line)),
+    ...lines
+      .filter(({id}) => !ids.includes(id))
+      .flatMap(line => [
+        lettingGoOfLines(line, ids),
+        lettingGoOfZones(lines, line, gone),
+      ])
+      .filter(Boolean),
   ]);
-  const stays = id => !gone.has(id);
-  const tied = lines.filter(
-    ({id, replaces, source}) =>
-      stays(id) && ![...replaces, ...(source?.takeOffIds ?? [])].every(stays),
-  );
-  return {
-    patches: [
-      ...ids.map(id => ({id, remove: true})),
-      ...tied.map(({id, replaces, source}) => ({
-        id,
-        ifAbsent: null,
-        replaces: replaces.filter(stays),
-        source: source && {
-          ...source,
-          takeOffIds: source.takeOffIds.filter(stays),
-        },
-      })),
-    ],
-    undo: [...removed, ...tied],
-  };
 };
 
 /** `{patches, undo}` that drop the minimum charge behind a top-up line. */
-export const waivedMinimum = (lines, topUp) => {
-  const rated = lines.filter(
-    line => line.sourceId === topUp.sourceId && line.source && !isTopUp(line),
+export const waivedMinimum = (lines, topUp) =>
+  withUndo(
+    lines
+      .filter(
+        line =>
+          line.sourceId === topUp.sourceId && line.source && !isTopUp(line),
+      )
+      .map(line =>
+        [null, line.source.minimumCharge].map(minimumCharge =>
+          patchOf(line, {sourceFields: {minimumCharge}}),
+        ),
+      ),
   );
-  return {
-    patches: rated.map(({id, source}) => ({
-      id,
-      source: sourcePatch(source, {minimumCharge: null}),
-      ifAbsent: null,
-    })),
-    undo: rated.map(({id, source}) => ({id, source})),
-  };
-};
 
 /** Lines for another job: new ids, and no tie to this job's areas. */
 export const linesForAnotherJob = (lines, newId) => {

@@ -53,6 +53,12 @@ const measureAgain = (file, source) => {
 export const isMeasured = ({source}) =>
   Boolean(source && (source.kind === 'takeOff' || source.areaId));
 
+/** Whether an entry's quantity was typed beside another measure than today's. */
+export const isOutdated = ({line: {qty, source}, measuredQty}) =>
+  source?.measuredWhenTyped != null &&
+  measuredQty != null &&
+  ![source.measuredWhenTyped, qty].includes(measuredQty);
+
 const follow = (file, stored) => {
   const linked = isMeasured(stored);
   const now = linked ? measureAgain(file, stored.source) : null;

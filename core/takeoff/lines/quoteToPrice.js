@@ -39,8 +39,26 @@ export const quoteToPriceIn = (
   };
 };
 
-/** The edits that open `quote` if need be, and put `patches` on it. */
+// An edit with no fields changes nothing, but brings back what another phone has deleted.
+const areaKept = recordId => ({type: 'area', recordId, fields: {}});
+
+/** The edits that put `patches` on a draft, and keep the areas that its new lines are measured from. */
+export const lineEdits = (type, recordId, patches) => [
+  ...[...new Set(patches.map(({source}) => source?.areaId))]
+    .filter(Boolean)
+    .map(areaKept),
+  {type, recordId, fields: {lines: patches}},
+];
+
+/** The same for `quote`, which they open if need be. */
 export const editsAddingTo = (quote, patches) => [
   ...quote.opening,
-  {type: 'quote', recordId: quote.id, fields: {lines: patches}},
+  ...lineEdits('quote', quote.id, patches),
+];
+
+/** The edits that save what `priceTakeOff` gave. */
+export const pricingEdits = (quote, {takeOff: {id, ...fields}, patches}) => [
+  areaKept(fields.areaId),
+  {type: 'takeOff', recordId: id, fields},
+  ...editsAddingTo(quote, patches),
 ];

@@ -1,32 +1,26 @@
 // New ids are made from what they are for, so that two phones with no signal make the same ones.
+import {freeIdLike, zoneIdIn} from '../../records/pools.js';
 import {isFromTakeOff, takeOffAt} from '../jobZones.js';
 
 /**
- * `{id, replaced}` for pricing a zone on a draft. A take-off that another quote is built on
+ * The take-off to save when a zone is priced on a draft. One that another quote is built on
  * is replaced and not changed, so that a revision never moves the quote that it revises.
  */
-export const takeOffToChange = (file, quote, place) => {
+export const takeOffIdFor = (file, quote, place) => {
   const old = takeOffAt(file, quote.lines, place);
   const isOn = ({lines}) => lines.some(line => isFromTakeOff(line, old?.id));
-  const id = `${place.areaId.slice(-70)}.${place.zoneId}.${quote.id.slice(-12)}`;
+  const own = quote.id.slice(-12).replace(/:/g, '');
   if (!isOn(quote)) {
-    return {id};
+    return `${place.areaId.slice(-70)}.${place.zoneId}:${own}`;
   }
   const isShared = file.quotes.some(
     other => other.id !== quote.id && isOn(other),
   );
-  return isShared && id !== old.id ? {id, replaced: old} : {id: old.id};
+  return isShared ? `${zoneIdIn(old.id)}:${own}` : old.id;
 };
 
-export const lineIdFor = ({product, customerSupplies, takeOffId}, lines) => {
-  const own =
-    product.kind === 'labour'
-      ? takeOffId.slice(-50)
-      : customerSupplies && 'theirs';
-  let id = [product.id.slice(-36), own].filter(Boolean).join('.');
-  const taken = new Set(lines.map(line => line.id));
-  while (taken.has(id)) {
-    id += '_';
-  }
-  return id;
-};
+/** A zone that is taken off and priced again gets its lines' ids back, so an extra still replaces them. */
+export const lineIdFor = ({product, takeOffId}, lines) =>
+  freeIdLike(`${product.id.slice(-36)}.${zoneIdIn(takeOffId).slice(-50)}`, id =>
+    lines.some(line => line.id === id),
+  );

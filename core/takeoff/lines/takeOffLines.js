@@ -1,13 +1,23 @@
 // Brings a draft's lines into line with one take-off, leaving the tiler's own
 // wording, prices and fixed quantities alone.
-import {sourcePatch} from '../../records/mergeLines.js';
+import {lineSchema} from '../../records/line.js';
+import {patchOf, returnOf} from '../../records/linePatches.js';
+import {
+  isOpenAmong,
+  isPooled,
+  isReplacedAmong,
+  poolsOf,
+  servesAny,
+  zoneIdIn,
+} from '../../records/pools.js';
 import {NO_CHOICES} from '../choices.js';
-import {isFromTakeOff} from '../jobZones.js';
 import {pool} from '../needs.js';
 import {needsBehind, needsIn} from './follow.js';
-import {pooledLine} from './newLines.js';
+import {pooledLine, sharedRoomOf} from './newLines.js';
 import {successorPatches} from './successors.js';
 import {lineIdFor} from './takeOffIds.js';
+
+const BLANK_LINE = lineSchema.parse({id: 'blank'});
 
 export const withTakeOff = (file, takeOff) => ({
   ...file,
@@ -16,110 +26,105 @@ export const withTakeOff = (file, takeOff) => ({
     : [...file.takeOffs, takeOff],
 });
 
-const handedOver = (lines, fromId, toId) => {
-  const renamed = parts => parts.map(part => (part === fromId ? toId : part));
-  return lines.map(({source, ...line}) => ({
-    ...line,
-    source: source && {
-      ...source,
-      key: renamed(source.key.split('|')).join('|'),
-      takeOffIds: renamed(source.takeOffIds),
-    },
-  }));
-};
+const measuredOn = needs => ({qty: pool(needs).qty, room: sharedRoomOf(needs)});
 
-const repooled = (line, needs, needsBefore, isChosen) => {
-  const fresh = pooledLine(needs, pool(needs).qty);
+const repooled = (line, needs, needsBefore) => {
+  const fresh = pooledLine(needs);
   const before = needsBefore.length > 0 ? pooledLine(needsBefore) : line;
-  const {source} = line;
+  const {description, unitPrice, cost} = fresh;
   // A price picked or typed afresh in the take-off was asked for.
   const isRepriced =
-    isChosen &&
-    fresh.unitPrice !== before.unitPrice &&
-    line.unitPrice === source.listPrice &&
-    needs.every(({product}) => product.unitPrice === fresh.unitPrice);
-  const follows = field =>
-    (line[field] === before[field] ? fresh : line)[field];
+    unitPrice !== before.unitPrice &&
+    line.unitPrice === line.source.listPrice &&
+    needs.every(({product}) => product.unitPrice === unitPrice);
   return {
-    id: line.id,
-    ...(!source.fixedQty && {qty: fresh.qty}),
-    room: follows('room'),
-    description: follows('description'),
-    ...(isRepriced && {unitPrice: fresh.unitPrice, cost: fresh.cost}),
-    source: sourcePatch(source, isRepriced && {listPrice: fresh.unitPrice}),
+    follows: {
+      ...measuredOn(needs),
+      ...(line.description === before.description && {description}),
+      ...(isRepriced && {unitPrice, cost}),
+    },
+    ...(isRepriced && {sourceFields: {listPrice: unitPrice}}),
   };
 };
 
-const patchesFor = ({file, lines, takeOff, replacedId}) => {
+/**
+ * The patches for `lines` once `takeOff` is saved into `file`, in place of any other for its
+ * zone. Another area's needs never pool into an optional extra, or a line that one replaces.
+ */
+export const takeOffPatches = ({file, lines, takeOff}) => {
   const after = withTakeOff(file, takeOff);
   const wanted = new Set(needsIn(after, takeOff).map(need => need.key));
-  const pooled = lines.filter(line => line.source?.kind === 'takeOff');
-  const isOurs = line => isFromTakeOff(line, takeOff.id);
-  const replaceable = new Set(lines.flatMap(line => line.replaces));
-  const isOpen = line => !line.optional && !replaceable.has(line.id);
-  const joined = [...wanted].map(
-    key =>
-      pooled.find(line => line.source.key === key && isOurs(line)) ??
-      pooled.find(line => line.source.key === key && isOpen(line)) ?? {key},
-  );
-  const left = pooled.filter(
-    line => isOurs(line) && !wanted.has(line.source.key),
-  );
+  const isOurs = line => isPooled(line) && servesAny(line, [takeOff.id]);
+  const needsAfter = ({key, takeOffIds = []}) =>
+    needsBehind(after, {
+      key,
+      takeOffIds: [
+        ...takeOffIds.filter(id => zoneIdIn(id) !== zoneIdIn(takeOff.id)),
+        takeOff.id,
+      ],
+    });
   const [added, givenUp] = [[], []];
 
-  const patches = [...joined, ...left].map(line => {
-    const {key, takeOffIds = []} = line.source ?? line;
-    const needs = needsBehind(after, {
-      key,
-      takeOffIds: [...takeOffIds, takeOff.id],
-    });
-    if (!line.id) {
-      const id = lineIdFor(needs[0], [...lines, ...added]);
-      added.push({id, kind: needs[0].product.kind});
-      return {
-        id,
-        joins: takeOff.id,
-        ifAbsent: pooledLine(needs, pool(needs).qty),
-      };
-    }
-    const needsBefore = needsBehind(file, line.source);
-    const isRemoved = needs.length === 0;
-    if (!wanted.has(key)) {
-      givenUp.push({...line, isRemoved, kind: needsBefore[0]?.product.kind});
-    }
-    if (isRemoved) {
-      return {id: line.id, remove: true};
-    }
-    return {
-      ...repooled(line, needs, needsBefore, wanted.has(key)),
-      ...(wanted.has(key)
-        ? {
-            joins: takeOff.id,
-            leaves: replacedId,
-            ifAbsent: {...line, source: null},
-          }
-        : {leaves: replacedId ?? takeOff.id, ifAbsent: null}),
+  const newLineFor = key => {
+    const needs = needsAfter({key});
+    const taken = [...lines, ...added.map(({line}) => line)];
+    const line = {
+      ...BLANK_LINE,
+      ...pooledLine(needs, pool(needs).qty),
+      id: lineIdFor(needs[0], taken),
+      position: (taken.at(-1)?.position ?? 0) + 1,
     };
-  });
+    added.push({line, kind: needs[0].product.kind});
+    return {...line, source: {...line.source, takeOffIds: []}};
+  };
+
+  const joining = key => {
+    const pools = poolsOf(lines, key);
+    const pooled = pools.find(isOurs) ?? pools.find(isOpenAmong(lines));
+    const line = pooled ?? newLineFor(key);
+    const {id, source} = line;
+    return patchOf(line, {
+      joins: takeOff.id,
+      wasReplaced: isReplacedAmong(lines, id),
+      ...(pooled &&
+        repooled(line, needsAfter(source), needsBehind(file, source))),
+    });
+  };
+
+  const leaving = line => {
+    const needs = needsAfter(line.source);
+    const isRemoved = needs.length === 0;
+    const kind = needsBehind(file, line.source)[0]?.product.kind;
+    givenUp.push({line, isRemoved, kind});
+    return patchOf(
+      line,
+      isRemoved
+        ? {leaves: line.source.takeOffIds}
+        : {leaves: [takeOff.id], follows: measuredOn(needs)},
+    );
+  };
+
+  const patches = [
+    ...[...wanted].map(joining),
+    ...lines
+      .filter(line => isOurs(line) && !wanted.has(line.source.key))
+      .map(leaving),
+  ];
   return [...patches, ...successorPatches(lines, givenUp, added)];
 };
 
-/**
- * The patches for `lines` once `takeOff` is saved into `file`, in place of any that it has
- * `replaced`. Another area's needs never pool into an optional extra, or a line that one replaces.
- */
-export const takeOffPatches = ({file, lines, takeOff, replaced}) =>
-  replaced
-    ? patchesFor({
-        file: withTakeOff(file, {...replaced, id: takeOff.id}),
-        lines: handedOver(lines, replaced.id, takeOff.id),
-        takeOff,
-        replacedId: replaced.id,
-      })
-    : patchesFor({file, lines, takeOff});
-
 /** `{patches, undo}` that take a zone's own lines off, and its share of the pooled ones. */
-export const droppedTakeOff = (file, lines, takeOff) => ({
-  patches: patchesFor({file, lines, takeOff: {...takeOff, ...NO_CHOICES}}),
-  undo: lines.filter(line => isFromTakeOff(line, takeOff.id)),
-});
+export const droppedTakeOff = (file, lines, takeOff) => {
+  const patches = takeOffPatches({
+    file,
+    lines,
+    takeOff: {...takeOff, ...NO_CHOICES},
+  });
+  return {
+    patches,
+    undo: patches.map(({seen, leaves}) => ({
+      ...returnOf(lines, seen, leaves),
+      follows: {qty: seen.qty, room: seen.room},
+    })),
+  };
+};

@@ -2,7 +2,18 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
-import {editedLine, movedLine} from '../../index.js';
+import {
+  asMeasured,
+  documentOf,
+  droppedTakeOff,
+  editedLine,
+  movedLine,
+  removedLines,
+  savedLine,
+  sendQueries,
+  zoneLine,
+} from '../../index.js';
+import {offline} from '../testing/offline.js';
 import {openPricedJob} from '../testing/pricedJob.js';
 
 const CHOICES = {
@@ -10,23 +21,6 @@ const CHOICES = {
   adhesive: 'Adhesive',
   grout: 'Grey grout',
   labour: 'Floor tiling',
-};
-
-/** Each phone does its work on the books as they are now, and their edits then arrive in turn. */
-const offline = ({ledger}, ...phones) => {
-  const {books, tryChange} = ledger;
-  const queued = [];
-  ledger.tryChange = edit => {
-    queued.push(JSON.parse(JSON.stringify(edit)));
-    return tryChange(edit);
-  };
-  for (const work of phones) {
-    work();
-    ledger.books = books;
-  }
-  ledger.tryChange = tryChange;
-  assert.ok(queued.length >= phones.length);
-  ledger.commit(queued);
 };
 
 const threeRooms = () => {
@@ -113,4 +107,141 @@ test('where each starts a draft, sending one asks about the other’s room', () 
   const rooms = [job.measure('Kitchen', 4, 3), job.measure('Hall', 5, 1)];
   offline(job, ...rooms.map(room => () => job.price(room, CHOICES)));
   assert.deepEqual(job.queries(), ['Leave out an area?']);
+});
+
+// The kitchen takes 14 boxes and 3 bags, and the hall 12 and 3; together, 25 and 6.
+const whileTheHallIsPriced = (deed, check) => {
+  for (const isFirst of [true, false]) {
+    const job = openPricedJob();
+    const [kitchen, hall] = [
+      job.measure('Kitchen', 4, 3),
+      job.measure('Hall', 5, 2),
+    ];
+    const choices = {...CHOICES, grout: null};
+    job.price(kitchen, choices);
+    const phones = [() => deed(job, kitchen), () => job.price(hall, choices)];
+    offline(job, ...(isFirst ? phones : phones.reverse()));
+    const {books, today} = job.ledger;
+    check(job, {
+      ...documentOf(books, 'quote', job.quote(), today),
+      asked: sendQueries(books, 'quote', job.quote(), today).map(
+        ({message}) => message,
+      ),
+    });
+  }
+};
+
+test('what was typed on a pooled line stays as a room joins it, and its quantity is queried until seen', () =>
+  whileTheHallIsPriced(
+    job =>
+      job.patch(editedLine(job.entry('Adhesive'), {qty: 8, description: 'S1'})),
+    (job, {subtotal, asked}) => {
+      assert.equal(subtotal, 1888.5);
+      assert.deepEqual(asked, [
+        'S1 was typed as 8 bags when it measured 3 bags. It now measures 6 bags.',
+      ]);
+      job.patch(editedLine(job.entry('S1'), {}));
+      assert.deepEqual([job.entry('S1').line.qty, job.queries()], [8, []]);
+    },
+  ));
+
+test('a line that is made optional takes only its own rooms out of the total', () =>
+  whileTheHallIsPriced(
+    job => job.patch(editedLine(job.entry('Floor tile'), {optional: true})),
+    (job, {subtotal, lines}) => {
+      assert.equal(subtotal, 1526);
+      assert.deepEqual(
+        lines
+          .filter(({description}) => description === 'Floor tile')
+          .map(({room, qty, optional}) => [room, qty, optional]),
+        [
+          ['Kitchen', 14, true],
+          ['Hall', 12, false],
+        ],
+      );
+    },
+  ));
+
+test('an extra replaces only the room that it was offered for', () =>
+  whileTheHallIsPriced(
+    job =>
+      job.patch(
+        ...savedLine(
+          job.lines(),
+          {line: {id: 'marble'}, isNew: true},
+          {optional: true, replaces: [job.entry('Floor tile').line.id]},
+        ),
+      ),
+    (job, {lines}) => {
+      const {replaces} = lines.find(({id}) => id === 'marble');
+      assert.deepEqual(
+        lines.filter(({id}) => replaces.includes(id)).map(({qty}) => qty),
+        [14],
+      );
+    },
+  ));
+
+test('removing a line, taking a room off, and undoing either, leave the other phone’s room priced', () => {
+  const removal = job =>
+    removedLines(job.file(), job.quote().lines, [
+      job.entry('Adhesive').line.id,
+    ]);
+  const drop = job =>
+    droppedTakeOff(job.file(), job.quote().lines, job.file().takeOffs[0]);
+  for (const [cut, left] of [
+    [removal, 1778.5],
+    [drop, 860],
+  ]) {
+    whileTheHallIsPriced(
+      job => job.patch(...cut(job).patches),
+      (job, {subtotal}) => assert.equal(subtotal, left),
+    );
+    whileTheHallIsPriced(
+      job => {
+        const {patches, undo} = cut(job);
+        job.patch(...patches, ...undo);
+      },
+      (job, {subtotal, asked}) =>
+        assert.deepEqual([subtotal, asked], [1844.5, []]),
+    );
+  }
+});
+
+test('“Got it” on a remeasure gives way to a typed quantity', () => {
+  const {job, rooms, price} = threeRooms();
+  price([0])();
+  job.remeasure(rooms[0], 6, 3);
+  const entry = job.entry('Floor tile');
+  offline(
+    job,
+    () => job.patch(editedLine(entry, {qty: 30})),
+    () => job.patch(asMeasured(entry)),
+  );
+  assert.equal(job.entry('Floor tile').line.qty, 30);
+});
+
+test('pricing an area, in either way, brings it back from another phone’s deletion', () => {
+  for (const pricing of [
+    (job, areaId) => job.price(areaId, {labour: 'Floor tiling'}),
+    (job, areaId) =>
+      job.add(zoneLine(job.product('Floor tiling'), job.zone(areaId))),
+  ]) {
+    const job = openPricedJob();
+    const recordId = job.measure('Hall', 5, 2);
+    const area = job.ledger.get('area', recordId);
+    offline(
+      job,
+      () => job.ledger.commit([{type: 'area', recordId, remove: true}]),
+      () => pricing(job, recordId),
+    );
+    assert.deepEqual(job.file().areas, [area]);
+    assert.deepEqual(
+      [job.counts(), job.queries()],
+      [['Floor tiling: 10.00 m²'], []],
+    );
+
+    const {areas} = job.file();
+    pricing(job, recordId);
+    assert.equal(job.file().areas, areas);
+  }
 });

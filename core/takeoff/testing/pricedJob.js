@@ -7,6 +7,7 @@ import {
   formatCount,
   listedProductsOf,
   priceTakeOff,
+  pricingEdits,
   quoteToPriceIn,
   recordsIn,
   rectanglePoints,
@@ -67,14 +68,10 @@ export const openPricedJob = (prices = WORKED_PRICES.bathroom) => {
         ...Object.fromEntries(named),
         ...place,
       };
-      const priced = priceTakeOff({
-        file: file(),
-        quote: quote(),
-        fields,
-      });
+      const draft = quote();
+      const priced = priceTakeOff({file: file(), quote: draft, fields});
       assert.equal(priced.problem, undefined);
-      ledger.change('takeOff', priced.takeOff.id, fields);
-      patch(...priced.patches);
+      ledger.commit(pricingEdits(draft, priced));
       return priced;
     },
   };

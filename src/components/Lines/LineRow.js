@@ -2,7 +2,13 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Pill, Row, Tappable, useIsLargeText, Words} from '~components/Common';
-import {formatCount, formatMoney, hasOwnPrice, lineTotalOf} from '~core';
+import {
+  formatCount,
+  formatMoney,
+  hasOwnPrice,
+  isOutdated,
+  lineTotalOf,
+} from '~core';
 import {space} from '~theme';
 import {MoveButtons} from './MoveButtons';
 
@@ -16,10 +22,11 @@ const marksOf = ({
 }) => {
   const isRelisted =
     listedPrice != null && listedPrice !== line.source.listPrice;
+  const hasMoved = isOutdated({line, measuredQty});
   const measured =
     measuredQty == null
       ? ''
-      : `; measures ${formatCount(measuredQty, line.unit)}`;
+      : `; ${hasMoved ? 'now ' : ''}measures ${formatCount(measuredQty, line.unit)}`;
   const replaced = line.replaces.length;
   return [
     line.optional && ['info', 'Optional extra'],
@@ -30,7 +37,10 @@ const marksOf = ({
       ],
     wasQty != null && ['warning', `Was ${formatCount(wasQty, line.unit)}`],
     isAdrift && ['error', 'No longer measured'],
-    line.source?.fixedQty && ['neutral', `Your quantity${measured}`],
+    line.source?.fixedQty && [
+      hasMoved ? 'warning' : 'neutral',
+      `Your quantity${measured}`,
+    ],
     hasOwnPrice(line) && ['neutral', 'Your price'],
     isRelisted && [
       'warning',

@@ -3,12 +3,12 @@
 import {
   choicesOf,
   draftQuoteOf,
-  editsAddingTo,
   finalInvoiceFields,
   jobFileIn,
   listedProductsOf,
   PATTERN_WASTE,
   priceTakeOff,
+  pricingEdits,
   quoteToPriceIn,
   recordIn,
   recordsIn,
@@ -38,15 +38,8 @@ export const tilersSteps = ({replica, newId, today}) => {
   const price = (jobId, choices) => {
     const fields = {jobId, spareBoxes: 0, ...choices};
     const quote = quoteToPriceIn(books(), {jobId}, newId());
-    const {takeOff, patches} = priceTakeOff({
-      file: fileOf(jobId),
-      quote,
-      fields,
-    });
-    return commit([
-      {type: 'takeOff', recordId: takeOff.id, fields},
-      ...editsAddingTo(quote, patches),
-    ]);
+    const priced = priceTakeOff({file: fileOf(jobId), quote, fields});
+    return commit(pricingEdits(quote, priced));
   };
 
   return {

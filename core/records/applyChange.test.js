@@ -117,6 +117,50 @@ describe('two phones', () => {
     );
   });
 
+  test('keep both scopes of work, with none of the slips made while typing, and ask before sending', () => {
+    const ledger = openLedger();
+    const recordId = ledger.add('quote', {
+      jobId: ledger.addJob(),
+      scope: 'Tile the hall',
+      exclusions: 'Plumbing',
+      lines: [{id: 'work', unitPrice: 100}],
+    });
+    const quote = () => ledger.get('quote', recordId);
+    const {version} = quote();
+    const type = (id, base, fields) =>
+      ledger.tryChange({id, type: 'quote', recordId, base, fields});
+    type('a1', version, {scope: 'Tile the hall\nLift the carpet'});
+    type('b1', version, {exclusions: 'Painting'});
+    assert.equal(quote().exclusions, 'Painting');
+    assert.deepEqual(ledger.queriesOn('quote', quote()), []);
+
+    type('b2', version, {scope: 'Tile the hall\nSeal grot'});
+    type('b3', 'b2', {scope: 'Tile the hall\nSeal gro'});
+    type('b4', 'b3', {scope: 'Tile the hall\nSeal grout'});
+    assert.equal(quote().scope, 'Lift the carpet\nTile the hall\nSeal grout');
+    assert.deepEqual(ledger.queriesOn('quote', quote()), [
+      'Send both phones’ wording?',
+    ]);
+
+    type('b5', quote().version, {scope: 'Tile and seal'});
+    assert.equal(quote().scope, 'Tile and seal');
+    assert.deepEqual(ledger.queriesOn('quote', quote()), []);
+  });
+
+  test("keep the terms that each of the owner's phones wrote", () => {
+    const ledger = openLedger({terms: 'No cash'});
+    const {version: base} = ledger.get('business', 'business');
+    for (const terms of ['Pay in 7 days', 'Clear the room first']) {
+      ledger.commit([
+        {type: 'business', recordId: 'business', base, fields: {terms}},
+      ]);
+    }
+    assert.equal(
+      ledger.get('business', 'business').terms,
+      'Pay in 7 days\nClear the room first',
+    );
+  });
+
   test("do not make one phone's run of edits clash with itself", () => {
     const ledger = openLedger();
     const recordId = ledger.addJob();

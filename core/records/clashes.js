@@ -1,50 +1,84 @@
 // For most fields the later arrival simply wins. A guard keeps the loser too.
 //
-// A guarded record's `version` is the id of the last change to its guarded
-// fields. A phone knows that id before the server has answered, so a run of
+// A guarded record's `version` is made from the ids of the last changes to its
+// guarded fields. A phone knows those before the server has answered, so a run of
 // its own offline edits never clashes with itself.
 import isEqual from 'fast-deep-equal';
 
 import {merged} from './merged.js';
 
-export const bothNotesKept = {
-  fields: ['notes'],
-  resolve: (record, before, {newId}) => {
-    const theirs = before.notes
-      .split('\n')
-      .filter(line => !record.notes.includes(line.trim()));
-    if (theirs.length === 0) {
-      return [record];
-    }
-    // The sender has not seen the joined text, so its next edit must clash too.
-    const notes = [...theirs, record.notes].join('\n');
-    return [{...record, notes, version: newId()}];
-  },
+const MAX_ID_LENGTH = 100;
+
+const joinedText = (theirs, mine) =>
+  [
+    ...theirs.split('\n').filter(line => !mine.includes(line.trim())),
+    mine,
+  ].join('\n');
+
+/**
+ * For texts that people write. Each has its own mark in `version`, so work on one never
+ * clashes with work on another. `joined` names those that hold two phones' words, until
+ * someone who has seen both edits them.
+ */
+export const bothTextsKept = (...fields) => {
+  const width = Math.floor(MAX_ID_LENGTH / fields.length) - 1;
+  const markOf = id => id.replace(/\./g, '_').slice(-width);
+
+  const keep = (change, record, before) => {
+    const {id, base} = change;
+    // A base is a version, or the id of the phone's own last change.
+    const seen =
+      typeof base === 'string' ? [markOf(base), ...base.split('.')] : [];
+    const marks = before?.version?.split('.') ?? [];
+    const {joined: wasJoined, ...kept} = record;
+    const joined = {...wasJoined};
+    fields.forEach((name, at) => {
+      if (!(name in change.fields)) {
+        return;
+      }
+      const isBehind =
+        base !== undefined && marks[at] && !seen.includes(marks[at]);
+      // A phone that types on replaces its own earlier words, and not the other's.
+      const theirs = seen.includes(joined[name]?.after)
+        ? joined[name].theirs
+        : before?.[name];
+      const text = isBehind ? joinedText(theirs, record[name]) : record[name];
+      delete joined[name];
+      marks[at] = markOf(id);
+      if (text !== record[name]) {
+        kept[name] = text;
+        joined[name] = {theirs, after: markOf(id)};
+        // The sender has not seen the joined text, so its next edit must clash too.
+        marks[at] = markOf(`${id}-`);
+      }
+    });
+    const version = fields.map((name, at) => marks[at] ?? '').join('.');
+    return [merged(kept, {version}, Object.keys(joined).length && {joined})];
+  };
+  return {fields, keep};
 };
 
+/** For fields that make one sketch. */
 export const loserKeptAsCopy = fields => ({
   fields,
-  resolve: (record, before, {newId, order}) => [
-    record,
-    {
+  keep: ({id, base}, record, before, {newId, order}) => {
+    const clashes =
+      before &&
+      base !== undefined &&
+      base !== (before.version ?? null) &&
+      fields.some(name => !isEqual(record[name], before[name]));
+    const copy = clashes && {
       ...before,
       id: newId(),
       order,
       name: `${before.name.slice(0, 150)} (other version)`,
-    },
-  ],
+    };
+    return [merged(record, {version: id}), copy].filter(Boolean);
+  },
 });
 
 /** The records to store for a change that made `record` out of `before`. */
-export const guardAgainstClash = (guard, change, record, before, context) => {
-  if (!guard?.fields.some(name => name in change.fields)) {
-    return [record];
-  }
-  const stamped = merged(record, {version: change.id});
-  const clashes =
-    before &&
-    change.base !== undefined &&
-    change.base !== (before.version ?? null) &&
-    guard.fields.some(name => !isEqual(record[name], before[name]));
-  return clashes ? guard.resolve(stamped, before, context) : [stamped];
-};
+export const guardAgainstClash = (guard, change, record, before, context) =>
+  guard?.fields.some(name => name in change.fields)
+    ? guard.keep(change, record, before, context)
+    : [record];

@@ -32,6 +32,13 @@ export const recordType = ({fields, ignored = [], ...rest}) => {
     fields,
     defaults,
     required,
-    ignored: new Set(['id', 'businessId', 'order', 'version', ...ignored]),
+    ignored: new Set([
+      'id',
+      'businessId',
+      'order',
+      'version',
+      'joined',
+      ...ignored,
+    ]),
   };
 };

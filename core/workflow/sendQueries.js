@@ -94,6 +94,24 @@ const strandedExtraQuery = ({draft}) => {
   );
 };
 
+const PRINTED_TEXTS = {
+  scope: 'Scope of work',
+  exclusions: 'Not included',
+  intro: 'The introduction, in Branding',
+  terms: 'The terms, in Branding',
+};
+
+const joinedTextQuery = ({draft, business}) => {
+  const joined = {...draft.joined, ...business.joined};
+  const names = Object.keys(PRINTED_TEXTS).filter(name => joined[name]);
+  return (
+    names.length > 0 && {
+      title: 'Send both phones’ wording?',
+      message: `Written on two phones at once, so both texts were kept: ${names.map(name => PRINTED_TEXTS[name]).join('; ')}.`,
+    }
+  );
+};
+
 const allDiscountedQuery = ({document: {subtotal, discountAmount}}) =>
   subtotal === 0 &&
   discountAmount > 0 && {
@@ -139,6 +157,7 @@ const QUERIES = {
     leftOutQuery,
     typedQuantityQuery,
     strandedExtraQuery,
+    joinedTextQuery,
     allDiscountedQuery,
     belowBilledQuery,
   ],

@@ -44,13 +44,14 @@ export const useEdits = () => {
 /**
  * For an editor that holds its own copy of notes or a sketch. Each save is
  * based on the version that the editor opened or last saved, so what another
- * phone wrote meanwhile is kept. It also creates the record.
+ * phone wrote meanwhile is kept. It also creates the record. `reopen` is for
+ * an editor that has taken a fresh copy.
  */
 export const useGuardedSave = (type, recordId) => {
   const commit = useCommit();
   const opened = useRecord(type, recordId)?.version ?? null;
   const base = useRef(Promise.resolve(opened));
-  return useCallback(
+  const save = useCallback(
     async fields => {
       const before = base.current;
       const saved = before.then(version =>
@@ -64,4 +65,8 @@ export const useGuardedSave = (type, recordId) => {
     },
     [commit, type, recordId],
   );
+  const reopen = () => {
+    base.current = Promise.resolve(opened);
+  };
+  return {save, reopen};
 };

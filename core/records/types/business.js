@@ -3,6 +3,7 @@ import * as z from 'zod';
 import {isTimeZone} from '../../calendar/index.js';
 import {PAPERS} from '../../documents/page/paper.js';
 import {DEFAULT_BRAND_COLOUR} from '../../documents/palette.js';
+import {bothTextsKept} from '../clashes.js';
 import {
   choiceField,
   flagField,
@@ -35,6 +36,7 @@ export const currencyField = z
 
 export const business = recordType({
   writers: 'owner',
+  guard: bothTextsKept('intro', 'terms', 'quoteMessage', 'invoiceMessage'),
   ignored: ['highestIssued'],
   fields: {
     name: textField(),

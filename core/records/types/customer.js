@@ -1,4 +1,4 @@
-import {bothNotesKept} from '../clashes.js';
+import {bothTextsKept} from '../clashes.js';
 import {
   emailField,
   flagField,
@@ -14,7 +14,7 @@ import {
 import {recordType} from '../recordType.js';
 
 export const customer = recordType({
-  guard: bothNotesKept,
+  guard: bothTextsKept('notes'),
   fields: {
     name: requiredText("Enter the customer's name."),
     phone: phoneField,

@@ -1,4 +1,4 @@
-import {bothNotesKept} from '../clashes.js';
+import {bothTextsKept} from '../clashes.js';
 import {
   idField,
   instantField,
@@ -13,7 +13,7 @@ import {recordType} from '../recordType.js';
 
 export const job = recordType({
   parent: {field: 'customerId', type: 'customer'},
-  guard: bothNotesKept,
+  guard: bothTextsKept('notes'),
   ignored: ['status'],
   fields: {
     customerId: idField,

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import {bothTextsKept} from '../clashes.js';
 import {draftType} from '../draftType.js';
 import {
   choiceField,
@@ -12,6 +13,7 @@ import {
 
 export const quote = draftType('quote', {
   shelf: 'quotes',
+  guard: bothTextsKept('scope', 'exclusions'),
   ignored: ['validUntil'],
   fields: {
     scope: longTextField,

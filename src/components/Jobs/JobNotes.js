@@ -11,7 +11,7 @@ const problemWith = notes =>
   RECORD_TYPES.job.fields.notes.safeParse(notes).error?.issues[0].message;
 
 const NotesEditor = ({job, onOvertaken}) => {
-  const save = useGuardedSave('job', job.id);
+  const {save} = useGuardedSave('job', job.id);
   const [text, setText] = useState(job.notes);
   const [savedText, setSavedText] = useState(job.notes);
   const [isFocused, setFocused] = useState(false);

@@ -21,6 +21,7 @@ import {
 import {useEdits} from '~hooks/useEdits';
 import {QuotePlans} from './QuotePlans';
 import {RevisionChanges} from './RevisionChanges';
+import {WordingField} from './WordingField';
 
 const detailHint = ({detail, lines}) =>
   detail === 'rooms' && lines.some(isShared)
@@ -54,8 +55,8 @@ export const DraftQuote = ({file, quote, document, onProblem}) => {
           <Section title="On the quote">
             <Card>
               <Stack gap="lg">
-                <LiveField {...live('scope')} />
-                <LiveField {...live('exclusions')} />
+                <WordingField name="scope" {...{quote, onProblem}} />
+                <WordingField name="exclusions" {...{quote, onProblem}} />
                 {!isBilled(file) && (
                   <LiveField
                     {...live('depositPercent')}

@@ -1,7 +1,8 @@
 // The records that can be printed, and what describes each for the template.
 import {recordIn} from '../records/books.js';
 import {printableOf} from '../workflow/freezing.js';
-import {agreedChangeOf, receiptOf} from '../workflow/invoices/papers.js';
+import {agreedChangeOf} from '../workflow/invoices/agreedChanges.js';
+import {receiptOf} from '../workflow/invoices/receipts.js';
 
 const DESCRIBERS = {
   quote: printableOf,

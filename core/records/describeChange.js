@@ -1,6 +1,6 @@
 // A refused change in words, so that what was typed can still be read.
 const UNSPOKEN =
-  /^(id|position|createdAt|updatedAt|source|sketch|seen|sourceFields|joins|leaves|returns|wasReplaced|replacedBy)$|Ids?$/;
+  /^(id|position|createdAt|updatedAt|source|sketch|asAgreed|seen|sourceFields|joins|leaves|returns|wasReplaced|replacedBy)$|Ids?$/;
 
 const spaced = name => name.replace(/[A-Z]/g, big => ` ${big.toLowerCase()}`);
 const labelled = name => name[0].toUpperCase() + spaced(name.slice(1));

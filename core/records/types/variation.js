@@ -1,8 +1,10 @@
 import * as z from 'zod';
 
+import {documentFields} from '../../workflow/documentFields.js';
 import {
   dayField,
   flagField,
+  idField,
   optional,
   priceField,
   requiredText,
@@ -11,6 +13,20 @@ import {
 import {jobRecordType} from '../jobRecordType.js';
 import {lineSchema} from '../line.js';
 import {moneyField} from './payment.js';
+
+const {currency, vatRate, business, customer, job} = documentFields;
+
+// Any member writes this, so it holds no bank details.
+const asAgreedSchema = z.object({
+  ...{currency, vatRate, customer, job},
+  business: business.omit({bankDetails: true}),
+  reverseCharge: flagField,
+  isNewRate: flagField,
+  quoteId: optional(idField),
+  vat: z.number(),
+  total: z.number(),
+  jobTotal: optional(z.object({before: z.number(), after: z.number()})),
+});
 
 /** An extra or an omission agreed after the quote. `price` is before VAT. */
 export const variation = jobRecordType({
@@ -28,5 +44,7 @@ export const variation = jobRecordType({
     ),
     agreedOn: dayField,
     agreedBy: requiredText('Say who agreed to it.'),
+    // The rest of what its paper says, as things stood when it was recorded.
+    asAgreed: optional(asAgreedSchema),
   },
 });

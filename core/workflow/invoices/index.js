@@ -1,3 +1,4 @@
+export {variationEdit} from './agreedChanges.js';
 export * from './balances.js';
 export {billsIn, isBilled, isCreditNote} from './bills.js';
 export {agreementInWords, changesOn} from './changes.js';
@@ -12,3 +13,4 @@ export * from './progress.js';
 export * from './summaries.js';
 export * from './takings.js';
 export * from './timeline.js';
+export {oldVatInWords} from './todaysVat.js';

@@ -10,6 +10,7 @@ import {
   invoiceReminderOf,
   jobAccountOf,
   newVatRateFor,
+  oldVatInWords,
   revisionEdit,
 } from '../../index.js';
 import {oneLine, openBilledJob, totalsOf} from './testing/billedJob.js';
@@ -45,9 +46,15 @@ test('registering for VAT taxes only what is billed afterwards', () => {
   job.become(REGISTERED);
   const change = job.change(100);
   const effect = () => job.printable(change, 'variation').statements;
-  assert.deepEqual(effect(), [
+  const said = [
     'With 20 % VAT now on what is still to bill, the job goes from £2,300.00 to £2,420.00.',
-  ]);
+  ];
+  assert.deepEqual(effect(), said);
+  const notice = () => oldVatInWords(job.file(), REGISTERED, {});
+  assert.equal(
+    notice(),
+    'With 20 % VAT now on what is still to bill, the job comes to £2,420.00. It shows as £2,100.00 until an invoice takes the new rate.',
+  );
 
   const id = job.drafts.final();
   assert.equal(job.queryOn('invoice', id), 'Charge no VAT?');
@@ -56,7 +63,27 @@ test('registering for VAT taxes only what is billed afterwards', () => {
   assert.deepEqual(totalsOf(job.send(id)), [1600, 320, 1920]);
   const {price, unbilled} = jobAccountOf(job.file());
   assert.deepEqual([price.total, unbilled.total], [2420, 0]);
-  assert.deepEqual(effect(), ['The job goes from £2,300.00 to £2,420.00.']);
+  assert.deepEqual([effect(), notice()], [said, null]);
+});
+
+test('nothing that happens later rewrites the paper of an agreed change', () => {
+  for (const [was, now, figures] of [
+    [UNREGISTERED, REGISTERED, [100, 0, 100]],
+    [REGISTERED, UNREGISTERED, [100, 20, 120]],
+  ]) {
+    const job = withDeposit(was);
+    const earlier = job.change(40);
+    const change = job.change(100);
+    const paper = () => job.printable(change, 'variation');
+    const shared = paper();
+    assert.deepEqual(totalsOf(shared.document), figures);
+
+    job.become({...now, name: 'Oak Tiling'});
+    job.ledger.change('customer', job.file().job.customerId, {name: 'Sam'});
+    job.undo(earlier);
+    job.requote();
+    assert.deepEqual(paper(), shared);
+  }
 });
 
 test('each invoice that keeps the old rate is queried', () => {

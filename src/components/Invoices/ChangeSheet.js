@@ -8,18 +8,26 @@ import {
   useFields,
 } from '~components/Common';
 import {variationFields} from '~config/invoiceFields';
-import {agreedWorkOf, changeProblems, currencySignOf} from '~core';
-import {useRecord} from '~hooks/useBooks';
+import {
+  agreedWorkOf,
+  changeProblems,
+  currencySignOf,
+  showsVat,
+  variationEdit,
+} from '~core';
+import {useBusiness, useRecord} from '~hooks/useBooks';
 import {useEdits} from '~hooks/useEdits';
 import {useSharePaper} from '~hooks/useSharePaper';
 import {useToday} from '~hooks/useToday';
+import {newId} from '~utils/newId';
 import {notify} from '~utils/notify';
 import {SuppliesField} from './SuppliesField';
 
 export const ChangeSheet = ({file, currency, onClose}) => {
-  const {add} = useEdits();
+  const {commit} = useEdits();
   const sharePaper = useSharePaper();
   const today = useToday();
+  const business = useBusiness();
   const customer = useRecord('customer', file.job.customerId);
   const form = useFields(variationFields, {
     values: {agreedBy: customer.name, agreedOn: today},
@@ -29,8 +37,9 @@ export const ChangeSheet = ({file, currency, onClose}) => {
   const prefix = currencySignOf(currency);
 
   const save = async values => {
-    const id = await add('variation', {...values, jobId: file.job.id});
-    if (id) {
+    const id = newId();
+    const fields = {...values, jobId: file.job.id};
+    if (await commit(books => [variationEdit(books, fields, id)])) {
       onClose();
       notify('Change saved. Share it, so they have it in writing.', {
         tone: 'success',
@@ -49,7 +58,7 @@ export const ChangeSheet = ({file, currency, onClose}) => {
       <Field
         {...{form, prefix}}
         name="price"
-        hint={agreedWorkOf(file)?.vatRate > 0 && 'Before VAT.'}
+        hint={showsVat({...agreedWorkOf(file), business}) && 'Before VAT.'}
       />
       <Field
         {...{form, file, isOmission}}

@@ -18,7 +18,7 @@ import {useInvoiceActions} from '~hooks/useInvoiceActions';
 import {ChangesSection} from './ChangesSection';
 import {JobDoubles} from './DoubleNotices';
 import {InvoiceRow} from './InvoiceRow';
-import {JobTotals, OverbilledNotice} from './JobTotals';
+import {JobTotals, OldVatNotice, OverbilledNotice} from './JobTotals';
 import {NewPortionSheet} from './PortionSheet';
 
 const startersOf = (file, {startInvoice, startDeposit}, askEarly) => {
@@ -71,6 +71,7 @@ export const InvoicesSection = ({jobId}) => {
       <Section title="Invoices">
         <JobDoubles file={file} />
         <OverbilledNotice file={file} />
+        <OldVatNotice file={file} />
         <Card rows>
           {invoices.reverse().map(invoice => (
             <InvoiceRow key={invoice.id} invoice={invoice} />

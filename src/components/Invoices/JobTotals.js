@@ -1,33 +1,32 @@
 // A job's price, and how much of it is billed, paid and owed.
-import {Card, Notice, TotalRows, Words} from '~components/Common';
+import {Card, Notice, TotalRows} from '~components/Common';
 import {
   formatMoney,
   isBilledOver,
   jobAccountOf,
   jobTotalRowsOf,
-  newVatRateOn,
+  oldVatInWords,
   standingFinalOf,
 } from '~core';
-import {useBusiness} from '~hooks/useBooks';
+import {useBusiness, useRecord} from '~hooks/useBooks';
 import {useInvoiceActions} from '~hooks/useInvoiceActions';
 
 export const JobTotals = ({file}) => {
-  const business = useBusiness();
   const rows = jobTotalRowsOf(file);
-  const account = jobAccountOf(file);
   return (
     rows && (
       <Card>
-        <TotalRows rows={rows} currency={account.currency} />
-        {account.unbilled.subtotal > 0 &&
-          newVatRateOn(file, account, business) !== null && (
-            <Words variant="small" tone="warning">
-              What is not billed yet is shown at the old VAT rate. The next
-              invoice offers the new one.
-            </Words>
-          )}
+        <TotalRows rows={rows} currency={jobAccountOf(file).currency} />
       </Card>
     )
+  );
+};
+
+export const OldVatNotice = ({file}) => {
+  const customer = useRecord('customer', file.job.customerId);
+  const text = oldVatInWords(file, useBusiness(), customer);
+  return (
+    text && <Notice tone="warning" title="Your VAT has changed" text={text} />
   );
 };
 

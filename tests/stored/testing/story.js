@@ -5,6 +5,7 @@ import {
   creditNoteFields,
   earlyInvoiceFields,
   jobFileIn,
+  variationEdit,
   starterListEdits,
 } from '../../../core/index.js';
 import {bodyOf, plainPicture} from '../../../server/testing/index.js';
@@ -61,14 +62,15 @@ export const tellStory = async cast => {
   const deposit = await sendInvoice(earlyInvoiceFields(file));
   await tiler.pay(deposit);
   await tiler.add('undo', {jobId, factId: await tiler.pay(deposit, 10)});
-  await tiler.add('variation', {
+  const change = {
     jobId,
     description: 'Box in the pipes',
     price: 85,
     supplies: [{id: newId(), description: 'Backer board', qty: 2}],
     agreedOn: day,
     agreedBy: 'Alex Example',
-  });
+  };
+  await replica.commit(books => [variationEdit(books, change, newId())]);
   const final = await tiler.finishAndInvoice(draft);
   await sendInvoice(
     creditNoteFields(final, {portion: {basis: 'gross', value: 60}}),

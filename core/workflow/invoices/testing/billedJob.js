@@ -78,19 +78,20 @@ export const openBilledJob = ({
             .recordId,
         );
     },
-    change: (price, more) =>
-      ledger.get(
-        'variation',
-        ledger.add('variation', {
-          jobId,
-          description: 'Box in the pipes',
-          price: Math.abs(price),
-          isOmission: price < 0,
-          agreedOn: ledger.today,
-          agreedBy: 'Example Customer',
-          ...more,
-        }),
-      ),
+    change: (price, more) => {
+      const fields = {
+        jobId,
+        description: 'Box in the pipes',
+        price: Math.abs(price),
+        isOmission: price < 0,
+        agreedOn: ledger.today,
+        agreedBy: 'Example Customer',
+        ...more,
+      };
+      const edit = core.variationEdit(ledger.books, fields, ledger.newId());
+      ledger.commit([edit]);
+      return ledger.get('variation', edit.recordId);
+    },
     pay: (invoice, amount, more) => {
       const fields = {amount, paidOn: ledger.today, ...more};
       const edit = core.paymentEdit(invoice, fields, ledger.newId());

@@ -3,15 +3,19 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 
 import {
+  acceptanceOf,
   billingLeftInWords,
   handoverQuery,
   hasMoreToBill,
   hasOldBankDetails,
   invoiceReminderOf,
   jobAccountOf,
+  messageFor,
   newVatRateFor,
   oldVatInWords,
   revisionEdit,
+  sumOf,
+  totalsWithExtras,
 } from '../../index.js';
 import {oneLine, openBilledJob, totalsOf} from './testing/billedJob.js';
 
@@ -40,6 +44,11 @@ const withDeposit = (business = REGISTERED, customer = {}) => {
     },
   };
 };
+
+const rowsOn = (job, quote) =>
+  job
+    .printable(quote, 'quote')
+    .totalRows.map(({label, amount}) => [label, amount]);
 
 test('registering for VAT taxes only what is billed afterwards', () => {
   const job = withDeposit(UNREGISTERED);
@@ -111,11 +120,51 @@ test('leaving VAT is pointed out on a new invoice, and not on a correction', () 
   assert.deepEqual(totalsOf(job.final({vatRate: 0})), [1600, 0, 1600]);
 });
 
-test('a quote revised to another rate says what the job then comes to', () => {
+test('a quote revised to another rate comes to what will be paid, wherever its total is read', () => {
   const job = withDeposit();
   job.ledger.change('job', job.jobId, {vatRate: 5});
-  assert.match(job.requote(), /the job comes to £2,175.00/);
+  assert.match(job.requote(), /Total £2,400.00 to £2,175.00/);
+  const {quote, total} = acceptanceOf(job.file());
+  assert.deepEqual([quote.total, total], [2175, 2175]);
+  assert.deepEqual(rowsOn(job, quote), [
+    ['Subtotal', 2000],
+    ['VAT as invoiced on £500.00', 100],
+    ['VAT 5 % on £1,500.00', 75],
+    ['Total', 2175],
+  ]);
+  const {books, today} = job.ledger;
+  assert.match(
+    messageFor(books, 'quote', quote.id, today).message,
+    /comes to £2,175.00/,
+  );
   assert.equal(job.deposit.total + job.final().total, 2175);
+});
+
+test('so does one revised after joining or leaving VAT, or under the reverse charge, with its extras', () => {
+  const become = now => job => job.become(now);
+  const reverse = ({ledger, file}) =>
+    ledger.change('customer', file().job.customerId, {
+      isContractor: true,
+      reverseCharge: true,
+    });
+  for (const [was, change, plain, withExtra] of [
+    [UNREGISTERED, become(REGISTERED), 2300, 2420],
+    [REGISTERED, become(UNREGISTERED), 2100, 2200],
+    [REGISTERED, reverse, 2100, 2200],
+  ]) {
+    const job = withDeposit(was);
+    change(job);
+    const extra = {id: 'extra', unitPrice: 100, optional: true};
+    job.accept({lines: [...oneLine(2000), extra]});
+    const {quote} = acceptanceOf(job.file());
+    const amounts = rowsOn(job, quote).map(([, amount]) => amount);
+    assert.deepEqual([amounts.pop(), sumOf(amounts)], [plain, plain]);
+    const {total} = totalsWithExtras(job.printable(quote, 'quote').document, [
+      'extra',
+    ]);
+    assert.equal(total, withExtra);
+    assert.equal(job.deposit.total + job.final().total, plain);
+  }
 });
 
 test('a billed job keeps its currency through a revision', () => {

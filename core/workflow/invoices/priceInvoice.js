@@ -2,18 +2,15 @@
 // them out again whatever has happened on the job since.
 import {less, percentOf, sumOf, toPenny} from '../../money/pennies.js';
 import {priceLines} from '../../money/priceLines.js';
-import {asCharged} from '../reverseCharge.js';
-import {addAmounts, netOfGross, shareOf} from './amounts.js';
+import {asCharged, chargedRateOf} from '../reverseCharge.js';
+import {addAmounts, netOfGross, vatPartsOf} from './amounts.js';
 import {billedEntryOf} from './bills.js';
 
-// Each invoice was a tax point, so work that was billed at another rate keeps its VAT.
 const vatOn = (subtotal, vatRate, billed) => {
   const apart = addAmounts(
     billed.filter(each => (each.vatRate ?? vatRate) !== vatRate),
   );
-  return apart.subtotal > Math.max(subtotal, 0)
-    ? shareOf(apart.vat, subtotal, apart.subtotal)
-    : sumOf([apart.vat, percentOf(less(subtotal, apart.subtotal), vatRate)]);
+  return sumOf(vatPartsOf(subtotal, vatRate, apart).map(({vat}) => vat));
 };
 
 /**
@@ -26,15 +23,25 @@ export const priceWork = ({baseNet, changes, vatRate}, billed) => {
   return {subtotal, vat, total: sumOf([subtotal, vat])};
 };
 
+const chargedAmong = (bills, currency) =>
+  bills
+    .filter(bill => bill.currency === currency)
+    .map(billedEntryOf)
+    .map(asCharged);
+
 /** The same as the customer pays it, beside the job's `bills`. */
 export const priceAsCharged = (work, bills) =>
-  priceWork(
-    asCharged(work),
-    bills
-      .filter(bill => bill.currency === work.currency)
-      .map(billedEntryOf)
-      .map(asCharged),
+  priceWork(asCharged(work), chargedAmong(bills, work.currency));
+
+/** The `{subtotal, vat}` that `bills` charged at other rates than these terms', or null. */
+export const billedApartFrom = (terms, bills) => {
+  const {subtotal, vat} = addAmounts(
+    chargedAmong(bills, terms.currency).filter(
+      ({vatRate}) => vatRate !== chargedRateOf(terms),
+    ),
   );
+  return subtotal > 0 ? {subtotal, vat} : null;
+};
 
 // VAT worked out afresh on the rest could be a penny off the job's.
 const restOf = (work, billedBefore) => {

@@ -3,7 +3,6 @@ import isEqual from 'fast-deep-equal';
 
 import {formatCount, formatMoney} from '../../money/format.js';
 import {billsIn} from '../invoices/bills.js';
-import {priceAsCharged} from '../invoices/priceInvoice.js';
 import {sentFamilyOf} from '../revisions.js';
 import {sentDocumentOf} from '../sharing/sentDocument.js';
 import {showsVat} from '../totalRows.js';
@@ -65,20 +64,8 @@ const WORDING = {
   terms: 'Terms reworded',
 };
 
-// Work that was billed keeps its VAT, whatever the revision's rate is.
-const billedInWords = (document, agreed, bills) => {
-  const {total} = priceAsCharged(
-    {...document, baseNet: agreed.subtotal, changes: []},
-    bills,
-  );
-  return total === agreed.total
-    ? 'What has been invoiced counts towards this total'
-    : `What has been invoiced counts towards it and keeps its own VAT, so the job comes to ${formatMoney(total, document.currency)}`;
-};
-
 /** `{lines, others}`, each a list of phrases. Only `lines` gives away line prices. */
-const changesBetween = (before, after, {extraIds, bills, accepted}) => {
-  const wasBilled = bills.length > 0;
+const changesBetween = (before, after, {extraIds, wasBilled, accepted}) => {
   const hasExtras = extrasTaken(after.lines, extraIds).length > 0;
   const agreed = hasExtras ? pricedWithExtras(after, extraIds) : after;
   const money = amount => formatMoney(amount, after.currency);
@@ -103,7 +90,7 @@ const changesBetween = (before, after, {extraIds, bills, accepted}) => {
         `${accepted.number}, which was accepted, came to ${formatMoney(accepted.total, accepted.frozen.currency)}`,
       hasExtras &&
         `With the extras already chosen, it comes to ${money(agreed.total)}`,
-      wasBilled && billedInWords(after, agreed, bills),
+      wasBilled && 'What has been invoiced counts towards this total',
     ].filter(Boolean),
   };
 };
@@ -125,11 +112,12 @@ export const revisionNoteOf = (file, quote, document) => {
       each => each !== previous && each.id === agreed?.quoteId,
     ),
     extraIds: agreed?.extraIds ?? [],
-    bills: billsIn(
-      file.invoices.filter(
-        ({sentOrder}) => sentOrder < (quote.sentOrder ?? Infinity),
-      ),
-    ).standing,
+    wasBilled:
+      billsIn(
+        file.invoices.filter(
+          ({sentOrder}) => sentOrder < (quote.sentOrder ?? Infinity),
+        ),
+      ).standing.length > 0,
   };
   return {
     previous,

@@ -1,8 +1,9 @@
 // Optional extras are lines that stay outside the total until they are chosen.
 // A chosen extra takes the place of the lines that it `replaces`.
 import {formatMoney} from '../../money/format.js';
-import {less} from '../../money/pennies.js';
+import {less, sumOf} from '../../money/pennies.js';
 import {priceLines} from '../../money/priceLines.js';
+import {vatPartsOf} from '../invoices/amounts.js';
 import {chargedRateOf} from '../reverseCharge.js';
 
 const chosenAmong = (lines, extraIds) => {
@@ -51,7 +52,7 @@ export const withExtraToggled = (lines, extraIds, id) => {
 
 /** The lines and totals to be billed with these extras; none is optional now. */
 export const pricedWithExtras = (document, extraIds) => {
-  const {lines, discount} = document;
+  const {lines, discount, billedApart} = document;
   const taken = new Set(extrasTaken(lines, extraIds));
   const replaced = new Set([...taken].flatMap(extra => extra.replaces));
   const billed = lines
@@ -59,11 +60,14 @@ export const pricedWithExtras = (document, extraIds) => {
     .map(line =>
       line.optional ? {...line, optional: false, replaces: []} : line,
     );
-  return priceLines({
-    lines: billed,
-    vatRate: chargedRateOf(document),
-    discount,
-  });
+  const vatRate = chargedRateOf(document);
+  const priced = priceLines({lines: billed, vatRate, discount});
+  if (!billedApart) {
+    return priced;
+  }
+  const parts = vatPartsOf(priced.subtotal, vatRate, billedApart);
+  const vat = sumOf(parts.map(part => part.vat));
+  return {...priced, vat, total: sumOf([priced.subtotal, vat])};
 };
 
 const priceInWords = (adds, currency) =>

@@ -3,11 +3,17 @@ import * as z from 'zod';
 
 import {addDays, formatLongDay} from '../../calendar/index.js';
 import {formatMoney} from '../../money/format.js';
-import {lineTotalOf, percentOf} from '../../money/pennies.js';
-import {dayField, flagField, longTextField} from '../../records/fields.js';
+import {less, lineTotalOf, percentOf} from '../../money/pennies.js';
+import {
+  dayField,
+  flagField,
+  longTextField,
+  optional,
+} from '../../records/fields.js';
 import {quote} from '../../records/types/quote.js';
 import {documentFields} from '../documentFields.js';
 import {billsIn, isBilled} from '../invoices/bills.js';
+import {billedApartFrom} from '../invoices/priceInvoice.js';
 import {plansOf, plansSchema} from '../plans.js';
 import {mayReverseCharge, reverseChargeInWords} from '../reverseCharge.js';
 import {plainTotalRows} from '../totalRows.js';
@@ -59,6 +65,9 @@ const revisionStatement = (note, {detail}) =>
     ),
   ].join('\n');
 
+const vatReversedOn = ({subtotal, vatRate, billedApart}) =>
+  percentOf(Math.max(less(subtotal, billedApart?.subtotal ?? 0), 0), vatRate);
+
 const describe = ({document, file, record}) => {
   const note = revisionNoteOf(file, record, document);
   return {
@@ -70,14 +79,24 @@ const describe = ({document, file, record}) => {
     ],
     statements: [
       document.reverseCharge &&
-        reverseChargeInWords(
-          document,
-          percentOf(document.subtotal, document.vatRate),
-        ),
+        reverseChargeInWords(document, vatReversedOn(document)),
       depositStatement(document),
       note && revisionStatement(note, document),
     ].filter(Boolean),
   };
+};
+
+const termsOf = (business, customer, file) => {
+  const {standing} = billsIn(file.invoices);
+  const vatRate = file.job.vatRate ?? business.vatRate;
+  const terms = {
+    vatRate,
+    // What was billed could not be taken off a price in another currency.
+    currency: standing.at(-1)?.currency,
+    reverseCharge:
+      customer.reverseCharge && mayReverseCharge(business, customer, vatRate),
+  };
+  return {...terms, billedApart: billedApartFrom(terms, standing)};
 };
 
 export const quoteDocument = {
@@ -89,6 +108,10 @@ export const quoteDocument = {
       `A quote can offer up to ${MAX_EXTRAS} optional extras.`,
     ),
     reverseCharge: flagField,
+    // What the job had been billed at other VAT rates, so that the total is what will be paid.
+    billedApart: optional(
+      z.object({subtotal: z.number().positive(), vat: z.number()}),
+    ),
     validUntil: dayField,
     intro: longTextField,
     terms: longTextField,
@@ -97,15 +120,7 @@ export const quoteDocument = {
   series: () => 'Q',
   content: ({business, customer, file, draft, today}) => ({
     ...draft,
-    // What was billed could not be taken off a price in another currency.
-    currency: billsIn(file.invoices).standing.at(-1)?.currency,
-    reverseCharge:
-      customer.reverseCharge &&
-      mayReverseCharge(
-        business,
-        customer,
-        file.job.vatRate ?? business.vatRate,
-      ),
+    ...termsOf(business, customer, file),
     depositPercent: isBilled(file) ? 0 : draft.depositPercent,
     validUntil: addDays(today, business.quoteValidityDays),
     intro: business.intro,

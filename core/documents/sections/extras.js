@@ -1,5 +1,6 @@
 // A quote's optional extras, which are priced but outside the total.
 import {formatMoney, lineTotalOf, sumOf} from '../../money/index.js';
+import {namerAmong} from '../../workflow/quotes/lineNames.js';
 import {text} from '../page/boxes.js';
 import {tidyLines} from '../type/measure.js';
 import {lineTableOf} from './lineTable.js';
@@ -20,6 +21,7 @@ export const extrasBlocks = ({document}, setting) => {
     document,
     setting,
   );
+  const nameOf = namerAmong(all);
   const noteOn = ({replaces = []}) => {
     const replaced = all.filter(
       line => !line.optional && replaces.includes(line.id),
@@ -28,7 +30,7 @@ export const extrasBlocks = ({document}, setting) => {
       return null;
     }
     const named = replaced
-      .map(line => `“${tidyLines(line.description, 1)}”`)
+      .map(line => `“${tidyLines(nameOf(line), 1)}”`)
       .join(' and ');
     const names =
       named.length > MOST_NAMED_CHARACTERS

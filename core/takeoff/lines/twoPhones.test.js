@@ -7,6 +7,7 @@ import {
   documentOf,
   droppedTakeOff,
   editedLine,
+  extrasOfferedIn,
   movedLine,
   removedLines,
   savedLine,
@@ -172,11 +173,12 @@ test('an extra replaces only the room that it was offered for', () =>
           {optional: true, replaces: [job.entry('Floor tile').line.id]},
         ),
       ),
-    (job, {lines}) => {
-      const {replaces} = lines.find(({id}) => id === 'marble');
+    (job, document) => {
+      const [{adds, insteadOf}] = extrasOfferedIn(document);
+      // 14 boxes at £24.50 come off, with their VAT.
       assert.deepEqual(
-        lines.filter(({id}) => replaces.includes(id)).map(({qty}) => qty),
-        [14],
+        [adds, insteadOf],
+        [-411.6, 'In place of Floor tile (Kitchen)'],
       );
     },
   ));

@@ -167,6 +167,16 @@ test('so does one revised after joining or leaving VAT, or under the reverse cha
   }
 });
 
+test('a revision says that the agreed changes are outside its total, as they stood', () => {
+  const job = withDeposit();
+  const change = job.change(100);
+  const said = /separately add £100.00 before VAT, and are not in this total/;
+  assert.match(job.requote(), said);
+  job.undo(change);
+  const {quote} = acceptanceOf(job.file());
+  assert.match(job.printable(quote, 'quote').statements.join(), said);
+});
+
 test('a billed job keeps its currency through a revision', () => {
   const job = withDeposit();
   job.become({currency: 'EUR'});

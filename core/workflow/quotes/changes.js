@@ -7,24 +7,8 @@ import {sentFamilyOf} from '../revisions.js';
 import {sentDocumentOf} from '../sharing/sentDocument.js';
 import {showsVat} from '../totalRows.js';
 import {extrasTaken, pricedWithExtras} from './extras.js';
+import {nameOf, namerAmong} from './lineNames.js';
 import {decisionOn} from './quoteStatus.js';
-
-const nameOf = ({description}) => description.split('\n')[0] || 'A line';
-
-// With its room, where another room has a line of the same name.
-const namerAmong = lines => {
-  const rooms = new Map();
-  lines.forEach(line =>
-    rooms.set(
-      nameOf(line),
-      (rooms.get(nameOf(line)) ?? new Set()).add(line.room),
-    ),
-  );
-  return line =>
-    line.room && rooms.get(nameOf(line)).size > 1
-      ? `${nameOf(line)} (${line.room})`
-      : nameOf(line);
-};
 
 const quantityInWords = ({qty, unit}) => formatCount(qty, unit);
 
@@ -64,6 +48,9 @@ const WORDING = {
   terms: 'Terms reworded',
 };
 
+const changesInWords = ({changesNet, currency, vatRate}) =>
+  `Changes agreed separately ${changesNet > 0 ? 'add' : 'take off'} ${formatMoney(Math.abs(changesNet), currency)}${vatRate > 0 ? ' before VAT' : ''}, and are not in this total`;
+
 /** `{lines, others}`, each a list of phrases. Only `lines` gives away line prices. */
 const changesBetween = (before, after, {extraIds, wasBilled, accepted}) => {
   const hasExtras = extrasTaken(after.lines, extraIds).length > 0;
@@ -90,6 +77,7 @@ const changesBetween = (before, after, {extraIds, wasBilled, accepted}) => {
         `${accepted.number}, which was accepted, came to ${formatMoney(accepted.total, accepted.frozen.currency)}`,
       hasExtras &&
         `With the extras already chosen, it comes to ${money(agreed.total)}`,
+      after.changesNet && changesInWords(after),
       wasBilled && 'What has been invoiced counts towards this total',
     ].filter(Boolean),
   };

@@ -5,6 +5,7 @@ import {less, sumOf} from '../../money/pennies.js';
 import {priceLines} from '../../money/priceLines.js';
 import {vatPartsOf} from '../invoices/amounts.js';
 import {chargedRateOf} from '../reverseCharge.js';
+import {namerAmong} from './lineNames.js';
 
 const chosenAmong = (lines, extraIds) => {
   const ids = new Set(extraIds);
@@ -86,7 +87,7 @@ export const extrasOfferedIn = document =>
       const adds = less(pricedWithExtras(document, [id]).total, document.total);
       const replaced = document.lines
         .filter(line => !line.optional && replaces.includes(line.id))
-        .map(line => line.description);
+        .map(namerAmong(document.lines));
       return {
         id,
         name: description || 'Extra',

@@ -3,16 +3,18 @@ import * as z from 'zod';
 
 import {addDays, formatLongDay} from '../../calendar/index.js';
 import {formatMoney} from '../../money/format.js';
-import {less, lineTotalOf, percentOf} from '../../money/pennies.js';
+import {less, lineTotalOf, percentOf, sumOf} from '../../money/pennies.js';
 import {
   dayField,
   flagField,
   longTextField,
   optional,
+  withDefault,
 } from '../../records/fields.js';
 import {quote} from '../../records/types/quote.js';
 import {documentFields} from '../documentFields.js';
 import {billsIn, isBilled} from '../invoices/bills.js';
+import {changesOn} from '../invoices/changes.js';
 import {billedApartFrom} from '../invoices/priceInvoice.js';
 import {plansOf, plansSchema} from '../plans.js';
 import {mayReverseCharge, reverseChargeInWords} from '../reverseCharge.js';
@@ -112,6 +114,8 @@ export const quoteDocument = {
     billedApart: optional(
       z.object({subtotal: z.number().positive(), vat: z.number()}),
     ),
+    // Agreed changes are billed on top of whichever quote is accepted.
+    changesNet: withDefault(z.number(), 0),
     validUntil: dayField,
     intro: longTextField,
     terms: longTextField,
@@ -121,6 +125,7 @@ export const quoteDocument = {
   content: ({business, customer, file, draft, today}) => ({
     ...draft,
     ...termsOf(business, customer, file),
+    changesNet: sumOf(changesOn(file).map(({amount}) => amount)),
     depositPercent: isBilled(file) ? 0 : draft.depositPercent,
     validUntil: addDays(today, business.quoteValidityDays),
     intro: business.intro,

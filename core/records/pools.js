@@ -32,6 +32,8 @@ export const freeIdLike = (id, isTaken) =>
 
 const linesIn = draft => [...draft.values()];
 
+const takeOffsOn = lines => lines.flatMap(({source}) => source.takeOffIds);
+
 const withSource = (line, fields) => ({
   ...line,
   source: {...line.source, ...fields},
@@ -111,19 +113,20 @@ const lineToJoin = (draft, {seen, wasReplaced}, takeOffIds) => {
 
 /** Gives a patch's product to each of these zones that lacks it. */
 export const join = (draft, patch, takeOffIds) => {
-  const lacking = takeOffIds.filter(
-    id => linesServing(draft, patch.seen, [id]).length === 0,
+  const isServed = isAmong(
+    takeOffsOn(linesServing(draft, patch.seen, takeOffIds)),
   );
+  const lacking = takeOffIds.filter(id => !isServed(id));
   if (lacking.length === 0) {
     return;
   }
-  const current = linesIn(draft)
-    .filter(isPooled)
-    .flatMap(({source}) => source.takeOffIds);
+  const current = new Map(
+    takeOffsOn(linesIn(draft).filter(isPooled)).map(id => [zoneIdIn(id), id]),
+  );
   const line = lineToJoin(draft, patch, lacking);
   serve(draft, line, [
     ...line.source.takeOffIds,
-    ...lacking.map(id => current.find(isAmong([id])) ?? id),
+    ...lacking.map(id => current.get(zoneIdIn(id)) ?? id),
   ]);
 };
 

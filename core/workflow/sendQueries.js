@@ -2,7 +2,7 @@
 import {formatCount, formatMoney} from '../money/format.js';
 import {businessIn, jobFileIn} from '../records/books.js';
 import {isSent} from '../records/draftType.js';
-import {followLines} from '../takeoff/lines/follow.js';
+import {followLines, isOutdated} from '../takeoff/lines/follow.js';
 import {
   partPricedZonesOf,
   strandedExtrasIn,
@@ -58,19 +58,24 @@ const leftOutQuery = ({file, draft}) => {
   );
 };
 
+const isFarFromMeasured = ({line: {category, qty}, measuredQty}) =>
+  category === 'material' &&
+  measuredQty > 0 &&
+  (qty < measuredQty || qty > 2 * measuredQty + 1);
+
+const typedInWords = entry => {
+  const {line, measuredQty} = entry;
+  const count = qty => formatCount(qty, line.unit);
+  return isOutdated(entry)
+    ? `${line.description} was typed as ${count(line.qty)} when it measured ${count(line.source.measuredWhenTyped)}. It now measures ${count(measuredQty)}.`
+    : `${line.description} is typed as ${count(line.qty)}, and measures ${count(measuredQty)}.`;
+};
+
 // A typed quantity stays as rooms come and go.
 const typedQuantityQuery = ({entries}) => {
   const odd = entries
-    .filter(
-      ({line: {category, qty}, measuredQty}) =>
-        category === 'material' &&
-        measuredQty > 0 &&
-        (qty < measuredQty || qty > 2 * measuredQty + 1),
-    )
-    .map(
-      ({line, measuredQty}) =>
-        `${line.description} is typed as ${formatCount(line.qty, line.unit)}, and measures ${formatCount(measuredQty, line.unit)}.`,
-    );
+    .filter(entry => isOutdated(entry) || isFarFromMeasured(entry))
+    .map(typedInWords);
   return (
     odd.length > 0 && {
       title: 'Keep the typed quantity?',
@@ -85,6 +90,24 @@ const strandedExtraQuery = ({draft}) => {
     extra && {
       title: 'Offer this extra on top?',
       message: `${extra.description} was in place of a line that has gone. Open it to choose what it replaces now.`,
+    }
+  );
+};
+
+const PRINTED_TEXTS = {
+  scope: 'Scope of work',
+  exclusions: 'Not included',
+  intro: 'The introduction, in Branding',
+  terms: 'The terms, in Branding',
+};
+
+const joinedTextQuery = ({draft, business}) => {
+  const joined = {...draft.joined, ...business.joined};
+  const names = Object.keys(PRINTED_TEXTS).filter(name => joined[name]);
+  return (
+    names.length > 0 && {
+      title: 'Send both phones’ wording?',
+      message: `Written on two phones at once, so both texts were kept: ${names.map(name => PRINTED_TEXTS[name]).join('; ')}.`,
     }
   );
 };
@@ -134,6 +157,7 @@ const QUERIES = {
     leftOutQuery,
     typedQuantityQuery,
     strandedExtraQuery,
+    joinedTextQuery,
     allDiscountedQuery,
     belowBilledQuery,
   ],

@@ -3,14 +3,19 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 
 import {
+  acceptanceOf,
   billingLeftInWords,
   handoverQuery,
   hasMoreToBill,
   hasOldBankDetails,
   invoiceReminderOf,
   jobAccountOf,
+  messageFor,
   newVatRateFor,
+  oldVatInWords,
   revisionEdit,
+  sumOf,
+  totalsWithExtras,
 } from '../../index.js';
 import {oneLine, openBilledJob, totalsOf} from './testing/billedJob.js';
 
@@ -40,14 +45,25 @@ const withDeposit = (business = REGISTERED, customer = {}) => {
   };
 };
 
+const rowsOn = (job, quote) =>
+  job
+    .printable(quote, 'quote')
+    .totalRows.map(({label, amount}) => [label, amount]);
+
 test('registering for VAT taxes only what is billed afterwards', () => {
   const job = withDeposit(UNREGISTERED);
   job.become(REGISTERED);
   const change = job.change(100);
   const effect = () => job.printable(change, 'variation').statements;
-  assert.deepEqual(effect(), [
+  const said = [
     'With 20 % VAT now on what is still to bill, the job goes from £2,300.00 to £2,420.00.',
-  ]);
+  ];
+  assert.deepEqual(effect(), said);
+  const notice = () => oldVatInWords(job.file(), REGISTERED, {});
+  assert.equal(
+    notice(),
+    'With 20 % VAT now on what is still to bill, the job comes to £2,420.00. It shows as £2,100.00 until an invoice takes the new rate.',
+  );
 
   const id = job.drafts.final();
   assert.equal(job.queryOn('invoice', id), 'Charge no VAT?');
@@ -56,7 +72,27 @@ test('registering for VAT taxes only what is billed afterwards', () => {
   assert.deepEqual(totalsOf(job.send(id)), [1600, 320, 1920]);
   const {price, unbilled} = jobAccountOf(job.file());
   assert.deepEqual([price.total, unbilled.total], [2420, 0]);
-  assert.deepEqual(effect(), ['The job goes from £2,300.00 to £2,420.00.']);
+  assert.deepEqual([effect(), notice()], [said, null]);
+});
+
+test('nothing that happens later rewrites the paper of an agreed change', () => {
+  for (const [was, now, figures] of [
+    [UNREGISTERED, REGISTERED, [100, 0, 100]],
+    [REGISTERED, UNREGISTERED, [100, 20, 120]],
+  ]) {
+    const job = withDeposit(was);
+    const earlier = job.change(40);
+    const change = job.change(100);
+    const paper = () => job.printable(change, 'variation');
+    const shared = paper();
+    assert.deepEqual(totalsOf(shared.document), figures);
+
+    job.become({...now, name: 'Oak Tiling'});
+    job.ledger.change('customer', job.file().job.customerId, {name: 'Sam'});
+    job.undo(earlier);
+    job.requote();
+    assert.deepEqual(paper(), shared);
+  }
 });
 
 test('each invoice that keeps the old rate is queried', () => {
@@ -84,11 +120,61 @@ test('leaving VAT is pointed out on a new invoice, and not on a correction', () 
   assert.deepEqual(totalsOf(job.final({vatRate: 0})), [1600, 0, 1600]);
 });
 
-test('a quote revised to another rate says what the job then comes to', () => {
+test('a quote revised to another rate comes to what will be paid, wherever its total is read', () => {
   const job = withDeposit();
   job.ledger.change('job', job.jobId, {vatRate: 5});
-  assert.match(job.requote(), /the job comes to £2,175.00/);
+  assert.match(job.requote(), /Total £2,400.00 to £2,175.00/);
+  const {quote, total} = acceptanceOf(job.file());
+  assert.deepEqual([quote.total, total], [2175, 2175]);
+  assert.deepEqual(rowsOn(job, quote), [
+    ['Subtotal', 2000],
+    ['VAT as invoiced on £500.00', 100],
+    ['VAT 5 % on £1,500.00', 75],
+    ['Total', 2175],
+  ]);
+  const {books, today} = job.ledger;
+  assert.match(
+    messageFor(books, 'quote', quote.id, today).message,
+    /comes to £2,175.00/,
+  );
   assert.equal(job.deposit.total + job.final().total, 2175);
+});
+
+test('so does one revised after joining or leaving VAT, or under the reverse charge, with its extras', () => {
+  const become = now => job => job.become(now);
+  const reverse = ({ledger, file}) =>
+    ledger.change('customer', file().job.customerId, {
+      isContractor: true,
+      reverseCharge: true,
+    });
+  for (const [was, change, plain, withExtra] of [
+    [UNREGISTERED, become(REGISTERED), 2300, 2420],
+    [REGISTERED, become(UNREGISTERED), 2100, 2200],
+    [REGISTERED, reverse, 2100, 2200],
+  ]) {
+    const job = withDeposit(was);
+    change(job);
+    const extra = {id: 'extra', unitPrice: 100, optional: true};
+    job.accept({lines: [...oneLine(2000), extra]});
+    const {quote} = acceptanceOf(job.file());
+    const amounts = rowsOn(job, quote).map(([, amount]) => amount);
+    assert.deepEqual([amounts.pop(), sumOf(amounts)], [plain, plain]);
+    const {total} = totalsWithExtras(job.printable(quote, 'quote').document, [
+      'extra',
+    ]);
+    assert.equal(total, withExtra);
+    assert.equal(job.deposit.total + job.final().total, plain);
+  }
+});
+
+test('a revision says that the agreed changes are outside its total, as they stood', () => {
+  const job = withDeposit();
+  const change = job.change(100);
+  const said = /separately add £100.00 before VAT, and are not in this total/;
+  assert.match(job.requote(), said);
+  job.undo(change);
+  const {quote} = acceptanceOf(job.file());
+  assert.match(job.printable(quote, 'quote').statements.join(), said);
 });
 
 test('a billed job keeps its currency through a revision', () => {

@@ -3,29 +3,12 @@ import isEqual from 'fast-deep-equal';
 
 import {formatCount, formatMoney} from '../../money/format.js';
 import {billsIn} from '../invoices/bills.js';
-import {priceAsCharged} from '../invoices/priceInvoice.js';
 import {sentFamilyOf} from '../revisions.js';
 import {sentDocumentOf} from '../sharing/sentDocument.js';
 import {showsVat} from '../totalRows.js';
 import {extrasTaken, pricedWithExtras} from './extras.js';
+import {nameOf, namerAmong} from './lineNames.js';
 import {decisionOn} from './quoteStatus.js';
-
-const nameOf = ({description}) => description.split('\n')[0] || 'A line';
-
-// With its room, where another room has a line of the same name.
-const namerAmong = lines => {
-  const rooms = new Map();
-  lines.forEach(line =>
-    rooms.set(
-      nameOf(line),
-      (rooms.get(nameOf(line)) ?? new Set()).add(line.room),
-    ),
-  );
-  return line =>
-    line.room && rooms.get(nameOf(line)).size > 1
-      ? `${nameOf(line)} (${line.room})`
-      : nameOf(line);
-};
 
 const quantityInWords = ({qty, unit}) => formatCount(qty, unit);
 
@@ -65,20 +48,11 @@ const WORDING = {
   terms: 'Terms reworded',
 };
 
-// Work that was billed keeps its VAT, whatever the revision's rate is.
-const billedInWords = (document, agreed, bills) => {
-  const {total} = priceAsCharged(
-    {...document, baseNet: agreed.subtotal, changes: []},
-    bills,
-  );
-  return total === agreed.total
-    ? 'What has been invoiced counts towards this total'
-    : `What has been invoiced counts towards it and keeps its own VAT, so the job comes to ${formatMoney(total, document.currency)}`;
-};
+const changesInWords = ({changesNet, currency, vatRate}) =>
+  `Changes agreed separately ${changesNet > 0 ? 'add' : 'take off'} ${formatMoney(Math.abs(changesNet), currency)}${vatRate > 0 ? ' before VAT' : ''}, and are not in this total`;
 
 /** `{lines, others}`, each a list of phrases. Only `lines` gives away line prices. */
-const changesBetween = (before, after, {extraIds, bills, accepted}) => {
-  const wasBilled = bills.length > 0;
+const changesBetween = (before, after, {extraIds, wasBilled, accepted}) => {
   const hasExtras = extrasTaken(after.lines, extraIds).length > 0;
   const agreed = hasExtras ? pricedWithExtras(after, extraIds) : after;
   const money = amount => formatMoney(amount, after.currency);
@@ -103,7 +77,8 @@ const changesBetween = (before, after, {extraIds, bills, accepted}) => {
         `${accepted.number}, which was accepted, came to ${formatMoney(accepted.total, accepted.frozen.currency)}`,
       hasExtras &&
         `With the extras already chosen, it comes to ${money(agreed.total)}`,
-      wasBilled && billedInWords(after, agreed, bills),
+      after.changesNet && changesInWords(after),
+      wasBilled && 'What has been invoiced counts towards this total',
     ].filter(Boolean),
   };
 };
@@ -125,11 +100,12 @@ export const revisionNoteOf = (file, quote, document) => {
       each => each !== previous && each.id === agreed?.quoteId,
     ),
     extraIds: agreed?.extraIds ?? [],
-    bills: billsIn(
-      file.invoices.filter(
-        ({sentOrder}) => sentOrder < (quote.sentOrder ?? Infinity),
-      ),
-    ).standing,
+    wasBilled:
+      billsIn(
+        file.invoices.filter(
+          ({sentOrder}) => sentOrder < (quote.sentOrder ?? Infinity),
+        ),
+      ).standing.length > 0,
   };
   return {
     previous,

@@ -29,9 +29,19 @@ export const listedProductsOf = (materials, labourRates) =>
     ...materials.filter(isListed).map(productOfMaterial),
   ].sort(byKindThenName);
 
+/** The waste for a new pattern, or null to leave a figure that the tiler set. */
+export const wasteAfter = (wastePercent, pattern, nextPattern) =>
+  wastePercent === PATTERN_WASTE[pattern] ? PATTERN_WASTE[nextPattern] : null;
+
+// Left behind, a pattern's waste would pass for the tiler's own, and stop following the pattern.
+const wasteWithNoTile = ({wastePercent, tiling}) =>
+  (tiling && wasteAfter(wastePercent, tiling.pattern, 'straight')) ??
+  wastePercent;
+
 /** Another tile keeps the joint and pattern, but its set-out starts afresh. */
 export const withTile = (choices, tile) => ({
   ...choices,
+  ...(!tile && {wastePercent: wasteWithNoTile(choices)}),
   tile,
   tiling: tile && {
     jointMm: USUAL.jointMm,
@@ -42,10 +52,6 @@ export const withTile = (choices, tile) => ({
     setOut: null,
   },
 });
-
-/** The waste for a new pattern, or null to leave a figure that the tiler set. */
-export const wasteAfter = (wastePercent, pattern, nextPattern) =>
-  wastePercent === PATTERN_WASTE[pattern] ? PATTERN_WASTE[nextPattern] : null;
 
 /** Without what belongs to one zone alone: its set-out and its length of trim. */
 export const reusableChoicesOf = record => {

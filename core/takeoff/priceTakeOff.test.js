@@ -227,6 +227,28 @@ test('the last choices bring no other room’s niche, and no other customer’s 
   assert.equal(next('another', typedIn).tile, null);
 });
 
+test('a tile that is left behind takes its pattern’s waste with it, but not the tiler’s own', () => {
+  const job = openPricedJob();
+  job.price(job.measure('Hall', 4, 1), {tile: 'Floor tile'});
+  const [last] = job.file().takeOffs;
+  const wasteFrom = (wastePercent, id) =>
+    choicesAfter(
+      job.ledger.books,
+      {
+        ...last,
+        wastePercent,
+        tile: {...last.tile, id},
+        tiling: {...last.tiling, pattern: 'diagonal'},
+      },
+      'another',
+    ).wastePercent;
+  assert.equal(wasteFrom(15, last.tile.id), 15);
+  assert.equal(wasteFrom(15, 'typed'), 10);
+  assert.equal(wasteFrom(18, 'typed'), 18);
+  job.ledger.change('material', last.tile.id, {archived: true});
+  assert.equal(wasteFrom(15, last.tile.id), 10);
+});
+
 test('a zone is priced for as long as a quote has a line from it', () => {
   const job = openPricedJob();
   const areaId = job.measure('Hall', 4, 1);

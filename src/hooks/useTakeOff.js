@@ -17,6 +17,7 @@ import {
   choicesAfter,
   droppedTakeOff,
   editsAddingTo,
+  isFeatureZone,
   isFromTakeOff,
   jobFileIn,
   priceTakeOff,
@@ -35,15 +36,19 @@ import {useKept} from './useKept';
 import {useKeptTyping} from './useKeptTyping';
 import {usePreferences} from './usePreferences';
 
+// A feature strip's mosaic is no start for the next room's walls.
+const useLastChoices = zone => {
+  const plain = useKept(`choices for a ${zone.surface}`, NO_CHOICES);
+  const feature = useKept(`choices for a ${zone.surface} zone`, plain[0]);
+  return isFeatureZone(zone) ? feature : plain;
+};
+
 export const useTakeOff = ({zone, jobId, quoteId}) => {
   const navigation = useNavigation();
   const books = useBooks();
   const {change, commit} = useEdits();
   const {lengthUnit} = usePreferences();
-  const [lastChoices, remember] = useKept(
-    `choices for a ${zone.surface}`,
-    NO_CHOICES,
-  );
+  const [lastChoices, remember] = useLastChoices(zone);
   const place = {jobId, areaId: zone.areaId, zoneId: zone.id};
   const [newQuoteId] = useState(newId);
   const file = jobFileIn(books, jobId);

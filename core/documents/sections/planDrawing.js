@@ -2,6 +2,7 @@
 import {layOutPlan} from '../../geometry/plan/layOutPlan.js';
 import {pathThrough, viewThrough} from '../../geometry/plan/view.js';
 import {centreOf} from '../../geometry/polygons.js';
+import {isFeatureZone} from '../../geometry/sketch/zones.js';
 import {jointsOf} from '../../takeoff/setout/drawing.js';
 import {markup} from '../markup.js';
 import {figure} from '../page/boxes.js';
@@ -13,10 +14,10 @@ const MARGIN = {x: 46, y: 24};
 const SMALLEST_TILE = 2.5;
 
 /** A feature strip or a shower stands out from the tiles about it. */
-export const zoneColoursOf = ({id}) =>
-  id === 'main' || id === 'walls'
-    ? {fill: 'tint', joint: 'wash'}
-    : {fill: 'wash', joint: 'paper'};
+export const zoneColoursOf = zone =>
+  isFeatureZone(zone)
+    ? {fill: 'wash', joint: 'paper'}
+    : {fill: 'tint', joint: 'wash'};
 
 /** The largest scale at which every one of `faces` fits a box. */
 export const scaleFitting = (faces, {width, height}) =>

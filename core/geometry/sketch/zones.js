@@ -15,6 +15,9 @@ import {facesOf} from './faces.js';
 const baseZoneOf = face =>
   face.floorEdge ? {zoneId: 'walls', name: 'Walls'} : {zoneId: 'main'};
 
+/** A feature strip, a shower or a panel, which takes a tile of its own. */
+export const isFeatureZone = ({id}) => id !== 'main' && id !== 'walls';
+
 const partOf = (zone, face, fields) => ({
   zone: {...zone, surface: face.surface},
   trimM: 0,

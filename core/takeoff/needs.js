@@ -94,6 +94,7 @@ export const workingOf = needs => {
   if (packs === undefined) {
     return shared && `${formatCount(amount, unit)}${shared}`;
   }
+  const needed = amountTextOf(product, amount);
   const bought = formatCount(packs, packOf(product).unit);
-  return `${amountTextOf(product, amount)}${shared}: ${bought}${spare ? `, ${spare} spare` : ''}`;
+  return `${needed}${shared}${bought === needed ? '' : `: ${bought}`}${spare ? `, ${spare} spare` : ''}`;
 };

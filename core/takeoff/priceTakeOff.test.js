@@ -99,7 +99,7 @@ test('nothing pools into an optional extra', () => {
   assert.deepEqual(job.counts(), ['Adhesive: 3 bags', 'Adhesive: 1 bag']);
 });
 
-test('a tile priced by the m² or singly is still bought in whole boxes', () => {
+test('a tile priced by the m² or by the piece is still bought in whole boxes', () => {
   for (const [unit, count] of [
     ['m2', '3.92 m²'],
     ['each', '36'],
@@ -114,6 +114,22 @@ test('a tile priced by the m² or singly is still bought in whole boxes', () => 
     const [{qty, unit: pack}] = shoppingListOf(job.file()).items;
     assert.deepEqual([qty, pack], [4, 'box']);
   }
+});
+
+test('a tile with no box is bought and billed singly', () => {
+  const job = openPricedJob();
+  job.ledger.change('material', job.product('Floor tile').id, {
+    unit: 'each',
+    unitPrice: 11.5,
+    tilesPerBox: null,
+  });
+  const {rows, total} = job.price(job.measure('Hall', 3.37, 1), {
+    tile: 'Floor tile',
+    wastePercent: 15,
+  });
+  assert.deepEqual([rows[0].working, total], ['35 tiles', 402.5]);
+  const [{qty, unit, detail}] = shoppingListOf(job.file()).items;
+  assert.deepEqual([qty, unit, detail], [35, 'tile', '330 × 330 mm']);
 });
 
 test("the customer's own tiles have a quantity and no price", () => {

@@ -42,12 +42,18 @@ export const MATERIAL_KINDS = {
   other: {name: 'Other', units: ['m2', 'box', 'bag', 'each', 'm'], sizes: {}},
 };
 
+/** Priced by the piece, and with no box to fill. */
+export const isSoldSingly = ({unit, tilesPerBox}) =>
+  unit === 'each' && (tilesPerBox ?? 1) === 1;
+
 export const productOfMaterial = material => {
   const {id, kind, name, unit, unitPrice, cost, isExample} = material;
   const {units, sizes} = MATERIAL_KINDS[kind];
   const known = Object.entries(sizes).map(([size, usual]) => [
     size,
-    material[size] ?? usual,
+    size === 'tilesPerBox' && isSoldSingly(material)
+      ? 1
+      : (material[size] ?? usual),
   ]);
   const plain = {id, kind: 'other', name, unit, unitPrice, cost, isExample};
   // Fields merge one by one, so a tile can arrive without its size. It is still sold by its unit.
@@ -92,11 +98,14 @@ const soldPerBox = tile =>
 /** What leaves the merchant's: one `unit` holds `holds` of the unit that it is priced in. */
 export const packOf = product => {
   if (product.kind === 'tile') {
-    return {
-      unit: 'box',
-      holds: soldPerBox(product),
-      detail: `${tileSizeText(product)}, ${product.tilesPerBox} a box`,
-    };
+    const size = tileSizeText(product);
+    return isSoldSingly(product)
+      ? {unit: 'tile', holds: 1, detail: size}
+      : {
+          unit: 'box',
+          holds: soldPerBox(product),
+          detail: `${size}, ${product.tilesPerBox} a box`,
+        };
   }
   if (product.kind === 'trim') {
     return {
@@ -132,4 +141,6 @@ export const productTerms = (product, currency) => {
 };
 
 export const productSummary = (product, currency) =>
-  `${formatMoney(product.unitPrice, currency)} ${productTerms(product, currency)}`;
+  product.kind === 'tile' && product.unitPrice === 0
+    ? packOf(product).detail
+    : `${formatMoney(product.unitPrice, currency)} ${productTerms(product, currency)}`;

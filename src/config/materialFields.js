@@ -48,7 +48,21 @@ export const materialFields = currency => ({
   unitPrice: moneyField('Price', currency, {missing: 'Enter a price, or 0.'}),
   cost: costField(currency),
   ...sizeFields,
+  tilesPerBox: {...sizeFields.tilesPerBox, optional: true},
 });
+
+export const materialProblems = ({kind, unit, tilesPerBox}) => ({
+  tilesPerBox:
+    kind === 'tile' &&
+    unit !== 'each' &&
+    tilesPerBox === null &&
+    'Enter how many tiles a box holds.',
+});
+
+export const BOX_NOTES = {
+  m2: 'It is bought and billed in whole boxes.',
+  each: 'It is bought and billed in whole boxes. Leave Tiles per box empty if it is sold singly.',
+};
 
 export const rateFields = currency => ({
   name: name('Such as Floor tiling'),

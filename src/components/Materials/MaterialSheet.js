@@ -1,6 +1,11 @@
 // Adds or edits a material. Its kind decides which sizes it is asked for.
-import {Field, useFieldValues, useFields} from '~components/Common';
-import {materialFields, unitOptionsOf} from '~config/materialFields';
+import {Field, useFieldValues, Words, useFields} from '~components/Common';
+import {
+  BOX_NOTES,
+  materialFields,
+  materialProblems,
+  unitOptionsOf,
+} from '~config/materialFields';
 import {MATERIAL_KINDS} from '~core';
 import {useBusiness} from '~hooks/useBooks';
 import {FieldPairs} from './FieldPairs';
@@ -15,6 +20,7 @@ const usualFor = kind => {
 export const MaterialSheet = ({record, kind = 'other', ...sheet}) => {
   const form = useFields(materialFields(useBusiness().currency), {
     values: record ?? usualFor(kind),
+    check: materialProblems,
   });
   const {typed} = useFieldValues(form);
   const units = unitOptionsOf(typed.kind);
@@ -32,6 +38,11 @@ export const MaterialSheet = ({record, kind = 'other', ...sheet}) => {
         form={form}
         names={Object.keys(MATERIAL_KINDS[typed.kind].sizes)}
       />
+      {typed.kind === 'tile' && BOX_NOTES[typed.unit] && (
+        <Words variant="small" tone="muted">
+          {BOX_NOTES[typed.unit]}
+        </Words>
+      )}
     </ListedSheet>
   );
 };

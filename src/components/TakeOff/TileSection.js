@@ -4,7 +4,7 @@ import {Card, Field, Notice, OutOfSight, Section} from '~components/Common';
 import {FieldPairs} from '~components/Materials/FieldPairs';
 import {ProductField} from '~components/Materials/ProductField';
 import {SetOutPreview} from '~components/SetOut';
-import {formatCount, wasteAfter} from '~core';
+import {formatCount, formatUnit, packOf, wasteAfter} from '~core';
 import {OwnTileSheet} from './OwnTileSheet';
 
 const isTile = product => product.kind === 'tile';
@@ -20,6 +20,7 @@ export const TileSection = ({form, typed, zone, takeOff, spare}) => {
     );
     form.fill({pattern, ...(wastePercent && {wastePercent})});
   };
+  const packUnit = typed.tile && packOf(typed.tile).unit;
   const startAfresh = () => form.fill({setOut: null, spareBoxes: null});
 
   return (
@@ -43,8 +44,15 @@ export const TileSection = ({form, typed, zone, takeOff, spare}) => {
         <Field form={form} name="pattern" onChange={layAs} />
         <FieldPairs
           form={form}
-          names={typed.tile ? ['jointMm', 'wastePercent', 'spareBoxes'] : []}
+          names={typed.tile ? ['jointMm', 'wastePercent'] : []}
         />
+        {packUnit && (
+          <Field
+            form={form}
+            name="spareBoxes"
+            label={`Spare ${formatUnit(packUnit, 2)}`}
+          />
+        )}
         <Field form={form} name="customerSupplies" />
       </Card>
       <OutOfSight>
@@ -69,7 +77,7 @@ export const TileSection = ({form, typed, zone, takeOff, spare}) => {
             }
             actions={[
               !spare.isFixed && {
-                label: `Add ${formatCount(spare.extraBoxes, 'box')}`,
+                label: `Add ${formatCount(spare.extraBoxes, packUnit)}`,
                 onPress: () =>
                   form.fill({
                     spareBoxes: takeOff.spareBoxes + spare.extraBoxes,

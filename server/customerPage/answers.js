@@ -13,13 +13,14 @@ import {commitWitnessed} from './witnessed.js';
 const OUTCOMES = {accept: 'accepted', decline: 'declined'};
 
 // The form names an extra by its place in the list, so the page holds no record's id.
-const answerIn = ({choice, name, reason, extra}, quote) => {
+const answerIn = ({choice, name, reason, extra, earlyStart}, quote) => {
   const ticked = [extra].flat();
   return {
     outcome: OUTCOMES[choice],
     via: 'link',
     by: name,
     reason,
+    asksEarlyStart: Boolean(earlyStart && quote.frozen.cancellationNotice),
     extraIds: quote.lines
       .filter(line => line.optional)
       .filter((line, at) => ticked.includes(String(at)))
@@ -59,11 +60,14 @@ export const takeAnswer = (app, link, form) =>
     if (problem || !answer.outcome) {
       return {linked, answer, problem};
     }
-    const extraIds = answer.outcome === 'accepted' ? answer.extraIds : [];
+    const ticks = answer.outcome === 'declined' && {
+      extraIds: [],
+      asksEarlyStart: false,
+    };
     await commitWitnessed(
       app,
       writer,
-      decisionEdit(record, {...answer, extraIds}, randomUUID()),
+      decisionEdit(record, {...answer, ...ticks}, randomUUID()),
     );
     return {linked, isTaken: true};
   });

@@ -70,6 +70,23 @@ test('accepting records who, when and which extras, once however often it is sen
   assert.equal((await page.post('choice=decline')).status, 409);
 });
 
+test('a customer who can cancel may ask for an early start, and no other', async () => {
+  for (const cancellationNotice of [true, false]) {
+    const {me, page} = await sentJob({
+      prepare: (owner, {quoteId}) =>
+        owner.change('quote', quoteId, {cancellationNotice}),
+    });
+    assert.equal(/Start sooner/.test(await page.words()), cancellationNotice);
+    await page.post(`${ACCEPT}&earlyStart=yes`);
+    const [{asksEarlyStart}] = await me.records('decision');
+    assert.equal(asksEarlyStart, cancellationNotice);
+    assert.equal(
+      /You asked for the work to begin/.test(await page.words()),
+      cancellationNotice,
+    );
+  }
+});
+
 test('declining keeps the reason for the tiler', async () => {
   const {me, page} = await sentJob();
   await page.post('choice=decline&reason=Too+dear%0D%0Asorry&extra=0');

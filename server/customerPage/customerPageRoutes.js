@@ -33,6 +33,7 @@ const answerForm = z.object({
     .string()
     .default('')
     .transform(text => text.replaceAll('\r\n', '\n')),
+  earlyStart: z.literal('yes').optional(),
   extra: z.union([z.string(), z.array(z.string())]).default([]),
 });
 

@@ -25,6 +25,8 @@ const accepted = ({file, record, timeZone}, firm) => {
       extras.length > 0 &&
         `That includes: ${extras.map(({description}) => description).join('; ')}.`,
       deposit.total > 0 && `The deposit is ${money(deposit.total)}.`,
+      decision.asksEarlyStart &&
+        'You asked for the work to begin before your 14 days to cancel are over.',
       isRevised
         ? `${firm} has since sent ${latest.number}. This quote stands unless you accept that one.`
         : `To change anything, get in touch with ${firm}.`,

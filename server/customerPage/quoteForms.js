@@ -2,6 +2,7 @@
 import {
   acceptanceInWords,
   chargedRateOf,
+  EARLY_START_REQUEST,
   extrasAgreedFor,
   extrasOfferedIn,
   markup,
@@ -36,12 +37,22 @@ const extrasPart = (document, {extraIds}, {total, needsButton}) => {
   );
 };
 
-const acceptForm = (document, {by}, problem, {total, needsButton}) =>
+const earlyStartChoice = isTicked =>
+  markup`<label class="extra"><input type="checkbox" name="earlyStart" value="yes"${
+    isTicked && markup` checked`
+  }><span><span class="is-strong">Start sooner (optional)</span><span class="is-small">${EARLY_START_REQUEST}</span></span></label>`;
+
+const acceptForm = (
+  document,
+  {by, asksEarlyStart},
+  problem,
+  {total, needsButton},
+) =>
   markup`<form class="part boxed" id="accept" method="post" action="#answer"><h2 class="is-heading">Ready to go ahead?</h2>${
     problem?.field === 'extraIds'
       ? markup`${problemAt(problem, 'extraIds')}<a class="button small" href="#extras">Change your extras</a>`
       : !needsButton && total
-  }<label class="is-strong" for="name">Your full name</label><input id="name" name="name" value="${by}" required maxlength="200" autocomplete="name"${flagged(problem, 'by')}>${problemAt(problem, 'by')}<p class="is-small">${acceptanceInWords(document)}</p><button class="button main" name="choice" value="accept">Accept quote</button></form>`;
+  }<label class="is-strong" for="name">Your full name</label><input id="name" name="name" value="${by}" required maxlength="200" autocomplete="name"${flagged(problem, 'by')}>${problemAt(problem, 'by')}${document.cancellationNotice && earlyStartChoice(asksEarlyStart)}<p class="is-small">${acceptanceInWords(document)}</p><button class="button main" name="choice" value="accept">Accept quote</button></form>`;
 
 const declineForm = ({reason}, problem) =>
   markup`<details${problem?.field === 'reason' && markup` open`}><summary class="is-body">Not going ahead? Decline</summary><form class="part" method="post" action="#answer"><label class="is-strong" for="reason">Your reason (optional)</label><textarea id="reason" name="reason" rows="3" maxlength="1000"${flagged(problem, 'reason')}>${reason}</textarea>${problemAt(problem, 'reason')}<button class="button second" name="choice" value="decline">Decline quote</button></form></details>`;

@@ -1,5 +1,5 @@
 // What a quote says besides its lines, and the answer to it.
-import {RECORD_TYPES} from '~core';
+import {EARLY_START_REQUEST, RECORD_TYPES} from '~core';
 
 const quote = RECORD_TYPES.quote.fields;
 const decision = RECORD_TYPES.decision.fields;
@@ -51,6 +51,12 @@ const ANSWERS = [
 export const decisionFields = {
   outcome: {label: 'Answer', kind: 'segments', options: ANSWERS},
   by: {label: 'Who told you (optional)', kind: 'name', schema: decision.by},
+  asksEarlyStart: {
+    label: 'They asked for an early start',
+    kind: 'switch',
+    hint: 'In writing, for work to begin within their 14 days to cancel.',
+    when: ({outcome}) => outcome === 'accepted',
+  },
   reason: {
     label: 'Reason (optional)',
     schema: decision.reason,
@@ -61,6 +67,11 @@ export const decisionFields = {
 
 export const signingFields = {
   by: {label: 'Your full name', kind: 'name', schema: decision.by},
+  asksEarlyStart: {
+    label: 'Start sooner (optional)',
+    kind: 'switch',
+    hint: EARLY_START_REQUEST,
+  },
   signature: {
     label: 'Signature',
     kind: 'picked',

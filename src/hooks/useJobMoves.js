@@ -1,9 +1,17 @@
 // Moving a job by hand, taking a move back, and deleting a job that never went anywhere.
 import {useNavigation} from '@react-navigation/native';
 import {useConfirm} from '~components/Common';
-import {billingLeftInWords, jobStatus, takeBackEdits, undoEdit} from '~core';
+import {
+  billingLeftInWords,
+  earlyStartQuery,
+  jobStatus,
+  takeBackEdits,
+  undoEdit,
+} from '~core';
 import {notify} from '~utils/notify';
+import {useBusiness} from './useBooks';
 import {useEdits} from './useEdits';
+import {useToday} from './useToday';
 
 const DONE = {in_progress: 'started', complete: 'complete', lost: 'lost'};
 
@@ -25,16 +33,24 @@ export const useJobMoves = file => {
   const navigation = useNavigation();
   const {add, commit, remove} = useEdits();
   const confirm = useConfirm();
+  const {timeZone} = useBusiness();
+  const today = useToday();
   const jobId = file.job.id;
 
-  const move = async to => {
-    const message = to === 'lost' && billingLeftInWords(file);
-    const question = {
+  const queryBefore = {
+    lost: () => ({
       title: 'Mark this job lost?',
-      message,
-      confirmLabel: 'Mark lost',
-    };
-    if (message && !(await confirm(question))) {
+      message: billingLeftInWords(file),
+    }),
+    in_progress: () => earlyStartQuery(file, today, timeZone),
+  };
+
+  const move = async to => {
+    const query = queryBefore[to]?.();
+    if (
+      query?.message &&
+      !(await confirm({...query, confirmLabel: `Mark ${DONE[to]}`}))
+    ) {
       return;
     }
     const id = await add('move', {jobId, to});

@@ -1,4 +1,5 @@
 // The 14-day notice and form that go with work agreed in a UK customer's home.
+import {EARLY_START_REQUEST} from '../../workflow/quotes/earlyStart.js';
 import {inOneLine, labelled} from '../layouts/parts.js';
 import {text} from '../page/boxes.js';
 import {writingLines} from './closing.js';
@@ -16,10 +17,7 @@ We will not start work during the 14 days unless you ask us to in writing. If yo
 const earlyStartOf = layout =>
   panelOf(layout, [
     text('strong', 'If you want us to start sooner'),
-    text(
-      'body',
-      'Please begin before my 14 days are over. I understand that if I cancel I must pay for what has been done, and that I cannot cancel once the work is finished.',
-    ),
+    text('body', EARLY_START_REQUEST),
     writingLines(['Signature', 'Date']),
   ]);
 

@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import {
   choiceField,
+  flagField,
   idField,
   optional,
   textField,
@@ -35,6 +36,8 @@ export const decision = jobRecordType({
     // The decision that stood on the phone where this one was made.
     corrects: optional(idField),
     extraIds: withDefault(z.array(idField).max(MAX_LINES), []),
+    // The customer's request for work to begin while they can still cancel.
+    asksEarlyStart: flagField,
     reason: textField(1000),
     signature: optional(signatureField),
   },

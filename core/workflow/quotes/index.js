@@ -2,6 +2,7 @@ export * from './acceptance.js';
 export * from './changes.js';
 export * from './deposit.js';
 export * from './drafts.js';
+export * from './earlyStart.js';
 export * from './extras.js';
 export * from './followUp.js';
 export * from './quoteStatus.js';

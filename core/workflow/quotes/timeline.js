@@ -14,12 +14,17 @@ const WAYS = {hand: '', link: ' online', signature: ' and signed'};
 export const decisionInWords = ({outcome, via, by}) =>
   `${OUTCOMES[outcome]}${WAYS[via]}${by ? ` by ${by}` : ''}`;
 
-/** The extras that were chosen, or the reason that was given. */
-export const decisionDetailOf = (quote, {extraIds, reason}) => {
+/** The extras that were chosen and any request to start sooner, or the reason that was given. */
+export const decisionDetailOf = (quote, {extraIds, reason, asksEarlyStart}) => {
   const names = extrasTaken(quote.lines, extraIds).map(
     ({description}) => description,
   );
-  return names.length > 0 ? `With ${names.join('; ')}` : reason;
+  return [
+    names.length > 0 ? `With ${names.join('; ')}` : reason,
+    asksEarlyStart && 'Asked you to start within the 14 days',
+  ]
+    .filter(Boolean)
+    .join('\n');
 };
 
 const noteOn = (file, decision, standing) => {

@@ -51,6 +51,9 @@ export const DecisionSheet = ({file, quote, document, outcome, onClose}) => {
           This takes the place of {standing.number}, which stands accepted.
         </Words>
       )}
+      {document.cancellationNotice && (
+        <Field form={form} name="asksEarlyStart" />
+      )}
       <Field form={form} name="reason" />
       <Field form={form} name="by" />
     </Sheet>

@@ -59,6 +59,9 @@ const Signing = ({navigation, file, quote, document}) => {
         <QuoteWording document={document} names={['scope', 'exclusions']} />
         <ExtrasPicker {...{document, extraIds}} onChange={setExtraIds} />
       </Section>
+      {document.cancellationNotice && (
+        <Field form={form} name="asksEarlyStart" />
+      )}
       <Words>{acceptanceInWords(document)}</Words>
       <Field form={form} name="by" />
       <Field

@@ -1,0 +1,35 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+
+import {decisionDetailOf, earlyStartQuery} from '../../index.js';
+import {sentQuote} from './testing/sentQuote.js';
+
+// Already 2 October in London.
+const createdAt = '2026-10-01T23:30:00.000Z';
+
+const accepted = (cancellationNotice, answer) => {
+  const job = sentQuote({quote: {cancellationNotice}});
+  const decision = job.decide('accepted', {createdAt, ...answer});
+  const queryOn = day => earlyStartQuery(job.file(), day, 'Europe/London');
+  return {...job, decision, queryOn};
+};
+
+test('a start within the 14 days to cancel is queried, where the quote gave notice of them', () => {
+  const {queryOn} = accepted(true);
+  assert.match(
+    queryOn('2026-10-16').message,
+    /^Zoë Example can cancel until at least 16 October 2026\./,
+  );
+  assert.equal(queryOn('2026-10-17'), null);
+  assert.equal(accepted(false).queryOn('2026-10-03'), null);
+});
+
+test('a request to start sooner is on record, and outlasts a revision', () => {
+  const job = accepted(true, {asksEarlyStart: true, extraIds: ['heating']});
+  assert.match(
+    decisionDetailOf(job.quote(), job.decision),
+    /^With .*\nAsked you to start within the 14 days$/,
+  );
+  job.decide('accepted', {createdAt}, job.revise({scope: 'The floor too.'}));
+  assert.equal(job.queryOn('2026-10-03'), null);
+});

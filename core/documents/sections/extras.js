@@ -1,5 +1,6 @@
 // A quote's optional extras, which are priced but outside the total.
 import {formatMoney, lineTotalOf, sumOf} from '../../money/index.js';
+import {extrasOfferedIn} from '../../workflow/quotes/extras.js';
 import {namerAmong} from '../../workflow/quotes/lineNames.js';
 import {text} from '../page/boxes.js';
 import {tidyLines} from '../type/measure.js';
@@ -22,7 +23,7 @@ export const extrasBlocks = ({document}, setting) => {
     setting,
   );
   const nameOf = namerAmong(all);
-  const noteOn = ({replaces = []}) => {
+  const replacingNoteOn = ({replaces = []}) => {
     const replaced = all.filter(
       line => !line.optional && replaces.includes(line.id),
     );
@@ -39,6 +40,22 @@ export const extrasBlocks = ({document}, setting) => {
     const saved = sumOf(replaced.map(lineTotalOf));
     return `In place of ${names}, so ${formatMoney(saved, document.currency)} comes off.`;
   };
+  // The customer's page gives this figure, and it is the one that they pay.
+  const offered = new Map(
+    extrasOfferedIn(document).map(({id, adds}) => [id, adds]),
+  );
+  const effectNoteOn = ({id, lineTotal}) => {
+    const adds = offered.get(id);
+    const amount = formatMoney(Math.abs(adds), document.currency);
+    return (
+      adds !== lineTotal &&
+      (adds < 0
+        ? `Takes ${amount} off the total.`
+        : `Adds ${amount} to the total.`)
+    );
+  };
+  const noteOn = line =>
+    [replacingNoteOn(line), effectNoteOn(line)].filter(Boolean).join(' ');
   const discount =
     document.discount?.kind === 'percent' && document.discount.value > 0
       ? ` The ${document.discount.value} % discount comes off these too.`

@@ -95,7 +95,7 @@ export const useSharing = (type, id) => {
     const {isRenumbered, isShared} = sharingOf(file, record);
     const message = [
       isRenumbered && isShared && correctionInWords(record),
-      finishedMessage(type, record, words, number),
+      finishedMessage(file, record, words, number),
     ]
       .filter(Boolean)
       .join('\n\n');
@@ -128,9 +128,9 @@ export const useSharing = (type, id) => {
   };
 
   const shareWords = (kind, wordsFor) => {
-    const {record, usual} = latest();
-    const content = {message: wordsFor(record), subject: usual.subject};
-    return handOver(record, kind, content);
+    const now = latest();
+    const content = {message: wordsFor(now), subject: now.usual.subject};
+    return handOver(now.record, kind, content);
   };
 
   return {
@@ -141,11 +141,12 @@ export const useSharing = (type, id) => {
     shareLink: () =>
       shareWords(
         'link_shared',
-        record => `${latest().usual.subject}. ${linkInWords(type, record)}`,
+        ({file, record, usual}) =>
+          `${usual.subject}. ${linkInWords(file, record)}`,
       ),
     shareReminder: ({message, number}) =>
-      shareWords('reminded', record =>
-        finishedMessage(type, record, message, number),
+      shareWords('reminded', ({file, record}) =>
+        finishedMessage(file, record, message, number),
       ),
     markShared: () => {
       setPdfFault(null);

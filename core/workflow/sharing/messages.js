@@ -7,6 +7,8 @@ import {DOCUMENT_TYPES} from '../documentTypes.js';
 import {printableOf} from '../freezing.js';
 import {owedBesideInWords, paidAheadInWords} from '../invoices/balances.js';
 import {takeNumber} from '../numbering.js';
+import {worthOf} from '../quotes/acceptance.js';
+import {acceptedQuoteOf, decisionOn} from '../quotes/quoteStatus.js';
 
 export const MESSAGE_FIELDS = [
   'customer',
@@ -30,6 +32,10 @@ export const DEFAULT_MESSAGES = {
 
 const CREDIT_NOTE_MESSAGE = letter(
   'Here is credit note {number} for {job}, for {total}.',
+);
+
+const ACCEPTED_QUOTE_MESSAGE = letter(
+  'Here is your copy of quote {number} for {job}, which you have accepted. It comes to {total}.',
 );
 
 export const QUOTE_REMINDER = letter(
@@ -74,12 +80,16 @@ export const messageFor = (books, type, id, today, {template, extra} = {}) => {
   const {number} = isSent(record)
     ? record
     : takeNumber(books, {type, draft: record, series});
-  const usual =
-    series === 'CN'
-      ? CREDIT_NOTE_MESSAGE
-      : businessIn(books)[`${type}Message`]?.trim() || DEFAULT_MESSAGES[type];
-  const {amount} = totalRows.findLast(({strong}) => strong);
   const file = jobFileIn(books, record.jobId);
+  const isAccepted = acceptedQuoteOf(file)?.id === id;
+  const usual =
+    (series === 'CN' && CREDIT_NOTE_MESSAGE) ||
+    (isAccepted && ACCEPTED_QUOTE_MESSAGE) ||
+    businessIn(books)[`${type}Message`]?.trim() ||
+    DEFAULT_MESSAGES[type];
+  const amount = isAccepted
+    ? worthOf(file, record, document)
+    : totalRows.findLast(({strong}) => strong).amount;
   const beside = series === 'INV' && owedBesideInWords(file, record);
   // A reminder brings its own template, which gives the balance.
   const owed = [
@@ -106,21 +116,19 @@ export const messageFor = (books, type, id, today, {template, extra} = {}) => {
   };
 };
 
-const LINK_WORDS = {
-  quote: 'See it and give your answer here:',
-  invoice: 'See it online:',
-};
-
-export const linkInWords = (type, {link}) => `${LINK_WORDS[type]} ${link}`;
+export const linkInWords = (file, record) =>
+  file.quotes.some(({id}) => id === record.id) && !decisionOn(file, record)
+    ? `See it and give your answer here: ${record.link}`
+    : `See it online: ${record.link}`;
 
 /**
  * A message as it leaves, written for number `writtenFor`: it takes the number
  * that the document was given, and the link if a customer can reach it.
  */
-export const finishedMessage = (type, record, message, writtenFor) => {
+export const finishedMessage = (file, record, message, writtenFor) => {
   const text = message.split(writtenFor).join(record.number).trim();
   return record.linkIsPublic && !text.includes(record.link)
-    ? `${text}\n\n${linkInWords(type, record)}`.trim()
+    ? `${text}\n\n${linkInWords(file, record)}`.trim()
     : text;
 };
 

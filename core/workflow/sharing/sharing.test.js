@@ -11,6 +11,7 @@ import {
   sharingOf,
   templateProblem,
 } from '../../index.js';
+import {sentQuote} from '../quotes/testing/sentQuote.js';
 
 const LINK = 'https://quotes.example.com/d/token';
 
@@ -35,10 +36,11 @@ test("a message is filled from the business's wording, and names stay as typed",
 });
 
 test('a message leaves with the number that was given, and a link only if it is public', () => {
+  const {file, quote} = sentQuote();
   const leaving = linkIsPublic =>
     finishedMessage(
-      'quote',
-      {number: 'Q-0002', link: LINK, linkIsPublic},
+      file(),
+      {...quote(), number: 'Q-0002', link: LINK, linkIsPublic},
       'Here is Q-0001. ',
       'Q-0001',
     );
@@ -46,6 +48,21 @@ test('a message leaves with the number that was given, and a link only if it is 
   assert.equal(
     leaving(true),
     `Here is Q-0002.\n\nSee it and give your answer here: ${LINK}`,
+  );
+});
+
+test('a copy of an accepted quote gives the agreed price, and asks for no answer', () => {
+  const {ledger, file, quote, quoteId, decide} = sentQuote();
+  decide('accepted', {extraIds: ['heating', 'marble']});
+  const {message} = messageFor(ledger.books, 'quote', quoteId, ledger.today);
+  assert.match(
+    finishedMessage(
+      file(),
+      {...quote(), link: LINK, linkIsPublic: true},
+      message,
+      'Q-0001',
+    ),
+    /have accepted\. It comes to £2,754\.62\.\n.*See it online: https/s,
   );
 });
 

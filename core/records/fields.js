@@ -2,16 +2,16 @@
 // with these same schemas, so every message is written for the tiler.
 import * as z from 'zod';
 
+import {formatQuantity} from '../money/format.js';
+
 export const MAX_NAME_LENGTH = 200;
 const MAX_TEXT_LENGTH = 20000;
 export const MAX_AMOUNT = 10000000;
 
-const thousands = count => count.toLocaleString('en-GB');
-
 const string = (max, missing) =>
   z
     .string({error: issue => (issue.input == null ? missing : 'Give text.')})
-    .max(max, `Keep this to ${thousands(max)} characters.`);
+    .max(max, `Keep this to ${formatQuantity(max)} characters.`);
 
 export const idField = z
   .string({error: 'Give an id.'})
@@ -33,7 +33,7 @@ export const requiredText = (missing, max = MAX_NAME_LENGTH) =>
   string(max, missing).trim().min(1, missing);
 
 export const numberField = (min, max, unit = '') => {
-  const range = `Enter a number from ${thousands(min)} to ${thousands(max)}${unit}.`;
+  const range = `Enter a number from ${formatQuantity(min)} to ${formatQuantity(max)}${unit}.`;
   return z.number({error: range}).min(min, range).max(max, range);
 };
 

@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {ActionButton, FieldFrame, usePalette} from '~components/Common';
 import {extendedSignature, SIGNATURE_BOX} from '~core';
+import {inThisFrame} from '~native/inThisFrame';
 import {stopFlings} from '~native/stopFlings';
 import {radius, space} from '~theme';
 import {SignatureInk} from './Signature';
@@ -34,7 +35,7 @@ export const SignaturePad = ({value, onChange, onDrawing, ...frame}) => {
       onDrawing(true);
       draw(true)(touch);
     })
-    .onUpdate(draw(false))
+    .onUpdate(inThisFrame(draw(false)))
     .onFinalize(() => {
       onDrawing(false);
       onChange(path.current);

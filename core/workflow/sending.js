@@ -85,7 +85,11 @@ const issue = (books, send, draft, document, context) => {
     formerNumber: send.number && send.number !== number ? send.number : null,
     sendId: send.id ?? null,
     sentOrder: context.order,
-    sentAt: context.now,
+    // One that waited for signal went when the phone says, unless that is still to come.
+    sentAt:
+      Date.parse(send.sentAt) < Date.parse(context.now)
+        ? send.sentAt
+        : context.now,
     link: context.link ?? null,
     linkIsPublic: context.linkIsPublic ?? false,
   };
@@ -158,7 +162,7 @@ const sendRecord = (books, send, record, context) => {
 };
 
 /**
- * Sends `{id?, type, recordId, number?, document?, draft?}`, where `draft` is the
+ * Sends `{id?, type, recordId, number?, sentAt?, document?, draft?}`, where `draft` is the
  * record's draft fields as the sender saw them. Gives what `applyChange` gives,
  * and a `reply`; a repeat has the same reply and no updates.
  *

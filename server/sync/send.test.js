@@ -160,3 +160,17 @@ test('a send that cannot be made says why, and takes no number', async () => {
     'INV-0001',
   );
 });
+
+test('a send that waited for signal keeps its own time, but never a future one', async () => {
+  const {owner} = await setUp();
+  const stampOf = async sentAt => {
+    const id = await addDraft(owner, 'quote');
+    await owner.send('quote', id, {sentAt});
+    return (await recordOf(owner, 'quote', id)).sentAt;
+  };
+  const friday = '2020-10-02T15:00:00.000Z';
+  assert.equal(await stampOf(friday), friday);
+  assert.ok(
+    Date.parse(await stampOf('2999-01-01T00:00:00.000Z')) <= Date.now(),
+  );
+});

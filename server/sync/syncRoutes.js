@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {idField, MAX_CHANGES_PER_PUSH} from '../../core/index.js';
+import {idField, instantField, MAX_CHANGES_PER_PUSH} from '../../core/index.js';
 import {Refusal} from '../errors.js';
 import {newLink} from '../records/links.js';
 import {writeBooks} from '../records/writer.js';
@@ -51,6 +51,7 @@ const sendRoute = (app, type) =>
           .object({
             id: idField.nullish(),
             number: numberField.nullish(),
+            sentAt: instantField.nullish(),
             document: recordFields.nullish(),
             draft: recordFields.nullish(),
           })

@@ -93,6 +93,7 @@ export const entriesForSend = (books, {type, draft, today}, context) => {
     id: newId(),
     type,
     recordId: draft.id,
+    sentAt: at,
     document: freezeDraft(books, type, draft, today).document,
     draft: draftFieldsOf(type, draft),
   };

@@ -59,6 +59,25 @@ test('the tile calculator answers as it is typed, names bad figures, and adds to
   await seeSum('Tiles, 300 × 300 mm, 17 boxes × £1.25, £21.25');
 });
 
+test('a tile needs its box size, unless it is sold singly', async () => {
+  await renderApp({account: await signUp()});
+  await tap(/^Materials/);
+  await tap('Add material');
+  await tap('Tile');
+  await fillAll({
+    Name: 'Mosaic',
+    Price: 11.5,
+    'Tile width': 300,
+    'Tile height': 300,
+  });
+  await tap('Save material');
+  await see('Enter how many tiles a box holds.');
+  await tap('Each');
+  await gone('Enter how many tiles a box holds.');
+  await tap('Save material');
+  await see('Each · 300 × 300 mm');
+});
+
 test('a saved material makes a line, with VAT', async () => {
   const account = await signUp();
   const jobId = await addJob(account);

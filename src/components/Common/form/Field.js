@@ -31,6 +31,7 @@ const ShownField = ({form, name, onChange, ...rest}) => {
       onChange={typed => {
         field.onChange(typed);
         onChange?.(typed);
+        form.recheck();
       }}
       onBlur={field.onBlur}
       problem={fieldState.error?.message}

@@ -74,6 +74,14 @@ export const useFields = (fields, {values, check, live} = {}) => {
       Object.entries(hookForm.getValues()).filter(([name]) => isChanged(name)),
     retype,
 
+    /** A problem that `check` found in one field can be put right in another. */
+    recheck: () => {
+      const faulted = Object.keys(check ? fields : {}).filter(
+        name => hookForm.getFieldState(name).error?.type === 'rule',
+      );
+      return faulted.length > 0 && hookForm.trigger(faulted);
+    },
+
     /** Starts again from `given`, with nothing counted as changed. */
     reset: given => {
       saved.current = typedFrom(fields, given);

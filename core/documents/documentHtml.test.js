@@ -167,7 +167,7 @@ test('extras are listed after the total, with what they replace', () => {
   ];
   assert.match(
     printed({quote: {lines: linesFrom([...BATHROOM_ROWS, better])}}),
-    /Total £2,286\.62 .*Optional extras .*Marble tiles In place of “Floor tiles, 330 × 330”, so £98\.00 comes off\. Adds £79\.20 to the total\. 4 boxes £41\.00 £164\.00/,
+    /Total £2,286\.62 .*Optional extras .*Marble tiles In place of “Floor tiles, 330 × 330”, so £98\.00 comes off\. In all, it adds £79\.20 to the total\. 4 boxes £41\.00 £164\.00/,
   );
 });
 

@@ -50,8 +50,8 @@ export const extrasBlocks = ({document}, setting) => {
     return (
       adds !== lineTotal &&
       (adds < 0
-        ? `Takes ${amount} off the total.`
-        : `Adds ${amount} to the total.`)
+        ? `In all, it takes ${amount} off the total.`
+        : `In all, it adds ${amount} to the total.`)
     );
   };
   const noteOn = line =>

@@ -6,7 +6,7 @@ import {acceptanceOf} from './acceptance.js';
 const DAYS_TO_CANCEL = 14;
 
 export const EARLY_START_REQUEST =
-  'Please begin before my 14 days are over. I understand that if I cancel I must pay for what has been done, and that I cannot cancel once the work is finished.';
+  'Please begin before my 14 days to cancel are over. I understand that if I cancel I must pay for what has been done, and that I cannot cancel once the work is finished.';
 
 /** `{title, message}` to confirm before work begins today, or null. */
 export const earlyStartQuery = (file, today, timeZone) => {

@@ -13,6 +13,7 @@ import {
   see,
   signUp,
   tap,
+  tapToBeAsked,
 } from '../../testing';
 
 const openDraft = async () => {
@@ -80,4 +81,28 @@ test('a failed PDF and a cancelled share take no second number', async () => {
   await tap('Mark accepted');
   await tap('Undo');
   await see('Accepted (taken back)');
+});
+
+test('starting within the 14 days is asked about, until the customer’s request is on record', async () => {
+  await openDraft();
+  await tap(/^14-day cancellation notice/);
+  await tap('Send');
+  await tap('Send Q-0001');
+  await tap('Mark accepted');
+  await tap('Back');
+  await tap('Job options');
+  await tapToBeAsked(/^Mark started/);
+  await see('Have they asked you to start?');
+  await tap('Cancel');
+
+  await tap(/^Q-0001/);
+  await tap('More');
+  await tap(/^Correct the answer/);
+  await tap(/^They asked for an early start/);
+  await tap('Save answer');
+  await see('Asked you to start within the 14 days');
+  await tap('Back');
+  await tap('Job options');
+  await tap(/^Mark started/);
+  await see('Job marked started.');
 });

@@ -3,9 +3,18 @@
 import {Platform} from 'react-native';
 
 const CLOSING_MS = 200;
+const SLIDING_AWAY_MS = 600;
 
-export const afterSheetsClose = async () => {
+const waitOnIos = async ms => {
   if (Platform.OS === 'ios') {
-    await new Promise(resolve => setTimeout(resolve, CLOSING_MS));
+    await new Promise(resolve => setTimeout(resolve, ms));
   }
 };
+
+export const afterSheetsClose = () => waitOnIos(CLOSING_MS);
+
+/**
+ * The share sheet can answer as it starts to slide away. A sheet of ours that closed beneath it
+ * then would dismiss only the share sheet, and stay, unseen, taking every touch.
+ */
+export const afterShareSheetCloses = () => waitOnIos(SLIDING_AWAY_MS);

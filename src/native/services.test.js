@@ -11,6 +11,7 @@ import {
 import {device} from '../testing/device';
 import {changeConnection} from '../testing/modules/network';
 import {examplePicture} from '../testing/modules/pictures';
+import {isShareSheetUp} from '../testing/modules/sharing';
 import {CameraView, askForCamera} from './CameraView';
 import {DayPicker} from './DayPicker';
 import {HtmlView} from './HtmlView';
@@ -123,6 +124,11 @@ describe('PDFs and sharing', () => {
   test('a cancelled share sheet is no error', async () => {
     device.cancelsShares = true;
     expect(await share({message: 'Hello'})).toEqual({shared: false});
+  });
+
+  test('the share sheet has gone by the time that the sheet beneath it may close', async () => {
+    await share({message: 'Hello'});
+    expect(isShareSheetUp()).toBe(false);
   });
 
   test('a preview runs no scripts', () => {

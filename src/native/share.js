@@ -1,6 +1,6 @@
 // The phone's share sheet. `shared` means that an app was chosen, never that anything arrived.
 import Share from 'react-native-share';
-import {afterSheetsClose} from './afterSheetsClose';
+import {afterShareSheetCloses, afterSheetsClose} from './afterSheetsClose';
 import {copyText} from './clipboard';
 
 export const share = async ({file, message, subject}) => {
@@ -14,6 +14,6 @@ export const share = async ({file, message, subject}) => {
     ...(message && {message}),
     ...(subject && {subject}),
     failOnCancel: false,
-  });
+  }).finally(afterShareSheetCloses);
   return {shared: success};
 };

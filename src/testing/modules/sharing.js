@@ -48,6 +48,12 @@ const attachmentAt = (uri, type) => {
   };
 };
 
+// On iOS it answers at once, though the sheet may take half a second more to go.
+const SLIDE_MS = 500;
+let goneAt = 0;
+
+export const isShareSheetUp = () => Date.now() < goneAt;
+
 export const RNShare = {
   getConstants: () => ({}),
   isBase64File: async url => url.startsWith('data:'),
@@ -59,6 +65,7 @@ export const RNShare = {
     if (!device.cancelsShares) {
       device.shares.push({message, subject, ...attachment});
     }
+    goneAt = Date.now() + (Platform.OS === 'ios' ? SLIDE_MS : 0);
     return {success: !device.cancelsShares, message: ''};
   },
 };

@@ -4,6 +4,10 @@ import {PermissionsAndroid, Platform, TurboModuleRegistry} from 'react-native';
 import {ImageManipulator, SaveFormat} from 'expo-image-manipulator';
 import {Camera, CameraType} from 'react-native-camera-kit';
 import {JPEG_QUALITY, MAX_SIDE, sizeWithin} from './pictures';
+import {withinTime} from '~utils/withinTime';
+
+// On Android a shot taken before the camera has started, or after it failed to, never settles.
+const SHOT_MS = 10000;
 
 // camera-kit's own permission calls throw on Android, and never prompt on iOS.
 export const askForCamera = async () =>
@@ -40,8 +44,10 @@ const scaleDown = async ({uri, name}, maxSide) => {
 
 export const CameraView = ({ref, style, maxSide = MAX_SIDE}) => {
   const camera = useRef(null);
+  const shoot = () =>
+    withinTime(camera.current.capture(), SHOT_MS, 'The camera did not answer.');
   useImperativeHandle(ref, () => ({
-    capture: async () => scaleDown(await camera.current.capture(), maxSide),
+    capture: async () => scaleDown(await shoot(), maxSide),
   }));
   // camera-kit loads lazily, and writes to its props. Those are frozen in a debug build unless
   // there is a `ref`, for which React makes a copy, so the `ref` must stay.

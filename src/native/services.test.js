@@ -83,6 +83,19 @@ describe('pictures', () => {
     device.allowed.camera = false;
     expect(await askForCamera()).toBe(false);
   });
+
+  test('a shot that the camera never answers is given up', async () => {
+    device.hasCameraStarted = false;
+    const camera = createRef();
+    render(<CameraView ref={camera} />);
+    await act(async () => {});
+    const onFailure = jest.fn();
+    jest.useFakeTimers();
+    camera.current.capture().catch(onFailure);
+    await jest.advanceTimersByTimeAsync(10000);
+    jest.useRealTimers();
+    expect(onFailure).toHaveBeenCalled();
+  });
 });
 
 describe('PDFs and sharing', () => {

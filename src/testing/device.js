@@ -9,6 +9,8 @@ const asNew = () => ({
   drops: () => false,
   isStorageFull: false,
   allowed: {camera: true, location: true},
+  /** Until it has, a shot is never answered. */
+  hasCameraStarted: true,
   position: {latitude: 53.8008, longitude: -1.5491},
   /** What the user picks from the library: `{bytes, type, fileName, width, height}`. None is a cancel. */
   library: [],

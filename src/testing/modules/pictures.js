@@ -55,6 +55,9 @@ export const RNCameraKitModule = {
     if (!device.allowed.camera) {
       throw new Error('The camera is not available');
     }
+    if (!device.hasCameraStarted) {
+      return new Promise(() => {});
+    }
     const size = Platform.OS === 'android' ? {width: 390, height: 520} : SENSOR;
     return {uri: uriOf(leave(JPEG)), name: 'capture.jpg', ...size};
   },

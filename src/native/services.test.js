@@ -108,6 +108,7 @@ describe('PDFs and sharing', () => {
     for (const file of files) {
       expect(await share({file, message: 'Your quote'})).toEqual({
         shared: true,
+        isUnsure: false,
       });
     }
     expect(device.shares).toMatchObject([
@@ -136,7 +137,18 @@ describe('PDFs and sharing', () => {
 
   test('a cancelled share sheet is no error', async () => {
     device.cancelsShares = true;
-    expect(await share({message: 'Hello'})).toEqual({shared: false});
+    expect(await share({message: 'Hello'})).toEqual({
+      shared: false,
+      isUnsure: Platform.OS === 'android',
+    });
+  });
+
+  test('a share to an app that gives no answer is never taken for a cancel', async () => {
+    device.chosenAppAnswers = false;
+    expect(await share({message: 'Hello'})).toEqual({
+      shared: Platform.OS === 'ios',
+      isUnsure: Platform.OS === 'android',
+    });
   });
 
   test('the share sheet has gone by the time that the sheet beneath it may close', async () => {

@@ -17,6 +17,8 @@ const asNew = () => ({
   /** What the user picks in Android's calendar, as a Date. Null is a cancel. */
   day: null,
   cancelsShares: false,
+  /** Android takes a share as cancelled unless the app that was chosen says otherwise. */
+  chosenAppAnswers: true,
   failsToPrint: false,
   /** The link that the app was started by. */
   startingLink: null,

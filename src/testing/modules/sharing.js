@@ -66,7 +66,8 @@ export const RNShare = {
       device.shares.push({message, subject, ...attachment});
     }
     goneAt = Date.now() + (Platform.OS === 'ios' ? SLIDE_MS : 0);
-    return {success: !device.cancelsShares, message: ''};
+    const isHeard = Platform.OS === 'ios' || device.chosenAppAnswers;
+    return {success: !device.cancelsShares && isHeard, message: ''};
   },
 };
 

@@ -3,7 +3,8 @@ import {doubleTap} from '~theme';
 
 let last = {};
 
-// A screen reader's press has no place or time, so it is never near another.
+// TalkBack's press, or a keyboard's, has no place or time, so it is never near another.
+// VoiceOver's comes as a touch, and takes two taps of its own.
 const followsLast = ({pageX, pageY, timestamp}) =>
   timestamp - last.timestamp < doubleTap.ms &&
   Math.hypot(pageX - last.pageX, pageY - last.pageY) < doubleTap.reach;

@@ -11,6 +11,7 @@ import {
 import {device} from '../testing/device';
 import {changeConnection} from '../testing/modules/network';
 import {examplePicture} from '../testing/modules/pictures';
+import {isShareSheetUp} from '../testing/modules/sharing';
 import {CameraView, askForCamera} from './CameraView';
 import {DayPicker} from './DayPicker';
 import {HtmlView} from './HtmlView';
@@ -82,6 +83,19 @@ describe('pictures', () => {
     device.allowed.camera = false;
     expect(await askForCamera()).toBe(false);
   });
+
+  test('a shot that the camera never answers is given up', async () => {
+    device.hasCameraStarted = false;
+    const camera = createRef();
+    render(<CameraView ref={camera} />);
+    await act(async () => {});
+    const onFailure = jest.fn();
+    jest.useFakeTimers();
+    camera.current.capture().catch(onFailure);
+    await jest.advanceTimersByTimeAsync(10000);
+    jest.useRealTimers();
+    expect(onFailure).toHaveBeenCalled();
+  });
 });
 
 describe('PDFs and sharing', () => {
@@ -94,6 +108,7 @@ describe('PDFs and sharing', () => {
     for (const file of files) {
       expect(await share({file, message: 'Your quote'})).toEqual({
         shared: true,
+        isUnsure: false,
       });
     }
     expect(device.shares).toMatchObject([
@@ -122,7 +137,23 @@ describe('PDFs and sharing', () => {
 
   test('a cancelled share sheet is no error', async () => {
     device.cancelsShares = true;
-    expect(await share({message: 'Hello'})).toEqual({shared: false});
+    expect(await share({message: 'Hello'})).toEqual({
+      shared: false,
+      isUnsure: Platform.OS === 'android',
+    });
+  });
+
+  test('a share to an app that gives no answer is never taken for a cancel', async () => {
+    device.chosenAppAnswers = false;
+    expect(await share({message: 'Hello'})).toEqual({
+      shared: Platform.OS === 'ios',
+      isUnsure: Platform.OS === 'android',
+    });
+  });
+
+  test('the share sheet has gone by the time that the sheet beneath it may close', async () => {
+    await share({message: 'Hello'});
+    expect(isShareSheetUp()).toBe(false);
   });
 
   test('a preview runs no scripts', () => {

@@ -9,12 +9,16 @@ const asNew = () => ({
   drops: () => false,
   isStorageFull: false,
   allowed: {camera: true, location: true},
+  /** Until it has, a shot is never answered. */
+  hasCameraStarted: true,
   position: {latitude: 53.8008, longitude: -1.5491},
   /** What the user picks from the library: `{bytes, type, fileName, width, height}`. None is a cancel. */
   library: [],
   /** What the user picks in Android's calendar, as a Date. Null is a cancel. */
   day: null,
   cancelsShares: false,
+  /** Android takes a share as cancelled unless the app that was chosen says otherwise. */
+  chosenAppAnswers: true,
   failsToPrint: false,
   /** The link that the app was started by. */
   startingLink: null,

@@ -1,5 +1,6 @@
 // The question being put to the user, and which layer of the screen shows it.
 import {createContext, useCallback, useContext, useMemo, useState} from 'react';
+import {afterSheetsClose} from '~native/afterSheetsClose';
 
 const AskContext = createContext(null);
 const QuestionContext = createContext(null);
@@ -13,7 +14,8 @@ export const ConfirmProvider = ({children}) => {
       new Promise(resolve => {
         const answer = isYes => {
           setQuestion(null);
-          resolve(isYes);
+          // On iOS a sheet that closed together with its question would stay, unseen, over the app.
+          afterSheetsClose().then(() => resolve(isYes));
         };
         setQuestion({...wording, answer});
       }),

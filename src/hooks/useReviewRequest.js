@@ -14,11 +14,13 @@ import {shareText} from '~utils/shareText';
 import {useBusiness} from './useBooks';
 import {useEdits} from './useEdits';
 import {useToday} from './useToday';
+import {useWasSent} from './useWasSent';
 
 export const useReviewRequest = (job, customer) => {
   const business = useBusiness();
   const today = useToday();
   const confirm = useConfirm();
+  const wasSent = useWasSent();
   const {change} = useEdits();
   const form = useFields(messageFields, {
     values: {message: reviewMessageFor(customer, business)},
@@ -35,10 +37,8 @@ export const useReviewRequest = (job, customer) => {
         confirmLabel: 'Ask again',
       }));
     const subject = `A review for ${business.name}`;
-    if (
-      isMeant &&
-      (await shareText(withReviewLink(message, business), subject))
-    ) {
+    const text = withReviewLink(message, business);
+    if (isMeant && (await wasSent(await shareText(text, subject)))) {
       form.reset({message});
       await change('job', job.id, {
         reviewRequestedAt: new Date().toISOString(),

@@ -19,6 +19,7 @@ import {useDocumentFile} from './useDocumentFile';
 import {useEdits} from './useEdits';
 import {useKept} from './useKept';
 import {todayIn} from './useToday';
+import {useWasSent} from './useWasSent';
 
 // A browser with no share sheet leaves the rest to the tiler.
 export const byHandWords = ({file, message}) => {
@@ -34,6 +35,7 @@ export const useSharing = (type, id) => {
   const latestBooks = useLatestBooks();
   const {commit} = useEdits();
   const makeFile = useDocumentFile();
+  const wasSent = useWasSent();
   // The tiler's own wording waits here until a share sheet has taken it.
   const [unshared, keepUnshared] = useKept(`message:${id}`, null);
   const [pdfFault, setPdfFault] = useState(null);
@@ -57,10 +59,11 @@ export const useSharing = (type, id) => {
     ]);
 
   const handOver = async (record, kind, content) => {
-    const {shared, byHand} = await share(content).catch(() => {
+    const {byHand, ...outcome} = await share(content).catch(() => {
       notify('The share sheet did not open. Try again.', {tone: 'error'});
       return {};
     });
+    const shared = await wasSent(outcome);
     if (shared) {
       await note(record, kind, content.message);
     }

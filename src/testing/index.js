@@ -9,7 +9,9 @@ import {
   waitFor,
   within,
 } from '@testing-library/react-native';
-import {DeviceEventEmitter} from 'react-native';
+import {DeviceEventEmitter, Platform} from 'react-native';
+import {ConfirmHost} from '~components/Common';
+import {afterSheetsClose} from '~native/afterSheetsClose';
 import {openStorage} from '~native/storage';
 import {newAccount, signedInEntries} from '../../e2e/support/accounts';
 import {App} from '../App';
@@ -53,10 +55,19 @@ export const field = label =>
 /** Fails by a count: Jest would take seconds to print the elements, at each try of a wait. */
 export const expectNone = elements => expect(elements.length).toBe(0);
 
+const isAsking = () =>
+  screen
+    .UNSAFE_queryAllByType(ConfirmHost)
+    .some(({children}) => children.length > 0);
+
 /** `touch` is a finger's `{pageX, pageY, timestamp}`. Without one, a screen reader has pressed. */
 export const tap = async (name, touch = {}) => {
   const target = await control(name, {disabled: false, busy: false});
+  const isAnswer = isAsking();
   await act(async () => fireEvent.press(target, {nativeEvent: touch}));
+  if (isAnswer) {
+    await act(afterSheetsClose);
+  }
 };
 
 /** For a button whose work stops at a question, which `tap` would wait on for ever. */
@@ -65,6 +76,16 @@ export const tapToBeAsked = async name => {
   await act(async () => {
     fireEvent.press(target, {nativeEvent: {}});
   });
+};
+
+/** For a share that Android takes as cancelled, and so asks about. */
+export const tapToShare = async (name, answer) => {
+  if (Platform.OS === 'android') {
+    await tapToBeAsked(name);
+    await tap(answer);
+  } else {
+    await tap(name);
+  }
 };
 
 /** Replaces a field's text, and leaves the field. */

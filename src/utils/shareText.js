@@ -1,12 +1,13 @@
-// Hands a message to the share sheet, and says whether it went anywhere.
+// Hands a message to the share sheet, and gives what `share` gives.
 import {share} from '~native/share';
 import {notify} from './notify';
 
 export const shareText = async (message, subject) => {
-  const {shared, byHand} = await share({message, subject}).catch(() => {
+  const outcome = await share({message, subject}).catch(() => {
     notify('That could not be shared. Try again.', {tone: 'error'});
     return {shared: false};
   });
+  const {shared, byHand} = outcome;
   if (byHand) {
     notify(
       shared
@@ -15,5 +16,5 @@ export const shareText = async (message, subject) => {
       {tone: shared ? 'success' : 'error'},
     );
   }
-  return shared;
+  return outcome;
 };

@@ -1,7 +1,7 @@
 import {waitFor} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 import {openJob, seedJob, takePhotos} from '../../../e2e/steps/photos';
-import {device, examplePicture, signUp} from '../../testing';
+import {device, examplePicture, signUp, tapToShare} from '../../testing';
 import {underJest} from '../../testing/acceptance';
 
 const onJob = async (job, business) => {
@@ -105,7 +105,7 @@ test('a review needs a link, logs no cancelled share, and asks before a second r
   expect(device.clipboard).toBe(link);
 
   device.cancelsShares = true;
-  await phone.tap('Send request');
+  await tapToShare('Send request', 'Not yet');
   await phone.fill('Message', 'How did we do?');
   device.cancelsShares = false;
   // There is no question here, so the cancelled share logged nothing.

@@ -14,6 +14,7 @@ import {
   signUp,
   tap,
   tapToBeAsked,
+  tapToShare,
 } from '../../testing';
 
 const openDraft = async () => {
@@ -67,11 +68,11 @@ test('a failed PDF and a cancelled share take no second number', async () => {
   await see('The PDF was not made');
 
   Object.assign(device, {failsToPrint: false, cancelsShares: true});
-  await tap('Try again');
+  await tapToShare('Try again', 'Not yet');
   await see('Not shared yet');
 
-  device.cancelsShares = false;
-  await tap('Share again');
+  Object.assign(device, {cancelsShares: false, chosenAppAnswers: false});
+  await tapToShare('Share again', 'I sent it');
   await gone('Not shared yet');
   expect(device.shares).toMatchObject([
     {fileName: 'Quote Q-0001 Fern Tiling.pdf', message: 'As promised.'},

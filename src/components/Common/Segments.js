@@ -1,4 +1,5 @@
 // One choice among two to four `options`, `{value, label}`, all in view.
+// With `hugs` it is as wide as its words. Yoga gives even segments no width of their own.
 import {StyleSheet, View} from 'react-native';
 import {usePalette} from '~context/PaletteContext';
 import {useIsLargeText} from '~context/TextScaleContext';
@@ -9,11 +10,12 @@ import {Words} from './Words';
 // The letters that a small phone holds across. Past that, each segment is as wide as its word needs.
 const EVEN_FIT = 22;
 
-export const Segments = ({label, options, value, onChange, disabled}) => {
+export const Segments = ({label, options, value, onChange, disabled, hugs}) => {
   const {fill} = paintOf(usePalette());
   const isLarge = useIsLargeText();
   const isEven =
     !isLarge &&
+    !hugs &&
     options.every(option => option.label.length * options.length <= EVEN_FIT);
   return (
     <View

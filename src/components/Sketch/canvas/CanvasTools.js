@@ -41,6 +41,7 @@ export const CanvasTools = memo(({history, snap, showsSnap, moves}) => {
       </View>
       {showsSnap && (
         <Segments
+          hugs
           label="Snap"
           options={SNAPS}
           value={snap}

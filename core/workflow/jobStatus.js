@@ -1,7 +1,7 @@
 import {EARLIEST_DAY} from '../calendar/index.js';
 import {perFile} from '../records/books.js';
 import {standingFacts} from './facts.js';
-import {billingStageOf} from './invoices/index.js';
+import {billingStageOf} from './invoices/invoiceStatus.js';
 import {acceptedQuoteOf, decisionOn, quoteStatus} from './quotes/index.js';
 
 export const JOB_STATUSES = [

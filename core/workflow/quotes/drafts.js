@@ -1,7 +1,8 @@
 // Which quote a job is working on, and how a new one starts.
 import {recordIn, recordsIn} from '../../records/books.js';
 import {isSent} from '../../records/draftType.js';
-import {draftLinesOf, linesForAnotherJob} from '../../takeoff/index.js';
+import {linesForAnotherJob} from '../../takeoff/lines/editing.js';
+import {draftLinesOf} from '../../takeoff/lines/follow.js';
 import {
   draftFieldsOf,
   draftRevisionOf,

@@ -40,6 +40,7 @@ export const lineFields = ({currency, hasUnit, mayBeExtra, mayKeep}) => ({
   },
   unitPrice: moneyField('Unit price', currency, {
     schema: signedField,
+    signed: true,
     missing: 'Enter a price, or 0.',
   }),
   cost: costField(currency),

@@ -212,6 +212,29 @@ test("an invoice's page shows what is still owed, and neither it nor its quote t
   assert.match(await page.words(), /Paid\. Thank you/);
 });
 
+test("an invoice's page says what is still owed on the job's others", async () => {
+  const {me, jobId} = await sentJob();
+  const portion = {basis: 'gross', value: 120};
+  const depositId = await me.add('invoice', {jobId, kind: 'deposit', portion});
+  await me.send('invoice', depositId);
+  const lines = [{id: 'tiles', description: 'Tiles', qty: 11, unitPrice: 25}];
+  const finalId = await me.add('invoice', {jobId, lines});
+  const page = pageAt((await me.send('invoice', finalId)).link);
+  const pay = (invoiceId, amount) =>
+    me.add('payment', {jobId, invoiceId, amount, paidOn: '2026-10-01'});
+  assert.match(
+    await page.words(),
+    /£210\.00 to pay.*As well as this, £120\.00 is still to pay on INV-0001/s,
+  );
+  await pay(finalId, 210);
+  assert.match(
+    await page.words(),
+    /£210\.00 received\. £120\.00 is still to pay on INV-0001/,
+  );
+  await pay(depositId, 120);
+  assert.match(await page.words(), /There is nothing more to pay/);
+});
+
 test('the link gives the PDF', needsPrinting, async () => {
   const {page} = await sentJob();
   const {body} = await page.get({}, '/pdf');

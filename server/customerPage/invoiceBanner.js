@@ -6,6 +6,7 @@ import {
   invoiceStatus,
   isAwaitingPayment,
   isCreditNote,
+  owedBesideInWords,
   sentFamilyOf,
   sumOf,
 } from '../../core/index.js';
@@ -22,10 +23,11 @@ const replacedStanding = (file, record) => {
   };
 };
 
-const balanceStanding = (balance, status) => {
+const balanceStanding = (file, balance, status) => {
   const {invoice, outstanding, paid, credit, credits, doubleOf} = balance;
   const money = amount => formatMoney(amount, balance.currency);
   const credited = sumOf(credits.map(note => note.frozen.toPay));
+  const beside = owedBesideInWords(file, invoice);
   const notes = [
     credited > 0 &&
       `${money(credited)} credited by ${credits.map(note => note.number).join(', ')}.`,
@@ -49,19 +51,20 @@ const balanceStanding = (balance, status) => {
         `${isLate ? 'It was due on' : 'Due by'} ${formatLongDay(invoice.dueAt)}.`,
         paid > 0 && `${money(paid)} received so far. Thank you.`,
         ...notes,
+        beside && `As well as this, ${beside}`,
       ],
     };
   }
   return status === 'paid' && paid > 0
     ? {
-        tone: 'good',
-        title: 'Paid. Thank you.',
+        tone: beside ? 'plain' : 'good',
+        title: beside ? 'This one is paid. Thank you.' : 'Paid. Thank you.',
         lines: [
-          `${money(paid)} received. There is nothing more to pay.`,
+          `${money(paid)} received. ${beside || 'There is nothing more to pay.'}`,
           ...notes,
         ],
       }
-    : {title: 'There is nothing to pay on this', lines: notes};
+    : {title: 'There is nothing to pay on this', lines: [...notes, beside]};
 };
 
 const standingOf = ({file, record, today}) => {
@@ -70,7 +73,7 @@ const standingOf = ({file, record, today}) => {
     return replacedStanding(file, record);
   }
   if (!isCreditNote(record)) {
-    return balanceStanding(balanceOn(file, record), status);
+    return balanceStanding(file, balanceOn(file, record), status);
   }
   return {
     tone: status === 'double' ? 'warn' : 'plain',

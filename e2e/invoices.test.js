@@ -70,7 +70,7 @@ journey(
       'Final invoice',
       'Box in the pipes',
       '£2,025.52',
-      'Less INV-0001 -£476.38',
+      'Billed on INV-0001 -£476.38',
       'Subtotal £1,549.14',
       'VAT 20 % £309.82',
       'Total £1,858.96',

@@ -119,11 +119,16 @@ export const billsIn = perFile(invoices => {
   return {bills, standing, surplusCredits, billOf};
 });
 
-/** The same, as if `record` and its revisions had never been sent. */
+/** A job's file as if `record` and its revisions had never been sent. */
+export const fileBeside = (file, record) => ({
+  ...file,
+  invoices: file.invoices.filter(
+    each => familyIdOf(each) !== familyIdOf(record),
+  ),
+});
+
 export const billsBeside = (file, record) =>
-  billsIn(
-    file.invoices.filter(each => familyIdOf(each) !== familyIdOf(record)),
-  );
+  billsIn(fileBeside(file, record).invoices);
 
 /** Once anything stands billed, it is too late for a deposit. */
 export const isBilled = file => billsIn(file.invoices).standing.length > 0;

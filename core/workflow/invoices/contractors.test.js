@@ -73,6 +73,113 @@ test('under CIS a deposit takes its share of the materials, and a credit gives b
   );
 });
 
+const BAGS = [
+  {id: 'bags', category: 'material', qty: 13, unitPrice: 26, cost: 19.5},
+];
+const omitLeveller = job =>
+  job.change(-338, {description: 'Leveller', supplies: BAGS});
+const cisOf = ({frozen}) => [frozen.materials, frozen.withheld, frozen.toPay];
+
+/** £2,338 net, with materials that cost £653.50. */
+const openFloors = () =>
+  openBilledJob({
+    customer: CONTRACTOR,
+    quote: {
+      lines: linesFrom([
+        ['Laying', 1, 'each', 1500, {category: 'labour'}],
+        ['Tiles', 20, 'box', 25, {category: 'material', cost: 20}],
+        ['Leveller', 13, 'bag', 26, {category: 'material', cost: 19.5}],
+      ]),
+    },
+  });
+
+test('the credit note for an omission names it, and takes off its own materials', () => {
+  const job = openFloors();
+  job.final();
+  omitLeveller(job);
+  const note = job.excess();
+  assert.deepEqual(cisOf(note), [253.5, 16.9, 321.1]);
+  assert.equal(note.lines[0].description, 'Omitted: Leveller');
+  assert.equal(
+    job.printable(note).statements.at(-1),
+    'The CIS withheld falls by £16.90: 20 % of £84.50, after materials costing £253.50.',
+  );
+
+  job.change(-100, {description: 'Skirting'});
+  const next = job.excess();
+  assert.deepEqual(cisOf(next), [0, 20, 80]);
+  assert.equal(next.lines[0].description, 'Omitted: Skirting');
+});
+
+test('an extra that is taken back after the final invoice is credited with its materials', () => {
+  const job = openFloors();
+  const extra = job.change(120, {materialsCost: 70});
+  job.final();
+  job.undo(extra);
+  const note = job.excess();
+  assert.deepEqual(cisOf(note), [70, 10, 110]);
+  assert.equal(note.lines[0].description, 'Taken back: Box in the pipes');
+});
+
+test('an omission larger than the final invoice gives back the same CIS, against the deposit', () => {
+  const job = openFloors();
+  const deposit = job.early(90);
+  job.final();
+  omitLeveller(job);
+  const note = job.excess();
+  assert.equal(note.invoiceId, deposit.id);
+  assert.deepEqual(cisOf(note), [253.5, 16.9, 321.1]);
+});
+
+test('omitted labour is not credited against a further invoice that withheld too little', () => {
+  const job = openFloors();
+  const final = job.final();
+  job.change(200, {materialsCost: 180});
+  job.final();
+  job.change(-150);
+  const note = job.excess();
+  assert.equal(note.invoiceId, final.id);
+  assert.deepEqual(cisOf(note), [0, 30, 120]);
+});
+
+test('cancelling more than an omission takes its materials, and a share of the others', () => {
+  const job = openFloors();
+  const final = job.final();
+  omitLeveller(job);
+  const note = job.credit(final, 1338, {lowersPrice: false});
+  assert.deepEqual(cisOf(note), [453.5, 176.9, 1161.1]);
+  assert.deepEqual(cisOf(job.final()), [200, 160, 840]);
+});
+
+test('a credit note’s materials can be typed over, whichever kind it is', () => {
+  for (const lowersPrice of [true, false]) {
+    const job = openFloors();
+    const id = job.drafts.credit(job.final(), 338, {lowersPrice});
+    job.ledger.change('invoice', id, {materialsCost: 253.5});
+    assert.deepEqual(cisOf(job.send(id)), [253.5, 16.9, 321.1]);
+  }
+});
+
+test('a contractor’s terms say the reverse charge only where it can apply', () => {
+  const titlesOf = (customer, business) =>
+    Object.values(
+      core.contractorTermsOf(
+        {...CONTRACTOR, ...customer},
+        {vatNumber: 'GB123456789', vatRate: 20, ...business},
+      ),
+    )
+      .filter(Boolean)
+      .map(({title}) => title);
+  const endUser = {cisRate: 30, reverseCharge: false};
+  assert.deepEqual(titlesOf(), ['CIS 20 %', 'Reverse charge']);
+  assert.deepEqual(titlesOf(endUser), ['CIS 30 %', 'No reverse charge']);
+  assert.deepEqual(titlesOf(endUser, {vatNumber: null}), ['CIS 30 %']);
+  assert.deepEqual(titlesOf({}, {vatNumber: null}), [
+    'CIS 20 %',
+    'Reverse charge not in use',
+  ]);
+});
+
 test('under the reverse charge the quote, a change and the job ask for what is billed', () => {
   const lines = linesFrom([
     ['Tiling', 1, 'each', 1000.05],

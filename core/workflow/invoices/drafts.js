@@ -1,4 +1,5 @@
 // How each kind of invoice starts, with nothing retyped.
+import {sumOf} from '../../money/pennies.js';
 import {isSent} from '../../records/draftType.js';
 import {acceptanceOf} from '../quotes/acceptance.js';
 import {nameAmong, revisionEdit, sentFamilyOf} from '../revisions.js';
@@ -10,6 +11,7 @@ import {
   standingFinalOf,
 } from './jobAccount.js';
 import {INVOICE_TITLES} from './invoiceWording.js';
+import {materialsChangedSince} from './materialsCost.js';
 
 // The agreed quantities stand, whatever is measured afterwards.
 const billedLinesOf = lines =>
@@ -82,12 +84,22 @@ export const cancellationFields = (invoice, description = '') =>
     description,
   });
 
+// A revised final invoice takes in the changes since, so a cost that was typed must too.
+const revisedMaterialsCost = (file, last) =>
+  last.kind === 'final' && last.materialsCost !== null
+    ? Math.max(
+        sumOf([last.materialsCost, materialsChangedSince(file, last)]),
+        0,
+      )
+    : last.materialsCost;
+
 /** A revision is issued afresh, so a due date that has passed is counted again. */
 export const invoiceRevisionEdit = (file, invoice, recordId, today) => {
   const last = sentFamilyOf(file.invoices, invoice).at(-1);
   const edit = revisionEdit('invoice', last, recordId);
   const dueOn = last.dueOn >= today ? last.dueOn : null;
-  return {...edit, fields: {...edit.fields, dueOn}};
+  const materialsCost = revisedMaterialsCost(file, last);
+  return {...edit, fields: {...edit.fields, dueOn, materialsCost}};
 };
 
 export const draftFinalOf = file =>
@@ -153,18 +165,3 @@ export const draftCreditOf = (file, invoice) =>
   file.invoices.findLast(
     each => each.invoiceId === invoice.id && !each.lowersPrice && !isSent(each),
   ) ?? null;
-
-/** A credit note for what a job has been billed over its price, as far as one invoice allows. */
-export const excessCreditFields = file => {
-  const {currency, unbilled} = jobAccountOf(file);
-  const bills = billsIn(file.invoices).standing.filter(
-    bill => bill.currency === currency,
-  );
-  const {invoice, left} =
-    bills.findLast(bill => bill.left.subtotal > 0) ?? bills.at(-1);
-  return creditNoteFields(invoice, {
-    lowersPrice: false,
-    portion: {basis: 'net', value: Math.min(-unbilled.subtotal, left.subtotal)},
-    description: 'Billed over the agreed price',
-  });
-};

@@ -15,9 +15,16 @@ import {
   netOfGross,
   shareOf,
 } from './amounts.js';
-import {billedEntryOf, billsBeside, takesOff} from './bills.js';
+import {
+  billedEntryOf,
+  billsBeside,
+  billsIn,
+  fileBeside,
+  takesOff,
+} from './bills.js';
 import {changesOn} from './changes.js';
-import {agreedWorkOf, materialsCostOf} from './jobAccount.js';
+import {agreedWorkOf} from './jobAccount.js';
+import {materialsCancelled, materialsCostOf} from './materialsCost.js';
 import {priceWork} from './priceInvoice.js';
 
 const termsOf = ({business, customer, file, draft}) => {
@@ -52,20 +59,18 @@ const completedOn = ({file, business}) => {
 
 const finalContent = (given, terms) => {
   const {file, draft} = given;
-  const billedBefore = otherBillsOf(file, draft, terms.currency)
-    .filter(
-      bill =>
-        bill.invoice.kind !== 'final' ||
-        (draft.followsFinal && !takesOff(bill, familyIdOf(draft))),
-    )
-    .map(billedEntryOf);
-  const changes = changesOn(file);
+  const bills = otherBillsOf(file, draft, terms.currency).filter(
+    bill =>
+      bill.invoice.kind !== 'final' ||
+      (draft.followsFinal && !takesOff(bill, familyIdOf(draft))),
+  );
+  const billedBefore = bills.map(billedEntryOf);
   return {
     billedBefore,
-    changes,
+    changes: changesOn(file),
     suppliedOn: draft.suppliedOn ?? completedOn(given) ?? given.today,
     materials: less(
-      materialsCostOf(draft.lines, changes),
+      materialsCostOf(file, draft.lines, bills),
       addAmounts(billedBefore).materials,
     ),
   };
@@ -105,7 +110,7 @@ const earlyContent = ({file, draft}, terms) => {
   const changes = changesOn(file);
   const work = agreed && {
     ...priceWork({...agreed, changes, vatRate: terms.vatRate}, billedBefore),
-    materials: materialsCostOf(agreed.lines, changes),
+    materials: materialsCostOf(file, agreed.lines, bills),
   };
   // A deposit is the share that the quote asked for, whatever has been added since.
   const isDeposit = draft.kind === 'deposit';
@@ -126,7 +131,8 @@ const earlyContent = ({file, draft}, terms) => {
 
 // A credit note takes its invoice's terms and addressee, whatever the job's are today.
 const creditContent = ({file, draft}, usualTerms) => {
-  const bill = billsBeside(file, draft).billOf(draft.invoiceId);
+  const beside = fileBeside(file, draft);
+  const bill = billsIn(beside.invoices).billOf(draft.invoiceId);
   const {vatRate, currency, cisRate, reverseCharge} =
     bill?.invoice.frozen ?? usualTerms;
   const terms = {vatRate, currency, cisRate, reverseCharge};
@@ -136,12 +142,16 @@ const creditContent = ({file, draft}, usualTerms) => {
     left: bill?.left ?? null,
     usualWords: draft.lowersPrice ? 'Agreed reduction' : 'Billing cancelled',
   });
-  // A lower price does not change what the materials cost.
+  const {subtotal} = priceLines({lines: content.lines});
   return {
     ...terms,
     ...content,
     customer: bill?.invoice.frozen.customer,
-    ...(draft.lowersPrice && {materials: 0}),
+    // A lower price does not change what the materials cost.
+    materials:
+      bill && !draft.lowersPrice
+        ? materialsCancelled(beside, bill, subtotal)
+        : 0,
   };
 };
 

@@ -1,7 +1,7 @@
 // What an invoice or a credit note prints around its lines.
 import {formatLongDay} from '../../calendar/index.js';
 import {formatMoney} from '../../money/format.js';
-import {less, sumOf} from '../../money/pennies.js';
+import {less, percentOf, sumOf} from '../../money/pennies.js';
 import {asCharged, reverseChargeInWords} from '../reverseCharge.js';
 import {sentFamilyOf} from '../revisions.js';
 import {plainTotalRows, showsVat} from '../totalRows.js';
@@ -32,7 +32,7 @@ const deductionRow = (file, {id, subtotal}) => {
   const name = earlier?.number ?? 'an earlier invoice';
   const isPart = subtotal < earlier?.subtotal;
   return {
-    label: `Less ${name}${isPart ? ', after credit' : ''}`,
+    label: `Billed on ${name}${isPart ? ', after credit' : ''}`,
     amount: -subtotal,
   };
 };
@@ -81,13 +81,26 @@ const billedBeforeNote = (document, money) => {
   return `The whole job is ${inWords(addAmounts([before, document]))}. Billed before: ${inWords(before)}.`;
 };
 
-/** What the totals need said beside them: the job's VAT, the reverse charge and CIS. */
+// A credit note gives back no more than was withheld, so its sum is shown only where it holds.
+const cisNote = ({kind, subtotal, materials, cisRate, withheld}, money) => {
+  const labour = Math.max(less(subtotal, materials), 0);
+  const sum = `${money(labour)}, after materials costing ${money(materials)}`;
+  if (kind !== 'credit') {
+    return `CIS is withheld on ${sum}.`;
+  }
+  const isShown = materials > 0 && withheld === percentOf(labour, cisRate);
+  return `The CIS withheld falls by ${money(withheld)}${isShown ? `: ${cisRate} % of ${sum}` : ''}.`;
+};
+
+/** What the totals need said beside them: earlier invoices, the job's VAT, the reverse charge and CIS. */
 export const invoiceNotesOf = document => {
-  const {subtotal, materials, reverseVat} = document;
+  const {reverseVat} = document;
   const money = amount => formatMoney(amount, document.currency);
   const deductions = deductionsOf(document);
-  const labour = Math.max(less(subtotal, materials), 0);
   return [
+    // The paper never changes, so it cannot say whether they have been paid.
+    deductions.length > 0 &&
+      'Anything unpaid on an earlier invoice is due as well as this one.',
     deductions.length > 0 &&
       showsVat(document) &&
       billedBeforeNote(document, money),
@@ -95,10 +108,7 @@ export const invoiceNotesOf = document => {
       (document.kind === 'credit'
         ? `Reverse charge: Customer to account to HMRC for the VAT adjustment of ${money(-reverseVat)}.`
         : reverseChargeInWords(document, reverseVat)),
-    document.cisRate > 0 &&
-      (document.kind === 'credit'
-        ? `The CIS withheld falls by ${money(document.withheld)}.`
-        : `CIS is withheld on ${money(labour)}, after materials costing ${money(materials)}.`),
+    document.cisRate > 0 && cisNote(document, money),
   ].filter(Boolean);
 };
 

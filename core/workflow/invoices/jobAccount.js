@@ -5,12 +5,12 @@ import {acceptanceOf} from '../quotes/acceptance.js';
 import {acceptedQuoteOf, decisionOn} from '../quotes/quoteStatus.js';
 import {asCharged} from '../reverseCharge.js';
 import {sentDocumentOf} from '../sharing/sentDocument.js';
-import {addAmounts, lessAmounts, materialsIn} from './amounts.js';
+import {addAmounts, lessAmounts} from './amounts.js';
 import {billedEntryOf, billsIn} from './bills.js';
 import {changesOn} from './changes.js';
 import {priceWork} from './priceInvoice.js';
 
-const lastFinalIn = bills =>
+export const lastFinalIn = bills =>
   bills.findLast(({invoice}) => invoice.kind === 'final')?.invoice ?? null;
 
 export const standingFinalOf = file =>
@@ -62,9 +62,6 @@ export const agreedWorkOf = perFile(file => {
     baseNet,
   };
 });
-
-export const materialsCostOf = (lines, changes) =>
-  sumOf([materialsIn(lines), ...changes.map(({materials}) => materials)]);
 
 const chargedOf = (amounts, {reverseCharge}) =>
   asCharged({...amounts, reverseCharge});

@@ -200,6 +200,7 @@ test('a final invoice says what a reverse-charge deposit really charged', () => 
   );
   job.undo(change);
   assert.deepEqual(job.printable(job.final()).statements, [
+    'Anything unpaid on an earlier invoice is due as well as this one.',
     'The whole job is £2,300.00, including £300.00 VAT. Billed before: £500.00, including £0.00 VAT.',
   ]);
 });

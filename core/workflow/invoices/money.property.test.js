@@ -4,6 +4,7 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
 
+import {linesFrom} from '../../documents/testing/bathroom.js';
 import {
   balanceRowsOf,
   balancesOf,
@@ -208,6 +209,91 @@ test('once a final invoice is sent, a job’s invoices add up to it, net and VAT
     {numRuns: 200, seed: 6},
   );
   assert.ok(finals > 100);
+});
+
+test('a job’s CIS ends the same whether its changes are billed at once, by revision or by further papers', () => {
+  const changes = fc.array(
+    fc.record({
+      price: fc.integer({min: 100, max: 20000}),
+      costPercent: fc.integer({min: 0, max: 100}),
+      sign: fc.constantFrom(1, -1),
+    }),
+    {minLength: 1, maxLength: 4},
+  );
+  const check = (cisRate, deposit, typedOver, agreed) => {
+    const costOf = ({price, costPercent}) =>
+      Math.floor((price * costPercent) / 100);
+    const net = sum(agreed, ({sign, price}) => (sign * price) / 100) + 500000;
+    const cost =
+      sum(agreed, each => (each.sign * costOf(each)) / 100) +
+      200000 +
+      pennies(typedOver);
+    const agree = (job, each) =>
+      job.change((each.sign * each.price) / 100, {
+        materialsCost: costOf(each) / 100,
+      });
+    const billFinal = job => {
+      const id = job.drafts.final();
+      if (typedOver > 0) {
+        const {materials} = job.printable({id}).document;
+        const materialsCost = (pennies(materials) + pennies(typedOver)) / 100;
+        job.ledger.change('invoice', id, {materialsCost});
+      }
+      return job.send(id);
+    };
+    const revise = job => job.revision(sentOn(job).at(-1));
+    const settle = (job, {sign}) => (sign > 0 ? job.final() : job.excess());
+    const afterwards = step => job => {
+      billFinal(job);
+      agreed.forEach(each => {
+        agree(job, each);
+        step(job, each);
+      });
+    };
+    const routes = [
+      job => {
+        agreed.forEach(each => agree(job, each));
+        billFinal(job);
+      },
+      afterwards(revise),
+      afterwards(settle),
+    ];
+    for (const route of routes) {
+      const job = openBilledJob({
+        customer: {isContractor: true, cisRate},
+        quote: {
+          lines: linesFrom([
+            ['Laying', 1, 'each', 2500],
+            ['Tiles', 1, 'each', 2500, {category: 'material', cost: 2000}],
+          ]),
+        },
+      });
+      if (deposit > 0) {
+        job.early(deposit);
+      }
+      route(job);
+      const counted = countedOn(job);
+      const total = name =>
+        sum(
+          counted,
+          signed(({frozen}) => frozen[name]),
+        );
+      assert.deepEqual([total('subtotal'), total('materials')], [net, cost]);
+      // Each paper rounds its own CIS, by half a penny at most.
+      const drift = total('withheld') - ((net - cost) * cisRate) / 100;
+      assert.ok(Math.abs(drift) <= counted.length / 2);
+    }
+  };
+  fc.assert(
+    fc.property(
+      fc.constantFrom(20, 30),
+      fc.nat(40),
+      fc.oneof(fc.constant(0), amounts),
+      changes,
+      check,
+    ),
+    {numRuns: 60, seed: 6},
+  );
 });
 
 test('whatever rates a job is billed at, each invoice’s VAT is its own rate of its own net', () => {

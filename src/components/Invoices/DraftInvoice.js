@@ -57,6 +57,7 @@ const Portion = ({file, invoice, document}) => {
 export const DraftInvoice = current => {
   const {file, invoice, document} = current;
   const isBill = !isCreditNote(invoice);
+  const hasCis = document.cisRate !== null;
   return (
     <>
       <DraftNotices {...current} />
@@ -76,11 +77,11 @@ export const DraftInvoice = current => {
             </LinesEditor>
           )}
         </Column>
-        {isBill && (
+        {(isBill || hasCis) && (
           <Column>
             <OutOfSight>
-              {document.cisRate !== null && <ContractorTerms {...current} />}
-              <InvoiceTerms {...current} />
+              {hasCis && <ContractorTerms {...current} />}
+              {isBill && <InvoiceTerms {...current} />}
             </OutOfSight>
           </Column>
         )}

@@ -1,7 +1,13 @@
 // A draft invoice's dates and tax. Each shows what will be printed, until it is changed.
 import {Card, LiveField, Section, Stack} from '~components/Common';
 import {invoiceFields} from '~config/invoiceFields';
-import {acceptanceOf, currencySignOf, dueDateProblem, showsVat} from '~core';
+import {
+  acceptanceOf,
+  currencySignOf,
+  dueDateProblem,
+  isCreditNote,
+  showsVat,
+} from '~core';
 import {useBusiness} from '~hooks/useBooks';
 import {useEdits} from '~hooks/useEdits';
 import {countOf} from '~utils/countOf';
@@ -57,8 +63,14 @@ export const InvoiceTerms = draft => {
   );
 };
 
-const materialsHintOf = ({business, lines}) =>
+const creditHintOf = ({subtotal, left}) =>
+  subtotal === left?.subtotal
+    ? 'This credits all that is left, so all its CIS is given back.'
+    : 'Only those that this credit takes off.';
+
+const materialsHintOf = ({business, lines, ...document}) =>
   [
+    isCreditNote(document) && creditHintOf(document),
     business.vatNumber
       ? 'Before VAT, and without your markup.'
       : 'With the VAT that you paid, and without your markup.',
@@ -72,17 +84,19 @@ const materialsHintOf = ({business, lines}) =>
 export const ContractorTerms = draft => {
   const {document} = draft;
   const live = useLiveField(draft);
+  // A credit note takes its rates from its invoice.
+  const isBill = !isCreditNote(document);
   return (
     <Section title="Contractor">
       <Card>
         <Stack gap="lg">
-          <LiveField {...live('cisRate')} />
+          {isBill && <LiveField {...live('cisRate')} />}
           <LiveField
             {...live('materialsCost', document.materials)}
             prefix={currencySignOf(document.currency)}
             hint={materialsHintOf(document)}
           />
-          {document.reverseCharge !== null && (
+          {isBill && document.reverseCharge !== null && (
             <LiveField {...live('reverseCharge')} />
           )}
         </Stack>

@@ -37,6 +37,7 @@ export const openBilledJob = ({
         core.creditNoteFields(invoice, {lowersPrice, ...portion(value, basis)}),
       ),
     cancellation: invoice => draft(core.cancellationFields(invoice)),
+    excess: () => draft(core.excessCreditFields(file())),
     revision: (invoice, changed = {}) => {
       const edit = core.invoiceRevisionEdit(
         file(),

@@ -58,6 +58,22 @@ export const balanceOn = (file, invoice) =>
   balancesOf(file).find(({familyId}) => familyId === familyIdOf(invoice)) ??
   null;
 
+const settledOn = ({paid, credit}) => less(paid, credit);
+
+/** `[{invoice, amount}]`: what a payment settled on each invoice, after the payments before it. */
+export const sharesOfPayment = (file, payment) => {
+  const at = file.payments.findIndex(({id}) => id === payment.id);
+  const [before, after] = [at, at + 1].map(count =>
+    balancesOf({...file, payments: file.payments.slice(0, count)}),
+  );
+  return after
+    .map((balance, place) => ({
+      invoice: balance.invoice,
+      amount: less(settledOn(balance), settledOn(before[place])),
+    }))
+    .filter(({amount}) => amount > 0);
+};
+
 /** The balances of the job's other invoices that are still to be paid. */
 export const owedBeside = (file, invoice) =>
   balancesOf(file).filter(

@@ -60,3 +60,50 @@ test('an invoice’s message takes off what has been paid ahead of it', () => {
   job.pay(final, 330);
   assert.match(message(finalId), /already paid, nothing is left/);
 });
+
+test('a final invoice does not say that an earlier one was paid', () => {
+  const {job, finalId} = partPaidDeposit();
+  const {totalRows, statements} = job.printable(job.send(finalId));
+  assert.deepEqual(totalRows[1], {label: 'Billed on INV-0001', amount: -250});
+  assert.match(statements[0], /unpaid on an earlier invoice is due as well/);
+});
+
+test('the receipt for a payment that covers two invoices shows where it went', () => {
+  const {job, deposit, finalId} = partPaidDeposit();
+  const final = job.send(finalId);
+  const receiptFor = payment => job.printable(payment, 'payment');
+  const rowsOf = payment =>
+    receiptFor(payment).totalRows.map(({label, amount}) => [label, amount]);
+  const both = job.pay(deposit, 250);
+  const split = [
+    ['Paid on INV-0001', 100],
+    ['Paid on INV-0002', 150],
+    ['Received', 250],
+  ];
+  assert.deepEqual(rowsOf(both), split);
+  assert.deepEqual(receiptFor(both).facts.at(-1), {
+    label: 'Invoices',
+    value: 'INV-0001, INV-0002',
+  });
+  assert.match(
+    receiptFor(both).message,
+    /\(£100\.00 on INV-0001, £150\.00 on INV-0002\)\. .* £750\.00 is still to pay on INV-0002/,
+  );
+
+  assert.deepEqual(rowsOf(job.pay(final, 50)), [['Received', 50]]);
+  assert.deepEqual(rowsOf(job.pay(final, 720)), [
+    ['Paid on INV-0002', 700],
+    ['Held as credit', 20],
+    ['Received', 720],
+  ]);
+  assert.deepEqual(rowsOf(job.pay(final, 20, {isRefund: true})), [
+    ['Refunded', 20],
+  ]);
+  assert.deepEqual(rowsOf(both), split);
+  assert.match(
+    receiptFor(both).message,
+    /nothing more to pay on INV-0001 or INV-0002\./,
+  );
+  job.undo(both);
+  assert.deepEqual(rowsOf(both), [['Received', 250]]);
+});

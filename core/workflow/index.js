@@ -1,3 +1,4 @@
+export * from './billingOffers.js';
 export * from './customers.js';
 export * from './facts.js';
 export * from './freezing.js';

@@ -1,7 +1,7 @@
 // An accepted quote's footer: one tap from here to its invoice.
 import {useNavigation} from '@react-navigation/native';
 import {ActionButton, ButtonRow, Stack} from '~components/Common';
-import {depositToBill, draftFinalOf, standingFinalOf} from '~core';
+import {billingOffersOn, draftFinalOf, standingFinalOf} from '~core';
 import {useInvoiceActions} from '~hooks/useInvoiceActions';
 
 export const BillingBar = ({file}) => {
@@ -9,8 +9,10 @@ export const BillingBar = ({file}) => {
   const {openInvoice, startInvoice, startDeposit} = useInvoiceActions();
   const jobId = file.job.id;
   const final = standingFinalOf(file);
-  const isDepositDue = Boolean(depositToBill(file));
-  const start = draftFinalOf(file) ? 'Open the invoice' : 'Create invoice';
+  const offers = billingOffersOn(file);
+  const isDepositDue = Boolean(offers.deposit);
+  const draft = draftFinalOf(file);
+  const start = draft ? 'Open the invoice' : 'Create invoice';
   return (
     <Stack gap="sm">
       {isDepositDue && (
@@ -26,12 +28,16 @@ export const BillingBar = ({file}) => {
           label="Go to the job"
           onPress={() => navigation.popTo('JobDetail', {jobId})}
         />
-        <ActionButton
-          grow
-          kind={isDepositDue ? 'second' : 'main'}
-          label={final ? `Open ${final.number}` : start}
-          onPress={() => (final ? openInvoice(final.id) : startInvoice(jobId))}
-        />
+        {(final || draft || offers.final) && (
+          <ActionButton
+            grow
+            kind={isDepositDue ? 'second' : 'main'}
+            label={final ? `Open ${final.number}` : start}
+            onPress={() =>
+              final ? openInvoice(final.id) : startInvoice(jobId)
+            }
+          />
+        )}
       </ButtonRow>
     </Stack>
   );

@@ -4,14 +4,12 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import {useState} from 'react';
 import {Card, ListRow, Section} from '~components/Common';
 import {
-  depositToBill,
+  billingOffersOn,
   draftFinalOf,
   earlyInvoiceFields,
   formatMoney,
-  hasMoreToBill,
   isReplaced,
   jobAccountOf,
-  standingFinalOf,
 } from '~core';
 import {useJobFile} from '~hooks/useBooks';
 import {useInvoiceActions} from '~hooks/useInvoiceActions';
@@ -23,11 +21,8 @@ import {NewPortionSheet} from './PortionSheet';
 
 const startersOf = (file, {startInvoice, startDeposit}, askEarly) => {
   const account = jobAccountOf(file);
-  const deposit = depositToBill(file);
+  const {deposit, final, part} = billingOffersOn(file);
   const money = amount => formatMoney(amount, account.currency);
-  const mayBillEarly =
-    !standingFinalOf(file) &&
-    (account ? account.unbilled.subtotal > 0 : file.quotes.length === 0);
   return [
     deposit && {
       icon: HandCoins,
@@ -35,7 +30,7 @@ const startersOf = (file, {startInvoice, startDeposit}, askEarly) => {
       subtitle: `${money(deposit.total)}, as the quote asks`,
       onPress: () => startDeposit(file.job.id),
     },
-    hasMoreToBill(file) &&
+    final &&
       !draftFinalOf(file) && {
         icon: ReceiptText,
         title: 'Create invoice',
@@ -44,13 +39,12 @@ const startersOf = (file, {startInvoice, startDeposit}, askEarly) => {
           : 'A small job needs no quote',
         onPress: () => startInvoice(file.job.id),
       },
-    !deposit &&
-      mayBillEarly && {
-        icon: HandCoins,
-        title: 'Bill part now',
-        subtitle: 'A deposit or a stage payment',
-        onPress: askEarly,
-      },
+    part && {
+      icon: HandCoins,
+      title: 'Bill part now',
+      subtitle: 'A deposit or a stage payment',
+      onPress: askEarly,
+    },
   ].filter(Boolean);
 };
 

@@ -1,0 +1,36 @@
+// The billing to offer on a job, which depends on how far the job has got.
+import {
+  creditNoteFields,
+  depositToBill,
+  hasMoreToBill,
+  isBilledOver,
+  jobAccountOf,
+  standingFinalOf,
+} from './invoices/index.js';
+import {jobStatus} from './jobStatus.js';
+
+const isLost = file => jobStatus(file) === 'lost';
+
+/**
+ * `{deposit, final, part}`. The price of a lost job will not be earned, so only a
+ * part of it is offered, for work done or a cancellation charge.
+ */
+export const billingOffersOn = file => {
+  const account = jobAccountOf(file);
+  const isCalledOff = Boolean(account) && isLost(file);
+  const deposit = isCalledOff ? null : depositToBill(file);
+  return {
+    deposit,
+    final: !isCalledOff && hasMoreToBill(file),
+    part:
+      !deposit &&
+      !standingFinalOf(file) &&
+      (account ? account.unbilled.subtotal > 0 : file.quotes.length === 0),
+  };
+};
+
+/** On a job that is lost or billed over its price, it is the billing that is wrong. */
+export const usualCreditFields = (file, invoice) =>
+  creditNoteFields(invoice, {
+    lowersPrice: !isLost(file) && !isBilledOver(file),
+  });

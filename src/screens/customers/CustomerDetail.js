@@ -11,6 +11,7 @@ import {
   Words,
 } from '~components/Common';
 import {ContactCard} from '~components/Customers/ContactCard';
+import {ContractorCard} from '~components/Customers/ContractorCard';
 import {JobRow} from '~components/Jobs/JobRow';
 import {CustomerBalance} from '~components/Money/CustomerBalance';
 import {isOngoing, jobFilesOfCustomer, recordIn} from '~core';
@@ -66,6 +67,7 @@ export const CustomerDetail = ({route, navigation}) => {
         />
       )}
       <ContactCard customer={customer} onEdit={edit} />
+      {customer.isContractor && <ContractorCard customer={customer} />}
       {customer.notes ? (
         <Section title="Notes">
           <Card>

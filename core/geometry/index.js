@@ -14,4 +14,4 @@ export {layOutPlan} from './plan/layOutPlan.js';
 export {boundsOf, rectanglePoints} from './polygons.js';
 export {exampleAreas, sketchArea} from './sketch/examples.js';
 export {areaM2Of, faceOf, facesOf} from './sketch/faces.js';
-export {isFeatureZone, zonesOf} from './sketch/zones.js';
+export {isFeatureZone, topEdgeOf, zonesOf} from './sketch/zones.js';

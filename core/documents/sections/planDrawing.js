@@ -38,7 +38,7 @@ const ruled = (path, colour, width) =>
   path &&
   markup`<path d="${path}" fill="none" stroke-width="${width}" style="stroke:var(--${colour})"/>`;
 
-const tilesOf = (zone, faceId, view) => {
+const tilesOf = (zone, faceId, patchId, view) => {
   const {tiling} = zone;
   const {fill, joint} = zoneColoursOf(zone);
   const isDrawn =
@@ -46,7 +46,10 @@ const tilesOf = (zone, faceId, view) => {
     (Math.min(tiling.tileWidthMm, tiling.tileHeightMm) / 1000) * view.scale >=
       SMALLEST_TILE;
   return zone.faces
-    .filter(part => part.drawingId === faceId && !part.isReturn)
+    .filter(
+      part =>
+        part.drawingId === faceId && part.patchId === patchId && !part.isReturn,
+    )
     .map(part => {
       const joints = isDrawn ? jointsOf(part, tiling) : [];
       return [
@@ -86,10 +89,14 @@ export const planDrawingOf = (
   });
   const labels = clearedLabels(plan, face);
   const fittings = plan.features.filter(({role}) => role !== 'zone');
+  const tilesOn = patchId =>
+    zones.map(zone => tilesOf(zone, face.id, patchId, view));
   const drawing = [
-    zones.map(zone => tilesOf(zone, face.id, view)),
-    // A zone's lines stop at a door or a window, as its tiles do.
-    plan.features.filter(({role}) => role === 'zone').map(outlineOf),
+    tilesOn(),
+    // A zone's lines stop at a later zone, a door or a window, as its tiles do.
+    plan.features
+      .filter(({role}) => role === 'zone')
+      .map(patch => [tilesOn(patch.id), outlineOf(patch)]),
     fittings.map(({path}) => filled(path, 'paper')),
     markup`<g stroke-dasharray="3 3">${ruled(plan.spans, 'muted', 0.6)}</g>`,
     labels.filter(({kind}) => kind === 'name').map(backingOf),

@@ -106,10 +106,16 @@ const sillSpots = (face, {depthM}) =>
     at: {...spot.at, y: face.bounds.bottom - USUAL_SILL_M - depthM / 2},
   }));
 
+// On a wall, a shower stands on the floor and grows upwards.
+const standingCornerSpots = face =>
+  face.surface === 'wall'
+    ? cornerSpots(face).sort((a, b) => b.at.y - a.at.y || a.at.x - b.at.x)
+    : cornerSpots(face);
+
 const orMiddle = spotsOn => face => [...spotsOn(face), ...middleSpots(face)];
 
 const SPOTS = {
-  corner: orMiddle(cornerSpots),
+  corner: orMiddle(standingCornerSpots),
   floor: orMiddle(floorSpots),
   middle: middleSpots,
   // A wall drawn alone may start at a worktop, and not at the floor.

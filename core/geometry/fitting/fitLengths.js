@@ -153,7 +153,7 @@ const AS_DRAWN = {
  * `lengths[i]` is typed for the edge from point `i`, or null; a diagonal is
  * `{from, to, lengthM}`. Gives the fitted `points`; `gapM`, by which the lengths
  * miss closing at the drawn angles; `swung`, the slanted edges that changed their
- * angle; `missM`, the gap that they left; `bendDegrees`, the most that a corner gave;
+ * angle, and `isSlopeGuessed` if that was drawn square; `missM`, the gap that they left; `bendDegrees`, the most that a corner gave;
  * `workedOut`, the untyped edges that follow from the rest; and `slip`, the
  * likeliest mistyped edge where the gap is too large to be real.
  */
@@ -212,6 +212,8 @@ export const fitLengths = shape => {
       edge =>
         toDegrees(Math.abs(laid.headings[edge] - chain.headings[edge])) >= 1,
     ),
+    isSlopeGuessed:
+      !slants.length && chain.slants.length > 0 && !diagonals.length,
     bendDegrees,
     diagonalMissM: worstMissOf(laid),
     scale,

@@ -90,6 +90,18 @@ describe('a slanted edge', () => {
     }
   });
 
+  it('is queried in a floor that was drawn square, until a diagonal vouches for it', () => {
+    const floor = sketchArea().outline('rectangle', [2.1, 1.95, 2.13, 1.59]);
+    const finding = () => findingOn(faceAfter(floor), 'm');
+    assert.equal(finding().tone, 'warning');
+    assert.match(
+      finding().text,
+      /If the room is square, one of them is mistyped/,
+    );
+    floor.type('diagonal:1:3', 2.866);
+    assert.equal(finding().tone, 'info');
+  });
+
   it('keeps a notch in it square', () => {
     const {edges} = faceAfter(
       wall('slope', [2.2, 2.5, 0.6])

@@ -1,6 +1,7 @@
 // What the tiler should know about a face, in one sentence.
 import {isSquare, pitchOf} from '../fitting/slants.js';
 import {formatLength} from '../formatLength.js';
+import {boundsOf} from '../polygons.js';
 import {headingOf, toDegrees} from '../vectors.js';
 
 const NOTICEABLE_M = 0.001;
@@ -10,16 +11,25 @@ const POKES_M = 0.05;
 
 const OPENINGS = ['door', 'window', 'niche'];
 const FITTINGS = ['bath', 'tray', 'quadrant', 'island', 'units'];
+const ZONES = ['strip', 'enclosure', 'panel'];
 
 // An opening may rise above the tiling, so only the ends of its wall bound it.
 const overhangOn = ({features, bounds: {left, right, top, bottom}}) =>
   features.find(({kind, points}) => {
-    const isFitting = FITTINGS.includes(kind);
+    const isFitting = FITTINGS.includes(kind) || ZONES.includes(kind);
     const isPast = ({x, y}) =>
       Math.max(left - x, x - right) > POKES_M ||
       (isFitting && Math.max(top - y, y - bottom) > POKES_M);
     return (isFitting || OPENINGS.includes(kind)) && points.some(isPast);
   });
+
+const overhangInWords = ({name, role, points}, face) => {
+  const isWall = face.surface === 'wall';
+  const isAbove = boundsOf(points).top < face.bounds.top - POKES_M;
+  return isWall && role === 'zone' && isAbove
+    ? `${name} rises above the tiling on ${face.name}, and only the part within counts. Give that wall its height, and subtract what stays bare.`
+    : `${name} runs past the end of ${isWall ? face.name : 'the room'}, and only the part within counts.`;
+};
 
 // A slip can hide in a slant's angle, so the tiler is told what it came to.
 const pitchesOn = ({fit: {swung = []}, edges}) => {
@@ -69,6 +79,14 @@ export const findingOn = (face, lengthUnit) => {
       key: `edge:${id}`,
     };
   }
+  // Stairs give a wall its slope. In a floor that was drawn square, a slip is the likelier.
+  if (fit.isSlopeGuessed && face.surface !== 'wall') {
+    return {
+      tone: 'warning',
+      text: `${pitchesOn(face) || 'These lengths make no rectangle.'} If the room is square, one of them is mistyped.`,
+      edges: fit.swung,
+    };
+  }
   const slipped = face.features.find(feature => feature.fit?.slip);
   if (slipped) {
     return {
@@ -82,7 +100,7 @@ export const findingOn = (face, lengthUnit) => {
   if (overhang) {
     return {
       tone: 'warning',
-      text: `${overhang.name} runs past the end of ${face.surface === 'wall' ? face.name : 'the room'}, and only the part within counts.`,
+      text: overhangInWords(overhang, face),
       edges: [],
     };
   }

@@ -35,6 +35,7 @@ const patchParts = (face, patches) =>
       (points, k) =>
         partOf(patch, face, {
           id: `${face.id}.${patch.id}.${k}`,
+          patchId: patch.id,
           points,
           cutouts: covers.filter(ring =>
             boundsOverlap(boundsOf(ring), boundsOf(points)),
@@ -105,7 +106,23 @@ const zonesOfSketch = remember((sketch, surface) => {
 /**
  * `[{id, name, surface, areaM2, perimeterM, trimM, faces}]`: 'main' first, and
  * 'walls' for those raised from a floor. A face is `{id, name, points, cutouts,
- * drawingId, isReturn}`, in the coordinates of the drawing that it lies on.
+ * drawingId, isReturn, patchId?}`, in the coordinates of the drawing that it lies on.
  */
 export const zonesOf = area =>
   zonesOfSketch(sketchOf(area), area.surface ?? 'floor');
+
+const TOP_BAND_M = 0.01;
+
+/** How far a wall zone runs along its top, less the doors and other zones that break it. */
+export const topEdgeOf = ({faces}) =>
+  roundLength(
+    total(
+      faces
+        .filter(face => !face.isReturn)
+        .map(({points, cutouts}) => {
+          const {left, top, width} = boundsOf(points);
+          const band = rectanglePoints(width, TOP_BAND_M, left, top);
+          return netAreaOf({points: band, cutouts}) / TOP_BAND_M;
+        }),
+    ),
+  );

@@ -10,10 +10,12 @@ import {
 } from '../editor.js';
 import {
   areaM2Of,
+  boundsOf,
   exampleAreas,
   faceOf,
   measureArea,
   rectanglePoints,
+  topEdgeOf,
   sketchArea,
   zonesOf,
 } from '../index.js';
@@ -74,6 +76,37 @@ describe('walls', () => {
       .edit((sketch, face) => addCorner(sketch, face, face.edges[0]));
     assert.match(finding().text, /^Window runs past the end of Wall AB/);
     assert.equal(finding().tone, 'warning');
+  });
+
+  it('stand a shower on the floor, and warn when it rises above the tiling', () => {
+    const showerOn = heightM =>
+      faceOf(
+        room()
+          .walls([1], heightM)
+          .on('wall-1')
+          .add('enclosure', {depthM: 2})
+          .named(''),
+        'wall-1',
+      );
+    const full = showerOn(2.4);
+    const {left, top, bottom} = boundsOf(full.features[0].points);
+    [left, top, bottom].forEach((at, i) => assertNear(at, [0, 0.4, 2.4][i]));
+    assert.equal(findingOn(full, 'm'), null);
+    const {tone, text} = findingOn(showerOn(1.2), 'm');
+    assert.equal(tone, 'warning');
+    assert.match(text, /^Shower rises above the tiling on Wall AB/);
+  });
+
+  it('leave a door and a shower out of the length along a strip', () => {
+    const area = room()
+      .walls([1], 2.4)
+      .on('wall-1')
+      .add('strip')
+      .add('enclosure')
+      .add('door', {widthM: 0.8, 'gap:4': 1.2})
+      .named('');
+    const edges = zonesOf(area).slice(1).map(topEdgeOf);
+    assert.deepEqual(edges, [1.5, 0.7, 0.9]);
   });
 
   it('take a new window at the usual sill, however high they are tiled', () => {

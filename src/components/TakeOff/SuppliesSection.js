@@ -1,13 +1,13 @@
 // Adhesive, grout, leveller and trim, each with the one figure that varies by job.
 import {Card, Field, Section} from '~components/Common';
 import {ProductField} from '~components/Materials/ProductField';
-import {boundsOf, formatLength, formatQuantity, sumOf} from '~core';
+import {formatLength, formatQuantity, topEdgeOf} from '~core';
 
 // Walls meet at their ends, so their perimeters added up are no edge to trim.
-const likelyEdgeOf = ({surface, faces, perimeterM}) =>
-  surface === 'wall'
-    ? `Along the top is ${formatLength(sumOf(faces.map(face => boundsOf(face.points).width)))}.`
-    : `All the way round is ${formatLength(perimeterM)}.`;
+const likelyEdgeOf = zone =>
+  zone.surface === 'wall'
+    ? `Along the top is ${formatLength(topEdgeOf(zone))}.`
+    : `All the way round is ${formatLength(zone.perimeterM)}.`;
 
 const Supply = ({kind, ...field}) => (
   <Field

@@ -3,8 +3,8 @@ import {memo} from 'react';
 import {Path} from 'react-native-svg';
 import {usePalette} from '~components/Common';
 
+const ZONE_LOOK = {fill: 'warningTint', stroke: 'warning'};
 const LOOKS = {
-  zone: {fill: 'warningTint', stroke: 'warning'},
   niche: {fill: 'successTint', stroke: 'success'},
   cutout: {fill: 'card', stroke: 'outline'},
   marker: {stroke: 'outline', dashes: '4 3'},
@@ -38,6 +38,13 @@ export const PlanShapes = ({plan, lineWidth, isEdited}) => (
       fill="infoTint"
       testID={isEdited ? 'sketch-outline' : undefined}
     />
+    {/* One by one, so that a later zone covers an earlier one's lines. */}
+    {plan.features.map(
+      ({id, role, path}) =>
+        role === 'zone' && (
+          <Ink key={id} d={path} width={lineWidth} {...ZONE_LOOK} />
+        ),
+    )}
     {Object.entries(LOOKS).map(([role, look]) => (
       <Ink key={role} d={pathOf(plan, role)} width={lineWidth} {...look} />
     ))}

@@ -2,7 +2,7 @@
 // quote line that its answer makes.
 import {formatArea, formatCount, formatQuantity} from '../money/index.js';
 import {MIXING_EXTRA_PERCENT} from './formulas.js';
-import {tileSizeText} from './products.js';
+import {isSoldSingly, tileSizeText} from './products.js';
 import {
   adhesiveQuantity,
   groutKgPerM2,
@@ -92,3 +92,9 @@ export const CALCULATORS = {
 /** What a zone gives a calculator. With no reveals or niches, trim runs round the edge. */
 export const measureOf = (zone, measure) =>
   measure === 'edgeM' ? zone.trimM || zone.perimeterM : zone.areaM2;
+
+/** What its answer is counted in. A saved tile that is sold singly has no boxes. */
+export const answerUnitOf = ({unit}, {tilesPerBox}, product) =>
+  unit === 'box' && product && isSoldSingly({...product, tilesPerBox})
+    ? 'each'
+    : unit;

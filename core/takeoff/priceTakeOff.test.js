@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
 import {
+  calculatorLine,
   choicesAfter,
   editedLine,
   isZonePriced,
@@ -128,8 +129,19 @@ test('a tile with no box is bought and billed singly', () => {
     wastePercent: 15,
   });
   assert.deepEqual([rows[0].working, total], ['35 tiles', 402.5]);
-  const [{qty, unit, detail}] = shoppingListOf(job.file()).items;
-  assert.deepEqual([qty, unit, detail], [35, 'tile', '330 × 330 mm']);
+  const product = job.product('Floor tile');
+  job.add(
+    calculatorLine('tiles', {areaM2: 1, tileWidthMm: 330, tileHeightMm: 330, tilesPerBox: 1}, {product}),
+  );
+  assert.deepEqual(job.counts(), ['Floor tile: 35', 'Floor tile: 11']);
+  assert.deepEqual(
+    shoppingListOf(job.file()).items.map(({qty, unit, detail}) => [
+      qty,
+      unit,
+      detail,
+    ]),
+    [[46, 'tile', '330 × 330 mm']],
+  );
 });
 
 test("the customer's own tiles have a quantity and no price", () => {

@@ -1,7 +1,7 @@
 // New lines from each source. A line's `source` is all that it needs to follow
 // a remeasure, and to know a price or quantity that the tiler has overridden.
 import {sumOf} from '../../money/index.js';
-import {CALCULATORS} from '../calculators.js';
+import {answerUnitOf, CALCULATORS} from '../calculators.js';
 import {packOf, perPack, soldUnitOf} from '../products.js';
 
 const placeOf = zone => ({areaId: zone.areaId, zoneId: zone.id});
@@ -85,8 +85,9 @@ export const pooledLine = (needs, qty) => {
 
 /** A calculator's answer. `zone` and `product` are given when they filled it in. */
 export const calculatorLine = (calculator, figures, {zone, product} = {}) => {
-  const {answer, qtyOf, describe, unit, priceField, kind} =
-    CALCULATORS[calculator];
+  const spec = CALCULATORS[calculator];
+  const {answer, qtyOf, describe, priceField, kind} = spec;
+  const unit = answerUnitOf(spec, figures, product);
   const pack = kind && packOf({...figures, kind, unit});
   return {
     description: product?.name ?? describe(figures),

@@ -32,7 +32,10 @@ export const Calculators = ({route: {params = {}}}) => {
       subtitle={file?.job.title ?? 'Answers as you type'}
       footer={
         <>
-          <AnswerStrip {...{spec, figures, answer, currency}} />
+          <AnswerStrip
+            {...{spec, figures, answer, currency}}
+            product={sum.product}
+          />
           <ButtonRow>
             {canSaveArea && (
               <ActionButton

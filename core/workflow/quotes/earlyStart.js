@@ -1,32 +1,38 @@
 // A homeowner who can still cancel owes nothing for work that they did not ask to have begun.
 import {addDays, dayAt, formatLongDay} from '../../calendar/index.js';
 import {standingFacts} from '../facts.js';
-import {acceptanceOf} from './acceptance.js';
+import {acceptedQuoteOf, decisionOn} from './quoteStatus.js';
 
 const DAYS_TO_CANCEL = 14;
 
 export const EARLY_START_REQUEST =
   'Please begin before my 14 days to cancel are over. I understand that if I cancel I must pay for what has been done, and that I cannot cancel once the work is finished.';
 
+// A revision does not start the 14 days again, but a job that was lost and won back does.
+const acceptancesOn = file => {
+  const lost = standingFacts(file, 'moves').findLast(({to}) => to === 'lost');
+  return file.quotes
+    .map(quote => decisionOn(file, quote))
+    .filter(
+      answer =>
+        answer?.outcome === 'accepted' && answer.order > (lost?.order ?? -1),
+    )
+    .sort((a, b) => a.order - b.order);
+};
+
 /** `{title, message}` to confirm before work begins today, or null. */
 export const earlyStartQuery = (file, today, timeZone) => {
-  const accepted = acceptanceOf(file);
-  if (!accepted?.quote.frozen.cancellationNotice) {
+  const {cancellationNotice, customer} = acceptedQuoteOf(file)?.frozen ?? {};
+  const acceptances = cancellationNotice ? acceptancesOn(file) : [];
+  const acceptedAt = acceptances[0]?.createdAt;
+  if (!acceptedAt || acceptances.some(each => each.asksEarlyStart)) {
     return null;
   }
-  // A revision of the price does not start the 14 days again.
-  const acceptances = standingFacts(file, 'decisions').filter(
-    ({outcome}) => outcome === 'accepted',
-  );
-  const {createdAt} = acceptances[0];
-  const lastDay =
-    createdAt && addDays(dayAt(createdAt, timeZone), DAYS_TO_CANCEL);
-  return lastDay &&
-    today <= lastDay &&
-    !acceptances.some(each => each.asksEarlyStart)
-    ? {
+  const lastDay = addDays(dayAt(acceptedAt, timeZone), DAYS_TO_CANCEL);
+  return today > lastDay
+    ? null
+    : {
         title: 'Have they asked you to start?',
-        message: `${accepted.quote.frozen.customer.name} can cancel until at least ${formatLongDay(lastDay)}. Unless they ask in writing for an earlier start, you may not be paid for work done before then.`,
-      }
-    : null;
+        message: `${customer.name} can cancel until at least ${formatLongDay(lastDay)}. Unless they ask in writing for an earlier start, you may not be paid for work done before then. Note a request on the quote, under Correct the answer.`,
+      };
 };

@@ -33,3 +33,18 @@ test('a request to start sooner is on record, and outlasts a revision', () => {
   job.decide('accepted', {createdAt}, job.revise({scope: 'The floor too.'}));
   assert.equal(job.queryOn('2026-10-03'), null);
 });
+
+test('a request that was corrected away does not count, nor one from before the job was lost', () => {
+  const corrected = accepted(true, {asksEarlyStart: true});
+  corrected.decide('accepted', {createdAt, corrects: corrected.decision.id});
+  assert.match(corrected.queryOn('2026-10-03').message, /16 October/);
+
+  const wonBack = accepted(true, {asksEarlyStart: true});
+  wonBack.ledger.add('move', {jobId: wonBack.jobId, to: 'lost'});
+  wonBack.decide(
+    'accepted',
+    {createdAt: '2026-11-02T12:00:00.000Z'},
+    wonBack.revise(),
+  );
+  assert.match(wonBack.queryOn('2026-11-03').message, /16 November/);
+});

@@ -69,9 +69,14 @@ const LineForm = ({type, entry, editor, currency, onClose}) => {
       const fields = line
         ? {...changed, ...(changed.optional === false && {replaces: []})}
         : all;
-      // Going on to something else is no answer to a new listed price.
-      const seen =
-        next && !('unitPrice' in changed) ? {...entry, listed: null} : entry;
+      // Going on to something else is no answer to a new listed price, or a new measure.
+      const seen = next
+        ? {
+            ...entry,
+            ...(!('unitPrice' in changed) && {listed: null}),
+            ...(!('qty' in changed) && {measuredQty: null}),
+          }
+        : entry;
       if (await editor.save(seen, fields)) {
         onClose();
         next?.(changed);

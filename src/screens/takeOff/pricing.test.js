@@ -6,6 +6,8 @@ import {
   device,
   fill,
   gone,
+  goOffline,
+  goOnline,
   renderApp,
   see,
   signUp,
@@ -249,6 +251,38 @@ test('a room comes off a quote in one tap, and a deleted one’s lines are remov
   await tap('Keep it');
   await gone('Still charged');
   await seeSum('Total £720.00');
+});
+
+test('a look at a line’s choices is no answer to its new measure', async () => {
+  const account = await signUp();
+  await account.add('labourRate', {name: 'Laying', price: 50});
+  const areaId = await account.add('area', {
+    jobId: await addJob(account),
+    name: 'Hall',
+    points: rectanglePoints(4, 3),
+  });
+  await renderApp({account});
+  await tap('Jobs');
+  await tap(/Hall floor/);
+  await tap('Price Hall');
+  await tap(/^Labour:/);
+  await tap(/^Laying/);
+  await tap('Add to quote');
+  await tap(/^Laying, /);
+  await fill('Quantity', 13);
+  await tap('Save line');
+
+  await account.change('area', areaId, {points: rectanglePoints(4, 4)});
+  await goOffline();
+  await goOnline();
+  await see('now measures 16.00 m²');
+  await tap(/^Laying, /);
+  await tap('Change the choices for Hall');
+  await tap('Back');
+  await see('now measures 16.00 m²');
+  await tap(/^Laying, /);
+  await tap('Save line');
+  await see('Your quantity; measures 16.00 m²');
 });
 
 const line = (id, room, unitPrice, more) => ({

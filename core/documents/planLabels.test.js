@@ -25,17 +25,17 @@ test('a name on a plan is never struck through by its own outline', () => {
   assert.equal(heightOfName(nameAt(105), blockAt(90), blockAt(120)), undefined);
 });
 
-const stripPastADoor = sketchArea('wall')
-  .outline('rectangle', [4, 2.35, 4, 2.35])
-  .add('strip')
-  .add('door', {'gap:4': 1.6})
-  .named('Bathroom');
-const page = {width: 500, height: 320};
-
-test('a strip is named on the tiles, and never in the doorway that it runs past', () => {
-  const plan = layOutPlan(stripPastADoor, page);
-  const name = plan.labels.find(({text}) => text === 'Feature strip');
-  const [door] = faceOf(stripPastADoor).cutouts;
-  assert.equal(name.detail, '0.10 high');
-  assert.equal(boxesOverlap(name, boxAround(plan.view, door)), false);
+test('a strip is named on its own tiles, and never in the doorway or shower that it runs past', () => {
+  for (const kind of ['door', 'enclosure']) {
+    const area = sketchArea('wall')
+      .outline('rectangle', [4, 2.35, 4, 2.35])
+      .add('strip')
+      .add(kind, {'gap:4': 1.6})
+      .named('Bathroom');
+    const plan = layOutPlan(area, {width: 500, height: 320});
+    const name = plan.labels.find(({text}) => text === 'Feature strip');
+    const {points} = faceOf(area).features.at(-1);
+    assert.equal(name.detail, '0.10 high');
+    assert.equal(boxesOverlap(name, boxAround(plan.view, points)), false);
+  }
 });

@@ -118,16 +118,20 @@ const shortened = name =>
     ? `${[...name].slice(0, LONGEST_NAME - 1).join('')}…`
     : name;
 
-// A zone runs on behind doors and fittings, and its name would pass for theirs.
-const spotsOnTiles = (spots, size, across, face, view) => {
+// A zone runs on behind doors, fittings and later zones, and its name would pass for theirs.
+const spotsOnTiles = (spots, size, zone, face, view) => {
+  const across = boxAround(view, zone.points).width;
+  const later = face.features
+    .slice(face.features.indexOf(zone) + 1)
+    .flatMap(({role, points}) => (role === 'zone' ? [points] : []));
   const whole = boxAround(view, face.points);
-  const untiled = face.cutouts.map(ring => boxAround(view, ring));
+  const covers = [...face.cutouts, ...later].map(ring => boxAround(view, ring));
   return ALONG.flatMap(share =>
     spots.map(({x, y}) => ({x: x + share * across, y, ...size})),
   ).filter(
     spot =>
       Math.abs(spot.x - whole.x) * 2 + size.width <= whole.width &&
-      !untiled.some(box => boxesOverlap(box, spot)),
+      !covers.some(box => boxesOverlap(box, spot)),
   );
 };
 
@@ -154,7 +158,7 @@ export const placeFeatureName = (board, sheet, face, feature, hasSize) => {
   }));
   const spots =
     feature.role === 'zone'
-      ? spotsOnTiles(near, size, across, face, view)
+      ? spotsOnTiles(near, size, feature, face, view)
       : near;
   const placed = board.place(label, size, spots.length, i => spots[i]);
   return (

@@ -27,7 +27,7 @@ const overhangInWords = ({name, role, points}, face) => {
   const isWall = face.surface === 'wall';
   const isAbove = boundsOf(points).top < face.bounds.top - POKES_M;
   return isWall && role === 'zone' && isAbove
-    ? `${name} rises above the tiling on ${face.name}, and only the part within counts. Give that wall its height, and subtract what stays bare.`
+    ? `${name} rises above the tiling on ${face.name}, and only the part within counts. Raise that wall to match, and subtract what stays bare.`
     : `${name} runs past the end of ${isWall ? face.name : 'the room'}, and only the part within counts.`;
 };
 

@@ -4,7 +4,7 @@ import {describe, test} from 'node:test';
 import fc from 'fast-check';
 
 import {openLedger} from '../testing/ledger.js';
-import {jobFilesIn, MAX_LINES, recordsIn} from '../index.js';
+import {jobFilesIn, MAX_LINES, recordsIn, sendQueries} from '../index.js';
 
 const add = (ledger, type, fields, context) =>
   ledger.tryChange({type, recordId: ledger.newId(), fields}, context);
@@ -113,7 +113,7 @@ describe('two phones', () => {
     type('b2', 'b1', 'Key under pot\nBring grout');
     assert.equal(
       ledger.get('job', recordId).notes,
-      'Dog in garden\nKey under pot\nBring grout',
+      'Key under pot\nDog in garden\nBring grout',
     );
   });
 
@@ -137,7 +137,7 @@ describe('two phones', () => {
     type('b2', version, {scope: 'Tile the hall\nSeal grot'});
     type('b3', 'b2', {scope: 'Tile the hall\nSeal gro'});
     type('b4', 'b3', {scope: 'Tile the hall\nSeal grout'});
-    assert.equal(quote().scope, 'Lift the carpet\nTile the hall\nSeal grout');
+    assert.equal(quote().scope, 'Tile the hall\nLift the carpet\nSeal grout');
     assert.deepEqual(ledger.queriesOn('quote', quote()), [
       'Send both phones’ wording?',
     ]);
@@ -160,6 +160,28 @@ describe('two phones', () => {
       'Pay in 7 days\nClear the room first',
     );
   });
+
+  for (const type of ['quote', 'invoice']) {
+    test(`ask about a joined message before sending the ${type} that it goes with`, () => {
+      const ledger = openLedger();
+      const jobId = ledger.addJob();
+      const lines = [{id: 'work', unitPrice: 100}];
+      for (const text of ['Hello {customer}', 'Dear {customer}']) {
+        const fields = {[`${type}Message`]: text};
+        ledger.commit([
+          {type: 'business', recordId: 'business', base: null, fields},
+        ]);
+      }
+      for (const sending of ['quote', 'invoice']) {
+        const draft = ledger.get(sending, ledger.add(sending, {jobId, lines}));
+        const asked = sendQueries(ledger.books, sending, draft, ledger.today);
+        assert.equal(
+          asked.some(({message}) => /The message sent with/.test(message)),
+          sending === type,
+        );
+      }
+    });
+  }
 
   test("do not make one phone's run of edits clash with itself", () => {
     const ledger = openLedger();

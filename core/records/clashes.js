@@ -5,15 +5,10 @@
 // its own offline edits never clashes with itself.
 import isEqual from 'fast-deep-equal';
 
+import {joinedText} from './joinedText.js';
 import {merged} from './merged.js';
 
 const MAX_ID_LENGTH = 100;
-
-const joinedText = (theirs, mine) =>
-  [
-    ...theirs.split('\n').filter(line => !mine.includes(line.trim())),
-    mine,
-  ].join('\n');
 
 /**
  * For texts that people write. Each has its own mark in `version`, so work on one never
@@ -24,11 +19,18 @@ export const bothTextsKept = (...fields) => {
   const width = Math.floor(MAX_ID_LENGTH / fields.length) - 1;
   const markOf = id => id.replace(/\./g, '_').slice(-width);
 
+  // A base is a version, or the id of the phone's own last change.
+  const marksIn = base =>
+    typeof base === 'string' ? [base, ...base.split('.')].map(markOf) : [];
+
+  /** Whether `record` has had this text written since `base`. */
+  const isBehind = (base, record, name) => {
+    const mark = record?.version?.split('.')[fields.indexOf(name)];
+    return base !== undefined && Boolean(mark) && !marksIn(base).includes(mark);
+  };
+
   const keep = (change, record, before) => {
     const {id, base} = change;
-    // A base is a version, or the id of the phone's own last change.
-    const seen =
-      typeof base === 'string' ? [markOf(base), ...base.split('.')] : [];
     const marks = before?.version?.split('.') ?? [];
     const {joined: wasJoined, ...kept} = record;
     const joined = {...wasJoined};
@@ -36,13 +38,13 @@ export const bothTextsKept = (...fields) => {
       if (!(name in change.fields)) {
         return;
       }
-      const isBehind =
-        base !== undefined && marks[at] && !seen.includes(marks[at]);
       // A phone that types on replaces its own earlier words, and not the other's.
-      const theirs = seen.includes(joined[name]?.after)
+      const theirs = marksIn(base).includes(joined[name]?.after)
         ? joined[name].theirs
         : before?.[name];
-      const text = isBehind ? joinedText(theirs, record[name]) : record[name];
+      const text = isBehind(base, before, name)
+        ? joinedText(theirs, record[name])
+        : record[name];
       delete joined[name];
       marks[at] = markOf(id);
       if (text !== record[name]) {
@@ -55,7 +57,7 @@ export const bothTextsKept = (...fields) => {
     const version = fields.map((name, at) => marks[at] ?? '').join('.');
     return [merged(kept, {version}, Object.keys(joined).length && {joined})];
   };
-  return {fields, keep};
+  return {fields, isBehind, keep};
 };
 
 /** For fields that make one sketch. */

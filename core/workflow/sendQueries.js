@@ -94,23 +94,30 @@ const strandedExtraQuery = ({draft}) => {
   );
 };
 
-const PRINTED_TEXTS = {
+const QUOTE_TEXTS = {
   scope: 'Scope of work',
   exclusions: 'Not included',
   intro: 'The introduction, in Branding',
   terms: 'The terms, in Branding',
+  quoteMessage: 'The message sent with a quote, in Branding',
 };
 
-const joinedTextQuery = ({draft, business}) => {
-  const joined = {...draft.joined, ...business.joined};
-  const names = Object.keys(PRINTED_TEXTS).filter(name => joined[name]);
-  return (
-    names.length > 0 && {
-      title: 'Send both phones’ wording?',
-      message: `Written on two phones at once, so both texts were kept: ${names.map(name => PRINTED_TEXTS[name]).join('; ')}.`,
-    }
-  );
+const INVOICE_TEXTS = {
+  invoiceMessage: 'The message sent with an invoice, in Branding',
 };
+
+const joinedTextQuery =
+  texts =>
+  ({draft, business}) => {
+    const joined = {...draft.joined, ...business.joined};
+    const names = Object.keys(texts).filter(name => joined[name]);
+    return (
+      names.length > 0 && {
+        title: 'Send both phones’ wording?',
+        message: `Written on two phones at once, so both texts were kept: ${names.map(name => texts[name]).join('; ')}.`,
+      }
+    );
+  };
 
 const allDiscountedQuery = ({document: {subtotal, discountAmount}}) =>
   subtotal === 0 &&
@@ -157,11 +164,16 @@ const QUERIES = {
     leftOutQuery,
     typedQuantityQuery,
     strandedExtraQuery,
-    joinedTextQuery,
+    joinedTextQuery(QUOTE_TEXTS),
     allDiscountedQuery,
     belowBilledQuery,
   ],
-  invoice: [adriftQuery, vatChangeQuery, invoiceQuery],
+  invoice: [
+    adriftQuery,
+    vatChangeQuery,
+    joinedTextQuery(INVOICE_TEXTS),
+    invoiceQuery,
+  ],
 };
 
 /** Each `{title, message}` to confirm. */

@@ -1,0 +1,35 @@
+// Two phones' versions of one text, as one that has the lines of both.
+
+/** Where `words` stand among `lines`, or -1. A line that was typed further still counts. */
+const placeOf = (words, lines, from) =>
+  [
+    lines.indexOf(words, from),
+    lines.indexOf(words),
+    lines.findIndex(line => line.includes(words)),
+  ].find(place => place >= 0) ?? -1;
+
+/** `mine` whole, with each line that only `theirs` has after the shared line that it followed. */
+export const joinedText = (theirs, mine) => {
+  const myLines = mine.split('\n');
+  const myWords = myLines.map(line => line.trim());
+  // By how many of my lines come before them.
+  const added = Array.from({length: myLines.length + 1}, () => []);
+  let after = 0;
+  let blanks = [];
+  for (const line of theirs.split('\n')) {
+    if (!line.trim()) {
+      blanks.push(line);
+      continue;
+    }
+    const place = placeOf(line.trim(), myWords, after);
+    if (place < 0) {
+      added[after].push(...blanks, line);
+    } else {
+      after = place + 1;
+    }
+    blanks = [];
+  }
+  return added
+    .flatMap((lines, at) => [...lines, ...myLines.slice(at, at + 1)])
+    .join('\n');
+};

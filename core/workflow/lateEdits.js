@@ -9,8 +9,26 @@ export const isLateEdit = (books, {type, recordId, remove}) => {
   return Boolean(record) && !remove && isSent(record);
 };
 
+// The server remembers the refused id. One made from it keeps a run of typing
+// a run, so that each key replaces the last and is not joined to it.
+const idAgain = id => `late-${id}`;
+
+/** The base on which a late edit's texts meet those of `draft`, unless they simply replace them. */
+const baseOn = (draft, sent, {type, fields, base}) => {
+  const {guard} = RECORD_TYPES[type];
+  const isUnseen = name =>
+    name in fields &&
+    (draft[name] !== sent[name] || guard.isBehind(base, sent, name));
+  if (!guard?.fields.some(isUnseen)) {
+    return {};
+  }
+  const marks = base?.split('.') ?? [];
+  return {base: [...marks, ...marks.map(idAgain)].join('.')};
+};
+
 /** The edits that keep a late edit, in the sent document's draft revision. */
-export const lateEditAsRevision = (books, {type, recordId, fields}, newId) => {
+export const lateEditAsRevision = (books, change, newId) => {
+  const {id, type, recordId, fields} = change;
   const sent = recordIn(books, type, recordId);
   const documents = jobFileIn(books, sent.jobId)[RECORD_TYPES[type].shelf];
   const draft = draftRevisionOf(documents, sent);
@@ -18,7 +36,13 @@ export const lateEditAsRevision = (books, {type, recordId, fields}, newId) => {
   const {revisionOf, ...edited} = fields;
   return [
     ...opening,
-    {type, recordId: draft?.id ?? opening[0].recordId, fields: edited},
+    {
+      changeId: idAgain(id),
+      type,
+      recordId: draft?.id ?? opening[0].recordId,
+      fields: edited,
+      ...baseOn(draft ?? sent, sent, change),
+    },
   ];
 };
 

@@ -74,7 +74,7 @@ const changeFor = (books, edit, id, at) => {
 export const entriesForEdits = (books, edits, {role, position, at, newId}) => {
   let next = books;
   const entries = edits.map((edit, offset) => {
-    const body = changeFor(next, edit, newId(), at);
+    const body = changeFor(next, edit, edit.changeId ?? newId(), at);
     const entry = {kind: 'change', position: position + offset, at, body};
     next = taken(next, entry, role).books;
     return entry;

@@ -1,19 +1,18 @@
 // The owner's branding, and an example quote that follows it as it is changed.
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useMemo, useState} from 'react';
-import {useFields, useLeaveGuard} from '~components/Common';
 import {brandingFields} from '~config/brandingFields';
 import {readFields} from '~config/fieldKinds';
 import {specimenQuote, SUGGESTED_WORDING} from '~core';
-import {notify} from '~utils/notify';
 import {useBusiness} from './useBooks';
 import {useDocumentHtml} from './useDocumentHtml';
-import {useEdits} from './useEdits';
-import {useKeptTyping} from './useKeptTyping';
+import {useGuardedForm} from './useGuardedForm';
 import {useToday} from './useToday';
 
 // Each redraw reloads a web view, so typing is given a moment to pause.
 const PAUSE_MS = 200;
+
+const SAVED = 'Branding saved. What you have already sent stays as it was.';
 
 /** A field that does not read well keeps the value that it last had. */
 const useSettledValues = ({hookForm}) => {
@@ -39,10 +38,11 @@ export const useBranding = () => {
   const navigation = useNavigation();
   const business = useBusiness();
   const today = useToday();
-  const {change} = useEdits();
-  const form = useFields(brandingFields, {values: business});
-  useLeaveGuard(form);
-  useKeptTyping(form);
+  const {form, saveEdits} = useGuardedForm(
+    'business',
+    business,
+    brandingFields,
+  );
 
   const values = useSettledValues(form);
   const shown = useMemo(() => ({...business, ...values}), [business, values]);
@@ -59,10 +59,8 @@ export const useBranding = () => {
     html: useDocumentHtml(specimen).html,
     suggest: emptyAmong(shown).length > 0 ? suggest : null,
     save: form.submit(async (_, changed) => {
-      if (await change('business', business.id, changed)) {
-        notify('Branding saved. What you have already sent stays as it was.', {
-          tone: 'success',
-        });
+      const edit = {type: 'business', recordId: business.id, fields: changed};
+      if (await saveEdits([edit], SAVED)) {
         navigation.goBack();
       }
     }),

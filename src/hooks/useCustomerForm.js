@@ -1,11 +1,11 @@
 // Adding or editing a customer.
 import {useNavigation} from '@react-navigation/native';
-import {useConfirm, useFields, useLeaveGuard} from '~components/Common';
+import {useConfirm} from '~components/Common';
 import {customerFields} from '~config/customerFields';
 import {customerEdits, customerWithContact} from '~core';
 import {useBooksInView} from './useBooksInView';
 import {useEdits} from './useEdits';
-import {useKeptTyping} from './useKeptTyping';
+import {useGuardedForm} from './useGuardedForm';
 
 /** Resolves to false where the user, told of a likely double, thinks again. */
 export const useDoubleCheck = books => {
@@ -27,11 +27,13 @@ export const useDoubleCheck = books => {
 export const useCustomerForm = customer => {
   const navigation = useNavigation();
   const books = useBooksInView();
-  const {add, commit} = useEdits();
+  const {add} = useEdits();
   const isNew = useDoubleCheck(books);
-  const form = useFields(customerFields, {values: customer});
-  useLeaveGuard(form);
-  useKeptTyping(form, customer?.id);
+  const {form, saveEdits} = useGuardedForm(
+    'customer',
+    customer,
+    customerFields,
+  );
 
   const create = async values => {
     const customerId = (await isNew(values)) && (await add('customer', values));
@@ -40,7 +42,7 @@ export const useCustomerForm = customer => {
     }
   };
   const update = async (_, changed) => {
-    if (await commit(customerEdits(books, customer, changed))) {
+    if (await saveEdits(customerEdits(books, customer, changed))) {
       navigation.goBack();
     }
   };

@@ -1,15 +1,22 @@
 // A phone can end the app during a call. So what is typed in a form with a Save
 // button is kept on the device, and is there when that form next opens.
 import {useNavigation, useRoute} from '@react-navigation/native';
-import {useEffect, useEffectEvent} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {notify} from '~utils/notify';
 import {useKept} from './useKept';
 
-/** `subject` tells apart the records that one screen edits. */
-export const useKeptTyping = (form, subject = 'new') => {
+/**
+ * `subject` tells apart the records that one screen edits. Given the record's
+ * `version`, it gives `baseOf(name)`: the version that a field was typed over.
+ */
+export const useKeptTyping = (form, subject = 'new', version = null) => {
   const navigation = useNavigation();
   const route = useRoute();
   const [earlier, keep] = useKept(`typing:${route.name}:${subject}`);
+  const [baseOf] = useState(() => name => {
+    const restored = earlier?.find(([keptName]) => keptName === name);
+    return restored ? (restored[2] ?? null) : version;
+  });
 
   const start = useEffectEvent(() => {
     if (earlier) {
@@ -17,7 +24,9 @@ export const useKeptTyping = (form, subject = 'new') => {
       notify('What you had typed here is back. It is not saved yet.');
     }
     const {unsubscribe} = form.hookForm.watch(() => {
-      const changes = form.typedChanges();
+      const changes = form
+        .typedChanges()
+        .map(([name, typed]) => [name, typed, baseOf(name)]);
       // No letter may redraw the form. If the device is full, Save says so.
       keep(changes.length > 0 ? changes : undefined, {isQuiet: true});
     });
@@ -32,4 +41,5 @@ export const useKeptTyping = (form, subject = 'new') => {
     };
   });
   useEffect(() => start(), []);
+  return baseOf;
 };

@@ -1,21 +1,24 @@
 // A draft's scope or exclusions. What another phone writes while this is typed in is kept.
-import {LiveField} from '~components/Common';
+import {TextField} from '~components/Common';
 import {quoteFields} from '~config/quoteFields';
-import {useGuardedSave} from '~hooks/useEdits';
+import {problemWithText, useLiveText} from '~hooks/useLiveText';
 
-export const WordingField = ({quote, name, onProblem}) => {
-  const {save, reopen} = useGuardedSave('quote', quote.id);
-  const field = quoteFields[name];
+const WordingEditor = ({quote, name, onProblem}) => {
+  const {label, placeholder} = quoteFields[name];
+  const live = useLiveText('quote', quote, name);
   return (
-    <LiveField
-      field={field}
-      value={quote[name]}
-      {...(quote.joined?.[name] && {
-        hint: 'Two phones wrote here at once, so both texts are kept. Read it through.',
-      })}
-      onFocus={reopen}
-      onValue={text => save({[name]: text})}
-      onProblem={problem => onProblem(field.label, problem)}
+    <TextField
+      multiline
+      {...{label, placeholder}}
+      {...live}
+      onChange={text => {
+        onProblem(label, problemWithText('quote', name, text));
+        live.onChange(text);
+      }}
     />
   );
 };
+
+export const WordingField = props => (
+  <WordingEditor key={props.quote.id} {...props} />
+);

@@ -1,7 +1,11 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {unzipSync} from 'fflate';
-import {cancellationFields, sentDocumentOf} from '../../core/index.js';
+import {
+  cancellationFields,
+  creditNoteFields,
+  sentDocumentOf,
+} from '../../core/index.js';
 import {
   addDraft,
   addJob,
@@ -144,6 +148,45 @@ test('credit notes and refunds are negative, and CIS and reverse charge have the
   assert.deepEqual(
     rowsOf(textOf('payments.csv')).map(({Amount}) => Amount),
     ['235.00', '-235.00'],
+  );
+});
+
+test('a row that holds credit adds across, and a credit note names its invoice’s row', async t => {
+  const owner = await (await serverFor(t)).signUp();
+  const jobId = await addJob(owner);
+  const send = async fields => {
+    const id = await owner.add('invoice', {jobId, ...fields});
+    await owner.send('invoice', id);
+    return recordOf(owner, 'invoice', id);
+  };
+  const lines = [{...TILES, qty: 1, unitPrice: 1050}];
+  const first = await send({lines});
+  await owner.add('payment', {
+    jobId,
+    invoiceId: first.id,
+    amount: 1050,
+    paidOn: '2026-10-02',
+  });
+  await send(creditNoteFields(first, {portion: {basis: 'net', value: 150}}));
+  await send({lines, revisionOf: first.id});
+
+  const columns = [
+    'Number',
+    'Credits',
+    'To pay',
+    'Credited',
+    'Paid',
+    'Outstanding',
+    'Held as credit',
+  ];
+  assert.deepEqual(
+    rowsOf((await exportOf(owner)).textOf('invoices.csv')).map(row =>
+      columns.map(name => row[name]).join(),
+    ),
+    [
+      '"CN-0001","INV-0001-2",-150.00,-150.00,0.00,0.00,0.00',
+      '"INV-0001-2",,1050.00,150.00,1050.00,0.00,150.00',
+    ],
   );
 });
 

@@ -59,7 +59,7 @@ const INVOICE_COLUMNS = {
   Number: ({invoice}) => invoice.number,
   Kind: ({invoice}) => invoice.kind,
   Credits: ({file, invoice}) =>
-    file.invoices.find(({id}) => id === invoice.invoiceId)?.number,
+    billsIn(file.invoices).billOf(invoice.invoiceId)?.invoice.number,
   Issued: ({invoice}) => invoice.issuedAt,
   Supplied: ({invoice}) => invoice.frozen.suppliedOn,
   Due: ({invoice}) => (isCreditNote(invoice) ? null : invoice.dueAt),
@@ -78,6 +78,7 @@ const INVOICE_COLUMNS = {
   Credited: credited,
   Paid: ({file, invoice}) => paidAmountOf(file, invoice),
   Outstanding: ({file, invoice}) => outstandingOn(file, invoice),
+  'Held as credit': ({file, invoice}) => balanceOn(file, invoice)?.credit ?? 0,
   Status: ({file, invoice, today}) => invoiceStatus(file, invoice, today),
 };
 

@@ -78,6 +78,8 @@ const changesBetween = (before, after, {extraIds, wasBilled, accepted}) => {
       hasExtras &&
         `With the extras already chosen, it comes to ${money(agreed.total)}`,
       after.changesNet && changesInWords(after),
+      after.reduction > 0 &&
+        `A reduction of ${money(after.reduction)} has been credited already, and still comes off this total`,
       wasBilled && 'What has been invoiced counts towards this total',
     ].filter(Boolean),
   };

@@ -15,6 +15,7 @@ import {quote} from '../../records/types/quote.js';
 import {documentFields} from '../documentFields.js';
 import {billsIn, isBilled} from '../invoices/bills.js';
 import {changesOn} from '../invoices/changes.js';
+import {jobAccountOf} from '../invoices/jobAccount.js';
 import {billedApartFrom} from '../invoices/priceInvoice.js';
 import {plansOf, plansSchema} from '../plans.js';
 import {mayReverseCharge, reverseChargeInWords} from '../reverseCharge.js';
@@ -116,6 +117,8 @@ export const quoteDocument = {
     ),
     // Agreed changes are billed on top of whichever quote is accepted.
     changesNet: withDefault(z.number(), 0),
+    // What credit notes have lowered the job's price by, with VAT. It comes off any quote.
+    reduction: withDefault(z.number(), 0),
     validUntil: dayField,
     intro: longTextField,
     terms: longTextField,
@@ -126,6 +129,7 @@ export const quoteDocument = {
     ...draft,
     ...termsOf(business, customer, file),
     changesNet: sumOf(changesOn(file).map(({amount}) => amount)),
+    reduction: jobAccountOf(file)?.reduced.total ?? 0,
     depositPercent: isBilled(file) ? 0 : draft.depositPercent,
     validUntil: addDays(today, business.quoteValidityDays),
     intro: business.intro,

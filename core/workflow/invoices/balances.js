@@ -100,7 +100,7 @@ export const paidAheadInWords = (file, invoice, {toPay, currency}) => {
   const credited = own?.credits.map(({frozen}) => frozen.toPay) ?? [];
   const left = less(toPay, sumOf([paid, ...credited]));
   return (
-    paid > 0 &&
-    `After what you have already paid, ${left > 0 ? formatMoney(left, currency) : 'nothing'} is left to pay on it.`
+    (paid > 0 || left < toPay) &&
+    `After what ${paid > 0 ? 'you have already paid' : 'has been credited'}, ${left > 0 ? formatMoney(left, currency) : 'nothing'} is left to pay on it.`
   );
 };

@@ -53,6 +53,12 @@ export const billedEntryOf = ({invoice, familyId, billed}) => ({
 export const takesOff = ({invoice}, familyId) =>
   invoice.frozen.billedBefore.some(earlier => earlier.familyId === familyId);
 
+/** The final invoice among `bills` that takes `bill` off the job, if there is one. */
+export const finalAfter = (bill, bills) =>
+  bills.find(
+    other => other.invoice.kind === 'final' && takesOff(other, bill.familyId),
+  );
+
 const areStrangers = (one, other) =>
   !takesOff(one, other.familyId) && !takesOff(other, one.familyId);
 

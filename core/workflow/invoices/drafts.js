@@ -1,8 +1,9 @@
 // How each kind of invoice starts, with nothing retyped.
-import {sumOf} from '../../money/pennies.js';
+import {less, sumOf} from '../../money/pennies.js';
 import {isSent} from '../../records/draftType.js';
 import {acceptanceOf} from '../quotes/acceptance.js';
 import {nameAmong, revisionEdit, sentFamilyOf} from '../revisions.js';
+import {addAmounts} from './amounts.js';
 import {billsIn, isBilled} from './bills.js';
 import {
   agreedWorkOf,
@@ -12,6 +13,7 @@ import {
 } from './jobAccount.js';
 import {INVOICE_TITLES} from './invoiceWording.js';
 import {materialsChangedSince} from './materialsCost.js';
+import {listedOnFinal} from './restating.js';
 
 // The agreed quantities stand, whatever is measured afterwards.
 const billedLinesOf = lines =>
@@ -84,14 +86,20 @@ export const cancellationFields = (invoice, description = '') =>
     description,
   });
 
-// A revised final invoice takes in the changes since, so a cost that was typed must too.
-const revisedMaterialsCost = (file, last) =>
-  last.kind === 'final' && last.materialsCost !== null
-    ? Math.max(
-        sumOf([last.materialsCost, materialsChangedSince(file, last)]),
-        0,
-      )
-    : last.materialsCost;
+// A revised final invoice takes in what has happened since, so a cost that was typed must too.
+const revisedMaterialsCost = (file, last) => {
+  if (last.kind !== 'final' || last.materialsCost === null) {
+    return last.materialsCost;
+  }
+  const {frozen} = last;
+  const {changes, billedBefore} = listedOnFinal(file, last, frozen.currency);
+  const whole = sumOf([
+    last.materialsCost,
+    addAmounts(frozen.billedBefore).materials,
+    materialsChangedSince(file, last, changes),
+  ]);
+  return Math.max(less(whole, addAmounts(billedBefore).materials), 0);
+};
 
 /** A revision is issued afresh, so a due date that has passed is counted again. */
 export const invoiceRevisionEdit = (file, invoice, recordId, today) => {

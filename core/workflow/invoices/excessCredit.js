@@ -1,7 +1,8 @@
 // The credit note for what a job has been billed over its price.
 import {less, percentOf} from '../../money/pennies.js';
 import {isUndone} from '../facts.js';
-import {billsIn} from './bills.js';
+import {billsIn, fileBeside} from './bills.js';
+import {changesSince} from './changes.js';
 import {creditNoteFields} from './drafts.js';
 import {jobAccountOf, lastFinalIn} from './jobAccount.js';
 import {excessOn} from './materialsCost.js';
@@ -17,21 +18,14 @@ const changeInWords = (file, variation) => {
 const unbilledChangesOn = file => {
   const {bills, standing} = billsIn(file.invoices);
   const final = lastFinalIn(standing) ?? lastFinalIn(bills);
-  const isListed = ({id}) =>
-    Boolean(final?.frozen.changes.some(change => change.id === id));
-  const unbilled = file.variations.filter(
-    each => isListed(each) === isUndone(file, each),
-  );
+  const unbilled = changesSince(file, final);
   const creditedAt = Math.max(
     ...bills
       .flatMap(({credits}) => credits)
       .filter(note => !note.lowersPrice && note.subtotal > 0)
       .map(({sentOrder}) => sentOrder),
   );
-  const latest = unbilled.filter(each => {
-    const undo = file.undos.find(({factId}) => factId === each.id);
-    return (undo ?? each).order > creditedAt;
-  });
+  const latest = unbilled.filter(({order}) => order > creditedAt);
   // An omission that is larger than one invoice takes a second credit note.
   return latest.length > 0 ? latest : unbilled;
 };
@@ -59,7 +53,7 @@ export const excessCreditFields = file => {
   );
   const {invoice, left} = billToCredit(file, bills);
   const reason = unbilledChangesOn(file)
-    .map(each => changeInWords(file, each))
+    .map(({variation}) => changeInWords(file, variation))
     .join('; ');
   return creditNoteFields(invoice, {
     lowersPrice: false,
@@ -69,4 +63,19 @@ export const excessCreditFields = file => {
         ? `${reason.slice(0, LONGEST_REASON - 1)}…`
         : reason || 'Billed over the agreed price',
   });
+};
+
+/** What a draft credit note for `subtotal` does to its job, for the tiler. */
+export const creditEffectInWords = (file, draft, subtotal) => {
+  if (draft.lowersPrice) {
+    return 'The job costs this much less, as agreed with the customer.';
+  }
+  const beside = fileBeside(file, draft);
+  const bill = billsIn(beside.invoices).billOf(draft.invoiceId);
+  const excess = excessOn(beside, bill).subtotal;
+  if (excess === 0) {
+    return 'The job’s price stays. Work left unbilled can be billed again.';
+  }
+  const rest = subtotal > excess ? ' The rest can be billed again.' : '';
+  return `The job’s price is already lower. This takes off what was billed over it.${rest}`;
 };

@@ -1,7 +1,7 @@
 export {variationEdit} from './agreedChanges.js';
 export * from './balances.js';
 export {billsIn, isBilled, isCreditNote} from './bills.js';
-export {agreementInWords, changesOn} from './changes.js';
+export {agreementInWords, changesOn, takingBackInWords} from './changes.js';
 export * from './contractorTerms.js';
 export * from './drafts.js';
 export * from './excessCredit.js';
@@ -12,6 +12,7 @@ export * from './jobAccount.js';
 export * from './lists.js';
 export * from './payments.js';
 export * from './progress.js';
+export {hasChangesToRevise} from './restating.js';
 export * from './summaries.js';
 export * from './takings.js';
 export * from './timeline.js';

@@ -5,7 +5,7 @@ import {sumOf} from '../../money/pennies.js';
 import {familyIdOf} from '../revisions.js';
 import {showsVat} from '../totalRows.js';
 import {addAmounts} from './amounts.js';
-import {billsIn, takesOff} from './bills.js';
+import {billsIn, finalAfter, takesOff} from './bills.js';
 import {isLongAgo, pastDayProblem} from './days.js';
 import {otherBillsOf} from './invoiceContent.js';
 import {agreedWorkOf, jobAccountOf} from './jobAccount.js';
@@ -63,9 +63,7 @@ const dependantProblem = (document, file, draft) => {
       : null;
   }
   const {subtotal, frozen, number} = own.invoice;
-  const later = standing.find(
-    bill => bill.invoice.kind === 'final' && takesOff(bill, own.familyId),
-  );
+  const later = finalAfter(own, standing);
   const keepsTax = ['vatRate', 'cisRate', 'reverseCharge'].every(
     name => (document[name] || 0) === (frozen[name] || 0),
   );

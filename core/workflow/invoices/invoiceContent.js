@@ -7,7 +7,7 @@ import {lineSchema} from '../../records/line.js';
 import {standingFacts} from '../facts.js';
 import {acceptanceOf} from '../quotes/acceptance.js';
 import {chargedRateOf, mayReverseCharge} from '../reverseCharge.js';
-import {familyIdOf, sentFamilyOf} from '../revisions.js';
+import {sentFamilyOf} from '../revisions.js';
 import {
   addAmounts,
   lessAmounts,
@@ -15,17 +15,12 @@ import {
   netOfGross,
   shareOf,
 } from './amounts.js';
-import {
-  billedEntryOf,
-  billsBeside,
-  billsIn,
-  fileBeside,
-  takesOff,
-} from './bills.js';
+import {billedEntryOf, billsBeside, billsIn, fileBeside} from './bills.js';
 import {changesOn} from './changes.js';
 import {agreedWorkOf} from './jobAccount.js';
 import {materialsCancelled, materialsCostOf} from './materialsCost.js';
 import {priceWork} from './priceInvoice.js';
+import {listedOnFinal, portionRestatedBy} from './restating.js';
 
 const termsOf = ({business, customer, file, draft}) => {
   const accepted = acceptanceOf(file);
@@ -59,18 +54,15 @@ const completedOn = ({file, business}) => {
 
 const finalContent = (given, terms) => {
   const {file, draft} = given;
-  const bills = otherBillsOf(file, draft, terms.currency).filter(
-    bill =>
-      bill.invoice.kind !== 'final' ||
-      (draft.followsFinal && !takesOff(bill, familyIdOf(draft))),
-  );
-  const billedBefore = bills.map(billedEntryOf);
+  const {changes, billedBefore} = listedOnFinal(file, draft, terms.currency);
+  const {billOf} = billsIn(file.invoices);
+  const bills = billedBefore.map(({id}) => billOf(id)).filter(Boolean);
   return {
     billedBefore,
-    changes: changesOn(file),
+    changes,
     suppliedOn: draft.suppliedOn ?? completedOn(given) ?? given.today,
     materials: less(
-      materialsCostOf(file, draft.lines, bills),
+      materialsCostOf(file, draft.lines, bills, changes),
       addAmounts(billedBefore).materials,
     ),
   };
@@ -85,16 +77,22 @@ const netOf = ({basis, value}, whole, terms) => {
     : toPenny(value);
 };
 
-/** The one line of a document that bills or credits a portion of `whole`. */
-const portionContent = (draft, {whole, left, terms, usualWords}) => {
+/** The one line of a document that bills or credits a portion of `whole`, or keeps that of `restated`. */
+const portionContent = (
+  draft,
+  {whole, terms, usualWords, restated, ...job},
+) => {
   const {portion, description} = draft;
+  const {left} = restated?.frozen ?? job;
   const lines = portion
     ? [
         {
           ...lineSchema.parse({id: 'portion', unit: 'each'}),
           description: description || usualWords,
           // Past this it could not be priced, even to be refused.
-          unitPrice: Math.min(netOf(portion, whole, terms), LARGEST_NUMBER),
+          unitPrice:
+            restated?.subtotal ??
+            Math.min(netOf(portion, whole, terms), LARGEST_NUMBER),
         },
       ]
     : draft.lines;
@@ -118,10 +116,12 @@ const earlyContent = ({file, draft}, terms) => {
     draft.portion?.basis === 'percent'
       ? `, ${draft.portion.value} % of the agreed price`
       : '';
+  const restated = portionRestatedBy(file, draft, terms);
   return {
-    billedBefore,
+    billedBefore: restated?.frozen.billedBefore ?? billedBefore,
     ...portionContent(draft, {
       terms,
+      restated,
       whole: (isDeposit ? agreed?.baseNet : work?.subtotal) ?? 0,
       left: work && lessAmounts(work, addAmounts(bills.map(b => b.billed))),
       usualWords: `${isDeposit ? 'Deposit' : 'Stage payment'}${share}`,
@@ -136,22 +136,24 @@ const creditContent = ({file, draft}, usualTerms) => {
   const {vatRate, currency, cisRate, reverseCharge} =
     bill?.invoice.frozen ?? usualTerms;
   const terms = {vatRate, currency, cisRate, reverseCharge};
+  const restated = portionRestatedBy(file, draft, terms);
   const content = portionContent(draft, {
     terms,
+    restated,
     whole: bill?.left.subtotal ?? 0,
     left: bill?.left ?? null,
     usualWords: draft.lowersPrice ? 'Agreed reduction' : 'Billing cancelled',
   });
   const {subtotal} = priceLines({lines: content.lines});
+  // A lower price does not change what the materials cost.
+  const cancelled =
+    bill && !draft.lowersPrice ? materialsCancelled(beside, bill, subtotal) : 0;
   return {
     ...terms,
     ...content,
     customer: bill?.invoice.frozen.customer,
-    // A lower price does not change what the materials cost.
     materials:
-      bill && !draft.lowersPrice
-        ? materialsCancelled(beside, bill, subtotal)
-        : 0,
+      restated?.materialsCost === null ? restated.frozen.materials : cancelled,
   };
 };
 

@@ -6,6 +6,7 @@ import {asCharged, reverseChargeInWords} from '../reverseCharge.js';
 import {sentFamilyOf} from '../revisions.js';
 import {plainTotalRows, showsVat} from '../totalRows.js';
 import {addAmounts} from './amounts.js';
+import {billsIn} from './bills.js';
 import {lineOfChange} from './changes.js';
 import {linesShownOn} from './lumpSums.js';
 
@@ -122,6 +123,21 @@ const replacementNote = (file, record, {kind, total}) => {
   return previous && `This ${verb} ${previous.number}.`;
 };
 
+// A revision restates the whole invoice, and the customer may think that it undoes their credit.
+const creditsNote = (file, record, {currency}) => {
+  const earlier = file.invoices.filter(
+    ({sentOrder}) => !record.number || sentOrder < record.sentOrder,
+  );
+  const notes = billsIn(earlier).billOf(record.revisionOf)?.credits ?? [];
+  return notes
+    .filter(({subtotal}) => subtotal > 0)
+    .map(
+      ({number, frozen}) =>
+        `Credit note ${number} still takes ${formatMoney(frozen.toPay, currency)} off this invoice.`,
+    )
+    .join(' ');
+};
+
 const creditWording = (document, file) => {
   const credited = withId(file.invoices, document.invoiceId);
   return {
@@ -172,6 +188,7 @@ export const describeInvoice = ({document, file, record}) => {
     statements: [
       ...invoiceNotesOf(document),
       replacementNote(file, record, document),
+      creditsNote(file, record, document),
     ].filter(Boolean),
     panels,
   };

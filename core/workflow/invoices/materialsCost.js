@@ -3,32 +3,35 @@
 import {less, sumOf} from '../../money/pennies.js';
 import {addAmounts, materialsIn, shareOf} from './amounts.js';
 import {billsIn} from './bills.js';
-import {changeOf, changesOn} from './changes.js';
+import {changeOf, changesOn, isListedOn} from './changes.js';
 import {agreedWorkOf, jobAccountOf, lastFinalIn} from './jobAccount.js';
 
 const materialsOf = changes => sumOf(changes.map(({materials}) => materials));
 
-/** What changes agreed or taken back since a final invoice was sent add to its materials. */
-export const materialsChangedSince = (file, {frozen}) => {
-  const listed = file.variations.filter(({id}) =>
-    frozen.changes.some(change => change.id === id),
-  );
-  return less(materialsOf(changesOn(file)), materialsOf(listed.map(changeOf)));
+/** What listing `changes`, in place of those that it was sent with, adds to a final invoice's materials. */
+export const materialsChangedSince = (file, final, changes) => {
+  const listed = file.variations.filter(each => isListedOn(final, each));
+  return less(materialsOf(changes), materialsOf(listed.map(changeOf)));
 };
 
 /**
- * The cost for the whole job, made of `lines` and its changes. Once a final invoice among
+ * The cost for the whole job, made of `lines` and `changes`. Once a final invoice among
  * `bills` has stated one, perhaps typed over, only what has changed since then moves it.
  */
-export const materialsCostOf = (file, lines, bills) => {
+export const materialsCostOf = (
+  file,
+  lines,
+  bills,
+  changes = changesOn(file),
+) => {
   const final = lastFinalIn(bills);
   if (!final) {
-    return sumOf([materialsIn(lines), materialsOf(changesOn(file))]);
+    return sumOf([materialsIn(lines), materialsOf(changes)]);
   }
   return sumOf([
     materialsOf([...final.frozen.billedBefore, final.frozen]),
     less(materialsIn(lines), materialsIn(final.lines)),
-    materialsChangedSince(file, final),
+    materialsChangedSince(file, final, changes),
   ]);
 };
 

@@ -11,6 +11,7 @@ import {
   agreementInWords,
   changesOn,
   formatMoney,
+  takingBackInWords,
   undoEdit,
 } from '~core';
 import {useBusiness} from '~hooks/useBooks';
@@ -35,8 +36,7 @@ const ChangeMenu = ({change, currency, onClose}) => {
   const takeBack = async () =>
     (await confirm({
       title: 'Take this change back?',
-      message:
-        'It comes off the job’s price. An invoice already sent stays as it is.',
+      message: takingBackInWords(change),
       confirmLabel: 'Take back',
       danger: true,
     })) && commit([undoEdit(change)]);

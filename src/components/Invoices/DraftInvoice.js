@@ -10,12 +10,12 @@ import {
   Section,
 } from '~components/Common';
 import {LinesEditor} from '~components/Lines';
-import {billsIn, formatMoney, isCreditNote} from '~core';
+import {billsIn, creditEffectInWords, formatMoney, isCreditNote} from '~core';
 import {useEdits} from '~hooks/useEdits';
 import {DraftNotices, MissingDetails} from './DraftNotices';
 import {ContractorTerms, InvoiceTerms} from './InvoiceTerms';
 import {InvoiceTotals} from './InvoiceTotals';
-import {creditEffectInWords, PortionSheet} from './PortionSheet';
+import {PortionSheet} from './PortionSheet';
 
 const Portion = ({file, invoice, document}) => {
   const {change} = useEdits();
@@ -33,7 +33,7 @@ const Portion = ({file, invoice, document}) => {
           titleLines={0}
           subtitle={
             isCreditNote(invoice)
-              ? creditEffectInWords(invoice.lowersPrice)
+              ? creditEffectInWords(file, invoice, document.subtotal)
               : 'The final invoice takes this off.'
           }
           value={formatMoney(lineTotal, document.currency)}

@@ -2,11 +2,11 @@
 import {Card, Notice, TotalRows} from '~components/Common';
 import {
   formatMoney,
+  hasChangesToRevise,
   isBilledOver,
   jobAccountOf,
   jobTotalRowsOf,
   oldVatInWords,
-  standingFinalOf,
 } from '~core';
 import {useBusiness, useRecord} from '~hooks/useBooks';
 import {useInvoiceActions} from '~hooks/useInvoiceActions';
@@ -41,7 +41,7 @@ export const OverbilledNotice = ({file}) => {
     <Notice
       tone="warning"
       title={`Billed ${formatMoney(-account.unbilled.total, account.currency)} too much`}
-      text={`The job now comes to less than its invoices. ${standingFinalOf(file) ? 'Revise the final invoice, or credit' : 'Credit'} the difference.`}
+      text={`The job now comes to less than its invoices. ${hasChangesToRevise(file) ? 'Revise the final invoice, or credit' : 'Credit'} the difference.`}
       actions={[
         {label: 'Credit the difference', onPress: () => creditExcess(file)},
       ]}

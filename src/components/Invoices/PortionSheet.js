@@ -2,6 +2,7 @@
 import {ActionButton, Field, Sheet, TotalRows} from '~components/Common';
 import {basisOptions} from '~config/invoiceFields';
 import {
+  creditEffectInWords,
   currencySignOf,
   invoiceTotalRows,
   isCreditNote,
@@ -9,11 +10,6 @@ import {
 } from '~core';
 import {useInvoiceActions} from '~hooks/useInvoiceActions';
 import {usePortionForm} from '~hooks/usePortionForm';
-
-export const creditEffectInWords = lowersPrice =>
-  lowersPrice
-    ? 'The job costs this much less, as agreed with the customer.'
-    : 'The job’s price stays. Work left unbilled can be billed again.';
 
 export const PortionSheet = ({file, start, label, onSave, onClose}) => {
   const {form, typed, document, chargesVat, submit} = usePortionForm(start);
@@ -36,7 +32,11 @@ export const PortionSheet = ({file, start, label, onSave, onClose}) => {
         <Field
           form={form}
           name="lowersPrice"
-          hint={creditEffectInWords(typed.lowersPrice)}
+          hint={creditEffectInWords(
+            file,
+            {...start, lowersPrice: typed.lowersPrice},
+            document.subtotal,
+          )}
         />
       ) : (
         <Field form={form} name="kind" />

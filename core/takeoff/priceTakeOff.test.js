@@ -131,7 +131,11 @@ test('a tile with no box is bought and billed singly', () => {
   assert.deepEqual([rows[0].working, total], ['35 tiles', 402.5]);
   const product = job.product('Floor tile');
   job.add(
-    calculatorLine('tiles', {areaM2: 1, tileWidthMm: 330, tileHeightMm: 330, tilesPerBox: 1}, {product}),
+    calculatorLine(
+      'tiles',
+      {areaM2: 1, tileWidthMm: 330, tileHeightMm: 330, tilesPerBox: 1},
+      {product},
+    ),
   );
   assert.deepEqual(job.counts(), ['Floor tile: 35', 'Floor tile: 11']);
   assert.deepEqual(

@@ -208,18 +208,10 @@ test('a rectangle is saved as an area and priced at a rate made on the spot, wit
   await seeSum('Subtotal £97.20');
 });
 
-test('a room comes off a quote in one tap, and a deleted one’s lines are removed or kept', async () => {
-  const account = await signUp();
+/** Ends in the quote's editor. Gives the area's id. */
+const quoteForLayingHall = async account => {
   await account.add('labourRate', {name: 'Laying', price: 50});
-  await account.add('material', {
-    name: 'Slate',
-    kind: 'tile',
-    unit: 'box',
-    tileWidthMm: 600,
-    tileHeightMm: 300,
-    tilesPerBox: 8,
-  });
-  await account.add('area', {
+  const areaId = await account.add('area', {
     jobId: await addJob(account),
     name: 'Hall',
     points: rectanglePoints(4, 3),
@@ -231,6 +223,20 @@ test('a room comes off a quote in one tap, and a deleted one’s lines are remov
   await tap(/^Labour:/);
   await tap(/^Laying/);
   await tap('Add to quote');
+  return areaId;
+};
+
+test('a room comes off a quote in one tap, and a deleted one’s lines are removed or kept', async () => {
+  const account = await signUp();
+  await account.add('material', {
+    name: 'Slate',
+    kind: 'tile',
+    unit: 'box',
+    tileWidthMm: 600,
+    tileHeightMm: 300,
+    tilesPerBox: 8,
+  });
+  await quoteForLayingHall(account);
   await tap('Back');
   await tap('Priced: Hall');
   await tap(/^Tile:/);
@@ -255,19 +261,7 @@ test('a room comes off a quote in one tap, and a deleted one’s lines are remov
 
 test('a look at a line’s choices is no answer to its new measure', async () => {
   const account = await signUp();
-  await account.add('labourRate', {name: 'Laying', price: 50});
-  const areaId = await account.add('area', {
-    jobId: await addJob(account),
-    name: 'Hall',
-    points: rectanglePoints(4, 3),
-  });
-  await renderApp({account});
-  await tap('Jobs');
-  await tap(/Hall floor/);
-  await tap('Price Hall');
-  await tap(/^Labour:/);
-  await tap(/^Laying/);
-  await tap('Add to quote');
+  const areaId = await quoteForLayingHall(account);
   await tap(/^Laying, /);
   await fill('Quantity', 13);
   await tap('Save line');

@@ -57,8 +57,19 @@ journey(
       .boundingBox();
     assert.ok(toast.y + toast.height < counts.y, 'it is above the controls');
     const firstJoints = await phone.text('First joint').innerText();
+    // The toast follows to the screen beneath, sliding in from below the page.
+    const page = await phone.page.evaluateHandle(() => {
+      const seen = {spill: 0};
+      new MutationObserver(() => {
+        const {scrollHeight, clientHeight} = document.documentElement;
+        seen.spill = Math.max(seen.spill, scrollHeight - clientHeight);
+      }).observe(document.body, {subtree: true, childList: true});
+      return seen;
+    });
     await phone.tap('Done');
     await phone.gone('First joint');
+    await phone.see('Set out with no slivers');
+    assert.deepEqual(await page.jsonValue(), {spill: 0});
 
     await priceArea(phone, {});
     await eventually(async () =>

@@ -13,6 +13,8 @@ body {
 }
 #root {
   display: flex;
+  /* A toast slides in from below, and meanwhile the whole page could be scrolled to it. */
+  overflow: clip;
 }
 
 #splash {

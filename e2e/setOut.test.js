@@ -60,10 +60,17 @@ journey(
     // The toast follows to the screen beneath, sliding in from below the page.
     const page = await phone.page.evaluateHandle(() => {
       const seen = {spill: 0};
-      new MutationObserver(() => {
-        const {scrollHeight, clientHeight} = document.documentElement;
-        seen.spill = Math.max(seen.spill, scrollHeight - clientHeight);
-      }).observe(document.body, {subtree: true, childList: true});
+      const tryToScroll = () => {
+        const root = document.scrollingElement;
+        root.scrollTop = innerHeight;
+        seen.spill = Math.max(seen.spill, root.scrollTop);
+        root.scrollTop = 0;
+      };
+      new MutationObserver(tryToScroll).observe(document.body, {
+        subtree: true,
+        childList: true,
+        attributes: true,
+      });
       return seen;
     });
     await phone.tap('Done');

@@ -15,3 +15,7 @@ export const undoEdit = fact => ({
   recordId: `undo-${fact.id.slice(-95)}`,
   fields: {jobId: fact.jobId, factId: fact.id},
 });
+
+/** When a job was last marked lost, in the server's order, or -1. */
+export const lostOrderOf = file =>
+  standingFacts(file, 'moves').findLast(({to}) => to === 'lost')?.order ?? -1;

@@ -1,6 +1,6 @@
 import {EARLIEST_DAY} from '../calendar/index.js';
 import {perFile} from '../records/books.js';
-import {standingFacts} from './facts.js';
+import {lostOrderOf, standingFacts} from './facts.js';
 import {billingStageOf} from './invoices/invoiceStatus.js';
 import {acceptedQuoteOf, decisionOn, quoteStatus} from './quotes/index.js';
 
@@ -16,14 +16,14 @@ export const JOB_STATUSES = [
 ];
 
 // Expiry does not move a job.
-const quotingStageOf = (file, moves) => {
+const quotingStageOf = file => {
   const withStatus = status =>
     file.quotes.filter(
       quote => quoteStatus(file, quote, EARLIEST_DAY) === status,
     );
   const accepted = acceptedQuoteOf(file);
   // Marking a job lost closes what came before it, and a new quote reopens it.
-  const lostAt = moves.findLast(({to}) => to === 'lost')?.order ?? -1;
+  const lostAt = lostOrderOf(file);
   if (accepted && decisionOn(file, accepted).order > lostAt) {
     return 'accepted';
   }
@@ -41,6 +41,6 @@ export const jobStatus = perFile(file => {
     ['complete', 'in_progress'].find(step =>
       moves.some(({to}) => to === step),
     ) ??
-    quotingStageOf(file, moves)
+    quotingStageOf(file)
   );
 });

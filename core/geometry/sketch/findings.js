@@ -16,11 +16,11 @@ const ZONES = ['strip', 'enclosure', 'panel'];
 // An opening may rise above the tiling, so only the ends of its wall bound it.
 const overhangOn = ({features, bounds: {left, right, top, bottom}}) =>
   features.find(({kind, points}) => {
-    const isFitting = FITTINGS.includes(kind) || ZONES.includes(kind);
+    const isBoundAllRound = FITTINGS.includes(kind) || ZONES.includes(kind);
     const isPast = ({x, y}) =>
       Math.max(left - x, x - right) > POKES_M ||
-      (isFitting && Math.max(top - y, y - bottom) > POKES_M);
-    return (isFitting || OPENINGS.includes(kind)) && points.some(isPast);
+      (isBoundAllRound && Math.max(top - y, y - bottom) > POKES_M);
+    return (isBoundAllRound || OPENINGS.includes(kind)) && points.some(isPast);
   });
 
 const overhangInWords = ({name, role, points}, face) => {

@@ -29,11 +29,14 @@ const blankBill = invoice => {
   };
 };
 
+/** Whether a credit note takes back billing, and leaves the job's price as it is. */
+export const cancelsBilling = note => !note.lowersPrice && note.subtotal > 0;
+
 const takeCredit = (bill, note) => {
   const amounts = amountsOf(note);
   bill.credits.push(note);
   bill.left = lessAmounts(bill.left, amounts);
-  if (!note.lowersPrice && note.subtotal > 0) {
+  if (cancelsBilling(note)) {
     bill.billed = lessAmounts(bill.billed, amounts);
     bill.isCancelled = bill.billed.subtotal <= 0;
   }

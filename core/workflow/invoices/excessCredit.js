@@ -1,7 +1,7 @@
 // The credit note for what a job has been billed over its price.
 import {less, percentOf} from '../../money/pennies.js';
 import {isUndone} from '../facts.js';
-import {billsIn, fileBeside} from './bills.js';
+import {billsIn, cancelsBilling, fileBeside} from './bills.js';
 import {changesSince} from './changes.js';
 import {creditNoteFields} from './drafts.js';
 import {jobAccountOf, lastFinalIn} from './jobAccount.js';
@@ -22,7 +22,7 @@ const unbilledChangesOn = file => {
   const creditedAt = Math.max(
     ...bills
       .flatMap(({credits}) => credits)
-      .filter(note => !note.lowersPrice && note.subtotal > 0)
+      .filter(cancelsBilling)
       .map(({sentOrder}) => sentOrder),
   );
   const latest = unbilled.filter(({order}) => order > creditedAt);

@@ -12,6 +12,7 @@ import {
   billedEntryOf,
   billsBeside,
   billsIn,
+  cancelsBilling,
   finalAfter,
   takesOff,
 } from './bills.js';
@@ -83,7 +84,7 @@ const waysToRevise = (file, sent, today) => {
   const cancelledAt = Math.max(
     ...bills
       .flatMap(({credits}) => credits)
-      .filter(note => !note.lowersPrice && note.subtotal > 0)
+      .filter(cancelsBilling)
       .map(note => sentFamilyOf(file.invoices, note)[0].sentOrder)
       .filter(order => order > sentFamilyOf(file.invoices, sent)[0].sentOrder),
   );

@@ -1,6 +1,6 @@
 // A homeowner who can still cancel owes nothing for work that they did not ask to have begun.
 import {addDays, dayAt, formatLongDay} from '../../calendar/index.js';
-import {standingFacts} from '../facts.js';
+import {lostOrderOf} from '../facts.js';
 import {acceptedQuoteOf, decisionOn} from './quoteStatus.js';
 
 const DAYS_TO_CANCEL = 14;
@@ -10,13 +10,10 @@ export const EARLY_START_REQUEST =
 
 // A revision does not start the 14 days again, but a job that was lost and won back does.
 const acceptancesOn = file => {
-  const lost = standingFacts(file, 'moves').findLast(({to}) => to === 'lost');
+  const lostAt = lostOrderOf(file);
   return file.quotes
     .map(quote => decisionOn(file, quote))
-    .filter(
-      answer =>
-        answer?.outcome === 'accepted' && answer.order > (lost?.order ?? -1),
-    )
+    .filter(answer => answer?.outcome === 'accepted' && answer.order > lostAt)
     .sort((a, b) => a.order - b.order);
 };
 

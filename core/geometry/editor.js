@@ -10,6 +10,15 @@ export {measureBetween} from './editing/outlineMeasures.js';
 export * from './editing/reshaping.js';
 export {STARTING_SHAPES} from './editing/startingShapes.js';
 export {closeTrail, extendTrail, nextCorner} from './editing/tracing.js';
+export {draftOf, faceIn, openEditor} from './moves/editorState.js';
+export {EDITOR_MOVES} from './moves/index.js';
+export {
+  foreseenArea,
+  isStuck,
+  measureIn,
+  takeAllTyping,
+  walkOf,
+} from './moves/typingMoves.js';
 export {boundsOverlap} from './polygons.js';
 export {FINGER, hitAt} from './plan/hitting.js';
 export {featureSizeText} from './plan/labels.js';

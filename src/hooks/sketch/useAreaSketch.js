@@ -3,7 +3,12 @@ import {useNavigation} from '@react-navigation/native';
 import {useEffect, useRef, useState} from 'react';
 import {useConfirm} from '~components/Common';
 
-import {sketchFaultOf} from '~core/geometry/editor';
+import {
+  draftOf,
+  isStuck,
+  sketchFaultOf,
+  takeAllTyping,
+} from '~core/geometry/editor';
 import {useJobFile} from '~hooks/useBooks';
 import {useEdits} from '~hooks/useEdits';
 import {newId} from '~utils/newId';
@@ -17,8 +22,6 @@ import {
   freeName,
   isDrawn,
 } from './areaDraft';
-import {draftOf} from './editorState';
-import {isStuck, takeAllTyping} from './typingMoves';
 import {useSketchEditor} from './useSketchEditor';
 import {useUnsavedSketch} from './useUnsavedSketch';
 

@@ -21,8 +21,7 @@ import {
   SketchSheet,
 } from '~components/Sketch';
 import {faceOf} from '~core';
-import {draftOf, faceIn} from '~hooks/sketch/editorState';
-import {foreseenArea} from '~hooks/sketch/typingMoves';
+import {draftOf, faceIn, foreseenArea} from '~core/geometry/editor';
 import {useAreaSketch} from '~hooks/sketch/useAreaSketch';
 import {sizes} from '~theme';
 

@@ -2,9 +2,13 @@
 // drag changes it: while the view glides, it is moved as a whole.
 import {memo} from 'react';
 import {faceOf, layOutPlan} from '~core';
-import {featureOn, findingOn, linesPath} from '~core/geometry/editor';
-import {draftOf} from '~hooks/sketch/editorState';
-import {measureIn} from '~hooks/sketch/typingMoves';
+import {
+  draftOf,
+  featureOn,
+  findingOn,
+  linesPath,
+  measureIn,
+} from '~core/geometry/editor';
 import {sizes} from '~theme';
 
 import {PlanLabels} from './PlanLabels';

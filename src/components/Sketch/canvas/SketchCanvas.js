@@ -8,7 +8,7 @@ import {
   useIsCramped,
   useTextScale,
 } from '~components/Common';
-import {draftOf, faceIn} from '~hooks/sketch/editorState';
+import {draftOf, faceIn} from '~core/geometry/editor';
 import {lettering} from '~theme';
 import {LiveFigures} from '../LiveFigures';
 import {CanvasTools, TOOLS_HEIGHT} from './CanvasTools';

@@ -3,9 +3,11 @@
 import {useRef, useState} from 'react';
 import {boundsOf, faceOf, layOutPlan} from '~core';
 import {
+  draftOf,
   dragCorner,
   dragEdge,
   dragFeature,
+  faceIn,
   featureOn,
   FINGER,
   hitAt,
@@ -13,7 +15,6 @@ import {
   nextCorner,
   toGround,
 } from '~core/geometry/editor';
-import {draftOf, faceIn} from '~hooks/sketch/editorState';
 import {loupeBox} from './Loupe';
 import {planOptionsOf} from './PlanDrawing';
 import {useFingers} from './useFingers';

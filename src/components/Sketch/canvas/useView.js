@@ -1,8 +1,7 @@
 // Which part of the drawing the canvas shows. It fits the face until a finger
 // moves it, and again whenever the editor's `fits` rises.
 import {useMemo, useRef, useState} from 'react';
-import {viewOfFace, viewPinched} from '~core/geometry/editor';
-import {draftOf, faceIn} from '~hooks/sketch/editorState';
+import {draftOf, faceIn, viewOfFace, viewPinched} from '~core/geometry/editor';
 
 // A glide only stretches the picture, so past this it is drawn afresh.
 const MOST_STRETCH = 1.25;

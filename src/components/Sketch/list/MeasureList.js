@@ -13,11 +13,12 @@ import {
 } from '~components/Common';
 import {formatArea, formatLength, zonesOf} from '~core';
 import {
+  draftOf,
+  faceIn,
   featureMeasures,
   featureSizeText,
   outlineMeasures,
 } from '~core/geometry/editor';
-import {draftOf, faceIn} from '~hooks/sketch/editorState';
 import {space} from '~theme';
 import {placeholderOf} from '../wording';
 

@@ -10,7 +10,7 @@ import {
   Words,
 } from '~components/Common';
 import {formatLength, parseLength} from '~core';
-import {walkOf} from '~hooks/sketch/typingMoves';
+import {walkOf} from '~core/geometry/editor';
 import {followingTextSize} from '~native/textSize';
 import {lettering, radius, sizes, space} from '~theme';
 import {placeholderOf} from '../wording';

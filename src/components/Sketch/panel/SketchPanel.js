@@ -1,9 +1,7 @@
 // The foot of the sketch, or a card beside its lengths in a wide window: the keypad, the starting shapes or the tools.
 import {StyleSheet, View} from 'react-native';
 import {PinnedText, useFootRoom, usePalette} from '~components/Common';
-import {findingOn} from '~core/geometry/editor';
-import {draftOf, faceIn} from '~hooks/sketch/editorState';
-import {measureIn} from '~hooks/sketch/typingMoves';
+import {draftOf, faceIn, findingOn, measureIn} from '~core/geometry/editor';
 import {radius, space} from '~theme';
 import {LengthEntry} from './LengthEntry';
 import {Remark} from './Remark';

@@ -12,6 +12,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
 import {
   addDrawing,
+  draftOf,
   duplicateFeature,
   featureOn,
   removeCorner,
@@ -19,7 +20,6 @@ import {
   shapeOfFeature,
   turnFeature,
 } from '~core/geometry/editor';
-import {draftOf} from '~hooks/sketch/editorState';
 
 const tool = (icon, text, onPress, more) => ({icon, text, onPress, ...more});
 

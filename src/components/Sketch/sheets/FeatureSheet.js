@@ -5,12 +5,12 @@ import {featureFields} from '~config/sketchFields';
 import {facesOf} from '~core';
 import {
   describeFeature,
+  draftOf,
   featureOn,
   hasReturn,
   runRoundWalls,
   shapeOfFeature,
 } from '~core/geometry/editor';
-import {draftOf} from '~hooks/sketch/editorState';
 
 export const FeatureSheet = ({subject: id, face, state, moves}) => {
   const feature = featureOn(face, id);

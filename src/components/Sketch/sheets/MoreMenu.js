@@ -4,8 +4,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Trash from 'lucide-react-native/icons/trash';
 import {MenuSheet} from '~components/Common';
-import {clearOutline, removeDrawing} from '~core/geometry/editor';
-import {draftOf} from '~hooks/sketch/editorState';
+import {clearOutline, draftOf, removeDrawing} from '~core/geometry/editor';
 import {usePreferences} from '~hooks/usePreferences';
 
 export const MoreMenu = ({face, state, moves, discard, otherView}) => {

@@ -7,7 +7,7 @@ import {
   useFields,
 } from '~components/Common';
 import {areaNameFields, ROOM_NAMES} from '~config/sketchFields';
-import {draftOf} from '~hooks/sketch/editorState';
+import {draftOf} from '~core/geometry/editor';
 
 export const NameSheet = ({state, moves}) => {
   const form = useFields(areaNameFields, {values: draftOf(state)});

@@ -1,5 +1,5 @@
 // Whichever of the sketch's sheets is open.
-import {faceIn} from '~hooks/sketch/editorState';
+import {faceIn} from '~core/geometry/editor';
 import {DiagonalSheet} from './DiagonalSheet';
 import {FeatureSheet} from './FeatureSheet';
 import {MoreMenu} from './MoreMenu';

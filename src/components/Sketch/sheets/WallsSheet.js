@@ -10,7 +10,7 @@ import {
 } from '~components/Common';
 import {tilingHeightFields} from '~config/sketchFields';
 import {faceOf, formatLength} from '~core';
-import {draftOf} from '~hooks/sketch/editorState';
+import {draftOf} from '~core/geometry/editor';
 import {sizes, space} from '~theme';
 import {PickedWalls} from './PickedWalls';
 

@@ -1,13 +1,10 @@
 // What taps on the canvas do.
-import {
-  addDrawnFeature,
-  closeTrail,
-  distance,
-  extendTrail,
-  measureBetween,
-  outlineMeasures,
-  startOutline,
-} from '~core/geometry/editor';
+import {addDrawnFeature} from '../editing/features.js';
+import {outlineMeasures} from '../editing/measures.js';
+import {measureBetween} from '../editing/outlineMeasures.js';
+import {startOutline} from '../editing/reshaping.js';
+import {closeTrail, extendTrail} from '../editing/tracing.js';
+import {distance} from '../vectors.js';
 import {
   atRest,
   draftOf,
@@ -17,8 +14,8 @@ import {
   refit,
   say,
   take,
-} from './editorState';
-import {afterTyping, closeKeypad, openKeypad} from './typingMoves';
+} from './editorState.js';
+import {afterTyping, closeKeypad, openKeypad} from './typingMoves.js';
 
 /** Opens the keypad on the first length that has not been typed. */
 export const walkRound = afterTyping(state => {
@@ -101,7 +98,7 @@ const tapForDiagonal = (state, hit) => {
     : typeBetween(state, from, hit.index);
 };
 
-/** `hit` is what core's `hitAt` found under the finger. */
+/** `hit` is what `hitAt` found under the finger. */
 export const tapOn = (state, hit) => {
   if (state.chosen?.kind === 'diagonal') {
     return tapForDiagonal(state, hit);

@@ -1,7 +1,7 @@
 // The sketch editor's state, and the moves that every other move builds on.
 // A move is a pure function from one state, and its arguments, to the next.
-import {faceOf} from '~core';
-import {recordStep, startHistory} from '~core/geometry/editor';
+import {recordStep, startHistory} from '../editing/history.js';
+import {faceOf} from '../sketch/faces.js';
 
 /**
  * `draft` is what is undone and kept: `{name, room, surface, sketch, faceId,
@@ -48,7 +48,7 @@ export const atRest = state => ({
   note: null,
 });
 
-/** Takes the result of one of core's edits. */
+/** Takes the result of one of the edits in ../editing. */
 export const take = (state, result) => {
   const {sketch, problem, heldKeys, note, faceId, featureId} = result;
   if (problem) {

@@ -1,7 +1,7 @@
 // Typing lengths, on the keypad or in the list.
-import {parseLength} from '~core';
-import {measureAt, measuresBeside} from '~core/geometry/editor';
-import {draftOf, faceIn, refit, take} from './editorState';
+import {measureAt, measuresBeside} from '../editing/measures.js';
+import {parseLength} from '../parseLength.js';
+import {draftOf, faceIn, refit, take} from './editorState.js';
 
 export const measureIn = (state, key) =>
   measureAt(draftOf(state), faceIn(state), key);

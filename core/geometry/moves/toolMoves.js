@@ -1,14 +1,11 @@
 // What the buttons and sheets do.
-import {facesOf} from '~core';
-import {
-  addFeature,
-  featureMeasures,
-  featureOn,
-  raiseWalls,
-  redoStep,
-  releaseMeasures,
-  undoStep,
-} from '~core/geometry/editor';
+import {featureOn} from '../editing/changes.js';
+import {raiseWalls} from '../editing/drawings.js';
+import {featureMeasures} from '../editing/featureMeasures.js';
+import {addFeature} from '../editing/features.js';
+import {redoStep, undoStep} from '../editing/history.js';
+import {releaseMeasures} from '../editing/measures.js';
+import {facesOf} from '../sketch/faces.js';
 import {
   atRest,
   draftOf,
@@ -18,8 +15,8 @@ import {
   refit,
   take,
   travel,
-} from './editorState';
-import {afterTyping, openKeypad, takeAllTyping} from './typingMoves';
+} from './editorState.js';
+import {afterTyping, openKeypad, takeAllTyping} from './typingMoves.js';
 
 // What is being typed is the last step, and not the one before it.
 export const undo = state => travel(takeAllTyping(state), undoStep);

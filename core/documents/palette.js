@@ -1,6 +1,6 @@
 // Turns one brand colour into every colour that a document uses, so that text
 // keeps a contrast of 4.5 whatever the tiler picks.
-export const DEFAULT_BRAND_COLOUR = '#1F5F5B';
+import {DEFAULT_BRAND_COLOUR} from '../records/types/business.js';
 
 export const WHITE = '#FFFFFF';
 const BLACK = '#000000';

@@ -2,7 +2,7 @@
 import {addDays} from '../calendar/index.js';
 import {rectanglePoints} from '../geometry/polygons.js';
 import {DOCUMENT_TYPES} from '../workflow/documentTypes.js';
-import {letterheadOf} from '../workflow/letterhead.js';
+import {letterheadOf} from '../records/letterhead.js';
 
 const LINES = [
   ['Lay the floor, half brick', 6.01, 'm2', 50],

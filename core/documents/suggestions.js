@@ -1,5 +1,5 @@
 // Starting points that Branding offers. None is used until the owner takes it.
-import {DEFAULT_BRAND_COLOUR} from './palette.js';
+import {DEFAULT_BRAND_COLOUR} from '../records/types/business.js';
 
 export const BRAND_COLOURS = [
   {value: DEFAULT_BRAND_COLOUR, label: 'Bottle green'},

@@ -6,7 +6,7 @@ export * from './invoices/index.js';
 export * from './jobList.js';
 export * from './jobStatus.js';
 export * from './lateEdits.js';
-export * from './letterhead.js';
+export * from '../records/letterhead.js';
 export * from './moves.js';
 export * from './nextStep.js';
 export {counterProblemOn} from './numbering.js';

@@ -1,5 +1,5 @@
 import {formatMoney} from '../money/format.js';
-import {vatPartsOf} from './invoices/amounts.js';
+import {vatPartsOf} from '../money/vat.js';
 import {chargedRateOf} from './reverseCharge.js';
 
 /** A trader with no VAT number and no rate never shows the word. */

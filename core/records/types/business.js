@@ -1,8 +1,6 @@
 import * as z from 'zod';
 
 import {isTimeZone} from '../../calendar/index.js';
-import {PAPERS} from '../../documents/page/paper.js';
-import {DEFAULT_BRAND_COLOUR} from '../../documents/palette.js';
 import {bothTextsKept} from '../clashes.js';
 import {
   choiceField,
@@ -25,6 +23,8 @@ export const COUNTERS = {
   INV: 'nextInvoiceNo',
   CN: 'nextCreditNo',
 };
+
+export const DEFAULT_BRAND_COLOUR = '#1F5F5B';
 
 const counterField = withDefault(wholeField(1, 99999999), 1);
 
@@ -65,7 +65,7 @@ export const business = recordType({
     layout: withDefault(choiceField(['banner', 'classic', 'studio']), 'banner'),
     // For a white logo, which would vanish on paper.
     logoOnColour: flagField,
-    paper: withDefault(choiceField(Object.keys(PAPERS)), 'A4'),
+    paper: withDefault(choiceField(['A4', 'Letter']), 'A4'),
     intro: longTextField,
     terms: longTextField,
     signOff: textField(500),

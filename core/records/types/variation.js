@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import {documentFields} from '../../workflow/documentFields.js';
+import {documentFields} from '../documentFields.js';
 import {
   dayField,
   flagField,

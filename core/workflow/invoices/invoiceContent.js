@@ -3,18 +3,13 @@ import {addDays, dayAt} from '../../calendar/index.js';
 import {LARGEST_NUMBER} from '../../money/parseAmount.js';
 import {less, toPenny} from '../../money/pennies.js';
 import {priceLines} from '../../money/priceLines.js';
+import {netForPercent, netOfGross, shareOf} from '../../money/vat.js';
 import {lineSchema} from '../../records/line.js';
 import {standingFacts} from '../facts.js';
 import {acceptanceOf} from '../quotes/acceptance.js';
 import {chargedRateOf, mayReverseCharge} from '../reverseCharge.js';
 import {sentFamilyOf} from '../revisions.js';
-import {
-  addAmounts,
-  lessAmounts,
-  netForPercent,
-  netOfGross,
-  shareOf,
-} from './amounts.js';
+import {addAmounts, lessAmounts} from './amounts.js';
 import {billedEntryOf, billsBeside, billsIn, fileBeside} from './bills.js';
 import {changesOn} from './changes.js';
 import {agreedWorkOf} from './jobAccount.js';

@@ -11,7 +11,7 @@ import {
 } from '../../records/fields.js';
 import {MAX_LINES} from '../../records/line.js';
 import {invoice} from '../../records/types/invoice.js';
-import {documentFields} from '../documentFields.js';
+import {documentFields} from '../../records/documentFields.js';
 import {changesSchema} from './changes.js';
 import {invoiceProblem} from './invoiceChecks.js';
 import {invoiceContent} from './invoiceContent.js';

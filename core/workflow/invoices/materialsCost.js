@@ -1,7 +1,8 @@
 // What a job's materials cost the tiler. CIS is not withheld on that, so the job's
 // invoices less its credit notes must state it once, by whichever route they came.
 import {less, sumOf} from '../../money/pennies.js';
-import {addAmounts, materialsIn, shareOf} from './amounts.js';
+import {shareOf} from '../../money/vat.js';
+import {addAmounts, materialsIn} from './amounts.js';
 import {billsIn} from './bills.js';
 import {changeOf, changesOn, isListedOn} from './changes.js';
 import {agreedWorkOf, jobAccountOf, lastFinalIn} from './jobAccount.js';

@@ -2,8 +2,9 @@
 // them out again whatever has happened on the job since.
 import {less, percentOf, sumOf, toPenny} from '../../money/pennies.js';
 import {priceLines} from '../../money/priceLines.js';
+import {netOfGross, vatPartsOf} from '../../money/vat.js';
 import {asCharged, chargedRateOf} from '../reverseCharge.js';
-import {addAmounts, netOfGross, vatPartsOf} from './amounts.js';
+import {addAmounts} from './amounts.js';
 import {billedEntryOf} from './bills.js';
 
 const vatOn = (subtotal, vatRate, billed) => {

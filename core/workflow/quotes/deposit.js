@@ -1,5 +1,5 @@
 import {percentOf, sumOf} from '../../money/pennies.js';
-import {netForPercent} from '../invoices/amounts.js';
+import {netForPercent} from '../../money/vat.js';
 import {chargedRateOf} from '../reverseCharge.js';
 
 /** The deposit as its invoice will bill it. */

@@ -3,7 +3,7 @@
 import {formatMoney} from '../../money/format.js';
 import {less, sumOf} from '../../money/pennies.js';
 import {priceLines} from '../../money/priceLines.js';
-import {vatPartsOf} from '../invoices/amounts.js';
+import {vatPartsOf} from '../../money/vat.js';
 import {chargedRateOf} from '../reverseCharge.js';
 import {namerAmong} from './lineNames.js';
 

@@ -12,7 +12,7 @@ import {
   withDefault,
 } from '../../records/fields.js';
 import {quote} from '../../records/types/quote.js';
-import {documentFields} from '../documentFields.js';
+import {documentFields} from '../../records/documentFields.js';
 import {billsIn, isBilled} from '../invoices/bills.js';
 import {changesOn} from '../invoices/changes.js';
 import {jobAccountOf} from '../invoices/jobAccount.js';

@@ -1,7 +1,7 @@
 // The part of the business that is printed. A sent document keeps its own copy.
 import * as z from 'zod';
 
-import {business} from '../records/types/business.js';
+import {business} from './types/business.js';
 
 const PRINTED = [
   'name',

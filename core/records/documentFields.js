@@ -1,11 +1,11 @@
 // What every frozen document holds. Quotes and invoices add their own fields.
 import * as z from 'zod';
 
-import {dayField, optional, percentField} from '../records/fields.js';
-import {discountSchema, lineSchema, MAX_LINES} from '../records/line.js';
-import {currencyField} from '../records/types/business.js';
-import {customer} from '../records/types/customer.js';
-import {job} from '../records/types/job.js';
+import {dayField, optional, percentField} from './fields.js';
+import {discountSchema, lineSchema, MAX_LINES} from './line.js';
+import {currencyField} from './types/business.js';
+import {customer} from './types/customer.js';
+import {job} from './types/job.js';
 import {letterheadSchema} from './letterhead.js';
 
 const {name, address, phone, email} = customer.fields;

@@ -1,0 +1,34 @@
+// Shares of a price, and the net and VAT within one.
+import Big from 'big.js';
+
+import {less, percentOf, sumOf, toPenny} from './pennies.js';
+
+/** `amount` × `part` ÷ `whole`, to the penny. */
+export const shareOf = (amount, part, whole) =>
+  whole > 0 ? toPenny(Big(amount).times(part).div(whole)) : 0;
+
+/**
+ * `[{subtotal, vat}]`: the part of a price that was billed `apart`, and any rest. Each
+ * invoice was a tax point, so work that was billed at another rate keeps its VAT.
+ */
+export const vatPartsOf = (subtotal, vatRate, apart) => {
+  const rest = less(subtotal, apart.subtotal);
+  return apart.subtotal > Math.max(subtotal, 0)
+    ? [{subtotal, vat: shareOf(apart.vat, subtotal, apart.subtotal)}]
+    : [apart, {subtotal: rest, vat: percentOf(rest, vatRate)}];
+};
+
+export const netOfGross = (gross, vatRate) =>
+  shareOf(gross, 100, sumOf([100, vatRate]));
+
+/**
+ * The net to bill for `percent` of a price. Customers check it against the total
+ * with VAT, so it is the net that comes to that. At 20 % no net comes to one total
+ * in six (£0.03, £0.09…), and then it is the percentage of the net.
+ */
+export const netForPercent = (subtotal, percent, vatRate) => {
+  const grossOf = net => sumOf([net, percentOf(net, vatRate)]);
+  const asked = percentOf(grossOf(subtotal), percent);
+  const net = netOfGross(asked, vatRate);
+  return grossOf(net) === asked ? net : percentOf(subtotal, percent);
+};

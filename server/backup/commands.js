@@ -7,10 +7,12 @@ import {sql} from 'kysely';
 import {departuresIn} from '../accounts/departures.js';
 import {openDatabase, sqliteFileIn} from '../database/open.js';
 import {OperatorError} from '../errors.js';
-import {copyPictures} from '../photos/pictureFiles.js';
+import {photosIn} from '../photos/pictureFiles.js';
 import {departureListIn} from '../settings.js';
+import {isDiskFull} from '../storage/files.js';
 import {applyDepartures, settleDepartures} from './applyDepartures.js';
 import {departuresAround, writeDepartureList} from './departureList.js';
+import {copyPictures, listPictures, removePictures} from './pictureCopies.js';
 import {restoreFrom} from './restoreRecords.js';
 
 const requireSqlite = ({databaseUrl}) => {
@@ -32,6 +34,40 @@ const businessIdsIn = async db =>
 const counted = ids =>
   `${ids.length} ${ids.length === 1 ? 'business' : 'businesses'}`;
 
+const without = (names, others) => {
+  const excluded = new Set(others);
+  return names.filter(name => !excluded.has(name));
+};
+
+const unfinishedIn = folder => resolve(folder, 'unfinished.sqlite');
+
+const copyDatabase = async (db, folder) => {
+  await sql`vacuum into ${unfinishedIn(folder)}`.execute(db);
+  await writeDepartureList(db, departureListIn(folder));
+};
+
+// The server goes on adding and deleting photos, so they are copied on both sides of the
+// database. One that is deleted just after it is then already here, with its record.
+const copyEverything = async (db, dataDir, folder) => {
+  const listLive = async () => listPictures(dataDir, await businessIdsIn(db));
+  const copied = await copyPictures(dataDir, folder, await listLive());
+  await removePictures(folder, without(copied, await listLive()));
+  await copyDatabase(db, folder);
+  const ids = await businessIdsIn(db);
+  const added = without(await listLive(), await listPictures(folder, ids));
+  await copyPictures(dataDir, folder, added);
+  // The database takes its name last, so a backup that was cut short cannot pass for whole.
+  await rename(unfinishedIn(folder), sqliteFileIn(folder));
+  return ids;
+};
+
+const removeUnfinished = folder =>
+  Promise.all(
+    [unfinishedIn(folder), departureListIn(folder), photosIn(folder)].map(
+      path => rm(path, {recursive: true, force: true}),
+    ),
+  );
+
 export const backup = async (settings, folder) => {
   requireSqlite(settings);
   if (!existsSync(sqliteFileIn(settings.dataDir))) {
@@ -47,16 +83,16 @@ export const backup = async (settings, folder) => {
   if ((await readdir(folder)).length > 0) {
     throw new OperatorError(`${folder} is not empty. Name a new folder.`);
   }
-  // The database takes its name last, so a backup that was cut short cannot pass for whole.
-  const partial = resolve(folder, 'unfinished.sqlite');
-  const ids = await withDatabase(settings.dataDir, async db => {
-    await sql`vacuum into ${partial}`.execute(db);
-    await writeDepartureList(db, departureListIn(folder));
-    return businessIdsIn(db);
+  const ids = await withDatabase(settings.dataDir, db =>
+    copyEverything(db, settings.dataDir, folder),
+  ).catch(async error => {
+    await removeUnfinished(folder);
+    throw isDiskFull(error)
+      ? new OperatorError(
+          `The disk that holds ${folder} is full, so no backup was made. Make room, or name a folder on another disk.`,
+        )
+      : error;
   });
-  // A file is stored before its record, so copying files second misses none.
-  await copyPictures(settings.dataDir, folder, ids);
-  await rename(partial, sqliteFileIn(folder));
   return `Backed up ${counted(ids)} to ${resolve(folder)}`;
 };
 
@@ -67,8 +103,8 @@ export const restore = async (settings, folder) => {
   }
   // A copy is brought up to this release's format, and the backup stays as it was.
   const scratch = join(settings.dataDir, `restoring-${randomUUID()}`);
-  await mkdir(scratch, {recursive: true, mode: 0o700});
   try {
+    await mkdir(scratch, {recursive: true, mode: 0o700});
     await copyFile(sqliteFileIn(folder), sqliteFileIn(scratch));
     const ids = await withDatabase(settings.dataDir, async db => {
       // Whoever has departed leaves the copy first, and so is never in the live database.
@@ -79,11 +115,21 @@ export const restore = async (settings, folder) => {
         ]);
         await applyDepartures(copy, {dataDir: scratch}, await departuresIn(db));
       });
-      return restoreFrom(db, sqliteFileIn(scratch), restored =>
-        copyPictures(folder, settings.dataDir, restored),
+      return restoreFrom(db, sqliteFileIn(scratch), async restored =>
+        copyPictures(
+          folder,
+          settings.dataDir,
+          await listPictures(folder, restored),
+        ),
       );
     });
     return `Restored ${counted(ids)}. Phones will send what is newer when they next connect.`;
+  } catch (error) {
+    throw isDiskFull(error)
+      ? new OperatorError(
+          `The disk that holds ${settings.dataDir} is full, so no records were restored. Make room, and restore again.`,
+        )
+      : error;
   } finally {
     await rm(scratch, {recursive: true, force: true});
   }

@@ -41,7 +41,12 @@ const keepingStatements = sqlite => {
     sizeCalculation: (_, text) => text.length,
     memoMethod: text => sqlite.prepare(text),
   });
-  return {prepare: text => statements.memo(text), close: () => sqlite.close()};
+  // On a full disk SQLite rolls back by itself. A second rollback would fail, and hide the cause.
+  const isNeedless = text => text === 'rollback' && !sqlite.inTransaction;
+  return {
+    prepare: text => statements.memo(isNeedless(text) ? 'select 1' : text),
+    close: () => sqlite.close(),
+  };
 };
 
 const sqliteIn = folder =>

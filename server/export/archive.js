@@ -1,22 +1,12 @@
 // The owner's export: a zip that is streamed, so photos are never all in memory.
+import {Readable} from 'node:stream';
+import {finished} from 'node:stream/promises';
 import yazl from 'yazl';
-import {
-  businessIn,
-  dayAt,
-  RECORD_TYPES,
-  recordIn,
-  recordsIn,
-} from '../../core/index.js';
+import {businessIn, dayAt, RECORD_TYPES, recordsIn} from '../../core/index.js';
 import {picturesOf} from '../photos/pictureFiles.js';
 import {BooksReader} from '../records/reader.js';
+import {jobFolderNames, plainName} from './names.js';
 import {invoicesCsv, paymentsCsv} from './spreadsheets.js';
-
-/** Text that is safe as part of a file's name on any system. */
-const plainName = text =>
-  text
-    .replace(/[^\p{L}\p{N}-]+/gu, ' ')
-    .slice(0, 50)
-    .trim();
 
 const recordsJson = books =>
   JSON.stringify(
@@ -27,17 +17,22 @@ const recordsJson = books =>
     1,
   );
 
+// A zip cannot take back an entry, so each photo is read before it is named. One that has
+// been deleted by then is left out.
 const addPhotos = async (zip, pictures, books) => {
-  for (const [at, {jobId, kind, storageKey}] of recordsIn(
+  const photos = recordsIn(books, 'photo');
+  const folders = jobFolderNames(
     books,
-    'photo',
-  ).entries()) {
-    if (await pictures.has(storageKey, 'photo')) {
-      const folder = plainName(recordIn(books, 'job', jobId).title) || 'Job';
-      const name = `photos/${folder}/${at + 1} ${kind} ${plainName(storageKey)}.jpg`;
-      zip.addFile(pictures.pathOf(storageKey, 'photo'), name, {
-        compress: false,
-      });
+    photos.map(({jobId}) => jobId),
+  );
+  for (const [at, {jobId, kind, storageKey}] of photos.entries()) {
+    const photo = await pictures.read(storageKey, 'photo');
+    if (photo) {
+      const name = `photos/${folders.get(jobId)}/${at + 1} ${kind} ${plainName(storageKey)}.jpg`;
+      const stream = Readable.from(photo.bytes);
+      zip.addReadStream(stream, name, {compress: false});
+      // Waiting here reads photos only as fast as they are downloaded.
+      await finished(stream);
     }
   }
 };
@@ -70,12 +65,12 @@ export const exportOf = async ({db, settings}, businessId) => {
   const pictures = picturesOf(settings.dataDir, businessId);
 
   const zip = new yazl.ZipFile();
-  zip.on('error', error => zip.outputStream.destroy(error));
+  const fail = error => zip.outputStream.destroy(error);
+  zip.on('error', fail);
   zip.addBuffer(Buffer.from(invoicesCsv(books, today)), 'invoices.csv');
   zip.addBuffer(Buffer.from(paymentsCsv(books)), 'payments.csv');
   zip.addBuffer(Buffer.from(recordsJson(books)), 'records.json');
   await addLogos(zip, pictures, books);
-  await addPhotos(zip, pictures, books);
-  zip.end();
+  addPhotos(zip, pictures, books).then(() => zip.end(), fail);
   return {stream: zip.outputStream, fileName: `Business export ${today}.zip`};
 };

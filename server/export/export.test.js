@@ -228,7 +228,7 @@ test('the export holds every record and picture, under safe names', async t => {
   await owner.change('business', owner.businessId, {logoKey: 'fern'});
 
   const {files, textOf} = await exportOf(owner);
-  const photo = 'photos/En-suite Zoë 2/1 after wall.jpg';
+  const photo = 'photos/En-suite Zoë 2 - Ann Example/1 after wall.jpg';
   assert.deepEqual(Object.keys(files), [
     'invoices.csv',
     'payments.csv',

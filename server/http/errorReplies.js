@@ -1,6 +1,7 @@
 // Every failure is JSON with a `message`, and `field` where one input is at fault.
 import {Refusal} from '../errors.js';
 import {MEGABYTE} from '../limits.js';
+import {isDiskFull} from '../storage/files.js';
 
 const invalid = ({validation: [issue], validationContext}) => {
   const field = issue.instancePath.slice(1).replaceAll('/', '.');
@@ -33,6 +34,12 @@ export const replyToError = (error, request, reply) => {
     return reply.send({message: error.message});
   }
   request.log.error({err: error, req: request}, 'A request failed');
+  if (isDiskFull(error)) {
+    return reply.code(507).send({
+      message:
+        "The server's disk is full, so it could not save this. Tell whoever runs the server.",
+    });
+  }
   return reply.send({
     message: 'Something went wrong on the server. Try again.',
   });

@@ -1,10 +1,11 @@
 // Sends plain-text mail by SMTP. With no mail server, each message goes to the outbox
 // folder and the console, where only the operator can read it.
 import {randomUUID} from 'node:crypto';
-import {mkdir, readdir, rm, writeFile} from 'node:fs/promises';
+import {mkdir, readdir, rm} from 'node:fs/promises';
 import {join} from 'node:path';
 import nodemailer from 'nodemailer';
 import {digestOf} from '../secrets.js';
+import {writeDurably} from '../storage/files.js';
 
 // Phones give up after 15 s, and should hear the reason before then.
 const SMTP_TIMEOUT_MS = 10_000;
@@ -31,8 +32,7 @@ const toOutbox =
   async ({to, subject, text}) => {
     const message = `To: ${to}\nSubject: ${subject}\n\n${text}\n`;
     const folder = outboxIn(dataDir);
-    await mkdir(folder, {recursive: true, mode: 0o700});
-    await writeFile(
+    await writeDurably(
       join(folder, `${Date.now()}-${randomUUID()}${suffixFor(to)}`),
       message,
     );

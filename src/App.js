@@ -3,6 +3,7 @@ import {StatusBar, StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {ConfirmHost, ToastHost} from '~components/Common';
+import {AppBoundary} from '~components/Faults/AppBoundary';
 import {ConfirmProvider} from '~context/ConfirmContext';
 import {FooterProvider} from '~context/FooterContext';
 import {PaletteProvider} from '~context/PaletteContext';
@@ -27,11 +28,13 @@ const Screens = () => (
 export const App = () => (
   <GestureHandlerRootView style={styles.fill}>
     <SafeAreaProvider>
-      <BooksProvider>
-        <TextScaleProvider>
-          <Screens />
-        </TextScaleProvider>
-      </BooksProvider>
+      <AppBoundary>
+        <BooksProvider>
+          <TextScaleProvider>
+            <Screens />
+          </TextScaleProvider>
+        </BooksProvider>
+      </AppBoundary>
     </SafeAreaProvider>
   </GestureHandlerRootView>
 );

@@ -7,5 +7,3 @@ AppRegistry.registerComponent('main', () => App);
 AppRegistry.runApplication('main', {rootTag: document.getElementById('root')});
 
 keepUpToDate();
-// Unsent work exists only here, so ask the browser not to clear it when space runs short.
-navigator.storage?.persist();

@@ -12,6 +12,9 @@ const phaseOf = ({account, workspace}) => {
   if (account.isStarting) {
     return 'starting';
   }
+  if (account.failure) {
+    return 'unopened';
+  }
   if (!account.current) {
     return 'signedOut';
   }
@@ -26,8 +29,8 @@ const phaseOf = ({account, workspace}) => {
 };
 
 /**
- * `phase` is starting, signedOut, noPassword, firstSync, setup or ready. `reason`
- * says why the user was signed out. A refused action gives `{problem, field}`.
+ * `phase` is starting, unopened, signedOut, noPassword, firstSync, setup or ready.
+ * `reason` says why the user was signed out. A refused action gives `{problem, field}`.
  */
 export const useAccount = () => {
   const dispatch = useDispatch();

@@ -2,15 +2,23 @@
 // refusal or a failed save is shown, and gives null or false.
 import {useCallback, useMemo} from 'react';
 import {withoutFieldName} from '~core';
+import {causeOf} from '~services/faults/causeOf';
+import {logFault} from '~services/faults/faultLog';
 import {EditRefused} from '~services/sync/queueEntries';
 import {newId} from '~utils/newId';
 import {notify} from '~utils/notify';
 import {useWorkspace} from './useWorkspace';
 
-export const describeSaveFailure = error =>
-  error instanceof EditRefused
-    ? withoutFieldName(error.message)
-    : 'Not saved. This device may be full: free some space and try again.';
+/** Gives the words for the user, and logs whatever is not a refusal by the rules. */
+export const describeSaveFailure = error => {
+  if (error instanceof EditRefused) {
+    return withoutFieldName(error.message);
+  }
+  logFault('Saving', error);
+  return causeOf(error) === 'full'
+    ? 'Not saved. This device may be full: free some space and try again.'
+    : 'Not saved, because of a fault in the app. Try again.';
+};
 
 export const showSaveFailure = error => {
   notify(describeSaveFailure(error), {tone: 'error'});

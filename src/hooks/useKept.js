@@ -1,4 +1,4 @@
-import {useCallback, useRef} from 'react';
+import {useCallback, useEffect, useRef} from 'react';
 import {useSelector, useStore} from 'react-redux';
 import {keptSet} from '~redux/reducers/keptSlice';
 import {showSaveFailure} from './useEdits';
@@ -13,13 +13,23 @@ export const useKept = (key, initial) => {
   const store = useStore();
   const workspace = useWorkspace();
   const value = useSelector(state => state.kept[key]);
-  const isDeviceAhead = useRef(false);
+  // What the device has and Redux does not: `{key, value}`.
+  const quietlyKept = useRef(null);
+  // A screen that crashed is drawn again with no restart, and must find it.
+  useEffect(
+    () => () => {
+      if (quietlyKept.current) {
+        store.dispatch(keptSet(quietlyKept.current));
+      }
+    },
+    [store],
+  );
   const setValue = useCallback(
     (next, {isQuiet = false} = {}) => {
-      if (next === store.getState().kept[key] && !isDeviceAhead.current) {
+      if (next === store.getState().kept[key] && !quietlyKept.current) {
         return;
       }
-      isDeviceAhead.current = isQuiet;
+      quietlyKept.current = isQuiet ? {key, value: next} : null;
       if (!isQuiet) {
         store.dispatch(keptSet({key, value: next}));
       }

@@ -1,24 +1,35 @@
 import {shallowEqual, useSelector} from 'react-redux';
 import {useWorkspace} from './useWorkspace';
 
+const STOPPED = ['offline', 'full', 'fault'];
+
 const summaryOf = ({
   workspace: {activity, received, waiting, uploads, isOpening},
 }) => {
   const unsent = waiting + Object.keys(uploads).length;
   const isBusy = activity === 'syncing' || waiting > 0;
-  const state =
-    activity === 'offline' ? activity : isBusy ? 'syncing' : 'saved';
+  const isStopped = STOPPED.includes(activity);
+  const state = isStopped ? activity : isBusy ? 'syncing' : 'saved';
   const failed = Object.values(uploads).filter(
     upload => upload.state === 'failed',
   ).length;
-  return {state: isOpening ? 'opening' : state, unsent, failed, received};
+  return {
+    state: isOpening && !isStopped ? 'opening' : state,
+    isStopped,
+    unsent,
+    failed,
+    received,
+  };
 };
 
 /** Whether past jobs are still being read from the device, just after a start. */
 export const useIsOpening = () =>
   useSelector(state => state.workspace.isOpening);
 
-/** `state` is opening, saved, syncing or offline; `received` counts a long pull's records. */
+/**
+ * `state` is opening, saved or syncing; or, when sync `isStopped`, offline, full or fault.
+ * `received` counts a long pull's records.
+ */
 export const useSyncState = () => {
   const workspace = useWorkspace();
   const summary = useSelector(summaryOf, shallowEqual);

@@ -1,10 +1,10 @@
 // Files kept in the browser's IndexedDB, where they outlast a reload with no network.
-import {openDB} from 'idb';
+import {openDatabase} from './database';
 
 const STORE = 'files';
-const database = openDB('tiling-quotes-files', 1, {
-  upgrade: db => db.createObjectStore(STORE),
-});
+const withDatabase = openDatabase('tiling-quotes-files', db =>
+  db.createObjectStore(STORE),
+);
 
 // An object URL holds its bytes in memory until it is revoked, so each file gets only one.
 const objectUrls = new Map();
@@ -15,7 +15,7 @@ const forget = name => {
 };
 
 const blobOf = async (name, type) => {
-  const bytes = await (await database).get(STORE, name);
+  const bytes = await withDatabase(db => db.get(STORE, name));
   if (!bytes) {
     throw new Error(`The file ${name} is not on this device.`);
   }
@@ -24,7 +24,7 @@ const blobOf = async (name, type) => {
 
 // Bytes are stored in place of a Blob, which Safari refuses in a private window.
 export const saveBytes = async (name, arrayBuffer) => {
-  await (await database).put(STORE, arrayBuffer, name);
+  await withDatabase(db => db.put(STORE, arrayBuffer, name));
   forget(name);
 };
 
@@ -32,7 +32,7 @@ export const keepFile = async (name, uri) =>
   saveBytes(name, await (await fetch(uri)).arrayBuffer());
 
 export const hasFile = async name =>
-  (await (await database).count(STORE, name)) > 0;
+  (await withDatabase(db => db.count(STORE, name))) > 0;
 
 export const fileUri = async name => {
   const blob = objectUrls.has(name) ? null : await blobOf(name);
@@ -56,13 +56,13 @@ export const uploadPart = async (name, type) =>
   new File([await blobOf(name)], name.split('/').pop(), {type});
 
 export const removeFile = async name => {
-  await (await database).delete(STORE, name);
+  await withDatabase(db => db.delete(STORE, name));
   forget(name);
 };
 
 export const removeFolder = async name => {
   const inside = IDBKeyRange.bound(`${name}/`, `${name}/\uffff`);
-  await (await database).delete(STORE, inside);
+  await withDatabase(db => db.delete(STORE, inside));
   [...objectUrls.keys()].filter(key => inside.includes(key)).forEach(forget);
 };
 

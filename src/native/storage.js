@@ -23,3 +23,9 @@ export const openStorage = name => {
     },
   });
 };
+
+/** A phone never clears an app's storage by itself. */
+export const askToKeepStorage = async () => true;
+
+/** It ends the app before the user may clear it, so there is nothing to hear. */
+export const onStorageCleared = () => () => {};

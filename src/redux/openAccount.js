@@ -8,10 +8,11 @@ import {
   storageOf,
   tokensOf,
 } from '~services/deviceMemory';
+import {logFault} from '~services/faults/faultLog';
 import {createApiClient} from '~services/sync/apiClient';
 import {createServerRemote} from '~services/sync/serverRemote';
 import {openWorkspace} from '~services/workspace';
-import {entered, left, opening} from './reducers/accountSlice';
+import {entered, failedToOpen, left, opening} from './reducers/accountSlice';
 import {keptLoaded} from './reducers/keptSlice';
 import {emptied, published} from './reducers/workspaceSlice';
 import {announceRound} from './syncNews';
@@ -70,6 +71,7 @@ export const openAccount =
           role: account.role,
           onState: state => dispatch(published(state)),
           onRound: announceRound,
+          onFault: error => logFault('Sync', error),
           onShutOut: status =>
             dispatch(
               closeAccount(account, {
@@ -86,6 +88,7 @@ export const openAccount =
         open.workspace.sync();
       } catch (error) {
         dispatch(closeWorkspace());
-        dispatch(left(error.message));
+        logFault('Opening', error);
+        dispatch(failedToOpen(error, {account, isRemembered}));
       }
     });

@@ -6,6 +6,7 @@ import {
 } from '@react-navigation/native';
 import {useEffect, useMemo, useRef} from 'react';
 import {OverTabBar, usePalette} from '~components/Common';
+import {ScreenBoundary} from '~components/Faults/ScreenBoundary';
 import {useAccount} from '~hooks/useAccount';
 import {useRehearsal} from '~hooks/useRehearsal';
 import {useSignInLinks} from '~hooks/useSignInLinks';
@@ -15,6 +16,7 @@ import {FirstRun} from '~screens/account/BusinessSetup';
 import {ChoosePassword} from '~screens/account/ChoosePassword';
 import {FirstSync} from '~screens/account/FirstSync';
 import {SignIn} from '~screens/account/SignIn';
+import {CannotOpen} from '~screens/faults/CannotOpen';
 import {addresses} from './addresses';
 import {featureScreens} from './features';
 import {FloatingTabs} from './FloatingTabs';
@@ -31,11 +33,18 @@ const ONE_TITLE = {enabled: false};
 
 const drawTabBar = props => <FloatingTabs {...props} />;
 
+const inBoundary = ({route, children}) => (
+  <ScreenBoundary name={route.name}>{children}</ScreenBoundary>
+);
+
 const Tabs = () => {
   const lazy = !useRehearsal();
   return (
     <OverTabBar value>
-      <Tab.Navigator screenOptions={{...OWN_HEADER, lazy}} tabBar={drawTabBar}>
+      <Tab.Navigator
+        screenOptions={{...OWN_HEADER, lazy}}
+        screenLayout={inBoundary}
+        tabBar={drawTabBar}>
         {Object.entries(tabs).map(([name, {screen, icon}]) => (
           <Tab.Screen
             key={name}
@@ -50,6 +59,7 @@ const Tabs = () => {
 };
 
 const SCREENS_BY_PHASE = {
+  unopened: {CannotOpen},
   signedOut: {SignIn},
   noPassword: {ChoosePassword},
   firstSync: {FirstSync},
@@ -88,7 +98,7 @@ export const Routes = () => {
       initialState={isReady && isAddressSpent.current ? AT_HOME : undefined}
       documentTitle={ONE_TITLE}
       onReady={hideSplash}>
-      <Pile.Navigator screenOptions={OWN_HEADER}>
+      <Pile.Navigator screenOptions={OWN_HEADER} screenLayout={inBoundary}>
         {Object.entries(SCREENS_BY_PHASE[phase]).map(([name, screen]) => (
           <Pile.Screen
             key={name}

@@ -4,6 +4,8 @@ import {businessIn, recordIn} from '~core';
 import {oneTabAtATime} from '~native/oneTabAtATime';
 import {newId} from '~utils/newId';
 import {withinTime} from '~utils/withinTime';
+import {discardUnsent, noteUploadedLogo} from './discardUnsent';
+import {causeOf} from './faults/causeOf';
 import {openPictureStore} from './pictures/pictureStore';
 import {statusOf} from './sync/apiClient';
 import {openDeviceStore} from './sync/deviceStore';
@@ -18,8 +20,8 @@ const AFTER_EDIT_MS = 400;
 const NUMBER_WAIT_MS = 5000;
 
 /**
- * `onState` gets what the screens read, `onRound` each round's outcome, and
- * `onShutOut` a 401 that a refresh did not cure, or a 410.
+ * `onState` gets what the screens read, `onRound` each round's outcome, `onFault` an
+ * error that is not for lack of signal, and `onShutOut` a 401 that a refresh did not cure, or a 410.
  */
 export const openWorkspace = async ({
   storage,
@@ -29,6 +31,7 @@ export const openWorkspace = async ({
   api,
   onState,
   onRound,
+  onFault,
   onShutOut,
 }) => {
   const store = await openDeviceStore(storage);
@@ -79,41 +82,52 @@ export const openWorkspace = async ({
     return logoKey && pictures.uriOf(logoKey).catch(() => {});
   };
 
-  const loop = createRetryLoop(async () => {
+  const syncOnce = async () => {
     if (!isConnected) {
       await replica.catchUp();
       report('offline');
       return;
     }
-    try {
-      // A look for news is not worth a flicker on the screen.
-      if (replica.state().queue.length > 0) {
-        report('syncing');
-      }
-      const round = await oneTabAtATime(folder, () =>
-        syncRound(replica, remote, {
-          onReceived: received => report('syncing', received),
-          onPicturesLost: pictures.uploadAgain,
-        }),
-      );
-      const unawaited = new Map(round.answers);
-      for (const id of awaitedSends.keys()) {
-        awaitedSends.set(id, round.answers.get(id) ?? awaitedSends.get(id));
-        unawaited.delete(id);
-      }
-      report('idle');
-      onRound({...round, answers: unawaited});
-    } catch (error) {
-      report('offline');
-      if (isOpen && [401, 410].includes(statusOf(error))) {
-        onShutOut(statusOf(error));
-      }
-      throw error;
+    // A look for news is not worth a flicker on the screen.
+    if (replica.state().queue.length > 0) {
+      report('syncing');
     }
+    const round = await oneTabAtATime(folder, () =>
+      syncRound(replica, remote, {
+        onReceived: received => report('syncing', received),
+        onPicturesLost: pictures.uploadAgain,
+      }),
+    );
+    const unawaited = new Map(round.answers);
+    for (const id of awaitedSends.keys()) {
+      awaitedSends.set(id, round.answers.get(id) ?? awaitedSends.get(id));
+      unawaited.delete(id);
+    }
+    report('idle');
+    onRound({...round, answers: unawaited});
     pictures.upload();
     fetchLogo();
     await pictures.forgetDeleted();
-  });
+  };
+
+  const reportFailure = error => {
+    const cause = causeOf(error);
+    report(cause);
+    if (cause !== 'offline') {
+      onFault(error);
+    } else if ([401, 410].includes(statusOf(error))) {
+      onShutOut(statusOf(error));
+    }
+  };
+
+  const loop = createRetryLoop(() =>
+    syncOnce().catch(error => {
+      if (isOpen) {
+        reportFailure(error);
+      }
+      throw error;
+    }),
+  );
 
   const stopWatching = watchForSyncMoments({
     onMoment: loop.run,
@@ -135,22 +149,17 @@ export const openWorkspace = async ({
     kept: Object.fromEntries(kept),
     pictures: {
       ...pictures,
-      addLogo: picked => pictures.addLogo(picked).then(syncSoon),
+      addLogo: async picked => {
+        await noteUploadedLogo({store, replica, pictures});
+        return syncSoon(await pictures.addLogo(picked));
+      },
       addPhoto: (...given) => pictures.addPhoto(...given).then(syncSoon),
       retry: key => pictures.retry(key).then(syncSoon),
     },
     commit: edits => replica.commit(edits).then(syncSoon),
     dismissRefusal: replica.dismissRefusal,
-    discardUnsent: async () => {
-      await replica.discardQueue();
-      for (const key of Object.keys(pictures.uploads())) {
-        await pictures.forget(key);
-        // The server may have the photo's record, and will now never get its file.
-        if (recordIn(replica.state().books, 'photo', key)) {
-          await replica.commit([{type: 'photo', recordId: key, remove: true}]);
-        }
-      }
-    },
+    discardUnsent: () =>
+      discardUnsent({store, replica, pictures}).then(syncSoon),
     keep: (key, value) =>
       value === undefined
         ? store.remove([`kept/${key}`])

@@ -8,6 +8,8 @@ const asNew = () => ({
   /** Says which requests a poor signal loses, from the path and `{method, body}`. */
   drops: () => false,
   isStorageFull: false,
+  /** Says which of AsyncStorage's databases fail, by name, for a reason other than space. */
+  isDamaged: () => false,
   allowed: {camera: true, location: true},
   /** Until it has, a shot is never answered. */
   hasCameraStarted: true,

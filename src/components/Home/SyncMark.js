@@ -1,4 +1,5 @@
 // A quiet word on whether the server has everything.
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -10,14 +11,18 @@ const ICONS = {
   saved: CloudCheck,
   syncing: RefreshCw,
   offline: CloudOff,
+  full: CloudAlert,
+  fault: CloudAlert,
 };
+
+const STOPS = {offline: 'Offline', full: 'Device full', fault: 'Sync fault'};
 
 export const syncWordsOf = ({state, unsent, failed}) => {
   if (state === 'opening') {
     return 'Opening past jobs';
   }
-  if (state === 'offline') {
-    return unsent > 0 ? `Offline · ${unsent} to sync` : 'Offline';
+  if (STOPS[state]) {
+    return unsent > 0 ? `${STOPS[state]} · ${unsent} to sync` : STOPS[state];
   }
   if (unsent > 0) {
     return unsent === failed ? `${failed} not uploaded` : `Syncing ${unsent}`;

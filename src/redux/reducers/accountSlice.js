@@ -1,5 +1,6 @@
 // Who is signed in. It changes here and nowhere else.
 import {createSlice} from '@reduxjs/toolkit';
+import {causeOf} from '~services/faults/causeOf';
 
 const slice = createSlice({
   name: 'account',
@@ -17,8 +18,20 @@ const slice = createSlice({
       current: null,
       reason,
     }),
+    /** The device could not be read. `attempt` is `{account, isRemembered}`, if it got as far as one. */
+    failedToOpen: {
+      prepare: (error, attempt) => ({
+        payload: {cause: causeOf(error), message: error.message, ...attempt},
+      }),
+      reducer: (_, {payload: failure}) => ({
+        isStarting: false,
+        current: null,
+        reason: null,
+        failure,
+      }),
+    },
   },
 });
 
-export const {opening, entered, left} = slice.actions;
+export const {opening, entered, left, failedToOpen} = slice.actions;
 export const account = slice.reducer;

@@ -8,6 +8,7 @@ import {
   ScreenFrame,
   usePalette,
 } from '~components/Common';
+import {STOP_NOTICES, SyncStopNotice} from '~components/Faults/SyncStopNotice';
 import {useAccount} from '~hooks/useAccount';
 import {useSignOut} from '~hooks/useSignOut';
 import {useSyncState} from '~hooks/useSyncState';
@@ -23,7 +24,9 @@ export const FirstSync = () => {
       title="Getting ready"
       subtitle={account?.email}
       footer={<ActionButton kind="quiet" label="Sign out" onPress={signOut} />}>
-      {state === 'offline' ? (
+      {STOP_NOTICES[state] ? (
+        <SyncStopNotice />
+      ) : state === 'offline' ? (
         <NothingYet
           icon={CloudOff}
           title="The server cannot be reached"

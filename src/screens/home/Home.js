@@ -9,6 +9,8 @@ import {
   Section,
 } from '~components/Common';
 import {RefusalNotice} from '~components/Access/RefusalNotice';
+import {EvictionNotice} from '~components/Faults/EvictionNotice';
+import {SyncStopNotice} from '~components/Faults/SyncStopNotice';
 import {OverdueInvoices} from '~components/Home/OverdueInvoices';
 import {Shortcuts} from '~components/Home/Shortcuts';
 import {StatusCounts} from '~components/Home/StatusCounts';
@@ -58,6 +60,8 @@ export const Home = ({navigation}) => {
           actions={[{label: 'Leave the sample', onPress: signOut}]}
         />
       )}
+      <SyncStopNotice />
+      <EvictionNotice />
       <RefusalNotice />
       <RenumberedNotices />
       <Shortcuts />

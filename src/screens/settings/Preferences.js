@@ -1,5 +1,6 @@
 // The Settings tab: the business, this device, and the account.
 import Download from 'lucide-react-native/icons/download';
+import FileWarning from 'lucide-react-native/icons/file-exclamation-point';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Layers from 'lucide-react-native/icons/layers';
 import LogOut from 'lucide-react-native/icons/log-out';
@@ -29,7 +30,7 @@ const SyncRow = ({onPress}) => {
   return (
     <ListRow
       icon={syncIconOf(sync)}
-      tone={sync.state === 'offline' ? 'warning' : 'success'}
+      tone={sync.isStopped ? 'warning' : 'success'}
       title="Sync"
       subtitle={syncWordsOf(sync)}
       onPress={onPress}
@@ -102,6 +103,12 @@ export const Preferences = ({navigation}) => {
               ShieldCheck,
               'What the app collects',
               'And where it goes',
+            )}
+            {link(
+              'FaultLog',
+              FileWarning,
+              'Fault log',
+              'To share if the app goes wrong',
             )}
             {!isSample &&
               isOwner &&

@@ -12,6 +12,8 @@ const TOPICS = {
     'Only when you take or choose a picture, and only that picture. Job photos are kept with their job, and the server strips the location tags from its copies.',
   'Your location':
     'Only when you tap “Use my location”. That one position is saved with the job, and your business’s server looks up the address.',
+  'Faults in the app':
+    'When one happened and where in the code, with nothing that you typed. This log stays on the device unless you share it.',
   'Where it goes':
     'To your business’s server and nowhere else, encrypted on its way across the internet. There is no advertising, tracking or analytics. A document leaves only when you share it.',
   'Taking it out, or deleting it':

@@ -10,6 +10,8 @@ import {
   Section,
   Words,
 } from '~components/Common';
+import {EvictionNotice} from '~components/Faults/EvictionNotice';
+import {STOP_NOTICES, SyncStopNotice} from '~components/Faults/SyncStopNotice';
 import {syncIconOf, syncWordsOf} from '~components/Home/SyncMark';
 import {UploadNotice} from '~components/Photos';
 import {describeChange} from '~core';
@@ -61,14 +63,17 @@ export const SyncDetail = () => {
       <Card rows>
         <ListRow
           icon={syncIconOf(sync)}
-          tone={sync.state === 'offline' ? 'warning' : 'success'}
+          tone={sync.isStopped ? 'warning' : 'success'}
           title={syncWordsOf(sync)}
           subtitle={
             sync.unsent > sync.failed &&
+            !STOP_NOTICES[sync.state] &&
             'It syncs by itself when there is signal.'
           }
         />
       </Card>
+      <SyncStopNotice />
+      <EvictionNotice />
       <UploadNotice photos={photos} />
       <Section title="Not accepted by the server">
         {refusals.length === 0 && (

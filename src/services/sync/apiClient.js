@@ -12,10 +12,16 @@ export const statusOf = ({response}) => {
   return mark && !response.data?.[mark] ? undefined : response?.status;
 };
 
+class StrangersReply extends Error {}
+
+/** Whether a request failed, and not the app or the device. */
+export const isNetworkFailure = error =>
+  axios.isAxiosError(error) || error instanceof StrangersReply;
+
 /** A hotel's sign-in page answers too, and must not be taken for the server. */
 export const requireOurs = isOurs => {
   if (!isOurs) {
-    throw new Error('That reply did not come from the server.');
+    throw new StrangersReply('That reply did not come from the server.');
   }
 };
 

@@ -5,6 +5,9 @@ const MAX_KEYS = 999;
 const MAX_READ = 2 * 1024 * 1024;
 
 const open = (name, keys = []) => {
+  if (device.isDamaged(name)) {
+    throw new Error('disk I/O error');
+  }
   if (keys.length > MAX_KEYS) {
     throw new Error('too many SQL variables');
   }

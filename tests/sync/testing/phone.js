@@ -28,6 +28,7 @@ export const openPhone = async (
     remote: createServerRemote(api, gzipBody),
     onState: next => (state = next),
     onRound: () => {},
+    onFault: () => {},
     onShutOut: () => {},
   });
   return {

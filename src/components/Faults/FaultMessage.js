@@ -1,0 +1,22 @@
+// What stands in place of a part of the app that failed, with the ways on.
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import {ActionButton, Card, NothingYet, Stack} from '~components/Common';
+import {shareFaultLog} from '~utils/shareFaultLog';
+
+/** `children` are further buttons. */
+export const FaultMessage = ({title, text, onRetry, children}) => (
+  <Stack gap="lg">
+    <Card>
+      <NothingYet icon={TriangleAlert} title={title} text={text} />
+    </Card>
+    <Stack gap="sm">
+      <ActionButton label="Try again" onPress={onRetry} />
+      {children}
+      <ActionButton
+        kind="quiet"
+        label="Share the fault log"
+        onPress={shareFaultLog}
+      />
+    </Stack>
+  </Stack>
+);

@@ -1,0 +1,32 @@
+// Stands while sync has stopped for a reason that signal will not cure.
+import {Notice} from '~components/Common';
+import {useSyncState} from '~hooks/useSyncState';
+import {shareFaultLog} from '~utils/shareFaultLog';
+
+export const STOP_NOTICES = {
+  full: {
+    title: 'This device is too full to sync',
+    text: 'Free some space on it. Your saved work is safe, and sync carries on by itself.',
+  },
+  fault: {
+    title: 'A fault has stopped sync',
+    text: 'It is not your signal. Your saved work is safe on this device, and the app keeps trying.',
+  },
+};
+
+export const SyncStopNotice = () => {
+  const {state, syncNow} = useSyncState();
+  return STOP_NOTICES[state] ? (
+    <Notice
+      tone="warning"
+      {...STOP_NOTICES[state]}
+      actions={[
+        {label: 'Try again', onPress: syncNow},
+        state === 'fault' && {
+          label: 'Share the fault log',
+          onPress: shareFaultLog,
+        },
+      ]}
+    />
+  ) : null;
+};

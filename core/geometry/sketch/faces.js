@@ -1,5 +1,5 @@
 // A face is one drawing of an area, measured: the floor, or one wall.
-import {less, roundedToSum} from '../../money/pennies.js';
+import {less, roundedToSum} from '../../utils/decimals.js';
 import {deductionsOf, total} from '../clipping.js';
 import {cutoutCountProblem, roundArea} from '../measureArea.js';
 import {ringAreaOf, ringLengthOf} from '../polygons.js';

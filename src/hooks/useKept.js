@@ -1,5 +1,6 @@
-import {useCallback, useEffect, useRef} from 'react';
+import {useCallback, useContext, useEffect, useRef} from 'react';
 import {useSelector, useStore} from 'react-redux';
+import {KeptKeysContext} from '~context/KeptKeysContext';
 import {keptSet} from '~redux/reducers/keptSlice';
 import {showSaveFailure} from './useEdits';
 import {useWorkspace} from './useWorkspace';
@@ -13,6 +14,10 @@ export const useKept = (key, initial) => {
   const store = useStore();
   const workspace = useWorkspace();
   const value = useSelector(state => state.kept[key]);
+  const screensKeys = useContext(KeptKeysContext);
+  useEffect(() => {
+    screensKeys.add(key);
+  }, [screensKeys, key]);
   // What the device has and Redux does not: `{key, value}`.
   const quietlyKept = useRef(null);
   // A screen that crashed is drawn again with no restart, and must find it.

@@ -3,6 +3,10 @@ import {useWorkspace} from './useWorkspace';
 
 const STOPPED = ['offline', 'full', 'fault'];
 
+/** Why the last round of sync failed: offline, full or fault. Null once one goes through. */
+export const useSyncStop = () =>
+  useSelector(state => state.workspace.stoppedBy);
+
 const summaryOf = ({
   workspace: {activity, received, waiting, uploads, isOpening},
 }) => {

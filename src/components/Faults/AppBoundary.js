@@ -17,7 +17,7 @@ import {FaultMessage} from './FaultMessage';
 const UNCAUGHT = {
   offline: 'That did not finish. Check your signal and try again.',
   full: 'That did not finish. This device may be full: free some space and try again.',
-  fault: 'Something went wrong. Everything that you have saved is safe.',
+  fault: 'Something went wrong. Your saved work is safe.',
 };
 
 const reportUncaught = error => {
@@ -41,7 +41,7 @@ const CrashedApp = ({resetErrorBoundary}) => (
       <Page>
         <FaultMessage
           title="The app hit a fault"
-          text="Everything that you have saved is safe."
+          text="Your saved work is safe."
           onRetry={() => resetErrorBoundary()}
         />
       </Page>

@@ -1,20 +1,28 @@
 // Keeps a crash to the screen that had it. The other screens, and sync, carry on.
 import {useNavigation, useRoute} from '@react-navigation/native';
+import {useState} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
 import {ActionButton, ScreenFrame} from '~components/Common';
+import {KeptKeysContext} from '~context/KeptKeysContext';
+import {useCrashedTyping} from '~hooks/useCrashedTyping';
 import {logFault} from '~services/faults/faultLog';
 import {FaultMessage} from './FaultMessage';
 
 const CrashedScreen = ({resetErrorBoundary}) => {
   const navigation = useNavigation();
   const {key} = useRoute();
+  const discardTyping = useCrashedTyping();
   const {type, routes} = navigation.getState();
   const isStacked = type === 'stack' && routes[0].key !== key;
   return (
     <ScreenFrame title="Something went wrong">
       <FaultMessage
         title="This screen hit a fault"
-        text="Everything that you have saved is safe."
+        text={
+          discardTyping
+            ? 'Your saved work is safe, and what you typed here is kept.'
+            : 'Your saved work is safe.'
+        }
         onRetry={() => resetErrorBoundary()}>
         {isStacked && (
           <ActionButton
@@ -23,15 +31,29 @@ const CrashedScreen = ({resetErrorBoundary}) => {
             onPress={() => navigation.goBack()}
           />
         )}
+        {discardTyping && (
+          <ActionButton
+            kind="danger"
+            label="Open without my typing"
+            onPress={async () =>
+              (await discardTyping()) && resetErrorBoundary()
+            }
+          />
+        )}
       </FaultMessage>
     </ScreenFrame>
   );
 };
 
-export const ScreenBoundary = ({name, children}) => (
-  <ErrorBoundary
-    FallbackComponent={CrashedScreen}
-    onError={error => logFault(`${name} screen`, error)}>
-    {children}
-  </ErrorBoundary>
-);
+export const ScreenBoundary = ({name, children}) => {
+  const [keptKeys] = useState(() => new Set());
+  return (
+    <KeptKeysContext value={keptKeys}>
+      <ErrorBoundary
+        FallbackComponent={CrashedScreen}
+        onError={error => logFault(`${name} screen`, error)}>
+        {children}
+      </ErrorBoundary>
+    </KeptKeysContext>
+  );
+};

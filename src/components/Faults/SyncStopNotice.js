@@ -1,6 +1,6 @@
 // Stands while sync has stopped for a reason that signal will not cure.
 import {Notice} from '~components/Common';
-import {useSyncState} from '~hooks/useSyncState';
+import {useSyncState, useSyncStop} from '~hooks/useSyncState';
 import {shareFaultLog} from '~utils/shareFaultLog';
 
 export const STOP_NOTICES = {
@@ -15,14 +15,15 @@ export const STOP_NOTICES = {
 };
 
 export const SyncStopNotice = () => {
-  const {state, syncNow} = useSyncState();
-  return STOP_NOTICES[state] ? (
+  const {syncNow} = useSyncState();
+  const cause = useSyncStop();
+  return STOP_NOTICES[cause] ? (
     <Notice
       tone="warning"
-      {...STOP_NOTICES[state]}
+      {...STOP_NOTICES[cause]}
       actions={[
         {label: 'Try again', onPress: syncNow},
-        state === 'fault' && {
+        cause === 'fault' && {
           label: 'Share the fault log',
           onPress: shareFaultLog,
         },

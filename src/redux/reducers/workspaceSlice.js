@@ -8,17 +8,29 @@ const initialState = {
   isWhole: false,
   isOpening: false,
   activity: 'idle',
+  stoppedBy: null,
   received: 0,
   waiting: 0,
   refusals: [],
   uploads: {},
 };
 
+// It stands during each new try, so that a notice about it does not come and go.
+const stoppedBy = (before, {activity}) => {
+  if (activity === 'syncing') {
+    return before.stoppedBy;
+  }
+  return ['offline', 'full', 'fault'].includes(activity) ? activity : null;
+};
+
 const slice = createSlice({
   name: 'workspace',
   initialState,
   reducers: {
-    published: (_, {payload}) => payload,
+    published: (before, {payload}) => ({
+      ...payload,
+      stoppedBy: stoppedBy(before, payload),
+    }),
     emptied: () => initialState,
   },
 });

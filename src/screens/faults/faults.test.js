@@ -123,6 +123,21 @@ test('a screen that crashes keeps its typing, and its log holds none of it', asy
   await screen.findByText(log);
 });
 
+test('typing that crashes its form can be dropped, after a question', async () => {
+  await renderApp({account: await signUp()});
+  await startCustomer('Pat Example');
+  await breakPart('footer');
+  await see('what you typed here is kept');
+  await breakPart(null);
+  await tapToBeAsked('Open without my typing');
+  await tap('Discard');
+  expect((await field('Name')).props.value).toBe('');
+
+  await restartApp();
+  await tap('Add your first customer');
+  expect((await field('Name')).props.value).toBe('');
+});
+
 test('a crash above the screens keeps the account and its queue', async () => {
   const account = await signUp();
   await renderApp({account});

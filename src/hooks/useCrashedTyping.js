@@ -1,0 +1,32 @@
+// What a crashed screen's form had kept. It may be what makes the screen crash, each time that it opens.
+import {useContext} from 'react';
+import {useDispatch, useSelector} from 'react-redux';
+import {useConfirm} from '~components/Common';
+import {KeptKeysContext} from '~context/KeptKeysContext';
+import {keptSet} from '~redux/reducers/keptSlice';
+import {useWorkspace} from './useWorkspace';
+
+/** Gives null where there is none, or else a function that asks, discards it and says whether it did. */
+export const useCrashedTyping = () => {
+  const dispatch = useDispatch();
+  const workspace = useWorkspace();
+  const confirm = useConfirm();
+  const keys = useContext(KeptKeysContext);
+  const key = useSelector(({kept}) =>
+    [...keys].find(each => each.startsWith('typing:') && kept[each]),
+  );
+  const discard = async () => {
+    const isSure = await confirm({
+      title: 'Discard what you typed?',
+      message: 'This screen will open as it was last saved.',
+      confirmLabel: 'Discard',
+      danger: true,
+    });
+    if (isSure) {
+      await workspace().keep(key, undefined);
+      dispatch(keptSet({key, value: undefined}));
+    }
+    return isSure;
+  };
+  return key ? discard : null;
+};

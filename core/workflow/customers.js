@@ -7,7 +7,9 @@ import {
   recordsIn,
 } from '../records/books.js';
 import {RECORD_TYPES} from '../records/types/index.js';
+import {siteAddressFields} from './jobSite.js';
 import {jobStatus} from './jobStatus.js';
+import {samePhoneAs} from './phoneNumbers.js';
 import {foldText, matcherFor, searchKeyOf} from './search.js';
 
 export const customerKeyOf = perFile(({name, phone, email, address}) =>
@@ -38,6 +40,8 @@ export const findCustomers = (books, query, {archived = false} = {}) => {
     .map(({customer}) => customer);
 };
 
+export const hasCustomers = books => recordsIn(books, 'customer').length > 0;
+
 /** Those added, or given a job, most lately: the likeliest to want another. */
 export const recentCustomers = (books, count) => {
   const latest = [
@@ -51,12 +55,16 @@ export const recentCustomers = (books, count) => {
 };
 
 /** A customer already on the books with this phone number or email, or null. */
-export const customerWithContact = (books, {phone, email}) =>
-  recordsIn(books, 'customer').find(
-    other =>
-      (phone && other.phone === phone) ||
-      (email && other.email?.toLowerCase() === email.toLowerCase()),
-  ) ?? null;
+export const customerWithContact = (books, {phone, email}) => {
+  const isSamePhone = phone && samePhoneAs(phone);
+  return (
+    recordsIn(books, 'customer').find(
+      other =>
+        (phone && other.phone && isSamePhone(other.phone)) ||
+        (email && other.email?.toLowerCase() === email.toLowerCase()),
+    ) ?? null
+  );
+};
 
 /**
  * The edits for `changed` fields. A new address carries over to jobs that have
@@ -76,7 +84,7 @@ export const customerEdits = (books, customer, changed) => {
     ...moving.map(job => ({
       type: 'job',
       recordId: job.id,
-      fields: {siteAddress: changed.address},
+      fields: siteAddressFields(job, changed.address),
     })),
   ];
 };

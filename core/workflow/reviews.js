@@ -13,9 +13,24 @@ export const reviewObstacleOf = (file, {reviewLink}) => {
   return reviewLink ? null : 'noLink';
 };
 
-/** The day of the last request, or null. */
-export const reviewAskedOn = ({reviewRequestedAt}, {timeZone}) =>
-  reviewRequestedAt ? dayAt(reviewRequestedAt, timeZone) : null;
+const customerAskedOf = job => job.reviewCustomerId ?? job.customerId;
+
+/** The day that the job's present customer was last asked, or null. */
+export const reviewAskedOn = (job, {timeZone}) =>
+  job.reviewRequestedAt && customerAskedOf(job) === job.customerId
+    ? dayAt(job.reviewRequestedAt, timeZone)
+    : null;
+
+export const reviewRequestFields = (customer, now) => ({
+  reviewRequestedAt: now,
+  reviewCustomerId: customer.id,
+});
+
+/** The fields that give a job to another customer. A review request stays with whoever was asked. */
+export const handoverFields = (job, customerId) => ({
+  customerId,
+  ...(job.reviewRequestedAt && {reviewCustomerId: customerAskedOf(job)}),
+});
 
 export const isTooSoonForReview = (askedOn, today) =>
   askedOn !== null && daysBetween(askedOn, today) <= QUIET_DAYS;
@@ -27,6 +42,24 @@ export const reviewMessageFor = (customer, business) =>
     business.reviewLink,
     `Thanks,\n${business.name}`,
   ].join('\n\n');
+
+const isLetter = (character = '') =>
+  character.toLowerCase() !== character.toUpperCase();
+
+/** Only the first mention changes, since the business may share the customer's surname. */
+export const withCorrectedName = (message, oldName, newName) => {
+  let at = message.indexOf(oldName);
+  // "Al" is not in "Also".
+  while (
+    at >= 0 &&
+    [message[at - 1], message[at + oldName.length]].some(isLetter)
+  ) {
+    at = message.indexOf(oldName, at + 1);
+  }
+  return at < 0
+    ? message
+    : message.slice(0, at) + newName + message.slice(at + oldName.length);
+};
 
 /** The link is the point of the message, so it goes back in if it was edited out. */
 export const withReviewLink = (message, {reviewLink}) =>

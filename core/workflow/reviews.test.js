@@ -6,6 +6,7 @@ import {
   isTooSoonForReview,
   reviewAskedOn,
   reviewObstacleOf,
+  withCorrectedName,
 } from './reviews.js';
 
 test('a review needs a finished job and a link', () => {
@@ -32,6 +33,14 @@ test('the 30 days are counted in the business’s own days', () => {
   assert.equal(isTooSoonForReview(askedOn, '2026-07-31'), true);
   assert.equal(isTooSoonForReview(askedOn, '2026-08-01'), false);
   assert.equal(isTooSoonForReview(null, '2026-07-01'), false);
+});
+
+test('a corrected name changes the greeting, and no other word', () => {
+  assert.equal(
+    withCorrectedName('Also, Al: thanks from Al Tiling', 'Al', 'Ali $&'),
+    'Also, Ali $&: thanks from Al Tiling',
+  );
+  assert.equal(withCorrectedName('Hello!', 'Al', 'Ali'), 'Hello!');
 });
 
 test('a review link may be typed without its https://', () => {

@@ -27,8 +27,8 @@ export const jobFields = {
     label: 'Site address',
     schema: rules.siteAddress,
   },
-  siteLat: {kind: 'picked', schema: rules.siteLat, optional: true},
-  siteLng: {kind: 'picked', schema: rules.siteLng, optional: true},
+  // What was accepted from "Use my location", which becomes the job's position.
+  fix: {kind: 'picked', optional: true},
   jobType: {
     label: 'Type of job (optional)',
     schema: rules.jobType,
@@ -49,12 +49,3 @@ export const jobFields = {
     hint: 'Leave it empty for your usual rate.',
   },
 };
-
-export const commonJobTitles = [
-  'Bathroom',
-  'Kitchen floor',
-  'Splashback',
-  'En suite',
-  'Hallway',
-  'Patio',
-];

@@ -1,10 +1,19 @@
 // Starting a job, with its customer if they are new, or editing one.
 import {useNavigation} from '@react-navigation/native';
-import {useRef} from 'react';
+import {useEffect, useRef} from 'react';
 import {useConfirm, useFields, useLeaveGuard} from '~components/Common';
 import {jobFields, NEW_CUSTOMER} from '~config/jobFields';
-import {handoverQuery, jobFileIn, recentCustomers, recordIn} from '~core';
+import {
+  handoverFields,
+  handoverQuery,
+  hasCustomers,
+  jobFileIn,
+  jobTypeAfterRetitling,
+  recordIn,
+  withPosition,
+} from '~core';
 import {newId} from '~utils/newId';
+import {notify} from '~utils/notify';
 import {useBooksInView} from './useBooksInView';
 import {useDoubleCheck} from './useCustomerForm';
 import {useEdits} from './useEdits';
@@ -15,8 +24,20 @@ const startingValues = (books, customerId) => {
   if (customer) {
     return {customerId, siteAddress: customer.address};
   }
-  return recentCustomers(books, 1).length > 0 ? {} : {customerId: NEW_CUSTOMER};
+  return hasCustomers(books) ? {} : {customerId: NEW_CUSTOMER};
 };
+
+const useTypeFollowingTitle = ({hookForm}) =>
+  useEffect(() => {
+    let title = hookForm.getValues('title');
+    return hookForm.watch(typed => {
+      if (typed.title !== title) {
+        const jobType = jobTypeAfterRetitling({...typed, title}, typed.title);
+        title = typed.title;
+        hookForm.setValue('jobType', jobType, {shouldDirty: true});
+      }
+    }).unsubscribe;
+  }, [hookForm]);
 
 export const useJobForm = (job, givenCustomerId) => {
   const navigation = useNavigation();
@@ -28,6 +49,7 @@ export const useJobForm = (job, givenCustomerId) => {
   const form = useFields(jobFields, {values});
   useLeaveGuard(form);
   useKeptTyping(form, job?.id ?? givenCustomerId);
+  useTypeFollowingTitle(form);
 
   // The site follows the chosen customer, unless something else was typed there.
   const addressOf = id => recordIn(books, 'customer', id)?.address ?? '';
@@ -42,7 +64,8 @@ export const useJobForm = (job, givenCustomerId) => {
   };
 
   const save = form.submit(async (all, changed) => {
-    const {name, phone, email, ...fields} = job ? changed : all;
+    const {name, phone, email, fix, ...typed} = job ? changed : all;
+    const fields = withPosition(job, typed, fix);
     const query =
       job && changed.customerId && handoverQuery(jobFileIn(books, job.id));
     if (query && !(await confirm({...query, confirmLabel: 'Move the job'}))) {
@@ -61,8 +84,22 @@ export const useJobForm = (job, givenCustomerId) => {
         fields: customer,
       });
     }
+    if (job && fields.customerId) {
+      Object.assign(fields, handoverFields(job, fields.customerId));
+    }
+    const chosen = recordIn(books, 'customer', fields.customerId);
+    if (chosen?.deleted) {
+      edits.push({
+        type: 'customer',
+        recordId: chosen.id,
+        fields: {deleted: false},
+      });
+    }
     const jobId = job?.id ?? newId();
     if (await commit([...edits, {type: 'job', recordId: jobId, fields}])) {
+      if (chosen?.deleted) {
+        notify(`${chosen.name} is no longer archived.`, {tone: 'success'});
+      }
       job ? navigation.goBack() : navigation.replace('JobDetail', {jobId});
     }
   });

@@ -1,4 +1,5 @@
-// "Use my location" on the job form. What was typed is never replaced without a tap.
+// "Use my location" on the job form. The tiler may be somewhere else, so a fix goes into
+// the form only when it fills an empty address or they accept it.
 import {useState} from 'react';
 import {openDeviceSettings} from '~native/deviceSettings';
 import {currentPosition} from '~native/location';
@@ -21,25 +22,52 @@ export const useMyLocation = form => {
     form.hookForm.setFocus('siteAddress');
   };
 
-  const take = ({address, town, source}) => {
-    const fillAddress = () => {
-      form.fill({siteAddress: address});
-      source === 'site'
-        ? setNews({tone: 'success', text: 'You have worked here before.'})
-        : askForTyping(
-            'info',
-            'That is the nearest town. Add the house and street.',
-          );
-    };
-    if (town && !typed('town')) {
-      form.fill({town});
-    }
-    if (['', address].includes(typed('siteAddress'))) {
-      fillAddress();
+  const accept = ({lat, lng, town}) =>
+    form.fill({
+      fix: {lat, lng, town, address: typed('siteAddress')},
+      town: typed('town') || town,
+    });
+
+  const takeAddress = found => {
+    form.fill({siteAddress: found.address});
+    accept(found);
+    found.source === 'site'
+      ? setNews({tone: 'success', text: 'You have worked here before.'})
+      : askForTyping(
+          'info',
+          'That is the nearest town. Add the house and street.',
+        );
+  };
+
+  const replaceAddress = found => ({
+    label: 'Use this instead',
+    onPress: () => {
+      form.fill({town: ''});
+      takeAddress(found);
+    },
+  });
+
+  const keepAddress = found => ({
+    label: 'I’m at the site',
+    onPress: () => {
+      accept(found);
+      setNews({
+        tone: 'success',
+        text: 'Your position will be saved with this address.',
+      });
+    },
+  });
+
+  const offer = found => {
+    const {address, source} = found;
+    if (!address) {
+      askForTyping('warning', NO_ADDRESS, keepAddress(found));
+    } else if (['', address].includes(typed('siteAddress'))) {
+      takeAddress(found);
     } else {
       setNews({
         text: `You are ${source === 'site' ? 'at' : 'near'} ${address}. The address above is kept.`,
-        actions: [{label: 'Use this instead', onPress: fillAddress}],
+        actions: [replaceAddress(found), keepAddress(found)],
       });
     }
   };
@@ -49,11 +77,10 @@ export const useMyLocation = form => {
     setLocating(true);
     try {
       const {lat, lng} = await currentPosition();
-      form.fill({siteLat: lat, siteLng: lng});
       const {data} = account.isSample
         ? {}
         : await ask('get', `/geo/reverse?lat=${lat}&lng=${lng}`);
-      data?.address ? take(data) : askForTyping('warning', NO_ADDRESS);
+      offer({...data, lat, lng});
     } catch ({message, denied}) {
       const settings = {label: 'Open settings', onPress: openDeviceSettings};
       askForTyping(

@@ -1,4 +1,5 @@
 // Asking a job's customer for a review, and logging the day.
+import {useEffect, useRef} from 'react';
 import {useConfirm, useFields, useLeaveGuard} from '~components/Common';
 import {messageFields} from '~config/sendingFields';
 import {
@@ -6,6 +7,8 @@ import {
   isTooSoonForReview,
   reviewAskedOn,
   reviewMessageFor,
+  reviewRequestFields,
+  withCorrectedName,
   withReviewLink,
 } from '~core';
 import {copyText} from '~native/clipboard';
@@ -16,16 +19,31 @@ import {useEdits} from './useEdits';
 import {useToday} from './useToday';
 import {useWasSent} from './useWasSent';
 
+/** The customer can be corrected from this screen, and the message follows. */
+const useMessageForm = (customer, business) => {
+  const form = useFields(messageFields, {
+    values: {message: reviewMessageFor(customer, business)},
+  });
+  useLeaveGuard(form);
+  const greeted = useRef(customer.name);
+  useEffect(() => {
+    if (greeted.current !== customer.name) {
+      const typed = form.hookForm.getValues('message');
+      const message = withCorrectedName(typed, greeted.current, customer.name);
+      form.hasChanges() ? form.fill({message}) : form.reset({message});
+      greeted.current = customer.name;
+    }
+  }, [customer.name, form]);
+  return form;
+};
+
 export const useReviewRequest = (job, customer) => {
   const business = useBusiness();
   const today = useToday();
   const confirm = useConfirm();
   const wasSent = useWasSent();
   const {change} = useEdits();
-  const form = useFields(messageFields, {
-    values: {message: reviewMessageFor(customer, business)},
-  });
-  useLeaveGuard(form);
+  const form = useMessageForm(customer, business);
   const askedOn = reviewAskedOn(job, business);
 
   const send = form.submit(async ({message}) => {
@@ -40,9 +58,11 @@ export const useReviewRequest = (job, customer) => {
     const text = withReviewLink(message, business);
     if (isMeant && (await wasSent(await shareText(text, subject)))) {
       form.reset({message});
-      await change('job', job.id, {
-        reviewRequestedAt: new Date().toISOString(),
-      });
+      await change(
+        'job',
+        job.id,
+        reviewRequestFields(customer, new Date().toISOString()),
+      );
     }
   });
 

@@ -28,6 +28,8 @@ export const job = recordType({
     // Null follows the business's rate.
     vatRate: optional(percentField),
     reviewRequestedAt: optional(instantField),
+    // Who was asked. Null means the job's present customer.
+    reviewCustomerId: optional(idField),
     createdAt: optional(instantField),
     updatedAt: optional(instantField),
   },

@@ -24,20 +24,26 @@ const Initials = ({name}) => (
   </View>
 );
 
-export const CustomerRow = memo(({customer, onChoose, ...rest}) => {
-  const {name, address, phone, email} = customer;
-  const isLarge = useIsLargeText();
-  return (
-    <ListRow
-      leading={!isLarge && <Initials name={name} />}
-      title={name}
-      subtitle={oneLine(address) || (phone ? formatPhone(phone) : email)}
-      chevron={false}
-      onPress={onChoose && (() => onChoose(customer))}
-      {...rest}
-    />
-  );
-});
+export const CustomerRow = memo(
+  ({customer, marksArchived, onChoose, ...rest}) => {
+    const {name, address, phone, email, deleted} = customer;
+    const details = [
+      marksArchived && deleted && 'Archived',
+      oneLine(address) || (phone ? formatPhone(phone) : email),
+    ];
+    const isLarge = useIsLargeText();
+    return (
+      <ListRow
+        leading={!isLarge && <Initials name={name} />}
+        title={name}
+        subtitle={details.filter(Boolean).join(' · ')}
+        chevron={false}
+        onPress={onChoose && (() => onChoose(customer))}
+        {...rest}
+      />
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   disc: {

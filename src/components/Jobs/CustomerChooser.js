@@ -11,7 +11,7 @@ import {
 } from '~components/Common';
 import {CustomerRow} from '~components/Customers/CustomerRow';
 import {NEW_CUSTOMER} from '~config/jobFields';
-import {findCustomers, recentCustomers, recordIn} from '~core';
+import {findCustomers, hasCustomers, recentCustomers, recordIn} from '~core';
 import {space} from '~theme';
 
 const RECENT = 3;
@@ -22,7 +22,12 @@ const Finder = ({books, onChoose, onAdd}) => {
   const sought = query.trim();
   const found = useMemo(
     () =>
-      sought ? findCustomers(books, sought) : recentCustomers(books, RECENT),
+      sought
+        ? [
+            ...findCustomers(books, sought),
+            ...findCustomers(books, sought, {archived: true}),
+          ]
+        : recentCustomers(books, RECENT),
     [books, sought],
   );
   return (
@@ -38,6 +43,7 @@ const Finder = ({books, onChoose, onAdd}) => {
           <CustomerRow
             key={customer.id}
             customer={customer}
+            marksArchived
             onChoose={onChoose}
           />
         ))}
@@ -76,14 +82,14 @@ export const CustomerChooser = ({books, value, onChange, onAdd, ...frame}) => {
           icon={UserPlus}
           tone="success"
           title="New customer"
-          actions={recentCustomers(books, 1).length > 0 && change}
+          actions={hasCustomers(books) && change}
         />
       </View>
     );
   }
   return customer ? (
     <View style={styles.chosen}>
-      <CustomerRow customer={customer} actions={change} />
+      <CustomerRow customer={customer} marksArchived actions={change} />
     </View>
   ) : (
     <FieldFrame {...frame}>

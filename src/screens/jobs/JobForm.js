@@ -11,8 +11,7 @@ import {
 } from '~components/Common';
 import {CustomerChooser} from '~components/Jobs/CustomerChooser';
 import {MyLocation} from '~components/Jobs/MyLocation';
-import {commonJobTitles} from '~config/jobFields';
-import {businessIn, phoneField} from '~core';
+import {businessIn, COMMON_JOB_TYPES, phoneField} from '~core';
 import {useRecord} from '~hooks/useBooks';
 import {useJobForm} from '~hooks/useJobForm';
 
@@ -48,7 +47,7 @@ const Details = ({job, customerId}) => {
       <Card>
         <Field form={form} name="title" />
         <ChipLine>
-          {commonJobTitles.map(title => (
+          {COMMON_JOB_TYPES.map(title => (
             <Chip
               key={title}
               label={title}

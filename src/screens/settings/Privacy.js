@@ -11,7 +11,7 @@ const TOPICS = {
   'The camera and your pictures':
     'Only when you take or choose a picture, and only that picture. Job photos are kept with their job, and the server strips the location tags from its copies.',
   'Your location':
-    'Only when you tap “Use my location”. That one position is saved with the job, and your business’s server looks up the address.',
+    'Only when you tap “Use my location”. Your business’s server looks up the address. That one position is saved with the job only if you accept it.',
   'Faults in the app':
     'When one happened and where in the code, with nothing that you typed. This log stays on the device unless you share it.',
   'Where it goes':

@@ -1,9 +1,9 @@
 import {shallowEqual, useSelector} from 'react-redux';
 import {useWorkspace} from './useWorkspace';
 
-const STOPPED = ['offline', 'full', 'fault'];
+const STOPPED = ['offline', 'full', 'serverFull', 'fault'];
 
-/** Why the last round of sync failed: offline, full or fault. Null once one goes through. */
+/** Why the last round of sync failed: offline, full, serverFull or fault. Null once one goes through. */
 export const useSyncStop = () =>
   useSelector(state => state.workspace.stoppedBy);
 
@@ -31,7 +31,7 @@ export const useIsOpening = () =>
   useSelector(state => state.workspace.isOpening);
 
 /**
- * `state` is opening, saved or syncing; or, when sync `isStopped`, offline, full or fault.
+ * `state` is opening, saved or syncing; or, when sync `isStopped`, offline, full, serverFull or fault.
  * `received` counts a long pull's records.
  */
 export const useSyncState = () => {

@@ -7,6 +7,8 @@ const asNew = () => ({
   isConnected: true,
   /** Says which requests a poor signal loses, from the path and `{method, body}`. */
   drops: () => false,
+  /** Makes the server answer every write as it does on a full disk. */
+  isServerFull: false,
   isStorageFull: false,
   /** Says which of AsyncStorage's databases fail, by name, for a reason other than space. */
   isDamaged: () => false,

@@ -17,6 +17,7 @@ import {FaultMessage} from './FaultMessage';
 const UNCAUGHT = {
   offline: 'That did not finish. Check your signal and try again.',
   full: 'That did not finish. This device may be full: free some space and try again.',
+  serverFull: 'That did not finish. The server’s disk is full.',
   fault: 'Something went wrong. Your saved work is safe.',
 };
 

@@ -8,6 +8,10 @@ export const STOP_NOTICES = {
     title: 'This device is too full to sync',
     text: 'Free some space on it. Your saved work is safe, and sync carries on by itself.',
   },
+  serverFull: {
+    title: 'The server’s disk is full',
+    text: 'Tell whoever runs the server. Your saved work is safe on this device, and sync carries on by itself.',
+  },
   fault: {
     title: 'A fault has stopped sync',
     text: 'It is not your signal. Your saved work is safe on this device, and the app keeps trying.',

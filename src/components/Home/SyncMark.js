@@ -12,10 +12,16 @@ const ICONS = {
   syncing: RefreshCw,
   offline: CloudOff,
   full: CloudAlert,
+  serverFull: CloudAlert,
   fault: CloudAlert,
 };
 
-const STOPS = {offline: 'Offline', full: 'Device full', fault: 'Sync fault'};
+const STOPS = {
+  offline: 'Offline',
+  full: 'Device full',
+  serverFull: 'Server full',
+  fault: 'Sync fault',
+};
 
 export const syncWordsOf = ({state, unsent, failed}) => {
   if (state === 'opening') {

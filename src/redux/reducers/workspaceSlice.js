@@ -20,7 +20,9 @@ const stoppedBy = (before, {activity}) => {
   if (activity === 'syncing') {
     return before.stoppedBy;
   }
-  return ['offline', 'full', 'fault'].includes(activity) ? activity : null;
+  return ['offline', 'full', 'serverFull', 'fault'].includes(activity)
+    ? activity
+    : null;
 };
 
 const slice = createSlice({

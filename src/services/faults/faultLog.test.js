@@ -63,6 +63,7 @@ test.each([
   ['offline', new AxiosError('Network Error')],
   ['offline', answered(502)],
   ['fault', answered(500)],
+  ['serverFull', answered(507)],
   ['fault', new TypeError('undefined is not a function')],
   ['fault', undefined],
   ['full', {name: 'QuotaExceededError', message: ''}],

@@ -7,7 +7,7 @@ import {DeviceEventEmitter, Platform} from 'react-native';
 import {device} from '../device';
 
 // Node's own, taken before React Native's replace them.
-const {fetch, FormData} = global;
+const {fetch, FormData, Response} = global;
 
 const underWay = new Map();
 let lastId = 0;
@@ -22,6 +22,12 @@ export const reach = async (url, request) => {
     device.drops(pathname, request)
   ) {
     throw new Error('The network cannot be reached.');
+  }
+  if (device.isServerFull && request.method === 'POST') {
+    return Response.json(
+      {message: "The server's disk is full."},
+      {status: 507},
+    );
   }
   return fetch(url, request);
 };

@@ -3,9 +3,11 @@ import assert from 'node:assert/strict';
 import {readFile} from 'node:fs/promises';
 
 import {outboxFilesTo} from '../server/mail/mailer.js';
-import {goToTab, signUpOnScreen} from './steps/account.js';
+import {bodyOf} from '../server/testing/client.js';
+import {goToTab, setUpBusiness, signUpOnScreen} from './steps/account.js';
 import {addCustomer} from './steps/jobs.js';
 import {looksRight} from './steps/looks.js';
+import {seedJob} from './steps/photos.js';
 import {eventually, journey} from './support/index.js';
 
 const lastLinkTo = async (server, email) => {
@@ -44,13 +46,15 @@ journey(
     assert.equal((await fetch(link)).status, 200);
     await desk.page.goto(link);
     await desk.tap('Carry on in this browser');
+    await desk.see('Your old password no longer works');
+    await looksRight(desk);
     await desk.fill('New password', 'a-new-password');
     assert.doesNotMatch(desk.page.url(), /signInToken/);
     await desk.tap('Save password');
     await desk.see('Add your first customer');
 
     await van.goOnline();
-    await van.see(/Please sign in again/);
+    await van.see(/emailed link was used for the first time.*sign in again/);
     await van.tap('Email me a sign-in link');
     await van.fill('Email', account.email);
     await van.tap('Send the link');
@@ -102,6 +106,54 @@ journey(
       assert.doesNotMatch(
         JSON.stringify(await member.context.storageState({indexedDB: true})),
         /Porch floor/,
+      ),
+    );
+  },
+);
+
+journey(
+  'someone invited who first saves a business name joins from Settings, and is told what goes',
+  async ({signUp, open}) => {
+    const owner = await signUp();
+    await seedJob(owner);
+    const phone = await open();
+    const {email} = await signUpOnScreen(phone);
+    await setUpBusiness(phone, {'Business name': 'Hasty Tiling'});
+    const {code} = await bodyOf(owner.post('/members/invite', {email}));
+    const join = async () => {
+      await phone.tap('I have an invite');
+      await phone.see(/Joining deletes your own business, Hasty Tiling/);
+      await phone.fill('Invite code', code);
+      await phone.tap('Join');
+    };
+
+    // A customer that is still in the queue counts as much as one on the server.
+    await phone.goOffline();
+    await addOffline(phone, 'Own Example');
+    await goToTab(phone, 'Settings');
+    assert.equal(await phone.control('I have an invite').count(), 0);
+    await phone.tap(/^Team/);
+    await join();
+    await phone.see(/Joining needs the server/);
+    await phone.goOnline();
+    await phone.tap('Join');
+    await phone.see(/has records of its own/);
+    await looksRight(phone);
+    await phone.tap('Close');
+
+    await goToTab(phone, 'Customers');
+    await phone.tap(/^Own Example/);
+    await phone.tap(/^Edit/);
+    await phone.tap(/^Delete/);
+    await phone.gone('Edit customer');
+    await goToTab(phone, 'Settings');
+    await join();
+    await goToTab(phone, 'Jobs');
+    await phone.see('Porch floor');
+    await eventually(async () =>
+      assert.doesNotMatch(
+        JSON.stringify(await phone.context.storageState({indexedDB: true})),
+        /Hasty Tiling/,
       ),
     );
   },

@@ -122,7 +122,7 @@ journey(
 );
 
 journey(
-  'a failed sign-in becomes an account in one tap, with a logo from the camera',
+  'a failed sign-in becomes an account once the address is confirmed, with a logo from the camera',
   async ({open, server}) => {
     const phone = await open({permissions: ['camera']});
     await phone.tap(/^Change server/);
@@ -141,8 +141,18 @@ journey(
     ]);
 
     await fillIn(phone, {Email: ' Newcomer@Example.com', Password: 'short'});
+    await phone.goOffline();
+    await phone.tap('Sign in');
+    await phone.see('The server cannot be reached');
+    assert.equal(await phone.control('Create an account').count(), 0);
+    await phone.goOnline();
     await phone.tap('Sign in');
     await phone.tap('Create an account');
+    await phone.see(/newcomer@example\.com/i);
+    await looksRight(phone);
+    await phone.tap('Change the address');
+    await phone.tap('Create an account');
+    await phone.tap('Create account');
     await phone.see('Use at least 8 characters.');
     await phone.fill('Password', 'long enough now');
     await phone.tap('Sign up');

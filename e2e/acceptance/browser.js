@@ -11,6 +11,7 @@ const PERMISSIONS = {
 
 const adapted = phone => ({
   ...phone,
+  tapToBeAsked: phone.tap,
   offers: name => phone.control(name).first().waitFor(),
   lacks: name => phone.control(name).first().waitFor({state: 'detached'}),
   goToTab: name => goToTab(phone, name),

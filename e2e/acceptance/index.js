@@ -5,6 +5,7 @@
 // new phone, after which the one before it must not be used. `denies` may name 'location'.
 //
 // A phone has tap, fill, see, gone, goOffline and goOnline, and:
+//   tapToBeAsked(name)          for a button whose work stops at a question
 //   offers(name), lacks(name)   wait until a control is there, or is not
 //   goToTab(name)               from any depth
 //   valueOf(label)              what a field holds

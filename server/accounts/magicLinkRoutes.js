@@ -44,7 +44,12 @@ export const magicLinkRoutes = async app => {
       schema: {
         summary: "Sign in with a mailed link's token",
         body: z.object({token: secret}),
-        response: {200: signedIn.extend({needsPassword: z.boolean()})},
+        response: {
+          200: signedIn.extend({
+            needsPassword: z.boolean(),
+            passwordErased: z.boolean(),
+          }),
+        },
       },
     },
     async request => {

@@ -70,7 +70,7 @@ const takeFirstProof = async (trx, {dataDir}, user, caller) => {
   }
   await updateUser(trx, user.id, {emailProvenAt: instantNow(), passwordHash});
   if (!isInside) {
-    await endSignInsOf(trx, user.id);
+    await endSignInsOf(trx, user.id, {reason: 'firstLink'});
   }
   return {...user, passwordHash};
 };
@@ -86,5 +86,7 @@ export const verifyMagicLink = (app, token, caller) =>
       ? found
       : await takeFirstProof(trx, app.settings, found, caller);
     const tokens = await startSignIn(app, trx, user.id, instantNow());
-    return {...tokens, needsPassword: !user.passwordHash};
+    const needsPassword = !user.passwordHash;
+    const passwordErased = needsPassword && Boolean(found.passwordHash);
+    return {...tokens, needsPassword, passwordErased};
   });

@@ -44,7 +44,10 @@ test("a link survives a scanner's visit, works once, and makes an account where 
   const replies = await Promise.all([verify(token), verify(token)]);
   assert.deepEqual(replies.map(({status}) => status).sort(), [200, 400]);
   const account = replies.find(({status}) => status === 200).body;
-  assert.equal(account.needsPassword, true);
+  assert.deepEqual(
+    [account.needsPassword, account.passwordErased],
+    [true, false],
+  );
   assert.equal(
     (await clientOf(server.url, account).records('business'))[0].name,
     '',
@@ -68,14 +71,10 @@ test('a first proof from outside erases the password and ends the other sign-ins
   const earlier = await server.signUp();
   const account = await bodyOf(verify(await askForLink(server, earlier.email)));
   assert.deepEqual(
-    [account.businessId, account.needsPassword],
-    [earlier.businessId, true],
+    [account.businessId, account.needsPassword, account.passwordErased],
+    [earlier.businessId, true, true],
   );
   await assertRefused(earlier.get('/sync/pull'), 401);
-  await assertRefused(
-    stranger.post('/auth/refresh', {refreshToken: earlier.refreshToken}),
-    401,
-  );
   await assertRefused(logIn(earlier.email, PASSWORD), 401);
   await bodyOf(
     clientOf(server.url, account).post('/auth/password', {
@@ -83,6 +82,11 @@ test('a first proof from outside erases the password and ends the other sign-ins
     }),
   );
   await bodyOf(logIn(earlier.email, 'my-own-password'));
+  await assertRefused(
+    stranger.post('/auth/refresh', {refreshToken: earlier.refreshToken}),
+    401,
+    /link was used for the first time/,
+  );
 });
 
 test('a business that looks new at its first proof keeps no team that a stranger gave it', async () => {

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {newPasswordField, passwordField} from '../../core/index.js';
+import {idField, newPasswordField, passwordField} from '../../core/index.js';
 import {instantIn} from '../database/instants.js';
 import {Refusal} from '../errors.js';
 import {limitBy} from '../http/rateLimits.js';
@@ -9,6 +9,7 @@ import {
   endSignIn,
   endSignInsOf,
   refreshSignIn,
+  refuseIfGone,
   startSignIn,
 } from './signIns.js';
 import {
@@ -124,6 +125,26 @@ export const signInRoutes = async app => {
   );
 
   app.post(
+    '/auth/membership',
+    {
+      config,
+      schema: {
+        summary: 'Tell a signed-out device whether its member has been removed',
+        body: z.object({
+          memberId: idField,
+          userId: idField,
+          businessId: idField,
+        }),
+        response: {200: done},
+      },
+    },
+    async ({body}) => {
+      await refuseIfGone(db, body);
+      return {message: 'No removal is on record.'};
+    },
+  );
+
+  app.post(
     '/auth/password',
     {
       preHandler: limitBy(app, ({caller}) => caller.userId, {
@@ -161,7 +182,10 @@ export const signInRoutes = async app => {
             'The password has just been changed on another device.',
           );
         }
-        await endSignInsOf(trx, caller.userId, {except: caller.signInId});
+        await endSignInsOf(trx, caller.userId, {
+          except: caller.signInId,
+          reason: 'passwordChanged',
+        });
       });
       return {message: 'Your password is changed.'};
     },

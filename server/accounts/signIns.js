@@ -6,19 +6,31 @@ import {Refusal} from '../errors.js';
 import {digestOf} from '../secrets.js';
 import {hasDeparted} from './departures.js';
 import {memberIdIn, newRefreshToken} from './refreshTokens.js';
+import {recordRevocation, revocationOf} from './revokedTokens.js';
 
 const TOKEN_LIFE = '1h';
 const REFRESH_DAYS = 180;
 
+const gone = extra =>
+  new Refusal(410, 'This account was deleted, or removed from the business.', {
+    departed: true,
+    ...extra,
+  });
+
 // 410 clears a device, so it is given only for a departure that is on record.
-const signedOut = async (db, memberId = '') =>
-  (await hasDeparted(db, memberId))
-    ? new Refusal(
-        410,
-        'This account was deleted, or removed from the business.',
-        {departed: true},
-      )
-    : new Refusal(401, 'Sign in to carry on.', {signedOut: true});
+const signedOut = async (db, memberId = '', revocation = {}) => {
+  const {message = 'Sign in to carry on.', reason} = revocation;
+  return (await hasDeparted(db, memberId))
+    ? gone()
+    : new Refusal(401, message, {signedOut: true, reason});
+};
+
+/** For a device with no token. `canRejoin` is false once the account or the business is deleted. */
+export const refuseIfGone = async (db, {memberId, userId, businessId}) => {
+  if (await hasDeparted(db, memberId)) {
+    throw gone({canRejoin: !(await hasDeparted(db, userId, businessId))});
+  }
+};
 
 const signInsWithUsers = db =>
   db
@@ -88,7 +100,8 @@ export const refreshSignIn = (app, refreshToken) =>
       .where('expiresAt', '>', instantNow())
       .executeTakeFirst();
     if (!held) {
-      throw await signedOut(trx, memberIdIn(refreshToken));
+      const revocation = await revocationOf(trx, digest);
+      throw await signedOut(trx, memberIdIn(refreshToken), revocation);
     }
     await trx
       .deleteFrom('refreshTokens')
@@ -117,9 +130,14 @@ export const endSignIn = (db, refreshToken) =>
     )
     .execute();
 
-export const endSignInsOf = (db, userId, {except = ''} = {}) =>
-  db
+/** With a `reason` from revokedTokens.js, each device is told it at its next refresh. */
+export const endSignInsOf = async (db, userId, {except = '', reason} = {}) => {
+  if (reason) {
+    await recordRevocation(db, userId, {except, reason});
+  }
+  await db
     .deleteFrom('signIns')
     .where('userId', '=', userId)
     .where('id', '!=', except)
     .execute();
+};

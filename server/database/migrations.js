@@ -118,4 +118,17 @@ export const migrations = {
       }
     },
   },
+  // The refresh tokens that were revoked from another device, each with why.
+  '0002-revoked-tokens': {
+    up: async db => {
+      await db.schema
+        .createTable('revokedTokens')
+        .addColumn('digest', 'text', key)
+        .addColumn('userId', 'text', ownedBy('users.id'))
+        .addColumn('reason', 'text', required)
+        .addColumn('expiresAt', 'text', required)
+        .execute();
+      await index(db, 'revokedTokens', 'userId').execute();
+    },
+  },
 };

@@ -107,7 +107,7 @@ const refuseUnlessEmpty = async (writer, {role, memberId}) => {
   if (await hasOwnRecords(writer, memberId)) {
     throw new Refusal(
       409,
-      'This account has records of its own, which joining would lose. Ask for an invite to another email address.',
+      'This account has records of its own, which joining would lose. Delete them first, or ask for an invite to another email address.',
     );
   }
 };
@@ -127,7 +127,7 @@ export const acceptInvite = (app, caller, code) =>
       memberId,
       role: 'member',
     });
-    await endSignInsOf(trx, caller.userId);
+    await endSignInsOf(trx, caller.userId, {reason: 'joinedTeam'});
     await eraseBusiness(trx, app.settings.dataDir, caller.businessId);
     return startSignIn(app, trx, caller.userId);
   });

@@ -13,7 +13,7 @@ const ENTER_CODE = 'Enter the code from your invite.';
 const mailInvite = (app, to, {code, businessName}) => {
   const text = [
     `You are invited to join ${businessName || 'a tiling business'}.`,
-    `Sign up at ${app.origin()} or in the app with this email address, choose "I have an invite", and enter:`,
+    `Sign up at ${app.origin()} or in the app with this email address, choose "I have an invite" (it is also in Settings), and enter:`,
     code,
     `The code works for ${INVITE_DAYS} days.`,
   ].join('\n\n');

@@ -100,6 +100,7 @@ export const furnish = async server => {
  * statuses for another business's owner, a member and the owner.
  */
 export const requestsAbout = ({
+  member,
   owner,
   jobId,
   quote,
@@ -134,6 +135,13 @@ export const requestsAbout = ({
     'POST /auth/login': open({body: {email: owner.email, password: PASSWORD}}),
     'POST /auth/refresh': open({body: {refreshToken: owner.refreshToken}}),
     'POST /auth/logout': open({body: {refreshToken: 'signed.out'}}),
+    'POST /auth/membership': open({
+      body: {
+        memberId: member.memberId,
+        userId: member.userId,
+        businessId: member.businessId,
+      },
+    }),
     'POST /auth/magic-link': open({body: {email: newEmail()}}),
     'GET /auth/open/:token': open({params: {token: 'spent'}}),
     'POST /auth/magic-link/verify': open({body: {token: 'spent'}}),

@@ -4,6 +4,7 @@ import {businessIn} from '~core';
 import {
   enterSample,
   enterThrough,
+  joinTeam,
   leaveAccount,
   setPassword,
 } from '~redux/accountFlows';
@@ -30,7 +31,7 @@ const phaseOf = ({account, workspace}) => {
 
 /**
  * `phase` is starting, unopened, signedOut, noPassword, firstSync, setup or ready.
- * `reason` says why the user was signed out. A refused action gives `{problem, field}`.
+ * `reason` says why the user was signed out. A refused action gives `{problem, field, status}`.
  */
 export const useAccount = () => {
   const dispatch = useDispatch();
@@ -44,7 +45,7 @@ export const useAccount = () => {
         dispatch(enterThrough('/auth/login', {email, password})),
       signInByLink: token =>
         dispatch(enterThrough('/auth/magic-link/verify', {token})),
-      joinTeam: code => dispatch(enterThrough('/members/accept', {code})),
+      joinTeam: code => dispatch(joinTeam(code)),
       setPassword: passwords => dispatch(setPassword(passwords)),
       openSample: () => dispatch(enterSample()),
       signOut: () => dispatch(leaveAccount()),

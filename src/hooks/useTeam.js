@@ -1,7 +1,9 @@
 // The owner's team. Inviting and removing need the server; the list comes by sync.
 import {useConfirm} from '~components/Common';
+import {recordsIn} from '~core';
 import {notify} from '~utils/notify';
-import {useRecords} from './useBooks';
+import {useAccount} from './useAccount';
+import {useBooks, useRecords} from './useBooks';
 import {useServer} from './useServer';
 import {useWorkspace} from './useWorkspace';
 
@@ -18,6 +20,13 @@ const questionAbout = ({invitedEmail, status}) =>
         message: 'Their code will stop working.',
         confirmLabel: 'Withdraw',
       };
+
+/** Whether this is a new owner with no customers yet, who may have meant to join a team. */
+export const useMayJoinTeam = () => {
+  const {account, isOwner} = useAccount();
+  const isUnused = useBooks(books => recordsIn(books, 'customer').length === 0);
+  return isOwner && !account.isSample && isUnused;
+};
 
 export const useTeam = () => {
   const ask = useServer();

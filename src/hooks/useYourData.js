@@ -1,12 +1,13 @@
 // Taking the business's data out, and deleting it. Both need the server.
 import {useState} from 'react';
 import {useDispatch} from 'react-redux';
-import {useFields} from '~components/Common';
+import {useConfirm, useFields} from '~components/Common';
 import {deletionFields} from '~config/accountFields';
 import {downloadFile} from '~native/download';
 import {share} from '~native/share';
-import {deleteAccount} from '~redux/accountFlows';
+import {deleteAccount, sendBeforeDeletion} from '~redux/accountFlows';
 import {tokensOf} from '~services/deviceMemory';
+import {unsentWorkInWords} from '~services/unsentWork';
 import {dismissToast, notify} from '~utils/notify';
 import {useAccount} from './useAccount';
 import {useToday} from './useToday';
@@ -50,12 +51,30 @@ export const useExport = () => {
 
 export const useDeletion = () => {
   const dispatch = useDispatch();
+  const confirm = useConfirm();
   const form = useFields(deletionFields);
   const [problem, setProblem] = useState(null);
+
+  const mayLoseUnsentWork = async () => {
+    const unsent = unsentWorkInWords(await dispatch(sendBeforeDeletion()));
+    return (
+      !unsent ||
+      confirm({
+        title: 'Some work is only on this device',
+        message: `Deleting your account now loses:\n\n${unsent}`,
+        confirmLabel: 'Delete anyway',
+        cancelLabel: 'Keep my account for now',
+        danger: true,
+      })
+    );
+  };
+
   const deleteAll = form.submit(async () => {
     setProblem(null);
     dismissToast();
-    setProblem((await dispatch(deleteAccount())).problem);
+    if (await mayLoseUnsentWork()) {
+      setProblem((await dispatch(deleteAccount())).problem);
+    }
   });
   return {form, problem, deleteAll};
 };

@@ -36,6 +36,12 @@ export const uploadPart = async (name, mimeType) => {
 
 export const removeFile = async name => removeIfThere(kept(name));
 
+/** The names of a folder's files, as `removeFile` takes them. */
+export const filesIn = async name => {
+  const folder = new Directory(Paths.document, name);
+  return folder.exists ? folder.list().map(file => `${name}/${file.name}`) : [];
+};
+
 export const removeFolder = async name =>
   removeIfThere(new Directory(Paths.document, name));
 

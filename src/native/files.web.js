@@ -60,8 +60,13 @@ export const removeFile = async name => {
   forget(name);
 };
 
+const keysInside = name => IDBKeyRange.bound(`${name}/`, `${name}/\uffff`);
+
+export const filesIn = name =>
+  withDatabase(db => db.getAllKeys(STORE, keysInside(name)));
+
 export const removeFolder = async name => {
-  const inside = IDBKeyRange.bound(`${name}/`, `${name}/\uffff`);
+  const inside = keysInside(name);
   await withDatabase(db => db.delete(STORE, inside));
   [...objectUrls.keys()].filter(key => inside.includes(key)).forEach(forget);
 };

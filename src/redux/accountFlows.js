@@ -2,18 +2,21 @@
 import {Platform} from 'react-native';
 import {removeFolder} from '~native/files';
 import {
-  eraseEarlierBusinesses,
+  eraseFromDevice,
   folderOf,
   recall,
   remember,
+  storesOfUser,
   tokensOf,
 } from '~services/deviceMemory';
 import {openSampleServer, SAMPLE_ACCOUNT} from '~services/sample';
 import {createApiClient, describeFailure} from '~services/sync/apiClient';
 import {createMemoryStorage} from '~services/sync/memoryStorage';
+import {unsentWorkIn} from '~services/unsentWork';
 import {closeAccount, openAccount} from './openAccount';
 import {entered, left} from './reducers/accountSlice';
 import {loadPreferences} from './reducers/preferencesSlice';
+import {clearSyncedRecords} from './signedOutStores';
 
 // A browser is held to HTTPS by the server that serves it.
 const NEEDS_HTTPS = !__DEV__ && Platform.OS !== 'web';
@@ -29,7 +32,7 @@ export const startApp = () => async dispatch => {
 const serverUrlIn = ({account, preferences}) =>
   account.current?.serverUrl ?? preferences.serverUrl;
 
-/** Calls the server, as the open account if any: `{data}` or `{problem, field}`. */
+/** Calls the server, as the open account if any: `{data}` or `{problem, field, status}`. */
 export const askServer =
   (method, url, data) => async (dispatch, getState, open) => {
     const serverUrl = serverUrlIn(getState());
@@ -52,9 +55,12 @@ export const askServer =
         ? {data: reply.data}
         : {problem: 'That address is not a Tiling Quotes server.'};
     } catch (error) {
+      const {status, data: refusal} = error.response ?? {};
       return {
         problem: describeFailure(error),
-        field: error.response?.data?.field,
+        field: refusal?.field,
+        // With no message, the reply came from a proxy or a Wi-Fi portal.
+        status: refusal?.message ? status : undefined,
       };
     }
   };
@@ -64,8 +70,17 @@ export const enterThrough = (path, body) => async (dispatch, getState) => {
   const serverUrl = serverUrlIn(getState());
   const {data, ...refusal} = await dispatch(askServer('post', path, body));
   if (data) {
-    const {userId, businessId, email, role, needsPassword} = data;
-    const account = {userId, businessId, email, role, needsPassword, serverUrl};
+    const {userId, businessId, email, role, needsPassword, passwordErased} =
+      data;
+    const account = {
+      userId,
+      businessId,
+      email,
+      role,
+      needsPassword,
+      passwordErased,
+      serverUrl,
+    };
     await tokensOf(account).save(data);
     await dispatch(openAccount(account));
   }
@@ -90,31 +105,67 @@ export const setPassword = passwords => async (dispatch, getState) => {
   return result;
 };
 
-export const leaveAccount = () => (dispatch, getState) => {
+/** The server deletes the account's own business, so it must first have seen all that is in it. */
+export const joinTeam = code => async (dispatch, getState, open) => {
+  const own = getState().account.current;
+  if (!(await open.workspace.sync())) {
+    return {
+      problem: 'Joining needs the server. Check your signal and try again.',
+    };
+  }
+  const refusal = await dispatch(enterThrough('/members/accept', {code}));
+  if (!refusal.problem) {
+    await dispatch(closeAccount(own, {erase: true}));
+  }
+  return refusal;
+};
+
+export const leaveAccount = () => (dispatch, getState, open) => {
   const account = getState().account.current;
-  // With no signal the token is only forgotten, and expires by itself.
-  const revoke = ({refreshToken}) =>
-    createApiClient(account)
-      .post('/auth/logout', {refreshToken})
+  const {workspace} = open;
+  const finish = async tokens => {
+    if (account.role !== 'owner') {
+      await dispatch(clearSyncedRecords(account, workspace, tokens));
+    }
+    // With no signal the token is only forgotten, and expires by itself.
+    await createApiClient(account)
+      .post('/auth/logout', {refreshToken: tokens.refreshToken})
       .catch(() => {});
+  };
   return dispatch(
-    closeAccount(account, {withTokens: account.isSample ? null : revoke}),
+    closeAccount(account, {withTokens: account.isSample ? null : finish}),
   );
 };
 
-/** Gives `{problem}` if the server did not confirm it, and then the device keeps everything. */
-export const deleteAccount = () => async (dispatch, getState, open) => {
+/**
+ * Sends what it can of a member's work, which belongs to the business. Gives the counts of
+ * what deleting the account would still lose, as `unsentWorkIn` does.
+ */
+export const sendBeforeDeletion = () => async (dispatch, getState, open) => {
   const account = getState().account.current;
-  // A member's unsent work belongs to the business, which stays.
+  const isOwner = account.role === 'owner';
   const {sync, pictures} = open.workspace;
-  if (account.role !== 'owner' && (await sync())) {
+  if (!isOwner && (await sync())) {
+    await Promise.all(Object.keys(pictures.uploads()).map(pictures.retry));
     await pictures.uploadPhotos();
   }
+  // An owner is deleting their own business on purpose, synced or not.
+  const earlier = (await storesOfUser(account)).filter(
+    ({businessId}) => businessId !== account.businessId,
+  );
+  return unsentWorkIn(isOwner ? earlier : [account, ...earlier]);
+};
+
+/** Gives `{problem}` if the server did not confirm it, and then the device keeps everything. */
+export const deleteAccount = () => async (dispatch, getState) => {
+  const account = getState().account.current;
   const {problem} = await dispatch(askServer('delete', '/account'));
   if (!problem) {
     const reason = 'Your account and its data have been deleted.';
     await dispatch(closeAccount(account, {reason, erase: true}));
-    await eraseEarlierBusinesses(account);
+    for (const earlier of await storesOfUser(account)) {
+      await eraseFromDevice(earlier);
+    }
   }
   return {problem};
 };

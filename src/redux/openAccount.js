@@ -4,6 +4,7 @@ import {gzipBody} from '~native/gzipBody';
 import {
   eraseFromDevice,
   folderOf,
+  listStore,
   remember,
   storageOf,
   tokensOf,
@@ -15,11 +16,20 @@ import {openWorkspace} from '~services/workspace';
 import {entered, failedToOpen, left, opening} from './reducers/accountSlice';
 import {keptLoaded} from './reducers/keptSlice';
 import {emptied, published} from './reducers/workspaceSlice';
+import {clearRemovedMembers} from './signedOutStores';
 import {announceRound} from './syncNews';
 
-const REASONS = {
-  401: 'Please sign in again. Anything not yet synced is safe on this device.',
-  410: 'This account no longer belongs to that business, so its records have been removed from this device.',
+const SIGN_IN_AGAIN =
+  'Please sign in again. Anything not yet synced is safe on this device.';
+const REMOVED =
+  'This account no longer belongs to that business, so its records have been removed from this device.';
+
+/** The server gives a `reason` where something done on another device ended this sign-in. */
+const explain = (status, {reason, message}) => {
+  if (status === 410) {
+    return REMOVED;
+  }
+  return reason ? `${message} ${SIGN_IN_AGAIN}` : SIGN_IN_AGAIN;
 };
 
 export const closeWorkspace = () => (dispatch, getState, open) => {
@@ -72,10 +82,10 @@ export const openAccount =
           onState: state => dispatch(published(state)),
           onRound: announceRound,
           onFault: error => logFault('Sync', error),
-          onShutOut: status =>
+          onShutOut: (status, reply) =>
             dispatch(
               closeAccount(account, {
-                reason: REASONS[status],
+                reason: explain(status, reply),
                 erase: status === 410,
               }),
             ),
@@ -86,6 +96,11 @@ export const openAccount =
         dispatch(keptLoaded(open.workspace.kept));
         dispatch(entered(account));
         open.workspace.sync();
+        if (!account.isSample) {
+          // A full device must still open, and the next start lists it again.
+          await listStore(account).catch(() => {});
+          dispatch(clearRemovedMembers());
+        }
       } catch (error) {
         dispatch(closeWorkspace());
         logFault('Opening', error);

@@ -27,18 +27,42 @@ export const tokensOf = account => {
   };
 };
 
+const storeKeyOf = account => `stores/${folderOf(account)}`;
+
+/**
+ * Lists the account's store, with the ids that let a signed-out device ask whether
+ * the member has been removed. A refresh token starts with the member's id.
+ */
+export const listStore = async account => {
+  const {userId, businessId, serverUrl} = account;
+  const tokens = await recall(`tokens/${folderOf(account)}`);
+  if (tokens) {
+    const [memberId] = tokens.refreshToken.split('.');
+    const listed = {userId, businessId, memberId, serverUrl};
+    await remember(storeKeyOf(account), listed);
+  }
+};
+
+/** Each `{userId, businessId, memberId, serverUrl}` that has a store here, signed in or not. */
+export const listedStores = async () =>
+  (
+    await Promise.all((await device().getKeysUnder('stores/')).map(recall))
+  ).filter(Boolean);
+
 export const eraseFromDevice = async account => {
   await storageOf(account).clear();
   await removeFolder(folderOf(account));
   await emptyCache();
+  await tokensOf(account).forget();
+  await remember(storeKeyOf(account), null);
 };
 
-/** The businesses that a user has been in on this device without signing out, as before joining a team. */
-export const eraseEarlierBusinesses = async ({userId}) => {
-  const prefix = `tokens/${userId}-`;
-  for (const key of await device().getKeysUnder(prefix)) {
-    const account = {userId, businessId: key.slice(prefix.length)};
-    await eraseFromDevice(account);
-    await tokensOf(account).forget();
-  }
+/** Every business that a user has been in on this device. Those from before stores were listed are known by their tokens. */
+export const storesOfUser = async ({userId}) => {
+  const keys = [
+    ...(await device().getKeysUnder(`stores/${userId}-`)),
+    ...(await device().getKeysUnder(`tokens/${userId}-`)),
+  ];
+  const businessIds = keys.map(key => key.split(`/${userId}-`)[1]);
+  return [...new Set(businessIds)].map(businessId => ({userId, businessId}));
 };

@@ -21,7 +21,8 @@ const NUMBER_WAIT_MS = 5000;
 
 /**
  * `onState` gets what the screens read, `onRound` each round's outcome, `onFault` an
- * error that is not for lack of signal, and `onShutOut` a 401 that a refresh did not cure, or a 410.
+ * error that is not for lack of signal, and `onShutOut` the status and body of a 410, or of
+ * a 401 that a refresh did not cure.
  */
 export const openWorkspace = async ({
   storage,
@@ -116,7 +117,7 @@ export const openWorkspace = async ({
     if (cause !== 'offline') {
       onFault(error);
     } else if ([401, 410].includes(statusOf(error))) {
-      onShutOut(statusOf(error));
+      onShutOut(statusOf(error), error.response.data);
     }
   };
 

@@ -33,7 +33,9 @@ export const dataDeletion = {
     await phone.fill('Email', account.email);
     await phone.fill('Password', account.password);
     await phone.tap('Sign in');
-    await phone.tap('Create an account');
+    await phone.tapToBeAsked('Create an account');
+    await phone.see(account.email);
+    await phone.tap('Create account');
     await phone.see('Set up your business');
     assert.equal(await phone.valueOf('Business name'), '');
   },

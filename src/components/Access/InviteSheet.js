@@ -16,7 +16,7 @@ import {shareText} from '~utils/shareText';
 const InviteCode = ({invite: {code, email, mailed}, onClose}) => {
   const {name} = useBusiness();
   const {account} = useAccount();
-  const message = `Join ${name} on Tiling Quotes: sign up at ${account.serverUrl} as ${email}, choose "I have an invite", and enter ${code}`;
+  const message = `Join ${name} on Tiling Quotes: sign up at ${account.serverUrl} as ${email}, choose "I have an invite" (it is also in Settings), and enter ${code}`;
   return (
     <Sheet
       title="Their code"

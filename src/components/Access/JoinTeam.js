@@ -1,19 +1,22 @@
-// On first run: join the business that invited this account, in place of setting one up.
+// Joining the business that invited this account, in place of having one's own.
 import Users from 'lucide-react-native/icons/users';
 import {useState} from 'react';
 import {
   ActionButton,
   Fields,
+  Notice,
   Sheet,
   useFields,
   Words,
 } from '~components/Common';
 import {joinFields} from '~config/accessFields';
 import {useAccount} from '~hooks/useAccount';
+import {useBusiness} from '~hooks/useBooks';
 import {showRefusal} from '~hooks/useServer';
 
 const JoinSheet = ({onClose}) => {
   const {account, joinTeam} = useAccount();
+  const {name} = useBusiness();
   const form = useFields(joinFields);
   const join = form.submit(async ({code}) =>
     showRefusal(form, await joinTeam(code)),
@@ -26,6 +29,12 @@ const JoinSheet = ({onClose}) => {
       <Words tone="muted">
         Enter the code that was made for {account?.email}.
       </Words>
+      {name ? (
+        <Notice
+          tone="warning"
+          text={`Joining deletes your own business, ${name}: its details, its branding, and any work that you have not saved or synced.`}
+        />
+      ) : null}
       <Fields form={form} />
     </Sheet>
   );

@@ -48,8 +48,9 @@ export const MailLinkSheet = ({email, onClose}) => {
         />
       ) : (
         <Words tone="muted">
-          No password needed. If you have forgotten yours, sign in this way,
-          then change it in Settings.
+          No password needed, so it is the way in if you have forgotten yours.
+          Your first link asks for a new password, and signs your other devices
+          out.
         </Words>
       )}
       <Fields key={sentTo} form={sentTo ? pasting : asking} />

@@ -3,6 +3,7 @@ import {
   ActionButton,
   Card,
   Fields,
+  Notice,
   ScreenFrame,
   useFields,
   Words,
@@ -30,6 +31,12 @@ export const ChoosePassword = ({navigation}) => {
       title={isFirst ? 'Choose a password' : 'Change password'}
       subtitle={account?.email}
       footer={<ActionButton label="Save password" onPress={save} />}>
+      {isFirst && account.passwordErased && (
+        <Notice
+          title="Your old password no longer works"
+          text="Anyone can sign up with any address, and this link is the first proof that this one is yours. So the password was erased and other devices were signed out. It happens only once, and your records are untouched."
+        />
+      )}
       <Card>
         <Fields form={form} />
       </Card>

@@ -21,6 +21,7 @@ import {
 } from '~components/Common';
 import {useAccount} from '~hooks/useAccount';
 import {usePreferences} from '~hooks/usePreferences';
+import {useRemovalCheck} from '~hooks/useRemovalCheck';
 import {useSignInForm} from '~hooks/useSignInForm';
 import {column, space} from '~theme';
 
@@ -34,6 +35,7 @@ export const SignIn = () => {
   const [showsPassword, setShowsPassword] = useState(false);
   const [sheet, setSheet] = useState(null);
   const closeSheet = () => setSheet(null);
+  useRemovalCheck();
   const paddingBottom = useFootRoom() + space.lg;
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
@@ -67,9 +69,12 @@ export const SignIn = () => {
           {failure ? (
             <Notice
               tone="error"
-              text={failure}
+              text={failure.problem}
               actions={[
-                !isNew && {label: 'Create an account', onPress: createInstead},
+                failure.isNoMatch && {
+                  label: 'Create an account',
+                  onPress: createInstead,
+                },
               ]}
             />
           ) : null}

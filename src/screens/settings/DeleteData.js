@@ -17,7 +17,7 @@ const WHAT_GOES = {
   owner:
     'Every customer, job, quote, invoice and photo is deleted, and then your account. Links that you sent to customers stop working, and your team’s phones are cleared.',
   member:
-    'Your account is deleted, and this device is cleared. The business keeps its customers, jobs, quotes and invoices.',
+    'Your account is deleted, and this device is cleared. The business keeps its customers, jobs, quotes and invoices. If you use another device too, let it sync first.',
 };
 
 export const DeleteData = () => {

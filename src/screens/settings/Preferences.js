@@ -9,6 +9,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Store from 'lucide-react-native/icons/store';
 import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
+import {JoinTeam} from '~components/Access/JoinTeam';
 import {
   ActionButton,
   Card,
@@ -21,6 +22,7 @@ import {
 import {syncIconOf, syncWordsOf} from '~components/Home/SyncMark';
 import {preferenceFields} from '~config/preferenceFields';
 import {useAccount} from '~hooks/useAccount';
+import {useMayJoinTeam} from '~hooks/useTeam';
 import {usePreferences} from '~hooks/usePreferences';
 import {useSignOut} from '~hooks/useSignOut';
 import {useSyncState} from '~hooks/useSyncState';
@@ -42,6 +44,7 @@ export const Preferences = ({navigation}) => {
   const {account, isOwner} = useAccount();
   const {setPreference, ...preferences} = usePreferences();
   const signOut = useSignOut();
+  const mayJoinTeam = useMayJoinTeam();
   const isSample = account?.isSample;
   const link = (screen, icon, title, subtitle) => (
     <ListRow
@@ -79,6 +82,7 @@ export const Preferences = ({navigation}) => {
           </Card>
         </Section>
       )}
+      {mayJoinTeam && <JoinTeam />}
       <Section title="On this device">
         <Card>
           {Object.entries(preferenceFields).map(([name, field]) => (

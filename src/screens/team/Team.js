@@ -4,6 +4,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import {useState} from 'react';
 import {InviteSheet} from '~components/Access/InviteSheet';
+import {JoinTeam} from '~components/Access/JoinTeam';
 import {OwnerOnly} from '~components/Account/OwnerOnly';
 import {
   Card,
@@ -76,6 +77,7 @@ const TeamList = () => {
         Members work on customers, jobs, quotes and invoices. Only you can
         change branding, bank details, materials, rates and the team.
       </Words>
+      {members.length === 0 && <JoinTeam />}
       {inviting && (
         <InviteSheet
           {...inviting}

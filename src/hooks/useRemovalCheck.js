@@ -1,0 +1,13 @@
+import {useEffect} from 'react';
+import {useDispatch} from 'react-redux';
+import {clearRemovedMembers} from '~redux/signedOutStores';
+import {watchForSyncMoments} from '~services/syncMoments';
+
+/** While no one is signed in, asks about removed members as often as the app would sync. */
+export const useRemovalCheck = () => {
+  const dispatch = useDispatch();
+  useEffect(() => {
+    const check = () => dispatch(clearRemovedMembers());
+    return watchForSyncMoments({onMoment: check, onConnection: check});
+  }, [dispatch]);
+};

@@ -5,7 +5,7 @@ import {Refusal} from '../errors.js';
 import {LIMITS} from '../limits.js';
 import {requireSameEpoch, sinceQuery} from '../sync/cursors.js';
 import {picturesOf} from './pictureFiles.js';
-import {takeUpload} from './upload.js';
+import {sizeField, takePiece, takeUpload} from './upload.js';
 
 export const photoRoutes = async app => {
   await app.register(multipart, {
@@ -23,12 +23,38 @@ export const photoRoutes = async app => {
       preHandler: requireSameEpoch,
       schema: {
         summary: 'Upload a job photo or, with no jobId, a logo',
-        description: 'A multipart form: id?, jobId?, kind?, takenAt? and file.',
+        description:
+          'A multipart form: id?, jobId?, kind?, takenAt?, and file or the size of what was sent in pieces.',
         querystring: sinceQuery,
         response: {200: z.object({id: z.string(), storageKey: z.string()})},
       },
     },
     request => takeUpload(app, request),
+  );
+
+  app.addContentTypeParser(
+    'application/octet-stream',
+    {parseAs: 'buffer'},
+    async (request, bytes) => bytes,
+  );
+
+  app.patch(
+    '/photos/:id',
+    {
+      bodyLimit: LIMITS.pictureBytes,
+      schema: {
+        summary: 'Upload a piece of a picture',
+        description:
+          'The body is the bytes from offset on, as application/octet-stream.',
+        params: z.object({id: idField}),
+        querystring: z.object({
+          offset: z.coerce.number().int().nonnegative(),
+          size: sizeField,
+        }),
+        response: {200: z.object({received: z.number()})},
+      },
+    },
+    request => takePiece(app, request),
   );
 
   app.get(

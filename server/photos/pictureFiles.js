@@ -3,6 +3,7 @@
 import {createHash} from 'node:crypto';
 import {access, readFile, rm} from 'node:fs/promises';
 import {join} from 'node:path';
+import {piecesOf} from './pieces.js';
 import {ifMissing, writeDurably} from '../storage/files.js';
 
 const PNG_FIRST_BYTE = 0x89;
@@ -11,6 +12,7 @@ export const photosIn = dataDir => join(dataDir, 'photos');
 
 export const picturesOf = (dataDir, businessId) => {
   const folder = join(photosIn(dataDir), businessId);
+  const pieces = piecesOf(dataDir, businessId);
   // Keys come from phones, so they are hashed and never used as a path.
   const pathOf = (key, use) =>
     join(folder, `${createHash('sha256').update(key).digest('hex')}.${use}`);
@@ -22,6 +24,7 @@ export const picturesOf = (dataDir, businessId) => {
 
   return {
     has,
+    pieces,
 
     /** `{bytes, mimeType}`, or null. */
     read: async (key, use) => {
@@ -45,14 +48,21 @@ export const picturesOf = (dataDir, businessId) => {
     },
 
     /** Takes what a writer took. Call it after the commit, since a file cannot be rolled back. */
-    dropRemovedPhotos: records =>
-      Promise.all(
-        records
-          .filter(({type, removed}) => type === 'photo' && removed)
-          .flatMap(({id}) => [pathOf(id, 'photo'), pathOf(id, 'thumbnail')])
+    dropRemovedPhotos: async records => {
+      const ids = records
+        .filter(({type, removed}) => type === 'photo' && removed)
+        .map(({id}) => id);
+      await Promise.all(
+        ids
+          .flatMap(id => [pathOf(id, 'photo'), pathOf(id, 'thumbnail')])
           .map(path => rm(path, {force: true})),
-      ),
+      );
+      await pieces.drop(ids);
+    },
 
-    removeAll: () => rm(folder, {recursive: true, force: true}),
+    removeAll: async () => {
+      await rm(folder, {recursive: true, force: true});
+      await pieces.removeAll();
+    },
   };
 };

@@ -3,9 +3,12 @@ import {z} from 'zod';
 import {firstProblem, idField, recordIn, updateOf} from '../../core/index.js';
 import {Refusal} from '../errors.js';
 import {LIMITS, MEGABYTE} from '../limits.js';
+import {BooksReader} from '../records/reader.js';
 import {writeBooks} from '../records/writer.js';
 import {picturesOf} from './pictureFiles.js';
 import {prepareLogo, preparePhoto} from './pictures.js';
+
+export const sizeField = z.coerce.number().int().positive();
 
 // The photo record's own rules check `kind` and `takenAt`.
 const uploadFields = z.object({
@@ -13,6 +16,7 @@ const uploadFields = z.object({
   jobId: idField.optional(),
   kind: z.string().optional(),
   takenAt: z.string().optional(),
+  size: sizeField.optional(),
 });
 
 // A browser calls a nameless file "blob", and the app names one by its id. Neither means anything to a user.
@@ -20,6 +24,13 @@ const nameOf = ({filename}, id) =>
   !filename || filename === 'blob' || filename.startsWith(`${id}.`)
     ? 'The file'
     : filename.slice(0, 100);
+
+const tooLarge = name =>
+  new Refusal(
+    413,
+    `${name} is too large. The limit is ${LIMITS.pictureBytes / MEGABYTE} MB.`,
+    {field: 'file'},
+  );
 
 const readParts = async request => {
   const form = {fields: new Map()};
@@ -42,15 +53,11 @@ const readForm = async request => {
       'Send a multipart form with a few short fields and one file.',
     );
   });
-  if (!file) {
+  if (!file && !fields.has('size')) {
     throw new Refusal(400, 'file: Attach a picture.', {field: 'file'});
   }
-  if (file.isCutShort) {
-    throw new Refusal(
-      413,
-      `${file.name} is too large. The limit is ${LIMITS.pictureBytes / MEGABYTE} MB.`,
-      {field: 'file'},
-    );
+  if (file?.isCutShort) {
+    throw tooLarge(file.name);
   }
   const {data, error} = uploadFields.safeParse(Object.fromEntries(fields));
   if (error) {
@@ -68,7 +75,7 @@ export const markUploaded = (writer, id) => {
 };
 
 /** Makes the photo's record, unless a phone has. Gives false if it was since removed. */
-const filePhoto = async (writer, role, {id, file, ...fields}) => {
+const filePhoto = async (writer, role, {id, file, size, ...fields}) => {
   await writer.load([{type: 'photo', id}]);
   if (writer.stored('photo', id)?.removed) {
     return false;
@@ -83,17 +90,70 @@ const filePhoto = async (writer, role, {id, file, ...fields}) => {
   return true;
 };
 
+/** Whether there is no need for the file: it is stored, or its photo has been removed. */
+const isUnneeded = async (reader, pictures, id) => {
+  await reader.load([{type: 'photo', id}]);
+  return (
+    reader.stored('photo', id)?.removed ||
+    (await pictures.has(id, 'photo')) ||
+    pictures.has(id, 'logo')
+  );
+};
+
+/** Gives how many bytes of the picture the server now has. */
+export const takePiece = async (app, {caller, params: {id}, query, body}) => {
+  const {businessId, userId} = caller;
+  const {offset, size} = query;
+  if (size > LIMITS.pictureBytes) {
+    throw tooLarge('The file');
+  }
+  if (!Buffer.isBuffer(body) || offset + body.length > size) {
+    throw new Refusal(
+      400,
+      'Send a piece as application/octet-stream, ending within the size.',
+    );
+  }
+  const pictures = picturesOf(app.settings.dataDir, businessId);
+  const received = await writeBooks(app.db, businessId, async writer =>
+    (await isUnneeded(writer, pictures, id))
+      ? size
+      : pictures.pieces.add({id, userId, size}, offset, body),
+  );
+  return {received};
+};
+
+/** The picture that came in pieces, or null where an earlier request has dealt with it. */
+const joinPieces = async (app, {businessId, userId}, {id, size}) => {
+  const pictures = picturesOf(app.settings.dataDir, businessId);
+  const bytes = await pictures.pieces.read({id, userId, size});
+  if (bytes) {
+    return {bytes, name: 'The file'};
+  }
+  if (await isUnneeded(new BooksReader(app.db, businessId), pictures, id)) {
+    return null;
+  }
+  throw new Refusal(
+    409,
+    'Some of that picture has not arrived. Send it again.',
+  );
+};
+
 export const takeUpload = async (app, request) => {
   const {businessId, role} = request.caller;
+  const pictures = picturesOf(app.settings.dataDir, businessId);
   const form = await readForm(request);
   if (!form.jobId && role !== 'owner') {
     throw new Refusal(403, 'Not allowed: only the owner can change the logo.');
   }
-  const files = await (form.jobId ? preparePhoto : prepareLogo)(form.file);
-  await writeBooks(app.db, businessId, async writer => {
-    if (!form.jobId || (await filePhoto(writer, role, form))) {
-      await picturesOf(app.settings.dataDir, businessId).keep(form.id, files);
-    }
-  });
+  const file = form.file ?? (await joinPieces(app, request.caller, form));
+  if (file) {
+    const files = await (form.jobId ? preparePhoto : prepareLogo)(file);
+    await writeBooks(app.db, businessId, async writer => {
+      if (!form.jobId || (await filePhoto(writer, role, form))) {
+        await pictures.keep(form.id, files);
+      }
+    });
+    await pictures.pieces.drop([form.id]);
+  }
   return {id: form.id, storageKey: form.id};
 };

@@ -24,11 +24,12 @@ export const writeCursor = ({epoch, position, wholeAt}) =>
 /** Where the caller's phone has got to. */
 export const cursorOf = ({epoch}, {since}) => readCursor(since || `${epoch}.0`);
 
-const restored = () =>
+// The epoch tells a phone whether this is the restore that it was part of the way through.
+const restored = epoch =>
   new Refusal(
     412,
     'The server was restored from a backup, and needs your records again.',
-    {restored: true},
+    {restored: true, epoch},
   );
 
 // A phone that is ahead of the server shows that the database was put back by hand.
@@ -56,7 +57,7 @@ const refuseAhead = async (db, {businessId, role, counter}) => {
 export const requireSameEpoch = async ({server, caller, query}) => {
   const cursor = cursorOf(caller, query);
   if (cursor.epoch !== caller.epoch) {
-    throw restored();
+    throw restored(caller.epoch);
   }
   if (cursor.position > caller.counter) {
     await refuseAhead(server.db, caller);

@@ -8,15 +8,15 @@ const entryOf = ({type, id, removed, fields}) =>
   `{"type":"${type}","id":"${id}",${removed ? '"removed":true' : `"fields":${fields}`}}`;
 
 /** How many of the rows fit a page. The first always does. */
-const countThatFit = rows => {
+const countThatFit = (rows, bytes) => {
   let count = 0;
-  for (let size = 0; count < rows.length && size < LIMITS.pageBytes; count++) {
+  for (let size = 0; count < rows.length && size < bytes; count++) {
     size += rows[count].size;
   }
   return Math.min(count, LIMITS.pageRecords);
 };
 
-const readPage = async (db, {businessId, counter}, after) => {
+const readPage = async (db, {businessId, counter}, after, bytes) => {
   const changed = recordsOf(db, businessId)
     .where('version', '>', after)
     .orderBy('version');
@@ -24,7 +24,7 @@ const readPage = async (db, {businessId, counter}, after) => {
     .select(['version', 'size'])
     .limit(LIMITS.pageRecords + 1)
     .execute();
-  const count = countThatFit(sizes);
+  const count = countThatFit(sizes, Math.min(bytes, LIMITS.pageBytes));
   const more = count < sizes.length;
   const last = sizes[count - 1]?.version ?? after;
   const rows = await changed
@@ -34,15 +34,31 @@ const readPage = async (db, {businessId, counter}, after) => {
   return {rows, more, position: more ? last : Math.max(last, counter)};
 };
 
-export const pullPage = async (db, caller, cursor) => {
+/** How many records a pull has given up to `position`, on all of its pages, and of how many. */
+const progressOf = async (db, {businessId}, {wholeAt}, position) => {
+  const {done, total} = await recordsOf(db, businessId)
+    .where('version', '>', wholeAt)
+    .select(({fn}) => [
+      fn.countAll().filterWhere('version', '<=', position).as('done'),
+      fn.countAll().as('total'),
+    ])
+    .executeTakeFirst();
+  return {done: Number(done), total: Number(total)};
+};
+
+/** A phone on a weak connection asks for a page of fewer `bytes`. */
+export const pullPage = async (db, caller, cursor, bytes = Infinity) => {
   const {rows, more, position} =
     cursor.position === caller.counter
       ? {rows: [], more: false, position: cursor.position}
-      : await readPage(db, caller, cursor.position);
+      : await readPage(db, caller, cursor.position, bytes);
   const next = writeCursor({
     ...cursor,
     position,
     wholeAt: more ? cursor.wholeAt : position,
   });
-  return `{"records":[${rows.map(entryOf).join(',')}],"cursor":"${next}","more":${more}}`;
+  const progress = more
+    ? `,"progress":${JSON.stringify(await progressOf(db, caller, cursor, position))}`
+    : '';
+  return `{"records":[${rows.map(entryOf).join(',')}],"cursor":"${next}","more":${more}${progress}}`;
 };

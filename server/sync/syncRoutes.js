@@ -110,12 +110,21 @@ export const syncRoutes = async app => {
       preHandler: requireSameEpoch,
       schema: {
         summary: 'The records that changed since a cursor',
-        querystring: sinceQuery,
-        response: {200: pageOf(pulledRecord)},
+        querystring: sinceQuery.extend({
+          bytes: z.coerce.number().int().positive().optional(),
+        }),
+        response: {
+          200: pageOf(pulledRecord).extend({
+            progress: z
+              .object({done: z.number(), total: z.number()})
+              .optional(),
+          }),
+        },
       },
     },
     async ({caller, query}, reply) => {
-      const page = await pullPage(app.db, caller, cursorOf(caller, query));
+      const cursor = cursorOf(caller, query);
+      const page = await pullPage(app.db, caller, cursor, query.bytes);
       return reply.type('application/json; charset=utf-8').send(page);
     },
   );

@@ -182,6 +182,12 @@ export const requestsAbout = ({
       form: {id: 'more', jobId, kind: 'after', takenAt: '2026-10-01T09:00:00Z'},
       file: picture,
     },
+    'PATCH /photos/:id': {
+      gets: [200, 200, 200],
+      params: {id: 'pieces'},
+      query: {offset: 0, size: picture.length},
+      file: picture,
+    },
     'GET /photos/:id': {
       gets: [404, 200, 200],
       params: {id: photo.id},
@@ -219,7 +225,8 @@ export const perform = (client, route, {params, query, body, form, file}) => {
   return client.request(
     method,
     `${path}?${new URLSearchParams(textsOf(query))}`,
-    body,
+    file ?? body,
+    file && {'content-type': 'application/octet-stream'},
   );
 };
 

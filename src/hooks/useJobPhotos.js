@@ -54,6 +54,12 @@ export const useNewPhotos = file => {
 export const useUploadState = ({id}) =>
   useSelector(state => state.workspace.uploads[id]?.state);
 
+/** How much of the photo has gone, where it is going in pieces. */
+export const useUploadShare = ({id}) =>
+  useSelector(({workspace: {uploads}}) =>
+    uploads[id]?.state === 'pending' ? uploads[id].share : undefined,
+  );
+
 /** Those of `photos` whose upload has failed, with the first one's reason. */
 export const useFailedUploads = photos => {
   const workspace = useWorkspace();

@@ -8,7 +8,7 @@ export const useSyncStop = () =>
   useSelector(state => state.workspace.stoppedBy);
 
 const summaryOf = ({
-  workspace: {activity, received, waiting, uploads, isOpening},
+  workspace: {activity, progress, waiting, uploads, isOpening},
 }) => {
   const unsent = waiting + Object.keys(uploads).length;
   const isBusy = activity === 'syncing' || waiting > 0;
@@ -17,12 +17,16 @@ const summaryOf = ({
   const failed = Object.values(uploads).filter(
     upload => upload.state === 'failed',
   ).length;
+  const photoShare = Object.values(uploads).find(
+    upload => upload.state === 'pending' && upload.share > 0,
+  )?.share;
   return {
     state: isOpening && !isStopped ? 'opening' : state,
     isStopped,
     unsent,
     failed,
-    received,
+    progress,
+    photoShare,
   };
 };
 
@@ -32,7 +36,8 @@ export const useIsOpening = () =>
 
 /**
  * `state` is opening, saved or syncing; or, when sync `isStopped`, offline, full, serverFull or fault.
- * `received` counts a long pull's records.
+ * `progress` is a long round's `{step, done, total}`, and `photoShare` is how much has gone
+ * of a picture that is going in pieces.
  */
 export const useSyncState = () => {
   const workspace = useWorkspace();

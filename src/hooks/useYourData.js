@@ -7,6 +7,7 @@ import {downloadFile} from '~native/download';
 import {share} from '~native/share';
 import {deleteAccount, sendBeforeDeletion} from '~redux/accountFlows';
 import {tokensOf} from '~services/deviceMemory';
+import {untilSilent} from '~services/sync/silence';
 import {unsentWorkInWords} from '~services/unsentWork';
 import {dismissToast, notify} from '~utils/notify';
 import {useAccount} from './useAccount';
@@ -23,6 +24,7 @@ export const useExport = () => {
   const workspace = useWorkspace();
   const today = useToday();
   const [problem, setProblem] = useState(null);
+  const [kilobytes, setKilobytes] = useState(0);
 
   const exportAll = async () => {
     setProblem(null);
@@ -32,21 +34,30 @@ export const useExport = () => {
     }
     try {
       const {token} = await tokensOf(account).read();
-      const file = await downloadFile({
-        url: `${account.serverUrl}/account/export`,
-        headers: {Authorization: `Bearer ${token}`},
-        name: `Business export ${today}.zip`,
-        mimeType: 'application/zip',
-      });
+      const file = await untilSilent(({signal, onMoved}) =>
+        downloadFile({
+          url: `${account.serverUrl}/account/export`,
+          headers: {Authorization: `Bearer ${token}`},
+          name: `Business export ${today}.zip`,
+          mimeType: 'application/zip',
+          signal,
+          onBytes: bytes => {
+            onMoved();
+            setKilobytes(Math.floor(bytes / 1000));
+          },
+        }),
+      );
+      setKilobytes(0);
       if ((await share({file})).byHand) {
         notify('Your export is downloaded.', {tone: 'success'});
       }
     } catch {
+      setKilobytes(0);
       setProblem(CUT_SHORT);
     }
   };
 
-  return {problem, exportAll};
+  return {problem, kilobytes, exportAll};
 };
 
 export const useDeletion = () => {

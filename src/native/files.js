@@ -21,6 +21,8 @@ export const keepFile = async (name, uri) =>
 export const saveBytes = async (name, arrayBuffer) =>
   withFolder(kept(name)).write(new Uint8Array(arrayBuffer));
 
+export const fileBytes = name => kept(name).arrayBuffer();
+
 export const hasFile = async name => kept(name).exists;
 
 export const fileUri = async name => kept(name).uri;

@@ -42,6 +42,8 @@ export const fileUri = async name => {
   return objectUrls.get(name);
 };
 
+export const fileBytes = async name => (await blobOf(name)).arrayBuffer();
+
 export const fileDataUri = async (name, mimeType) => {
   const blob = await blobOf(name, mimeType);
   return new Promise((resolve, reject) => {

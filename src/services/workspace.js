@@ -37,7 +37,7 @@ export const openWorkspace = async ({
 }) => {
   const store = await openDeviceStore(storage);
   const awaitedSends = new Map();
-  let connection = {activity: 'idle', received: 0};
+  let connection = {activity: 'idle', progress: null};
   let isConnected = true;
   let isOpen = true;
 
@@ -57,8 +57,9 @@ export const openWorkspace = async ({
       });
     }
   };
-  const report = (activity, received = 0) => {
-    connection = {activity, received};
+  // A round that breaks off keeps its progress, since the next carries on from there.
+  const report = (activity, progress = connection.progress) => {
+    connection = {activity, progress};
     publish();
   };
 
@@ -95,7 +96,7 @@ export const openWorkspace = async ({
     }
     const round = await oneTabAtATime(folder, () =>
       syncRound(replica, remote, {
-        onReceived: received => report('syncing', received),
+        onProgress: progress => report('syncing', progress),
         onPicturesLost: pictures.uploadAgain,
       }),
     );
@@ -104,7 +105,7 @@ export const openWorkspace = async ({
       awaitedSends.set(id, round.answers.get(id) ?? awaitedSends.get(id));
       unawaited.delete(id);
     }
-    report('idle');
+    report('idle', null);
     onRound({...round, answers: unawaited});
     pictures.upload();
     fetchLogo();
@@ -160,7 +161,9 @@ export const openWorkspace = async ({
     commit: edits => replica.commit(edits).then(syncSoon),
     dismissRefusal: replica.dismissRefusal,
     discardUnsent: () =>
-      discardUnsent({store, replica, pictures}).then(syncSoon),
+      discardUnsent({store, replica, pictures})
+        .then(() => report(connection.activity, null))
+        .then(syncSoon),
     keep: (key, value) =>
       value === undefined
         ? store.remove([`kept/${key}`])

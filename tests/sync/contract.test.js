@@ -43,10 +43,20 @@ for (const [name, open] of Object.entries(backends)) {
     ]);
     return remote;
   };
-  const statuses = async (remote, changes) =>
-    (await remote.push(changes)).results.map(({status}) => status);
-  const stored = async (remote, id) =>
-    (await remote.pull()).records.find(record => record.id === id).fields;
+  // A push may answer only the first few.
+  const statuses = async (remote, changes) => {
+    const {results} = await remote.push(changes);
+    const rest = changes.slice(results.length);
+    return [
+      ...results.map(({status}) => status),
+      ...(rest.length > 0 ? await statuses(remote, rest) : []),
+    ];
+  };
+  const stored = async (remote, id, since) => {
+    const {records, cursor, more} = await remote.pull(since);
+    const found = records.find(record => record.id === id);
+    return !found && more ? stored(remote, id, cursor) : found.fields;
+  };
 
   describe(name, () => {
     test('answers each change, and one refusal holds up no other', async () => {

@@ -5,8 +5,11 @@ import {ActionButton, Card, Notice, Words} from '~components/Common';
 import {useExport} from '~hooks/useYourData';
 import {countOf} from '~utils/countOf';
 
+const sizeInWords = kilobytes =>
+  kilobytes < 1000 ? `${kilobytes} kB` : `${(kilobytes / 1000).toFixed(1)} MB`;
+
 export const ExportCard = ({kind}) => {
-  const {problem, exportAll} = useExport();
+  const {problem, kilobytes, exportAll} = useExport();
   const waiting = useSelector(
     state => Object.keys(state.workspace.uploads).length,
   );
@@ -29,6 +32,12 @@ export const ExportCard = ({kind}) => {
         label="Export everything"
         onPress={exportAll}
       />
+      {kilobytes > 0 && (
+        <Words
+          variant="small"
+          tone="muted"
+          align="center">{`${sizeInWords(kilobytes)} downloaded so far`}</Words>
+      )}
     </Card>
   );
 };

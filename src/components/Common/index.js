@@ -15,6 +15,7 @@ export * from './NothingYet';
 export * from './Notice';
 export * from './OutOfSight';
 export * from './Pill';
+export * from './ProgressBar';
 export * from './RecordList';
 export * from './ScreenFrame';
 export * from './ScrollArea';

@@ -3,7 +3,7 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import {Glyph, Row, Words} from '~components/Common';
+import {Glyph, percentOf, Row, Words} from '~components/Common';
 import {useSyncState} from '~hooks/useSyncState';
 
 const ICONS = {
@@ -23,12 +23,24 @@ const STOPS = {
   fault: 'Sync fault',
 };
 
-export const syncWordsOf = ({state, unsent, failed}) => {
+const STEPS = {sending: 'Sent', fetching: 'Fetched', restoring: 'Restored'};
+
+export const progressInWords = ({step, done, total}) =>
+  `${STEPS[step]} ${done} of ${total}`;
+
+export const syncWordsOf = ({state, unsent, failed, progress, photoShare}) => {
   if (state === 'opening') {
     return 'Opening past jobs';
   }
   if (STOPS[state]) {
-    return unsent > 0 ? `${STOPS[state]} · ${unsent} to sync` : STOPS[state];
+    const left = unsent - (progress?.step === 'sending' ? progress.done : 0);
+    return left > 0 ? `${STOPS[state]} · ${left} to sync` : STOPS[state];
+  }
+  if (progress) {
+    return progressInWords(progress);
+  }
+  if (photoShare) {
+    return `Syncing ${unsent} · photo ${percentOf(photoShare)}%`;
   }
   if (unsent > 0) {
     return unsent === failed ? `${failed} not uploaded` : `Syncing ${unsent}`;

@@ -8,6 +8,7 @@ import {Image, StyleSheet, View} from 'react-native';
 import {
   Glyph,
   GlyphTile,
+  percentOf,
   Pill,
   PinnedText,
   Tappable,
@@ -15,7 +16,7 @@ import {
   usePalette,
 } from '~components/Common';
 import {PHOTO_KINDS} from '~config/photoFields';
-import {useUploadState} from '~hooks/useJobPhotos';
+import {useUploadShare, useUploadState} from '~hooks/useJobPhotos';
 import {usePhotoUri} from '~hooks/usePictures';
 import {radius, space} from '~theme';
 
@@ -42,6 +43,9 @@ export const PhotoTile = ({
   const isLarge = useIsLargeText();
   const uri = usePhotoUri(photo, 'thumbnail');
   const upload = UPLOADS[useUploadState(photo)];
+  const share = useUploadShare(photo);
+  const percent = share > 0 && `${percentOf(share)}%`;
+  const standing = percent ? `, ${percent} uploaded` : upload?.words;
   const kind = PHOTO_KINDS[photo.kind];
   const mark = checked
     ? {icon: Check, tone: 'success'}
@@ -50,7 +54,7 @@ export const PhotoTile = ({
     <Tappable
       role={role}
       aria-checked={checked}
-      label={`${kind} photo ${number}${upload?.words ?? ''}`}
+      label={`${kind} photo ${number}${standing ?? ''}`}
       onPress={onPress}
       style={[styles.tile, {backgroundColor: palette.neutralTint}]}>
       {uri ? (
@@ -76,6 +80,13 @@ export const PhotoTile = ({
           <Pill label={kind} />
         </PinnedText>
       </View>
+      {percent && (
+        <View style={styles.percent}>
+          <PinnedText>
+            <Pill label={percent} tone="info" />
+          </PinnedText>
+        </View>
+      )}
       {mark && (
         <View style={styles.mark}>
           <GlyphTile icon={mark.icon} tone={mark.tone} size={30} />
@@ -112,6 +123,7 @@ const styles = StyleSheet.create({
   kind: {position: 'absolute', left: space.xs, bottom: space.xs},
   centred: {left: -space.sm, right: -space.sm, alignItems: 'center'},
   mark: {position: 'absolute', right: space.xs, top: space.xs},
+  percent: {position: 'absolute', left: space.xs, top: space.xs},
   rows: {flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs},
   cell: {padding: space.xs},
 });

@@ -9,7 +9,7 @@ const initialState = {
   isOpening: false,
   activity: 'idle',
   stoppedBy: null,
-  received: 0,
+  progress: null,
   waiting: 0,
   refusals: [],
   uploads: {},

@@ -5,19 +5,22 @@ import {ActivityIndicator} from 'react-native';
 import {
   ActionButton,
   NothingYet,
+  ProgressBar,
   ScreenFrame,
+  Stack,
   usePalette,
+  Words,
 } from '~components/Common';
 import {STOP_NOTICES, SyncStopNotice} from '~components/Faults/SyncStopNotice';
+import {progressInWords} from '~components/Home/SyncMark';
 import {useAccount} from '~hooks/useAccount';
 import {useSignOut} from '~hooks/useSignOut';
 import {useSyncState} from '~hooks/useSyncState';
-import {countOf} from '~utils/countOf';
 
 export const FirstSync = () => {
   const {info} = usePalette();
   const {account} = useAccount();
-  const {state, received, syncNow} = useSyncState();
+  const {state, isStopped, progress, syncNow} = useSyncState();
   const signOut = useSignOut();
   return (
     <ScreenFrame
@@ -30,18 +33,30 @@ export const FirstSync = () => {
         <NothingYet
           icon={CloudOff}
           title="The server cannot be reached"
-          text="This device needs signal once, to fetch your records. After that it works without."
+          text={
+            progress
+              ? 'What has come so far is kept. The rest follows when there is signal.'
+              : 'This device needs signal once, to fetch your records. After that it works without.'
+          }
           action={{label: 'Try again', onPress: syncNow}}
         />
       ) : (
-        <>
-          <NothingYet
-            icon={CloudDownload}
-            title="Fetching your records"
-            text={received > 0 && `${countOf(received, 'record')} so far`}
+        <NothingYet icon={CloudDownload} title="Fetching your records" />
+      )}
+      {progress ? (
+        <Stack gap="sm">
+          <ProgressBar
+            label="Records fetched"
+            share={progress.done / progress.total}
           />
+          <Words tone="muted" align="center">
+            {progressInWords(progress)}
+          </Words>
+        </Stack>
+      ) : (
+        !isStopped && (
           <ActivityIndicator aria-label="Fetching" size="large" color={info} />
-        </>
+        )
       )}
     </ScreenFrame>
   );

@@ -6,30 +6,21 @@ import {
   keepFile,
   removeFile,
   saveBytes,
-  uploadPart,
 } from '~native/files';
-import {requireOurs} from '../sync/apiClient';
-
-// Android times a whole request, and a photo is slow on one bar of signal.
-const TRANSFER_TIMEOUT_MS = 120000;
+import {createPictureDownload} from './pictureDownload';
+import {createPictureUpload} from './pictureUpload';
 
 /** `signal` ends every transfer, so that none writes to an account that has been erased. */
 export const openPictureFiles = ({folder, api, signal}) => {
-  const transfer = {timeout: TRANSFER_TIMEOUT_MS, signal};
+  const upload = createPictureUpload({api, signal});
+  const fetchBytes = createPictureDownload({api, signal});
   const downloads = new Map();
 
   // iOS needs some extension to load a file; every decoder reads the bytes.
   const nameOf = (key, size = 'full') => `${folder}/${key}.${size}.img`;
 
-  const download = async (key, size) => {
-    const {data, headers} = await api.get(`/photos/${key}`, {
-      ...transfer,
-      params: {size},
-      responseType: 'arraybuffer',
-    });
-    requireOurs(headers['content-type']?.startsWith('image/'));
-    await saveBytes(nameOf(key, size), data);
-  };
+  const download = async (key, size) =>
+    saveBytes(nameOf(key, size), await fetchBytes(key, size));
 
   // The full picture serves for a thumbnail too.
   const fetched = async (key, size) => {
@@ -56,18 +47,7 @@ export const openPictureFiles = ({folder, api, signal}) => {
       await removeFile(nameOf(key));
       await removeFile(nameOf(key, 'thumbnail'));
     },
-    post: async (key, {mimeType, fields, since}) => {
-      const form = new FormData();
-      Object.entries({id: key, ...fields}).forEach(
-        ([name, value]) => value && form.append(name, value),
-      );
-      form.append('file', await uploadPart(nameOf(key), mimeType));
-      const {data} = await api.post('/photos', form, {
-        ...transfer,
-        params: {since},
-      });
-      requireOurs(data?.storageKey === key);
-    },
+    post: (key, details) => upload(key, nameOf(key), details),
     uriOf: async (key, size = 'full') => fileUri(await fetched(key, size)),
     dataUriOf: async key =>
       fileDataUri(await fetched(key, 'full'), 'image/png'),

@@ -28,10 +28,15 @@ export const openPictureStore = ({
       isConnected() &&
       !closing.signal.aborted &&
       (!isPhoto || Boolean(photoIn('confirmed', key) && photoIn('books', key))),
-    post: (key, {mimeType}) => {
+    post: (key, {mimeType}, onProgress) => {
       const {jobId, kind, takenAt} = photoIn('books', key) ?? {};
       const since = replica.state().cursor;
-      return files.post(key, {mimeType, fields: {jobId, kind, takenAt}, since});
+      return files.post(key, {
+        mimeType,
+        fields: {jobId, kind, takenAt},
+        since,
+        onProgress,
+      });
     },
   });
 

@@ -1,7 +1,6 @@
 // The one axios client: it adds the token, and answers a 401 with one refresh.
 import axios from 'axios';
-
-const TIMEOUT_MS = 15000;
+import {watchingForSilence} from './silence.js';
 
 // A 401 signs the user out and a 410 clears the device, so the server marks its own.
 const OUR_MARKS = {401: 'signedOut', 410: 'departed'};
@@ -43,8 +42,7 @@ export const describeFailure = error => {
 export const createApiClient = ({serverUrl, tokens, adapter}) => {
   const settings = {
     baseURL: serverUrl,
-    timeout: TIMEOUT_MS,
-    ...(adapter && {adapter}),
+    adapter: watchingForSilence(adapter),
   };
   const api = axios.create(settings);
   if (!tokens) {

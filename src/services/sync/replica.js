@@ -4,6 +4,7 @@
 import isEqual from 'fast-deep-equal';
 
 import {isSent, recordIn, withRecords} from '../../../core/index.js';
+import {checkpointsIn} from './checkpoints.js';
 import {createTurns} from './inTurn.js';
 import {
   EditRefused,
@@ -129,6 +130,7 @@ export const openReplica = async ({store, role, newId, now, onChange}) => {
     },
 
     readRemovals: saved.readRemovals,
+    checkpoints: checkpointsIn(store),
 
     markPastJobs: () =>
       inTurn(() => saved.markPastJobs(confirmed, now().slice(0, 10))),

@@ -1,7 +1,7 @@
 // The four calls of sync, and recovery, to the real server. Each gives the server's verdict,
 // or throws where there is none, so that the queue is kept and tried again.
-import {inBatches} from '../../../core/index.js';
 import {requireOurs, statusOf} from './apiClient.js';
+import {createPace} from './pace.js';
 
 const VERDICTS = [400, 403, 404, 409, 413];
 
@@ -22,15 +22,35 @@ const bodyWith = (field, {data}) => {
 // A day's offline work shrinks tenfold; a single edit is not worth the effort.
 const GZIP_FROM_CHARACTERS = 4000;
 
-// Small enough to cross a poor connection within the timeout.
-const MOST_CHARACTERS = 1000000;
+// Both are sizes before gzip. A reply shows that it is moving, so a page may take longer.
+const BATCH_CHARACTERS = {least: 8000, first: 32000, most: 1000000};
+const PAGE_BYTES = {least: 16000, first: 128000, most: 4000000, aimMs: 10000};
+
+/** The JSON of as many items, from the first, as fit `size`. The first always does. */
+const textsThatFit = (items, size) => {
+  const texts = [];
+  let length = 0;
+  for (const item of items) {
+    const text = JSON.stringify(item);
+    length += text.length + 1;
+    if (length > size && texts.length > 0) {
+      break;
+    }
+    texts.push(text);
+  }
+  return texts;
+};
 
 export const createServerRemote = (api, gzipBody) => {
+  const batchPace = createPace(BATCH_CHARACTERS);
+  const pagePace = createPace(PAGE_BYTES);
+
   // `since` lets a server that was restored stop the phone before judging its work.
-  const post = async (path, json, since) => {
+  const post = async (path, json, {since, canShrink}) => {
     const isLong = json.length >= GZIP_FROM_CHARACTERS;
     return api.post(path, isLong ? await gzipBody(json) : json, {
       params: {since},
+      canShrink,
       transformRequest: [],
       headers: {
         'Content-Type': 'application/json',
@@ -40,60 +60,60 @@ export const createServerRemote = (api, gzipBody) => {
   };
 
   /**
-   * Posts `bodyOf(items)` and gives its reply, in a list. A body that is too large
-   * goes in parts, each with a reply, so that one item holds up no other.
+   * Posts as many of `items` as suit the connection, and gives the reply, whose `results`
+   * say how many that was. `bodyOf` takes their list as JSON.
    */
-  const postInParts = async (path, items, bodyOf, since) => {
-    const json = JSON.stringify(bodyOf(items));
-    const isSingle = items.length <= 1;
-    if (isSingle || json.length <= MOST_CHARACTERS) {
-      try {
-        return [bodyWith('results', await post(path, json, since))];
-      } catch (error) {
-        if (statusOf(error) !== 413) {
-          throw error;
-        }
-        if (isSingle) {
-          return [{results: items.map(({id}) => ({id, ...verdictOf(error)}))}];
-        }
+  const postBatch = async (path, items, bodyOf, since) => {
+    const texts = textsThatFit(items, batchPace.size() - bodyOf('[]').length);
+    const json = bodyOf(`[${texts.join(',')}]`);
+    const canShrink = texts.length > 1;
+    try {
+      const reply = await batchPace.timed(
+        () => post(path, json, {since, canShrink}),
+        () => json.length,
+      );
+      requireOurs(reply.data?.results?.length === texts.length);
+      return reply.data;
+    } catch (error) {
+      if (statusOf(error) !== 413) {
+        throw error;
       }
+      // Halving finds the one item that is too large, so that it holds up no other.
+      return canShrink
+        ? postBatch(path, items.slice(0, texts.length / 2), bodyOf, since)
+        : {results: [{id: items[0].id, ...verdictOf(error)}]};
     }
-    // One more than would just do, since items differ in size.
-    const partCount = Math.ceil(json.length / MOST_CHARACTERS) + 1;
-    const replies = [];
-    for (const part of inBatches(items, Math.ceil(items.length / partCount))) {
-      replies.push(...(await postInParts(path, part, bodyOf, since)));
-    }
-    return replies;
   };
 
-  const push = async (all, since) => {
-    const bodyOf = changes => ({changes});
-    const replies = await postInParts('/sync/push', all, bodyOf, since);
-    // A part's page would lack what the other parts made.
-    return replies.length === 1
-      ? replies[0]
-      : {results: replies.flatMap(({results}) => results)};
-  };
+  const push = (changes, since) =>
+    postBatch('/sync/push', changes, list => `{"changes":${list}}`, since);
 
-  /** Gives the keys of the pictures that the server lacks. */
-  const recover = async (all, cursor) => {
-    const bodyOf = records => ({cursor, records});
-    const replies = await postInParts('/sync/recover', all, bodyOf);
-    return replies.flatMap(({missingPictures = []}) => missingPictures);
+  const recover = (records, cursor) =>
+    postBatch(
+      '/sync/recover',
+      records,
+      list => `{"cursor":${JSON.stringify(cursor)},"records":${list}}`,
+    );
+
+  const pull = async since => {
+    const bytes = pagePace.size();
+    const reply = await pagePace.timed(
+      () => api.get('/sync/pull', {params: {since, bytes}}),
+      ({data}) => (data?.more ? bytes : 0),
+    );
+    return bodyWith('records', reply);
   };
 
   const send = path => (recordId, body, since) =>
     post(
       `/${path}/${encodeURIComponent(recordId)}/send`,
       JSON.stringify(body),
-      since,
+      {since},
     ).then(reply => ({status: 200, ...bodyWith('number', reply)}), verdictOf);
 
   return {
     push,
-    pull: async since =>
-      bodyWith('records', await api.get('/sync/pull', {params: {since}})),
+    pull,
     sendQuote: send('quotes'),
     sendInvoice: send('invoices'),
     recover,

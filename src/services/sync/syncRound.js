@@ -1,9 +1,9 @@
 // One round of sync: push the queue in order, take in what is new, then settle.
-// A round that breaks off changes nothing in the queue, and repeats are harmless.
+// A round that breaks off changes nothing in the queue, and the next carries on from
+// its checkpoints. Repeats are harmless.
 import {
   completeRecords,
   followMovedSends,
-  inBatches,
   inRecoveryOrder,
   MAX_CHANGES_PER_PUSH,
   RECORD_TYPES,
@@ -20,62 +20,105 @@ const changesFrom = (queue, from) => {
   return sendAt < 0 ? next : next.slice(0, sendAt);
 };
 
-/** Says whether the reply brought all that is new, as it does for a phone that had missed nothing. */
-const pushBatch = async (changes, replica, remote, answers) => {
+/**
+ * The remote may take only the first few. `isCurrent` says that the reply brought
+ * all that is new, as it does for a phone that had missed nothing.
+ */
+const pushBatch = async (changes, replica, remote) => {
   const {confirmed, cursor} = replica.state();
   const {results, page} = await remote.push(changes, cursor);
-  results.forEach(result => answers.set(result.id, result));
   if (page) {
-    const taken = changes.filter(({id}) => answers.get(id).status === 200);
+    const taken = changes.filter((_, at) => results[at]?.status === 200);
     const records = completeRecords(page.records, confirmed, taken);
     await replica.receive({...page, records});
   }
-  return Boolean(page);
+  return {
+    answered: results.map((result, at) => [changes[at].id, result]),
+    isCurrent: Boolean(page),
+  };
 };
 
-const pushQueue = async (replica, remote) => {
+const pushSend = async ({type, recordId, ...send}, replica, remote) => {
+  const call = type === 'quote' ? remote.sendQuote : remote.sendInvoice;
+  const answer = await call(recordId, send, replica.state().cursor);
+  return {
+    answered: [[send.id, {...answer, claimed: send.number}]],
+    isCurrent: false,
+  };
+};
+
+/** For each draft that the server sent as a new revision, that revision's id. */
+const movedSendsIn = (queue, answers) =>
+  new Map(
+    queue
+      .filter(
+        ({kind, body}) =>
+          kind === 'send' && answers.get(body.id)?.status === 200,
+      )
+      .map(({body}) => [body.recordId, answers.get(body.id).recordId])
+      .filter(([from, to]) => from !== to),
+  );
+
+const pushQueue = async (replica, remote, onProgress) => {
+  const saved = new Map(await replica.checkpoints.readAnswers());
   const {queue} = replica.state();
-  const answers = new Map();
-  const movedTo = new Map();
+  const answers = new Map(
+    queue
+      .filter(({body}) => saved.has(body.id))
+      .map(({body}) => [body.id, saved.get(body.id)]),
+  );
+  const unanswered = queue.filter(({body}) => !answers.has(body.id));
+  let hasCheckpoint = saved.size > 0;
   let isCurrent = false;
-  for (let at = 0; at < queue.length;) {
-    if (queue[at].kind === 'send') {
-      const {type, recordId, ...send} = queue[at++].body;
-      const call = type === 'quote' ? remote.sendQuote : remote.sendInvoice;
-      const answer = await call(recordId, send, replica.state().cursor);
-      answers.set(send.id, {...answer, claimed: send.number});
-      if (answer.status === 200 && answer.recordId !== recordId) {
-        movedTo.set(recordId, answer.recordId);
-      }
-      isCurrent = false;
-    } else {
-      const batch = changesFrom(queue, at);
-      const changes = batch.map(({body}) => followMovedSends(body, movedTo));
-      isCurrent = await pushBatch(changes, replica, remote, answers);
-      at += batch.length;
+  for (let at = 0; at < unanswered.length;) {
+    if (answers.size > 0) {
+      onProgress({step: 'sending', done: answers.size, total: queue.length});
+    }
+    const movedTo = movedSendsIn(queue, answers);
+    const changes = changesFrom(unanswered, at).map(({body}) =>
+      followMovedSends(body, movedTo),
+    );
+    const outcome = await (changes.length > 0
+      ? pushBatch(changes, replica, remote)
+      : pushSend(unanswered[at].body, replica, remote));
+    outcome.answered.forEach(([id, answer]) => answers.set(id, answer));
+    at += outcome.answered.length;
+    isCurrent = outcome.isCurrent;
+    // Otherwise no request is left that could fail.
+    if (at < unanswered.length || !isCurrent) {
+      await replica.checkpoints.addAnswers(outcome.answered);
+      hasCheckpoint = true;
     }
   }
-  return {answers, isCurrent};
+  return {answers, isCurrent, hasCheckpoint};
 };
 
-const pullSince = async (cursor, replica, remote, onReceived) => {
-  let received = 0;
+const pullSince = async (cursor, replica, remote, onProgress) => {
   let page = await remote.pull(cursor);
   while (page) {
-    received += page.records.length;
+    if (page.progress) {
+      onProgress({step: 'fetching', ...page.progress});
+    }
     // The next page travels while this one is written.
     [, page] = await Promise.all([
       replica.receive(page),
       page.more ? remote.pull(page.cursor) : null,
     ]);
-    if (page) {
-      onReceived?.(received);
-    }
   }
 };
 
+/** How many of the records this same restore has been offered already. */
+const countOffered = (offered, records, {epoch, cursor}) =>
+  epoch &&
+  offered?.epoch === epoch &&
+  offered.cursor === cursor &&
+  offered.lastId === records[offered.count - 1]?.id
+    ? offered.count
+    : 0;
+
 // What the server refuses here stays on the phone: a pull only ever adds to it.
-const offerAgain = async (replica, remote, onPicturesLost) => {
+const offerAgain = async (replica, remote, epoch, listeners) => {
+  const {checkpoints} = replica;
   const {confirmed, cursor} = replica.state();
   const held = inRecoveryOrder(
     Object.keys(RECORD_TYPES).flatMap(type =>
@@ -83,21 +126,42 @@ const offerAgain = async (replica, remote, onPicturesLost) => {
     ),
   );
   const records = withRemovals(held, await replica.readRemovals());
-  for (const batch of inBatches(records, MAX_CHANGES_PER_PUSH)) {
-    const missingPictures = await remote.recover(batch, cursor);
-    await onPicturesLost?.(missingPictures);
+  const offered = await checkpoints.readOffered();
+  let count = countOffered(offered, records, {epoch, cursor});
+  while (count < records.length) {
+    listeners.onProgress({
+      step: 'restoring',
+      done: count,
+      total: records.length,
+    });
+    const batch = records.slice(count, count + MAX_CHANGES_PER_PUSH);
+    const {results, missingPictures = []} = await remote.recover(batch, cursor);
+    await listeners.onPicturesLost?.(missingPictures);
+    count += results.length;
+    const lastId = records[count - 1].id;
+    await checkpoints.saveOffered({epoch, cursor, count, lastId});
   }
 };
 
-/** Gives the server's `answers` by entry id, and what was `refused` or `revised`. */
+/**
+ * Gives the server's `answers` by entry id, and what was `refused` or `revised`.
+ * `onProgress` gets `{step, done, total}` during work that takes several requests.
+ */
 export const syncRound = async (replica, remote, listeners = {}) => {
-  const {onReceived, onPicturesLost} = listeners;
+  const {onProgress = () => {}, onPicturesLost} = listeners;
   const exchange = async () => {
-    const {answers, isCurrent} = await pushQueue(replica, remote);
+    const {answers, isCurrent, hasCheckpoint} = await pushQueue(
+      replica,
+      remote,
+      onProgress,
+    );
     if (!isCurrent) {
-      await pullSince(replica.state().cursor, replica, remote, onReceived);
+      await pullSince(replica.state().cursor, replica, remote, onProgress);
     }
     const verdicts = await replica.settle(answers);
+    if (hasCheckpoint) {
+      await replica.checkpoints.dropAnswers();
+    }
     await replica.markPastJobs();
     return {answers, ...verdicts};
   };
@@ -107,8 +171,12 @@ export const syncRound = async (replica, remote, listeners = {}) => {
     if (statusOf(error) !== 412) {
       throw error;
     }
-    await offerAgain(replica, remote, onPicturesLost);
-    await pullSince(undefined, replica, remote, onReceived);
+    // It may have lost what it answered, too.
+    await replica.checkpoints.dropAnswers();
+    const {epoch} = error.response.data;
+    await offerAgain(replica, remote, epoch, {onProgress, onPicturesLost});
+    await pullSince(undefined, replica, remote, onProgress);
+    await replica.checkpoints.dropOffered();
     return exchange();
   });
 };

@@ -1,4 +1,5 @@
 // The little of Expo's runtime that its libraries ask for: mainly the way to their native sides.
+import {randomUUID} from 'node:crypto';
 import {FileSystem} from './fileSystem';
 import {ExpoImageManipulator} from './pictures';
 import {ExpoLocation} from './system';
@@ -13,4 +14,5 @@ export const requireNativeModule = name => {
 };
 
 export {Platform} from 'react-native';
+export const uuid = {v4: randomUUID};
 export const createPermissionHook = () => {};

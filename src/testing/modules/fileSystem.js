@@ -46,6 +46,9 @@ class FileSystemFile extends Entry {
     }
     fs.writeFileSync(this.path, content);
   }
+  async bytes() {
+    return new Uint8Array(fs.readFileSync(this.path));
+  }
   async base64() {
     return fs.readFileSync(this.path, 'base64');
   }
@@ -65,6 +68,7 @@ class FileSystemFile extends Entry {
 export const FileSystem = {
   FileSystemDirectory,
   FileSystemFile,
+  addListener: () => ({remove: () => {}}),
   downloadFileAsync: async (url, target, {headers, idempotent} = {}) => {
     if (target.exists && !idempotent) {
       throw new Error('The destination already exists');

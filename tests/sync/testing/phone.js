@@ -16,9 +16,9 @@ const {openWorkspace} = await importFromApp('services/workspace.js');
 export const openPhone = async (
   serverUrl,
   account,
-  {folder, storage = createMemoryStorage()},
+  {folder, storage = createMemoryStorage(), adapter},
 ) => {
-  const api = apiFor(serverUrl, account);
+  const api = apiFor(serverUrl, account, adapter);
   let state;
   const workspace = await openWorkspace({
     storage,

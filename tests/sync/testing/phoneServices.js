@@ -6,6 +6,8 @@ export {idAsTheAppMakes as newId} from './device.js';
 
 export const keepFile = (name, uri) => copyFile(uri, name);
 export const saveBytes = writeFile;
+export const fileBytes = async name =>
+  new Uint8Array(await readFile(name)).buffer;
 export const hasFile = async name => existsSync(name);
 export const fileUri = async name => name;
 export const removeFile = name => rm(name, {force: true});

@@ -7,3 +7,4 @@ export * from './records/index.js';
 export * from './takeoff/index.js';
 export * from './workflow/index.js';
 export * from './takeoff/setout/index.js';
+export * from './migrations/index.js';

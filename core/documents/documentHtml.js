@@ -1,9 +1,9 @@
 // The one template: the preview, the PDF and the customer's page all come from here.
 import {headOf} from './head.js';
-import {LAYOUTS} from './layouts/index.js';
+import {layoutNamed} from './layouts/index.js';
 import {markup} from './markup.js';
 import {flowBox} from './page/flowing.js';
-import {DESK_MARGIN, PAPERS} from './page/paper.js';
+import {DESK_MARGIN, paperNamed} from './page/paper.js';
 import {columnWidthOf, sheetsOf} from './page/sheets.js';
 import {styleSheetOf} from './page/styleSheet.js';
 import {brandPalette} from './palette.js';
@@ -63,8 +63,8 @@ export const documentHtml = (
   {logo, medium = 'print', slots = {}} = {},
 ) => {
   const {business} = printable.document;
-  const layout = LAYOUTS[business.layout];
-  const paper = medium === 'print' ? PAPERS[business.paper] : null;
+  const layout = layoutNamed(business.layout);
+  const paper = medium === 'print' ? paperNamed(business.paper) : null;
   const head = headOf(printable, logo);
   const setting = {
     head,

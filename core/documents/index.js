@@ -1,6 +1,6 @@
 export {documentHtml} from './documentHtml.js';
 export {documentFileName, fileNameOf} from './fileName.js';
-export {LAYOUTS as DOCUMENT_LAYOUTS} from './layouts/index.js';
+export {layoutNamed, LAYOUTS as DOCUMENT_LAYOUTS} from './layouts/index.js';
 export {markup, ownMarkup} from './markup.js';
 export {PAPERS} from './page/paper.js';
 export {

@@ -6,20 +6,30 @@ import * as z from 'zod';
 import {applyRemoval} from './applyRemoval.js';
 import {isRecordType, recordIn, removedIn, updateOf} from './books.js';
 import {checkFields} from './checkFields.js';
-import {guardAgainstClash} from './clashes.js';
+import {asCreated, asEdited} from './clashes.js';
 import {isSent} from './draftType.js';
 import {firstProblem, idField} from './fields.js';
+import {mergeFields} from './keyedLists.js';
 import {merged} from './merged.js';
-import {mergeLines} from './mergeLines.js';
 import {applied, refused} from './outcomes.js';
-import {sizeProblem} from './recordSize.js';
-import {linkProblem, recordOrTombstone, revivedAncestors} from './relations.js';
+import {depthProblem, sizeProblem} from './recordSize.js';
+import {linkProblem, parentOf} from './relations.js';
+import {revivals, revivedAncestors} from './revival.js';
 import {RECORD_TYPES} from './types/index.js';
+import {seenFrom} from './versions.js';
 
 export const MAX_CHANGES_PER_PUSH = 500;
 
 const isPlain = value =>
   typeof value === 'object' && value !== null && !Array.isArray(value);
+
+const baseSchema = z.union(
+  [
+    z.string(),
+    z.object({version: z.string().nullable(), after: z.array(z.string())}),
+  ],
+  {error: "Give the record's version."},
+);
 
 const changeSchema = z
   .object({
@@ -28,6 +38,8 @@ const changeSchema = z
     recordId: idField,
     remove: z.boolean().nullish(),
     fields: z.unknown().optional(),
+    base: baseSchema.nullish(),
+    dismiss: z.array(z.string()).nullish(),
   })
   .refine(({remove, fields}) => remove || isPlain(fields), {
     path: ['fields'],
@@ -48,23 +60,30 @@ const conflictWith = (before, type, fields) => {
     : null;
 };
 
-const stampsFor = (record, {fields}, given, {now}) => ({
+const timesFor = (record, {fields}, given, {now}) => ({
   ...(fields.createdAt && {createdAt: record.createdAt ?? now}),
   ...(fields.updatedAt && {updatedAt: given.updatedAt ?? now}),
 });
 
-const applyFields = (books, change, context) => {
+const applyFields = (books, change, write, context) => {
   const {type, recordId} = change;
+  const dismiss = change.dismiss ?? [];
   const rules = RECORD_TYPES[type];
-  if (rules.staysRemoved && removedIn(books, type, recordId)) {
+  const live = recordIn(books, type, recordId);
+  const gone = !live && removedIn(books, type, recordId);
+  const onlyDismisses =
+    dismiss.length > 0 && Object.keys(change.fields).length === 0;
+  if ((gone && rules.staysRemoved) || (!live && onlyDismisses)) {
     return applied();
   }
-  // An edit that raced with a removal wins, from the tombstone's fields.
-  const before = recordOrTombstone(books, type, recordId);
-  if (type === 'business' && !before && context.role !== 'server') {
+  if (type === 'business' && !live && context.role !== 'server') {
     return refused(403, 'That is not this business.');
   }
-  const {fields, problem} = checkFields(type, change.fields, {isNew: !before});
+  // If another phone removed the record while this one edited it, it comes back.
+  const revived = gone ? revivals(books, type, gone, write) : [];
+  const stored = gone ? {id: recordId, ...revived.at(-1).fields} : live;
+
+  const {fields, problem} = checkFields(type, change.fields, {isNew: !stored});
   if (problem) {
     return refused(400, problem);
   }
@@ -74,29 +93,31 @@ const applyFields = (books, change, context) => {
       'Not allowed: only the server can say what a customer did online.',
     );
   }
-  const conflict = before && conflictWith(before, type, fields);
+  const conflict =
+    stored && !onlyDismisses && conflictWith(stored, type, fields);
   if (conflict) {
     return refused(409, conflict);
   }
-  if (Object.keys(fields).length === 0 && recordIn(books, type, recordId)) {
-    return applied();
-  }
-  if (before && fields.jobId && fields.jobId !== before.jobId) {
+  if (stored && fields.jobId && fields.jobId !== stored.jobId) {
     return refused(400, 'jobId: A record cannot move to another job.');
   }
 
-  let record = before
-    ? merged(before, fields)
-    : merged(rules.defaults, {id: recordId, order: context.order}, fields);
-  if (rules.isDraft && fields.lines) {
-    const joined = mergeLines(before?.lines ?? [], fields.lines);
-    if (joined.problem) {
-      return refused(400, joined.problem);
-    }
-    record.lines = joined.lines;
+  const merging = mergeFields(
+    rules,
+    stored ?? merged(rules.defaults, {id: recordId, order: context.order}),
+    fields,
+    write,
+  );
+  if (merging.problem) {
+    return refused(400, merging.problem);
   }
-  Object.assign(record, stampsFor(record, rules, fields, context));
-  record = rules.settle?.(record, before) ?? record;
+  const {before} = merging;
+  let {record} = merging;
+  Object.assign(record, timesFor(record, rules, fields, context));
+  record = rules.settle?.(record, stored) ?? record;
+  record = stored
+    ? asEdited(rules, {before, record, fields, dismiss}, write)
+    : asCreated(record, write);
 
   const refusal =
     linkProblem(books, type, record, fields) ??
@@ -105,10 +126,11 @@ const applyFields = (books, change, context) => {
   if (refusal) {
     return refused(400, refusal);
   }
-  const kept = guardAgainstClash(rules.guard, change, record, before, context);
+  const isRefiled = !gone || parentOf(type, record)?.id !== parentOf(type, gone)?.id;
   return applied([
-    ...revivedAncestors(books, type, record),
-    ...kept.map(each => updateOf(type, each)),
+    ...revived.slice(0, -1),
+    ...(isRefiled ? revivedAncestors(books, type, record, write) : []),
+    updateOf(type, record),
   ]);
 };
 
@@ -129,7 +151,15 @@ export const applyChange = (books, change, context) => {
   if (!mayWrite(context.role, writers)) {
     return refused(403, `Not allowed: only the ${writers} can change that.`);
   }
+  const tooDeep = depthProblem(change.fields);
+  if (tooDeep) {
+    return refused(400, `fields: ${tooDeep}`);
+  }
+  const write = {
+    stamp: {order: context.order, changeId: change.id},
+    hasSeen: seenFrom(envelope.data.base),
+  };
   return change.remove
-    ? applyRemoval(books, change)
-    : applyFields(books, change, context);
+    ? applyRemoval(books, change, write)
+    : applyFields(books, change, write, context);
 };

@@ -3,16 +3,30 @@ import {isSent} from './draftType.js';
 import {applied, refused} from './outcomes.js';
 import {contentsOfJob} from './relations.js';
 import {RECORD_TYPES} from './types/index.js';
+import {REMOVED, stampsIn} from './versions.js';
 
-const tombstone = ({type, record}) => ({
-  ...updateOf(type, record),
+const tombstone = ({type, record}, {stamp}) => ({
+  ...updateOf(type, {
+    ...record,
+    versions: {...record.versions, [REMOVED]: stamp},
+  }),
   removed: true,
 });
 
 const isSentDocument = ({type, record}) =>
   RECORD_TYPES[type].isDraft && isSent(record);
 
-export const applyRemoval = (books, {type, recordId}) => {
+/** The record and all that is in it, as `{type, record}`. A customer with jobs is only archived. */
+export const recordsRemovedWith = (books, type, record) => [
+  ...(type === 'job' ? contentsOfJob(books, record.id) : []),
+  ...(type === 'customer'
+    ? jobsOfCustomer(books, record.id).map(job => ({type: 'job', record: job}))
+    : []),
+  {type, record},
+];
+
+/** A removal takes only what its phone had seen. */
+export const applyRemoval = (books, {type, recordId}, write) => {
   const record = recordIn(books, type, recordId);
   if (!record) {
     return applied();
@@ -23,15 +37,23 @@ export const applyRemoval = (books, {type, recordId}) => {
   if (RECORD_TYPES[type].isFact) {
     return refused(409, `A ${type} stays on record. Undo it instead.`);
   }
-  if (type === 'customer' && jobsOfCustomer(books, recordId).length > 0) {
-    return applied([updateOf(type, {...record, deleted: true})]);
+  const affected = recordsRemovedWith(books, type, record);
+  const sent = affected.find(isSentDocument);
+  if (sent) {
+    return refused(
+      409,
+      `${sent.record.number} has been sent, so it must be kept.`,
+    );
   }
-  const going = [
-    ...(type === 'job' ? contentsOfJob(books, recordId) : []),
-    {type, record},
-  ];
-  const sent = going.find(isSentDocument);
-  return sent
-    ? refused(409, `${sent.record.number} has been sent, so it must be kept.`)
-    : applied(going.map(tombstone));
+  if (!affected.flatMap(each => stampsIn(each.record)).every(write.hasSeen)) {
+    return refused(
+      409,
+      'Another phone has worked on it since you last synced, so it has been kept.',
+    );
+  }
+  return applied(
+    type === 'customer' && affected.length > 1
+      ? [updateOf(type, {...record, deleted: true})]
+      : affected.map(each => tombstone(each, write)),
+  );
 };

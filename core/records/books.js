@@ -47,7 +47,7 @@ export const recordsIn = (books, type) => listOf(books[type]);
 export const businessIn = books => recordsIn(books, 'business')[0] ?? null;
 
 export const removedIn = (books, type, id) =>
-  valueAt(books.removed, `${type} ${id}`) ?? null;
+  valueAt(books.removed, `${type} ${id}`)?.record ?? null;
 
 /** A job with everything that belongs to it, each shelf oldest first. */
 export const jobFileIn = (books, jobId) => {
@@ -87,6 +87,24 @@ const refile = (file, type, id, record) => {
   };
 };
 
+const itemWithDefaults = (item, {defaults}) =>
+  Object.keys(defaults).every(name => name in item)
+    ? item
+    : merged(defaults, item);
+
+// Every record is read through here, so one that an earlier release stored gains today's fields.
+const withDefaults = (type, id, fields) => {
+  const {defaults, lists} = RECORD_TYPES[type];
+  const record = merged(defaults, fields, {id});
+  for (const name in lists) {
+    const items = record[name].map(item => itemWithDefaults(item, lists[name]));
+    if (items.some((item, at) => item !== record[name][at])) {
+      record[name] = items;
+    }
+  }
+  return record;
+};
+
 /**
  * The books after `updates`, each `{type, id, fields}` or `{type, id, removed:
  * true}`. A removal that brings its `fields` leaves a tombstone. A type from a
@@ -107,17 +125,20 @@ export const withRecords = (books, updates) => {
     if (!isRecordType(type)) {
       continue;
     }
-    const record = fields && merged(fields, {id});
+    const record = fields && withDefaults(type, id, fields);
     const before = valueAt(next[type], id);
     if (removed) {
       writerFor(type).delete(id);
       if (record) {
-        writerFor('removed').set(`${type} ${id}`, record);
+        writerFor('removed').set(`${type} ${id}`, {type, record});
       }
     } else {
       writerFor(type).set(id, record);
     }
-    const jobId = type === 'job' ? id : (record ?? before)?.jobId;
+    const jobId =
+      type === 'job'
+        ? id
+        : RECORD_TYPES[type].shelf && (record ?? before)?.jobId;
     if (jobId) {
       const file = valueAt(next.files, jobId) ?? EMPTY_FILE;
       writerFor('files').set(

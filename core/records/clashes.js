@@ -1,86 +1,141 @@
-// For most fields the later arrival simply wins. A guard keeps the loser too.
-//
-// A guarded record's `version` is made from the ids of the last changes to its
-// guarded fields. A phone knows those before the server has answered, so a run of
-// its own offline edits never clashes with itself.
+// The one rule for two phones that change the same field: the later value stands, and the other
+// is kept in the record's `clashes` until someone picks. A text also shows both phones' lines.
 import isEqual from 'fast-deep-equal';
 
 import {joinedText} from './joinedText.js';
-import {merged} from './merged.js';
-
-const MAX_ID_LENGTH = 100;
+import {defaultAtPath, isItemPath, pathsIn, valueAtPath} from './paths.js';
+import {
+  CREATED,
+  isWithin,
+  stampAt,
+  USED,
+  versionAfter,
+} from './versions.js';
 
 /**
- * For texts that people write. Each has its own mark in `version`, so work on one never
- * clashes with work on another. `joined` names those that hold two phones' words, until
- * someone who has seen both edits them.
+ * @typedef {object} Clash
+ * `{id: 'siteAddress c4', path: 'siteAddress', value: '3 Mill Row, gate 1966', written, displaced}`
+ * @property {Stamp} written     the write that lost
+ * @property {Stamp} displaced   the write that it lost to
+ * @property {true} [isJoined]   its lines are also in the text that stands
+ * @property {true} [isRemoval]  what lost was a removal of the item, or with no path of the record
+ *
+ * @typedef {{stamp: Stamp, hasSeen: (stamp: Stamp) => boolean}} Write
+ * The change that is being applied.
  */
-export const bothTextsKept = (...fields) => {
-  const width = Math.floor(MAX_ID_LENGTH / fields.length) - 1;
-  const markOf = id => id.replace(/\./g, '_').slice(-width);
 
-  // A base is a version, or the id of the phone's own last change.
-  const marksIn = base =>
-    typeof base === 'string' ? [base, ...base.split('.')].map(markOf) : [];
-
-  /** Whether `record` has had this text written since `base`. */
-  const isBehind = (base, record, name) => {
-    const mark = record?.version?.split('.')[fields.indexOf(name)];
-    return base !== undefined && Boolean(mark) && !marksIn(base).includes(mark);
-  };
-
-  const keep = (change, record, before) => {
-    const {id, base} = change;
-    const marks = before?.version?.split('.') ?? [];
-    const {joined: wasJoined, ...kept} = record;
-    const joined = {...wasJoined};
-    fields.forEach((name, at) => {
-      if (!(name in change.fields)) {
-        return;
-      }
-      // A phone that types on replaces its own earlier words, and not the other's.
-      const theirs = marksIn(base).includes(joined[name]?.after)
-        ? joined[name].theirs
-        : before?.[name];
-      const text = isBehind(base, before, name)
-        ? joinedText(theirs, record[name])
-        : record[name];
-      delete joined[name];
-      marks[at] = markOf(id);
-      if (text !== record[name]) {
-        kept[name] = text;
-        joined[name] = {theirs, after: markOf(id)};
-        // The sender has not seen the joined text, so its next edit must clash too.
-        marks[at] = markOf(`${id}-`);
-      }
-    });
-    const version = fields.map((name, at) => marks[at] ?? '').join('.');
-    return [merged(kept, {version}, Object.keys(joined).length && {joined})];
-  };
-  return {fields, isBehind, keep};
-};
-
-/** For fields that make one sketch. */
-export const loserKeptAsCopy = fields => ({
-  fields,
-  keep: ({id, base}, record, before, {newId, order}) => {
-    const clashes =
-      before &&
-      base !== undefined &&
-      base !== (before.version ?? null) &&
-      fields.some(name => !isEqual(record[name], before[name]));
-    const copy = clashes && {
-      ...before,
-      id: newId(),
-      order,
-      name: `${before.name.slice(0, 150)} (other version)`,
-    };
-    return [merged(record, {version: id}), copy].filter(Boolean);
-  },
+const clashOf = (path, written, displaced, more) => ({
+  id: `${path} ${written.changeId ?? ''}`,
+  path,
+  written,
+  displaced,
+  ...more,
 });
 
-/** The records to store for a change that made `record` out of `before`. */
-export const guardAgainstClash = (guard, change, record, before, context) =>
-  guard?.fields.some(name => name in change.fields)
-    ? guard.keep(change, record, before, context)
-    : [record];
+export const removalClash = (path, written, displaced) =>
+  clashOf(path, written, displaced, {isRemoval: true});
+
+/** `record` with `clashes`. Empty history is left out, since most records never have any. */
+export const withClashes = (record, clashes) => {
+  const next = Object.assign({}, record, {clashes});
+  for (const name of ['clashes', 'removedItems']) {
+    if (Object.keys(next[name] ?? {}).length === 0) {
+      delete next[name];
+    }
+  }
+  return next;
+};
+
+// A value is replaced by a phone that saw it in the field, and not by one that only saw it offered.
+const isReplaced = ({written, displaced, isJoined}, {hasSeen}) =>
+  hasSeen(written) && (isJoined || !hasSeen(displaced));
+
+const writeField = (rules, before, next, path, write) => {
+  const [old, given] = [before, next].map(record =>
+    valueAtPath(rules, record, path),
+  );
+  if (isEqual(old, given)) {
+    return;
+  }
+  const written = stampAt(before, path);
+  const isText = rules.texts.includes(path);
+  const wasTyped =
+    Object.hasOwn(before.versions ?? {}, path) ||
+    !isEqual(old, defaultAtPath(rules, path));
+  const rivals = next.clashes.filter(
+    clash => clash.path === path && !isReplaced(clash, write),
+  );
+  if (wasTyped && !write.hasSeen(written)) {
+    const more = {value: old ?? null, ...(isText && {isJoined: true})};
+    rivals.push(clashOf(path, written, write.stamp, more));
+  }
+  if (isText) {
+    next[path] = rivals.reduceRight(
+      (text, {value}) => joinedText(value, text),
+      given,
+    );
+  }
+  next.versions[path] = write.stamp;
+  next.clashes = [
+    ...next.clashes.filter(clash => clash.path !== path),
+    ...rivals.filter(({value}) => !isEqual(value, given)),
+  ];
+};
+
+const forgetWithin = (next, path) => {
+  Object.keys(next.versions)
+    .filter(each => isWithin(each, path))
+    .forEach(each => delete next.versions[each]);
+};
+
+const writePath = (rules, before, next, path, write) => {
+  const itemPath = path.split('/', 2).join('/');
+  const [was, is] = [before, next].map(
+    record => !isItemPath(itemPath) || valueAtPath(rules, record, itemPath),
+  );
+  if (!isItemPath(path)) {
+    if (was && is) {
+      writeField(rules, before, next, path, write);
+    }
+  } else if (!was && is) {
+    forgetWithin(next, path);
+    next.versions[path] = write.stamp;
+  } else if (was && !is) {
+    next.clashes = next.clashes.filter(clash => !isWithin(clash.path, path));
+  }
+};
+
+// For a write that changes no value. If its phone had not seen the last one, it must not
+// count as having seen that later on, so the stamp names no change.
+const restamp = (next, path, previous, {stamp, hasSeen}) => {
+  next.versions[path] = hasSeen(previous) ? stamp : {order: stamp.order};
+};
+
+/** A new record's first version. */
+export const asCreated = (record, {stamp}) =>
+  Object.assign(withClashes(record, []), {
+    version: versionAfter(null, stamp),
+    versions: {[CREATED]: stamp},
+  });
+
+/** `record`, which `fields` made out of `before`, with its versions and clashes. */
+export const asEdited = (rules, {before, record, fields, dismiss}, write) => {
+  const next = Object.assign({}, record, {
+    version: versionAfter(before, write.stamp),
+    versions: {...before.versions},
+    clashes: before.clashes ?? [],
+  });
+  const picked = next.clashes.filter(({id}) => dismiss.includes(id));
+  next.clashes = next.clashes.filter(clash => !picked.includes(clash));
+  // A phone that is still typing has not seen the joined text, and must not replace it.
+  picked
+    .filter(({isJoined}) => isJoined)
+    .forEach(({path}) => restamp(next, path, stampAt(before, path), write));
+
+  const paths = pathsIn(rules, fields);
+  paths.forEach(path => writePath(rules, before, next, path, write));
+  if (Object.keys(fields).length + dismiss.length === 0) {
+    restamp(next, USED, next.versions[USED], write);
+  }
+  return withClashes(next, next.clashes);
+};

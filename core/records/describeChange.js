@@ -3,7 +3,7 @@ const UNSPOKEN =
   /^(id|position|createdAt|updatedAt|source|sketch|asAgreed|seen|sourceFields|joins|leaves|returns|wasReplaced|replacedBy)$|Ids?$/;
 
 const spaced = name => name.replace(/[A-Z]/g, big => ` ${big.toLowerCase()}`);
-const labelled = name => name[0].toUpperCase() + spaced(name.slice(1));
+export const labelled = name => name[0].toUpperCase() + spaced(name.slice(1));
 
 const isSaid = ([name, value]) =>
   !UNSPOKEN.test(name) &&
@@ -11,7 +11,7 @@ const isSaid = ([name, value]) =>
   value !== false &&
   `${value}` !== '';
 
-const inWords = value => {
+export const inWords = value => {
   if (Array.isArray(value)) {
     return value.map(inWords).join('; ');
   }

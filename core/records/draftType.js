@@ -1,7 +1,8 @@
 import {idField, optional} from './fields.js';
 import {jobRecordType} from './jobRecordType.js';
-import {discountSchema} from './line.js';
+import {discountSchema, lineSchema} from './line.js';
 import {linePatchesField} from './linePatches.js';
+import {mergeLines} from './mergeLines.js';
 
 /** What `applySend` writes, and what is derived from it. */
 const SET_BY_SENDING = [
@@ -23,12 +24,19 @@ const SET_BY_SENDING = [
 export const isSent = record => Boolean(record.number);
 
 /** A quote or an invoice: a draft of lines, locked once it is sent. */
-export const draftType = (type, {fields, ignored = [], refs, ...rest}) =>
+export const draftType = (type, {fields, lists, ignored = [], refs, ...rest}) =>
   jobRecordType({
     ...rest,
     isDraft: true,
     ignored: [...SET_BY_SENDING, ...ignored],
     refs: {revisionOf: type, ...refs},
+    lists: {lines: lineSchema, ...lists},
+    mergers: {
+      lines: (items, patches) => {
+        const {lines, problem} = mergeLines(items, patches);
+        return {items: lines, problem};
+      },
+    },
     fields: {
       revisionOf: optional(idField),
       lines: linePatchesField,

@@ -1,4 +1,10 @@
 export * from './abridging.js';
+export * from './versions.js';
+export * from './changeBases.js';
+export * from './cursor.js';
+export * from './format.js';
+export * from './mergeCopies.js';
+export * from './openClashes.js';
 export * from './applyChange.js';
 export * from './books.js';
 export * from './checkFields.js';
@@ -13,5 +19,5 @@ export {contentsOfJob, contextOf, parentOf} from './relations.js';
 export {COUNTERS} from './types/business.js';
 export {RECORD_TYPES} from './types/index.js';
 export * from './signInLink.js';
-export * from './describeChange.js';
+export {describeChange} from './describeChange.js';
 export {PICTURE_LIMITS} from './types/photo.js';

@@ -1,12 +1,8 @@
 // Two phones' versions of one text, as one that has the lines of both.
 
-/** Where `words` stand among `lines`, or -1. A line that was typed further still counts. */
-const placeOf = (words, lines, from) =>
-  [
-    lines.indexOf(words, from),
-    lines.indexOf(words),
-    lines.findIndex(line => line.includes(words)),
-  ].find(place => place >= 0) ?? -1;
+/** Where a whole line stands among `lines`, looking first from `from`; or -1. */
+const placeOf = (line, lines, from) =>
+  lines.includes(line, from) ? lines.indexOf(line, from) : lines.indexOf(line);
 
 /** `mine` whole, with each line that only `theirs` has after the shared line that it followed. */
 export const joinedText = (theirs, mine) => {

@@ -12,10 +12,15 @@ const CASES = {
     'Lift|Tile|Seal',
     'Lift|Prime|Level|Tile|Seal',
   ],
-  'a line that was typed further is not doubled': [
-    'Tile|Lift',
-    'Tile the hall|Seal',
-    'Tile the hall|Lift|Seal',
+  'a line is not lost in one that starts with it': [
+    'Plumbing',
+    'Plumbing of the bath is included',
+    'Plumbing|Plumbing of the bath is included',
+  ],
+  'a line is not lost in one that ends with it': [
+    '2 boxes left in garage',
+    '12 boxes left in garage',
+    '2 boxes left in garage|12 boxes left in garage',
   ],
   'a repeated line is matched in its turn': [
     'Hall|Tile|Loo|Tile|Seal',

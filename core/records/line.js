@@ -16,7 +16,7 @@ import {
 export const MAX_LINES = 1000;
 
 /** Where a line came from, which is how it follows a remeasure. Never printed. */
-const sourceSchema = z.object({
+const sourceSchema = z.looseObject({
   kind: choiceField(['list', 'area', 'takeOff', 'calculator', 'minimum']),
   listPrice: optional(priceField),
   minimumCharge: optional(priceField),
@@ -24,7 +24,7 @@ const sourceSchema = z.object({
   measuredWhenTyped: optional(signedField),
   fixedRoom: flagField,
   pack: optional(
-    z.object({
+    z.looseObject({
       unit: textField(30),
       holds: numberField(0.01, 1e6),
       detail: textField(),
@@ -38,7 +38,7 @@ const sourceSchema = z.object({
   figures: optional(z.record(z.string().max(30), z.number())),
 });
 
-export const lineSchema = z.object({
+export const lineSchema = z.looseObject({
   id: idField,
   position: withDefault(z.number(), 0),
   description: textField(2000),
@@ -49,7 +49,7 @@ export const lineSchema = z.object({
   // A material that is pooled over several rooms: how much of it each area takes.
   sharedBy: optional(
     z
-      .array(z.object({room: textField(), share: numberField(0, 1)}))
+      .array(z.looseObject({room: textField(), share: numberField(0, 1)}))
       .max(MAX_LINES),
   ),
   category: withDefault(choiceField(['labour', 'material', 'other']), 'other'),
@@ -62,7 +62,7 @@ export const lineSchema = z.object({
 });
 
 export const discountSchema = z
-  .object({kind: choiceField(['amount', 'percent']), value: priceField})
+  .looseObject({kind: choiceField(['amount', 'percent']), value: priceField})
   .refine(
     ({kind, value}) => kind === 'amount' || value <= 100,
     'A discount cannot be more than 100 %.',

@@ -11,7 +11,7 @@ export const TOO_MANY_LINES = `A document holds up to ${MAX_LINES} lines.`;
 const takeOffIds = z.array(idField).max(MAX_LINES);
 
 /** What a patch may say beside a line's own fields. */
-const DEEDS = {
+export const DEEDS = {
   // The line as the phone had it. Without this the patch is a plain list of fields.
   seen: lineSchema,
   // Fields of its source. Giving `source` would replace them all.

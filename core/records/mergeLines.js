@@ -4,7 +4,7 @@ import isEqual from 'fast-deep-equal';
 
 import {firstProblem} from './fields.js';
 import {lineSchema, MAX_LINES} from './line.js';
-import {bringsLineBack, TOO_MANY_LINES} from './linePatches.js';
+import {bringsLineBack, DEEDS, TOO_MANY_LINES} from './linePatches.js';
 import {
   handOver,
   isPooled,
@@ -75,7 +75,9 @@ const patched = (line, patch, typed) => ({
     ...patch.sourceFields,
     ...(typed && sourceTyped(typed)),
   },
-  ...patch,
+  ...Object.fromEntries(
+    Object.entries(patch).filter(([name]) => !(name in DEEDS)),
+  ),
   id: line.id,
 });
 
@@ -108,7 +110,8 @@ export const mergeLines = (lines, patches) => {
       if (!line.success) {
         return {problem: firstProblem(line.error, 'lines', at)};
       }
-      draft.set(before.id, line.data);
+      const {lineTotal, ...stored} = line.data;
+      draft.set(before.id, stored);
     }
     pointExtraAt(draft, found, patch);
     last = Math.max(last, ...found.map(({id}) => draft.get(id).position));

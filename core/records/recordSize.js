@@ -21,3 +21,17 @@ export const sizeProblem = (type, value) => {
     ? `This ${type} holds more than ${MAX_RECORD_BYTES / 1000} kB. Shorten it, or split it in two.`
     : null;
 };
+
+// Unknown fields are stored unchecked, and very deep ones would overflow the stack when read.
+const MAX_DEPTH = 32;
+
+const isDeeperThan = (depth, value) =>
+  typeof value === 'object' &&
+  value !== null &&
+  (depth === 0 ||
+    Object.values(value).some(inner => isDeeperThan(depth - 1, inner)));
+
+export const depthProblem = value =>
+  isDeeperThan(MAX_DEPTH, value)
+    ? `This is nested more than ${MAX_DEPTH} deep.`
+    : null;

@@ -1,20 +1,19 @@
-/**
- * Describes one type of record to `applyChange`.
- *
- * fields      zod schemas by name; one with no default is required
- * ignored     derived or server-set fields, dropped from a change without complaint
- * parent      {field, type}: the record that it belongs to
- * shelf       its list in the job's file, for a record whose parent is a job
- * refs        {field: type}: other records of the same job that it names
- * writers     'team' (the default), 'owner' or 'server'
- * isFact      only ever added; an `undo` takes it back
- * isWitnessed (fields) => whether the server saw it happen, and so alone may write it
- * staysRemoved  an edit does not bring it back
- * guard       what happens when two phones change the same field (clashes.js)
- * settle      (record, before) => the record to store
- * problem     (record, books) => why the whole record is refused, or null
- */
-export const recordType = ({fields, ignored = [], ...rest}) => {
+import {patchesField} from './keyedLists.js';
+import {HISTORY_FIELDS} from './versions.js';
+
+// Code that handles every type looks for these, so a type that lacks one must never be given it.
+const RESERVED = new Set([
+  'jobId',
+  'revisionOf',
+  'frozen',
+  'number',
+  'storageKey',
+  'logoKey',
+]);
+
+const DERIVED_IN_ITEMS = new Set(['lineTotal']);
+
+const shapeOf = fields => {
   const defaults = {};
   const required = [];
   for (const [name, schema] of Object.entries(fields)) {
@@ -25,20 +24,46 @@ export const recordType = ({fields, ignored = [], ...rest}) => {
       required.push(name);
     }
   }
-  return {
-    writers: 'team',
-    refs: {},
-    ...rest,
-    fields,
-    defaults,
-    required,
-    ignored: new Set([
-      'id',
-      'businessId',
-      'order',
-      'version',
-      'joined',
-      ...ignored,
-    ]),
-  };
+  return {fields, defaults, required};
 };
+
+const mapValues = (object, map) =>
+  Object.fromEntries(
+    Object.entries(object).map(([name, value]) => [name, map(value, name)]),
+  );
+
+/**
+ * Describes one type of record to `applyChange`.
+ *
+ * fields      zod schemas by name; one with no default is required
+ * lists       {field: the zod object of one item}, for lists that merge by id (keyedLists.js)
+ * ignored     derived or server-set fields, dropped from a change without complaint
+ * parent      {field, type}: the record that it belongs to
+ * shelf       its list in the job's file, for a record whose parent is a job
+ * refs        {field: type}: other records of the same job that it names
+ * writers     'team' (the default), 'owner' or 'server'
+ * isFact      only ever added; an `undo` takes it back
+ * isWitnessed (fields) => whether the server saw it happen, and so alone may write it
+ * staysRemoved  an edit does not bring it back
+ * texts       fields that show both phones' lines after a clash
+ * together    {path: fields} that make one value, and so share a version
+ * settle      (record, before) => the record to store
+ * problem     (record, books) => why the whole record is refused, or null
+ */
+export const recordType = ({fields, lists = {}, ignored = [], ...rest}) => ({
+  writers: 'team',
+  refs: {},
+  texts: [],
+  together: {},
+  ...rest,
+  ...shapeOf({...mapValues(lists, () => patchesField), ...fields}),
+  lists: mapValues(lists, ({shape}, name) => ({name, ...shapeOf(shape), ignored: DERIVED_IN_ITEMS})),
+  reserved: RESERVED,
+  ignored: new Set([
+    'id',
+    'businessId',
+    'order',
+    ...HISTORY_FIELDS,
+    ...ignored,
+  ]),
+});

@@ -4,7 +4,6 @@ import {
   jobFileIn,
   recordIn,
   removedIn,
-  updateOf,
 } from './books.js';
 import {RECORD_TYPES} from './types/index.js';
 
@@ -20,7 +19,7 @@ export const recordOrTombstone = (books, type, id) =>
 /**
  * The stored records that `applyChange` reads, for a caller that does not hold
  * the whole books. Load `records` with their tombstones and all their
- * ancestors, and for `childrenOf` every record whose parent that is.
+ * ancestors, and every record whose parent is `childrenOf` or a removed job.
  */
 export const contextOf = ({type, recordId, fields, remove}) => {
   if (!isRecordType(type)) {
@@ -52,23 +51,6 @@ export const linkProblem = (books, type, record, fields) => {
   return recordOrTombstone(books, type, fields.revisionOf)?.revisionOf
     ? `revisionOf: Name the first ${type}, and not one of its revisions.`
     : null;
-};
-
-/**
- * Work outlives a removal that it raced with: it brings back its job, and its
- * customer as archived.
- */
-export const revivedAncestors = (books, type, record) => {
-  const parent = parentOf(type, record);
-  if (!parent || recordIn(books, parent.type, parent.id)) {
-    return [];
-  }
-  const gone = removedIn(books, parent.type, parent.id);
-  const back = parent.type === 'customer' ? {...gone, deleted: true} : gone;
-  return [
-    ...revivedAncestors(books, parent.type, gone),
-    updateOf(parent.type, back),
-  ];
 };
 
 /** Everything in a job's file but the job, as `{type, record}`. */

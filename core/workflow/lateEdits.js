@@ -1,7 +1,11 @@
 // Offline work that reaches the server after another phone sent the same draft.
+import isEqual from 'fast-deep-equal';
+
 import {jobFileIn, recordIn} from '../records/books.js';
 import {isSent} from '../records/draftType.js';
+import {pathsIn, valueAtPath} from '../records/paths.js';
 import {RECORD_TYPES} from '../records/types/index.js';
+import {baseWith, changeIdsOf, CREATED, readBase, seenFrom, stampAt} from '../records/versions.js';
 import {draftRevisionOf, revisionEdit} from './revisions.js';
 
 export const isLateEdit = (books, {type, recordId, remove}) => {
@@ -9,41 +13,71 @@ export const isLateEdit = (books, {type, recordId, remove}) => {
   return Boolean(record) && !remove && isSent(record);
 };
 
-// The server remembers the refused id. One made from it keeps a run of typing
-// a run, so that each key replaces the last and is not joined to it.
+// The server remembers the refused id, so the edit goes again under one that is made from it.
 const idAgain = id => `late-${id}`;
 
-/** The base on which a late edit's texts meet those of `draft`, unless they simply replace them. */
+/** The late edit's base, with each write to `draft` that only copied what its phone had seen in `sent`. */
 const baseOn = (draft, sent, {type, fields, base}) => {
-  const {guard} = RECORD_TYPES[type];
-  const isUnseen = name =>
-    name in fields &&
-    (draft[name] !== sent[name] || guard.isBehind(base, sent, name));
-  if (!guard?.fields.some(isUnseen)) {
-    return {};
-  }
-  const marks = base?.split('.') ?? [];
-  return {base: [...marks, ...marks.map(idAgain)].join('.')};
+  const rules = RECORD_TYPES[type];
+  const hasSeen = seenFrom(base);
+  const isSeenCopy = path =>
+    hasSeen(stampAt(sent, path)) &&
+    isEqual(valueAtPath(rules, draft, path), valueAtPath(rules, sent, path));
+  const paths = pathsIn(rules, fields).filter(
+    path => valueAtPath(rules, draft, path) !== undefined,
+  );
+  // An item's own path counts only where the edit removes it.
+  const written = paths.filter(
+    path => !paths.some(other => other.startsWith(`${path}/`)),
+  );
+  const idsAt = some => changeIdsOf(some.map(path => stampAt(draft, path)));
+  const unseen = idsAt(written.filter(path => !isSeenCopy(path)));
+  return baseWith(base, [
+    ...readBase(base).after.map(idAgain),
+    ...idsAt(written.filter(isSeenCopy)).filter(id => !unseen.includes(id)),
+  ]);
 };
 
-/** The edits that keep a late edit, in the sent document's draft revision. */
+/** An edit to a line that was removed before the send brings the whole line back. */
+const withRemovedItems = (type, sent, fields) => {
+  const whole = name =>
+    fields[name].map(patch => ({
+      ...(!patch.remove && sent.removedItems?.[`${name}/${patch.id}`]?.item),
+      ...patch,
+    }));
+  const lists = Object.keys(RECORD_TYPES[type].lists).filter(
+    name => fields[name],
+  );
+  return {
+    ...fields,
+    ...Object.fromEntries(lists.map(name => [name, whole(name)])),
+  };
+};
+
+/** The edits that make a change to a sent document in its draft revision instead. */
 export const lateEditAsRevision = (books, change, newId) => {
-  const {id, type, recordId, fields} = change;
+  const {id, type, recordId, base} = change;
   const sent = recordIn(books, type, recordId);
   const documents = jobFileIn(books, sent.jobId)[RECORD_TYPES[type].shelf];
-  const draft = draftRevisionOf(documents, sent);
-  const opening = draft ? [] : [revisionEdit(type, sent, newId())];
-  const {revisionOf, ...edited} = fields;
-  return [
-    ...opening,
-    {
-      changeId: idAgain(id),
-      type,
-      recordId: draft?.id ?? opening[0].recordId,
-      fields: edited,
-      ...baseOn(draft ?? sent, sent, change),
-    },
-  ];
+  const opened = draftRevisionOf(documents, sent);
+  const opening = !opened && {
+    ...revisionEdit(type, sent, newId()),
+    changeId: newId(),
+  };
+  const draft = opened ?? {
+    ...sent,
+    id: opening.recordId,
+    versions: {[CREATED]: {changeId: opening.changeId}},
+  };
+  const {revisionOf, ...fields} = change.fields;
+  const edit = {
+    changeId: id && idAgain(id),
+    type,
+    recordId: draft.id,
+    fields: withRemovedItems(type, sent, fields),
+    base: base === undefined ? base : baseOn(draft, sent, change),
+  };
+  return opening ? [opening, edit] : [edit];
 };
 
 const DOCUMENT_REFS = ['quoteId', 'invoiceId', 'documentId'];

@@ -29,13 +29,13 @@ export const nameAmong = (documents, record, firstDraftName) => {
 export const draftRevisionOf = (documents, record) =>
   familyOf(documents, record).find(other => !isSent(other)) ?? null;
 
-/** What a draft of this type holds, taken from any quote or invoice. */
-export const draftFieldsOf = (type, record) => {
-  const {createdAt, ...schemas} = RECORD_TYPES[type].fields;
-  return Object.fromEntries(
-    Object.keys(schemas).map(name => [name, record[name]]),
+/** What a draft of this type holds, taken from any quote or invoice, with any fields of a later release. */
+export const draftFieldsOf = (type, {createdAt, ...record}) =>
+  Object.fromEntries(
+    Object.entries(record).filter(
+      ([name]) => !RECORD_TYPES[type].ignored.has(name),
+    ),
   );
-};
 
 /** A new draft that starts as `sent` does. Its lines keep their ids. */
 export const revisionEdit = (type, sent, recordId) => ({

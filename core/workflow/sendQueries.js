@@ -8,6 +8,8 @@ import {
   strandedExtrasIn,
   zonesPricedElsewhere,
 } from '../takeoff/lines/gaps.js';
+import {clashesInDocument} from './clashes/whereShown.js';
+import {describeClash} from './clashes/wording.js';
 import {documentOf} from './freezing.js';
 import {changesOn} from './invoices/changes.js';
 import {invoiceQuery, jobAccountOf, newVatRateFor} from './invoices/index.js';
@@ -94,30 +96,17 @@ const strandedExtraQuery = ({draft}) => {
   );
 };
 
-const QUOTE_TEXTS = {
-  scope: 'Scope of work',
-  exclusions: 'Not included',
-  intro: 'The introduction, in Branding',
-  terms: 'The terms, in Branding',
-  quoteMessage: 'The message sent with a quote, in Branding',
+const clashQuery = given => {
+  const names = clashesInDocument(given).map(
+    each => describeClash(given.books, each).label,
+  );
+  return (
+    names.length > 0 && {
+      title: 'Send before checking?',
+      message: `Changed on two phones at once, and not checked yet: ${[...new Set(names)].join('; ')}.`,
+    }
+  );
 };
-
-const INVOICE_TEXTS = {
-  invoiceMessage: 'The message sent with an invoice, in Branding',
-};
-
-const joinedTextQuery =
-  texts =>
-  ({draft, business}) => {
-    const joined = {...draft.joined, ...business.joined};
-    const names = Object.keys(texts).filter(name => joined[name]);
-    return (
-      names.length > 0 && {
-        title: 'Send both phones’ wording?',
-        message: `Written on two phones at once, so both texts were kept: ${names.map(name => texts[name]).join('; ')}.`,
-      }
-    );
-  };
 
 const allDiscountedQuery = ({document: {subtotal, discountAmount}}) =>
   subtotal === 0 &&
@@ -164,14 +153,14 @@ const QUERIES = {
     leftOutQuery,
     typedQuantityQuery,
     strandedExtraQuery,
-    joinedTextQuery(QUOTE_TEXTS),
+    clashQuery,
     allDiscountedQuery,
     belowBilledQuery,
   ],
   invoice: [
     adriftQuery,
     vatChangeQuery,
-    joinedTextQuery(INVOICE_TEXTS),
+    clashQuery,
     invoiceQuery,
   ],
 };
@@ -180,6 +169,8 @@ const QUERIES = {
 export const sendQueries = (books, type, draft, today) => {
   const file = jobFileIn(books, draft.jobId);
   const given = {
+    books,
+    type,
     draft,
     document: documentOf(books, type, draft, today),
     file,

@@ -2,12 +2,16 @@
 // draft at once, and the server runs it again to decide.
 import isEqual from 'fast-deep-equal';
 
-import {jobFileIn, recordIn, updateOf, withRecords} from '../records/books.js';
+import {jobFileIn, recordIn, removedIn, updateOf, withRecords} from '../records/books.js';
+import {checkFields} from '../records/checkFields.js';
+import {withClashes} from '../records/clashes.js';
 import {isSent} from '../records/draftType.js';
-import {mergeLines} from '../records/mergeLines.js';
+import {mergeFields} from '../records/keyedLists.js';
 import {applied, refused} from '../records/outcomes.js';
-import {recordOrTombstone, revivedAncestors} from '../records/relations.js';
+import {depthProblem} from '../records/recordSize.js';
+import {revivals} from '../records/revival.js';
 import {RECORD_TYPES} from '../records/types/index.js';
+import {seenFrom} from '../records/versions.js';
 import {DOCUMENT_TYPES} from './documentTypes.js';
 import {documentOf, freeze, freezeDraft} from './freezing.js';
 import {takeNumber} from './numbering.js';
@@ -58,7 +62,12 @@ const locked = (type, draft, {lines, ...frozen}) => {
   const shared = [...Object.keys(choices), ...HEADLINES]
     .filter(name => name in frozen)
     .map(name => [name, frozen[name]]);
-  return {...draft, ...Object.fromEntries(shared), lines, frozen};
+  // Both phones' lines of a joined text have gone out, so there is nothing left to pick.
+  const clashes = (draft.clashes ?? []).filter(({isJoined}) => !isJoined);
+  return withClashes(
+    {...draft, ...Object.fromEntries(shared), lines, frozen},
+    clashes,
+  );
 };
 
 const earlierSend = (books, {id, type}, record, document) => {
@@ -102,27 +111,33 @@ const issue = (books, send, draft, document, context) => {
   };
 };
 
-// A send can be queued by an earlier release, before some field had been added.
-const withDefaults = (type, name, value) => {
-  const {data} = RECORD_TYPES[type].fields[name].safeParse(value);
-  return name === 'lines' && data ? mergeLines([], data).lines : data;
+// The sender may be an earlier release, so its draft is given today's defaults first.
+const draftAsStored = (type, draft) => {
+  const {fields} = checkFields(type, draft, {isNew: false});
+  const rules = RECORD_TYPES[type];
+  return fields && mergeFields(rules, rules.defaults, fields, {hasSeen: seenFrom()}).record;
 };
 
-/** Another phone's edits that got here first would go under the document. */
-const unseenEditsAsRevision = ({type, draft}, record, {newId, order}) => {
-  const stored = draftFieldsOf(type, record);
-  const differs = name =>
-    name in draft &&
-    !isEqual(
-      withDefaults(type, name, draft[name]),
-      withDefaults(type, name, stored[name]),
-    );
-  if (!draft || !Object.keys(stored).some(differs)) {
-    return [];
+/** Whether another phone's edits got here first, and so would go under the document. */
+const hasUnseenEdits = ({type, draft}, record) => {
+  if (!draft) {
+    return false;
   }
-  const revisionOf = familyIdOf(record);
-  return [updateOf(type, {...record, id: newId(), order, revisionOf})];
+  const held = draftFieldsOf(type, record);
+  const [seen, stored] = [draft, held].map(
+    fields => draftAsStored(type, fields) ?? fields,
+  );
+  return Object.keys(held).some(
+    name => name in draft && !isEqual(seen[name], stored[name]),
+  );
 };
+
+const asRevision = (record, {newId, order}) => ({
+  ...record,
+  id: newId(),
+  order,
+  revisionOf: familyIdOf(record),
+});
 
 const sendRecord = (books, send, record, context) => {
   const {type} = send;
@@ -140,18 +155,17 @@ const sendRecord = (books, send, record, context) => {
       return {...applied(), reply: replyFor(earlier, send.number)};
     }
     // A customer holds this other version, so it is kept, as the next revision.
-    const revision = {
-      ...record,
-      id: context.newId(),
-      order: context.order,
-      revisionOf: familyIdOf(record),
-    };
+    const revision = asRevision(withClashes(record, []), context);
     return issue(books, send, revision, posted.document, context);
   }
+  if (posted.document && hasUnseenEdits(send, record)) {
+    const sent = withClashes(record, []);
+    const outcome = issue(books, send, sent, posted.document, context);
+    const revision = updateOf(type, asRevision(record, context));
+    return {...outcome, updates: [...outcome.updates, revision]};
+  }
   if (posted.document) {
-    const outcome = issue(books, send, record, posted.document, context);
-    const unseen = unseenEditsAsRevision(send, record, context);
-    return {...outcome, updates: [...outcome.updates, ...unseen]};
+    return issue(books, send, record, posted.document, context);
   }
   const problem = sendProblem(books, type, record, context.today);
   if (problem) {
@@ -172,19 +186,23 @@ const sendRecord = (books, send, record, context) => {
  */
 export const applySend = (books, send, context) => {
   const {type, recordId} = send;
-  const record = send.document
-    ? recordOrTombstone(books, type, recordId)
-    : recordIn(books, type, recordId);
+  const tooDeep = depthProblem([send.document, send.draft]);
+  if (tooDeep) {
+    return refused(400, `document: ${tooDeep}`);
+  }
+  // A customer holds the document, so a draft that another phone removed comes back.
+  const gone =
+    send.document &&
+    !recordIn(books, type, recordId) &&
+    removedIn(books, type, recordId);
+  const write = {stamp: {order: context.order}, hasSeen: stamp => !stamp};
+  const revived = gone ? revivals(books, type, gone, write) : [];
+  const whole = withRecords(books, revived);
+  const record = recordIn(whole, type, recordId);
   if (!record) {
     return refused(404, `There is no such ${type}.`);
   }
-  const revived = revivedAncestors(books, type, record);
-  const outcome = sendRecord(
-    withRecords(books, revived),
-    send,
-    record,
-    context,
-  );
+  const outcome = sendRecord(whole, send, record, context);
   return outcome.updates.length > 0
     ? {...outcome, updates: [...revived, ...outcome.updates]}
     : outcome;

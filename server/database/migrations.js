@@ -1,6 +1,8 @@
 // The database's format. A released migration is never edited: add the next one.
 // Only text and integers are used, which SQLite and PostgreSQL treat alike.
 // Instants are ISO text in UTC, so they compare as strings.
+import {recordsToFormat2} from '../../core/index.js';
+import {upgradeRecords} from './upgradeRecords.js';
 
 const required = column => column.notNull();
 const key = column => column.primaryKey().notNull();
@@ -131,4 +133,5 @@ export const migrations = {
       await index(db, 'revokedTokens', 'userId').execute();
     },
   },
+  '0003-format-2': {up: db => upgradeRecords(db, recordsToFormat2)},
 };

@@ -8,6 +8,7 @@ import {
   jsonSchemaTransform,
   validatorCompiler,
 } from 'fastify-type-provider-zod';
+import {FORMAT, FORMAT_HEADER} from '../../core/index.js';
 import {VERSION} from '../version.js';
 import {replyNotFound, replyToError} from './errorReplies.js';
 import {guardRoutes, requireTls} from './guard.js';
@@ -80,6 +81,7 @@ export const registerPlugins = async app => {
   // A phone keeps its own copy, and a shared browser must keep none.
   app.addHook('onRequest', async (request, reply) => {
     reply.header('cache-control', 'no-store');
+    reply.header(FORMAT_HEADER, FORMAT);
   });
   guardRoutes(app);
 };

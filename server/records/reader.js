@@ -87,6 +87,13 @@ export class BooksReader {
     }
   }
 
+  /** Of the rows that are loaded. If such a job comes back, so does what was in it. */
+  removedJobIds() {
+    return [...this.seen.values()]
+      .filter(row => row?.type === 'job' && row.removed)
+      .map(({id}) => id);
+  }
+
   loadTypes(...types) {
     return this.loadWhere(rows => rows.where('type', 'in', types));
   }

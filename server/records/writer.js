@@ -86,7 +86,10 @@ class BooksWriter extends BooksReader {
       .filter(({type}) => typeof type === 'string')
       .map(contextOf);
     await this.load(contexts.flatMap(({records}) => records));
-    await this.loadChildrenOf(contexts.map(({childrenOf}) => childrenOf));
+    await this.loadChildrenOf([
+      ...contexts.map(({childrenOf}) => childrenOf),
+      ...this.removedJobIds(),
+    ]);
   }
 
   /** Makes edits that must all be taken, as the server unless `role` says otherwise. */

@@ -1,6 +1,6 @@
-// A cursor is `<epoch>.<position>`. Between the pages of one pull it has a third part:
-// the position at which the phone last held everything.
+// Checks that a phone's cursor is from this history of its business.
 import {z} from 'zod';
+import {readCursor} from '../../core/index.js';
 import {Refusal} from '../errors.js';
 import {epochAfter} from './epochs.js';
 
@@ -12,14 +12,6 @@ export const cursorField = z
   );
 
 export const sinceQuery = z.object({since: cursorField.optional()});
-
-export const readCursor = text => {
-  const [epoch, position, wholeAt = position] = text.split('.');
-  return {epoch, position: Number(position), wholeAt: Number(wholeAt)};
-};
-
-export const writeCursor = ({epoch, position, wholeAt}) =>
-  [epoch, position, ...(wholeAt === position ? [] : [wholeAt])].join('.');
 
 /** Where the caller's phone has got to. */
 export const cursorOf = ({epoch}, {since}) => readCursor(since || `${epoch}.0`);

@@ -1,7 +1,7 @@
 // A page of changed records. Their stored JSON goes into the reply unparsed.
+import {writeCursor} from '../../core/index.js';
 import {LIMITS} from '../limits.js';
 import {recordsOf} from '../records/reader.js';
-import {writeCursor} from './cursors.js';
 
 // Ids and types hold nothing that JSON would escape.
 const entryOf = ({type, id, removed, fields}) =>

@@ -1,10 +1,9 @@
-import {abridgeRecords, applyChange} from '../../core/index.js';
+import {abridgeRecords, applyChange, withImpliedBase, writeCursor} from '../../core/index.js';
 import {insertNew} from '../database/batches.js';
 import {LIMITS} from '../limits.js';
 import {picturesOf} from '../photos/pictureFiles.js';
 import {isId} from '../records/reader.js';
 import {writeBooks} from '../records/writer.js';
-import {writeCursor} from './cursors.js';
 
 const appliedAmong = async ({db, businessId}, changes) => {
   const ids = changes.map(({id}) => id).filter(isId);
@@ -20,7 +19,7 @@ const appliedAmong = async ({db, businessId}, changes) => {
   return new Set(rows.map(({id}) => id));
 };
 
-const applyInOrder = async (writer, role, changes) => {
+const applyInOrder = async (writer, role, {changes, cursor}) => {
   const {businessId, counter: position} = writer;
   const applied = await appliedAmong(writer, changes);
   await writer.loadFor(changes.filter(({id}) => !applied.has(id)));
@@ -35,7 +34,7 @@ const applyInOrder = async (writer, role, changes) => {
     }
     const {status, message, updates} = applyChange(
       writer.books,
-      change,
+      withImpliedBase(change, cursor?.wholeAt, () => [...applied]),
       writer.contextFor(role),
     );
     if (status === 200) {
@@ -80,7 +79,7 @@ export const pushChanges = async (
     return {results: []};
   }
   const pushed = await writeBooks(db, businessId, writer =>
-    applyInOrder(writer, role, changes),
+    applyInOrder(writer, role, {changes, cursor}),
   );
   await picturesOf(settings.dataDir, businessId).dropRemovedPhotos(
     pushed.writer.taken(),

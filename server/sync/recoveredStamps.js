@@ -1,7 +1,7 @@
 // What the server once stamped on a record that a phone offers back after a restore.
 // A stamp that makes no sense is left out, and so is made afresh.
 import {z} from 'zod';
-import {idField, instantField} from '../../core/index.js';
+import {idField, instantField, orderOfVersion, stampsIn} from '../../core/index.js';
 import {linkToken, tokenIn} from '../records/links.js';
 import {numberField, recordFields} from './schemas.js';
 
@@ -9,10 +9,43 @@ const lenient = schema => schema.optional().catch(undefined);
 
 const position = lenient(z.int().min(1));
 
+const stamp = z.object({order: z.int().min(0), changeId: z.string().optional()});
+
+const historySchema = z.object({
+  version: z.string(),
+  versions: z.record(z.string(), stamp),
+  clashes: z
+    .array(
+      z.looseObject({
+        id: z.string(),
+        path: z.string(),
+        written: stamp,
+        displaced: stamp,
+      }),
+    )
+    .optional(),
+  removedItems: z
+    .record(
+      z.string(),
+      z.object({item: z.looseObject({id: idField}), removed: stamp}),
+    )
+    .optional(),
+});
+
+/** Its versions and clashes, which the edits that are still queued will be judged against. */
+const historyOf = (fields, restoredAt) => {
+  const {data} = historySchema.safeParse(fields);
+  const isPast = order => order <= restoredAt;
+  return data &&
+    isPast(orderOfVersion(data.version)) &&
+    stampsIn(data).every(({order}) => isPast(order))
+    ? data
+    : undefined;
+};
+
 const stampsSchema = z.object({
   order: position,
   sentOrder: position,
-  version: lenient(idField),
   sendId: lenient(idField),
   sentAt: lenient(instantField),
   number: lenient(numberField),
@@ -25,6 +58,7 @@ export const stampsOf = (fields, {restoredAt}) => {
   const ifPast = at => (at <= restoredAt ? at : undefined);
   return {
     ...stamps,
+    history: historyOf(fields, restoredAt),
     order: ifPast(stamps.order),
     sentOrder: ifPast(stamps.sentOrder),
   };

@@ -6,8 +6,11 @@ import isEqual from 'fast-deep-equal';
 import {
   applyChange,
   COUNTERS,
+  holdsLostWrites,
   RECORD_TYPES,
+  recordIn,
   sentDocumentOf,
+  withWritesSince,
 } from '../../core/index.js';
 import {wasWitnessed} from '../customerPage/witnessed.js';
 import {rememberLetterheads} from '../records/letterheads.js';
@@ -24,13 +27,20 @@ import {sendDocument} from './send.js';
 
 const TAKEN = {status: 200};
 
-/** A draft's lines merge, so those that the offer no longer has are named for removal. */
-const withLinesReplaced = (fields, stored) => {
-  if (!Array.isArray(fields.lines) || !stored?.fields.lines) {
-    return fields;
-  }
-  const removals = stored.fields.lines.map(({id}) => ({id, remove: true}));
-  return {...fields, lines: [...removals, ...fields.lines]};
+/** Lists merge, so the items that the offer no longer has are named for removal. */
+const withListsReplaced = (type, fields, stored) => {
+  const lists = Object.keys(RECORD_TYPES[type].lists)
+    .filter(name => Array.isArray(fields[name]) && stored?.fields[name])
+    .map(name => [
+      name,
+      [...stored.fields[name].map(({id}) => ({id, remove: true})), ...fields[name]],
+    ]);
+  return {...fields, ...Object.fromEntries(lists)};
+};
+
+const withHistory = (fields, history) => {
+  const {version, versions, clashes, removedItems, ...rest} = fields;
+  return history ? {...rest, ...history} : fields;
 };
 
 const outcomeOf = (writer, {type, id, fields, stamps}, role) => {
@@ -41,7 +51,7 @@ const outcomeOf = (writer, {type, id, fields, stamps}, role) => {
       id: randomUUID(),
       type,
       recordId: id,
-      fields: withLinesReplaced(fields, writer.stored(type, id)),
+      fields: withListsReplaced(type, fields, writer.stored(type, id)),
     },
     {...context, order: stamps.order ?? context.order},
   );
@@ -53,12 +63,11 @@ const replayFields = async (writer, offer, phone) => {
     : undefined;
   const outcome = outcomeOf(writer, offer, seal ? 'server' : phone.role);
   const isOwn = update => keyOf(update) === keyOf(offer);
-  // Queued edits name the record's version as their base, so it must be as it was.
   const asItWas = update =>
     isOwn(update)
       ? {
           ...update,
-          fields: {...update.fields, version: offer.stamps.version, seal},
+          fields: {...withHistory(update.fields, offer.stamps.history), seal},
           asOf: phone.wholeAt,
         }
       : update;
@@ -74,6 +83,27 @@ const replayFields = async (writer, offer, phone) => {
       ? updates.filter(isOwn).map(asRemoved)
       : updates,
   );
+  return outcome;
+};
+
+// The record was edited after the restore, by a phone that lacked some of this one's copy.
+const mergeWithLater = (writer, offer, {role, restoredAt}) => {
+  const {type, id, stamps} = offer;
+  const stored = recordIn(writer.books, type, id);
+  if (
+    !stored ||
+    stored.frozen ||
+    !stamps.history ||
+    !holdsLostWrites(stamps.history, stored, restoredAt)
+  ) {
+    return TAKEN;
+  }
+  const outcome = outcomeOf(writer, offer, role);
+  if (outcome.status === 200) {
+    const offered = withHistory(outcome.updates.at(-1).fields, stamps.history);
+    const fields = withWritesSince(type, offered, stored, restoredAt);
+    writer.take([...outcome.updates.slice(0, -1), {type, id, fields}]);
+  }
   return outcome;
 };
 
@@ -141,7 +171,9 @@ const recoverOne = async (app, writer, record, phone) => {
   }
   const isNewer =
     !stored || (stored.asOf < phone.wholeAt && !stored.fields.frozen);
-  const outcome = isNewer ? await replayFields(writer, offer, phone) : TAKEN;
+  const outcome = isNewer
+    ? await replayFields(writer, offer, phone)
+    : mergeWithLater(writer, offer, phone);
   // A customer holds a sent document, so it is kept however old the phone's copy is.
   const wasSent = RECORD_TYPES[type].isDraft && offer.stamps.frozen;
   return wasSent && outcome.status === 200

@@ -1,11 +1,12 @@
 import {z} from 'zod';
-import {idField, MAX_CHANGES_PER_PUSH, RECORD_TYPES} from '../../core/index.js';
+import {idField, MAX_CHANGES_PER_PUSH, readCursor, RECORD_TYPES} from '../../core/index.js';
 import {listDepartures} from '../backup/departureList.js';
 import {Refusal} from '../errors.js';
 import {picturesOf} from '../photos/pictureFiles.js';
 import {markUploaded} from '../photos/upload.js';
 import {writeBooks} from '../records/writer.js';
-import {cursorField, readCursor} from './cursors.js';
+import {cursorField} from './cursors.js';
+import {requireSafeFormat} from './olderApps.js';
 import {recoverRecords} from './recovery.js';
 import {changeResult, recordFields, takesRecords} from './schemas.js';
 
@@ -42,6 +43,8 @@ const missingPictures = async (pictures, writer, records, role) => {
 };
 
 export const recoveryRoutes = async app => {
+  app.addHook('onRequest', requireSafeFormat);
+
   app.post(
     '/sync/recover',
     {

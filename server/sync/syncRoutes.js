@@ -1,9 +1,10 @@
 import {z} from 'zod';
-import {idField, instantField, MAX_CHANGES_PER_PUSH} from '../../core/index.js';
+import {idField, instantField, MAX_CHANGES_PER_PUSH, readCursor} from '../../core/index.js';
 import {Refusal} from '../errors.js';
 import {newLink} from '../records/links.js';
 import {writeBooks} from '../records/writer.js';
-import {cursorOf, readCursor, requireSameEpoch, sinceQuery} from './cursors.js';
+import {cursorOf, requireSameEpoch, sinceQuery} from './cursors.js';
+import {holdOlderAppsPush, requireSafeFormat} from './olderApps.js';
 import {pullPage} from './pull.js';
 import {pushChanges} from './push.js';
 import {
@@ -19,7 +20,7 @@ const change = z
   .unknown()
   .transform(given => (typeof given === 'object' && given) || {})
   .describe(
-    '{id, type, recordId, fields, base?}, or remove: true in place of fields',
+    '{id, type, recordId, fields, base?, dismiss?}, or remove: true in place of fields',
   );
 
 const pulledRecord = z.object({
@@ -81,6 +82,8 @@ const sendRoute = (app, type) =>
   );
 
 export const syncRoutes = async app => {
+  app.addHook('onRequest', requireSafeFormat);
+
   app.post(
     '/sync/push',
     {
@@ -100,8 +103,12 @@ export const syncRoutes = async app => {
         response: {200: pushReply},
       },
     },
-    ({caller, body: {changes}, query: {since}}) =>
-      pushChanges(app, caller, {changes, cursor: since && readCursor(since)}),
+    request => {
+      const {caller, body, query} = request;
+      holdOlderAppsPush(request);
+      const cursor = query.since ? readCursor(query.since) : undefined;
+      return pushChanges(app, caller, {changes: body.changes, cursor});
+    },
   );
 
   app.get(

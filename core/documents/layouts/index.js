@@ -5,3 +5,7 @@ import {classic} from './classic.js';
 import {studio} from './studio.js';
 
 export const LAYOUTS = {banner, classic, studio};
+
+/** A layout that only a later release has is drawn as the first. */
+export const layoutNamed = name =>
+  Object.hasOwn(LAYOUTS, name) ? LAYOUTS[name] : banner;

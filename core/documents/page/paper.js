@@ -6,5 +6,8 @@ export const PAPERS = {
   Letter: {label: 'US Letter', size: 'letter', width: 816, height: 1055},
 };
 
+export const paperNamed = name =>
+  Object.hasOwn(PAPERS, name) ? PAPERS[name] : PAPERS.A4;
+
 /** The grey border round the pages when they are shown on a screen. */
 export const DESK_MARGIN = 20;

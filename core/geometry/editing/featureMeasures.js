@@ -1,6 +1,6 @@
 // The sizes of a feature, and its distances from the edges that it faces.
 import {fitLengths} from '../fitting/fitLengths.js';
-import {FEATURE_KINDS, shapeOfFeature} from '../sketch/featureKinds.js';
+import {kindOfFeature, shapeOfFeature} from '../sketch/featureKinds.js';
 import {gapsOf} from '../sketch/gaps.js';
 import {SMALLEST_FEATURE_M} from '../sketch/schema.js';
 import {changedById} from './changes.js';
@@ -65,7 +65,7 @@ const gapMeasure = (sketch, face, feature, {edge, gapM, isHeld, from, to}) => ({
 export const hasReturn = (face, {kind, role}) =>
   face.surface === 'wall' &&
   (role === 'niche' ||
-    (role === 'cutout' && FEATURE_KINDS[kind].opens === true));
+    (role === 'cutout' && kindOfFeature({kind}).opens === true));
 
 export const featureMeasures = (sketch, face, feature) => {
   const field = (...rest) => fieldMeasure(sketch, face, feature, ...rest);

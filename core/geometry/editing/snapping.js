@@ -1,7 +1,7 @@
 // Where a feature comes to rest: dropped in, or dragged by a finger.
 import {deductionsOf} from '../clipping.js';
 import {before, centreOf} from '../polygons.js';
-import {FEATURE_KINDS, shapeOfFeature} from '../sketch/featureKinds.js';
+import {kindOfFeature, shapeOfFeature} from '../sketch/featureKinds.js';
 import {
   degreesOf,
   gapBetween,
@@ -128,7 +128,7 @@ export const settleFeature = (face, feature) => {
   const others = face.features
     .filter(other => (other.role === 'zone') === (feature.role === 'zone'))
     .map(other => other.points);
-  const spots = SPOTS[FEATURE_KINDS[feature.kind].stands](face, feature).map(
+  const spots = SPOTS[kindOfFeature(feature).stands](face, feature).map(
     ({at, turn, holds}) => ({
       ...feature,
       ...face.toRough(at),

@@ -47,7 +47,11 @@ export const FEATURE_KINDS = {
   drawnZone: kind('Zone', BOTH, [1, 1], {role: 'zone', shape: 'drawn'}),
 };
 
-export const shapeOfFeature = feature => FEATURE_KINDS[feature.kind].shape;
+/** A kind that only a later release has is drawn and measured as a plain shape. */
+export const kindOfFeature = ({kind: name, corners}) =>
+  FEATURE_KINDS[name] ?? FEATURE_KINDS[corners ? 'drawn' : 'box'];
+
+export const shapeOfFeature = feature => kindOfFeature(feature).shape;
 
 export const newFeature = (kindName, id, fields) => {
   const {name, role, widthM, depthM, heightM, returnM} =

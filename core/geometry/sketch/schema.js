@@ -22,7 +22,7 @@ const serial = z.int().min(1).max(1e9);
 const key = z.string().regex(/^(main|face-\d{1,10})$/);
 const name = z.string().max(LONGEST_FEATURE_NAME);
 
-export const pointSchema = z.object({x: place, y: place});
+export const pointSchema = z.looseObject({x: place, y: place});
 
 const areDistinct = values => new Set(values).size === values.length;
 const haveOwnIds = items => areDistinct(items.map(item => item.id));
@@ -55,7 +55,7 @@ const feature = pointSchema
       .nullable(),
     corners: corners.nullable(),
     holds: z
-      .array(z.object({edgeId: serial, distanceM: within(0, longestEdgeM)}))
+      .array(z.looseObject({edgeId: serial, distanceM: within(0, longestEdgeM)}))
       .max(2),
     // Only on a wall that was reshaped round it; see editing/keptPlaces.js.
     kept: pointSchema
@@ -83,19 +83,19 @@ const features = upTo(
   'cut-outs to a drawing',
 ).refine(haveOwnIds, 'Each cut-out needs its own id.');
 
-const face = z.object({
+const face = z.looseObject({
   id: key,
   name,
   corners,
   diagonals: upTo(
-    z.object({from: serial, to: serial, lengthM: length}),
+    z.looseObject({from: serial, to: serial, lengthM: length}),
     SKETCH_LIMITS.diagonals,
     'diagonals to a drawing',
   ),
   features,
 });
 
-const wall = z.object({edgeId: serial, heightM: length.nullable(), features});
+const wall = z.looseObject({edgeId: serial, heightM: length.nullable(), features});
 
 const hasCorner = ({corners: all}, id) => all.some(corner => corner.id === id);
 
@@ -104,7 +104,7 @@ const cornerCountOf = holder =>
   total((holder.features ?? []).map(cornerCountOf));
 
 export const sketchSchema = z
-  .object({
+  .looseObject({
     faces: upTo(face, SKETCH_LIMITS.drawings, 'drawings')
       .min(1)
       .refine(haveOwnIds, 'Each drawing needs its own id.'),

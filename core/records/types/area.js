@@ -5,7 +5,6 @@ import {SKETCH_LIMITS} from '../../geometry/limits.js';
 import {outlineProblem, TOO_MANY_CUTOUTS} from '../../geometry/measureArea.js';
 import {areaFieldsOf, sketchFaultOf} from '../../geometry/sketch/faces.js';
 import {pointSchema, sketchSchema} from '../../geometry/sketch/schema.js';
-import {loserKeptAsCopy} from '../clashes.js';
 import {choiceField, optional, textField, withDefault} from '../fields.js';
 import {jobRecordType} from '../jobRecordType.js';
 
@@ -42,7 +41,7 @@ const problem = record => {
 export const area = jobRecordType({
   shelf: 'areas',
   ignored: ['areaM2'],
-  guard: loserKeptAsCopy(['points', 'cutouts', 'sketch']),
+  together: {sketch: ['surface', 'points', 'cutouts', 'sketch']},
   fields: {
     name: textField(),
     room: textField(),

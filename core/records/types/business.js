@@ -1,7 +1,6 @@
 import * as z from 'zod';
 
 import {isTimeZone} from '../../calendar/index.js';
-import {bothTextsKept} from '../clashes.js';
 import {
   choiceField,
   flagField,
@@ -36,7 +35,7 @@ export const currencyField = z
 
 export const business = recordType({
   writers: 'owner',
-  guard: bothTextsKept('intro', 'terms', 'quoteMessage', 'invoiceMessage'),
+  texts: ['intro', 'terms', 'quoteMessage', 'invoiceMessage'],
   ignored: ['highestIssued'],
   fields: {
     name: textField(),

@@ -1,4 +1,3 @@
-import {bothTextsKept} from '../clashes.js';
 import {
   emailField,
   flagField,
@@ -14,7 +13,7 @@ import {
 import {recordType} from '../recordType.js';
 
 export const customer = recordType({
-  guard: bothTextsKept('notes'),
+  texts: ['notes'],
   fields: {
     name: requiredText("Enter the customer's name."),
     phone: phoneField,

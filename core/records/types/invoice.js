@@ -15,7 +15,7 @@ import {
 import {quote} from './quote.js';
 
 /** How much of a job is billed early, or of an invoice credited. `gross` includes VAT. */
-const portionSchema = z.object({
+const portionSchema = z.looseObject({
   basis: choiceField(['percent', 'net', 'gross']),
   value: priceField,
 });

@@ -1,4 +1,3 @@
-import {bothTextsKept} from '../clashes.js';
 import {
   idField,
   instantField,
@@ -13,7 +12,8 @@ import {recordType} from '../recordType.js';
 
 export const job = recordType({
   parent: {field: 'customerId', type: 'customer'},
-  guard: bothTextsKept('notes'),
+  texts: ['notes'],
+  together: {location: ['siteLat', 'siteLng']},
   ignored: ['status'],
   fields: {
     customerId: idField,

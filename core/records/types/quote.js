@@ -1,6 +1,5 @@
 import * as z from 'zod';
 
-import {bothTextsKept} from '../clashes.js';
 import {draftType} from '../draftType.js';
 import {
   choiceField,
@@ -13,7 +12,7 @@ import {
 
 export const quote = draftType('quote', {
   shelf: 'quotes',
-  guard: bothTextsKept('scope', 'exclusions'),
+  texts: ['scope', 'exclusions'],
   ignored: ['validUntil'],
   fields: {
     scope: longTextField,

@@ -14,7 +14,7 @@ import {
 import {ColourSwatches} from '~components/Documents/ColourSwatches';
 import {LivePreview} from '~components/Documents/LivePreview';
 import {LogoField} from '~components/Pictures/LogoField';
-import {DOCUMENT_LAYOUTS} from '~core';
+import {layoutNamed} from '~core';
 import {useBranding} from '~hooks/useBranding';
 
 const BrandingForm = () => {
@@ -31,7 +31,7 @@ const BrandingForm = () => {
         <Field
           form={form}
           name="layout"
-          hint={DOCUMENT_LAYOUTS[layout].summary}
+          hint={layoutNamed(layout).summary}
         />
         <Field form={form} name="brandColour" as={ColourSwatches} />
         <Field form={form} name="brandColour" />

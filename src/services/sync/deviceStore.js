@@ -4,30 +4,13 @@
 // Nothing in this folder imports React Native or an alias, so that Node runs
 // the same client in the sync tests and the benchmark.
 import {inStoreBatches} from './bulkReads.js';
-
-const STORE_FORMAT = 1;
-
-/** `MIGRATIONS[n]` takes a storage from format n to n + 1. */
-const MIGRATIONS = [async () => {}];
+import {migrate} from './storeMigrations.js';
 
 const valuesIn = pairs =>
   pairs.map(([key, text]) => [
     key.slice(key.indexOf('/') + 1),
     JSON.parse(text),
   ]);
-
-const migrate = async storage => {
-  const found = Number(await storage.getItem('format'));
-  if (found > STORE_FORMAT) {
-    throw new Error(
-      'Your records were saved by a newer version of this app. Update the app to open them.',
-    );
-  }
-  for (let format = found; format < STORE_FORMAT; format++) {
-    await MIGRATIONS[format](storage);
-    await storage.setItem('format', String(format + 1));
-  }
-};
 
 /** Keys are `<section>/<name>`, and values are JSON. */
 export const openDeviceStore = async storage => {

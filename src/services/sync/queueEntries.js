@@ -1,18 +1,18 @@
 // A queue entry is `{kind: 'change' | 'send', position, at, body}`, where
 // `body` is what goes to the server.
 import {
+  alteredFields,
   applyChange,
   applySend,
+  baseForEdit,
   draftFieldsOf,
   freezeDraft,
+  PENDING_ORDER,
   RECORD_TYPES,
   recordIn,
   sendProblem,
   withRecords,
 } from '../../../core/index.js';
-
-// What waits on this device comes after all that the server has ordered.
-const PENDING_ORDER = 2 ** 44;
 
 /** The rules turned the edit down, in words for the user. */
 export class EditRefused extends Error {}
@@ -45,36 +45,31 @@ const taken = (books, entry, role) => {
 };
 
 /** An edit as a change: with its id, its base and the time that it was made. */
-const changeFor = (books, edit, id, at) => {
-  const {type, recordId, fields} = edit;
-  if (edit.remove) {
-    return {id, type, recordId, remove: true};
+const changeFor = (books, edit, id, {at, seenUpTo}) => {
+  const {type, recordId, remove, dismiss} = edit;
+  const base = baseForEdit(books, edit, seenUpTo);
+  if (remove) {
+    return {id, type, recordId, remove: true, base};
   }
   const rules = RECORD_TYPES[type];
   const before = recordIn(books, type, recordId);
-  const dated = {
+  const fields = {
     ...(!before && rules.fields.createdAt && {createdAt: at}),
-    ...fields,
-    ...(rules.fields.updatedAt && {updatedAt: at}),
+    ...(before && !edit.base
+      ? alteredFields(type, before, edit.fields)
+      : edit.fields),
+    ...(rules.fields.updatedAt && !dismiss && {updatedAt: at}),
   };
   // The wire is JSON, so the device must apply exactly what JSON carries.
-  const change = {
-    id,
-    type,
-    recordId,
-    fields: JSON.parse(JSON.stringify(dated)),
-  };
-  const isGuarded = before && rules.guard?.fields.some(name => name in fields);
-  return isGuarded
-    ? {...change, base: 'base' in edit ? edit.base : (before.version ?? null)}
-    : change;
+  return JSON.parse(JSON.stringify({id, type, recordId, fields, base, dismiss}));
 };
 
 /** New entries from `position` on, and the books with them; or throws `EditRefused`. */
-export const entriesForEdits = (books, edits, {role, position, at, newId}) => {
+export const entriesForEdits = (books, edits, context) => {
+  const {role, position, at, newId} = context;
   let next = books;
   const entries = edits.map((edit, offset) => {
-    const body = changeFor(next, edit, edit.changeId ?? newId(), at);
+    const body = changeFor(next, edit, edit.changeId ?? newId(), context);
     const entry = {kind: 'change', position: position + offset, at, body};
     next = taken(next, entry, role).books;
     return entry;

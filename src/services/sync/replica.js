@@ -3,7 +3,7 @@
 // an edit is one write, and dropping a refused entry is all that reverts it.
 import isEqual from 'fast-deep-equal';
 
-import {isSent, recordIn, withRecords} from '../../../core/index.js';
+import {isSent, readCursor, recordIn, withRecords} from '../../../core/index.js';
 import {checkpointsIn} from './checkpoints.js';
 import {createTurns} from './inTurn.js';
 import {
@@ -29,7 +29,15 @@ export const openReplica = async ({store, role, newId, now, onChange}) => {
   // Whether past jobs are still to be read from the store.
   let isOpening = false;
 
+  // The order up to which `books` show everything that the server has.
+  let seenUpTo = 0;
+  const markSeen = () => {
+    const {cursor} = marks.progress;
+    seenUpTo = cursor ? readCursor(cursor).wholeAt : 0;
+  };
+
   const show = () => {
+    markSeen();
     const shown = marks.progress.more ? withoutOrphans(confirmed) : confirmed;
     books = replay(shown, queue, role);
   };
@@ -68,6 +76,7 @@ export const openReplica = async ({store, role, newId, now, onChange}) => {
   const nextEntry = () => ({
     role,
     newId,
+    seenUpTo,
     at: now(),
     position: (queue.at(-1)?.position ?? 0) + 1,
   });
@@ -95,6 +104,7 @@ export const openReplica = async ({store, role, newId, now, onChange}) => {
     const isAnswered = ({body}) => answers.has(body.id);
     const unanswered = () => queue.filter(entry => !isAnswered(entry));
     const rebased = replay(confirmed, unanswered(), role);
+    markSeen();
     const verdicts = takeVerdicts(rebased, queue, answers, nextEntry());
     await enqueue(verdicts);
     await saved.dropEntries(queue.filter(isAnswered), verdicts.refused);

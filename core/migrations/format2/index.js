@@ -1,0 +1,15 @@
+// From what 0.1.0 stored to format 2.
+import {withBases, withFieldVersions} from './versions.js';
+
+/** Takes and gives one business's `{type, id, fields, removed, asOf}`. It was last written by order `asOf`. */
+export const recordsToFormat2 = records => records.map(withFieldVersions);
+
+/**
+ * Takes and gives a device's confirmed `records`, its `queue` in order, and its `kept` values by
+ * name. `asOf` is the order up to which the device has everything.
+ */
+export const storeToFormat2 = ({records, queue, kept}, asOf) => ({
+  records: recordsToFormat2(records),
+  queue: withBases(queue, asOf),
+  kept,
+});

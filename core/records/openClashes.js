@@ -1,0 +1,31 @@
+// The clashes that wait for someone to pick, each as `{type, record, clash}`.
+import {perFile} from './books.js';
+import {fieldsForPath} from './paths.js';
+import {valuesOf} from './shardedMap.js';
+import {RECORD_TYPES} from './types/index.js';
+
+export const clashesOn = (type, record) =>
+  (record?.clashes ?? []).map(clash => ({type, record, clash}));
+
+// Remembered by shard, so a save looks again at only the few records beside it.
+const clashingInShard = perFile(shard =>
+  valuesOf([shard]).filter(({clashes}) => clashes),
+);
+const clashingIn = perFile(map => map.flatMap(clashingInShard));
+
+export const clashesIn = books =>
+  Object.keys(RECORD_TYPES).flatMap(type =>
+    clashingIn(books[type]).flatMap(record => clashesOn(type, record)),
+  );
+
+/** The edit that keeps what stands. */
+export const dismissalEdit = ({type, record, clash}) => ({
+  type,
+  recordId: record.id,
+  fields: {},
+  dismiss: [clash.id],
+});
+
+/** The fields that put the other value in its place. */
+export const otherValueFields = ({type, clash: {path, value}}) =>
+  fieldsForPath(RECORD_TYPES[type], path, value);

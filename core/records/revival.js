@@ -1,0 +1,54 @@
+// If one phone removed a record while another worked on it, or on something in it, it comes back.
+import {recordIn, removedIn, updateOf} from './books.js';
+import {removalClash, withClashes} from './clashes.js';
+import {parentOf} from './relations.js';
+import {valuesOf} from './shardedMap.js';
+import {RECORD_TYPES} from './types/index.js';
+import {REMOVED, versionAfter} from './versions.js';
+
+const removalOf = tombstone => tombstone.versions?.[REMOVED];
+
+const restored = (tombstone, {stamp}) => {
+  const {[REMOVED]: removal, ...versions} = tombstone.versions ?? {};
+  return {...tombstone, versions, version: versionAfter(tombstone, stamp)};
+};
+
+/** What the same removal took with a job, as `{type, record}`. A photo's file has gone for good. */
+const removedWith = (books, job) =>
+  valuesOf(books.removed).filter(
+    ({type, record}) =>
+      record.jobId === job.id &&
+      !RECORD_TYPES[type].staysRemoved &&
+      !recordIn(books, type, record.id) &&
+      removalOf(job) &&
+      removalOf(record)?.changeId === removalOf(job).changeId,
+  );
+
+/** The updates that bring back a removed record, whose own is the last. */
+export const revivals = (books, type, tombstone, write) => {
+  const ancestors = revivedAncestors(books, type, tombstone, write);
+  const contents = type === 'job' ? removedWith(books, tombstone) : [];
+  const removal = removalOf(tombstone);
+  // The phone that removed it is told once, on the outermost record.
+  const isNews = ancestors.length === 0 && !write.hasSeen(removal);
+  const clashes = [
+    ...(tombstone.clashes ?? []),
+    ...(isNews ? [removalClash('', removal, write.stamp)] : []),
+  ];
+  return [
+    ...ancestors,
+    ...contents.map(each => updateOf(each.type, restored(each.record, write))),
+    updateOf(type, withClashes(restored(tombstone, write), clashes)),
+  ];
+};
+
+/** The same for a record's job or customer, if that was removed. A customer comes back archived. */
+export const revivedAncestors = (books, type, record, write) => {
+  const parent = parentOf(type, record);
+  if (!parent || recordIn(books, parent.type, parent.id)) {
+    return [];
+  }
+  const gone = removedIn(books, parent.type, parent.id);
+  const back = parent.type === 'customer' ? {...gone, deleted: true} : gone;
+  return revivals(books, parent.type, back, write);
+};

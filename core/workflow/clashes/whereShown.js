@@ -1,0 +1,42 @@
+// Which clashes belong on which screen, each as `{type, record, clash}`.
+import {businessIn, perFile, recordIn} from '../../records/books.js';
+import {letterheadOf} from '../../records/letterhead.js';
+import {clashesOn} from '../../records/openClashes.js';
+import {RECORD_TYPES} from '../../records/types/index.js';
+
+export const clashesInJob = perFile(file => [
+  ...clashesOn('job', file.job),
+  ...Object.entries(RECORD_TYPES).flatMap(([type, {shelf}]) =>
+    (file[shelf] ?? []).flatMap(record => clashesOn(type, record)),
+  ),
+]);
+
+const BUSINESS_WORDING = {
+  quote: ['intro', 'terms', 'quoteMessage'],
+  invoice: ['invoiceMessage'],
+};
+
+const among = (paths, clashes) =>
+  clashes.filter(({clash}) => paths.includes(clash.path));
+
+/** Those on anything that a draft would print or is priced from. */
+export const clashesInDocument = ({books, type, draft, file}) => {
+  const business = businessIn(books);
+  const customer = recordIn(books, 'customer', file.job.customerId);
+  const printed = Object.keys(letterheadOf(business));
+  return [
+    ...clashesOn(type, draft),
+    ...(type === 'quote' ? file.areas : []).flatMap(area =>
+      clashesOn('area', area),
+    ),
+    ...among(['title', 'siteAddress', 'vatRate'], clashesOn('job', file.job)),
+    ...among(
+      ['name', 'address', 'phone', 'email'],
+      clashesOn('customer', customer),
+    ),
+    ...among(
+      [...printed, 'vatRate', ...BUSINESS_WORDING[type]],
+      clashesOn('business', business),
+    ),
+  ].filter(({clash}) => !clash.isRemoval);
+};

@@ -1,0 +1,96 @@
+// Brings a device's store up to this release's format. The storage has no transaction that spans
+// a whole store, so the result is first written beside it, and moved in only once it is complete.
+import {readCursor, storeToFormat2} from '../../../core/index.js';
+import {inStoreBatches} from './bulkReads.js';
+import {byPosition} from './queueEntries.js';
+
+/** `MIGRATIONS[n]` takes a store from format n to n + 1. */
+const MIGRATIONS = {1: storeToFormat2};
+const STORE_FORMAT = 2;
+
+const STAGED = 'staged/';
+const SECTIONS = ['record/', 'queue/', 'kept/'];
+
+const writeAll = async (storage, pairs) => {
+  for (const batch of inStoreBatches(pairs)) {
+    await storage.setMany(Object.fromEntries(batch));
+  }
+};
+
+const removeAll = async (storage, keys) => {
+  for (const batch of inStoreBatches(keys)) {
+    await storage.removeMany(batch);
+  }
+};
+
+const contentsOf = ([records, queue, kept], asOf) => ({
+  records: records.map(([key, text]) => {
+    const [, , type, id] = key.split('/');
+    return {type, id, fields: JSON.parse(text), asOf};
+  }),
+  queue: queue.map(([, text]) => JSON.parse(text)).sort(byPosition),
+  kept: Object.fromEntries(
+    kept.map(([key, text]) => [key.slice('kept/'.length), JSON.parse(text)]),
+  ),
+});
+
+const pairsOf = ({records, queue, kept}) =>
+  [
+    ...records.map(({type, id, fields}) => [
+      `record/${type === 'job' ? id : (fields.jobId ?? '!')}/${type}/${id}`,
+      fields,
+    ]),
+    ...queue.map(entry => [`queue/${entry.position}/${entry.body.id}`, entry]),
+    ...Object.entries(kept).map(([name, value]) => [`kept/${name}`, value]),
+  ].map(([key, value]) => [key, JSON.stringify(value)]);
+
+/** An empty text stands for a key that is to go. */
+const stage = async (storage, migration) => {
+  await removeAll(storage, await storage.getKeysUnder(STAGED));
+  const {cursor} = JSON.parse(await storage.getItem('sync/progress')) ?? {};
+  const asOf = cursor ? readCursor(cursor).wholeAt : 0;
+  const sections = await storage.getUnder(SECTIONS);
+  const next = new Map([
+    ...sections.flat().map(([key]) => [key, '']),
+    ...pairsOf(migration(contentsOf(sections, asOf), asOf)),
+  ]);
+  await writeAll(
+    storage,
+    [...next].map(([key, text]) => [STAGED + key, text]),
+  );
+};
+
+const moveStagedIn = async storage => {
+  const [staged] = await storage.getUnder([STAGED]);
+  const pairs = staged.map(([key, text]) => [key.slice(STAGED.length), text]);
+  await writeAll(
+    storage,
+    pairs.filter(([, text]) => text),
+  );
+  await removeAll(storage, [
+    ...pairs.filter(([, text]) => !text).map(([key]) => key),
+    ...staged.map(([key]) => key),
+  ]);
+};
+
+/** A format such as 1.5 means that format 2 is staged. Any step may be cut off and run again. */
+export const migrate = async storage => {
+  let format = Number(await storage.getItem('format'));
+  const reach = next => storage.setItem('format', String((format = next)));
+  if (format > STORE_FORMAT) {
+    throw new Error(
+      'Your records were saved by a newer version of this app. Update the app to open them.',
+    );
+  }
+  if (!format) {
+    await reach(STORE_FORMAT);
+  }
+  while (format < STORE_FORMAT) {
+    if (Number.isInteger(format)) {
+      await stage(storage, MIGRATIONS[format]);
+    } else {
+      await moveStagedIn(storage);
+    }
+    await reach(format + 0.5);
+  }
+};

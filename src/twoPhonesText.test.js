@@ -56,7 +56,7 @@ test('Branding that is back after a restart keeps the other phone’s terms, and
   await shows('Introduction', 'Thanks for asking');
   await fill('Introduction', 'Thank you');
   await tap('Save');
-  await see('Read through: Terms.');
+  await see('Check: Terms.');
   await serverHas(account, 'business', {
     terms: 'No cash\nPay in 7 days\nClear the room',
     intro: 'Thank you',
@@ -80,7 +80,7 @@ test('a customer’s form that was left open keeps the other phone’s notes', a
   await syncNow();
   await see('Pat Example');
   await tap('Save customer');
-  await see(JOINED);
+  await see('Now, with both phones’ lines');
   await serverHas(account, 'customer', {
     notes: 'Has a dog\nAway in May\nRing first',
   });

@@ -126,7 +126,8 @@ const applyFields = (books, change, write, context) => {
   if (refusal) {
     return refused(400, refusal);
   }
-  const isRefiled = !gone || parentOf(type, record)?.id !== parentOf(type, gone)?.id;
+  const isRefiled =
+    !gone || parentOf(type, record)?.id !== parentOf(type, gone)?.id;
   return applied([
     ...revived.slice(0, -1),
     ...(isRefiled ? revivedAncestors(books, type, record, write) : []),

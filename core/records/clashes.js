@@ -8,6 +8,7 @@ import {
   CREATED,
   isWithin,
   stampAt,
+  stampsIn,
   USED,
   versionAfter,
 } from './versions.js';
@@ -46,9 +47,15 @@ export const withClashes = (record, clashes) => {
   return next;
 };
 
-// A value is replaced by a phone that saw it in the field, and not by one that only saw it offered.
-const isReplaced = ({written, displaced, isJoined}, {hasSeen}) =>
-  hasSeen(written) && (isJoined || !hasSeen(displaced));
+/** The values that were already offered at a path, less any that this write replaces. */
+const stillOffered = (before, clashes, path, {hasSeen}) => {
+  const seen = stampsIn(before, each => each === path).filter(hasSeen);
+  // A phone replaces the value that it saw in the field, and not one that it saw offered beside it.
+  const wasInField = ({written, isJoined}) =>
+    hasSeen(written) &&
+    (isJoined || seen.every(({order}) => order <= written.order));
+  return clashes.filter(clash => clash.path === path && !wasInField(clash));
+};
 
 const writeField = (rules, before, next, path, write) => {
   const [old, given] = [before, next].map(record =>
@@ -62,9 +69,7 @@ const writeField = (rules, before, next, path, write) => {
   const wasTyped =
     Object.hasOwn(before.versions ?? {}, path) ||
     !isEqual(old, defaultAtPath(rules, path));
-  const rivals = next.clashes.filter(
-    clash => clash.path === path && !isReplaced(clash, write),
-  );
+  const rivals = stillOffered(before, next.clashes, path, write);
   if (wasTyped && !write.hasSeen(written)) {
     const more = {value: old ?? null, ...(isText && {isJoined: true})};
     rivals.push(clashOf(path, written, write.stamp, more));

@@ -120,7 +120,11 @@ export const mergeFields = (rules, stored, fields, write) => {
     if (fields[list.name]) {
       const kept = keepEditedItems(list, before, fields[list.name], write);
       const merge = rules.mergers?.[list.name] ?? mergeItems;
-      const {items, problem} = merge(kept.record[list.name], kept.patches, list);
+      const {items, problem} = merge(
+        kept.record[list.name],
+        kept.patches,
+        list,
+      );
       if (problem) {
         return {problem};
       }

@@ -1,6 +1,5 @@
 // The clashes that wait for someone to pick, each as `{type, record, clash}`.
 import {perFile} from './books.js';
-import {fieldsForPath} from './paths.js';
 import {valuesOf} from './shardedMap.js';
 import {RECORD_TYPES} from './types/index.js';
 
@@ -18,14 +17,7 @@ export const clashesIn = books =>
     clashingIn(books[type]).flatMap(record => clashesOn(type, record)),
   );
 
-/** The edit that keeps what stands. */
-export const dismissalEdit = ({type, record, clash}) => ({
-  type,
-  recordId: record.id,
-  fields: {},
-  dismiss: [clash.id],
-});
-
-/** The fields that put the other value in its place. */
-export const otherValueFields = ({type, clash: {path, value}}) =>
-  fieldsForPath(RECORD_TYPES[type], path, value);
+export const isJoinedText = (record, name) =>
+  Boolean(
+    record?.clashes?.some(({path, isJoined}) => isJoined && path === name),
+  );

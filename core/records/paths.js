@@ -2,7 +2,15 @@
 // list ('lines/l1') or a field of one ('lines/l1/qty'). `rules` are the record's type.
 
 /** Bookkeeping that nobody types, so the later value simply stands. */
-const UNVERSIONED = new Set(['id', 'createdAt', 'updatedAt', 'position']);
+const UNVERSIONED = new Set([
+  'id',
+  'createdAt',
+  'updatedAt',
+  'position',
+  'reviewRequestedAt',
+  'reviewCustomerId',
+  'isExample',
+]);
 
 export const isVersioned = name => !UNVERSIONED.has(name);
 

@@ -57,7 +57,11 @@ export const recordType = ({fields, lists = {}, ignored = [], ...rest}) => ({
   together: {},
   ...rest,
   ...shapeOf({...mapValues(lists, () => patchesField), ...fields}),
-  lists: mapValues(lists, ({shape}, name) => ({name, ...shapeOf(shape), ignored: DERIVED_IN_ITEMS})),
+  lists: mapValues(lists, ({shape}, name) => ({
+    name,
+    ...shapeOf(shape),
+    ignored: DERIVED_IN_ITEMS,
+  })),
   reserved: RESERVED,
   ignored: new Set([
     'id',

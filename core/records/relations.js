@@ -1,10 +1,5 @@
 // How records hang together: parents, children and what a change must see.
-import {
-  isRecordType,
-  jobFileIn,
-  recordIn,
-  removedIn,
-} from './books.js';
+import {isRecordType, jobFileIn, recordIn, removedIn} from './books.js';
 import {RECORD_TYPES} from './types/index.js';
 
 /** `{type, id}` of the customer or job that a record belongs to, or null. */

@@ -19,7 +19,12 @@ export const USED = '*used';
 export const REMOVED = '*removed';
 
 /** What a record holds only to find and show clashes. No change may set these. */
-export const HISTORY_FIELDS = ['version', 'versions', 'clashes', 'removedItems'];
+export const HISTORY_FIELDS = [
+  'version',
+  'versions',
+  'clashes',
+  'removedItems',
+];
 
 export const versionAt = order => `v${order}`;
 

@@ -5,7 +5,14 @@ import {jobFileIn, recordIn} from '../records/books.js';
 import {isSent} from '../records/draftType.js';
 import {pathsIn, valueAtPath} from '../records/paths.js';
 import {RECORD_TYPES} from '../records/types/index.js';
-import {baseWith, changeIdsOf, CREATED, readBase, seenFrom, stampAt} from '../records/versions.js';
+import {
+  baseWith,
+  changeIdsOf,
+  CREATED,
+  readBase,
+  seenFrom,
+  stampAt,
+} from '../records/versions.js';
 import {draftRevisionOf, revisionEdit} from './revisions.js';
 
 export const isLateEdit = (books, {type, recordId, remove}) => {

@@ -157,12 +157,7 @@ const QUERIES = {
     allDiscountedQuery,
     belowBilledQuery,
   ],
-  invoice: [
-    adriftQuery,
-    vatChangeQuery,
-    clashQuery,
-    invoiceQuery,
-  ],
+  invoice: [adriftQuery, vatChangeQuery, clashQuery, invoiceQuery],
 };
 
 /** Each `{title, message}` to confirm. */

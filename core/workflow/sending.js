@@ -2,7 +2,13 @@
 // draft at once, and the server runs it again to decide.
 import isEqual from 'fast-deep-equal';
 
-import {jobFileIn, recordIn, removedIn, updateOf, withRecords} from '../records/books.js';
+import {
+  jobFileIn,
+  recordIn,
+  removedIn,
+  updateOf,
+  withRecords,
+} from '../records/books.js';
 import {checkFields} from '../records/checkFields.js';
 import {withClashes} from '../records/clashes.js';
 import {isSent} from '../records/draftType.js';
@@ -115,7 +121,10 @@ const issue = (books, send, draft, document, context) => {
 const draftAsStored = (type, draft) => {
   const {fields} = checkFields(type, draft, {isNew: false});
   const rules = RECORD_TYPES[type];
-  return fields && mergeFields(rules, rules.defaults, fields, {hasSeen: seenFrom()}).record;
+  return (
+    fields &&
+    mergeFields(rules, rules.defaults, fields, {hasSeen: seenFrom()}).record
+  );
 };
 
 /** Whether another phone's edits got here first, and so would go under the document. */

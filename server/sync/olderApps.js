@@ -1,6 +1,10 @@
 // Where an app and this server are too far apart to sync safely, the app gets a 503. Every release
 // keeps its queue on that, whereas a 400 or 409 would make it put the work back.
-import {FORMAT_HEADER, outdatedSide, UPDATE_MESSAGES} from '../../core/index.js';
+import {
+  FORMAT_HEADER,
+  outdatedSide,
+  UPDATE_MESSAGES,
+} from '../../core/index.js';
 import {Refusal} from '../errors.js';
 
 const updateNeeded = side =>
@@ -22,7 +26,11 @@ const hasPackedBase = ({type, base}) =>
 
 /** Holds a push with anything that only 0.1.0's app would send, and that could now go wrong. */
 export const holdOlderAppsPush = ({headers, query, body}) => {
-  if (!headers[FORMAT_HEADER] && query.since && body.changes.some(hasPackedBase)) {
+  if (
+    !headers[FORMAT_HEADER] &&
+    query.since &&
+    body.changes.some(hasPackedBase)
+  ) {
     throw updateNeeded('app');
   }
 };

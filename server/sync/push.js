@@ -1,4 +1,9 @@
-import {abridgeRecords, applyChange, withImpliedBase, writeCursor} from '../../core/index.js';
+import {
+  abridgeRecords,
+  applyChange,
+  withImpliedBase,
+  writeCursor,
+} from '../../core/index.js';
 import {insertNew} from '../database/batches.js';
 import {LIMITS} from '../limits.js';
 import {picturesOf} from '../photos/pictureFiles.js';

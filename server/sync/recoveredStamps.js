@@ -1,7 +1,12 @@
 // What the server once stamped on a record that a phone offers back after a restore.
 // A stamp that makes no sense is left out, and so is made afresh.
 import {z} from 'zod';
-import {idField, instantField, orderOfVersion, stampsIn} from '../../core/index.js';
+import {
+  idField,
+  instantField,
+  orderOfVersion,
+  stampsIn,
+} from '../../core/index.js';
 import {linkToken, tokenIn} from '../records/links.js';
 import {numberField, recordFields} from './schemas.js';
 
@@ -9,7 +14,10 @@ const lenient = schema => schema.optional().catch(undefined);
 
 const position = lenient(z.int().min(1));
 
-const stamp = z.object({order: z.int().min(0), changeId: z.string().optional()});
+const stamp = z.object({
+  order: z.int().min(0),
+  changeId: z.string().optional(),
+});
 
 const historySchema = z.object({
   version: z.string(),

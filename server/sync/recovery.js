@@ -33,7 +33,10 @@ const withListsReplaced = (type, fields, stored) => {
     .filter(name => Array.isArray(fields[name]) && stored?.fields[name])
     .map(name => [
       name,
-      [...stored.fields[name].map(({id}) => ({id, remove: true})), ...fields[name]],
+      [
+        ...stored.fields[name].map(({id}) => ({id, remove: true})),
+        ...fields[name],
+      ],
     ]);
   return {...fields, ...Object.fromEntries(lists)};
 };

@@ -1,5 +1,10 @@
 import {z} from 'zod';
-import {idField, MAX_CHANGES_PER_PUSH, readCursor, RECORD_TYPES} from '../../core/index.js';
+import {
+  idField,
+  MAX_CHANGES_PER_PUSH,
+  readCursor,
+  RECORD_TYPES,
+} from '../../core/index.js';
 import {listDepartures} from '../backup/departureList.js';
 import {Refusal} from '../errors.js';
 import {picturesOf} from '../photos/pictureFiles.js';

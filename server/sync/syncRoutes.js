@@ -1,5 +1,10 @@
 import {z} from 'zod';
-import {idField, instantField, MAX_CHANGES_PER_PUSH, readCursor} from '../../core/index.js';
+import {
+  idField,
+  instantField,
+  MAX_CHANGES_PER_PUSH,
+  readCursor,
+} from '../../core/index.js';
 import {Refusal} from '../errors.js';
 import {newLink} from '../records/links.js';
 import {writeBooks} from '../records/writer.js';

@@ -6,7 +6,7 @@ import {readFields} from '~config/fieldKinds';
 import {specimenQuote, SUGGESTED_WORDING} from '~core';
 import {useBusiness} from './useBooks';
 import {useDocumentHtml} from './useDocumentHtml';
-import {useGuardedForm} from './useGuardedForm';
+import {useRecordForm} from './useRecordForm';
 import {useToday} from './useToday';
 
 // Each redraw reloads a web view, so typing is given a moment to pause.
@@ -38,11 +38,7 @@ export const useBranding = () => {
   const navigation = useNavigation();
   const business = useBusiness();
   const today = useToday();
-  const {form, saveEdits} = useGuardedForm(
-    'business',
-    business,
-    brandingFields,
-  );
+  const {form, saveEdits} = useRecordForm('business', business, brandingFields);
 
   const values = useSettledValues(form);
   const shown = useMemo(() => ({...business, ...values}), [business, values]);

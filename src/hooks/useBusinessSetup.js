@@ -11,12 +11,12 @@ import {useKeptTyping} from './useKeptTyping';
 export const useBusinessSetup = isFirstRun => {
   const navigation = useNavigation();
   const business = useBusiness();
-  const {change} = useEdits();
+  const {commit} = useEdits();
   const confirm = useConfirm();
   const deviceZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
   const form = useFields(businessFields, {values: business});
   useLeaveGuard(form);
-  useKeptTyping(form);
+  const asTyped = useKeptTyping(form, undefined, business);
 
   const isVatMeant = async values => {
     const query = vatQueryOn(values);
@@ -45,7 +45,8 @@ export const useBusinessSetup = isFirstRun => {
       return;
     }
     const fields = isFirstRun ? {...changed, timeZone: deviceZone} : changed;
-    if ((await change('business', business.id, fields)) && !isFirstRun) {
+    const edits = asTyped({type: 'business', recordId: business.id, fields});
+    if ((await commit(edits)) && !isFirstRun) {
       notify('Business details saved.', {tone: 'success'});
       navigation.goBack();
     }

@@ -5,7 +5,7 @@ import {customerFields} from '~config/customerFields';
 import {customerEdits, customerWithContact} from '~core';
 import {useBooksInView} from './useBooksInView';
 import {useEdits} from './useEdits';
-import {useGuardedForm} from './useGuardedForm';
+import {useRecordForm} from './useRecordForm';
 
 /** Resolves to false where the user, told of a likely double, thinks again. */
 export const useDoubleCheck = books => {
@@ -29,11 +29,7 @@ export const useCustomerForm = customer => {
   const books = useBooksInView();
   const {add} = useEdits();
   const isNew = useDoubleCheck(books);
-  const {form, saveEdits} = useGuardedForm(
-    'customer',
-    customer,
-    customerFields,
-  );
+  const {form, saveEdits} = useRecordForm('customer', customer, customerFields);
 
   const create = async values => {
     const customerId = (await isNew(values)) && (await add('customer', values));

@@ -48,7 +48,7 @@ export const useJobForm = (job, givenCustomerId) => {
   const values = job ?? startingValues(books, givenCustomerId);
   const form = useFields(jobFields, {values});
   useLeaveGuard(form);
-  useKeptTyping(form, job?.id ?? givenCustomerId);
+  const asTyped = useKeptTyping(form, job?.id ?? givenCustomerId, job);
   useTypeFollowingTitle(form);
 
   // The site follows the chosen customer, unless something else was typed there.
@@ -96,7 +96,8 @@ export const useJobForm = (job, givenCustomerId) => {
       });
     }
     const jobId = job?.id ?? newId();
-    if (await commit([...edits, {type: 'job', recordId: jobId, fields}])) {
+    edits.push(...asTyped({type: 'job', recordId: jobId, fields}));
+    if (await commit(edits)) {
       if (chosen?.deleted) {
         notify(`${chosen.name} is no longer archived.`, {tone: 'success'});
       }

@@ -4,7 +4,7 @@
 import {useCallback, useEffect, useLayoutEffect, useRef, useState} from 'react';
 import {AppState} from 'react-native';
 import {JOINED_HINT} from '~config/joinedHint';
-import {RECORD_TYPES} from '~core';
+import {baseOf, baseWith, isJoinedText, RECORD_TYPES} from '~core';
 import {useCommit} from './useEdits';
 
 // New text moves the cursor, so it waits until the typing has stopped.
@@ -17,7 +17,7 @@ export const problemWithText = (type, name, text) =>
 /** Gives a `TextField`'s props. With `pauseMs` it saves after a pause, and not at each key. */
 export const useLiveText = (type, record, name, {pauseMs} = {}) => {
   const commit = useCommit();
-  const {id: recordId, version = null} = record;
+  const recordId = record.id;
   const [typed, setTyped] = useState(null);
   const latest = useRef(null);
   const base = useRef(null);
@@ -25,9 +25,9 @@ export const useLiveText = (type, record, name, {pauseMs} = {}) => {
 
   useLayoutEffect(() => {
     if (typed === null) {
-      base.current = Promise.resolve(version);
+      base.current = Promise.resolve(baseOf(record));
     }
-  }, [typed, version]);
+  }, [typed, record]);
 
   const save = useCallback(async () => {
     const typing = latest.current;
@@ -40,7 +40,7 @@ export const useLiveText = (type, record, name, {pauseMs} = {}) => {
     const saved = before.then(seen =>
       commit([{type, recordId, fields, base: seen}]),
     );
-    base.current = saved.then(ids => ids?.[0] ?? before);
+    base.current = saved.then(async ids => baseWith(await before, ids ?? []));
     typing.isTaken = Boolean(await saved);
     if (typing.isTaken && latest.current === typing) {
       clearTimeout(timer.current);
@@ -62,7 +62,8 @@ export const useLiveText = (type, record, name, {pauseMs} = {}) => {
   return {
     value,
     problem: problemWithText(type, name, value),
-    hint: record.joined?.[name] && value === record[name] ? JOINED_HINT : null,
+    hint:
+      isJoinedText(record, name) && value === record[name] ? JOINED_HINT : null,
     onChange: text => {
       latest.current = {text, isTaken: false};
       setTyped(text);

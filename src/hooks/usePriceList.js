@@ -1,5 +1,5 @@
 // Changes to Materials & Rates. Deleting archives, since lines still name what they came from.
-import {starterListEdits} from '~core';
+import {baseOf, starterListEdits} from '~core';
 import {newId} from '~utils/newId';
 import {notify} from '~utils/notify';
 import {useEdits} from './useEdits';
@@ -7,11 +7,17 @@ import {useEdits} from './useEdits';
 export const usePriceList = () => {
   const {add, change, commit} = useEdits();
   return {
-    /** Gives the record's id, or nothing if it was not saved. */
+    /** `record` is as it was when its form opened. Gives its id, or nothing if it was not saved. */
     save: async (type, record, fields) =>
       record
-        ? (await change(type, record.id, {...fields, isExample: false})) &&
-          record.id
+        ? (await commit([
+            {
+              type,
+              recordId: record.id,
+              fields: {...fields, isExample: false},
+              base: baseOf(record),
+            },
+          ])) && record.id
         : add(type, fields),
 
     remove: async (type, {id, name}) => {

@@ -1,9 +1,8 @@
 import {shallowEqual, useSelector} from 'react-redux';
+import {STOP_CAUSES} from '~services/faults/causeOf';
 import {useWorkspace} from './useWorkspace';
 
-const STOPPED = ['offline', 'full', 'serverFull', 'fault'];
-
-/** Why the last round of sync failed: offline, full, serverFull or fault. Null once one goes through. */
+/** Why the last round of sync failed, as one of `STOP_CAUSES`. Null once one goes through. */
 export const useSyncStop = () =>
   useSelector(state => state.workspace.stoppedBy);
 
@@ -12,7 +11,7 @@ const summaryOf = ({
 }) => {
   const unsent = waiting + Object.keys(uploads).length;
   const isBusy = activity === 'syncing' || waiting > 0;
-  const isStopped = STOPPED.includes(activity);
+  const isStopped = STOP_CAUSES.includes(activity);
   const state = isStopped ? activity : isBusy ? 'syncing' : 'saved';
   const failed = Object.values(uploads).filter(
     upload => upload.state === 'failed',
@@ -35,7 +34,7 @@ export const useIsOpening = () =>
   useSelector(state => state.workspace.isOpening);
 
 /**
- * `state` is opening, saved or syncing; or, when sync `isStopped`, offline, full, serverFull or fault.
+ * `state` is opening, saved or syncing; or, when sync `isStopped`, one of `STOP_CAUSES`.
  * `progress` is a long round's `{step, done, total}`, and `photoShare` is how much has gone
  * of a picture that is going in pieces.
  */

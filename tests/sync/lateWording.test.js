@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import {after, before, test} from 'node:test';
 
-import {revisionEdit} from '../../core/index.js';
+import {isJoinedText, revisionEdit} from '../../core/index.js';
 import {startServer} from '../../server/testing/index.js';
 import {openDevice, remoteFor} from './testing/device.js';
 
@@ -46,7 +46,7 @@ const twoPhones = async () => {
       }
       const [, revision, ...others] = a.all('quote');
       assert.deepEqual([others, b.state().refusals], [[], []]);
-      return [revision.scope, Boolean(revision.joined?.scope)];
+      return [revision.scope, isJoinedText(revision, 'scope')];
     },
   };
 };

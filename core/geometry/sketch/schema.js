@@ -55,7 +55,9 @@ const feature = pointSchema
       .nullable(),
     corners: corners.nullable(),
     holds: z
-      .array(z.looseObject({edgeId: serial, distanceM: within(0, longestEdgeM)}))
+      .array(
+        z.looseObject({edgeId: serial, distanceM: within(0, longestEdgeM)}),
+      )
       .max(2),
     // Only on a wall that was reshaped round it; see editing/keptPlaces.js.
     kept: pointSchema
@@ -95,7 +97,11 @@ const face = z.looseObject({
   features,
 });
 
-const wall = z.looseObject({edgeId: serial, heightM: length.nullable(), features});
+const wall = z.looseObject({
+  edgeId: serial,
+  heightM: length.nullable(),
+  features,
+});
 
 const hasCorner = ({corners: all}, id) => all.some(corner => corner.id === id);
 

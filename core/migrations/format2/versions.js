@@ -22,13 +22,22 @@ export const withFieldVersions = record => {
   // When each field was written was not kept, so all count as written with the latest.
   const versions = {'*': {order: asOf}};
   (MARKED[type] ?? []).forEach((name, at) => {
-    versions[name] = marks[at] ? {order: asOf, changeId: marks[at]} : {order: 0};
+    versions[name] = marks[at]
+      ? {order: asOf, changeId: marks[at]}
+      : {order: 0};
   });
   const clashes = Object.entries(fields.number ? {} : joined).map(
     ([path, {theirs, after}]) => {
       versions[path] = {order: asOf, changeId: after};
       const [written, displaced] = [{order: asOf}, versions[path]];
-      return {id: `${path} `, path, written, displaced, value: theirs ?? '', isJoined: true};
+      return {
+        id: `${path} `,
+        path,
+        written,
+        displaced,
+        value: theirs ?? '',
+        isJoined: true,
+      };
     },
   );
   return {

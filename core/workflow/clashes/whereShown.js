@@ -4,6 +4,9 @@ import {letterheadOf} from '../../records/letterhead.js';
 import {clashesOn} from '../../records/openClashes.js';
 import {RECORD_TYPES} from '../../records/types/index.js';
 
+/** A joined text is marked in its own field, so a screen that shows the field needs only the rest. */
+export const isOffered = ({clash}) => !clash.isJoined;
+
 export const clashesInJob = perFile(file => [
   ...clashesOn('job', file.job),
   ...Object.entries(RECORD_TYPES).flatMap(([type, {shelf}]) =>

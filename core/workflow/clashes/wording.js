@@ -13,6 +13,7 @@ const LABELS = {
   exclusions: 'Not included',
   intro: 'Introduction',
   invoiceMessage: 'The message sent with an invoice',
+  location: 'Site position',
   logoKey: 'Logo',
   qty: 'Quantity',
   quoteMessage: 'The message sent with a quote',
@@ -61,14 +62,16 @@ const valueInWords = (books, field, value) => {
 };
 
 /**
- * Gives `{subject, label, field, standing, other}`, such as `{subject: 'Hall floor · Draft quote',
- * label: 'Price of Tiling', standing: '£45.00', other: '£42.50'}`. `values` are the last two, raw.
+ * Gives `{subject, label, standing, other}`, such as `{subject: 'Hall floor · Draft quote',
+ * label: 'Price of Tiling', standing: '£45.00', other: '£42.50'}`. Two sketches are also given as `sketches`.
  */
 export const describeClash = (books, {type, record, clash}) => {
   const rules = RECORD_TYPES[type];
   const [name, itemId, itemField] = clash.path.split('/');
   const job = recordIn(books, 'job', record.jobId);
-  const subject = [job?.title, nameOf(type, record)].filter(Boolean).join(' · ');
+  const subject = [job?.title, nameOf(type, record)]
+    .filter(Boolean)
+    .join(' · ');
   const item =
     itemId &&
     (valueAtPath(rules, record, `${name}/${itemId}`)?.description || 'a line');
@@ -78,12 +81,13 @@ export const describeClash = (books, {type, record, clash}) => {
   const field = itemField ?? name;
   const label = LABELS[field] ?? labelled(field);
   const values = [valueAtPath(rules, record, clash.path), clash.value];
-  const [standing, other] = values.map(each => valueInWords(books, field, each));
+  const [standing, other] = values.map(each =>
+    valueInWords(books, field, each),
+  );
   return {
     subject,
     label: item ? `${label} of ${item}` : label,
-    field,
-    values,
+    sketches: field === 'sketch' ? values : undefined,
     standing,
     other,
   };

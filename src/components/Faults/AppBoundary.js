@@ -7,6 +7,7 @@ import {ToastHost, usePalette} from '~components/Common';
 import {PaletteProvider} from '~context/PaletteContext';
 import {TextScaleProvider} from '~context/TextScaleContext';
 import {hideSplash} from '~native/splash';
+import {UPDATE_MESSAGES} from '~core';
 import {onUncaught} from '~native/uncaught';
 import {causeOf} from '~services/faults/causeOf';
 import {logFault} from '~services/faults/faultLog';
@@ -18,6 +19,8 @@ const UNCAUGHT = {
   offline: 'That did not finish. Check your signal and try again.',
   full: 'That did not finish. This device may be full: free some space and try again.',
   serverFull: 'That did not finish. The server’s disk is full.',
+  oldApp: UPDATE_MESSAGES.app,
+  oldServer: UPDATE_MESSAGES.server,
   fault: 'Something went wrong. Your saved work is safe.',
 };
 

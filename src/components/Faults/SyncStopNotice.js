@@ -12,6 +12,14 @@ export const STOP_NOTICES = {
     title: 'The server’s disk is full',
     text: 'Tell whoever runs the server. Your saved work is safe on this device, and sync carries on by itself.',
   },
+  oldApp: {
+    title: 'Update the app to sync',
+    text: 'The server is newer than this app. Your saved work is safe on this device, and goes once the app is updated.',
+  },
+  oldServer: {
+    title: 'The server needs an update',
+    text: 'It is older than this app, so tell whoever runs it. Your saved work is safe on this device, and goes once it is updated.',
+  },
   fault: {
     title: 'A fault has stopped sync',
     text: 'It is not your signal. Your saved work is safe on this device, and the app keeps trying.',

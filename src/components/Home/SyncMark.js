@@ -13,6 +13,8 @@ const ICONS = {
   offline: CloudOff,
   full: CloudAlert,
   serverFull: CloudAlert,
+  oldApp: CloudAlert,
+  oldServer: CloudAlert,
   fault: CloudAlert,
 };
 
@@ -20,6 +22,8 @@ const STOPS = {
   offline: 'Offline',
   full: 'Device full',
   serverFull: 'Server full',
+  oldApp: 'App out of date',
+  oldServer: 'Server out of date',
   fault: 'Sync fault',
 };
 

@@ -1,5 +1,6 @@
 // What the material and labour rate forms share: saving, deleting, and the word on examples.
 import Trash from 'lucide-react-native/icons/trash-2';
+import {useState} from 'react';
 import {ActionButton, Notice, Sheet} from '~components/Common';
 import {usePriceList} from '~hooks/usePriceList';
 
@@ -13,10 +14,11 @@ export const ListedSheet = ({
   children,
 }) => {
   const list = usePriceList();
+  const [opened] = useState(record);
   const save = form.submit(async (values, changed) => {
     // A change of kind brings fields that were never touched, so it saves them all.
     const isWhole = !record || 'kind' in changed;
-    const id = await list.save(type, record, isWhole ? values : changed);
+    const id = await list.save(type, opened, isWhole ? values : changed);
     if (id) {
       onClose();
       onSaved?.({cost: null, minimumCharge: null, ...values, id});

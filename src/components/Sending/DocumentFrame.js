@@ -2,12 +2,23 @@
 import {useNavigation} from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Eye from 'lucide-react-native/icons/eye';
+import {ClashCards} from '~components/Clashes/ClashCards';
 import {ScreenFrame} from '~components/Common';
+import {clashesOn, isOffered} from '~core';
+import {useRecord} from '~hooks/useBooks';
 import {SendSheet} from './SendSheet';
 
-export const DocumentFrame = ({flow, document, isDraft, onMore, ...frame}) => {
+export const DocumentFrame = ({
+  flow,
+  document,
+  isDraft,
+  onMore,
+  children,
+  ...frame
+}) => {
   const navigation = useNavigation();
   const {type, id} = flow;
+  const record = useRecord(type, id);
   return (
     <>
       {/* Its key brings the top of the screen into view once the draft is sent. */}
@@ -23,8 +34,10 @@ export const DocumentFrame = ({flow, document, isDraft, onMore, ...frame}) => {
           },
           {icon: Ellipsis, label: 'More', onPress: onMore},
         ]}
-        {...frame}
-      />
+        {...frame}>
+        <ClashCards clashes={clashesOn(type, record).filter(isOffered)} />
+        {children}
+      </ScreenFrame>
       <SendSheet flow={flow} />
     </>
   );

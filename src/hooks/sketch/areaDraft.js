@@ -1,6 +1,7 @@
 // Between an area record and the draft that the editor works on.
 import isEqual from 'fast-deep-equal';
-import {facesOf, formatArea, zonesOf} from '~core';
+import pick from 'lodash/pick';
+import {baseOf, facesOf, formatArea, zonesOf} from '~core';
 import {
   areaFieldsOf,
   blankSketch,
@@ -36,6 +37,34 @@ export const changedFields = (draft, saved) => ({
     ? {}
     : areaFieldsOf(draft)),
 });
+
+const PARTS = [['name'], ['room'], ['surface', 'sketch', 'faceId', 'trail']];
+
+/**
+ * The `draft` to open, and its `start`: the draft that it is `from` and the `base` to save it on.
+ * Unsaved work holds only the parts that it changed, so another phone's work on the rest shows.
+ */
+export const resumed = (area, unsaved) => {
+  const saved = draftFrom(area);
+  const base = area && baseOf(area);
+  if (!unsaved) {
+    return {draft: saved, start: {from: saved, base}};
+  }
+  const {draft, from = saved} = unsaved;
+  const changed = PARTS.filter(part =>
+    differs({...from, ...pick(draft, part)}, from),
+  ).flat();
+  // If another phone changed the same part meanwhile, the old base makes the two clash.
+  const isClear =
+    unsaved.from && isEqual(pick(from, changed), pick(saved, changed));
+  return {
+    draft: {...saved, ...pick(draft, changed)},
+    start: {
+      from: {...saved, ...pick(from, changed)},
+      base: isClear ? base : (unsaved.base ?? undefined),
+    },
+  };
+};
 
 export const freeName = (areas, surface) => {
   const nameAt = count => `${surface === 'wall' ? 'Wall' : 'Room'} ${count}`;

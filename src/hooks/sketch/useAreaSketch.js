@@ -18,9 +18,9 @@ import {
   changedFields,
   differs,
   doubtAbout,
-  draftFrom,
   freeName,
   isDrawn,
+  resumed,
 } from './areaDraft';
 import {useSketchEditor} from './useSketchEditor';
 import {useUnsavedSketch} from './useUnsavedSketch';
@@ -33,11 +33,8 @@ export const useAreaSketch = (jobId, areaId) => {
   const [unsaved, keep] = useUnsavedSketch(jobId, areaId);
   const [opened] = useState(() => {
     const area = areas.find(each => each.id === areaId);
-    const saved = draftFrom(area);
-    const start = unsaved ?? {draft: saved, base: area?.version ?? null};
     return {
-      ...start,
-      saved,
+      ...resumed(area, unsaved),
       recordId: areaId ?? newId(),
       isMissing: Boolean(areaId) && !area,
     };
@@ -45,7 +42,9 @@ export const useAreaSketch = (jobId, areaId) => {
   const {state, moves} = useSketchEditor(opened.draft);
   const draft = draftOf(state);
   const name = draft.name || freeName(areas, draft.surface);
-  const hasChanges = areaId ? differs(draft, opened.saved) : isDrawn(draft);
+  const hasChanges = areaId
+    ? differs(draft, opened.start.from)
+    : isDrawn(draft);
 
   // A toast from the last screen would stand over the keypad.
   useEffect(dismissToast, []);
@@ -53,7 +52,7 @@ export const useAreaSketch = (jobId, areaId) => {
   const isOver = useRef(false);
   useEffect(() => {
     if (!isOver.current) {
-      keep(hasChanges ? {draft, base: opened.base} : undefined);
+      keep(hasChanges ? {...opened.start, draft} : undefined);
     }
   }, [draft, hasChanges, keep, opened]);
 
@@ -63,7 +62,7 @@ export const useAreaSketch = (jobId, areaId) => {
       navigation.addListener('beforeRemove', () => {
         const typed = draftOf(takeAllTyping(state));
         if (!isOver.current && differs(typed, draftOf(state))) {
-          keep({draft: typed, base: opened.base});
+          keep({...opened.start, draft: typed});
         }
       }),
     [navigation, state, keep, opened],
@@ -96,8 +95,9 @@ export const useAreaSketch = (jobId, areaId) => {
     if (doubt && !(await confirm({...doubt, confirmLabel: 'Save anyway'}))) {
       return;
     }
-    const fields = {jobId, ...changedFields({...final, name}, opened.saved)};
-    const {recordId, base} = opened;
+    const {from, base} = opened.start;
+    const fields = {jobId, ...changedFields({...final, name}, from)};
+    const {recordId} = opened;
     if (await commit([{type: 'area', recordId, fields, base}])) {
       notify(`${name} saved: ${areasText(final)}`, {
         tone: 'success',

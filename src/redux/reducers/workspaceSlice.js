@@ -2,6 +2,7 @@
 // publishes them.
 import {createSlice} from '@reduxjs/toolkit';
 import {EMPTY_BOOKS} from '~core';
+import {STOP_CAUSES} from '~services/faults/causeOf';
 
 const initialState = {
   books: EMPTY_BOOKS,
@@ -20,9 +21,7 @@ const stoppedBy = (before, {activity}) => {
   if (activity === 'syncing') {
     return before.stoppedBy;
   }
-  return ['offline', 'full', 'serverFull', 'fault'].includes(activity)
-    ? activity
-    : null;
+  return STOP_CAUSES.includes(activity) ? activity : null;
 };
 
 const slice = createSlice({

@@ -1,6 +1,7 @@
 // A customer: how to reach them, their ongoing jobs and their history.
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
+import {ClashCards} from '~components/Clashes/ClashCards';
 import {
   ActionButton,
   Card,
@@ -14,7 +15,7 @@ import {ContactCard} from '~components/Customers/ContactCard';
 import {ContractorCard} from '~components/Customers/ContractorCard';
 import {JobRow} from '~components/Jobs/JobRow';
 import {CustomerBalance} from '~components/Money/CustomerBalance';
-import {isOngoing, jobFilesOfCustomer, recordIn} from '~core';
+import {clashesOn, isOngoing, jobFilesOfCustomer, recordIn} from '~core';
 import {useBooksInView} from '~hooks/useBooksInView';
 import {useCustomerActions} from '~hooks/useCustomerActions';
 import {countOf} from '~utils/countOf';
@@ -66,6 +67,7 @@ export const CustomerDetail = ({route, navigation}) => {
           text="They are hidden from your list. Their jobs and documents are kept."
         />
       )}
+      <ClashCards clashes={clashesOn('customer', customer)} />
       <ContactCard customer={customer} onEdit={edit} />
       {customer.isContractor && <ContractorCard customer={customer} />}
       {customer.notes ? (

@@ -28,11 +28,7 @@ const BrandingForm = () => {
       footer={<ActionButton label="Save" onPress={save} />}>
       <LivePreview {...{html, isOpen, setIsOpen}} />
       <Card>
-        <Field
-          form={form}
-          name="layout"
-          hint={layoutNamed(layout).summary}
-        />
+        <Field form={form} name="layout" hint={layoutNamed(layout).summary} />
         <Field form={form} name="brandColour" as={ColourSwatches} />
         <Field form={form} name="brandColour" />
         <Field form={form} name="logoKey" as={LogoField} />

@@ -11,6 +11,7 @@ import {
 import {RefusalNotice} from '~components/Access/RefusalNotice';
 import {EvictionNotice} from '~components/Faults/EvictionNotice';
 import {SyncStopNotice} from '~components/Faults/SyncStopNotice';
+import {ClashNotice} from '~components/Clashes/ClashNotice';
 import {OverdueInvoices} from '~components/Home/OverdueInvoices';
 import {Shortcuts} from '~components/Home/Shortcuts';
 import {StatusCounts} from '~components/Home/StatusCounts';
@@ -63,6 +64,7 @@ export const Home = ({navigation}) => {
       <SyncStopNotice />
       <EvictionNotice />
       <RefusalNotice />
+      <ClashNotice />
       <RenumberedNotices />
       <Shortcuts />
       {isNew ? (

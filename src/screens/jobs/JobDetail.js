@@ -7,6 +7,7 @@ import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {AreasSection} from '~components/Areas';
+import {ClashCards} from '~components/Clashes/ClashCards';
 import {
   ActionButton,
   Card,
@@ -32,7 +33,7 @@ import {JobNotes} from '~components/Jobs/JobNotes';
 import {WordOfMouth} from '~components/Jobs/WordOfMouth';
 import {PhotosSection} from '~components/Photos';
 import {QuotesSection} from '~components/Quotes';
-import {JOB_STAGES, jobStatus} from '~core';
+import {clashesInJob, isOffered, JOB_STAGES, jobStatus} from '~core';
 import {useJobFile, useRecord} from '~hooks/useBooks';
 import {useNextStep} from '~hooks/useNextStep';
 import {callNumber, formatPhone, oneLine} from '~utils/contact';
@@ -101,6 +102,7 @@ const OpenJob = ({file, navigation}) => {
       footer={
         step.take && <ActionButton label={step.label} onPress={step.take} />
       }>
+      <ClashCards clashes={clashesInJob(file).filter(isOffered)} />
       <Columns>
         <Column>
           <Card>

@@ -1,5 +1,6 @@
 // The one axios client: it adds the token, and answers a 401 with one refresh.
 import axios from 'axios';
+import {checkFormats} from './formatCheck.js';
 import {watchingForSilence} from './silence.js';
 
 // A 401 signs the user out and a 410 clears the device, so the server marks its own.
@@ -48,6 +49,8 @@ export const createApiClient = ({serverUrl, tokens, adapter}) => {
   if (!tokens) {
     return api;
   }
+
+  checkFormats(api);
 
   let refreshing = null;
   const refresh = async () => {

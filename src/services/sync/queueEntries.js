@@ -61,7 +61,9 @@ const changeFor = (books, edit, id, {at, seenUpTo}) => {
     ...(rules.fields.updatedAt && !dismiss && {updatedAt: at}),
   };
   // The wire is JSON, so the device must apply exactly what JSON carries.
-  return JSON.parse(JSON.stringify({id, type, recordId, fields, base, dismiss}));
+  return JSON.parse(
+    JSON.stringify({id, type, recordId, fields, base, dismiss}),
+  );
 };
 
 /** New entries from `position` on, and the books with them; or throws `EditRefused`. */

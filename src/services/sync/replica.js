@@ -3,7 +3,12 @@
 // an edit is one write, and dropping a refused entry is all that reverts it.
 import isEqual from 'fast-deep-equal';
 
-import {isSent, readCursor, recordIn, withRecords} from '../../../core/index.js';
+import {
+  isSent,
+  readCursor,
+  recordIn,
+  withRecords,
+} from '../../../core/index.js';
 import {checkpointsIn} from './checkpoints.js';
 import {createTurns} from './inTurn.js';
 import {

@@ -13,10 +13,11 @@ import {freshSite, startServer} from '../../../server/testing/index.js';
 
 const STORED = new URL('..', import.meta.url);
 
-// A later release may add fields, and must lose none.
+// A later release may add fields, and must lose none. A version is opaque, so it may change.
 export const assertHolds = (books, {type, id, fields}) => {
   const record = recordIn(books, type, id);
-  assert.deepEqual({...record, ...JSON.parse(fields)}, record, `${type} ${id}`);
+  const {version, ...stored} = JSON.parse(fields);
+  assert.deepEqual({...record, ...stored}, record, `${type} ${id}`);
 };
 
 const STANDING = 'select * from public.records where removed = 0';

@@ -1,92 +1,204 @@
-// What a tiler might do next on one phone. Each deed that saves something gives
-// a promise about the books, which must hold once every phone has synced.
+// What a tiler might do next on one phone. What is typed is counted in `world.typed`. An action may
+// also give a promise about the books, which must hold once every phone has synced.
 import {
+  baseOf,
+  baseWith,
+  clashesIn,
+  contentsOfJob,
   draftRevisionOf,
   isSent,
   jobsOfCustomer,
+  keepingEdits,
   recordIn,
   recordsIn,
   revisionEdit,
+  takingEdits,
 } from '../../../core/index.js';
 
-const kept = (type, id) => ({
-  what: `${type} ${id}`,
-  holds: books => Boolean(recordIn(books, type, id)),
-});
-
-const lineKept = (type, id) => ({
-  what: `line ${id}`,
-  holds: books =>
-    recordsIn(books, type).some(({lines}) => lines.some(l => l.id === id)),
-});
-
-const newLine = ({dice, newId}) => ({
+const newLine = ({dice, newId, typed}) => ({
   id: newId(),
-  description: 'Tiling',
-  qty: 1 + dice.below(20),
-  unitPrice: 42.5,
+  description: typed.text(),
+  qty: 2 + dice.below(20),
+  unitPrice: typed.price(),
 });
 
-const withJob = deed => (phone, world) => {
-  const job = world.dice.pick(phone.all('job'));
-  return job && deed(phone, job, world);
-};
+const outline = ({typed}) => [
+  {x: 0, y: 0},
+  {x: typed.length(), y: 0},
+  {x: 0, y: 1},
+];
 
-const withDocument = (wanted, deed) => (phone, world) => {
-  const type = world.dice.pick(['quote', 'invoice']);
+const withRecord = (types, wanted, act) => (phone, world) => {
+  const type = world.dice.pick(types);
   const record = world.dice.pick(phone.all(type).filter(wanted));
-  return record && deed(phone, type, record, world);
+  return record && act(phone, type, record, world);
 };
 
+const any = () => true;
 const isDraft = record => !isSent(record);
+const DOCUMENTS = ['quote', 'invoice'];
 
-const addCustomer = async phone => {
-  await phone.add('customer', {name: 'Example', phone: '07700900123'});
+const addCustomer = (phone, {typed}) =>
+  typed.saving([], () =>
+    phone.add('customer', {name: typed.text(), phone: '07700900123'}),
+  );
+
+const addJob = withRecord(['customer'], any, (phone, type, {id}, {typed}) =>
+  typed.saving([], () =>
+    phone.add('job', {customerId: id, title: typed.text()}),
+  ),
+);
+
+const addToJob = withRecord(['job'], any, (phone, _, {id: jobId}, world) => {
+  const type = world.dice.pick([...DOCUMENTS, 'area']);
+  return world.typed.saving([], () =>
+    phone.add(
+      type,
+      type === 'area'
+        ? {jobId, name: world.typed.text(), points: outline(world)}
+        : {jobId, lines: [newLine(world)]},
+    ),
+  );
+});
+
+const retype =
+  name =>
+  (record, {typed}) => [record[name], () => ({[name]: typed.text()})];
+
+const rewrite =
+  name =>
+  (record, {typed, dice}) => {
+    const lines = record[name].split('\n').filter(Boolean);
+    const deleted = dice.chance(0.3)
+      ? lines.splice(dice.below(lines.length), 1)
+      : [];
+    return [deleted, () => ({[name]: [...lines, typed.text()].join('\n')})];
+  };
+
+const onLine = edit => (record, world) => {
+  const line = world.dice.pick(record.lines);
+  const [seen, patch] = line
+    ? edit(line, record, world)
+    : [[], () => newLine(world)];
+  return [seen, () => ({lines: [{id: line?.id, ...patch()}]})];
 };
 
-const removeCustomer = async (phone, {dice}) => {
-  const customer = dice.pick(phone.all('customer'));
-  if (
-    customer &&
-    jobsOfCustomer(phone.state().books, customer.id).length === 0
-  ) {
-    await phone.replica.commit([
-      {type: 'customer', recordId: customer.id, remove: true},
-    ]);
-  }
+const LINE_EDITS = [
+  (record, world) => [[], () => ({lines: [newLine(world)]})],
+  onLine((line, _, {typed}) => [
+    line.unitPrice,
+    () => ({unitPrice: typed.price()}),
+  ]),
+  onLine((line, _, {typed}) => [
+    line.description,
+    () => ({description: typed.text()}),
+  ]),
+  onLine((line, {clashes = []}) => [
+    [line, clashes.filter(({path}) => path.startsWith(`lines/${line.id}/`))],
+    () => ({remove: true}),
+  ]),
+];
+
+/** Each gives what it would replace in a record, and a function that types the new fields. */
+const EDITS = {
+  customer: [retype('name'), retype('address'), rewrite('notes')],
+  job: [retype('siteAddress'), rewrite('notes')],
+  area: [
+    retype('name'),
+    (record, world) => [record.points, () => ({points: outline(world)})],
+  ],
+  quote: [...LINE_EDITS, rewrite('scope')],
+  invoice: LINE_EDITS,
 };
 
-const addJob = async (phone, {dice}) => {
-  const customerId = dice.pick(phone.all('customer'))?.id;
-  return (
-    customerId &&
-    kept('job', await phone.add('job', {customerId, title: 'Hall'}))
+const save = (phone, {type, record, base}, world) => {
+  const [seen, fields] = world.dice.pick(EDITS[type])(record, world);
+  return world.typed.saving(seen, () =>
+    phone.replica.commit([{type, recordId: record.id, fields: fields(), base}]),
   );
 };
 
-const addNote = withJob(async (phone, job, {newId}) => {
-  const note = `Note ${newId()}.`;
-  await phone.change('job', job.id, {notes: `${job.notes}\n${note}`.trim()});
-  return {
-    what: note,
-    holds: books => recordIn(books, 'job', job.id).notes.includes(note),
-  };
-});
+const edit = withRecord(
+  Object.keys(EDITS),
+  isDraft,
+  (phone, type, record, world) => save(phone, {type, record}, world),
+);
 
-const addDraft = withJob(async (phone, job, world) => {
-  const type = world.dice.pick(['quote', 'invoice']);
-  const line = newLine(world);
-  await phone.add(type, {jobId: job.id, lines: [line]});
-  return lineKept(type, line.id);
-});
+const openForm = withRecord(
+  Object.keys(EDITS),
+  isDraft,
+  (phone, type, record) => {
+    phone.form = {type, record, base: baseOf(record)};
+  },
+);
 
-const addLine = withDocument(isDraft, async (phone, type, draft, world) => {
-  const line = newLine(world);
-  await phone.change(type, draft.id, {lines: [line]});
-  return lineKept(type, line.id);
-});
+const saveForm = (phone, world) => {
+  const {form} = phone;
+  phone.form = null;
+  return (
+    form && phone.get(form.type, form.record.id) && save(phone, form, world)
+  );
+};
 
-const send = withDocument(isDraft, async (phone, type, draft) => {
+// The box keeps its own text while the cursor is in it, whatever arrives meanwhile.
+const typeOn = async (phone, {dice, typed}) => {
+  const job = dice.pick(phone.all('job'));
+  if (!phone.get('job', phone.typing?.recordId) || dice.chance(0.3)) {
+    phone.typing = job && {
+      recordId: job.id,
+      notes: job.notes,
+      base: baseOf(job),
+    };
+  }
+  if (phone.typing) {
+    const {recordId, base} = phone.typing;
+    await typed.saving([], async () => {
+      const notes = `${phone.typing.notes}\n${typed.text()}`;
+      const ids = await phone.replica.commit([
+        {type: 'job', recordId, fields: {notes}, base},
+      ]);
+      phone.typing = {recordId, notes, base: baseWith(base, ids)};
+    });
+  }
+};
+
+const remove = withRecord(
+  Object.keys(EDITS),
+  isDraft,
+  (phone, type, record, {typed}) => {
+    const {books} = phone.state();
+    const contents = type === 'job' ? contentsOfJob(books, record.id) : [];
+    return (
+      jobsOfCustomer(books, record.id).length === 0 &&
+      typed.saving([record, contents], () =>
+        phone.replica.commit([{type, recordId: record.id, remove: true}]),
+      )
+    );
+  },
+);
+
+const standingIn = ({record, clash}) => {
+  const [name, id, field] = clash.path.split('/');
+  return id
+    ? record.lines.find(line => line.id === id)?.[field]
+    : record[name === 'sketch' ? 'points' : name];
+};
+
+const pick = (phone, {dice, typed, newId}) => {
+  const {books} = phone.state();
+  const open = dice.pick(clashesIn(books));
+  if (!open) {
+    return null;
+  }
+  const {isRemoval, isJoined, value} = open.clash;
+  const [seen, edits] =
+    isRemoval || dice.chance(0.5)
+      ? [isJoined ? [] : [value], keepingEdits(open)]
+      : [standingIn(open), takingEdits(books, open, newId)];
+  return typed.saving(seen, () => phone.replica.commit(edits));
+};
+
+const send = withRecord(DOCUMENTS, isDraft, async (phone, type, draft) => {
   await phone.send(type, draft.id);
   const {lines, total} = phone.get(type, draft.id);
   const ids = ({lines: some}) => some.map(({id}) => id).join();
@@ -100,34 +212,40 @@ const send = withDocument(isDraft, async (phone, type, draft) => {
   };
 });
 
-const revise = withDocument(isSent, async (phone, type, sent, {newId}) => {
-  if (!draftRevisionOf(phone.all(type), sent)) {
-    await phone.replica.commit([revisionEdit(type, sent, newId())]);
-  }
-});
+const revise = withRecord(
+  DOCUMENTS,
+  isSent,
+  async (phone, type, sent, {newId}) => {
+    if (!draftRevisionOf(phone.all(type), sent)) {
+      await phone.replica.commit([revisionEdit(type, sent, newId())]);
+    }
+  },
+);
 
-const takePayment = async (phone, {dice}) => {
-  const invoice = dice.pick(phone.all('invoice').filter(isSent));
-  const payment = invoice && {
-    jobId: invoice.jobId,
-    invoiceId: invoice.id,
-    amount: 10,
-    paidOn: '2026-10-01',
-  };
-  return payment && kept('payment', await phone.add('payment', payment));
-};
+const takePayment = withRecord(
+  ['invoice'],
+  isSent,
+  async (phone, type, invoice) => {
+    const id = await phone.add('payment', {
+      jobId: invoice.jobId,
+      invoiceId: invoice.id,
+      amount: 10,
+      paidOn: '2026-10-01',
+    });
+    return {
+      what: `payment ${id}`,
+      holds: books => Boolean(recordIn(books, 'payment', id)),
+    };
+  },
+);
 
 export const DEEDS = [
   addCustomer,
-  removeCustomer,
   addJob,
-  addNote,
-  addNote,
-  addDraft,
-  addLine,
-  addLine,
-  send,
-  send,
+  ...[addToJob, remove, send, typeOn, pick].flatMap(act => [act, act]),
+  ...Array(7).fill(edit),
+  openForm,
+  saveForm,
   revise,
   takePayment,
 ];

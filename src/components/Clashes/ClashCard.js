@@ -1,0 +1,72 @@
+// Two phones' values for one field, each with the one tap that picks it.
+import {
+  ActionButton,
+  Card,
+  Divider,
+  Notice,
+  Row,
+  Stack,
+  Words,
+} from '~components/Common';
+import {PlanThumbnail} from '~components/Sketch';
+
+const THUMBNAIL = 72;
+
+const Value = ({caption, text, sketch, action, onPress}) => (
+  <Stack gap="sm">
+    <Row>
+      {sketch && <PlanThumbnail area={sketch} width={THUMBNAIL} />}
+      <Stack grow gap="xs">
+        <Words variant="small" tone="muted">
+          {caption}
+        </Words>
+        <Words selectable>{text}</Words>
+      </Stack>
+    </Row>
+    {onPress && (
+      <ActionButton kind="second" compact label={action} onPress={onPress} />
+    )}
+  </Stack>
+);
+
+/** `onKeep` and `onTake` are left out for someone who may not change the record. */
+export const ClashCard = ({clash, wording, onKeep, onTake}) => {
+  const {subject, label, standing, other, sketches = []} = wording;
+  if (clash.isRemoval) {
+    return (
+      <Notice
+        tone="warning"
+        title={`${label} has been kept`}
+        text={`One phone deleted it while another was working on it. ${subject === label ? '' : `It is in ${subject}.`}`.trim()}
+        actions={[onKeep && {label: 'Got it', onPress: onKeep}]}
+      />
+    );
+  }
+  return (
+    <Card>
+      <Stack gap="xs">
+        <Words variant="strong" tone="warning">
+          {label}: changed on two phones
+        </Words>
+        <Words variant="small" tone="muted">
+          {subject}
+        </Words>
+      </Stack>
+      <Value
+        caption={clash.isJoined ? 'Now, with both phones’ lines' : 'Now'}
+        text={standing}
+        sketch={sketches[0]}
+        action={clash.isJoined ? 'Keep both' : 'Keep this'}
+        onPress={onKeep}
+      />
+      <Divider />
+      <Value
+        caption="The other version"
+        text={other}
+        sketch={sketches[1]}
+        action="Use this instead"
+        onPress={onTake}
+      />
+    </Card>
+  );
+};

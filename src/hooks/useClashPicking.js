@@ -1,0 +1,41 @@
+// Picking one of two phones' values. The one that is let go can be had back with Undo.
+import {
+  isSent,
+  keepingEdits,
+  mayPick,
+  takingEdits,
+  unpickingEdits,
+} from '~core';
+import {newId} from '~utils/newId';
+import {notify} from '~utils/notify';
+import {useAccount} from './useAccount';
+import {useEdits} from './useEdits';
+
+export const useClashPicking = open => {
+  const {account} = useAccount();
+  const {commit} = useEdits();
+  if (!mayPick(account?.role, open)) {
+    return {};
+  }
+  const pick = async (edits, message, undo) => {
+    if ((await commit(edits)) && message) {
+      notify(message, {
+        action: undo && {label: 'Undo', onPress: () => commit(undo)},
+      });
+    }
+  };
+  const isLocked = isSent(open.record);
+  const undo = !isLocked && (() => unpickingEdits(open));
+  return {
+    onKeep: () =>
+      pick(keepingEdits(open), !open.clash.isRemoval && 'Kept.', undo),
+    onTake: () =>
+      pick(
+        books => takingEdits(books, open, newId),
+        isLocked
+          ? `${open.record.number} has been sent, so this is in a draft revision.`
+          : 'Changed to the other version.',
+        undo,
+      ),
+  };
+};

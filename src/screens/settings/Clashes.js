@@ -1,0 +1,24 @@
+// Everything that two phones changed at once, until someone picks.
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import {ClashCards} from '~components/Clashes/ClashCards';
+import {Card, NothingYet, ScreenFrame} from '~components/Common';
+import {clashesIn} from '~core';
+import {useBooksInView} from '~hooks/useBooksInView';
+
+export const Clashes = () => {
+  const clashes = clashesIn(useBooksInView());
+  return (
+    <ScreenFrame title="Two versions" subtitle="Choose which to keep">
+      <ClashCards clashes={clashes} />
+      {clashes.length === 0 && (
+        <Card>
+          <NothingYet
+            icon={CircleCheck}
+            title="Nothing to check"
+            text="If two phones change the same thing, both versions are kept here."
+          />
+        </Card>
+      )}
+    </ScreenFrame>
+  );
+};

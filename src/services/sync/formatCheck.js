@@ -1,0 +1,47 @@
+// The app names its format on each request, and a server that cannot sync with it safely answers
+// 503. A 0.1.0 server knows nothing of formats and would refuse or strip newer work, so the app
+// makes sure that the server names one before it sends any.
+import {AxiosError} from 'axios';
+
+import {FORMAT, FORMAT_HEADER, UPDATE_MESSAGES} from '../../../core/index.js';
+
+const carriesRecords = ({url}) => /^\/sync\/|\/send$/.test(url);
+
+const serverTooOld = config =>
+  new AxiosError('The server is too old', 'ERR_BAD_RESPONSE', config, null, {
+    status: 503,
+    data: {message: UPDATE_MESSAGES.server, update: 'server'},
+  });
+
+export const checkFormats = api => {
+  // Doubted again after any failure, since the server may have been replaced meanwhile.
+  let isKnownSafe = false;
+  api.defaults.headers.common[FORMAT_HEADER] = FORMAT;
+
+  api.interceptors.request.use(async config => {
+    if (carriesRecords(config) && config.method !== 'get' && !isKnownSafe) {
+      await api.get('/health', {validateStatus: null});
+      if (!isKnownSafe) {
+        throw new AxiosError('No word from the server', 'ERR_NETWORK', config);
+      }
+    }
+    return config;
+  });
+
+  api.interceptors.response.use(
+    response => {
+      const {config, headers, data} = response;
+      if (carriesRecords(config) || config.url === '/health') {
+        isKnownSafe = Boolean(headers[FORMAT_HEADER]);
+        if (!isKnownSafe && (data?.status === 'ok' || data?.records)) {
+          throw serverTooOld(config);
+        }
+      }
+      return response;
+    },
+    error => {
+      isKnownSafe = Boolean(error.response?.headers?.[FORMAT_HEADER]);
+      throw error;
+    },
+  );
+};

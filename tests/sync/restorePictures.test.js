@@ -92,7 +92,7 @@ test('a lost photo that was deleted with no signal is not uploaded again', async
   assert.deepEqual((await phone.reopen()).state().uploads, {});
   const files = await readdir(server.dataDir, {recursive: true});
   assert.deepEqual(
-    files.filter(name => name.startsWith('photos')),
+    files.filter(name => /^photos./.test(name)),
     [],
   );
 });

@@ -63,11 +63,14 @@ const HEADLINES = [
 ];
 
 /** The draft takes the document's values, so that a revision starts from them. */
-const locked = (type, draft, {lines, ...frozen}) => {
+const locked = (type, draft, {lines: sentLines, ...frozen}) => {
   const {jobId, revisionOf, ...choices} = draftFieldsOf(type, draft);
   const shared = [...Object.keys(choices), ...HEADLINES]
     .filter(name => name in frozen)
     .map(name => [name, frozen[name]]);
+  // An earlier release leaves out of its document the fields in a line that it does not know.
+  const stored = new Map(draft.lines.map(line => [line.id, line]));
+  const lines = sentLines.map(line => ({...stored.get(line.id), ...line}));
   // Both phones' lines of a joined text have gone out, so there is nothing left to pick.
   const clashes = (draft.clashes ?? []).filter(({isJoined}) => !isJoined);
   return withClashes(

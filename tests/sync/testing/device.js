@@ -66,3 +66,14 @@ export const openDevice = async (
   await device.restart();
   return device;
 };
+
+/** Two phones of one new account, which have both synced. `client` makes plain requests for it. */
+export const openTwoDevices = async server => {
+  const client = await server.signUp();
+  const open = async () => {
+    const device = await openDevice(remoteFor(server.url, client.account));
+    await device.sync();
+    return device;
+  };
+  return {a: await open(), b: await open(), client};
+};

@@ -1,7 +1,6 @@
 // The app's tests run twice, as iOS and as Android.
-const preset = require('@react-native/jest-preset/jest-preset');
 
-// These ship JSX, TypeScript or ES modules, so Babel must read them.
+// These ship JSX, TypeScript or ES modules, so Babel must compile them.
 const uncompiled = [
   '@react-native',
   '@react-navigation',
@@ -11,61 +10,30 @@ const uncompiled = [
   'react-native',
 ];
 
-const as = platform => ({
-  ...preset,
+const projectFor = platform => ({
   displayName: platform,
-  // One id, so that each platform finds what the other has compiled.
-  id: 'app',
+  preset: '@react-native/jest-preset',
+  // The default is in the temporary folder, which `npm test` deletes after each run.
   cacheDirectory: '<rootDir>/node_modules/.cache/jest',
-  haste: {...preset.haste, defaultPlatform: platform},
+  haste: {defaultPlatform: platform, platforms: ['android', 'ios', 'native']},
   roots: ['<rootDir>/src'],
   testMatch: ['**/*.test.js'],
   moduleNameMapper: {
-    ...preset.moduleNameMapper,
-    // Under React Native's condition these give ES modules; the same code as CommonJS needs no Babel.
-    ...Object.fromEntries(
-      ['immer', 'react-redux'].map(name => [
-        `^${name}$`,
-        require.resolve(name),
-      ]),
-    ),
+    // Under React Native's export condition these give ES modules. Their CommonJS builds need no Babel.
+    '^immer$': require.resolve('immer'),
+    '^react-redux$': require.resolve('react-redux'),
     // Metro reads this package's source; its compiled files are of no use to React Native.
     '^react-native-camera-kit$': 'react-native-camera-kit/src/index.ts',
     '^lucide-react-native/icons/(.+)$':
       '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
   },
-  transform: {
-    ...preset.transform,
-    '^.+\\.(js|ts|tsx)$': '<rootDir>/src/testing/transformer.cjs',
-  },
-  // Reading a global is slow in Jest's sandbox, so these are handed to each module.
-  sandboxInjectedGlobals: [
-    'Array',
-    'Boolean',
-    'Date',
-    'Error',
-    'JSON',
-    'Map',
-    'Math',
-    'Number',
-    'Object',
-    'Promise',
-    'RegExp',
-    'Set',
-    'String',
-    'WeakMap',
-  ],
   transformIgnorePatterns: [`node_modules/(?!${uncompiled.join('|')})`],
-  setupFiles: [
-    ...preset.setupFiles,
-    '<rootDir>/src/testing/installModules.js',
-    '<rootDir>/src/testing/lighten.js',
-  ],
+  setupFiles: ['<rootDir>/src/testing/installModules.js'],
   setupFilesAfterEnv: ['<rootDir>/src/testing/betweenTests.js'],
 });
 
 module.exports = {
-  projects: [as('ios'), as('android')],
+  projects: [projectFor('ios'), projectFor('android')],
   globalSetup: '<rootDir>/src/testing/startServer.mjs',
   globalTeardown: '<rootDir>/src/testing/stopServer.mjs',
   testTimeout: 120_000,

@@ -18,7 +18,6 @@ import {openDevice, remoteFor} from '../tests/sync/testing/device.js';
 import {openPhone} from '../tests/sync/testing/phone.js';
 import {postgresDumpOf, sqliteDumpOf} from '../tests/stored/testing/dumps.js';
 import {inProject} from './support/root.js';
-import {stopAll} from './test/children.js';
 import {startPostgres} from './test/postgres.js';
 
 const FORGET_SECRETS = `
@@ -55,6 +54,7 @@ const server = await startServer({
 const scratch = await mkdtemp(join(tmpdir(), 'tiling-pin-'));
 // PostgreSQL may run as another user, who must reach its folder.
 await chmod(scratch, 0o711);
+let postgres;
 try {
   const owner = await server.signUp('owner@example.com');
   await addMember(server, owner);
@@ -91,7 +91,8 @@ try {
   const tokens = db.prepare('select token from links').pluck().all();
   const {books, confirmed} = device.state();
   const figures = {device: figuresOf(books), server: figuresOf(confirmed)};
-  const databaseUrl = await startPostgres(join(scratch, 'postgres'));
+  postgres = startPostgres(join(scratch, 'postgres'));
+  const databaseUrl = postgres.url;
   const files = {
     'sqlite.sql': sqliteDumpOf(db),
     'postgres.sql': await postgresDumpOf(db, {databaseUrl, dataDir: scratch}),
@@ -111,6 +112,7 @@ try {
   }
   console.log(`Pinned in tests/stored/${VERSION}`);
 } finally {
-  await Promise.all([server.stop(), stopAll()]);
+  postgres?.stop();
+  await server.stop();
   await rm(scratch, {recursive: true});
 }

@@ -4,9 +4,8 @@ import {rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {installWhatIsMissing} from './support/install.js';
-import {stopAll} from './test/children.js';
-import {quickFolder} from './test/quickFolder.js';
-import {runSuites, sumOf} from './test/runSuites.js';
+import {fastTmpdir} from './test/fastTmpdir.js';
+import {runNode} from './test/runNode.js';
 import {SUITES} from './test/suites.js';
 
 const refuse = reason => {
@@ -39,40 +38,57 @@ if (leftOut.length > 0 && (process.env.CI || asked.length > 0)) {
 
 installWhatIsMissing();
 
-// The release suites install and run programs there, which a folder in memory may forbid.
+// The release suites run programs from the temporary folder, and /dev/shm is often mounted noexec.
 const needsDisk = wanted.some(({onlyIfAsked}) => onlyIfAsked);
 const scratch = mkdtempSync(
-  join(needsDisk ? tmpdir() : quickFolder(), 'tiling-'),
+  join(needsDisk ? tmpdir() : fastTmpdir(), 'tiling-'),
 );
 // PostgreSQL may run as another user, who must be able to reach its own folder in here.
 chmodSync(scratch, 0o711);
 
-const finish = async code => {
-  await stopAll();
-  // A closing browser may still be writing there, and only this `rm` looks again when it retries.
-  await rm(scratch, {recursive: true, force: true, maxRetries: 5});
-  process.exit(code);
-};
+const interruption = new AbortController();
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
-  process.on(signal, () => finish(130));
+  process.on(signal, () => interruption.abort(new Error('Stopped.')));
 }
 
+const passes = async ({name, args, setUp}) => {
+  const {env, tearDown} = (await setUp?.(join(scratch, name))) ?? {};
+  try {
+    return await runNode(args, {
+      // Only the postgres suite may see TEST_DATABASE_URL, or the others would leave SQLite too.
+      env: {
+        ...process.env,
+        TMPDIR: scratch,
+        TEST_DATABASE_URL: undefined,
+        ...env,
+      },
+      signal: interruption.signal,
+    });
+  } finally {
+    tearDown?.();
+  }
+};
+
 try {
-  const results = await runSuites(
-    wanted.filter(suite => lacking(suite).length === 0),
-    scratch,
-  );
-  const {passed, failed} = sumOf(results);
-  const failing = results
-    .filter(result => result.failed > 0)
-    .map(({name}) => `Failing in ${name}`);
-  console.log(
-    ['', ...leftOut, ...failing, `${passed} passed, ${failed} failed`].join(
-      '\n',
-    ),
-  );
-  await finish(failed > 0 ? 1 : 0);
+  const summary = [];
+  for (const suite of wanted.filter(each => lacking(each).length === 0)) {
+    console.log(`\n── ${suite.name} ──`);
+    const startedAt = Date.now();
+    const passed = await passes(suite);
+    interruption.signal.throwIfAborted();
+    const seconds = Math.round((Date.now() - startedAt) / 1000);
+    summary.push(
+      `${passed ? '✔' : '✖'} ${suite.name} ${passed ? 'passed' : 'FAILED'} (${seconds} s)`,
+    );
+    if (!passed) {
+      process.exitCode = 1;
+    }
+  }
+  console.log(['', ...leftOut, ...summary].join('\n'));
 } catch (error) {
   console.error(error.message);
-  await finish(1);
+  process.exitCode = interruption.signal.aborted ? 130 : 1;
+} finally {
+  // A browser that is closing may still be writing there, so retry.
+  await rm(scratch, {recursive: true, force: true, maxRetries: 5});
 }

@@ -8,7 +8,7 @@ const PATIENCE_MS = 15_000;
 
 export const USUAL_TEXT = 16;
 
-export const USUAL_PHONE = {
+const USUAL_PHONE = {
   viewport: {width: 390, height: 844},
   hasTouch: true,
   isMobile: true,

@@ -2,7 +2,7 @@
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
 import {inProject} from '../../scripts/support/root.js';
-import {freshSite, NODE_FLAGS} from '../../server/testing/site.js';
+import {freshSite} from '../../server/testing/site.js';
 
 const launch = async ([program, ...args], env) => {
   const child = spawn(program, args, {
@@ -40,7 +40,7 @@ const launch = async ([program, ...args], env) => {
 /** `env` holds settings by their variables' names. */
 export const startServerProcess = async (
   env = {},
-  command = [process.execPath, ...NODE_FLAGS, inProject('server/bin.js')],
+  command = [process.execPath, inProject('server/bin.js')],
 ) => {
   const site = await freshSite({UNLIMITED_ADDRESSES: '127.0.0.1', ...env});
   let running = await launch(command, site.env);

@@ -1,4 +1,4 @@
-// The suites of `npm test`, slowest first, so that the short ones fill the gaps at the end.
+// The suites of `npm test`, quickest first. Each is one run of `node --test` or of Jest.
 import {readdirSync} from 'node:fs';
 import {availableParallelism} from 'node:os';
 import {join} from 'node:path';
@@ -10,7 +10,6 @@ import {
 } from '../support/programs.js';
 import {inProject} from '../support/root.js';
 import {buildWebApp} from '../support/webApp.js';
-import {underJest, underNode} from './parts.js';
 import {startPostgres} from './postgres.js';
 
 const CHROMIUM = {
@@ -39,70 +38,83 @@ const testsIn = folder =>
 
 const isPrinting = file => file.startsWith(join('server', 'printing'));
 
-// With compiled schemas, as the command has them.
-const serverParts = () =>
-  underNode(
-    testsIn('server').filter(file => !isPrinting(file)),
-    ['--import=zod/compile'],
-  );
+// One test file per core. With more, a browser test on two cores would time out.
+const FILES_AT_ONCE = Math.min(availableParallelism(), 4);
 
-// Each share pays for a server and a browser of its own, so more would gain little.
-const BROWSERS = Math.min(availableParallelism(), 4);
+// Only a file that hangs takes this long.
+const FILE_TIMEOUT_MS = 25 * 60_000;
 
-const dealtInto = (count, files) =>
-  Array.from({length: count}, (_, share) =>
-    files.filter((file, at) => at % count === share),
-  );
+const nodeTest = files => [
+  '--test',
+  '--test-reporter=spec',
+  `--test-concurrency=${FILES_AT_ONCE}`,
+  `--test-timeout=${FILE_TIMEOUT_MS}`,
+  ...files,
+];
 
-/** `prepare(folder)` gives the settings that the suite's processes need. */
+const jest = platform => [
+  'node_modules/jest/bin/jest.js',
+  `--maxWorkers=${FILES_AT_ONCE}`,
+  `--selectProjects=${platform}`,
+];
+
+// server/bin.js compiles zod's schemas, so the server's tests do too.
+const serverTests = [
+  '--import=zod/compile',
+  ...nodeTest(testsIn('server').filter(file => !isPrinting(file))),
+];
+
+/**
+ * `args` are Node's. `setUp(folder)` runs first, and may create that temporary folder.
+ * It gives `{env, tearDown}`: the variables that the tests need, and what to run after them.
+ */
 export const SUITES = [
-  {name: 'ios', parts: () => underJest('ios')},
-  {
-    name: 'browser',
-    needs: [CHROMIUM, PDF_TEXT],
-    parts: () =>
-      dealtInto(BROWSERS, testsIn('e2e')).flatMap(files =>
-        // Loaded first, it keeps its server and browser until the last file has ended.
-        underNode(files, ['--import=./e2e/support/journey.js']),
-      ),
-    prepare: async folder => {
-      await buildWebApp(folder);
-      return {WEB_DIR: folder};
-    },
-  },
-  // By now it finds the app compiled.
-  {name: 'android', parts: () => underJest('android')},
-  {
-    name: 'postgres',
-    needs: [POSTGRES],
-    parts: serverParts,
-    prepare: async folder => ({
-      CHROMIUM_PATH: lightChromiumProgram(),
-      TEST_DATABASE_URL:
-        process.env.TEST_DATABASE_URL || (await startPostgres(folder)),
-    }),
-  },
-  {
-    name: 'server',
-    parts: serverParts,
-    prepare: () => ({CHROMIUM_PATH: lightChromiumProgram()}),
-  },
-  {name: 'sync', parts: () => underNode(testsIn('tests'))},
+  {name: 'core', args: nodeTest(testsIn('core'))},
   {
     name: 'printing',
     needs: [CHROMIUM, PDF_TEXT],
-    parts: () => underNode(testsIn('server').filter(isPrinting)),
+    args: nodeTest(testsIn('server').filter(isPrinting)),
   },
-  {name: 'core', parts: () => underNode(testsIn('core'))},
+  {name: 'sync', args: nodeTest(testsIn('tests'))},
   {
-    name: 'package',
-    onlyIfAsked: true,
+    name: 'server',
+    args: serverTests,
+    setUp: () => ({env: {CHROMIUM_PATH: lightChromiumProgram()}}),
+  },
+  {
+    name: 'postgres',
+    needs: [POSTGRES],
+    args: serverTests,
+    setUp: folder => {
+      const {url, stop} = process.env.TEST_DATABASE_URL
+        ? {url: process.env.TEST_DATABASE_URL}
+        : startPostgres(folder);
+      return {
+        env: {CHROMIUM_PATH: lightChromiumProgram(), TEST_DATABASE_URL: url},
+        tearDown: stop,
+      };
+    },
+  },
+  {name: 'ios', args: jest('ios')},
+  {name: 'android', args: jest('android')},
+  {
+    name: 'browser',
     needs: [CHROMIUM, PDF_TEXT],
-    parts: () => underNode(['scripts/release/package.test.js']),
+    args: nodeTest(testsIn('e2e')),
+    setUp: async folder => {
+      await buildWebApp(folder);
+      return {env: {WEB_DIR: folder}};
+    },
   },
   {
     name: 'phones',
     onlyIfAsked: true,
-    parts: () => underNode(['scripts/release/phones.test.js']),
+    args: nodeTest(['scripts/release/phones.test.js']),
+  },
+  {
+    name: 'package',
+    onlyIfAsked: true,
+    needs: [CHROMIUM, PDF_TEXT],
+    args: nodeTest(['scripts/release/package.test.js']),
   },
 ];

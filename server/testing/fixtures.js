@@ -6,7 +6,6 @@ import {fileURLToPath} from 'node:url';
 import sharp from 'sharp';
 import {outboxFilesTo} from '../mail/mailer.js';
 import {bodyOf, clientOf} from './client.js';
-import {NODE_FLAGS} from './site.js';
 
 export const addJob = async (client, job = {}, customer = {}) => {
   const customerId = await client.add('customer', {
@@ -68,7 +67,7 @@ export const runBin = (args, env) =>
   new Promise(resolve => {
     execFile(
       process.execPath,
-      [...NODE_FLAGS, BIN, ...args],
+      [BIN, ...args],
       {env, timeout: 60_000},
       (error, stdout, stderr) =>
         resolve({code: error ? error.code : 0, stdout, stderr}),

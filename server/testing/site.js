@@ -3,9 +3,6 @@ import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {freshDatabase} from './database.js';
 
-// `npm test` gives Node flags that suit a short life. A benchmark's server has none.
-export const NODE_FLAGS = process.env.TEST_SERVER_FLAGS?.split(' ') ?? [];
-
 /** An empty place for a server's data, as the variables that point a server at it. */
 export const freshSite = async (overrides = {}) => {
   const dataDir = await mkdtemp(join(tmpdir(), 'tiling-test-'));

@@ -3,5 +3,5 @@ import {checks} from './acceptance/index.js';
 import {journey} from './support/index.js';
 
 for (const {title, run} of checks) {
-  journey(title, stage => run(inChromium(stage)));
+  journey(title, harness => run(inChromium(harness)));
 }

@@ -10,7 +10,7 @@ import {inProject} from '../scripts/support/root.js';
 import {buildWebApp} from '../scripts/support/webApp.js';
 import viteConfig from '../vite.config.js';
 import {LEAN_CHROMIUM} from './support/leanChromium.js';
-import {setStage} from './support/stage.js';
+import {startHarness} from './support/harness.js';
 
 const webDir = await mkdtemp(join(tmpdir(), 'tiling-twins-'));
 const appConfig = viteConfig({mode: 'production'});
@@ -22,19 +22,19 @@ await buildWebApp(webDir, {
   plugins: [],
   build: {...appConfig.build, outDir: webDir},
 });
-const stage = await setStage({webDir, flags: LEAN_CHROMIUM});
+const harness = await startHarness({webDir, flags: LEAN_CHROMIUM});
 after(async () => {
-  await stage.close();
+  await harness.close();
   await rm(webDir, {recursive: true});
 });
 
 // A window is slow to open, so tests that need no options share one.
-const usual = await stage.open();
+const usual = await harness.open();
 const reloaded = () => usual.page.reload().then(() => usual);
 
 const withPhone = (name, steps, options) =>
   test(name, async () => {
-    const phone = await (options ? stage.open(options) : reloaded());
+    const phone = await (options ? harness.open(options) : reloaded());
     await steps(phone, phone.page);
     assert.deepEqual(phone.faults.splice(0), []);
   });

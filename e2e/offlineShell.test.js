@@ -8,7 +8,7 @@ import {test} from 'node:test';
 import {buildWebApp} from '../scripts/support/webApp.js';
 import {eventually} from './support/index.js';
 import {LEAN_CHROMIUM} from './support/leanChromium.js';
-import {setStage} from './support/stage.js';
+import {startHarness} from './support/harness.js';
 
 const revisionOf = text => createHash('md5').update(text).digest('hex');
 
@@ -42,13 +42,13 @@ test('the browser app', async t => {
   await (process.env.WEB_DIR
     ? cp(process.env.WEB_DIR, webDir, {recursive: true})
     : buildWebApp(webDir));
-  const stage = await setStage({webDir, flags: LEAN_CHROMIUM});
+  const harness = await startHarness({webDir, flags: LEAN_CHROMIUM});
   t.after(async () => {
-    await stage.close();
+    await harness.close();
     await rm(webDir, {recursive: true});
   });
-  const account = await stage.signUp();
-  const phone = await stage.open({account});
+  const account = await harness.signUp();
+  const phone = await harness.open({account});
   const {page, context} = phone;
 
   await t.test('can be added to a home screen', async () => {
@@ -67,7 +67,9 @@ test('the browser app', async t => {
     assert.equal(icons.length, 3);
     for (const {src} of icons) {
       assert.equal(
-        (await fetch(`${stage.server.url}/${src}`)).headers.get('content-type'),
+        (await fetch(`${harness.server.url}/${src}`)).headers.get(
+          'content-type',
+        ),
         'image/png',
       );
     }
@@ -87,7 +89,7 @@ test('the browser app', async t => {
     'starts with no network, at any screen, in its own typeface',
     async () => {
       await phone.goOffline();
-      await stage.server.halt();
+      await harness.server.halt();
       await page.goto('/?screen=CustomerForm');
       await phone.fill('Name', 'Pat Example');
       await phone.tap('Save customer');
@@ -104,7 +106,7 @@ test('the browser app', async t => {
   await t.test('takes an update without losing queued work', async () => {
     await releaseNextVersion(webDir);
     await context.route('**/sync/**', route => route.abort());
-    await stage.server.resume();
+    await harness.server.resume();
     await phone.goOnline();
     await page.evaluate(() =>
       document.dispatchEvent(new Event('visibilitychange')),

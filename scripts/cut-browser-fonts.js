@@ -1,11 +1,12 @@
-// `node scripts/cut-browser-fonts.js`: copies the app's typeface for the browser, with its
-// Devanagari apart. That is most of each file, and a browser checks all of a file that it loads.
+// `node scripts/cut-browser-fonts.js`: copies the app's typeface for the browser, with the
+// Devanagari glyphs in files of their own. They are most of each font, and a browser validates
+// the whole of a font file before it uses any of it.
 import {mkdir, readdir, readFile, writeFile} from 'node:fs/promises';
 import {create} from 'fontkit';
 import subsetFont from 'subset-font';
 import {inProject} from './support/root.js';
 
-// The range that web/fonts.css gives the second part.
+// Keep the Devanagari range the same as its `unicode-range` in web/fonts.css.
 const PARTS = {
   '': /[^\u0900-\u097f]/gu,
   '-Devanagari': /[\u0900-\u097f]|\u200c|\u200d/gu,

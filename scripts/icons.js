@@ -5,12 +5,12 @@ import sharp from 'sharp';
 import {inProject} from './support/root.js';
 
 const rounded = readFileSync(inProject('web/public/icon.svg'), 'utf8');
-const [ground] = /<rect width="108"[^>]*>/.exec(rounded);
+const [background] = /<rect width="108"[^>]*>/.exec(rounded);
 
 // The system cuts its own shape from a square icon, and Android shows only the middle two thirds.
-const square = rounded.replace(ground, ground.replace(/ rx="\d+"/, ''));
-const markAlone = rounded
-  .replace(ground, '')
+const square = rounded.replace(background, background.replace(/ rx="\d+"/, ''));
+const foreground = rounded
+  .replace(background, '')
   .replace('0 0 108 108', '-24 -24 156 156');
 
 const ANDROID = 'android/app/src/main/res/mipmap-xxxhdpi';
@@ -20,7 +20,7 @@ const ICONS = [
   ['web/public/icon-512.png', rounded, 512],
   ['web/public/icon-full.png', square, 512],
   [`${ANDROID}/ic_launcher.png`, rounded, 192],
-  [`${ANDROID}/ic_launcher_foreground.png`, markAlone, 432],
+  [`${ANDROID}/ic_launcher_foreground.png`, foreground, 432],
   [
     'ios/TilingQuotes/Images.xcassets/AppIcon.appiconset/icon.png',
     square,

@@ -1,5 +1,5 @@
 // Writes this release's device store and server databases to tests/stored/<version>,
-// which every later release must open whole.
+// which every later release must open with nothing lost.
 import {existsSync} from 'node:fs';
 import {chmod, cp, mkdir, mkdtemp, rm, writeFile} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
@@ -67,7 +67,7 @@ try {
   });
   const pictures = join(scratch, 'pictures');
   await mkdir(pictures);
-  // A token does not outlast a move of the clock.
+  // Moving the clock forward expires the token, so sign in again.
   const signIn = () => signedInAgain(server, owner);
   await tellStory({
     businessId: owner.businessId,

@@ -1,4 +1,4 @@
-// `npm start`: installs what is missing, builds the browser app and becomes the server.
+// `npm start`: installs what is missing, builds the browser app and starts the server in this process.
 import {installWhatIsMissing} from './support/install.js';
 import {buildWebApp} from './support/webApp.js';
 

@@ -8,7 +8,7 @@ import {fastTmpdir} from './test/fastTmpdir.js';
 import {runNode} from './test/runNode.js';
 import {SUITES} from './test/suites.js';
 
-const refuse = reason => {
+const exitWith = reason => {
   console.error(reason);
   process.exit(1);
 };
@@ -17,7 +17,7 @@ const names = SUITES.map(({name}) => name);
 const asked = process.argv.slice(2);
 const unknown = asked.find(name => !names.includes(name));
 if (unknown) {
-  refuse(`There is no suite "${unknown}". Choose from: ${names.join(', ')}.`);
+  exitWith(`There is no suite "${unknown}". Choose from: ${names.join(', ')}.`);
 }
 
 const lacking = ({needs = []}) => needs.filter(({isThere}) => !isThere());
@@ -33,7 +33,7 @@ const leftOut = wanted
         .join(' and ')}.`,
   );
 if (leftOut.length > 0 && (process.env.CI || asked.length > 0)) {
-  refuse(leftOut.join('\n'));
+  exitWith(leftOut.join('\n'));
 }
 
 installWhatIsMissing();
@@ -55,7 +55,7 @@ const passes = async ({name, args, setUp}) => {
   const {env, tearDown} = (await setUp?.(join(scratch, name))) ?? {};
   try {
     return await runNode(args, {
-      // Only the postgres suite may see TEST_DATABASE_URL, or the others would leave SQLite too.
+      // Only the postgres suite may see TEST_DATABASE_URL, or the others would use PostgreSQL too.
       env: {
         ...process.env,
         TMPDIR: scratch,

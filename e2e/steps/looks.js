@@ -1,7 +1,7 @@
 // Checks that any screen must pass, whatever it shows.
 import assert from 'node:assert/strict';
 import {seriousFindings} from '../support/index.js';
-import {USUAL_TEXT} from '../support/phone.js';
+import {DEFAULT_FONT_SIZE} from '../support/phone.js';
 
 const SMALL_PHONE = {width: 320, height: 568};
 const LEAST_TARGET = 48;
@@ -114,7 +114,7 @@ const textFaults = () => {
 /** Sets the browser's own text size, as its settings page does: 2 is 200 %. */
 export const setTextSize = async ({page, devTools}, scale) => {
   await devTools.send('Page.setFontSizes', {
-    fontSizes: {standard: USUAL_TEXT * scale},
+    fontSizes: {standard: DEFAULT_FONT_SIZE * scale},
   });
   await settle(page);
   await settle(page);

@@ -1,4 +1,4 @@
-// Job photos. These steps need only the verbs that both harnesses have.
+// Job photos. These steps need only the phone methods that both Chromium and Jest have.
 
 /** A job made over HTTP. Gives its id. */
 export const seedJob = async (account, job, customer) => {

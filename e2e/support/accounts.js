@@ -1,4 +1,4 @@
-// Accounts made over HTTP, so that a test starts where its subject does.
+// Accounts made over HTTP, so that a test need not go through the sign-up screens.
 import {
   bodyOf,
   clientOf,

@@ -4,7 +4,7 @@ import {computeAccessibleName, getRole} from 'dom-accessibility-api';
 
 const PRESSABLE = /^(button|link|tab|radio|checkbox|switch|menuitem|option)$/;
 
-const isOffered = element =>
+const isVisibleControl = element =>
   PRESSABLE.test(getRole(element)) &&
   !element.closest('[aria-hidden="true"]') &&
   element.checkVisibility({visibilityProperty: true});
@@ -18,6 +18,6 @@ export const queryAll = (root, wanted) => {
     ? text => new RegExp(...name).test(text)
     : text => text === name;
   return [...root.querySelectorAll('a, button, input, option, [role]')].filter(
-    element => isOffered(element) && matches(nameOf(element)),
+    element => isVisibleControl(element) && matches(nameOf(element)),
   );
 };

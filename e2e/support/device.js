@@ -21,7 +21,7 @@ export const deviceOf = page => {
 
     /** Runs `action`, and gives the file that it shared (as a download) with the copied message. */
     shared: async action => {
-      // Chromium has a share sheet of its own on some systems, which no test could work.
+      // Chromium has a share sheet of its own on some systems, which a test cannot operate.
       await page.evaluate(() => {
         navigator.canShare = () => false;
       });

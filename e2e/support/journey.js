@@ -1,14 +1,15 @@
 // A browser test. A file's journeys share a server and Chromium. Each has its own accounts and browser contexts.
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
-import {lightChromiumProgram} from '../../scripts/support/programs.js';
+import {headlessShellOrChromium} from '../../scripts/support/programs.js';
 import {LEAN_CHROMIUM} from './leanChromium.js';
-import {setStage} from './stage.js';
+import {startHarness} from './harness.js';
 
-const JOURNEY_MS = 180_000;
+const JOURNEY_TIMEOUT_MS = 180_000;
 
-const program = lightChromiumProgram();
-// The light build has no way to ask for the camera. deviceServices.test.js has it asked for and refused.
+const program = headlessShellOrChromium();
+// The headless shell has no permission prompt, so the camera is always allowed.
+// deviceServices.test.js tests a refusal in the full Chromium.
 const flags = [...LEAN_CHROMIUM, '--use-fake-ui-for-media-stream'];
 
 const saveFailureScreenshots = async (name, phones) => {
@@ -26,19 +27,19 @@ export const journeysWith = env => {
   after(async () => (await starting)?.close());
 
   return (name, steps) =>
-    test(name, {timeout: JOURNEY_MS}, async t => {
-      starting ??= setStage({
+    test(name, {timeout: JOURNEY_TIMEOUT_MS}, async t => {
+      starting ??= startHarness({
         env: {CHROMIUM_PATH: program, ...env},
         program,
         flags,
       });
-      const stage = await starting;
+      const harness = await starting;
       const phones = [];
       t.after(() => Promise.all(phones.map(phone => phone.close())));
       const open = options =>
-        stage.open({...options, onOpen: phone => phones.push(phone)});
+        harness.open({...options, onOpen: phone => phones.push(phone)});
       try {
-        await steps({server: stage.server, signUp: stage.signUp, open, t});
+        await steps({server: harness.server, signUp: harness.signUp, open, t});
       } catch (error) {
         await saveFailureScreenshots(name, phones);
         throw error;

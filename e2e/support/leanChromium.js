@@ -1,6 +1,7 @@
-// Chromium's flags for tests, which leave out work that no page can see. Benchmarks must not use them.
+// Flags that make Chromium use less CPU in tests, without changing how a page behaves.
+// They change timings, so benchmarks must not use them.
 
-const UNWANTED = [
+const DISABLED_FEATURES = [
   // Each window would draw its address bar's menus in a process of their own.
   'WebUIOmniboxPopup',
   'WebUIOmniboxAimPopup',
@@ -8,7 +9,7 @@ const UNWANTED = [
   'SpareRendererForSitePerProcess',
   // Each page load would get a new frame and compositor.
   'RenderDocument',
-  // The allocator's guards and its thrift, which hands back memory that is soon needed again.
+  // The allocator's use-after-free checks, and its release of memory that is soon needed again.
   'PartitionAllocBackupRefPtr',
   'PartitionAllocMemoryReclaimer',
   'PartitionAllocSchedulerLoopQuarantine',
@@ -28,7 +29,7 @@ const UNWANTED = [
   'ThirdPartyStoragePartitioning',
 ];
 
-// No page lives long enough to repay the optimising compilers.
+// A test's page closes before optimised code would win back its compile time.
 const V8 = [
   '--no-opt',
   '--no-maglev',
@@ -43,6 +44,6 @@ export const LEAN_CHROMIUM = [
   '--in-process-gpu',
   '--disable-software-rasterizer',
   '--disable-site-isolation-trials',
-  `--disable-features=${UNWANTED.join()}`,
+  `--disable-features=${DISABLED_FEATURES.join()}`,
   `--js-flags=${V8.join(' ')}`,
 ];

@@ -1,14 +1,14 @@
-// A phone-sized browser with storage of its own, worked by touch and by what its controls are called.
+// A phone-sized browser with storage of its own, driven by touch. Controls are found by accessible name.
 import {inProject} from '../../scripts/support/root.js';
 import {deviceOf} from './device.js';
 import {watchForFaults} from './faults.js';
 import {locatorsOn} from './locators.js';
 
-const PATIENCE_MS = 15_000;
+const ACTION_TIMEOUT_MS = 15_000;
 
-export const USUAL_TEXT = 16;
+export const DEFAULT_FONT_SIZE = 16;
 
-const USUAL_PHONE = {
+const DEFAULT_CONTEXT = {
   viewport: {width: 390, height: 844},
   hasTouch: true,
   isMobile: true,
@@ -18,7 +18,7 @@ const USUAL_PHONE = {
   permissions: ['clipboard-read', 'clipboard-write'],
 };
 
-const handsOn = page => {
+const actionsOn = page => {
   const {control, field, text} = locatorsOn(page);
   return {
     control,
@@ -39,7 +39,7 @@ const newTab = async (context, faults) => {
     context,
     faults,
     devTools: await context.newCDPSession(page),
-    ...handsOn(page),
+    ...actionsOn(page),
     ...deviceOf(page),
     signIn: async ({email, password}) => {
       await phone.fill('Email', email);
@@ -48,7 +48,7 @@ const newTab = async (context, faults) => {
       await phone.field('Password').waitFor({state: 'detached'});
       await phone.signedIn();
     },
-    // First comes a blank moment, and then the first sync.
+    // After a sign-in the screen is blank, then says "Getting ready" during the first sync.
     signedIn: () =>
       page
         .locator('h1:visible', {hasNotText: 'Getting ready'})
@@ -81,10 +81,10 @@ export const openPhone = async (
 ) => {
   const context = await browser.newContext({
     baseURL: serverUrl,
-    ...USUAL_PHONE,
+    ...DEFAULT_CONTEXT,
     ...options,
   });
-  context.setDefaultTimeout(PATIENCE_MS);
+  context.setDefaultTimeout(ACTION_TIMEOUT_MS);
   const faults = watchForFaults(context, serverUrl);
   const phone = await newTab(context, faults);
   onOpen?.(phone);

@@ -37,7 +37,7 @@ const launch = async ([program, ...args], env) => {
   return {url, halt, pid: child.pid};
 };
 
-/** `env` holds settings by their variables' names. */
+/** `env` holds the server's environment variables, such as `{PUBLIC_URL}`. */
 export const startServerProcess = async (
   env = {},
   command = [process.execPath, inProject('server/bin.js')],

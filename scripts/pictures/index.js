@@ -1,7 +1,7 @@
 // `npm run pictures`: makes everything in docs/images again, from the real app's sample business.
 import {goToTab, openSample} from '../../e2e/steps/account.js';
 import {openSampleJob} from '../../e2e/steps/sample.js';
-import {setStage} from '../../e2e/support/stage.js';
+import {startHarness} from '../../e2e/support/harness.js';
 import {saveStrip} from './strip.js';
 
 const SCREEN = {width: 480, corner: 32};
@@ -19,17 +19,17 @@ const pagesOf = async (phone, count) => {
   await phone.tap('Preview PDF');
   await phone.tap('PDF pages');
   await phone.page.frameLocator('iframe').locator('.page').first().waitFor();
-  const paper = await phone.context.newPage();
-  await paper.setViewportSize({width: 800, height: 1200});
-  await paper.setContent(
+  const printPage = await phone.context.newPage();
+  await printPage.setViewportSize({width: 800, height: 1200});
+  await printPage.setContent(
     await phone.page.locator('iframe').getAttribute('srcdoc'),
   );
-  await paper.evaluate(() => document.fonts.ready);
+  await printPage.evaluate(() => document.fonts.ready);
   const pages = [];
   for (let at = 0; at < count; at++) {
-    pages.push(await paper.locator('.page').nth(at).screenshot());
+    pages.push(await printPage.locator('.page').nth(at).screenshot());
   }
-  await paper.close();
+  await printPage.close();
   return pages;
 };
 
@@ -109,9 +109,9 @@ const STRIPS = {
   paid: ['invoice', 'payment', 'money'],
 };
 
-const stage = await setStage();
+const harness = await startHarness();
 try {
-  const phone = await stage.open({deviceScaleFactor: 2});
+  const phone = await harness.open({deviceScaleFactor: 2});
   await openSample(phone);
   const shots = await shootScreens(phone);
   for (const [name, screens] of Object.entries(STRIPS)) {
@@ -123,5 +123,5 @@ try {
   await saveStrip('quote', await pagesOf(phone, 2), {width: 794});
   await saveStrip('layouts', await shootLayouts(phone), {width: 530});
 } finally {
-  await stage.close();
+  await harness.close();
 }

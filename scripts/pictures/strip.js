@@ -21,7 +21,7 @@ const framed = async (shot, {width, corner}) => {
   return {input, height: info.height};
 };
 
-/** Each shot is scaled to `width`. The ground is clear, so it suits a light page or a dark one. */
+/** Each shot is scaled to `width`. The background is transparent, so it suits a light page or a dark one. */
 export const saveStrip = async (name, shots, {width, corner = 0}) => {
   const frames = await Promise.all(
     shots.map(shot => framed(shot, {width, corner})),

@@ -1,4 +1,4 @@
-// The package as a stranger installs it, outside the checkout. Each install may compile SQLite.
+// The package as a user installs it, outside the checkout. Each install may compile SQLite.
 import assert from 'node:assert/strict';
 import {execFileSync} from 'node:child_process';
 import {
@@ -12,7 +12,7 @@ import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {test} from 'node:test';
 import {pathToFileURL} from 'node:url';
-import {setStage} from '../../e2e/support/stage.js';
+import {startHarness} from '../../e2e/support/harness.js';
 import {readJson} from '../support/install.js';
 import {inProject} from '../support/root.js';
 
@@ -45,8 +45,8 @@ const SOURCES = {
   'a git URL': () => `git+${pathToFileURL(inProject())}`,
 };
 
-const takeAJobToPaid = async stage => {
-  const account = await stage.signUp();
+const takeAJobToPaid = async harness => {
+  const account = await harness.signUp();
   const customerId = await account.add('customer', {
     name: 'Pat Example',
     email: 'pat@example.com',
@@ -68,7 +68,7 @@ const takeAJobToPaid = async stage => {
     paidOn: new Date().toISOString().slice(0, 10),
   });
 
-  const phone = await stage.open({account});
+  const phone = await harness.open({account});
   await phone.page.goto(`/?screen=JobDetail&jobId=${jobId}`);
   await phone.see('Hall floor');
   await phone.see(/^Paid$/);
@@ -105,11 +105,11 @@ for (const [source, specOf] of Object.entries(SOURCES)) {
       '2.4',
     );
 
-    const stage = await setStage({command: [command]});
+    const harness = await startHarness({command: [command]});
     try {
-      await takeAJobToPaid(stage);
+      await takeAJobToPaid(harness);
     } finally {
-      await stage.close();
+      await harness.close();
     }
     assert.deepEqual(
       installed(),

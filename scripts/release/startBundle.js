@@ -1,6 +1,6 @@
 // Loads a phone bundle where there is nothing but JavaScript itself, as on Hermes: no URL, no
 // Buffer, no window. Native modules take any call and do nothing, so this proves only that
-// every file loads, in its true order, with the globals that React Native and Expo provide.
+// every file loads, in the real order, with the globals that React Native and Expo provide.
 import {createContext, runInContext} from 'node:vm';
 
 const screen = {width: 390, height: 844, scale: 3, fontScale: 1};
@@ -15,7 +15,7 @@ const CONSTANTS = {
   SourceCode: {scriptURL: 'file:///main.jsbundle'},
 };
 
-const idle = own =>
+const stubModule = own =>
   new Proxy(own, {
     get: (target, key) =>
       key in target || typeof key === 'symbol' || key === 'then'
@@ -29,7 +29,7 @@ const idle = own =>
 const nativeModule = name =>
   name === 'NativeReactNativeFeatureFlagsCxx'
     ? new Proxy({}, {get: () => () => null})
-    : idle({
+    : stubModule({
         manifest: null,
         manifestString: null,
         getConstants: () => CONSTANTS[name] ?? {},
@@ -50,9 +50,9 @@ export const startBundle = (code, filename) => {
     HermesInternal: {hasPromise: () => true},
     TextEncoder,
     nativeModuleProxy: modules,
-    nativeFabricUIManager: idle({}),
+    nativeFabricUIManager: stubModule({}),
     nativeLoggingHook: () => {},
-    expo: idle({modules}),
+    expo: stubModule({modules}),
     ...Object.fromEntries(
       [
         'setTimeout',

@@ -1,4 +1,4 @@
-// Lets `npm start` and `npm test` work in a fresh clone. It may import nothing that npm installs.
+// Lets `npm start` and `npm test` work in a fresh clone. It runs before `npm ci`, so it imports only Node's own modules.
 import {spawnSync} from 'node:child_process';
 import {existsSync, readFileSync} from 'node:fs';
 import {inProject} from './root.js';
@@ -7,7 +7,7 @@ export const readJson = path =>
   JSON.parse(readFileSync(inProject(path), 'utf8'));
 
 // The first is written when an install ends, and the second only if SQLite was built.
-const SIGNS_OF_A_WHOLE_INSTALL = [
+const INSTALL_MARKERS = [
   'node_modules/.package-lock.json',
   'node_modules/better-sqlite3/build/Release/better_sqlite3.node',
 ];
@@ -21,7 +21,7 @@ const isInstalled = () => {
     );
   };
   return (
-    SIGNS_OF_A_WHOLE_INSTALL.every(path => existsSync(inProject(path))) &&
+    INSTALL_MARKERS.every(path => existsSync(inProject(path))) &&
     Object.entries({...dependencies, ...devDependencies}).every(hasVersion)
   );
 };

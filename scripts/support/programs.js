@@ -11,8 +11,8 @@ const onPath = (name, otherFolders = []) =>
 export const chromiumProgram = () =>
   process.env.CHROMIUM_PATH || findChromium();
 
-/** Chromium's own build with no windows, where it is installed: it does the same work for less. */
-export const lightChromiumProgram = () =>
+/** Chromium's headless shell uses less CPU than the full browser, so it is preferred where it is installed. */
+export const headlessShellOrChromium = () =>
   process.env.CHROMIUM_PATH ||
   onPath('chromium-headless-shell') ||
   findChromium();

@@ -4,7 +4,7 @@ import {availableParallelism} from 'node:os';
 import {join} from 'node:path';
 import {
   chromiumProgram,
-  lightChromiumProgram,
+  headlessShellOrChromium,
   pdfTextProgram,
   postgresProgram,
 } from '../support/programs.js';
@@ -79,7 +79,7 @@ export const SUITES = [
   {
     name: 'server',
     args: serverTests,
-    setUp: () => ({env: {CHROMIUM_PATH: lightChromiumProgram()}}),
+    setUp: () => ({env: {CHROMIUM_PATH: headlessShellOrChromium()}}),
   },
   {
     name: 'postgres',
@@ -90,7 +90,7 @@ export const SUITES = [
         ? {url: process.env.TEST_DATABASE_URL}
         : startPostgres(folder);
       return {
-        env: {CHROMIUM_PATH: lightChromiumProgram(), TEST_DATABASE_URL: url},
+        env: {CHROMIUM_PATH: headlessShellOrChromium(), TEST_DATABASE_URL: url},
         tearDown: stop,
       };
     },

@@ -1,4 +1,4 @@
-// The acceptance checks' phone, under Jest. e2e/acceptance/index.js lists its verbs.
+// The acceptance checks' phone, under Jest. e2e/acceptance/index.js lists its methods.
 import {readdirSync} from 'node:fs';
 import {
   act,
@@ -9,7 +9,7 @@ import {
 } from '@testing-library/react-native';
 import {TextInput} from 'react-native';
 import {device, folders, wipeDevice} from './device';
-import * as hands from './index';
+import * as actions from './index';
 import {abortRequests} from './modules/network';
 
 const isCovered = node =>
@@ -31,24 +31,24 @@ const shared = async action => {
 };
 
 export const phone = {
-  ...hands,
+  ...actions,
   shared,
   sharedText: async action => (await shared(action)).message,
-  offers: hands.control,
+  offers: actions.control,
   lacks: name =>
-    waitFor(() => expect(Boolean(hands.lastControl(name))).toBe(false)),
+    waitFor(() => expect(Boolean(actions.lastControl(name))).toBe(false)),
   goToTab: async name => {
-    while (hands.lastControl('Back')) {
-      await hands.tap('Back');
+    while (actions.lastControl('Back')) {
+      await actions.tap('Back');
     }
-    await hands.tap(name);
+    await actions.tap(name);
   },
-  // Nothing decodes a picture here, so each is told that it has loaded.
+  // Jest decodes no pictures, so fire each one's load event by hand.
   showsPictures: async count => {
     await waitFor(() => expect(pictures().length).toBe(count));
     await act(async () => pictures().forEach(each => fireEvent(each, 'load')));
   },
-  restart: hands.restartApp,
+  restart: actions.restartApp,
   stored: async () =>
     JSON.stringify([
       [...device.databases.values()].map(rows => [...rows]),
@@ -56,14 +56,14 @@ export const phone = {
         readdirSync(folder, {recursive: true}),
       ),
     ]),
-  valueOf: async label => (await hands.field(label)).props.value,
+  valueOf: async label => (await actions.field(label)).props.value,
   isFocused: async label =>
     TextInput.prototype.focus.mock.contexts.at(-1)?.props['aria-label'] ===
     label,
 };
 
 export const underJest = {
-  signUp: hands.signUp,
+  signUp: actions.signUp,
   eventually: waitFor,
   open: async ({account, denies} = {}) => {
     await cleanupAsync();
@@ -73,8 +73,8 @@ export const underJest = {
     if (denies) {
       device.allowed[denies] = false;
     }
-    await hands.goOnline();
-    await hands.renderApp({account});
+    await actions.goOnline();
+    await actions.renderApp({account});
     return phone;
   },
 };

@@ -3,7 +3,7 @@ import {mkdirSync, mkdtempSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 
-const asNew = () => ({
+const defaults = () => ({
   isConnected: true,
   /** Says which requests a poor signal loses, from the path and `{method, body}`. */
   drops: () => false,
@@ -13,7 +13,7 @@ const asNew = () => ({
   /** Says which of AsyncStorage's databases fail, by name, for a reason other than space. */
   isDamaged: () => false,
   allowed: {camera: true, location: true},
-  /** Until it has, a shot is never answered. */
+  /** While this is false, taking a photo never resolves. */
   hasCameraStarted: true,
   position: {latitude: 53.8008, longitude: -1.5491},
   /** What the user picks from the library: `{bytes, type, fileName, width, height}`. None is a cancel. */
@@ -21,7 +21,7 @@ const asNew = () => ({
   /** What the user picks in Android's calendar, as a Date. Null is a cancel. */
   day: null,
   cancelsShares: false,
-  /** Android takes a share as cancelled unless the app that was chosen says otherwise. */
+  /** Android reports a share as cancelled unless the chosen app returns a result. */
   chosenAppAnswers: true,
   failsToPrint: false,
   /** The link that the app was started by. */
@@ -32,7 +32,7 @@ const asNew = () => ({
   databases: new Map(),
 });
 
-export const device = asNew();
+export const device = defaults();
 
 const disk = mkdtempSync(join(tmpdir(), 'tiling-phone-'));
 export const folders = {
@@ -45,7 +45,7 @@ export const folders = {
 export const removeDisk = () => rmSync(disk, {recursive: true, force: true});
 
 export const wipeDevice = () => {
-  Object.assign(device, asNew());
+  Object.assign(device, defaults());
   removeDisk();
   Object.values(folders).forEach(folder =>
     mkdirSync(folder, {recursive: true}),

@@ -26,7 +26,7 @@ const PRESSABLE = /^(button|link|tab|radio|checkbox|switch|menuitem)$/;
 export const signUp = business =>
   newAccount(process.env.TEST_SERVER_URL, business);
 
-const isCalled = (name, {queryAllByText, queryAllByLabelText}) =>
+const hasName = (name, {queryAllByText, queryAllByLabelText}) =>
   queryAllByText(name).length > 0 || queryAllByLabelText(name).length > 0;
 
 // A sheet comes last in the tree, and covers any control of the same name. A hidden control
@@ -34,7 +34,7 @@ const isCalled = (name, {queryAllByText, queryAllByLabelText}) =>
 export const lastControl = (name, state) =>
   screen
     .queryAllByRole(PRESSABLE, {...state, includeHiddenElements: true})
-    .findLast(each => isCalled(name, within(each)));
+    .findLast(each => hasName(name, within(each)));
 
 export const control = (name, state) =>
   waitFor(() => {
@@ -52,25 +52,25 @@ export const field = label =>
     return input;
   });
 
-/** Fails by a count: Jest would take seconds to print the elements, at each try of a wait. */
+/** Compares the count, because Jest would spend seconds printing the elements on every `waitFor` retry. */
 export const expectNone = elements => expect(elements.length).toBe(0);
 
-const isAsking = () =>
+const isConfirmOpen = () =>
   screen
     .UNSAFE_queryAllByType(ConfirmHost)
     .some(({children}) => children.length > 0);
 
-/** `touch` is a finger's `{pageX, pageY, timestamp}`. Without one, a screen reader has pressed. */
+/** `touch` is a finger's `{pageX, pageY, timestamp}`. Without one, it acts as a screen reader's press. */
 export const tap = async (name, touch = {}) => {
   const target = await control(name, {disabled: false, busy: false});
-  const isAnswer = isAsking();
+  const isAnswer = isConfirmOpen();
   await act(async () => fireEvent.press(target, {nativeEvent: touch}));
   if (isAnswer) {
     await act(afterSheetsClose);
   }
 };
 
-/** For a button whose work stops at a question, which `tap` would wait on for ever. */
+/** For a button whose handler waits for a confirm dialog. `tap` awaits the handler, so it would hang. */
 export const tapToBeAsked = async name => {
   const target = await control(name);
   await act(async () => {
@@ -78,7 +78,7 @@ export const tapToBeAsked = async name => {
   });
 };
 
-/** For a share that Android takes as cancelled, and so asks about. */
+/** For a share that Android reports as cancelled: the app then asks whether it went, and `answer` is tapped. */
 export const tapToShare = async (name, answer) => {
   if (Platform.OS === 'android') {
     await tapToBeAsked(name);
@@ -105,7 +105,7 @@ export const goOnline = () => act(async () => changeConnection(true));
 export const openLink = url =>
   act(async () => DeviceEventEmitter.emit('url', {url}));
 
-// First comes a blank moment, and then the first sync.
+// After a sign-in the screen is blank, then says "Getting ready" during the first sync.
 const signedIn = () =>
   waitFor(() => {
     expectNone(screen.queryAllByText('Getting ready'));

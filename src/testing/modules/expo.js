@@ -1,4 +1,4 @@
-// The little of Expo's runtime that its libraries ask for: mainly the way to their native sides.
+// The parts of Expo's runtime that its libraries import, mainly `requireNativeModule`.
 import {randomUUID} from 'node:crypto';
 import {FileSystem} from './fileSystem';
 import {ExpoImageManipulator} from './pictures';

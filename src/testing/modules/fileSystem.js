@@ -2,7 +2,7 @@
 import fs from 'node:fs';
 import {fileURLToPath, pathToFileURL} from 'node:url';
 import {folders} from '../device';
-import {reach} from './network';
+import {deviceFetch} from './network';
 
 export const uriOf = path => pathToFileURL(path).href;
 
@@ -73,7 +73,7 @@ export const FileSystem = {
     if (target.exists && !idempotent) {
       throw new Error('The destination already exists');
     }
-    const reply = await reach(url, {headers});
+    const reply = await deviceFetch(url, {headers});
     if (!reply.ok) {
       throw new Error(`Unable to download a file: status ${reply.status}`);
     }

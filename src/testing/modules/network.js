@@ -9,12 +9,12 @@ import {device} from '../device';
 // Node's own, taken before React Native's replace them.
 const {fetch, FormData, Response} = global;
 
-const underWay = new Map();
+const inFlight = new Map();
 let lastId = 0;
 
-export const abortRequests = () => underWay.forEach(request => request.abort());
+export const abortRequests = () => inFlight.forEach(request => request.abort());
 
-export const reach = async (url, request) => {
+export const deviceFetch = async (url, request) => {
   const {origin, pathname} = new URL(url);
   if (
     !device.isConnected ||
@@ -77,11 +77,11 @@ const perform = async (id, query) => {
   const request = new AbortController();
   const emit = (event, ...values) =>
     request.signal.aborted || DeviceEventEmitter.emit(event, [id, ...values]);
-  underWay.set(id, request);
-  // An answer never comes before the request has been given its id.
+  inFlight.set(id, request);
+  // Yield first, so that XMLHttpRequest has the request's id before any event for it.
   await null;
   try {
-    const reply = await reach(query.url, {
+    const reply = await deviceFetch(query.url, {
       ...requestOf(query),
       signal: request.signal,
     });
@@ -100,7 +100,7 @@ const perform = async (id, query) => {
   } catch (error) {
     emit('didCompleteNetworkResponse', error.message, false);
   } finally {
-    underWay.delete(id);
+    inFlight.delete(id);
   }
 };
 
@@ -120,12 +120,12 @@ const sendRequest = {
   },
 };
 
-const listening = {addListener: () => {}, removeListeners: () => {}};
+const eventEmitterStubs = {addListener: () => {}, removeListeners: () => {}};
 
 export const Networking = {
-  ...listening,
+  ...eventEmitterStubs,
   sendRequest: (...request) => sendRequest[Platform.OS](...request),
-  abortRequest: id => underWay.get(id)?.abort(),
+  abortRequest: id => inFlight.get(id)?.abort(),
 };
 
 const connection = () => ({
@@ -135,7 +135,7 @@ const connection = () => ({
 });
 
 export const RNCNetInfo = {
-  ...listening,
+  ...eventEmitterStubs,
   configure: () => {},
   getCurrentState: async () => connection(),
 };

@@ -28,7 +28,7 @@ export const examplePicture = {
 
 const SENSOR = {width: 3024, height: 4032};
 
-const leave = bytes => {
+const writeTempFile = bytes => {
   const path = join(folders.elsewhere, randomUUID());
   writeFileSync(path, bytes);
   return path;
@@ -38,7 +38,7 @@ export const ImagePicker = {
   launchImageLibrary: (options, answer) => {
     const assets = device.library.map(({bytes, type, ...asset}) => ({
       ...asset,
-      uri: uriOf(leave(bytes)),
+      uri: uriOf(writeTempFile(bytes)),
       type: Platform.OS === 'ios' ? type.replace('jpeg', 'jpg') : type,
     }));
     answer(assets.length > 0 ? {assets} : {didCancel: true});
@@ -59,7 +59,7 @@ export const RNCameraKitModule = {
       return new Promise(() => {});
     }
     const size = Platform.OS === 'android' ? {width: 390, height: 520} : SENSOR;
-    return {uri: uriOf(leave(JPEG)), name: 'capture.jpg', ...size};
+    return {uri: uriOf(writeTempFile(JPEG)), name: 'capture.jpg', ...size};
   },
 };
 
@@ -80,7 +80,10 @@ export const ExpoImageManipulator = {
       renderAsync: async () => ({
         ...context.size,
         release: () => {},
-        saveAsync: async () => ({uri: uriOf(leave(bytes)), ...context.size}),
+        saveAsync: async () => ({
+          uri: uriOf(writeTempFile(bytes)),
+          ...context.size,
+        }),
       }),
     };
     return context;
@@ -89,5 +92,5 @@ export const ExpoImageManipulator = {
 
 export const RNViewShot = {
   captureRef: async () =>
-    Platform.OS === 'ios' ? leave(JPEG) : uriOf(leave(JPEG)),
+    Platform.OS === 'ios' ? writeTempFile(JPEG) : uriOf(writeTempFile(JPEG)),
 };

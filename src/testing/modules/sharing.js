@@ -28,7 +28,7 @@ export const HtmlToPdf = {
   },
 };
 
-const wordsIn = html =>
+const textOfHtml = html =>
   html
     .replace(/<style[\s\S]*?<\/style>|<[^>]+>/g, ' ')
     .replace(/\s+/g, ' ')
@@ -44,15 +44,18 @@ const attachmentAt = (uri, type) => {
     fileName: basename(path),
     bytes: readFileSync(path),
     type,
-    ...(type === 'application/pdf' && {html: content, text: wordsIn(content)}),
+    ...(type === 'application/pdf' && {
+      html: content,
+      text: textOfHtml(content),
+    }),
   };
 };
 
-// On iOS it answers at once, though the sheet may take half a second more to go.
+// On iOS `open` resolves at once, but the sheet takes up to half a second more to close.
 const SLIDE_MS = 500;
-let goneAt = 0;
+let sheetClosesAt = 0;
 
-export const isShareSheetUp = () => Date.now() < goneAt;
+export const isShareSheetUp = () => Date.now() < sheetClosesAt;
 
 export const RNShare = {
   getConstants: () => ({}),
@@ -65,9 +68,9 @@ export const RNShare = {
     if (!device.cancelsShares) {
       device.shares.push({message, subject, ...attachment});
     }
-    goneAt = Date.now() + (Platform.OS === 'ios' ? SLIDE_MS : 0);
-    const isHeard = Platform.OS === 'ios' || device.chosenAppAnswers;
-    return {success: !device.cancelsShares && isHeard, message: ''};
+    sheetClosesAt = Date.now() + (Platform.OS === 'ios' ? SLIDE_MS : 0);
+    const isResultKnown = Platform.OS === 'ios' || device.chosenAppAnswers;
+    return {success: !device.cancelsShares && isResultKnown, message: ''};
   },
 };
 

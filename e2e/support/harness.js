@@ -1,4 +1,4 @@
-// What browser tests and benchmarks stand on: a browser build, the real server and Chromium.
+// Starts what browser tests and benchmarks need: a browser build, the real server and Chromium.
 import {mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
@@ -21,8 +21,8 @@ const launchChromium = (executablePath, flags) => {
   });
 };
 
-/** `npm test` builds once and sets WEB_DIR. A file that is run alone builds today's source itself. */
-export const setStage = async ({
+/** `npm test` builds once and sets WEB_DIR. A file that is run alone makes its own build. */
+export const startHarness = async ({
   webDir = process.env.WEB_DIR,
   env,
   command,

@@ -9,7 +9,7 @@ import {
   withBackupFolder,
 } from '../../server/testing/backups.js';
 import {startServer} from '../../server/testing/index.js';
-import {openDevice, remoteFor} from './testing/device.js';
+import {openDevice, openTwoDevices, remoteFor} from './testing/device.js';
 
 const LINE = {id: 'tiles', description: 'Tiles', qty: 11, unitPrice: 25};
 
@@ -75,5 +75,29 @@ test('a phone gives back an account made after the backup, and then its queue', 
   assert.deepEqual(
     (await back.records('job')).map(({id, notes}) => [id, notes]),
     [[jobId, 'Typed with no signal.']],
+  );
+});
+
+test('an edit made since a restore does not bury the edits that the restore lost', async t => {
+  const server = await startServer({DATABASE_URL: ''});
+  t.after(() => server.stop());
+  const {a, b} = await openTwoDevices(server);
+  const jobId = await a.addJob();
+  await a.sync();
+  await b.sync();
+  const folder = join(server.dataDir, 'backup');
+  await backup(server.app.settings, folder);
+  await a.change('job', jobId, {town: 'Leeds', siteAddress: 'Gate 1966'});
+  await a.sync();
+
+  await restore(server.app.settings, folder);
+  await b.change('job', jobId, {title: 'Hall', siteAddress: 'Flat 2'});
+  for (const phone of [b, a, b]) {
+    await phone.sync();
+  }
+  const {title, town, siteAddress, clashes} = b.get('job', jobId);
+  assert.deepEqual(
+    [title, town, siteAddress, clashes.map(({value}) => value)],
+    ['Hall', 'Leeds', 'Flat 2', ['Gate 1966']],
   );
 });

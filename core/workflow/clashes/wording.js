@@ -76,7 +76,7 @@ export const describeClash = (books, {type, record, clash}) => {
     itemId &&
     (valueAtPath(rules, record, `${name}/${itemId}`)?.description || 'a line');
   if (clash.isRemoval) {
-    return {subject, label: item || nameOf(type, record)};
+    return {subject: job?.title, label: item || nameOf(type, record)};
   }
   const field = itemField ?? name;
   const label = LABELS[field] ?? labelled(field);

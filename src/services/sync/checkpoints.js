@@ -8,10 +8,9 @@ const OFFERED = 'sync/offered';
 
 export const checkpointsIn = store => ({
   /** The server's answers to entries that have yet to leave the queue, as `[id, answer]`. */
-  readAnswers: async () =>
-    (await store.read(ANSWERS))[ANSWERS].flatMap(([, batch]) => batch),
-  addAnswers: batch => store.write([[`${ANSWERS}/${batch[0][0]}`, batch]]),
-  dropAnswers: async () => store.remove(await store.keysIn(ANSWERS)),
+  readAnswers: async () => (await store.get([ANSWERS]))[0] ?? [],
+  saveAnswers: answers => store.write([[ANSWERS, [...answers]]]),
+  dropAnswers: () => store.remove([ANSWERS]),
 
   /** `{epoch, cursor, count, lastId}`: the records that a restored server has been offered. */
   readOffered: async () => (await store.get([OFFERED]))[0],

@@ -86,7 +86,7 @@ const pushQueue = async (replica, remote, onProgress) => {
     isCurrent = outcome.isCurrent;
     // Otherwise no request is left that could fail.
     if (at < unanswered.length || !isCurrent) {
-      await replica.checkpoints.addAnswers(outcome.answered);
+      await replica.checkpoints.saveAnswers(answers);
       hasCheckpoint = true;
     }
   }

@@ -49,7 +49,7 @@ export const PhotoTile = ({
   const kind = PHOTO_KINDS[photo.kind];
   const mark = checked
     ? {icon: Check, tone: 'success'}
-    : checked === undefined && upload;
+    : checked === undefined && !percent && upload;
   return (
     <Tappable
       role={role}

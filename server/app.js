@@ -3,7 +3,8 @@ import {readFile} from 'node:fs/promises';
 import {isIPv6} from 'node:net';
 import {createSecureContext} from 'node:tls';
 import Fastify from 'fastify';
-import {settleDepartures} from './backup/applyDepartures.js';
+import {guardRoutes} from './accounts/requireSignIn.js';
+import {settleDepartures} from './backup/eraseDeletedAccounts.js';
 import {openDatabase} from './database/open.js';
 import {OperatorError} from './errors.js';
 import {replyToError} from './http/errorReplies.js';
@@ -13,7 +14,7 @@ import {LIMITS} from './limits.js';
 import {mailerFor} from './mail/mailer.js';
 import {openPrinter} from './printing/printer.js';
 import {routeGroups} from './routes.js';
-import {signingKeyOf} from './seals.js';
+import {signingKeyOf} from './signatures.js';
 
 const readTls = async ({certFile, keyFile}) => {
   try {
@@ -62,6 +63,7 @@ export const buildApp = async (
   // Links never come from a request's Host header, which its sender chooses.
   app.decorate('origin', () => settings.publicUrl ?? ownAddressOf(app));
   await registerPlugins(app);
+  guardRoutes(app);
   routeGroups.forEach(group => app.register(group));
   return app;
 };

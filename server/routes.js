@@ -1,8 +1,9 @@
 // Every group of routes. Each is a Fastify plugin.
-import {accountRoutes} from './accounts/accountRoutes.js';
-import {magicLinkRoutes} from './accounts/magicLinkRoutes.js';
-import {signInRoutes} from './accounts/signInRoutes.js';
+import {magicLinkRoutes} from './auth/magicLinkRoutes.js';
+import {signInRoutes} from './auth/signInRoutes.js';
 import {customerPageRoutes} from './customerPage/customerPageRoutes.js';
+import {deletionRoutes} from './deletion/deletionRoutes.js';
+import {exportRoutes} from './export/exportRoutes.js';
 import {geoRoutes} from './geo/geoRoutes.js';
 import {serviceRoutes} from './http/serviceRoutes.js';
 import {webAppRoutes} from './http/webApp.js';
@@ -16,7 +17,8 @@ export const routeGroups = [
   serviceRoutes,
   signInRoutes,
   magicLinkRoutes,
-  accountRoutes,
+  exportRoutes,
+  deletionRoutes,
   teamRoutes,
   syncRoutes,
   recoveryRoutes,

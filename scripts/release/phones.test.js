@@ -12,7 +12,7 @@ import {
 import {tmpdir} from 'node:os';
 import {join, relative} from 'node:path';
 import {after, test} from 'node:test';
-import {magicLinkPage} from '../../server/accounts/magicLinkPage.js';
+import {magicLinkPage} from '../../server/auth/magicLinkPage.js';
 import {readJson} from '../support/install.js';
 import {inProject} from '../support/root.js';
 import {startBundle} from './startBundle.js';

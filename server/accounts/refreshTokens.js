@@ -1,8 +1,8 @@
 // A refresh token is `<member id>.<secret>.<account>.<seal>`. The member id lets a phone
 // that was away for long be told 410. The sealed account lets a restored server learn of one
 // that was made after its backup.
-import {isSealOf, sealOf} from '../seals.js';
 import {newSecret} from '../secrets.js';
+import {isSealOf, sealOf} from '../signatures.js';
 
 const sealedPart = (memberId, account) => `account ${memberId}.${account}`;
 

@@ -4,7 +4,7 @@ import {randomUUID} from 'node:crypto';
 import {instantIn, instantNow} from '../database/instants.js';
 import {Refusal} from '../errors.js';
 import {digestOf} from '../secrets.js';
-import {hasDeparted} from './departures.js';
+import {hasDeparted} from './deletedAccounts.js';
 import {memberIdIn, newRefreshToken} from './refreshTokens.js';
 import {recordRevocation, revocationOf} from './revokedTokens.js';
 

@@ -3,8 +3,8 @@ import {randomUUID} from 'node:crypto';
 import {hash, verify} from '@node-rs/argon2';
 import {instantNow} from '../database/instants.js';
 import {Refusal} from '../errors.js';
-import {createBusiness} from '../records/businesses.js';
 import {newSecret} from '../secrets.js';
+import {createBusiness} from './businesses.js';
 
 // Keyboards differ in how they encode an accent.
 export const hashPassword = password => hash(password.normalize('NFKC'));

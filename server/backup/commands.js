@@ -4,14 +4,17 @@ import {existsSync} from 'node:fs';
 import {copyFile, mkdir, readdir, rename, rm} from 'node:fs/promises';
 import {join, resolve} from 'node:path';
 import {sql} from 'kysely';
-import {departuresIn} from '../accounts/departures.js';
+import {
+  departuresAround,
+  writeDepartureList,
+} from '../accounts/deletedAccountList.js';
+import {departuresIn} from '../accounts/deletedAccounts.js';
 import {openDatabase, sqliteFileIn} from '../database/open.js';
 import {OperatorError} from '../errors.js';
 import {photosIn} from '../photos/pictureFiles.js';
 import {departureListIn} from '../settings.js';
 import {isDiskFull} from '../storage/files.js';
-import {applyDepartures, settleDepartures} from './applyDepartures.js';
-import {departuresAround, writeDepartureList} from './departureList.js';
+import {applyDepartures, settleDepartures} from './eraseDeletedAccounts.js';
 import {copyPictures, listPictures, removePictures} from './pictureCopies.js';
 import {restoreFrom} from './restoreRecords.js';
 

@@ -2,7 +2,7 @@
 // a running server sees all of it or none. What the live database knows of people stands:
 // newer accounts, passwords, teams and every deletion.
 import {sql} from 'kysely';
-import {epochAfter} from '../sync/epochs.js';
+import {epochAfter} from '../records/epochs.js';
 
 const departed = sql`(select id from main.departures)`;
 // An owner who is in another business by now has left this one empty.

@@ -6,9 +6,9 @@ import {
   onlineStatusOf,
   RECORD_TYPES,
 } from '../../core/index.js';
+import {commitWitnessed} from '../records/signedRecords.js';
 import {writeBooks} from '../records/writer.js';
 import {linkedIn} from './linkedDocument.js';
-import {commitWitnessed} from './witnessed.js';
 
 const OUTCOMES = {accept: 'accepted', decline: 'declined'};
 

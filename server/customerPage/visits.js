@@ -1,7 +1,7 @@
 // "Opened" on the tiler's timeline: a person's visit, once a day at most.
 import {activityEdit} from '../../core/index.js';
+import {commitWitnessed} from '../records/signedRecords.js';
 import {writeBooks} from '../records/writer.js';
-import {commitWitnessed} from './witnessed.js';
 
 // Chat apps and mail scanners fetch a link to draw its preview, and say who they are.
 const PREVIEWER =

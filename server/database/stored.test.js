@@ -4,7 +4,7 @@ import {test} from 'node:test';
 import {EMPTY_BOOKS, withRecords} from '../../core/index.js';
 import {figuresOf} from '../../tests/stored/testing/figures.js';
 import {assertHolds, RELEASES} from '../../tests/stored/testing/releases.js';
-import {readDepartureList} from '../backup/departureList.js';
+import {readDepartureList} from '../accounts/deletedAccountList.js';
 import {addDraft, assertRefused, bodyOf} from '../testing/index.js';
 
 for (const {name, pathOf, figures, openServer} of RELEASES) {

@@ -11,8 +11,8 @@ import {
 import {FORMAT, FORMAT_HEADER} from '../../core/index.js';
 import {VERSION} from '../version.js';
 import {replyNotFound, replyToError} from './errorReplies.js';
-import {guardRoutes, requireTls} from './guard.js';
 import {registerRateLimits} from './rateLimits.js';
+import {requireTls} from './requireTls.js';
 
 const OWN_CONTENT = ["'self'", 'data:', 'blob:'];
 
@@ -83,5 +83,4 @@ export const registerPlugins = async app => {
     reply.header('cache-control', 'no-store');
     reply.header(FORMAT_HEADER, FORMAT);
   });
-  guardRoutes(app);
 };

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {Refusal} from '../errors.js';
-import {storageCheckFor} from '../storage/health.js';
+import {storageCheckFor} from './health.js';
 
 const config = {public: true};
 

@@ -3,7 +3,7 @@ import {z} from 'zod';
 import {idField} from '../../core/index.js';
 import {Refusal} from '../errors.js';
 import {LIMITS} from '../limits.js';
-import {requireSameEpoch, sinceQuery} from '../sync/cursors.js';
+import {requireSameEpoch, sinceQuery} from '../records/cursors.js';
 import {picturesOf} from './pictureFiles.js';
 import {sizeField, takePiece, takeUpload} from './upload.js';
 

@@ -12,17 +12,17 @@ import {
   sentDocumentOf,
   withWritesSince,
 } from '../../core/index.js';
-import {wasWitnessed} from '../customerPage/witnessed.js';
 import {rememberLetterheads} from '../records/letterheads.js';
 import {findLink, newLink} from '../records/links.js';
 import {keyOf} from '../records/reader.js';
-import {recoverMember} from '../team/recoveredTeam.js';
+import {wasWitnessed} from '../records/signedRecords.js';
 import {
   removalsAmong,
   replayRemoval,
   wasRemovedLater,
 } from './recoveredRemovals.js';
 import {stampsOf} from './recoveredStamps.js';
+import {recoverMember} from './recoveredTeam.js';
 import {sendDocument} from './send.js';
 
 const TAKEN = {status: 200};

@@ -5,12 +5,12 @@ import {
   readCursor,
   RECORD_TYPES,
 } from '../../core/index.js';
-import {listDepartures} from '../backup/departureList.js';
+import {listDepartures} from '../accounts/deletedAccountList.js';
 import {Refusal} from '../errors.js';
 import {picturesOf} from '../photos/pictureFiles.js';
 import {markUploaded} from '../photos/upload.js';
+import {cursorField} from '../records/cursors.js';
 import {writeBooks} from '../records/writer.js';
-import {cursorField} from './cursors.js';
 import {requireSafeFormat} from './olderApps.js';
 import {recoverRecords} from './recovery.js';
 import {changeResult, recordFields, takesRecords} from './schemas.js';

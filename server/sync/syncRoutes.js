@@ -6,9 +6,9 @@ import {
   readCursor,
 } from '../../core/index.js';
 import {Refusal} from '../errors.js';
+import {cursorOf, requireSameEpoch, sinceQuery} from '../records/cursors.js';
 import {newLink} from '../records/links.js';
 import {writeBooks} from '../records/writer.js';
-import {cursorOf, requireSameEpoch, sinceQuery} from './cursors.js';
 import {holdOlderAppsPush, requireSafeFormat} from './olderApps.js';
 import {pullPage} from './pull.js';
 import {pushChanges} from './push.js';

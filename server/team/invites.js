@@ -2,12 +2,12 @@
 // is how phones see the team.
 import {randomInt, randomUUID} from 'node:crypto';
 import {businessIn, recordsIn} from '../../core/index.js';
+import {eraseBusiness} from '../accounts/businesses.js';
 import {endSignInsOf, startSignIn} from '../accounts/signIns.js';
 import {updateUser} from '../accounts/users.js';
 import {instantIn, instantNow} from '../database/instants.js';
 import {Refusal} from '../errors.js';
 import {LIMITS} from '../limits.js';
-import {eraseBusiness} from '../records/businesses.js';
 import {recordsOf} from '../records/reader.js';
 import {writeBooks, writeBooksIn} from '../records/writer.js';
 import {digestOf} from '../secrets.js';

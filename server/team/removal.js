@@ -1,5 +1,5 @@
 import {businessIn, recordIn, recordsIn} from '../../core/index.js';
-import {recordDepartures} from '../accounts/departures.js';
+import {recordDepartures} from '../accounts/deletedAccounts.js';
 import {endSignInsOf} from '../accounts/signIns.js';
 import {ownBusiness, updateUser} from '../accounts/users.js';
 import {Refusal} from '../errors.js';

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {idField} from '../../core/index.js';
+import {listDepartures} from '../accounts/deletedAccountList.js';
 import {done, email, signedIn} from '../accounts/schemas.js';
-import {listDepartures} from '../backup/departureList.js';
 import {limitBy} from '../http/rateLimits.js';
 import {writeBooks} from '../records/writer.js';
 import {acceptInvite, INVITE_DAYS, inviteMember} from './invites.js';

@@ -2,8 +2,8 @@
 // restore. It is written only after the database has committed: whoever it names is erased.
 import {appendFile, readdir, readFile} from 'node:fs/promises';
 import {dirname, join, resolve} from 'node:path';
-import {departuresIn} from '../accounts/departures.js';
 import {departureListIn} from '../settings.js';
+import {departuresIn} from './deletedAccounts.js';
 
 const idsIn = text => text.match(/^[\da-f-]{36}$/gm) ?? [];
 

@@ -4,7 +4,7 @@ import {rm, statfs} from 'node:fs/promises';
 import {join} from 'node:path';
 import {MEGABYTE} from '../limits.js';
 import {photosIn} from '../photos/pictureFiles.js';
-import {isDiskFull, writeDurably} from './files.js';
+import {isDiskFull, writeDurably} from '../storage/files.js';
 
 // The largest photo is about this size once it has been redrawn.
 const LEAST_FREE_BYTES = 5 * MEGABYTE;

@@ -1,24 +1,24 @@
 import {z} from 'zod';
 import {idField, newPasswordField, passwordField} from '../../core/index.js';
-import {instantIn} from '../database/instants.js';
-import {Refusal} from '../errors.js';
-import {limitBy} from '../http/rateLimits.js';
-import {bringBackLostAccount} from './lostAccounts.js';
-import {done, email, secret, signedIn} from './schemas.js';
+import {done, email, secret, signedIn} from '../accounts/schemas.js';
 import {
   endSignIn,
   endSignInsOf,
   refreshSignIn,
   refuseIfGone,
   startSignIn,
-} from './signIns.js';
+} from '../accounts/signIns.js';
 import {
   createUser,
   hashPassword,
   isPasswordOf,
   swapPasswordHash,
   userByEmail,
-} from './users.js';
+} from '../accounts/users.js';
+import {instantIn} from '../database/instants.js';
+import {Refusal} from '../errors.js';
+import {limitBy} from '../http/rateLimits.js';
+import {bringBackLostAccount} from './lostAccounts.js';
 
 const PROOF_MINUTES = 30;
 

@@ -1,7 +1,7 @@
 // Every route needs a token, unless it says `config: {public: true}`.
 // `config: {ownerOnly: true}` keeps a team's members out.
-import {callerOf} from '../accounts/signIns.js';
 import {Refusal} from '../errors.js';
+import {callerOf} from './signIns.js';
 
 export const guardRoutes = app => {
   app.decorateRequest('caller', null);
@@ -22,17 +22,3 @@ export const guardRoutes = app => {
     }
   });
 };
-
-/** Behind a declared proxy, a request that did not come over TLS is turned down. */
-export const requireTls = app =>
-  app.addHook('onRequest', async request => {
-    if (
-      request.protocol !== 'https' &&
-      request.routeOptions.url !== '/health'
-    ) {
-      throw new Refusal(
-        426,
-        `Use ${app.settings.publicUrl}, which is encrypted.`,
-      );
-    }
-  });

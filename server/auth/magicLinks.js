@@ -1,11 +1,11 @@
 // A magic link proves a mailbox. It signs in, or signs up where there is no account.
+import {endSignInsOf, startSignIn} from '../accounts/signIns.js';
+import {createUser, updateUser, userByEmail} from '../accounts/users.js';
 import {instantIn, instantNow} from '../database/instants.js';
 import {Refusal} from '../errors.js';
 import {writeBooksIn} from '../records/writer.js';
 import {digestOf, newSecret} from '../secrets.js';
 import {disbandIfUnused} from '../team/removal.js';
-import {endSignInsOf, startSignIn} from './signIns.js';
-import {createUser, updateUser, userByEmail} from './users.js';
 
 const LINK_MINUTES = 15;
 

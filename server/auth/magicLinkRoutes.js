@@ -1,10 +1,10 @@
 import {z} from 'zod';
-import {listDepartures} from '../backup/departureList.js';
+import {listDepartures} from '../accounts/deletedAccountList.js';
+import {done, email, secret, signedIn} from '../accounts/schemas.js';
+import {callerOf} from '../accounts/signIns.js';
 import {limitBy} from '../http/rateLimits.js';
 import {magicLinkPage} from './magicLinkPage.js';
 import {mailMagicLink, verifyMagicLink} from './magicLinks.js';
-import {done, email, secret, signedIn} from './schemas.js';
-import {callerOf} from './signIns.js';
 
 export const magicLinkRoutes = async app => {
   app.post(

@@ -1,9 +1,7 @@
-import {exportOf} from '../export/archive.js';
 import {limitBy} from '../http/rateLimits.js';
-import {deleteAccount} from './deletion.js';
-import {done} from './schemas.js';
+import {exportOf} from './archive.js';
 
-export const accountRoutes = async app => {
+export const exportRoutes = async app => {
   app.get(
     '/account/export',
     {
@@ -20,21 +18,6 @@ export const accountRoutes = async app => {
         .type('application/zip')
         .header('content-disposition', `attachment; filename="${fileName}"`)
         .send(stream);
-    },
-  );
-
-  app.delete(
-    '/account',
-    {
-      config: {rateLimit: {max: 30, timeWindow: '1 hour'}},
-      schema: {
-        summary: "Delete the account and, if it is the owner's, the business",
-        response: {200: done},
-      },
-    },
-    async ({caller}) => {
-      await deleteAccount(app, caller);
-      return {message: 'Your data is deleted.'};
     },
   );
 };

@@ -2,14 +2,14 @@
 // its records. Their refresh token brings back its ids, so that they can sync again.
 // The token may have been revoked since, so it signs no one in and joins no team: the
 // account has no password, and opens only to a link mailed to its address.
-import {createBusiness, eraseBusiness} from '../records/businesses.js';
+import {createBusiness, eraseBusiness} from '../accounts/businesses.js';
+import {hasDeparted} from '../accounts/deletedAccounts.js';
+import {accountNamedIn} from '../accounts/refreshTokens.js';
+import {endSignInsOf} from '../accounts/signIns.js';
+import {ownBusiness, updateUser, userByEmail} from '../accounts/users.js';
+import {epochAfter} from '../records/epochs.js';
 import {writeBooksIn} from '../records/writer.js';
-import {epochAfter} from '../sync/epochs.js';
 import {hasOwnRecords} from '../team/invites.js';
-import {hasDeparted} from './departures.js';
-import {accountNamedIn} from './refreshTokens.js';
-import {endSignInsOf} from './signIns.js';
-import {ownBusiness, updateUser, userByEmail} from './users.js';
 
 const isIn = async (trx, table, id) =>
   Boolean(

@@ -1,17 +1,20 @@
 // Repeats, in a database that has gone back in time, the deletions and removals made since.
+import {eraseBusiness} from '../accounts/businesses.js';
+import {
+  readDepartureList,
+  writeDepartureList,
+} from '../accounts/deletedAccountList.js';
 import {
   DEPARTED,
   departuresIn,
   recordDepartures,
-} from '../accounts/departures.js';
-import {scrubSqlite} from '../accounts/deletion.js';
+} from '../accounts/deletedAccounts.js';
 import {endSignInsOf} from '../accounts/signIns.js';
 import {ownBusiness, updateUser} from '../accounts/users.js';
+import {scrubSqlite} from '../database/scrub.js';
 import {OperatorError} from '../errors.js';
-import {eraseBusiness} from '../records/businesses.js';
 import {writeBooksIn} from '../records/writer.js';
 import {strikeOff} from '../team/removal.js';
-import {readDepartureList, writeDepartureList} from './departureList.js';
 
 const departedFrom = (trx, table, column) =>
   trx.selectFrom(table).selectAll().where(column, 'in', DEPARTED);

@@ -1,8 +1,8 @@
 import {randomUUID} from 'node:crypto';
-import {recordDepartures} from '../accounts/departures.js';
 import {picturesOf} from '../photos/pictureFiles.js';
-import {newEpoch} from '../sync/epochs.js';
-import {writeBooksIn} from './writer.js';
+import {newEpoch} from '../records/epochs.js';
+import {writeBooksIn} from '../records/writer.js';
+import {recordDepartures} from './deletedAccounts.js';
 
 /** An empty business, which Business Setup fills in. Its record's id is the business's id. */
 export const createBusiness = async (trx, id = randomUUID()) => {

@@ -1,11 +1,11 @@
 // "Delete my data". An owner takes the business with them, and a member leaves it whole.
-import {sql} from 'kysely';
-import {listDepartures} from '../backup/departureList.js';
+import {eraseBusiness} from '../accounts/businesses.js';
+import {listDepartures} from '../accounts/deletedAccountList.js';
+import {recordDepartures} from '../accounts/deletedAccounts.js';
+import {scrubSqlite} from '../database/scrub.js';
 import {forgetMailTo} from '../mail/mailer.js';
-import {eraseBusiness} from '../records/businesses.js';
 import {writeBooks} from '../records/writer.js';
 import {releaseUser, strikeOff} from '../team/removal.js';
-import {recordDepartures} from './departures.js';
 
 /** Gives the addresses that the business has invited. */
 const closeBusiness = async ({db, businessId}, dataDir) => {
@@ -25,17 +25,6 @@ const closeBusiness = async ({db, businessId}, dataDir) => {
   await eraseBusiness(db, dataDir, businessId);
   return [...members, ...invites].map(({email}) => email);
 };
-
-// secure_delete zeroes freed pages, but old rows linger in the log and in the slack of
-// pages that were split. Rewriting the file and emptying the log leaves neither.
-export const scrubSqlite = db =>
-  db.connection().execute(async connection => {
-    const run = statement => statement.execute(connection);
-    // The rewrite goes through a copy of the whole database, which must not be in memory.
-    await run(sql`pragma temp_store = FILE`);
-    await run(sql`vacuum`).finally(() => run(sql`pragma temp_store = MEMORY`));
-    await run(sql`pragma wal_checkpoint(truncate)`);
-  });
 
 export const deleteAccount = async (
   app,

@@ -1,7 +1,7 @@
 // What a customer does on their page is the server's word alone. It seals each such record,
 // so that it knows its own when a phone offers them back after a restore.
 import {RECORD_TYPES, recordIn, updateOf} from '../../core/index.js';
-import {isSealOf, sealOf} from '../seals.js';
+import {isSealOf, sealOf} from '../signatures.js';
 
 const sealedPart = (businessId, {type, id, fields: {seal, ...fields}}) =>
   JSON.stringify([

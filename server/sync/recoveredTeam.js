@@ -1,9 +1,9 @@
 // What an owner's phone says of the team after a restore. It can take people out, and never
 // puts anyone in.
 import {recordIn} from '../../core/index.js';
-import {noteRemoval} from '../sync/recoveredRemovals.js';
-import {activeMember} from './invites.js';
-import {removeMember, strikeOff} from './removal.js';
+import {activeMember} from '../team/invites.js';
+import {removeMember, strikeOff} from '../team/removal.js';
+import {noteRemoval} from './recoveredRemovals.js';
 
 // Whoever joined after the backup leaves the phones' list, so that they are invited again.
 // The note says that this was not the owner's doing, should a newer backup bring them back.

@@ -8,7 +8,7 @@ import {mock} from 'node:test';
 import Sqlite from 'better-sqlite3';
 import {sqliteFileIn} from '../server/database/open.js';
 import {photosIn} from '../server/photos/pictureFiles.js';
-import {departureListIn} from '../server/settings.js';
+import {deletedAccountListIn} from '../server/settings.js';
 import {signedInAgain} from '../server/testing/backups.js';
 import {addMember, bodyOf, startServer} from '../server/testing/index.js';
 import {VERSION} from '../server/version.js';
@@ -105,7 +105,7 @@ try {
     await writeFile(join(folder, name), withExampleLinks(text, tokens));
   }
   await cp(pictures, join(folder, 'pictures'), {recursive: true});
-  for (const pathIn of [photosIn, departureListIn]) {
+  for (const pathIn of [photosIn, deletedAccountListIn]) {
     await cp(pathIn(server.dataDir), pathIn(join(folder, 'data')), {
       recursive: true,
     });

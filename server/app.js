@@ -3,8 +3,8 @@ import {readFile} from 'node:fs/promises';
 import {isIPv6} from 'node:net';
 import {createSecureContext} from 'node:tls';
 import Fastify from 'fastify';
-import {guardRoutes} from './accounts/requireSignIn.js';
-import {settleDepartures} from './backup/eraseDeletedAccounts.js';
+import {requireSignIn} from './accounts/requireSignIn.js';
+import {reconcileDeletedAccounts} from './backup/eraseDeletedAccounts.js';
 import {openDatabase} from './database/open.js';
 import {OperatorError} from './errors.js';
 import {replyToError} from './http/errorReplies.js';
@@ -50,7 +50,7 @@ export const buildApp = async (
   });
   const db = await openDatabase(settings);
   app.addHook('onClose', () => db.destroy());
-  await settleDepartures(db, settings).catch(async error => {
+  await reconcileDeletedAccounts(db, settings).catch(async error => {
     await db.destroy();
     throw error;
   });
@@ -63,7 +63,7 @@ export const buildApp = async (
   // Links never come from a request's Host header, which its sender chooses.
   app.decorate('origin', () => settings.publicUrl ?? ownAddressOf(app));
   await registerPlugins(app);
-  guardRoutes(app);
+  requireSignIn(app);
   routeGroups.forEach(group => app.register(group));
   return app;
 };

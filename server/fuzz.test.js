@@ -5,10 +5,10 @@ import {after, test} from 'node:test';
 import fc from 'fast-check';
 import {PRINTED_TYPES} from '../core/index.js';
 import {
-  furnish,
   NO_CHROMIUM,
   perform,
   requestsAbout,
+  seedBusiness,
 } from './testing/everyRoute.js';
 import {addDraft, bodyOf, startServer} from './testing/index.js';
 
@@ -21,7 +21,7 @@ const server = await startServer(
   {log: {write: line => logged.push(line)}},
 );
 after(server.stop);
-const business = await furnish(server);
+const business = await seedBusiness(server);
 const {owner} = business;
 
 const deep = JSON.parse(`${'['.repeat(2000)}${']'.repeat(2000)}`);
@@ -204,7 +204,7 @@ test('every type of record with spoiled fields, as new and as an edit', () =>
   ));
 
 test('a spoiled document that is taken can still be shown to its customer', async () => {
-  const fresh = await furnish(server);
+  const fresh = await seedBusiness(server);
   for (const type of ['quote', 'invoice']) {
     const route = `POST /${type}s/:id/send`;
     const {document} = requestsAbout(fresh)[route].body;

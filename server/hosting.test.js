@@ -10,11 +10,11 @@ import {json} from 'node:stream/consumers';
 import {after, test} from 'node:test';
 import {readSettings} from './settings.js';
 import {
-  furnish,
   NO_CHROMIUM,
   perform,
   PRIVATE_WORD,
   requestsAbout,
+  seedBusiness,
 } from './testing/everyRoute.js';
 import {
   assertRefused,
@@ -115,7 +115,7 @@ test('the log holds no token, link or customer detail, even of a failure', async
     {...NO_CHROMIUM, LOG_LEVEL: 'info'},
     {log: {write: line => lines.push(line)}},
   );
-  const business = await furnish(server);
+  const business = await seedBusiness(server);
   const {owner, quote, jobId} = business;
   for (const [route, request] of Object.entries(requestsAbout(business)).slice(
     0,

@@ -4,11 +4,11 @@ import {subscribe} from 'node:diagnostics_channel';
 import {after, test} from 'node:test';
 import {strFromU8, unzipSync} from 'fflate';
 import {
-  furnish,
   NO_CHROMIUM,
   perform,
   PRIVATE_WORD,
   requestsAbout,
+  seedBusiness,
 } from './testing/everyRoute.js';
 import {bodyOf, clientOf, startServer} from './testing/index.js';
 
@@ -25,7 +25,7 @@ subscribe('fastify.initialization', ({fastify}) =>
 
 const server = await startServer({...NO_CHROMIUM, LOG_LEVEL: 'silent'});
 after(server.stop);
-const business = await furnish(server);
+const business = await seedBusiness(server);
 const requests = requestsAbout(business);
 const guarded = Object.entries(requests).filter(
   ([, {gets}]) => gets !== 'public',

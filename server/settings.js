@@ -6,7 +6,7 @@ import {fileURLToPath} from 'node:url';
 import {z} from 'zod';
 import {OperatorError} from './errors.js';
 
-export const departureListIn = folder => join(folder, 'departures.txt');
+export const deletedAccountListIn = folder => join(folder, 'departures.txt');
 
 const PORT_RULE = 'must be a whole number from 0 to 65535';
 
@@ -98,8 +98,8 @@ export const readSettings = env => {
     port: set.PORT,
     host: set.HOST,
     dataDir: resolve(set.DATA_DIR),
-    departuresFile: resolve(
-      set.DEPARTURES_FILE ?? departureListIn(set.DATA_DIR),
+    deletedAccountsFile: resolve(
+      set.DEPARTURES_FILE ?? deletedAccountListIn(set.DATA_DIR),
     ),
     webDir: resolve(set.WEB_DIR),
     databaseUrl: set.DATABASE_URL,

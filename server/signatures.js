@@ -1,6 +1,6 @@
-// A seal shows that this server wrote something, even after a restore has lost the thing
-// itself. Keys are made on first start and kept in the database, so every process shares
-// them and every backup holds them.
+// A signature shows that this server wrote something, even after a restore has lost the thing
+// itself. Keys are made on first start and kept in the database, so every process shares them
+// and every backup holds them.
 import {createHmac} from 'node:crypto';
 import {digestOf, newSecret} from './secrets.js';
 
@@ -14,12 +14,13 @@ export const signingKeyOf = async db => {
   return value;
 };
 
-export const sealOf = (key, text) =>
+export const signatureOf = (key, text) =>
   createHmac('sha256', key).update(text).digest('base64url');
 
 /** Whether it was made with this server's key, or with one that a restore brought. */
-export const isSealOf = async (db, seal, text) =>
+export const isValidSignature = async (db, signature, text) =>
   (await db.selectFrom('serverSecrets').select('value').execute()).some(
-    // Comparing digests tells a guesser nothing by its timing.
-    ({value}) => digestOf(sealOf(value, text)) === digestOf(String(seal)),
+    // Digests are compared, so that the time taken reveals nothing about the right signature.
+    ({value}) =>
+      digestOf(signatureOf(value, text)) === digestOf(String(signature)),
   );

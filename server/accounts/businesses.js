@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {picturesOf} from '../photos/pictureFiles.js';
 import {newEpoch} from '../records/epochs.js';
 import {writeBooksIn} from '../records/writer.js';
-import {recordDepartures} from './deletedAccounts.js';
+import {recordDeletedAccounts} from './deletedAccounts.js';
 
 /** An empty business, which Business Setup fills in. Its record's id is the business's id. */
 export const createBusiness = async (trx, id = randomUUID()) => {
@@ -18,8 +18,9 @@ export const createBusiness = async (trx, id = randomUUID()) => {
 
 /** Deletes a locked business with its pictures, records and links, and any user still in it. */
 export const eraseBusiness = async (trx, dataDir, id) => {
-  await recordDepartures(trx, [id]);
+  await recordDeletedAccounts(trx, [id]);
   await trx.deleteFrom('businesses').where('id', '=', id).execute();
-  // Before the commit: after a crash here, the account is still there to be deleted again.
+  // Files go before the commit, so that after a crash here the account still exists and can be
+  // deleted again.
   await picturesOf(dataDir, id).removeAll();
 };

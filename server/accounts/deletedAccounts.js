@@ -1,23 +1,23 @@
-// The ids of what was deleted on purpose. They let a phone be told 410, and keep a
-// restore from bringing anyone back.
+// The ids of deleted users, deleted businesses and removed members, in the `departures` table.
+// They are kept so that their phones get a 410, and so that a restore does not bring them back.
 import {sql} from 'kysely';
 import {insertNew} from '../database/batches.js';
 
-/** Every departure, to use in a query. */
-export const DEPARTED = sql`(select id from departures)`;
+/** A subquery that selects every deleted id. */
+export const DELETED_ACCOUNT_IDS = sql`(select id from departures)`;
 
-export const departuresIn = async db =>
+export const deletedAccountsIn = async db =>
   (await db.selectFrom('departures').select('id').execute()).map(({id}) => id);
 
-export const recordDepartures = (db, ids) =>
+export const recordDeletedAccounts = (db, ids) =>
   insertNew(
     db,
     'departures',
     ids.map(id => ({id})),
   );
 
-/** Whether any of the ids has. */
-export const hasDeparted = async (db, ...ids) =>
+/** Whether any of these ids is recorded as deleted. */
+export const isAnyDeleted = async (db, ...ids) =>
   Boolean(
     await db
       .selectFrom('departures')

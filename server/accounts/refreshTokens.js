@@ -1,10 +1,10 @@
-// A refresh token is `<member id>.<secret>.<account>.<seal>`. The member id lets a phone
-// that was away for long be told 410. The sealed account lets a restored server learn of one
-// that was made after its backup.
+// A refresh token is `<member id>.<secret>.<account>.<signature>`. With the member id, a removed
+// member gets a 410 even after the token's row has gone. With the signed account, a restored
+// server can recreate an account that was made after its backup.
 import {newSecret} from '../secrets.js';
-import {isSealOf, sealOf} from '../signatures.js';
+import {isValidSignature, signatureOf} from '../signatures.js';
 
-const sealedPart = (memberId, account) => `account ${memberId}.${account}`;
+const signedText = (memberId, account) => `account ${memberId}.${account}`;
 
 export const newRefreshToken = (
   key,
@@ -13,16 +13,19 @@ export const newRefreshToken = (
   const account = Buffer.from(
     JSON.stringify({userId, businessId, role, email}),
   ).toString('base64url');
-  const seal = sealOf(key, sealedPart(memberId, account));
-  return [memberId, newSecret(), account, seal].join('.');
+  const signature = signatureOf(key, signedText(memberId, account));
+  return [memberId, newSecret(), account, signature].join('.');
 };
 
 export const memberIdIn = refreshToken => refreshToken.split('.')[0];
 
-/** The account that this server once gave the token to, or null. It is no proof of who holds it. */
+/**
+ * The account that this server issued the token to, or null. The token may since have been
+ * revoked, so this must not sign anyone in.
+ */
 export const accountNamedIn = async (db, refreshToken) => {
-  const [memberId, , account, seal] = refreshToken.split('.');
-  return (await isSealOf(db, seal, sealedPart(memberId, account)))
+  const [memberId, , account, signature] = refreshToken.split('.');
+  return (await isValidSignature(db, signature, signedText(memberId, account)))
     ? {...JSON.parse(Buffer.from(account, 'base64url')), memberId}
     : null;
 };

@@ -3,7 +3,7 @@
 import {Refusal} from '../errors.js';
 import {callerOf} from './signIns.js';
 
-export const guardRoutes = app => {
+export const requireSignIn = app => {
   app.decorateRequest('caller', null);
   app.addHook('onRequest', async request => {
     const {config} = request.routeOptions;

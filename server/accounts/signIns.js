@@ -1,10 +1,10 @@
-// A sign-in is one device's stay in an account. It holds a short-lived token and a
-// refresh token, and ending it revokes both at once.
+// A sign-in is one device's session. It has a short-lived token and a refresh token, and ending
+// it revokes both at once.
 import {randomUUID} from 'node:crypto';
 import {instantIn, instantNow} from '../database/instants.js';
 import {Refusal} from '../errors.js';
 import {digestOf} from '../secrets.js';
-import {hasDeparted} from './deletedAccounts.js';
+import {isAnyDeleted} from './deletedAccounts.js';
 import {memberIdIn, newRefreshToken} from './refreshTokens.js';
 import {recordRevocation, revocationOf} from './revokedTokens.js';
 
@@ -17,18 +17,18 @@ const gone = extra =>
     ...extra,
   });
 
-// 410 clears a device, so it is given only for a departure that is on record.
+// A 410 makes the app erase its data, so it is given only where the removal is recorded.
 const signedOut = async (db, memberId = '', revocation = {}) => {
   const {message = 'Sign in to carry on.', reason} = revocation;
-  return (await hasDeparted(db, memberId))
+  return (await isAnyDeleted(db, memberId))
     ? gone()
     : new Refusal(401, message, {signedOut: true, reason});
 };
 
 /** For a device with no token. `canRejoin` is false once the account or the business is deleted. */
 export const refuseIfGone = async (db, {memberId, userId, businessId}) => {
-  if (await hasDeparted(db, memberId)) {
-    throw gone({canRejoin: !(await hasDeparted(db, userId, businessId))});
+  if (await isAnyDeleted(db, memberId)) {
+    throw gone({canRejoin: !(await isAnyDeleted(db, userId, businessId))});
   }
 };
 
@@ -81,15 +81,15 @@ const issueTokens = async (app, trx, signInId, parentDigest = null) => {
   return {token, refreshToken, businessId, role, userId, email};
 };
 
-/** `provenAt` is when this sign-in proved the mailbox, if it came by a link. */
+/** `provenAt` is when this sign-in verified the email address, if it came by a link. */
 export const startSignIn = async (app, trx, userId, provenAt = null) => {
   const id = randomUUID();
   await trx.insertInto('signIns').values({id, userId, provenAt}).execute();
   return issueTokens(app, trx, id);
 };
 
-// A refresh token lasts until one that it was swapped for is used, which proves that a
-// reply arrived. So a lost reply, or two tabs refreshing at once, signs no one out.
+// An old refresh token keeps working until its replacement is used, which shows that the phone
+// received it. So a lost reply, or two tabs refreshing at once, signs no one out.
 export const refreshSignIn = (app, refreshToken) =>
   app.db.transaction().execute(async trx => {
     const digest = digestOf(refreshToken);

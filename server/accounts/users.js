@@ -1,4 +1,5 @@
-// An account belongs to one business at a time. `memberId` names that stay.
+// An account belongs to one business at a time. `memberId` identifies that membership, and
+// changes when the account joins or leaves a team.
 import {randomUUID} from 'node:crypto';
 import {hash, verify} from '@node-rs/argon2';
 import {instantNow} from '../database/instants.js';
@@ -9,13 +10,13 @@ import {createBusiness} from './businesses.js';
 // Keyboards differ in how they encode an accent.
 export const hashPassword = password => hash(password.normalize('NFKC'));
 
-let decoy;
+let dummyHash;
 
 /** Takes as long for an unknown address as for a wrong password. */
 export const isPasswordOf = async (user, password) => {
-  decoy ??= hashPassword(newSecret());
+  dummyHash ??= hashPassword(newSecret());
   return verify(
-    user?.passwordHash ?? (await decoy),
+    user?.passwordHash ?? (await dummyHash),
     password.normalize('NFKC'),
   );
 };
@@ -31,8 +32,8 @@ export const updateUser = (db, id, columns) =>
   db.updateTable('users').set(columns).where('id', '=', id).execute();
 
 /**
- * Locks the user and sets the hash, unless the password changed after `user` was read.
- * Checking a password is slow, and a sign-in must not outlive a change made meanwhile.
+ * Locks the user and sets the hash, unless the password changed after `user` was read. Checking
+ * a password is slow, and one that was changed meanwhile must not sign anyone in.
  */
 export const swapPasswordHash = (trx, user, passwordHash) =>
   trx
@@ -44,7 +45,7 @@ export const swapPasswordHash = (trx, user, passwordHash) =>
     .executeTakeFirst();
 
 /** The columns that make a user the owner of a new, empty business. */
-export const ownBusiness = async trx => ({
+export const createOwnedBusiness = async trx => ({
   businessId: await createBusiness(trx),
   memberId: randomUUID(),
   role: 'owner',
@@ -67,7 +68,7 @@ export const createUser = async (trx, settings, columns) => {
   }
   const user = await trx
     .insertInto('users')
-    .values({id: randomUUID(), ...columns, ...(await ownBusiness(trx))})
+    .values({id: randomUUID(), ...columns, ...(await createOwnedBusiness(trx))})
     .onConflict(clash => clash.column('email').doNothing())
     .returningAll()
     .executeTakeFirst();

@@ -1,12 +1,16 @@
-// An account made after the backup is not in a restored database, but its phones still hold
-// its records. Their refresh token brings back its ids, so that they can sync again.
-// The token may have been revoked since, so it signs no one in and joins no team: the
-// account has no password, and opens only to a link mailed to its address.
+// An account made after the backup is missing from a restored database, but its phones still
+// hold its records. Their refresh token names the account, so it is recreated with the same ids
+// and they can sync again. The token may have been revoked since, so it signs no one in and
+// joins no team: the new account has no password, and needs an emailed link.
 import {createBusiness, eraseBusiness} from '../accounts/businesses.js';
-import {hasDeparted} from '../accounts/deletedAccounts.js';
+import {isAnyDeleted} from '../accounts/deletedAccounts.js';
 import {accountNamedIn} from '../accounts/refreshTokens.js';
 import {endSignInsOf} from '../accounts/signIns.js';
-import {ownBusiness, updateUser, userByEmail} from '../accounts/users.js';
+import {
+  createOwnedBusiness,
+  updateUser,
+  userByEmail,
+} from '../accounts/users.js';
 import {epochAfter} from '../records/epochs.js';
 import {writeBooksIn} from '../records/writer.js';
 import {hasOwnRecords} from '../team/invites.js';
@@ -20,8 +24,9 @@ const isIn = async (trx, table, id) =>
       .executeTakeFirst(),
   );
 
-// Its blank record comes before the new epoch, so any phone's copy is newer.
-const reopenBusiness = async (trx, {businessId, memberId}) => {
+// The blank business record is written before the new epoch, so that any phone's copy counts as
+// newer.
+const recreateBusiness = async (trx, {businessId, memberId}) => {
   await createBusiness(trx, businessId);
   await trx
     .updateTable('businesses')
@@ -39,9 +44,9 @@ const isUnused = (trx, user) =>
     async writer => !(await hasOwnRecords(writer, user.memberId)),
   );
 
-const bringBack = async (trx, dataDir, account) => {
+const recoverAccount = async (trx, dataDir, account) => {
   const {userId, businessId, memberId, role, email} = account;
-  if (await hasDeparted(trx, userId, businessId, memberId)) {
+  if (await isAnyDeleted(trx, userId, businessId, memberId)) {
     return;
   }
   const hasLostBusiness =
@@ -49,8 +54,8 @@ const bringBack = async (trx, dataDir, account) => {
   const user = await userByEmail(trx, email);
   if (!user) {
     const place = hasLostBusiness
-      ? await reopenBusiness(trx, account)
-      : await ownBusiness(trx);
+      ? await recreateBusiness(trx, account)
+      : await createOwnedBusiness(trx);
     await trx
       .insertInto('users')
       .values({id: userId, email, ...place})
@@ -61,18 +66,21 @@ const bringBack = async (trx, dataDir, account) => {
     user.id === userId &&
     (await isUnused(trx, user))
   ) {
-    await updateUser(trx, userId, await reopenBusiness(trx, account));
+    await updateUser(trx, userId, await recreateBusiness(trx, account));
     await endSignInsOf(trx, userId);
     await eraseBusiness(trx, dataDir, user.businessId);
   }
 };
 
-/** For a refresh token that the database does not hold. It mostly does nothing. */
-export const bringBackLostAccount = async ({db, settings}, refreshToken) => {
+/**
+ * Call it for a refresh token that the database does not hold. It does nothing unless a restore
+ * lost the token's account.
+ */
+export const recoverLostAccount = async ({db, settings}, refreshToken) => {
   const account = await accountNamedIn(db, refreshToken);
   if (account) {
     await db
       .transaction()
-      .execute(trx => bringBack(trx, settings.dataDir, account));
+      .execute(trx => recoverAccount(trx, settings.dataDir, account));
   }
 };

@@ -1,5 +1,5 @@
-// The page that a mailed link opens. Mail apps ignore an app's own scheme, and mail
-// scanners visit links, so this page only offers the way on and uses nothing up.
+// The page that a mailed link opens. Mail apps do not open an app's own URL scheme, and mail
+// scanners visit links, so this page only shows buttons and leaves the token unused.
 
 const APP_SCHEME = 'tilingquotes';
 

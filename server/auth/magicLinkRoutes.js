@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {listDepartures} from '../accounts/deletedAccountList.js';
+import {updateDeletedAccountList} from '../accounts/deletedAccountList.js';
 import {done, email, secret, signedIn} from '../accounts/schemas.js';
 import {callerOf} from '../accounts/signIns.js';
 import {limitBy} from '../http/rateLimits.js';
@@ -55,9 +55,9 @@ export const magicLinkRoutes = async app => {
     async request => {
       const caller = await callerOf(request).catch(() => null);
       const tokens = await verifyMagicLink(app, request.body.token, caller);
-      // The proof that erases a stranger's password may also remove their team.
+      // A first link may also have removed a team that a stranger invited.
       if (tokens.needsPassword) {
-        await listDepartures(app);
+        await updateDeletedAccountList(app);
       }
       return tokens;
     },

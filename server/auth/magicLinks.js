@@ -1,11 +1,11 @@
-// A magic link proves a mailbox. It signs in, or signs up where there is no account.
+// A magic link verifies an email address. It signs in, or signs up where there is no account.
 import {endSignInsOf, startSignIn} from '../accounts/signIns.js';
 import {createUser, updateUser, userByEmail} from '../accounts/users.js';
 import {instantIn, instantNow} from '../database/instants.js';
 import {Refusal} from '../errors.js';
 import {writeBooksIn} from '../records/writer.js';
 import {digestOf, newSecret} from '../secrets.js';
-import {disbandIfUnused} from '../team/removal.js';
+import {removeTeamIfUnused} from '../team/removal.js';
 
 const LINK_MINUTES = 15;
 
@@ -40,7 +40,7 @@ export const mailMagicLink = async (app, email) => {
     });
 };
 
-const spend = async (trx, token) => {
+const consumeLink = async (trx, token) => {
   const link = await trx
     .deleteFrom('magicLinks')
     .where('digest', '=', digestOf(token))
@@ -57,19 +57,20 @@ const spend = async (trx, token) => {
   return link.email;
 };
 
-// Anyone can sign up with another's address. So unless the first proof comes from a
-// device that is already in the account, its password and sign-ins may be a stranger's.
-// So may the team of a business that its true owner would take to be new.
-const takeFirstProof = async (trx, {dataDir}, user, caller) => {
-  const isInside = caller?.userId === user.id;
-  const passwordHash = isInside ? user.passwordHash : null;
-  if (!isInside && user.role === 'owner') {
+// Anyone can sign up with someone else's address. So unless the first link is used on a device
+// that is already signed in, the password and sign-ins may be a stranger's, and are removed. So
+// is the team of a business that looks new, since the real owner would start using it without
+// noticing them.
+const markEmailVerified = async (trx, {dataDir}, user, caller) => {
+  const isSignedIn = caller?.userId === user.id;
+  const passwordHash = isSignedIn ? user.passwordHash : null;
+  if (!isSignedIn && user.role === 'owner') {
     await writeBooksIn(trx, user.businessId, writer =>
-      disbandIfUnused(writer, dataDir),
+      removeTeamIfUnused(writer, dataDir),
     );
   }
   await updateUser(trx, user.id, {emailProvenAt: instantNow(), passwordHash});
-  if (!isInside) {
+  if (!isSignedIn) {
     await endSignInsOf(trx, user.id, {reason: 'firstLink'});
   }
   return {...user, passwordHash};
@@ -78,13 +79,13 @@ const takeFirstProof = async (trx, {dataDir}, user, caller) => {
 /** `caller` is who the device is signed in as, if anyone. */
 export const verifyMagicLink = (app, token, caller) =>
   app.db.transaction().execute(async trx => {
-    const email = await spend(trx, token);
+    const email = await consumeLink(trx, token);
     const found =
       (await userByEmail(trx, email)) ??
       (await createUser(trx, app.settings, {email}));
     const user = found.emailProvenAt
       ? found
-      : await takeFirstProof(trx, app.settings, found, caller);
+      : await markEmailVerified(trx, app.settings, found, caller);
     const tokens = await startSignIn(app, trx, user.id, instantNow());
     const needsPassword = !user.passwordHash;
     const passwordErased = needsPassword && Boolean(found.passwordHash);

@@ -67,7 +67,7 @@ test('a link expires', async t => {
   await assertRefused(verify(token), 400, /expired/);
 });
 
-test('a first proof from outside erases the password and ends the other sign-ins', async () => {
+test('a first link on a signed-out device erases the password and ends the other sign-ins', async () => {
   const earlier = await server.signUp();
   const account = await bodyOf(verify(await askForLink(server, earlier.email)));
   assert.deepEqual(
@@ -89,7 +89,7 @@ test('a first proof from outside erases the password and ends the other sign-ins
   );
 });
 
-test('a business that looks new at its first proof keeps no team that a stranger gave it', async () => {
+test('a business that looks new at its first link keeps no team that a stranger gave it', async () => {
   const squatter = await server.signUp();
   const planted = await addMember(server, squatter);
   const late = await server.signUp();
@@ -101,7 +101,7 @@ test('a business that looks new at its first proof keeps no team that a stranger
   await assertRefused(late.post('/members/accept', {code}), 400);
 });
 
-test('a business in use keeps its team at its first proof', async () => {
+test('a business in use keeps its team at its first link', async () => {
   for (const use of [
     addJob,
     owner => owner.change('business', owner.businessId, {name: 'Fern Tiling'}),
@@ -114,7 +114,7 @@ test('a business in use keeps its team at its first proof', async () => {
   }
 });
 
-test('a proof from a signed-in device, and any later proof, disturbs nothing', async () => {
+test('a first link on a signed-in device, and any later link, signs no one out', async () => {
   const phone = await server.signUp();
   for (const device of [phone, stranger]) {
     const {needsPassword} = await bodyOf(

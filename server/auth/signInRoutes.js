@@ -18,11 +18,11 @@ import {
 import {instantIn} from '../database/instants.js';
 import {Refusal} from '../errors.js';
 import {limitBy} from '../http/rateLimits.js';
-import {bringBackLostAccount} from './lostAccounts.js';
+import {recoverLostAccount} from './lostAccounts.js';
 
-const PROOF_MINUTES = 30;
+const RECENT_LINK_MINUTES = 30;
 
-// A crew shares one network address, so the tight limits count by email.
+// A team often shares one IP address, so the tight limits count by email.
 const config = {public: true, rateLimit: {max: 300, timeWindow: '1 minute'}};
 
 const noMatch = () =>
@@ -30,7 +30,7 @@ const noMatch = () =>
 
 const mayReplacePassword = async (user, caller, currentPassword) =>
   !user.passwordHash ||
-  (caller.provenAt ?? '') > instantIn(-PROOF_MINUTES, 'minute') ||
+  (caller.provenAt ?? '') > instantIn(-RECENT_LINK_MINUTES, 'minute') ||
   (Boolean(currentPassword) && isPasswordOf(user, currentPassword));
 
 export const signInRoutes = async app => {
@@ -102,7 +102,7 @@ export const signInRoutes = async app => {
     ({body: {refreshToken}}) =>
       refreshSignIn(app, refreshToken).catch(async error => {
         if (error.statusCode === 401) {
-          await bringBackLostAccount(app, refreshToken);
+          await recoverLostAccount(app, refreshToken);
         }
         throw error;
       }),

@@ -5,16 +5,19 @@ import {copyFile, mkdir, readdir, rename, rm} from 'node:fs/promises';
 import {join, resolve} from 'node:path';
 import {sql} from 'kysely';
 import {
-  departuresAround,
-  writeDepartureList,
+  deletedAccountsInBackups,
+  writeDeletedAccountList,
 } from '../accounts/deletedAccountList.js';
-import {departuresIn} from '../accounts/deletedAccounts.js';
+import {deletedAccountsIn} from '../accounts/deletedAccounts.js';
 import {openDatabase, sqliteFileIn} from '../database/open.js';
 import {OperatorError} from '../errors.js';
 import {photosIn} from '../photos/pictureFiles.js';
-import {departureListIn} from '../settings.js';
+import {deletedAccountListIn} from '../settings.js';
 import {isDiskFull} from '../storage/files.js';
-import {applyDepartures, settleDepartures} from './eraseDeletedAccounts.js';
+import {
+  eraseDeletedAccounts,
+  reconcileDeletedAccounts,
+} from './eraseDeletedAccounts.js';
 import {copyPictures, listPictures, removePictures} from './pictureCopies.js';
 import {restoreFrom} from './restoreRecords.js';
 
@@ -46,11 +49,11 @@ const unfinishedIn = folder => resolve(folder, 'unfinished.sqlite');
 
 const copyDatabase = async (db, folder) => {
   await sql`vacuum into ${unfinishedIn(folder)}`.execute(db);
-  await writeDepartureList(db, departureListIn(folder));
+  await writeDeletedAccountList(db, deletedAccountListIn(folder));
 };
 
-// The server goes on adding and deleting photos, so they are copied on both sides of the
-// database. One that is deleted just after it is then already here, with its record.
+// The server goes on adding and deleting photos, so they are copied both before and after the
+// database. A photo that is deleted just after the database is copied then still has its file.
 const copyEverything = async (db, dataDir, folder) => {
   const listLive = async () => listPictures(dataDir, await businessIdsIn(db));
   const copied = await copyPictures(dataDir, folder, await listLive());
@@ -59,14 +62,15 @@ const copyEverything = async (db, dataDir, folder) => {
   const ids = await businessIdsIn(db);
   const added = without(await listLive(), await listPictures(folder, ids));
   await copyPictures(dataDir, folder, added);
-  // The database takes its name last, so a backup that was cut short cannot pass for whole.
+  // The database gets its real name last, so an interrupted backup is never taken for a finished
+  // one.
   await rename(unfinishedIn(folder), sqliteFileIn(folder));
   return ids;
 };
 
 const removeUnfinished = folder =>
   Promise.all(
-    [unfinishedIn(folder), departureListIn(folder), photosIn(folder)].map(
+    [unfinishedIn(folder), deletedAccountListIn(folder), photosIn(folder)].map(
       path => rm(path, {recursive: true, force: true}),
     ),
   );
@@ -110,13 +114,17 @@ export const restore = async (settings, folder) => {
     await mkdir(scratch, {recursive: true, mode: 0o700});
     await copyFile(sqliteFileIn(folder), sqliteFileIn(scratch));
     const ids = await withDatabase(settings.dataDir, async db => {
-      // Whoever has departed leaves the copy first, and so is never in the live database.
+      // Deleted accounts are erased from the copy first, so they never reach the live database.
       await withDatabase(scratch, async copy => {
-        await settleDepartures(db, settings, [
-          ...(await departuresIn(copy)),
-          ...(await departuresAround(folder)),
+        await reconcileDeletedAccounts(db, settings, [
+          ...(await deletedAccountsIn(copy)),
+          ...(await deletedAccountsInBackups(folder)),
         ]);
-        await applyDepartures(copy, {dataDir: scratch}, await departuresIn(db));
+        await eraseDeletedAccounts(
+          copy,
+          {dataDir: scratch},
+          await deletedAccountsIn(db),
+        );
       });
       return restoreFrom(db, sqliteFileIn(scratch), async restored =>
         copyPictures(

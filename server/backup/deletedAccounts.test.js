@@ -1,4 +1,5 @@
-// No restore brings back an account or a member, while the fact survives anywhere.
+// A restore brings back no deleted account or removed member, so long as some list still names
+// them.
 import assert from 'node:assert/strict';
 import {appendFile, readdir, readFile} from 'node:fs/promises';
 import {join} from 'node:path';
@@ -28,7 +29,7 @@ const teamOf = async owner =>
   (await owner.records('member')).map(({userId}) => userId);
 
 /** After the backup, a member is removed, another deletes their account, and so does an owner. */
-const withDepartures = async (t, env) => {
+const withDeletedAccounts = async (t, env) => {
   const site = await withBackupFolder(t, env);
   const {server, owner} = site;
   const removed = await addMember(server, owner);
@@ -64,7 +65,7 @@ const withDepartures = async (t, env) => {
 };
 
 test('the list in DATA_DIR outlives the database', async t => {
-  const {putBack, assertAllStayGone} = await withDepartures(t);
+  const {putBack, assertAllStayGone} = await withDeletedAccounts(t);
   await putBack();
   await assertAllStayGone();
 });
@@ -72,7 +73,7 @@ test('the list in DATA_DIR outlives the database', async t => {
 test('a list on another disk outlives DATA_DIR, and holds nothing but ids', async t => {
   const DEPARTURES_FILE = join(await tempFolderFor(t), 'departed');
   await appendFile(DEPARTURES_FILE, 'f94aea41-a line cut short by a crash');
-  const {loseDisk, assertAllStayGone} = await withDepartures(t, {
+  const {loseDisk, assertAllStayGone} = await withDeletedAccounts(t, {
     DEPARTURES_FILE,
   });
   await loseDisk();
@@ -86,7 +87,7 @@ test('a list on another disk outlives DATA_DIR, and holds nothing but ids', asyn
 
 if (!onPostgres) {
   test('a restore heeds the newer backups beside the chosen one', async t => {
-    const {backUp, loseDisk, assertAllStayGone} = await withDepartures(t);
+    const {backUp, loseDisk, assertAllStayGone} = await withDeletedAccounts(t);
     await backUp('tuesday');
     await loseDisk();
     await assertAllStayGone();
@@ -132,7 +133,7 @@ test("with no list left, the owner's phone says who was removed, and no other's 
   await assertRefused(back.get('/sync/pull'), 410);
   assert.deepEqual(await teamOf(boss), [owner.userId, mate.userId]);
   assert.match(
-    await readFile(server.app.settings.departuresFile, 'utf8'),
+    await readFile(server.app.settings.deletedAccountsFile, 'utf8'),
     new RegExp(removed.memberId),
   );
 });

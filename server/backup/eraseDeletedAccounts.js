@@ -1,84 +1,98 @@
-// Repeats, in a database that has gone back in time, the deletions and removals made since.
+// After a restore, repeats the deletions and removals that were made since the backup.
 import {eraseBusiness} from '../accounts/businesses.js';
 import {
-  readDepartureList,
-  writeDepartureList,
+  readDeletedAccountList,
+  writeDeletedAccountList,
 } from '../accounts/deletedAccountList.js';
 import {
-  DEPARTED,
-  departuresIn,
-  recordDepartures,
+  DELETED_ACCOUNT_IDS,
+  deletedAccountsIn,
+  recordDeletedAccounts,
 } from '../accounts/deletedAccounts.js';
 import {endSignInsOf} from '../accounts/signIns.js';
-import {ownBusiness, updateUser} from '../accounts/users.js';
+import {createOwnedBusiness, updateUser} from '../accounts/users.js';
 import {scrubSqlite} from '../database/scrub.js';
 import {OperatorError} from '../errors.js';
 import {writeBooksIn} from '../records/writer.js';
-import {strikeOff} from '../team/removal.js';
+import {removeMemberRecord} from '../team/removal.js';
 
-const departedFrom = (trx, table, column) =>
-  trx.selectFrom(table).selectAll().where(column, 'in', DEPARTED);
+const deletedFrom = (trx, table, column) =>
+  trx.selectFrom(table).selectAll().where(column, 'in', DELETED_ACCOUNT_IDS);
 
 const deleteUsers = async trx => {
-  const users = await departedFrom(trx, 'users', 'id').execute();
-  await recordDepartures(
+  const users = await deletedFrom(trx, 'users', 'id').execute();
+  await recordDeletedAccounts(
     trx,
     users.flatMap(({role, memberId, businessId}) =>
       role === 'owner' ? [memberId, businessId] : [memberId],
     ),
   );
-  await trx.deleteFrom('users').where('id', 'in', DEPARTED).execute();
+  await trx
+    .deleteFrom('users')
+    .where('id', 'in', DELETED_ACCOUNT_IDS)
+    .execute();
 };
 
-// Whoever has lost their place keeps their account, with an empty business.
-const releaseUsers = async trx => {
+// A removed member, or a member of a deleted business, keeps their account with a new, empty
+// business.
+const moveRemovedUsers = async trx => {
   for (const column of ['memberId', 'businessId']) {
-    for (const {id} of await departedFrom(trx, 'users', column).execute()) {
+    for (const {id} of await deletedFrom(trx, 'users', column).execute()) {
       await endSignInsOf(trx, id);
-      await updateUser(trx, id, await ownBusiness(trx));
+      await updateUser(trx, id, await createOwnedBusiness(trx));
     }
   }
 };
 
-const strikeOffMembers = async trx => {
-  const members = await departedFrom(trx, 'records', 'id')
+const removeMemberRecords = async trx => {
+  const members = await deletedFrom(trx, 'records', 'id')
     .where('type', '=', 'member')
     .where('removed', '=', 0)
     .execute();
   for (const {businessId, id} of members) {
-    await writeBooksIn(trx, businessId, writer => strikeOff(writer, id));
+    await writeBooksIn(trx, businessId, writer =>
+      removeMemberRecord(writer, id),
+    );
   }
-  await trx.deleteFrom('invites').where('memberId', 'in', DEPARTED).execute();
+  await trx
+    .deleteFrom('invites')
+    .where('memberId', 'in', DELETED_ACCOUNT_IDS)
+    .execute();
 };
 
-/** Takes in these departures. Where any is news, whoever it names goes. */
-export const applyDepartures = async (db, {dataDir, databaseUrl}, ids) => {
-  const known = new Set(await departuresIn(db));
-  const news = [...new Set(ids)].filter(id => !known.has(id)).sort();
-  if (news.length === 0) {
+/**
+ * Records these ids as deleted. If any is new to this database, it erases the users, businesses
+ * and members that they name.
+ */
+export const eraseDeletedAccounts = async (db, {dataDir, databaseUrl}, ids) => {
+  const known = new Set(await deletedAccountsIn(db));
+  const newIds = [...new Set(ids)].filter(id => !known.has(id)).sort();
+  if (newIds.length === 0) {
     return;
   }
   await db.transaction().execute(async trx => {
     // A second process that is starting waits here, and then finds nothing left to do.
-    await recordDepartures(trx, news);
+    await recordDeletedAccounts(trx, newIds);
     await deleteUsers(trx);
-    await releaseUsers(trx);
-    for (const {id} of await departedFrom(trx, 'businesses', 'id').execute()) {
+    await moveRemovedUsers(trx);
+    for (const {id} of await deletedFrom(trx, 'businesses', 'id').execute()) {
       await eraseBusiness(trx, dataDir, id);
     }
-    await strikeOffMembers(trx);
+    await removeMemberRecords(trx);
   });
   if (!databaseUrl) {
     await scrubSqlite(db);
   }
 };
 
-/** Makes the database and DEPARTURES_FILE agree, with any `others` that are known. */
-export const settleDepartures = async (db, settings, others = []) => {
-  const file = settings.departuresFile;
-  const listed = await readDepartureList(file).catch(error => {
+/**
+ * Brings the database and DEPARTURES_FILE up to date with each other, and with the `others` ids.
+ */
+export const reconcileDeletedAccounts = async (db, settings, others = []) => {
+  const file = settings.deletedAccountsFile;
+  const listed = await readDeletedAccountList(file).catch(error => {
     throw new OperatorError(`DEPARTURES_FILE cannot be used: ${error.message}`);
   });
-  await applyDepartures(db, settings, [...listed, ...others]);
-  await writeDepartureList(db, file);
+  await eraseDeletedAccounts(db, settings, [...listed, ...others]);
+  await writeDeletedAccountList(db, file);
 };

@@ -1,13 +1,13 @@
-// Takes each business in a backup back to that backup's records, in one transaction, so
-// a running server sees all of it or none. What the live database knows of people stands:
-// newer accounts, passwords, teams and every deletion.
+// Puts each business in a backup back to that backup's records, in one transaction, so a running
+// server sees all of it or none. Newer accounts, passwords, teams and deletions in the live
+// database are kept.
 import {sql} from 'kysely';
 import {epochAfter} from '../records/epochs.js';
 
-const departed = sql`(select id from main.departures)`;
-// An owner who is in another business by now has left this one empty.
+const deletedIds = sql`(select id from main.departures)`;
+// If the owner has since joined another business, this one was empty and is not restored.
 const restored = sql`(
-  select id from backup.businesses where id not in ${departed} and id not in (
+  select id from backup.businesses where id not in ${deletedIds} and id not in (
     select saved.businessId from backup.users saved join main.users live using (id)
     where saved.role = 'owner' and saved.businessId != live.businessId))`;
 
@@ -19,18 +19,22 @@ const clear = (table, condition = sql`true`) =>
   sql`delete from main.${sql.id(table)} where businessId in ${restored} and ${condition}`;
 
 const STEPS = [
-  // Its keys sign nothing new, but show which tokens and records were the server's own.
+  // The backup's keys are only used to check signatures on old tokens and records.
   sql`insert or ignore into main.serverSecrets select value, value from backup.serverSecrets`,
   sql`insert or ignore into main.businesses select * from backup.businesses where id in ${restored}`,
-  copy('users', sql`id not in ${departed} and memberId not in ${departed}`),
+  copy('users', sql`id not in ${deletedIds} and memberId not in ${deletedIds}`),
   clear(
     'records',
-    sql`(type != 'member' or (removed and id not in ${departed}))`,
+    sql`(type != 'member' or (removed and id not in ${deletedIds}))`,
   ),
-  // The team's records that stay take versions that none of the backup's can have.
+  // The member records that are kept get negative versions for now, so that none collides with
+  // the backup's.
   sql`update main.records set version = -version where businessId in ${restored}`,
-  copy('records', sql`(type != 'member' or removed or id not in ${departed})`),
-  // A phone may repeat a change that the backup lacks, and it must then count.
+  copy(
+    'records',
+    sql`(type != 'member' or removed or id not in ${deletedIds})`,
+  ),
+  // A phone may send again a change that the backup lacks, and it must then be applied.
   clear('appliedChanges'),
   copy('appliedChanges'),
   clear('links'),

@@ -6,13 +6,13 @@ import {
   onlineStatusOf,
   RECORD_TYPES,
 } from '../../core/index.js';
-import {commitWitnessed} from '../records/signedRecords.js';
+import {commitSigned} from '../records/signedRecords.js';
 import {writeBooks} from '../records/writer.js';
-import {linkedIn} from './linkedDocument.js';
+import {linkedDocumentIn} from './linkedDocument.js';
 
 const OUTCOMES = {accept: 'accepted', decline: 'declined'};
 
-// The form names an extra by its place in the list, so the page holds no record's id.
+// The form names an extra by its index, so that the page reveals no record's id.
 const answerIn = ({choice, name, reason, extra, earlyStart}, quote) => {
   const ticked = [extra].flat();
   return {
@@ -41,19 +41,19 @@ const lengthProblem = answer => {
 };
 
 /**
- * Gives `{linked}` with one of `isTaken`, `isTooLate`, or the `answer` to show
- * again and its `problem`. The quote is judged under the business's lock, so an
- * answer cannot slip past a revision or a second answer.
+ * Gives `{linked}` with one of `isTaken`, `isTooLate`, or the `answer` to show again and its
+ * `problem`. The quote's status is checked with the business locked, so a revision or a second
+ * answer cannot arrive in between.
  */
-export const takeAnswer = (app, link, form) =>
+export const recordAnswer = (app, link, form) =>
   writeBooks(app.db, link.businessId, async writer => {
     await writer.loadJobOf(link.type, link.recordId);
-    const linked = linkedIn(writer.books, link);
+    const linked = linkedDocumentIn(writer.books, link);
     const {type, file, record, today} = linked;
     const answer = answerIn(form, record);
     const status = type === 'quote' && onlineStatusOf(file, record, today);
     if (status !== 'sent') {
-      // A second tap on the same button has already had its way.
+      // Repeating the answer that is already recorded counts as success.
       return {linked, isTaken: status === answer.outcome, isTooLate: true};
     }
     const problem = lengthProblem(answer) ?? answerProblem(record, answer);
@@ -64,7 +64,7 @@ export const takeAnswer = (app, link, form) =>
       extraIds: [],
       asksEarlyStart: false,
     };
-    await commitWitnessed(
+    await commitSigned(
       app,
       writer,
       decisionEdit(record, {...answer, ...ticks}, randomUUID()),

@@ -6,12 +6,12 @@ import {Refusal} from '../errors.js';
 import {logoOf} from '../printing/logos.js';
 import {replyWithPdf} from '../printing/replyWithPdf.js';
 import {booksAround} from '../records/reader.js';
-import {takeAnswer} from './answers.js';
-import {linkedIn, linkFor} from './linkedDocument.js';
+import {recordAnswer} from './answers.js';
+import {linkedDocumentIn, linkFor} from './linkedDocument.js';
 import {customerPage, plainPage} from './pages.js';
-import {noteVisit} from './visits.js';
+import {recordVisit} from './visits.js';
 
-const NOTHING_FROM_ELSEWHERE = [
+const CONTENT_SECURITY_POLICY = [
   "default-src 'none'",
   "style-src 'unsafe-inline'",
   'img-src data:',
@@ -42,7 +42,7 @@ const limitedTo = max => ({public: true, rateLimit: {max, timeWindow: 60_000}});
 const replyWithHtml = (reply, html) =>
   reply
     .type('text/html; charset=utf-8')
-    .header('content-security-policy', NOTHING_FROM_ELSEWHERE)
+    .header('content-security-policy', CONTENT_SECURITY_POLICY)
     .send(html);
 
 const replyToFault = (error, request, reply) => {
@@ -70,7 +70,7 @@ export const customerPageRoutes = async app => {
     const link = await linkFor(app.db, token);
     const {businessId, type, recordId} = link;
     const books = await booksAround(app.db, businessId, type, recordId);
-    return linkedIn(books, link);
+    return linkedDocumentIn(books, link);
   };
   const logoFor = ({businessId, printable}) =>
     logoOf(app, businessId, printable);
@@ -86,7 +86,7 @@ export const customerPageRoutes = async app => {
     },
     async (request, reply) => {
       const linked = await open(request);
-      await noteVisit(request, linked);
+      await recordVisit(request, linked);
       return replyWithHtml(reply, customerPage(linked, await logoFor(linked)));
     },
   );
@@ -99,7 +99,7 @@ export const customerPageRoutes = async app => {
     },
     async ({params: {token}, body}, reply) => {
       const link = await linkFor(app.db, token);
-      const {linked, isTaken, isTooLate, ...posted} = await takeAnswer(
+      const {linked, isTaken, isTooLate, ...posted} = await recordAnswer(
         app,
         link,
         body,

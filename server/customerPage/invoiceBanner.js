@@ -12,18 +12,18 @@ import {
 } from '../../core/index.js';
 import {banner, linkToLater, pdfLink} from './parts.js';
 
-const replacedStanding = (file, record) => {
+const replacedBanner = (file, record) => {
   const latest = sentFamilyOf(file.invoices, record).at(-1);
-  const plea = isCreditNote(record) ? '' : ' Please do not pay this one.';
+  const warning = isCreditNote(record) ? '' : ' Please do not pay this one.';
   return {
     tone: 'warn',
     title: 'This has been replaced',
-    lines: [`${latest.number} takes its place.${plea}`],
+    lines: [`${latest.number} takes its place.${warning}`],
     links: [linkToLater(record, latest)],
   };
 };
 
-const balanceStanding = (file, balance, status) => {
+const balanceBanner = (file, balance, status) => {
   const {invoice, outstanding, paid, credit, credits, doubleOf} = balance;
   const money = amount => formatMoney(amount, balance.currency);
   const credited = sumOf(credits.map(note => note.frozen.toPay));
@@ -67,13 +67,13 @@ const balanceStanding = (file, balance, status) => {
     : {title: 'There is nothing to pay on this', lines: [...notes, beside]};
 };
 
-const standingOf = ({file, record, today}) => {
+const bannerOf = ({file, record, today}) => {
   const status = invoiceStatus(file, record, today);
   if (status === 'replaced') {
-    return replacedStanding(file, record);
+    return replacedBanner(file, record);
   }
   if (!isCreditNote(record)) {
-    return balanceStanding(file, balanceOn(file, record), status);
+    return balanceBanner(file, balanceOn(file, record), status);
   }
   return {
     tone: status === 'double' ? 'warn' : 'plain',
@@ -87,6 +87,6 @@ const standingOf = ({file, record, today}) => {
 
 /** What is still owed today, above the invoice as it was sent. */
 export const invoiceBanner = linked => {
-  const {links = [], ...words} = standingOf(linked);
+  const {links = [], ...words} = bannerOf(linked);
   return banner({...words, links: [...links, pdfLink(linked.record)]});
 };

@@ -1,4 +1,4 @@
-// The sent quote or invoice that a link stands for, as it is today.
+// The sent quote or invoice that a link points to, with its current status.
 import {
   businessIn,
   dayAt,
@@ -20,7 +20,7 @@ export const linkFor = async (db, token) => {
   return link;
 };
 
-export const linkedIn = (books, {businessId, type, recordId}) => {
+export const linkedDocumentIn = (books, {businessId, type, recordId}) => {
   const record = recordIn(books, type, recordId);
   const {timeZone} = businessIn(books);
   const today = dayAt(Date.now(), timeZone);

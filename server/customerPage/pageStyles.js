@@ -1,4 +1,4 @@
-// Laid over the document's own sheet, and in its colours.
+// Styles added to the document's own stylesheet, using its colours.
 import {ownMarkup} from '../../core/index.js';
 
 export const PAGE_STYLES = ownMarkup(`

@@ -33,7 +33,7 @@ export const customerPage = (linked, logo, posted = {}) => {
   });
 };
 
-/** For when there is no document to show, and so no brand to wear. */
+/** An unbranded page, for errors where there is no document to show. */
 export const plainPage = (title, message) =>
   String(
     markup`<!doctype html><html lang="en-GB"><meta charset="utf-8"><meta name="viewport" content="width=device-width,initial-scale=1">${NOT_INDEXED}<title>${title}</title><main style="max-width:28rem;margin:20vh auto;padding:0 24px;font:1.05rem/1.5 system-ui,sans-serif"><h1 style="font-size:1.5rem">${title}</h1><p>${message}</p></main></html>`,

@@ -2,7 +2,7 @@
 import {markup} from '../../core/index.js';
 import {tokenIn} from '../records/links.js';
 
-/** Where the document stands, above its letterhead. `tone` is good, warn or plain. */
+/** The document's status, above its letterhead. `tone` is good, warn or plain. */
 export const banner = ({tone = 'plain', title, lines = [], links = []}) =>
   markup`<section class="standing ${tone}" aria-label="Where this stands"><div><h2 class="is-heading">${title}</h2>${lines
     .filter(Boolean)
@@ -16,7 +16,7 @@ export const buttonLink = (href, label, kind = 'second') =>
 export const pdfLink = record =>
   buttonLink(`./${tokenIn(record.link)}/pdf`, 'Download PDF');
 
-/** Nothing if the job has changed hands since: a link is for one customer. */
+/** No link if the later document is for a different customer, who must stay private. */
 export const linkToLater = (record, later) =>
   later.link &&
   record.frozen.customer.name === later.frozen.customer.name &&

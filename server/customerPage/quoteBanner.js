@@ -36,7 +36,7 @@ const accepted = ({file, record, timeZone}, firm) => {
 };
 
 // A withdrawal's reason, or one that the tiler noted down, is private.
-const STANDINGS = {
+const BANNERS = {
   accepted,
   sent: ({record}) => ({
     title: 'Your quote is ready',
@@ -86,7 +86,7 @@ const STANDINGS = {
 
 export const quoteBanner = (linked, status) => {
   const {record} = linked;
-  const {links = [], ...words} = STANDINGS[status](
+  const {links = [], ...words} = BANNERS[status](
     linked,
     record.frozen.business.name,
   );

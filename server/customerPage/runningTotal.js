@@ -9,7 +9,7 @@ import {
 } from '../../core/index.js';
 
 // Five extras make 32 totals. Past that, a button asks the server instead.
-const MOST_LIVE_EXTRAS = 5;
+const MAX_LIVE_EXTRAS = 5;
 
 export const totalRow = (document, extraIds, label, className = '') => {
   const clash = extrasProblem(document.lines, extraIds);
@@ -30,7 +30,7 @@ export const runningTotalOf = (document, tickedIds) => {
   if (ids.length === 0) {
     return {total: totalRow(document, [], 'Total')};
   }
-  if (ids.length > MOST_LIVE_EXTRAS) {
+  if (ids.length > MAX_LIVE_EXTRAS) {
     const label = `Total with ${tickedIds.length} of ${ids.length} extras`;
     return {total: totalRow(document, tickedIds, label), needsButton: true};
   }

@@ -8,7 +8,7 @@ import {
 } from '../testing/backups.js';
 import {addDraft, addJob, call} from '../testing/index.js';
 
-test('only the server says what a customer did online, and its word outlives a lost disk', async t => {
+test('only the server records what a customer did online, and it recognises those records after a restore', async t => {
   const {server, owner, backUp, loseDisk} = await withBackupFolder(t);
   await backUp();
   const jobId = await addJob(owner);

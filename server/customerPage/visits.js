@@ -1,6 +1,6 @@
 // "Opened" on the tiler's timeline: a person's visit, once a day at most.
 import {activityEdit} from '../../core/index.js';
-import {commitWitnessed} from '../records/signedRecords.js';
+import {commitSigned} from '../records/signedRecords.js';
 import {writeBooks} from '../records/writer.js';
 
 // Chat apps and mail scanners fetch a link to draw its preview, and say who they are.
@@ -14,15 +14,14 @@ const isCustomer = ({method, headers, query}) =>
   !PREVIEWER.test(headers['user-agent']) &&
   !headers['sec-purpose']?.includes('prefetch');
 
-export const noteVisit = async (request, {businessId, record, file, today}) => {
+export const recordVisit = async (
+  request,
+  {businessId, record, file, today},
+) => {
   const id = `opened-${today}-${record.id.slice(-80)}`;
   if (isCustomer(request) && !file.activities.some(each => each.id === id)) {
     await writeBooks(request.server.db, businessId, writer =>
-      commitWitnessed(
-        request.server,
-        writer,
-        activityEdit(record, 'opened', id),
-      ),
+      commitSigned(request.server, writer, activityEdit(record, 'opened', id)),
     );
   }
 };

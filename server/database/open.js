@@ -12,32 +12,35 @@ export const sqliteFileIn = folder => join(folder, 'records.sqlite');
 
 const PRAGMAS = [
   'journal_mode = WAL',
-  // WAL's default does not sync a commit, and an acknowledged write must survive.
+  // By default WAL does not flush a commit to disk, and an acknowledged write must survive a
+  // power cut.
   'synchronous = FULL',
   'secure_delete = ON',
   // Otherwise each large insert keeps its undo log in a temporary file.
   'temp_store = MEMORY',
-  // A full push writes about 750 pages, and would pay for a checkpoint every other time.
+  // A full push writes about 750 pages, so the default would cause a checkpoint on every other
+  // push.
   'wal_autocheckpoint = 4000',
 ];
 
-const KEPT_SQL_CHARACTERS = 100_000;
+const CACHED_SQL_CHARACTERS = 100_000;
 
 // Counters stay far below 2^53, and pg would give them as strings.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 
 const postgresAt = connectionString => {
   const pool = new pg.Pool({connectionString, connectionTimeoutMillis: 10_000});
-  // The pool replaces a broken connection and its query fails; unheard, the event would end the process.
+  // The pool replaces a broken connection, and its query fails. With no listener, the event
+  // would end the process.
   pool.on('error', () => {});
   pool.on('connect', client => client.on('error', () => {}));
   return new PostgresDialect({pool});
 };
 
 // Kysely would compile each statement afresh, which can take as long as running it.
-const keepingStatements = sqlite => {
+const withStatementCache = sqlite => {
   const statements = new LRUCache({
-    maxSize: KEPT_SQL_CHARACTERS,
+    maxSize: CACHED_SQL_CHARACTERS,
     sizeCalculation: (_, text) => text.length,
     memoMethod: text => sqlite.prepare(text),
   });
@@ -51,7 +54,7 @@ const keepingStatements = sqlite => {
 
 const sqliteIn = folder =>
   new SqliteDialect({
-    database: async () => keepingStatements(new Sqlite(sqliteFileIn(folder))),
+    database: async () => withStatementCache(new Sqlite(sqliteFileIn(folder))),
   });
 
 const refuseNewer = async (db, schema) => {

@@ -1,7 +1,7 @@
 import {sql} from 'kysely';
 
-// secure_delete zeroes freed pages, but old rows linger in the log and in the slack of
-// pages that were split. Rewriting the file and emptying the log leaves neither.
+// secure_delete zeroes freed pages, but deleted rows can remain in the write-ahead log and in
+// the unused parts of split pages. Rewriting the file and emptying the log removes both.
 export const scrubSqlite = db =>
   db.connection().execute(async connection => {
     const run = statement => statement.execute(connection);

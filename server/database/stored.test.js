@@ -4,11 +4,11 @@ import {test} from 'node:test';
 import {EMPTY_BOOKS, withRecords} from '../../core/index.js';
 import {figuresOf} from '../../tests/stored/testing/figures.js';
 import {assertHolds, RELEASES} from '../../tests/stored/testing/releases.js';
-import {readDepartureList} from '../accounts/deletedAccountList.js';
+import {readDeletedAccountList} from '../accounts/deletedAccountList.js';
 import {addDraft, assertRefused, bodyOf} from '../testing/index.js';
 
 for (const {name, pathOf, figures, openServer} of RELEASES) {
-  test(`a database of ${name} opens whole, with its links, pictures and departures`, async t => {
+  test(`a database of ${name} opens whole, with its links, pictures and deleted accounts`, async t => {
     const {rows, server, owner} = await openServer(t);
     const {records} = await owner.pull();
     const books = withRecords(EMPTY_BOOKS, records);
@@ -23,9 +23,11 @@ for (const {name, pathOf, figures, openServer} of RELEASES) {
     for (const path of ['logo', 'photo', 'photo?size=thumbnail']) {
       await bodyOf(owner.get(`/photos/${path}`));
     }
-    const [departed] = await readDepartureList(pathOf('data/departures.txt'));
+    const [deletedId] = await readDeletedAccountList(
+      pathOf('data/departures.txt'),
+    );
     await assertRefused(
-      server.stranger.post('/auth/refresh', {refreshToken: `${departed}.old`}),
+      server.stranger.post('/auth/refresh', {refreshToken: `${deletedId}.old`}),
       410,
     );
     const next = await owner.send('invoice', await addDraft(owner, 'invoice'));

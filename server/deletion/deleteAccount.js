@@ -1,14 +1,15 @@
-// "Delete my data". An owner takes the business with them, and a member leaves it whole.
+// "Delete my data". For an owner it deletes the business too; for a member, the business keeps
+// all of its records.
 import {eraseBusiness} from '../accounts/businesses.js';
-import {listDepartures} from '../accounts/deletedAccountList.js';
-import {recordDepartures} from '../accounts/deletedAccounts.js';
+import {updateDeletedAccountList} from '../accounts/deletedAccountList.js';
+import {recordDeletedAccounts} from '../accounts/deletedAccounts.js';
 import {scrubSqlite} from '../database/scrub.js';
-import {forgetMailTo} from '../mail/mailer.js';
+import {deleteMailTo} from '../mail/mailer.js';
 import {writeBooks} from '../records/writer.js';
-import {releaseUser, strikeOff} from '../team/removal.js';
+import {moveToEmptyBusiness, removeMemberRecord} from '../team/removal.js';
 
 /** Gives the addresses that the business has invited. */
-const closeBusiness = async ({db, businessId}, dataDir) => {
+const deleteBusiness = async ({db, businessId}, dataDir) => {
   const inBusiness = table =>
     db
       .selectFrom(table)
@@ -20,7 +21,7 @@ const closeBusiness = async ({db, businessId}, dataDir) => {
   );
   const invites = await inBusiness('invites');
   for (const member of members) {
-    await releaseUser(db, member);
+    await moveToEmptyBusiness(db, member);
   }
   await eraseBusiness(db, dataDir, businessId);
   return [...members, ...invites].map(({email}) => email);
@@ -34,21 +35,21 @@ export const deleteAccount = async (
   await writeBooks(db, businessId, async writer => {
     const addresses = [email];
     if (role === 'owner') {
-      addresses.push(...(await closeBusiness(writer, settings.dataDir)));
+      addresses.push(...(await deleteBusiness(writer, settings.dataDir)));
     } else {
-      strikeOff(writer, memberId);
+      removeMemberRecord(writer, memberId);
     }
-    await recordDepartures(writer.db, [userId, memberId]);
+    await recordDeletedAccounts(writer.db, [userId, memberId]);
     await writer.db.deleteFrom('users').where('id', '=', userId).execute();
     await writer.db
       .deleteFrom('magicLinks')
       .where('email', '=', email)
       .execute();
     await Promise.all(
-      addresses.map(address => forgetMailTo(settings.dataDir, address)),
+      addresses.map(address => deleteMailTo(settings.dataDir, address)),
     );
   });
-  await listDepartures(app);
+  await updateDeletedAccountList(app);
   if (!settings.databaseUrl) {
     await scrubSqlite(db);
   }

@@ -17,8 +17,8 @@ const recordsJson = books =>
     1,
   );
 
-// A zip cannot take back an entry, so each photo is read before it is named. One that has
-// been deleted by then is left out.
+// An entry cannot be removed from a streamed zip, so each photo is read before its entry is
+// added. One that has been deleted by then is left out.
 const addPhotos = async (zip, pictures, books) => {
   const photos = recordsIn(books, 'photo');
   const folders = jobFolderNames(

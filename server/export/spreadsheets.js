@@ -18,8 +18,8 @@ import {
   sumOf,
 } from '../../core/index.js';
 
-// The mark at the start tells Excel that the text is UTF-8. A cell that starts as a
-// formula does gets an apostrophe, and quoting keeps a semicolon from starting a new cell.
+// The byte order mark tells Excel that the text is UTF-8. A cell that starts like a formula gets
+// an apostrophe, and quoting keeps a semicolon from starting a new cell.
 const csvOf = (columns, rows) =>
   stringify(
     [
@@ -41,7 +41,7 @@ const isCounted = (file, invoice) => {
   return !bill?.doubleOf && !surplusCredits.includes(invoice);
 };
 
-// A double keeps its row, so that no number is missing, but has no amounts to add up.
+// A duplicate invoice keeps its row, so that no number is missing, but has no amounts to add up.
 const figure =
   name =>
   ({file, invoice}) =>
@@ -49,7 +49,8 @@ const figure =
       ? (isCreditNote(invoice) ? -1 : 1) * invoice.frozen[name]
       : null;
 
-// A credit note hands its amount to its invoice, so each row adds across and the column comes to nothing.
+// A credit note's amount is shown as credited on its invoice's row, and as the opposite on its
+// own. So each row adds across, and the credited column sums to zero.
 const credited = ({file, invoice}) =>
   isCreditNote(invoice)
     ? figure('toPay')({file, invoice})

@@ -1,4 +1,4 @@
-// Finds out whether the server can store, by storing something.
+// Checks that the server can store data, by writing a small file and a row.
 import {randomUUID} from 'node:crypto';
 import {rm, statfs} from 'node:fs/promises';
 import {join} from 'node:path';

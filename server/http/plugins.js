@@ -1,4 +1,5 @@
-// What every route stands on: headers, compression, tokens, limits and the API's description.
+// Set-up shared by every route: headers, compression, tokens, rate limits and the API's
+// description.
 import {constants} from 'node:zlib';
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
@@ -45,7 +46,7 @@ const description = {
   },
 };
 
-// Many clients call every request JSON, even one that has no body.
+// Many clients send a JSON content type even with no body.
 const allowEmptyJson = app => {
   const parse = app.getDefaultJsonParser('error', 'error');
   app.addContentTypeParser(
@@ -57,7 +58,8 @@ const allowEmptyJson = app => {
 
 export const registerPlugins = async app => {
   app.setValidatorCompiler(validatorCompiler);
-  // Reply schemas describe the API and are held to by the tests; checking each reply would only cost time.
+  // Reply schemas describe the API, and the tests check replies against them. Checking each live
+  // reply would only cost time.
   app.setSerializerCompiler(() => JSON.stringify);
   app.setErrorHandler(replyToError);
   app.setNotFoundHandler(replyNotFound);
@@ -69,7 +71,7 @@ export const registerPlugins = async app => {
     globalDecompression: false,
     // On pages of records, higher settings take twice the time and save next to nothing.
     brotliOptions: {params: {[constants.BROTLI_PARAM_QUALITY]: 2}},
-    // Each chunk is a trip to another thread, so a large one unzips a push sooner.
+    // Each chunk is handed to another thread, so larger chunks unzip a push faster.
     zlibOptions: {level: 4, chunkSize: 128 * 1024},
   });
   await app.register(jwt, {secret: app.signingKey});
@@ -78,7 +80,7 @@ export const registerPlugins = async app => {
   if (app.settings.trustProxy && !app.settings.allowPlainHttp) {
     requireTls(app);
   }
-  // A phone keeps its own copy, and a shared browser must keep none.
+  // The app stores what it needs itself, and a shared browser must not cache anyone's records.
   app.addHook('onRequest', async (request, reply) => {
     reply.header('cache-control', 'no-store');
     reply.header(FORMAT_HEADER, FORMAT);

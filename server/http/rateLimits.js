@@ -15,7 +15,7 @@ export const registerRateLimits = app =>
   app.register(rateLimit, {
     global: false,
     cache: 50_000,
-    // SQLite has one process, whose memory will do.
+    // With SQLite there is only one process, so counts are kept in memory.
     store: app.settings.databaseUrl && sharedCountsOf(app),
     allowList: request => app.settings.unlimitedAddresses.includes(request.ip),
     errorResponseBuilder: (request, {ttl}) => tooMany(ttl),

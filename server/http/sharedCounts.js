@@ -1,9 +1,9 @@
-// A store for @fastify/rate-limit in the database, so that many processes count as one.
+// A store for @fastify/rate-limit in the database, so that several processes share their counts.
 import {callbackify} from 'node:util';
 import {sql} from 'kysely';
 import {digestOf} from '../secrets.js';
 
-const TIDY_EVERY_MS = 60_000;
+const CLEANUP_EVERY_MS = 60_000;
 
 const countTry = async (db, key, windowMs) => {
   const now = Date.now();
@@ -23,7 +23,7 @@ const countTry = async (db, key, windowMs) => {
   return {current: count, ttl: endsAt - now};
 };
 
-const tidyNowAndThen = app => {
+const scheduleCleanup = app => {
   const timer = setInterval(
     () =>
       app.db
@@ -31,13 +31,13 @@ const tidyNowAndThen = app => {
         .where('endsAt', '<', Date.now())
         .execute()
         .catch(error => app.log.error({err: error}, 'Old counts were kept')),
-    TIDY_EVERY_MS,
+    CLEANUP_EVERY_MS,
   ).unref();
   app.addHook('onClose', async () => clearInterval(timer));
 };
 
 export const sharedCountsOf = app => {
-  tidyNowAndThen(app);
+  scheduleCleanup(app);
   return class SharedCounts {
     constructor({routeInfo: {method, url} = {}}) {
       this.route = `${method} ${url}`;

@@ -7,7 +7,7 @@ import nodemailer from 'nodemailer';
 import {digestOf} from '../secrets.js';
 import {writeDurably} from '../storage/files.js';
 
-// Phones give up after 15 s, and should hear the reason before then.
+// The app stops waiting after 15 s of silence, and should get the error before then.
 const SMTP_TIMEOUT_MS = 10_000;
 
 const outboxIn = dataDir => join(dataDir, 'outbox');
@@ -53,7 +53,7 @@ export const outboxFilesTo = async (dataDir, address) => {
     .map(name => join(folder, name));
 };
 
-export const forgetMailTo = async (dataDir, address) =>
+export const deleteMailTo = async (dataDir, address) =>
   Promise.all(
     (await outboxFilesTo(dataDir, address)).map(file =>
       rm(file, {force: true}),

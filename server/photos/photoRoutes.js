@@ -5,7 +5,7 @@ import {Refusal} from '../errors.js';
 import {LIMITS} from '../limits.js';
 import {requireSameEpoch, sinceQuery} from '../records/cursors.js';
 import {picturesOf} from './pictureFiles.js';
-import {sizeField, takePiece, takeUpload} from './upload.js';
+import {receivePiece, receiveUpload, sizeField} from './upload.js';
 
 export const photoRoutes = async app => {
   await app.register(multipart, {
@@ -29,7 +29,7 @@ export const photoRoutes = async app => {
         response: {200: z.object({id: z.string(), storageKey: z.string()})},
       },
     },
-    request => takeUpload(app, request),
+    request => receiveUpload(app, request),
   );
 
   app.addContentTypeParser(
@@ -54,7 +54,7 @@ export const photoRoutes = async app => {
         response: {200: z.object({received: z.number()})},
       },
     },
-    request => takePiece(app, request),
+    request => receivePiece(app, request),
   );
 
   app.get(

@@ -3,8 +3,8 @@
 import {createHash} from 'node:crypto';
 import {access, readFile, rm} from 'node:fs/promises';
 import {join} from 'node:path';
-import {piecesOf} from './pieces.js';
 import {ifMissing, writeDurably} from '../storage/files.js';
+import {piecesOf} from './pieces.js';
 
 const PNG_FIRST_BYTE = 0x89;
 
@@ -47,7 +47,10 @@ export const picturesOf = (dataDir, businessId) => {
       }
     },
 
-    /** Takes what a writer took. Call it after the commit, since a file cannot be rolled back. */
+    /**
+     * Takes a writer's staged records. Call it after the commit, since deleting a file cannot be
+     * rolled back.
+     */
     dropRemovedPhotos: async records => {
       const ids = records
         .filter(({type, removed}) => type === 'photo' && removed)

@@ -1,4 +1,4 @@
-// Every picture is drawn afresh: upright, of a sensible size, and with no EXIF or GPS tags.
+// Every picture is re-encoded: upright, scaled down, and with no EXIF or GPS tags.
 import sharp from 'sharp';
 import {Refusal} from '../errors.js';
 import {LIMITS} from '../limits.js';

@@ -3,15 +3,9 @@
 import {createHash} from 'node:crypto';
 import {appendFile, mkdir, readdir, readFile, rm, stat} from 'node:fs/promises';
 import {join} from 'node:path';
+import {ifMissing} from '../storage/files.js';
 
 const KEPT_FOR_MS = 7 * 24 * 60 * 60 * 1000;
-
-const ifMissing = value => error => {
-  if (error.code !== 'ENOENT') {
-    throw error;
-  }
-  return value;
-};
 
 /** An `upload` is `{id, userId, size}`. Call `add` with the business locked. */
 export const piecesOf = (dataDir, businessId) => {
@@ -33,7 +27,10 @@ export const piecesOf = (dataDir, businessId) => {
     (await statOf(join(folder, name))).mtimeMs < Date.now() - KEPT_FOR_MS;
 
   return {
-    /** Keeps whatever part of `bytes` follows on from what is held, and gives how much is held. */
+    /**
+     * Appends the part of `bytes` that is not stored yet, and gives how many bytes are now
+     * stored.
+     */
     add: async (upload, offset, bytes) => {
       const path = pathOf(upload);
       const {size: held} = await statOf(path);

@@ -70,12 +70,12 @@ const readForm = async request => {
 export const markUploaded = (writer, id) => {
   const photo = recordIn(writer.books, 'photo', id);
   if (photo.uploadState !== 'uploaded') {
-    writer.take([updateOf('photo', {...photo, uploadState: 'uploaded'})]);
+    writer.stage([updateOf('photo', {...photo, uploadState: 'uploaded'})]);
   }
 };
 
 /** Makes the photo's record, unless a phone has. Gives false if it was since removed. */
-const filePhoto = async (writer, role, {id, file, size, ...fields}) => {
+const storePhotoRecord = async (writer, role, {id, file, size, ...fields}) => {
   await writer.load([{type: 'photo', id}]);
   if (writer.stored('photo', id)?.removed) {
     return false;
@@ -101,7 +101,10 @@ const isUnneeded = async (reader, pictures, id) => {
 };
 
 /** Gives how many bytes of the picture the server now has. */
-export const takePiece = async (app, {caller, params: {id}, query, body}) => {
+export const receivePiece = async (
+  app,
+  {caller, params: {id}, query, body},
+) => {
   const {businessId, userId} = caller;
   const {offset, size} = query;
   if (size > LIMITS.pictureBytes) {
@@ -138,7 +141,7 @@ const joinPieces = async (app, {businessId, userId}, {id, size}) => {
   );
 };
 
-export const takeUpload = async (app, request) => {
+export const receiveUpload = async (app, request) => {
   const {businessId, role} = request.caller;
   const pictures = picturesOf(app.settings.dataDir, businessId);
   const form = await readForm(request);
@@ -149,7 +152,7 @@ export const takeUpload = async (app, request) => {
   if (file) {
     const files = await (form.jobId ? preparePhoto : prepareLogo)(file);
     await writeBooks(app.db, businessId, async writer => {
-      if (!form.jobId || (await filePhoto(writer, role, form))) {
+      if (!form.jobId || (await storePhotoRecord(writer, role, form))) {
         await pictures.keep(form.id, files);
       }
     });

@@ -19,7 +19,8 @@ const logoForPrint = async bytes => {
   if (lossless.length <= LOSSLESS_BYTES) {
     return dataUriOf('png', lossless);
   }
-  // What is left is a photograph of a van or a card, rather than artwork.
+  // A logo that is still this large is a photograph, such as of a van, so it is compressed with
+  // loss.
   const photograph = sharp(lossless);
   return (await photograph.stats()).isOpaque
     ? dataUriOf('jpeg', await photograph.jpeg({quality: 88}).toBuffer())

@@ -1,11 +1,11 @@
-// Prints HTML to PDF, one document at a time, in a Chromium that stays warm from
-// the first. The page runs no script and reaches no network.
+// Prints HTML to PDF, one document at a time, in a Chromium that is started on first use and
+// kept open. The page runs no script and has no network.
 import {existsSync} from 'node:fs';
 import {Refusal} from '../errors.js';
 import {findChromium} from './findChromium.js';
 
-const MOST_WAITING = 40;
-const PATIENCE_MS = 30_000;
+const MAX_WAITING = 40;
+const TIMEOUT_MS = 30_000;
 
 const unavailable = cause =>
   Object.assign(
@@ -21,7 +21,7 @@ const launch = async executablePath => {
   if (!existsSync(executablePath ?? '')) {
     throw unavailable();
   }
-  // It takes a third of a second to load, which a server that never prints is spared.
+  // Loaded here because it takes a third of a second, and some servers never print.
   const {chromium} = await import('playwright-core');
   return chromium
     .launch({
@@ -42,7 +42,7 @@ const launch = async executablePath => {
 
 const openPage = async browser => {
   const page = await browser.newPage({javaScriptEnabled: false, offline: true});
-  page.setDefaultTimeout(PATIENCE_MS);
+  page.setDefaultTimeout(TIMEOUT_MS);
   await page.emulateMedia({media: 'print'});
   return page;
 };
@@ -53,7 +53,7 @@ export const openPrinter = ({chromiumPath} = {}) => {
   let queue = Promise.resolve();
   let waiting = 0;
 
-  const shut = async () => {
+  const closeBrowser = async () => {
     const old = browser;
     browser = null;
     page = null;
@@ -63,7 +63,7 @@ export const openPrinter = ({chromiumPath} = {}) => {
   const printNow = async html => {
     try {
       if (!page || page.isClosed()) {
-        await shut();
+        await closeBrowser();
         browser = await launch(chromiumPath ?? findChromium());
         page = await openPage(browser);
       }
@@ -71,14 +71,14 @@ export const openPrinter = ({chromiumPath} = {}) => {
       return await page.pdf({preferCSSPageSize: true, printBackground: true});
     } catch (error) {
       // Whatever went wrong, the next document gets a fresh browser.
-      await shut();
+      await closeBrowser();
       throw error;
     }
   };
 
   return {
     print: async html => {
-      if (waiting >= MOST_WAITING) {
+      if (waiting >= MAX_WAITING) {
         throw new Refusal(503, 'The server is busy printing. Try again soon.');
       }
       waiting++;
@@ -86,6 +86,6 @@ export const openPrinter = ({chromiumPath} = {}) => {
       queue = job.catch(() => {}).then(() => waiting--);
       return job;
     },
-    close: () => queue.then(shut),
+    close: () => queue.then(closeBrowser),
   };
 };

@@ -1,4 +1,4 @@
-// Checks that a phone's cursor is from this history of its business.
+// Checks that a phone's cursor is from the business's current epoch.
 import {z} from 'zod';
 import {readCursor} from '../../core/index.js';
 import {Refusal} from '../errors.js';
@@ -16,7 +16,8 @@ export const sinceQuery = z.object({since: cursorField.optional()});
 /** Where the caller's phone has got to. */
 export const cursorOf = ({epoch}, {since}) => readCursor(since || `${epoch}.0`);
 
-// The epoch tells a phone whether this is the restore that it was part of the way through.
+// The reply names the epoch, so that a phone part of the way through a recovery can tell whether
+// the server was restored again.
 const restored = epoch =>
   new Refusal(
     412,
@@ -24,8 +25,8 @@ const restored = epoch =>
     {restored: true, epoch},
   );
 
-// A phone that is ahead of the server shows that the database was put back by hand.
-// Only the owner's word starts an epoch, since every phone then offers all that it has.
+// A cursor ahead of the server means that the database was restored by hand. Only the owner's
+// request starts a new epoch, since that makes every phone upload all of its records.
 const refuseAhead = async (db, {businessId, role, counter}) => {
   if (role !== 'owner') {
     throw new Refusal(
@@ -43,8 +44,9 @@ const refuseAhead = async (db, {businessId, role, counter}) => {
 };
 
 /**
- * A preHandler. It stops a phone from before a restore, before any of its work could be
- * refused for want of a record that the server lost.
+ * A preHandler. It answers 412 to a cursor from before a restore, so that the phone gives back
+ * its records first. Otherwise its changes could be refused because the server lost what they
+ * refer to.
  */
 export const requireSameEpoch = async ({server, caller, query}) => {
   const cursor = cursorOf(caller, query);

@@ -1,12 +1,12 @@
-// An epoch is one unbroken history of a business. A restore starts another.
+// An epoch identifies a business's history between restores. Each restore starts a new one.
 import {randomBytes} from 'node:crypto';
 
 export const newEpoch = () => randomBytes(6).toString('hex');
 
 /**
- * The columns of a business that has gone back to `counter`. The positions that were given
- * out since are unknown, and new ones must pass them all. No business makes a thousand
- * changes a second for long, so the clock is above them.
+ * The new columns for a business that was restored to `counter`. Phones may hold higher
+ * positions from before the restore, and new ones must be above them all. The time in
+ * milliseconds is, since no business keeps up a thousand changes a second.
  */
 export const epochAfter = counter => {
   const restoredAt = Math.max(counter + 1, Date.now());

@@ -1,4 +1,4 @@
-// A queued document brings its own branding and bank details. They are believed only if
+// A document sent offline carries its own branding and bank details. They are accepted only if
 // the owner has saved them, now or earlier, so a member cannot change where money goes.
 import {z} from 'zod';
 import {
@@ -10,7 +10,7 @@ import {
 import {insertNew} from '../database/batches.js';
 import {digestOf} from '../secrets.js';
 
-// What the business gives a quote beside its letterhead.
+// The wording that a quote copies from the business, apart from its letterhead.
 const wordingSchema = z
   .object(RECORD_TYPES.business.fields)
   .pick({intro: true, terms: true});
@@ -20,7 +20,7 @@ const digestBy = (schema, source) =>
   digestOf(JSON.stringify(schema.safeParse(source).data ?? null));
 
 /** Takes business records, or as much of one as a document holds. */
-export const rememberLetterheads = (db, businessId, businesses) =>
+export const saveLetterheads = (db, businessId, businesses) =>
   insertNew(
     db,
     'letterheads',

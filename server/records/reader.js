@@ -19,7 +19,7 @@ const BUSINESS_AND_PRICES = Object.keys(RECORD_TYPES).filter(
   type => !RECORD_TYPES[type].parent && !['customer', 'member'].includes(type),
 );
 
-// Most of what is not an id is null, and zod is slow to describe a failure.
+// Most values that fail are null, so they skip zod, which is slow to describe a failure.
 export const isId = id =>
   typeof id === 'string' && idField.safeParse(id).success;
 
@@ -44,7 +44,8 @@ export class BooksReader {
     const rows = await narrow(recordsOf(this.db, this.businessId))
       .select(['type', 'id', 'removed', 'fields', 'asOf'])
       .execute();
-    // What is already held may have been changed since, so it is never read over.
+    // A row that is already loaded may have been changed in this transaction, so it is not
+    // overwritten.
     const fresh = rows
       .filter(row => isRecordType(row.type) && !this.seen.has(keyOf(row)))
       .map(row => ({...row, fields: JSON.parse(row.fields)}));
@@ -87,7 +88,7 @@ export class BooksReader {
     }
   }
 
-  /** Of the rows that are loaded. If such a job comes back, so does what was in it. */
+  /** The loaded jobs that are removed. An edit may bring one back, together with its records. */
   removedJobIds() {
     return [...this.seen.values()]
       .filter(row => row?.type === 'job' && row.removed)

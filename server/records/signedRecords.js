@@ -1,9 +1,9 @@
-// What a customer does on their page is the server's word alone. It seals each such record,
-// so that it knows its own when a phone offers them back after a restore.
+// Only the server may record what a customer did on their page. It signs each such record, in
+// the `seal` field, so that it can tell a real one when a phone offers it back after a restore.
 import {RECORD_TYPES, recordIn, updateOf} from '../../core/index.js';
-import {isSealOf, sealOf} from '../signatures.js';
+import {isValidSignature, signatureOf} from '../signatures.js';
 
-const sealedPart = (businessId, {type, id, fields: {seal, ...fields}}) =>
+const signedText = (businessId, {type, id, fields: {seal, ...fields}}) =>
   JSON.stringify([
     businessId,
     type,
@@ -13,16 +13,19 @@ const sealedPart = (businessId, {type, id, fields: {seal, ...fields}}) =>
       .map(name => [name, fields[name]]),
   ]);
 
-export const commitWitnessed = async ({signingKey}, writer, edit) => {
+export const commitSigned = async ({signingKey}, writer, edit) => {
   await writer.commit([edit]);
   const record = recordIn(writer.books, edit.type, edit.recordId);
-  const text = sealedPart(writer.businessId, updateOf(edit.type, record));
-  writer.take([
-    updateOf(edit.type, {...record, seal: sealOf(signingKey, text)}),
+  const text = signedText(writer.businessId, updateOf(edit.type, record));
+  writer.stage([
+    updateOf(edit.type, {...record, seal: signatureOf(signingKey, text)}),
   ]);
 };
 
-/** Whether an offered `{type, id, fields}` is one of those, exactly as the server wrote it. */
-export const wasWitnessed = async ({db, businessId}, offer) =>
+/**
+ * Whether an offered `{type, id, fields}` has a valid signature, and so is exactly as the server
+ * wrote it.
+ */
+export const isSignedByServer = async ({db, businessId}, offer) =>
   Boolean(RECORD_TYPES[offer.type].isWitnessed && offer.fields.seal) &&
-  isSealOf(db, offer.fields.seal, sealedPart(businessId, offer));
+  isValidSignature(db, offer.fields.seal, signedText(businessId, offer));

@@ -1,5 +1,5 @@
-// One writing transaction on a business. It runs core's rules on the loaded books, and
-// stores everything that they gave in a few statements at the end.
+// One writing transaction on a business. It runs core's rules on the loaded books, stages their
+// updates in memory, and stores them in a few statements at the end.
 import {randomUUID} from 'node:crypto';
 import {
   applyChange,
@@ -10,7 +10,7 @@ import {
 import {batchesOf} from '../database/batches.js';
 import {instantNow} from '../database/instants.js';
 import {Refusal} from '../errors.js';
-import {rememberLetterheads} from './letterheads.js';
+import {saveLetterheads} from './letterheads.js';
 import {BooksReader, keyOf} from './reader.js';
 
 const REPLACED = [
@@ -60,8 +60,8 @@ class BooksWriter extends BooksReader {
     return {role, order: this.counter + 1, now: this.now, newId: randomUUID};
   }
 
-  /** Takes core's updates. Each gets its own version, so a page of pull can end anywhere. */
-  take(updates) {
+  /** Stages core's updates. Each gets its own version, so a page of a pull can end anywhere. */
+  stage(updates) {
     this.books = withRecords(this.books, updates);
     for (const update of updates) {
       const version = ++this.counter;
@@ -75,8 +75,8 @@ class BooksWriter extends BooksReader {
     }
   }
 
-  /** Each record that was taken, as it stands now. */
-  taken() {
+  /** Each staged record, in its latest state. */
+  staged() {
     return [...this.#unsaved.values()];
   }
 
@@ -92,7 +92,10 @@ class BooksWriter extends BooksReader {
     ]);
   }
 
-  /** Makes edits that must all be taken, as the server unless `role` says otherwise. */
+  /**
+   * Applies edits, and throws if any is refused. They count as the server's unless `role` is
+   * given.
+   */
   async commit(edits, role = 'server') {
     await this.loadFor(edits);
     for (const edit of edits) {
@@ -105,7 +108,7 @@ class BooksWriter extends BooksReader {
       if (status !== 200) {
         throw new Refusal(status, message);
       }
-      this.take(updates);
+      this.stage(updates);
     }
   }
 
@@ -114,7 +117,7 @@ class BooksWriter extends BooksReader {
       return;
     }
     const {db, businessId, counter} = this;
-    const rows = this.taken().map(row => rowOf(businessId, row));
+    const rows = this.staged().map(row => rowOf(businessId, row));
     this.savedSize = rows.reduce((sum, {size}) => sum + size, 0);
     for (const batch of batchesOf(rows)) {
       await db
@@ -125,7 +128,7 @@ class BooksWriter extends BooksReader {
         )
         .execute();
     }
-    await rememberLetterheads(db, businessId, this.#businessStates);
+    await saveLetterheads(db, businessId, this.#businessStates);
     await db
       .updateTable('businesses')
       .set({counter})
@@ -153,8 +156,8 @@ export const writeBooksIn = async (trx, businessId, work) => {
 };
 
 /**
- * Runs `work(writer)` with the business locked, and commits what it took. A throw keeps
- * nothing. Query through `writer.db` in there: on SQLite, `app.db` would wait for ever.
+ * Runs `work(writer)` with the business locked, and commits what it staged. A throw rolls
+ * everything back. Query through `writer.db` in there: on SQLite, `app.db` would deadlock.
  */
 export const writeBooks = (db, businessId, work) =>
   db.transaction().execute(trx => writeBooksIn(trx, businessId, work));

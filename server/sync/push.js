@@ -43,7 +43,7 @@ const applyInOrder = async (writer, role, {changes, cursor}) => {
       writer.contextFor(role),
     );
     if (status === 200) {
-      writer.take(updates);
+      writer.stage(updates);
       applied.add(id);
       taken.push(change);
     }
@@ -57,10 +57,11 @@ const applyInOrder = async (writer, role, {changes, cursor}) => {
   return {results, writer, position, held, taken, hasRepeat};
 };
 
-// A phone that had missed nothing needs only what this push made, and so no pull.
+// A phone that was up to date needs only the records that this push changed, so they go in the
+// reply and it skips the pull.
 const pageAfter = ({writer, position, held, taken, hasRepeat}, cursor) => {
   const hadAll = cursor?.position === position && cursor.wholeAt === position;
-  const made = writer.taken();
+  const made = writer.staged();
   const fitsPage =
     made.length <= LIMITS.pageRecords && writer.savedSize <= LIMITS.pageBytes;
   if (!hadAll || hasRepeat || !fitsPage) {
@@ -87,7 +88,7 @@ export const pushChanges = async (
     applyInOrder(writer, role, {changes, cursor}),
   );
   await picturesOf(settings.dataDir, businessId).dropRemovedPhotos(
-    pushed.writer.taken(),
+    pushed.writer.staged(),
   );
   return {results: pushed.results, page: pageAfter(pushed, cursor)};
 };

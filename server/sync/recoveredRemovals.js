@@ -1,5 +1,6 @@
-// After a restore, phones also say which records they saw removed. The server may not have
-// such a record yet, so the word is kept, for when a phone that is further behind offers it.
+// After a restore, phones also report which records they saw removed. The server may not have
+// such a record yet, so the report is stored, in case a phone that is further behind offers it
+// later.
 import {randomUUID} from 'node:crypto';
 import {applyChange, RECORD_TYPES, recordIn} from '../../core/index.js';
 import {keyOf} from '../records/reader.js';
@@ -15,7 +16,7 @@ export const removalsAmong = async ({db, businessId}, records) => {
   return new Map(rows.map(row => [keyOf(row), row.asOf]));
 };
 
-export const noteRemoval = ({db, businessId}, {type, id}, asOf) =>
+export const recordRemoval = ({db, businessId}, {type, id}, asOf) =>
   db
     .insertInto('removals')
     .values({businessId, type, id, asOf})
@@ -38,18 +39,21 @@ export const replayRemoval = async (writer, offer, {role, wholeAt}) => {
     return outcome;
   }
   if (wholeAt > (offer.removedAt ?? 0)) {
-    await noteRemoval(writer, offer, wholeAt);
+    await recordRemoval(writer, offer, wholeAt);
   }
   const wasSeen = ({type, id}) =>
     predates(type, writer.stored(type, id).asOf, wholeAt);
   if (outcome.updates.every(wasSeen)) {
-    writer.take(outcome.updates.map(update => ({...update, asOf: wholeAt})));
+    writer.stage(outcome.updates.map(update => ({...update, asOf: wholeAt})));
   }
   // A fact cannot be removed by itself, and goes with its job.
   return RECORD_TYPES[offer.type].isFact ? {status: 200} : outcome;
 };
 
-/** Whether another phone saw this offer removed. What could not have been removed never was. */
+/**
+ * Whether another phone saw this record removed after this copy was made. Reports about records
+ * that cannot be removed, such as sent documents, are ignored.
+ */
 export const wasRemovedLater = ({books}, offer, {wholeAt}) => {
   const {type, id, fields, stamps, removedAt} = offer;
   return (

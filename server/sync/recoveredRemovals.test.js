@@ -66,7 +66,7 @@ test("a job's removal takes its photos' files, though the phone names no photo",
   await assertRefused(owner.get(`/photos/${photoId}`), 404);
 });
 
-test('work done since the restore outlives a removal from before it', async t => {
+test('a removal from before the restore does not delete work done since', async t => {
   const {owner, backUp, putBack} = await withBackupFolder(t);
   const jobId = await addJob(owner);
   await backUp();
@@ -79,7 +79,7 @@ test('work done since the restore outlives a removal from before it', async t =>
   assert.ok(await recordOf(owner, 'quote', quoteId));
 });
 
-test("a member's word removes no price, sent document or payment, held or still to come", async t => {
+test("a member's reported removals cannot delete a price, a sent document or a payment", async t => {
   const {server, owner, backUp, putBack} = await withBackupFolder(t);
   const member = await addMember(server, owner);
   const trade = async () => {

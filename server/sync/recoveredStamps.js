@@ -1,5 +1,5 @@
-// What the server once stamped on a record that a phone offers back after a restore.
-// A stamp that makes no sense is left out, and so is made afresh.
+// The fields that the server set (order, number, link and so on) on a record that a phone offers
+// back after a restore. An invalid one is left out, so that the server sets it again.
 import {z} from 'zod';
 import {
   idField,
@@ -40,7 +40,7 @@ const historySchema = z.object({
     .optional(),
 });
 
-/** Its versions and clashes, which the edits that are still queued will be judged against. */
+/** The record's versions and clashes. Edits that are still queued are compared with them. */
 const historyOf = (fields, restoredAt) => {
   const {data} = historySchema.safeParse(fields);
   const isPast = order => order <= restoredAt;

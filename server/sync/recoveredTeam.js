@@ -1,15 +1,16 @@
-// What an owner's phone says of the team after a restore. It can take people out, and never
-// puts anyone in.
+// Member records offered by the owner's phone after a restore. They can remove a member, but
+// never add one.
 import {recordIn} from '../../core/index.js';
 import {activeMember} from '../team/invites.js';
-import {removeMember, strikeOff} from '../team/removal.js';
-import {noteRemoval} from './recoveredRemovals.js';
+import {removeMember, removeMemberRecord} from '../team/removal.js';
+import {recordRemoval} from './recoveredRemovals.js';
 
-// Whoever joined after the backup leaves the phones' list, so that they are invited again.
-// The note says that this was not the owner's doing, should a newer backup bring them back.
+// Someone who joined after the backup is dropped from the team list, so that the owner invites
+// them again. The stored removal marks this as automatic, so that it does not remove them if a
+// newer backup is restored.
 const dropFromList = (writer, offer) => {
-  strikeOff(writer, offer.id);
-  return noteRemoval(writer, offer, writer.counter);
+  removeMemberRecord(writer, offer.id);
+  return recordRemoval(writer, offer, writer.counter);
 };
 
 export const recoverMember = async (writer, dataDir, offer, owner) => {

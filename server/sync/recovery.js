@@ -12,10 +12,10 @@ import {
   sentDocumentOf,
   withWritesSince,
 } from '../../core/index.js';
-import {rememberLetterheads} from '../records/letterheads.js';
+import {saveLetterheads} from '../records/letterheads.js';
 import {findLink, newLink} from '../records/links.js';
 import {keyOf} from '../records/reader.js';
-import {wasWitnessed} from '../records/signedRecords.js';
+import {isSignedByServer} from '../records/signedRecords.js';
 import {
   removalsAmong,
   replayRemoval,
@@ -61,7 +61,7 @@ const outcomeOf = (writer, {type, id, fields, stamps}, role) => {
 };
 
 const replayFields = async (writer, offer, phone) => {
-  const seal = (await wasWitnessed(writer, offer))
+  const seal = (await isSignedByServer(writer, offer))
     ? offer.fields.seal
     : undefined;
   const outcome = outcomeOf(writer, offer, seal ? 'server' : phone.role);
@@ -81,7 +81,7 @@ const replayFields = async (writer, offer, phone) => {
     asOf: offer.removedAt,
   });
   const updates = outcome.updates.map(asItWas);
-  writer.take(
+  writer.stage(
     wasRemovedLater(writer, offer, phone)
       ? updates.filter(isOwn).map(asRemoved)
       : updates,
@@ -89,7 +89,8 @@ const replayFields = async (writer, offer, phone) => {
   return outcome;
 };
 
-// The record was edited after the restore, by a phone that lacked some of this one's copy.
+// For a record that was edited after the restore, by a phone that lacked some of the changes in
+// this copy: keeps both.
 const mergeWithLater = (writer, offer, {role, restoredAt}) => {
   const {type, id, stamps} = offer;
   const stored = recordIn(writer.books, type, id);
@@ -105,7 +106,7 @@ const mergeWithLater = (writer, offer, {role, restoredAt}) => {
   if (outcome.status === 200) {
     const offered = withHistory(outcome.updates.at(-1).fields, stamps.history);
     const fields = withWritesSince(type, offered, stored, restoredAt);
-    writer.take([...outcome.updates.slice(0, -1), {type, id, fields}]);
+    writer.stage([...outcome.updates.slice(0, -1), {type, id, fields}]);
   }
   return outcome;
 };
@@ -113,7 +114,7 @@ const mergeWithLater = (writer, offer, {role, restoredAt}) => {
 const replaySend = async (app, writer, {type, id, fields, stamps}, {role}) => {
   const document = sentDocumentOf(fields);
   if (role === 'owner') {
-    await rememberLetterheads(writer.db, writer.businessId, [
+    await saveLetterheads(writer.db, writer.businessId, [
       {...document, ...document.business},
     ]);
   }
@@ -132,7 +133,7 @@ const replaySend = async (app, writer, {type, id, fields, stamps}, {role}) => {
   );
 };
 
-// Any phone's word that numbers have gone out is taken, so that none is given twice.
+// Counters are raised on any phone's report, even a member's, so that no number is given twice.
 const raiseCounters = (writer, offered) => {
   const {fields, asOf} = writer.stored('business', writer.businessId);
   const raised = Object.values(COUNTERS)
@@ -152,7 +153,7 @@ const raiseCounters = (writer, offered) => {
       change,
       writer.contextFor('server'),
     );
-    writer.take(updates.map(update => ({...update, asOf})));
+    writer.stage(updates.map(update => ({...update, asOf})));
   }
 };
 
@@ -177,7 +178,8 @@ const recoverOne = async (app, writer, record, phone) => {
   const outcome = isNewer
     ? await replayFields(writer, offer, phone)
     : mergeWithLater(writer, offer, phone);
-  // A customer holds a sent document, so it is kept however old the phone's copy is.
+  // The customer already has a sent document, so it is recovered however old the phone's copy
+  // is.
   const wasSent = RECORD_TYPES[type].isDraft && offer.stamps.frozen;
   return wasSent && outcome.status === 200
     ? replaySend(app, writer, offer, phone)

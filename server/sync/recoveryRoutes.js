@@ -5,7 +5,7 @@ import {
   readCursor,
   RECORD_TYPES,
 } from '../../core/index.js';
-import {listDepartures} from '../accounts/deletedAccountList.js';
+import {updateDeletedAccountList} from '../accounts/deletedAccountList.js';
 import {Refusal} from '../errors.js';
 import {picturesOf} from '../photos/pictureFiles.js';
 import {markUploaded} from '../photos/upload.js';
@@ -13,7 +13,7 @@ import {cursorField} from '../records/cursors.js';
 import {writeBooks} from '../records/writer.js';
 import {requireSafeFormat} from './olderApps.js';
 import {recoverRecords} from './recovery.js';
-import {changeResult, recordFields, takesRecords} from './schemas.js';
+import {changeResult, recordFields, recordsBodyOptions} from './schemas.js';
 
 const offered = z
   .object({
@@ -53,7 +53,7 @@ export const recoveryRoutes = async app => {
   app.post(
     '/sync/recover',
     {
-      ...takesRecords,
+      ...recordsBodyOptions,
       schema: {
         summary:
           'Offer records again after the server was restored from a backup',
@@ -97,10 +97,10 @@ export const recoveryRoutes = async app => {
           ),
         }),
       );
-      const taken = writer.taken();
-      await pictures.dropRemovedPhotos(taken);
-      if (taken.some(({type, removed}) => type === 'member' && removed)) {
-        await listDepartures(app);
+      const staged = writer.staged();
+      await pictures.dropRemovedPhotos(staged);
+      if (staged.some(({type, removed}) => type === 'member' && removed)) {
+        await updateDeletedAccountList(app);
       }
       return reply;
     },

@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {LIMITS} from '../limits.js';
 
 /** Route options for a body of records, which may be gzipped. The limit counts it unzipped. */
-export const takesRecords = {
+export const recordsBodyOptions = {
   bodyLimit: LIMITS.recordsBodyBytes,
   decompress: {globalDecompression: true},
 };

@@ -1,15 +1,16 @@
 import {applySend, businessIn, dayAt} from '../../core/index.js';
 import {withSavedLetterhead} from '../records/letterheads.js';
 
-// Moving a counter on is no edit of the business, so an owner's copy can still be newer.
+// Raising a number counter does not count as editing the business, so after a restore an owner's
+// copy can still be the newer one.
 const dated = (writer, update) =>
   update.type === 'business'
     ? {...update, asOf: writer.stored('business', update.id).asOf}
     : update;
 
 /**
- * Runs core's rule for one send, `{id?, type, recordId, number?, document?}`, and files
- * the link if it made one. `context` is laid over the writer's. Gives core's outcome.
+ * Runs core's rule for one send, `{id?, type, recordId, number?, document?}`, and stores the
+ * customer's link if it made one. `context` overrides the writer's. Gives core's outcome.
  */
 export const sendDocument = async (writer, send, {token, ...context}) => {
   const {type, recordId, number} = send;
@@ -29,7 +30,7 @@ export const sendDocument = async (writer, send, {token, ...context}) => {
     },
   );
   if (outcome.updates.length > 0) {
-    writer.take(outcome.updates.map(update => dated(writer, update)));
+    writer.stage(outcome.updates.map(update => dated(writer, update)));
     await writer.db
       .insertInto('links')
       .values({

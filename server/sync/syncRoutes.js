@@ -16,7 +16,7 @@ import {
   changeResult,
   numberField,
   recordFields,
-  takesRecords,
+  recordsBodyOptions,
 } from './schemas.js';
 import {sendDocument} from './send.js';
 
@@ -47,7 +47,7 @@ const sendRoute = (app, type) =>
   app.post(
     `/${type}s/:id/send`,
     {
-      ...takesRecords,
+      ...recordsBodyOptions,
       preHandler: requireSameEpoch,
       schema: {
         summary: `Number, freeze and lock one ${type}`,
@@ -92,7 +92,7 @@ export const syncRoutes = async app => {
   app.post(
     '/sync/push',
     {
-      ...takesRecords,
+      ...recordsBodyOptions,
       preHandler: requireSameEpoch,
       schema: {
         summary: "Apply a phone's queued changes",

@@ -68,7 +68,7 @@ export const inviteMember = (db, owner, email) =>
     return {code, memberId, businessName: businessIn(writer.books).name};
   });
 
-const spendInvite = async (trx, email, code) => {
+const consumeInvite = async (trx, email, code) => {
   const invite = await trx
     .deleteFrom('invites')
     .where('email', '=', email)
@@ -112,10 +112,13 @@ const refuseUnlessEmpty = async (writer, {role, memberId}) => {
   }
 };
 
-/** Moves the caller out of their empty business. Every token that they held was for that one. */
+/**
+ * Moves the caller into the team and deletes their own empty business. Their earlier tokens were
+ * for that business, so they are revoked.
+ */
 export const acceptInvite = (app, caller, code) =>
   app.db.transaction().execute(async trx => {
-    const {businessId, memberId} = await spendInvite(trx, caller.email, code);
+    const {businessId, memberId} = await consumeInvite(trx, caller.email, code);
     await writeBooksIn(trx, caller.businessId, writer =>
       refuseUnlessEmpty(writer, caller),
     );

@@ -1,20 +1,20 @@
 import {businessIn, recordIn, recordsIn} from '../../core/index.js';
-import {recordDepartures} from '../accounts/deletedAccounts.js';
+import {recordDeletedAccounts} from '../accounts/deletedAccounts.js';
 import {endSignInsOf} from '../accounts/signIns.js';
-import {ownBusiness, updateUser} from '../accounts/users.js';
+import {createOwnedBusiness, updateUser} from '../accounts/users.js';
 import {Refusal} from '../errors.js';
-import {forgetMailTo} from '../mail/mailer.js';
+import {deleteMailTo} from '../mail/mailer.js';
 
-/** A member keeps their account, which starts again with an empty business. */
-export const releaseUser = async (trx, {id, memberId}) => {
-  await recordDepartures(trx, [memberId]);
+/** A removed member keeps their account, with a new, empty business. */
+export const moveToEmptyBusiness = async (trx, {id, memberId}) => {
+  await recordDeletedAccounts(trx, [memberId]);
   await endSignInsOf(trx, id);
-  await updateUser(trx, id, await ownBusiness(trx));
+  await updateUser(trx, id, await createOwnedBusiness(trx));
 };
 
 /** Removes a member record, with a tombstone that keeps nothing about the person. */
-export const strikeOff = (writer, memberId) =>
-  writer.take([{type: 'member', id: memberId, removed: true, fields: {}}]);
+export const removeMemberRecord = (writer, memberId) =>
+  writer.stage([{type: 'member', id: memberId, removed: true, fields: {}}]);
 
 /** Removes a member or withdraws an invite. A repeat does nothing. */
 export const removeMember = async (writer, dataDir, memberId) => {
@@ -29,8 +29,8 @@ export const removeMember = async (writer, dataDir, memberId) => {
   if (member.role === 'owner') {
     throw new Refusal(409, 'The owner cannot be removed.');
   }
-  strikeOff(writer, memberId);
-  await forgetMailTo(dataDir, member.invitedEmail);
+  removeMemberRecord(writer, memberId);
+  await deleteMailTo(dataDir, member.invitedEmail);
   await writer.db
     .deleteFrom('invites')
     .where('memberId', '=', memberId)
@@ -42,12 +42,12 @@ export const removeMember = async (writer, dataDir, memberId) => {
     .where('memberId', '=', memberId)
     .executeTakeFirst();
   await (user
-    ? releaseUser(writer.db, user)
-    : recordDepartures(writer.db, [memberId]));
+    ? moveToEmptyBusiness(writer.db, user)
+    : recordDeletedAccounts(writer.db, [memberId]));
 };
 
 /** Removes every member and invite of a business that has no name and no customer yet. */
-export const disbandIfUnused = async (writer, dataDir) => {
+export const removeTeamIfUnused = async (writer, dataDir) => {
   await writer.loadTypes('business', 'member');
   await writer.loadWhere(rows =>
     rows.where('type', '=', 'customer').where('removed', '=', 0).limit(1),

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {idField} from '../../core/index.js';
-import {listDepartures} from '../accounts/deletedAccountList.js';
+import {updateDeletedAccountList} from '../accounts/deletedAccountList.js';
 import {done, email, signedIn} from '../accounts/schemas.js';
 import {limitBy} from '../http/rateLimits.js';
 import {writeBooks} from '../records/writer.js';
@@ -9,7 +9,7 @@ import {removeMember} from './removal.js';
 
 const ENTER_CODE = 'Enter the code from your invite.';
 
-/** The owner is shown the code too, so an invite stands even if its mail fails. */
+/** The owner is shown the code too, so an invite still works if its mail fails. */
 const mailInvite = (app, to, {code, businessName}) => {
   const text = [
     `You are invited to join ${businessName || 'a tiling business'}.`,
@@ -79,7 +79,7 @@ export const teamRoutes = async app => {
     },
     async ({caller, body}) => {
       const tokens = await acceptInvite(app, caller, body.code);
-      await listDepartures(app);
+      await updateDeletedAccountList(app);
       return tokens;
     },
   );
@@ -98,7 +98,7 @@ export const teamRoutes = async app => {
       await writeBooks(app.db, caller.businessId, writer =>
         removeMember(writer, app.settings.dataDir, params.id),
       );
-      await listDepartures(app);
+      await updateDeletedAccountList(app);
       return {message: 'Removed from the team.'};
     },
   );

@@ -100,7 +100,7 @@ export const offer = (client, {records, cursor}) =>
     }),
   );
 
-/** A pull's standing records, to compare with another's. */
+/** A pull's records that are not removed, to compare with another's. */
 export const byKey = ({records}) =>
   Object.fromEntries(
     records

@@ -90,7 +90,7 @@ export const clientOf = (url, account = {}) => {
       return {...rest, records: [...page.records, ...rest.records]};
     },
 
-    /** The standing records of one type, flat. */
+    /** The records of one type that are not removed, as `{id, ...fields}`. */
     records: async type =>
       (await client.pull()).records
         .filter(record => record.type === type && !record.removed)

@@ -1,13 +1,13 @@
-// A furnished business, and a well-formed request to each route about it. The route walk
-// and the fuzzer both start here, and the walk fails on a route that is not listed.
-import {sentDocumentOf} from '../../core/index.js';
-import {tokenIn} from '../records/links.js';
+// A business with one of everything, and a well-formed request to each route about it. The route
+// walk and the fuzzer both start here, and the walk fails on a route that is not listed.
 import {
   blankFace,
   blankSketch,
   cornersFrom,
 } from '../../core/geometry/sketch/blank.js';
 import {newFeature} from '../../core/geometry/sketch/featureKinds.js';
+import {sentDocumentOf} from '../../core/index.js';
+import {tokenIn} from '../records/links.js';
 import {bodyOf, newEmail, PASSWORD} from './client.js';
 import {
   addDraft,
@@ -45,7 +45,7 @@ const addSent = async (owner, type, jobId) => {
   return recordOf(owner, type, id);
 };
 
-export const furnish = async server => {
+export const seedBusiness = async server => {
   const owner = await server.signUp();
   const member = await addMember(server, owner);
   const jobId = await addJob(

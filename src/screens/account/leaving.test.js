@@ -2,6 +2,7 @@
 import {waitFor} from '@testing-library/react-native';
 import {openJob, seedJob, takePhotos} from '../../../e2e/steps/photos';
 import {joinedTo} from '../../../e2e/steps/team';
+import {seedBathroom} from '../../../server/printing/testing/seedBathroom';
 import {device, signUp} from '../../testing';
 import {underJest} from '../../testing/acceptance';
 
@@ -97,6 +98,33 @@ test('once removed, a signed-out member’s phone keeps only unsent work, which 
     'Queued Example',
   );
   await openJob(phone);
+});
+
+test('a queued edit and send still go through once the records that they were made on are cleared', async () => {
+  const owner = await signUp();
+  await seedBathroom(owner);
+  const member = await join(owner, await signUp(null));
+  const phone = await underJest.open({account: member});
+  await phone.goToTab('Jobs');
+  await phone.tap(/Family bathroom/);
+  await phone.tap('Finish the quote');
+  await phone.goOffline();
+  await phone.fill('Scope of work', 'Walls only');
+  await phone.tap('Send');
+  await phone.tap('Send Q-0001');
+  await phone.see('Shared. The message is copied too.');
+  await signOutAnyway(phone);
+  await member.remove();
+  await phone.goOnline();
+  await waitFor(async () =>
+    expect((await phone.stored()).includes('"record/')).toBe(false),
+  );
+
+  await phone.signIn(await join(owner, member));
+  await phone.see('All saved');
+  expect(await owner.records('quote')).toMatchObject([
+    {number: 'Q-0001', scope: 'Walls only'},
+  ]);
 });
 
 test('a phone that was signed out from elsewhere is cleared after a removal, whoever is signed in', async () => {

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import {kitchen} from '../core/takeoff/setout/testing/faces.js';
+import {kitchen} from '../core/tiling/setout/testing/faces.js';
 import {chooseTakeOff, priceArea} from './steps/pricing.js';
 import {dragTiles} from './steps/setOut.js';
 import {eventually, journey, seriousFindings} from './support/index.js';
@@ -80,7 +80,7 @@ journey(
 
     await priceArea(phone, {});
     await eventually(async () =>
-      assert.equal((await account.records('takeOff')).length, 1),
+      assert.equal((await account.records('quote'))[0]?.choices.length, 1),
     );
     await phone.page.goto(path);
     await phone.see(/^No slivers$/);

@@ -12,6 +12,7 @@ import {businessIn} from '../records/books.js';
 import {
   draftBathroom,
   BATHROOM_QUOTE,
+  bathroomChoices,
   BATHROOM_ROWS,
   linesFrom,
   sentBathroom,
@@ -190,14 +191,17 @@ test('a plan shows the room, its cut-outs and its tiles as they were when sent',
   const jointsIn = html => html.match(/stroke-width="0\.7"/g)?.length;
   assert.equal(jointsIn(sent), 5);
 
-  const {areas, takeOffs} = ledger.file(jobId);
-  ledger.change('area', areas[0].id, {name: 'Wet room'});
-  ledger.change('takeOff', takeOffs[0].id, {
-    tiling: {tileWidthMm: 10, tileHeightMm: 10},
+  const [area] = ledger.file(jobId).areas;
+  const [floor, walls] = bathroomChoices(area.id);
+  const tile = {...floor.tile, tileWidthMm: 10, tileHeightMm: 10};
+  ledger.change('area', area.id, {name: 'Wet room'});
+  const next = ledger.add('quote', {
+    jobId,
+    ...BATHROOM_QUOTE,
+    choices: [{...floor, tile}, walls],
   });
   assert.equal(documentHtml(printable()), sent);
 
-  const next = ledger.add('quote', {jobId, ...BATHROOM_QUOTE});
   const mosaic = documentHtml(
     printableFor(ledger.books, 'quote', next, ledger.today),
   );

@@ -1,3 +1,4 @@
 // Only this folder knows old formats. The server and the device run the same steps, each on its
 // own copy, so a step must give both the same result and pass over a record that is already new.
 export {recordsToFormat2, storeToFormat2} from './format2/index.js';
+export {isOldPricing} from './format2/drafts.js';

@@ -3,6 +3,9 @@
 import {formatQuantity} from './format.js';
 
 export const LARGEST_NUMBER = 999999999;
+
+/** The most that a price or a quantity on a record may be. */
+export const MAX_AMOUNT = 10000000;
 const MAX_DECIMALS = 6;
 const MAX_CHARACTERS = 40;
 const NOT_A_NUMBER = 'Type a number, such as 12.50.';

@@ -1,9 +1,9 @@
-// How a zone is to be tiled: what a take-off and a saved combination both hold.
+// How a zone is to be tiled: what a quote and a saved combination both hold.
 import * as z from 'zod';
 
-import {FIGURES, USUAL} from '../takeoff/figures.js';
-import {MATERIAL_KINDS} from '../takeoff/products.js';
-import {tilingSchema} from '../takeoff/setout/tiling.js';
+import {FIGURES, USUAL} from '../tiling/figures.js';
+import {MATERIAL_KINDS} from '../tiling/products.js';
+import {tilingSchema} from '../tiling/setout/tiling.js';
 import {
   choiceField,
   flagField,
@@ -12,21 +12,32 @@ import {
   textField,
   withDefault,
 } from './fields.js';
+import {replacesField} from './line.js';
 
 export const MAX_PREPARATION = 20;
 
-const priced = {
+/**
+ * A material or rate as it was chosen. Its price stays. Its sizes and minimum charge are
+ * read from the list, and these only show what has changed there, or stand in for a tile
+ * that was never listed. On a quote it names its line.
+ *
+ * @typedef {object} ChosenProduct
+ * @example {id: 'grey', kind: 'grout', name: 'Grey grout', unit: 'bag', unitPrice: 14,
+ *   cost: 11, bagKg: 5, density: 1.6, lineId: 'grey'}
+ */
+const chosen = {
   id: idField,
   name: textField(),
   unitPrice: FIGURES.price,
   cost: optional(FIGURES.cost),
+  lineId: idField.optional(),
 };
 
 const sized = (kind, more) => {
   const {units, sizes} = MATERIAL_KINDS[kind];
   return optional(
-    z.object({
-      ...priced,
+    z.looseObject({
+      ...chosen,
       kind: z.literal(kind),
       unit: choiceField(units),
       ...Object.fromEntries(Object.keys(sizes).map(s => [s, FIGURES[s]])),
@@ -36,8 +47,8 @@ const sized = (kind, more) => {
 };
 
 /** Labour, or a material with no size. `qty` is for one that is not by the m². */
-const work = z.object({
-  ...priced,
+const work = z.looseObject({
+  ...chosen,
   kind: choiceField(['labour', 'other']),
   unit: choiceField([...MATERIAL_KINDS.other.units, 'day']),
   minimumCharge: optional(FIGURES.minimumCharge),
@@ -47,15 +58,76 @@ const work = z.object({
 export const choiceFields = {
   tile: sized('tile'),
   customerSupplies: flagField,
-  tiling: optional(tilingSchema),
+  // The size is the tile's own.
+  tiling: optional(
+    tilingSchema.partial({tileWidthMm: true, tileHeightMm: true}),
+  ),
   wastePercent: withDefault(FIGURES.wastePercent, USUAL.wastePercent),
-  adhesive: sized('adhesive'),
+  // A typed waste stays when the pattern changes, even if it equals some pattern's own.
+  isWasteTyped: flagField,
+  adhesive: sized('adhesive', {typedKgPerM2: optional(FIGURES.kgPerM2)}),
   grout: sized('grout'),
   leveller: sized('leveller', {
     depthMm: withDefault(FIGURES.depthMm, USUAL.depthMm),
   }),
   // With no `edgeM`, trim follows the zone's reveals and niches.
-  trim: sized('trim', {edgeM: optional(FIGURES.edgeM)}),
+  trim: sized('trim', {
+    edgeM: optional(FIGURES.edgeM),
+    // The zone's perimeter and its reveals, in metres, when `edgeM` was typed.
+    typedAgainst: optional(z.array(z.number()).max(2)),
+  }),
   labour: optional(work),
   preparation: withDefault(z.array(work).max(MAX_PREPARATION), []),
 };
+
+// A zone or a part is off the quote while these two are equal, and keeps its choices. Each
+// edit raises the count, so one that the remover had not seen puts it back, in either order.
+const removable = {
+  editCount: withDefault(z.int(), 0),
+  removedAt: optional(z.int()),
+};
+
+/**
+ * One zone's choices on a quote.
+ *
+ * @typedef {object} ZoneChoices
+ * @example {id: 'hall.main', areaId: 'hall', zoneId: 'main', tile: ChosenProduct,
+ *   tiling: {pattern: 'diagonal', jointMm: 3, setOut: null}, wastePercent: 15,
+ *   labour: ChosenProduct, preparation: [], spareBoxes: 1, editCount: 1, removedAt: null,
+ *   lastSeen: {areaM2: 12, trimM: 0, room: 'Hall', placeInRoom: '', isGone: false}}
+ */
+export const zoneChoicesSchema = z.looseObject({
+  id: idField,
+  areaId: idField,
+  zoneId: withDefault(idField, 'main'),
+  ...choiceFields,
+  spareBoxes: withDefault(FIGURES.spareBoxes, 0),
+  // By slot, such as `tile`: where its line stood among the others when it was added.
+  positions: withDefault(z.record(z.string(), z.number()), {}),
+  ...removable,
+  // The zone as the tiler last saw it: what a remeasure is shown against, and what is
+  // still charged if the area is deleted.
+  lastSeen: optional(
+    z.looseObject({
+      areaM2: z.number().min(0),
+      trimM: z.number().min(0),
+      room: textField(),
+      placeInRoom: textField(500),
+      isGone: flagField,
+    }),
+  ),
+});
+
+/**
+ * What was decided about one product in one zone. It is kept for the zone and not for the
+ * line, so that it never spreads to a room that another phone adds to that line.
+ *
+ * @typedef {object} PartSettings
+ * @example {id: 'hall.main:tile', optional: true, replaces: [], editCount: 0, removedAt: null}
+ */
+export const partSchema = z.looseObject({
+  id: idField,
+  optional: flagField,
+  replaces: replacesField,
+  ...removable,
+});

@@ -1,8 +1,6 @@
 import {idField, optional} from './fields.js';
 import {jobRecordType} from './jobRecordType.js';
-import {discountSchema, lineSchema} from './line.js';
-import {linePatchesField} from './linePatches.js';
-import {mergeLines} from './mergeLines.js';
+import {discountSchema, lineSchema, overrideSchema} from './line.js';
 
 /** What `applySend` writes, and what is derived from it. */
 const SET_BY_SENDING = [
@@ -30,16 +28,9 @@ export const draftType = (type, {fields, lists, ignored = [], refs, ...rest}) =>
     isDraft: true,
     ignored: [...SET_BY_SENDING, ...ignored],
     refs: {revisionOf: type, ...refs},
-    lists: {lines: lineSchema, ...lists},
-    mergers: {
-      lines: (items, patches) => {
-        const {lines, problem} = mergeLines(items, patches);
-        return {items: lines, problem};
-      },
-    },
+    lists: {lines: lineSchema, overrides: overrideSchema, ...lists},
     fields: {
       revisionOf: optional(idField),
-      lines: linePatchesField,
       discount: optional(discountSchema),
       ...fields,
     },

@@ -3,10 +3,10 @@
 import * as z from 'zod';
 
 import {formatQuantity} from '../money/format.js';
+import {MAX_AMOUNT} from '../money/parseAmount.js';
 
 export const MAX_NAME_LENGTH = 200;
 const MAX_TEXT_LENGTH = 20000;
-export const MAX_AMOUNT = 10000000;
 
 const string = (max, missing) =>
   z

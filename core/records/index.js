@@ -13,7 +13,6 @@ export * from './credentials.js';
 export * from './fields.js';
 export * from './inBatches.js';
 export * from './line.js';
-export * from './mergeLines.js';
 export * from './recoveryOrder.js';
 export {contentsOfJob, contextOf, parentOf} from './relations.js';
 export {COUNTERS} from './types/business.js';

@@ -77,7 +77,7 @@ const keepEditedItems = (list, record, patches, {hasSeen, stamp}) => {
       }
       return false;
     }
-    if (!gone || 'seen' in patch) {
+    if (!gone) {
       return true;
     }
     if (isEdit(patch) && !hasSeen(gone.removed)) {
@@ -119,8 +119,7 @@ export const mergeFields = (rules, stored, fields, write) => {
   for (const list of Object.values(rules.lists)) {
     if (fields[list.name]) {
       const kept = keepEditedItems(list, before, fields[list.name], write);
-      const merge = rules.mergers?.[list.name] ?? mergeItems;
-      const {items, problem} = merge(
+      const {items, problem} = mergeItems(
         kept.record[list.name],
         kept.patches,
         list,

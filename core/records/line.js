@@ -1,10 +1,11 @@
 import * as z from 'zod';
 
-import {CALCULATORS} from '../takeoff/calculators.js';
+import {CALCULATORS} from '../tiling/calculators.js';
 import {
   choiceField,
   flagField,
   idField,
+  MAX_NAME_LENGTH,
   numberField,
   optional,
   priceField,
@@ -14,6 +15,13 @@ import {
 } from './fields.js';
 
 export const MAX_LINES = 1000;
+export const TOO_MANY_LINES = `A document holds up to ${MAX_LINES} lines.`;
+
+const idsField = withDefault(z.array(idField).max(MAX_LINES), []);
+const categoryField = choiceField(['labour', 'material', 'other']);
+
+/** The lines that an extra takes the place of. A draft names the parts of any that its choices give. */
+export const replacesField = idsField;
 
 /** Where a line came from, which is how it follows a remeasure. Never printed. */
 const sourceSchema = z.looseObject({
@@ -32,12 +40,16 @@ const sourceSchema = z.looseObject({
   ),
   areaId: optional(idField),
   zoneId: optional(idField),
-  key: textField(500),
-  takeOffIds: withDefault(z.array(idField).max(MAX_LINES), []),
+  partIds: z.array(idField).max(MAX_LINES).optional(),
   calculator: optional(choiceField(Object.keys(CALCULATORS))),
   figures: optional(z.record(z.string().max(30), z.number())),
 });
 
+/**
+ * @typedef {object} Line
+ * @example {id: 'grey', position: 4, description: 'Grey grout', qty: 2, unit: 'bag', unitPrice: 14,
+ *   cost: 11, room: 'Hall', category: 'material', sourceId: 'grey', source: {kind: 'list'}}
+ */
 export const lineSchema = z.looseObject({
   id: idField,
   position: withDefault(z.number(), 0),
@@ -52,13 +64,52 @@ export const lineSchema = z.looseObject({
       .array(z.looseObject({room: textField(), share: numberField(0, 1)}))
       .max(MAX_LINES),
   ),
-  category: withDefault(choiceField(['labour', 'material', 'other']), 'other'),
+  category: withDefault(categoryField, 'other'),
   cost: optional(priceField),
   sourceId: optional(idField),
   source: optional(sourceSchema),
   customerSupplies: flagField,
   optional: flagField,
-  replaces: withDefault(z.array(idField).max(MAX_LINES), []),
+  replaces: replacesField,
+});
+
+/**
+ * What was typed over the line with this id, where that line is worked out. Null leaves a field
+ * as it is worked out.
+ *
+ * @typedef {object} Override
+ * @example {id: 'porcelain', quantity: {qty: 14, measured: 13, partIds: ['hall.main:tile']},
+ *   price: {unitPrice: 33, cost: 27, listPrice: 32.4, customerSupplies: false}, room: null}
+ */
+export const overrideSchema = z.looseObject({
+  id: idField,
+  // With the measure, and the parts, that it was typed against. A null `qty` takes the measure.
+  quantity: optional(
+    z.looseObject({
+      qty: optional(signedField),
+      measured: optional(signedField),
+      partIds: idsField,
+    }),
+  ),
+  // With the listed price that it was typed against, and whether the customer was to buy it.
+  price: optional(
+    z.looseObject({
+      unitPrice: signedField,
+      cost: optional(priceField),
+      listPrice: optional(priceField),
+      customerSupplies: flagField,
+    }),
+  ),
+  wording: optional(
+    z.looseObject({text: textField(2000), customerSupplies: flagField}),
+  ),
+  room: optional(z.string().trim().max(MAX_NAME_LENGTH)),
+  category: optional(categoryField),
+  movedTo: optional(z.number()),
+  // In place of the rate's own. 0 waives it.
+  minimumCharge: optional(priceField),
+  // For a line that was added by hand and follows an area: its quantity when last seen.
+  seenQty: optional(signedField),
 });
 
 export const discountSchema = z

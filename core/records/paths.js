@@ -10,6 +10,12 @@ const UNVERSIONED = new Set([
   'reviewRequestedAt',
   'reviewCustomerId',
   'isExample',
+  'positions',
+  'movedTo',
+  'lastSeen',
+  'seenQty',
+  'editCount',
+  'removedAt',
 ]);
 
 export const isVersioned = name => !UNVERSIONED.has(name);

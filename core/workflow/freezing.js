@@ -5,7 +5,7 @@ import {businessIn, jobFileIn, recordIn} from '../records/books.js';
 import {isSent} from '../records/draftType.js';
 import {firstProblem} from '../records/fields.js';
 import {sizeProblem} from '../records/recordSize.js';
-import {draftLinesOf} from '../takeoff/lines/follow.js';
+import {draftLinesOf} from '../pricing/draftLines.js';
 import {DOCUMENT_TYPES} from './documentTypes.js';
 import {sentDocumentOf} from './sharing/sentDocument.js';
 

@@ -1,7 +1,7 @@
 // Where a job stands, and the one thing to do about it next.
 import {formatDay} from '../calendar/index.js';
 import {isSent} from '../records/draftType.js';
-import {remeasuredIn} from '../takeoff/lines/follow.js';
+import {remeasuredIn} from '../pricing/draftLines.js';
 import {depositToBill, draftFinalOf, invoiceStatus} from './invoices/index.js';
 import {leadingQuoteOf} from './jobList.js';
 import {jobStatus} from './jobStatus.js';

@@ -4,9 +4,12 @@ import * as z from 'zod';
 
 import {idField, textField} from '../records/fields.js';
 import {area} from '../records/types/area.js';
-import {jobZonesOf, takeOffAt, unpricedZonesOf} from '../takeoff/jobZones.js';
-import {isMeasured} from '../takeoff/lines/follow.js';
-import {tilingSchema} from '../takeoff/setout/tiling.js';
+import {choicesAsListed, tilingOf} from '../pricing/choices.js';
+import {unpricedZonesOf} from '../pricing/gaps.js';
+import {jobZonesOf, zoneAt} from '../pricing/jobZones.js';
+import {choicesAt} from '../pricing/priceZone.js';
+import {isMeasured} from '../pricing/draftLines.js';
+import {tilingSchema} from '../tiling/setout/tiling.js';
 
 const MOST_PLANS = 200;
 
@@ -29,16 +32,15 @@ export const plansSchema = z
   .max(MOST_PLANS, `A quote can show up to ${MOST_PLANS} areas.`)
   .default([]);
 
-const tilingsOn = (file, lines, {id: areaId}, leftOut) =>
-  file.takeOffs
-    .filter(
-      each => each.areaId === areaId && each === takeOffAt(file, lines, each),
-    )
-    .filter(({tiling, zoneId}) => tiling && !leftOut.includes(zoneId))
-    .map(({zoneId, tile, tiling}) => ({
-      zoneId,
-      tileName: tile?.name ?? '',
-      tiling,
+const tilingsOn = (file, draft, {id: areaId}, leftOut, products) =>
+  jobZonesOf(file)
+    .filter(zone => zone.areaId === areaId && !leftOut.includes(zone.id))
+    .map(zone => choicesAt(file, draft, {areaId, zoneId: zone.id}))
+    .filter(choices => choices?.tile && choices.tiling)
+    .map(choices => ({
+      zoneId: choices.zoneId,
+      tileName: choices.tile.name,
+      tiling: tilingOf(choicesAsListed(choices, products)),
     }));
 
 // A sketch that lost a clash between two phones is kept under this mark, which
@@ -50,14 +52,19 @@ const isOtherVersion = ({name}) => withoutVersionMark(name) !== name;
 const plainName = name => name.trim().toLowerCase();
 
 /**
- * `[{area, isShown, leftOut}]` for each area with something to draw, in the order
+ * For a draft with all its lines: `[{area, isShown, leftOut}]` for each area with something to draw, in the order
  * of the quote's rooms. Unless the tiler says otherwise, a quote shows those that
  * its lines are for, and a quote whose lines name none shows them all. `leftOut`
  * has the ids of the zones that go unpriced in an area whose others are priced.
  */
-export const planChoicesOf = (file, {lines, showsPlan = {}}) => {
+export const planChoicesOf = (file, draft) => {
+  const {lines, showsPlan = {}} = draft;
   const zones = jobZonesOf(file);
-  const unpriced = new Set(unpricedZonesOf(file, lines));
+  const unpriced = new Set(unpricedZonesOf(file, draft));
+  // A calculator's line does not price its zone, but the customer should see what it was for.
+  lines
+    .filter(isMeasured)
+    .forEach(({source}) => unpriced.delete(zoneAt(file, source)));
   const typedRooms = new Set(
     lines.filter(line => !isMeasured(line)).map(line => plainName(line.room)),
   );
@@ -90,11 +97,11 @@ export const planChoicesOf = (file, {lines, showsPlan = {}}) => {
   }));
 };
 
-export const plansOf = (file, draft) =>
+export const plansOf = (file, draft, products) =>
   planChoicesOf(file, draft)
     .filter(({isShown}) => isShown)
     .map(({area: each, leftOut}) => ({
       area: {...each, name: withoutVersionMark(each.name)},
-      tilings: tilingsOn(file, draft.lines, each, leftOut),
+      tilings: tilingsOn(file, draft, each, leftOut, products),
       leftOut,
     }));

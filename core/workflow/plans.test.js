@@ -8,7 +8,7 @@ import {
   zoneAt,
   zoneLine,
 } from '../index.js';
-import {openPricedJob} from '../takeoff/testing/pricedJob.js';
+import {openPricedJob} from '../pricing/testing/pricedJob.js';
 
 const LAID = {tile: 'Floor tile', labour: 'Floor tiling'};
 

@@ -3,8 +3,8 @@
 // the answers are remembered and the screen opens at once.
 import {jobFilesIn, recordsIn} from '../records/books.js';
 import {inBatches} from '../records/inBatches.js';
-import {jobZonesOf, zoneAt} from '../takeoff/jobZones.js';
-import {priceTakeOff} from '../takeoff/priceTakeOff.js';
+import {jobZonesOf, zoneAt} from '../pricing/jobZones.js';
+import {priceZone} from '../pricing/priceZone.js';
 import {directoryEntryOf, findCustomers} from './customers.js';
 import {moneyRowsIn, moneyRowsOn} from './invoices/index.js';
 import {findJobs, jobKeyOf} from './jobList.js';
@@ -19,10 +19,10 @@ const stepsOver = (items, perStep, work) =>
 // Each part of a schema is put together on its first use, which pricing would wait for.
 const measureAndPrice = file => {
   jobZonesOf(file);
-  const takeOff = file.takeOffs.findLast(place => zoneAt(file, place));
   const quote = draftQuoteOf(file);
-  if (takeOff && quote) {
-    priceTakeOff({file, quote, fields: takeOff});
+  const choices = quote?.choices.findLast(place => zoneAt(file, place));
+  if (choices) {
+    priceZone(file, quote, choices);
   }
 };
 

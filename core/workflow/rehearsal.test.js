@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 
 import {rehearsalOf} from '../index.js';
-import {openPricedJob} from '../takeoff/testing/pricedJob.js';
+import {openPricedJob} from '../pricing/testing/pricedJob.js';
 
 test('a rehearsal changes no line, even where a priced area has been deleted', () => {
   const job = openPricedJob();

@@ -1,5 +1,6 @@
 // A document and its revisions are a family. Each revision's `revisionOf` is
 // the id of the first, and the one sent last is the one that stands.
+import {handLinesOf} from '../pricing/draftLines.js';
 import {isSent} from '../records/draftType.js';
 import {RECORD_TYPES} from '../records/types/index.js';
 
@@ -41,5 +42,9 @@ export const draftFieldsOf = (type, {createdAt, ...record}) =>
 export const revisionEdit = (type, sent, recordId) => ({
   type,
   recordId,
-  fields: {...draftFieldsOf(type, sent), revisionOf: familyIdOf(sent)},
+  fields: {
+    ...draftFieldsOf(type, sent),
+    lines: handLinesOf(sent),
+    revisionOf: familyIdOf(sent),
+  },
 });

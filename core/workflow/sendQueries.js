@@ -1,13 +1,17 @@
 // What is worth a second thought before a draft is sent.
-import {formatCount, formatMoney} from '../money/format.js';
+import {formatArea, formatCount, formatMoney} from '../money/index.js';
 import {businessIn, jobFileIn} from '../records/books.js';
 import {isSent} from '../records/draftType.js';
-import {followLines, isOutdated} from '../takeoff/lines/follow.js';
+import {entriesOf, isOutdated} from '../pricing/draftLines.js';
 import {
+  linesChargedTwice,
+  outdatedEdgesOf,
   partPricedZonesOf,
   strandedExtrasIn,
+  zonesCutFromPriced,
   zonesPricedElsewhere,
-} from '../takeoff/lines/gaps.js';
+} from '../pricing/gaps.js';
+import {basisIn} from '../pricing/priceList.js';
 import {clashesInDocument} from './clashes/whereShown.js';
 import {describeClash} from './clashes/wording.js';
 import {documentOf} from './freezing.js';
@@ -29,7 +33,7 @@ const adriftQuery = ({entries}) => {
 };
 
 const partPricedQuery = ({file, draft}) => {
-  const gaps = partPricedZonesOf(file, draft.lines).map(
+  const gaps = partPricedZonesOf(file, draft).map(
     ({zone, missing}) =>
       `${missing.map(({name}) => name).join(', ')} for ${zone.label}`,
   );
@@ -47,15 +51,33 @@ const leftOutQuery = ({file, draft}) => {
     quote => !isTurnedDown(file, quote),
   );
   const others = file.quotes.filter(quote => !isSent(quote) || quote === last);
-  const zones = zonesPricedElsewhere(
-    file,
-    draft.lines,
-    others.flatMap(({lines}) => lines),
-  );
+  const zones = zonesPricedElsewhere(file, draft, others);
   return (
     zones.length > 0 && {
       title: `Leave out ${zones.length > 1 ? 'some areas' : 'an area'}?`,
       message: `Priced on another quote for this job, but not on this one: ${zones.map(({label}) => label).join(', ')}.`,
+    }
+  );
+};
+
+const unpricedZoneQuery = ({file, draft}) => {
+  const zones = zonesCutFromPriced(file, draft).map(
+    ({label, areaM2}) => `${label}, ${formatArea(areaM2)}`,
+  );
+  return (
+    zones.length > 0 && {
+      title: `Send it with ${zones.length > 1 ? 'zones' : 'a zone'} unpriced?`,
+      message: `Not in the price of the floor or wall around it, and with no price of its own: ${zones.join('; ')}.`,
+    }
+  );
+};
+
+const chargedTwiceQuery = ({entries}) => {
+  const [line] = linesChargedTwice(entries);
+  return (
+    line && {
+      title: 'Charge for this twice?',
+      message: `${line.description} is on the quote twice for ${line.room || 'one area'}: from Price this area, and from Area × rate.`,
     }
   );
 };
@@ -75,9 +97,17 @@ const typedInWords = entry => {
 
 // A typed quantity stays as rooms come and go.
 const typedQuantityQuery = ({entries}) => {
-  const odd = entries
-    .filter(entry => isOutdated(entry) || isFarFromMeasured(entry))
-    .map(typedInWords);
+  const odd = [
+    ...entries
+      .filter(entry => isOutdated(entry) || isFarFromMeasured(entry))
+      .map(typedInWords),
+    ...entries
+      .flatMap(outdatedEdgesOf)
+      .map(
+        ({product, zone}) =>
+          `${product.name} was typed as ${formatCount(product.edgeM, 'm')} before ${zone.label} was remeasured.`,
+      ),
+  ];
   return (
     odd.length > 0 && {
       title: 'Keep the typed quantity?',
@@ -86,8 +116,8 @@ const typedQuantityQuery = ({entries}) => {
   );
 };
 
-const strandedExtraQuery = ({draft}) => {
-  const [extra] = strandedExtrasIn(draft.lines);
+const strandedExtraQuery = ({entries}) => {
+  const [extra] = strandedExtrasIn(entries.map(({line}) => line));
   return (
     extra && {
       title: 'Offer this extra on top?',
@@ -151,6 +181,8 @@ const QUERIES = {
     adriftQuery,
     partPricedQuery,
     leftOutQuery,
+    unpricedZoneQuery,
+    chargedTwiceQuery,
     typedQuantityQuery,
     strandedExtraQuery,
     clashQuery,
@@ -169,7 +201,7 @@ export const sendQueries = (books, type, draft, today) => {
     draft,
     document: documentOf(books, type, draft, today),
     file,
-    entries: followLines(file, draft.lines),
+    entries: entriesOf(basisIn(books, draft.jobId), draft),
     business: businessIn(books),
   };
   return QUERIES[type].map(query => query(given)).filter(Boolean);

@@ -2,6 +2,8 @@
 // draft at once, and the server runs it again to decide.
 import isEqual from 'fast-deep-equal';
 
+import {listsAsSent, pricingOf} from '../pricing/sentLists.js';
+import {basisIn} from '../pricing/priceList.js';
 import {
   jobFileIn,
   recordIn,
@@ -90,6 +92,20 @@ const earlierSend = (books, {id, type}, record, document) => {
   );
 };
 
+/** The draft as the sender saw it, with today's defaults, since that may be an earlier release. */
+const asSeen = ({type, draft}, record) => {
+  const rules = RECORD_TYPES[type];
+  const {fields = {}} = checkFields(type, draft ?? {}, {isNew: false});
+  const merging = mergeFields(rules, rules.defaults, fields, {
+    hasSeen: seenFrom(),
+  });
+  const given = Object.keys(merging.record ? fields : {}).map(name => [
+    name,
+    merging.record[name],
+  ]);
+  return {...record, ...Object.fromEntries(given)};
+};
+
 const issue = (books, send, draft, document, context) => {
   const {number, business} = takeNumber(books, {
     type: send.type,
@@ -99,6 +115,7 @@ const issue = (books, send, draft, document, context) => {
   });
   const sent = {
     ...locked(send.type, draft, document),
+    ...listsAsSent(basisIn(books, draft.jobId), asSeen(send, draft)),
     number,
     formerNumber: send.number && send.number !== number ? send.number : null,
     sendId: send.id ?? null,
@@ -120,27 +137,19 @@ const issue = (books, send, draft, document, context) => {
   };
 };
 
-// The sender may be an earlier release, so its draft is given today's defaults first.
-const draftAsStored = (type, draft) => {
-  const {fields} = checkFields(type, draft, {isNew: false});
-  const rules = RECORD_TYPES[type];
-  return (
-    fields &&
-    mergeFields(rules, rules.defaults, fields, {hasSeen: seenFrom()}).record
-  );
-};
-
 /** Whether another phone's edits got here first, and so would go under the document. */
-const hasUnseenEdits = ({type, draft}, record) => {
-  if (!draft) {
-    return false;
-  }
-  const held = draftFieldsOf(type, record);
-  const [seen, stored] = [draft, held].map(
-    fields => draftAsStored(type, fields) ?? fields,
-  );
-  return Object.keys(held).some(
-    name => name in draft && !isEqual(seen[name], stored[name]),
+const hasUnseenEdits = (books, send, record) => {
+  const {type} = send;
+  const stored = {type, draft: draftFieldsOf(type, record)};
+  const [seen, held] = [send, stored].map(each => {
+    const draft = asSeen(each, record);
+    return {
+      ...draftFieldsOf(type, draft),
+      ...pricingOf(basisIn(books, record.jobId), draft),
+    };
+  });
+  return Object.keys(stored.draft).some(
+    name => !isEqual(seen[name], held[name]),
   );
 };
 
@@ -170,7 +179,7 @@ const sendRecord = (books, send, record, context) => {
     const revision = asRevision(withClashes(record, []), context);
     return issue(books, send, revision, posted.document, context);
   }
-  if (posted.document && hasUnseenEdits(send, record)) {
+  if (posted.document && hasUnseenEdits(books, send, record)) {
     const sent = withClashes(record, []);
     const outcome = issue(books, send, sent, posted.document, context);
     const revision = updateOf(type, asRevision(record, context));

@@ -1,6 +1,6 @@
 // Three worked jobs, priced through the screens. Each starts on a draft quote
 // whose job has the measured area, in a business that has the job's prices.
-import {WORKED_PRICES} from '../../core/takeoff/testing/workedPrices.js';
+import {WORKED_PRICES} from '../../core/pricing/testing/workedPrices.js';
 import {addSavedLine, chooseTakeOff, priceArea} from './pricing.js';
 
 /** `job` is 'bathroom', 'kitchen' or 'splashback'. */

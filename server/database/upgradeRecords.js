@@ -16,6 +16,15 @@ const upgradeBusiness = async (db, businessId, upgrade) => {
       asOf: version,
     })),
   );
+  const keptTypes = new Set(upgraded.map(({type}) => type));
+  const types = new Set(rows.map(({type}) => type));
+  for (const type of [...types].filter(each => !keptTypes.has(each))) {
+    await db
+      .deleteFrom('records')
+      .where('businessId', '=', businessId)
+      .where('type', '=', type)
+      .execute();
+  }
   for (const {type, id, fields} of upgraded) {
     const json = JSON.stringify(fields);
     await db

@@ -2,6 +2,8 @@
 // keeps its queue on that, whereas a 400 or 409 would make it put the work back.
 import {
   FORMAT_HEADER,
+  isOldPricing,
+  hasDerivedLines,
   outdatedSide,
   UPDATE_MESSAGES,
 } from '../../core/index.js';
@@ -26,10 +28,29 @@ const hasPackedBase = ({type, base}) =>
 
 /** Holds a push with anything that only 0.1.0's app would send, and that could now go wrong. */
 export const holdOlderAppsPush = ({headers, query, body}) => {
+  const isUnsafe = change =>
+    isOldPricing(change) || (query.since && hasPackedBase(change));
+  if (!headers[FORMAT_HEADER] && body.changes.some(isUnsafe)) {
+    throw updateNeeded('app');
+  }
+};
+
+/** Holds 0.1.0's offer of its records after a restore, if its drafts would lose their take-offs. */
+export const holdOlderAppsOffer = ({headers, body}) => {
+  if (!headers[FORMAT_HEADER] && body.records.some(isOldPricing)) {
+    throw updateNeeded('app');
+  }
+};
+
+/** 0.1.0 sees only a draft's hand-typed lines, so a document that it froze would leave out the rest. */
+export const holdOlderAppsSend = ({headers, body}, stored) => {
+  const isRepeat = Boolean(body?.id) && body.id === stored?.sendId;
   if (
     !headers[FORMAT_HEADER] &&
-    query.since &&
-    body.changes.some(hasPackedBase)
+    body?.document &&
+    stored &&
+    !isRepeat &&
+    hasDerivedLines(stored)
   ) {
     throw updateNeeded('app');
   }

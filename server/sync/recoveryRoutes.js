@@ -11,7 +11,7 @@ import {picturesOf} from '../photos/pictureFiles.js';
 import {markUploaded} from '../photos/upload.js';
 import {cursorField} from '../records/cursors.js';
 import {writeBooks} from '../records/writer.js';
-import {requireSafeFormat} from './olderApps.js';
+import {holdOlderAppsOffer, requireSafeFormat} from './olderApps.js';
 import {recoverRecords} from './recovery.js';
 import {changeResult, recordFields, recordsBodyOptions} from './schemas.js';
 
@@ -54,6 +54,7 @@ export const recoveryRoutes = async app => {
     '/sync/recover',
     {
       ...recordsBodyOptions,
+      preHandler: async request => holdOlderAppsOffer(request),
       schema: {
         summary:
           'Offer records again after the server was restored from a backup',

@@ -4,12 +4,17 @@ import {
   instantField,
   MAX_CHANGES_PER_PUSH,
   readCursor,
+  recordIn,
 } from '../../core/index.js';
 import {Refusal} from '../errors.js';
 import {cursorOf, requireSameEpoch, sinceQuery} from '../records/cursors.js';
 import {newLink} from '../records/links.js';
 import {writeBooks} from '../records/writer.js';
-import {holdOlderAppsPush, requireSafeFormat} from './olderApps.js';
+import {
+  holdOlderAppsPush,
+  holdOlderAppsSend,
+  requireSafeFormat,
+} from './olderApps.js';
 import {pullPage} from './pull.js';
 import {pushChanges} from './push.js';
 import {
@@ -72,8 +77,13 @@ const sendRoute = (app, type) =>
         },
       },
     },
-    ({caller: {businessId, role}, params, body}) =>
+    ({caller: {businessId, role}, params, body, headers}) =>
       writeBooks(app.db, businessId, async writer => {
+        await writer.load([{type, id: params.id}]);
+        holdOlderAppsSend(
+          {headers, body},
+          recordIn(writer.books, type, params.id),
+        );
         const send = {...body, type, recordId: params.id};
         const {status, message, reply} = await sendDocument(writer, send, {
           role,

@@ -53,8 +53,7 @@ export const seedBusiness = async server => {
     {siteAddress: `${PRIVATE_WORD} Lane`, siteLat: 51, siteLng: -2},
     {name: PRIVATE_WORD},
   );
-  const areaId = await owner.add('area', {jobId, sketch});
-  await owner.add('takeOff', {jobId, areaId});
+  await owner.add('area', {jobId, sketch});
   await owner.add('material', {name: 'Grout'});
   await owner.add('labourRate', {name: 'Floors'});
   const [quote, invoice] = [

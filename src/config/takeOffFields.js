@@ -1,12 +1,5 @@
 // The form of Price this area, and how its flat fields map to a take-off's choices.
-import {
-  FIGURES,
-  RECORD_TYPES,
-  TILE_PATTERNS,
-  USUAL,
-  requiredText,
-  withTile,
-} from '~core';
+import {FIGURES, RECORD_TYPES, TILE_PATTERNS, USUAL, requiredText} from '~core';
 import {figureFields, moneyField} from './figureFields';
 
 const picked = (label, more) => ({
@@ -35,6 +28,7 @@ export const takeOffFields = {
   jointMm: {...figureFields.jointMm, when: hasTile},
   wastePercent: {...figureFields.wastePercent, when: hasTile},
   spareBoxes: {...figureFields.spareBoxes, placeholder: '0', when: hasTile},
+  isWasteTyped: {kind: 'switch'},
   setOut: picked(),
   labour: picked('Labour'),
   labourQty: {
@@ -63,23 +57,29 @@ export const valuesOfChoices = ({tiling, ...choices}) => ({
   jointMm: tiling?.jointMm ?? USUAL.jointMm,
   setOut: tiling?.setOut ?? null,
   labourQty: choices.labour?.qty ?? 1,
-  kgPerM2: choices.adhesive?.kgPerM2,
+  kgPerM2: choices.adhesive?.typedKgPerM2 ?? choices.adhesive?.kgPerM2,
   edgeM: choices.trim?.edgeM,
   depthMm: choices.leveller?.depthMm ?? USUAL.depthMm,
 });
 
-export const choicesOfValues = values => {
+/** `opened` are the choices that the form started from. */
+export const choicesOfValues = (values, opened) => {
   const {tile, pattern, jointMm, setOut, labour, adhesive, trim, leveller} =
     values;
   return {
     tile,
-    tiling: tile && {...withTile({}, tile).tiling, pattern, jointMm, setOut},
+    tiling: tile && {...opened.tiling, pattern, jointMm, setOut},
     customerSupplies: values.customerSupplies ?? false,
     wastePercent: values.wastePercent ?? USUAL.wastePercent,
+    isWasteTyped: values.isWasteTyped,
+    spareBoxes: values.spareBoxes ?? 0,
     labour: labour && {...labour, qty: values.labourQty ?? 1},
-    adhesive: adhesive && {...adhesive, kgPerM2: values.kgPerM2},
+    adhesive: adhesive && {
+      ...adhesive,
+      typedKgPerM2: values.kgPerM2 === adhesive.kgPerM2 ? null : values.kgPerM2,
+    },
     grout: values.grout ?? null,
-    trim: trim && {...trim, edgeM: values.edgeM},
+    trim: trim && {...trim, edgeM: values.edgeM ?? null},
     leveller: leveller && {...leveller, depthMm: values.depthMm},
     preparation: values.preparation,
   };

@@ -6,13 +6,17 @@ import {calculatorFields, figureNamesOf} from '~config/calculatorFields';
 import {
   CALCULATORS,
   MATERIAL_KINDS,
+  addedLine,
+  basisIn,
   calculatorLine,
-  editsAddingTo,
+  draftEdits,
+  entriesOf,
   jobZonesOf,
-  lineEdits,
   measureOf,
   perPack,
+  quoteEdits,
   quoteToPriceIn,
+  recordIn,
   rectanglePoints,
 } from '~core';
 import {newId} from '~utils/newId';
@@ -65,10 +69,17 @@ export const useCalculator = ({jobId: givenJobId, quoteId, invoiceId}) => {
       id: newId(),
       ...calculatorLine(calculator, figures, {zone, product}),
     };
+    const addedTo = (books, draft) =>
+      addedLine(entriesOf(basisIn(books, draft.jobId), draft), line);
     if (invoiceId) {
       return (
-        (await edits.commit(lineEdits('invoice', invoiceId, [line]))) &&
-        navigation.goBack()
+        (await edits.commit(books =>
+          draftEdits(
+            'invoice',
+            invoiceId,
+            addedTo(books, recordIn(books, 'invoice', invoiceId)),
+          ),
+        )) && navigation.goBack()
       );
     }
     let quote;
@@ -78,7 +89,7 @@ export const useCalculator = ({jobId: givenJobId, quoteId, invoiceId}) => {
         {jobId: toJobId, quoteId, lengthUnit},
         newId(),
       );
-      return editsAddingTo(quote, [line]);
+      return quoteEdits(quote, addedTo(books, quote));
     });
     return isAdded && navigation.popTo('QuoteEditor', {quoteId: quote.id});
   };

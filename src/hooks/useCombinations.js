@@ -13,11 +13,11 @@ export const useCombinations = () => {
   return {
     combinations,
 
-    save: async (name, takeOff) => {
+    save: async (name, choices) => {
       const namesake = combinations.find(
         each => each.name.toLowerCase() === name.toLowerCase(),
       );
-      const id = await put(name, reusableChoicesOf(takeOff), namesake?.id);
+      const id = await put(name, reusableChoicesOf(choices), namesake?.id);
       if (id) {
         notify(`${name} ${namesake ? 'updated' : 'saved'}`, {
           tone: 'success',

@@ -1,20 +1,20 @@
 // A draft's lines as they stand today, and everything that the tiler does to them.
 import {useMemo} from 'react';
 import {
-  asMeasured,
+  addedLine,
+  draftEdits,
   duplicatedLine,
-  followLines,
-  lineEdits,
+  editedLine,
+  entriesOf,
+  keptLines,
   listedPriceOf,
-  listingEdit,
+  listingOf,
   movedLine,
   movedRoom,
-  needsBehind,
   partPricedZonesOf,
+  remeasureSeen,
   removedLines,
-  savedLine,
   unpricedZonesOf,
-  untiedLine,
   waivedMinimum,
 } from '~core';
 import {countOf} from '~utils/countOf';
@@ -22,85 +22,99 @@ import {newId} from '~utils/newId';
 import {notify} from '~utils/notify';
 import {useJobFile} from './useBooks';
 import {useEdits} from './useEdits';
-import {useProducts} from './useProducts';
+import {useProductsById} from './useProducts';
 import {useSteadyLines} from './useSteadyLines';
 
 export const useDraftLines = (type, draft) => {
-  const {id, jobId} = draft;
-  const stored = useSteadyLines(draft.lines);
-  const {areas, takeOffs} = useJobFile(jobId);
-  const products = useProducts();
+  const {id, jobId, lines: handLines, choices, parts, overrides} = draft;
+  const {areas} = useJobFile(jobId);
+  const products = useProductsById();
   const {change, commit} = useEdits();
+  const derived = entriesOf({areas, products}, draft);
+  const lines = useSteadyLines(derived);
 
   // Typing elsewhere in the draft leaves these inputs alone, so no line is drawn again.
   return useMemo(() => {
-    const file = {areas, takeOffs};
-    const listed = new Map(products.map(product => [product.id, product]));
-    const entries = followLines(file, stored).map(entry => ({
+    const basis = {areas, products};
+    const lists = {lines: handLines, choices, parts, overrides};
+    const entries = derived.map((entry, at) => ({
       ...entry,
-      listed: listedPriceOf(entry.line, listed.get(entry.line.sourceId)),
+      line: lines[at],
+      listed: listedPriceOf(entry.line, products.get(entry.line.sourceId)),
     }));
-    const lines = entries.map(entry => entry.line);
-    const remeasured = entries.filter(entry => entry.wasQty !== null);
-    const adrift = entries
-      .filter(entry => entry.isAdrift)
-      .map(entry => entry.line);
-    const patch = (...patches) => commit(lineEdits(type, id, patches));
-    const undoable = async (said, {patches, undo}) => {
-      if (await patch(...patches)) {
-        notify(said, {action: {label: 'Undo', onPress: () => patch(...undo)}});
+    const adrift = entries.filter(entry => entry.isAdrift);
+    const apply = changes => commit(draftEdits(type, id, changes));
+    const undoable = async (said, {changes, undo}) => {
+      if (await apply(changes)) {
+        notify(said, {action: {label: 'Undo', onPress: () => apply(undo)}});
       }
     };
+    const remove = (said, going) =>
+      undoable(
+        said,
+        removedLines(
+          basis,
+          lists,
+          going.map(line => line.id),
+        ),
+      );
 
-    const save = (opened, {keep, ...values}) => {
-      const entry = opened ?? {line: {id: newId()}, isNew: true};
-      const listing = keep && listingEdit({...entry.line, ...values}, newId());
-      const patches = savedLine(lines, entry, values, listing?.recordId);
+    const save = (entry, {keep, ...values}) => {
+      const listing = keep && listingOf({...entry?.line, ...values}, newId());
+      const fields = {...values, ...listing?.lineFields};
+      const changes = entry
+        ? editedLine(entries, entry, fields)
+        : addedLine(entries, {id: newId(), ...fields});
       return commit([
-        ...(listing ? [listing] : []),
-        ...lineEdits(type, id, patches),
+        ...(listing ? [listing.edit] : []),
+        ...draftEdits(type, id, changes),
       ]);
     };
 
     return {
       entries,
       lines,
-      remeasured,
-      adrift,
+      remeasured: entries.filter(entry => entry.wasQty !== null),
+      adrift: adrift.map(entry => entry.line),
       unpriced: [
-        ...unpricedZonesOf(file, lines).map(zone => ({zone})),
-        ...partPricedZonesOf(file, lines),
+        ...unpricedZonesOf(basis, lists).map(zone => ({zone})),
+        ...partPricedZonesOf(basis, lists),
       ],
-      patch,
       save,
-      takeOffsBehind: ({source}) =>
-        (type === 'quote' && source?.kind === 'takeOff'
-          ? needsBehind(file, source)
-          : []
-        ).map(({zone}) => ({
+      zonesBehind: ({needs}) =>
+        needs.map(({zone}) => ({
           label: zone.label,
           params: {jobId, quoteId: id, areaId: zone.areaId, zoneId: zone.id},
         })),
-      add: line => patch({id: newId(), ...line}),
-      move: (line, step) => patch(...movedLine(lines, line, step)),
-      moveRoom: (room, step) => patch(...movedRoom(lines, room, step)),
-      duplicate: line => patch(duplicatedLine(lines, line, newId())),
-      remove: line =>
-        undoable('Line removed', removedLines(file, stored, [line.id])),
+      add: line => apply(addedLine(entries, {id: newId(), ...line})),
+      move: (line, step) => apply(movedLine(lines, line, step)),
+      moveRoom: (room, step) => apply(movedRoom(lines, room, step)),
+      duplicate: line => apply(duplicatedLine(entries, line, newId())),
+      remove: line => remove('Line removed', [line]),
       removeAdrift: () =>
-        undoable(
+        remove(
           `${countOf(adrift.length, 'line')} removed`,
-          removedLines(
-            file,
-            stored,
-            adrift.map(line => line.id),
-          ),
+          adrift.map(entry => entry.line),
         ),
-      keepAdrift: () => patch(...adrift.map(untiedLine)),
+      keepAdrift: () => apply(keptLines(entries, adrift)),
       waive: topUp =>
-        undoable('Minimum charge waived', waivedMinimum(stored, topUp)),
-      acceptRemeasure: () => patch(...remeasured.map(asMeasured)),
+        undoable('Minimum charge waived', waivedMinimum(entries, topUp)),
+      acceptRemeasure: () => apply(remeasureSeen(basis, lists)),
       setDiscount: discount => change(type, id, {discount}),
     };
-  }, [type, id, jobId, stored, areas, takeOffs, products, change, commit]);
+  }, [
+    type,
+    id,
+    jobId,
+    handLines,
+    choices,
+    parts,
+    overrides,
+    derived,
+    lines,
+    areas,
+    products,
+    change,
+    commit,
+  ]);
 };

@@ -1,13 +1,12 @@
 // Materials & Rates as products to choose from.
 import {useMemo} from 'react';
-import {listedProductsOf} from '~core';
+import {productsById} from '~core';
 import {useRecords} from './useBooks';
 
+export const useProductsById = () =>
+  productsById(useRecords('material'), useRecords('labourRate'));
+
 export const useProducts = () => {
-  const materials = useRecords('material');
-  const labourRates = useRecords('labourRate');
-  return useMemo(
-    () => listedProductsOf(materials, labourRates),
-    [materials, labourRates],
-  );
+  const products = useProductsById();
+  return useMemo(() => [...products.values()], [products]);
 };

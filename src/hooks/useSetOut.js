@@ -1,5 +1,5 @@
 // A zone's set-out while it is being looked at and changed.
-import {useDeferredValue, useMemo, useState} from 'react';
+import {useDeferredValue, useEffect, useMemo, useState} from 'react';
 import {
   countTiles,
   moveSetOut,
@@ -26,6 +26,8 @@ export const useTileCounts = (faces, tiling) => {
 /** Every change goes to `onChange` at once, except a drag, which goes when the finger lifts. */
 export const useSetOut = (faces, opened, onChange) => {
   const [kept, setKept] = useState(opened);
+  // An Undo changes the set-out from outside.
+  useEffect(() => setKept(opened), [opened]);
   const [dragged, drag] = useState(null);
   const [faceId, showFace] = useState(null);
   const face = faces.find(each => each.id === faceId) ?? faces[0];

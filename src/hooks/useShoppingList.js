@@ -3,13 +3,15 @@ import {lessInHand, shoppingListOf, shoppingText, toggledTicks} from '~core';
 import {shareText} from '~utils/shareText';
 import {useBusiness} from './useBooks';
 import {useKept} from './useKept';
+import {useProductsById} from './useProducts';
 
 const NONE = [];
 
 export const useShoppingList = file => {
   const business = useBusiness();
+  const products = useProductsById();
   const [ticks, setTicks] = useKept(`in hand for ${file.job.id}`, NONE);
-  const {quote, changes, items} = shoppingListOf(file);
+  const {quote, changes, items} = shoppingListOf(file, products);
   const ours = lessInHand(
     items.filter(item => !item.customerSupplies),
     ticks,

@@ -1,5 +1,6 @@
 // One zone's choices as they are made, priced live against the job's draft quote.
 import {useNavigation} from '@react-navigation/native';
+import isEqual from 'fast-deep-equal';
 import {useRef, useState} from 'react';
 import {
   useFieldValues,
@@ -14,19 +15,22 @@ import {
 } from '~config/takeOffFields';
 import {
   NO_CHOICES,
+  basisIn,
   choicesAfter,
-  droppedTakeOff,
-  editsAddingTo,
+  choicesAsListed,
+  choicesAt,
+  choicesOf,
   isFeatureZone,
-  isFromTakeOff,
+  isZoneOn,
   jobFileIn,
-  priceTakeOff,
-  pricingEdits,
+  priceZone,
+  quoteEdits,
   quoteToPriceIn,
   reapplied,
   reusableChoicesOf,
   spareTilesIn,
-  takeOffAt,
+  typedLinesDropped,
+  zoneTakenOff,
 } from '~core';
 import {newId} from '~utils/newId';
 import {notify} from '~utils/notify';
@@ -39,8 +43,9 @@ import {usePreferences} from './usePreferences';
 // A feature strip's mosaic is no start for the next room's walls.
 const useLastChoices = zone => {
   const plain = useKept(`choices for a ${zone.surface}`, NO_CHOICES);
-  const feature = useKept(`choices for a ${zone.surface} zone`, plain[0]);
-  return isFeatureZone(zone) ? feature : plain;
+  const feature = useKept(`choices for a ${zone.surface} zone`);
+  const [last, remember] = isFeatureZone(zone) ? feature : plain;
+  return {last: last ?? plain[0], isFirstFeature: !last, remember};
 };
 
 export const useTakeOff = ({zone, jobId, quoteId}) => {
@@ -48,27 +53,47 @@ export const useTakeOff = ({zone, jobId, quoteId}) => {
   const books = useBooks();
   const {change, commit} = useEdits();
   const {lengthUnit} = usePreferences();
-  const [lastChoices, remember] = useLastChoices(zone);
-  const place = {jobId, areaId: zone.areaId, zoneId: zone.id};
+  const {last: lastChoices, isFirstFeature, remember} = useLastChoices(zone);
+  const place = {areaId: zone.areaId, zoneId: zone.id};
   const [newQuoteId] = useState(newId);
   const file = jobFileIn(books, jobId);
   const quote = quoteToPriceIn(books, {jobId, quoteId, lengthUnit}, newQuoteId);
-  const saved = takeOffAt(file, quote.lines, place);
+  const basis = basisIn(books, jobId);
+  const saved = choicesAt(file, quote, place);
   const [start] = useState(() =>
-    valuesOfChoices(saved ?? choicesAfter(books, lastChoices, jobId)),
+    saved
+      ? {choices: choicesAsListed(saved, basis.products), gone: []}
+      : choicesAfter(books, lastChoices, {jobId, isFirstFeature}),
+  );
+  const [isCarried, setCarried] = useState(
+    !saved && !isEqual(choicesOf(start.choices), NO_CHOICES),
   );
 
-  const form = useFields(takeOffFields, {live: true, values: start});
+  const form = useFields(takeOffFields, {
+    live: true,
+    values: valuesOfChoices(start.choices),
+  });
   useLeaveGuard(form);
   useKeptTyping(form, zone.key);
   const {values, typed, isValid} = useFieldValues(form);
 
-  const fieldsOf = read => ({
-    ...place,
-    ...choicesOfValues(read),
-    spareBoxes: read.spareBoxes ?? 0,
-  });
-  const price = fields => priceTakeOff({file, quote, fields});
+  // What was not touched here stays as it is on the quote, which another phone may have changed.
+  const fieldsOf = read => {
+    const opened = choicesOfValues(
+      valuesOfChoices(start.choices),
+      start.choices,
+    );
+    const chosen = Object.entries(choicesOfValues(read, start.choices));
+    const touched = chosen.filter(
+      ([name, value]) => !saved || !isEqual(value, opened[name]),
+    );
+    return {
+      ...(saved && choicesAsListed(saved, basis.products)),
+      ...Object.fromEntries(touched),
+      ...place,
+    };
+  };
+  const price = fields => ({fields, ...priceZone(basis, quote, fields)});
   const priced = isValid ? price(fieldsOf(values)) : null;
   const openQuote = () => navigation.popTo('QuoteEditor', {quoteId: quote.id});
 
@@ -87,15 +112,25 @@ export const useTakeOff = ({zone, jobId, quoteId}) => {
     lastPriced,
     spare: rowsToCount ? spareTilesIn(rowsToCount) : null,
     revises: quote.revises,
-    isQuoted: quote.lines.some(line => isFromTakeOff(line, saved?.id)),
+    isQuoted: isZoneOn(quote, place),
+    typedOver: lastPriced?.rows
+      ? typedLinesDropped(basis, quote, lastPriced)
+      : [],
+    isCarried,
+    gone: start.gone,
+
+    startBlank: () => {
+      form.reset(valuesOfChoices(NO_CHOICES));
+      setCarried(false);
+    },
 
     drop: async () => {
-      const {patches, undo} = droppedTakeOff(file, quote.lines, saved);
-      if (await commit(editsAddingTo(quote, patches))) {
+      const {changes, undo} = zoneTakenOff(basis, quote, place);
+      if (await commit(quoteEdits(quote, changes))) {
         notify(`${zone.label} is off the quote.`, {
           action: {
             label: 'Undo',
-            onPress: () => change('quote', quote.id, {lines: undo}),
+            onPress: () => change('quote', quote.id, undo),
           },
         });
         form.leave(openQuote);
@@ -105,6 +140,7 @@ export const useTakeOff = ({zone, jobId, quoteId}) => {
     apply: combination => {
       const {choices, gone} = reapplied(books, combination);
       form.fill(valuesOfChoices(choices));
+      setCarried(false);
       if (gone.length > 0) {
         notify(`No longer in Materials & Rates: ${gone.join(', ')}.`, {
           tone: 'warning',
@@ -117,7 +153,7 @@ export const useTakeOff = ({zone, jobId, quoteId}) => {
       const chosen = price(fields);
       if (chosen.problem) {
         notify(chosen.problem, {tone: 'warning'});
-      } else if (await commit(pricingEdits(quote, chosen))) {
+      } else if (await commit(quoteEdits(quote, chosen.changes))) {
         remember({...reusableChoicesOf(fields), jobId});
         openQuote();
       }

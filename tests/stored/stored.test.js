@@ -42,7 +42,15 @@ for (const {name, pathOf, figures, stored, openServer} of RELEASES) {
       const [type, id] = key.split('/').slice(-2);
       assertHolds(confirmed, {type, id, fields});
     }
-    assert.equal(queue.length, under('queue').length);
+    // A queued take-off is now part of the change to its quote.
+    const queued = Object.values(valuesUnder('queue')).map(({body}) => body);
+    assert.deepEqual(
+      queue.map(({body}) => body.id).sort(),
+      queued
+        .filter(({type}) => type !== 'takeOff')
+        .map(({id}) => id)
+        .sort(),
+    );
     assert.equal(queue.filter(({kind}) => kind === 'send').length, 1);
     assert.deepEqual(refusals, Object.values(valuesUnder('refused')));
     assert.deepEqual(

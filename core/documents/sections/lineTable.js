@@ -1,7 +1,7 @@
 // A table of lines. On paper its columns are as wide as their widest figure; on
 // a phone the quantity and price go under the description.
 import {formatCount, formatMoney} from '../../money/index.js';
-import {isUnpriced} from '../../takeoff/lines/editing.js';
+import {isUnpriced} from '../../pricing/rooms.js';
 import {row, stack, text} from '../page/boxes.js';
 import {breakLines, textWidth, tidyLines} from '../type/measure.js';
 

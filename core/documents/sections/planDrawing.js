@@ -3,7 +3,7 @@ import {layOutPlan} from '../../geometry/plan/layOutPlan.js';
 import {pathThrough, viewThrough} from '../../geometry/plan/view.js';
 import {centreOf} from '../../geometry/polygons.js';
 import {isFeatureZone} from '../../geometry/sketch/zones.js';
-import {jointsOf} from '../../takeoff/setout/drawing.js';
+import {jointsOf} from '../../tiling/setout/drawing.js';
 import {markup} from '../markup.js';
 import {figure} from '../page/boxes.js';
 import {backingOf, clearedLabels, FONT_SIZE, labelOf} from './planLabels.js';

@@ -3,7 +3,7 @@
 import {facesOf} from '../../geometry/sketch/faces.js';
 import {zonesOf} from '../../geometry/sketch/zones.js';
 import {formatArea} from '../../money/index.js';
-import {TILE_PATTERNS} from '../../takeoff/setout/tiling.js';
+import {hasSetOut, tilingSummary} from '../../tiling/setout/tiling.js';
 import {markup} from '../markup.js';
 import {blank, figure, row, stack, text} from '../page/boxes.js';
 import {tidyLines} from '../type/measure.js';
@@ -24,9 +24,6 @@ const PHONE_WIDTH = 330;
 const MOST_IN_KEY = 4;
 const BETWEEN_AREAS = {over: [1, 'hair'], pad: [12, 0, 0, 0]};
 
-const tilingText = ({tileWidthMm, tileHeightMm, pattern}) =>
-  `${tileWidthMm} × ${tileHeightMm} mm, ${TILE_PATTERNS.find(({value}) => value === pattern).label.toLowerCase()}`;
-
 const BRICKS = 'M1 6.5h16M1 11.5h16M9 1v5.5M5 6.5v5M13 6.5v5M9 11.5V17';
 const SWATCH_JOINTS = {
   straight: 'M9 1v16M1 9h16',
@@ -39,7 +36,7 @@ const SWATCH_JOINTS = {
 const swatchOf = zone => {
   const {fill, joint} = zoneColoursOf(zone);
   return figure(
-    markup`<svg width="18" height="18" aria-hidden="true"><path d="M.5.5h17v17H.5z" style="fill:var(--${fill});stroke:var(--accent)"/><path d="${SWATCH_JOINTS[zone.tiling?.pattern]}" fill="none" style="stroke:var(--${joint})"/></svg>`,
+    markup`<svg width="18" height="18" aria-hidden="true"><path d="M.5.5h17v17H.5z" style="fill:var(--${fill});stroke:var(--accent)"/><path d="${zone.tiling && hasSetOut(zone.tiling) ? SWATCH_JOINTS[zone.tiling.pattern] : ''}" fill="none" style="stroke:var(--${joint})"/></svg>`,
     18,
     {width: 18},
   );
@@ -55,7 +52,8 @@ const keyEntryOf = zone =>
           `${tidyLines(zone.name, 1)}, ${formatArea(zone.areaM2)}`,
         ),
         text('small', tidyLines(zone.tileName, 1), {ink: 'muted'}),
-        zone.tiling && text('small', tilingText(zone.tiling), {ink: 'muted'}),
+        zone.tiling &&
+          text('small', tilingSummary(zone.tiling), {ink: 'muted'}),
       ]),
     ],
     {gap: 9},

@@ -59,7 +59,7 @@ export const BATHROOM_QUOTE = {
 
 export const BATHROOM_AREA = exampleAreas().bathroom;
 
-const takeOffOf = (zoneId, name, tileWidthMm, tileHeightMm, more) => ({
+const zoneOf = (zoneId, name, tileWidthMm, tileHeightMm, more) => ({
   zoneId,
   tile: {
     id: zoneId,
@@ -75,13 +75,22 @@ const takeOffOf = (zoneId, name, tileWidthMm, tileHeightMm, more) => ({
   tiling: {tileWidthMm, tileHeightMm, ...more},
 });
 
-export const BATHROOM_TAKE_OFFS = [
-  takeOffOf('main', 'Stone-effect porcelain', 330, 330, {jointMm: 3}),
-  takeOffOf('walls', 'Matt white ceramic', 600, 300, {
+const BATHROOM_ZONES = [
+  zoneOf('main', 'Stone-effect porcelain', 330, 330, {jointMm: 3}),
+  zoneOf('walls', 'Matt white ceramic', 600, 300, {
     jointMm: 2,
     pattern: 'brick_half',
   }),
 ];
+
+/** Tiles for the plan alone, since the quote's lines are typed. */
+export const bathroomChoices = areaId =>
+  BATHROOM_ZONES.map(zone => ({
+    ...zone,
+    areaId,
+    id: zone.zoneId,
+    removedAt: 0,
+  }));
 
 /** `count` numbered lines, fifteen to a room. */
 export const numberedLines = count =>
@@ -102,13 +111,16 @@ export const draftBathroom = ({business, customer, job, area, quote} = {}) => {
     {title: 'Family bathroom', ...job},
     {...EXAMPLE_CUSTOMER, ...customer},
   );
-  if (area !== null) {
-    const areaId = ledger.add('area', {jobId, ...BATHROOM_AREA, ...area});
-    BATHROOM_TAKE_OFFS.forEach(takeOff =>
-      ledger.add('takeOff', {jobId, areaId, ...takeOff}),
-    );
-  }
-  const quoteId = ledger.add('quote', {jobId, ...BATHROOM_QUOTE, ...quote});
+  const choices =
+    area === null
+      ? []
+      : bathroomChoices(ledger.add('area', {jobId, ...BATHROOM_AREA, ...area}));
+  const quoteId = ledger.add('quote', {
+    jobId,
+    choices,
+    ...BATHROOM_QUOTE,
+    ...quote,
+  });
   const printable = () =>
     printableOf(ledger.books, 'quote', quoteId, ledger.today);
   return {ledger, jobId, quoteId, printable};

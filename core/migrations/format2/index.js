@@ -1,8 +1,10 @@
 // From what 0.1.0 stored to format 2.
+import {queueWithDraftLists, withDraftLists} from './drafts.js';
 import {withBases, withFieldVersions} from './versions.js';
 
 /** Takes and gives one business's `{type, id, fields, removed, asOf}`. It was last written by order `asOf`. */
-export const recordsToFormat2 = records => records.map(withFieldVersions);
+export const recordsToFormat2 = records =>
+  withDraftLists(records).map(withFieldVersions);
 
 /**
  * Takes and gives a device's confirmed `records`, its `queue` in order, and its `kept` values by
@@ -10,6 +12,6 @@ export const recordsToFormat2 = records => records.map(withFieldVersions);
  */
 export const storeToFormat2 = ({records, queue, kept}, asOf) => ({
   records: recordsToFormat2(records),
-  queue: withBases(queue, asOf),
+  queue: withBases(queueWithDraftLists(records, queue), asOf),
   kept,
 });

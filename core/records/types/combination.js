@@ -2,7 +2,7 @@ import {choiceFields} from '../choiceFields.js';
 import {requiredText} from '../fields.js';
 import {recordType} from '../recordType.js';
 
-/** A take-off's choices saved by name, such as "Porcelain floor". */
+/** A zone's choices saved by name, such as "Porcelain floor". */
 export const combination = recordType({
   fields: {
     name: requiredText('Give the combination a name.', 60),

@@ -13,7 +13,6 @@ import {move} from './move.js';
 import {payment, paymentCheck} from './payment.js';
 import {photo} from './photo.js';
 import {quote} from './quote.js';
-import {takeOff} from './takeOff.js';
 import {undo} from './undo.js';
 import {variation} from './variation.js';
 
@@ -34,7 +33,6 @@ export const RECORD_TYPES = {
   paymentCheck,
   photo,
   quote,
-  takeOff,
   undo,
   variation,
 };

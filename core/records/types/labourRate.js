@@ -1,4 +1,4 @@
-import {FIGURES} from '../../takeoff/figures.js';
+import {FIGURES} from '../../tiling/figures.js';
 import {
   choiceField,
   flagField,

@@ -1,5 +1,5 @@
-import {FIGURES} from '../../takeoff/figures.js';
-import {MATERIAL_KINDS} from '../../takeoff/products.js';
+import {FIGURES} from '../../tiling/figures.js';
+import {MATERIAL_KINDS} from '../../tiling/products.js';
 import {
   choiceField,
   flagField,

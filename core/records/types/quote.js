@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import {partSchema, zoneChoicesSchema} from '../choiceFields.js';
 import {draftType} from '../draftType.js';
 import {
   choiceField,
@@ -14,6 +15,7 @@ export const quote = draftType('quote', {
   shelf: 'quotes',
   texts: ['scope', 'exclusions'],
   ignored: ['validUntil'],
+  lists: {choices: zoneChoicesSchema, parts: partSchema},
   fields: {
     scope: longTextField,
     exclusions: longTextField,

@@ -5,6 +5,7 @@ import {businessIn, isRecordType, recordIn} from '../../records/books.js';
 import {inWords, labelled} from '../../records/describeChange.js';
 import {valueAtPath} from '../../records/paths.js';
 import {RECORD_TYPES} from '../../records/types/index.js';
+import {describePricedItem} from './pricedItems.js';
 
 const LABELS = {
   customerId: 'Customer',
@@ -72,17 +73,20 @@ export const describeClash = (books, {type, record, clash}) => {
   const subject = [job?.title, nameOf(type, record)]
     .filter(Boolean)
     .join(' · ');
+  const priced = describePricedItem(books, record, clash.path);
   const item =
     itemId &&
-    (valueAtPath(rules, record, `${name}/${itemId}`)?.description || 'a line');
+    (priced?.item ||
+      valueAtPath(rules, record, `${name}/${itemId}`)?.description ||
+      'a line');
   if (clash.isRemoval) {
     return {subject: job?.title, label: item || nameOf(type, record)};
   }
   const field = itemField ?? name;
-  const label = LABELS[field] ?? labelled(field);
+  const label = priced?.label ?? LABELS[field] ?? labelled(field);
   const values = [valueAtPath(rules, record, clash.path), clash.value];
-  const [standing, other] = values.map(each =>
-    valueInWords(books, field, each),
+  const [standing, other] = values.map(
+    each => priced?.inWords(each) ?? valueInWords(books, field, each),
   );
   return {
     subject,

@@ -5,7 +5,7 @@ import {formatDay} from '../../calendar/index.js';
 import {idField, signedField} from '../../records/fields.js';
 import {lineSchema, MAX_LINES} from '../../records/line.js';
 import {variation} from '../../records/types/variation.js';
-import {CHANGES_ROOM} from '../../takeoff/lines/editing.js';
+import {CHANGES_ROOM} from '../../pricing/rooms.js';
 import {isUndone, standingFacts} from '../facts.js';
 import {materialsIn} from './amounts.js';
 

@@ -148,12 +148,13 @@ export const laterQuoteFor = (file, draft) => {
     return null;
   }
   const {quote, lines, discount, detail} = accepted;
-  const dropped = draft.lines.map(({id}) => ({id, remove: true}));
+  const removalsOf = items => items.map(({id}) => ({id, remove: true}));
   return {
     quote,
     fields: {
       quoteId: quote.id,
-      lines: [...dropped, ...billedLinesOf(lines)],
+      lines: [...removalsOf(draft.lines), ...billedLinesOf(lines)],
+      overrides: removalsOf(draft.overrides),
       discount,
       detail,
       vatRate: null,

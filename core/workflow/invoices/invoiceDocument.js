@@ -18,8 +18,15 @@ import {invoiceContent} from './invoiceContent.js';
 import {describeInvoice} from './invoiceWording.js';
 import {priceInvoice} from './priceInvoice.js';
 
-const {jobId, createdAt, revisionOf, dueOn, materialsCost, ...choices} =
-  invoice.fields;
+const {
+  jobId,
+  createdAt,
+  revisionOf,
+  overrides,
+  dueOn,
+  materialsCost,
+  ...choices
+} = invoice.fields;
 
 const sum = withDefault(numberField(-LARGEST_NUMBER, LARGEST_NUMBER), 0);
 const amounts = {subtotal: sum, vat: sum, materials: sum};

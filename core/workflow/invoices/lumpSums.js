@@ -2,8 +2,8 @@
 // a price and a rate for all that it charges, so the job or each room is billed as
 // one item, which lists the lines that it `includes`.
 import {lineSchema} from '../../records/line.js';
-import {isUnpriced, linesByRoom, NO_ROOM} from '../../takeoff/lines/editing.js';
-import {sharedOut} from '../../takeoff/lines/sharedLines.js';
+import {isUnpriced, linesByRoom, NO_ROOM} from '../../pricing/rooms.js';
+import {sharedOut} from '../../pricing/sharedLines.js';
 
 const WORK_ROOM = 'The work';
 

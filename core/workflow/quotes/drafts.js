@@ -1,8 +1,8 @@
 // Which quote a job is working on, and how a new one starts.
 import {recordIn, recordsIn} from '../../records/books.js';
 import {isSent} from '../../records/draftType.js';
-import {linesForAnotherJob} from '../../takeoff/lines/editing.js';
-import {draftLinesOf} from '../../takeoff/lines/follow.js';
+import {linesForAnotherJob} from '../../pricing/editing.js';
+import {draftLinesOf} from '../../pricing/draftLines.js';
 import {
   draftFieldsOf,
   draftRevisionOf,
@@ -72,6 +72,9 @@ export const quoteCopyEdit = (books, quote, jobId, newId) => ({
     jobId,
     revisionOf: null,
     showsPlan: {},
+    choices: [],
+    parts: [],
+    overrides: [],
     ...(isForContractor(books, jobId) !==
       isForContractor(books, quote.jobId) && {
       cancellationNotice:

@@ -8,3 +8,5 @@ export * from './followUp.js';
 export * from './quoteStatus.js';
 export * from './signature.js';
 export * from './timeline.js';
+export * from './quoteToPrice.js';
+export * from './shoppingList.js';

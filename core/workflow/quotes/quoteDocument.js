@@ -4,6 +4,7 @@ import * as z from 'zod';
 import {addDays, formatLongDay} from '../../calendar/index.js';
 import {formatMoney} from '../../money/format.js';
 import {less, lineTotalOf, percentOf, sumOf} from '../../money/pennies.js';
+import {productsIn} from '../../pricing/priceList.js';
 import {
   dayField,
   flagField,
@@ -24,8 +25,17 @@ import {changeListOf, revisionNoteOf} from './changes.js';
 import {depositAskedOn} from './deposit.js';
 import {pricedWithExtras} from './extras.js';
 
-const {jobId, createdAt, revisionOf, lines, showsPlan, ...choices} =
-  quote.fields;
+const {
+  jobId,
+  createdAt,
+  revisionOf,
+  lines,
+  choices,
+  parts,
+  overrides,
+  showsPlan,
+  ...printed
+} = quote.fields;
 
 const MAX_EXTRAS = 50;
 const MOST_LINE_CHANGES = 4;
@@ -104,7 +114,7 @@ const termsOf = (business, customer, file) => {
 
 export const quoteDocument = {
   schema: z.object({
-    ...choices,
+    ...printed,
     ...documentFields,
     lines: documentFields.lines.refine(
       all => all.filter(line => line.optional).length <= MAX_EXTRAS,
@@ -125,7 +135,7 @@ export const quoteDocument = {
     plans: plansSchema,
   }),
   series: () => 'Q',
-  content: ({business, customer, file, draft, today}) => ({
+  content: ({books, business, customer, file, draft, today}) => ({
     ...draft,
     ...termsOf(business, customer, file),
     changesNet: sumOf(changesOn(file).map(({amount}) => amount)),
@@ -134,7 +144,7 @@ export const quoteDocument = {
     validUntil: addDays(today, business.quoteValidityDays),
     intro: business.intro,
     terms: business.terms,
-    plans: plansOf(file, draft),
+    plans: plansOf(file, draft, productsIn(books)),
   }),
   price,
   problem,

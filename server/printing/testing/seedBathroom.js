@@ -3,7 +3,7 @@ import {
   FERN_TILING,
   BATHROOM_AREA,
   BATHROOM_QUOTE,
-  BATHROOM_TAKE_OFFS,
+  bathroomChoices,
 } from '../../../core/documents/testing/bathroom.js';
 
 /** Gives a signed-in client's business the worked bathroom, as a draft quote. */
@@ -12,9 +12,10 @@ export const seedBathroom = async client => {
   const customerId = await client.add('customer', EXAMPLE_CUSTOMER);
   const jobId = await client.add('job', {customerId, title: 'Family bathroom'});
   const areaId = await client.add('area', {jobId, ...BATHROOM_AREA});
-  for (const takeOff of BATHROOM_TAKE_OFFS) {
-    await client.add('takeOff', {jobId, areaId, ...takeOff});
-  }
-  const quoteId = await client.add('quote', {jobId, ...BATHROOM_QUOTE});
+  const quoteId = await client.add('quote', {
+    jobId,
+    choices: bathroomChoices(areaId),
+    ...BATHROOM_QUOTE,
+  });
   return {customerId, jobId, quoteId};
 };

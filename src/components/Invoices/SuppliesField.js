@@ -17,6 +17,7 @@ import {
 import {ProductAmount} from '~components/Materials/ProductAmount';
 import {supplyFields} from '~config/lineFields';
 import {formatCount, formatUnit, materialsToOmit, productLine} from '~core';
+import {useProductsById} from '~hooks/useProducts';
 import {newId} from '~utils/newId';
 
 const isMaterial = ({kind}) => kind !== 'labour';
@@ -62,7 +63,10 @@ const SupplySheet = ({toOmit, onAdd, onClose}) => {
     }),
   });
   const add = form.submit(({product, qty}) => {
-    onAdd({...(toOmit ? product : productLine(product)), qty, id: newId()});
+    const {key, note, lineTotal, ...line} = toOmit
+      ? product
+      : productLine(product);
+    onAdd({...line, qty, id: newId()});
     onClose();
   });
   return (
@@ -87,6 +91,7 @@ export const SuppliesField = ({
   onChange,
   ...frame
 }) => {
+  const products = useProductsById();
   const [isAdding, setAdding] = useState(false);
   return (
     <FieldFrame {...frame}>
@@ -117,7 +122,7 @@ export const SuppliesField = ({
       />
       {isAdding && (
         <SupplySheet
-          toOmit={isOmission && materialsToOmit(file, value)}
+          toOmit={isOmission && materialsToOmit(file, products, value)}
           onAdd={line => onChange([...value, line])}
           onClose={() => setAdding(false)}
         />

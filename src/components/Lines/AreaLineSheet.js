@@ -5,13 +5,14 @@ import {
   ActionButton,
   Field,
   NothingYet,
+  Notice,
   Sheet,
   useFieldValues,
   useFields,
 } from '~components/Common';
 import {ProductField} from '~components/Materials/ProductField';
 import {areaLineFields, zoneOption} from '~config/lineFields';
-import {jobZonesOf, zoneLine} from '~core';
+import {jobZonesOf, needsCharged, zoneLine} from '~core';
 import {useJobFile} from '~hooks/useBooks';
 import {LineTotal} from './LineTotal';
 
@@ -21,10 +22,16 @@ export const AreaLineSheet = ({type, id, jobId, editor, currency, onClose}) => {
   const navigation = useNavigation();
   const zones = jobZonesOf(useJobFile(jobId));
   const options = zones.map(zoneOption);
-  const form = useFields(areaLineFields, {values: {place: options[0]?.value}});
+  const chargedIn = ({areaId, id: zoneId}) =>
+    needsCharged(editor.entries, {areaId, zoneId}).map(need => need.product);
+  const first = zones.find(each => chargedIn(each).length === 0) ?? zones[0];
+  const form = useFields(areaLineFields, {values: {place: first?.key}});
   const {place, product} = useFieldValues(form).values;
   const zone = zones.find(({key}) => key === place);
   const line = zone && product && zoneLine(product, zone);
+  const charged = zone ? chargedIn(zone) : [];
+  const same = charged.find(each => each.id === product?.id);
+  const already = same ?? charged.find(each => each.kind === 'labour');
 
   const leaveFor = (route, params) => () => {
     onClose();
@@ -36,7 +43,14 @@ export const AreaLineSheet = ({type, id, jobId, editor, currency, onClose}) => {
     <Sheet
       title="Area × rate"
       onClose={onClose}
-      footer={zone && <ActionButton label="Add line" onPress={add} />}>
+      footer={
+        zone && (
+          <ActionButton
+            label={same ? 'Add it again' : 'Add line'}
+            onPress={add}
+          />
+        )
+      }>
       {zones.length > 0 ? (
         <>
           <Field form={form} name="place" options={options} />
@@ -47,6 +61,12 @@ export const AreaLineSheet = ({type, id, jobId, editor, currency, onClose}) => {
             accepts={isByArea}
             adds="labour"
           />
+          {already && (
+            <Notice
+              tone={same ? 'warning' : 'info'}
+              text={`${zone.label} is already charged for ${already.name}.`}
+            />
+          )}
           <LineTotal {...{line, currency}} />
           {type === 'quote' && zone && (
             <ActionButton

@@ -5,7 +5,8 @@ import Grid from 'lucide-react-native/icons/grid-2x2';
 import Trash from 'lucide-react-native/icons/trash-2';
 import {ActionButton, ButtonRow, Stack} from '~components/Common';
 
-export const LineActions = ({line, editor, saveThen, onClose}) => {
+export const LineActions = ({entry, editor, saveThen, onClose}) => {
+  const {line} = entry;
   const navigation = useNavigation();
   const remove = () => {
     onClose();
@@ -13,7 +14,7 @@ export const LineActions = ({line, editor, saveThen, onClose}) => {
   };
   return (
     <Stack gap="sm">
-      {editor.takeOffsBehind(line).map(({label, params}) => (
+      {editor.zonesBehind(entry).map(({label, params}) => (
         <ActionButton
           key={`${params.areaId} ${params.zoneId}`}
           compact

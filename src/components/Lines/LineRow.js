@@ -17,6 +17,7 @@ const marksOf = ({
   wasQty,
   measuredQty,
   isAdrift,
+  hasOldEdge,
   listedPrice,
   currency,
 }) => {
@@ -41,6 +42,7 @@ const marksOf = ({
       hasMoved ? 'warning' : 'neutral',
       `Your quantity${measured}`,
     ],
+    hasOldEdge && ['warning', 'Your length; remeasured since'],
     hasOwnPrice(line) && ['neutral', 'Your price'],
     isRelisted && [
       'warning',

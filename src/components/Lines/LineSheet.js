@@ -71,7 +71,7 @@ const LineForm = ({type, entry, editor, currency, onClose}) => {
         : all;
       // Going on to something else is no answer to a new listed price, or a new measure.
       const seen = next
-        ? {
+        ? entry && {
             ...entry,
             ...(!('unitPrice' in changed) && {listed: null}),
             ...(!('qty' in changed) && {measuredQty: null}),
@@ -126,7 +126,7 @@ const LineForm = ({type, entry, editor, currency, onClose}) => {
         lines={editor.lines.filter(other => other !== line && !other.optional)}
       />
       <Field form={form} name="keep" />
-      {line && <LineActions {...{line, editor, saveThen, onClose}} />}
+      {entry && <LineActions {...{entry, editor, saveThen, onClose}} />}
     </Sheet>
   );
 };

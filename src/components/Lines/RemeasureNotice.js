@@ -1,7 +1,7 @@
 // Says which lines a change to the job's areas has moved, or left behind.
 import Ruler from 'lucide-react-native/icons/ruler';
 import {Notice} from '~components/Common';
-import {formatCount, formatMoney, lineTotalOf} from '~core';
+import {formatCount, formatMoney, isResized, lineTotalOf} from '~core';
 
 const MOST_LISTED = 5;
 
@@ -24,7 +24,7 @@ const listed = texts => {
 /** `entries` come from core's `remeasuredIn`. */
 export const RemeasureNotice = ({
   entries,
-  title = 'The lines have followed a remeasure',
+  title = `The lines have followed ${entries.some(isResized) ? 'Materials & Rates' : 'a remeasure'}`,
   action,
 }) =>
   entries.length > 0 && (

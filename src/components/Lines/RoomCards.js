@@ -8,6 +8,7 @@ import {
   linesByRoom,
   movableRoomsOf,
   NO_ROOM,
+  outdatedEdgesOf,
 } from '~core';
 import {space} from '~theme';
 import {LineRow} from './LineRow';
@@ -73,11 +74,13 @@ const RoomCardList = ({entries, currency, onOpen, onMove, onMoveRoom}) => {
           />
         )}
         {lines.map(line => {
-          const {wasQty, measuredQty, isAdrift, listed} = byId.get(line.id);
+          const entry = byId.get(line.id);
+          const {wasQty, measuredQty, isAdrift, listed} = entry;
           return (
             <LineRow
               key={line.id}
               {...{line, wasQty, measuredQty, isAdrift, currency, onOpen}}
+              hasOldEdge={outdatedEdgesOf(entry).length > 0}
               listedPrice={listed?.unitPrice}
               onMove={isTopUp(line) ? undefined : onMove}
               isFirst={line === movable[0]}

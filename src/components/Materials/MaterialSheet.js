@@ -24,13 +24,23 @@ export const MaterialSheet = ({record, kind = 'other', ...sheet}) => {
   });
   const {typed} = useFieldValues(form);
   const units = unitOptionsOf(typed.kind);
+  // A price per m² is no price per box, so it is asked for again where its unit cannot stay.
+  const changeKind = next => {
+    const {unit} = typed;
+    const isPriced = Boolean(typed.unitPrice || typed.cost);
+    const keepsUnit = MATERIAL_KINDS[next].units.includes(unit);
+    form.fill({
+      ...usualFor(next),
+      ...(isPriced && (keepsUnit ? {unit} : {unitPrice: null, cost: null})),
+    });
+  };
   return (
     <ListedSheet type="material" noun="material" {...{record, form}} {...sheet}>
       <Field form={form} name="name" />
       <Field
         form={form}
         name="kind"
-        onChange={next => next !== typed.kind && form.fill(usualFor(next))}
+        onChange={next => next !== typed.kind && changeKind(next)}
       />
       {units.length > 1 && <Field form={form} name="unit" options={units} />}
       <FieldPairs form={form} names={['unitPrice', 'cost']} />

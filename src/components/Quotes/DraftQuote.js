@@ -42,7 +42,7 @@ export const DraftQuote = ({file, quote, document, onProblem}) => {
     <Columns>
       <Column>
         <LinesEditor type="quote" id={quote.id} currency={currency}>
-          {quote.lines.length > 0 && (
+          {document.lines.length > 0 && (
             <Card>
               <TotalRows rows={plainTotalRows(document)} currency={currency} />
             </Card>
@@ -73,7 +73,7 @@ export const DraftQuote = ({file, quote, document, onProblem}) => {
               </Stack>
             </Card>
           </Section>
-          <QuotePlans {...{file, quote}} />
+          <QuotePlans {...{file, quote}} lines={document.lines} />
         </OutOfSight>
       </Column>
     </Columns>

@@ -4,9 +4,9 @@ import {preferenceFields} from '~config/preferenceFields';
 import {planChoicesOf} from '~core';
 import {useEdits} from '~hooks/useEdits';
 
-export const QuotePlans = ({file, quote}) => {
+export const QuotePlans = ({file, quote, lines}) => {
   const {change} = useEdits();
-  const choices = planChoicesOf(file, quote);
+  const choices = planChoicesOf(file, {...quote, lines});
   const save = fields => change('quote', quote.id, fields);
   return (
     choices.length > 0 && (

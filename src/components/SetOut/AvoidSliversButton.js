@@ -9,7 +9,13 @@ import {countOf} from '~utils/countOf';
 const afterPaint = () =>
   new Promise(resolve => requestAnimationFrame(() => setTimeout(resolve)));
 
-export const AvoidSliversButton = ({faces, tiling, onChange, ...rest}) => {
+export const AvoidSliversButton = ({
+  faces,
+  tiling,
+  onChange,
+  onUndo,
+  ...rest
+}) => {
   const avoid = async () => {
     await afterPaint();
     const better = avoidSlivers(faces, tiling);
@@ -28,7 +34,7 @@ export const AvoidSliversButton = ({faces, tiling, onChange, ...rest}) => {
       {
         tone: 'success',
         about: 'setOut',
-        action: {label: 'Undo', onPress: () => onChange(tiling)},
+        action: {label: 'Undo', onPress: () => onUndo(tiling.setOut)},
       },
     );
   };

@@ -3,13 +3,13 @@ import {useMemo, useRef, useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {Card, useIsLargeText, Words} from '~components/Common';
-import {drawSetOut} from '~core';
+import {drawSetOut, tilingSummary} from '~core';
 import {inThisFrame} from '~native/inThisFrame';
 import {stopFlings} from '~native/stopFlings';
 import {space} from '~theme';
 import {scaleToFit} from './fitFace';
 import {TileDrawing} from './TileDrawing';
-import {drawingCaption, tilingSummary} from './wording';
+import {drawingCaption} from './wording';
 
 // Large, it keeps to one line that scrolls, to leave the drawing its height.
 const Caption = ({text}) => {

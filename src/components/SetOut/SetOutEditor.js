@@ -14,7 +14,7 @@ import {
   useIsOnItsSide,
   Words,
 } from '~components/Common';
-import {TILE_PATTERNS} from '~core';
+import {TILE_PATTERNS, tilingSummary} from '~core';
 import {useSetOut} from '~hooks/useSetOut';
 import {sizes, space} from '~theme';
 import {AvoidSliversButton} from './AvoidSliversButton';
@@ -22,7 +22,7 @@ import {NudgeButtons} from './NudgeButtons';
 import {SetOutCanvas} from './SetOutCanvas';
 import {StartButtons} from './StartButtons';
 import {TileCounts} from './TileCounts';
-import {faceLabel, tilingSummary} from './wording';
+import {faceLabel} from './wording';
 
 const Labelled = ({label, children}) => (
   <Stack gap="xs" style={styles.inset}>
@@ -31,7 +31,13 @@ const Labelled = ({label, children}) => (
   </Stack>
 );
 
-export const SetOutEditor = ({zone, tiling: opened, onChange, onClose}) => {
+export const SetOutEditor = ({
+  zone,
+  tiling: opened,
+  onChange,
+  onUndo,
+  onClose,
+}) => {
   const {faces} = zone;
   const setOut = useSetOut(faces, opened, onChange);
   const {tiling, face, counts} = setOut;
@@ -43,6 +49,7 @@ export const SetOutEditor = ({zone, tiling: opened, onChange, onClose}) => {
       faces={faces}
       tiling={tiling}
       onChange={setOut.change}
+      onUndo={onUndo}
     />
   );
   return (

@@ -1,19 +1,23 @@
 // The chosen tile drawn on a zone, with its counts and the way into the full set-out.
 // `onChange` is given the whole tiling. Nothing shows until the tile has a size.
 import Move from 'lucide-react-native/icons/move';
-import {useEffect, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {ActionButton, Card, Row, Tappable} from '~components/Common';
+import {hasSetOut, tilingSummary} from '~core';
 import {useCheckedTiling, useTileCounts} from '~hooks/useSetOut';
 import {dismissToastAbout} from '~utils/notify';
 import {AvoidSliversButton} from './AvoidSliversButton';
 import {FaceThumbnails} from './FaceThumbnails';
 import {SetOutEditor} from './SetOutEditor';
 import {TileCounts} from './TileCounts';
-import {tilingSummary} from './wording';
 
 const Preview = ({zone, tiling, onChange}) => {
   const [isOpen, setIsOpen] = useState(false);
   const counts = useTileCounts(zone.faces, tiling);
+  // Undo comes later, and must leave alone a pattern that was chosen meanwhile.
+  const latest = useRef(null);
+  latest.current = setOut => onChange({...tiling, setOut});
+  const restore = setOut => latest.current(setOut);
   const open = () => setIsOpen(true);
   return (
     <Card>
@@ -33,6 +37,7 @@ const Preview = ({zone, tiling, onChange}) => {
               faces={zone.faces}
               tiling={tiling}
               onChange={onChange}
+              onUndo={restore}
             />
           )}
           <ActionButton
@@ -50,6 +55,7 @@ const Preview = ({zone, tiling, onChange}) => {
           zone={zone}
           tiling={tiling}
           onChange={onChange}
+          onUndo={restore}
           onClose={() => setIsOpen(false)}
         />
       )}
@@ -61,7 +67,7 @@ export const SetOutPreview = ({zone, tiling, onChange}) => {
   const checked = useCheckedTiling(tiling);
   // The Undo of a set-out has nothing to act on once its screen has gone.
   useEffect(() => () => dismissToastAbout('setOut'), []);
-  return checked && zone.faces.length > 0 ? (
+  return checked && hasSetOut(checked) && zone.faces.length > 0 ? (
     <Preview zone={zone} tiling={checked} onChange={onChange} />
   ) : null;
 };

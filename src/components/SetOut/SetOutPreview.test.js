@@ -13,7 +13,7 @@ import {
   kitchen,
   plainFace,
   tiles,
-} from '../../../core/takeoff/setout/testing/faces';
+} from '../../../core/tiling/setout/testing/faces';
 import {control, see, tap} from '../../testing';
 import {SetOutPreview} from './SetOutPreview';
 

@@ -1,9 +1,6 @@
 // What the set-out says about itself.
-import {TILE_PATTERNS, formatQuantity, sliverLimitMm} from '~core';
+import {formatQuantity, sliverLimitMm, tilingSummary} from '~core';
 import {countOf} from '~utils/countOf';
-
-export const tilingSummary = ({tileWidthMm, tileHeightMm, pattern}) =>
-  `${tileWidthMm} × ${tileHeightMm} mm, ${TILE_PATTERNS.find(each => each.value === pattern).label.toLowerCase()}`;
 
 export const countsSummary = (counts, tiling) => {
   if (counts.estimated) {

@@ -20,14 +20,16 @@ const Supply = ({kind, ...field}) => (
   />
 );
 
-export const SuppliesSection = ({form, zone}) => (
+export const SuppliesSection = ({form, typed, zone}) => (
   <Section title="Materials">
     <Card>
       <Supply
         form={form}
         kind="adhesive"
         onChange={adhesive =>
-          adhesive && form.fill({kgPerM2: adhesive.kgPerM2})
+          adhesive &&
+          adhesive.id !== typed.adhesive?.id &&
+          form.fill({kgPerM2: adhesive.kgPerM2})
         }
       />
       <Field form={form} name="kgPerM2" />

@@ -7,11 +7,11 @@ import {space} from '~theme';
 export const TakeOffRows = ({priced: {rows, total}, currency}) => (
   <Section title="On the quote">
     <Card rows>
-      {rows.map(({line, working}) => (
+      {rows.map(({line, working, measuredQty}) => (
         <LineRow
-          key={`${line.source.kind} ${line.source.key}`}
+          key={line.id}
           note={working}
-          {...{line, currency}}
+          {...{line, measuredQty, currency}}
         />
       ))}
       <View style={styles.total}>

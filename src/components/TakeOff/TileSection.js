@@ -4,24 +4,50 @@ import {Card, Field, Notice, OutOfSight, Section} from '~components/Common';
 import {FieldPairs} from '~components/Materials/FieldPairs';
 import {ProductField} from '~components/Materials/ProductField';
 import {SetOutPreview} from '~components/SetOut';
-import {formatCount, formatUnit, packOf, wasteAfter} from '~core';
+import {
+  formatCount,
+  formatUnit,
+  hasOwnWaste,
+  packOf,
+  patternWasteOf,
+  tilingOf,
+} from '~core';
 import {OwnTileSheet} from './OwnTileSheet';
 
 const isTile = product => product.kind === 'tile';
 
-export const TileSection = ({form, typed, zone, takeOff, spare}) => {
+const isSameTile = (one, other) =>
+  ['id', 'tileWidthMm', 'tileHeightMm'].every(
+    name => one[name] === other[name],
+  );
+
+export const TileSection = ({form, typed, zone, choices, spare, isCarried}) => {
   const [isTyping, setTyping] = useState(false);
 
   const layAs = pattern => {
-    const wastePercent = wasteAfter(
-      Number(typed.wastePercent),
-      typed.pattern,
-      pattern,
-    );
-    form.fill({pattern, ...(wastePercent && {wastePercent})});
+    const isWasteTyped = hasOwnWaste({
+      ...typed,
+      wastePercent: Number(typed.wastePercent),
+      tiling: typed,
+    });
+    const wastePercent = patternWasteOf(pattern);
+    form.fill({pattern, isWasteTyped, ...(!isWasteTyped && {wastePercent})});
   };
   const packUnit = typed.tile && packOf(typed.tile).unit;
-  const startAfresh = () => form.fill({setOut: null, spareBoxes: null});
+
+  const chooseTile = tile => {
+    if (tile && typed.tile && isSameTile(tile, typed.tile)) {
+      return;
+    }
+    // These were about the other tile, as was a pattern from last time.
+    form.fill({setOut: null, spareBoxes: null, customerSupplies: false});
+    if (
+      isCarried &&
+      !form.typedChanges().some(([name]) => name === 'pattern')
+    ) {
+      layAs('straight');
+    }
+  };
 
   return (
     <Section title="Tiles">
@@ -39,7 +65,7 @@ export const TileSection = ({form, typed, zone, takeOff, spare}) => {
             subtitle: 'Type its size, just for this job',
             onPress: () => setTyping(true),
           }}
-          onChange={startAfresh}
+          onChange={chooseTile}
         />
         <Field form={form} name="pattern" onChange={layAs} />
         <FieldPairs
@@ -56,10 +82,10 @@ export const TileSection = ({form, typed, zone, takeOff, spare}) => {
         <Field form={form} name="customerSupplies" />
       </Card>
       <OutOfSight>
-        {typed.tile && takeOff?.tiling && (
+        {typed.tile && choices?.tile && (
           <SetOutPreview
             zone={zone}
-            tiling={takeOff.tiling}
+            tiling={tilingOf(choices)}
             onChange={({pattern, setOut}) => {
               layAs(pattern);
               form.fill({setOut});
@@ -80,7 +106,7 @@ export const TileSection = ({form, typed, zone, takeOff, spare}) => {
                 label: `Add ${formatCount(spare.extraBoxes, packUnit)}`,
                 onPress: () =>
                   form.fill({
-                    spareBoxes: takeOff.spareBoxes + spare.extraBoxes,
+                    spareBoxes: choices.spareBoxes + spare.extraBoxes,
                   }),
               },
             ]}
@@ -91,9 +117,9 @@ export const TileSection = ({form, typed, zone, takeOff, spare}) => {
         <OwnTileSheet
           tile={typed.tile}
           onClose={() => setTyping(false)}
-          onSave={choices => {
-            form.fill(choices);
-            startAfresh();
+          onSave={own => {
+            chooseTile(own.tile);
+            form.fill(own);
           }}
         />
       )}

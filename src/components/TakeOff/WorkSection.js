@@ -63,6 +63,9 @@ export const WorkSection = ({form, typed, currency}) => {
           adds="labour"
           none="No labour"
           placeholder="Choose a rate"
+          onChange={rate =>
+            rate?.id !== labour?.id && form.fill({labourQty: 1})
+          }
         />
         <Field
           form={form}

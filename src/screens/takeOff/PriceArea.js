@@ -11,6 +11,10 @@ import {
   Words,
 } from '~components/Common';
 import {StarterOffer} from '~components/Materials/StarterOffer';
+import {
+  SameAsLastTime,
+  TypedLinesGoing,
+} from '~components/TakeOff/ChoiceNotices';
 import {Combinations, SaveCombination} from '~components/TakeOff/Combinations';
 import {SuppliesSection} from '~components/TakeOff/SuppliesSection';
 import {TakeOffRows} from '~components/TakeOff/TakeOffRows';
@@ -22,8 +26,19 @@ import {useTakeOff} from '~hooks/useTakeOff';
 
 const PriceZone = ({zone, jobId, quoteId}) => {
   const {currency, vatRate} = useBusiness();
-  const {form, typed, priced, lastPriced, spare, revises, isQuoted, ...deeds} =
-    useTakeOff({zone, jobId, quoteId});
+  const {
+    form,
+    typed,
+    priced,
+    lastPriced,
+    spare,
+    revises,
+    isQuoted,
+    isCarried,
+    gone,
+    typedOver,
+    ...actions
+  } = useTakeOff({zone, jobId, quoteId});
 
   return (
     <ScreenFrame
@@ -49,7 +64,7 @@ const PriceZone = ({zone, jobId, quoteId}) => {
           </Row>
           <ActionButton
             label={isQuoted ? 'Update quote' : 'Add to quote'}
-            onPress={deeds.save}
+            onPress={actions.save}
           />
         </>
       }>
@@ -59,29 +74,31 @@ const PriceZone = ({zone, jobId, quoteId}) => {
         />
       )}
       <StarterOffer />
-      <Combinations onApply={deeds.apply} />
+      <Combinations onApply={actions.apply} />
+      <SameAsLastTime {...{isCarried, gone}} onClear={actions.startBlank} />
+      <TypedLinesGoing lines={typedOver} currency={currency} />
       <Columns>
         <Column>
           <TileSection
-            takeOff={lastPriced?.takeOff}
-            {...{form, typed, zone, spare}}
+            choices={lastPriced?.fields}
+            {...{form, typed, zone, spare, isCarried}}
           />
         </Column>
         <Column>
           <OutOfSight>
             <WorkSection {...{form, typed, currency}} />
-            <SuppliesSection {...{form, zone}} />
+            <SuppliesSection {...{form, typed, zone}} />
             {priced?.rows?.length > 0 && (
               <>
                 <TakeOffRows {...{priced, currency}} />
-                <SaveCombination choices={priced.takeOff} />
+                <SaveCombination choices={priced.fields} />
               </>
             )}
             {isQuoted && (
               <ActionButton
                 kind="danger"
                 label="Take off this quote"
-                onPress={deeds.drop}
+                onPress={actions.drop}
               />
             )}
           </OutOfSight>

@@ -27,7 +27,7 @@ const sourcesOf = ({quote, changes}) =>
     .join(' and ');
 
 const ItemToTick = ({item, onPress}) => {
-  const {detail, qty, needed, inHand, unit} = item;
+  const {detail, note, qty, needed, inHand, unit} = item;
   const isTicked = qty === 0;
   const isShort = !isTicked && inHand > 0;
   const had = `${formatCount(needed, unit)} in all, and you have ${formatQuantity(inHand)}`;
@@ -35,7 +35,7 @@ const ItemToTick = ({item, onPress}) => {
     <TickRow
       isTicked={isTicked}
       title={item.name}
-      subtitle={isShort ? `${detail}\n${had}`.trim() : detail}
+      subtitle={[detail, note, isShort && had].filter(Boolean).join('\n')}
       value={formatCount(isTicked ? needed : qty, unit)}
       onPress={onPress}
     />
@@ -85,8 +85,8 @@ const JobList = ({file}) => {
             ))}
           </Card>
           <Words variant="small" tone="muted">
-            Quantities follow today’s measurements. Tick what you already have,
-            and it is left off the order.
+            Quantities follow today’s measurements, unless you typed them. Tick
+            what you already have, and it is left off the order.
           </Words>
         </Section>
       )}

@@ -1,18 +1,18 @@
 // A tiler's steps with no screens, on a replica. The sample's story and the
 // benchmark's large business are both told with them, so Node runs this file too.
 import {
+  basisIn,
   choicesOf,
   draftQuoteOf,
   finalInvoiceFields,
   jobFileIn,
   listedProductsOf,
-  PATTERN_WASTE,
-  priceTakeOff,
-  pricingEdits,
+  patternWasteOf,
+  priceZone,
+  quoteEdits,
   quoteToPriceIn,
   recordIn,
   recordsIn,
-  withTile,
 } from '../../../core/index.js';
 
 /** `today()` gives the day that each step happens on. */
@@ -36,16 +36,15 @@ export const tilersSteps = ({replica, newId, today}) => {
   };
 
   const price = (jobId, choices) => {
-    const fields = {jobId, spareBoxes: 0, ...choices};
     const quote = quoteToPriceIn(books(), {jobId}, newId());
-    const priced = priceTakeOff({file: fileOf(jobId), quote, fields});
-    return commit(pricingEdits(quote, priced));
+    const {changes} = priceZone(basisIn(books(), jobId), quote, choices);
+    return commit(quoteEdits(quote, changes));
   };
 
   return {
     add,
 
-    /** A take-off's choices, from the starter list by name. */
+    /** A zone's choices, from the starter list by name. */
     choose: (tile, labour, {pattern = 'straight', trim} = {}) => {
       const listed = listedProductsOf(
         recordsIn(books(), 'material'),
@@ -53,14 +52,15 @@ export const tilersSteps = ({replica, newId, today}) => {
       );
       const named = name => listed.find(product => product.name === name);
       const choices = {
-        tiling: {pattern},
-        wastePercent: PATTERN_WASTE[pattern],
+        tile: named(tile),
+        tiling: {pattern, jointMm: 3},
+        wastePercent: patternWasteOf(pattern),
         adhesive: named('Flexible adhesive'),
         grout: named('Flexible grout'),
         trim: trim && named('Metal tile trim'),
         labour: named(labour),
       };
-      return choicesOf(withTile(choices, named(tile)));
+      return choicesOf(choices);
     },
 
     /** Gives the job's draft quote. `zones` are choices by zone id. */

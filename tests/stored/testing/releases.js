@@ -6,17 +6,32 @@ import {fileURLToPath} from 'node:url';
 import Sqlite from 'better-sqlite3';
 import pg from 'pg';
 
-import {recordIn} from '../../../core/index.js';
+import {
+  choicesAt,
+  jobFileIn,
+  recordIn,
+  reusableChoicesOf,
+} from '../../../core/index.js';
 import {sqliteFileIn} from '../../../server/database/open.js';
 import {signedInByLink} from '../../../server/testing/backups.js';
 import {freshSite, startServer} from '../../../server/testing/index.js';
 
 const STORED = new URL('..', import.meta.url);
 
+// 0.1.0 kept a zone's choices in a record of their own. They are now on its job's quotes.
+const assertHoldsChoices = (books, takeOff) => {
+  const file = jobFileIn(books, takeOff.jobId);
+  const held = choicesAt(file, file.quotes.at(-1), takeOff);
+  assert.deepEqual(reusableChoicesOf(held), reusableChoicesOf(takeOff));
+};
+
 // A later release may add fields, and must lose none. A version is opaque, so it may change.
 export const assertHolds = (books, {type, id, fields}) => {
-  const record = recordIn(books, type, id);
   const {version, ...stored} = JSON.parse(fields);
+  if (type === 'takeOff') {
+    return assertHoldsChoices(books, stored);
+  }
+  const record = recordIn(books, type, id);
   assert.deepEqual({...record, ...stored}, record, `${type} ${id}`);
 };
 

@@ -50,7 +50,7 @@ export const leaveUnfinished = ({onPhone, scratch}, jobId) =>
         draft: draftFrom(exampleAreas().bathroom),
         base: null,
       },
-      'choices for a floor': {...reusableChoicesOf(latest('takeOff')), jobId},
+      'choices for a floor': {...reusableChoicesOf(quote.choices[0]), jobId},
       [`message:${quote.id}`]: {message: 'As promised.', number: quote.number},
       paymentMethod: 'cash',
       hidesMargin: true,

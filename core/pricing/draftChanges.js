@@ -1,0 +1,57 @@
+// What is saved when the tiler works on a draft's lines.
+import isEqual from 'fast-deep-equal';
+import {byId} from './parts.js';
+
+/**
+ * The items that changed in each of a draft's lists, each with only its changed fields.
+ *
+ * @typedef {object} DraftChanges
+ * @example {overrides: [{id: 'grey', room: 'Hall'}], lines: [{id: 'skip', remove: true}]}
+ */
+export const combined = (...all) => {
+  const lists = {};
+  for (const [name, items] of all.flatMap(some => Object.entries(some || {}))) {
+    for (const item of items.filter(each => Object.keys(each).length > 1)) {
+      lists[name] ??= new Map();
+      lists[name].set(item.id, {...lists[name].get(item.id), ...item});
+    }
+  }
+  return Object.fromEntries(
+    Object.entries(lists).map(([name, items]) => [name, [...items.values()]]),
+  );
+};
+
+/** The id of `after`, and the fields in which it differs from `before`. */
+export const differenceOf = (before, after) =>
+  Object.fromEntries(
+    Object.entries(after).filter(
+      ([name, value]) => name === 'id' || !isEqual(before[name], value),
+    ),
+  );
+
+/** A draft's list as it will be once these items are saved. `blank` is a new item's defaults. */
+export const withItems = (items, changed = [], blank = {}) => [
+  ...items.map(item =>
+    byId(changed).has(item.id)
+      ? {...item, ...byId(changed).get(item.id)}
+      : item,
+  ),
+  ...changed
+    .filter(({id}) => !byId(items).has(id))
+    .map(item => ({...blank, ...item})),
+];
+
+// An edit with no fields changes nothing, but brings back what another phone has deleted.
+const areaKept = recordId => ({type: 'area', recordId, fields: {}});
+
+/** The edits that save `changes` to a draft, and keep the areas that they price. */
+export const draftEdits = (type, recordId, changes) => {
+  const {lines = [], choices = []} = changes;
+  const places = [...lines.map(({source}) => source), ...choices];
+  return [
+    ...[...new Set(places.map(place => place?.areaId))]
+      .filter(Boolean)
+      .map(areaKept),
+    {type, recordId, fields: changes},
+  ];
+};

@@ -1,0 +1,15 @@
+export * from './choices.js';
+export {draftEdits} from './draftChanges.js';
+export * from './draftLines.js';
+export * from './editing.js';
+export * from './gaps.js';
+export * from './jobZones.js';
+export * from './listPrices.js';
+export * from './margin.js';
+export {isTopUp} from './minimumCharges.js';
+export {calculatorLine, productLine, zoneLine} from './newLines.js';
+export * from './priceList.js';
+export * from './priceZone.js';
+export * from './rooms.js';
+export * from './sharedLines.js';
+export * from './starterList.js';

@@ -1,0 +1,103 @@
+// A part is one product in one zone, such as the hall's adhesive. A line pools parts.
+import {remember} from '../geometry/remember.js';
+import {partSchema} from '../records/choiceFields.js';
+
+/** In the order of their lines. Each item of preparation is a slot of its own. */
+const SLOTS = [
+  'labour',
+  'preparation',
+  'tile',
+  'leveller',
+  'adhesive',
+  'grout',
+  'trim',
+];
+
+// Ids are made from what they are for, so that two phones with no signal make the same ones.
+export const choicesIdOf = ({areaId, zoneId}) =>
+  `${areaId.slice(-40)}.${zoneId.slice(-20)}`;
+
+export const slotOf = partId => partId.slice(partId.lastIndexOf(':') + 1);
+
+const preparationSlotOf = ({id}) => `_${id.slice(-36).replace(/:/g, '_')}`;
+
+/** `choices` with each product passed through `change(product, slot)`, which may give null. */
+export const withEachProduct = (choices, change) => {
+  const next = {...choices};
+  for (const slot of SLOTS) {
+    next[slot] =
+      slot === 'preparation'
+        ? choices.preparation
+            .map(work => change(work, preparationSlotOf(work)))
+            .filter(Boolean)
+        : choices[slot] && change(choices[slot], slot);
+  }
+  return next;
+};
+
+export const partIdOf = (choices, slot) => `${choices.id}:${slot}`;
+
+export const byId = remember(items => new Map(items.map(x => [x.id, x])));
+
+export const isRemoved = ({editCount, removedAt}) => editCount === removedAt;
+
+export const asRemoved = ({id, editCount}) => ({id, removedAt: editCount});
+
+export const asRestored = ({id}) => ({id, removedAt: null});
+
+/** Puts a zone or a part on the quote, even if another phone has removed it meanwhile. */
+export const asEdited = ({id, editCount}) => ({
+  id,
+  editCount: editCount + 1,
+  removedAt: null,
+});
+
+export const NO_SETTINGS = partSchema.parse({id: 'none'});
+
+export const settingsOf = (draft, {id}) =>
+  byId(draft.parts).get(id) ?? {...NO_SETTINGS, id};
+
+const chosenIn = remember(choices => {
+  const parts = [];
+  withEachProduct(choices, (chosen, slot) =>
+    parts.push({id: partIdOf(choices, slot), slot, choices, chosen}),
+  );
+  return parts;
+});
+
+/**
+ * Every part of the zones that are on a draft, those that were left out too. An invoice has none.
+ *
+ * @typedef {object} Part
+ * @example {id: 'hall.main:grout', slot: 'grout', choices: ZoneChoices, chosen: ChosenProduct}
+ */
+export const partsOf = ({choices = []}) =>
+  choices.filter(each => !isRemoved(each)).flatMap(chosenIn);
+
+export const chargedPartsOf = draft =>
+  partsOf(draft).filter(part => !isRemoved(settingsOf(draft, part)));
+
+/** Labour is billed zone by zone, and a material is pooled. */
+export const firstLineIdOf = (choices, {id, kind}) =>
+  kind === 'labour' ? `${id.slice(-28)}.${choices.id}` : id.slice(-80);
+
+export const lineIdOf = ({choices, chosen}) =>
+  chosen.lineId ?? firstLineIdOf(choices, chosen);
+
+// Where two phones priced one zone, the later's positions may lack a product that the other chose.
+export const positionOf = ({choices: {positions}, slot}) =>
+  positions[slot] ?? Math.max(0, ...Object.values(positions));
+
+/** `choices` with each product on the line that `placeOf(product, slot)` gives as `{lineId, position}`. */
+export const withPlaces = (choices, placeOf) => {
+  const positions = {};
+  const placed = withEachProduct(choices, (chosen, slot) => {
+    const place = placeOf(chosen, slot);
+    if (!place) {
+      return chosen;
+    }
+    positions[slot] = place.position;
+    return {...chosen, lineId: place.lineId};
+  });
+  return {...placed, positions};
+};

@@ -1,0 +1,218 @@
+// What a zone's choices would do to a draft quote, and the changes that save them.
+import Big from 'big.js';
+import {remember} from '../geometry/remember.js';
+import {lineTotalOf, priceLines, sumOf} from '../money/index.js';
+import {zoneChoicesSchema} from '../records/choiceFields.js';
+import {MAX_LINES, TOO_MANY_LINES} from '../records/line.js';
+import {checkSpare, countTiles, hasSetOut} from '../tiling/setout/index.js';
+import {tilingOf} from './choices.js';
+import {combined, differenceOf} from './draftChanges.js';
+import {entriesOf} from './draftLines.js';
+import {lastSeenOf, nextPositionIn} from './editing.js';
+import {edgesOf} from './gaps.js';
+import {zoneAt} from './jobZones.js';
+import {isTopUp} from './minimumCharges.js';
+import {pool, workingOf} from './needs.js';
+import {
+  asEdited,
+  asRemoved,
+  asRestored,
+  settingsOf,
+  chargedPartsOf,
+  choicesIdOf,
+  firstLineIdOf,
+  lineIdOf,
+  partIdOf,
+  partsOf,
+  positionOf,
+  withEachProduct,
+  withPlaces,
+} from './parts.js';
+import {freeIdLike, poolKeysIn} from './pooling.js';
+import {BLANKS, withChanges, withSharedEffects} from './sharedEffects.js';
+
+const NOTHING_CHOSEN = 'Choose a tile, labour or a material first.';
+
+const isAt = place => choices =>
+  choices.areaId === place.areaId && choices.zoneId === place.zoneId;
+
+/** A zone's choices on this quote, even if it has been taken off; else on the job's latest quote that has any. */
+export const choicesAt = ({quotes}, quote, place) =>
+  [...quotes, quote].flatMap(x => x.choices).findLast(isAt(place)) ?? null;
+
+export const isZoneOn = (quote, place) =>
+  chargedPartsOf(quote).some(part => isAt(place)(part.choices));
+
+/** The entries that a zone is on, by the id of its part. */
+const entriesByPart = (entries, choicesId) =>
+  new Map(
+    entries.flatMap(entry =>
+      entry.parts
+        .filter(part => part.choices.id === choicesId)
+        .map(part => [part.id, entry]),
+    ),
+  );
+
+const isTypedOn = ({override: {quantity, price, wording}}) =>
+  Boolean(quantity || price || wording);
+
+/** `choices` with each product on a line: its own, else one that it can pool with, else a new one. */
+const placedOnLines = (entries, choices, keyOf) => {
+  const own = entriesByPart(entries, choices.id);
+  const placeOf = ({parts: [part]}) => ({
+    lineId: lineIdOf(part),
+    position: positionOf(part),
+  });
+  const places = new Map(
+    entries
+      .filter(({parts}) => parts.length > 0)
+      .reverse()
+      .map(entry => [keyOf(entry.parts[0]), placeOf(entry)]),
+  );
+  const taken = new Set(entries.map(({line}) => line.id));
+  let position = nextPositionIn(entries);
+  return withPlaces(choices, (chosen, slot) => {
+    const part = {id: partIdOf(choices, slot), slot, choices, chosen};
+    const key = keyOf(part);
+    const entry = own.get(part.id);
+    // Switching to the customer's own tiles must not lose what was typed on their line.
+    const isSole =
+      entry?.parts.length === 1 && entry.line.sourceId === chosen.id;
+    if (
+      entry &&
+      (keyOf(entry.parts[0]) === key || (isSole && isTypedOn(entry)))
+    ) {
+      return placeOf(entry);
+    }
+    if (!places.has(key)) {
+      const lineId = isSole
+        ? entry.line.id
+        : freeIdLike(firstLineIdOf(choices, chosen), id => taken.has(id));
+      taken.add(lineId);
+      places.set(key, {lineId, position: position++});
+    }
+    return places.get(key);
+  });
+};
+
+/** `{changes, undo}` that take a zone's own lines off, and its share of the pooled ones. */
+export const zoneTakenOff = (basis, quote, place) => {
+  const choices = quote.choices.find(isAt(place));
+  return {
+    changes: withSharedEffects(basis, quote, {choices: [asRemoved(choices)]}),
+    undo: {choices: [asRestored(choices)]},
+  };
+};
+
+const zoneChoicesFrom = (fields, id, zone) => {
+  const choices = zoneChoicesSchema.parse({...fields, id, removedAt: null});
+  const {trim} = choices;
+  const {tileWidthMm, tileHeightMm, ...tiling} = choices.tiling ?? {};
+  return {
+    ...withEachProduct(choices, ({isExample, ...product}) => product),
+    tiling: choices.tile && choices.tiling && tiling,
+    lastSeen: lastSeenOf(zone),
+    ...(trim && {
+      trim: {...trim, typedAgainst: trim.edgeM === null ? null : edgesOf(zone)},
+    }),
+  };
+};
+
+const changesFor = (basis, quote, fields) => {
+  const {areaId, zoneId} = fields;
+  const entries = entriesOf(basis, quote);
+  const stored = quote.choices.find(isAt(fields));
+  const id = stored?.id ?? choicesIdOf(fields);
+  const wanted = zoneChoicesFrom(fields, id, zoneAt(basis, fields));
+  const charged = entriesByPart(entries, id);
+  const parts = partsOf({choices: [wanted]}).flatMap(part => {
+    const settings = settingsOf(quote, part);
+    const was = charged.get(part.id)?.line;
+    if (!stored || was?.sourceId === part.chosen.id) {
+      return [];
+    }
+    // Another tile in place of an optional one is optional too. A part that comes back is not.
+    const afresh = {id: part.id, optional: false, replaces: []};
+    return {...(!was && differenceOf(settings, afresh)), ...asEdited(settings)};
+  });
+  const keyOf = poolKeysIn(basis, withChanges(quote, {parts}));
+  const placed = placedOnLines(entries, wanted, keyOf);
+  const before = stored ?? {...BLANKS.choices, id};
+  const item = {...differenceOf(before, placed), ...asEdited(before), areaId};
+  return withSharedEffects(
+    basis,
+    quote,
+    combined({choices: [item], parts}),
+    ({zone}) => zone.areaId === areaId && zone.id === zoneId,
+  );
+};
+
+/**
+ * `{changes, rows, total, subtotal}`, or `{problem}`. `fields` are the zone's `areaId`, `zoneId`
+ * and choices. `rows` are its entries, each with its `working`; `total` is theirs, and
+ * `subtotal` the quote's.
+ */
+export const priceZone = (basis, quote, fields) => {
+  const changes = changesFor(basis, quote, fields);
+  const entries = entriesOf(basis, withChanges(quote, changes));
+  const own = new Set(entriesByPart(entries, changes.choices[0].id).values());
+  if (own.size === 0 || entries.length > MAX_LINES) {
+    return {problem: own.size === 0 ? NOTHING_CHOSEN : TOO_MANY_LINES};
+  }
+  const rows = entries
+    .filter((x, at) => own.has(isTopUp(x.line) ? entries[at - 1] : x))
+    .map(x => ({...x, working: x.needs.length > 0 ? workingOf(x.needs) : ''}));
+  const lines = entries.map(x => x.line).filter(line => !line.optional);
+  return {
+    changes,
+    rows,
+    total: sumOf(rows.map(row => lineTotalOf(row.line))),
+    subtotal: priceLines({lines, discount: quote.discount}).subtotal,
+  };
+};
+
+/** The lines with something typed on them that these `rows` would take off the quote. */
+export const typedLinesDropped = (basis, quote, {changes, rows}) =>
+  [
+    ...new Set(
+      entriesByPart(entriesOf(basis, quote), changes.choices[0].id).values(),
+    ),
+  ]
+    .filter(entry => entry.parts.length === 1 && isTypedOn(entry))
+    .map(entry => entry.line)
+    .filter(({id}) => !rows.some(({line}) => line.id === id));
+
+// Laying out is the costly part, and most keystrokes leave the tiling as it was.
+const lastCountOf = remember(() => ({}));
+const tilesTakenBy = ({zone, tile, part}) => {
+  const tiling = tilingOf({...part.choices, tile});
+  const last = lastCountOf(zone);
+  const key = JSON.stringify(tiling);
+  if (last.key !== key) {
+    Object.assign(last, {key, needed: countTiles(zone.faces, tiling).needed});
+  }
+  return last.needed;
+};
+
+/** The tile order among `rows` against what its set-outs take (`checkSpare`), or null with no tile or set-out. */
+export const spareTilesIn = rows => {
+  const row = rows.find(({needs}) => needs[0]?.product.kind === 'tile');
+  const isLaidOut = ({part}) => hasSetOut(part.choices.tiling);
+  if (!row?.needs.every(isLaidOut)) {
+    return null;
+  }
+  const {line, needs} = row;
+  const {tilesPerBox} = needs[0].product;
+  const isFixed = line.source.fixedQty;
+  const boxes = isFixed
+    ? Big(line.qty)
+        .div(line.source.pack.holds)
+        .round(0, Big.roundDown)
+        .toNumber()
+    : pool(needs).packs;
+  const needed = sumOf(needs.map(tilesTakenBy));
+  return {
+    ...checkSpare({needed, ordered: boxes * tilesPerBox, tilesPerBox}),
+    isFixed,
+  };
+};

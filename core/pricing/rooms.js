@@ -1,0 +1,84 @@
+// Lines by room, and moving them.
+import {lineTotalOf, sumOf} from '../money/index.js';
+import {combined} from './draftChanges.js';
+import {isTopUp} from './minimumCharges.js';
+
+/** Heads the lines of no one room. Beside their sum it must not read as the job's total. */
+export const NO_ROOM = 'General';
+export const CHANGES_ROOM = 'Agreed changes';
+
+const rankOf = room => ['', CHANGES_ROOM].indexOf(room);
+
+/** The customer buys these, so only the quantity matters. */
+export const isUnpriced = ({customerSupplies, unitPrice}) =>
+  customerSupplies && unitPrice === 0;
+
+/** Rooms in the order of their first line, then the lines of no room, then agreed changes. */
+export const linesByRoom = lines => {
+  const rooms = new Map();
+  for (const line of lines) {
+    const group = rooms.get(line.room) ?? [];
+    rooms.set(line.room, group);
+    group.push(line);
+  }
+  return [...rooms]
+    .sort(([a], [b]) => rankOf(a) - rankOf(b))
+    .map(([room, inRoom]) => ({
+      room,
+      lines: inRoom,
+      subtotal: sumOf(inRoom.filter(line => !line.optional).map(lineTotalOf)),
+    }));
+};
+
+const placed = moves => {
+  const isDerived = ([{source}]) =>
+    source?.kind === 'takeOff' && source.partIds;
+  return combined({
+    lines: moves
+      .filter(move => !isDerived(move))
+      .map(([{id}, position]) => ({id, position})),
+    overrides: moves
+      .filter(isDerived)
+      .map(([{id}, movedTo]) => ({id, movedTo})),
+  });
+};
+
+/** Swaps a line with the one above (-1) or below (1) it in its room; none at either end. */
+export const movedLine = (lines, line, step) => {
+  const inRoom = lines.filter(
+    each => each.room === line.room && !isTopUp(each),
+  );
+  const other = inRoom[inRoom.findIndex(({id}) => id === line.id) + step];
+  if (!other) {
+    return {};
+  }
+  // Two phones can give their lines the same position.
+  const nudge = other.position === line.position ? step / 1000 : 0;
+  return placed([
+    [line, other.position + nudge],
+    [other, line.position],
+  ]);
+};
+
+/** The rooms that can change places. The rest always come last. */
+export const movableRoomsOf = rooms =>
+  rooms.filter(({room}) => rankOf(room) < 0);
+
+/** Swaps a room, lines and all, with the one above (-1) or below (1) it; none at either end. */
+export const movedRoom = (lines, room, step) => {
+  const rooms = linesByRoom(lines.filter(line => !isTopUp(line)));
+  const movable = movableRoomsOf(rooms);
+  const from = movable.findIndex(each => each.room === room);
+  const to = from + step;
+  if (!movable[from] || !movable[to]) {
+    return {};
+  }
+  [rooms[from], rooms[to]] = [rooms[to], rooms[from]];
+  // Rooms' lines are mingled in the order that they were added, so all are numbered again.
+  return placed(
+    rooms
+      .flatMap(each => each.lines)
+      .map((line, at) => [line, at + 1])
+      .filter(([line, position]) => line.position !== position),
+  );
+};

@@ -1,0 +1,85 @@
+// What a change to one zone calls for on the lines that it shares with others.
+import {zoneChoicesSchema} from '../records/choiceFields.js';
+import {overrideSchema} from '../records/line.js';
+import {combined, differenceOf, withItems} from './draftChanges.js';
+import {entriesOf} from './draftLines.js';
+import {hasOwnPrice} from './listPrices.js';
+import {asRemoved, NO_SETTINGS} from './parts.js';
+
+export const BLANKS = {
+  parts: NO_SETTINGS,
+  overrides: overrideSchema.parse({id: 'blank'}),
+  choices: zoneChoicesSchema.parse({id: 'blank', areaId: 'blank'}),
+};
+
+export const withChanges = (quote, changes) => ({
+  ...quote,
+  ...Object.fromEntries(
+    Object.entries(changes).map(([list, items]) => [
+      list,
+      withItems(quote[list], items, BLANKS[list]),
+    ]),
+  ),
+});
+
+/** The override that gives a line of the choices a price. */
+export const priceOverrideOf = (line, listPrice) => {
+  const {id, unitPrice, cost, customerSupplies} = line;
+  return {id, price: {unitPrice, cost, listPrice, customerSupplies}};
+};
+
+/**
+ * A line keeps its price as rooms come and go. It takes a new one when that has been
+ * chosen for all of them. A line that comes back goes to the end, with its minimum charge.
+ */
+const overridesBetween = (before, after, isChosenNow) => {
+  const earlier = new Map(before.map(entry => [entry.line.id, entry]));
+  return after
+    .filter(({needs}) => needs.length > 0)
+    .flatMap(({line, needs, override}) => {
+      const was = earlier.get(line.id);
+      if (!was) {
+        return differenceOf(
+          {...BLANKS.overrides, ...override},
+          {id: line.id, movedTo: null, minimumCharge: null},
+        );
+      }
+      const {unitPrice, cost} = needs[0].product;
+      const isAsked =
+        needs.some(isChosenNow) &&
+        unitPrice !== (was.needs[0]?.product ?? was.line).unitPrice &&
+        needs.every(({product}) => product.unitPrice === unitPrice);
+      const due = isAsked ? {...line, unitPrice, cost} : was.line;
+      const isExempt =
+        hasOwnPrice(was.line) ||
+        line.customerSupplies ||
+        was.line.customerSupplies;
+      return isExempt ||
+        (due.unitPrice === line.unitPrice && due.cost === line.cost)
+        ? []
+        : priceOverrideOf(due, due.unitPrice);
+    });
+};
+
+// A line that is left with only a deleted area's share would start to charge for that again.
+const orphansBetween = (before, after) => {
+  const measured = new Set(before.filter(x => !x.isAdrift).map(x => x.line.id));
+  return after
+    .filter(({line, isAdrift}) => isAdrift && measured.has(line.id))
+    .flatMap(({parts}) => parts.map(part => asRemoved(part.settings)));
+};
+
+/** `changes` to a zone, with what they call for on the lines that it shares. */
+export const withSharedEffects = (
+  basis,
+  quote,
+  changes,
+  isChosenNow = () => false,
+) => {
+  const before = entriesOf(basis, quote);
+  const after = entriesOf(basis, withChanges(quote, changes));
+  return combined(changes, {
+    overrides: overridesBetween(before, after, isChosenNow),
+    parts: orphansBetween(before, after),
+  });
+};

@@ -1,0 +1,33 @@
+// What Price this area says about choices that the tiler has not made on this screen.
+import History from 'lucide-react-native/icons/history';
+import {Notice} from '~components/Common';
+import {formatCount, formatMoney} from '~core';
+
+export const SameAsLastTime = ({isCarried, gone, onClear}) => {
+  const text =
+    gone.length > 0
+      ? `No longer in Materials & Rates: ${gone.join(', ')}.`
+      : undefined;
+  return isCarried ? (
+    <Notice
+      icon={History}
+      tone={text ? 'warning' : 'info'}
+      title="Same as last time"
+      text={text}
+      actions={[{label: 'Start blank', onPress: onClear}]}
+    />
+  ) : (
+    text && <Notice tone="warning" text={text} />
+  );
+};
+
+/** `lines` have something typed on them, and these choices take them off the quote. */
+export const TypedLinesGoing = ({lines, currency}) =>
+  lines.map(({id, description, qty, unit, unitPrice}) => (
+    <Notice
+      key={id}
+      tone="warning"
+      title={`${description} comes off the quote`}
+      text={`You edited it: ${formatCount(qty, unit)} at ${formatMoney(unitPrice, currency)}. That comes back if you choose it again.`}
+    />
+  ));

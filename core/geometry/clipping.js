@@ -1,5 +1,12 @@
-// Overlaps of polygons. A region is a list of rings: outer ones run clockwise
-// on the screen and holes the other way, so their signed areas add up.
+// Intersections and differences of polygons.
+
+/**
+ * @typedef {Ring[]} Region
+ * A shape that may have holes. Outer rings run clockwise on screen and holes run
+ * anticlockwise, so the rings' signed areas add up to the region's area.
+ * @example [outerRing, holeRing]
+ */
+
 import {difference, FillRule, intersect} from 'clipper2-ts';
 
 import {TOUCHING_M} from './limits.js';
@@ -12,7 +19,8 @@ import {
   signedAreaOf,
 } from './polygons.js';
 
-// The clipper works in whole numbers. Millimetres are too coarse for it.
+// The clipping library works in integers. Millimetres are too coarse, so the unit is 0.01
+// mm.
 const UNITS_PER_M = 1e5;
 
 const toUnits = region =>
@@ -28,7 +36,9 @@ const clipWith = operation => (region, other) =>
     ring.map(({x, y}) => ({x: x / UNITS_PER_M, y: y / UNITS_PER_M})),
   );
 
-/** Rings drawn in either direction, as the region that any of them covers. */
+/**
+ * The region covered by any of these rings, whichever direction each was drawn in.
+ */
 export const regionOf = rings =>
   rings.map(ring => (signedAreaOf(ring) < 0 ? [...ring].reverse() : ring));
 
@@ -67,8 +77,9 @@ const anyEdgeEnters = (ring, {left, top, right, bottom}) => {
 };
 
 /**
- * The m² that each cut-out takes off: only where there is floor, and only what
- * no earlier cut-out took. Most stand clear of everything and need no clipping.
+ * The m² that each cut-out takes off. Only the part inside the outline counts, and an
+ * overlap counts for the earlier cut-out only. Most cut-outs touch nothing, so they skip
+ * the clipping.
  */
 export const deductionsOf = (points, cutouts) => {
   const boxes = cutouts.map(ring => inset(boundsOf(ring)));
@@ -93,6 +104,8 @@ export const deductionsOf = (points, cutouts) => {
 
 export const total = values => values.reduce((sum, value) => sum + value, 0);
 
-/** Unchecked and unrounded, for sums that round once at their end. */
+/**
+ * Neither validated nor rounded, so that a caller can add areas up and round once.
+ */
 export const netAreaOf = ({points, cutouts = []}) =>
   Math.max(0, ringAreaOf(points) - total(deductionsOf(points, cutouts)));

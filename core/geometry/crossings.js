@@ -11,11 +11,11 @@ const touches = (point, {from, to, length}) =>
 const straddles = (a, b) =>
   side(a.from, a.to, b.from) * side(a.from, a.to, b.to) < 0;
 
-// Neighbours share a corner by right, so only their far ends can offend.
+// Neighbouring edges always share a corner, so only their other ends are checked.
 const doublesBack = (first, second) =>
   touches(first.from, second) || touches(second.to, first);
 
-const clash = (a, b, count) => {
+const edgesIntersect = (a, b, count) => {
   if ((a.index + 1) % count === b.index) {
     return doublesBack(a, b);
   }
@@ -31,9 +31,11 @@ const clash = (a, b, count) => {
   );
 };
 
-const ENOUGH = 20;
+const MAX_PAIRS = 20;
 
-/** Pairs of edge numbers, the lower first; at most twenty of them. */
+/**
+ * The edges that cross, as up to twenty `[lowerIndex, higherIndex]` pairs.
+ */
 export const crossingsOf = ring => {
   const count = ring.length;
   const edges = ring
@@ -52,16 +54,21 @@ export const crossingsOf = ring => {
     })
     .sort((a, b) => a.left - b.left);
 
-  // Sweeping from the left compares an edge only with those beside it.
+  // The edges are sorted by their left end, so each is compared only with those that
+  // overlap it horizontally.
   const pairs = [];
-  for (let i = 0; i < count && pairs.length < ENOUGH; i++) {
+  for (let i = 0; i < count && pairs.length < MAX_PAIRS; i++) {
     const a = edges[i];
     for (let j = i + 1; j < count && edges[j].left <= a.right; j++) {
       const b = edges[j];
-      if (b.top <= a.bottom && a.top <= b.bottom && clash(a, b, count)) {
+      if (
+        b.top <= a.bottom &&
+        a.top <= b.bottom &&
+        edgesIntersect(a, b, count)
+      ) {
         pairs.push([Math.min(a.index, b.index), Math.max(a.index, b.index)]);
       }
     }
   }
-  return pairs.slice(0, ENOUGH).sort((a, b) => a[0] - b[0] || a[1] - b[1]);
+  return pairs.slice(0, MAX_PAIRS).sort((a, b) => a[0] - b[0] || a[1] - b[1]);
 };

@@ -1,4 +1,4 @@
-// Arcs as runs of short edges that enclose exactly the arc's own area.
+// Approximates an arc by short straight edges that enclose exactly the same area.
 import {SKETCH_LIMITS} from './limits.js';
 import {
   between,
@@ -34,8 +34,9 @@ export const arcLengthOf = (chord, rise) => {
 };
 
 /**
- * The points between `from` and `to` on an arc whose middle stands `rise` off
- * the chord: to the left of travel on the screen where `rise` is positive.
+ * The points between `from` and `to` on an arc. `rise` is the distance from the middle of
+ * the chord to the arc. A positive rise bulges to the left when going from `from` to `to`
+ * on screen.
  */
 export const arcPoints = (from, to, rise) => {
   const chord = distance(from, to);
@@ -52,17 +53,23 @@ export const arcPoints = (from, to, rise) => {
     {x: along.y, y: -along.x},
     rise - sense * radius,
   );
-  // Points on the arc itself would cut its area short, so they stand a little
-  // proud: `proud` makes the fan of triangles equal to the sector.
+  // Points exactly on the arc would enclose too little area, so they sit slightly outside
+  // it. `radiusFactor` makes the triangles' total area equal the sector's.
   const wanted = sweep / Math.sin(step);
-  const proud = wanted / (1 + Math.sqrt(1 + (steps - 2) * wanted));
+  const radiusFactor = wanted / (1 + Math.sqrt(1 + (steps - 2) * wanted));
   const start = headingOf(centre, from);
   return Array.from({length: steps - 1}, (_, i) =>
-    stepFrom(centre, towards(start + sense * step * (i + 1)), radius * proud),
+    stepFrom(
+      centre,
+      towards(start + sense * step * (i + 1)),
+      radius * radiusFactor,
+    ),
   );
 };
 
-/** A circle about the origin. */
+/**
+ * A circle centred on the origin.
+ */
 export const circlePoints = diameter => {
   const steps = stepsFor(diameter / 2, 2 * Math.PI, 4);
   const step = (2 * Math.PI) / steps;

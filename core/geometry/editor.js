@@ -1,4 +1,4 @@
-// What the sketch screen needs beyond the package's own interface.
+// What the sketch screen needs in addition to the exports of index.js.
 export {featureOn} from './editing/changes.js';
 export {dragCorner, dragEdge} from './editing/dragging.js';
 export * from './editing/drawings.js';

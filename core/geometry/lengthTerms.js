@@ -27,7 +27,10 @@ const GROUPED = /^[1-9]\d?[, ]\d{3}(\.\d*)?$/;
 const DECIMAL = /^(\d+[.,]?\d*|[.,]\d+)$/;
 const FRACTION = /^(?:(\d+) )?(\d+)\/([1-9]\d*)$/;
 
-/** A comma groups thousands in the small units, and is a point in the rest. */
+/**
+ * In mm and cm, the comma in "2,400" separates thousands. Otherwise a comma is a decimal
+ * point.
+ */
 export const figureIn = (figure, unit) => {
   if ((unit === 'mm' || unit === 'cm') && GROUPED.test(figure)) {
     return Number(figure.replace(/[, ]/, ''));

@@ -10,12 +10,13 @@ export const SKETCH_LIMITS = {
   cutouts: 50,
   diagonals: 50,
   drawings: 50,
-  // A curve is measured as many short edges, so points outnumber corners.
+  // A curve becomes many short edges, so these limits are higher than the one on corners.
   outlinePoints: 1000,
   cutoutPoints: 2000,
-  // Over all of an area's drawings, since fitting them is the costly part.
+  // Totals over all of an area's drawings, because fitting them is the slow part.
   cornersInAll: 2000,
   diagonalsInAll: 100,
-  // Keeps the products of clipping's whole-number coordinates exact enough.
+  // The largest coordinate. Beyond it, the clipping library's integer products lose
+  // precision.
   reachM: 10000,
 };

@@ -1,4 +1,4 @@
-// The area of an outline less its cut-outs, with the checks that guard it.
+// The area of an outline less its cut-outs, and the validation of both.
 import {netAreaOf, total} from './clipping.js';
 import {crossingsOf} from './crossings.js';
 import {SKETCH_LIMITS, TOUCHING_M} from './limits.js';
@@ -7,7 +7,7 @@ import {distance} from './vectors.js';
 
 const {shortestEdgeM, longestEdgeM, reachM} = SKETCH_LIMITS;
 
-// Float noise goes first, so that 1.005 rounds up as it does on paper.
+// Rounds off floating-point error first, so that 1.005 rounds up to 1.01.
 export const roundArea = m2 => Math.round(Math.round(m2 * 1e7) / 1e5) / 100;
 
 export const roundLength = m => Math.round(Math.round(m * 1e7) / 1e4) / 1000;
@@ -39,8 +39,8 @@ export const edgeLengthProblem = name =>
   `${name} must be between ${shortestEdgeM} m and ${longestEdgeM} m long.`;
 
 /**
- * `{problem, edges}` for a ring that cannot be measured, or null. `nameOf`
- * names an edge, for a ring whose points are not all corners.
+ * `{problem, edges}` for a ring that cannot be measured, or null. Pass `nameOf` to name the
+ * edges of a ring that includes points along curves.
  */
 export const ringFault = (
   ring,

@@ -1,4 +1,5 @@
-// Reads a length as a tiler types it. What could mean two things is asked about.
+// Parses a length as a tiler types it. Ambiguous text gets a "Did you mean…?" with the
+// possible values.
 import {total} from './clipping.js';
 import {formatLength} from './formatLength.js';
 import {figureIn, lengthTermsOf, METRES_IN} from './lengthTerms.js';
@@ -27,11 +28,11 @@ const offerIn = (unit, value) => ({
 
 const isWhole = ({figure}) => /^\d+$/.test(figure);
 
-// Every way that the terms might have been meant, the plainest first.
+// The possible values of the terms, the most literal first.
 const readingsOf = (terms, unit) => {
   const [first, second] = terms;
   if (terms.length === 2 && first.unit === 'ft' && second.unit === 'in') {
-    // Drawings write 7'-10" for seven feet ten.
+    // On drawings, 7'-10" means 7 ft 10 in, and is not a subtraction.
     return [metresOf(terms), metresOf([first, {...second, sign: first.sign}])];
   }
   // In "120+85cm" the last unit may be meant for the whole sum.
@@ -41,7 +42,7 @@ const readingsOf = (terms, unit) => {
   return [metresOf(terms, unit), metresOf(terms, sharesUnit ? lastUnit : unit)];
 };
 
-// Bare figures that do not fit were probably typed in another unit.
+// A number with no unit that is out of range was probably meant in another unit.
 const otherUnitsFor = (terms, unit) => {
   if (terms.every(term => term.unit)) {
     return [];

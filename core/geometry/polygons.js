@@ -1,4 +1,9 @@
-// Closed rings of points. The last point joins the first.
+/**
+ * @typedef {Point[]} Ring
+ * A closed polygon. The last point joins the first, which is not repeated.
+ * @example [{x: 0, y: 0}, {x: 4, y: 0}, {x: 4, y: 3}]
+ */
+
 import {distance} from './vectors.js';
 
 export const after = (ring, index) => ring[(index + 1) % ring.length];
@@ -8,7 +13,7 @@ export const before = (ring, index) =>
 
 /** The shoelace sum: positive where the ring runs clockwise on the screen. */
 export const signedAreaOf = ring => {
-  // Measuring from the first point keeps a ring far from the origin exact.
+  // Measure from the first point, so that a ring far from the origin loses no precision.
   const origin = ring[0];
   let twice = 0;
   for (let i = 2; i < ring.length; i++) {

@@ -1,4 +1,8 @@
-// Points and directions as {x, y}. y grows down the screen.
+/**
+ * @typedef {{x: number, y: number}} Point
+ * A position or a direction. As on a screen, y increases downwards.
+ * @example {x: 2.4, y: 1.9}
+ */
 
 export const plus = (a, b) => ({x: a.x + b.x, y: a.y + b.y});
 
@@ -37,7 +41,9 @@ export const towards = radians => ({
   y: Math.sin(radians),
 });
 
-/** Turns a point about the origin, as far as `turn` is from the x axis. */
+/**
+ * Rotates a point about the origin by the angle of the unit vector `turn`.
+ */
 export const turnedBy = (point, turn) => ({
   x: point.x * turn.x - point.y * turn.y,
   y: point.x * turn.y + point.y * turn.x,
@@ -47,7 +53,9 @@ export const toRadians = degrees => (degrees * Math.PI) / 180;
 
 export const toDegrees = radians => (radians * 180) / Math.PI;
 
-/** How far a value is from the nearest whole number of steps, with its sign. */
+/**
+ * The signed distance from the nearest multiple of `step`: `offStep(88, 90)` is -2.
+ */
 export const offStep = (value, step) => value - Math.round(value / step) * step;
 
 export const clamp = (value, least, most) =>

@@ -1,7 +1,19 @@
-// An edit takes a sketch and one of its measured faces, and gives `{sketch}`,
-// with a `note` where it dropped something typed, or `{problem}`.
+// Helpers shared by the edits. An edit is a function `(sketch, face, ...args)` that returns
+// an EditResult.
+
+/**
+ * @typedef {object} EditResult
+ * @property {Sketch} [sketch] The new sketch. Absent if the edit was refused.
+ * @property {string} [problem] Why the edit was refused.
+ * @property {string[]} [heldKeys] The keys of the typed lengths that blocked a drag.
+ * @property {?string} [note] Tells the tiler that something they typed was dropped.
+ * @property {string} [faceId] The face to show next.
+ * @property {number} [featureId] The feature to select next.
+ * @example {problem: 'AB is too short to split.'}
+ */
+
 import {times} from '../vectors.js';
-import {letGo, standOnWalls} from './keptPlaces.js';
+import {letGo, placeAnchoredFeatures} from './keptPlaces.js';
 
 const swap = (items, old, fields) =>
   items.map(item => (item === old ? {...item, ...fields} : item));
@@ -11,7 +23,9 @@ export const withFace = (sketch, face, fields) => {
     return {...sketch, walls: swap(sketch.walls, face.stored, fields)};
   }
   const changed = {...sketch, faces: swap(sketch.faces, face.stored, fields)};
-  return fields.corners || fields.diagonals ? standOnWalls(changed) : changed;
+  return fields.corners || fields.diagonals
+    ? placeAnchoredFeatures(changed)
+    : changed;
 };
 
 export const changedById = (items, id, fields) =>
@@ -31,20 +45,25 @@ export const withFeature = (sketch, face, id, fields) =>
 export const featureOn = (face, id) =>
   face.features.find(feature => feature.id === id);
 
-/** Stored corners, moved to where they truly are. */
-export const trueCorners = (corners, points) =>
+/**
+ * The stored corners, moved to their fitted positions.
+ */
+export const fittedCorners = (corners, points) =>
   corners.map((corner, i) => ({...corner, x: points[i].x, y: points[i].y}));
 
-/** Reshaping keeps the outline as it is fitted, so it would set a slip in stone. */
+/**
+ * Reshaping stores the fitted outline as the drawing, which would make a mistyped length
+ * permanent. So it is refused while a typo is suspected.
+ */
 export const slipProblem = ({fit, edges}) =>
   fit.slip
     ? `Check ${edges[fit.slip.edge].name} before reshaping, or pin the shape with a diagonal.`
     : null;
 
 /**
- * Makes these true corners the drawing. Whatever stands on the face stays where
- * it is, and whatever hung on a corner that has gone goes with it. `more` may give
- * new `diagonals` and `walls`, and `turnedId`, an edge that no longer runs as it did.
+ * Replaces the face's drawing with these fitted corners. Features stay where they are.
+ * Diagonals, walls and holds that refer to a removed corner are dropped. `more` may give
+ * new `diagonals` and `walls`, and `turnedId`, an edge whose direction has changed.
  */
 export const withCorners = (sketch, face, corners, more = {}) => {
   const {diagonals = face.stored.diagonals, walls: all = sketch.walls} = more;

@@ -1,5 +1,5 @@
-// Dragging a corner or a whole edge. A typed length holds: a drag that would
-// change one is refused, and says which.
+// Dragging a corner or a whole edge. A drag that would change a typed length is refused,
+// with a message that names the length.
 import {SKETCH_LIMITS} from '../limits.js';
 import {after, before} from '../polygons.js';
 import {drawnFeatureFields, newCorner} from '../sketch/blank.js';
@@ -16,7 +16,7 @@ import {
 import {
   featureOn,
   slipProblem,
-  trueCorners,
+  fittedCorners,
   withCorners,
   withFeature,
 } from './changes.js';
@@ -33,7 +33,7 @@ const shapeOn = (sketch, face, featureId) => {
   const feature = featureOn(face, featureId);
   if (!feature) {
     return {
-      corners: trueCorners(face.stored.corners, face.corners),
+      corners: fittedCorners(face.stored.corners, face.corners),
       edges: face.edges,
       spans: face.diagonals.map(span => ({
         key: diagonalKey(face, span),
@@ -50,14 +50,14 @@ const shapeOn = (sketch, face, featureId) => {
     };
   }
   return {
-    corners: trueCorners(feature.corners, feature.points),
+    corners: fittedCorners(feature.corners, feature.points),
     edges: feature.edges,
     spans: [],
     prefix: `${feature.id}:`,
     others: face.corners,
     store: corners => {
       const drawn = drawnFeatureFields(corners, about =>
-        trueCorners(
+        fittedCorners(
           corners,
           about.map(point => times(point, 1 / face.scale)),
         ),
@@ -68,7 +68,7 @@ const shapeOn = (sketch, face, featureId) => {
   };
 };
 
-const heldBy = (shape, moved) => {
+const changedTypedLengths = (shape, moved) => {
   const now = new Map(moved.map(corner => [corner.id, corner]));
   const edges = shape.corners.flatMap((corner, i) =>
     corner.lengthM === null
@@ -93,16 +93,18 @@ const heldBy = (shape, moved) => {
   );
 };
 
-// The first of these that keeps every typed length.
-const firstAllowed = (shape, tries, guides) => {
+// Applies the first candidate outline that leaves every typed length unchanged.
+const firstAllowed = (shape, candidates, guides) => {
   if (shape.problem) {
     return {problem: shape.problem};
   }
-  const allowed = tries.find(({corners}) => !heldBy(shape, corners).length);
+  const allowed = candidates.find(
+    ({corners}) => !changedTypedLengths(shape, corners).length,
+  );
   if (allowed) {
     return {sketch: shape.store(allowed.corners, allowed), guides};
   }
-  const held = heldBy(shape, tries[0].corners);
+  const held = changedTypedLengths(shape, candidates[0].corners);
   const names = held.map(span => span.name).join(' and ');
   return {
     problem: `${names} ${held.length > 1 ? 'were typed, so they hold' : 'was typed, so it holds'}.`,
@@ -110,8 +112,9 @@ const firstAllowed = (shape, tries, guides) => {
   };
 };
 
-// Moves edge `index` to pass through `point`; its ends slide along their
-// neighbours. Where a neighbour runs straight on, a step joins the two.
+// Moves edge `index` so that it passes through `point`. Its ends slide along the
+// neighbouring edges. Where a neighbour is parallel to it, a short new edge (a step) joins
+// the two.
 const slideEdge = ({corners, edges}, index, point) => {
   const {along, inward, from, id} = edges[index];
   const push = dot(minus(point, from), inward);
@@ -151,7 +154,10 @@ const apartFrom = (shape, index, ...offsets) => [
   ...shape.others,
 ];
 
-/** `grip` is `{index, featureId}`; `shift` is how far the finger has gone. */
+/**
+ * `grip` is what was grabbed, `{index, featureId}`. `shift` is how far the finger has
+ * moved.
+ */
 export const dragEdge = (sketch, face, grip, shift, {reachM}) => {
   const shape = shapeOn(sketch, face, grip.featureId);
   const {from, inward} = shape.edges[grip.index];
@@ -166,7 +172,9 @@ export const dragEdge = (sketch, face, grip, shift, {reachM}) => {
   return firstAllowed(shape, [slideEdge(shape, grip.index, point)], guides);
 };
 
-/** With a snap, both of the corner's edges follow it and keep their angles. */
+/**
+ * With snapping on, both edges at the corner move with it and keep their angles.
+ */
 export const dragCorner = (sketch, face, grip, shift, {snap, reachM}) => {
   const {index} = grip;
   const shape = shapeOn(sketch, face, grip.featureId);

@@ -1,8 +1,12 @@
-// Which drawings a sketch has: walls raised from its floor, or sketched alone.
+// Adds and removes a sketch's drawings: walls raised from its floor plan, and walls drawn
+// on their own.
 import {SKETCH_LIMITS} from '../limits.js';
 import {blankFace} from '../sketch/blank.js';
 
-/** Tiles the walls on these edges of the floor. One that stays keeps its doors. */
+/**
+ * Sets which edges of the floor have tiled walls. A wall that was already tiled keeps its
+ * features.
+ */
 export const raiseWalls = (sketch, edgeIds, tilingHeightM) => ({
   sketch: {
     ...sketch,
@@ -33,7 +37,9 @@ export const addDrawing = sketch => {
   };
 };
 
-/** Not for a sketch's only drawing, nor for a floor that has walls. */
+/**
+ * Must not be called for a sketch's only drawing, or for a floor that has walls.
+ */
 export const removeDrawing = (sketch, {stored}) => {
   const faces = sketch.faces.filter(face => face !== stored);
   const walls = sketch.walls.filter(wall => wall !== stored);

@@ -41,7 +41,8 @@ const sideMeasure = (sketch, face, feature, edge) => ({
   },
 });
 
-// A distance replaces the one from the opposite side, and keeps the one across.
+// A distance replaces any from the opposite side and keeps one at an angle to it. For
+// example, "from the left wall" replaces "from the right" and keeps "from the top".
 const gapMeasure = (sketch, face, feature, {edge, gapM, isHeld, from, to}) => ({
   key: `${feature.id}:gap:${edge.id}`,
   label: `${feature.name} from ${edge.name}`,

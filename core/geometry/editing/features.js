@@ -1,4 +1,4 @@
-// Adding, moving and changing what stands on a face.
+// Edits that add, move and change the features on a face.
 import {SKETCH_LIMITS} from '../limits.js';
 import {TOO_MANY_CUTOUTS} from '../measureArea.js';
 import {cornersFrom, drawnFeatureFields} from '../sketch/blank.js';
@@ -15,7 +15,7 @@ const TOUCH_M = 0.002;
 const storedOn = (face, id) =>
   face.stored.features.find(each => each.id === id);
 
-// Zones of one name on one surface are one zone, so a shower can span two walls.
+// Zones with the same name on the same surface share an id, so a shower can span two walls.
 const zoneIdFor = (sketch, face, {name, zoneId}) =>
   (face.floorEdge ? sketch.walls : sketch.faces)
     .flatMap(each => each.features)
@@ -79,7 +79,9 @@ export const dragFeature = (sketch, face, {featureId}, shift, {reachM}) => {
   };
 };
 
-/** Changes a feature about where it now stands. */
+/**
+ * Changes a feature's fields, starting from the position where it is now shown.
+ */
 export const changeFeature = (sketch, face, id, fields) => ({
   sketch: withFeature(sketch, face, id, {
     ...face.toRough(featureOn(face, id)),
@@ -92,7 +94,7 @@ const withinOneTurn = degrees => ((degrees % 360) + 360) % 360;
 export const turnFeature = (sketch, face, id, degrees) =>
   changeFeature(sketch, face, id, {turn: withinOneTurn(degrees)});
 
-// Naming one part of a zone names all of it.
+// A zone can be made of several features. Renaming one renames them all.
 const withZoneNamed = (sketch, zoneId, name) => {
   const rename = holder => ({
     ...holder,
@@ -121,7 +123,9 @@ export const describeFeature = (sketch, face, id, details) => {
     : changed;
 };
 
-/** Runs a strip round every other wall, at the same height from the floor. */
+/**
+ * Copies a strip onto every other wall, at the same height from the floor.
+ */
 export const runRoundWalls = (area, face, id) => {
   const strip = storedOn(face, id);
   const above = face.bounds.bottom - featureOn(face, id).y;

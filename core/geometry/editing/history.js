@@ -1,4 +1,5 @@
-// Undo and redo over immutable values, so that an undo restores exactly.
+// Undo and redo. Whole immutable values are kept, so an undo restores exactly what was
+// there.
 const STEPS_KEPT = 200;
 
 export const startHistory = present => ({past: [], present, future: []});

@@ -1,11 +1,21 @@
-// A door does not move because its wall gains a notch. But the notch is only
-// rough until its lengths are typed, so which piece the door is on cannot be
-// settled then. Instead the door has a `kept` place on the floor plan, and is
-// stood on the piece that is there after each change to the outline:
-//   cornerId, x, y  its middle, from the corner that it was measured from
-//   facing          the heading of the wall that it was on
-//   from, to        the corners between which it may stand
-//   isHeld          whether its distance from that corner was typed
+// Keeps a door or window in place when its wall is split, for example by a notch. The notch
+// is only rough until its lengths are typed, so we cannot yet tell which piece of wall the
+// door is on. Instead the door is anchored to a point on the floor plan. After each change
+// to the outline it is moved to the piece of wall at that point.
+
+/**
+ * @typedef {object} Anchor
+ * Stored in a feature's `kept` field.
+ * @property {number} cornerId The corner that the feature was measured from.
+ * @property {number} x With `y`, the feature's centre relative to that corner.
+ * @property {number} y
+ * @property {number} facing The direction of its original wall, in radians.
+ * @property {number} from With `to`, the ids of the corners that it must stay between.
+ * @property {number} to
+ * @property {boolean} isHeld Whether its distance from the corner was typed.
+ * @example {cornerId: 1, x: 0.6, y: 0, facing: 0, from: 1, to: 2, isHeld: true}
+ */
+
 import {TOUCHING_M} from '../limits.js';
 import {arcLengthOf} from '../curves.js';
 import {boundsOf} from '../polygons.js';
@@ -29,12 +39,14 @@ const widthOf = edge => arcLengthOf(edge.lengthM, edge.riseM);
 
 const cornerOf = ({corners}, id) => corners.find(corner => corner.id === id);
 
-/** Once the tiler has changed it where it stands, it belongs to that wall. */
+/**
+ * Drops the anchor. Once the tiler edits a feature, it belongs to the wall that it is on.
+ */
 export const letGo = ({kept, ...feature}) => feature;
 
 /**
- * `placed`'s spot on the plan, as `{point, facing, isHeld, isFromRight}`. It
- * is on the wall raised from `edge`.
+ * Where a feature on the wall raised from `edge` is on the floor plan: `{point, facing,
+ * isHeld, isFromRight}`.
  */
 export const spotOf = (placed, floor, edge) => {
   const {kept, holds, x} = placed;
@@ -50,7 +62,9 @@ export const spotOf = (placed, floor, edge) => {
   };
 };
 
-/** The `kept` place for that spot, on the run of wall between two corners. */
+/**
+ * The anchor for a result of `spotOf`, limited to the wall between corners `from` and `to`.
+ */
 export const keptAt = ({point, isFromRight, ...rest}, edge, from, to) => {
   const [left, right] = edge.start === edge.from ? [from, to] : [to, from];
   const corner = isFromRight ? right : left;
@@ -70,7 +84,8 @@ const edgesBetween = ({edges}, {from, to}) => {
   return first < 0 || end < 0 ? [] : round.slice(0, end);
 };
 
-// The piece that is straight behind the point or before it. The side of a notch has no breadth, so it loses.
+// The piece of wall directly behind or in front of the point. Ties go to the widest piece,
+// so the side of a notch is never picked.
 const pieceAt = (pieces, point, facing) =>
   leastBy(pieces, ({from, to}) => {
     const {near, far} = stretchAlong([from, to], {
@@ -80,7 +95,7 @@ const pieceAt = (pieces, point, facing) =>
     return Math.max(near, -far, 0) - (far - near) * TOUCHING_M;
   });
 
-const stoodOn = (edge, feature, point, heightM) => {
+const placedOnWall = (edge, feature, point, heightM) => {
   const {cornerId, isHeld} = feature.kept;
   const share = dot(minus(point, edge.start), edge.along) / edge.lengthM;
   const loose = {
@@ -103,8 +118,10 @@ const stoodOn = (edge, feature, point, heightM) => {
     : {...loose, holds: [...loose.holds, hold].slice(-2)};
 };
 
-/** The sketch with everything that has a kept place on the wall that is now there. */
-export const standOnWalls = sketch => {
+/**
+ * Moves each anchored feature onto the piece of wall that is now at its anchor.
+ */
+export const placeAnchoredFeatures = sketch => {
   const {walls, faces, tilingHeightM} = sketch;
   if (!walls.some(wall => wall.features.some(feature => feature.kept))) {
     return sketch;
@@ -125,7 +142,7 @@ export const standOnWalls = sketch => {
       const heightM = wallOn(edge).heightM ?? tilingHeightM;
       return {
         wall: wallOn(edge),
-        feature: stoodOn(edge, feature, point, heightM),
+        feature: placedOnWall(edge, feature, point, heightM),
       };
     }),
   );

@@ -1,6 +1,7 @@
-// Finds a face's measures by key, and the order in which "Next" walks them.
+// Finds a face's measures by key, and lists them in the order that the keypad's "Next"
+// follows.
 import {faceOf} from '../sketch/faces.js';
-import {featureOn, trueCorners, withCorners} from './changes.js';
+import {featureOn, fittedCorners, withCorners} from './changes.js';
 import {featureMeasures} from './featureMeasures.js';
 import {
   diagonalMeasure,
@@ -27,7 +28,9 @@ export const outlineMeasures = (area, face) => [
   ),
 ];
 
-/** The measures that belong with this key, in order. */
+/**
+ * The group of measures that this key is in, such as all the sides or one feature's sizes.
+ */
 export const measuresBeside = (area, face, key) => {
   const [kind, first, second] = key.split(':');
   const indexOf = id =>
@@ -57,7 +60,7 @@ export const releaseMeasures = (area, face, keys) => {
     : withCorners(
         area.sketch,
         face,
-        trueCorners(face.stored.corners, face.corners),
+        fittedCorners(face.stored.corners, face.corners),
       );
   return {
     sketch: keys.reduce((sketch, key) => {

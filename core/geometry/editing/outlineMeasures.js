@@ -1,13 +1,26 @@
-// The lengths of an outline that can be typed. A measure is `{key, label,
-// valueM, state, range, canClear, set}`, and `set(metres or null)` is an edit.
-// The keypad and the plain list both work from these.
+// The lengths of an outline that can be typed.
+
+/**
+ * @typedef {object} Measure
+ * One length that the tiler can type. The keypad and the list both work from these.
+ * @property {string} key Such as 'edge:1', 'diagonal:1:3', or '7:widthM' for feature 7.
+ * @property {string} label
+ * @property {number} valueM
+ * @property {'typed' | 'workedOut' | 'drawn'} state As on an Edge.
+ * @property {{min?: number, max?: number}} [range]
+ * @property {boolean} [canClear]
+ * @property {(metres: ?number) => EditResult} set Null clears the typed length.
+ * @example {key: 'edge:1', label: 'Wall AB', valueM: 2.4, state: 'typed', set}
+ */
+
 import {SKETCH_LIMITS} from '../limits.js';
 import {spanName} from '../polygons.js';
 import {outlineOf} from '../sketch/outline.js';
 import {distance} from '../vectors.js';
 import {changedById, withFace} from './changes.js';
 
-// Lengths that cannot close are refused. Clearing one is always allowed.
+// Refuses a length that stops the outline from closing. Clearing a length is always
+// allowed.
 const ifItCloses = (sketch, face, fields, valueM) => {
   const {corners, diagonals} = {...face.stored, ...fields};
   const {problem, slip} = outlineOf(corners, diagonals).fit;
@@ -88,7 +101,9 @@ export const measureBetween = (sketch, face, fromIndex, toIndex) => {
     : diagonalMeasure(sketch, face, fromIndex, toIndex);
 };
 
-/** A raised wall's height is its own. Its width is the floor's edge. */
+/**
+ * A raised wall stores its own height. Its width is the length of the floor's edge.
+ */
 export const wallMeasures = (sketch, wall, floor) => [
   {
     key: 'height',

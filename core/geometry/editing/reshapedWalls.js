@@ -1,5 +1,5 @@
-// The tiled walls of a floor that gains or loses corners. Each piece is tiled as
-// its wall was, and what is on the wall keeps its place in the room.
+// Updates the tiled walls when the floor gains or loses corners. Each new piece of wall is
+// tiled like the original, and doors and windows keep their place in the room.
 import {SKETCH_LIMITS} from '../limits.js';
 import {TOO_MANY_CUTOUTS} from '../measureArea.js';
 import {before} from '../polygons.js';
@@ -23,7 +23,8 @@ const piecesLike = (wall, edgeIds) =>
     features: wall.features.filter(isStrip),
   }));
 
-// Its height is taken from the floor, as the next wall may be tiled higher or lower.
+// Anchors a feature between two corners. A hold from the top of the tiling is dropped,
+// because the wall that it moves to may be tiled to a different height.
 const keptBetween = (sketch, floor, edge, from, to) => feature => {
   const face = faceOf({sketch}, wallIdOf(edge.id));
   const placed = featureOn(face, feature.id);
@@ -55,7 +56,9 @@ export const splitWalls = (sketch, floor, edge, added) => {
   ];
 };
 
-/** The walls once a drag has joined an edge to its neighbours by the steps `ids`. */
+/**
+ * The walls after dragging an edge has added the short edges `ids` at its ends.
+ */
 export const steppedWalls = (sketch, floor, {edgeId, ids = []} = {}) => {
   const wall = ids.length > 0 && wallOn(sketch, floor, edgeId);
   return wall ? [...sketch.walls, ...piecesLike(wall, ids)] : sketch.walls;
@@ -70,7 +73,8 @@ const isSameStrip = (a, b) =>
 export const joinWalls = (sketch, floor, index) => {
   const edges = [before(floor.edges, index), floor.edges[index]];
   const [{from}, {to, id: goneId}] = edges;
-  const hangsOnCorner = ({kept}) => [kept?.from, kept?.to].includes(goneId);
+  const isAnchoredToCorner = ({kept}) =>
+    [kept?.from, kept?.to].includes(goneId);
   const parts = edges
     .map(edge => ({edge, wall: wallOn(sketch, floor, edge.id)}))
     .filter(part => part.wall)
@@ -78,7 +82,7 @@ export const joinWalls = (sketch, floor, index) => {
   const features = parts
     .flatMap(({edge, wall}) =>
       wall.features.map(feature =>
-        isStrip(feature) || (feature.kept && !hangsOnCorner(feature))
+        isStrip(feature) || (feature.kept && !isAnchoredToCorner(feature))
           ? feature
           : keptBetween(sketch, floor, edge, from, to)(feature),
       ),
@@ -92,7 +96,7 @@ export const joinWalls = (sketch, floor, index) => {
     .map(wall => ({
       ...wall,
       features: wall.features.map(each =>
-        hangsOnCorner(each) ? letGo(each) : each,
+        isAnchoredToCorner(each) ? letGo(each) : each,
       ),
     }));
   if (!parts.length) {

@@ -1,4 +1,4 @@
-// Changes to which corners an outline has.
+// Edits that add or remove an outline's corners.
 import {formatLength} from '../formatLength.js';
 import {SKETCH_LIMITS} from '../limits.js';
 import {after, before} from '../polygons.js';
@@ -8,7 +8,7 @@ import {between, stepFrom} from '../vectors.js';
 import {
   changedById,
   slipProblem,
-  trueCorners,
+  fittedCorners,
   withCorners,
   withFace,
 } from './changes.js';
@@ -22,7 +22,9 @@ export const startOutline = (sketch, face, points) => ({
   sketch: withFace(sketch, face, {corners: cornersFrom(points)}),
 });
 
-/** Back to a blank drawing, without the walls that stood on it. */
+/**
+ * Clears a drawing, and removes the walls that were raised from it.
+ */
 export const clearOutline = (sketch, face) => ({
   sketch: withFace(
     {...sketch, walls: face.stored === sketch.faces[0] ? [] : sketch.walls},
@@ -31,7 +33,7 @@ export const clearOutline = (sketch, face) => ({
   ),
 });
 
-const cornersOf = face => trueCorners(face.stored.corners, face.corners);
+const cornersOf = face => fittedCorners(face.stored.corners, face.corners);
 
 const splitProblem = (face, edge, count) => {
   if (face.corners.length + count > SKETCH_LIMITS.corners) {
@@ -51,7 +53,8 @@ const splitProblem = (face, edge, count) => {
     : null;
 };
 
-// A wall that followed from the tape would go slack beside the new edges, so it takes its length as typed.
+// A split can leave a worked-out length undetermined. Such a length is stored as if typed,
+// so that the wall keeps its size.
 const withKnownLengths = (face, split, corners, diagonals) => {
   const {edges} = outlineOf(corners, diagonals);
   return corners.map((corner, at) => {
@@ -62,7 +65,7 @@ const withKnownLengths = (face, split, corners, diagonals) => {
   });
 };
 
-// The length that was typed for the whole edge still holds, from end to end.
+// A length typed for the whole edge is kept, as a diagonal between its two ends.
 const splitEdge = (sketch, face, edge, points) => {
   const problem = slipProblem(face) ?? splitProblem(face, edge, points.length);
   if (problem) {
@@ -94,7 +97,9 @@ const splitEdge = (sketch, face, edge, points) => {
 export const addCorner = (sketch, face, edge) =>
   splitEdge(sketch, face, edge, [between(edge.from, edge.to)]);
 
-/** A notch stands into the room, like a chimney breast; an alcove goes out. */
+/**
+ * A notch sticks into the room, like a chimney breast. An alcove goes outwards.
+ */
 export const pushNotch = (sketch, face, edge, {isAlcove}) => {
   const {width, height} = face.bounds;
   const depth = Math.min(

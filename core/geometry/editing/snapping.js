@@ -1,4 +1,4 @@
-// Where a feature comes to rest: dropped in, or dragged by a finger.
+// Where a feature is put when it is first added, and how it snaps to edges when dragged.
 import {deductionsOf} from '../clipping.js';
 import {before, centreOf} from '../polygons.js';
 import {kindOfFeature, shapeOfFeature} from '../sketch/featureKinds.js';
@@ -14,14 +14,16 @@ const against = edge => ({edgeId: edge.id, distanceM: 0});
 
 export const areAtAnAngle = (a, b) => Math.abs(cross(a.along, b.along)) > 0.3;
 
-// An end of the feature lines up with a corner further along its wall.
+// How far to slide a feature along its wall so that one end lines up with a nearby corner.
 const slideToCorner = (points, edge, reachM) => {
   const {near, far} = stretchAlong(points, edge);
   const slides = [0, edge.lengthM].flatMap(end => [end - near, end - far]);
   return leastBy(slides, Math.abs, reachM) ?? 0;
 };
 
-/** The stored `x`, `y` and `holds` of a feature whose middle is let go at `at`. */
+/**
+ * The `x`, `y` and `holds` to store for a feature dropped with its centre at `at`.
+ */
 export const snapFeature = (face, feature, at, reachM) => {
   const loose = {...feature, ...face.toRough(at), holds: []};
   const {points} = placeFeature(loose, face.outline);
@@ -99,14 +101,15 @@ const floorSpots = face =>
       })),
     );
 
-// A window stays at its height on a half-tiled wall, though most of it is then above the tiling.
+// A window goes at the usual sill height, even on a half-tiled wall where most of it is
+// then above the tiling.
 const sillSpots = (face, {depthM}) =>
   middleSpots(face).map(spot => ({
     ...spot,
     at: {...spot.at, y: face.bounds.bottom - USUAL_SILL_M - depthM / 2},
   }));
 
-// On a wall, a shower stands on the floor and grows upwards.
+// On a wall, try the bottom corners first, because a shower starts at the floor.
 const standingCornerSpots = face =>
   face.surface === 'wall'
     ? cornerSpots(face).sort((a, b) => b.at.y - a.at.y || a.at.x - b.at.x)
@@ -118,12 +121,15 @@ const SPOTS = {
   corner: orMiddle(standingCornerSpots),
   floor: orMiddle(floorSpots),
   middle: middleSpots,
-  // A wall drawn alone may start at a worktop, and not at the floor.
+  // A wall drawn on its own may start at a worktop, so a sill's height on it is unknown.
   sill: (face, feature) =>
     face.floorEdge ? sillSpots(face, feature) : middleSpots(face),
 };
 
-/** The feature at the first of its usual spots where most of it is in the clear. */
+/**
+ * Places a new feature at whichever usual spot leaves most of it inside the outline and
+ * clear of other features. Ties go to the earlier spot.
+ */
 export const settleFeature = (face, feature) => {
   const others = face.features
     .filter(other => (other.role === 'zone') === (feature.role === 'zone'))

@@ -1,5 +1,5 @@
-// Outlines to start from. Each runs clockwise from its top left corner, but a
-// slope comes last, so that it is worked out from the sides before it.
+// Outlines to start from. Each runs clockwise, usually from its top left corner. A sloping
+// side comes last, so that its length is worked out from the sides typed before it.
 
 const shape = (name, surfaces, ...figures) => ({
   name,

@@ -1,5 +1,5 @@
-// Drawing an outline corner by corner. `snap` is 90, 45, or 0 for freehand, and
-// `reachM` is how near a finger must come to something to mean it.
+// Drawing an outline corner by corner. The corners tapped so far are the `trail`. `snap` is
+// 90, 45, or 0 for freehand. `reachM` is the snapping distance, in metres.
 import {SKETCH_LIMITS, TOUCHING_M} from '../limits.js';
 import {ringFault} from '../measureArea.js';
 import {after, before} from '../polygons.js';
@@ -25,7 +25,9 @@ const AXES = [
 
 export const TOO_MANY_CORNERS = `A shape holds up to ${SKETCH_LIMITS.corners} corners. Split it into two areas.`;
 
-/** Lines a point up with other corners, across and down: `{point, guides}`. */
+/**
+ * Aligns a point horizontally and vertically with nearby corners: `{point, guides}`.
+ */
 export const lineUp = (at, corners, reachM) => {
   const level = axis =>
     leastBy(corners, corner => Math.abs(corner[axis] - at[axis]), reachM);
@@ -44,15 +46,16 @@ export const lineUpAlong = (at, along, corners, reachM) => {
   return guide ? {point: guide.to, guides: [guide]} : {point: at, guides: []};
 };
 
-// A snap corrects a rough tap. One that misses it by this much, in angle and in reach, means a slope.
-const PLAIN_SLANT = toRadians(22.5);
-const PLAIN_REACHES = 1.5;
+// Snapping is for correcting a rough tap. A tap this far from the snapped line, in both
+// angle and distance, is taken as a deliberate slope.
+const CLEAR_SLANT = toRadians(22.5);
+const CLEAR_SLANT_REACHES = 1.5;
 
-const isPlainSlant = (from, to, snap, reachM) => {
+const isClearSlant = (from, to, snap, reachM) => {
   const off = Math.abs(offStep(headingOf(from, to), toRadians(snap)));
   return (
-    off > PLAIN_SLANT &&
-    distance(from, to) * Math.sin(off) > PLAIN_REACHES * reachM
+    off > CLEAR_SLANT &&
+    distance(from, to) * Math.sin(off) > CLEAR_SLANT_REACHES * reachM
   );
 };
 
@@ -62,7 +65,7 @@ export const nextCorner = (trail, at, {snap, reachM, others = []}) => {
   if (!last || !snap) {
     return lineUp(at, [...trail, ...others], last ? reachM / 2 : reachM);
   }
-  if (isPlainSlant(last, at, snap, reachM)) {
+  if (isClearSlant(last, at, snap, reachM)) {
     return lineUp(at, [...trail.slice(0, -1), ...others], reachM);
   }
   const heading = headingOf(last, at);
@@ -88,7 +91,7 @@ export const extendTrail = (trail, point) => {
   return {trail: isRepeat ? trail : [...kept, point]};
 };
 
-const withoutIdleCorners = points => {
+const withoutRedundantCorners = points => {
   const apart = points.filter(
     (point, i) => i === 0 || distance(point, points[i - 1]) > TOUCHING_M,
   );
@@ -101,9 +104,9 @@ const withoutIdleCorners = points => {
 };
 
 /**
- * Joins the last corner to the first without leaving the snap: by sliding the
- * last corner along its edge, or else by adding one. `reachM` is given for a tap
- * on the first corner, which may mean a slope like any other tap.
+ * Closes the outline while keeping its angles snapped, either by sliding the last corner
+ * along its edge or by adding a corner. Pass `reachM` when the tiler tapped the first
+ * corner, so that a clearly sloping last edge is left as it is.
  */
 export const closeTrail = (trail, snap, reachM = Infinity) => {
   if (!snap) {
@@ -111,7 +114,7 @@ export const closeTrail = (trail, snap, reachM = Infinity) => {
   }
   const [first] = trail;
   const [previous, last] = trail.slice(-2);
-  if (isPlainSlant(last, first, snap, reachM)) {
+  if (isClearSlant(last, first, snap, reachM)) {
     return trail;
   }
   const slid = Array.from({length: 180 / snap}, (_, i) =>
@@ -135,7 +138,7 @@ export const closeTrail = (trail, snap, reachM = Infinity) => {
     points: [...trail, point],
     cost: Math.min(Math.abs(offset.x), Math.abs(offset.y)) + TOUCHING_M,
   }));
-  // However it closes, the last edge must still run the way that it was tapped.
+  // Reject any way of closing that removes or reverses the last tapped edge.
   const keepsLastEdge = ({points}) => {
     const next = after(points, points.indexOf(previous));
     return (
@@ -143,12 +146,12 @@ export const closeTrail = (trail, snap, reachM = Infinity) => {
       dot(minus(next, previous), minus(last, previous)) > TOUCHING_M
     );
   };
-  const sound = [...slid, ...added]
-    .map(({points, cost}) => ({points: withoutIdleCorners(points), cost}))
+  const valid = [...slid, ...added]
+    .map(({points, cost}) => ({points: withoutRedundantCorners(points), cost}))
     .filter(keepsLastEdge)
     .filter(
       ({points}) =>
         points.length <= SKETCH_LIMITS.corners && !ringFault(points),
     );
-  return leastBy(sound, ({cost}) => cost)?.points ?? trail;
+  return leastBy(valid, ({cost}) => cost)?.points ?? trail;
 };

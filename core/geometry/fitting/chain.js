@@ -1,37 +1,50 @@
-// An outline as a chain of edges, each a heading and a length, that is eased
-// until its ends meet and its diagonals are as typed. The unknowns are the
-// stretch of each untyped edge (a logarithm, so that none can turn inside out),
-// the swing of each slant and, where allowed, the bend at each corner. Each round
-// takes the smallest unknowns that satisfy the conditions as they look from where
-// the chain is.
+// The solver behind fitLengths. It treats an outline as a chain of edges, and adjusts them
+// until the chain's ends meet and its diagonals have their typed lengths.
+//
+// The unknowns are the stretch of each untyped edge (as a logarithm, so that no length can
+// go negative), the rotation of each slant and, where allowed, the bend at each corner.
+// Each round linearises the conditions at the current shape and takes the smallest weighted
+// unknowns that satisfy them (the Gauss-Newton method).
+
+/**
+ * @typedef {object} Chain
+ * @property {number[]} headings Each edge's direction, in radians.
+ * @property {number[]} lengths Each edge's starting length, in metres.
+ * @property {number[]} untyped The indexes of the edges whose lengths may change.
+ * @property {Slant[]} slants The edges whose directions may change.
+ * @property {{from: number, to: number, lengthM: number}[]} diagonals
+ * @example {headings: [0, 1.57, 3.14, -1.57], lengths: [3, 2, 3, 2], untyped: [2, 3],
+ *   slants: [], diagonals: []}
+ */
+
 import {SKETCH_LIMITS} from '../limits.js';
 import {cross, directionOf, distance, dot, minus, towards} from '../vectors.js';
 import {solveLinear, sumOfProducts} from './solveLinear.js';
 
 const ROUNDS = 60;
-// After this many rounds the chain stops seeking the least change and only closes.
-const SEEKING_ROUNDS = 12;
+// After this many rounds, stop looking for the smallest change and only close the gap.
+const MINIMISING_ROUNDS = 12;
 const LARGEST_STEP = 0.6;
-// How far each kind of condition may give. Spare diagonals never agree to the
-// millimetre, so they give way to the sides.
+// How soft each kind of condition is. Extra diagonals never agree to the millimetre, so
+// they are softer than the condition that the sides must close.
 const RIGID = 1e-11;
-const DIAGONAL_GIVE = 1e-7;
-// Slants that are near parallel would swing a long way to close a small gap.
-// This holds them back, and leaves that gap for the corners.
+const DIAGONAL_SOFTNESS = 1e-7;
+// Nearly parallel slants would have to rotate a long way to close a small gap. Damping
+// limits that, and leaves the gap to be closed by bending the corners.
 const SWING_DAMPING = 0.01;
 
-const layChain = ({headings, lengths, slack, slants}, unknowns) => {
+const layChain = ({headings, lengths, untyped, slants}, unknowns) => {
   const sized = [...lengths];
-  slack.forEach((edge, k) => {
+  untyped.forEach((edge, k) => {
     sized[edge] *= Math.exp(unknowns[k]);
   });
   const swung = [...headings];
   slants.forEach((slant, k) =>
     slant.forEach(({edge, sense}) => {
-      swung[edge] += sense * unknowns[slack.length + k];
+      swung[edge] += sense * unknowns[untyped.length + k];
     }),
   );
-  const bends = unknowns.slice(slack.length + slants.length);
+  const bends = unknowns.slice(untyped.length + slants.length);
   const points = [{x: 0, y: 0}];
   const directions = [];
   let bent = 0;
@@ -47,10 +60,10 @@ const layChain = ({headings, lengths, slack, slants}, unknowns) => {
   return {points, directions, headings: swung, lengths: sized, bends};
 };
 
-// How the reach from one corner to a later one, measured along `axis`, answers
-// to each unknown.
-const slopesOf = (chain, laid, from, to, axis) => [
-  ...chain.slack.map(edge =>
+// The derivative, with respect to each unknown, of the distance along `axis` from corner
+// `from` to the later corner `to`.
+const derivativesOf = (chain, laid, from, to, axis) => [
+  ...chain.untyped.map(edge =>
     edge >= from && edge < to
       ? dot(laid.directions[edge], axis) * laid.lengths[edge]
       : 0,
@@ -78,82 +91,92 @@ const conditionsOf = (chain, laid) => {
     {x: 1, y: 0},
     {x: 0, y: 1},
   ].map(axis => ({
-    miss: dot(laid.points[count], axis),
-    slopes: slopesOf(chain, laid, 0, count, axis),
-    give: RIGID,
+    residual: dot(laid.points[count], axis),
+    derivatives: derivativesOf(chain, laid, 0, count, axis),
+    softness: RIGID,
   }));
   const spans = chain.diagonals.map(({from, to, lengthM}) => {
     const [start, end] = from < to ? [from, to] : [to, from];
     const axis = directionOf(laid.points[start], laid.points[end]);
     return {
-      miss: distance(laid.points[start], laid.points[end]) - lengthM,
-      slopes: slopesOf(chain, laid, start, end, axis),
-      give: DIAGONAL_GIVE,
+      residual: distance(laid.points[start], laid.points[end]) - lengthM,
+      derivatives: derivativesOf(chain, laid, start, end, axis),
+      softness: DIAGONAL_SOFTNESS,
     };
   });
-  // The corners of a closed outline turn once round, however they bend.
+  // A closed outline turns through 360° in all, so the bends must add up to zero.
   const turning = {
-    miss: laid.bends.reduce((sum, bend) => sum + bend, 0),
-    slopes: [
-      ...[...chain.slack, ...chain.slants].map(() => 0),
+    residual: laid.bends.reduce((sum, bend) => sum + bend, 0),
+    derivatives: [
+      ...[...chain.untyped, ...chain.slants].map(() => 0),
       ...laid.bends.map(() => 1),
     ],
-    give: RIGID,
+    softness: RIGID,
   };
   return [...closing, ...spans, turning];
 };
 
-// How hard each condition must pull for the unknowns to move it as `wanted`.
-const pullsFor = (conditions, ease, damping = 0) => {
-  const eased = conditions.map(({slopes}) => slopes.map((s, k) => s * ease[k]));
-  const matrix = conditions.map(({slopes, give}, i) =>
-    eased.map((row, j) => {
-      const sum = sumOfProducts(slopes, row);
-      return i === j ? sum * (1 + 1e-13) + give + damping : sum;
+// Returns a function that solves for the Lagrange multipliers which change the conditions
+// by the `wanted` amounts.
+const multiplierSolver = (conditions, weights, damping = 0) => {
+  const weighted = conditions.map(({derivatives}) =>
+    derivatives.map((s, k) => s * weights[k]),
+  );
+  const matrix = conditions.map(({derivatives, softness}, i) =>
+    weighted.map((row, j) => {
+      const sum = sumOfProducts(derivatives, row);
+      return i === j ? sum * (1 + 1e-13) + softness + damping : sum;
     }),
   );
   return wanted => solveLinear(matrix, wanted);
 };
 
-const slopesAt = (conditions, k) => conditions.map(({slopes}) => slopes[k]);
+const derivativesAt = (conditions, k) =>
+  conditions.map(({derivatives}) => derivatives[k]);
 
 const reachOf = (slant, lengths) =>
   slant.reduce((sum, {edge}) => sum + lengths[edge], 0);
 
 /**
- * Eases `{headings, lengths, slack, slants, diagonals}`, where `slack` lists the
- * untyped edges. Gives the chain as laid, with `gapM` between its ends.
+ * Solves a Chain. Returns its adjusted points, headings and lengths, and `gapM`, the
+ * distance left between its ends.
  */
-export const easeChain = (chain, {mayBend}) => {
-  const {lengths, slack, slants} = chain;
+export const solveChain = (chain, {mayBend}) => {
+  const {lengths, untyped, slants} = chain;
   const longest = Math.max(...lengths);
-  const floors = slack.map(edge =>
+  const floors = untyped.map(edge =>
     Math.log(SKETCH_LIMITS.shortestEdgeM / lengths[edge]),
   );
-  const ease = [
-    ...slack.map(edge => longest / lengths[edge]),
+  const weights = [
+    ...untyped.map(edge => longest / lengths[edge]),
     ...slants.map(slant => longest / reachOf(slant, lengths)),
     ...(mayBend ? lengths.map(() => 0.1) : []),
   ];
   const damping = mayBend
     ? 0
     : SWING_DAMPING * longest * reachOf(slants.flat(), lengths);
-  let unknowns = ease.map(() => 0);
+  let unknowns = weights.map(() => 0);
   let laid = layChain(chain, unknowns);
 
-  for (let round = 0; round < ROUNDS && ease.length; round++) {
+  for (let round = 0; round < ROUNDS && weights.length; round++) {
     const conditions = conditionsOf(chain, laid);
     const undone = unknowns.map((value, k) =>
-      round < SEEKING_ROUNDS && !damping && ease[k] ? value : 0,
+      round < MINIMISING_ROUNDS && !damping && weights[k] ? value : 0,
     );
-    const pulls = pullsFor(
+    const multipliers = multiplierSolver(
       conditions,
-      ease,
+      weights,
       damping,
-    )(conditions.map(({slopes, miss}) => sumOfProducts(slopes, undone) - miss));
+    )(
+      conditions.map(
+        ({derivatives, residual}) =>
+          sumOfProducts(derivatives, undone) - residual,
+      ),
+    );
     const step = undone.map(
       (value, k) =>
-        ease[k] * sumOfProducts(slopesAt(conditions, k), pulls) - value,
+        weights[k] * sumOfProducts(derivativesAt(conditions, k), multipliers) -
+        value,
     );
     const largest = Math.max(...step.map(Math.abs));
     if (!(largest > 1e-10)) {
@@ -164,7 +187,7 @@ export const easeChain = (chain, {mayBend}) => {
     for (let k = 0; k < floors.length; k++) {
       if (unknowns[k] < floors[k]) {
         unknowns[k] = floors[k];
-        ease[k] = 0;
+        weights[k] = 0;
       }
     }
     laid = layChain(chain, unknowns);
@@ -173,24 +196,30 @@ export const easeChain = (chain, {mayBend}) => {
   return {
     ...laid,
     gapM: distance(laid.points[0], laid.points[lengths.length]),
-    isSqueezed: ease.includes(0),
+    isSqueezed: weights.includes(0),
     diagonalMisses: chain.diagonals.map(({from, to, lengthM}) =>
       Math.abs(distance(laid.points[from], laid.points[to]) - lengthM),
     ),
   };
 };
 
-/** The untyped edges that the typed ones leave only one length for. */
+/**
+ * The untyped edges whose lengths follow from the typed ones.
+ */
 export const workedOutEdges = (chain, laid) => {
   const conditions = conditionsOf(chain, {...laid, bends: []});
-  const ease = [
-    ...chain.slack.map(edge => laid.lengths[edge] ** -2),
+  const weights = [
+    ...chain.untyped.map(edge => laid.lengths[edge] ** -2),
     ...chain.slants.map(slant => reachOf(slant, laid.lengths) ** -2),
   ];
-  const pullsOn = pullsFor(conditions, ease);
-  // An edge is fixed when no other, and no guessed angle, can stand in for any of its stretch.
-  return chain.slack.filter((_, k) => {
-    const slopes = slopesAt(conditions, k);
-    return ease[k] * sumOfProducts(slopes, pullsOn(slopes)) > 0.995;
+  const multipliersFor = multiplierSolver(conditions, weights);
+  // An edge is determined if no other untyped edge, and no slant, could make up for a
+  // change in its length.
+  return chain.untyped.filter((_, k) => {
+    const derivatives = derivativesAt(conditions, k);
+    return (
+      weights[k] * sumOfProducts(derivatives, multipliersFor(derivatives)) >
+      0.995
+    );
   });
 };

@@ -1,5 +1,23 @@
-// Turns a rough drawing and the taped lengths into the true outline. It reads
-// only the drawing and the set of lengths, so the order of typing cannot matter.
+// Turns a rough drawing and the typed lengths into the room's real outline. It reads only
+// the drawing and the set of lengths, so the order of typing cannot matter.
+
+/**
+ * @typedef {object} Fit
+ * @property {Point[]} points The fitted corners.
+ * @property {number} gapM How far the lengths are from closing at the drawn angles.
+ * @property {number[]} swung The slanted edges whose angles changed.
+ * @property {boolean} [isSlopeGuessed] An edge that was drawn square was taken to slope.
+ * @property {number} missM The gap that was left after those angles changed.
+ * @property {number} bendDegrees The most that any corner was bent to close that gap.
+ * @property {number} diagonalMissM The most that a diagonal differs from its typed length.
+ * @property {number} scale The real size divided by the drawn size.
+ * @property {number[]} workedOut The untyped edges whose lengths follow from the rest.
+ * @property {?{edge: number, lengthM: number}} slip If the gap is too large for a real
+ *   room, the likeliest mistyped edge and the length that would close it.
+ * @example {points, gapM: 0.02, missM: 0.02, swung: [], bendDegrees: 0.3, diagonalMissM: 0,
+ *   scale: 1.2, workedOut: [], slip: null}
+ */
+
 import {total} from '../clipping.js';
 import {SKETCH_LIMITS, TOUCHING_M} from '../limits.js';
 import {
@@ -17,20 +35,21 @@ import {
   towards,
   turnedBy,
 } from '../vectors.js';
-import {easeChain, workedOutEdges} from './chain.js';
+import {solveChain, workedOutEdges} from './chain.js';
 import {
   edgesIn,
   hasSwungWild,
   slantsOf,
   slopeDrawnSquare,
-  withTwinsTied,
+  withMirroredPairsTied,
 } from './slants.js';
 import {isGapTooLarge, likeliestSlip} from './slips.js';
 
-// Spare diagonals may disagree by what a sagging tape explains.
+// Extra diagonals may disagree by this much, since a tape sags.
 const DIAGONAL_TOLERANCE_M = 0.02;
-// With diagonals to vouch for it, a room may be this far out and still be real.
-const VOUCHED_BEND_DEGREES = 12;
+// If typed diagonals confirm the shape, corners may bend this far without a typo being
+// suspected.
+const CONFIRMED_BEND_DEGREES = 12;
 
 const UNBENT = {mayBend: false};
 
@@ -75,41 +94,47 @@ const worstMissOf = laid => Math.max(0, ...laid.diagonalMisses);
 
 const gapOf = laid => (laid.gapM > TOUCHING_M ? laid.gapM : 0);
 
-const isTrue = laid =>
+const isExactFit = laid =>
   laid.gapM <= TOUCHING_M && worstMissOf(laid) <= 100 * TOUCHING_M;
 
-// The chain without its diagonals, as near as it closes with its right angles kept.
+// Closes the chain as far as rotating its slants can. Diagonals are ignored, and right
+// angles are kept.
 const swingChain = (chain, square) => {
-  if (isTrue(square) || !chain.slants.length) {
+  if (isExactFit(square) || !chain.slants.length) {
     return square;
   }
-  const swung = easeChain(withTwinsTied({...chain, diagonals: []}), UNBENT);
+  const swung = solveChain(
+    withMirroredPairsTied({...chain, diagonals: []}),
+    UNBENT,
+  );
   return swung.gapM < square.gapM ? swung : square;
 };
 
-// Untyped edges take the slack first, then slants swing. Corners bend only for what is left.
+// Closes the chain by stretching untyped edges first, then rotating slants, and bending
+// corners only as a last resort.
 const closeChain = (chain, square, swung) => {
   const pinned = chain.diagonals.length
-    ? easeChain({...chain, slants: []}, UNBENT)
+    ? solveChain({...chain, slants: []}, UNBENT)
     : square;
-  if (isTrue(pinned)) {
+  if (isExactFit(pinned)) {
     return pinned;
   }
-  // Diagonals know the angles better than the guess that twins are alike.
+  // Typed diagonals fix the angles, so with them we do not assume that mirrored slants are
+  // equal.
   const start = chain.diagonals.length ? square : swung;
-  const eased = {
+  const adjusted = {
     ...chain,
     headings: start.headings,
     lengths: start.isSqueezed ? chain.lengths : start.lengths,
   };
-  const unbent = chain.slants.length ? easeChain(eased, UNBENT) : pinned;
-  return isTrue(unbent) ? unbent : easeChain(eased, {mayBend: true});
+  const unbent = chain.slants.length ? solveChain(adjusted, UNBENT) : pinned;
+  return isExactFit(unbent) ? unbent : solveChain(adjusted, {mayBend: true});
 };
 
 const refusalOf = (chain, laid) => {
-  const {lengths, slack, diagonals} = chain;
+  const {lengths, untyped, diagonals} = chain;
   const longest = Math.max(...lengths);
-  if (!slack.length && longest >= total(lengths) - longest - TOUCHING_M) {
+  if (!untyped.length && longest >= total(lengths) - longest - TOUCHING_M) {
     const name = edgeName(lengths.indexOf(longest), lengths.length);
     return `These lengths cannot close: ${name} is at least as long as all the others together.`;
   }
@@ -123,7 +148,8 @@ const refusalOf = (chain, laid) => {
     : 'These lengths cannot close. Check them on the tape.';
 };
 
-// The first corner stays put, and the longest square wall stays as it was drawn.
+// Positions the solved outline so that its first corner, and the direction of its longest
+// square edge, are as they were drawn.
 const settle = (points, drawn, chain, laid) => {
   const slanted = edgesIn(chain.slants);
   const firm = [...drawn.keys()].filter(i => !slanted.includes(i));
@@ -150,12 +176,9 @@ const AS_DRAWN = {
 };
 
 /**
- * `lengths[i]` is typed for the edge from point `i`, or null; a diagonal is
- * `{from, to, lengthM}`. Gives the fitted `points`; `gapM`, by which the lengths
- * miss closing at the drawn angles; `swung`, the slanted edges that changed their
- * angle, and `isSlopeGuessed` if that was drawn square; `missM`, the gap that they left; `bendDegrees`, the most that a corner gave;
- * `workedOut`, the untyped edges that follow from the rest; and `slip`, the
- * likeliest mistyped edge where the gap is too large to be real.
+ * `shape` is `{points, lengths, diagonals}`. `lengths[i]` is the typed length of the edge
+ * from point `i`, or null. A diagonal is `{from, to, lengthM}`. Returns a Fit, or
+ * `{problem}`.
  */
 export const fitLengths = shape => {
   const points = shape?.points;
@@ -169,8 +192,8 @@ export const fitLengths = shape => {
     return {problem};
   }
   const typed = points.map((_, i) => lengths[i] ?? null);
-  const slack = [...typed.keys()].filter(i => typed[i] === null);
-  if (slack.length === points.length && !diagonals.length) {
+  const untyped = [...typed.keys()].filter(i => typed[i] === null);
+  if (untyped.length === points.length && !diagonals.length) {
     return {...AS_DRAWN, points};
   }
 
@@ -179,11 +202,11 @@ export const fitLengths = shape => {
   const asDrawn = {
     headings: points.map((point, i) => headingOf(point, after(points, i))),
     lengths: typed.map((lengthM, i) => lengthM ?? drawn[i] * scale),
-    slack,
+    untyped,
     slants: [],
     diagonals: [],
   };
-  const square = easeChain(asDrawn, UNBENT);
+  const square = solveChain(asDrawn, UNBENT);
   const slants = slantsOf(asDrawn.headings);
   const chain = {
     ...asDrawn,
@@ -195,10 +218,10 @@ export const fitLengths = shape => {
   const likely = hasSwungWild(chain, swung) ? square : swung;
   const bendDegrees = toDegrees(Math.max(0, ...laid.bends.map(Math.abs)));
   const refusal = refusalOf(chain, laid);
-  const isVouchedFor =
-    !refusal && diagonals.length > 0 && bendDegrees < VOUCHED_BEND_DEGREES;
+  const isConfirmedByDiagonals =
+    !refusal && diagonals.length > 0 && bendDegrees < CONFIRMED_BEND_DEGREES;
   const slip =
-    isGapTooLarge(chain, likely) && !isVouchedFor
+    isGapTooLarge(chain, likely) && !isConfirmedByDiagonals
       ? likeliestSlip(drawn, typed, chain, likely)
       : null;
   if (refusal) {

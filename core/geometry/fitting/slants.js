@@ -1,6 +1,12 @@
-// A right angle is drawn on purpose, but the angle of a slope, a splay or a cut
-// corner is only a guess, which the lengths put right. A slant is a list of
-// `{edge, sense}` that swing together, each the way of its sense.
+// A right angle is drawn on purpose, but the drawn angle of a slope, a splay or a cut
+// corner is only a guess, which the typed lengths correct.
+
+/**
+ * @typedef {{edge: number, sense: 1 | -1}[]} Slant
+ * Edges that rotate together. `sense` is the direction in which each one turns.
+ * @example [{edge: 1, sense: -1}, {edge: 3, sense: 1}] // the two sides of a bay
+ */
+
 import {after, before} from '../polygons.js';
 import {
   cross,
@@ -15,20 +21,25 @@ const RIGHT_ANGLE = Math.PI / 2;
 const SQUARE_WITHIN = toRadians(3);
 const TAPE_M = 0.02;
 const MIRRORED_WITHIN = toRadians(20);
-// Less than this is as well explained by a slip in a room that is out of square.
+// A smaller mismatch could just as well be a typo in a room that is out of square.
 const PLAINLY_LONGER_M = 0.025;
 
 export const isSquare = angle =>
   Math.abs(offStep(angle, RIGHT_ANGLE)) < SQUARE_WITHIN;
 
-/** From level, between 0 and a right angle. */
+/**
+ * The angle from horizontal, between 0 and a right angle.
+ */
 export const pitchOf = heading => Math.abs(offStep(heading, Math.PI));
 
 const senseOf = heading => (Math.sin(2 * heading) < 0 ? -1 : 1);
 
 export const edgesIn = slants => slants.flat().map(({edge}) => edge);
 
-/** Slanted edges that are square to each other, like a notch in a splay, swing as one. */
+/**
+ * Groups the slanted edges into Slants. Neighbours at right angles to each other, like a
+ * notch in a splayed wall, rotate together.
+ */
 export const slantsOf = headings => {
   const joinsLast = headings.map(
     (heading, i) =>
@@ -45,18 +56,22 @@ export const slantsOf = headings => {
       run.push((first + run.length) % headings.length);
     }
     const parts = run.map(edge => ({edge, sense: 1}));
-    // The peak of a gable is a right angle only by chance.
+    // A gable's peak may happen to be a right angle, but its two sides rotate separately.
     const isPeak =
       run.length === 2 && Math.cos(heading - after(headings, first)) < 0.5;
     return isPeak ? parts.map(part => [part]) : [parts];
   });
 };
 
-/** The chain with each pair of equal slants that mirror each other, as in a bay, kept at one pitch. */
-export const withTwinsTied = chain => {
-  const {lengths, slack} = chain;
+/**
+ * Joins each pair of equal, mirrored slants (the sides of a bay) into one Slant, so that
+ * they keep the same pitch.
+ */
+export const withMirroredPairsTied = chain => {
+  const {lengths, untyped} = chain;
   const headings = [...chain.headings];
-  const isLone = slant => slant.length === 1 && !slack.includes(slant[0].edge);
+  const isLone = slant =>
+    slant.length === 1 && !untyped.includes(slant[0].edge);
   const unlike = (a, b) =>
     Math.abs(lengths[a] - lengths[b]) <= TAPE_M &&
     senseOf(headings[a]) !== senseOf(headings[b])
@@ -82,11 +97,12 @@ export const withTwinsTied = chain => {
 };
 
 /**
- * A wall under stairs that was drawn as a rectangle: the slant that closes its
- * four typed sides as no change to one length could, in a list, or none.
+ * Detects a sloping wall, such as one under stairs, that was drawn as a rectangle: its four
+ * typed sides close if one of them rotates, but not if one length is corrected. Returns a
+ * list with that Slant, or an empty list.
  */
-export const slopeDrawnSquare = ({lengths, slack}, {points, directions}) => {
-  if (lengths.length !== 4 || slack.length) {
+export const slopeDrawnSquare = ({lengths, untyped}, {points, directions}) => {
+  if (lengths.length !== 4 || untyped.length) {
     return [];
   }
   const gap = points[4];
@@ -108,14 +124,14 @@ export const slopeDrawnSquare = ({lengths, slack}, {points, directions}) => {
 };
 
 /**
- * Whether a typed slant has swung further than a rough drawing explains. One
- * slope among four sides may go anywhere, since the other three check it.
+ * Whether a typed slant has rotated further than rough drawing can explain. A single slope
+ * in a four-sided shape may take any angle, since the other three sides check it.
  */
-export const hasSwungWild = ({headings, slack, slants}, laid) =>
+export const hasSwungWild = ({headings, untyped, slants}, laid) =>
   (slants.length > 1 || headings.length > 4) &&
   edgesIn(slants).some(
     edge =>
-      !slack.includes(edge) &&
+      !untyped.includes(edge) &&
       Math.abs(laid.headings[edge] - headings[edge]) >
         toRadians(10) + Math.abs(offStep(headings[edge], RIGHT_ANGLE)) / 2,
   );

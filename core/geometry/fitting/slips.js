@@ -1,15 +1,15 @@
-// Tells a slip of the finger from a room that is out of square.
+// Tells a mistyped length from a room that really is out of square.
 import {total} from '../clipping.js';
 import {isEdgeLength, roundLength} from '../measureArea.js';
 import {cross, dot, leastBy, offStep} from '../vectors.js';
-import {easeChain} from './chain.js';
+import {solveChain} from './chain.js';
 import {edgesIn} from './slants.js';
 
-// Real walls miss by a few centimetres. Corners drawn freehand miss by more,
-// because their angles were only ever a guess.
+// The lengths of a real room miss closing by a few centimetres. An outline drawn freehand
+// may miss by more, because its angles are guesses.
 const REAL_GAP_M = 0.12;
 const REAL_SHARE = {snapped: 0.012, freehand: 0.08};
-// Trying each edge in turn costs a fitting apiece.
+// Each edge that is tried costs a run of the solver.
 const MOST_EDGES_TRIED = 12;
 
 export const isGapTooLarge = ({headings, slants}, {gapM, lengths}) => {
@@ -25,8 +25,9 @@ export const isGapTooLarge = ({headings, slants}, {gapM, lengths}) => {
 const digitsOf = metres =>
   [...String(Math.round(metres * 1000)).replace(/0/g, '')].sort().join('');
 
-// A cure is the length at which one edge comes nearest to closing the gap, and the gap that it leaves.
-const cureAsLaid = ({points, directions, lengths}, edge) => {
+// A correction is the length at which one edge comes nearest to closing the outline, with
+// the gap that would remain.
+const correctionAtFixedAngles = ({points, directions, lengths}, edge) => {
   const gap = points[lengths.length];
   return {
     lengthM: lengths[edge] - dot(gap, directions[edge]),
@@ -34,12 +35,12 @@ const cureAsLaid = ({points, directions, lengths}, edge) => {
   };
 };
 
-const cureWithSwing = (chain, edge, drawnM) => {
-  const {lengths, gapM} = easeChain(
+const correctionWithFreeSlope = (chain, edge, drawnM) => {
+  const {lengths, gapM} = solveChain(
     {
       ...chain,
       lengths: chain.lengths.map((each, i) => (i === edge ? drawnM : each)),
-      slack: [...chain.slack, edge],
+      untyped: [...chain.untyped, edge],
       diagonals: [],
     },
     {mayBend: false},
@@ -48,8 +49,8 @@ const cureWithSwing = (chain, edge, drawnM) => {
 };
 
 /**
- * The typed edge that would close the gap alone and, so corrected, look most
- * like the drawing: `{edge, lengthM}`, or null where no one edge explains it.
+ * The typed edge most likely to be a typo, as `{edge, lengthM}`, or null. It is the one
+ * whose correction best closes the gap and best matches the drawing.
  */
 export const likeliestSlip = (drawn, typed, chain, laid) => {
   const ratios = typed
@@ -61,21 +62,22 @@ export const likeliestSlip = (drawn, typed, chain, laid) => {
   );
   const unlike = (lengthM, i) => Math.abs(Math.log(lengthM / drawn[i] / scale));
 
-  // A lone slope would otherwise be blamed for every slip, as the gap always lies along it.
+  // With a single slope, the remaining gap always lies along it, so it would be blamed for
+  // every typo. Instead, solve again for each edge with the slope free to rotate.
   const hasOneSlope =
     chain.slants.length === 1 && drawn.length <= MOST_EDGES_TRIED;
-  const cures = [...typed.keys()]
+  const corrections = [...typed.keys()]
     .filter(edge => typed[edge] !== null)
     .map(edge => {
       const {lengthM, gapM} = hasOneSlope
-        ? cureWithSwing(chain, edge, drawn[edge] * scale)
-        : cureAsLaid(laid, edge);
+        ? correctionWithFreeSlope(chain, edge, drawn[edge] * scale)
+        : correctionAtFixedAngles(laid, edge);
       return {edge, lengthM: roundLength(lengthM), gapLeft: gapM / laid.gapM};
     })
     .filter(({lengthM}) => isEdgeLength(lengthM));
 
-  const best = leastBy(cures, ({edge, lengthM, gapLeft}) => {
-    // Swapped digits and a misplaced point keep the same digits.
+  const best = leastBy(corrections, ({edge, lengthM, gapLeft}) => {
+    // Favour a correction with the same digits, such as 2.54 for 2.45 or 24.5.
     const sameDigits = digitsOf(lengthM) === digitsOf(typed[edge]) ? 0.02 : 0;
     return (
       4 * gapLeft +

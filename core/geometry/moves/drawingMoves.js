@@ -27,7 +27,9 @@ export const walkRound = afterTyping(state => {
 export const startShape = (state, points) =>
   walkRound(refit(edit(state, startOutline, points)));
 
-/** `makes` is the kind of feature that the shape will be. */
+/**
+ * Starts drawing a shape by taps. `makes` is the kind of feature that it will become.
+ */
 export const startTrail = afterTyping((state, makes) =>
   record({...atRest(state), isList: false}, {trail: {makes, points: []}}),
 );
@@ -49,7 +51,10 @@ export const finishTrail = (state, reachM) => {
     : added;
 };
 
-/** A touch at `at` that snaps to `point`. Back at the first corner, it closes. */
+/**
+ * Adds a corner for a touch at `at`, snapped to `point`. A touch on the first corner closes
+ * the shape.
+ */
 export const placeCorner = (state, {at, point, reachM}) => {
   const {makes = null, points = []} = draftOf(state).trail ?? {};
   const isBack = spot => distance(spot, points[0]) <= reachM;
@@ -71,7 +76,10 @@ export const choose = afterTyping((state, chosen) => ({
   note: null,
 }));
 
-/** The keypad closes, as the drag may have taken away what it was measuring. */
+/**
+ * Applies a finished drag. The keypad closes, because the drag may have removed the edge
+ * being typed.
+ */
 export const takeDrag = (state, result) => {
   const {kind, index, featureId} = result.hit;
   const isStillChosen =

@@ -1,25 +1,42 @@
-// The sketch editor's state, and the moves that every other move builds on.
-// A move is a pure function from one state, and its arguments, to the next.
+// The sketch editor's state, and the basic moves that the others are built from. A move is
+// a pure function `(state, ...args) => state`.
+
+/**
+ * @typedef {object} AreaDraft
+ * The area being edited. It is what undo restores, and what the device keeps until it is
+ * saved.
+ * @property {string} name
+ * @property {string} room
+ * @property {'floor' | 'wall'} surface
+ * @property {Sketch} sketch
+ * @property {string} faceId The face on screen.
+ * @property {?{makes: ?string, points: Point[]}} trail A shape that is still being tapped
+ *   out.
+ * @example {name: 'Hall', room: 'Hall', surface: 'floor', sketch, faceId: 'main', trail:
+ *   null}
+ */
+
 import {recordStep, startHistory} from '../editing/history.js';
 import {faceOf} from '../sketch/faces.js';
 
 /**
- * `draft` is what is undone and kept: `{name, room, surface, sketch, faceId,
- * trail}`, where `trail` is a shape that is still being tapped out.
+ * The editor's first state, for an AreaDraft.
  */
 export const openEditor = draft => ({
   history: startHistory(draft),
   snap: 90,
-  // {kind: 'corner', index}, {kind: 'feature', featureId} or {kind: 'diagonal', index}
+  // The selection: {kind: 'corner', index}, {kind: 'feature', featureId} or {kind:
+  // 'diagonal', index}.
   chosen: null,
-  // The measure on the keypad, and the one that its walk began at.
+  // While the keypad is open, {key, firstKey}: the measure being typed, and the one that it
+  // was opened on.
   entry: null,
-  // What is typed and not yet taken, by measure: {text, problem, offers}
+  // Text that is typed but not yet applied, by measure key: {text, problem, offers}.
   typing: {},
   note: null,
   sheet: null,
   isList: false,
-  // Rises whenever the drawing should fill the canvas again.
+  // A counter. Increasing it makes the canvas zoom to fit the drawing.
   fits: 0,
 });
 
@@ -48,7 +65,9 @@ export const atRest = state => ({
   note: null,
 });
 
-/** Takes the result of one of the edits in ../editing. */
+/**
+ * Applies an EditResult from one of the edits in ../editing.
+ */
 export const take = (state, result) => {
   const {sketch, problem, heldKeys, note, faceId, featureId} = result;
   if (problem) {
@@ -68,6 +87,7 @@ export const edit = (state, change, ...rest) =>
 
 export const travel = (state, step) => {
   const moved = {...atRest(state), history: step(state.history)};
-  // Corners that are being tapped out must stay where the finger left them.
+  // Do not zoom to fit while a shape is being tapped out, or its corners would move on
+  // screen.
   return draftOf(moved).trail ? moved : refit(moved);
 };

@@ -18,7 +18,7 @@ import {
 } from './editorState.js';
 import {afterTyping, openKeypad, takeAllTyping} from './typingMoves.js';
 
-// What is being typed is the last step, and not the one before it.
+// Apply any pending text first, so that undo removes it and not the step before.
 export const undo = state => travel(takeAllTyping(state), undoStep);
 
 export const redo = state => travel(state, redoStep);
@@ -38,7 +38,7 @@ export const showList = afterTyping((state, isList) =>
   refit({...atRest(state), isList}),
 );
 
-// Looking at another drawing is not a step to undo.
+// Switching to another drawing adds no undo step.
 export const showFace = afterTyping((state, faceId) =>
   refit({
     ...atRest(state),
@@ -49,10 +49,14 @@ export const showFace = afterTyping((state, faceId) =>
   }),
 );
 
-/** An edit that leaves the chosen feature chosen. */
+/**
+ * Runs an edit and keeps the selection.
+ */
 export const adjust = afterTyping(edit);
 
-/** An edit after which nothing is chosen. */
+/**
+ * Runs an edit and clears the selection.
+ */
 export const rework = afterTyping((state, change, ...rest) =>
   refit(edit(atRest(state), change, ...rest)),
 );

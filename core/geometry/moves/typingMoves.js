@@ -13,7 +13,9 @@ const withTyping = (state, key, typed) => {
 
 export const typeText = (state, key, text) => withTyping(state, key, {text});
 
-/** A key of the keypad; null rubs out the last figure or unit. */
+/**
+ * Handles a keypad key. Null is backspace, which deletes the last digit or unit.
+ */
 export const pressKey = (state, typed) => {
   const {key} = state.entry;
   const text = state.typing[key]?.text ?? '';
@@ -31,7 +33,8 @@ const resultOf = (state, key) => {
     return null;
   }
   if (text === '') {
-    // The keypad starts blank, so only in the list does blank mean "clear".
+    // In the list, an emptied field clears the length. The keypad always starts empty, so
+    // there it means no change.
     return key !== state.entry?.key && measure.canClear
       ? measure.set(null)
       : null;
@@ -40,7 +43,9 @@ const resultOf = (state, key) => {
   return read.problem ? read : measure.set(read.value);
 };
 
-/** The area as it would be if what is being typed were taken now. */
+/**
+ * The area as it would be if the text on the keypad were applied now.
+ */
 export const foreseenArea = state => {
   const sketch = state.entry && resultOf(state, state.entry.key)?.sketch;
   return sketch ? {...draftOf(state), sketch} : draftOf(state);
@@ -67,7 +72,10 @@ export const isStuck = state => Object.keys(state.typing).length > 0;
 export const takeAllTyping = state =>
   Object.keys(state.typing).reduce(takeTyping, state);
 
-/** Makes a move wait until all that was typed reads well. */
+/**
+ * Wraps a move so that pending text is applied first. If any of it is invalid, the move
+ * does not run.
+ */
 export const afterTyping =
   move =>
   (state, ...rest) => {
@@ -89,7 +97,10 @@ export const closeKeypad = afterTyping(state =>
   state.entry ? refit({...state, entry: null}) : state,
 );
 
-/** The keys that "Next" goes through, from the one that it began at. */
+/**
+ * The measure keys that "Next" steps through, starting from the one that the keypad was
+ * opened on.
+ */
 export const walkOf = state => {
   const {key, firstKey} = state.entry;
   const keys = measuresBeside(draftOf(state), faceIn(state), key).map(

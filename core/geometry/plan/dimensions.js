@@ -1,5 +1,4 @@
-// The lengths that a drawing shows, each on a line and with the key of the
-// measure that it stands for.
+// The lengths shown on a drawing. Each has a line to sit on, and the key of its Measure.
 import {formatLength, lengthFigure} from '../formatLength.js';
 import {boundsOf} from '../polygons.js';
 import {shapeOfFeature} from '../sketch/featureKinds.js';
@@ -7,7 +6,10 @@ import {gapsOf} from '../sketch/gaps.js';
 import {WALL_SIDES} from '../sketch/walls.js';
 import {between, cross, directionOf, stepFrom} from '../vectors.js';
 
-/** Millimetres go bare, as on any drawing. A length that is only drawn is rough. */
+/**
+ * Millimetres have no unit, as on builders' drawings. A length that is only drawn is
+ * rounded and marked "~".
+ */
 export const dimensionText = (lengthM, unit, state) => {
   const isRough = state === 'drawn';
   const shown = isRough ? Math.round(lengthM * 100) / 100 : lengthM;
@@ -37,7 +39,8 @@ const acrossDimension = (key, kind, from, to, fields) => {
 export const diagonalKey = (face, {from, to}) =>
   `diagonal:${face.corners[from].id}:${face.corners[to].id}`;
 
-// The whole length of a notched wall lies over its pieces, and would be read as one of theirs.
+// A diagonal that spans a notched wall lies on top of the wall's pieces. Its label shows
+// its name, so that it is not read as one piece's length.
 const liesAlongWall = ({corners, edges}, {from, to}) => {
   const along = directionOf(corners[from], corners[to]);
   return [from, to].some(at => Math.abs(cross(edges[at].along, along)) < 0.05);
@@ -70,7 +73,9 @@ export const outlineDimensions = face => {
   ];
 };
 
-/** The lines across a preset that its two sizes measure. */
+/**
+ * The lines on which a preset feature's width and depth are labelled.
+ */
 const sizeLinesOf = ({points, ...feature}) => {
   const shape = shapeOfFeature(feature);
   if (shape === 'round') {

@@ -1,4 +1,4 @@
-// What a finger on the page means.
+// Hit testing: which corner, edge, feature or label a touch is on.
 import {ringAreaOf, ringContains} from '../polygons.js';
 import {distance, distanceToSegment, leastBy} from '../vectors.js';
 import {toGround} from './view.js';
@@ -19,30 +19,30 @@ const outsideBy = (page, {x, y, width, height}) =>
     Math.max(Math.abs(page.y - y) - height / 2, 0),
   );
 
-// Each thing that could be meant, with how many points the finger is off it.
-// A handicap lets the smaller target win where two overlap.
+// Each target has `off`, its distance from the touch in points, and a `bias`. The lowest
+// sum wins, so a negative bias lets a small target beat a larger one that overlaps it.
 const shapeTargets = (corners, edges, featureId, at, scale) => [
   ...corners.map((corner, index) => ({
     hit: {kind: 'corner', index, featureId},
     off: distance(at, corner) * scale,
-    handicap: -14,
+    bias: -14,
   })),
   ...edges.map(edge => ({
     hit: {kind: 'edge', index: edge.index, featureId},
     off: distanceToEdge(at, edge) * scale,
-    handicap: 0,
+    bias: 0,
   })),
 ];
 
 const featureTarget = (feature, at, scale, isChosen) => ({
   hit: {kind: 'feature', featureId: feature.id},
   off: ringContains(feature.points, at) ? 0 : distance(at, feature) * scale,
-  handicap: (isChosen ? -4 : 6) + Math.min(ringAreaOf(feature.points), 10) / 10,
+  bias: (isChosen ? -4 : 6) + Math.min(ringAreaOf(feature.points), 10) / 10,
 });
 
 /**
- * `{kind: 'corner' | 'edge' | 'feature' | 'label', index, featureId, key}` or
- * null. Pass `labels` for a tap; a drag goes through them to the drawing.
+ * `{kind: 'corner' | 'edge' | 'feature' | 'label', index, featureId, key}` or null. Pass
+ * `labels` for a tap. Leave them out for a drag, which grabs what is under them.
  */
 export const hitAt = (face, view, page, options) => {
   const {featureId, labels = [], cornersOnly} = options;
@@ -54,16 +54,16 @@ export const hitAt = (face, view, page, options) => {
       .filter(({kind}) => kind !== 'corner' && kind !== 'name')
       .map(label => {
         const off = outsideBy(page, label);
-        // A label is half a finger high already.
+        // A label is already half a touch target high, so it gets less margin.
         return {
           hit: {kind: 'label', key: label.key},
           off: off * 1.6,
-          handicap: off ? -2 : -40,
+          bias: off ? -2 : -40,
         };
       }),
     ...(chosen?.edges
       ? shapeTargets(chosen.points, chosen.edges, featureId, at, scale).map(
-          target => ({...target, handicap: target.handicap - 12}),
+          target => ({...target, bias: target.bias - 12}),
         )
       : []),
     ...(face.floorEdge
@@ -75,7 +75,7 @@ export const hitAt = (face, view, page, options) => {
   ].filter(({hit}) => !cornersOnly || hit.kind === 'corner');
   const reach = cornersOnly ? 2 * FINGER : FINGER;
   return (
-    leastBy(targets, ({off, handicap}) => (off <= reach ? off + handicap : NaN))
-      ?.hit ?? null
+    leastBy(targets, ({off, bias}) => (off <= reach ? off + bias : NaN))?.hit ??
+    null
   );
 };

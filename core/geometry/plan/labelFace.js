@@ -1,4 +1,4 @@
-// Which labels a face shows, in the order in which they deserve room.
+// Which labels a face shows. The most important are placed first, in case space runs out.
 import {TOUCHING_M} from '../limits.js';
 import {
   dimensionText,
@@ -17,7 +17,7 @@ import {boxAround, linesPath, toPage} from './view.js';
 const PAGE = {scale: 1, x: 0, y: 0};
 // With more edges than this the unit is left off, to make room.
 const CROWDED = 12;
-// A feature this small, in points, would be lost under a label.
+// A feature smaller than this, in points, would be hidden by a label.
 const SMALL = 24;
 
 export const NO_LABELS = {
@@ -76,7 +76,7 @@ export const labelFace = (face, page, options) => {
       placeFeatureName(board, sheet, face, feature, feature !== chosen),
     );
   }
-  // A diagonal is long, so its label can wait and still find room.
+  // A diagonal is long and has many places for its label, so it goes last.
   leftOut.push(...place(each => !isFocus(each) && isDiagonal(each)));
 
   return {

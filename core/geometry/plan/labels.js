@@ -1,4 +1,4 @@
-// Where each kind of label would like to be.
+// The positions to try for each kind of label, best first.
 import {lengthFigure} from '../formatLength.js';
 import {before} from '../polygons.js';
 import {shapeOfFeature} from '../sketch/featureKinds.js';
@@ -10,7 +10,7 @@ import {boxAround, toPage, visibleShares} from './view.js';
 const LONGEST_NAME = 18;
 const FURTHEST_NAME = 90;
 
-// Where a name may go, as shares of the way to just clear of its feature.
+// Offsets of a name from its feature's centre. 1 is just outside the feature.
 const AROUND = [
   [0, 1],
   [0, -1],
@@ -18,10 +18,10 @@ const AROUND = [
   [-1, 0],
 ];
 const AMID = [[0, 0], [0, 0.5], [0, -0.5], ...AROUND];
-// Shares of a zone's width by which its name may move aside.
+// How far a zone's name may move sideways, as fractions of the zone's width.
 const ALONG = [0, -0.15, 0.15, -0.3, 0.3];
 
-// Each spot is a share of the line's length, and rows out from it.
+// Each position is [fraction along the line, rows out from the line].
 const BESIDE = [
   [0.5, 1],
   [0.25, 1],
@@ -36,7 +36,7 @@ const BESIDE = [
   [0.5, 3],
   [0.5, -3],
 ];
-// A feature's sizes go inside it where they fit, apart from those of the walls.
+// A feature's sizes go inside it where they fit, away from the walls' lengths.
 const WITHIN = [[0.5, -1], [0.25, -1], [0.75, -1], ...BESIDE];
 const UPON = [[0.5, 0], [0.3, 0], [0.7, 0], [0.15, 0], [0.85, 0], ...BESIDE];
 
@@ -78,7 +78,10 @@ const placerOf = (board, sheet, dimension) => {
   };
 };
 
-/** Each length takes its own spot before any moves aside. Gives those left out. */
+/**
+ * Every length tries its best position before any tries a fallback. Returns those that
+ * found no room.
+ */
 export const placeDimensions = (board, sheet, dimensions) =>
   dimensions
     .map(dimension => ({dimension, place: placerOf(board, sheet, dimension)}))
@@ -118,7 +121,8 @@ const shortened = name =>
     ? `${[...name].slice(0, LONGEST_NAME - 1).join('')}…`
     : name;
 
-// A zone runs on behind doors, fittings and later zones, and its name would pass for theirs.
+// A zone extends behind doors, fittings and later zones. Its name must avoid them, or it
+// would seem to label them.
 const spotsOnTiles = (spots, size, zone, face, view) => {
   const across = boxAround(view, zone.points).width;
   const later = face.features

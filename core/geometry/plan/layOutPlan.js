@@ -1,5 +1,23 @@
-// The dimensioned drawing of one face, as plain data. The sketch screen, the
-// thumbnails and the customer's documents all draw from this.
+// Lays out the dimensioned drawing of one face.
+
+/**
+ * @typedef {object} Plan
+ * Plain data, drawn by the sketch screen, the thumbnails and the customer's documents.
+ * @property {number} width With `height`, the size of the page in points.
+ * @property {number} height
+ * @property {View} view
+ * @property {string} faceId
+ * @property {string} name
+ * @property {number} areaM2
+ * @property {string} outline SVG path data.
+ * @property {{id: number, name: string, role: string, path: string}[]} features
+ * @property {{key: string, kind: string, text: string, x: number, y: number}[]} labels Each
+ *   is centred on its `x` and `y`, and no two overlap.
+ * @property {string[]} unplaced The lengths that had no room for a label.
+ * @example {width: 320, height: 240, view, faceId: 'main', name: 'Floor', areaM2: 6,
+ *   outline: 'M60 50L260 50L260 183L60 183Z', features: [], labels, unplaced: []}
+ */
+
 import {roundArea} from '../measureArea.js';
 import {boundsOf, rectanglePoints} from '../polygons.js';
 import {faceOf} from '../sketch/faces.js';
@@ -9,8 +27,8 @@ import {pathThrough, viewFitting} from './view.js';
 const BLANK_SHEET = rectanglePoints(4, 4);
 
 /**
- * The view that shows a whole face, with room about it for its lengths. A face
- * with no outline yet shows a blank sheet, and the `trail` that is drawn on it.
+ * The view that shows a whole face, with a margin for its labels. A face with no outline
+ * yet shows a blank 4 m square and the `trail` drawn so far.
  */
 export const viewOfFace = (face, page, trail = []) => {
   const {fontSize = 11, isBare} = page;
@@ -22,13 +40,12 @@ export const viewOfFace = (face, page, trail = []) => {
 };
 
 /**
- * Options: `width` and `height` of the page; `lengthUnit`; `faceId` (the first
- * by default); `fontSize`; `isBare` for no labels. A screen adds its own `view`,
- * the `featureId` that is chosen, the `focusKey` of the length being typed, and
- * for a drag, the boxes that are `taken` and the face that it has `changedSince`.
+ * Returns a Plan. Options: the page's `width` and `height`; `lengthUnit`; `faceId` (the
+ * first by default); `fontSize`; `isBare` for no labels.
  *
- * Paths are SVG path data. A label is centred on its `x` and `y`, and no two
- * overlap; lengths that found no room are listed in `unplaced`.
+ * The editor also passes its `view`, the selected `featureId`, and the `focusKey` of the
+ * length being typed. During a drag it passes `taken`, boxes for labels to avoid, and
+ * `changedSince`, the face before the drag, so that only changed lengths are labelled.
  */
 export const layOutPlan = (area, options) => {
   const {width, height, lengthUnit = 'm', fontSize = 11, faceId} = options;

@@ -1,4 +1,9 @@
-// A view puts metres on a page: a point lands at `{x, y}` plus itself × `scale`.
+/**
+ * @typedef {{x: number, y: number, scale: number}} View
+ * Maps metres to points on the page: page = {x, y} + metres × scale.
+ * @example {x: 20, y: 20, scale: 100} // (1 m, 0) is drawn at (120, 20)
+ */
+
 import {boundsOf, centreOf} from '../polygons.js';
 import {clamp} from '../vectors.js';
 
@@ -14,7 +19,10 @@ export const toGround = (view, point) => ({
   y: (point.y - view.y) / view.scale,
 });
 
-/** `{x, y, width, height}` on the page, about its middle. */
+/**
+ * The points' bounding box on the page: `{x, y, width, height}`, with `x` and `y` at its
+ * centre.
+ */
 export const boxAround = (view, points) => {
   const bounds = boundsOf(points);
   return {
@@ -24,7 +32,9 @@ export const boxAround = (view, points) => {
   };
 };
 
-/** The view at this scale that shows `ground` at `page`. */
+/**
+ * The view at this scale that draws the point `ground` (in metres) at the position `page`.
+ */
 export const viewThrough = (ground, page, scale) => ({
   scale,
   x: page.x - ground.x * scale,
@@ -53,7 +63,7 @@ export const viewPinched = (view, from, to, factor) =>
 export const pathThrough = (view, points, isClosed = false) => {
   let path = '';
   for (let i = 0; i < points.length; i++) {
-    // Whole tenths: turning a long fraction into text is what costs.
+    // Round to tenths, because formatting long decimals is the slow part.
     const x = Math.round((view.x + points[i].x * view.scale) * 10) / 10;
     const y = Math.round((view.y + points[i].y * view.scale) * 10) / 10;
     path += `${i ? 'L' : 'M'}${x} ${y}`;
@@ -69,7 +79,10 @@ export const edgesPath = (view, edges) =>
 export const linesPath = (view, lines) =>
   lines.map(({from, to}) => pathThrough(view, [from, to])).join('');
 
-/** The part of a line on the page that can be seen, as two shares, or null. */
+/**
+ * The part of a line that is on the page, as fractions `{first, last}` of its length, or
+ * null.
+ */
 export const visibleShares = (from, to, {width, height}) => {
   let first = 0;
   let last = 1;

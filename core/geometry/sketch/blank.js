@@ -1,5 +1,5 @@
-// A sketch keeps what the tiler drew and what they typed, apart. The true
-// outline is always worked out from the two (outline.js), never stored in it.
+// A sketch stores the rough drawing and the typed lengths separately. The real outline is
+// always worked out from the two (outline.js), and is not stored in the sketch.
 import {boundsOf, centreOf} from '../polygons.js';
 import {remember} from '../remember.js';
 import {distance, minus} from '../vectors.js';
@@ -7,7 +7,9 @@ import {newFeature} from './featureKinds.js';
 
 const DEFAULT_TILING_HEIGHT_M = 2.4;
 
-/** A corner also holds what was typed for the edge that leaves it. */
+/**
+ * Makes a Corner. See schema.js.
+ */
 export const newCorner = (id, {x, y}, lengthM = null) => ({
   id,
   x,
@@ -39,13 +41,16 @@ export const blankSketch = () => ({
   nextId: 1,
 });
 
-/** The fields of a feature with these corners, which it keeps about its middle. */
+/**
+ * The position and corners of a drawn feature. Its corners are stored relative to its
+ * centre.
+ */
 export const drawnFeatureFields = (points, toCorners = cornersFrom) => {
   const centre = centreOf(boundsOf(points));
   return {...centre, corners: toCorners(points.map(p => minus(p, centre)))};
 };
 
-// An area that was never sketched has exact points, so they count as typed.
+// An area saved with points but no sketch has exact points, so its lengths count as typed.
 const sketchFromPoints = remember((points, cutouts) => ({
   ...blankSketch(),
   faces: [

@@ -1,4 +1,22 @@
-// A face is one drawing of an area, measured: the floor, or one wall.
+/**
+ * @typedef {object} Face
+ * One drawing of an area (the floor, or one wall) with its measurements. It is derived from
+ * the Sketch and never stored. It also has every field of its Outline.
+ * @property {string} id 'main', 'face-3' for a further drawing, or 'wall-2' for the wall
+ *   raised from edge 2.
+ * @property {string} name
+ * @property {'floor' | 'wall'} surface
+ * @property {?Edge} floorEdge For a raised wall, the edge of the floor that it stands on.
+ * @property {Drawing | RaisedWall} stored What the sketch stores for it.
+ * @property {Feature[]} features Each at its fitted position, with its `points`.
+ * @property {Ring[]} cutouts
+ * @property {number} grossM2
+ * @property {number} netM2 Gross, less cut-outs, plus the sides of reveals and niches.
+ * @property {?{problem: string, edges: number[]}} fault Why it cannot be measured.
+ * @example {id: 'main', name: 'Floor', surface: 'floor', floorEdge: null, grossM2: 4.56,
+ *   netM2: 3.37, fault: null, ...}
+ */
+
 import {less, roundedToSum} from '../../utils/decimals.js';
 import {deductionsOf, total} from '../clipping.js';
 import {cutoutCountProblem, roundArea} from '../measureArea.js';
@@ -26,19 +44,21 @@ const measureFace = (identity, outline, stored, hidden) => {
   const own = stored.features.map(each => placeFeature(each, outline));
   const features = [...hidden, ...own];
   const fault = faultOn(outline, features, own);
-  // A shape that crosses itself has no area to speak of.
-  const sound = fault ? [] : features;
-  const deducted = sound.filter(feature => feature.role === 'cutout');
+  // A face with a fault, such as an outline that crosses itself, is given no area.
+  const measurable = fault ? [] : features;
+  const deducted = measurable.filter(feature => feature.role === 'cutout');
   const cutouts = deducted.map(feature => feature.points);
-  // A zone has only what the cut-outs, and the zones added after it, leave.
-  const patches = sound.filter(feature => feature.role === 'zone').reverse();
+  // Where they overlap, cut-outs win over zones, and a later zone wins over an earlier one.
+  const patches = measurable
+    .filter(feature => feature.role === 'zone')
+    .reverse();
   const covering = [...deducted, ...patches];
   const shares = deductionsOf(
     outline.points,
     covering.map(feature => feature.points),
   ).map((areaM2, i) => ({id: covering[i].id, name: covering[i].name, areaM2}));
   const deductions = shares.slice(0, deducted.length);
-  const returns = returnsOf(outline.points, sound);
+  const returns = returnsOf(outline.points, measurable);
   const grossM2 = fault ? 0 : ringAreaOf(outline.points);
   return {
     ...outline,
@@ -118,8 +138,9 @@ export const facesOf = area => {
 export const netM2Of = faces => roundArea(total(faces.map(face => face.netM2)));
 
 /**
- * `[{id, name, areaM2, sign}]`: what each cut-out takes off a face, and each reveal
- * adds. They are rounded to lead from the rounded gross to the rounded net.
+ * `[{id, name, areaM2, sign}]`: what each cut-out takes off a face, and each reveal adds.
+ * They are rounded so that the shown gross and the shown adjustments add up to the shown
+ * net.
  */
 export const adjustmentsOn = ({grossM2, netM2, deductions, returns}) => {
   const parts = [
@@ -133,7 +154,9 @@ export const adjustmentsOn = ({grossM2, netM2, deductions, returns}) => {
   return parts.map((part, at) => ({...part, areaM2: Math.abs(shown[at])}));
 };
 
-/** The area's own surface. Walls raised from a floor are a zone of their own. */
+/**
+ * The area of the drawn faces only. Walls raised from a floor are a separate zone.
+ */
 export const areaM2Of = area =>
   netM2Of(sketchOf(area).faces.map(face => faceOf(area, face.id)));
 

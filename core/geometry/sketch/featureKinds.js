@@ -1,6 +1,6 @@
-// What can stand on a floor or sit in a wall. A feature's role says what it
-// does to the area: a cutout comes off, a marker is only drawn, a niche adds its
-// sides, and a zone takes a different tile.
+// The kinds of feature that can be on a floor or wall. A feature's `role` is its effect on
+// the area: a cutout is deducted, a marker is only drawn, a niche adds its sides, and a
+// zone takes a different tile.
 
 const kind = (name, surfaces, [widthM, depthM], rest) => ({
   name,
@@ -11,7 +11,7 @@ const kind = (name, surfaces, [widthM, depthM], rest) => ({
   shape: 'box',
   // Where it is first put: in a 'corner', on the 'floor' line, on a 'sill', or in the 'middle'.
   stands: 'middle',
-  // How high it hides a wall that it stands against.
+  // Its height. A wall that it stands against is not tiled up to this height.
   heightM: 0,
   // How deep its reveal or recess is.
   returnM: 0,
@@ -47,7 +47,9 @@ export const FEATURE_KINDS = {
   drawnZone: kind('Zone', BOTH, [1, 1], {role: 'zone', shape: 'drawn'}),
 };
 
-/** A kind that only a later release has is drawn and measured as a plain shape. */
+/**
+ * An unknown kind, saved by a later release, is treated as a plain box or drawn shape.
+ */
 export const kindOfFeature = ({kind: name, corners}) =>
   FEATURE_KINDS[name] ?? FEATURE_KINDS[corners ? 'drawn' : 'box'];
 

@@ -1,4 +1,4 @@
-// What the tiler should know about a face, in one sentence.
+// The error, warning or note to show the tiler about a face.
 import {isSquare, pitchOf} from '../fitting/slants.js';
 import {formatLength} from '../formatLength.js';
 import {boundsOf} from '../polygons.js';
@@ -6,32 +6,33 @@ import {headingOf, toDegrees} from '../vectors.js';
 
 const NOTICEABLE_M = 0.001;
 
-// The corner of a bath pokes this far through a wall that is out of square.
-const POKES_M = 0.05;
+// A bath's corner can poke this far through an out-of-square wall without a warning.
+const OVERHANG_TOLERANCE_M = 0.05;
 
 const OPENINGS = ['door', 'window', 'niche'];
 const FITTINGS = ['bath', 'tray', 'quadrant', 'island', 'units'];
 const ZONES = ['strip', 'enclosure', 'panel'];
 
-// An opening may rise above the tiling, so only the ends of its wall bound it.
+// Finds a feature that sticks out of the face. A door or window may rise above the tiling,
+// so only its sides are checked.
 const overhangOn = ({features, bounds: {left, right, top, bottom}}) =>
   features.find(({kind, points}) => {
     const isBoundAllRound = FITTINGS.includes(kind) || ZONES.includes(kind);
     const isPast = ({x, y}) =>
-      Math.max(left - x, x - right) > POKES_M ||
-      (isBoundAllRound && Math.max(top - y, y - bottom) > POKES_M);
+      Math.max(left - x, x - right) > OVERHANG_TOLERANCE_M ||
+      (isBoundAllRound && Math.max(top - y, y - bottom) > OVERHANG_TOLERANCE_M);
     return (isBoundAllRound || OPENINGS.includes(kind)) && points.some(isPast);
   });
 
 const overhangInWords = ({name, role, points}, face) => {
   const isWall = face.surface === 'wall';
-  const isAbove = boundsOf(points).top < face.bounds.top - POKES_M;
+  const isAbove = boundsOf(points).top < face.bounds.top - OVERHANG_TOLERANCE_M;
   return isWall && role === 'zone' && isAbove
     ? `${name} rises above the tiling on ${face.name}, and only the part within counts. Raise that wall to match, and subtract what stays bare.`
     : `${name} runs past the end of ${isWall ? face.name : 'the room'}, and only the part within counts.`;
 };
 
-// A slip can hide in a slant's angle, so the tiler is told what it came to.
+// A typo can go unnoticed by changing a slant's angle, so report the fitted angles.
 const pitchesOn = ({fit: {swung = []}, edges}) => {
   const pitches = swung.flatMap(at => {
     const {name, from, to} = edges[at];
@@ -44,7 +45,8 @@ const pitchesOn = ({fit: {swung = []}, edges}) => {
   );
 };
 
-// Two heights that differ are a slip or a slope, and only the top's length can tell which.
+// Two different heights on a wall are either a typo or a sloping top. Only the top's length
+// can tell which.
 const slopeHintOn = ({surface, edges, fit}) => {
   const top = edges.find(({inward}) => inward.y > 0.5);
   return surface === 'wall' &&
@@ -79,7 +81,8 @@ export const findingOn = (face, lengthUnit) => {
       key: `edge:${id}`,
     };
   }
-  // Stairs give a wall its slope. In a floor that was drawn square, a slip is the likelier.
+  // A wall drawn square may really slope, as under stairs. On a floor, a typo is more
+  // likely.
   if (fit.isSlopeGuessed && face.surface !== 'wall') {
     return {
       tone: 'warning',

@@ -13,8 +13,9 @@ import {shapeOfFeature} from './featureKinds.js';
 import {gapBetween} from './placing.js';
 import {sharesAcross} from './returns.js';
 
-// The middle of a window can be above the tiling, and it is still measured from the wall's ends.
-const outlookOf = ({bounds}, {x, y}) => ({
+// The point to look from when finding the edges that a feature faces. A window's centre can
+// be above the tiling, so the point is moved down to be inside the wall.
+const viewpointOf = ({bounds}, {x, y}) => ({
   x,
   y: Math.max(y, bounds.top + 0.001),
 });
@@ -23,7 +24,7 @@ const facedEdges = (face, feature) =>
   (shapeOfFeature(feature) === 'strip' ? [90, 270] : [180, 90, 0, 270]).map(
     degrees => {
       const look = towards(toRadians(feature.turn + degrees));
-      const from = outlookOf(face, feature);
+      const from = viewpointOf(face, feature);
       const reaches = sharesAcross(from, plus(from, look), face.corners);
       return leastBy(face.edges, (edge, i) =>
         reaches[i] > 0 && dot(edge.inward, look) < -0.5 ? reaches[i] : NaN,

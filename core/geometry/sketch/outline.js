@@ -1,4 +1,29 @@
-// The true outline of drawn corners, once their typed lengths are fitted.
+// Works out the real outline from the drawn corners and their typed lengths.
+
+/**
+ * @typedef {object} Outline
+ * @property {{id: number, letter: string, x: number, y: number}[]} corners Fitted.
+ * @property {Edge[]} edges
+ * @property {Ring} points The corners, and the points along any curves.
+ * @property {Fit} fit
+ * @property {(point: Point) => Point} toTrue From the rough drawing to the fitted outline.
+ * @property {(point: Point) => Point} toRough The reverse.
+ */
+
+/**
+ * @typedef {object} Edge
+ * @property {number} id The id of the corner that it starts from.
+ * @property {string} name
+ * @property {'typed' | 'workedOut' | 'drawn'} state Whether its length was typed, follows
+ *   from other typed lengths, or is only an estimate from the drawing.
+ * @property {Point} from
+ * @property {Point} to
+ * @property {Point} inward The unit vector into the room.
+ * @property {number} lengthM
+ * @example {id: 1, name: 'AB', state: 'typed', from: {x: 0, y: 0}, to: {x: 2.4, y: 0},
+ *   inward: {x: 0, y: 1}, lengthM: 2.4, ...}
+ */
+
 import {arcPoints} from '../curves.js';
 import {fitLengths} from '../fitting/fitLengths.js';
 import {ringFault} from '../measureArea.js';

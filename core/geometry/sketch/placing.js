@@ -1,5 +1,5 @@
-// Where a feature stands. It can be held at a distance from up to two edges, so
-// a bath stays in its corner when the room is remeasured.
+// Works out a feature's position. Its `holds` fix its distance from up to two edges, so a
+// bath stays in its corner when the room is remeasured.
 import {arcPoints, circlePoints} from '../curves.js';
 import {fitLengths} from '../fitting/fitLengths.js';
 import {ringFault} from '../measureArea.js';
@@ -71,7 +71,7 @@ export const gapBetween = (points, {from, inward}) => {
 
 export const degreesOf = ({along}) => toDegrees(Math.atan2(along.y, along.x));
 
-// Something pushed against a wall that is out of square lies along that wall.
+// A feature that touches an out-of-square wall is turned to lie along that wall.
 const turnOf = (feature, holds) => {
   const touched = holds.find(hold => hold.distanceM === 0);
   const off = touched ? offStep(feature.turn - degreesOf(touched.edge), 90) : 0;
@@ -100,7 +100,9 @@ const drawnParts = (feature, points, fit) => ({
     : ringFault(points, feature.name),
 });
 
-/** The feature with its true `x`, `y`, `turn` and `points` on this outline. */
+/**
+ * The feature with its fitted `x`, `y`, `turn` and `points` on this outline.
+ */
 export const placeFeature = remember((feature, outline) => {
   const shape = shapeOfFeature(feature);
   const {points: local, fit} = SHAPES[shape](feature, outline);
@@ -127,7 +129,10 @@ export const placeFeature = remember((feature, outline) => {
   };
 });
 
-/** The stretch of an edge's line that lies opposite these points. */
+/**
+ * Projects the points onto an edge's line. Returns the least and greatest distances from
+ * its start.
+ */
 export const stretchAlong = (points, {start, along}) => {
   const reaches = points.map(point => dot(minus(point, start), along));
   return {near: Math.min(...reaches), far: Math.max(...reaches)};

@@ -1,4 +1,4 @@
-// The sides of a reveal or a niche: tiled, and edged with trim.
+// Returns: the inner sides of a reveal or niche, which are tiled and edged with trim.
 import {total} from '../clipping.js';
 import {ringContains} from '../polygons.js';
 import {between, cross, minus, stepFrom} from '../vectors.js';
@@ -6,7 +6,10 @@ import {edgesOf} from './outline.js';
 
 const JUST_OUTSIDE_M = 1e-4;
 
-/** How far from `from` towards `to`, as shares, their line meets each edge. */
+/**
+ * Where the line from `from` to `to` crosses each edge, as a fraction of its length, or NaN
+ * if it does not.
+ */
 export const sharesAcross = (from, to, points) => {
   const along = minus(to, from);
   return points.map((corner, i) => {

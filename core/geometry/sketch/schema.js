@@ -1,4 +1,64 @@
-// The stored form of a sketch, with its limits.
+// The stored form of a sketch, with its limits. Lengths and coordinates are in metres.
+
+/**
+ * @typedef {object} Sketch
+ * @property {Drawing[]} faces The first is the floor plan, or the area's first wall.
+ * @property {RaisedWall[]} walls
+ * @property {number} tilingHeightM The default height of the raised walls.
+ * @property {number} nextId The id for the next feature or drawing.
+ * @example {faces: [floor], walls: [], tilingHeightM: 2.4, nextId: 1}
+ */
+
+/**
+ * @typedef {object} Drawing
+ * One outline as the tiler drew it. Measured, it becomes a Face.
+ * @property {string} id
+ * @property {string} name
+ * @property {Corner[]} corners
+ * @property {{from: number, to: number, lengthM: number}[]} diagonals Between corner ids.
+ * @property {Feature[]} features
+ * @example {id: 'main', name: '', corners, diagonals: [{from: 1, to: 3, lengthM: 3.06}],
+ *   features: []}
+ */
+
+/**
+ * @typedef {object} RaisedWall
+ * A tiled wall that stands on an edge of the floor plan.
+ * @property {number} edgeId
+ * @property {?number} heightM Null to use the sketch's `tilingHeightM`.
+ * @property {Feature[]} features
+ * @example {edgeId: 2, heightM: 1.2, features: []}
+ */
+
+/**
+ * @typedef {object} Corner
+ * A roughly drawn point, with what was typed for the edge from it to the next corner.
+ * @property {number} id Also the id of that edge.
+ * @property {number} x
+ * @property {number} y
+ * @property {?number} lengthM The edge's typed length.
+ * @property {number} riseM How far the edge curves out (or in, if negative). 0 is straight.
+ * @example {id: 1, x: 0, y: 0, lengthM: 2.4, riseM: 0}
+ */
+
+/**
+ * @typedef {object} Feature
+ * Something on a floor or wall, such as a bath, door, niche or shower zone.
+ * @property {number} id
+ * @property {string} kind A key of FEATURE_KINDS, which explains the roles and sizes.
+ * @property {'cutout' | 'marker' | 'niche' | 'zone'} role
+ * @property {number} x With `y`, its centre on the rough drawing.
+ * @property {number} y
+ * @property {number} turn In degrees.
+ * @property {{edgeId: number, distanceM: number}[]} holds Its fixed distances from up to
+ *   two edges.
+ * @property {?Corner[]} corners For a drawn shape, relative to its centre.
+ * @property {?string} zoneId
+ * @property {Anchor} [kept]
+ * @example {id: 1, kind: 'bath', name: 'Bath', role: 'cutout', x: 0.85, y: 0.35, turn: 0,
+ *   widthM: 1.7, depthM: 0.7, holds: [{edgeId: 1, distanceM: 0}], ...}
+ */
+
 import * as z from 'zod';
 
 import {total} from '../clipping.js';
@@ -59,7 +119,7 @@ const feature = pointSchema
         z.looseObject({edgeId: serial, distanceM: within(0, longestEdgeM)}),
       )
       .max(2),
-    // Only on a wall that was reshaped round it; see editing/keptPlaces.js.
+    // The feature's Anchor, set only after its wall was split or joined.
     kept: pointSchema
       .extend({
         from: serial,

@@ -10,7 +10,7 @@ import {newFeature} from './featureKinds.js';
 import {edgesOf} from './outline.js';
 import {gapBetween, stretchAlong} from './placing.js';
 
-// Nobody tiles behind a bath that stands this close.
+// A bath or unit this close to a wall hides it, so that part is not tiled.
 const AGAINST_M = 0.05;
 
 export const WALL_SIDES = {top: 1, right: 2, floor: 3, left: 4};

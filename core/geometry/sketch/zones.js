@@ -1,4 +1,21 @@
-// Splits an area into the parts that each take one choice of tile.
+// Splits an area into zones.
+
+/**
+ * @typedef {object} Zone
+ * The part of an area that takes one choice of tile. It is derived from the sketch.
+ * @property {string} id 'main', 'walls' for the walls raised from a floor, or a feature's
+ *   `zoneId`.
+ * @property {string} name
+ * @property {'floor' | 'wall'} surface
+ * @property {number} areaM2
+ * @property {number} perimeterM
+ * @property {number} trimM The length of trim round its reveals and niches.
+ * @property {object[]} faces Its flat pieces, each `{id, name, points, cutouts, drawingId,
+ *   isReturn, patchId?}`, in the coordinates of the drawing that it is on.
+ * @example {id: 'main', name: 'Floor', surface: 'floor', areaM2: 3.37, perimeterM: 8.6,
+ *   trimM: 0, faces}
+ */
+
 import {netAreaOf, regionOf, regionWithin, total} from '../clipping.js';
 import {roundArea, roundLength} from '../measureArea.js';
 import {
@@ -24,7 +41,7 @@ const partOf = (zone, face, fields) => ({
   face: {name: face.name, drawingId: face.id, isReturn: false, ...fields},
 });
 
-// Where zones overlap, the one that was added last has the floor.
+// A patch is a feature with the role 'zone'. Where two overlap, the later one wins.
 const patchParts = (face, patches) =>
   patches.flatMap((patch, i) => {
     const covers = [
@@ -44,7 +61,7 @@ const patchParts = (face, patches) =>
     );
   });
 
-// A reveal's sides are laid out as one strip, tiled like the wall about it.
+// A reveal's sides are laid out as one strip, in the same zone as the wall around it.
 const returnParts = (face, patches) =>
   face.returns.map(({feature, name, lengthM}) => ({
     ...partOf(
@@ -104,16 +121,16 @@ const zonesOfSketch = remember((sketch, surface) => {
 });
 
 /**
- * `[{id, name, surface, areaM2, perimeterM, trimM, faces}]`: 'main' first, and
- * 'walls' for those raised from a floor. A face is `{id, name, points, cutouts,
- * drawingId, isReturn, patchId?}`, in the coordinates of the drawing that it lies on.
+ * An area's Zones, with 'main' first.
  */
 export const zonesOf = area =>
   zonesOfSketch(sketchOf(area), area.surface ?? 'floor');
 
 const TOP_BAND_M = 0.01;
 
-/** How far a wall zone runs along its top, less the doors and other zones that break it. */
+/**
+ * The length of a wall zone's top edge, less the doors and other zones that interrupt it.
+ */
 export const topEdgeOf = ({faces}) =>
   roundLength(
     total(

@@ -1,4 +1,4 @@
-// Runs of edits such as a tiler might make, in any order and to any effect.
+// Generates random sequences of sketch edits for property tests.
 import fc from 'fast-check';
 
 import * as editor from '../editor.js';

@@ -44,7 +44,10 @@ export const steppedRooms = fc
     steppedRoom(bays.map(([w, d], i) => [w, i % 2 ? 3 + d : 3 - d])),
   );
 
-/** Any simple outline whose corners all see its middle. */
+/**
+ * A random star-shaped outline: one corner in each direction from the centre, so it never
+ * crosses itself.
+ */
 export const starRooms = (least = 1, most = 5) =>
   fc.array(metres(least, most), {minLength: 3, maxLength: 14}).map(radii =>
     radii.map((radius, i) => ({

@@ -1,4 +1,4 @@
-// The floor and each wall of an area. A new area offers the usual room names here.
+// Tabs for an area's floor and walls. A new, blank area shows common room names instead.
 import {FilterChips} from '~components/Common';
 import {blankAreaNamed, ROOM_NAMES} from '~config/sketchFields';
 import {faceOf, facesOf} from '~core';

@@ -60,7 +60,7 @@ const partsOf = (area, face, lengthUnit) => {
   ];
 };
 
-// The figures reach the scroller by context, so that a drag redraws only them.
+// The figures are passed by context, so that a drag re-renders them but not the ScrollView.
 const FiguresContext = createContext(null);
 
 const Net = () => {
@@ -88,7 +88,7 @@ const Parts = () => {
 
 const Strip = memo(() => {
   const borderColor = usePalette().border;
-  // Large, the net area alone takes the width, so it scrolls with the rest.
+  // With large text the net area fills the width, so it scrolls with the other figures.
   const isLarge = useIsLargeText();
   return (
     <View style={[styles.strip, isLarge && styles.tight, {borderColor}]}>

@@ -1,4 +1,4 @@
-// Between an area record and the draft that the editor works on.
+// Converts between an area record and the editor's AreaDraft.
 import isEqual from 'fast-deep-equal';
 import pick from 'lodash/pick';
 import {baseOf, facesOf, formatArea, zonesOf} from '~core';
@@ -41,8 +41,9 @@ export const changedFields = (draft, saved) => ({
 const PARTS = [['name'], ['room'], ['surface', 'sketch', 'faceId', 'trail']];
 
 /**
- * The `draft` to open, and its `start`: the draft that it is `from` and the `base` to save it on.
- * Unsaved work holds only the parts that it changed, so another phone's work on the rest shows.
+ * Returns the `draft` to open and its `start`, which holds `from`, the draft before any
+ * edits, and `base`, the versions to save against. Only the parts that unsaved work changed
+ * are restored, so another phone's edits to the other parts show.
  */
 export const resumed = (area, unsaved) => {
   const saved = draftFrom(area);
@@ -54,7 +55,8 @@ export const resumed = (area, unsaved) => {
   const changed = PARTS.filter(part =>
     differs({...from, ...pick(draft, part)}, from),
   ).flat();
-  // If another phone changed the same part meanwhile, the old base makes the two clash.
+  // If another phone has changed the same part since, keep the old base, so that saving
+  // reports a clash.
   const isClear =
     unsaved.from && isEqual(pick(from, changed), pick(saved, changed));
   return {

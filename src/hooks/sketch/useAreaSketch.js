@@ -46,7 +46,7 @@ export const useAreaSketch = (jobId, areaId) => {
     ? differs(draft, opened.start.from)
     : isDrawn(draft);
 
-  // A toast from the last screen would stand over the keypad.
+  // A toast from the previous screen would cover the keypad.
   useEffect(dismissToast, []);
 
   const isOver = useRef(false);
@@ -56,7 +56,8 @@ export const useAreaSketch = (jobId, areaId) => {
     }
   }, [draft, hasChanges, keep, opened]);
 
-  // Going back blurs no field, so a length may still be waiting to be taken.
+  // Going back does not blur the focused field, so apply and keep any length still being
+  // typed.
   useEffect(
     () =>
       navigation.addListener('beforeRemove', () => {

@@ -1,4 +1,4 @@
-// Holds the editor's state, and gives its moves as plain calls.
+// Holds the editor's state, and binds each move to it, as in `moves.undo()`.
 import {useMemo, useState} from 'react';
 import {EDITOR_MOVES, openEditor} from '~core/geometry/editor';
 import {usePreferences} from '~hooks/usePreferences';

@@ -1,4 +1,4 @@
-// A window above the finger that shows what the finger covers.
+// A magnifier that shows what is under the finger during a drag.
 import {StyleSheet, View} from 'react-native';
 import Svg from 'react-native-svg';
 import {usePalette} from '~components/Common';
@@ -18,7 +18,10 @@ const SIDE = 96;
 const LIFT = 100;
 const ENLARGED = 1.4;
 
-/** Its middle: above the finger, or beside it where the canvas ends. */
+/**
+ * The loupe's box, by its centre: above the finger, or beside it near the top of the
+ * canvas.
+ */
 export const loupeBox = (finger, {width}) => {
   const isHigh = finger.y - LIFT < SIDE / 2;
   const aside = finger.x > width / 2 ? -LIFT : LIFT;

@@ -1,5 +1,5 @@
-// One face as the editor shows it. It is drawn again only when the sketch or a
-// drag changes it: while the view glides, it is moved as a whole.
+// One face as the editor shows it. It re-renders only when the sketch or a drag changes it.
+// Panning and pinching move it with a transform instead.
 import {memo} from 'react';
 import {faceOf, layOutPlan} from '~core';
 import {
@@ -33,7 +33,8 @@ export const planOptionsOf = (state, page, view) => ({
   focusKey: state.entry?.key,
 });
 
-// Under a finger, only the lengths that it is changing show, and they keep clear of it.
+// During a drag, label only the lengths that are changing, and keep the labels away from
+// the finger and loupe.
 const dragOptionsOf = (drag, before) => ({
   featureId: drag.featureId,
   changedSince: before,

@@ -8,7 +8,7 @@ const LOOKS = {
   typed: {fill: 'selected', edge: 'selected', ink: 'onSelected'},
   workedOut: {fill: 'card', edge: 'text', ink: 'text'},
   drawn: {fill: 'card', edge: 'outline', ink: 'muted', dashes: '3 2'},
-  // What belongs to the chosen cut-out is blue, like its outline.
+  // The selected cut-out's lengths are blue, like its outline.
   ownTyped: {fill: 'info', edge: 'info', ink: 'card'},
   ownLoose: {fill: 'card', edge: 'info', ink: 'info', dashes: '3 2'},
   focus: {fill: 'accent', edge: 'accent', ink: 'onAccent'},
@@ -26,7 +26,8 @@ const Letters = ({ink, size, y = 0, family = faces.medium, children}) => (
   </Text>
 );
 
-// Drawn about the origin and moved as a whole, so that moving is cheap.
+// Drawn at the origin and positioned by a transform, so that moving it does not re-render
+// it.
 const Wording = memo(({kind, look, text, detail, width, height, size}) => {
   const palette = usePalette();
   if (kind === 'corner') {

@@ -1,5 +1,5 @@
-// What the editor draws over a plan: edges by their state, handles, and whatever
-// is chosen, being typed or at fault.
+// What the editor draws over a plan: edges styled by their state, drag handles, and
+// highlights for whatever is selected, being typed or wrong.
 import {
   edgesPath,
   featureOn,
@@ -100,7 +100,10 @@ export const PlanMarks = ({
   );
 };
 
-/** A shape that is being tapped out. Its first corner rings once it can close. */
+/**
+ * A shape that is being tapped out. Its first corner is circled once the shape can be
+ * closed.
+ */
 export const TrailMarks = ({view, points, aim}) => (
   <>
     {points.length >= 3 && (

@@ -1,4 +1,4 @@
-// The drawing under the finger, with the figures that follow it.
+// The sketch's touch canvas, with the live area figures above it.
 import {useMemo, useState} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import Svg, {G} from 'react-native-svg';
@@ -19,7 +19,8 @@ import {Ink} from './PlanShapes';
 import {TouchLayer} from './TouchLayer';
 import {useCanvas} from './useCanvas';
 
-// On a small phone, larger labels would hide the plan. The list has the same lengths at any size.
+// The largest text scale for labels, since larger ones would hide the plan on a small
+// phone. The list shows the same lengths at any size.
 const LARGEST_TEXT = {cramped: 1.4, roomy: 2};
 
 const transformBetween = (from, to) => {
@@ -43,10 +44,10 @@ export const SketchCanvas = ({
   const largestText = LARGEST_TEXT[useIsCramped() ? 'cramped' : 'roomy'];
   const fontSize =
     lettering.tiny.fontSize * Math.min(useTextScale(), largestText);
-  const footRoom = entry ? 0 : TOOLS_HEIGHT;
+  const toolsHeight = entry ? 0 : TOOLS_HEIGHT;
   const page = useMemo(
-    () => ({width: size.width, height: size.height - footRoom, fontSize}),
-    [size, footRoom, fontSize],
+    () => ({width: size.width, height: size.height - toolsHeight, fontSize}),
+    [size, toolsHeight, fontSize],
   );
   const {view, shownView, drag, fingers, isTracing} = useCanvas(
     state,

@@ -1,5 +1,5 @@
-// A clear sheet over the drawing that takes the touches. It has no part in a
-// drag's frames, since each drawing of it would set the gestures up again.
+// A transparent view over the drawing that receives the touches. It is memoised, because
+// re-rendering it on each frame of a drag would set the gestures up again.
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';

@@ -1,5 +1,5 @@
-// The drag in progress. It changes every frame, so it is held here, and the
-// editor hears only of a finished tap or drag.
+// Turns gestures on the canvas into editor moves. A drag in progress changes every frame,
+// so its state is kept here, and the editor is told only when it ends.
 import {useRef, useState} from 'react';
 import {boundsOf, faceOf, layOutPlan} from '~core';
 import {
@@ -21,11 +21,12 @@ import {useFingers} from './useFingers';
 import {useView} from './useView';
 
 // How near, in points, a thing must come to snap.
-const PULL = 10;
+const SNAP_DISTANCE = 10;
 
 const DRAGS = {corner: dragCorner, edge: dragEdge, feature: dragFeature};
 
-// The spot that the loupe shows. A cut-out much larger than a finger needs none.
+// The point for the loupe to show. Null for a cut-out much larger than a finger, which
+// needs no loupe.
 const hiddenPoint = (face, {kind, index, featureId}, at, {scale}) => {
   const feature = featureOn(face, featureId);
   if (kind === 'feature') {
@@ -38,7 +39,7 @@ const hiddenPoint = (face, {kind, index, featureId}, at, {scale}) => {
 export const useCanvas = (state, moves, page) => {
   const draft = draftOf(state);
   const face = faceIn(state);
-  const {view, shownView, hold, glide} = useView(state, page);
+  const {view, shownView, commitView, panAndZoom} = useView(state, page);
   const [drag, setDrag] = useState(null);
   const grip = useRef(null);
   const isTracing = Boolean(draft.trail) || !face.corners.length;
@@ -48,7 +49,7 @@ export const useCanvas = (state, moves, page) => {
     const at = toGround(view, finger);
     const options = {
       snap: state.snap,
-      reachM: (2 * PULL) / view.scale,
+      reachM: (2 * SNAP_DISTANCE) / view.scale,
       others: face.corners,
     };
     const corner = nextCorner(draft.trail?.points ?? [], at, options);
@@ -58,7 +59,7 @@ export const useCanvas = (state, moves, page) => {
   const moveTo = (hit, from, finger) => {
     const at = toGround(view, finger);
     const shift = minus(at, toGround(view, from));
-    const options = {snap: state.snap, reachM: PULL / view.scale};
+    const options = {snap: state.snap, reachM: SNAP_DISTANCE / view.scale};
     const result = DRAGS[hit.kind](draft.sketch, face, hit, shift, options);
     const area = {...draft, sketch: result.sketch ?? draft.sketch};
     const point = hiddenPoint(faceOf(area, face.id), hit, at, view);
@@ -66,9 +67,10 @@ export const useCanvas = (state, moves, page) => {
   };
 
   const takeGrip = from => {
-    // Half-typed text belongs to the shape as it is, so then a drag only pans.
+    // While a length is half typed, a drag only pans, because reshaping could change the
+    // edge that it is for.
     const isTyping = Object.values(state.typing).some(({text}) => text);
-    hold();
+    commitView();
     return {
       hit: isTracing || isTyping ? null : hitAt(face, view, from, {featureId}),
       last: from,
@@ -78,7 +80,7 @@ export const useCanvas = (state, moves, page) => {
   const fingers = useFingers({
     onTap: finger => {
       if (isTracing) {
-        hold();
+        commitView();
         moves.placeCorner(aimAt(finger));
         return;
       }
@@ -99,24 +101,24 @@ export const useCanvas = (state, moves, page) => {
           loupe: frame.point && loupeBox(finger, page),
         });
       } else {
-        glide(last, finger, 1);
+        panAndZoom(last, finger, 1);
       }
     },
     onDragEnd: isDone => {
       const frame = grip.current?.frame;
       grip.current = null;
       setDrag(null);
-      hold();
+      commitView();
       if (isDone && frame) {
         (frame.isAiming ? moves.placeCorner : moves.takeDrag)(frame);
       }
     },
-    onPinch: glide,
-    onPinchEnd: hold,
+    onPinch: panAndZoom,
+    onPinchEnd: commitView,
     onZoom: factor => {
       const middle = {x: page.width / 2, y: page.height / 2};
-      glide(middle, middle, factor);
-      hold();
+      panAndZoom(middle, middle, factor);
+      commitView();
     },
   });
 

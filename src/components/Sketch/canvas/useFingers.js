@@ -1,10 +1,10 @@
-// Turns touches into plain calls: a tap, a drag and a pinch.
+// Turns touches into callbacks for tap, drag and pinch.
 import {useMemo, useRef} from 'react';
 import {Gesture} from 'react-native-gesture-handler';
 import {between, distance} from '~core/geometry/editor';
 import {inThisFrame} from '~native/inThisFrame';
 
-const WOBBLE = 8;
+const TAP_SLOP = 8;
 const SLOWEST_TAP_MS = 1500;
 
 const pointOf = ({x, y}) => ({x, y});
@@ -30,7 +30,7 @@ export const useFingers = handlers => {
     const tap = Gesture.Tap()
       .withTestId('sketch-tap')
       .runOnJS(true)
-      .maxDistance(WOBBLE)
+      .maxDistance(TAP_SLOP)
       .maxDuration(SLOWEST_TAP_MS)
       .onEnd((event, isDone) => {
         if (isDone && !hasPinched) {
@@ -38,12 +38,13 @@ export const useFingers = handlers => {
         }
       });
 
-    // A pan's own translation leaves out the distance it took to be recognised.
+    // Record the start point ourselves, because a pan's translation leaves out the distance
+    // moved before it was recognised.
     const drag = Gesture.Pan()
       .withTestId('sketch-drag')
       .runOnJS(true)
       .maxPointers(1)
-      .minDistance(WOBBLE)
+      .minDistance(TAP_SLOP)
       .onBegin(event => (start = pointOf(event)))
       .onChange(
         inThisFrame(
@@ -59,7 +60,7 @@ export const useFingers = handlers => {
       }
     };
 
-    // A browser's pinch has the wrong focal point, so it is read from the touches.
+    // In a browser the pinch event's focal point is wrong, so work it out from the touches.
     const pinch = Gesture.Pinch()
       .runOnJS(true)
       .onTouchesDown(({allTouches}) => {
@@ -84,7 +85,7 @@ export const useFingers = handlers => {
 
     return {
       gesture: Gesture.Simultaneous(pinch, Gesture.Race(drag, tap)),
-      // At a desk, the wheel does what a pinch does.
+      // A mouse wheel zooms, like a pinch.
       onWheel: ({deltaY}) => latest.current.onZoom(Math.exp(-deltaY / 500)),
     };
   }, []);

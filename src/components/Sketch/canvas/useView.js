@@ -1,9 +1,9 @@
-// Which part of the drawing the canvas shows. It fits the face until a finger
-// moves it, and again whenever the editor's `fits` rises.
+// Which part of the drawing the canvas shows. It fits the whole face until the tiler pans
+// or zooms, and again whenever the editor's `fits` counter increases.
 import {useMemo, useRef, useState} from 'react';
 import {draftOf, faceIn, viewOfFace, viewPinched} from '~core/geometry/editor';
 
-// A glide only stretches the picture, so past this it is drawn afresh.
+// A pinch only scales the existing picture. Beyond this factor, it is redrawn.
 const MOST_STRETCH = 1.25;
 
 export const useView = (state, page) => {
@@ -16,18 +16,19 @@ export const useView = (state, page) => {
   const [held, setHeld] = useState(null);
   const {view = fitted, shownView = view} =
     held?.fits === state.fits ? held : {};
-  // Several touches can arrive between two frames.
-  const gliding = useRef(null);
+  // The latest view during a gesture. It is a ref because several touches can arrive
+  // between renders.
+  const pendingView = useRef(null);
 
-  const hold = () => {
-    setHeld({fits: state.fits, view: gliding.current ?? view});
-    gliding.current = null;
+  const commitView = () => {
+    setHeld({fits: state.fits, view: pendingView.current ?? view});
+    pendingView.current = null;
   };
 
-  const glide = (from, to, factor) => {
-    const next = viewPinched(gliding.current ?? view, from, to, factor);
+  const panAndZoom = (from, to, factor) => {
+    const next = viewPinched(pendingView.current ?? view, from, to, factor);
     const stretch = Math.max(next.scale / view.scale, view.scale / next.scale);
-    gliding.current = next;
+    pendingView.current = next;
     setHeld({
       fits: state.fits,
       view: stretch > MOST_STRETCH ? next : view,
@@ -35,5 +36,5 @@ export const useView = (state, page) => {
     });
   };
 
-  return {view, shownView, hold, glide};
+  return {view, shownView, commitView, panAndZoom};
 };

@@ -34,7 +34,7 @@ const sign = (text, label, types = text) => ({
 });
 const figures = (...texts) => texts.map(text => figure(text));
 
-const RUB_OUT = {look: 'sign', icon: Delete, label: 'Rub out', types: null};
+const BACKSPACE = {look: 'sign', icon: Delete, label: 'Rub out', types: null};
 const [MM, CM, M] = ['mm', 'cm', 'm'].map(unit => sign(unit));
 const [FT, IN] = [sign('ft', 'ft', 'ft '), sign('in')];
 const [PLUS, MINUS] = [sign('+', 'plus'), sign('−', 'minus')];
@@ -60,20 +60,21 @@ const rowsOf = (moves, isLast, isLarge) => {
         {look: 'main', text: 'Next', onPress: () => moves.walkOn()},
       ];
   const wider = key => ({...key, share: 1.6});
-  // Large units need wider keys, so there are five across and a fifth row.
+  // With large text the unit keys must be wider, so there are five columns and a fifth row.
   const signs = isLarge
     ? [
-        [wider(MM), RUB_OUT],
+        [wider(MM), BACKSPACE],
         [wider(CM), PLUS],
         [wider(M), MINUS],
         [wider(FT), IN],
         [previous, ...onward],
       ]
-    : [[MM, FT, RUB_OUT], [CM, IN, PLUS], [M, previous, MINUS], onward];
+    : [[MM, FT, BACKSPACE], [CM, IN, PLUS], [M, previous, MINUS], onward];
   return signs.map((keys, row) => [...(FIGURES[row] ?? []), ...keys]);
 };
 
-// The gap between keys is inside each target, so six fit a 320-wide phone.
+// The gap between keys is part of each touch target, so that six fit across a 320-point
+// screen.
 const Key = ({
   look,
   text,

@@ -29,7 +29,7 @@ const captionOf = (measure, text, lengthUnit, keys) => {
   );
 };
 
-// Large words beside the box would leave it no room for the length.
+// With large text the tool shows only its icon, to leave room for the input.
 const SideTool = ({text, ...tool}) =>
   useIsLargeText() ? (
     <IconButton label={text} {...tool} />

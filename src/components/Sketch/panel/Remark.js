@@ -1,4 +1,4 @@
-// One sentence above the tools: a hint, or something to know, with what to do about it.
+// A hint or warning above the tools, with buttons to act on it.
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {
   ActionButton,
@@ -8,7 +8,8 @@ import {
 } from '~components/Common';
 import {radius, sizes, space, tintOf} from '~theme';
 
-// With large text it scrolls within this share of the window, so that the drawing stays in view.
+// With large text it scrolls within this fraction of the window's height, so that the
+// drawing stays in view.
 const MOST_OF_WINDOW = 0.15;
 
 export const Remark = ({tone, text, actions = []}) => {

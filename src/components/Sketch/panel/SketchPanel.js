@@ -1,4 +1,5 @@
-// The foot of the sketch, or a card beside its lengths in a wide window: the keypad, the starting shapes or the tools.
+// The panel with the keypad, the starting shapes or the tools. It is below the sketch, or
+// at the side in a wide window.
 import {StyleSheet, View} from 'react-native';
 import {PinnedText, useFootRoom, usePalette} from '~components/Common';
 import {draftOf, faceIn, findingOn, measureIn} from '~core/geometry/editor';
@@ -11,7 +12,8 @@ import {toolsFor} from './tools';
 
 const START_HINT = 'Tap the corners, or start from a shape.';
 
-// The most pressing first: what was just typed, the last edit, then the drawing.
+// The one message to show. In order of priority: a problem with the typed text, a note on
+// the last edit, then a finding about the drawing.
 const remarkOf = (state, face, moves) => {
   const {entry, typing, note, chosen, isList} = state;
   const {problem, offers = []} = typing[entry?.key] ?? {};

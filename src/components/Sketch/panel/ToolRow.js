@@ -1,4 +1,5 @@
-// A row of tools, each a picture over a word. It wraps, or with no height to spare it scrolls.
+// A row of tools, each an icon above a label. The row wraps, or scrolls sideways when
+// height is short.
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {
   Glyph,

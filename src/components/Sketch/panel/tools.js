@@ -1,4 +1,4 @@
-// The tools that suit what is chosen, and the hint that goes with them.
+// The tools and the hint for the current selection.
 import BrickWall from 'lucide-react-native/icons/brick-wall';
 import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';

@@ -1,4 +1,4 @@
-// What is done seldom: naming, units, and starting again.
+// The less common actions: naming, units, and starting again.
 import Eraser from 'lucide-react-native/icons/eraser';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Ruler from 'lucide-react-native/icons/ruler';

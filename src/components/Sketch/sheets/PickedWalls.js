@@ -1,4 +1,4 @@
-// The floor plan with the walls to be tiled marked, so that their letters mean something.
+// The floor plan with the selected walls highlighted, to show which wall "AB" or "BC" is.
 import {View} from 'react-native';
 import Svg from 'react-native-svg';
 import {faceOf, layOutPlan} from '~core';

@@ -1,4 +1,4 @@
-// The app: its providers, its screens, and the layers that lie over them.
+// The app's root: providers, routes, and the confirm and toast overlays.
 import {StatusBar, StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';

@@ -1,5 +1,10 @@
-// A day is a calendar day, 'YYYY-MM-DD', and never an instant, so it cannot
-// slip with the time zone. Days compare as strings.
+/**
+ * @typedef {string} Day
+ * A calendar day as 'YYYY-MM-DD'. It is never an instant, so a time zone cannot shift it.
+ * Days can be compared as strings.
+ * @example '2026-11-03'
+ */
+
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc.js';
 
@@ -7,7 +12,7 @@ dayjs.extend(utc);
 
 const DAY = 'YYYY-MM-DD';
 
-/** Nothing has expired or fallen due by this day. */
+/** A day before every real one, so that nothing counts as expired or overdue on it. */
 export const EARLIEST_DAY = '0000-01-01';
 
 const zoneFormats = new Map();

@@ -9,7 +9,7 @@ const formatFor = (key, options) => {
   return formats.get(key);
 };
 
-/** "£1,250.50". Every currency shows the two decimals that the sums keep. */
+/** "£1,250.50". Every currency shows at least two decimals, as amounts are calculated to two. */
 export const formatMoney = (amount, currency) =>
   formatFor(currency, {
     style: 'currency',
@@ -36,7 +36,7 @@ const UNIT_WORDS = new Map([
   ['length', ['length', 'lengths']],
 ]);
 
-/** A line's unit is free text, so one that is not ours shows as typed. */
+/** A line's unit is free text, so an unknown unit is shown as typed. */
 export const formatUnit = (unit, qty = 1) =>
   UNIT_WORDS.get(unit)?.[qty === 1 ? 0 : 1] ?? unit;
 

@@ -17,8 +17,8 @@ const AMOUNT = new RegExp(
   `^(${MINUS}|\\+)? ?(${CURRENCY})? ?(${MINUS})? ?([\\d.,][\\d.,'’ ]*?) ?(${CURRENCY})?$`,
 );
 
-// Each gives the whole part, then the decimals. One mark groups throughout,
-// and it cannot be the decimal mark too.
+// Each pattern captures the whole part, then the decimals. The thousands separator must be
+// the same throughout, and different from the decimal mark.
 const NOTATIONS = [
   /^(\d*)(?:[.,](\d*))?$/,
   /^([1-9]\d{0,2}(?:(?: \d{3})+|(?:['’]\d{3})+))(?:[.,](\d*))?$/,
@@ -36,8 +36,8 @@ const readingsOf = figures =>
     .filter(({whole, decimals}) => whole || decimals);
 
 /**
- * Text for an input that `parseAmount` reads back as `value`. 1.125 gains a
- * zero, since "1.125" might be a thousand and more.
+ * Text for an input, which `parseAmount` reads back as `value`. 1.125 becomes "1.1250",
+ * because "1.125" could also mean 1125.
  */
 export const amountText = (value, minDecimals = 0) => {
   const [whole, decimals = ''] = value.toFixed(MAX_DECIMALS).split('.');
@@ -66,10 +66,12 @@ const withoutUnit = (text, unit) => {
 };
 
 /**
- * Gives `{value}` or `{problem}`. Text with two readings, such as "1.250", also
- * gives `offers`: `[{label, value, text}]`. The field's own `unit` ("%", "mm")
- * may be typed after the number. A comma groups thousands beside a £ or $, typed or
- * the field's own `sign`, and in any sum that is `inPennies`.
+ * Returns `{value}` or `{problem}`. Ambiguous text, such as "1.250", also returns `offers`:
+ * `[{label, value, text}]`.
+ *
+ * Options: `unit` ("%", "mm") may be typed after the number. `sign` is the field's currency
+ * sign. A comma is taken as a thousands separator, without asking, if the typed sign or
+ * `sign` is £ or $, or if `inPennies` is set.
  */
 export const parseAmount = (typed, options) => {
   if (!['string', 'number'].includes(typeof typed)) {

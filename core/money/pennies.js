@@ -1,5 +1,5 @@
-// Exact decimal arithmetic. Amounts travel as plain numbers, and every sum
-// is done in whole numbers or Big, because binary floats lose pennies (1.15 × 42.50).
+// Exact money arithmetic. Amounts are passed around as plain numbers, but calculated in
+// integers or Big, because floats lose pennies (1.15 × 42.50).
 import Big from 'big.js';
 
 import {scaled} from '../utils/decimals.js';

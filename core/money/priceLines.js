@@ -25,8 +25,8 @@ const lineProblem = lines => {
 };
 
 /**
- * Each line rounds once, the discount comes off their sum, and VAT rounds once
- * on what is left. `subtotal` is the net amount, after the discount.
+ * Each line is rounded once, the discount comes off their sum, and VAT is rounded once on
+ * what is left. `subtotal` is the net amount, after the discount.
  */
 export const priceLines = given => {
   const {lines, discount} = given ?? {};

@@ -1,4 +1,4 @@
-// The question being put to the user, and which layer of the screen shows it.
+// The open confirmation question, and which ConfirmHost shows it.
 import {createContext, useCallback, useContext, useMemo, useState} from 'react';
 import {afterSheetsClose} from '~native/afterSheetsClose';
 
@@ -14,7 +14,8 @@ export const ConfirmProvider = ({children}) => {
       new Promise(resolve => {
         const answer = isYes => {
           setQuestion(null);
-          // On iOS a sheet that closed together with its question would stay, unseen, over the app.
+          // Wait for the question to close. On iOS, a sheet closed at the same moment would
+          // stay over the app, invisible.
           afterSheetsClose().then(() => resolve(isYes));
         };
         setQuestion({...wording, answer});

@@ -1,4 +1,5 @@
-// The keys of the kept values that one screen has used, which its boundary holds through a crash.
+// The device state keys that one screen has used. Its error boundary holds them, so that it
+// can find the screen's saved typing after a crash.
 import {createContext} from 'react';
 
 export const KeptKeysContext = createContext(new Set());

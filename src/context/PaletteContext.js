@@ -1,4 +1,4 @@
-// The colours in force: the user's choice, or else the device's.
+// The current palette, light or dark: the user's choice, or else the device's.
 import {createContext, useContext} from 'react';
 import {useColorScheme} from 'react-native';
 import {darkPalette, lightPalette} from '~theme';

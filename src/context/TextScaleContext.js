@@ -1,4 +1,4 @@
-// How large the user has made text: 1 as it comes, 2 at 200 %.
+// The user's text size: 1 by default, 2 at 200 %.
 import {createContext, useContext} from 'react';
 import {useWindowDimensions} from 'react-native';
 import {useSystemTextScale} from '~native/textSize';
@@ -15,7 +15,10 @@ export const TextScaleProvider = ({children}) => (
   <TextScaleContext value={useSystemTextScale()}>{children}</TextScaleContext>
 );
 
-/** For parts that never scroll away: their text stops at 200 %, though a phone's may go past 300 %. */
+/**
+ * Limits text to 200 % in parts that never scroll, such as headers. A phone's
+ * setting can exceed 300 %.
+ */
 export const PinnedText = ({children}) => (
   <TextLimitContext value={LARGEST_PINNED}>{children}</TextLimitContext>
 );
@@ -24,7 +27,7 @@ export const useTextLimit = () => useContext(TextLimitContext);
 
 export const useTextScale = () => useContext(TextScaleContext);
 
-/** True once things that sit side by side need a line each. */
+/** True when text is so large that items side by side should be stacked instead. */
 export const useIsLargeText = () => useTextScale() > LARGE;
 
 /** True where large text on a short screen leaves little room for anything pinned. */

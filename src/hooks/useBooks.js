@@ -1,16 +1,16 @@
-// Reading the books. A screen never waits for the network.
+// Hooks that read the record index. A screen never waits for the network.
 import {useCallback} from 'react';
 import {useSelector, useStore} from 'react-redux';
 import {businessIn, jobFileIn, recordIn, recordsIn} from '~core';
 
 /**
- * `select` must give the same value until the books change (`perFile` helps),
- * or be passed an `isSame`. With no `select` it gives the whole books.
+ * `select` must return the same value until the index changes (`perFile` helps), or else
+ * pass `isSame`. With no `select`, it returns the whole index.
  */
 export const useBooks = (select = books => books, isSame = undefined) =>
   useSelector(state => select(state.workspace.books), isSame);
 
-/** Gives a function that reads the books when it is called, for an action that outlasts a render. */
+/** Returns a getter for the latest index, for async actions that outlive a render. */
 export const useLatestBooks = () => {
   const store = useStore();
   return useCallback(() => store.getState().workspace.books, [store]);

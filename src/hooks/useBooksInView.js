@@ -1,6 +1,6 @@
-// The books for a screen that reads all of them. While another screen covers
-// it they stand still, so typing there never pays for a long list here. Being
-// covered redraws nothing, so it does not hold up the screen that is opening.
+// The record index, for a screen that reads all of it. It is not updated while another
+// screen is on top, so typing there never re-renders a long list here. Losing focus causes
+// no re-render either, so the next screen opens sooner.
 import {useNavigation} from '@react-navigation/native';
 import {useCallback, useRef, useSyncExternalStore} from 'react';
 import {useStore} from 'react-redux';

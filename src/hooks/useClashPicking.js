@@ -1,4 +1,4 @@
-// Picking one of two phones' values. The one that is let go can be had back with Undo.
+// Resolves a clash by picking one of two phones' values, with Undo.
 import {
   isSent,
   keepingEdits,

@@ -1,4 +1,5 @@
-// What a crashed screen's form had kept. It may be what makes the screen crash, each time that it opens.
+// Lets a crashed screen discard its form's saved typing, which may be what crashes
+// it each time it opens.
 import {useContext} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {useConfirm} from '~components/Common';
@@ -6,7 +7,10 @@ import {KeptKeysContext} from '~context/KeptKeysContext';
 import {keptSet} from '~redux/reducers/keptSlice';
 import {useWorkspace} from './useWorkspace';
 
-/** Gives null where there is none, or else a function that asks, discards it and says whether it did. */
+/**
+ * Returns null if there is no saved typing. Otherwise returns a function that asks,
+ * discards it, and resolves to whether it did.
+ */
 export const useCrashedTyping = () => {
   const dispatch = useDispatch();
   const workspace = useWorkspace();

@@ -7,16 +7,18 @@ import {useBooksInView} from './useBooksInView';
 import {useEdits} from './useEdits';
 import {useRecordForm} from './useRecordForm';
 
-/** Resolves to false where the user, told of a likely double, thinks again. */
+/**
+ * Asks if a customer with the same phone or email exists. Resolves to false if the user goes back.
+ */
 export const useDoubleCheck = books => {
   const confirm = useConfirm();
   return async contact => {
-    const twin = customerWithContact(books, contact);
+    const existing = customerWithContact(books, contact);
     return (
-      !twin ||
+      !existing ||
       confirm({
-        title: `Is this ${twin.name}?`,
-        message: `${twin.deleted ? 'An archived' : 'A'} customer of that name has the same phone number or email.`,
+        title: `Is this ${existing.name}?`,
+        message: `${existing.deleted ? 'An archived' : 'A'} customer of that name has the same phone number or email.`,
         confirmLabel: 'Add as someone new',
         cancelLabel: 'Go back',
       })

@@ -1,5 +1,5 @@
-// Writing to the books. Each call resolves once the device has the edit. A
-// refusal or a failed save is shown, and gives null or false.
+// Hooks that save edits. Each call resolves once the edit is stored on the device. A
+// refused or failed save shows a toast, and resolves to null or false.
 import {useCallback, useMemo} from 'react';
 import {withoutFieldName} from '~core';
 import {causeOf} from '~services/faults/causeOf';
@@ -9,7 +9,7 @@ import {newId} from '~utils/newId';
 import {notify} from '~utils/notify';
 import {useWorkspace} from './useWorkspace';
 
-/** Gives the words for the user, and logs whatever is not a refusal by the rules. */
+/** Returns the message for the user. Errors other than a rule's refusal are also logged. */
 export const describeSaveFailure = error => {
   if (error instanceof EditRefused) {
     return withoutFieldName(error.message);
@@ -34,7 +34,7 @@ export const useCommit = () => {
   );
 };
 
-/** `commit` takes a list of edits, or a function from the latest books to one. */
+/** `commit` takes a list of Edits, or a function that makes one from the latest record index. */
 export const useEdits = () => {
   const save = useCommit();
   return useMemo(() => {

@@ -51,7 +51,7 @@ export const useJobForm = (job, givenCustomerId) => {
   const asTyped = useKeptTyping(form, job?.id ?? givenCustomerId, job);
   useTypeFollowingTitle(form);
 
-  // The site follows the chosen customer, unless something else was typed there.
+  // Fill the site address from the chosen customer, unless a different address was typed.
   const addressOf = id => recordIn(books, 'customer', id)?.address ?? '';
   const followed = useRef(addressOf(values.customerId));
   const followCustomer = customerId => {

@@ -16,7 +16,7 @@ export const useJobList = (status, query) => {
   const counts = useMemo(
     () => ({
       all: found.length,
-      // Home has counted them all already.
+      // With nothing filtered out, reuse the counts that are cached for Home.
       ...(found.length === total
         ? statusCountsIn(books)
         : countByStatus(found)),

@@ -1,4 +1,4 @@
-// Moving a job by hand, taking a move back, and deleting a job that never went anywhere.
+// Changing a job's status by hand, undoing that, and deleting a job.
 import {useNavigation} from '@react-navigation/native';
 import {useConfirm} from '~components/Common';
 import {
@@ -62,7 +62,8 @@ export const useJobMoves = file => {
     }
   };
 
-  // A move is made again in one tap. A customer's answer or a payment is not, so those ask first.
+  // Undoing a customer's answer or a payment asks first. Undoing a move does not,
+  // since one tap redoes it.
   const takeBack = async () => {
     const status = jobStatus(file);
     const {label, message} = takeBackWording[status];

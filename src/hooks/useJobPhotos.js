@@ -16,7 +16,7 @@ const KIND_BY_STATUS = {
   paid: 'after',
 };
 
-/** New photos are of `kind`, which follows the job until the tiler chooses one. */
+/** New photos get `kind`, which defaults from the job's status until the tiler chooses one. */
 export const useNewPhotos = file => {
   const workspace = useWorkspace();
   const [chosenKind, setKind] = useState(null);
@@ -54,7 +54,7 @@ export const useNewPhotos = file => {
 export const useUploadState = ({id}) =>
   useSelector(state => state.workspace.uploads[id]?.state);
 
-/** How much of the photo has gone, where it is going in pieces. */
+/** The fraction uploaded so far, for a photo that is being sent in pieces. */
 export const useUploadShare = ({id}) =>
   useSelector(({workspace: {uploads}}) =>
     uploads[id]?.state === 'pending' ? uploads[id].share : undefined,

@@ -6,9 +6,9 @@ import {showSaveFailure} from './useEdits';
 import {useWorkspace} from './useWorkspace';
 
 /**
- * A JSON value kept on this device for this account. Set undefined to drop it.
- * With `{isQuiet: true}` it goes to the device alone, for the app's next start:
- * nothing is redrawn, and a failure is not shown.
+ * Like `useState`, for a JSON value stored on this device for this account. Set undefined
+ * to delete it. With `{isQuiet: true}` the setter only writes to storage, for the app's
+ * next start: nothing re-renders, and a failure is not shown.
  */
 export const useKept = (key, initial) => {
   const store = useStore();
@@ -18,9 +18,9 @@ export const useKept = (key, initial) => {
   useEffect(() => {
     screensKeys.add(key);
   }, [screensKeys, key]);
-  // What the device has and Redux does not: `{key, value}`.
+  // The last quiet write, `{key, value}`, which is in storage but not yet in Redux.
   const quietlyKept = useRef(null);
-  // A screen that crashed is drawn again with no restart, and must find it.
+  // On unmount, copy it to Redux, so that a screen which crashed finds it when it is retried.
   useEffect(
     () => () => {
       if (quietlyKept.current) {

@@ -1,5 +1,5 @@
-// A phone can end the app during a call. So what is typed in a form with a Save
-// button is kept on the device, and is there when that form next opens.
+// The system can kill the app at any time, such as during a call. So text typed in a form
+// with a Save button is stored on the device, and restored when that form next opens.
 import {useNavigation, useRoute} from '@react-navigation/native';
 import groupBy from 'lodash/groupBy';
 import {useEffect, useEffectEvent, useState} from 'react';
@@ -8,8 +8,9 @@ import {notify} from '~utils/notify';
 import {useKept} from './useKept';
 
 /**
- * `subject` tells apart the records that one screen edits. Given the `record`, it gives
- * `asTyped(edit)`: that edit, in parts that each have the base which their fields were typed on.
+ * `subject` distinguishes the records that one screen edits. Returns `asTyped(edit)`, which
+ * splits an edit of `record` by base, so that each field is saved against the versions that
+ * were on screen when it was typed.
  */
 export const useKeptTyping = (form, subject = 'new', record = null) => {
   const navigation = useNavigation();
@@ -17,7 +18,7 @@ export const useKeptTyping = (form, subject = 'new', record = null) => {
   const [earlier, keep] = useKept(`typing:${route.name}:${subject}`);
   const [baseFor] = useState(() => {
     const opened = record && baseOf(record);
-    // Typing that is back after a restart has an older base than the fields beside it.
+    // A field restored after a restart has an older base than the other fields.
     return name => {
       const restored = earlier?.find(([keptName]) => keptName === name);
       return restored ? readBase(restored[2]) : opened;
@@ -33,12 +34,14 @@ export const useKeptTyping = (form, subject = 'new', record = null) => {
       const changes = form
         .typedChanges()
         .map(([name, typed]) => [name, typed, baseFor(name)]);
-      // No letter may redraw the form. If the device is full, Save says so.
+      // Write quietly, so that a keystroke never re-renders the form. If the device is
+      // full, Save will report it.
       keep(changes.length > 0 ? changes : undefined, {isQuiet: true});
     });
     return () => {
       unsubscribe();
-      // The whole app unmounts too, when Android wants its memory.
+      // Android may unmount the whole app to free memory, so clear the typing only if the
+      // user left the screen.
       const {routes} = navigation.getState();
       const wasLeft = routes.every(open => open.key !== route.key);
       if (wasLeft || !form.hasChanges()) {

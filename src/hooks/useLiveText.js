@@ -1,13 +1,13 @@
-// A record's text that saves as it is typed, and that another phone may be writing too.
-// Each save is based on the text that was on the screen, so words that could be
-// seen are replaced and words that could not are kept.
+// A text field that saves as it is typed, while another phone may be editing it too. Each
+// save is based on the version that was on screen. So text that the user could see is
+// replaced, and text that arrived unseen is merged in.
 import {useCallback, useEffect, useLayoutEffect, useRef, useState} from 'react';
 import {AppState} from 'react-native';
 import {JOINED_HINT} from '~config/joinedHint';
 import {baseOf, baseWith, isJoinedText, RECORD_TYPES} from '~core';
 import {useCommit} from './useEdits';
 
-// New text moves the cursor, so it waits until the typing has stopped.
+// Showing another phone's text moves the cursor, so wait this long after the typing stops.
 const REST_MS = 1000;
 
 export const problemWithText = (type, name, text) =>

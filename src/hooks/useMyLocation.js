@@ -1,5 +1,5 @@
-// "Use my location" on the job form. The tiler may be somewhere else, so a fix goes into
-// the form only when it fills an empty address or they accept it.
+// "Use my location" on the job form. The tiler may not be at the site, so the position is
+// used only if the address is empty or they accept it.
 import {useState} from 'react';
 import {openDeviceSettings} from '~native/deviceSettings';
 import {currentPosition} from '~native/location';
@@ -9,16 +9,16 @@ import {useServer} from './useServer';
 const NO_ADDRESS =
   'No address could be looked up for where you are. Type it instead.';
 
-/** `news` is what to say of the last try, as a Notice's props. */
+/** `notice` is the result of the last attempt, as props for a Notice. */
 export const useMyLocation = form => {
   const ask = useServer();
   const {account} = useAccount();
-  const [news, setNews] = useState(null);
+  const [notice, setNotice] = useState(null);
   const [isLocating, setLocating] = useState(false);
   const typed = name => form.hookForm.getValues(name).trim();
 
   const askForTyping = (tone, text, action) => {
-    setNews({tone, text, actions: [action]});
+    setNotice({tone, text, actions: [action]});
     form.hookForm.setFocus('siteAddress');
   };
 
@@ -32,7 +32,7 @@ export const useMyLocation = form => {
     form.fill({siteAddress: found.address});
     accept(found);
     found.source === 'site'
-      ? setNews({tone: 'success', text: 'You have worked here before.'})
+      ? setNotice({tone: 'success', text: 'You have worked here before.'})
       : askForTyping(
           'info',
           'That is the nearest town. Add the house and street.',
@@ -51,7 +51,7 @@ export const useMyLocation = form => {
     label: 'I’m at the site',
     onPress: () => {
       accept(found);
-      setNews({
+      setNotice({
         tone: 'success',
         text: 'Your position will be saved with this address.',
       });
@@ -65,7 +65,7 @@ export const useMyLocation = form => {
     } else if (['', address].includes(typed('siteAddress'))) {
       takeAddress(found);
     } else {
-      setNews({
+      setNotice({
         text: `You are ${source === 'site' ? 'at' : 'near'} ${address}. The address above is kept.`,
         actions: [replaceAddress(found), keepAddress(found)],
       });
@@ -73,7 +73,7 @@ export const useMyLocation = form => {
   };
 
   const locate = async () => {
-    setNews(null);
+    setNotice(null);
     setLocating(true);
     try {
       const {lat, lng} = await currentPosition();
@@ -92,5 +92,5 @@ export const useMyLocation = form => {
     setLocating(false);
   };
 
-  return {news, isLocating, locate};
+  return {notice, isLocating, locate};
 };

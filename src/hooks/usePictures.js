@@ -10,7 +10,7 @@ export const usePictures = () => {
       /** Gives the key for `business.logoKey`, or null if it was not saved. */
       addLogo: picked =>
         workspace().pictures.addLogo(picked).catch(showSaveFailure),
-      /** Rejects for a picture that is neither on the device nor within reach. */
+      /** Rejects if the picture is not on the device and cannot be downloaded. */
       dataUriOf: key => workspace().pictures.dataUriOf(key),
     }),
     [workspace],
@@ -18,8 +18,8 @@ export const usePictures = () => {
 };
 
 /**
- * A picture's address on the device; null until it has been fetched. `size` is
- * 'full' or 'thumbnail'. A change in `isOnServer` makes it look again.
+ * A picture's local URI, or null until it has downloaded. `size` is 'full' or 'thumbnail'.
+ * It tries again when `isOnServer` changes.
  */
 export const usePictureUri = (key, {size, isOnServer} = {}) => {
   const workspace = useWorkspace();

@@ -17,8 +17,8 @@ const withJoinedHints = (fields, record) =>
   );
 
 /**
- * `record` is missing for a new one. `saveEdits` takes the record's own edit and
- * any that go with it, and a message to show if there is no clash to tell of.
+ * `record` is undefined for a new one. `saveEdits` takes the record's own edit followed by
+ * any related edits, and a message to show if the save caused no clash.
  */
 export const useRecordForm = (type, record, described) => {
   const {commit} = useEdits();

@@ -3,7 +3,10 @@ import {useDispatch} from 'react-redux';
 import {clearRemovedMembers} from '~redux/signedOutStores';
 import {watchForSyncMoments} from '~services/syncMoments';
 
-/** While no one is signed in, asks about removed members as often as the app would sync. */
+/**
+ * While no one is signed in, checks regularly whether a member with data on this
+ * device has been removed.
+ */
 export const useRemovalCheck = () => {
   const dispatch = useDispatch();
   useEffect(() => {

@@ -19,7 +19,7 @@ import {useEdits} from './useEdits';
 import {useToday} from './useToday';
 import {useWasSent} from './useWasSent';
 
-/** The customer can be corrected from this screen, and the message follows. */
+/** If the customer's name is corrected from this screen, the message is updated to match. */
 const useMessageForm = (customer, business) => {
   const form = useFields(messageFields, {
     values: {message: reviewMessageFor(customer, business)},

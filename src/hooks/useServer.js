@@ -14,7 +14,10 @@ export const useServer = () => {
   );
 };
 
-/** Shows a refusal beside its field, or the form's first. Says whether there was one. */
+/**
+ * Shows a server error beside its field, or else the form's first field. Returns
+ * whether there was one.
+ */
 export const showRefusal = (form, {problem, field}) => {
   if (problem) {
     form.refuse(

@@ -4,7 +4,10 @@ import {useConfirm, useFields} from '~components/Common';
 import {signInFields, signUpFields} from '~config/accountFields';
 import {useAccount} from './useAccount';
 
-/** `failure` is `{problem, isNoMatch}`; the last is the server's refusal of the email and password. */
+/**
+ * `failure` is `{problem, isNoMatch}`. `isNoMatch` means that the server rejected
+ * the email and password.
+ */
 export const useSignInForm = () => {
   const {signIn, signUp} = useAccount();
   const confirm = useConfirm();
@@ -23,7 +26,8 @@ export const useSignInForm = () => {
     return field;
   };
 
-  // A refusal often means a mistyped address, which must not become a second, empty account.
+  // A failed sign-in often means a mistyped address, so confirm it before creating a
+  // second, empty account.
   const createInstead = form.submit(async credentials => {
     const isMeant = await confirm({
       title: 'Is this your address?',
@@ -31,7 +35,7 @@ export const useSignInForm = () => {
       confirmLabel: 'Create account',
       cancelLabel: 'Change the address',
     });
-    // A password that is too short is put right on the sign-up form.
+    // If the password is too short, switch to the sign-up form to correct it.
     if (isMeant && (await attempt(signUp, credentials)) === 'password') {
       setNew(true);
     }

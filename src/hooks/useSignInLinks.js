@@ -8,7 +8,7 @@ import {useAccount} from './useAccount';
 export const useSignInLinks = () => {
   const {phase, signInByLink} = useAccount();
   const tried = useRef(new Set());
-  // Until the stored account is open, the server cannot be told who we already are.
+  // Wait until the stored account is open, so that the request carries its token.
   const isListening = phase !== 'starting';
   useEffect(() => {
     const follow = async url => {

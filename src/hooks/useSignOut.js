@@ -1,4 +1,4 @@
-// Signing out, with a word first about anything that has not reached the server.
+// Signs out, asking first if some changes have not reached the server.
 import {useConfirm} from '~components/Common';
 import {countOf} from '~utils/countOf';
 import {dismissToast} from '~utils/notify';

@@ -34,9 +34,9 @@ export const useIsOpening = () =>
   useSelector(state => state.workspace.isOpening);
 
 /**
- * `state` is opening, saved or syncing; or, when sync `isStopped`, one of `STOP_CAUSES`.
- * `progress` is a long round's `{step, done, total}`, and `photoShare` is how much has gone
- * of a picture that is going in pieces.
+ * `state` is 'opening', 'saved' or 'syncing', or one of `STOP_CAUSES` when `isStopped`.
+ * `progress` is `{step, done, total}` during a long sync. `photoShare` is the fraction
+ * uploaded of a picture that is being sent in pieces.
  */
 export const useSyncState = () => {
   const workspace = useWorkspace();

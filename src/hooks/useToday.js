@@ -6,7 +6,8 @@ const MINUTE_MS = 60000;
 
 const zoneIn = books => businessIn(books)?.timeZone ?? 'UTC';
 
-// Every row of a list asks, and Intl is slow. A day only turns on a whole minute.
+// Cached for a minute, because every row of a list asks and Intl is slow. The day can only
+// change on a whole minute.
 let known = {};
 const todayAt = timeZone => {
   const minute = Math.floor(Date.now() / MINUTE_MS);

@@ -1,4 +1,4 @@
-// Work that the server does not have: what waits, and what it turned down.
+// Work that the server does not have: queued changes, and changes that it refused.
 import {useSelector} from 'react-redux';
 import {useConfirm} from '~components/Common';
 import {countOf} from '~utils/countOf';

@@ -28,7 +28,7 @@ export const useExport = () => {
 
   const exportAll = async () => {
     setProblem(null);
-    // A sync puts the latest work in the export, and leaves a token that is in date.
+    // Sync first, so that the export has the latest work and the token is fresh.
     if (!(await workspace().sync())) {
       return setProblem(NO_SIGNAL);
     }

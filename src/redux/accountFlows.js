@@ -1,4 +1,4 @@
-// The ways into an account and out of it.
+// Thunks for signing in and out, joining a team, and deleting an account.
 import {Platform} from 'react-native';
 import {removeFolder} from '~native/files';
 import {
@@ -18,7 +18,7 @@ import {entered, left} from './reducers/accountSlice';
 import {loadPreferences} from './reducers/preferencesSlice';
 import {clearSyncedRecords} from './signedOutStores';
 
-// A browser is held to HTTPS by the server that serves it.
+// In a browser, HTTPS is enforced by the server that serves the page.
 const NEEDS_HTTPS = !__DEV__ && Platform.OS !== 'web';
 
 export const startApp = () => async dispatch => {
@@ -87,7 +87,7 @@ export const enterThrough = (path, body) => async (dispatch, getState) => {
   return refusal;
 };
 
-/** The sample lives in memory, so it never meets real records. */
+/** The sample business is stored in memory only, so it never mixes with real records. */
 export const enterSample = () => async dispatch => {
   await removeFolder(folderOf(SAMPLE_ACCOUNT));
   const remote = await openSampleServer();
@@ -105,7 +105,10 @@ export const setPassword = passwords => async (dispatch, getState) => {
   return result;
 };
 
-/** The server deletes the account's own business, so it must first have seen all that is in it. */
+/**
+ * Joining deletes the account's own business, and the server refuses if that has records.
+ * So sync first, to let it see them all.
+ */
 export const joinTeam = code => async (dispatch, getState, open) => {
   const own = getState().account.current;
   if (!(await open.workspace.sync())) {
@@ -127,7 +130,7 @@ export const leaveAccount = () => (dispatch, getState, open) => {
     if (account.role !== 'owner') {
       await dispatch(clearSyncedRecords(account, workspace, tokens));
     }
-    // With no signal the token is only forgotten, and expires by itself.
+    // With no signal, the token is only deleted from this device, and expires later.
     await createApiClient(account)
       .post('/auth/logout', {refreshToken: tokens.refreshToken})
       .catch(() => {});
@@ -138,8 +141,8 @@ export const leaveAccount = () => (dispatch, getState, open) => {
 };
 
 /**
- * Sends what it can of a member's work, which belongs to the business. Gives the counts of
- * what deleting the account would still lose, as `unsentWorkIn` does.
+ * Tries to sync a member's work, which belongs to the business. Returns the counts of what
+ * deleting the account would still lose, as `unsentWorkIn` does.
  */
 export const sendBeforeDeletion = () => async (dispatch, getState, open) => {
   const account = getState().account.current;
@@ -156,7 +159,10 @@ export const sendBeforeDeletion = () => async (dispatch, getState, open) => {
   return unsentWorkIn(isOwner ? earlier : [account, ...earlier]);
 };
 
-/** Gives `{problem}` if the server did not confirm it, and then the device keeps everything. */
+/**
+ * Returns `{problem}` if the server did not confirm the deletion, in which case
+ * nothing is erased here.
+ */
 export const deleteAccount = () => async (dispatch, getState) => {
   const account = getState().account.current;
   const {problem} = await dispatch(askServer('delete', '/account'));

@@ -1,5 +1,5 @@
-// Opening and closing an account on this device. Closing never touches its
-// unsent work; only the server's word that the account is gone clears it.
+// Opening and closing an account on this device. Closing keeps its unsent work. That is
+// erased only when the server confirms that the account is gone.
 import {gzipBody} from '~native/gzipBody';
 import {
   eraseFromDevice,
@@ -24,7 +24,7 @@ const SIGN_IN_AGAIN =
 const REMOVED =
   'This account no longer belongs to that business, so its records have been removed from this device.';
 
-/** The server gives a `reason` where something done on another device ended this sign-in. */
+/** The server sends a `reason` if something done on another device ended this sign-in. */
 const explain = (status, {reason, message}) => {
   if (status === 410) {
     return REMOVED;
@@ -37,7 +37,10 @@ export const closeWorkspace = () => (dispatch, getState, open) => {
   open.workspace = null;
 };
 
-/** Does nothing if another account has been opened meanwhile. `withTokens` gets them before they are forgotten. */
+/**
+ * Leaves the open account alone if it is a different one by now. `withTokens` is called
+ * with the tokens just before they are deleted.
+ */
 export const closeAccount =
   (account, {reason, erase, withTokens} = {}) =>
   (dispatch, getState, open) =>
@@ -48,7 +51,7 @@ export const closeAccount =
           open.workspace?.seal();
         }
         dispatch(closeWorkspace());
-        // The screens go first, so that none of them renders on empty books.
+        // Leave the screens first, so that none of them renders with no records.
         dispatch(left(reason));
         await remember('account', null);
         withTokens?.(await tokensOf(account).read());
@@ -97,7 +100,7 @@ export const openAccount =
         dispatch(entered(account));
         open.workspace.sync();
         if (!account.isSample) {
-          // A full device must still open, and the next start lists it again.
+          // Ignore a failure: a full device must still open, and the next start tries again.
           await listStore(account).catch(() => {});
           dispatch(clearRemovedMembers());
         }

@@ -1,4 +1,4 @@
-// The ways on when the device's storage cannot be read, or has been cleared.
+// Recovery for when the device's storage cannot be read, or has been cleared.
 import {folderOf} from '~services/deviceMemory';
 import {logFault} from '~services/faults/faultLog';
 import {startApp} from './accountFlows';

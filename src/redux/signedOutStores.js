@@ -1,6 +1,6 @@
-// A signed-out device never gets the 410 that clears a removed member's records. So a member's
-// records go when they sign out, or, where that could lose work, once the server says that
-// the member has been removed.
+// A removed member's records are normally cleared when the server answers 410, but a
+// signed-out device never syncs. So a member's records are cleared when they sign out. If
+// that could lose work, they are kept until the server says that the member was removed.
 import isEqual from 'fast-deep-equal';
 import {oneTabAtATime} from '~native/oneTabAtATime';
 import {
@@ -22,7 +22,8 @@ const whileClosed = (account, clear) => (dispatch, getState, open) =>
       isOpen(account, getState()) || oneTabAtATime(folderOf(account), clear),
   );
 
-// An empty push is answered 412 by a server that was restored since the cursor.
+// Checks with an empty push, which gets a 412 if the server was restored from a backup
+// older than the cursor.
 const serverHasAllUpTo = async (cursor, {serverUrl}, tokens) => {
   let latest = tokens;
   const inMemory = {read: () => latest, save: next => (latest = next)};
@@ -35,14 +36,15 @@ const serverHasAllUpTo = async (cursor, {serverUrl}, tokens) => {
 };
 
 /**
- * For a member who has just signed out of `workspace`. The records stay if the server cannot
- * confirm that it has them, or if changes or photos wait: should the server be restored
- * meanwhile, this device may hold the only copy of the job that they belong to.
+ * Clears the records of a member who has just signed out of `workspace`. They are kept if
+ * the server cannot confirm that it has them, or if any changes or photos are unsent. If
+ * the server were restored meanwhile, this device might have the only copy of the job that
+ * those belong to.
  */
 export const clearSyncedRecords =
   (account, workspace, tokens) => async dispatch => {
     try {
-      // On a closed workspace this starts nothing, and waits for the round that is under way.
+      // The workspace is closed, so this starts no sync. It only waits for one in progress.
       await workspace.sync();
       const cursor = await cursorIn(account);
       if (await serverHasAllUpTo(cursor, account, tokens)) {
@@ -56,7 +58,7 @@ export const clearSyncedRecords =
         );
       }
     } catch {
-      // `clearRemovedMembers` covers this store from now on.
+      // Keep the records. `clearRemovedMembers` will clear them if the member is removed.
     }
   };
 
@@ -70,7 +72,7 @@ const removalOf = ({serverUrl, ...ids}) =>
     );
 
 const clearRemoved = async (listed, {canRejoin}) => {
-  // Someone who was invited again meanwhile has the same store, and a new member id.
+  // Skip it if they were invited back meanwhile, which gives the same store a new member id.
   if (!(await listedStores()).some(each => isEqual(each, listed))) {
     return;
   }
@@ -83,7 +85,9 @@ const clearRemoved = async (listed, {canRejoin}) => {
   }
 };
 
-/** Asks about every store but the open one. What fails is tried again at the next call. */
+/**
+ * Checks every store on this device except the open one. Failures are retried at the next call.
+ */
 export const clearRemovedMembers = () => async (dispatch, getState) => {
   const check = async listed => {
     const removal = !isOpen(listed, getState()) && (await removalOf(listed));

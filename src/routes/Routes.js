@@ -1,4 +1,5 @@
-// Which screens there are: the way in, and then the tabs with every feature stacked above them.
+// The navigators. The account's phase decides the screens: sign-in and set-up, or the tabs
+// with the other screens stacked above them.
 import {
   DarkTheme,
   DefaultTheme,
@@ -81,7 +82,8 @@ export const Routes = () => {
   useSignInLinks();
   const isReady = phase === 'ready';
 
-  // The page's address is followed once. After signing out it names the last account's screen.
+  // Follow the page's URL only once. After a sign-out it still points at the previous
+  // account's screen.
   const isAddressSpent = useRef(false);
   useEffect(
     () => () => {

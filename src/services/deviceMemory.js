@@ -1,5 +1,5 @@
-// What the device remembers apart from any account's books: who is signed in,
-// their tokens, and its preferences.
+// Storage for what is outside any account's records: who is signed in, their tokens, and
+// the device's preferences.
 import {emptyCache, removeFolder} from '~native/files';
 import {openStorage} from '~native/storage';
 
@@ -17,7 +17,8 @@ export const folderOf = ({userId, businessId}) => `${userId}-${businessId}`;
 
 export const storageOf = account => openStorage(folderOf(account));
 
-// By account, so that a tab left open never sends its queue as someone else.
+// Tokens are stored by account, so that a tab left open never sends its queue as a
+// different user.
 export const tokensOf = account => {
   const key = `tokens/${folderOf(account)}`;
   return {
@@ -30,8 +31,8 @@ export const tokensOf = account => {
 const storeKeyOf = account => `stores/${folderOf(account)}`;
 
 /**
- * Lists the account's store, with the ids that let a signed-out device ask whether
- * the member has been removed. A refresh token starts with the member's id.
+ * Adds the account to the device's list of stores, with the ids needed to ask, once signed
+ * out, whether the member has been removed. A refresh token starts with the member's id.
  */
 export const listStore = async account => {
   const {userId, businessId, serverUrl} = account;
@@ -57,7 +58,10 @@ export const eraseFromDevice = async account => {
   await remember(storeKeyOf(account), null);
 };
 
-/** Every business that a user has been in on this device. Those from before stores were listed are known by their tokens. */
+/**
+ * Every business that a user has been in on this device. Stores made by 0.1.0 are not
+ * listed, so they are found by their tokens.
+ */
 export const storesOfUser = async ({userId}) => {
   const keys = [
     ...(await device().getKeysUnder(`stores/${userId}-`)),

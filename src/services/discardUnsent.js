@@ -1,5 +1,5 @@
-// Throws away the work that the server lacks. A record reaches the server before its
-// picture does, so a record that names a discarded picture is put right too.
+// Discards the work that has not reached the server. A record syncs before its picture, so
+// any record that refers to a discarded picture is corrected too.
 import {businessIn, recordIn} from '~core';
 
 const UPLOADED_LOGO = 'kept/uploadedLogo';

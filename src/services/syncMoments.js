@@ -1,16 +1,16 @@
-// The moments when a sync is worth trying: on reconnecting, on returning to the
-// app, and now and then while it is open, since a customer may have answered.
+// Triggers a sync on reconnecting, on returning to the app, and every 20 s while it is
+// open, since a customer may have answered a quote.
 import {AppState} from 'react-native';
 import {onConnectionChange} from '~native/network';
 
-const NEWS_EVERY_MS = 20000;
+const POLL_EVERY_MS = 20000;
 
 export const watchForSyncMoments = ({onMoment, onConnection}) => {
   const whileActive = () =>
     AppState.currentState !== 'background' && onMoment();
   const stopListening = onConnectionChange(onConnection);
   const returning = AppState.addEventListener('change', onMoment);
-  const timer = setInterval(whileActive, NEWS_EVERY_MS);
+  const timer = setInterval(whileActive, POLL_EVERY_MS);
   return () => {
     stopListening();
     returning?.remove();

@@ -6,10 +6,12 @@ import {countOf} from '~utils/countOf';
 import {folderOf, storageOf} from './deviceMemory';
 import {openDeviceStore} from './sync/deviceStore';
 
-// The other kept values are settings, such as the last payment method.
+// The device state keys that hold unsaved typing. The others are settings, such as the last
+// payment method.
 const TYPING = /^(typing|sketch|message):/;
 
-// The cursor is in `sync`. It goes first, since a cursor with no records would never fetch them again.
+// `sync` holds the cursor and is cleared first. If the records went but the cursor stayed,
+// they would never be fetched again.
 const SYNCED_SECTIONS = ['sync', 'record', 'removed'];
 
 const storeOf = account => openDeviceStore(storageOf(account));

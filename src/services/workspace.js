@@ -1,5 +1,5 @@
-// Everything that belongs to one signed-in account while the app is open: its
-// books, its pictures, its kept values and the sync that keeps them current.
+// The services of one signed-in account while the app is open: its records, pictures,
+// device state and sync.
 import {businessIn, recordIn} from '~core';
 import {oneTabAtATime} from '~native/oneTabAtATime';
 import {newId} from '~utils/newId';
@@ -14,15 +14,16 @@ import {createRetryLoop} from './sync/retryLoop';
 import {syncRound} from './sync/syncRound';
 import {watchForSyncMoments} from './syncMoments';
 
-// Lets a burst of typing travel as one push.
+// Wait this long before syncing, so that a burst of typing goes in one push.
 const AFTER_EDIT_MS = 400;
-// A tiler on one bar of signal should not stand waiting for a number.
+// The longest that a send waits for the server to confirm its number, so that a weak signal
+// does not hold the tiler up.
 const NUMBER_WAIT_MS = 5000;
 
 /**
- * `onState` gets what the screens read, `onRound` each round's outcome, `onFault` an
- * error that is not for lack of signal, and `onShutOut` the status and body of a 410, or of
- * a 401 that a refresh did not cure.
+ * `onState` gets the state that the screens read, and `onRound` the outcome of each round
+ * of sync. `onFault` gets errors other than lack of signal. `onShutOut` gets the status and
+ * body of a 410, or of a 401 that refreshing the token did not fix.
  */
 export const openWorkspace = async ({
   storage,
@@ -57,7 +58,7 @@ export const openWorkspace = async ({
       });
     }
   };
-  // A round that breaks off keeps its progress, since the next carries on from there.
+  // An interrupted round keeps its progress on screen, since the next one resumes from there.
   const report = (activity, progress = connection.progress) => {
     connection = {activity, progress};
     publish();
@@ -90,7 +91,7 @@ export const openWorkspace = async ({
       report('offline');
       return;
     }
-    // A look for news is not worth a flicker on the screen.
+    // Show "Syncing" only if there is something to send, so that routine polling does not flicker.
     if (replica.state().queue.length > 0) {
       report('syncing');
     }
@@ -134,7 +135,7 @@ export const openWorkspace = async ({
   const stopWatching = watchForSyncMoments({
     onMoment: loop.run,
     onConnection: connected => {
-      // The sample has no server to lose.
+      // The sample business has no server, so it is never offline.
       isConnected = connected || !api;
       loop.run();
     },
@@ -180,7 +181,7 @@ export const openWorkspace = async ({
     send: async (type, recordId, today) => {
       const sendId = await replica.send(type, recordId, today);
       awaitedSends.set(sendId, null);
-      // Once the wait is over, the number that this phone claimed will do.
+      // If the server does not answer in time, use the number that this phone claimed.
       await withinTime(loop.run(), NUMBER_WAIT_MS).catch(() => {});
       const answer = awaitedSends.get(sendId);
       awaitedSends.delete(sendId);

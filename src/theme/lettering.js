@@ -10,8 +10,8 @@ export const faces = {
 
 const DESIGN_HEIGHT = 844;
 
-// Type follows the screen, but only a point either way: a desk window is not
-// a giant phone, and a small phone is held no nearer the eye.
+// Font sizes scale with the screen, but by at most one point either way. Otherwise text
+// would be huge in a desktop window and too small on a small phone.
 const fitted = size =>
   Math.min(size + 1, Math.max(size - 1, 12, RFValue(size, DESIGN_HEIGHT)));
 

@@ -1,5 +1,5 @@
-// A palette's colours as ready-made styles, for the parts that a screen has many of.
-// A browser must parse an inline colour again on every render.
+// The palette's colours as StyleSheet styles, for components that appear many times on a
+// screen. They are faster than inline colours, which a browser parses again on every render.
 import {StyleSheet} from 'react-native';
 
 const paintFor = ({isDark, shadow, floatShadow, ...colours}) => {
@@ -22,6 +22,9 @@ const paintFor = ({isDark, shadow, floatShadow, ...colours}) => {
 
 const paints = {};
 
-/** `ink[name]` colours text, `fill[name]` a ground and `edge[name]` a border. `raised` is a card's shadow. */
+/**
+ * `ink[name]` is a text colour, `fill[name]` a background and `edge[name]` a border.
+ * `raised` is a card's shadow.
+ */
 export const paintOf = palette =>
   (paints[palette.isDark] ??= paintFor(palette));

@@ -64,5 +64,5 @@ export const darkPalette = {
   errorTint: '#4C2229',
 };
 
-/** The ground that goes behind a tone: 'neutral', 'info', 'success', 'warning' or 'error'. */
+/** The background colour for a tone: 'neutral', 'info', 'success', 'warning' or 'error'. */
 export const tintOf = (palette, tone) => palette[`${tone}Tint`];

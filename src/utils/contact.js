@@ -23,7 +23,7 @@ export const writeEmail = email =>
     'This device has no email app set up.',
   );
 
-/** An address for a row on screen, where a line never ends inside its postcode. */
+/** An address on one line, with a non-breaking space inside its postcode. */
 export const oneLine = address =>
   address
     .replace(/,?\s*\n\s*/g, ', ')

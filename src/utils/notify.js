@@ -1,4 +1,4 @@
-// Short messages that pass by themselves, with room for one action such as Undo.
+// Toasts: short messages that disappear by themselves, with one optional action such as Undo.
 import Toast from 'react-native-toast-message';
 
 const BRIEF_MS = 3500;
@@ -35,7 +35,10 @@ export const dismissToastAbout = about => {
   }
 };
 
-/** A toast raised in a sheet would go with it, and take its Undo along. */
+/**
+ * Shows the current toast again after its sheet closes. Otherwise it would vanish with the
+ * sheet, along with its Undo.
+ */
 export const carryToastOver = () => {
   if (latest?.until > Date.now()) {
     show();

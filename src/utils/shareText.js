@@ -1,4 +1,4 @@
-// Hands a message to the share sheet, and gives what `share` gives.
+// Opens the share sheet with a message, and returns the result of `share`.
 import {share} from '~native/share';
 import {notify} from './notify';
 

@@ -1,4 +1,4 @@
-// Joining the business that invited this account, in place of having one's own.
+// The "I have an invite" button and sheet. Joining a team replaces the account's own business.
 import Users from 'lucide-react-native/icons/users';
 import {useState} from 'react';
 import {

@@ -1,4 +1,4 @@
-// Stands on Home for as long as a refused change waits to be read.
+// Shown on Home until every change that the server refused has been dismissed.
 import {useNavigation} from '@react-navigation/native';
 import {Notice} from '~components/Common';
 import {useRefusals} from '~hooks/useUnsynced';

@@ -1,4 +1,4 @@
-// The owner's way to take a copy of everything.
+// The card with the owner's "Export everything" button.
 import Download from 'lucide-react-native/icons/download';
 import {useSelector} from 'react-redux';
 import {ActionButton, Card, Notice, Words} from '~components/Common';

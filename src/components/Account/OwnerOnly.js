@@ -1,4 +1,4 @@
-// Stands in for a screen that a team member has reached but may not use.
+// Shows its children to the owner, and an explanation to a team member.
 import Lock from 'lucide-react-native/icons/lock';
 import {NothingYet, ScreenFrame} from '~components/Common';
 import {useAccount} from '~hooks/useAccount';

@@ -8,7 +8,8 @@ export const ServerSheet = ({onClose}) => {
   const {serverUrl, setPreference} = usePreferences();
   const form = useFields(serverFields, {values: {serverUrl}});
   const save = form.submit(async values => {
-    // A page may speak only to the server that it came from, so a browser goes to the other's own.
+    // The web app may only call the server that served it, so a browser opens the
+    // other server's page.
     await (Platform.OS === 'web'
       ? Linking.openURL(values.serverUrl, '_self')
       : setPreference('serverUrl', values.serverUrl));

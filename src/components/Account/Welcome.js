@@ -1,4 +1,4 @@
-// The navy head of the sign-in screen: the app's name over a course of tiles.
+// The sign-in screen's header: the app's name over a pattern of tiles.
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Svg, {Rect} from 'react-native-svg';
@@ -6,7 +6,7 @@ import {usePalette, Words} from '~components/Common';
 import {column, radius, space} from '~theme';
 
 const TILE = {width: 64, height: 30, joint: 4};
-// How many tiles each course has, from the right; the courses are laid brick bond.
+// The number of tiles in each row, counted from the right. The rows are offset like bricks.
 const COURSES = [3, 3, 2, 1];
 const WIDTH = 3 * (TILE.width + TILE.joint);
 

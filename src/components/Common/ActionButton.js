@@ -1,4 +1,4 @@
-// A button with words. While an async `onPress` runs it spins and takes no second tap.
+// A button with a label. While an async `onPress` runs, it shows a spinner and ignores taps.
 import {ActivityIndicator, StyleSheet} from 'react-native';
 import {usePalette} from '~context/PaletteContext';
 import {useIsLargeText} from '~context/TextScaleContext';
@@ -61,7 +61,7 @@ export const ActionButton = ({
   );
 };
 
-/** Buttons that `grow` to share a line. With large text, any that does not fit takes the next. */
+/** A row for buttons that `grow`. With large text, it wraps. */
 export const ButtonRow = props => (
   <Row gap="sm" wrap={useIsLargeText()} {...props} />
 );

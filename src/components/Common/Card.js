@@ -1,4 +1,4 @@
-// A raised panel. With `rows` it has no padding and rules a line between its children.
+// A raised panel. With `rows` it has no padding, and a divider between its children.
 import {Children, Fragment} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {usePalette} from '~context/PaletteContext';
@@ -6,7 +6,7 @@ import {paintOf, radius, space} from '~theme';
 import {Divider} from './Layout';
 import {Tappable} from './Tappable';
 
-const ruled = children =>
+const withDividers = children =>
   Children.toArray(children).map((child, index) => (
     <Fragment key={child.key}>
       {index > 0 && <Divider />}
@@ -27,7 +27,7 @@ export const Card = ({rows, style, children, ...rest}) => {
         style,
       ]}
       {...rest}>
-      {rows ? ruled(children) : children}
+      {rows ? withDividers(children) : children}
     </Panel>
   );
 };

@@ -3,12 +3,12 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useIsLargeText} from '~context/TextScaleContext';
 import {sizes, space} from '~theme';
 
-// Large text needs half as much again before it reads well in two columns.
+// With large text, two columns need a window 1.5 times as wide.
 export const useIsWide = () =>
   useWindowDimensions().width >=
   sizes.wideWindow * (useIsLargeText() ? 1.5 : 1);
 
-/** Wide, and wider than it is high, so that a drawing has room for a panel beside it. */
+/** True in a wide landscape window, where a drawing has room for a panel beside it. */
 export const useIsOnItsSide = () => {
   const {width, height} = useWindowDimensions();
   return useIsWide() && width > height;

@@ -1,5 +1,5 @@
-// Shows the question that `useConfirm` asks. iOS presents a modal only from
-// the topmost one, so each sheet has a host and the last to open answers.
+// Shows the question that `useConfirm` asks. iOS can present a modal only from the topmost
+// one, so every sheet contains a host, and only the last one mounted shows the question.
 import {useEffect, useId} from 'react';
 import {useQuestion} from '~context/ConfirmContext';
 import {ActionButton} from './ActionButton';

@@ -1,4 +1,4 @@
-// A headline figure, and the grid that sets them two abreast.
+// A card for one headline figure, and a grid that shows two cards to a row.
 import {Children, createContext, useContext} from 'react';
 import {StyleSheet} from 'react-native';
 import {useIsLargeText} from '~context/TextScaleContext';
@@ -8,7 +8,7 @@ import {GlyphTile} from './Glyph';
 import {Row} from './Layout';
 import {Words} from './Words';
 
-// "£1,234.56" is as much as half a small phone holds at full size.
+// At full size, half of a small phone's width fits "£1,234.56" and no more.
 const LONG_FIGURE = 9;
 
 const VariantContext = createContext('figure');
@@ -40,7 +40,7 @@ export const FigureCard = ({label, value, note, icon, tone, onPress}) => (
   </Card>
 );
 
-/** Its figures share one size, or the smallest amount would look the largest. */
+/** All of its figures use one text size. Otherwise the shortest amount would look the biggest. */
 export const FigureGrid = ({children}) => {
   const isLong = Children.toArray(children).some(
     ({props}) => String(props.value).length > LONG_FIGURE,

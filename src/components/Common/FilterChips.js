@@ -8,7 +8,7 @@ import {useIsWide} from './Columns';
 import {Tappable} from './Tappable';
 import {Words} from './Words';
 
-// How much of the chips before the chosen one stays in view.
+// When scrolling to the selected chip, leave this many points in view to its left.
 const PEEK = 120;
 
 export const Chip = ({label, count, selected, ...rest}) => {
@@ -45,7 +45,8 @@ export const ChipLine = ({children}) => (
 
 export const FilterChips = ({label, options, value, onChange, wrap}) => {
   const isWide = useIsWide();
-  // The chosen chip may be out of sight, as when Home opens a list at its last status.
+  // Scroll the selected chip into view, for example when Home opens the job list at
+  // its last status.
   const scroller = useRef(null);
   const chosen = useRef(null);
   const line = useRef(null);
@@ -84,7 +85,7 @@ export const FilterChips = ({label, options, value, onChange, wrap}) => {
     <ScrollView
       ref={scroller}
       horizontal
-      // At a desk, a mouse has only the bar to reach the last chips by.
+      // With a mouse, the scroll bar is the only way to reach the last chips.
       showsHorizontalScrollIndicator={isWide}
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}>

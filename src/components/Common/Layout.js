@@ -7,7 +7,9 @@ export const Stack = ({gap = 'md', grow, style, ...rest}) => (
   <View style={[gaps[gap], grow && styles.grow, style]} {...rest} />
 );
 
-/** `grow` on a child shares out the width; `top` suits fields, whose errors hang below. */
+/**
+ * `grow` on a child shares out the width. Use `top` for fields, whose errors appear below them.
+ */
 export const Row = ({gap = 'md', grow, top, wrap, spread, style, ...rest}) => (
   <View
     style={[

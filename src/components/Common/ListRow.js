@@ -1,5 +1,6 @@
-// One line of a list. `trailing` sits inside the tap; `actions` are buttons beside it.
-// It takes no label: a screen reader should say all of its words, not the title alone.
+// One row of a list. `trailing` is inside the tappable area, and `actions` are buttons
+// beside it. It has no aria-label, so that a screen reader reads all of its text and not
+// only the title.
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {StyleSheet, View} from 'react-native';
 import {useIsLargeText} from '~context/TextScaleContext';

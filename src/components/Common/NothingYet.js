@@ -1,4 +1,4 @@
-// What an empty list shows: why it is empty, and the one thing to do about it.
+// A list's empty state: why it is empty, and an optional button.
 import {StyleSheet, View} from 'react-native';
 import {space} from '~theme';
 import {ActionButton} from './ActionButton';

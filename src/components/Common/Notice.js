@@ -1,4 +1,5 @@
-// A banner that stays until its cause has gone. `actions` are `{label, onPress}`.
+// An inline banner. Unlike a toast, it stays for as long as it is rendered. `actions` are
+// `{label, onPress}`.
 import {StyleSheet, View} from 'react-native';
 import {usePalette} from '~context/PaletteContext';
 import {radius, space, tintOf} from '~theme';

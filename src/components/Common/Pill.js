@@ -1,4 +1,4 @@
-// A word on a tint, and the same for the status of a job, a quote or an invoice.
+// A small tinted label. StatusTag is one for the status of a job, quote or invoice.
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {statusLooks} from '~config/statuses';

@@ -1,4 +1,4 @@
-// The strip at the foot of a screen that holds its main button.
+// The bar at the bottom of a screen that holds its main button.
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useState} from 'react';
 import {StyleSheet, View} from 'react-native';

@@ -10,7 +10,7 @@ import {Card} from './Card';
 import {useFootRoom} from './useFootRoom';
 
 const idOf = item => item.id;
-// Left on, it holds the view still and so hides a new first row.
+// By default the list keeps the visible rows in place, which would hide a row added at the top.
 const FOLLOW_TOP = {disabled: true};
 const DRAWN_AHEAD = 120;
 

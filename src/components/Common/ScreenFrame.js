@@ -1,8 +1,9 @@
-// Every screen: the header, a body that scrolls or fills, and a pinned footer.
-// It keeps all three clear of the keyboard, the safe areas and the tab bar.
-// A header or footer that would leave the body no room scrolls with it instead.
-// With `isDrawing`, the header gives up height sooner, and its words scroll sideways.
-// A `wide` screen has a layout of its own for a wide window; the rest keep to a column.
+// The frame of every screen: a header, a body that scrolls or fills, and a pinned footer.
+// It keeps all three clear of the keyboard, the safe areas and the tab bar. A header or
+// footer that would leave no room for the body scrolls with it instead.
+//
+// With `isDrawing`, a tall title scrolls sideways, to leave more height for the canvas. A
+// `wide` screen has its own layout for wide windows. Other screens keep to one column.
 import {useNavigation} from '@react-navigation/native';
 import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -43,7 +44,7 @@ export const ScreenFrame = ({
   const widened = isWide && styles.widened;
 
   const shownTools = tools.filter(Boolean);
-  const {isBelow, isTall, isTowering} = useHeadingFit(
+  const {isBelow, isTall, isVeryTall} = useHeadingFit(
     [
       [title, titleVariantOf(goBack)],
       [subtitle, 'small'],
@@ -56,7 +57,7 @@ export const ScreenFrame = ({
   const wrapped = isBelow ? 'below' : 'beside';
   const isSideways = isDrawing
     ? isTall || (isCramped && isBelow)
-    : !scroll && isTowering;
+    : !scroll && isVeryTall;
   const header = (
     <TitleBar
       {...{title, subtitle, action}}
@@ -79,7 +80,8 @@ export const ScreenFrame = ({
       {scroll ? (
         <ScrollArea
           scrollEnabled={scrollEnabled}
-          // With no control inside it to land on, a keyboard could not scroll it.
+          // A body with no focusable control must be focusable itself, or a
+          // keyboard could not scroll it.
           tabIndex={isOnlyText ? 0 : undefined}
           head={headerScrolls && header}
           foot={footerScrolls && foot}

@@ -40,6 +40,6 @@ const styles = StyleSheet.create({
   section: {marginTop: space.xs},
   title: {flex: 1},
   wholeTitle: {flexGrow: 1, flexShrink: 1},
-  // The target keeps its size without making the title's line taller.
+  // Negative margins keep the full touch target without making the title's row taller.
   action: {marginVertical: -space.md, marginRight: -space.sm},
 });

@@ -1,5 +1,5 @@
-// One choice among two to four `options`, `{value, label}`, all in view.
-// With `hugs` it is as wide as its words. Yoga gives even segments no width of their own.
+// A segmented control for two to four `options`, `{value, label}`. With `hugs` it is only
+// as wide as its labels. That turns off equal widths, which Yoga would collapse to nothing.
 import {StyleSheet, View} from 'react-native';
 import {usePalette} from '~context/PaletteContext';
 import {useIsLargeText} from '~context/TextScaleContext';
@@ -7,7 +7,8 @@ import {paintOf, radius, space} from '~theme';
 import {Tappable} from './Tappable';
 import {Words} from './Words';
 
-// The letters that a small phone holds across. Past that, each segment is as wide as its word needs.
+// The most characters that fit across a small phone in equal segments. Beyond that, each
+// segment is sized to its label.
 const EVEN_FIT = 22;
 
 export const Segments = ({label, options, value, onChange, disabled, hugs}) => {

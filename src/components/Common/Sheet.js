@@ -9,8 +9,9 @@ import {useDiscardCheck} from './form/useLeaveGuard';
 import {SheetPanel} from './SheetPanel';
 import {SheetToastHost} from './ToastHost';
 
-// A field left in focus would take it back as the sheet closed, with its keyboard and a jump to it.
-// Drawn before the panel, this leaves a field of the sheet's own free to take the focus.
+// Blurs the focused field when a sheet opens. Otherwise the field would regain focus when
+// the sheet closed, bringing up the keyboard and scrolling to it. This renders before the
+// panel, so a field in the sheet can still take the focus.
 const KeyboardAway = () => {
   useLayoutEffect(() => Keyboard.dismiss(), []);
   return null;

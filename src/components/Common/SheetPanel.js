@@ -1,5 +1,5 @@
-// The layer and panel that sheets and questions share. `above` is drawn over the panel.
-// A head or foot that would leave the body no room scrolls with it.
+// The modal and panel shared by sheets and confirmations. `above` is drawn over the panel.
+// A header or footer that would leave no room for the body scrolls with it.
 import X from 'lucide-react-native/icons/x';
 import {
   Animated,
@@ -131,7 +131,7 @@ export const SheetPanel = ({
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
-  // A browser gives it the focus as the sheet opens, and would ring it.
+  // A browser focuses the backdrop when the sheet opens, so hide its focus ring.
   outside: {flexGrow: 1, outlineStyle: 'solid', outlineWidth: 0},
   panel: {
     ...column,

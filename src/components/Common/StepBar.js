@@ -1,4 +1,4 @@
-// Where something stands among its `steps`. Those before `current` are done.
+// Progress through a list of `steps`. Those before `current` are done.
 import Check from 'lucide-react-native/icons/check';
 import {StyleSheet, View} from 'react-native';
 import {usePalette} from '~context/PaletteContext';

@@ -1,4 +1,4 @@
-// A yes or no. The whole row is the target, since a switch alone is too small for a dusty thumb.
+// An on/off switch. The whole row is the touch target, since the switch alone is too small.
 import {StyleSheet, View} from 'react-native';
 import {usePalette} from '~context/PaletteContext';
 import {paintOf, radius, space} from '~theme';

@@ -1,5 +1,5 @@
-// The navy header: back, a title and subtitle, and the screen's buttons. Its words are
-// never cut: they wrap, go below the buttons, or, with no height to spare, scroll sideways.
+// A screen's header: Back, a title and subtitle, and the screen's buttons. The text is never
+// truncated. It wraps, moves below the buttons, or scrolls sideways when height is short.
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {usePalette} from '~context/PaletteContext';

@@ -41,7 +41,7 @@ const Message = ({text, tone, action, isAtFoot}) => {
     dismissToast();
     action.onPress();
   };
-  // Only the action takes a touch, so a toast never stands in the way of work.
+  // Only the action button takes touches. The rest pass through to the screen below.
   return (
     <View style={[styles.column, isAtFoot && {paddingBottom: footer}]}>
       <View
@@ -97,7 +97,10 @@ export const ToastHost = ({inSheet, ...placing}) => {
   );
 };
 
-/** Over a sheet it stands at the top, or under the head of one that reaches that high. */
+/**
+ * Over a sheet, a toast is at the top of the screen, or below the sheet's header if it
+ * would cover that.
+ */
 export const SheetToastHost = ({heights}) => {
   const insets = useSafeAreaInsets();
   const third = useWindowDimensions().height / 3;

@@ -1,5 +1,5 @@
-// All text. `variant` names a style in the theme's lettering, and `tone` a colour in its palette.
-// It follows the user's text size, up to `maxFontSizeMultiplier` where it must fit a fixed place.
+// The component for all text. `variant` names one of the theme's text styles, and `tone` a colour
+// in its palette. It follows the user's text size, up to `maxFontSizeMultiplier` if that is given.
 import {StyleSheet, Text} from 'react-native';
 import {usePalette} from '~context/PaletteContext';
 import {
@@ -10,7 +10,7 @@ import {
 import {followingTextSize} from '~native/textSize';
 import {lettering, paintOf} from '~theme';
 
-// It starts at twice the size of the body, and a price must not break in two.
+// Display text is already twice the body size. Any larger, and a price could wrap.
 const LARGEST_DISPLAY = 1.25;
 
 export const Words = ({
@@ -25,8 +25,8 @@ export const Words = ({
   const limit = useTextLimit();
   const most = maxFontSizeMultiplier ?? limit;
   const isCapped = useTextScale() > most;
-  // So few large words fit a line that a limit would cut off most of them.
-  const runsOn = useIsLargeText() && !maxFontSizeMultiplier;
+  // Large text ignores `numberOfLines`, which would cut off most of it.
+  const ignoresLineLimit = useIsLargeText() && !maxFontSizeMultiplier;
   return (
     <Text
       style={[
@@ -37,7 +37,7 @@ export const Words = ({
         style,
       ]}
       maxFontSizeMultiplier={most}
-      numberOfLines={runsOn ? undefined : numberOfLines}
+      numberOfLines={ignoresLineLimit ? undefined : numberOfLines}
       {...rest}
     />
   );

@@ -1,4 +1,4 @@
-// How much of the foot of the screen the floating tab bar or the home bar covers.
+// The height at the bottom of the screen that the floating tab bar or the home indicator covers.
 import {createContext, useContext} from 'react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {sizes, space} from '~theme';

@@ -1,22 +1,25 @@
-// Where a heading goes so that all of it can be read. It is reckoned from the
-// count of letters, because measuring would draw every screen twice.
+// Decides where a heading fits. Its size is estimated from the number of characters,
+// because measuring it would render every screen twice.
 import {useWindowDimensions} from 'react-native';
 import {useTextScale} from '~context/TextScaleContext';
 import {lettering, sizes, space} from '~theme';
 
-// Of Poppins, in ems: a little over its mean, since lines end short.
+// The width of a Poppins character in ems. It is a little over the average, since wrapped
+// lines end early.
 const LETTER = 0.6;
 const MOST_LINES_BESIDE = 4;
-// Shares of the window's height.
+// Fractions of the window's height.
 const TALL = 0.2;
-const TOWERING = 1 / 3;
+const VERY_TALL = 1 / 3;
 
 const longestWordOf = text =>
   Math.max(...text.split(/\s/).map(word => word.length));
 
 /**
- * `texts` are `[words, variant]`, and `buttons` is how many share their line.
- * `isBelow`: they need a line of their own. `isTall`: they are much to pin. `isTowering`: far too much.
+ * `texts` are `[text, variant]` pairs, and `buttons` is how many buttons share their row. Returns:
+ * - `isBelow`: the text must go below the buttons.
+ * - `isTall`: it is too tall to pin above a scrolling body.
+ * - `isVeryTall`: it is too tall even above a body that does not scroll.
  */
 export const useHeadingFit = (texts, buttons, widest = sizes.column) => {
   const window = useWindowDimensions();
@@ -43,5 +46,5 @@ export const useHeadingFit = (texts, buttons, widest = sizes.column) => {
     total(part => linesOf(part, isBelow ? across : beside) * part.lineHeight) +
     (isBelow ? sizes.target : 0);
   const share = height / window.height;
-  return {isBelow, isTall: share > TALL, isTowering: share > TOWERING};
+  return {isBelow, isTall: share > TALL, isVeryTall: share > VERY_TALL};
 };

@@ -1,4 +1,5 @@
-// Runs a press one at a time, so that a double tap cannot save or send twice.
+// Ignores presses while an async `onPress` is running, so that a double tap cannot
+// save or send twice.
 import {useRef, useState} from 'react';
 
 export const usePress = onPress => {

@@ -1,5 +1,5 @@
-// A sheet's panel rises into place, unless the device asks for less motion.
-// Modal's own slide would carry the dimmed ground up with it.
+// Slides a sheet's panel up, unless the device is set to reduce motion. Modal's own slide
+// animation would move the backdrop too.
 import {useEffect, useState} from 'react';
 import {AccessibilityInfo, Animated, Easing, Platform} from 'react-native';
 

@@ -1,4 +1,5 @@
-// Catches what no screen's boundary does: a crash above the screens, and errors outside drawing.
+// Catches what a screen's error boundary cannot: crashes above the screens, and errors
+// outside rendering.
 import {useEffect} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
 import {ScrollView, StyleSheet} from 'react-native';
@@ -38,7 +39,7 @@ const Page = ({children}) => (
   </SafeAreaView>
 );
 
-// The store and the navigator went with the crash, so this uses neither.
+// The crash unmounted the store and the navigator, so this must use neither.
 const CrashedApp = ({resetErrorBoundary}) => (
   <PaletteProvider>
     <TextScaleProvider>

@@ -1,4 +1,4 @@
-// Stands while work is only in a browser that has not promised to keep it.
+// Warns when unsynced work is in a browser that has not granted persistent storage.
 import {useEffect, useState} from 'react';
 import {Notice} from '~components/Common';
 import {useSyncState, useSyncStop} from '~hooks/useSyncState';
@@ -7,11 +7,12 @@ import {countOf} from '~utils/countOf';
 
 export const EvictionNotice = () => {
   const {unsent, failed} = useSyncState();
-  // Work that is on its way to the server is gone before a notice could be read.
+  // Count only work that is stuck. Anything else will have synced before the notice could be read.
   const stuck = useSyncStop() ? unsent : failed;
   const isStuck = stuck > 0;
   const [isKept, setKept] = useState(true);
-  // A browser that said no may say yes once the app has been used more, or installed.
+  // Ask again, because a browser that refused may agree once the app has been used
+  // more, or installed.
   useEffect(() => {
     askToKeepStorage().then(setKept);
   }, [isStuck]);

@@ -1,4 +1,4 @@
-// What stands in place of a part of the app that failed, with the ways on.
+// The error message that replaces a crashed part of the app, with "Try again" and other buttons.
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {ActionButton, Card, NothingYet, Stack} from '~components/Common';
 import {shareFaultLog} from '~utils/shareFaultLog';

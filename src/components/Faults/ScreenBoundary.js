@@ -1,4 +1,4 @@
-// Keeps a crash to the screen that had it. The other screens, and sync, carry on.
+// An error boundary for one screen, so that the other screens and sync survive its crash.
 import {useNavigation, useRoute} from '@react-navigation/native';
 import {useState} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';

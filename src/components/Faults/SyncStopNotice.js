@@ -1,4 +1,4 @@
-// Stands while sync has stopped for a reason that signal will not cure.
+// Shown while sync has stopped for a reason other than lack of signal.
 import {Notice} from '~components/Common';
 import {useSyncState, useSyncStop} from '~hooks/useSyncState';
 import {shareFaultLog} from '~utils/shareFaultLog';

@@ -1,4 +1,4 @@
-// Home's way to the lists and tools.
+// Home's row of shortcuts to the lists and tools.
 import {useNavigation} from '@react-navigation/native';
 import Calculator from 'lucide-react-native/icons/calculator';
 import Hammer from 'lucide-react-native/icons/hammer';

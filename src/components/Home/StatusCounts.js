@@ -1,4 +1,4 @@
-// How many jobs stand at each status. Each count opens its list.
+// The number of jobs with each status. Tapping a count opens that list.
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
@@ -17,7 +17,7 @@ import {radius, space, tintOf} from '~theme';
 const StatusCount = memo(({status, count}) => {
   const navigation = useNavigation();
   const palette = usePalette();
-  // These two are not all counted until the past jobs have been read.
+  // The paid and lost counts are incomplete until the past jobs have loaded.
   const isUnknown = useIsOpening() && ['paid', 'lost'].includes(status);
   const isLarge = useIsLargeText();
   const {label, tone} = statusLooks[status];

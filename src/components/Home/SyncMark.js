@@ -1,4 +1,4 @@
-// A quiet word on whether the server has everything.
+// The sync status in Home's header, such as "All saved" or "Offline · 3 to sync".
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';

@@ -1,4 +1,4 @@
-// Whose job it is: the latest customers are one tap away, and the rest a few letters.
+// Picks a job's customer, from the most recent ones or by search.
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import {useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';

@@ -6,7 +6,7 @@ import {ActionButton, Notice} from '~components/Common';
 import {useMyLocation} from '~hooks/useMyLocation';
 
 export const MyLocation = ({form}) => {
-  const {news, isLocating, locate} = useMyLocation(form);
+  const {notice, isLocating, locate} = useMyLocation(form);
   const onOpening = useRef(useRoute().params?.locate ? locate : null);
   useEffect(() => {
     onOpening.current?.();
@@ -14,7 +14,7 @@ export const MyLocation = ({form}) => {
   }, []);
   return (
     <>
-      {news && <Notice {...news} />}
+      {notice && <Notice {...notice} />}
       <ActionButton
         kind="second"
         compact

@@ -1,4 +1,4 @@
-// Job Detail's ways to make a job win the next one: a post, and a review.
+// The showcase post and review request rows on Job Detail.
 import {useNavigation} from '@react-navigation/native';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Star from 'lucide-react-native/icons/star';
@@ -7,7 +7,7 @@ import {formatDay, reviewAskedOn, reviewObstacleOf} from '~core';
 import {useAccount} from '~hooks/useAccount';
 import {useBusiness} from '~hooks/useBooks';
 
-/** Stands in for the request while the business has no review link. */
+/** Shown instead of "Request review" while the business has no review link. */
 export const ReviewLinkRow = () => {
   const {navigate} = useNavigation();
   return useAccount().isOwner ? (

@@ -4,7 +4,7 @@ import {LongList} from '~native/LongList';
 import {space} from '~theme';
 import {usePhotoColumns} from './PhotoTile';
 
-// Left on, it holds the view still and so hides a new first photo.
+// By default the list keeps the visible rows in place, which would hide a photo added at the top.
 const FOLLOW_TOP = {disabled: true};
 
 export const PhotoGrid = ({items, renderTile, header, empty}) => (

@@ -1,4 +1,4 @@
-// One photo, large. Its thumbnail stands in until the whole picture has been fetched.
+// One photo, large. Its thumbnail is shown until the full picture has downloaded.
 import Trash from 'lucide-react-native/icons/trash';
 import {Image, StyleSheet, View} from 'react-native';
 import {

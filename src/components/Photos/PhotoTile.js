@@ -45,7 +45,7 @@ export const PhotoTile = ({
   const upload = UPLOADS[useUploadState(photo)];
   const share = useUploadShare(photo);
   const percent = share > 0 && `${percentOf(share)}%`;
-  const standing = percent ? `, ${percent} uploaded` : upload?.words;
+  const uploadText = percent ? `, ${percent} uploaded` : upload?.words;
   const kind = PHOTO_KINDS[photo.kind];
   const mark = checked
     ? {icon: Check, tone: 'success'}
@@ -54,7 +54,7 @@ export const PhotoTile = ({
     <Tappable
       role={role}
       aria-checked={checked}
-      label={`${kind} photo ${number}${standing ?? ''}`}
+      label={`${kind} photo ${number}${uploadText ?? ''}`}
       onPress={onPress}
       style={[styles.tile, {backgroundColor: palette.neutralTint}]}>
       {uri ? (
@@ -98,7 +98,7 @@ export const PhotoTile = ({
 
 /** Lays a few tiles out in rows. */
 export const PhotoRows = ({items, renderTile}) => {
-  // A hair under its share, so that rounding never wraps the last of a row.
+  // Slightly under 100 % in all, so that rounding never wraps the last tile of a row.
   const width = `${99.9 / usePhotoColumns()}%`;
   return (
     <View style={styles.rows}>

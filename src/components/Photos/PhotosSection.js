@@ -1,4 +1,4 @@
-// Job Detail's photos: the latest few, and the way to the rest.
+// The latest photos on Job Detail, with a link to all of them.
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {Card, Section, Words} from '~components/Common';

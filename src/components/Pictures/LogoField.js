@@ -17,15 +17,15 @@ import {radius, space} from '~theme';
 import {CameraSheet} from './CameraSheet';
 import {PictureSources} from './PictureSources';
 
-// Sharp in print at the size of a letterhead, and light in every PDF.
+// In pixels. Enough to print sharply in a letterhead, without making every PDF large.
 const MAX_SIDE = 1000;
 
-// A document sets the logo on paper or on the brand colour. Any logo shows on one of the two.
-const OnGround = ({uri, label, ground}) => (
+// Previews the logo on one background. A document puts it on either the paper or the brand colour.
+const LogoPreview = ({uri, label, background}) => (
   <View
     style={[
-      styles.ground,
-      {backgroundColor: ground, borderColor: usePalette().border},
+      styles.background,
+      {backgroundColor: background, borderColor: usePalette().border},
     ]}>
     {uri ? (
       <Image
@@ -81,11 +81,11 @@ export const LogoField = ({label = 'Logo', value, onChange, ...frame}) => {
     <FieldFrame label={label} {...frame} problem={problem ?? frame.problem}>
       {value ? (
         <Row gap="xs">
-          <OnGround uri={uri} label="Your logo" ground={palette.paper} />
-          <OnGround
+          <LogoPreview uri={uri} label="Your logo" background={palette.paper} />
+          <LogoPreview
             uri={uri}
             label="Your logo on your colour"
-            ground={brandPalette(brandColour).accent}
+            background={brandPalette(brandColour).accent}
           />
           <IconButton
             kind="danger"
@@ -108,7 +108,7 @@ export const LogoField = ({label = 'Logo', value, onChange, ...frame}) => {
 };
 
 const styles = StyleSheet.create({
-  ground: {
+  background: {
     flex: 1,
     height: 104,
     marginBottom: space.xs,

@@ -12,13 +12,16 @@ const slice = createSlice({
       current,
       reason: null,
     }),
-    /** `reason` tells the user why they did not choose to be here. */
+    /** `reason` is shown on the sign-in screen if the user was signed out automatically. */
     left: (_, {payload: reason = null}) => ({
       isStarting: false,
       current: null,
       reason,
     }),
-    /** The device could not be read. `attempt` is `{account, isRemembered}`, if it got as far as one. */
+    /**
+     * Storage could not be read. `attempt` is `{account, isRemembered}`, if the
+     * account was known by then.
+     */
     failedToOpen: {
       prepare: (error, attempt) => ({
         payload: {cause: causeOf(error), message: error.message, ...attempt},

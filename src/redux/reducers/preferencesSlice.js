@@ -14,7 +14,8 @@ export const preferences = slice.reducer;
 export const loadPreferences = () => async dispatch =>
   dispatch(slice.actions.preferred(await recall('preferences')));
 
-// Only what was chosen is stored, so a new build's defaults reach the rest.
+// Store only the preferences that were changed, so that the others follow a new
+// release's defaults.
 export const prefer = (name, value) => async dispatch => {
   dispatch(slice.actions.preferred({[name]: value}));
   await remember('preferences', {

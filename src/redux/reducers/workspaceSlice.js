@@ -1,5 +1,4 @@
-// The open account's books and the state of their sync, as the workspace
-// publishes them.
+// The open account's record index and sync status, as services/workspace.js publishes them.
 import {createSlice} from '@reduxjs/toolkit';
 import {EMPTY_BOOKS} from '~core';
 import {STOP_CAUSES} from '~services/faults/causeOf';
@@ -16,7 +15,7 @@ const initialState = {
   uploads: {},
 };
 
-// It stands during each new try, so that a notice about it does not come and go.
+// Keep the last cause during a retry, so that its notice does not flicker.
 const stoppedBy = (before, {activity}) => {
   if (activity === 'syncing') {
     return before.stoppedBy;

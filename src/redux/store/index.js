@@ -12,7 +12,7 @@ export const createAppStore = () =>
     middleware: standard =>
       standard({
         thunk: {extraArgument: {workspace: null, inTurn: createTurns()}},
-        // Both would walk every record of the books on every action.
+        // Both checks would visit every record on every action.
         immutableCheck: false,
         serializableCheck: false,
       }),

@@ -1,4 +1,4 @@
-// Signing in, signing up, or looking round the sample business.
+// Signing in, signing up, or trying the sample business.
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Server from 'lucide-react-native/icons/server';

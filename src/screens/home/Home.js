@@ -25,7 +25,7 @@ import {useBooks, useBusiness} from '~hooks/useBooks';
 import {useBooksInView} from '~hooks/useBooksInView';
 import {useToday} from '~hooks/useToday';
 
-// Only this part follows the books, so a payment redraws no more than its figures.
+// Only this part subscribes to the records, so a change does not re-render the rest of Home.
 const Figures = () => {
   const books = useBooksInView();
   const today = useToday();

@@ -1,4 +1,4 @@
-// A job and all that belongs to it, led by its next step.
+// A job and everything that belongs to it, with its next step at the top.
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -38,7 +38,7 @@ import {useJobFile, useRecord} from '~hooks/useBooks';
 import {useNextStep} from '~hooks/useNextStep';
 import {callNumber, formatPhone, oneLine} from '~utils/contact';
 
-const Whereabouts = ({job, customer, onCustomer, onEdit, onLocate}) => {
+const CustomerAndSite = ({job, customer, onCustomer, onEdit, onLocate}) => {
   const {name, phone, email} = customer;
   return (
     <Card rows>
@@ -118,7 +118,7 @@ const OpenJob = ({file, navigation}) => {
             </Row>
           </Card>
           {customer && (
-            <Whereabouts
+            <CustomerAndSite
               job={job}
               customer={customer}
               onCustomer={() =>

@@ -15,7 +15,7 @@ import {businessIn, COMMON_JOB_TYPES, phoneField} from '~core';
 import {useRecord} from '~hooks/useBooks';
 import {useJobForm} from '~hooks/useJobForm';
 
-// What was typed in search of a customer starts off the new one.
+// Which field of a new customer to fill with the text from the search box.
 const fieldFor = typed => {
   if (typed.includes('@')) {
     return 'email';

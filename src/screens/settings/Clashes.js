@@ -1,4 +1,4 @@
-// Everything that two phones changed at once, until someone picks.
+// Lists the unresolved clashes, where two phones changed the same thing.
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {ClashCards} from '~components/Clashes/ClashCards';
 import {Card, NothingYet, ScreenFrame} from '~components/Common';

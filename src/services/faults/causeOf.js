@@ -1,6 +1,7 @@
 import {isNetworkFailure, statusOf} from '../sync/apiClient';
 
-// No library gives a code for this. The words are SQLite's, Android's, iOS's and Chromium's.
+// No library gives an error code for a full disk, so match the messages of SQLite, Android,
+// iOS and Chromium.
 const NO_SPACE = /disk is full|no space left|(enough|out of) space|NO_SPACE/i;
 
 const SERVER_CAUSES = {500: 'fault', 507: 'serverFull'};

@@ -1,5 +1,5 @@
-// What the log keeps of an error. Its message is never kept, because it can quote what was
-// typed: "Unexpected token in 'Ann Lee, 4 Mill Lane'". Only the code's own names pass.
+// Reduces an error to what the fault log may keep: its type and stack frames. The message is
+// dropped, because it can quote typed text: "Unexpected token in 'Ann Lee, 4 Mill Lane'".
 const MOST_FRAMES = 8;
 
 // "    at save (https://host/app.js:1:2)" in V8 and Hermes; "save@https://host/app.js:1:2" elsewhere.

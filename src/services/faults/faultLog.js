@@ -11,7 +11,7 @@ const KEY = 'faults';
 const MOST_ENTRIES = 30;
 
 const inTurn = createTurns();
-// The storage may be what is at fault, so an entry waits here until it is written.
+// Entries not yet written. They wait in memory, since storage itself may be what failed.
 let unwritten = [];
 
 // A repeat is counted, so that a fault at every sync does not push out the rest.

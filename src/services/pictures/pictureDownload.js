@@ -1,11 +1,11 @@
-// Fetches pictures. Thumbnails take turns, since a screenful at once would share
-// a weak connection so thinly that each, and sync too, seemed silent.
+// Downloads pictures. Only a few thumbnails download at once, because a whole screenful
+// would slow a weak connection until every request, and sync, timed out.
 import {requireOurs} from '../sync/apiClient';
 import {createPace} from '../sync/pace';
 import {isTimeOut} from '../sync/silence';
 
 const THUMBNAIL_BYTES = 30000;
-// With sync's own request, this is as many as Android makes to one host.
+// Android makes at most five requests to a host at once, and sync needs one.
 const MOST_AT_ONCE = 4;
 const TRIES = 3;
 

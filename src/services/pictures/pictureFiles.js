@@ -16,13 +16,13 @@ export const openPictureFiles = ({folder, api, signal}) => {
   const fetchBytes = createPictureDownload({api, signal});
   const downloads = new Map();
 
-  // iOS needs some extension to load a file; every decoder reads the bytes.
+  // iOS will not load a file with no extension. Any will do, since decoders go by the bytes.
   const nameOf = (key, size = 'full') => `${folder}/${key}.${size}.img`;
 
   const download = async (key, size) =>
     saveBytes(nameOf(key, size), await fetchBytes(key, size));
 
-  // The full picture serves for a thumbnail too.
+  // If the full picture is on the device, use it as the thumbnail too.
   const fetched = async (key, size) => {
     const name = nameOf(key, size);
     for (const held of new Set([name, nameOf(key)])) {

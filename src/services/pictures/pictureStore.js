@@ -1,5 +1,5 @@
-// Logos and job photos, kept in step with the books. A picture's key is made here, so it can be
-// named with no signal. A job photo's key is also the id of its record.
+// Stores and uploads logos and job photos. A picture's key is made on the device, so
+// records can refer to it with no signal. A job photo's key is also its record's id.
 import {recordIn, recordsIn} from '~core';
 import {newId} from '~utils/newId';
 import {openPictureFiles} from './pictureFiles';
@@ -23,7 +23,7 @@ export const openPictureStore = ({
     store,
     saved: savedUploads,
     onChange,
-    // A photo waits until the server has its record, and so its job.
+    // A photo is uploaded only after its record, and therefore its job, has synced.
     mayGo: (key, {isPhoto}) =>
       isConnected() &&
       !closing.signal.aborted &&
@@ -45,7 +45,8 @@ export const openPictureStore = ({
     await files.remove(key);
   };
 
-  // The file and its upload are stored before the record, which so never lacks them.
+  // The file and upload entry are stored before the record, so a record never lacks them.
+  // This set stops `forgetDeleted` from removing them in between.
   const beingAdded = new Set();
   const add = async ({uri, mimeType}, saveRecord) => {
     const key = newId();
@@ -70,12 +71,12 @@ export const openPictureStore = ({
   let seen = confirmedPhotos();
   const forgetDeleted = async () => {
     const photos = confirmedPhotos();
-    const suspects = [
+    const candidates = [
       ...(photos === seen ? [] : seen.map(({id}) => id)),
       ...Object.keys(queue.all()).filter(key => queue.all()[key].isPhoto),
     ];
     seen = photos;
-    for (const key of suspects) {
+    for (const key of candidates) {
       if (!photoIn('books', key) && !beingAdded.has(key)) {
         await forget(key);
       }
@@ -96,21 +97,24 @@ export const openPictureStore = ({
         ]),
       ),
 
-    /** Removes the files of photos that have left the books since it was last called. */
+    /** Removes the files of photos that have been deleted since it was last called. */
     forgetDeleted,
 
-    /** Says whether the logo went. Job photos carry on by themselves. */
+    /**
+     * Starts all uploads, and resolves to whether the logo was uploaded. It does not wait
+     * for job photos.
+     */
     upload: () => {
       queue.photos.run();
       return queue.logos.run();
     },
     /** Gives each waiting job photo a try, and waits for them. */
     uploadPhotos: queue.photos.run,
-    /** Queues those of the pictures that a restored server lost and this device has. */
+    /** After a server restore, queues the pictures that it lost and this device still has. */
     uploadAgain: async keys => {
       for (const key of keys) {
         if (await files.has(key)) {
-          // The server goes by the bytes, whatever type is declared.
+          // The server detects the type from the bytes, so the declared type does not matter.
           const isPhoto = Boolean(photoIn('confirmed', key));
           await queue.add(key, {mimeType: 'image/jpeg', isPhoto});
         }

@@ -8,7 +8,8 @@ const PIECE_BYTES = {least: 4000, first: 16000, most: 4000000};
 
 export const createPictureUpload = ({api, signal}) => {
   const pace = createPace(PIECE_BYTES);
-  // By key, how much the server last said it had. Its reply to any piece puts this right.
+  // The bytes that the server has of each picture, by key. The reply to any piece
+  // corrects a wrong value.
   const offsets = new Map();
 
   const sendPiece = async (key, bytes, offset) => {

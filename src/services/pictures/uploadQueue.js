@@ -1,6 +1,17 @@
-// The pictures that the server lacks, by key: `{mimeType, isPhoto, state, attempts, problem}`,
-// with the `share` that has gone of one that goes in pieces.
-// Logos and job photos go in separate lanes, so that a document never waits behind a day's photos.
+// The pictures waiting to upload, by key. Logos and job photos upload independently, so
+// that a document never waits behind a day's photos.
+
+/**
+ * @typedef {object} Upload
+ * @property {string} mimeType
+ * @property {boolean} isPhoto False for a logo.
+ * @property {'pending' | 'failed'} state
+ * @property {number} attempts
+ * @property {string} [problem] The last error, in words for the user.
+ * @property {number} [share] The fraction uploaded, if it is being sent in pieces.
+ * @example {mimeType: 'image/jpeg', isPhoto: true, state: 'pending', attempts: 0}
+ */
+
 import {describeFailure, statusOf} from '../sync/apiClient';
 import {createTurns} from '../sync/inTurn';
 import {createRetryLoop} from '../sync/retryLoop';
@@ -8,15 +19,19 @@ import {isTimeOut} from '../sync/silence';
 
 const MAX_ATTEMPTS = 5;
 const REFUSALS = [400, 403, 404, 413, 415];
-// A lapsed sign-in, a restore and a rate limit stop every picture, and are the fault of none.
-const STOPPAGES = [401, 410, 412, 429];
+// An expired sign-in, a server restore or a rate limit stops the whole queue, and is not
+// counted against any one picture.
+const QUEUE_WIDE_STATUSES = [401, 410, 412, 429];
 
-/** `saved` is the store's `upload` section. `mayGo(key, upload)` holds a picture back, and `post(key, upload, onProgress)` sends it. */
+/**
+ * `saved` is the store's `upload` section. `mayGo(key, upload)` says whether a picture can
+ * be sent yet, and `post(key, upload, onProgress)` sends it.
+ */
 export const openUploadQueue = ({store, saved, mayGo, post, onChange}) => {
   let uploads = Object.fromEntries(saved);
   const inTurn = createTurns();
 
-  // `next` gets the entry as it then stands, and gives its successor or nothing.
+  // `next` gets the current entry, and returns the new one, or undefined to delete it.
   const update = (key, next) =>
     inTurn(async () => {
       const before = uploads[key];
@@ -47,14 +62,14 @@ export const openUploadQueue = ({store, saved, mayGo, post, onChange}) => {
   const isDue = key =>
     uploads[key]?.state === 'pending' && mayGo(key, uploads[key]);
 
-  // The share is stored with the next failure, if there is one. The server knows it anyway.
+  // Progress is only updated in memory. It need not be stored, because the server knows it.
   const showProgress = (key, {done, total}) => {
     if (!isDue(key)) {
       throw new Error('The picture is no longer to be sent.');
     }
     const {share = 0, attempts} = uploads[key];
     const now = done / total;
-    // A picture that is getting further has used up no tries.
+    // Reset the attempts whenever the upload makes progress.
     const upload = {
       ...uploads[key],
       share: now,
@@ -69,10 +84,11 @@ export const openUploadQueue = ({store, saved, mayGo, post, onChange}) => {
       await post(key, uploads[key], progress => showProgress(key, progress));
       await drop(key);
     } catch (error) {
-      if (STOPPAGES.includes(statusOf(error))) {
+      if (QUEUE_WIDE_STATUSES.includes(statusOf(error))) {
         throw error;
       }
-      // A time-out, losing the signal, or deleting the photo on the way uses up no attempt.
+      // A time-out, lost signal, or the photo being deleted meanwhile does not
+      // count as an attempt.
       await update(key, upload =>
         isDue(key) && !isTimeOut(error) ? afterFailure(upload, error) : upload,
       );

@@ -1,4 +1,4 @@
-// The sample business, written into the stand-in by the same rules as real work.
+// The sample business. It is saved to a server in memory, through the same rules as real work.
 import {addDays, dayAt} from '~core';
 import {newId} from '~utils/newId';
 import {openDeviceStore} from '../sync/deviceStore';
@@ -21,7 +21,7 @@ export const SAMPLE_ACCOUNT = {
 export const openSampleServer = async () => {
   const {businessId, role} = SAMPLE_ACCOUNT;
   const today = dayAt(Date.now(), 'Europe/London');
-  // The story's dates count back from today, so it never grows stale.
+  // The sample's dates count back from today, so they never look old.
   let day = null;
   const now = () => (day ? `${day}T09:00:00.000Z` : new Date().toISOString());
   const server = createStandIn({businessId, newId, now});

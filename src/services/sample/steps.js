@@ -1,5 +1,5 @@
-// A tiler's steps with no screens, on a replica. The sample's story and the
-// benchmark's large business are both told with them, so Node runs this file too.
+// A tiler's actions as plain functions on a replica. They build both the sample business
+// and the benchmark's large one, so this file must also run in Node.
 import {
   basisIn,
   choicesOf,

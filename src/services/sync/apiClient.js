@@ -1,27 +1,32 @@
-// The one axios client: it adds the token, and answers a 401 with one refresh.
+// The app's axios client. It adds the token to each request, and on a 401 refreshes
+// it and retries once.
 import axios from 'axios';
 import {checkFormats} from './formatCheck.js';
 import {watchingForSilence} from './silence.js';
 
-// A 401 signs the user out and a 410 clears the device, so the server marks its own.
-const OUR_MARKS = {401: 'signedOut', 410: 'departed'};
+// A 401 signs the user out and a 410 erases the device, so they are trusted only if the
+// body has our server's flag.
+const OUR_FLAGS = {401: 'signedOut', 410: 'departed'};
 
-/** Undefined for either of those from a proxy or a Wi-Fi portal, as with no reply at all. */
+/**
+ * The response's status. Undefined if there was none, or for a 401 or 410 from a
+ * proxy or Wi-Fi portal.
+ */
 export const statusOf = ({response}) => {
-  const mark = OUR_MARKS[response?.status];
-  return mark && !response.data?.[mark] ? undefined : response?.status;
+  const flag = OUR_FLAGS[response?.status];
+  return flag && !response.data?.[flag] ? undefined : response?.status;
 };
 
-class StrangersReply extends Error {}
+class ForeignReplyError extends Error {}
 
 /** Whether a request failed, and not the app or the device. */
 export const isNetworkFailure = error =>
-  axios.isAxiosError(error) || error instanceof StrangersReply;
+  axios.isAxiosError(error) || error instanceof ForeignReplyError;
 
-/** A hotel's sign-in page answers too, and must not be taken for the server. */
+/** Throws for a reply that is not from our server, such as a hotel's Wi-Fi sign-in page. */
 export const requireOurs = isOurs => {
   if (!isOurs) {
-    throw new StrangersReply('That reply did not come from the server.');
+    throw new ForeignReplyError('That reply did not come from the server.');
   }
 };
 
@@ -66,7 +71,7 @@ export const createApiClient = ({serverUrl, tokens, adapter}) => {
   });
 
   api.interceptors.response.use(null, async error => {
-    // Any 401 is worth a refresh: a download's body is bytes, so its mark is not read.
+    // Refresh on any 401, even without our flag, which cannot be read from a binary download.
     if (error.response?.status !== 401 || error.config.isRepeat) {
       throw error;
     }

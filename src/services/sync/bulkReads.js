@@ -1,4 +1,4 @@
-// The reads that opening a large business needs, for a storage that can only read by key.
+// Adds bulk reads, which opening a large business needs, to a storage that can only read by key.
 import {inBatches} from '../../../core/index.js';
 
 // One AsyncStorage batch is one transaction, of fewer than 999 keys on Android.

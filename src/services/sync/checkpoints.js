@@ -1,8 +1,8 @@
-// How far a round of sync has got, kept on the device, so that one which
-// breaks off carries on from there, even after a restart.
+// Saves the progress of a round of sync, so that an interrupted round resumes where it
+// stopped, even after a restart.
 //
-// They lie beside the cursor, and go when it does: only the cursor reveals
-// that a restore has undone them.
+// These keys are in the same section as the cursor, and are cleared with it. Without the
+// cursor we could not tell that a server restore had made them out of date.
 const ANSWERS = 'sync/answers';
 const OFFERED = 'sync/offered';
 

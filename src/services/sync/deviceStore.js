@@ -1,8 +1,8 @@
-// One account's data on the device: one key for each record, queue entry and
-// kept value, so a save costs the same at any size.
+// One account's data on the device. Each record, queue entry and piece of device state has
+// its own key, so a save takes the same time however much is stored.
 //
-// Nothing in this folder imports React Native or an alias, so that Node runs
-// the same client in the sync tests and the benchmark.
+// Nothing in this folder imports React Native or an alias, so that Node can run the same
+// client in the sync tests and the benchmark.
 import {inStoreBatches} from './bulkReads.js';
 import {migrate} from './storeMigrations.js';
 

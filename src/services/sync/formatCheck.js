@@ -1,6 +1,6 @@
-// The app names its format on each request, and a server that cannot sync with it safely answers
-// 503. A 0.1.0 server knows nothing of formats and would refuse or strip newer work, so the app
-// makes sure that the server names one before it sends any.
+// The app sends its data format with each request, and a server that cannot safely sync
+// that format answers 503. A 0.1.0 server ignores formats, and would refuse newer records
+// or strip their fields. So the app sends no records until the server has stated a format.
 import {AxiosError} from 'axios';
 
 import {FORMAT, FORMAT_HEADER, UPDATE_MESSAGES} from '../../../core/index.js';
@@ -14,7 +14,7 @@ const serverTooOld = config =>
   });
 
 export const checkFormats = api => {
-  // Doubted again after any failure, since the server may have been replaced meanwhile.
+  // Checked again after a failure, since the server may have been replaced meanwhile.
   let isKnownSafe = false;
   api.defaults.headers.common[FORMAT_HEADER] = FORMAT;
 

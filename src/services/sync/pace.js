@@ -1,9 +1,9 @@
-// How much to put in one request, so that it takes a few seconds on the connection as it
-// is now. A broken connection then loses little, and the screen has progress to show.
+// Chooses how much to put in one request, so that it takes a few seconds at the current connection
+// speed. A dropped connection then loses little, and the screen has progress to show.
 import {isTimeOut} from './silence.js';
 
 const MOST_GROWTH = 16;
-// By then the phone may have gone from the van to the cellar.
+// A measured speed expires after this long, since the phone may have moved to a weaker signal.
 const TRUSTED_FOR_MS = 60000;
 
 /** Sizes are in the caller's own unit. A request should take about `aimMs`. */
@@ -16,7 +16,8 @@ export const createPace = ({least, first, most, aimMs = 5000}) => {
 
   const learn = (carried, ms) => {
     const fits = carried * Math.min(aimMs / Math.max(ms, 1), MOST_GROWTH);
-    // A small request that was quick says nothing against a larger one.
+    // Shrink only after a slow request. A small, quick one does not show that a
+    // larger one would be slow.
     if (ms > aimMs || fits > current()) {
       size = Math.round(Math.min(Math.max(fits, least), most));
       measuredAt = Date.now();
@@ -26,7 +27,7 @@ export const createPace = ({least, first, most, aimMs = 5000}) => {
   return {
     size: current,
 
-    /** Runs `request`, and learns from how long it took to carry `sizeOf(reply)`. */
+    /** Runs `request`, and adjusts the size from how long it took to transfer `sizeOf(reply)`. */
     timed: async (request, sizeOf) => {
       const start = Date.now();
       try {

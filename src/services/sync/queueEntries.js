@@ -1,5 +1,27 @@
-// A queue entry is `{kind: 'change' | 'send', position, at, body}`, where
-// `body` is what goes to the server.
+// Makes queue entries from edits and sends, and replays them on the records.
+
+/**
+ * @typedef {object} Edit
+ * What a screen passes to `commit`. It becomes a Change.
+ * @property {string} type
+ * @property {string} recordId
+ * @property {object} [fields] The fields to set.
+ * @property {boolean} [remove]
+ * @property {object} [base] The versions that the user saw. By default, the current ones.
+ * @example {type: 'job', recordId, fields: {title: 'Hall floor'}}
+ */
+
+/**
+ * @typedef {object} QueueEntry
+ * A change or a send that the server has not yet confirmed.
+ * @property {'change' | 'send'} kind
+ * @property {number} position Its order in the queue.
+ * @property {string} at When it was made, as ISO text.
+ * @property {object} body What is sent to the server. `body.id` identifies the entry.
+ * @example {kind: 'change', position: 3, at: '2026-11-03T09:00:00.000Z', body: {id, type:
+ *   'job', recordId, fields: {title: 'Hall floor'}, base}}
+ */
+
 import {
   alteredFields,
   applyChange,
@@ -14,7 +36,7 @@ import {
   withRecords,
 } from '../../../core/index.js';
 
-/** The rules turned the edit down, in words for the user. */
+/** An edit broke one of core's rules. The message is for the user. */
 export class EditRefused extends Error {}
 
 export const byPosition = (a, b) =>
@@ -28,7 +50,10 @@ const applyEntry = (books, {kind, position, at, body}, role) =>
     newId: () => `local-${body.id}`,
   });
 
-/** An entry that no longer applies stays queued, for the server to judge. */
+/**
+ * Applies queued entries to the records. One that no longer applies is skipped, but stays
+ * queued for the server to decide.
+ */
 export const replay = (books, entries, role) =>
   entries.reduce(
     (sofar, entry) =>
@@ -36,7 +61,7 @@ export const replay = (books, entries, role) =>
     books,
   );
 
-const taken = (books, entry, role) => {
+const applyOrRefuse = (books, entry, role) => {
   const {status, message, updates, reply} = applyEntry(books, entry, role);
   if (status !== 200) {
     throw new EditRefused(message);
@@ -60,26 +85,29 @@ const changeFor = (books, edit, id, {at, seenUpTo}) => {
       : edit.fields),
     ...(rules.fields.updatedAt && !dismiss && {updatedAt: at}),
   };
-  // The wire is JSON, so the device must apply exactly what JSON carries.
+  // Round-trip through JSON, so that the device applies exactly what the server will receive.
   return JSON.parse(
     JSON.stringify({id, type, recordId, fields, base, dismiss}),
   );
 };
 
-/** New entries from `position` on, and the books with them; or throws `EditRefused`. */
+/**
+ * Returns new entries, numbered from `position`, and the record index with them applied.
+ * Throws `EditRefused`.
+ */
 export const entriesForEdits = (books, edits, context) => {
   const {role, position, at, newId} = context;
   let next = books;
   const entries = edits.map((edit, offset) => {
     const body = changeFor(next, edit, edit.changeId ?? newId(), context);
     const entry = {kind: 'change', position: position + offset, at, body};
-    next = taken(next, entry, role).books;
+    next = applyOrRefuse(next, entry, role).books;
     return entry;
   });
   return {entries, books: next};
 };
 
-/** The same for a send, which claims the next number that these books know. */
+/** The same for a send, which claims the next document number that this device knows of. */
 export const entriesForSend = (books, {type, draft, today}, context) => {
   const {role, position, at, newId} = context;
   const problem = sendProblem(books, type, draft, today);
@@ -95,7 +123,7 @@ export const entriesForSend = (books, {type, draft, today}, context) => {
     draft: draftFieldsOf(type, draft),
   };
   const entry = {kind: 'send', position, at, body};
-  const {books: next, reply} = taken(books, entry, role);
+  const {books: next, reply} = applyOrRefuse(books, entry, role);
   return {
     entries: [{...entry, body: {...body, number: reply.number}}],
     books: next,

@@ -1,6 +1,7 @@
-// The device's copy of the books. It stores what the server has confirmed and
-// the queue of what it has not; the screens see the queue replayed on top. So
-// an edit is one write, and dropping a refused entry is all that reverts it.
+// The device's copy of the records. It stores the records that the server has confirmed,
+// and a queue of unconfirmed entries. Screens see the queue replayed on top of the
+// confirmed records. So saving an edit is one write, and a refused edit is reverted by
+// dropping its entry.
 import isEqual from 'fast-deep-equal';
 
 import {
@@ -28,13 +29,13 @@ export const openReplica = async ({store, role, newId, now, onChange}) => {
   let queue;
   let refusals;
   let books;
-  // Whether `confirmed` holds pages that `books` does not show yet.
+  // Whether `confirmed` has pulled pages that the screens do not see yet.
   let isBehind = false;
 
   // Whether past jobs are still to be read from the store.
   let isOpening = false;
 
-  // The order up to which `books` show everything that the server has.
+  // The server position up to which the screens have seen every change.
   let seenUpTo = 0;
   const markSeen = () => {
     const {cursor} = marks.progress;
@@ -47,7 +48,8 @@ export const openReplica = async ({store, role, newId, now, onChange}) => {
     books = replay(shown, queue, role);
   };
 
-  // The marks are read first: a write in between is then seen next time.
+  // `found` must be read before the data. If another tab writes in between, the
+  // next check then notices.
   const load = async (read, found) => {
     const {readRest, ...loaded} = await read();
     ({confirmed, queue, refusals} = loaded);
@@ -65,7 +67,7 @@ export const openReplica = async ({store, role, newId, now, onChange}) => {
     }
   };
 
-  // Edits go on meanwhile, since they only add to the queue. Sync waits.
+  // The user can edit while past jobs load, since edits only add to the queue. Sync waits for it.
   const takeInPastJobs = async readRest => {
     const whole = await readRest();
     await inTurn(() => {
@@ -86,7 +88,8 @@ export const openReplica = async ({store, role, newId, now, onChange}) => {
     position: (queue.at(-1)?.position ?? 0) + 1,
   });
 
-  // Memory changes only once the device has the entries.
+  // Update memory only after the entries are stored, so that a failed write shows
+  // nothing as saved.
   const enqueue = async ({entries}) => {
     if (entries.length > 0) {
       await saved.addEntries(entries);
@@ -136,9 +139,9 @@ export const openReplica = async ({store, role, newId, now, onChange}) => {
       ...marks.progress,
     }),
 
-    /** Reads past jobs, the first time, and whatever another tab has stored. */
+    /** Loads the past jobs, on the first call, and anything that another tab has stored. */
     catchUp: async () => {
-      // If that read fails, the one after it tries again and reports why.
+      // If this read fails, `loadIfChanged` below tries again and throws the error.
       opening ??= readRest && takeInPastJobs(readRest).catch(() => {});
       await opening;
       await inTurn(() => loadIfChanged(true));
@@ -171,7 +174,7 @@ export const openReplica = async ({store, role, newId, now, onChange}) => {
       return sendId;
     },
 
-    /** Stores a page of a pull. The screens see it once it is settled. */
+    /** Stores one page of a pull. The screens do not see it until the round ends. */
     receive: ({records, cursor, more}) =>
       inTurn(async () => {
         const progress = {
@@ -188,8 +191,9 @@ export const openReplica = async ({store, role, newId, now, onChange}) => {
       }),
 
     /**
-     * Ends a round of sync. `answers` are the server's, by entry id; their
-     * entries leave the queue only now that the pull has brought their effects.
+     * Ends a round of sync. `answers` are the server's, by entry id. Answered entries leave
+     * the queue only now, after the pull has brought their results, so an edit never
+     * disappears from the screen in between.
      */
     settle: answers =>
       inTurn(async () => {

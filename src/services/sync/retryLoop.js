@@ -3,7 +3,7 @@
 const FIRST_WAIT_MS = 1000;
 const LONGEST_WAIT_MS = 60000;
 
-/** The jitter keeps phones that lost a server together from returning together. */
+/** The jitter stops phones that lost the server at the same time from all retrying at once. */
 const backoffMs = failures =>
   Math.min(FIRST_WAIT_MS * 2 ** (failures - 1), LONGEST_WAIT_MS) *
   (0.5 + Math.random() / 2);
@@ -31,7 +31,7 @@ export const createRetryLoop = work => {
     return failures === 0;
   };
 
-  /** Says whether a run that began after this call went through. */
+  /** Resolves to whether a run succeeded. If one is in progress, it waits and starts another. */
   const run = async () => {
     if (running) {
       following ??= running.then(() => {

@@ -1,4 +1,4 @@
-// The replica as it lies in the device store.
+// Reads and writes the replica's records, queue and cursor in the device store.
 import {recordIn, recordsIn, withRecords} from '../../../core/index.js';
 import {byPosition} from './queueEntries.js';
 import {readRemovals, removalMarksOf} from './removalMarks.js';
@@ -36,7 +36,10 @@ export const savedBooksIn = store => {
   };
 
   return {
-    /** Two small values that change with any write, which is how a tab sees another's. */
+    /**
+     * Two small values that change with every write, so that a tab can detect
+     * another tab's writes.
+     */
     readMarks: async () => {
       const [progress, lastEntry] = await store.get([PROGRESS, LAST_ENTRY]);
       return {progress: progress ?? {isWhole: false}, lastEntry};

@@ -1,6 +1,6 @@
-// Confirmed records in the device store, as `record/<job id>/<type>/<id>`, so
-// that a job's records are neighbours. A list of the live jobs lets the app open
-// without touching the past ones. It is only a hint, and never decides what is kept.
+// Stores confirmed records as `record/<job id>/<type>/<id>`, so that a job's records sort
+// together. A list of the live jobs lets the app open without reading the past ones. That
+// list only affects the order of loading, and never what is kept.
 import isEqual from 'fast-deep-equal';
 
 import {
@@ -15,13 +15,13 @@ import {
   withRecords,
 } from '../../../core/index.js';
 
-// Null while no job is past.
+// Null if there are no past jobs.
 const LIVE_JOBS = 'sync/liveJobs';
 
-// No id holds a "!", so it stands for the records that belong to no job.
+// Replaces the job id for records that belong to no job. No real id contains "!".
 const NO_JOB = '!';
 
-// Few enough that a tap never waits long for its turn.
+// Small enough that loading one step never noticeably delays a tap.
 const RECORDS_PER_STEP = 200;
 
 const jobIdOf = ({type, id, fields}) =>
@@ -62,7 +62,8 @@ export const savedRecordsIn = store => {
     confirmed: booksFrom(await store.read('record')),
   });
 
-  // A run at a time, with its figures worked out, so the screen keeps answering.
+  // Loads past jobs in small steps, caching each job's totals, so that the screen
+  // stays responsive.
   const readInSteps = async (books, readJobIds) => {
     let whole = books;
     for (const run of runsApartFrom(await store.keysIn('record'), readJobIds)) {
@@ -75,7 +76,8 @@ export const savedRecordsIn = store => {
     return whole;
   };
 
-  // A later release's type of record is in no books, so its key has to be looked for.
+  // A record of a type from a later release is stored but not indexed, so its key
+  // must be searched for.
   const keysOfRemoved = async (removals, confirmed) => {
     const isKnown = ({type}) => isRecordType(type);
     const keys = removals.every(isKnown) ? [] : await store.keysIn('record');
@@ -86,7 +88,7 @@ export const savedRecordsIn = store => {
     );
   };
 
-  const revivalOf = async keys => {
+  const liveJobsWritesFor = async keys => {
     const live = await readLiveJobIds();
     if (!live) {
       return [];
@@ -99,7 +101,10 @@ export const savedRecordsIn = store => {
   return {
     readAll,
 
-    /** `readRest`, where there are past jobs, gives the books with them too. */
+    /**
+     * Reads the live jobs. If there are past jobs too, `readRest` resolves to the index
+     * with them added.
+     */
     readLiveFirst: async () => {
       const live = await readLiveJobIds();
       if (!live) {
@@ -115,7 +120,7 @@ export const savedRecordsIn = store => {
       };
     },
 
-    /** What stores a pulled page. A job that it touches is live. */
+    /** The keys to write and remove for a pulled page. Any job that it changes becomes live. */
     writesFor: async (page, confirmed) => {
       const pairs = page
         .filter(({removed}) => !removed)
@@ -125,10 +130,16 @@ export const savedRecordsIn = store => {
         confirmed,
       );
       const touched = [...pairs.map(([key]) => key), ...keysToRemove];
-      return {keysToRemove, pairs: [...(await revivalOf(touched)), ...pairs]};
+      return {
+        keysToRemove,
+        pairs: [...(await liveJobsWritesFor(touched)), ...pairs],
+      };
     },
 
-    /** Jobs become past by the day, so once a day is enough. */
+    /**
+     * Updates the list of live jobs. A job becomes past after a number of days, so
+     * once a day is enough.
+     */
     markPastJobs: async (confirmed, today) => {
       if (markedOn !== today) {
         const files = jobFilesIn(confirmed);

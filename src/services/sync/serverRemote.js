@@ -1,14 +1,14 @@
-// The four calls of sync, and recovery, to the real server. Each gives the server's verdict,
-// or throws where there is none, so that the queue is kept and tried again.
+// The HTTP calls of sync: push, pull, the two sends, and recover. Each returns the server's
+// answer, even a refusal. If there is no answer it throws, so that the queue is kept and retried.
 import {requireOurs, statusOf} from './apiClient.js';
 import {createPace} from './pace.js';
 
-const VERDICTS = [400, 403, 404, 409, 413];
+const REFUSAL_STATUSES = [400, 403, 404, 409, 413];
 
-// A refusal that is not in our words came from something in between.
+// An error without our `message` came from a proxy, so it is rethrown and not taken as a refusal.
 const verdictOf = error => {
   const {status, data} = error.response ?? {};
-  if (VERDICTS.includes(status) && typeof data?.message === 'string') {
+  if (REFUSAL_STATUSES.includes(status) && typeof data?.message === 'string') {
     return {status, message: data.message};
   }
   throw error;
@@ -22,11 +22,12 @@ const bodyWith = (field, {data}) => {
 // A day's offline work shrinks tenfold; a single edit is not worth the effort.
 const GZIP_FROM_CHARACTERS = 4000;
 
-// Both are sizes before gzip. A reply shows that it is moving, so a page may take longer.
+// Both are sizes before gzip. A download reports its progress, so a pulled page may take
+// longer than a push.
 const BATCH_CHARACTERS = {least: 8000, first: 32000, most: 1000000};
 const PAGE_BYTES = {least: 16000, first: 128000, most: 4000000, aimMs: 10000};
 
-/** The JSON of as many items, from the first, as fit `size`. The first always does. */
+/** The JSON of as many leading items as fit in `size`, and always at least one. */
 const textsThatFit = (items, size) => {
   const texts = [];
   let length = 0;
@@ -45,7 +46,8 @@ export const createServerRemote = (api, gzipBody) => {
   const batchPace = createPace(BATCH_CHARACTERS);
   const pagePace = createPace(PAGE_BYTES);
 
-  // `since` lets a server that was restored stop the phone before judging its work.
+  // `since` is our cursor. It lets a server that was restored from a backup answer 412
+  // before it applies any changes.
   const post = async (path, json, {since, canShrink}) => {
     const isLong = json.length >= GZIP_FROM_CHARACTERS;
     return api.post(path, isLong ? await gzipBody(json) : json, {

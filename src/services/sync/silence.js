@@ -1,4 +1,4 @@
-// A transfer is given up when nothing has moved for 15 s, however long it has run.
+// Aborts a transfer after 15 s with no progress. There is no limit on its total time.
 import axios, {AxiosError} from 'axios';
 
 const SILENCE_MS = 15000;
@@ -14,8 +14,8 @@ export const isTimeOut = ({code, response}) =>
   code === AxiosError.ETIMEDOUT || TIME_OUT_STATUSES.includes(response?.status);
 
 /**
- * Runs `transfer({signal, onMoved})`, which must end when `signal` does.
- * `onMoved(extraMs)` starts the 15 s again. `outerSignal` also ends it.
+ * Runs `transfer({signal, onMoved})`, which must stop when `signal` aborts.
+ * `onMoved(extraMs)` restarts the 15 s timer. `outerSignal` can also abort it.
  */
 export const untilSilent = async (transfer, outerSignal) => {
   const ending = new AbortController();
@@ -41,9 +41,10 @@ export const untilSilent = async (transfer, outerSignal) => {
   }
 };
 
-// Upload progress counts bytes given to the system, which may hold them for minutes and
-// says no more. So a body gets time to leave, unless it would go sooner in smaller parts.
-const timeToLeave = ({canShrink}, bytes) =>
+// Upload progress counts bytes handed to the operating system, which may take minutes to
+// send them and reports nothing more. So allow extra time for the body, unless the request
+// can be retried in smaller parts.
+const uploadAllowanceMs = ({canShrink}, bytes) =>
   canShrink ? 0 : Math.min(bytes / SLOWEST_BYTES_PER_MS, LONGEST_UPLOAD_MS);
 
 /** An axios adapter that watches each request of `adapter` for silence. */
@@ -55,12 +56,14 @@ export const watchingForSilence =
         axios.getAdapter(adapter)({
           ...config,
           signal,
-          onUploadProgress: ({loaded}) => onMoved(timeToLeave(config, loaded)),
+          onUploadProgress: ({loaded}) =>
+            onMoved(uploadAllowanceMs(config, loaded)),
           // Android gives no count for a gzipped reply, so any event will do.
           onDownloadProgress: () => onMoved(),
         }),
       config.signal,
     ).catch(error => {
-      // A repeat starts from the caller's own settings.
+      // Give the error the caller's original config, so that a retry does not reuse our
+      // aborted signal.
       throw Object.assign(error, {config});
     });

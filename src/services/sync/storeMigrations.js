@@ -1,5 +1,5 @@
-// Brings a device's store up to this release's format. The storage has no transaction that spans
-// a whole store, so the result is first written beside it, and moved in only once it is complete.
+// Migrates a device's store to this release's format. No transaction can span a whole store, so
+// the result is first written under "staged/", and moved into place only once it is complete.
 import {readCursor, storeToFormat2} from '../../../core/index.js';
 import {inStoreBatches} from './bulkReads.js';
 import {byPosition} from './queueEntries.js';
@@ -44,7 +44,7 @@ const pairsOf = ({records, queue, kept}) =>
     ...Object.entries(kept).map(([name, value]) => [`kept/${name}`, value]),
   ].map(([key, value]) => [key, JSON.stringify(value)]);
 
-/** An empty text stands for a key that is to go. */
+/** Writes the migrated store under "staged/". An empty value marks a key to delete. */
 const stage = async (storage, migration) => {
   await removeAll(storage, await storage.getKeysUnder(STAGED));
   const {cursor} = JSON.parse(await storage.getItem('sync/progress')) ?? {};

@@ -1,6 +1,6 @@
-// One round of sync: push the queue in order, take in what is new, then settle.
-// A round that breaks off changes nothing in the queue, and the next carries on from
-// its checkpoints. Repeats are harmless.
+// One round of sync: push the queue in order, pull what is new, then drop the answered
+// entries. An interrupted round leaves the queue unchanged, and the next round resumes from
+// its checkpoints. Sending an entry twice is harmless.
 import {
   completeRecords,
   followMovedSends,
@@ -21,8 +21,8 @@ const changesFrom = (queue, from) => {
 };
 
 /**
- * The remote may take only the first few. `isCurrent` says that the reply brought
- * all that is new, as it does for a phone that had missed nothing.
+ * Pushes changes, of which the remote may take only the first few. `isCurrent` means that
+ * the reply included everything new, so no pull is needed.
  */
 const pushBatch = async (changes, replica, remote) => {
   const {confirmed, cursor} = replica.state();
@@ -84,7 +84,7 @@ const pushQueue = async (replica, remote, onProgress) => {
     outcome.answered.forEach(([id, answer]) => answers.set(id, answer));
     at += outcome.answered.length;
     isCurrent = outcome.isCurrent;
-    // Otherwise no request is left that could fail.
+    // Save a checkpoint only if another request follows, since only that could fail.
     if (at < unanswered.length || !isCurrent) {
       await replica.checkpoints.saveAnswers(answers);
       hasCheckpoint = true;
@@ -99,7 +99,7 @@ const pullSince = async (cursor, replica, remote, onProgress) => {
     if (page.progress) {
       onProgress({step: 'fetching', ...page.progress});
     }
-    // The next page travels while this one is written.
+    // Download the next page while this one is being stored.
     [, page] = await Promise.all([
       replica.receive(page),
       page.more ? remote.pull(page.cursor) : null,
@@ -107,7 +107,7 @@ const pullSince = async (cursor, replica, remote, onProgress) => {
   }
 };
 
-/** How many of the records this same restore has been offered already. */
+/** How many of the records were already sent to the server since this restore. */
 const countOffered = (offered, records, {epoch, cursor}) =>
   epoch &&
   offered?.epoch === epoch &&
@@ -116,7 +116,8 @@ const countOffered = (offered, records, {epoch, cursor}) =>
     ? offered.count
     : 0;
 
-// What the server refuses here stays on the phone: a pull only ever adds to it.
+// Sends all our records to a restored server. Any that it refuses stay on the phone,
+// because a pull never deletes a record just for being absent.
 const offerAgain = async (replica, remote, epoch, listeners) => {
   const {checkpoints} = replica;
   const {confirmed, cursor} = replica.state();
@@ -171,7 +172,7 @@ export const syncRound = async (replica, remote, listeners = {}) => {
     if (statusOf(error) !== 412) {
       throw error;
     }
-    // It may have lost what it answered, too.
+    // The restore may also have lost the changes that it answered, so they must be sent again.
     await replica.checkpoints.dropAnswers();
     const {epoch} = error.response.data;
     await offerAgain(replica, remote, epoch, {onProgress, onPicturesLost});

@@ -1,7 +1,7 @@
 /**
- * A random UUID as a version 7, which starts with the time. Records made
- * together then lie together in every index, so a push rewrites few pages. The
- * time in an id orders nothing, and a wrong clock costs only that speed.
+ * Turns a random UUID into a version 7 one, which starts with the time. Records made
+ * together then sit together in the database's indexes, which makes a push faster. Nothing
+ * is ordered by id, so a wrong clock does no harm.
  */
 export const timeFirst = uuid => {
   const time = Date.now().toString(16).padStart(12, '0');

@@ -3,9 +3,9 @@ import {isLateEdit, lateEditAsRevision, recordIn} from '../../../core/index.js';
 import {EditRefused, entriesForEdits} from './queueEntries.js';
 
 /**
- * `books` are the confirmed ones with the unanswered entries replayed. An edit
- * that came after its draft was sent is made again on a draft revision, in new
- * `entries`; anything else that the server turned down is `refused`.
+ * The index passed in is the confirmed one, with the unanswered entries replayed. An edit
+ * to a draft that another phone had already sent is redone on a new revision, in new
+ * `entries`. Anything else that the server rejected is returned in `refused`.
  */
 export const takeVerdicts = (books, queue, answers, context) => {
   const sentFromHere = new Set(

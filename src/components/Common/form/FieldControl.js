@@ -1,4 +1,4 @@
-// Draws the control that a field's description calls for.
+// Renders the right control for a field's `kind`.
 import {keypadOf, typedOf} from '~config/fieldKinds';
 import {FilterChips} from '../FilterChips';
 import {Segments} from '../Segments';

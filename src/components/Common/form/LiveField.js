@@ -1,6 +1,6 @@
-// A lone field with no Save: it calls `onValue` whenever what is typed reads well,
-// and `onProblem` with what is wrong, or null, at every change.
-// It shows the typing while it has the focus or a problem, and `value` otherwise.
+// A single field with no Save button. It calls `onValue` whenever the typed text is valid,
+// and `onProblem` with the error, or null, at every change. It shows the typed text while
+// it is focused or invalid, and `value` otherwise.
 import {useState} from 'react';
 import {readField, typedOf} from '~config/fieldKinds';
 import {FieldControl} from './FieldControl';
@@ -17,7 +17,7 @@ export const LiveField = ({field, value, onValue, onProblem, ...rest}) => {
       onValue(read.value);
     }
   };
-  // An offer is tapped with the focus elsewhere, so no blur will follow it.
+  // Tapping a suggestion causes no blur event, so end the typing here.
   const takeOffer = offer => {
     change(offer.text ?? typedOf(field, offer.value));
     settle();

@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
   tall: {
     minHeight: 104,
     maxHeight: 320,
-    // A phone's box grows with its text by itself; a browser's has to be told.
+    // On a phone a multiline input grows with its text. A browser needs this style.
     fieldSizing: 'content',
     paddingVertical: space.md,
     textAlignVertical: 'top',

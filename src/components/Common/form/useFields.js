@@ -1,5 +1,5 @@
-// A form over fields described in src/config. It holds what was typed, and
-// gives values only once core's parsers and schemas have accepted them.
+// A form for fields described in src/config. It holds the typed text, and returns values
+// only once core's parsers and schemas have accepted them.
 import isEqual from 'fast-deep-equal';
 import {useRef, useState} from 'react';
 import {createFormControl, useWatch} from 'react-hook-form';
@@ -13,7 +13,8 @@ const typedFrom = (fields, values) =>
     ]),
   );
 
-// `useForm` would draw the whole screen a second time before its first frame.
+// Uses `createFormControl`, because `useForm` would render the whole screen twice before
+// its first frame.
 const openForm = (defaultValues, live, read) => {
   const hookForm = createFormControl({
     defaultValues,
@@ -32,8 +33,8 @@ const openForm = (defaultValues, live, read) => {
 };
 
 /**
- * `values` fill the form at first. `check(values)` gives `{name: message}` for
- * rules across fields. `live` names problems while typing, and not only on Save.
+ * `values` are the initial values. `check(values)` returns `{name: message}` for rules that
+ * span fields. With `live`, errors show while typing and not only on Save.
  */
 export const useFields = (fields, {values, check, live} = {}) => {
   const saved = useRef(null);
@@ -69,12 +70,15 @@ export const useFields = (fields, {values, check, live} = {}) => {
           fields[name] && retype(name, typedOf(fields[name], value)),
       ),
 
-    /** Each changed field's `[name, typed]`, whether or not it reads well. */
+    /** `[name, typed]` for each changed field, valid or not. */
     typedChanges: () =>
       Object.entries(hookForm.getValues()).filter(([name]) => isChanged(name)),
     retype,
 
-    /** A problem that `check` found in one field can be put right in another. */
+    /**
+     * Validates again the fields with an error from `check`, since editing another field
+     * may have fixed it.
+     */
     recheck: () => {
       const faulted = Object.keys(check ? fields : {}).filter(
         name => hookForm.getFieldState(name).error?.type === 'rule',
@@ -88,7 +92,7 @@ export const useFields = (fields, {values, check, live} = {}) => {
       hookForm.reset(saved.current);
     },
 
-    /** Runs `go`, which leaves the screen, with no question about what was typed. */
+    /** Runs `go`, which leaves the screen, without asking about unsaved changes. */
     leave: go => {
       isSaving.current = true;
       go();
@@ -97,7 +101,7 @@ export const useFields = (fields, {values, check, live} = {}) => {
     refuse: (name, message) =>
       hookForm.setError(name, {type: 'refused', message}, {shouldFocus: true}),
 
-    /** A press handler. `save(values, changed)` runs only when every field reads well. */
+    /** Returns a press handler. `save(values, changed)` runs only if every field is valid. */
     submit: save => () =>
       hookForm.handleSubmit(async read => {
         const changed = Object.entries(read).filter(([name]) =>
@@ -113,7 +117,9 @@ export const useFields = (fields, {values, check, live} = {}) => {
   };
 };
 
-/** `{values, problems, isValid, typed}` as they stand, for answers that follow the typing. */
+/**
+ * The current `{values, problems, isValid, typed}`, for results that update as the user types.
+ */
 export const useFieldValues = form => {
   const typed = useWatch({control: form.control});
   return {...readFields(form.fields, typed, form.check), typed};

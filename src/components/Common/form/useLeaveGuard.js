@@ -15,7 +15,7 @@ export const useDiscardCheck = () => {
     });
 };
 
-/** For a form that is a screen. Leaving from inside `form.submit` is not questioned. */
+/** For a full-screen form. It does not ask when `form.submit` is what leaves the screen. */
 export const useLeaveGuard = form => {
   const navigation = useNavigation();
   const mayDiscard = useDiscardCheck();

@@ -19,8 +19,7 @@ import {
   signedAreaOf,
 } from './polygons.js';
 
-// The clipping library works in integers. Millimetres are too coarse, so the unit is 0.01
-// mm.
+// The clipping library works in integers. Millimetres are too coarse, so the unit is 0.01 mm.
 const UNITS_PER_M = 1e5;
 
 const toUnits = region =>
@@ -36,9 +35,7 @@ const clipWith = operation => (region, other) =>
     ring.map(({x, y}) => ({x: x / UNITS_PER_M, y: y / UNITS_PER_M})),
   );
 
-/**
- * The region covered by any of these rings, whichever direction each was drawn in.
- */
+/** The region covered by any of these rings, whichever direction each was drawn in. */
 export const regionOf = rings =>
   rings.map(ring => (signedAreaOf(ring) < 0 ? [...ring].reverse() : ring));
 
@@ -104,8 +101,6 @@ export const deductionsOf = (points, cutouts) => {
 
 export const total = values => values.reduce((sum, value) => sum + value, 0);
 
-/**
- * Neither validated nor rounded, so that a caller can add areas up and round once.
- */
+/** Neither validated nor rounded, so that a caller can add areas up and round once. */
 export const netAreaOf = ({points, cutouts = []}) =>
   Math.max(0, ringAreaOf(points) - total(deductionsOf(points, cutouts)));

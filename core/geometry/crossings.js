@@ -33,9 +33,7 @@ const edgesIntersect = (a, b, count) => {
 
 const MAX_PAIRS = 20;
 
-/**
- * The edges that cross, as up to twenty `[lowerIndex, higherIndex]` pairs.
- */
+/** The edges that cross, as up to twenty `[lowerIndex, higherIndex]` pairs. */
 export const crossingsOf = ring => {
   const count = ring.length;
   const edges = ring

@@ -67,9 +67,7 @@ export const arcPoints = (from, to, rise) => {
   );
 };
 
-/**
- * A circle centred on the origin.
- */
+/** A circle centred on the origin. */
 export const circlePoints = diameter => {
   const steps = stepsFor(diameter / 2, 2 * Math.PI, 4);
   const step = (2 * Math.PI) / steps;

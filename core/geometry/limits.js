@@ -16,7 +16,6 @@ export const SKETCH_LIMITS = {
   // Totals over all of an area's drawings, because fitting them is the slow part.
   cornersInAll: 2000,
   diagonalsInAll: 100,
-  // The largest coordinate. Beyond it, the clipping library's integer products lose
-  // precision.
+  // The largest coordinate. Beyond it, the clipping library's integer products lose precision.
   reachM: 10000,
 };

@@ -41,9 +41,7 @@ export const towards = radians => ({
   y: Math.sin(radians),
 });
 
-/**
- * Rotates a point about the origin by the angle of the unit vector `turn`.
- */
+/** Rotates a point about the origin by the angle of the unit vector `turn`. */
 export const turnedBy = (point, turn) => ({
   x: point.x * turn.x - point.y * turn.y,
   y: point.x * turn.y + point.y * turn.x,
@@ -53,9 +51,7 @@ export const toRadians = degrees => (degrees * Math.PI) / 180;
 
 export const toDegrees = radians => (radians * 180) / Math.PI;
 
-/**
- * The signed distance from the nearest multiple of `step`: `offStep(88, 90)` is -2.
- */
+/** The signed distance from the nearest multiple of `step`: `offStep(88, 90)` is -2. */
 export const offStep = (value, step) => value - Math.round(value / step) * step;
 
 export const clamp = (value, least, most) =>

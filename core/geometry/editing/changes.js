@@ -45,9 +45,7 @@ export const withFeature = (sketch, face, id, fields) =>
 export const featureOn = (face, id) =>
   face.features.find(feature => feature.id === id);
 
-/**
- * The stored corners, moved to their fitted positions.
- */
+/** The stored corners, moved to their fitted positions. */
 export const fittedCorners = (corners, points) =>
   corners.map((corner, i) => ({...corner, x: points[i].x, y: points[i].y}));
 

@@ -172,9 +172,7 @@ export const dragEdge = (sketch, face, grip, shift, {reachM}) => {
   return firstAllowed(shape, [slideEdge(shape, grip.index, point)], guides);
 };
 
-/**
- * With snapping on, both edges at the corner move with it and keep their angles.
- */
+/** With snapping on, both edges at the corner move with it and keep their angles. */
 export const dragCorner = (sketch, face, grip, shift, {snap, reachM}) => {
   const {index} = grip;
   const shape = shapeOn(sketch, face, grip.featureId);

@@ -37,9 +37,7 @@ export const addDrawing = sketch => {
   };
 };
 
-/**
- * Must not be called for a sketch's only drawing, or for a floor that has walls.
- */
+/** Must not be called for a sketch's only drawing, or for a floor that has walls. */
 export const removeDrawing = (sketch, {stored}) => {
   const faces = sketch.faces.filter(face => face !== stored);
   const walls = sketch.walls.filter(wall => wall !== stored);

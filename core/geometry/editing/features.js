@@ -79,9 +79,7 @@ export const dragFeature = (sketch, face, {featureId}, shift, {reachM}) => {
   };
 };
 
-/**
- * Changes a feature's fields, starting from the position where it is now shown.
- */
+/** Changes a feature's fields, starting from the position where it is now shown. */
 export const changeFeature = (sketch, face, id, fields) => ({
   sketch: withFeature(sketch, face, id, {
     ...face.toRough(featureOn(face, id)),
@@ -123,9 +121,7 @@ export const describeFeature = (sketch, face, id, details) => {
     : changed;
 };
 
-/**
- * Copies a strip onto every other wall, at the same height from the floor.
- */
+/** Copies a strip onto every other wall, at the same height from the floor. */
 export const runRoundWalls = (area, face, id) => {
   const strip = storedOn(face, id);
   const above = face.bounds.bottom - featureOn(face, id).y;

@@ -1,5 +1,4 @@
-// Undo and redo. Whole immutable values are kept, so an undo restores exactly what was
-// there.
+// Undo and redo. Whole immutable values are kept, so an undo restores exactly what was there.
 const STEPS_KEPT = 200;
 
 export const startHistory = present => ({past: [], present, future: []});

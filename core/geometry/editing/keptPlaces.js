@@ -39,9 +39,7 @@ const widthOf = edge => arcLengthOf(edge.lengthM, edge.riseM);
 
 const cornerOf = ({corners}, id) => corners.find(corner => corner.id === id);
 
-/**
- * Drops the anchor. Once the tiler edits a feature, it belongs to the wall that it is on.
- */
+/** Drops the anchor. Once the tiler edits a feature, it belongs to the wall that it is on. */
 export const letGo = ({kept, ...feature}) => feature;
 
 /**
@@ -62,9 +60,7 @@ export const spotOf = (placed, floor, edge) => {
   };
 };
 
-/**
- * The anchor for a result of `spotOf`, limited to the wall between corners `from` and `to`.
- */
+/** The anchor for a result of `spotOf`, limited to the wall between corners `from` and `to`. */
 export const keptAt = ({point, isFromRight, ...rest}, edge, from, to) => {
   const [left, right] = edge.start === edge.from ? [from, to] : [to, from];
   const corner = isFromRight ? right : left;
@@ -118,9 +114,7 @@ const placedOnWall = (edge, feature, point, heightM) => {
     : {...loose, holds: [...loose.holds, hold].slice(-2)};
 };
 
-/**
- * Moves each anchored feature onto the piece of wall that is now at its anchor.
- */
+/** Moves each anchored feature onto the piece of wall that is now at its anchor. */
 export const placeAnchoredFeatures = sketch => {
   const {walls, faces, tilingHeightM} = sketch;
   if (!walls.some(wall => wall.features.some(feature => feature.kept))) {

@@ -1,5 +1,4 @@
-// Finds a face's measures by key, and lists them in the order that the keypad's "Next"
-// follows.
+// Finds a face's measures by key, and lists them in the order that the keypad's "Next" follows.
 import {faceOf} from '../sketch/faces.js';
 import {featureOn, fittedCorners, withCorners} from './changes.js';
 import {featureMeasures} from './featureMeasures.js';
@@ -28,9 +27,7 @@ export const outlineMeasures = (area, face) => [
   ),
 ];
 
-/**
- * The group of measures that this key is in, such as all the sides or one feature's sizes.
- */
+/** The group of measures that this key is in, such as all the sides or one feature's sizes. */
 export const measuresBeside = (area, face, key) => {
   const [kind, first, second] = key.split(':');
   const indexOf = id =>

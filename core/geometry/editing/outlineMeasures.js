@@ -19,8 +19,7 @@ import {outlineOf} from '../sketch/outline.js';
 import {distance} from '../vectors.js';
 import {changedById, withFace} from './changes.js';
 
-// Refuses a length that stops the outline from closing. Clearing a length is always
-// allowed.
+// Refuses a length that stops the outline from closing. Clearing a length is always allowed.
 const ifItCloses = (sketch, face, fields, valueM) => {
   const {corners, diagonals} = {...face.stored, ...fields};
   const {problem, slip} = outlineOf(corners, diagonals).fit;
@@ -101,9 +100,7 @@ export const measureBetween = (sketch, face, fromIndex, toIndex) => {
     : diagonalMeasure(sketch, face, fromIndex, toIndex);
 };
 
-/**
- * A raised wall stores its own height. Its width is the length of the floor's edge.
- */
+/** A raised wall stores its own height. Its width is the length of the floor's edge. */
 export const wallMeasures = (sketch, wall, floor) => [
   {
     key: 'height',

@@ -56,9 +56,7 @@ export const splitWalls = (sketch, floor, edge, added) => {
   ];
 };
 
-/**
- * The walls after dragging an edge has added the short edges `ids` at its ends.
- */
+/** The walls after dragging an edge has added the short edges `ids` at its ends. */
 export const steppedWalls = (sketch, floor, {edgeId, ids = []} = {}) => {
   const wall = ids.length > 0 && wallOn(sketch, floor, edgeId);
   return wall ? [...sketch.walls, ...piecesLike(wall, ids)] : sketch.walls;

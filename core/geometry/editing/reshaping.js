@@ -22,9 +22,7 @@ export const startOutline = (sketch, face, points) => ({
   sketch: withFace(sketch, face, {corners: cornersFrom(points)}),
 });
 
-/**
- * Clears a drawing, and removes the walls that were raised from it.
- */
+/** Clears a drawing, and removes the walls that were raised from it. */
 export const clearOutline = (sketch, face) => ({
   sketch: withFace(
     {...sketch, walls: face.stored === sketch.faces[0] ? [] : sketch.walls},
@@ -97,9 +95,7 @@ const splitEdge = (sketch, face, edge, points) => {
 export const addCorner = (sketch, face, edge) =>
   splitEdge(sketch, face, edge, [between(edge.from, edge.to)]);
 
-/**
- * A notch sticks into the room, like a chimney breast. An alcove goes outwards.
- */
+/** A notch sticks into the room, like a chimney breast. An alcove goes outwards. */
 export const pushNotch = (sketch, face, edge, {isAlcove}) => {
   const {width, height} = face.bounds;
   const depth = Math.min(

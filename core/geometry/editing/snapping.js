@@ -21,9 +21,7 @@ const slideToCorner = (points, edge, reachM) => {
   return leastBy(slides, Math.abs, reachM) ?? 0;
 };
 
-/**
- * The `x`, `y` and `holds` to store for a feature dropped with its centre at `at`.
- */
+/** The `x`, `y` and `holds` to store for a feature dropped with its centre at `at`. */
 export const snapFeature = (face, feature, at, reachM) => {
   const loose = {...feature, ...face.toRough(at), holds: []};
   const {points} = placeFeature(loose, face.outline);

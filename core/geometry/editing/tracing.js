@@ -25,9 +25,7 @@ const AXES = [
 
 export const TOO_MANY_CORNERS = `A shape holds up to ${SKETCH_LIMITS.corners} corners. Split it into two areas.`;
 
-/**
- * Aligns a point horizontally and vertically with nearby corners: `{point, guides}`.
- */
+/** Aligns a point horizontally and vertically with nearby corners: `{point, guides}`. */
 export const lineUp = (at, corners, reachM) => {
   const level = axis =>
     leastBy(corners, corner => Math.abs(corner[axis] - at[axis]), reachM);

@@ -203,9 +203,7 @@ export const solveChain = (chain, {mayBend}) => {
   };
 };
 
-/**
- * The untyped edges whose lengths follow from the typed ones.
- */
+/** The untyped edges whose lengths follow from the typed ones. */
 export const workedOutEdges = (chain, laid) => {
   const conditions = conditionsOf(chain, {...laid, bends: []});
   const weights = [

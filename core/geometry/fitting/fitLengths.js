@@ -47,8 +47,7 @@ import {isGapTooLarge, likeliestSlip} from './slips.js';
 
 // Extra diagonals may disagree by this much, since a tape sags.
 const DIAGONAL_TOLERANCE_M = 0.02;
-// If typed diagonals confirm the shape, corners may bend this far without a typo being
-// suspected.
+// If typed diagonals confirm the shape, corners may bend this far without a typo being suspected.
 const CONFIRMED_BEND_DEGREES = 12;
 
 const UNBENT = {mayBend: false};
@@ -119,8 +118,7 @@ const closeChain = (chain, square, swung) => {
   if (isExactFit(pinned)) {
     return pinned;
   }
-  // Typed diagonals fix the angles, so with them we do not assume that mirrored slants are
-  // equal.
+  // Typed diagonals fix the angles, so with them we do not assume that mirrored slants are equal.
   const start = chain.diagonals.length ? square : swung;
   const adjusted = {
     ...chain,

@@ -27,9 +27,7 @@ const PLAINLY_LONGER_M = 0.025;
 export const isSquare = angle =>
   Math.abs(offStep(angle, RIGHT_ANGLE)) < SQUARE_WITHIN;
 
-/**
- * The angle from horizontal, between 0 and a right angle.
- */
+/** The angle from horizontal, between 0 and a right angle. */
 export const pitchOf = heading => Math.abs(offStep(heading, Math.PI));
 
 const senseOf = heading => (Math.sin(2 * heading) < 0 ? -1 : 1);

@@ -27,9 +27,7 @@ export const walkRound = afterTyping(state => {
 export const startShape = (state, points) =>
   walkRound(refit(edit(state, startOutline, points)));
 
-/**
- * Starts drawing a shape by taps. `makes` is the kind of feature that it will become.
- */
+/** Starts drawing a shape by taps. `makes` is the kind of feature that it will become. */
 export const startTrail = afterTyping((state, makes) =>
   record({...atRest(state), isList: false}, {trail: {makes, points: []}}),
 );

@@ -19,9 +19,7 @@
 import {recordStep, startHistory} from '../editing/history.js';
 import {faceOf} from '../sketch/faces.js';
 
-/**
- * The editor's first state, for an AreaDraft.
- */
+/** The editor's first state, for an AreaDraft. */
 export const openEditor = draft => ({
   history: startHistory(draft),
   snap: 90,
@@ -65,9 +63,7 @@ export const atRest = state => ({
   note: null,
 });
 
-/**
- * Applies an EditResult from one of the edits in ../editing.
- */
+/** Applies an EditResult from one of the edits in ../editing. */
 export const take = (state, result) => {
   const {sketch, problem, heldKeys, note, faceId, featureId} = result;
   if (problem) {
@@ -87,7 +83,6 @@ export const edit = (state, change, ...rest) =>
 
 export const travel = (state, step) => {
   const moved = {...atRest(state), history: step(state.history)};
-  // Do not zoom to fit while a shape is being tapped out, or its corners would move on
-  // screen.
+  // Do not zoom to fit while a shape is being tapped out, or its corners would move on screen.
   return draftOf(moved).trail ? moved : refit(moved);
 };

@@ -49,14 +49,10 @@ export const showFace = afterTyping((state, faceId) =>
   }),
 );
 
-/**
- * Runs an edit and keeps the selection.
- */
+/** Runs an edit and keeps the selection. */
 export const adjust = afterTyping(edit);
 
-/**
- * Runs an edit and clears the selection.
- */
+/** Runs an edit and clears the selection. */
 export const rework = afterTyping((state, change, ...rest) =>
   refit(edit(atRest(state), change, ...rest)),
 );

@@ -13,9 +13,7 @@ const withTyping = (state, key, typed) => {
 
 export const typeText = (state, key, text) => withTyping(state, key, {text});
 
-/**
- * Handles a keypad key. Null is backspace, which deletes the last digit or unit.
- */
+/** Handles a keypad key. Null is backspace, which deletes the last digit or unit. */
 export const pressKey = (state, typed) => {
   const {key} = state.entry;
   const text = state.typing[key]?.text ?? '';
@@ -43,9 +41,7 @@ const resultOf = (state, key) => {
   return read.problem ? read : measure.set(read.value);
 };
 
-/**
- * The area as it would be if the text on the keypad were applied now.
- */
+/** The area as it would be if the text on the keypad were applied now. */
 export const foreseenArea = state => {
   const sketch = state.entry && resultOf(state, state.entry.key)?.sketch;
   return sketch ? {...draftOf(state), sketch} : draftOf(state);

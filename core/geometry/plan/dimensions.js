@@ -73,9 +73,7 @@ export const outlineDimensions = face => {
   ];
 };
 
-/**
- * The lines on which a preset feature's width and depth are labelled.
- */
+/** The lines on which a preset feature's width and depth are labelled. */
 const sizeLinesOf = ({points, ...feature}) => {
   const shape = shapeOfFeature(feature);
   if (shape === 'round') {

@@ -14,16 +14,12 @@ export const labelSize = (fontSize, text, detail) => ({
   height: Math.ceil(fontSize * (detail ? 2.6 : 1.7)),
 });
 
-/**
- * Each box is `{x, y, width, height}`, where `x` and `y` are its centre.
- */
+/** Each box is `{x, y, width, height}`, where `x` and `y` are its centre. */
 export const boxesOverlap = (one, other) =>
   Math.abs(one.x - other.x) * 2 < one.width + other.width &&
   Math.abs(one.y - other.y) * 2 < one.height + other.height;
 
-/**
- * `taken` lists the boxes that labels must avoid.
- */
+/** `taken` lists the boxes that labels must avoid. */
 export const openLabelBoard = (page, taken) => {
   const boxes = [...taken];
   const labels = [];

@@ -32,9 +32,7 @@ export const boxAround = (view, points) => {
   };
 };
 
-/**
- * The view at this scale that draws the point `ground` (in metres) at the position `page`.
- */
+/** The view at this scale that draws the point `ground` (in metres) at the position `page`. */
 export const viewThrough = (ground, page, scale) => ({
   scale,
   x: page.x - ground.x * scale,

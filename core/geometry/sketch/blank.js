@@ -7,9 +7,7 @@ import {newFeature} from './featureKinds.js';
 
 const DEFAULT_TILING_HEIGHT_M = 2.4;
 
-/**
- * Makes a Corner. See schema.js.
- */
+/** Makes a Corner. See schema.js. */
 export const newCorner = (id, {x, y}, lengthM = null) => ({
   id,
   x,

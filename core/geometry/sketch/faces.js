@@ -154,9 +154,7 @@ export const adjustmentsOn = ({grossM2, netM2, deductions, returns}) => {
   return parts.map((part, at) => ({...part, areaM2: Math.abs(shown[at])}));
 };
 
-/**
- * The area of the drawn faces only. Walls raised from a floor are a separate zone.
- */
+/** The area of the drawn faces only. Walls raised from a floor are a separate zone. */
 export const areaM2Of = area =>
   netM2Of(sketchOf(area).faces.map(face => faceOf(area, face.id)));
 

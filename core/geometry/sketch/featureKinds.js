@@ -47,9 +47,7 @@ export const FEATURE_KINDS = {
   drawnZone: kind('Zone', BOTH, [1, 1], {role: 'zone', shape: 'drawn'}),
 };
 
-/**
- * An unknown kind, saved by a later release, is treated as a plain box or drawn shape.
- */
+/** An unknown kind, saved by a later release, is treated as a plain box or drawn shape. */
 export const kindOfFeature = ({kind: name, corners}) =>
   FEATURE_KINDS[name] ?? FEATURE_KINDS[corners ? 'drawn' : 'box'];
 

@@ -81,8 +81,7 @@ export const findingOn = (face, lengthUnit) => {
       key: `edge:${id}`,
     };
   }
-  // A wall drawn square may really slope, as under stairs. On a floor, a typo is more
-  // likely.
+  // A wall drawn square may really slope, as under stairs. On a floor, a typo is more likely.
   if (fit.isSlopeGuessed && face.surface !== 'wall') {
     return {
       tone: 'warning',

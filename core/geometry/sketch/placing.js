@@ -100,9 +100,7 @@ const drawnParts = (feature, points, fit) => ({
     : ringFault(points, feature.name),
 });
 
-/**
- * The feature with its fitted `x`, `y`, `turn` and `points` on this outline.
- */
+/** The feature with its fitted `x`, `y`, `turn` and `points` on this outline. */
 export const placeFeature = remember((feature, outline) => {
   const shape = shapeOfFeature(feature);
   const {points: local, fit} = SHAPES[shape](feature, outline);

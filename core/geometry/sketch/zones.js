@@ -120,17 +120,13 @@ const zonesOfSketch = remember((sketch, surface) => {
   });
 });
 
-/**
- * An area's Zones, with 'main' first.
- */
+/** An area's Zones, with 'main' first. */
 export const zonesOf = area =>
   zonesOfSketch(sketchOf(area), area.surface ?? 'floor');
 
 const TOP_BAND_M = 0.01;
 
-/**
- * The length of a wall zone's top edge, less the doors and other zones that interrupt it.
- */
+/** The length of a wall zone's top edge, less the doors and other zones that interrupt it. */
 export const topEdgeOf = ({faces}) =>
   roundLength(
     total(

@@ -56,8 +56,7 @@ export const useAreaSketch = (jobId, areaId) => {
     }
   }, [draft, hasChanges, keep, opened]);
 
-  // Going back does not blur the focused field, so apply and keep any length still being
-  // typed.
+  // Going back does not blur the focused field, so apply and keep any length still being typed.
   useEffect(
     () =>
       navigation.addListener('beforeRemove', () => {

@@ -26,8 +26,7 @@ const Letters = ({ink, size, y = 0, family = faces.medium, children}) => (
   </Text>
 );
 
-// Drawn at the origin and positioned by a transform, so that moving it does not re-render
-// it.
+// Drawn at the origin and positioned by a transform, so that moving it does not re-render it.
 const Wording = memo(({kind, look, text, detail, width, height, size}) => {
   const palette = usePalette();
   if (kind === 'corner') {

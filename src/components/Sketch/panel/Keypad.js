@@ -73,8 +73,7 @@ const rowsOf = (moves, isLast, isLarge) => {
   return signs.map((keys, row) => [...(FIGURES[row] ?? []), ...keys]);
 };
 
-// The gap between keys is part of each touch target, so that six fit across a 320-point
-// screen.
+// The gap between keys is part of each touch target, so that six fit across a 320-point screen.
 const Key = ({
   look,
   text,

@@ -97,7 +97,7 @@ journey(
     );
     await seeTotal(phone, 'Outstanding', '£188.75');
 
-    await phone.tap('Credit');
+    await phone.tap('Lower the price');
     await phone.fill('Amount', 300);
     await phone.tap('Create credit note');
     await phone.see('That is more than the £288.75 that there is to credit.');

@@ -50,6 +50,8 @@ export const dayAt = (instant, timeZone) => {
 export const addDays = (day, days) =>
   dayjs.utc(day).add(days, 'day').format(DAY);
 
+export const yearAfter = day => dayjs.utc(day).add(1, 'year').format(DAY);
+
 export const daysBetween = (from, to) =>
   dayjs.utc(to).diff(dayjs.utc(from), 'day');
 

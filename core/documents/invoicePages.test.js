@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 
-import {DOCUMENT_LAYOUTS, documentHtml, laterQuoteFor} from '../index.js';
+import {agreedLinesFields, DOCUMENT_LAYOUTS, documentHtml} from '../index.js';
 import {openBilledJob} from '../workflow/invoices/testing/billedJob.js';
 import {FERN_TILING, linesFrom} from './testing/bathroom.js';
 
@@ -107,12 +107,8 @@ test('tiles that the customer buys make no item of £0.00', () => {
 test('a draft that catches up with a later quote takes its detail too', () => {
   const job = openBilledJob({quote: {lines: TWO_ROOMS}});
   const id = job.drafts.final();
-  job.accept({lines: TWO_ROOMS, detail: 'total'});
-  job.ledger.change(
-    'invoice',
-    id,
-    laterQuoteFor(job.file(), job.get(id)).fields,
-  );
+  job.acceptRevision({lines: TWO_ROOMS, detail: 'total'});
+  job.ledger.change('invoice', id, agreedLinesFields(job.file(), job.get(id)));
   assert.doesNotMatch(wordsOf(job.printable({id}), 'print'), LINE_PRICES);
 });
 

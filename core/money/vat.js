@@ -21,14 +21,6 @@ export const vatPartsOf = (subtotal, vatRate, apart) => {
 export const netOfGross = (gross, vatRate) =>
   shareOf(gross, 100, sumOf([100, vatRate]));
 
-/**
- * The net to bill for `percent` of a price. Customers check it against the total
- * with VAT, so it is the net that comes to that. At 20 % no net comes to one total
- * in six (£0.03, £0.09…), and then it is the percentage of the net.
- */
-export const netForPercent = (subtotal, percent, vatRate) => {
-  const grossOf = net => sumOf([net, percentOf(net, vatRate)]);
-  const asked = percentOf(grossOf(subtotal), percent);
-  const net = netOfGross(asked, vatRate);
-  return grossOf(net) === asked ? net : percentOf(subtotal, percent);
-};
+/** `percent` of what a price comes to with VAT, which is how a customer checks it. */
+export const grossShareOf = (subtotal, percent, vatRate) =>
+  percentOf(sumOf([subtotal, percentOf(subtotal, vatRate)]), percent);

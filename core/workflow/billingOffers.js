@@ -1,15 +1,11 @@
 // The billing to offer on a job, which depends on how far the job has got.
 import {
-  creditNoteFields,
   depositToBill,
   hasMoreToBill,
-  isBilledOver,
   jobAccountOf,
   standingFinalOf,
 } from './invoices/index.js';
 import {jobStatus} from './jobStatus.js';
-
-const isLost = file => jobStatus(file) === 'lost';
 
 /**
  * `{deposit, final, part}`. The price of a lost job will not be earned, so only a
@@ -17,7 +13,7 @@ const isLost = file => jobStatus(file) === 'lost';
  */
 export const billingOffersOn = file => {
   const account = jobAccountOf(file);
-  const isCalledOff = Boolean(account) && isLost(file);
+  const isCalledOff = Boolean(account) && jobStatus(file) === 'lost';
   const deposit = isCalledOff ? null : depositToBill(file);
   return {
     deposit,
@@ -28,9 +24,3 @@ export const billingOffersOn = file => {
       (account ? account.unbilled.subtotal > 0 : file.quotes.length === 0),
   };
 };
-
-/** On a job that is lost or billed over its price, it is the billing that is wrong. */
-export const usualCreditFields = (file, invoice) =>
-  creditNoteFields(invoice, {
-    lowersPrice: !isLost(file) && !isBilledOver(file),
-  });

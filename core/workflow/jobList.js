@@ -3,7 +3,7 @@ import {gatherFromJobs, perShard} from '../records/acrossJobs.js';
 import {jobFileIn, perFile, recordIn, recordsIn} from '../records/books.js';
 import {isSent} from '../records/draftType.js';
 import {customerKeyOf} from './customers.js';
-import {invoiceStatus} from './invoices/index.js';
+import {balancesOf} from './invoices/index.js';
 import {JOB_STATUSES, jobStatus} from './jobStatus.js';
 import {acceptedQuoteOf} from './quotes/index.js';
 import {matcherFor, searchKeyOf} from './search.js';
@@ -71,16 +71,13 @@ export const statusCountsIn = books => {
   return counts;
 };
 
-const LAST_DAY = '9999-12-31';
-
 const unpaidIn = gatherFromJobs(file =>
-  file.invoices.filter(
-    invoice => invoiceStatus(file, invoice, LAST_DAY) === 'overdue',
-  ),
+  balancesOf(file).filter(({dueAt}) => dueAt !== null),
 );
 
-/** Invoices past their due date, part paid or not, the longest overdue first. */
+/** Invoices with money past its due date, part paid or not, the longest overdue first. */
 export const overdueInvoicesIn = (books, today) =>
   unpaidIn(books)
     .filter(({dueAt}) => dueAt < today)
-    .sort((a, b) => Number(a.dueAt > b.dueAt) - Number(a.dueAt < b.dueAt));
+    .sort((a, b) => Number(a.dueAt > b.dueAt) - Number(a.dueAt < b.dueAt))
+    .map(({invoice}) => invoice);

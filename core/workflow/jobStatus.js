@@ -2,7 +2,7 @@ import {EARLIEST_DAY} from '../calendar/index.js';
 import {perFile} from '../records/books.js';
 import {lostOrderOf, standingFacts} from './facts.js';
 import {billingStageOf} from './invoices/invoiceStatus.js';
-import {acceptedQuoteOf, decisionOn, quoteStatus} from './quotes/index.js';
+import {quotedWorkOf, quoteStatus} from './quotes/index.js';
 
 export const JOB_STATUSES = [
   'enquiry',
@@ -21,10 +21,9 @@ const quotingStageOf = file => {
     file.quotes.filter(
       quote => quoteStatus(file, quote, EARLIEST_DAY) === status,
     );
-  const accepted = acceptedQuoteOf(file);
   // Marking a job lost closes what came before it, and a new quote reopens it.
   const lostAt = lostOrderOf(file);
-  if (accepted && decisionOn(file, accepted).order > lostAt) {
+  if (quotedWorkOf(file)?.order > lostAt) {
     return 'accepted';
   }
   if (withStatus('sent').some(({sentOrder}) => sentOrder > lostAt)) {

@@ -2,9 +2,9 @@
 import {formatMoney} from '../money/format.js';
 import {isSent} from '../records/draftType.js';
 import {standingFacts, undoEdit} from './facts.js';
-import {balancesOf, billsIn} from './invoices/index.js';
+import {balancesOf, billsIn, partsOf} from './invoices/index.js';
 import {jobStatus} from './jobStatus.js';
-import {acceptedQuoteOf} from './quotes/index.js';
+import {acceptedQuotesOf} from './quotes/index.js';
 
 const BEFORE_WORK = ['in_progress', 'complete', 'lost'];
 const OPEN_MOVES = {
@@ -39,14 +39,15 @@ const losses = file => {
 const FACTS_BEHIND = {
   accepted: file =>
     decisions(file, 'accepted').filter(
-      ({quoteId}) => quoteId === acceptedQuoteOf(file).id,
+      ({quoteId}) => quoteId === acceptedQuotesOf(file).at(-1).id,
     ),
   in_progress: file => movesTo(file, 'in_progress'),
   complete: file => movesTo(file, 'complete'),
   paid: file =>
     standingFacts(file, 'payments')
       .filter(({isRefund}) => !isRefund)
-      .slice(-1),
+      .slice(-1)
+      .flatMap(partsOf),
   lost: losses,
 };
 
@@ -71,7 +72,7 @@ export const billingLeftInWords = file => {
         `${invoice.number} stands, with ${paid > 0 ? formatMoney(paid, currency) : 'nothing'} paid.`,
     );
   return each.length > 0
-    ? `${each.join(' ')} Credit or refund whatever you are not keeping.`
+    ? `${each.join(' ')} Cancel or refund whatever you are not keeping.`
     : null;
 };
 

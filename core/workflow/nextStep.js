@@ -2,7 +2,14 @@
 import {formatDay} from '../calendar/index.js';
 import {isSent} from '../records/draftType.js';
 import {remeasuredIn} from '../pricing/draftLines.js';
-import {depositToBill, draftFinalOf, invoiceStatus} from './invoices/index.js';
+import {
+  balanceOn,
+  balancesOf,
+  depositToBill,
+  draftFinalOf,
+  hasMoreToBill,
+  invoiceStatus,
+} from './invoices/index.js';
 import {leadingQuoteOf} from './jobList.js';
 import {jobStatus} from './jobStatus.js';
 import {quoteStatus} from './quotes/index.js';
@@ -119,14 +126,28 @@ const collect = (file, today) => {
     file.invoices.find(invoice =>
       statuses.includes(invoiceStatus(file, invoice, today)),
     );
-  const unpaid = withStatus('overdue') ?? withStatus('sent', 'part_paid');
+  const unpaid =
+    withStatus('overdue') ??
+    withStatus('sent', 'part_paid') ??
+    (!hasMoreToBill(file) && withStatus('retained'));
   if (!unpaid) {
     return bill(file, 'Some of this job has not been billed yet.');
   }
-  const {id, number, dueAt} = unpaid;
-  const hint = `${number} ${today > dueAt ? 'was' : 'is'} due on ${formatDay(dueAt)}.`;
+  const {id, number} = unpaid;
+  const {dueAt, instalments} = balanceOn(file, unpaid);
+  if (!dueAt) {
+    const hint = `Only the retention on ${number} is left to pay.`;
+    return step(PAYMENT, 'openInvoice', 'Set its release dates', hint, id);
+  }
+  const what = instalments[0].isRetention ? `Retention on ${number}` : number;
+  const hint = `${what} ${today > dueAt ? 'was' : 'is'} due on ${formatDay(dueAt)}.`;
   return step(PAYMENT, 'openInvoice', 'Record payment', hint, id);
 };
+
+const closingHint = file =>
+  balancesOf(file).some(({paid, credit}) => paid > credit)
+    ? 'Paid in full.'
+    : 'There is nothing to pay.';
 
 const BY_STATUS = {
   enquiry: file => finishQuote(file) ?? firstSteps(file),
@@ -139,7 +160,7 @@ const BY_STATUS = {
     step(WORK, 'complete', 'Mark complete', 'The work is under way.'),
   complete: file => bill(file, 'The work is done.'),
   invoiced: collect,
-  paid: () => step(JOB_STAGES.length, null, null, 'Paid in full.'),
+  paid: file => step(JOB_STAGES.length, null, null, closingHint(file)),
 };
 
 /**

@@ -1,5 +1,5 @@
 // What is worth a second thought before a draft is sent.
-import {formatArea, formatCount, formatMoney} from '../money/index.js';
+import {formatArea, formatCount, formatMoney, sumOf} from '../money/index.js';
 import {businessIn, jobFileIn} from '../records/books.js';
 import {isSent} from '../records/draftType.js';
 import {entriesOf, isOutdated} from '../pricing/draftLines.js';
@@ -16,10 +16,14 @@ import {clashesInDocument} from './clashes/whereShown.js';
 import {describeClash} from './clashes/wording.js';
 import {documentOf} from './freezing.js';
 import {changesOn} from './invoices/changes.js';
-import {invoiceQuery, jobAccountOf, newVatRateFor} from './invoices/index.js';
-import {priceWork} from './invoices/priceInvoice.js';
+import {
+  INVOICE_QUERIES,
+  jobAccountOf,
+  newVatRateFor,
+} from './invoices/index.js';
+import {acceptancesOf} from './quotes/acceptance.js';
 import {isTurnedDown} from './quotes/drafts.js';
-import {sentFamilyOf} from './revisions.js';
+import {familyIdOf, sentFamilyOf} from './revisions.js';
 
 const adriftQuery = ({entries}) => {
   const [first, ...others] = entries.filter(entry => entry.isAdrift);
@@ -145,12 +149,17 @@ const allDiscountedQuery = ({document: {subtotal, discountAmount}}) =>
     message: 'Its discount takes off the whole price.',
   };
 
-const belowBilledQuery = ({file, document}) => {
+const belowBilledQuery = ({file, draft, document}) => {
   const {billed, currency} = jobAccountOf(file) ?? {};
-  const {subtotal} = priceWork(
-    {...document, baseNet: document.subtotal, changes: changesOn(file)},
-    [],
+  const beside = acceptancesOf(file).filter(
+    ({quote}) =>
+      document.addsTo.includes(familyIdOf(quote)) ||
+      quote.frozen.addsTo.includes(familyIdOf(draft)),
   );
+  const subtotal = sumOf([
+    ...[document, ...beside].map(each => each.subtotal),
+    ...changesOn(file).map(({amount}) => amount),
+  ]);
   return (
     currency === document.currency &&
     billed.subtotal > Math.max(subtotal, 0) && {
@@ -189,7 +198,7 @@ const QUERIES = {
     allDiscountedQuery,
     belowBilledQuery,
   ],
-  invoice: [adriftQuery, vatChangeQuery, clashQuery, invoiceQuery],
+  invoice: [adriftQuery, vatChangeQuery, clashQuery, ...INVOICE_QUERIES],
 };
 
 /** Each `{title, message}` to confirm. */

@@ -90,13 +90,8 @@ export const addChange = async (
 };
 
 /** From a sent invoice to its draft credit note. `amount` includes any VAT. */
-export const startCreditNote = async (
-  phone,
-  amount,
-  {effect = 'Lower the price'} = {},
-) => {
-  await phone.tap('Credit');
-  await phone.tap(effect);
+export const startCreditNote = async (phone, amount) => {
+  await phone.tap('Lower the price');
   await phone.fill('Amount', amount);
   await phone.tap('Create credit note');
   await phone.see('Draft credit note');

@@ -6,7 +6,9 @@ import {
   invoiceStatus,
   isAwaitingPayment,
   isCreditNote,
+  less,
   owedBesideInWords,
+  payableOn,
   sentFamilyOf,
   sumOf,
 } from '../../core/index.js';
@@ -23,8 +25,9 @@ const replacedBanner = (file, record) => {
   };
 };
 
-const balanceBanner = (file, balance, status) => {
-  const {invoice, outstanding, paid, credit, credits, doubleOf} = balance;
+const balanceBanner = (file, balance, status, today) => {
+  const {invoice, outstanding, dueAt, paid, credit, credits, doubleOf} =
+    balance;
   const money = amount => formatMoney(amount, balance.currency);
   const credited = sumOf(credits.map(note => note.frozen.toPay));
   const beside = owedBesideInWords(file, invoice);
@@ -44,11 +47,20 @@ const balanceBanner = (file, balance, status) => {
   }
   if (isAwaitingPayment(status)) {
     const isLate = status === 'overdue';
+    const payable = payableOn(balance, today);
+    const held = less(outstanding, payable);
     return {
       tone: isLate ? 'warn' : 'plain',
-      title: `${money(outstanding)} to pay`,
+      title:
+        payable > 0
+          ? `${money(payable)} to pay`
+          : `${money(held)} held as retention`,
       lines: [
-        `${isLate ? 'It was due on' : 'Due by'} ${formatLongDay(invoice.dueAt)}.`,
+        dueAt &&
+          `${isLate ? 'It was due on' : payable > 0 ? 'Due by' : 'Its next release is on'} ${formatLongDay(dueAt)}.`,
+        payable > 0 &&
+          held > 0 &&
+          `That leaves ${money(held)} held as retention.`,
         paid > 0 && `${money(paid)} received so far. Thank you.`,
         ...notes,
         beside && `As well as this, ${beside}`,
@@ -73,7 +85,7 @@ const bannerOf = ({file, record, today}) => {
     return replacedBanner(file, record);
   }
   if (!isCreditNote(record)) {
-    return balanceBanner(file, balanceOn(file, record), status);
+    return balanceBanner(file, balanceOn(file, record), status, today);
   }
   return {
     tone: status === 'double' ? 'warn' : 'plain',

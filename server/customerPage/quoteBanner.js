@@ -13,7 +13,10 @@ const decidedOn = ({createdAt}, timeZone) =>
   formatLongDay(dayAt(createdAt, timeZone));
 
 const accepted = ({file, record, timeZone}, firm) => {
-  const {decision, extras, total, deposit, currency} = acceptanceOf(file);
+  const {decision, extras, total, deposit, currency} = acceptanceOf(
+    file,
+    record,
+  );
   const money = amount => formatMoney(amount, currency);
   const latest = sentFamilyOf(file.quotes, record).at(-1);
   const isRevised = latest.id !== record.id;

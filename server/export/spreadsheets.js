@@ -12,7 +12,9 @@ import {
   outstandingOn,
   paidAmountOf,
   PAYMENT_METHODS,
+  paymentInWords,
   recordIn,
+  retainedOn,
   signedAmountOf,
   standingFacts,
   sumOf,
@@ -81,6 +83,8 @@ const INVOICE_COLUMNS = {
   Outstanding: ({file, invoice}) => outstandingOn(file, invoice),
   'Held as credit': ({file, invoice}) => balanceOn(file, invoice)?.credit ?? 0,
   Status: ({file, invoice, today}) => invoiceStatus(file, invoice, today),
+  'Retention outstanding': ({file, invoice}) =>
+    isCreditNote(invoice) ? 0 : retainedOn(balanceOn(file, invoice)),
 };
 
 const PAYMENT_COLUMNS = {
@@ -90,7 +94,10 @@ const PAYMENT_COLUMNS = {
   Job: INVOICE_COLUMNS.Job,
   Currency: INVOICE_COLUMNS.Currency,
   Amount: ({payment}) => signedAmountOf(payment),
-  Method: ({payment}) => PAYMENT_METHODS[payment.method],
+  Method: ({payment}) =>
+    payment.isCreditMove
+      ? paymentInWords(payment)
+      : PAYMENT_METHODS[payment.method],
   Note: ({payment}) => payment.note,
 };
 

@@ -112,5 +112,11 @@ export class BooksReader {
 export const booksAround = async (db, businessId, type, id) => {
   const reader = new BooksReader(db, businessId);
   await reader.loadJobOf(type, id);
+  // One receipt covers a sum that paid several jobs.
+  for (const part of reader
+    .stored(type, id)
+    ?.fields.parts?.filter(each => each.jobId) ?? []) {
+    await reader.loadJobOf('job', part.jobId);
+  }
   return reader.books;
 };

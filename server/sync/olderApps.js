@@ -2,9 +2,14 @@
 // keeps its queue on that, whereas a 400 or 409 would make it put the work back.
 import {
   FORMAT_HEADER,
-  isOldPricing,
+  freeze,
   hasDerivedLines,
+  isOldDocument,
+  isOldPricing,
+  jobFileIn,
+  lacksWhatItBills,
   outdatedSide,
+  recordIn,
   UPDATE_MESSAGES,
 } from '../../core/index.js';
 import {Refusal} from '../errors.js';
@@ -42,15 +47,25 @@ export const holdOlderAppsOffer = ({headers, body}) => {
   }
 };
 
-/** 0.1.0 sees only a draft's hand-typed lines, so a document that it froze would leave out the rest. */
-export const holdOlderAppsSend = ({headers, body}, stored) => {
-  const isRepeat = Boolean(body?.id) && body.id === stored?.sendId;
+/**
+ * 0.1.0 sees only a draft's hand-typed lines, so a document that it froze would leave out the rest.
+ * Nor does it record what a document bills, which the job's price may depend on.
+ */
+export const holdOlderAppsSend = async ({headers, body}, writer, type, id) => {
+  if (headers[FORMAT_HEADER] || !body?.document) {
+    return;
+  }
+  await writer.loadJobOf(type, id);
+  const stored = recordIn(writer.books, type, id);
+  if (!stored || (body.id && body.id === stored.sendId)) {
+    return;
+  }
+  const old =
+    isOldDocument(body.document) && freeze(type, body.document).document;
+  const file = jobFileIn(writer.books, stored.jobId);
   if (
-    !headers[FORMAT_HEADER] &&
-    body?.document &&
-    stored &&
-    !isRepeat &&
-    hasDerivedLines(stored)
+    hasDerivedLines(stored) ||
+    (old && lacksWhatItBills(type, file, stored, old))
   ) {
     throw updateNeeded('app');
   }

@@ -4,7 +4,6 @@ import {
   instantField,
   MAX_CHANGES_PER_PUSH,
   readCursor,
-  recordIn,
 } from '../../core/index.js';
 import {Refusal} from '../errors.js';
 import {cursorOf, requireSameEpoch, sinceQuery} from '../records/cursors.js';
@@ -79,11 +78,7 @@ const sendRoute = (app, type) =>
     },
     ({caller: {businessId, role}, params, body, headers}) =>
       writeBooks(app.db, businessId, async writer => {
-        await writer.load([{type, id: params.id}]);
-        holdOlderAppsSend(
-          {headers, body},
-          recordIn(writer.books, type, params.id),
-        );
+        await holdOlderAppsSend({headers, body}, writer, type, params.id);
         const send = {...body, type, recordId: params.id};
         const {status, message, reply} = await sendDocument(writer, send, {
           role,

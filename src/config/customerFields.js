@@ -1,5 +1,5 @@
 import {RECORD_TYPES} from '~core';
-import {cisRateField} from './invoiceFields';
+import {cisRateField, retentionField} from './invoiceFields';
 
 const rules = RECORD_TYPES.customer.fields;
 
@@ -32,6 +32,7 @@ export const customerFields = {
     hint: '20 % if you are registered for CIS, 30 % if not, 0 % if you are paid gross.',
     when,
   },
+  retentionPercent: {...retentionField, schema: rules.retentionPercent, when},
   reverseCharge: {
     label: 'Reverse charge',
     kind: 'switch',

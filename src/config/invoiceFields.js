@@ -3,6 +3,7 @@ import {optionsOf} from './optionsOf';
 import {quoteFields} from './quoteFields';
 
 const rules = RECORD_TYPES.invoice.fields;
+const job = RECORD_TYPES.job.fields;
 const payment = RECORD_TYPES.payment.fields;
 const variation = RECORD_TYPES.variation.fields;
 
@@ -10,6 +11,31 @@ export const cisRateField = {
   label: 'CIS withheld',
   kind: 'segments',
   options: [20, 30, 0].map(value => ({value, label: `${value} %`})),
+};
+
+export const retentionField = {
+  label: 'Retention (optional)',
+  kind: 'amount',
+  suffix: '%',
+  optional: true,
+  hint: 'The share of each invoice that they hold back.',
+};
+
+export const releaseFields = {
+  firstReleaseOn: {
+    label: 'First half released on',
+    kind: 'day',
+    schema: job.firstReleaseOn,
+    optional: true,
+    hint: 'Usually at practical completion. It is not chased until you give a day.',
+  },
+  secondReleaseOn: {
+    label: 'Second half released on',
+    kind: 'day',
+    schema: job.secondReleaseOn,
+    optional: true,
+    hint: 'A year after the first, unless you change it.',
+  },
 };
 
 export const invoiceFields = {
@@ -32,7 +58,14 @@ export const invoiceFields = {
     schema: rules.customerReference,
   },
   detail: quoteFields.detail,
+  exchangeRate: {
+    label: 'Exchange rate',
+    kind: 'amount',
+    schema: rules.exchangeRate,
+    optional: true,
+  },
   cisRate: cisRateField,
+  retentionPercent: {...retentionField, schema: rules.retentionPercent},
   materialsCost: {
     label: 'What the materials cost you',
     kind: 'money',
@@ -71,14 +104,6 @@ export const earlyInvoiceForm = {
 };
 
 export const creditNoteForm = {
-  lowersPrice: {
-    label: 'What it does',
-    kind: 'segments',
-    options: [
-      {value: true, label: 'Lower the price'},
-      {value: false, label: 'Cancel billing'},
-    ],
-  },
   ...portionFields,
   description: {label: 'Reason (optional)', schema: rules.description},
 };
@@ -103,6 +128,15 @@ export const paymentFields = {
     hint: 'For you. The customer does not see it.',
   },
 };
+
+/** The part of a payment that goes to one invoice. */
+export const shareField = ({number}) => ({
+  label: `Towards ${number}`,
+  kind: 'money',
+  inPennies: true,
+  schema: priceField,
+  optional: true,
+});
 
 export const variationFields = {
   isOmission: {

@@ -15,6 +15,7 @@ export const moneyLists = {
       owed: 'Owed',
       overdue: 'Overdue',
       part_paid: 'Part paid',
+      retained: 'Retention',
       paid: 'Paid',
       draft: 'Draft',
       in_credit: 'In credit',
@@ -24,6 +25,7 @@ export const moneyLists = {
     },
     occasional: [
       'to_check',
+      'retained',
       'in_credit',
       'credit_notes',
       'credited',

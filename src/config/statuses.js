@@ -13,6 +13,7 @@ export const statusLooks = {
   declined: {label: 'Declined', tone: 'error'},
   expired: {label: 'Expired', tone: 'warning'},
   part_paid: {label: 'Part paid', tone: 'warning'},
+  retained: {label: 'Retention held', tone: 'neutral'},
   overdue: {label: 'Overdue', tone: 'error'},
   withdrawn: {label: 'Withdrawn', tone: 'neutral'},
   replaced: {label: 'Replaced', tone: 'neutral'},

@@ -1,7 +1,7 @@
 // What can be done with a job's invoices and credit notes, from any screen.
 import {
   cancellationFields,
-  draftCreditOf,
+  draftCreditLike,
   draftFinalOf,
   draftRevisionOf,
   earlyInvoiceFields,
@@ -13,11 +13,15 @@ import {
 import {newId} from '~utils/newId';
 import {useLatestBooks} from './useBooks';
 import {useDraftEditor} from './useDraftEditor';
-import {todayIn} from './useToday';
 
 export const useInvoiceActions = () => {
   const books = useLatestBooks();
   const {open, openDraft, deleteDraft} = useDraftEditor('invoice');
+  const openCredit = fields =>
+    openDraft(
+      fields,
+      draftCreditLike(jobFileIn(books(), fields.jobId), fields),
+    );
 
   return {
     openInvoice: open,
@@ -34,25 +38,15 @@ export const useInvoiceActions = () => {
 
     reviseInvoice: invoice => {
       const file = jobFileIn(books(), invoice.jobId);
-      const edit = invoiceRevisionEdit(
-        file,
-        invoice,
-        newId(),
-        todayIn(books()),
-      );
+      const edit = invoiceRevisionEdit(file, invoice, newId());
       return openDraft(edit.fields, draftRevisionOf(file.invoices, invoice));
     },
 
-    /** Settles a double: the customer holds both, so one is cancelled on paper. */
-    cancelInvoice: invoice =>
-      openDraft(
-        cancellationFields(invoice, 'Cancelled: this work was billed twice'),
-        draftCreditOf(jobFileIn(books(), invoice.jobId), invoice),
-      ),
+    /** The customer holds it, so it is cancelled on paper, by a credit note. */
+    cancelInvoice: (invoice, reason) =>
+      openCredit(cancellationFields(invoice, reason)),
 
-    creditExcess: file => {
-      const fields = excessCreditFields(file);
-      return openDraft(fields, draftCreditOf(file, {id: fields.invoiceId}));
-    },
+    creditExcess: (file, changeId) =>
+      openCredit(excessCreditFields(file, changeId)),
   };
 };

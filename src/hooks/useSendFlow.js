@@ -8,6 +8,7 @@ import {
   jobFileIn,
   messageFor,
   recordIn,
+  reminderFor,
   sendProblem,
   sendQueries,
   withoutFieldName,
@@ -70,11 +71,13 @@ export const useSendFlow = (type, id) => {
     });
   };
 
-  /** `template` is as a business's message is; `extra` gives it more fields. */
-  const startReminding = (template, extra) => {
+  const startReminding = () => {
     const {books, customer, today} = read();
-    const written = messageFor(books, type, id, today, {template, extra});
-    setSheet({...written, purpose: 'remind', customer});
+    setSheet({
+      ...reminderFor(books, type, id, today),
+      purpose: 'remind',
+      customer,
+    });
   };
 
   // The sheet stays up meanwhile: iOS will not present over one that is closing.

@@ -2,11 +2,12 @@
 import {doubleTap} from '~theme';
 
 let last = {};
+let ms = doubleTap.ms;
 
 // TalkBack's press, or a keyboard's, has no place or time, so it is never near another.
 // VoiceOver's comes as a touch, and takes two taps of its own.
 const followsLast = ({pageX, pageY, timestamp}) =>
-  timestamp - last.timestamp < doubleTap.ms &&
+  timestamp - last.timestamp < ms &&
   Math.hypot(pageX - last.pageX, pageY - last.pageY) < doubleTap.reach;
 
 export const oncePerDoubleTap = onPress => event => {
@@ -14,5 +15,11 @@ export const oncePerDoubleTap = onPress => event => {
     return null;
   }
   last = event.nativeEvent;
+  ms = doubleTap.ms;
   return onPress?.(event);
+};
+
+/** For a tap that is slow to show its result, and then brings something costly under the finger. */
+export const lengthenDoubleTap = () => {
+  ms = doubleTap.longMs;
 };

@@ -8,12 +8,16 @@ spot.hidden = true;
 
 let lifting;
 
+const liftAfter = ms => {
+  clearTimeout(lifting);
+  lifting = setTimeout(() => (spot.hidden = true), ms);
+};
+
 const cover = ({pageX, pageY}) => {
   const {ms, reach} = doubleTap;
   spot.style.cssText = `left: ${pageX - reach}px; top: ${pageY - reach}px; padding: ${reach}px`;
   spot.hidden = false;
-  clearTimeout(lifting);
-  lifting = setTimeout(() => (spot.hidden = true), ms);
+  liftAfter(ms);
 };
 
 export const oncePerDoubleTap = onPress => event => {
@@ -23,3 +27,5 @@ export const oncePerDoubleTap = onPress => event => {
   }
   onPress?.(event);
 };
+
+export const lengthenDoubleTap = () => liftAfter(doubleTap.longMs);

@@ -23,7 +23,7 @@ export const sizes = {
 };
 
 /** A tap this soon after another, and this near to it, is part of it. */
-export const doubleTap = {ms: 400, reach: 32};
+export const doubleTap = {ms: 400, longMs: 1500, reach: 32};
 
 /** Keeps content to a readable width on a wide window. */
 export const column = {

@@ -1,10 +1,11 @@
 // From what 0.1.0 stored to format 2.
+import {queueWithWhatIsBilled, withWhatIsBilled} from './billing.js';
 import {queueWithDraftLists, withDraftLists} from './drafts.js';
 import {withBases, withFieldVersions} from './versions.js';
 
 /** Takes and gives one business's `{type, id, fields, removed, asOf}`. It was last written by order `asOf`. */
 export const recordsToFormat2 = records =>
-  withDraftLists(records).map(withFieldVersions);
+  withWhatIsBilled(withDraftLists(records)).map(withFieldVersions);
 
 /**
  * Takes and gives a device's confirmed `records`, its `queue` in order, and its `kept` values by
@@ -12,6 +13,9 @@ export const recordsToFormat2 = records =>
  */
 export const storeToFormat2 = ({records, queue, kept}, asOf) => ({
   records: recordsToFormat2(records),
-  queue: withBases(queueWithDraftLists(records, queue), asOf),
+  queue: withBases(
+    queueWithWhatIsBilled(records, queueWithDraftLists(records, queue)),
+    asOf,
+  ),
   kept,
 });

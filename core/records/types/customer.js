@@ -24,6 +24,7 @@ export const customer = recordType({
     isContractor: flagField,
     cisRate: withDefault(percentField, 20),
     reverseCharge: flagField,
+    retentionPercent: withDefault(percentField, 0),
     createdAt: optional(instantField),
     deleted: flagField,
   },

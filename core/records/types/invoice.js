@@ -6,6 +6,7 @@ import {
   dayField,
   flagField,
   idField,
+  numberField,
   optional,
   percentField,
   priceField,
@@ -14,10 +15,13 @@ import {
 } from '../fields.js';
 import {quote} from './quote.js';
 
-/** How much of a job is billed early, or of an invoice credited. `gross` includes VAT. */
+/**
+ * How much of a job is billed early, or of an invoice credited. `gross` includes VAT.
+ * `changes` has no value: it credits what agreed changes have taken off the price.
+ */
 const portionSchema = z.looseObject({
-  basis: choiceField(['percent', 'net', 'gross']),
-  value: priceField,
+  basis: choiceField(['percent', 'net', 'gross', 'changes']),
+  value: withDefault(priceField, 0),
 });
 
 /** An invoice or a credit note. A null choice follows the job, customer or business. */
@@ -39,12 +43,17 @@ export const invoice = draftType('invoice', {
     // A credit note's invoice, and whether the job's price falls with it.
     invoiceId: optional(idField),
     lowersPrice: flagField,
+    // The one change that a credit note settles. Null settles them oldest first.
+    changeId: optional(idField),
     vatRate: optional(percentField),
     dueOn: optional(dayField),
     suppliedOn: optional(dayField),
     customerReference: textField(60),
     cisRate: optional(percentField),
     materialsCost: optional(priceField),
+    retentionPercent: optional(percentField),
+    // Pounds to one unit of its currency, for stating the VAT in sterling.
+    exchangeRate: optional(numberField(0.000001, 10000)),
     reverseCharge: optional(z.boolean({error: 'Give true or false.'})),
   },
 });

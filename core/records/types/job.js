@@ -1,4 +1,5 @@
 import {
+  dayField,
   idField,
   instantField,
   longTextField,
@@ -27,6 +28,9 @@ export const job = recordType({
     notes: longTextField,
     // Null follows the business's rate.
     vatRate: optional(percentField),
+    // When a contractor releases each half of the retention. The second is usually a year on.
+    firstReleaseOn: optional(dayField),
+    secondReleaseOn: optional(dayField),
     reviewRequestedAt: optional(instantField),
     // Who was asked. Null means the job's present customer.
     reviewCustomerId: optional(idField),

@@ -1,3 +1,5 @@
+import * as z from 'zod';
+
 import {toPenny} from '../../money/pennies.js';
 import {
   choiceField,
@@ -18,6 +20,8 @@ export const PAYMENT_METHODS = {
   other: 'Other',
 };
 
+export const MAX_PARTS = 100;
+
 export const moneyField = priceField
   .refine(amount => amount !== 0, 'Enter an amount above zero.')
   .refine(amount => toPenny(amount) === amount, 'Use at most two decimals.');
@@ -34,6 +38,13 @@ export const payment = jobRecordType({
     method: withDefault(choiceField(Object.keys(PAYMENT_METHODS)), 'bank'),
     note: textField(500),
     isRefund: flagField,
+    // A sum that pays several invoices is a payment on each, and each lists them all.
+    parts: withDefault(
+      z.array(z.looseObject({id: idField, jobId: idField})).max(MAX_PARTS),
+      [],
+    ),
+    // No money changed hands: one part takes credit off an invoice, and the other pays with it.
+    isCreditMove: flagField,
   },
 });
 

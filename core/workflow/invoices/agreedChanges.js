@@ -9,8 +9,9 @@ import {isUndone} from '../facts.js';
 import {chargedRateOf} from '../reverseCharge.js';
 import {letter} from '../sharing/letter.js';
 import {plainTotalRows} from '../totalRows.js';
-import {changeOf, changesOn, lineOfChange} from './changes.js';
-import {agreedWorkOf, standingFinalOf} from './jobAccount.js';
+import {standingFinalOf} from './bills.js';
+import {changeOf, lineOfChange} from './changes.js';
+import {agreedWorkOf, priceChangesOn} from './jobAccount.js';
 import {jobPriceOn, newRateInWords, withTodaysVat} from './todaysVat.js';
 
 // Its VAT is its effect on the job's, so the figures add up.
@@ -29,12 +30,12 @@ const asAgreedToday = (books, {jobId, price, isOmission, order = Infinity}) => {
   const terms = isBilled
     ? settled
     : withTodaysVat(file, settled, business, customer);
-  const earlier = changesOn(file).filter(change => change.order < order);
+  const earlier = priceChangesOn(file).filter(change => change.order < order);
   const amount = isOmission ? -price : price;
   const before = jobPriceOn(file, terms, earlier);
   const after = jobPriceOn(file, terms, [...earlier, {amount}]);
   return variationType.fields.asAgreed.parse({
-    ...{...terms, business, customer, job},
+    ...{...terms, business, customer, job, quoteId: agreed?.quoteIds[0]},
     isNewRate: chargedRateOf(terms) !== chargedRateOf(settled),
     vat: less(after.vat, before.vat),
     total: less(after.total, before.total),

@@ -18,6 +18,14 @@ export const addAmounts = all =>
 export const lessAmounts = (from, taken) =>
   eachFigure(name => less(from[name] ?? 0, taken[name]));
 
+export const withTotal = ({subtotal, vat}) => ({
+  subtotal,
+  vat,
+  total: sumOf([subtotal, vat]),
+});
+
+export const amountIn = all => sumOf(all.map(({amount}) => amount));
+
 /** What the materials among `lines` cost the tiler. One with no cost given counts at its price. */
 export const materialsIn = lines =>
   sumOf(

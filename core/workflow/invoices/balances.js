@@ -6,6 +6,7 @@ import {perFile} from '../../records/books.js';
 import {standingFacts} from '../facts.js';
 import {familyIdOf} from '../revisions.js';
 import {billsIn} from './bills.js';
+import {instalmentsOf, releaseDaysOf, retentionOf} from './retention.js';
 
 export const signedAmountOf = ({amount, isRefund}) =>
   isRefund ? -amount : amount;
@@ -25,8 +26,8 @@ const openBalance = (bill, payments) => {
   };
 };
 
-const carry = (from, to) => {
-  const amount = Math.min(from.credit, to.outstanding);
+const carry = (from, to, held) => {
+  const amount = Math.min(from.credit, Math.max(less(to.outstanding, held), 0));
   from.credit = less(from.credit, amount);
   from.paid = less(from.paid, amount);
   from.carriedOut = sumOf([from.carriedOut, amount]);
@@ -35,7 +36,10 @@ const carry = (from, to) => {
   to.carriedIn = sumOf([to.carriedIn, amount]);
 };
 
-/** Each bill with its `payments`, `paid`, `outstanding`, `credit`, `carriedIn` and `carriedOut`. */
+/**
+ * Each bill with its `payments`, `paid`, `outstanding`, `credit`, `carriedIn` and `carriedOut`.
+ * `instalments` are the parts of what is outstanding, and `dueAt` is the first one's day, or null.
+ */
 export const balancesOf = perFile(file => {
   const {bills, billOf} = billsIn(file.invoices);
   const payments = standingFacts(file, 'payments');
@@ -46,11 +50,16 @@ export const balancesOf = perFile(file => {
     ),
   );
   for (const from of balances.filter(({credit}) => credit > 0)) {
-    balances
-      .filter(to => to.currency === from.currency)
-      .forEach(to => carry(from, to));
+    const others = balances.filter(to => to.currency === from.currency);
+    others.forEach(to =>
+      carry(from, to, retentionOf(to.left.toPay, to.invoice.frozen)),
+    );
+    others.forEach(to => carry(from, to, 0));
   }
-  return balances;
+  return balances.map(balance => {
+    const instalments = instalmentsOf(balance, releaseDaysOf(file.job));
+    return {...balance, instalments, dueAt: instalments[0]?.dueAt ?? null};
+  });
 });
 
 /** The balance of an invoice's family. Null for a credit note, or before any send. */
@@ -74,33 +83,33 @@ export const sharesOfPayment = (file, payment) => {
     .filter(({amount}) => amount > 0);
 };
 
-/** The balances of the job's other invoices that are still to be paid. */
-export const owedBeside = (file, invoice) =>
-  balancesOf(file).filter(
-    ({familyId, outstanding}) =>
-      familyId !== familyIdOf(invoice) && outstanding > 0,
-  );
+export const owedInWords = ({invoice, outstanding, instalments, currency}) =>
+  `${formatMoney(outstanding, currency)} is ${instalments[0].isRetention ? 'held as retention' : 'still to pay'} on ${invoice.number}.`;
 
 /** For a customer, who would otherwise take one invoice's figure for all that they owe. */
 export const owedBesideInWords = (file, invoice) =>
-  owedBeside(file, invoice)
-    .map(
-      ({invoice: {number}, outstanding, currency}) =>
-        `${formatMoney(outstanding, currency)} is still to pay on ${number}.`,
+  balancesOf(file)
+    .filter(
+      ({familyId, outstanding}) =>
+        familyId !== familyIdOf(invoice) && outstanding > 0,
     )
+    .map(owedInWords)
     .join(' ');
 
 /** For a customer, who would otherwise pay twice what is already in. The invoice may be a draft. */
-export const paidAheadInWords = (file, invoice, {toPay, currency}) => {
+export const paidAheadInWords = (file, invoice, document) => {
+  const {toPay, currency} = document;
   const own = balanceOn(file, invoice);
   const held = balancesOf(file)
     .filter(other => other !== own && other.currency === currency)
     .map(({credit}) => credit);
   const paid = sumOf([own?.paid ?? 0, ...held]);
   const credited = own?.credits.map(({frozen}) => frozen.toPay) ?? [];
-  const left = less(toPay, sumOf([paid, ...credited]));
+  const owed = less(toPay, sumOf(credited));
+  const retention = retentionOf(owed, document);
+  const left = less(owed, sumOf([paid, retention]));
   return (
-    (paid > 0 || left < toPay) &&
-    `After what ${paid > 0 ? 'you have already paid' : 'has been credited'}, ${left > 0 ? formatMoney(left, currency) : 'nothing'} is left to pay on it.`
+    (paid > 0 || owed < toPay) &&
+    `After what ${paid > 0 ? 'you have already paid' : 'has been credited'}, ${left > 0 ? formatMoney(left, currency) : 'nothing'} is left to pay on it${retention > 0 ? ', apart from any retention' : ''}.`
   );
 };

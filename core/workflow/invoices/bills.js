@@ -2,8 +2,8 @@
 // latest revision together with its credit notes.
 import {perFile} from '../../records/books.js';
 import {isSent} from '../../records/draftType.js';
-import {familyIdOf} from '../revisions.js';
-import {amountsOf, lessAmounts} from './amounts.js';
+import {familyIdOf, sentFamilyOf} from '../revisions.js';
+import {amountIn, amountsOf, lessAmounts} from './amounts.js';
 
 export const isCreditNote = ({kind}) => kind === 'credit';
 
@@ -15,10 +15,11 @@ const latestVersions = invoices => {
   return [...new Map(sent.map(each => [familyIdOf(each), each])).values()];
 };
 
-const blankBill = invoice => {
+const blankBill = (invoice, firstSentOrder) => {
   const amounts = amountsOf(invoice);
   return {
     invoice,
+    firstSentOrder,
     familyId: familyIdOf(invoice),
     currency: invoice.frozen.currency,
     credits: [],
@@ -29,16 +30,17 @@ const blankBill = invoice => {
   };
 };
 
-/** Whether a credit note takes back billing, and leaves the job's price as it is. */
-export const cancelsBilling = note => !note.lowersPrice && note.subtotal > 0;
-
+// A note that only settles changes leaves its invoice standing, even if it takes all of it.
 const takeCredit = (bill, note) => {
   const amounts = amountsOf(note);
+  const {settles, left} = note.frozen;
   bill.credits.push(note);
   bill.left = lessAmounts(bill.left, amounts);
-  if (cancelsBilling(note)) {
+  if (!note.lowersPrice) {
     bill.billed = lessAmounts(bill.billed, amounts);
-    bill.isCancelled = bill.billed.subtotal <= 0;
+    bill.isCancelled ||=
+      note.subtotal > -amountIn(settles) &&
+      (note.subtotal === left?.subtotal || bill.billed.subtotal <= 0);
   }
 };
 
@@ -56,11 +58,12 @@ export const billedEntryOf = ({invoice, familyId, billed}) => ({
 export const takesOff = ({invoice}, familyId) =>
   invoice.frozen.billedBefore.some(earlier => earlier.familyId === familyId);
 
+export const isFinal = ({invoice, isCancelled}) =>
+  invoice.kind === 'final' && !isCancelled;
+
 /** The final invoice among `bills` that takes `bill` off the job, if there is one. */
 export const finalAfter = (bill, bills) =>
-  bills.find(
-    other => other.invoice.kind === 'final' && takesOff(other, bill.familyId),
-  );
+  bills.find(other => isFinal(other) && takesOff(other, bill.familyId));
 
 const areStrangers = (one, other) =>
   !takesOff(one, other.familyId) && !takesOff(other, one.familyId);
@@ -72,7 +75,7 @@ const areAlike = ({invoice: one}, {invoice: other}) =>
 // A final invoice bills the whole job, less what it lists. So whatever it does not
 // list would be billed twice.
 const rivalOf = (bill, standing) => {
-  const finals = standing.filter(({invoice}) => invoice.kind === 'final');
+  const finals = standing.filter(isFinal);
   if (bill.invoice.kind !== 'final' && finals.length > 0) {
     return finals.some(final => takesOff(final, bill.familyId))
       ? null
@@ -86,10 +89,7 @@ const rivalOf = (bill, standing) => {
 const flagDoubles = bills => {
   const live = bills.filter(({isCancelled}) => !isCancelled);
   const standing = [];
-  for (const bill of [
-    ...live.filter(({invoice}) => invoice.kind === 'final'),
-    ...live.filter(({invoice}) => invoice.kind !== 'final'),
-  ]) {
+  for (const bill of live.sort((a, b) => isFinal(b) - isFinal(a))) {
     const sameMoney = standing.filter(each => each.currency === bill.currency);
     bill.doubleOf = rivalOf(bill, sameMoney)?.invoice ?? null;
     if (!bill.doubleOf) {
@@ -104,12 +104,14 @@ const flagDoubles = bills => {
  * bill.left        its amounts after every credit note
  * bill.billed      how much of the job it covers: only cancelled billing comes off
  * bill.doubleOf    the invoice that already bills this, from another phone
- * standing         the bills that are neither cancelled nor doubles
+ * standing         those that count: no double, and a cancelled one only for a lower price given on it
  * surplusCredits   credit notes for more than was left, which do not count
  */
 export const billsIn = perFile(invoices => {
   const latest = latestVersions(invoices);
-  const bills = latest.filter(each => !isCreditNote(each)).map(blankBill);
+  const bills = latest
+    .filter(each => !isCreditNote(each))
+    .map(each => blankBill(each, sentFamilyOf(invoices, each)[0].sentOrder));
   const billOf = id => {
     const record = invoices.find(each => each.id === id);
     return record && bills.find(bill => bill.familyId === familyIdOf(record));
@@ -124,7 +126,10 @@ export const billsIn = perFile(invoices => {
     }
   }
   flagDoubles(bills);
-  const standing = bills.filter(bill => !bill.isCancelled && !bill.doubleOf);
+  const standing = bills.filter(
+    ({doubleOf, isCancelled, billed}) =>
+      !doubleOf && (!isCancelled || billed.subtotal > 0),
+  );
   return {bills, standing, surplusCredits, billOf};
 });
 
@@ -136,8 +141,12 @@ export const fileBeside = (file, record) => ({
   ),
 });
 
-export const billsBeside = (file, record) =>
-  billsIn(fileBeside(file, record).invoices);
+export const billsOn = (file, currency) =>
+  billsIn(file.invoices).standing.filter(bill => bill.currency === currency);
+
+export const standingFinalOf = file =>
+  billsIn(file.invoices).standing.findLast(isFinal)?.invoice ?? null;
 
 /** Once anything stands billed, it is too late for a deposit. */
-export const isBilled = file => billsIn(file.invoices).standing.length > 0;
+export const isBilled = file =>
+  billsIn(file.invoices).standing.some(bill => !bill.isCancelled);

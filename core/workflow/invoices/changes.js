@@ -2,11 +2,11 @@
 import * as z from 'zod';
 
 import {formatDay} from '../../calendar/index.js';
-import {idField, signedField} from '../../records/fields.js';
+import {idField, optional, signedField} from '../../records/fields.js';
 import {lineSchema, MAX_LINES} from '../../records/line.js';
 import {variation} from '../../records/types/variation.js';
 import {CHANGES_ROOM} from '../../pricing/rooms.js';
-import {isUndone, standingFacts} from '../facts.js';
+import {standingFacts} from '../facts.js';
 import {materialsIn} from './amounts.js';
 
 const {description, agreedOn, agreedBy} = variation.fields;
@@ -16,8 +16,8 @@ export const changesSchema = z
     z.object({
       id: idField,
       description,
-      agreedOn,
-      agreedBy,
+      agreedOn: optional(agreedOn),
+      agreedBy: optional(agreedBy),
       amount: signedField,
     }),
   )
@@ -42,21 +42,10 @@ export const changeOf = ({
 export const changesOn = file =>
   standingFacts(file, 'variations').map(changeOf);
 
-export const isListedOn = (final, {id}) =>
-  Boolean(final?.frozen.changes.some(change => change.id === id));
-
-/** `[{variation, order}]`, oldest first: what was agreed or taken back, and `final` does not allow for. */
-export const changesSince = (file, final) =>
-  file.variations
-    .filter(each => isListedOn(final, each) === isUndone(file, each))
-    .map(each => {
-      const undo = file.undos.find(({factId}) => factId === each.id);
-      return {variation: each, order: (undo ?? each).order};
-    })
-    .sort((a, b) => a.order - b.order);
-
 export const agreementInWords = change =>
-  `Agreed by ${change.agreedBy} on ${formatDay(change.agreedOn)}`;
+  change.agreedOn
+    ? `Agreed by ${change.agreedBy} on ${formatDay(change.agreedOn)}`
+    : '';
 
 export const takingBackInWords = ({amount}) =>
   `${amount < 0 ? 'The work goes back on' : 'It comes off'} the job’s price. An invoice or credit note already sent stays as it is.`;

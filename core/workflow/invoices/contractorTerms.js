@@ -18,7 +18,7 @@ const vatTermsOf = (customer, business) => {
 /** `{cis, vat}`, each a `{title, subtitle}`. `vat` is false where VAT does not come into it. */
 export const contractorTermsOf = (customer, business) => ({
   cis: {
-    title: `CIS ${customer.cisRate} %`,
+    title: `CIS ${customer.cisRate} %${customer.retentionPercent ? `, retention ${customer.retentionPercent} %` : ''}`,
     subtitle:
       customer.cisRate > 0
         ? 'Withheld on all but the cost of materials.'

@@ -1,19 +1,12 @@
 // How each kind of invoice starts, with nothing retyped.
-import {less, sumOf} from '../../money/pennies.js';
+import {grossShareOf} from '../../money/vat.js';
 import {isSent} from '../../records/draftType.js';
-import {acceptanceOf} from '../quotes/acceptance.js';
+import {acceptanceOf, quotedWorkOf} from '../quotes/acceptance.js';
+import {chargedRateOf} from '../reverseCharge.js';
 import {nameAmong, revisionEdit, sentFamilyOf} from '../revisions.js';
-import {addAmounts} from './amounts.js';
-import {billsIn, isBilled} from './bills.js';
-import {
-  agreedWorkOf,
-  isBilledOver,
-  jobAccountOf,
-  standingFinalOf,
-} from './jobAccount.js';
+import {billsIn, isBilled, standingFinalOf} from './bills.js';
 import {INVOICE_TITLES} from './invoiceWording.js';
-import {materialsChangedSince} from './materialsCost.js';
-import {listedOnFinal} from './restating.js';
+import {agreedWorkOf, jobAccountOf} from './jobAccount.js';
 
 // The agreed quantities stand, whatever is measured afterwards.
 const billedLinesOf = lines =>
@@ -27,98 +20,73 @@ const carriedOver = file => {
   const last = billsIn(file.invoices).standing.at(-1)?.invoice;
   return {
     jobId: file.job.id,
-    quoteId: acceptanceOf(file)?.quote.id ?? null,
+    quoteId: quotedWorkOf(file)?.quoteIds.at(-1) ?? null,
     vatRate: (agreedWorkOf(file) ?? last)?.vatRate ?? null,
     customerReference: last?.customerReference ?? '',
   };
 };
 
+/** With no quote, a cancelled invoice still gives its lines, so that nothing is retyped. */
 export const finalInvoiceFields = file => {
-  const agreed = agreedWorkOf(file);
+  const work =
+    agreedWorkOf(file) ??
+    billsIn(file.invoices).bills.findLast(
+      ({invoice}) => invoice.kind === 'final',
+    )?.invoice;
   return {
     ...carriedOver(file),
     kind: 'final',
     followsFinal: Boolean(standingFinalOf(file)),
-    lines: billedLinesOf(agreed?.lines ?? []),
-    discount: agreed?.discount ?? null,
-    detail: agreed?.detail ?? 'lines',
+    lines: billedLinesOf(work?.lines ?? []),
+    discount: work?.discount ?? null,
+    detail: work?.detail ?? 'lines',
   };
 };
 
-/** The deposit that the accepted quote asks for, until one is drafted or anything is billed. */
+/** The `{total}` of the deposit that was quoted, until one is drafted or anything is billed. */
 export const depositToBill = file => {
-  const accepted = acceptanceOf(file);
+  const total = quotedWorkOf(file)?.deposit;
   const isStarted =
     isBilled(file) ||
     file.invoices.some(each => each.kind === 'deposit' && !isSent(each));
-  return accepted?.deposit.total > 0 && !isStarted ? accepted.deposit : null;
+  return total > 0 && !isStarted ? {total} : null;
 };
 
 /** A deposit, or a stage once anything has been billed. */
 export const earlyInvoiceFields = file => {
   const isFirst = !isBilled(file);
-  const accepted = acceptanceOf(file);
+  const quoted = quotedWorkOf(file);
+  const asked = (isFirst && quoted?.deposit) || 0;
+  const percent = asked && acceptanceOf(file).depositPercent;
+  // Several quotes can each ask for their own share.
+  const isShare =
+    quoted &&
+    asked === grossShareOf(quoted.baseNet, percent, chargedRateOf(quoted));
   return {
     ...carriedOver(file),
     kind: isFirst ? 'deposit' : 'stage',
-    portion: {
-      basis: accepted ? 'percent' : 'gross',
-      value: (isFirst && accepted?.depositPercent) || 0,
-    },
+    portion: isShare
+      ? {basis: 'percent', value: percent}
+      : {basis: 'gross', value: asked},
   };
 };
 
-export const creditNoteFields = (invoice, choices) => ({
-  jobId: invoice.jobId,
-  kind: 'credit',
-  invoiceId: invoice.id,
-  lowersPrice: true,
-  portion: {basis: 'gross', value: 0},
-  customerReference: invoice.customerReference,
-  ...choices,
-});
-
-/** A credit note for all that is left of `invoice`, which leaves the job's price alone. */
-export const cancellationFields = (invoice, description = '') =>
-  creditNoteFields(invoice, {
-    lowersPrice: false,
-    portion: {basis: 'percent', value: 100},
-    description,
-  });
-
-// A revised final invoice takes in what has happened since, so a cost that was typed must too.
-const revisedMaterialsCost = (file, last) => {
-  if (last.kind !== 'final' || last.materialsCost === null) {
-    return last.materialsCost;
-  }
-  const {frozen} = last;
-  const {changes, billedBefore} = listedOnFinal(file, last, frozen.currency);
-  const whole = sumOf([
-    last.materialsCost,
-    addAmounts(frozen.billedBefore).materials,
-    materialsChangedSince(file, last, changes),
-  ]);
-  return Math.max(less(whole, addAmounts(billedBefore).materials), 0);
-};
-
-/** A revision is issued afresh, so a due date that has passed is counted again. */
-export const invoiceRevisionEdit = (file, invoice, recordId, today) => {
-  const last = sentFamilyOf(file.invoices, invoice).at(-1);
-  const edit = revisionEdit('invoice', last, recordId);
-  const dueOn = last.dueOn >= today ? last.dueOn : null;
-  const materialsCost = revisedMaterialsCost(file, last);
-  return {...edit, fields: {...edit.fields, dueOn, materialsCost}};
-};
+export const invoiceRevisionEdit = (file, invoice, recordId) =>
+  revisionEdit(
+    'invoice',
+    sentFamilyOf(file.invoices, invoice).at(-1),
+    recordId,
+  );
 
 export const draftFinalOf = file =>
   file.invoices.findLast(each => each.kind === 'final' && !isSent(each)) ??
   null;
 
-/** Until a final invoice stands, and again when it no longer covers the job. An excess is credited first. */
-export const hasMoreToBill = file =>
-  standingFinalOf(file)
-    ? jobAccountOf(file).unbilled.subtotal > 0
-    : !isBilledOver(file);
+/** Until the job's price has all been billed. A job with no price yet can always be invoiced. */
+export const hasMoreToBill = file => {
+  const account = jobAccountOf(file);
+  return !account || account.unbilled.subtotal > 0 || !isBilled(file);
+};
 
 /** The rate to use in place of `vatRate`, where the business has joined or left VAT since the job was priced; or null. */
 export const newVatRateOn = (file, {vatRate}, business) => {
@@ -137,28 +105,14 @@ export const newVatRateFor = (file, draft, document, business) =>
     ? null
     : newVatRateOn(file, document, business);
 
-/** The quote accepted since a draft took its lines, with the fields that catch it up; or null. */
-export const laterQuoteFor = (file, draft) => {
-  const accepted = acceptanceOf(file);
-  if (
-    draft.kind !== 'final' ||
-    !accepted ||
-    accepted.quote.id === draft.quoteId
-  ) {
-    return null;
-  }
-  const {quote, lines, discount, detail} = accepted;
+/** The fields that give a final draft the agreed lines, in place of its own. */
+export const agreedLinesFields = (file, draft) => {
+  const {quoteId, lines, discount, detail, vatRate} = finalInvoiceFields(file);
   const removalsOf = items => items.map(({id}) => ({id, remove: true}));
   return {
-    quote,
-    fields: {
-      quoteId: quote.id,
-      lines: [...removalsOf(draft.lines), ...billedLinesOf(lines)],
-      overrides: removalsOf(draft.overrides),
-      discount,
-      detail,
-      vatRate: null,
-    },
+    ...{quoteId, discount, detail, vatRate},
+    lines: [...removalsOf(draft.lines), ...lines],
+    overrides: removalsOf(draft.overrides),
   };
 };
 
@@ -168,9 +122,3 @@ export const invoiceNameOf = (file, invoice) =>
     invoice,
     `Draft ${INVOICE_TITLES[invoice.kind].toLowerCase()}`,
   );
-
-/** A cancellation of `invoice` that was started and not sent, or null. */
-export const draftCreditOf = (file, invoice) =>
-  file.invoices.findLast(
-    each => each.invoiceId === invoice.id && !each.lowersPrice && !isSent(each),
-  ) ?? null;

@@ -2,13 +2,19 @@
 import {formatDay} from '../../calendar/index.js';
 import {formatMoney} from '../../money/format.js';
 import {sumOf} from '../../money/pennies.js';
-import {familyIdOf} from '../revisions.js';
+import {familyIdOf, sentFamilyOf} from '../revisions.js';
 import {showsVat} from '../totalRows.js';
 import {addAmounts} from './amounts.js';
-import {billsIn, finalAfter, takesOff} from './bills.js';
+import {
+  billsIn,
+  billsOn,
+  fileBeside,
+  finalAfter,
+  isFinal,
+  takesOff,
+} from './bills.js';
 import {isLongAgo, pastDayProblem} from './days.js';
-import {otherBillsOf} from './invoiceContent.js';
-import {agreedWorkOf, jobAccountOf} from './jobAccount.js';
+import {jobAccountOf} from './jobAccount.js';
 
 const netInWords = (amount, document) =>
   `${formatMoney(amount, document.currency)}${showsVat(document) ? ' before VAT' : ''}`;
@@ -31,7 +37,9 @@ export const portionProblem = (document, draft) => {
   }
   // A credit note is withdrawn by revising it to nothing.
   if (subtotal < 0 || (subtotal === 0 && !(isCredit && draft.revisionOf))) {
-    return 'Enter an amount above zero.';
+    return draft.portion?.basis === 'changes'
+      ? 'Nothing is billed over the price now, so this is not needed.'
+      : 'Enter an amount above zero.';
   }
   return left && subtotal > left.subtotal
     ? `That is more than the ${leftInWords(document)} that there is to ${isCredit ? 'credit' : 'bill'}.`
@@ -47,16 +55,19 @@ const finalProblem = ({subtotal, total, billedBefore, ...document}) => {
     : 'This invoice comes to less than nothing. Check its prices.';
 };
 
-export const dueDateProblem = ({dueAt, issuedAt}) =>
-  dueAt < issuedAt
+/** A revision may keep a due date that has passed. */
+export const dueDateProblem = (file, draft, document) => {
+  const [{issuedAt} = document] = sentFamilyOf(file.invoices, draft);
+  return document.dueAt < issuedAt
     ? `The due date cannot be before the invoice date, ${formatDay(issuedAt)}.`
     : null;
+};
 
 // Other documents were worked out from this one's amount, and are locked.
 const dependantProblem = (document, file, draft) => {
   const {billOf, standing} = billsIn(file.invoices);
   const own = billOf(draft.id);
-  const final = standing.find(({invoice}) => invoice.kind === 'final');
+  const final = standing.find(isFinal);
   if (!own) {
     return final && document.kind !== 'final'
       ? `${final.invoice.number} is this job’s final invoice, so nothing more can be billed early.`
@@ -72,7 +83,7 @@ const dependantProblem = (document, file, draft) => {
   }
   const credited = sumOf(own.credits.map(note => note.subtotal));
   if (credited > 0 && !keepsTax) {
-    return `${number} has a credit note, so its VAT and CIS cannot change. Credit the rest, then bill it again.`;
+    return `${number} has a credit note, so its VAT and CIS cannot change. Cancel it, then bill it again.`;
   }
   return credited > 0 && credited > document.subtotal
     ? `${netInWords(credited, document)} has been credited on ${number}, which is more than this comes to.`
@@ -88,7 +99,7 @@ export const invoiceProblem = ({document, file, draft}) => {
     (document.kind === 'final'
       ? finalProblem(document)
       : portionProblem(document, draft)) ??
-    dueDateProblem(document) ??
+    dueDateProblem(file, draft, document) ??
     (isLongAgo(document.suppliedOn)
       ? 'Check the year of the supply date.'
       : null)
@@ -99,39 +110,65 @@ export const invoiceProblem = ({document, file, draft}) => {
 export const rivalFinalOf = (file, draft, {currency}) =>
   (draft.kind === 'final' &&
     !draft.followsFinal &&
-    otherBillsOf(file, draft, currency).find(
-      bill =>
-        bill.invoice.kind === 'final' && !takesOff(bill, familyIdOf(draft)),
+    billsOn(fileBeside(file, draft), currency).find(
+      bill => isFinal(bill) && !takesOff(bill, familyIdOf(draft)),
     )?.invoice) ||
   null;
 
-/** `{title, message}` to confirm before a final invoice goes, or null. */
-export const invoiceQuery = ({document, file, draft}) => {
-  const {kind, baseNet, total, billedBefore} = document;
-  if (kind !== 'final') {
-    return null;
-  }
-  const rival = rivalFinalOf(file, draft, document);
-  if (rival) {
-    return {
-      title: 'Send a second final invoice?',
-      message: `${rival.number} already bills this job. Only one of the two will count.`,
-    };
-  }
-  const agreed = draft.quoteId && agreedWorkOf(file);
-  if (agreed && baseNet > agreed.baseNet) {
-    return {
-      title: 'Bill more than was agreed?',
-      message: `These lines come to ${netInWords(baseNet, document)}, where ${netInWords(agreed.baseNet, document)} was agreed.`,
-    };
-  }
-  return total === 0 && billedBefore.length === 0
-    ? {
-        title: 'Send an invoice for nothing?',
-        message: 'Its lines come to zero, so it will count as paid.',
+export const differenceInWords = document =>
+  `These lines come to ${netInWords(document.baseNet, document)}, where ${netInWords(document.agreedNet, document)} was agreed.`;
+
+/** A UK VAT invoice in another currency must also give its VAT in pounds. */
+export const needsSterling = ({business, currency, vatRate}) =>
+  currency !== 'GBP' &&
+  vatRate > 0 &&
+  /^(GB|XI|\d{9}$)/i.test(business.vatNumber?.replace(/\s/g, '') ?? '');
+
+/** Each gives the `{title, message}` to confirm before a draft goes, if it applies. */
+export const INVOICE_QUERIES = [
+  ({document, file, draft}) => {
+    const rival = rivalFinalOf(file, draft, document);
+    return (
+      rival && {
+        title: 'Send a second final invoice?',
+        message: `${rival.number} already bills this job. Only one of the two will count.`,
       }
-    : null;
-};
+    );
+  },
+  ({document}) =>
+    document.difference && {
+      title: `Bill ${document.difference > 0 ? 'more' : 'less'} than was agreed?`,
+      message: `${differenceInWords(document)} The difference changes the job’s price, unless you cancel or revise this invoice.`,
+    },
+  ({document: {kind, total, billedBefore}}) =>
+    kind === 'final' &&
+    total === 0 &&
+    billedBefore.length === 0 && {
+      title: 'Send an invoice for nothing?',
+      message: 'Its lines come to zero, so it will count as paid.',
+    },
+  ({document: {kind, lowersPrice, subtotal, left}}) =>
+    kind === 'credit' &&
+    lowersPrice &&
+    subtotal === left?.subtotal && {
+      title: 'Let them off the whole invoice?',
+      message:
+        'This lowers the job’s price, so the work cannot be billed again. If the invoice was a mistake, cancel it instead.',
+    },
+  ({document}) =>
+    document.materials > document.subtotal && {
+      title: 'Do the materials cost more than the whole?',
+      message: `They are given as ${formatMoney(document.materials, document.currency)}, out of ${netInWords(document.subtotal, document)}, so no CIS comes off.`,
+    },
+  ({document}) =>
+    document.kind !== 'credit' &&
+    needsSterling(document) &&
+    !document.exchangeRate && {
+      title: 'Send it with no VAT in pounds?',
+      message:
+        'A UK VAT invoice must give its VAT in sterling. Add the exchange rate, under On the invoice.',
+    },
+];
 
 /** What an invoice must or should show and this one lacks: `[{name, of}]`. */
 export const missingDetailsOf = ({kind, business, customer, job, vatRate}) =>

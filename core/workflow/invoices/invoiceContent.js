@@ -1,178 +1,347 @@
-// What a draft invoice or credit note would say if it were sent today.
+// What a draft invoice or credit note would say if it were sent today. Each records
+// what it bills: the quotes, the changes, and the earlier invoices that it takes off.
+import isEqual from 'fast-deep-equal';
+
 import {addDays, dayAt} from '../../calendar/index.js';
 import {LARGEST_NUMBER} from '../../money/parseAmount.js';
-import {less, toPenny} from '../../money/pennies.js';
+import {less, sumOf, toPenny} from '../../money/pennies.js';
 import {priceLines} from '../../money/priceLines.js';
-import {netForPercent, netOfGross, shareOf} from '../../money/vat.js';
+import {grossShareOf, netOfGross, shareOf} from '../../money/vat.js';
+import {isSent} from '../../records/draftType.js';
 import {lineSchema} from '../../records/line.js';
 import {standingFacts} from '../facts.js';
-import {acceptanceOf} from '../quotes/acceptance.js';
+import {quotedWorkOf} from '../quotes/acceptance.js';
+import {isAccepted} from '../quotes/quoteStatus.js';
 import {chargedRateOf, mayReverseCharge} from '../reverseCharge.js';
 import {sentFamilyOf} from '../revisions.js';
-import {addAmounts, lessAmounts} from './amounts.js';
-import {billedEntryOf, billsBeside, billsIn, fileBeside} from './bills.js';
-import {changesOn} from './changes.js';
-import {agreedWorkOf} from './jobAccount.js';
-import {materialsCancelled, materialsCostOf} from './materialsCost.js';
+import {
+  addAmounts,
+  amountIn,
+  amountsOf,
+  lessAmounts,
+  materialsIn,
+} from './amounts.js';
+import {
+  billedEntryOf,
+  billsIn,
+  billsOn,
+  fileBeside,
+  finalAfter,
+  isFinal,
+} from './bills.js';
+import {
+  excessOn,
+  isCancellation,
+  materialsCredited,
+  settledBy,
+  settledInWords,
+} from './creditNotes.js';
+import {
+  agreedWorkOf,
+  jobAccountOf,
+  materialsCostOf,
+  priceChangesOn,
+  QUOTED,
+} from './jobAccount.js';
 import {priceWork} from './priceInvoice.js';
-import {listedOnFinal, portionRestatedBy} from './restating.js';
+import {releaseDaysOf} from './retention.js';
 
-const termsOf = ({business, customer, file, draft}) => {
-  const accepted = acceptanceOf(file);
+const NOTHING_BILLED = {
+  changes: [],
+  billedBefore: [],
+  quoteIds: [],
+  settles: [],
+  left: null,
+};
+
+const termsOf = ({business, customer, file, draft, sent}) => {
+  const quoted = quotedWorkOf(file);
   const earlier =
-    sentFamilyOf(file.invoices, draft).at(-1)?.frozen ??
-    accepted ??
-    billsBeside(file, draft).standing.findLast(
-      ({invoice}) => draft.followsFinal || invoice.kind !== 'final',
-    );
+    sent?.frozen ??
+    quoted ??
+    billsIn(file.invoices).standing.at(-1) ??
+    file.quotes.findLast(isSent)?.frozen;
   const vatRate =
-    draft.vatRate ?? accepted?.vatRate ?? file.job.vatRate ?? business.vatRate;
-  const {isContractor} = customer;
+    draft.vatRate ?? quoted?.vatRate ?? file.job.vatRate ?? business.vatRate;
+  const contractor = name =>
+    customer.isContractor ? (draft[name] ?? customer[name]) : null;
   return {
     vatRate,
     currency: earlier?.currency ?? business.currency,
-    cisRate: isContractor ? (draft.cisRate ?? customer.cisRate) : null,
+    cisRate: contractor('cisRate'),
+    retentionPercent: contractor('retentionPercent') || null,
     reverseCharge: mayReverseCharge(business, customer, vatRate)
-      ? (draft.reverseCharge ?? customer.reverseCharge)
+      ? contractor('reverseCharge')
       : null,
   };
 };
 
-/** The bills that stand beside a draft, in its currency. */
-export const otherBillsOf = (file, draft, currency) =>
-  billsBeside(file, draft).standing.filter(bill => bill.currency === currency);
-
-const completedOn = ({file, business}) => {
-  const move = standingFacts(file, 'moves').find(({to}) => to === 'complete');
-  return move && dayAt(move.createdAt, business.timeZone);
+// A revision stays on the quotes that it billed, while they stand and until it is given other lines.
+const quotesBilled = ({file, draft, sent, settled}, isAsSent) => {
+  const staysOnQuotes =
+    sent?.quoteId === draft.quoteId &&
+    sent.frozen.quoteIds.every(id => isAccepted(file, {id}));
+  if (isAsSent || staysOnQuotes) {
+    const {quoteIds, agreedNet, differenceInMaterials} = sent.frozen;
+    const moved = less(materialsIn(draft.lines), materialsIn(sent.lines));
+    return {
+      quoteIds,
+      agreedNet,
+      differenceInMaterials: sumOf([differenceInMaterials, moved]),
+    };
+  }
+  const quoted = quotedWorkOf(file);
+  return (
+    quoted && {
+      quoteIds: quoted.quoteIds,
+      agreedNet: less(
+        quoted.baseNet,
+        amountIn(settled.filter(({id}) => id === QUOTED)),
+      ),
+      differenceInMaterials: less(
+        materialsIn(draft.lines),
+        materialsIn(quoted.lines),
+      ),
+    }
+  );
 };
+
+/** All that the job's other invoices leave, but for what a revision's own credit notes have settled. */
+const listedToday = ({file, draft, own, settled}, {currency}) => {
+  const bills = billsOn(file, currency).filter(
+    bill => bill !== own && (!isFinal(bill) || draft.followsFinal),
+  );
+  // An early invoice from another phone is left out of the job until a final one lists it.
+  const unlisted = billsIn(file.invoices).bills.filter(
+    bill => own && bill.doubleOf === own.invoice && !isFinal(bill),
+  );
+  const changes = priceChangesOn(file, bills, settled);
+  const billedBefore = [...bills, ...unlisted].map(billedEntryOf);
+  const whole = materialsCostOf(draft.lines, changes, bills);
+  const notes = own?.credits.filter(
+    ({subtotal, frozen}) => subtotal === -amountIn(frozen.settles),
+  );
+  return {
+    changes,
+    billedBefore,
+    credited: notes?.length > 0 ? addAmounts(notes.map(amountsOf)) : null,
+    materials: less(whole, addAmounts(billedBefore).materials),
+  };
+};
+
+const listedAsSent = ({file, draft, sent: {frozen, lines}}) => ({
+  changes: frozen.changes,
+  credited: frozen.credited,
+  billedBefore: frozen.billedBefore.map(entry => ({
+    ...entry,
+    id: billsIn(file.invoices).billOf(entry.id)?.invoice.id ?? entry.id,
+  })),
+  materials: sumOf([
+    frozen.materials,
+    -frozen.materialsTypedOver,
+    materialsIn(draft.lines),
+    -materialsIn(lines),
+  ]),
+});
 
 const finalContent = (given, terms) => {
-  const {file, draft} = given;
-  const {changes, billedBefore} = listedOnFinal(file, draft, terms.currency);
-  const {billOf} = billsIn(file.invoices);
-  const bills = billedBefore.map(({id}) => billOf(id)).filter(Boolean);
+  const {business, file, draft, sent, own, isFixed, today} = given;
+  const current = listedToday(given, terms);
+  // An omission that is more than is left of the invoice is for a credit note to settle.
+  const hasRoom = () =>
+    sumOf([sent.frozen.baseNet, amountIn(current.changes)]) >=
+    sumOf([
+      addAmounts(current.billedBefore).subtotal,
+      sent.subtotal,
+      -own.left.subtotal,
+    ]);
+  const listed = own && (isFixed || !hasRoom()) ? listedAsSent(given) : current;
+  const typedOver =
+    sent && draft.materialsCost === sent.materialsCost
+      ? sent.frozen.materialsTypedOver
+      : less(draft.materialsCost ?? listed.materials, listed.materials);
+  const move = standingFacts(file, 'moves').find(({to}) => to === 'complete');
   return {
-    billedBefore,
-    changes,
-    suppliedOn: draft.suppliedOn ?? completedOn(given) ?? given.today,
-    materials: less(
-      materialsCostOf(file, draft.lines, bills, changes),
-      addAmounts(billedBefore).materials,
-    ),
+    ...listed,
+    ...quotesBilled(given, isFixed),
+    materials: sumOf([listed.materials, typedOver]),
+    materialsTypedOver: typedOver,
+    suppliedOn:
+      draft.suppliedOn ??
+      (move ? dayAt(move.createdAt, business.timeZone) : today),
   };
 };
 
-const netOf = ({basis, value}, whole, terms) => {
-  if (basis === 'percent') {
-    return netForPercent(whole, value, chargedRateOf(terms));
-  }
-  return basis === 'gross' && !terms.reverseCharge
-    ? netOfGross(value, terms.vatRate)
-    : toPenny(value);
-};
-
-/** The one line of a document that bills or credits a portion of `whole`, or keeps that of `restated`. */
+/** The one line that bills or credits a portion of `whole`. `share` is a percentage of it with VAT. */
 const portionContent = (
-  draft,
-  {whole, terms, usualWords, restated, ...job},
+  {portion, description, lines},
+  terms,
+  {whole, left, usualWords},
 ) => {
-  const {portion, description} = draft;
-  const {left} = restated?.frozen ?? job;
-  const lines = portion
-    ? [
-        {
-          ...lineSchema.parse({id: 'portion', unit: 'each'}),
-          description: description || usualWords,
-          // Past this it could not be priced, even to be refused.
-          unitPrice:
-            restated?.subtotal ??
-            Math.min(netOf(portion, whole, terms), LARGEST_NUMBER),
-        },
-      ]
-    : draft.lines;
-  const {subtotal} = priceLines({lines});
-  const materials = left ? shareOf(left.materials, subtotal, left.subtotal) : 0;
-  return {lines, discount: null, left, materials};
+  if (!portion) {
+    return {lines, left};
+  }
+  const rate = chargedRateOf(terms);
+  const share =
+    portion.basis === 'percent'
+      ? grossShareOf(whole, portion.value, rate)
+      : null;
+  const gross = portion.basis === 'gross' ? toPenny(portion.value) : share;
+  const isRest = left && gross === sumOf([left.subtotal, rate && left.vat]);
+  const net = gross === null ? toPenny(portion.value) : netOfGross(gross, rate);
+  const line = {
+    ...lineSchema.parse({id: 'portion', unit: 'each'}),
+    description: description || usualWords,
+    // Past this it could not be priced, even to be refused.
+    unitPrice: isRest ? left.subtotal : Math.min(net, LARGEST_NUMBER),
+  };
+  return {lines: [line], left, share};
 };
 
-const earlyContent = ({file, draft}, terms) => {
-  const bills = otherBillsOf(file, draft, terms.currency);
+const earlyContent = ({file: wholeFile, draft}, terms) => {
+  const file = fileBeside(wholeFile, draft);
+  const bills = billsOn(file, terms.currency);
   const billedBefore = bills.map(billedEntryOf);
   const agreed = agreedWorkOf(file);
-  const changes = changesOn(file);
+  const changes = priceChangesOn(file);
   const work = agreed && {
     ...priceWork({...agreed, changes, vatRate: terms.vatRate}, billedBefore),
-    materials: materialsCostOf(file, agreed.lines, bills),
+    materials: materialsCostOf(agreed.lines, changes, bills),
   };
+  const left = work && lessAmounts(work, addAmounts(bills.map(b => b.billed)));
   // A deposit is the share that the quote asked for, whatever has been added since.
   const isDeposit = draft.kind === 'deposit';
-  const share =
+  const percent =
     draft.portion?.basis === 'percent'
       ? `, ${draft.portion.value} % of the agreed price`
       : '';
-  const restated = portionRestatedBy(file, draft, terms);
+  const content = portionContent(draft, terms, {
+    left,
+    whole: (isDeposit ? agreed?.baseNet : work?.subtotal) ?? 0,
+    usualWords: `${isDeposit ? 'Deposit' : 'Stage payment'}${percent}`,
+  });
+  const materials = left
+    ? shareOf(left.materials, priceLines(content).subtotal, left.subtotal)
+    : 0;
   return {
-    billedBefore: restated?.frozen.billedBefore ?? billedBefore,
-    ...portionContent(draft, {
-      terms,
-      restated,
-      whole: (isDeposit ? agreed?.baseNet : work?.subtotal) ?? 0,
-      left: work && lessAmounts(work, addAmounts(bills.map(b => b.billed))),
-      usualWords: `${isDeposit ? 'Deposit' : 'Stage payment'}${share}`,
-    }),
+    ...content,
+    billedBefore,
+    materials,
+    quoteIds: agreed?.quoteIds ?? [],
   };
 };
 
 // A credit note takes its invoice's terms and addressee, whatever the job's are today.
-const creditContent = ({file, draft}, usualTerms) => {
-  const beside = fileBeside(file, draft);
-  const bill = billsIn(beside.invoices).billOf(draft.invoiceId);
-  const {vatRate, currency, cisRate, reverseCharge} =
+const creditContent = ({file: wholeFile, draft}, usualTerms) => {
+  const file = fileBeside(wholeFile, draft);
+  const {billOf, standing} = billsIn(file.invoices);
+  const bill = billOf(draft.invoiceId);
+  const left = bill?.left ?? null;
+  const {vatRate, currency, cisRate, reverseCharge, exchangeRate, customer} =
     bill?.invoice.frozen ?? usualTerms;
-  const terms = {vatRate, currency, cisRate, reverseCharge};
-  const restated = portionRestatedBy(file, draft, terms);
-  const content = portionContent(draft, {
+  const terms = {vatRate, currency, cisRate, reverseCharge, exchangeRate};
+  const maySettle =
+    !draft.lowersPrice && !isCancellation(draft) && standing.includes(bill);
+  const excess = maySettle
+    ? excessOn(file, draft.changeId)
+    : {subtotal: 0, materials: 0, changes: []};
+  const isForExcess = draft.portion?.basis === 'changes';
+  const value = Math.min(excess.subtotal, left?.subtotal ?? 0);
+  const content = portionContent(
+    isForExcess ? {...draft, portion: {basis: 'net', value}} : draft,
     terms,
-    restated,
-    whole: bill?.left.subtotal ?? 0,
-    left: bill?.left ?? null,
-    usualWords: draft.lowersPrice ? 'Agreed reduction' : 'Billing cancelled',
-  });
-  const {subtotal} = priceLines({lines: content.lines});
-  // A lower price does not change what the materials cost.
-  const cancelled =
-    bill && !draft.lowersPrice ? materialsCancelled(beside, bill, subtotal) : 0;
+    {
+      left,
+      whole: left?.subtotal ?? 0,
+      usualWords: isForExcess
+        ? settledInWords(settledBy(excess, value)) ||
+          'Billed over the agreed price'
+        : draft.lowersPrice
+          ? 'Agreed reduction'
+          : 'Invoice cancelled',
+    },
+  );
+  const {subtotal} = priceLines(content);
+  const unbilled = jobAccountOf(file)?.unbilled;
   return {
-    ...terms,
-    ...content,
-    customer: bill?.invoice.frozen.customer,
+    ...{...terms, ...content, customer, retentionPercent: null},
+    // The note that squares the job takes the last penny of its VAT.
+    ...(maySettle &&
+      subtotal === -unbilled?.subtotal && {share: -unbilled.total}),
+    settles: settledBy(excess, subtotal),
+    // A lower price does not change what the materials cost.
     materials:
-      restated?.materialsCost === null ? restated.frozen.materials : cancelled,
+      left && !draft.lowersPrice
+        ? materialsCredited(excess, left, subtotal)
+        : 0,
   };
 };
 
-const BY_KIND = {
-  deposit: earlyContent,
-  stage: earlyContent,
-  final: finalContent,
-  credit: creditContent,
+/** A revision that asks for the same portion of the same quotes is for the same amount. */
+const withAmountKept = ({file, draft, sent, own, isFixed}, content) => {
+  const same = name =>
+    isEqual(sent.frozen[name] || null, content[name] || null);
+  const counts =
+    sent &&
+    (own
+      ? !own.doubleOf
+      : !billsIn(file.invoices).surplusCredits.includes(sent));
+  if (
+    !(counts && draft.portion) ||
+    !['portion', 'lowersPrice', 'changeId', 'vatRate', 'reverseCharge'].every(
+      same,
+    ) ||
+    !(isFixed || same('quoteIds'))
+  ) {
+    return content;
+  }
+  const {left, share, settles, billedBefore, materials} = sent.frozen;
+  const [line] = sent.lines;
+  return {
+    ...{...content, left, share, settles, billedBefore},
+    ...(sent.materialsCost === null && {materials}),
+    lines: [
+      {
+        ...line,
+        description: same('description')
+          ? line.description
+          : content.lines[0].description,
+      },
+    ],
+  };
 };
 
-export const invoiceContent = given => {
-  const {business, draft, today} = given;
+export const invoiceContent = basis => {
+  const {business, file, draft, today} = basis;
+  const {billOf, standing} = billsIn(file.invoices);
+  const sent = sentFamilyOf(file.invoices, draft).at(-1);
+  const own = sent && billOf(sent.id);
+  // Other papers were worked out from the one that it revises.
+  const isFixed = own && (own.isCancelled || finalAfter(own, standing));
+  const settled = own?.credits.flatMap(({frozen}) => frozen.settles) ?? [];
+  const given = {...basis, sent, own, isFixed, settled};
   const terms = termsOf(given);
-  const content = {
-    ...draft,
-    ...terms,
-    dueAt: draft.dueOn ?? addDays(today, business.paymentTermsDays),
+  const blank = {
+    ...{...draft, ...terms, ...NOTHING_BILLED},
+    dueAt:
+      draft.dueOn ?? sent?.dueAt ?? addDays(today, business.paymentTermsDays),
     suppliedOn: draft.suppliedOn ?? today,
-    changes: [],
-    billedBefore: [],
-    left: null,
-    ...BY_KIND[draft.kind](given, terms),
+    releaseDays: terms.retentionPercent && releaseDaysOf(file.job),
   };
-  const materials = draft.materialsCost ?? Math.max(content.materials, 0);
+  const contentOf = draft.kind === 'credit' ? creditContent : earlyContent;
+  const content =
+    draft.kind === 'final'
+      ? {...blank, ...finalContent(given, terms)}
+      : {
+          ...withAmountKept(given, {
+            ...blank,
+            ...contentOf(given, terms),
+            discount: null,
+          }),
+          ...(draft.materialsCost !== null && {materials: draft.materialsCost}),
+        };
   // What materials cost is private, unless CIS needs it stated.
-  return {...content, materials: content.cisRate === null ? 0 : materials};
+  const materials =
+    content.cisRate === null ? 0 : Math.max(content.materials, 0);
+  return {...content, materials};
 };

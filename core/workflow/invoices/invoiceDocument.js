@@ -28,7 +28,8 @@ const {
   ...choices
 } = invoice.fields;
 
-const sum = withDefault(numberField(-LARGEST_NUMBER, LARGEST_NUMBER), 0);
+const figure = numberField(-LARGEST_NUMBER, LARGEST_NUMBER);
+const sum = withDefault(figure, 0);
 const amounts = {subtotal: sum, vat: sum, materials: sum};
 
 export const invoiceDocument = {
@@ -38,7 +39,23 @@ export const invoiceDocument = {
       ...documentFields,
       dueAt: dayField,
       materials: sum,
+      // The quotes that stood accepted, and what a final invoice's lines should come to by them.
+      quoteIds: z.array(idField).max(MAX_LINES).default([]),
+      agreedNet: optional(figure),
       changes: changesSchema,
+      // How far its materials are from the quotes', and from the cost that was worked out.
+      differenceInMaterials: sum,
+      materialsTypedOver: sum,
+      // How much of each agreed change a credit note settles.
+      settles: z
+        .array(z.object({id: idField, amount: figure}))
+        .max(MAX_LINES)
+        .default([]),
+      // How much of a revision its own credit notes have settled.
+      credited: optional(z.object({subtotal: sum, vat: sum})),
+      // What a portion comes to with VAT, where that is what was asked for.
+      share: optional(figure),
+      releaseDays: optional(z.array(optional(dayField)).length(2)),
       // What the job's other invoices had billed, as this one's phone knew it.
       billedBefore: z
         .array(

@@ -1,9 +1,10 @@
 import {perFile} from '../../records/books.js';
 import {isSent} from '../../records/draftType.js';
+import {standingFacts} from '../facts.js';
 import {isReplaced} from '../revisions.js';
 import {balanceOn, balancesOf} from './balances.js';
-import {billsIn, isCreditNote} from './bills.js';
-import {jobAccountOf, standingFinalOf} from './jobAccount.js';
+import {billsIn, isBilled, isCreditNote, standingFinalOf} from './bills.js';
+import {jobAccountOf} from './jobAccount.js';
 
 /** A revision keeps the payments of the invoice that it replaces. */
 export const paidAmountOf = (file, invoice) =>
@@ -13,25 +14,28 @@ export const outstandingOn = (file, invoice) =>
   balanceOn(file, invoice)?.outstanding ?? 0;
 
 export const isAwaitingPayment = status =>
-  ['sent', 'part_paid', 'overdue'].includes(status);
+  ['sent', 'part_paid', 'overdue', 'retained'].includes(status);
 
 const balanceStatus = (balance, today) => {
-  const {invoice, doubleOf, outstanding, paid, credits, left} = balance;
+  const {doubleOf, instalments, dueAt, paid, credits, left} = balance;
   if (doubleOf) {
     return 'double';
   }
-  if (outstanding === 0) {
+  if (instalments.length === 0) {
     return credits.length > 0 && left.subtotal === 0 ? 'credited' : 'paid';
   }
-  if (today > invoice.dueAt) {
+  if (dueAt && today > dueAt) {
     return 'overdue';
+  }
+  if (instalments[0].isRetention) {
+    return 'retained';
   }
   return paid > 0 ? 'part_paid' : 'sent';
 };
 
 /**
- * draft, sent, part_paid, paid, overdue, credited (in full), replaced or double.
- * A credit note that counts is issued.
+ * draft, sent, part_paid, paid, overdue, retained (all but its retention is paid),
+ * credited (in full), replaced or double. A credit note that counts is issued.
  */
 export const invoiceStatus = (file, invoice, today) => {
   if (!isSent(invoice)) {
@@ -47,13 +51,13 @@ export const invoiceStatus = (file, invoice, today) => {
   return balanceStatus(balanceOn(file, invoice), today);
 };
 
-/** How far billing has taken a job: 'paid', 'invoiced' or null. A deposit takes it nowhere. */
+/** How far billing has taken a job: 'paid', 'invoiced' or null. Billing up front counts once the work is done. */
 export const billingStageOf = perFile(file => {
-  if (!standingFinalOf(file)) {
+  const isCovered = jobAccountOf(file)?.unbilled.subtotal <= 0;
+  const isDone = standingFacts(file, 'moves').some(({to}) => to === 'complete');
+  if (!standingFinalOf(file) && !(isCovered && isDone && isBilled(file))) {
     return null;
   }
-  const isSettled =
-    balancesOf(file).every(({outstanding}) => outstanding === 0) &&
-    jobAccountOf(file).unbilled.subtotal <= 0;
-  return isSettled ? 'paid' : 'invoiced';
+  const isPaid = balancesOf(file).every(({outstanding}) => outstanding === 0);
+  return isPaid && isCovered ? 'paid' : 'invoiced';
 });

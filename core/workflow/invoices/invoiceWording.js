@@ -1,7 +1,7 @@
 // What an invoice or a credit note prints around its lines.
 import {formatLongDay} from '../../calendar/index.js';
 import {formatMoney} from '../../money/format.js';
-import {less, percentOf, sumOf} from '../../money/pennies.js';
+import {less, lineTotalOf, percentOf, sumOf} from '../../money/pennies.js';
 import {asCharged, reverseChargeInWords} from '../reverseCharge.js';
 import {sentFamilyOf} from '../revisions.js';
 import {plainTotalRows, showsVat} from '../totalRows.js';
@@ -9,6 +9,7 @@ import {addAmounts} from './amounts.js';
 import {billsIn} from './bills.js';
 import {lineOfChange} from './changes.js';
 import {linesShownOn} from './lumpSums.js';
+import {retentionOf} from './retention.js';
 
 export const INVOICE_TITLES = {
   deposit: 'Deposit invoice',
@@ -55,21 +56,41 @@ export const invoiceTotalRows = (document, file) => {
     const whole = {label: 'Job price', amount: work.subtotal};
     rows.splice(discountAmount > 0 ? 2 : 0, 0, whole, ...deductions);
   }
-  const isCredit = kind === 'credit';
-  if (cisRate === null) {
-    return [...rows, {...total, ...(isCredit && {label: 'Total credit'})}];
-  }
+  const retention = retentionOf(document.toPay, document);
+  const withheld = [
+    cisRate !== null && {
+      label: `CIS withheld ${cisRate} %`,
+      amount: 0 - document.withheld,
+    },
+    retention > 0 && {
+      label: `Retention ${document.retentionPercent} %`,
+      amount: -retention,
+    },
+  ].filter(Boolean);
+  const toPay = retention > 0 ? 'To pay now' : 'To pay';
   return [
     ...rows,
-    {...total, strong: false},
-    {label: `CIS withheld ${cisRate} %`, amount: 0 - document.withheld},
+    ...(withheld.length > 0 ? [{...total, strong: false}, ...withheld] : []),
     {
-      label: isCredit ? 'Total credit' : 'To pay',
-      amount: document.toPay,
+      label:
+        kind === 'credit'
+          ? 'Total credit'
+          : withheld.length > 0
+            ? toPay
+            : total.label,
+      amount: less(document.toPay, retention),
       strong: true,
     },
   ];
 };
+
+const retentionNote = ({releaseDays, toPay, ...document}, money) => {
+  const [first, second] = releaseDays ?? [];
+  return `The retention of ${money(retentionOf(toPay, document))} is due in two halves: ${first ? `on ${formatLongDay(first)}` : 'at practical completion'}, and ${second ? `on ${formatLongDay(second)}` : 'a year later'}.`;
+};
+
+const sterlingNote = ({vat, reverseVat, exchangeRate, currency}) =>
+  `The VAT in sterling is ${formatMoney(lineTotalOf({qty: exchangeRate, unitPrice: vat || reverseVat}), 'GBP')}, at £${exchangeRate} to 1 ${currency}.`;
 
 const billedBeforeNote = (document, money) => {
   const {work, billedBefore, reverseCharge} = document;
@@ -110,6 +131,8 @@ export const invoiceNotesOf = document => {
         ? `Reverse charge: Customer to account to HMRC for the VAT adjustment of ${money(-reverseVat)}.`
         : reverseChargeInWords(document, reverseVat)),
     document.cisRate > 0 && cisNote(document, money),
+    document.retentionPercent && retentionNote(document, money),
+    document.exchangeRate && sterlingNote(document),
   ].filter(Boolean);
 };
 
@@ -156,7 +179,12 @@ const billWording = (document, file, record) => ({
   facts: [
     fact('Supply date', formatLongDay(document.suppliedOn)),
     fact('Due', formatLongDay(document.dueAt)),
-    fact('Quote', withId(file.quotes, document.quoteId)?.number),
+    fact(
+      'Quote',
+      (document.quoteIds.length > 1 ? document.quoteIds : [document.quoteId])
+        .map(id => withId(file.quotes, id)?.number)
+        .join(', '),
+    ),
   ],
   panels: [
     {

@@ -1,101 +1,183 @@
-// What a job comes to, and how much of that has been billed.
-import {sumOf} from '../../money/pennies.js';
+// What a job comes to, and how much of that has been billed. Its price is the accepted
+// quotes, plus agreed changes, less the credit notes that lower it.
+import {less, sumOf} from '../../money/pennies.js';
+import {shareOf} from '../../money/vat.js';
 import {perFile} from '../../records/books.js';
-import {acceptanceOf} from '../quotes/acceptance.js';
-import {acceptedQuoteOf, decisionOn} from '../quotes/quoteStatus.js';
+import {isUndone} from '../facts.js';
+import {quotedWorkOf} from '../quotes/acceptance.js';
+import {isAccepted} from '../quotes/quoteStatus.js';
 import {asCharged} from '../reverseCharge.js';
 import {sentDocumentOf} from '../sharing/sentDocument.js';
-import {addAmounts, lessAmounts} from './amounts.js';
-import {billedEntryOf, billsIn} from './bills.js';
-import {changesOn} from './changes.js';
+import {
+  addAmounts,
+  amountIn,
+  lessAmounts,
+  materialsIn,
+  withTotal,
+} from './amounts.js';
+import {
+  billedEntryOf,
+  billsIn,
+  billsOn,
+  isFinal,
+  standingFinalOf,
+} from './bills.js';
+import {changeOf} from './changes.js';
 import {priceWork} from './priceInvoice.js';
 
-export const lastFinalIn = bills =>
-  bills.findLast(({invoice}) => invoice.kind === 'final')?.invoice ?? null;
+/** The id under which a credit note settles a quote that was revised to less. */
+export const QUOTED = 'quoted';
 
-export const standingFinalOf = file =>
-  lastFinalIn(billsIn(file.invoices).standing);
-
-const lastSettledOn = file => {
-  const quote = acceptedQuoteOf(file);
-  const order = quote ? decisionOn(file, quote).order : -1;
-  const final =
-    standingFinalOf(file) ?? lastFinalIn(billsIn(file.invoices).bills);
-  if (final?.sentOrder > order) {
-    return {...sentDocumentOf(final), order: final.sentOrder};
-  }
-  const accepted = acceptanceOf(file);
-  return (
-    accepted && {
-      ...accepted,
-      quoteId: quote.id,
-      baseNet: accepted.subtotal,
-      order,
-    }
-  );
+/** What a credit note settles where work was billed twice, and no change lies behind it. */
+export const REPEATED = {
+  id: 'repeated',
+  description: 'Also on an earlier invoice, and credited',
+  amount: 0,
+  materials: 0,
 };
 
-/**
- * The job's lines and terms as they were last settled, or null: the accepted
- * quote's, until a final invoice is sent. A cancelled one still gives its lines,
- * so that billing again needs no retyping.
- */
+/** The lines that were agreed, or null. With no quote they are the final invoice's. Tax follows the latest paper. */
 export const agreedWorkOf = perFile(file => {
-  const settled = lastSettledOn(file);
-  if (!settled) {
-    return null;
+  const quoted = quotedWorkOf(file);
+  const final = standingFinalOf(file);
+  const work = quoted ?? (final && {...sentDocumentOf(final), quoteIds: []});
+  const last =
+    final ??
+    billsIn(file.invoices).standing.findLast(bill => !bill.isCancelled)
+      ?.invoice;
+  if (!work || !last || quoted?.order > last.sentOrder) {
+    return work;
   }
-  const {quoteId, lines, discount, detail, currency, baseNet} = settled;
-  // A rate that the tiler chose on a deposit holds for the rest of the job.
-  const early =
-    !standingFinalOf(file) && billsIn(file.invoices).standing.at(-1)?.invoice;
-  const {vatRate, reverseCharge} =
-    early?.sentOrder > settled.order ? early : settled;
+  const {vatRate, reverseCharge, currency} = last.frozen;
+  return {...work, vatRate, reverseCharge, currency};
+});
+
+// What a final invoice's lines came to over or under the quotes. A revised quote restates the price.
+const differenceOn = (file, {invoice, familyId}) => {
+  const {difference, differenceInMaterials, quoteIds, customer} =
+    invoice.frozen;
   return {
-    quoteId,
-    lines,
-    discount,
-    detail,
-    vatRate,
-    reverseCharge,
-    currency,
-    baseNet,
+    id: familyId,
+    invoice,
+    description:
+      difference > 0 ? 'Invoiced above the quote' : 'Part of the quoted work',
+    amount: difference,
+    materials: differenceInMaterials,
+    agreedOn: invoice.issuedAt,
+    agreedBy: customer.name,
+    order: invoice.sentOrder,
+    isTakenBack: !quoteIds.every(id => isAccepted(file, {id})),
   };
+};
+
+/** Every change that was ever agreed. An invoice's difference stands only while it is among `bills`. */
+const everyChangeOn = (file, bills) => [
+  ...file.variations.map(each => ({
+    ...changeOf(each),
+    isTakenBack: isUndone(file, each),
+  })),
+  ...billsIn(file.invoices)
+    .bills.filter(({invoice}) => invoice.frozen.difference)
+    .map(bill => ({
+      ...differenceOn(file, bill),
+      ...(!(isFinal(bill) && bills.includes(bill)) && {isTakenBack: true}),
+    })),
+];
+
+// Each change with what is left of it after `entries`, which are `{id, amount}`.
+const changesLess = (all, entries) =>
+  all
+    .map(each => {
+      const amount = less(
+        each.isTakenBack ? 0 : each.amount,
+        amountIn(entries.filter(({id}) => id === each.id)),
+      );
+      const signed = each.amount < 0 ? -amount : amount;
+      const materials = shareOf(each.materials, signed, Math.abs(each.amount));
+      return {...each, amount, materials};
+    })
+    .filter(({amount}) => amount !== 0);
+
+/** The changes to the quoted price that stand beside `bills`, less what is `settled` already. */
+export const priceChangesOn = (
+  file,
+  bills = billsIn(file.invoices).standing,
+  settled = [],
+) => changesLess([...everyChangeOn(file, bills), REPEATED], settled);
+
+/** The changes that the final invoice does not bill, and that no credit note has settled. */
+export const unbilledChangesOn = perFile(file => {
+  const final = standingFinalOf(file);
+  if (!final) {
+    return [];
+  }
+  const {standing} = billsIn(file.invoices);
+  // A final invoice takes off the others as they stood after their credit notes.
+  const notes = standing.flatMap(({invoice, credits}) =>
+    credits.filter(
+      note => invoice === final || note.sentOrder > final.sentOrder,
+    ),
+  );
+  const all = everyChangeOn(file, standing);
+  const own = all.find(({invoice}) => invoice === final);
+  const quoted = {
+    id: QUOTED,
+    description: 'The revised quote',
+    amount: sumOf([
+      agreedWorkOf(file).baseNet,
+      own?.isTakenBack === false ? own.amount : 0,
+    ]),
+    materials: 0,
+  };
+  return changesLess(
+    [quoted, ...all.filter(each => each !== own)],
+    [
+      {id: QUOTED, amount: final.frozen.baseNet},
+      ...final.frozen.changes,
+      ...notes.flatMap(({frozen}) => frozen.settles),
+    ],
+  );
 });
 
-const chargedOf = (amounts, {reverseCharge}) =>
-  asCharged({...amounts, reverseCharge});
-
-const withTotal = ({subtotal, vat}) => ({
-  subtotal,
-  vat,
-  total: sumOf([subtotal, vat]),
-});
+/** What the materials of `lines` and `changes` cost, with any correction typed on `bills`. CIS is not withheld on it. */
+export const materialsCostOf = (lines, changes, bills) =>
+  sumOf([
+    materialsIn(lines),
+    ...changes.map(({materials}) => materials),
+    ...bills
+      .filter(isFinal)
+      .map(({invoice}) => invoice.frozen.materialsTypedOver),
+  ]);
 
 /**
- * `{currency, vatRate, price, reduced, billed, unbilled}`, the last four each with
- * its `subtotal`, `vat` and `total`; null until there is a price. `price` is
- * after changes and reductions, and is always `billed` plus `unbilled`.
- * VAT that is reverse charged is in none of them.
+ * `{currency, vatRate, price, reduced, billed, unbilled}`, the last four each with its
+ * `subtotal`, `vat` and `total`; null until there is a price. `price` is always `billed`
+ * plus `unbilled`, and VAT that is reverse charged is in none. `unbilledMaterials` is their cost.
  */
 export const jobAccountOf = perFile(file => {
   const agreed = agreedWorkOf(file);
   if (!agreed) {
     return null;
   }
-  const {currency, vatRate} = agreed;
-  const bills = billsIn(file.invoices).standing.filter(
-    bill => bill.currency === currency,
+  const {currency, vatRate, reverseCharge, lines} = agreed;
+  const bills = billsOn(file, currency);
+  const changes = priceChangesOn(file);
+  const work = priceWork({...agreed, changes}, bills.map(billedEntryOf));
+  const rest = lessAmounts(
+    {...work, materials: materialsCostOf(lines, changes, bills)},
+    addAmounts(bills.map(bill => bill.billed)),
   );
-  const work = priceWork(
-    {...agreed, changes: changesOn(file)},
-    bills.map(billedEntryOf),
-  );
-  const covered = addAmounts(bills.map(bill => bill.billed));
   const chargedOn = part =>
-    addAmounts(bills.map(bill => chargedOf(bill[part], bill.invoice.frozen)));
+    addAmounts(
+      bills.map(bill =>
+        asCharged({
+          ...bill[part],
+          reverseCharge: bill.invoice.frozen.reverseCharge,
+        }),
+      ),
+    );
   const billed = chargedOn('left');
-  const unbilled = chargedOf(lessAmounts(work, covered), agreed);
+  const unbilled = asCharged({...rest, reverseCharge});
   return {
     currency,
     vatRate,
@@ -103,6 +185,7 @@ export const jobAccountOf = perFile(file => {
     reduced: withTotal(lessAmounts(chargedOn('billed'), billed)),
     billed: withTotal(billed),
     unbilled: withTotal(unbilled),
+    unbilledMaterials: rest.materials,
   };
 });
 

@@ -1,7 +1,10 @@
 // The Money tab's lists, newest first. A row's facts are kept with its job's file,
 // so a search or a payment reads one job afresh and the rest from memory.
+import {EARLIEST_DAY} from '../../calendar/index.js';
 import {jobFilesIn, perFile, recordIn} from '../../records/books.js';
 import {customerKeyOf} from '../customers.js';
+import {documentOf} from '../freezing.js';
+import {acceptanceOf} from '../quotes/acceptance.js';
 import {quoteStatus} from '../quotes/quoteStatus.js';
 import {quotesAwaitingReply} from '../quotes/followUp.js';
 import {matcherFor, searchKeyOf} from '../search.js';
@@ -20,51 +23,67 @@ const rowOf = (file, record, groups, ...words) => ({
   key: searchKeyOf(file.job.title, file.job.siteAddress, ...words),
 });
 
-const documentRow = (file, record, groups) =>
+// Each amount and name that a row shows can be searched for.
+const documentRow = (file, record, groups, ...amounts) =>
   rowOf(
     file,
     record,
     groups,
     record.number,
     record.formerNumber,
-    record.total?.toFixed(2),
     record.customerReference,
+    record.frozen?.customer.name,
+    ...[record.total, ...amounts].map(amount => amount?.toFixed(2)),
   );
 
 const ROWS_OF = {
   invoices: (file, today) =>
     file.invoices.map(invoice => {
       const status = invoiceStatus(file, invoice, today);
-      return documentRow(file, invoice, [
+      const balance = balancesOf(file).find(each => each.invoice === invoice);
+      const groups = [
         status,
         isAwaitingPayment(status) && 'owed',
         isCreditNote(invoice) && 'credit_notes',
         invoicesToCheckOn(file).includes(invoice) && 'to_check',
-        balancesOf(file).some(
-          balance => balance.invoice === invoice && balance.credit > 0,
-        ) && 'in_credit',
-      ]);
+        balance?.credit > 0 && 'in_credit',
+      ];
+      return documentRow(
+        file,
+        invoice,
+        groups,
+        invoice.frozen?.toPay,
+        balance?.outstanding || null,
+      );
     }),
   quotes: (file, today) =>
     file.quotes.map(quote =>
-      documentRow(file, quote, [quoteStatus(file, quote, today)]),
+      documentRow(
+        file,
+        quote,
+        [quoteStatus(file, quote, today)],
+        acceptanceOf(file, quote)?.total,
+      ),
     ),
   payments: (file, today) =>
     balancesOf(file).flatMap(({invoice, payments}) =>
-      payments.map(payment => ({
-        ...rowOf(
-          file,
-          payment,
-          [monthOf(payment.paidOn) === monthOf(today) && 'month'],
-          invoice.number,
-          payment.amount.toFixed(2),
-          paymentInWords(payment),
-          payment.note,
-        ),
-        invoice,
-        // By the day that it was paid, and within a day as it was recorded.
-        day: payment.paidOn,
-      })),
+      payments
+        .filter(each => !each.isCreditMove)
+        .map(payment => ({
+          ...rowOf(
+            file,
+            payment,
+            [monthOf(payment.paidOn) === monthOf(today) && 'month'],
+            invoice.number,
+            invoice.frozen.customer.name,
+            payment.amount.toFixed(2),
+            paymentInWords(payment),
+            payment.note,
+          ),
+          invoice,
+          // By the day that it was paid, and within a day as it was recorded.
+          day: payment.paidOn,
+        })),
     ),
 };
 
@@ -110,16 +129,35 @@ export const moneyRowsIn = (books, list, today) => {
   );
 };
 
+// A draft's total follows the business and the customer too, so it is kept with the whole books.
+const draftKeysIn = perFile(books =>
+  perFile(({record, file}) => {
+    const type = file.quotes.includes(record) ? 'quote' : 'invoice';
+    const {total, toPay = total} = documentOf(
+      books,
+      type,
+      record,
+      EARLIEST_DAY,
+    );
+    return toPay.toFixed(2);
+  }),
+);
+
 /** The rows that `query` finds, by number, amount, job or customer. */
 export const findMoneyRows = (books, rows, query) => {
   if (query.trim() === '') {
     return rows;
   }
   // "£1,858.96" is sought as it is stored.
-  const matches = matcherFor(query.replace(/[£$€]|,(?=\d{3})/g, ''));
-  return rows.filter(({key, file}) => {
-    const customer = recordIn(books, 'customer', file.job.customerId);
-    return matches(`${key}|${customer ? customerKeyOf(customer) : ''}`);
+  const matches = matcherFor(query.replace(/[£$€−]|,(?=\d{3})/g, ''));
+  const hasDigit = /\d/.test(query);
+  return rows.filter(row => {
+    const customer = recordIn(books, 'customer', row.file.job.customerId);
+    const total =
+      hasDigit && row.groups.includes('draft') ? draftKeysIn(books)(row) : '';
+    return matches(
+      `${row.key}|${total}|${customer ? customerKeyOf(customer) : ''}`,
+    );
   });
 };
 

@@ -8,11 +8,11 @@ import {
   handoverQuery,
   hasMoreToBill,
   hasOldBankDetails,
-  invoiceReminderOf,
   jobAccountOf,
   messageFor,
   newVatRateFor,
   oldVatInWords,
+  reminderFor,
   revisionEdit,
   sumOf,
   totalsWithExtras,
@@ -155,7 +155,7 @@ test('so does one revised after joining or leaving VAT, or under the reverse cha
     const job = withDeposit(was);
     change(job);
     const extra = {id: 'extra', unitPrice: 100, optional: true};
-    job.accept({lines: [...oneLine(2000), extra]});
+    job.acceptRevision({lines: [...oneLine(2000), extra]});
     const {quote} = acceptanceOf(job.file());
     const amounts = rowsOn(job, quote).map(([, amount]) => amount);
     assert.deepEqual([amounts.pop(), sumOf(amounts)], [plain, plain]);
@@ -206,13 +206,14 @@ test('a final invoice says what a reverse-charge deposit really charged', () => 
 });
 
 test('a reminder gives today’s bank details', () => {
-  const {deposit, file, ledger} = withDeposit({bankDetails: 'Old Bank'});
+  const {deposit, become, ledger} = withDeposit({bankDetails: 'Old Bank'});
   const now = {bankDetails: 'New Bank'};
   assert.equal(hasOldBankDetails(deposit, {bankDetails: 'Old Bank'}), false);
   assert.equal(hasOldBankDetails(deposit, now), true);
-  assert.equal(
-    invoiceReminderOf(file(), deposit, now, ledger.today)[1].bank,
-    'New Bank',
+  become(now);
+  assert.match(
+    reminderFor(ledger.books, 'invoice', deposit.id, ledger.today).message,
+    /New Bank/,
   );
 });
 
@@ -233,6 +234,11 @@ test('moving a billed job is queried, and its credit note is addressed as the in
     'Zoë Example',
   );
   assert.equal(job.final().frozen.customer.name, 'Sam Sample');
+  const {books, today} = job.ledger;
+  assert.match(
+    reminderFor(books, 'invoice', job.deposit.id, today).message,
+    /^Hello Sam Sample,[^]*£120\.00 has been credited \(CN-0001\)\. £480\.00 is still/,
+  );
 });
 
 test('backing out names a deposit until it is credited and refunded', () => {
@@ -253,11 +259,15 @@ test('a quote revised to below its deposit is queried, and then leaves nothing t
   const titleFor = price =>
     job.queryOn(
       'quote',
-      job.ledger.add('quote', {jobId: job.jobId, lines: oneLine(price)}),
+      job.ledger.add('quote', {
+        jobId: job.jobId,
+        revisionOf: job.file().quotes[0].id,
+        lines: oneLine(price),
+      }),
     );
   assert.equal(titleFor(1000), undefined);
   assert.match(titleFor(999.99), /less than you have billed/);
-  job.accept({lines: oneLine(600)});
+  job.acceptRevision({lines: oneLine(600)});
   assert.equal(jobAccountOf(job.file()).unbilled.total, -480);
   assert.equal(hasMoreToBill(job.file()), false);
 });

@@ -1,22 +1,44 @@
-// Recording payments, and noticing one that two phones have both recorded.
+// Recording a customer's money against their invoices, and noticing slips in that.
 import {daysBetween, formatDay} from '../../calendar/index.js';
 import {formatMoney} from '../../money/format.js';
 import {less, sumOf} from '../../money/pennies.js';
-import {perFile} from '../../records/books.js';
-import {moneyField, PAYMENT_METHODS} from '../../records/types/payment.js';
-import {balanceOn, balancesOf, owedBeside} from './balances.js';
+import {jobFileIn, jobFilesOfCustomer, perFile} from '../../records/books.js';
+import {
+  MAX_PARTS,
+  moneyField,
+  PAYMENT_METHODS,
+} from '../../records/types/payment.js';
+import {undoEdit} from '../facts.js';
+import {sentFamilyOf} from '../revisions.js';
+import {amountIn} from './amounts.js';
+import {balanceOn, balancesOf, signedAmountOf} from './balances.js';
 import {billsIn} from './bills.js';
 import {pastDayProblem} from './days.js';
+import {payableOn} from './retention.js';
 
 export {moneyField, PAYMENT_METHODS};
 
 const DOUBLE_WITHIN_DAYS = 3;
 
-export const paymentEdit = (invoice, fields, recordId) => ({
-  type: 'payment',
-  recordId,
-  fields: {...fields, jobId: invoice.jobId, invoiceId: invoice.id},
-});
+/** A payment for each `{invoice, amount}`. Together they are one sum, with one receipt. */
+export const paymentEdits = (shares, fields, newId) => {
+  const parts = shares.map(({invoice}) => ({
+    id: newId(),
+    jobId: invoice.jobId,
+  }));
+  return shares.map(({invoice, ...share}, at) => ({
+    type: 'payment',
+    recordId: parts[at].id,
+    fields: {
+      ...{...fields, ...share, jobId: invoice.jobId, invoiceId: invoice.id},
+      parts: parts.length > 1 ? parts : [],
+    },
+  }));
+};
+
+/** The `{id, jobId}` of each payment in the sum that this one is part of. */
+export const partsOf = payment =>
+  payment.parts.length > 0 ? payment.parts : [payment];
 
 /** Two phones that vouch for one payment write the same record. */
 export const paymentCheckEdit = ({id, jobId}) => ({
@@ -25,27 +47,74 @@ export const paymentCheckEdit = ({id, jobId}) => ({
   fields: {jobId, paymentId: id},
 });
 
+const balancesOfCustomer = (books, {jobId, frozen}) =>
+  jobFilesOfCustomer(books, jobFileIn(books, jobId).job.customerId)
+    .flatMap(file => balancesOf(file))
+    .filter(({currency}) => currency === frozen.currency)
+    .sort((a, b) => a.firstSentOrder - b.firstSentOrder);
+
+/** The balances that a payment on `invoice` could go to: its own, then the customer's others, oldest first. */
+export const balancesToPay = (books, invoice) => {
+  const own = balanceOn(jobFileIn(books, invoice.jobId), invoice);
+  const others = balancesOfCustomer(books, invoice).filter(
+    each => each !== own && each.outstanding > 0,
+  );
+  return [own, ...others].slice(0, MAX_PARTS);
+};
+
+/** How much of `amount` goes to each balance: what is payable, then retention. The first holds any more as credit. */
+export const spreadOver = (balances, amount, today) => {
+  let left = amount;
+  const take = most => {
+    const taken = Math.min(left, most);
+    left = less(left, taken);
+    return taken;
+  };
+  return balances
+    .map(balance => take(payableOn(balance, today)))
+    .map((due, at) => sumOf([due, take(less(balances[at].outstanding, due))]))
+    .map((share, at) => (at === 0 ? sumOf([share, left]) : share));
+};
+
+/** `{from, amount}`: credit on another of the customer's jobs that could pay a balance; or null. */
+export const creditOfferedFor = (books, {invoice, outstanding}) => {
+  const held =
+    outstanding > 0 &&
+    balancesOfCustomer(books, invoice).find(({credit}) => credit > 0);
+  return held
+    ? {from: held.invoice, amount: Math.min(held.credit, outstanding)}
+    : null;
+};
+
+export const creditMoveEdits = ({from, amount}, invoice, paidOn, newId) =>
+  paymentEdits(
+    [{invoice: from, isRefund: true}, {invoice}],
+    {amount, paidOn, method: 'other', isCreditMove: true},
+    newId,
+  );
+
 const isSameSum = (one, other) =>
   one.amount === other.amount && Boolean(one.isRefund) === other.isRefund;
 
 const isSameTime = (one, other) =>
   Math.abs(daysBetween(one.paidOn, other.paidOn)) <= DOUBLE_WITHIN_DAYS;
 
-/** A payment on record that one about to be added to `invoice` would repeat, or null. */
-export const twinPaymentOf = (file, invoice, payment) =>
-  balanceOn(file, invoice).payments.find(
-    other => isSameSum(payment, other) && isSameTime(payment, other),
-  ) ?? null;
-
 /**
- * `[{payment, twin}]`: the same sum again on one invoice within a few days, or
- * anywhere on a job that it leaves overpaid.
+ * `[{payment, twin}]`: the same sum again on one invoice within a few days, or on a job
+ * that has had more than it was ever asked for. A credit note makes no payment a double.
  */
 export const doublePaymentsOn = perFile(file => {
   const balances = balancesOf(file);
-  const isOverpaid = balances.some(({credit}) => credit > 0);
-  const checked = new Set(file.paymentChecks.map(({paymentId}) => paymentId));
   const groups = balances.map(({payments}) => payments);
+  const asked = balances
+    .filter(({doubleOf}) => !doubleOf)
+    .map(({invoice}) =>
+      Math.max(
+        ...sentFamilyOf(file.invoices, invoice).map(({frozen}) => frozen.toPay),
+      ),
+    );
+  const isOverpaid = sumOf(groups.flat().map(signedAmountOf)) > sumOf(asked);
+  const checked = new Set(file.paymentChecks.map(({paymentId}) => paymentId));
   return (isOverpaid ? [groups.flat()] : groups).flatMap(payments =>
     payments
       .filter(({id}) => !checked.has(id))
@@ -71,75 +140,86 @@ export const paymentProblems = (balance, payment, today) => ({
     `Only ${formatMoney(balance.credit, balance.currency)} is held as credit.`,
 });
 
-// One transfer often settles a deposit and the final invoice together.
-const overpaymentQuery = (file, invoice, over) => {
-  const {outstanding, currency} = balanceOn(file, invoice);
-  const money = amount => formatMoney(amount, currency);
-  const others = owedBeside(file, invoice).filter(
-    each => each.currency === currency,
-  );
-  const owed = sumOf(others.map(each => each.outstanding));
-  const numbers = others.map(each => each.invoice.number).join(' and ');
-  const elsewhere = owed > 0 ? ` here, and ${money(owed)} on ${numbers}` : '';
-  const standing = `${money(outstanding)} is outstanding${elsewhere}.`;
-  if (over <= owed) {
-    return {
-      title: `Put ${money(over)} towards ${others.length > 1 ? 'the job’s other invoices' : numbers}?`,
-      message: standing,
-    };
-  }
-  return {
-    title: `Record ${money(less(over, owed))} more than is owed?`,
-    message: `${standing} The rest will be held as credit on this job.`,
-  };
+/** `{title, message}` to confirm before `shares`, each `{invoice, amount}`, are recorded; or null. */
+export const paymentQuery = (books, shares, {paidOn, isRefund}) => {
+  const money = amount =>
+    formatMoney(amount, shares[0].invoice.frozen.currency);
+  const doubts = shares.flatMap(({invoice, amount}) => {
+    const file = jobFileIn(books, invoice.jobId);
+    const {outstanding, payments} = balanceOn(file, invoice);
+    const payment = {amount, paidOn, isRefund};
+    const twin = payments.find(
+      other => isSameSum(payment, other) && isSameTime(payment, other),
+    );
+    const began = [file.job.createdAt.slice(0, 10), invoice.issuedAt].sort()[0];
+    return [
+      !isRefund &&
+        amount > outstanding && [
+          `Record ${money(less(amount, outstanding))} more than is owed?`,
+          `${money(outstanding)} is outstanding on ${invoice.number}. The rest will be held as their credit.`,
+        ],
+      twin && [
+        'Record the same amount again?',
+        `${money(amount)} is already on record for ${formatDay(twin.paidOn)}.`,
+      ],
+      paidOn < began && [
+        'Paid before the job began?',
+        `${formatDay(paidOn)} is before this job was added, on ${formatDay(began)}.`,
+      ],
+    ].filter(Boolean);
+  });
+  return doubts.length > 0
+    ? {title: doubts[0][0], message: doubts.map(([, text]) => text).join(' ')}
+    : null;
 };
 
-/** `{title, message}` to confirm before a payment is recorded, or null. */
-export const paymentQuery = (file, invoice, payment) => {
-  const {outstanding, currency} = balanceOn(file, invoice);
-  const money = amount => formatMoney(amount, currency);
-  const over = payment.isRefund ? 0 : less(payment.amount, outstanding);
-  const twin = twinPaymentOf(file, invoice, payment);
-  const repeat =
-    twin &&
-    `${money(twin.amount)} is already on record for ${formatDay(twin.paidOn)}.`;
-  if (over > 0) {
-    const {title, message} = overpaymentQuery(file, invoice, over);
-    return {title, message: `${message} ${repeat ?? ''}`.trim()};
-  }
-  return twin && {title: 'Record the same amount again?', message: repeat};
+/** `{edits, message}`. Money that was refunded or moved out of a payment is reversed with it. */
+export const reversalOf = (books, payment) => {
+  const parts = partsOf(payment).flatMap(({id, jobId}) =>
+    balancesOf(jobFileIn(books, jobId)).flatMap(balance =>
+      balance.payments
+        .filter(each => each.id === id)
+        .map(part => ({part, balance})),
+    ),
+  );
+  const refunds = parts.flatMap(({part, balance}) =>
+    !part.isRefund && part.amount > sumOf(balance.payments.map(signedAmountOf))
+      ? balance.payments.filter(
+          each => each.isRefund && each.order > part.order,
+        )
+      : [],
+  );
+  const money = amount => formatMoney(amount, parts[0]?.balance.currency);
+  const whole = payment.isCreditMove
+    ? payment.amount
+    : amountIn(parts.map(({part}) => part));
+  return {
+    edits: [payment, ...refunds].flatMap(partsOf).map(undoEdit),
+    message: [
+      `${money(whole)} will no longer count${parts.length > 1 ? `, on ${parts.map(({balance}) => balance.invoice.number).join(' and ')}` : ''}.`,
+      refunds.length > 0 &&
+        `Nor will the ${money(amountIn(refunds))} that was refunded or moved out of it.`,
+      'It stays on record, marked as reversed.',
+    ]
+      .filter(Boolean)
+      .join(' '),
+  };
 };
 
 /** Every payment ever recorded on an invoice or its revisions, reversed ones too. */
 export const paymentHistoryOf = (file, invoice) => {
   const {billOf} = billsIn(file.invoices);
   const bill = billOf(invoice.id);
-  return bill
-    ? file.payments.filter(({invoiceId}) => billOf(invoiceId) === bill)
-    : [];
+  return file.payments.filter(
+    ({invoiceId}) => bill && billOf(invoiceId) === bill,
+  );
 };
 
-export const paymentInWords = ({method, isRefund}) =>
-  isRefund
+export const paymentInWords = ({method, isRefund, isCreditMove}) => {
+  if (isCreditMove) {
+    return `Credit ${isRefund ? 'moved to' : 'from'} another job`;
+  }
+  return isRefund
     ? `Refund: ${PAYMENT_METHODS[method].toLowerCase()}`
     : PAYMENT_METHODS[method];
-
-export const hasOldBankDetails = ({frozen}, business) =>
-  frozen.business.bankDetails !== business.bankDetails;
-
-/** `[template, fields]` for `messageFor`. Today's bank details are a field, so their braces stay text. */
-export const invoiceReminderOf = (file, invoice, {bankDetails}, today) => {
-  const {paid, outstanding, currency} = balanceOn(file, invoice);
-  const money = amount => formatMoney(amount, currency);
-  const template = [
-    'Hello {customer},',
-    `A reminder that invoice {number} for {job} ${today > invoice.dueAt ? 'was' : 'is'} due on {date}. ${paid > 0 ? 'Thank you for the {paid} paid so far; ' : ''}{outstanding} is still to pay.`,
-    bankDetails && '{bank}\nReference: {number}',
-    'If it is already on its way, thank you, and please ignore this.',
-    'Thanks,\n{business}',
-  ];
-  return [
-    template.filter(Boolean).join('\n\n'),
-    {paid: money(paid), outstanding: money(outstanding), bank: bankDetails},
-  ];
 };

@@ -6,13 +6,12 @@ import {
   dayAt,
   doublePaymentsOn,
   findMoneyRows,
-  invoiceReminderOf,
-  messageFor,
   moneyRowsIn,
   paymentCheckEdit,
-  paymentEdit,
+  paymentEdits,
   paymentProblems,
   paymentQuery,
+  reminderFor,
 } from '../../index.js';
 import {oneLine, openBilledJob} from './testing/billedJob.js';
 
@@ -43,7 +42,7 @@ test('a payment is never edited, and must be whole pennies above zero', () => {
   const {job, invoice} = billed(275);
   const tryPaying = (amount, id = 'new') =>
     job.ledger.tryChange(
-      paymentEdit(invoice, {amount, paidOn: '2026-10-01'}, id),
+      paymentEdits([{invoice, amount}], {paidOn: '2026-10-01'}, () => id)[0],
     );
   assert.match(tryPaying(0).message, /^amount: Enter an amount above zero/);
   assert.match(tryPaying(1.005).message, /two decimals/);
@@ -55,7 +54,7 @@ test('an overpayment is queried, held as credit, and can be refunded', () => {
   const {job, invoice} = billed(275);
   const {today} = job.ledger;
   const queryOn = amount =>
-    paymentQuery(job.file(), invoice, {amount, paidOn: today});
+    paymentQuery(job.ledger.books, [{invoice, amount}], {paidOn: today});
   assert.equal(queryOn(330), null);
   assert.equal(queryOn(350).title, 'Record £20.00 more than is owed?');
   job.pay(invoice, 350);
@@ -169,16 +168,7 @@ for (const zone of [
     assert.deepEqual(job.takings().received.sums, pounds(100));
 
     const {books, today} = job.ledger;
-    const [template, extra] = invoiceReminderOf(
-      job.file(),
-      invoice,
-      job.ledger.get('business', 'business'),
-      today,
-    );
-    const {message} = messageFor(books, 'invoice', invoice.id, today, {
-      template,
-      extra,
-    });
+    const {message} = reminderFor(books, 'invoice', invoice.id, today);
     assert.match(
       message,
       /was due on 15 October 2026\. .*£100\.00.* £230\.00 is still to pay/,

@@ -2,10 +2,13 @@
 // them out again whatever has happened on the job since.
 import {less, percentOf, sumOf, toPenny} from '../../money/pennies.js';
 import {priceLines} from '../../money/priceLines.js';
-import {netOfGross, vatPartsOf} from '../../money/vat.js';
+import {vatPartsOf} from '../../money/vat.js';
 import {asCharged, chargedRateOf} from '../reverseCharge.js';
-import {addAmounts} from './amounts.js';
+import {addAmounts, amountIn, lessAmounts, withTotal} from './amounts.js';
 import {billedEntryOf} from './bills.js';
+
+// How far rounding on a job's other papers can move the VAT on this one.
+const ROUNDING = 0.03;
 
 const vatOn = (subtotal, vatRate, billed) => {
   const apart = addAmounts(
@@ -19,9 +22,8 @@ const vatOn = (subtotal, vatRate, billed) => {
  * `billed` has the `subtotal`, `vat` and `vatRate` of each invoice for a part of it.
  */
 export const priceWork = ({baseNet, changes, vatRate}, billed) => {
-  const subtotal = sumOf([baseNet, ...changes.map(({amount}) => amount)]);
-  const vat = vatOn(subtotal, vatRate, billed);
-  return {subtotal, vat, total: sumOf([subtotal, vat])};
+  const subtotal = sumOf([baseNet, amountIn(changes)]);
+  return withTotal({subtotal, vat: vatOn(subtotal, vatRate, billed)});
 };
 
 const chargedAmong = (bills, currency) =>
@@ -44,25 +46,16 @@ export const billedApartFrom = (terms, bills) => {
   return subtotal > 0 ? {subtotal, vat} : null;
 };
 
-// VAT worked out afresh on the rest could be a penny off the job's.
-const restOf = (work, billedBefore) => {
-  const billed = addAmounts(billedBefore);
-  return {
-    subtotal: less(work.subtotal, billed.subtotal),
-    vat: less(work.vat, billed.vat),
-  };
-};
-
-const portionOf = ({kind, portion, left, vatRate, reverseCharge}, work) => {
+// A share or a sum with VAT is exactly that, so its VAT is what the net leaves of it.
+const portionOf = ({kind, portion, share, left, reverseCharge}, work) => {
   const {subtotal} = work;
   if (subtotal === left?.subtotal) {
     return left;
   }
+  const gross = portion?.basis === 'gross' ? toPenny(portion.value) : share;
   const isGross =
-    portion?.basis === 'gross' &&
-    !reverseCharge &&
-    subtotal === netOfGross(portion.value, vatRate);
-  const vat = isGross ? less(toPenny(portion.value), subtotal) : work.vat;
+    gross && !reverseCharge && Math.abs(less(gross, work.total)) <= ROUNDING;
+  const vat = isGross ? less(gross, subtotal) : work.vat;
   const isCapped = kind === 'credit' && subtotal < left?.subtotal;
   return {subtotal, vat: isCapped ? Math.min(vat, Math.max(left.vat, 0)) : vat};
 };
@@ -80,7 +73,8 @@ const withheldFrom = (subtotal, {kind, left, cisRate, materials}) => {
 
 /**
  * Adds `subtotal`, `vat` and `total` as charged; `reverseVat`, which is stated and
- * not charged; the CIS `withheld`; and `toPay`. `work` is the job before deductions.
+ * not charged; the CIS `withheld`; and `toPay`. `work` is the job before deductions,
+ * and `difference` is how far the lines are from what was agreed.
  */
 export const priceInvoice = document => {
   const {kind, discount, reverseCharge} = document;
@@ -90,9 +84,18 @@ export const priceInvoice = document => {
   });
   const baseNet = base.subtotal;
   const takenOff = kind === 'final' ? document.billedBefore : [];
-  const work = priceWork({...document, baseNet}, takenOff);
+  // What a revision's own credit notes settled keeps its VAT, so that together they come to the job's.
+  const credited = document.credited ?? addAmounts([]);
+  const rest = priceWork(
+    {...document, baseNet: less(baseNet, credited.subtotal)},
+    takenOff,
+  );
+  const work = withTotal(addAmounts([rest, credited]));
+  // VAT worked out afresh on the rest could be a penny off the job's.
   const {subtotal, vat: arising} =
-    kind === 'final' ? restOf(work, takenOff) : portionOf(document, work);
+    kind === 'final'
+      ? lessAmounts(work, addAmounts(takenOff))
+      : portionOf(document, work);
   const vat = reverseCharge ? 0 : arising;
   const total = sumOf([subtotal, vat]);
   const withheld = withheldFrom(subtotal, document);
@@ -100,6 +103,7 @@ export const priceInvoice = document => {
     ...document,
     ...{lines, linesTotal, discountAmount, baseNet, work},
     ...{subtotal, vat, total, withheld},
+    difference: less(baseNet, document.agreedNet ?? baseNet),
     reverseVat: reverseCharge ? arising : 0,
     toPay: less(total, withheld),
   };

@@ -8,15 +8,21 @@ import {invoiceStatus} from './invoiceStatus.js';
 const creditedNumberOf = (file, note) =>
   billsIn(file.invoices).billOf(note.invoiceId)?.invoice.number ?? 'an invoice';
 
-const due = (file, {dueAt}, today) =>
-  dueAt === today ? 'Due today' : `Due ${formatDay(dueAt)}`;
+const due = (file, invoice, today) => {
+  const {dueAt} = balanceOn(file, invoice);
+  return dueAt === today ? 'Due today' : `Due ${formatDay(dueAt)}`;
+};
 
 const BY_STATUS = {
   draft: () => 'Not sent yet',
   sent: due,
   part_paid: due,
-  overdue: (file, {dueAt}, today) => {
-    const days = daysBetween(dueAt, today);
+  retained: (file, invoice, today) =>
+    balanceOn(file, invoice).dueAt
+      ? due(file, invoice, today)
+      : 'No release date yet',
+  overdue: (file, invoice, today) => {
+    const days = daysBetween(balanceOn(file, invoice).dueAt, today);
     return `${days} ${days === 1 ? 'day' : 'days'} overdue`;
   },
   paid: (file, invoice) => {

@@ -1,44 +1,67 @@
 // The paper for a payment or a refund. It has no number.
 import {formatLongDay} from '../../calendar/index.js';
 import {formatMoney} from '../../money/format.js';
-import {less, sumOf} from '../../money/pennies.js';
+import {less} from '../../money/pennies.js';
 import {jobFileIn, recordIn} from '../../records/books.js';
 import {PAYMENT_METHODS} from '../../records/types/payment.js';
 import {isUndone} from '../facts.js';
 import {letter} from '../sharing/letter.js';
-import {balanceOn, owedBesideInWords, sharesOfPayment} from './balances.js';
+import {amountIn} from './amounts.js';
+import {
+  balanceOn,
+  balancesOf,
+  owedInWords,
+  sharesOfPayment,
+} from './balances.js';
+import {partsOf} from './payments.js';
 
 const numbersOf = (invoices, joint) =>
   invoices.map(({number}) => number).join(joint);
 
-/** Where a payment went, as rows that add up to it. Empty if it all went to `invoice`. */
-const splitOf = (shares, payment, invoice) => {
-  const held = less(payment.amount, sumOf(shares.map(({amount}) => amount)));
-  const rows = shares.map(({invoice: {number}, amount}) => ({
-    label: `Paid on ${number}`,
-    words: `on ${number}`,
-    amount,
-  }));
-  if (rows.length > 0 && held > 0) {
-    return [
-      ...rows,
-      {label: 'Held as credit', words: 'held as credit', amount: held},
-    ];
-  }
-  return shares.some(share => share.invoice !== invoice) ? rows : [];
+/** Where a sum went, as rows that add up to it. Empty if it all went to `invoice`. */
+const splitOf = (shares, amount, invoice) => {
+  const held = less(amount, amountIn(shares));
+  const rows = [
+    ...shares.map(share => ({
+      label: `Paid on ${share.invoice.number}`,
+      amount: share.amount,
+    })),
+    ...(held > 0 ? [{label: 'Held as credit', amount: held}] : []),
+  ];
+  return rows.length > 1 || shares.some(share => share.invoice !== invoice)
+    ? rows
+    : [];
 };
 
-/** A printable with its `message`. Null for a payment on no sent invoice. */
+const standingOn = (balances, named, money) => {
+  const settled = balances.filter(
+    each => each.outstanding === 0 && named.includes(each.invoice),
+  );
+  return [
+    settled.length > 0 &&
+      `There is nothing more to pay on ${numbersOf(
+        settled.map(each => each.invoice),
+        ' or ',
+      )}.`,
+    ...balances.map(each => each.outstanding > 0 && owedInWords(each)),
+    ...balances.map(
+      ({credit}) => credit > 0 && `${money(credit)} is held to your credit.`,
+    ),
+  ]
+    .filter(Boolean)
+    .join(' ');
+};
+
+/** A printable with its `message`, for all the parts of a sum. Null for a payment on no sent invoice. */
 export const receiptOf = (books, type, id, today) => {
   const payment = recordIn(books, type, id);
-  const file = jobFileIn(books, payment.jobId);
+  const fileOf = ({jobId}) => jobFileIn(books, jobId);
   const paidOff = recordIn(books, 'invoice', payment.invoiceId);
-  const balance = paidOff && balanceOn(file, paidOff);
-  if (!balance) {
+  const invoice = paidOff && balanceOn(fileOf(payment), paidOff)?.invoice;
+  if (!invoice || payment.isCreditMove) {
     return null;
   }
-  const {invoice, outstanding, credit, currency} = balance;
-  const {business, customer, job, vatRate} = invoice.frozen;
+  const {business, customer, job, vatRate, currency} = invoice.frozen;
   const document = {
     type: 'receipt',
     currency,
@@ -47,31 +70,33 @@ export const receiptOf = (books, type, id, today) => {
     customer,
     job,
   };
-  const money = amount => formatMoney(amount, currency);
-  const {amount, isRefund} = payment;
-  const shares = sharesOfPayment(file, payment);
-  const split = splitOf(shares, payment, invoice);
+  const money = sum => formatMoney(sum, currency);
+  const parts = partsOf(payment).flatMap(
+    part => recordIn(books, type, part.id) ?? [],
+  );
+  const files = [...new Set(parts.map(fileOf))];
+  const amount = amountIn(parts);
+  const shares = parts.flatMap(part => sharesOfPayment(fileOf(part), part));
+  const split = splitOf(shares, amount, invoice);
   const splitInWords = split
-    .map(row => `${money(row.amount)} ${row.words}`)
+    .map(
+      row =>
+        `${money(row.amount)} ${row.label.replace('Paid ', '').replace('Held', 'held')}`,
+    )
     .join(', ');
   const named = [...new Set([invoice, ...shares.map(share => share.invoice)])];
-  const settled = named.filter(each => balanceOn(file, each).outstanding === 0);
-  const standing = [
-    settled.length > 0 &&
-      `There is nothing more to pay on ${numbersOf(settled, ' or ')}.`,
-    outstanding > 0 &&
-      `${money(outstanding)} is still to pay on ${invoice.number}.`,
-    owedBesideInWords(file, invoice),
-    credit > 0 && `${money(credit)} is held to your credit.`,
-  ]
-    .filter(Boolean)
-    .join(' ');
+  const standing = standingOn(
+    files.flatMap(file => balancesOf(file)),
+    named,
+    money,
+  );
+  const {isRefund, paidOn} = payment;
   return {
     document,
     title: isRefund ? 'Refund' : 'Receipt',
-    fileMark: `${invoice.number} ${payment.paidOn}`,
+    fileMark: `${invoice.number} ${paidOn}`,
     facts: [
-      {label: 'Date paid', value: formatLongDay(payment.paidOn)},
+      {label: 'Date paid', value: formatLongDay(paidOn)},
       {label: 'Method', value: PAYMENT_METHODS[payment.method]},
       {
         label: named.length > 1 ? 'Invoices' : 'Invoice',
@@ -79,17 +104,17 @@ export const receiptOf = (books, type, id, today) => {
       },
     ],
     totalRows: [
-      ...split.map(row => ({label: row.label, amount: row.amount})),
+      ...split,
       {label: isRefund ? 'Refunded' : 'Received', amount, strong: true},
     ],
     statements: [
-      isUndone(file, payment)
+      isUndone(fileOf(payment), payment)
         ? 'This entry was reversed, and no longer stands.'
         : `Balance on ${formatLongDay(today)}\n${standing}`,
     ],
     message: letter(
       document,
-      `${isRefund ? `${money(amount)} has been refunded` : `Thank you for your payment of ${money(amount)}`} for ${job.title}${splitInWords && ` (${splitInWords})`}. ${standing}`,
+      `${isRefund ? `${money(amount)} has been refunded` : `Thank you for your payment of ${money(amount)}`}${files.length > 1 ? '' : ` for ${job.title}`}${splitInWords && ` (${splitInWords})`}. ${standing}`,
     ),
   };
 };

@@ -57,7 +57,12 @@ export const balanceRowsOf = balance => {
       deduction(`Credit note ${note.number}`, note.frozen.toPay),
     ),
     deduction('Received', sumWhere(false)),
-    deduction('Refunded', -sumWhere(true)),
+    deduction(
+      payments.some(each => each.isRefund && each.isCreditMove)
+        ? 'Refunded or moved'
+        : 'Refunded',
+      -sumWhere(true),
+    ),
     deduction('Paid on another invoice', carriedIn),
     deduction('Put towards another invoice', -carriedOut),
   ].filter(Boolean);

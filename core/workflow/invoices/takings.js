@@ -4,13 +4,14 @@ import {gatherFromJobs, perShard} from '../../records/acrossJobs.js';
 import {perFile} from '../../records/books.js';
 import {balancesOf, signedAmountOf} from './balances.js';
 import {billsIn} from './bills.js';
-import {doublePaymentsOn} from './payments.js';
+import {doublePaymentsOn, partsOf} from './payments.js';
+import {overdueOn} from './retention.js';
 
 const inPennies = amount => Math.round(amount * 100);
 
 export const monthOf = day => day.slice(0, 7);
 
-/** The invoices and credit notes that hold a double for the tiler to settle. */
+/** The invoices and credit notes with a double, or a refund of more than was paid, for the tiler to settle. */
 export const invoicesToCheckOn = perFile(file => {
   const {bills, billOf, surplusCredits} = billsIn(file.invoices);
   return [
@@ -19,6 +20,9 @@ export const invoicesToCheckOn = perFile(file => {
       ...doublePaymentsOn(file).map(
         ({payment}) => billOf(payment.invoiceId).invoice,
       ),
+      ...balancesOf(file)
+        .filter(({paid}) => paid < 0)
+        .map(({invoice}) => invoice),
       ...surplusCredits,
     ]),
   ];
@@ -29,9 +33,9 @@ const newTally = () => ({count: 0, pennies: new Map()});
 const addPennies = ({pennies}, currency, more) =>
   pennies.set(currency, (pennies.get(currency) ?? 0) + more);
 
-const add = (tally, currency, amount) => {
+const add = (tally, currency, amount, counts = true) => {
   if (amount !== 0) {
-    tally.count += 1;
+    tally.count += Number(counts);
     addPennies(tally, currency, inPennies(amount));
   }
 };
@@ -48,10 +52,12 @@ const summaryOf = files => {
   const balances = files.flatMap(file => balancesOf(file));
   const byMonth = new Map();
   for (const {payments, currency} of balances) {
-    for (const payment of payments) {
+    for (const payment of payments.filter(each => !each.isCreditMove)) {
       const month = monthOf(payment.paidOn);
+      // A refund is no payment, and one sum is one payment however many invoices it pays.
+      const counts = !payment.isRefund && partsOf(payment)[0].id === payment.id;
       byMonth.set(month, byMonth.get(month) ?? newTally());
-      add(byMonth.get(month), currency, signedAmountOf(payment));
+      add(byMonth.get(month), currency, signedAmountOf(payment), counts);
     }
   }
   const open = balances.filter(each => each.outstanding > 0 || each.credit > 0);
@@ -62,10 +68,10 @@ const takingsFrom = (summaries, today) => {
   const month = monthOf(today);
   const [owed, overdue, credit, received] = Array.from({length: 4}, newTally);
   for (const {open, byMonth} of summaries) {
-    for (const {currency, invoice, outstanding, credit: held} of open) {
-      add(owed, currency, outstanding);
-      add(overdue, currency, today > invoice.dueAt ? outstanding : 0);
-      add(credit, currency, held);
+    for (const balance of open) {
+      add(owed, balance.currency, balance.outstanding);
+      add(overdue, balance.currency, overdueOn(balance, today));
+      add(credit, balance.currency, balance.credit);
     }
     const paid = byMonth.get(month);
     received.count += paid?.count ?? 0;

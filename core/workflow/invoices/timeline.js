@@ -11,7 +11,7 @@ import {paymentHistoryOf} from './payments.js';
 export const invoiceTimelineOf = (file, invoice) => {
   const money = amount => formatMoney(amount, invoice.frozen.currency);
   const paymentEvents = payment => {
-    const what = `${payment.isRefund ? 'Refund' : 'Payment'} of ${money(payment.amount)}`;
+    const what = `${payment.isCreditMove ? 'Move of credit' : payment.isRefund ? 'Refund' : 'Payment'} of ${money(payment.amount)}`;
     return [
       factEvent(payment, 'paid', `${what} recorded`),
       ...file.undos

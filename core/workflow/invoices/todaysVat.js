@@ -3,9 +3,8 @@ import {formatMoney} from '../../money/format.js';
 import {less} from '../../money/pennies.js';
 import {chargedRateOf, mayReverseCharge} from '../reverseCharge.js';
 import {billsIn} from './bills.js';
-import {changesOn} from './changes.js';
 import {newVatRateOn} from './drafts.js';
-import {agreedWorkOf, jobAccountOf} from './jobAccount.js';
+import {agreedWorkOf, jobAccountOf, priceChangesOn} from './jobAccount.js';
 import {priceAsCharged} from './priceInvoice.js';
 
 export const withTodaysVat = (file, terms, business, customer) => {
@@ -38,7 +37,7 @@ export const oldVatInWords = (file, business, customer) => {
     return null;
   }
   const terms = withTodaysVat(file, agreedWorkOf(file), business, customer);
-  const {total} = jobPriceOn(file, terms, changesOn(file));
+  const {total} = jobPriceOn(file, terms, priceChangesOn(file));
   const money = amount => formatMoney(amount, account.currency);
   return total === account.price.total
     ? null

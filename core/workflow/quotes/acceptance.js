@@ -1,10 +1,16 @@
 // What was agreed, for invoices to build on, and the edits that record an answer.
+import {sumOf} from '../../money/pennies.js';
 import {perFile} from '../../records/books.js';
 import {undoEdit} from '../facts.js';
 import {sentDocumentOf} from '../sharing/sentDocument.js';
 import {depositAskedOn} from './deposit.js';
 import {extrasProblem, extrasTaken, pricedWithExtras} from './extras.js';
-import {acceptedQuoteOf, decisionOn, decisionsOn} from './quoteStatus.js';
+import {
+  acceptedQuotesOf,
+  decisionOn,
+  decisionsOn,
+  quotesReplacedBy,
+} from './quoteStatus.js';
 
 /** What a quote comes to with these extras: `priceLines`' result and its `deposit`. */
 export const totalsWithExtras = (document, extraIds) => {
@@ -12,16 +18,7 @@ export const totalsWithExtras = (document, extraIds) => {
   return {...priced, deposit: depositAskedOn({...document, ...priced})};
 };
 
-/**
- * The job's accepted quote with its chosen extras, or null: `{quote, decision,
- * extras, lines, discount, vatRate, reverseCharge, currency, depositPercent,
- * deposit, detail, linesTotal, discountAmount, subtotal, vat, total}`.
- */
-export const acceptanceOf = perFile(file => {
-  const quote = acceptedQuoteOf(file);
-  if (!quote) {
-    return null;
-  }
+const acceptanceOn = (file, quote) => {
   const decision = decisionOn(file, quote);
   const document = sentDocumentOf(quote);
   const {discount, vatRate, currency, depositPercent, detail} = document;
@@ -37,11 +34,55 @@ export const acceptanceOf = perFile(file => {
     detail,
     ...totalsWithExtras(document, decision.extraIds),
   };
+};
+
+/** `acceptanceOf` for each accepted quote: the job's own, then any for more work. */
+export const acceptancesOf = perFile(file =>
+  acceptedQuotesOf(file).map(quote => acceptanceOn(file, quote)),
+);
+
+/**
+ * An accepted quote, or else the job's own, with its chosen extras; or null: `{quote,
+ * decision, extras, lines, discount, vatRate, reverseCharge, currency, depositPercent,
+ * deposit, detail, linesTotal, discountAmount, subtotal, vat, total}`.
+ */
+export const acceptanceOf = (file, quote) =>
+  acceptancesOf(file).find(each => !quote || each.quote.id === quote.id) ??
+  null;
+
+/** The accepted quotes as one piece of work, on the terms of the one accepted last; or null. */
+export const quotedWorkOf = perFile(file => {
+  const all = acceptancesOf(file);
+  if (all.length === 0) {
+    return null;
+  }
+  const sum = valueOf => sumOf(all.map(valueOf));
+  const order = Math.max(...all.map(({decision}) => decision.order));
+  const {vatRate, reverseCharge, currency} = all.find(
+    ({decision}) => decision.order === order,
+  );
+  const discounted = sum(each => each.discountAmount);
+  const discount = discounted > 0 ? {kind: 'amount', value: discounted} : null;
+  return {
+    ...{order, vatRate, reverseCharge, currency},
+    quoteIds: all.map(({quote}) => quote.id),
+    // Two quotes can have lines with the same id.
+    lines: all.flatMap(({lines}, at) =>
+      lines.map(line =>
+        at ? {...line, id: `${at}.${line.id.slice(-96)}`} : line,
+      ),
+    ),
+    discount: all.length > 1 ? discount : all[0].discount,
+    detail: all.find(({detail}) => detail !== 'lines')?.detail ?? 'lines',
+    baseNet: sum(each => each.subtotal),
+    deposit: sum(each => each.deposit.total),
+  };
 });
 
 /** The extras to start ticked: those already agreed, on this quote or the one that it revises. */
 export const extrasAgreedFor = (file, quote) => {
-  const agreed = decisionOn(file, quote) ?? acceptanceOf(file)?.decision;
+  const [replaced = quote] = quotesReplacedBy(file, quote);
+  const agreed = decisionOn(file, quote) ?? decisionOn(file, replaced);
   return extrasTaken(quote.lines, agreed?.extraIds ?? []).map(({id}) => id);
 };
 
@@ -70,11 +111,9 @@ export const answerProblem = (quote, {outcome, by, extraIds}) => {
     : {field: 'by', message: 'Type your name to accept.'};
 };
 
-/** What a quote comes to: with its chosen extras, if it is the accepted one. */
+/** What a quote comes to: with its chosen extras, if it is accepted. */
 export const worthOf = (file, quote, document) =>
-  acceptedQuoteOf(file)?.id === quote.id
-    ? acceptanceOf(file).total
-    : document.total;
+  acceptanceOf(file, quote)?.total ?? document.total;
 
 /** What the customer puts their name to. */
 export const acceptanceInWords = ({terms, business}) =>

@@ -1,12 +1,12 @@
-import {percentOf, sumOf} from '../../money/pennies.js';
-import {netForPercent} from '../../money/vat.js';
+import {less, percentOf} from '../../money/pennies.js';
+import {netOfGross} from '../../money/vat.js';
 import {chargedRateOf} from '../reverseCharge.js';
 
-/** The deposit as its invoice will bill it. */
+/** The deposit as its invoice will bill it: a share of the total, with its VAT worked back. */
 export const depositAskedOn = document => {
-  const {subtotal, depositPercent} = document;
-  const vatRate = chargedRateOf(document);
-  const net = netForPercent(subtotal, depositPercent, vatRate);
-  const vat = percentOf(net, vatRate);
-  return {subtotal: net, vat, total: sumOf([net, vat])};
+  const total =
+    document.statedDeposits?.[document.total] ??
+    percentOf(document.total, document.depositPercent);
+  const subtotal = netOfGross(total, chargedRateOf(document));
+  return {subtotal, vat: less(total, subtotal), total};
 };

@@ -9,7 +9,12 @@ import {
   nameAmong,
   sentFamilyOf,
 } from '../revisions.js';
-import {acceptedQuoteOf, decisionOn, quoteStatus} from './quoteStatus.js';
+import {
+  acceptedQuoteOf,
+  decisionOn,
+  isAccepted,
+  quoteStatus,
+} from './quoteStatus.js';
 
 /** The job's newest draft, or null. */
 export const draftQuoteOf = file =>
@@ -21,7 +26,7 @@ export const isTurnedDown = (file, quote) =>
 /** The version sent last, unless all since this accepted one were turned down. */
 export const versionToReviseOf = (file, quote) => {
   const family = sentFamilyOf(file.quotes, quote);
-  return acceptedQuoteOf(file)?.id === quote.id
+  return isAccepted(file, quote)
     ? family.findLast(each => !isTurnedDown(file, each))
     : family.at(-1);
 };

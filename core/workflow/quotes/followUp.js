@@ -88,6 +88,11 @@ export const expiryInWords = daysLeft =>
   ['Expires today', 'Expires tomorrow'][daysLeft] ??
   `Expires in ${daysLeft} days`;
 
+const agoInWords = (day, today) => {
+  const days = Math.max(0, daysBetween(day, today));
+  return ['today', 'yesterday'][days] ?? `${days} days ago`;
+};
+
 const LATEST_NEWS = {opened: 'Opened', reminded: 'Reminded'};
 
 /** The latest news of a waiting quote: "Opened yesterday", "Sent 4 days ago". */
@@ -99,7 +104,16 @@ export const followUpInWords = (file, quote, today, timeZone) => {
     return 'Not shared yet';
   }
   const day = news ? dayAt(news.createdAt, timeZone) : quote.issuedAt;
-  const days = Math.max(0, daysBetween(day, today));
-  const when = ['today', 'yesterday'][days] ?? `${days} days ago`;
-  return `${LATEST_NEWS[news?.kind] ?? 'Sent'} ${when}`;
+  return `${LATEST_NEWS[news?.kind] ?? 'Sent'} ${agoInWords(day, today)}`;
+};
+
+/** "Reminded yesterday", for any version of a quote or an invoice among `documents`; or null. */
+export const lastChasedInWords = (file, documents, today, timeZone) => {
+  const last = file.activities.findLast(
+    ({kind, documentId}) =>
+      kind === 'reminded' && documents.some(({id}) => id === documentId),
+  );
+  return last
+    ? `Reminded ${agoInWords(dayAt(last.createdAt, timeZone), today)}`
+    : null;
 };

@@ -8,6 +8,7 @@ import {productsIn} from '../../pricing/priceList.js';
 import {
   dayField,
   flagField,
+  idField,
   longTextField,
   optional,
   withDefault,
@@ -24,6 +25,7 @@ import {plainTotalRows} from '../totalRows.js';
 import {changeListOf, revisionNoteOf} from './changes.js';
 import {depositAskedOn} from './deposit.js';
 import {pricedWithExtras} from './extras.js';
+import {acceptedQuotesOf, quotesAddedToBy} from './quoteStatus.js';
 
 const {
   jobId,
@@ -78,6 +80,14 @@ const revisionStatement = (note, {detail}) =>
     ),
   ].join('\n');
 
+const moreWorkStatement = (file, {addsTo}) => {
+  const earlier = file.quotes.filter(({id}) => addsTo.includes(id));
+  return (
+    earlier.length > 0 &&
+    `This is for more work, on top of ${earlier.map(({number}) => number).join(' and ')}.`
+  );
+};
+
 const vatReversedOn = ({subtotal, vatRate, billedApart}) =>
   percentOf(Math.max(less(subtotal, billedApart?.subtotal ?? 0), 0), vatRate);
 
@@ -93,23 +103,37 @@ const describe = ({document, file, record}) => {
     statements: [
       document.reverseCharge &&
         reverseChargeInWords(document, vatReversedOn(document)),
+      moreWorkStatement(file, document),
       depositStatement(document),
       note && revisionStatement(note, document),
     ].filter(Boolean),
   };
 };
 
-const termsOf = (business, customer, file) => {
+const termsOf = (business, customer, file, draft) => {
   const {standing} = billsIn(file.invoices);
   const vatRate = file.job.vatRate ?? business.vatRate;
+  const addsTo = quotesAddedToBy(file, draft);
+  const beside = acceptedQuotesOf(file).find(
+    each => addsTo.length > 0 || each.frozen.addsTo.length > 0,
+  );
   const terms = {
     vatRate,
-    // What was billed could not be taken off a price in another currency.
-    currency: standing.at(-1)?.currency,
+    addsTo,
+    // A job has one currency, since its quotes and invoices are added up.
+    currency: (standing.at(-1) ?? beside?.frozen)?.currency,
     reverseCharge:
       customer.reverseCharge && mayReverseCharge(business, customer, vatRate),
   };
-  return {...terms, billedApart: billedApartFrom(terms, standing)};
+  const isMoreWork = addsTo.length > 0;
+  return {
+    ...terms,
+    billedApart: isMoreWork ? null : billedApartFrom(terms, standing),
+    changesNet: isMoreWork
+      ? 0
+      : sumOf(changesOn(file).map(({amount}) => amount)),
+    reduction: isMoreWork ? 0 : (jobAccountOf(file)?.reduced.total ?? 0),
+  };
 };
 
 export const quoteDocument = {
@@ -121,6 +145,10 @@ export const quoteDocument = {
       `A quote can offer up to ${MAX_EXTRAS} optional extras.`,
     ),
     reverseCharge: flagField,
+    // The quotes that stood accepted when it was first sent. It is for more work than those.
+    addsTo: withDefault(z.array(idField).max(MAX_EXTRAS), []),
+    // By the quote's total: a deposit that was printed as other than its exact share.
+    statedDeposits: optional(z.record(z.string().max(20), z.number())),
     // What the job had been billed at other VAT rates, so that the total is what will be paid.
     billedApart: optional(
       z.object({subtotal: z.number().positive(), vat: z.number()}),
@@ -137,9 +165,7 @@ export const quoteDocument = {
   series: () => 'Q',
   content: ({books, business, customer, file, draft, today}) => ({
     ...draft,
-    ...termsOf(business, customer, file),
-    changesNet: sumOf(changesOn(file).map(({amount}) => amount)),
-    reduction: jobAccountOf(file)?.reduced.total ?? 0,
+    ...termsOf(business, customer, file, draft),
     depositPercent: isBilled(file) ? 0 : draft.depositPercent,
     validUntil: addDays(today, business.quoteValidityDays),
     intro: business.intro,

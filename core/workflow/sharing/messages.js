@@ -6,9 +6,10 @@ import {isSent} from '../../records/draftType.js';
 import {DOCUMENT_TYPES} from '../documentTypes.js';
 import {printableOf} from '../freezing.js';
 import {owedBesideInWords, paidAheadInWords} from '../invoices/balances.js';
+import {invoiceReminderOf} from '../invoices/reminder.js';
 import {takeNumber} from '../numbering.js';
-import {worthOf} from '../quotes/acceptance.js';
-import {acceptedQuoteOf, decisionOn} from '../quotes/quoteStatus.js';
+import {acceptanceOf, worthOf} from '../quotes/acceptance.js';
+import {decisionOn} from '../quotes/quoteStatus.js';
 
 export const MESSAGE_FIELDS = [
   'customer',
@@ -81,7 +82,7 @@ export const messageFor = (books, type, id, today, {template, extra} = {}) => {
     ? record
     : takeNumber(books, {type, draft: record, series});
   const file = jobFileIn(books, record.jobId);
-  const isAccepted = acceptedQuoteOf(file)?.id === id;
+  const isAccepted = Boolean(acceptanceOf(file, record));
   const usual =
     (series === 'CN' && CREDIT_NOTE_MESSAGE) ||
     (isAccepted && ACCEPTED_QUOTE_MESSAGE) ||
@@ -114,6 +115,21 @@ export const messageFor = (books, type, id, today, {template, extra} = {}) => {
       ...extra,
     }),
   };
+};
+
+/** The same for a reminder, which greets whoever the job is for today. Null once an invoice has nothing to chase. */
+export const reminderFor = (books, type, id, today) => {
+  const record = recordIn(books, type, id);
+  const file = jobFileIn(books, record.jobId);
+  const {name} = recordIn(books, 'customer', file.job.customerId);
+  const {bankDetails} = businessIn(books);
+  const template =
+    type === 'quote'
+      ? QUOTE_REMINDER
+      : invoiceReminderOf(file, record, bankDetails, today);
+  // Today's bank details are a field, so their braces stay text.
+  const extra = {customer: name, bank: bankDetails};
+  return template && messageFor(books, type, id, today, {template, extra});
 };
 
 export const linkInWords = (file, record) =>

@@ -4,41 +4,49 @@ import {memo} from 'react';
 import {Card, IconButton, ListRow, Section} from '~components/Common';
 import {SendSheet} from '~components/Sending';
 import {
+  balanceOn,
   formatMoney,
   invoiceProgressOf,
-  invoiceReminderOf,
   jobFileIn,
-  outstandingOn,
+  lastChasedInWords,
   overdueInvoicesIn,
+  overdueOn,
+  sentFamilyOf,
 } from '~core';
 import {useInvoiceActions} from '~hooks/useInvoiceActions';
-import {useBusiness} from '~hooks/useBooks';
+import {useBusiness, useRecord} from '~hooks/useBooks';
 import {useSendFlow} from '~hooks/useSendFlow';
 
 const MOST_SHOWN = 3;
 
 const LateInvoice = memo(({file, invoice, today}) => {
   const {id, number, frozen} = invoice;
-  const business = useBusiness();
+  const {timeZone} = useBusiness();
+  const {name} = useRecord('customer', file.job.customerId) ?? frozen.customer;
   const flow = useSendFlow('invoice', id);
   const {openInvoice} = useInvoiceActions();
-  const owed = formatMoney(outstandingOn(file, invoice), frozen.currency);
+  const owed = formatMoney(
+    overdueOn(balanceOn(file, invoice), today),
+    frozen.currency,
+  );
+  const chased = lastChasedInWords(
+    file,
+    sentFamilyOf(file.invoices, invoice),
+    today,
+    timeZone,
+  );
   return (
     <>
       <ListRow
-        title={frozen.customer.name}
-        subtitle={`${number} · ${owed} · ${invoiceProgressOf(file, invoice, today)}`}
+        title={name}
+        subtitle={`${number} · ${owed} · ${invoiceProgressOf(file, invoice, today)}\n${chased ?? 'Not reminded yet'}`}
         onPress={() => openInvoice(id)}
         actions={
           <IconButton
             kind="tinted"
             icon={BellRing}
-            label={`Remind ${frozen.customer.name} about ${number}`}
-            onPress={() =>
-              flow.startReminding(
-                ...invoiceReminderOf(file, invoice, business, today),
-              )
-            }
+            label={`Remind ${name} about ${number}`}
+            onPress={flow.startReminding}
           />
         }
       />

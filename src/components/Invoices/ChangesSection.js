@@ -1,5 +1,6 @@
 // Extras and omissions agreed since the quote. They go on the final invoice.
 import FileDiff from 'lucide-react-native/icons/file-diff';
+import FileMinus from 'lucide-react-native/icons/file-minus';
 import Plus from 'lucide-react-native/icons/plus';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -9,13 +10,15 @@ import {useConfirm} from '~context/ConfirmContext';
 import {
   agreedWorkOf,
   agreementInWords,
-  changesOn,
+  excessOn,
   formatMoney,
+  priceChangesOn,
   takingBackInWords,
   undoEdit,
 } from '~core';
 import {useBusiness} from '~hooks/useBooks';
 import {useEdits} from '~hooks/useEdits';
+import {useInvoiceActions} from '~hooks/useInvoiceActions';
 import {useSharePaper} from '~hooks/useSharePaper';
 import {ChangeSheet} from './ChangeSheet';
 
@@ -23,16 +26,19 @@ export const ChangeRow = ({change, currency, onPress}) => (
   <ListRow
     title={change.description}
     titleLines={0}
-    subtitle={agreementInWords(change)}
+    subtitle={
+      change.invoice ? `On ${change.invoice.number}` : agreementInWords(change)
+    }
     value={`${change.amount > 0 ? '+' : ''}${formatMoney(change.amount, currency)}`}
     onPress={onPress}
   />
 );
 
-const ChangeMenu = ({change, currency, onClose}) => {
+const ChangeMenu = ({file, change, currency, onClose}) => {
   const confirm = useConfirm();
   const {commit} = useEdits();
   const sharePaper = useSharePaper();
+  const {creditExcess} = useInvoiceActions();
   const takeBack = async () =>
     (await confirm({
       title: 'Take this change back?',
@@ -45,6 +51,12 @@ const ChangeMenu = ({change, currency, onClose}) => {
       title={`${change.amount < 0 ? 'Omission' : 'Extra'} of ${formatMoney(Math.abs(change.amount), currency)}`}
       onClose={onClose}
       items={[
+        excessOn(file, change.id).subtotal > 0 && {
+          label: 'Credit it',
+          subtitle: 'It was agreed after the invoice went',
+          icon: FileMinus,
+          onPress: () => creditExcess(file, change.id),
+        },
         {
           label: 'Share with the customer',
           icon: Share2,
@@ -58,9 +70,10 @@ const ChangeMenu = ({change, currency, onClose}) => {
 
 export const ChangesSection = ({file}) => {
   const business = useBusiness();
+  const {openInvoice} = useInvoiceActions();
   const [open, setOpen] = useState(null);
   const agreed = agreedWorkOf(file);
-  const changes = changesOn(file);
+  const changes = priceChangesOn(file);
   if (!agreed && changes.length === 0) {
     return null;
   }
@@ -86,12 +99,14 @@ export const ChangesSection = ({file}) => {
           <ChangeRow
             key={change.id}
             {...{change, currency}}
-            onPress={() => setOpen(change)}
+            onPress={() =>
+              change.invoice ? openInvoice(change.invoice.id) : setOpen(change)
+            }
           />
         ))}
       </Card>
       {open === 'new' && <ChangeSheet {...{file, currency, onClose}} />}
-      {open?.id && <ChangeMenu change={open} {...{currency, onClose}} />}
+      {open?.id && <ChangeMenu change={open} {...{file, currency, onClose}} />}
     </Section>
   );
 };

@@ -1,6 +1,7 @@
 // What two phones have both done, for the tiler to settle.
 import {Notice} from '~components/Common';
 import {
+  balanceOn,
   billsIn,
   doublePaymentsOn,
   formatDay,
@@ -14,7 +15,8 @@ const DoubleInvoice = ({invoice, rival}) => {
   const {cancelInvoice} = useInvoiceActions();
   const keeping = (kept, other) => ({
     label: `Keep ${kept.number}`,
-    onPress: () => cancelInvoice(other),
+    onPress: () =>
+      cancelInvoice(other, 'Cancelled: this work was billed twice'),
   });
   return (
     <Notice
@@ -26,8 +28,8 @@ const DoubleInvoice = ({invoice, rival}) => {
   );
 };
 
-const DoublePayment = ({file, invoice, payment, twin}) => {
-  const {reverse, keep} = usePayments(file, invoice);
+const DoublePayment = ({invoice, payment, twin}) => {
+  const {reverse, keep} = usePayments(invoice);
   const days = [...new Set([twin.paidOn, payment.paidOn])].map(formatDay);
   return (
     <Notice
@@ -56,19 +58,36 @@ const SurplusCredit = ({note}) => {
   );
 };
 
+const SurplusRefund = ({invoice, balance}) => {
+  const {reverse} = usePayments(invoice);
+  const refund = balance.payments.findLast(({isRefund}) => isRefund);
+  return (
+    <Notice
+      tone="warning"
+      title="Refunded more than was paid"
+      text={`${formatMoney(-balance.paid, balance.currency)} more has gone back on ${invoice.number} than came in, so it is added to what they owe.`}
+      actions={[
+        {label: 'Reverse the last refund', onPress: () => reverse(refund)},
+      ]}
+    />
+  );
+};
+
 export const InvoiceDoubles = ({file, invoice}) => {
   const {billOf, surplusCredits} = billsIn(file.invoices);
   const bill = billOf(invoice.id);
+  const balance = balanceOn(file, invoice);
   return (
     <>
       {bill?.doubleOf && (
         <DoubleInvoice invoice={invoice} rival={bill.doubleOf} />
       )}
       {surplusCredits.includes(invoice) && <SurplusCredit note={invoice} />}
+      {balance?.paid < 0 && <SurplusRefund {...{invoice, balance}} />}
       {doublePaymentsOn(file)
         .filter(({payment}) => billOf(payment.invoiceId) === bill)
         .map(pair => (
-          <DoublePayment key={pair.payment.id} {...{file, invoice}} {...pair} />
+          <DoublePayment key={pair.payment.id} invoice={invoice} {...pair} />
         ))}
     </>
   );

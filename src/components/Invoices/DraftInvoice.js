@@ -10,7 +10,13 @@ import {
   Section,
 } from '~components/Common';
 import {LinesEditor} from '~components/Lines';
-import {billsIn, creditEffectInWords, formatMoney, isCreditNote} from '~core';
+import {
+  billsIn,
+  creditEffectInWords,
+  formatMoney,
+  isCancellation,
+  isCreditNote,
+} from '~core';
 import {useEdits} from '~hooks/useEdits';
 import {DraftNotices, MissingDetails} from './DraftNotices';
 import {ContractorTerms, InvoiceTerms} from './InvoiceTerms';
@@ -22,18 +28,21 @@ const Portion = ({file, invoice, document}) => {
   const [isOpen, setOpen] = useState(false);
   const [{description, lineTotal}] = document.lines;
   const credited = billsIn(file.invoices).billOf(invoice.invoiceId)?.invoice;
-  const onPress = () => setOpen(true);
+  // A cancellation, or a credit for agreed changes, has no amount to choose.
+  const isTyped =
+    !isCancellation(invoice) && invoice.portion.basis !== 'changes';
+  const onPress = isTyped ? () => setOpen(true) : undefined;
   return (
     <Section
       title={credited ? `Against ${credited.number}` : 'To bill'}
-      action={{label: 'Change', icon: Pencil, onPress}}>
+      action={isTyped && {label: 'Change', icon: Pencil, onPress}}>
       <Card rows>
         <ListRow
           title={description}
           titleLines={0}
           subtitle={
             isCreditNote(invoice)
-              ? creditEffectInWords(file, invoice, document.subtotal)
+              ? creditEffectInWords(file, document)
               : 'The final invoice takes this off.'
           }
           value={formatMoney(lineTotal, document.currency)}

@@ -2,7 +2,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {Notice} from '~components/Common';
 import {
-  laterQuoteFor,
+  acceptedQuotesOf,
+  agreedLinesFields,
+  differenceInWords,
   missingDetailsOf,
   newVatRateFor,
   rivalFinalOf,
@@ -36,9 +38,10 @@ export const DraftNotices = ({file, invoice, document}) => {
   const {change} = useEdits();
   const apply = fields => () => change('invoice', invoice.id, fields);
   const rival = rivalFinalOf(file, invoice, document);
-  const later = laterQuoteFor(file, invoice);
   const vatRate = newVatRateFor(file, invoice, document, useBusiness());
-  const isEmpty = invoice.lines.length === 0;
+  const leftOut =
+    invoice.kind === 'final' &&
+    acceptedQuotesOf(file).find(({id}) => !document.quoteIds.includes(id));
   const unanswered =
     invoice.kind === 'final' && unansweredQuoteOf(file, document.issuedAt);
   return (
@@ -70,15 +73,19 @@ export const DraftNotices = ({file, invoice, document}) => {
           ]}
         />
       )}
-      {later && (
+      {(document.difference !== 0 || leftOut) && (
         <Notice
           tone="warning"
-          title={`${later.quote.number} is the accepted quote`}
-          text={isEmpty ? undefined : 'These lines did not come from it.'}
+          title={
+            leftOut
+              ? `${leftOut.number} is accepted, and not on this invoice`
+              : 'Not what was agreed'
+          }
+          text={document.difference !== 0 && differenceInWords(document)}
           actions={[
             {
-              label: isEmpty ? 'Use its lines' : 'Replace them with its lines',
-              onPress: apply(later.fields),
+              label: 'Use the agreed lines',
+              onPress: apply(agreedLinesFields(file, invoice)),
             },
           ]}
         />

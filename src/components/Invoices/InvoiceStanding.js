@@ -13,6 +13,7 @@ import {
   invoiceProgressOf,
   invoiceTitleOf,
   isAwaitingPayment,
+  payableOn,
 } from '~core';
 import {radius, space} from '~theme';
 
@@ -36,6 +37,7 @@ export const InvoiceStanding = ({
 }) => {
   const money = amount => formatMoney(amount, document.currency);
   const isOpen = isAwaitingPayment(status);
+  const payable = isOpen && payableOn(balance, today);
   const label = isOpen ? 'Outstanding' : invoiceTitleOf(document);
   const figure = money(isOpen ? balance.outstanding : document.toPay);
   return (
@@ -52,6 +54,11 @@ export const InvoiceStanding = ({
           {invoiceProgressOf(file, invoice, today)}
         </Words>
       </Stack>
+      {isOpen && payable > 0 && payable < balance.outstanding && (
+        <Words
+          variant="small"
+          tone="muted">{`${money(payable)} to pay now, and the rest is retention`}</Words>
+      )}
       {isOpen && balance.paid > 0 && (
         <Stack gap="xs">
           <PaidBar {...balance} />

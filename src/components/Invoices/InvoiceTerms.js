@@ -6,11 +6,13 @@ import {
   currencySignOf,
   dueDateProblem,
   isCreditNote,
+  needsSterling,
   showsVat,
 } from '~core';
 import {useBusiness} from '~hooks/useBooks';
 import {useEdits} from '~hooks/useEdits';
 import {countOf} from '~utils/countOf';
+import {ReleaseDays} from './RetentionSection';
 
 const useLiveField = ({invoice, document, onProblem}) => {
   const {change} = useEdits();
@@ -35,7 +37,7 @@ export const InvoiceTerms = draft => {
   const {file, invoice, document} = draft;
   const live = useLiveField(draft);
   const {paymentTermsDays, vatRate} = useBusiness();
-  const problem = dueDateProblem(document);
+  const problem = dueDateProblem(file, invoice, document);
   const terms =
     paymentTermsDays > 0
       ? `${countOf(paymentTermsDays, 'day')} from the day that you send it.`
@@ -49,12 +51,24 @@ export const InvoiceTerms = draft => {
           )}
           <LiveField
             {...live('dueOn', document.dueAt)}
-            hint={!invoice.dueOn && terms}
+            hint={
+              !invoice.dueOn &&
+              (invoice.revisionOf
+                ? 'As on the invoice that it revises.'
+                : terms)
+            }
             {...(problem && {problem})}
           />
           <LiveField {...live('suppliedOn')} />
           {(showsVat(document) || vatRate > 0) && (
             <LiveField {...live('vatRate')} hint={vatHintOf(file, document)} />
+          )}
+          {(needsSterling(document) || invoice.exchangeRate) && (
+            <LiveField
+              {...live('exchangeRate')}
+              prefix="£"
+              hint={`Pounds to 1 ${document.currency}, so that the VAT is also given in sterling.`}
+            />
           )}
           <LiveField {...live('customerReference')} />
         </Stack>
@@ -99,6 +113,12 @@ export const ContractorTerms = draft => {
           {isBill && document.reverseCharge !== null && (
             <LiveField {...live('reverseCharge')} />
           )}
+          {isBill && (
+            <LiveField
+              {...live('retentionPercent', document.retentionPercent ?? 0)}
+            />
+          )}
+          {isBill && document.retentionPercent && <ReleaseDays {...draft} />}
         </Stack>
       </Card>
     </Section>

@@ -2,7 +2,6 @@
 import {Card, Notice, TotalRows} from '~components/Common';
 import {
   formatMoney,
-  hasChangesToRevise,
   isBilledOver,
   jobAccountOf,
   jobTotalRowsOf,
@@ -41,7 +40,7 @@ export const OverbilledNotice = ({file}) => {
     <Notice
       tone="warning"
       title={`Billed ${formatMoney(-account.unbilled.total, account.currency)} too much`}
-      text={`The job now comes to less than its invoices. ${hasChangesToRevise(file) ? 'Revise the final invoice, or credit' : 'Credit'} the difference.`}
+      text="The job now comes to less than its invoices."
       actions={[
         {label: 'Credit the difference', onPress: () => creditExcess(file)},
       ]}

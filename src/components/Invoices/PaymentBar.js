@@ -1,15 +1,15 @@
 // A sent invoice's footer: take the money, or else the step that follows.
 import {useNavigation} from '@react-navigation/native';
 import {ActionButton, ButtonRow} from '~components/Common';
-import {isAwaitingPayment, sentFamilyOf} from '~core';
+import {payableOn, sentFamilyOf} from '~core';
 import {useInvoiceActions} from '~hooks/useInvoiceActions';
 import {usePayments} from '~hooks/usePayments';
 import {useSharePaper} from '~hooks/useSharePaper';
 
-export const PaymentBar = ({file, invoice, status, balance, onAsk}) => {
+export const PaymentBar = ({file, invoice, status, balance, today, onAsk}) => {
   const navigation = useNavigation();
   const {openInvoice} = useInvoiceActions();
-  const {markPaid} = usePayments(file, invoice);
+  const {markPaid} = usePayments(invoice);
   const sharePaper = useSharePaper();
 
   if (status === 'replaced') {
@@ -22,19 +22,17 @@ export const PaymentBar = ({file, invoice, status, balance, onAsk}) => {
     label: 'Go to the job',
     onPress: () => navigation.popTo('JobDetail', {jobId: invoice.jobId}),
   };
-  const last = balance?.payments.at(-1);
-  const [second, main] = isAwaitingPayment(status)
-    ? [
-        {label: 'Record payment', onPress: () => onAsk('payment')},
-        {label: 'Mark paid', onPress: markPaid},
-      ]
-    : [
-        last && {
-          label: 'Share receipt',
-          onPress: () => sharePaper('payment', last.id),
-        },
-        toJob,
-      ];
+  const record = {label: 'Record payment', onPress: () => onAsk('payment')};
+  const last = balance?.payments.findLast(({isCreditMove}) => !isCreditMove);
+  const receipt = last && {
+    label: 'Share receipt',
+    onPress: () => sharePaper('payment', last.id),
+  };
+  const payable = balance && payableOn(balance, today);
+  const [second, main] =
+    payable > 0
+      ? [record, {label: 'Mark paid', onPress: () => markPaid(payable)}]
+      : [receipt, status === 'retained' ? record : toJob];
   return (
     <ButtonRow>
       {second && (

@@ -1,37 +1,56 @@
-// Records a payment, or a refund of credit.
-import {ActionButton, Field, Sheet, useFields} from '~components/Common';
-import {paymentFields} from '~config/invoiceFields';
-import {currencySignOf, formatMoney, paymentProblems} from '~core';
+// Records a payment, which may pay several of a customer's invoices, or a refund of credit.
+import {ActionButton, Field, Sheet} from '~components/Common';
+import {currencySignOf, formatMoney} from '~core';
+import {usePaymentForm} from '~hooks/usePaymentForm';
 import {usePayments} from '~hooks/usePayments';
+import {lengthenDoubleTap} from '~native/doubleTaps';
 
 export const PaymentSheet = ({
-  file,
   invoice,
   balance,
   today,
-  isRefund,
+  isRefund = false,
+  forCustomer,
   onClose,
 }) => {
-  const {usual, record} = usePayments(file, invoice);
-  const {currency} = balance;
-  const amount = isRefund ? balance.credit : balance.outstanding;
-  const form = useFields(paymentFields, {
-    values: {...usual, amount: amount || null},
-    check: values => paymentProblems(balance, {...values, isRefund}, today),
+  const {usual, record} = usePayments(invoice);
+  const {form, spreadRows, respread, submit} = usePaymentForm({
+    invoice,
+    usual,
+    today,
+    isRefund,
+    forCustomer,
   });
-  const save = async values =>
-    (await record({...values, isRefund})) && onClose();
+  const money = amount => formatMoney(amount, balance.currency);
+  const prefix = currencySignOf(balance.currency);
+  const save = async (shares, fields) => {
+    // Mark paid comes up under the finger.
+    lengthenDoubleTap();
+    return (await record(shares, fields)) && onClose();
+  };
   const noun = isRefund ? 'refund' : 'payment';
+  const standing = isRefund
+    ? `${money(balance.credit)} in credit`
+    : `${money(balance.outstanding)} outstanding`;
   return (
     <Sheet
       title={`Record a ${noun}`}
-      subtitle={`${invoice.number} · ${formatMoney(amount, currency)} ${isRefund ? 'in credit' : 'outstanding'}`}
+      subtitle={
+        forCustomer && spreadRows.length > 0
+          ? 'It goes to the oldest invoice first'
+          : `${invoice.number} · ${standing}`
+      }
       form={form}
       onClose={onClose}
-      footer={
-        <ActionButton label={`Save ${noun}`} onPress={form.submit(save)} />
-      }>
-      <Field form={form} name="amount" prefix={currencySignOf(currency)} />
+      footer={<ActionButton label={`Save ${noun}`} onPress={submit(save)} />}>
+      <Field {...{form, prefix}} name="amount" onChange={respread} />
+      {spreadRows.map(({name, balance: each}) => (
+        <Field
+          key={name}
+          {...{form, name, prefix}}
+          hint={`${each.invoice.frozen.job.title} · ${money(each.outstanding)} outstanding`}
+        />
+      ))}
       <Field form={form} name="method" />
       <Field form={form} name="paidOn" max={today} />
       <Field form={form} name="note" />

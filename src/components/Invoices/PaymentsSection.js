@@ -24,7 +24,7 @@ import {usePayments} from '~hooks/usePayments';
 import {useSharePaper} from '~hooks/useSharePaper';
 
 export const PaymentsSection = ({file, invoice, balance, onAsk}) => {
-  const {reverse} = usePayments(file, invoice);
+  const {reverse} = usePayments(invoice);
   const sharePaper = useSharePaper();
   const [open, setOpen] = useState(null);
   const {currency, credit} = balance;
@@ -71,7 +71,7 @@ export const PaymentsSection = ({file, invoice, balance, onAsk}) => {
           title={`${amountOf(open)} on ${formatDay(open.paidOn)}`}
           onClose={() => setOpen(null)}
           items={[
-            {
+            !open.isCreditMove && {
               label: 'Share receipt',
               icon: Share2,
               onPress: () => sharePaper('payment', open.id),

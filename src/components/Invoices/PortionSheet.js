@@ -1,5 +1,5 @@
 // How much to bill early, or to credit, with the totals following the typing.
-import {ActionButton, Field, Sheet, TotalRows} from '~components/Common';
+import {ActionButton, Field, Sheet, TotalRows, Words} from '~components/Common';
 import {basisOptions} from '~config/invoiceFields';
 import {
   creditEffectInWords,
@@ -15,12 +15,13 @@ export const PortionSheet = ({file, start, label, onSave, onClose}) => {
   const {form, typed, document, chargesVat, submit} = usePortionForm(start);
   const {left, currency} = document;
   const isCredit = isCreditNote(start);
+  const creditTitle = start.lowersPrice ? 'Lower the price' : 'Credit note';
   const isPercent = typed.basis === 'percent';
   const options = basisOptions({hasWhole: Boolean(left), chargesVat});
   const save = async fields => (await onSave(fields)) && onClose();
   return (
     <Sheet
-      title={isCredit ? 'Credit note' : 'Bill part now'}
+      title={isCredit ? creditTitle : 'Bill part now'}
       subtitle={
         left &&
         `${leftInWords(document)} left to ${isCredit ? 'credit' : 'bill'}`
@@ -29,15 +30,9 @@ export const PortionSheet = ({file, start, label, onSave, onClose}) => {
       onClose={onClose}
       footer={<ActionButton label={label} onPress={submit(save)} />}>
       {isCredit ? (
-        <Field
-          form={form}
-          name="lowersPrice"
-          hint={creditEffectInWords(
-            file,
-            {...start, lowersPrice: typed.lowersPrice},
-            document.subtotal,
-          )}
-        />
+        <Words variant="small" tone="muted">
+          {creditEffectInWords(file, document)}
+        </Words>
       ) : (
         <Field form={form} name="kind" />
       )}

@@ -2,6 +2,7 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import FileMinus from 'lucide-react-native/icons/file-minus';
 import FilePen from 'lucide-react-native/icons/file-pen';
+import FileX from 'lucide-react-native/icons/file-x';
 import {useMemo} from 'react';
 import {
   ActionButton,
@@ -16,38 +17,65 @@ import {
 import {RoomCards} from '~components/Lines';
 import {CustomerLink, SendNotices, Timeline} from '~components/Sending';
 import {
+  creditOfferedFor,
+  formatMoney,
   hasOldBankDetails,
-  invoiceReminderOf,
   invoiceTimelineOf,
   isAwaitingPayment,
+  payableOn,
   relativesOf,
 } from '~core';
-import {useBusiness} from '~hooks/useBooks';
+import {useBooks, useBusiness} from '~hooks/useBooks';
 import {useInvoiceActions} from '~hooks/useInvoiceActions';
+import {usePayments} from '~hooks/usePayments';
 import {InvoiceDoubles} from './DoubleNotices';
 import {InvoiceRow} from './InvoiceRow';
 import {InvoiceStanding} from './InvoiceStanding';
 import {InvoiceTotals} from './InvoiceTotals';
 import {PaymentsSection} from './PaymentsSection';
+import {RetentionSection} from './RetentionSection';
 
-const NextSteps = ({file, invoice, status, balance, today, flow, onAsk}) => {
-  const {reviseInvoice} = useInvoiceActions();
+const CreditOffer = ({invoice, balance}) => {
+  const {moveCredit} = usePayments(invoice);
+  const offer = creditOfferedFor(useBooks(), balance);
+  return (
+    offer && (
+      <Notice
+        title="They have credit"
+        text={`It is held on ${offer.from.number}, for ${offer.from.frozen.job.title}.`}
+        actions={[
+          {
+            label: `Put ${formatMoney(offer.amount, balance.currency)} towards this`,
+            onPress: () => moveCredit(offer),
+          },
+        ]}
+      />
+    )
+  );
+};
+
+const NextSteps = ({invoice, status, balance, today, flow, onAsk}) => {
+  const {reviseInvoice, cancelInvoice} = useInvoiceActions();
   const business = useBusiness();
-  const remind = () =>
-    flow.startReminding(...invoiceReminderOf(file, invoice, business, today));
+  const mayCredit = status !== 'double' && balance?.left.subtotal > 0;
   const steps = [
-    isAwaitingPayment(status) && {
-      label: 'Remind',
-      icon: BellRing,
-      onPress: remind,
-    },
-    {label: 'Revise', icon: FilePen, onPress: () => reviseInvoice(invoice)},
-    status !== 'double' &&
-      balance?.left.subtotal > 0 && {
-        label: 'Credit',
-        icon: FileMinus,
-        onPress: () => onAsk('credit'),
+    balance &&
+      payableOn(balance, today) > 0 && {
+        label: 'Remind',
+        icon: BellRing,
+        onPress: flow.startReminding,
       },
+    {label: 'Revise', icon: FilePen, onPress: () => reviseInvoice(invoice)},
+    mayCredit && {
+      label: 'Lower the price',
+      icon: FileMinus,
+      onPress: () => onAsk('credit'),
+    },
+    mayCredit && {
+      label: 'Cancel invoice',
+      icon: FileX,
+      onPress: () => cancelInvoice(invoice),
+    },
   ];
   return (
     <>
@@ -80,7 +108,9 @@ export const SentInvoice = current => {
         <SendNotices flow={flow} isSettled={!isUnanswered} />
         {isCurrent && <InvoiceDoubles {...{file, invoice}} />}
         <InvoiceStanding {...current} />
+        {isAwaitingPayment(status) && <CreditOffer {...current} />}
         {isCurrent && status !== 'credited' && <NextSteps {...current} />}
+        {isAwaitingPayment(status) && <RetentionSection {...current} />}
         {isCurrent && balance && <PaymentsSection {...current} />}
       </Column>
       <Column>

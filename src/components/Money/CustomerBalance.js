@@ -1,6 +1,9 @@
 // What a customer owes across their jobs, and the invoices behind it.
+import Banknote from 'lucide-react-native/icons/banknote';
+import {useState} from 'react';
 import {Card, FigureCard, FigureGrid, Section} from '~components/Common';
 import {InvoiceRow} from '~components/Invoices';
+import {PaymentSheet} from '~components/Invoices/PaymentSheet';
 import {balancesOf, isBilledOver, takingsOf} from '~core';
 import {useBusiness} from '~hooks/useBooks';
 import {useToday} from '~hooks/useToday';
@@ -8,13 +11,26 @@ import {figureOf} from './MoneyFigures';
 
 export const CustomerBalance = ({files}) => {
   const {currency} = useBusiness();
-  const {owed, overdue, credit} = takingsOf(files, useToday());
+  const today = useToday();
+  const [paying, setPaying] = useState(null);
+  const {owed, overdue, credit} = takingsOf(files, today);
   const balances = files.flatMap(balancesOf);
   const open = balances.filter(each => each.outstanding > 0 || each.credit > 0);
+  const [oldest] = open
+    .filter(each => each.outstanding > 0)
+    .sort((a, b) => a.firstSentOrder - b.firstSentOrder);
   const figure = tally => figureOf(tally, 'invoice', currency);
   return (
     balances.length > 0 && (
-      <Section title="Balance">
+      <Section
+        title="Balance"
+        action={
+          oldest && {
+            label: 'Record payment',
+            icon: Banknote,
+            onPress: () => setPaying(oldest),
+          }
+        }>
         <FigureGrid>
           <FigureCard
             label="Owes"
@@ -35,6 +51,15 @@ export const CustomerBalance = ({files}) => {
               <InvoiceRow key={invoice.id} invoice={invoice} />
             ))}
           </Card>
+        )}
+        {paying && (
+          <PaymentSheet
+            forCustomer
+            invoice={paying.invoice}
+            balance={paying}
+            today={today}
+            onClose={() => setPaying(null)}
+          />
         )}
       </Section>
     )

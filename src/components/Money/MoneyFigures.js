@@ -48,7 +48,7 @@ export const MoneyFigures = ({books, today}) => {
         <Notice
           tone="warning"
           title={`${countOf(toCheck, 'invoice')} to check`}
-          text="Something may have been billed, credited or paid twice."
+          text="Something may have been billed, credited, paid or refunded twice."
           actions={[
             {
               label: 'Check now',

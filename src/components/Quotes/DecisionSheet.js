@@ -9,14 +9,14 @@ import {
   Words,
 } from '~components/Common';
 import {decisionFields} from '~config/quoteFields';
-import {acceptedQuoteOf, decisionOn, extrasAgreedFor} from '~core';
+import {decisionOn, extrasAgreedFor, quotesReplacedBy} from '~core';
 import {useQuoteActions} from '~hooks/useQuoteActions';
 import {ExtrasPicker} from './ExtrasPicker';
 
 export const DecisionSheet = ({file, quote, document, outcome, onClose}) => {
   const {decide, reopen} = useQuoteActions();
   const earlier = decisionOn(file, quote);
-  const standing = acceptedQuoteOf(file);
+  const replaced = quotesReplacedBy(file, quote).map(({number}) => number);
   const [extraIds, setExtraIds] = useState(() => extrasAgreedFor(file, quote));
   const form = useFields(decisionFields, {values: {...earlier, outcome}});
   const isAccepting = useFieldValues(form).typed.outcome === 'accepted';
@@ -46,9 +46,9 @@ export const DecisionSheet = ({file, quote, document, outcome, onClose}) => {
       {isAccepting && (
         <ExtrasPicker {...{document, extraIds}} onChange={setExtraIds} />
       )}
-      {isAccepting && standing && standing.id !== quote.id && (
+      {isAccepting && replaced.length > 0 && (
         <Words variant="small" tone="warning">
-          This takes the place of {standing.number}, which stands accepted.
+          This takes the place of {replaced.join(' and ')}, accepted earlier.
         </Words>
       )}
       {document.cancellationNotice && (

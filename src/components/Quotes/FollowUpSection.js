@@ -16,7 +16,6 @@ import {
   expiryInWords,
   followUpInWords,
   formatMoney,
-  QUOTE_REMINDER,
   quotesAwaitingReply,
 } from '~core';
 import {useBusiness} from '~hooks/useBooks';
@@ -59,7 +58,7 @@ const WaitingQuote = memo(({file, quote, daysLeft, isExpiring, today}) => {
           kind="tinted"
           icon={BellRing}
           label={`Remind ${customer.name} about ${quote.number}`}
-          onPress={() => flow.startReminding(QUOTE_REMINDER)}
+          onPress={flow.startReminding}
         />
         <SendSheet flow={flow} />
       </View>

@@ -44,7 +44,7 @@ export const QuoteStanding = ({file, quote, document, status}) => {
   const detail = decision && decisionDetailOf(quote, decision);
   const deposit =
     status === 'accepted'
-      ? acceptanceOf(file).deposit
+      ? acceptanceOf(file, quote).deposit
       : depositAskedOn(document);
   const isLive = ['sent', 'accepted'].includes(status);
   return (

@@ -20,7 +20,6 @@ import {CustomerLink, SendNotices, Timeline} from '~components/Sending';
 import {
   laterVersionOf,
   plainTotalRows,
-  QUOTE_REMINDER,
   quoteTimelineOf,
   remeasuredIn,
   worthOf,
@@ -66,7 +65,7 @@ const NextSteps = ({quote, status, flow}) => {
     status === 'sent' && {
       label: 'Remind',
       icon: BellRing,
-      onPress: () => flow.startReminding(QUOTE_REMINDER),
+      onPress: flow.startReminding,
     },
     {label: 'Revise', icon: FilePen, onPress: () => reviseQuote(quote)},
     status !== 'accepted' && {

@@ -12,6 +12,7 @@ import {
 import {contactAndMessageFields, messageFields} from '~config/sendingFields';
 import {hasContact} from '~core';
 import {formatPhone} from '~utils/contact';
+import {ReminderNews} from './ReminderNews';
 
 const contactProblems = values =>
   !hasContact(values) && {phone: 'Enter a phone number or an email.'};
@@ -45,6 +46,7 @@ const OpenSheet = ({flow, sheet}) => {
       {needsContact && (
         <Notice text="Add a phone number or an email. It is saved to the customer." />
       )}
+      {isReminder && <ReminderNews {...{flow, form}} />}
       <Fields form={form} />
       {!isReminder && (
         <Words variant="small" tone="muted">

@@ -8,7 +8,7 @@ import {PaymentSheet} from '~components/Invoices/PaymentSheet';
 import {NewPortionSheet} from '~components/Invoices/PortionSheet';
 import {SentInvoice} from '~components/Invoices/SentInvoice';
 import {DocumentFrame, SendBar} from '~components/Sending';
-import {invoiceNameOf, invoiceTotalRows, usualCreditFields} from '~core';
+import {creditNoteFields, invoiceNameOf, invoiceTotalRows} from '~core';
 import {useInvoice} from '~hooks/useInvoice';
 import {useSendFlow} from '~hooks/useSendFlow';
 
@@ -64,7 +64,7 @@ export const InvoiceEditor = ({route}) => {
       )}
       {sheet === 'credit' && (
         <NewPortionSheet
-          start={usualCreditFields(file, invoice)}
+          start={creditNoteFields(invoice)}
           {...{file, onClose}}
         />
       )}

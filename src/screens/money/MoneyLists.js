@@ -39,11 +39,16 @@ const chipsOf = ({chips, occasional}, counts, chosen) =>
         count > 0 || value === chosen || !occasional.includes(value),
     );
 
-const subtitleOf = (list, {owed, received}) => {
-  if (list === 'payments') {
-    return `${formatSums(received.sums) || 'Nothing'} in this month`;
-  }
-  return `${formatSums(owed.sums) || 'Nothing'} owed to you`;
+const subtitleOf = ({list, group}, {owed, overdue, credit, received}) => {
+  const byGroup = {
+    overdue: [overdue, 'overdue'],
+    in_credit: [credit, 'held as credit'],
+  };
+  const [{sums}, words] =
+    list === 'payments'
+      ? [received, 'in this month']
+      : (byGroup[group] ?? [owed, 'owed to you']);
+  return `${formatSums(sums) || 'Nothing'} ${words}`;
 };
 
 export const MoneyLists = ({route: {params}, navigation}) => {
@@ -70,7 +75,7 @@ export const MoneyLists = ({route: {params}, navigation}) => {
   return (
     <ScreenFrame
       title="Money"
-      subtitle={subtitleOf(list, takings)}
+      subtitle={subtitleOf(view, takings)}
       inHeader={
         <SearchBox
           label={`Search ${list}`}

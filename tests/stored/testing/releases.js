@@ -32,6 +32,9 @@ export const assertHolds = (books, {type, id, fields}) => {
     return assertHoldsChoices(books, stored);
   }
   const record = recordIn(books, type, id);
+  if (stored.frozen) {
+    stored.frozen = {...record.frozen, ...stored.frozen};
+  }
   assert.deepEqual({...record, ...stored}, record, `${type} ${id}`);
 };
 

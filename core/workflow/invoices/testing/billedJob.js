@@ -20,11 +20,16 @@ export const openBilledJob = ({
   const draft = fields => ledger.add('invoice', {jobId, ...fields});
   const send = id => get(ledger.send('invoice', id).recordId);
   const portion = (value, basis) => ({portion: {basis, value}});
-  const accept = fields => {
+  const sendQuote = fields => {
     const quoteId = ledger.add('quote', {jobId, ...fields});
     ledger.send('quote', quoteId);
-    ledger.add('decision', {jobId, quoteId, outcome: 'accepted'});
+    return ledger.get('quote', quoteId);
   };
+  const acceptSent = quoted => {
+    ledger.add('decision', {jobId, quoteId: quoted.id, outcome: 'accepted'});
+    return quoted;
+  };
+  const accept = fields => acceptSent(sendQuote(fields));
   const drafts = {
     final: more => draft({...core.finalInvoiceFields(file()), ...more}),
     early: (value, basis = 'percent') =>
@@ -37,14 +42,9 @@ export const openBilledJob = ({
         core.creditNoteFields(invoice, {lowersPrice, ...portion(value, basis)}),
       ),
     cancellation: invoice => draft(core.cancellationFields(invoice)),
-    excess: () => draft(core.excessCreditFields(file())),
+    excess: change => draft(core.excessCreditFields(file(), change?.id)),
     revision: (invoice, changed = {}) => {
-      const edit = core.invoiceRevisionEdit(
-        file(),
-        invoice,
-        ledger.newId(),
-        ledger.today,
-      );
+      const edit = core.invoiceRevisionEdit(file(), invoice, ledger.newId());
       ledger.commit([edit, {...edit, fields: changed}]);
       return edit.recordId;
     },
@@ -54,7 +54,21 @@ export const openBilledJob = ({
   }
 
   return {
-    ...{ledger, jobId, file, get, draft, drafts, send, accept},
+    ...{
+      ledger,
+      jobId,
+      file,
+      get,
+      draft,
+      drafts,
+      send,
+      accept,
+      sendQuote,
+      acceptSent,
+    },
+    /** Sends and accepts a revision of the job's first quote. */
+    acceptRevision: fields =>
+      accept({...fields, revisionOf: file().quotes[0].id}),
     ...Object.fromEntries(
       Object.entries(drafts).map(([name, start]) => [
         name,
@@ -94,8 +108,12 @@ export const openBilledJob = ({
       return ledger.get('variation', edit.recordId);
     },
     pay: (invoice, amount, more) => {
-      const fields = {amount, paidOn: ledger.today, ...more};
-      const edit = core.paymentEdit(invoice, fields, ledger.newId());
+      const fields = {paidOn: ledger.today, ...more};
+      const [edit] = core.paymentEdits(
+        [{invoice, amount}],
+        fields,
+        ledger.newId,
+      );
       ledger.commit([edit]);
       return ledger.get('payment', edit.recordId);
     },

@@ -1,0 +1,42 @@
+import assert from 'node:assert/strict';
+import {after, test} from 'node:test';
+import {
+  EMPTY_BOOKS,
+  freezeDraft,
+  recordIn,
+  withRecords,
+} from '../../core/index.js';
+import {asOld} from '../../core/migrations/format2/testing/oldDocuments.js';
+import {addDraft, recordOf, startServer, TILES} from '../testing/index.js';
+
+const server = await startServer();
+after(server.stop);
+
+test('a document that 0.1.0 froze waits for the update only if the job’s price would go wrong', async () => {
+  const owner = await server.signUp();
+  await owner.change('business', owner.businessId, {name: 'Fern Tiling'});
+  const quoteId = await addDraft(owner, 'quote');
+  await owner.send('quote', quoteId);
+  const {jobId} = await recordOf(owner, 'quote', quoteId);
+  await owner.add('decision', {jobId, quoteId, outcome: 'accepted'});
+
+  const statusOf = async (type, lines) => {
+    const id = await owner.add(type, {jobId, lines});
+    const {body} = await owner.request('GET', '/sync/pull');
+    const books = withRecords(EMPTY_BOOKS, body.records);
+    const {document} = freezeDraft(
+      books,
+      type,
+      recordIn(books, type, id),
+      '2026-10-01',
+    );
+    return (
+      await owner.request('POST', `/${type}s/${id}/send`, {
+        document: asOld(document),
+      })
+    ).status;
+  };
+  assert.equal(await statusOf('quote', [TILES]), 503);
+  assert.equal(await statusOf('invoice', [{...TILES, qty: 100}]), 503);
+  assert.equal(await statusOf('invoice', [TILES]), 200);
+});

@@ -8,6 +8,7 @@ const folders = [
   'context',
   'hooks',
   'native',
+  'patches',
   'providers',
   'redux',
   'routes',

@@ -76,9 +76,6 @@ export default defineConfig(({mode}) => ({
     alias: {
       ...aliases,
       'react-native': here('web/reactNative.js'),
-      'react-native-svg': here('web/reactNativeSvg.js'),
-      // The same icons as plain SVG, with no layer of components between.
-      'lucide-react-native': 'lucide-react',
     },
     extensions: ['.web.js', '.js', '.mjs', '.json'],
   },

@@ -35,7 +35,7 @@
       href="./fonts/Poppins-Bold.woff2" />
     <link rel="stylesheet" href="./fonts.css" />
     <link rel="stylesheet" href="./page.css" />
-    <link rel="stylesheet" href="./elements.css" />
+    <link rel="stylesheet" href="./patches.css" />
   </head>
   <body>
     <div id="root"></div>

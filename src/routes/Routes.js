@@ -11,8 +11,8 @@ import {ScreenBoundary} from '~components/Faults/ScreenBoundary';
 import {useAccount} from '~hooks/useAccount';
 import {useRehearsal} from '~hooks/useRehearsal';
 import {useSignInLinks} from '~hooks/useSignInLinks';
-import {createPile, createTabs} from '~native/navigators';
 import {hideSplash} from '~native/splash';
+import {createStack, createTabs} from '~patches/navigators';
 import {FirstRun} from '~screens/account/BusinessSetup';
 import {ChoosePassword} from '~screens/account/ChoosePassword';
 import {FirstSync} from '~screens/account/FirstSync';
@@ -23,7 +23,7 @@ import {featureScreens} from './features';
 import {FloatingTabs} from './FloatingTabs';
 import {tabs} from './tabs';
 
-const Pile = createPile();
+const Stack = createStack();
 const Tab = createTabs();
 
 const OWN_HEADER = {headerShown: false};
@@ -100,16 +100,16 @@ export const Routes = () => {
       initialState={isReady && isAddressSpent.current ? AT_HOME : undefined}
       documentTitle={ONE_TITLE}
       onReady={hideSplash}>
-      <Pile.Navigator screenOptions={OWN_HEADER} screenLayout={inBoundary}>
+      <Stack.Navigator screenOptions={OWN_HEADER} screenLayout={inBoundary}>
         {Object.entries(SCREENS_BY_PHASE[phase]).map(([name, screen]) => (
-          <Pile.Screen
+          <Stack.Screen
             key={name}
             name={name}
             component={screen}
             options={OPTIONS[name]}
           />
         ))}
-      </Pile.Navigator>
+      </Stack.Navigator>
     </NavigationContainer>
   );
 };

@@ -2,7 +2,6 @@
 import {useEffect, useRef} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {usePalette} from '~context/PaletteContext';
-import {placeWithin} from '~native/placeWithin';
 import {paintOf, radius, space} from '~theme';
 import {useIsWide} from './Columns';
 import {Tappable} from './Tappable';
@@ -52,7 +51,7 @@ export const FilterChips = ({label, options, value, onChange, wrap}) => {
   const line = useRef(null);
   useEffect(() => {
     if (scroller.current && chosen.current) {
-      placeWithin(chosen.current, line.current, left =>
+      chosen.current.measureLayout(line.current, left =>
         scroller.current?.scrollTo({x: Math.max(0, left - PEEK)}),
       );
     }

@@ -2,7 +2,6 @@
 // `head` and `foot` scroll with it, outside its padding.
 import {createContext, useCallback, useContext, useRef} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {placeWithin} from '~native/placeWithin';
 import {space} from '~theme';
 
 const RevealContext = createContext(null);
@@ -13,7 +12,7 @@ export const ScrollArea = ({contentStyle, head, foot, children, ...rest}) => {
   const scroller = useRef(null);
   const reveal = useCallback(
     view =>
-      placeWithin(view, scroller.current.getInnerViewRef(), (_, top) =>
+      view.measureLayout(scroller.current.getInnerViewRef(), (_, top) =>
         scroller.current?.scrollTo({y: Math.max(0, top - space.xl)}),
       ),
     [],

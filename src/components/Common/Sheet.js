@@ -3,7 +3,7 @@
 // closing on something typed.
 import {useLayoutEffect, useRef} from 'react';
 import {Keyboard} from 'react-native';
-import {useAskBeforeLeavingApp} from '~native/leavingApp';
+import {useAskBeforeLeavingApp} from '~patches/leavingApp';
 import {ConfirmHost} from './ConfirmHost';
 import {useDiscardCheck} from './form/useLeaveGuard';
 import {SheetPanel} from './SheetPanel';

@@ -17,7 +17,7 @@ import {
   useIsCramped,
   useIsLargeText,
 } from '~context/TextScaleContext';
-import {oncePerDoubleTap} from '~native/doubleTaps';
+import {oncePerDoubleTap} from '~patches/doubleTaps';
 import {column, radius, space} from '~theme';
 import {IconButton} from './IconButton';
 import {Row, Stack} from './Layout';

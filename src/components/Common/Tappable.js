@@ -1,11 +1,12 @@
 // The base of everything that is tapped: a thumb-sized button that shows the press.
 // A double tap counts as one, except on a key that `repeats`.
-import {StyleSheet} from 'react-native';
-import {oncePerDoubleTap} from '~native/doubleTaps';
-import {Press} from '~native/Press';
+import {Pressable, StyleSheet} from 'react-native';
+import {oncePerDoubleTap} from '~patches/doubleTaps';
+import {pressFixes} from '~patches/pressFixes';
 import {sizes} from '~theme';
 
 export const Tappable = ({
+  role = 'button',
   label,
   style,
   disabled,
@@ -13,17 +14,24 @@ export const Tappable = ({
   onPress,
   ...rest
 }) => (
-  <Press
-    role="button"
+  <Pressable
+    role={role}
     aria-label={label}
     disabled={disabled}
     onPress={repeats ? onPress : oncePerDoubleTap(onPress)}
-    style={[styles.target, style, disabled && styles.disabled]}
+    style={({pressed}) => [
+      styles.target,
+      style,
+      pressed && styles.pressed,
+      disabled && styles.disabled,
+    ]}
+    {...pressFixes(role)}
     {...rest}
   />
 );
 
 const styles = StyleSheet.create({
   target: {minHeight: sizes.target, minWidth: sizes.target, userSelect: 'none'},
+  pressed: {opacity: 0.65},
   disabled: {opacity: 0.5},
 });

@@ -4,8 +4,8 @@ import {StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {ActionButton, FieldFrame, usePalette} from '~components/Common';
 import {extendedSignature, SIGNATURE_BOX} from '~core';
-import {inThisFrame} from '~native/inThisFrame';
-import {stopFlings} from '~native/stopFlings';
+import {inThisFrame} from '~patches/inThisFrame';
+import {stopFlings} from '~patches/stopFlings';
 import {radius, space} from '~theme';
 import {SignatureInk} from './Signature';
 

@@ -3,7 +3,7 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
-import {stopFlings} from '~native/stopFlings';
+import {stopFlings} from '~patches/stopFlings';
 
 export const TouchLayer = memo(({fingers: {gesture, onWheel}, name}) => (
   <GestureDetector gesture={gesture}>

@@ -2,7 +2,7 @@
 import {useMemo, useRef} from 'react';
 import {Gesture} from 'react-native-gesture-handler';
 import {between, distance} from '~core/geometry/editor';
-import {inThisFrame} from '~native/inThisFrame';
+import {inThisFrame} from '~patches/inThisFrame';
 
 const TAP_SLOP = 8;
 const SLOWEST_TAP_MS = 1500;

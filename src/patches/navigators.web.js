@@ -38,7 +38,7 @@ const Layer = ({descriptor, isCovered}) => {
   return (
     <div
       ref={isEarly ? layOut : null}
-      className={isCovered ? 'view layer covered' : 'view layer'}
+      className={isCovered ? 'layer covered' : 'layer'}
       // A covered layer's own box would still be painted.
       style={isCovered ? null : {background}}
       aria-hidden={isCovered}>
@@ -54,7 +54,7 @@ const layersOf = ({routes, index}, descriptors) =>
     isCovered: key !== routes[index].key,
   }));
 
-const Pile = options => {
+const Stack = options => {
   const {state, descriptors, render} = useNavigationBuilder(StackRouter, {
     ...options,
     screenListeners,
@@ -88,5 +88,5 @@ const Tabs = ({tabBar, ...options}) => {
   );
 };
 
-export const createPile = createNavigatorFactory(Pile);
+export const createStack = createNavigatorFactory(Stack);
 export const createTabs = createNavigatorFactory(Tabs);

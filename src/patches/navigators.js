@@ -1,0 +1,2 @@
+export {createBottomTabNavigator as createTabs} from '@react-navigation/bottom-tabs';
+export {createNativeStackNavigator as createStack} from '@react-navigation/native-stack';

@@ -1,7 +1,8 @@
 // For what is not seen at first, mostly below the foot of a phone's screen. It is drawn just after the
 // first frame, so the screen opens as soon as the part in view is ready.
-import {useHasOpened} from '~utils/useHasOpened';
+import {useDeferredValue} from 'react';
 
-export {useHasOpened};
+/** False for the first frame alone. */
+export const useHasOpened = () => useDeferredValue(true, false);
 
 export const OutOfSight = ({children}) => (useHasOpened() ? children : null);

@@ -2,9 +2,9 @@
 // Rows are recycled, so they must keep no state of their own. It goes back to
 // its top when `topWhen` (a search or a filter) changes. Give it a steady
 // `renderRow`, and only the rows that changed are drawn again.
+import {FlashList} from '@shopify/flash-list';
 import {useCallback, useEffect, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {LongList} from '~native/LongList';
 import {space} from '~theme';
 import {Card} from './Card';
 import {useFootRoom} from './useFootRoom';
@@ -41,7 +41,7 @@ export const RecordList = ({
     [renderRow],
   );
   return (
-    <LongList
+    <FlashList
       ref={list}
       data={items}
       keyExtractor={keyOf}

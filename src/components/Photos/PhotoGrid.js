@@ -1,6 +1,6 @@
 // Any number of tiles, of which only those in view are drawn or fetched. It fills its parent.
+import {FlashList} from '@shopify/flash-list';
 import {StyleSheet, View} from 'react-native';
-import {LongList} from '~native/LongList';
 import {space} from '~theme';
 import {usePhotoColumns} from './PhotoTile';
 
@@ -8,7 +8,7 @@ import {usePhotoColumns} from './PhotoTile';
 const FOLLOW_TOP = {disabled: true};
 
 export const PhotoGrid = ({items, renderTile, header, empty}) => (
-  <LongList
+  <FlashList
     data={items}
     numColumns={usePhotoColumns()}
     keyExtractor={({id}) => id}
@@ -22,7 +22,6 @@ export const PhotoGrid = ({items, renderTile, header, empty}) => (
 
 const styles = StyleSheet.create({
   grid: {padding: space.md},
-  // A browser lays each row out as a grid.
-  header: {padding: space.xs, gridColumn: '1 / -1'},
+  header: {padding: space.xs},
   cell: {padding: space.xs},
 });

@@ -46,7 +46,7 @@ journey(
 );
 
 journey(
-  'a tab that was drawn ahead opens with what has changed since',
+  'a tab that was left opens again with what has changed since',
   async ({signUp, open}) => {
     const account = await signUp();
     const customerId = await account.add('customer', {name: 'Ann Example'});
@@ -58,7 +58,10 @@ journey(
       })),
     );
     const phone = await open({account});
-    await phone.page.getByText('12 jobs').waitFor({state: 'attached'});
+    await phone.tap('Jobs');
+    await phone.see('12 jobs');
+    await phone.tap('Settings');
+    await phone.tap('Home');
     await phone.tap('New job');
     await phone.tap(/^Ann Example/);
     await phone.fill('Job title', 'Porch');

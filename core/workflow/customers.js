@@ -16,7 +16,7 @@ export const customerKeyOf = perFile(({name, phone, email, address}) =>
   searchKeyOf(name, phone, email, address),
 );
 
-export const directoryEntryOf = perFile(customer => ({
+const directoryEntryOf = perFile(customer => ({
   customer,
   name: foldText(customer.name),
   key: customerKeyOf(customer),

@@ -25,7 +25,6 @@ export {chargedRateOf} from './reverseCharge.js';
 export * from './vatQuery.js';
 export * from './reviews.js';
 export * from './showcase.js';
-export * from './rehearsal.js';
 export * from './clashes/picking.js';
 export * from './clashes/whereShown.js';
 export * from './clashes/wording.js';

@@ -19,7 +19,7 @@ export const leadingQuoteOf = file =>
     .at(0) ??
   null;
 
-export const jobKeyOf = perFile(({job, quotes, invoices}) =>
+const jobKeyOf = perFile(({job, quotes, invoices}) =>
   searchKeyOf(
     job.title,
     job.siteAddress,

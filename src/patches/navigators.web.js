@@ -25,19 +25,12 @@ const screenListeners = {
   blur: () => isBackOrForward() && closeTopModal(),
 };
 
-// Measuring anything inside a covered layer makes the browser lay it out now, ready for its turn.
-const layOut = layer => {
-  layer?.firstElementChild?.getBoundingClientRect();
-};
-
 const Screen = memo(({descriptor}) => descriptor.render());
 
 const Layer = ({descriptor, isCovered}) => {
   const {background} = useTheme().colors;
-  const [isEarly] = useState(isCovered);
   return (
     <div
-      ref={isEarly ? layOut : null}
       className={isCovered ? 'layer covered' : 'layer'}
       // A covered layer's own box would still be painted.
       style={isCovered ? null : {background}}
@@ -77,9 +70,7 @@ const Tabs = ({tabBar, ...options}) => {
   return render(
     <>
       {layersOf(state, descriptors)
-        .filter(
-          ({key, descriptor}) => visited.has(key) || !descriptor.options.lazy,
-        )
+        .filter(({key}) => visited.has(key))
         .map(({key, ...layer}) => (
           <Layer key={key} {...layer} />
         ))}

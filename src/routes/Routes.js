@@ -9,7 +9,6 @@ import {useEffect, useMemo, useRef} from 'react';
 import {OverTabBar, usePalette} from '~components/Common';
 import {ScreenBoundary} from '~components/Faults/ScreenBoundary';
 import {useAccount} from '~hooks/useAccount';
-import {useRehearsal} from '~hooks/useRehearsal';
 import {useSignInLinks} from '~hooks/useSignInLinks';
 import {hideSplash} from '~native/splash';
 import {createStack, createTabs} from '~patches/navigators';
@@ -38,26 +37,23 @@ const inBoundary = ({route, children}) => (
   <ScreenBoundary name={route.name}>{children}</ScreenBoundary>
 );
 
-const Tabs = () => {
-  const lazy = !useRehearsal();
-  return (
-    <OverTabBar value>
-      <Tab.Navigator
-        screenOptions={{...OWN_HEADER, lazy}}
-        screenLayout={inBoundary}
-        tabBar={drawTabBar}>
-        {Object.entries(tabs).map(([name, {screen, icon}]) => (
-          <Tab.Screen
-            key={name}
-            name={name}
-            component={screen}
-            options={{icon}}
-          />
-        ))}
-      </Tab.Navigator>
-    </OverTabBar>
-  );
-};
+const Tabs = () => (
+  <OverTabBar value>
+    <Tab.Navigator
+      screenOptions={OWN_HEADER}
+      screenLayout={inBoundary}
+      tabBar={drawTabBar}>
+      {Object.entries(tabs).map(([name, {screen, icon}]) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={screen}
+          options={{icon}}
+        />
+      ))}
+    </Tab.Navigator>
+  </OverTabBar>
+);
 
 const SCREENS_BY_PHASE = {
   unopened: {CannotOpen},

@@ -99,7 +99,7 @@ const keptForTheDay = rowsOf => {
   };
 };
 
-export const moneyRowsOn = keptForTheDay((file, list, today) =>
+const moneyRowsOn = keptForTheDay((file, list, today) =>
   ROWS_OF[list](file, today),
 );
 

@@ -1,4 +1,3 @@
-export * from './abridging.js';
 export * from './versions.js';
 export * from './changeBases.js';
 export * from './cursor.js';

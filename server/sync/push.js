@@ -1,9 +1,4 @@
-import {
-  abridgeRecords,
-  applyChange,
-  withImpliedBase,
-  writeCursor,
-} from '../../core/index.js';
+import {applyChange, withImpliedBase, writeCursor} from '../../core/index.js';
 import {insertNew} from '../database/batches.js';
 import {LIMITS} from '../limits.js';
 import {picturesOf} from '../photos/pictureFiles.js';
@@ -28,7 +23,6 @@ const applyInOrder = async (writer, role, {changes, cursor}) => {
   const {businessId, counter: position} = writer;
   const applied = await appliedAmong(writer, changes);
   await writer.loadFor(changes.filter(({id}) => !applied.has(id)));
-  const held = writer.books;
   const taken = [];
   let hasRepeat = false;
   const results = changes.map(change => {
@@ -54,12 +48,12 @@ const applyInOrder = async (writer, role, {changes, cursor}) => {
     'appliedChanges',
     taken.map(({id}) => ({businessId, id})),
   );
-  return {results, writer, position, held, taken, hasRepeat};
+  return {results, writer, position, hasRepeat};
 };
 
 // A phone that was up to date needs only the records that this push changed, so they go in the
 // reply and it skips the pull.
-const pageAfter = ({writer, position, held, taken, hasRepeat}, cursor) => {
+const pageAfter = ({writer, position, hasRepeat}, cursor) => {
   const hadAll = cursor?.position === position && cursor.wholeAt === position;
   const made = writer.staged();
   const fitsPage =
@@ -69,7 +63,9 @@ const pageAfter = ({writer, position, held, taken, hasRepeat}, cursor) => {
   }
   const {counter} = writer;
   return {
-    records: abridgeRecords(made, held, taken),
+    records: made.map(({type, id, fields, removed}) =>
+      removed ? {type, id, removed} : {type, id, fields},
+    ),
     cursor: writeCursor({...cursor, position: counter, wholeAt: counter}),
     more: false,
   };

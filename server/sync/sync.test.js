@@ -174,6 +174,24 @@ test('a push that makes more than a page leaves its records to pull', async () =
   assert.equal(await pageAfterRemoving(jobIds), undefined);
 });
 
+test('the page in a push’s reply is what a pull would give', async () => {
+  const tiler = await server.signUp();
+  const [kept, removed] = [await addJob(tiler), await addJob(tiler)];
+  const {cursor} = await tiler.pull();
+  const changes = [
+    {id: 'a', type: 'job', recordId: kept, fields: {title: ' Porch '}},
+    {id: 'b', type: 'job', recordId: removed, remove: true},
+    {id: 'c', type: 'customer', recordId: 'new', fields: {name: 'Ann Example'}},
+  ];
+  const {page} = await bodyOf(
+    tiler.post(`/sync/push?since=${cursor}`, {changes}),
+  );
+  const pulled = await tiler.pull(cursor);
+  assert.equal(page.records.length, 3);
+  assert.deepEqual(new Set(page.records), new Set(pulled.records));
+  assert.equal(page.cursor, pulled.cursor);
+});
+
 test('a phone that follows the cursor misses nothing while others write', async () => {
   const tiler = await server.signUp();
   const writing = Promise.all(

@@ -39,12 +39,15 @@ const pulledRecord = z.object({
   removed: z.literal(true).optional(),
 });
 
-const pageOf = record =>
-  z.object({records: z.array(record), cursor: z.string(), more: z.boolean()});
+const pulledPage = z.object({
+  records: z.array(pulledRecord),
+  cursor: z.string(),
+  more: z.boolean(),
+});
 
 const pushReply = z.object({
   results: z.array(changeResult.extend({id: z.string().nullable()})),
-  page: pageOf(pulledRecord.extend({rest: recordFields.optional()})).optional(),
+  page: pulledPage.optional(),
 });
 
 const sendRoute = (app, type) =>
@@ -131,7 +134,7 @@ export const syncRoutes = async app => {
           bytes: z.coerce.number().int().positive().optional(),
         }),
         response: {
-          200: pageOf(pulledRecord).extend({
+          200: pulledPage.extend({
             progress: z
               .object({done: z.number(), total: z.number()})
               .optional(),

@@ -2,7 +2,6 @@
 // entries. An interrupted round leaves the queue unchanged, and the next round resumes from
 // its checkpoints. Sending an entry twice is harmless.
 import {
-  completeRecords,
   followMovedSends,
   inRecoveryOrder,
   MAX_CHANGES_PER_PUSH,
@@ -25,12 +24,9 @@ const changesFrom = (queue, from) => {
  * the reply included everything new, so no pull is needed.
  */
 const pushBatch = async (changes, replica, remote) => {
-  const {confirmed, cursor} = replica.state();
-  const {results, page} = await remote.push(changes, cursor);
+  const {results, page} = await remote.push(changes, replica.state().cursor);
   if (page) {
-    const taken = changes.filter((_, at) => results[at]?.status === 200);
-    const records = completeRecords(page.records, confirmed, taken);
-    await replica.receive({...page, records});
+    await replica.receive(page);
   }
   return {
     answered: results.map((result, at) => [changes[at].id, result]),

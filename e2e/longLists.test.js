@@ -42,6 +42,18 @@ journey(
     await goToTab(phone, 'Customers');
     assert.equal((await phone.text(name).boundingBox()).y, y);
     assert.ok((await rowsDrawn()) < 60, `${await rowsDrawn()} rows`);
+
+    // The list shrinks while it is scrolled down, and the tap must leave the keyboard up.
+    await phone.fill('Search customers', 'Example 1399');
+    await phone.gone(name);
+    await phone.see('Example 1399');
+    await phone.tap('Clear search');
+    await phone.see('Example 1000');
+    assert.ok(
+      await phone
+        .field('Search customers')
+        .evaluate(input => input === document.activeElement),
+    );
   },
 );
 

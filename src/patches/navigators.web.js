@@ -1,5 +1,5 @@
-// React Navigation's routers, with each screen as one layer of the page. Its own views
-// throw a covered screen's layout away, and build headers and animations that go unused.
+// React Navigation's routers, with each screen as one layer of the page. Its own views hide a
+// covered screen with `display: none`. Rows then measure 0 high, so FlashList draws all of them.
 import {
   createNavigatorFactory,
   StackRouter,

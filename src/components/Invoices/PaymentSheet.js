@@ -3,7 +3,7 @@ import {ActionButton, Field, Sheet} from '~components/Common';
 import {currencySignOf, formatMoney} from '~core';
 import {usePaymentForm} from '~hooks/usePaymentForm';
 import {usePayments} from '~hooks/usePayments';
-import {lengthenDoubleTap} from '~native/doubleTaps';
+import {lengthenDoubleTap} from '~patches/doubleTaps';
 
 export const PaymentSheet = ({
   invoice,

@@ -16,6 +16,8 @@ export {
   foreseenArea,
   isStuck,
   measureIn,
+  pendingTypingOf,
+  resumeTyping,
   takeAllTyping,
   walkOf,
 } from './moves/typingMoves.js';

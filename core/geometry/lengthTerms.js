@@ -19,6 +19,8 @@ const tidy = text =>
   )
     .normalize('NFKC')
     .replace(/⁄/g, '/')
+    // In 3-1/2" the hyphen joins the fraction on, and is not a minus.
+    .replace(/(\d)- ?(?=\d+\/\d)/g, '$1 ')
     .replace(/([a-z])\./g, '$1 ')
     .replace(/\s+/g, ' ')
     .trim();

@@ -48,11 +48,11 @@ const otherUnitsFor = (terms, unit) => {
     return [];
   }
   if (unit === 'mm') {
-    return [offerIn('m', metresOf(terms, 'm'))];
+    return [{...offerIn('m', metresOf(terms, 'm')), unit: 'm'}];
   }
   const asMm = metresOf(terms, 'mm');
   const asCm = offerIn('cm', metresOf(terms, 'cm'));
-  return [offerIn('mm', asMm), ...(asMm < 1 ? [asCm] : [])];
+  return [{...offerIn('mm', asMm), unit: 'mm'}, ...(asMm < 1 ? [asCm] : [])];
 };
 
 const looksLikeMetres = terms =>
@@ -62,7 +62,7 @@ const looksLikeMetres = terms =>
 
 /**
  * `{value}` in metres, or `{problem, offers: [{label, value}]}`. `unit` is what
- * a bare figure means: 'm' or 'mm'.
+ * a bare figure means: 'm' or 'mm'. An offer that reads it in the other names that `unit`.
  */
 export const parseLength = (text, unit = 'm', range = {}) => {
   const {min = SKETCH_LIMITS.shortestEdgeM, max = SKETCH_LIMITS.longestEdgeM} =

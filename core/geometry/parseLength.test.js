@@ -12,7 +12,8 @@ const READ_AS = [
   [2, ['2.', '2,', '+2']],
   [0.85, ['.85', ',85']],
   [2.3876, [`7'10"`, '7ft 10in', '7’10”', '7′ 10″', `7' 10''`, '7 feet 10 inches', '7ft10', '94"']],
-  [0.2667, ['10½"', '10 1/2 in']],
+  [0.2667, ['10½"', '10 1/2 in', '10-1/2"', '10-½"', '11"-1/2"']],
+  [1.6129, [`5' 3-1/2"`, `5'3-1/2`, '5ft 3–1/2in', `5' 3 1/2"`]],
   [2.05, ['1.2+0.85', '1,2 + 0,85', '1.2+850mm', '1200+850mm', '2.2-0.15', '2.2−150mm']],
 ];
 
@@ -36,7 +37,7 @@ describe('parseLength', () => {
   it('offers, and does not guess, what could mean two things', () => {
     assert.deepEqual(parseLength('2400'), {
       problem: 'Did you mean 2400 mm?',
-      offers: [{label: '2400 mm', value: 2.4}],
+      offers: [{label: '2400 mm', value: 2.4, unit: 'mm'}],
     });
     assert.deepEqual(offersFor('240'), ['240 mm', '240 cm']);
     assert.deepEqual(offersFor('2.4', 'mm'), ['2.40 m']);

@@ -9,14 +9,23 @@ import {useEdits} from './useEdits';
 const COPY = ' (copy)';
 
 export const useAreaActions = area => {
-  const {id: areaId, jobId, name, surface, points, cutouts, sketch} = area;
+  const {
+    id: areaId,
+    jobId,
+    name,
+    room,
+    surface,
+    points,
+    cutouts,
+    sketch,
+  } = area;
   const navigation = useNavigation();
   const confirm = useConfirm();
   const {add, remove} = useEdits();
   const [unsaved, keep] = useUnsavedSketch(jobId, areaId);
 
   const duplicate = async () => {
-    const copy = {jobId, surface, points, cutouts, sketch};
+    const copy = {jobId, room, surface, points, cutouts, sketch};
     const copyName = name.slice(0, MAX_NAME_LENGTH - COPY.length) + COPY;
     if (await add('area', {...copy, name: copyName})) {
       notify('Area duplicated.', {tone: 'success'});

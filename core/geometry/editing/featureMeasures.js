@@ -1,13 +1,14 @@
 // The sizes of a feature, and its distances from the edges that it faces.
-import {fitLengths} from '../fitting/fitLengths.js';
 import {kindOfFeature, shapeOfFeature} from '../sketch/featureKinds.js';
 import {gapsOf} from '../sketch/gaps.js';
 import {SMALLEST_FEATURE_M} from '../sketch/schema.js';
 import {changedById} from './changes.js';
 import {changeFeature} from './features.js';
+import {resizeFeature} from './resizing.js';
 import {areAtAnAngle} from './snapping.js';
 
 const DEEPEST_RETURN_M = 1.5;
+const PLAIN_KINDS = ['box', 'drawn'];
 
 const sizeWords = (feature, surface) =>
   ({round: {widthM: 'diameter'}, strip: {depthM: 'height'}, drawn: {}})[
@@ -23,7 +24,7 @@ const fieldMeasure = (sketch, face, feature, field, words, range) => ({
   valueM: feature[field],
   state: 'typed',
   range,
-  set: value => changeFeature(sketch, face, feature.id, {[field]: value}),
+  set: value => resizeFeature(sketch, face, feature.id, {[field]: value}),
 });
 
 const sideMeasure = (sketch, face, feature, edge) => ({
@@ -32,13 +33,10 @@ const sideMeasure = (sketch, face, feature, edge) => ({
   valueM: edge.lengthM,
   state: edge.state,
   canClear: edge.state === 'typed',
-  set: lengthM => {
-    const corners = changedById(feature.corners, edge.id, {lengthM});
-    const lengths = corners.map(corner => corner.lengthM);
-    return lengthM !== null && fitLengths({points: corners, lengths}).problem
-      ? {problem: 'These lengths cannot close. Check them on the tape.'}
-      : changeFeature(sketch, face, feature.id, {corners});
-  },
+  set: lengthM =>
+    resizeFeature(sketch, face, feature.id, {
+      corners: changedById(feature.corners, edge.id, {lengthM}),
+    }),
 });
 
 // A distance replaces any from the opposite side and keeps one at an angle to it. For
@@ -72,13 +70,15 @@ export const featureMeasures = (sketch, face, feature) => {
   const field = (...rest) => fieldMeasure(sketch, face, feature, ...rest);
   const depthWords = feature.role === 'niche' ? 'depth' : 'reveal depth';
   const mayHideWall = face.surface === 'floor' && feature.role === 'cutout';
-  return [
+  const sizes = [
     ...Object.entries(sizeWords(feature, face.surface)).map(([name, words]) =>
       field(name, words, {min: SMALLEST_FEATURE_M}),
     ),
     ...(feature.edges ?? []).map(edge =>
       sideMeasure(sketch, face, feature, edge),
     ),
+  ];
+  const depths = [
     ...(hasReturn(face, feature)
       ? [field('returnM', depthWords, {min: 0, max: DEEPEST_RETURN_M})]
       : []),
@@ -90,6 +90,12 @@ export const featureMeasures = (sketch, face, feature) => {
           },
         ]
       : []),
-    ...gapsOf(face, feature).map(gap => gapMeasure(sketch, face, feature, gap)),
   ];
+  const gaps = gapsOf(face, feature).map(gap =>
+    gapMeasure(sketch, face, feature, gap),
+  );
+  // Nobody expects a plain shape to ask for a third size, so its place comes first.
+  return PLAIN_KINDS.includes(feature.kind)
+    ? [...sizes, ...gaps, ...depths]
+    : [...sizes, ...depths, ...gaps];
 };

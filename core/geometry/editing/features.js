@@ -5,6 +5,7 @@ import {cornersFrom, drawnFeatureFields} from '../sketch/blank.js';
 import {facesOf} from '../sketch/faces.js';
 import {newFeature} from '../sketch/featureKinds.js';
 import {SMALLEST_FEATURE_M} from '../sketch/schema.js';
+import {isSameName} from '../sketch/zoneNames.js';
 import {plus, times} from '../vectors.js';
 import {featureOn, withFace, withFeature} from './changes.js';
 import {letGo} from './keptPlaces.js';
@@ -19,8 +20,8 @@ const storedOn = (face, id) =>
 const zoneIdFor = (sketch, face, {name, zoneId}) =>
   (face.floorEdge ? sketch.walls : sketch.faces)
     .flatMap(each => each.features)
-    .find(other => other.role === 'zone' && other.name === name)?.zoneId ??
-  zoneId;
+    .find(other => other.role === 'zone' && isSameName(other.name, name))
+    ?.zoneId ?? zoneId;
 
 const withNewFeature = (sketch, face, feature) => {
   if (face.stored.features.length >= SKETCH_LIMITS.cutouts) {
@@ -92,12 +93,13 @@ const withinOneTurn = degrees => ((degrees % 360) + 360) % 360;
 export const turnFeature = (sketch, face, id, degrees) =>
   changeFeature(sketch, face, id, {turn: withinOneTurn(degrees)});
 
-// A zone can be made of several features. Renaming one renames them all.
-const withZoneNamed = (sketch, zoneId, name) => {
+// A zone can be made of several features. Renaming one renames them all, and joins
+// them to any zone that already has the name.
+const withZoneNamed = (sketch, zoneId, fields) => {
   const rename = holder => ({
     ...holder,
     features: holder.features.map(feature =>
-      feature.zoneId === zoneId ? {...feature, name} : feature,
+      feature.zoneId === zoneId ? {...feature, ...fields} : feature,
     ),
   });
   return {
@@ -116,9 +118,12 @@ export const describeFeature = (sketch, face, id, details) => {
     ...(isDeducted !== undefined && {role: isDeducted ? 'cutout' : 'marker'}),
   });
   const {zoneId} = storedOn(face, id);
-  return zoneId && fields.name
-    ? {sketch: withZoneNamed(changed.sketch, zoneId, fields.name)}
-    : changed;
+  const {name} = fields;
+  if (!zoneId || !name) {
+    return changed;
+  }
+  const named = {name, zoneId: zoneIdFor(sketch, face, {name, zoneId})};
+  return {sketch: withZoneNamed(changed.sketch, zoneId, named)};
 };
 
 /** Copies a strip onto every other wall, at the same height from the floor. */

@@ -15,22 +15,33 @@
 
 import {SKETCH_LIMITS} from '../limits.js';
 import {spanName} from '../polygons.js';
-import {outlineOf} from '../sketch/outline.js';
-import {distance} from '../vectors.js';
+import {distance, leastBy} from '../vectors.js';
 import {changedById, withFace} from './changes.js';
+import {areAtAnAngle} from './snapping.js';
 
-// Refuses a length that stops the outline from closing. Clearing a length is always allowed.
-const ifItCloses = (sketch, face, fields, valueM) => {
-  const {corners, diagonals} = {...face.stored, ...fields};
-  const {problem, slip} = outlineOf(corners, diagonals).fit;
-  const likeliest = slip
-    ? ` The likeliest slip is ${face.edges[slip.edge].name}.`
-    : '';
-  return problem && valueM !== null
-    ? {problem: problem + likeliest}
-    : {sketch: withFace(sketch, face, fields)};
+// Lengths that came with an area's points were never taped one by one. Typing
+// one frees the wall across from it, so that a rectangle stays a rectangle.
+const withOppositeFreed = ({stored: {corners}, edges}, edge) => {
+  const parallel = edges.filter(
+    other => other !== edge && !areAtAnAngle(other, edge),
+  );
+  const opposite =
+    parallel.every(other => other.state === 'typed') &&
+    leastBy(
+      parallel.filter(other => corners[other.index].isGiven),
+      other => -other.lengthM,
+    );
+  return corners.map(corner => {
+    const {isGiven, ...taped} = corner;
+    if (opposite && corner.id === opposite.id) {
+      return {...taped, lengthM: null};
+    }
+    return corner.id === edge.id ? taped : corner;
+  });
 };
 
+// A length is taken even if the outline then cannot close, because the mistake
+// may be in an earlier one. The face shows the fault until it is put right.
 export const edgeMeasure = (sketch, face, edge) => ({
   key: `edge:${edge.id}`,
   label: `${face.surface === 'wall' ? 'Edge' : 'Wall'} ${edge.name}`,
@@ -39,8 +50,10 @@ export const edgeMeasure = (sketch, face, edge) => ({
   state: edge.state,
   canClear: edge.state === 'typed',
   set: lengthM => {
-    const corners = changedById(face.stored.corners, edge.id, {lengthM});
-    return ifItCloses(sketch, face, {corners}, lengthM);
+    const all =
+      lengthM === null ? face.stored.corners : withOppositeFreed(face, edge);
+    const corners = changedById(all, edge.id, {lengthM});
+    return {sketch: withFace(sketch, face, {corners})};
   },
 });
 
@@ -84,7 +97,7 @@ export const diagonalMeasure = (sketch, face, fromIndex, toIndex) => {
       const diagonals = (lengthM === null ? others : [...others, span]).sort(
         (a, b) => a.from - b.from || a.to - b.to,
       );
-      return ifItCloses(sketch, face, {diagonals}, lengthM);
+      return {sketch: withFace(sketch, face, {diagonals})};
     },
   };
 };

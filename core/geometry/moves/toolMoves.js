@@ -16,10 +16,38 @@ import {
   take,
   travel,
 } from './editorState.js';
-import {afterTyping, openKeypad, takeAllTyping} from './typingMoves.js';
+import {
+  afterTyping,
+  measureIn,
+  openKeypad,
+  pendingTypingOf,
+  walkOf,
+} from './typingMoves.js';
 
-// Apply any pending text first, so that undo removes it and not the step before.
-export const undo = state => travel(takeAllTyping(state), undoStep);
+// The keypad stays open, on the length that the step changed.
+const withKeypadKept = (before, after) => {
+  const valueIn = (state, key) => {
+    const measure = measureIn(state, key);
+    return measure?.state === 'typed' ? measure.valueM : null;
+  };
+  const key =
+    walkOf(before).find(
+      each => valueIn(before, each) !== valueIn(after, each),
+    ) ?? before.entry.key;
+  return draftOf(after).faceId === draftOf(before).faceId &&
+    measureIn(after, key)
+    ? {...after, chosen: before.chosen, entry: {...before.entry, key}}
+    : after;
+};
+
+/** What is being typed counts as the last step, whether or not it reads as a length. */
+export const undo = state => {
+  if (pendingTypingOf(state)) {
+    return {...state, typing: {}};
+  }
+  const undone = travel(state, undoStep);
+  return state.entry ? withKeypadKept(state, undone) : undone;
+};
 
 export const redo = state => travel(state, redoStep);
 

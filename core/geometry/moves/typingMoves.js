@@ -1,6 +1,7 @@
 // Typing lengths, on the keypad or in the list.
 import {measureAt, measuresBeside} from '../editing/measures.js';
 import {parseLength} from '../parseLength.js';
+import {faceOf} from '../sketch/faces.js';
 import {draftOf, faceIn, refit, take} from './editorState.js';
 
 export const measureIn = (state, key) =>
@@ -44,7 +45,9 @@ const resultOf = (state, key) => {
 /** The area as it would be if the text on the keypad were applied now. */
 export const foreseenArea = state => {
   const sketch = state.entry && resultOf(state, state.entry.key)?.sketch;
-  return sketch ? {...draftOf(state), sketch} : draftOf(state);
+  const area = sketch && {...draftOf(state), sketch};
+  // On the way to "2.62", the "2" may not close.
+  return area && !faceOf(area, area.faceId).fault ? area : draftOf(state);
 };
 
 const takeResult = (state, key, result) => {
@@ -112,6 +115,31 @@ export const walkOn = afterTyping((state, step = 1) => {
   const key = at < 0 ? keys[keys.length - 1] : keys[at];
   return key ? {...state, entry: {...state.entry, key}} : closeKeypad(state);
 });
+
+/** What has been typed and not yet taken, in a form to store; or null. */
+export const pendingTypingOf = state =>
+  Object.values(state.typing).some(({text}) => text)
+    ? {faceId: draftOf(state).faceId, entry: state.entry, typing: state.typing}
+    : null;
+
+/** Puts stored typing back on the keypad, unless what it measured has gone. */
+export const resumeTyping = (state, {faceId, entry, typing}) => {
+  const present = {...draftOf(state), faceId};
+  const onFace = {...state, history: {...state.history, present}};
+  const texts = Object.entries(typing).filter(([key]) =>
+    measureIn(onFace, key),
+  );
+  if (faceIn(onFace).id !== faceId || !texts.length) {
+    return state;
+  }
+  const [[key]] = texts;
+  const opened = openKeypad(onFace, key);
+  return {
+    ...opened,
+    entry: entry?.key === key ? entry : opened.entry,
+    typing: Object.fromEntries(texts),
+  };
+};
 
 /** Sets a measure to an offered value, or clears it with null. */
 export const setMeasure = (state, key, valueM) => {

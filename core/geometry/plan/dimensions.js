@@ -55,7 +55,11 @@ export const outlineDimensions = face => {
     ];
   }
   return [
-    ...face.edges.map(edge => edgeDimension(`edge:${edge.id}`, edge)),
+    ...face.edges.map(edge => ({
+      ...edgeDimension(`edge:${edge.id}`, edge),
+      // The two differ only while the typed lengths cannot close.
+      lengthM: face.stored.corners[edge.index].lengthM ?? edge.lengthM,
+    })),
     ...face.diagonals.map(span =>
       acrossDimension(
         diagonalKey(face, span),

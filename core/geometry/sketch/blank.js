@@ -20,9 +20,14 @@ export const cornersFrom = points =>
   points.map((point, i) => newCorner(i + 1, point));
 
 const typedCornersFrom = points =>
-  points.map((point, i) =>
-    newCorner(i + 1, point, distance(point, points[(i + 1) % points.length])),
-  );
+  points.map((point, i) => ({
+    ...newCorner(
+      i + 1,
+      point,
+      distance(point, points[(i + 1) % points.length]),
+    ),
+    isGiven: true,
+  }));
 
 export const blankFace = id => ({
   id,

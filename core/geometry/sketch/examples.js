@@ -26,7 +26,9 @@ export const sketchArea = (surface = 'floor') => {
     },
     on: id => steps.edit(sketch => ({sketch, faceId: id})),
     type: (key, metres) =>
-      steps.edit((_, face) => measureAt(area, face, key).set(metres)),
+      steps
+        .edit((_, face) => measureAt(area, face, key).set(metres))
+        .edit((sketch, {fit}) => ({sketch, problem: fit.problem})),
     /** A starting shape's name or some points, then lengths from the first edge on. */
     outline: (shape, lengths = []) => {
       const points = STARTING_SHAPES[shape]?.points ?? shape;

@@ -3,21 +3,25 @@ import {isSquare, pitchOf} from '../fitting/slants.js';
 import {formatLength} from '../formatLength.js';
 import {boundsOf} from '../polygons.js';
 import {headingOf, toDegrees} from '../vectors.js';
+import {unlikelySizeOn} from './unlikelySizes.js';
 
 const NOTICEABLE_M = 0.001;
 
 // A bath's corner can poke this far through an out-of-square wall without a warning.
 const OVERHANG_TOLERANCE_M = 0.05;
 
-const OPENINGS = ['door', 'window', 'niche'];
-const FITTINGS = ['bath', 'tray', 'quadrant', 'island', 'units'];
+const OPENINGS = ['door', 'window', 'niche', 'box'];
+const FITTINGS = ['bath', 'tray', 'quadrant', 'island', 'units', 'pillar'];
 const ZONES = ['strip', 'enclosure', 'panel'];
 
 // Finds a feature that sticks out of the face. A door or window may rise above the tiling,
 // so only its sides are checked.
-const overhangOn = ({features, bounds: {left, right, top, bottom}}) =>
+const overhangOn = ({surface, features, bounds: {left, right, top, bottom}}) =>
   features.find(({kind, points}) => {
-    const isBoundAllRound = FITTINGS.includes(kind) || ZONES.includes(kind);
+    const isBoundAllRound =
+      FITTINGS.includes(kind) ||
+      ZONES.includes(kind) ||
+      (kind === 'box' && surface === 'floor');
     const isPast = ({x, y}) =>
       Math.max(left - x, x - right) > OVERHANG_TOLERANCE_M ||
       (isBoundAllRound && Math.max(top - y, y - bottom) > OVERHANG_TOLERANCE_M);
@@ -70,6 +74,7 @@ export const findingOn = (face, lengthUnit) => {
       text: fault.problem,
       edges: fault.edges,
       featureId: fault.featureId,
+      key: fit.slip ? `edge:${edges[fit.slip.edge].id}` : undefined,
     };
   }
   if (fit.slip) {
@@ -97,6 +102,10 @@ export const findingOn = (face, lengthUnit) => {
       edges: [slipped.fit.slip.edge],
       featureId: slipped.id,
     };
+  }
+  const unlikely = unlikelySizeOn(face, lengthUnit);
+  if (unlikely) {
+    return unlikely;
   }
   const overhang = overhangOn(face);
   if (overhang) {

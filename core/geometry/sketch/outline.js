@@ -75,7 +75,13 @@ export const stateOfEdge = (corner, index, fit) => {
 
 const faultOf = (fit, edges, points) => {
   if (fit.problem) {
-    return {problem: fit.problem, edges: fit.slip ? [fit.slip.edge] : []};
+    const edge = edges[fit.slip?.edge];
+    return edge
+      ? {
+          problem: `${fit.problem} Check ${edge.name} first.`,
+          edges: [edge.index],
+        }
+      : {problem: fit.problem, edges: []};
   }
   const edgeAt = edges.flatMap(edge => [edge, ...edge.curve.map(() => edge)]);
   const fault = ringFault(points, 'The outline', at => edgeAt[at].name);

@@ -92,6 +92,8 @@ const corners = upTo(
     id: serial,
     lengthM: length.nullable(),
     riseM: within(-longestEdgeM, longestEdgeM),
+    // The length came with the area's points, and was not typed here.
+    isGiven: z.boolean().optional(),
   }),
   SKETCH_LIMITS.corners,
   'corners to a shape',

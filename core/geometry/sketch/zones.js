@@ -28,6 +28,7 @@ import {
 import {remember} from '../remember.js';
 import {sketchOf} from './blank.js';
 import {facesOf} from './faces.js';
+import {withDistinctNames} from './zoneNames.js';
 
 const baseZoneOf = face =>
   face.floorEdge ? {zoneId: 'walls', name: 'Walls'} : {zoneId: 'main'};
@@ -113,11 +114,12 @@ const zonesOfSketch = remember((sketch, surface) => {
   const several = faces.length > 1 ? 'Walls' : 'Wall';
   const mainName = surface === 'wall' ? several : 'Floor';
   const ids = new Set(['main', ...parts.map(part => part.zone.zoneId)]);
-  return [...ids].map(id => {
+  const zones = [...ids].map(id => {
     const own = parts.filter(part => part.zone.zoneId === id);
     const zone = id === 'main' ? {name: mainName, surface} : own[0].zone;
     return zoneFrom(id, zone.name, zone.surface, own);
   });
+  return withDistinctNames(zones);
 });
 
 /** An area's Zones, with 'main' first. */

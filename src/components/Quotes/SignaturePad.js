@@ -5,7 +5,7 @@ import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {ActionButton, FieldFrame, usePalette} from '~components/Common';
 import {extendedSignature, SIGNATURE_BOX} from '~core';
 import {inThisFrame} from '~patches/inThisFrame';
-import {stopFlings} from '~patches/stopFlings';
+import {ownTouches} from '~patches/ownTouches';
 import {radius, space} from '~theme';
 import {SignatureInk} from './Signature';
 
@@ -49,7 +49,7 @@ export const SignaturePad = ({value, onChange, onDrawing, ...frame}) => {
     <FieldFrame {...frame}>
       <GestureDetector gesture={pen}>
         <View
-          ref={stopFlings}
+          ref={ownTouches}
           accessible
           role="img"
           aria-label={value ? 'Signature box, signed' : 'Signature box'}

@@ -5,7 +5,7 @@ import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {Card, useIsLargeText, Words} from '~components/Common';
 import {drawSetOut, tilingSummary} from '~core';
 import {inThisFrame} from '~patches/inThisFrame';
-import {stopFlings} from '~patches/stopFlings';
+import {ownTouches} from '~patches/ownTouches';
 import {space} from '~theme';
 import {scaleToFit} from './fitFace';
 import {TileDrawing} from './TileDrawing';
@@ -52,7 +52,7 @@ export const SetOutCanvas = ({face, tiling, onDrag, onDrop}) => {
     <Card style={styles.card}>
       <GestureDetector gesture={pan}>
         <View
-          ref={stopFlings}
+          ref={ownTouches}
           accessible
           role="img"
           aria-label={`Tiles on ${face.name}: ${tilingSummary(tiling)}`}

@@ -1,25 +1,25 @@
-// The net area of the drawing in view, beside the figures that make it up.
-import {createContext, memo, useContext} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+// The net area of the drawing in view, and as much of its working as fits beside it.
+// A tap shows all of the working.
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import {createContext, memo, useContext, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {
+  Glyph,
   PinnedText,
-  useIsLargeText,
+  Sheet,
+  Tappable,
+  TotalRows,
   usePalette,
+  useTextScale,
   Words,
 } from '~components/Common';
-import {
-  faceOf,
-  facesOf,
-  formatArea,
-  formatLength,
-  formatQuantity,
-  roundArea,
-} from '~core';
-import {adjustmentsOn, netM2Of} from '~core/geometry/editor';
-import {space} from '~theme';
-import {netAreaText} from './wording';
+import {faceOf} from '~core';
+import {sizes, space} from '~theme';
+import {headlineOf, summaryOf, workingOf} from './figureRows';
 
-const inM2 = areaM2 => formatQuantity(roundArea(areaM2), 'm2');
+// The room that each figure needs at the usual text size, in points.
+const NET_WIDTH = 170;
+const FIGURE_WIDTH = 70;
 
 const Caption = memo(({label}) => (
   <Words variant="tiny" tone="muted" numberOfLines={1}>
@@ -27,8 +27,8 @@ const Caption = memo(({label}) => (
   </Words>
 ));
 
-const Figure = memo(({label, value, variant = 'label'}) => (
-  <View accessible style={!useIsLargeText() && styles.figure}>
+const Figure = memo(({label, value, variant = 'label', style}) => (
+  <View style={style}>
     <Caption label={label} />
     <Words variant={variant} numberOfLines={1} style={styles.digits}>
       {value}
@@ -36,98 +36,77 @@ const Figure = memo(({label, value, variant = 'label'}) => (
   </View>
 ));
 
-const partsOf = (area, face, lengthUnit) => {
-  const walls =
-    face.surface === 'wall'
-      ? facesOf(area).filter(each => each.surface === 'wall')
-      : [];
-  return [
-    ...(walls.length > 1
-      ? [['walls', 'All walls', formatArea(netM2Of(walls))]]
-      : []),
-    ['gross', 'Gross', inM2(face.grossM2)],
-    ...adjustmentsOn(face).map(({id, name, areaM2, sign}) => [
-      id,
-      name,
-      `${sign < 0 ? '−' : '+'}${inM2(areaM2)}`,
-    ]),
-    ...face.zoneShares.map(({id, name, areaM2}) => [id, name, inM2(areaM2)]),
-    [
-      'perimeter',
-      'Perimeter',
-      formatLength(Number(face.perimeterM.toFixed(2)), lengthUnit),
-    ],
-  ];
-};
-
-// The figures are passed by context, so that a drag re-renders them but not the ScrollView.
+// The figures reach the strip by context, so that a drag redraws only them.
 const FiguresContext = createContext(null);
 
-const Net = () => {
-  const {area, face} = useContext(FiguresContext);
-  const isAlone = area.sketch.faces.length + area.sketch.walls.length === 1;
-  const name = isAlone ? 'Net area' : face.name;
-  const isRough = face.edges.some(edge => edge.state === 'drawn');
+const Figures = ({count}) => {
+  const {area, face, lengthUnit} = useContext(FiguresContext);
   return (
-    <Figure
-      variant="figure"
-      label={isRough ? `${name}, as drawn` : name}
-      value={netAreaText(face)}
-    />
+    <>
+      <Figure variant="figure" style={styles.net} {...headlineOf(area, face)} />
+      {summaryOf(area, face, lengthUnit)
+        .slice(0, count)
+        .map(({key, label, value}) => (
+          <Figure key={key} style={styles.part} {...{label, value}} />
+        ))}
+    </>
   );
 };
 
-const Parts = () => {
+const WorkingSheet = ({onClose}) => {
   const {area, face, lengthUnit} = useContext(FiguresContext);
-  return face.fault
-    ? null
-    : partsOf(area, face, lengthUnit).map(([key, label, value]) => (
-        <Figure key={key} label={label} value={value} />
-      ));
+  return (
+    <Sheet title="How the area is made up" onClose={onClose}>
+      {workingOf(area, face, lengthUnit).map((rows, at) => (
+        <TotalRows key={at} rows={rows} />
+      ))}
+    </Sheet>
+  );
 };
 
-const Strip = memo(() => {
+const Strip = memo(({width, hasWorking}) => {
   const borderColor = usePalette().border;
-  // With large text the net area fills the width, so it scrolls with the other figures.
-  const isLarge = useIsLargeText();
+  const [isOpen, setOpen] = useState(false);
+  const count = Math.floor((width / useTextScale() - NET_WIDTH) / FIGURE_WIDTH);
+  const Frame = hasWorking ? Tappable : View;
   return (
-    <View style={[styles.strip, isLarge && styles.tight, {borderColor}]}>
-      {!isLarge && <Net />}
-      <ScrollView
-        horizontal
-        tabIndex={0}
-        role="group"
-        aria-label="How the area is made up"
-        showsHorizontalScrollIndicator={false}
-        style={[styles.scroller, !isLarge && styles.ruled, {borderColor}]}
-        contentContainerStyle={styles.parts}>
-        {isLarge && <Net />}
-        <Parts />
-      </ScrollView>
-    </View>
+    <>
+      <PinnedText>
+        <Frame
+          testID="sketch-figures"
+          {...(hasWorking && {onPress: () => setOpen(true)})}
+          style={[styles.strip, {borderColor}]}>
+          <Figures count={Math.max(count, 0)} />
+          {hasWorking && (
+            <Glyph icon={ChevronDown} tone="muted" size={sizes.smallIcon} />
+          )}
+        </Frame>
+      </PinnedText>
+      {isOpen && <WorkingSheet onClose={() => setOpen(false)} />}
+    </>
   );
 });
 
-export const LiveFigures = memo(({area, lengthUnit}) => (
-  <FiguresContext value={{area, lengthUnit, face: faceOf(area, area.faceId)}}>
-    <PinnedText>
-      <Strip />
-    </PinnedText>
-  </FiguresContext>
-));
+export const LiveFigures = memo(({area, lengthUnit, width}) => {
+  const face = faceOf(area, area.faceId);
+  return (
+    <FiguresContext value={{area, lengthUnit, face}}>
+      <Strip width={width} hasWorking={!face.fault} />
+    </FiguresContext>
+  );
+});
 
 const styles = StyleSheet.create({
   strip: {
     flexDirection: 'row',
+    alignItems: 'center',
     gap: space.md,
     paddingLeft: space.lg,
+    paddingRight: space.sm,
     paddingVertical: space.sm,
     borderBottomWidth: 1,
   },
-  tight: {paddingLeft: space.xs, paddingVertical: 0},
-  scroller: {flex: 1},
-  ruled: {borderLeftWidth: 1},
-  parts: {alignItems: 'center', gap: space.lg, paddingHorizontal: space.md},
-  figure: {maxWidth: 190},
+  net: {flexGrow: 1, flexShrink: 1, minWidth: 0},
+  part: {maxWidth: 96, alignItems: 'flex-end'},
   digits: {fontVariant: ['tabular-nums']},
 });

@@ -1,11 +1,12 @@
 // The Area Sketch screen: keeps every step on the device, and saves the area.
 import {useNavigation} from '@react-navigation/native';
-import {useEffect, useRef, useState} from 'react';
+import {useEffect, useMemo, useRef, useState} from 'react';
 import {useConfirm} from '~components/Common';
 
 import {
   draftOf,
   isStuck,
+  pendingTypingOf,
   sketchFaultOf,
   takeAllTyping,
 } from '~core/geometry/editor';
@@ -39,7 +40,7 @@ export const useAreaSketch = (jobId, areaId) => {
       isMissing: Boolean(areaId) && !area,
     };
   });
-  const {state, moves} = useSketchEditor(opened.draft);
+  const {state, moves} = useSketchEditor(opened.draft, unsaved?.typing);
   const draft = draftOf(state);
   const name = draft.name || freeName(areas, draft.surface);
   const hasChanges = areaId
@@ -50,23 +51,13 @@ export const useAreaSketch = (jobId, areaId) => {
   useEffect(dismissToast, []);
 
   const isOver = useRef(false);
+  const typing = useMemo(() => pendingTypingOf(state), [state]);
   useEffect(() => {
     if (!isOver.current) {
-      keep(hasChanges ? {...opened.start, draft} : undefined);
+      const work = {...opened.start, draft, typing};
+      keep(hasChanges || typing ? work : undefined, {isQuiet: Boolean(typing)});
     }
-  }, [draft, hasChanges, keep, opened]);
-
-  // Going back does not blur the focused field, so apply and keep any length still being typed.
-  useEffect(
-    () =>
-      navigation.addListener('beforeRemove', () => {
-        const typed = draftOf(takeAllTyping(state));
-        if (!isOver.current && differs(typed, draftOf(state))) {
-          keep({...opened.start, draft: typed});
-        }
-      }),
-    [navigation, state, keep, opened],
-  );
+  }, [draft, typing, hasChanges, keep, opened]);
 
   const leave = () => {
     isOver.current = true;

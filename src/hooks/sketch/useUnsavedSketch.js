@@ -2,7 +2,7 @@ import {useKept} from '~hooks/useKept';
 
 /**
  * Unsaved work on an area, or on the job's next new area, kept on this device: `{draft,
- * from, base}`. `from` and `base` are the draft and versions that it started from.
+ * typing, from, base}`. `from` and `base` are the draft and versions that it started from.
  */
 export const useUnsavedSketch = (jobId, areaId) =>
   useKept(`sketch:${areaId ?? `new:${jobId}`}`, null);

@@ -76,7 +76,11 @@ export const AreaSketch = ({route: {params}}) => {
         <View style={styles.fill}>
           {isList ? (
             <>
-              <LiveFigures area={draft} lengthUnit={lengthUnit} />
+              <LiveFigures
+                area={draft}
+                lengthUnit={lengthUnit}
+                width={width - (isAtSide ? sizes.sidePanel : 0)}
+              />
               {tabs}
               <MeasureList state={state} moves={moves} />
             </>

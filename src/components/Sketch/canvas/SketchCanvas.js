@@ -59,7 +59,11 @@ export const SketchCanvas = ({
   return (
     <>
       {!hidesFigures && (
-        <LiveFigures area={drag?.area ?? foreseen} lengthUnit={lengthUnit} />
+        <LiveFigures
+          area={drag?.area ?? foreseen}
+          lengthUnit={lengthUnit}
+          width={size.width}
+        />
       )}
       <PinnedText>{children}</PinnedText>
       <View

@@ -3,12 +3,12 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
-import {stopFlings} from '~patches/stopFlings';
+import {ownTouches} from '~patches/ownTouches';
 
 export const TouchLayer = memo(({fingers: {gesture, onWheel}, name}) => (
   <GestureDetector gesture={gesture}>
     <View
-      ref={stopFlings}
+      ref={ownTouches}
       accessible
       role="img"
       aria-label={`Sketch of ${name}. The list holds the same measurements.`}

@@ -51,7 +51,7 @@ const MeasureField = ({measure, state, moves, end}) => {
       onChange={typed => moves.typeText(key, typed)}
       onBlur={() => moves.takeTyping(key)}
       onSubmitEditing={() => moves.takeTyping(key)}
-      onOffer={offer => moves.setMeasure(key, offer.value)}
+      onOffer={offer => moves.acceptOffer(key, offer)}
       {...{problem, offers, end}}
     />
   );

@@ -16,6 +16,7 @@ import {lettering, radius, sizes, space} from '~theme';
 import {placeholderOf} from '../wording';
 import {Keypad} from './Keypad';
 import {Tool} from './ToolRow';
+import {undoTool} from './undoTool';
 
 const captionOf = (measure, text, lengthUnit, keys) => {
   const {value} = parseLength(text, lengthUnit, measure.range);
@@ -77,6 +78,7 @@ export const LengthEntry = ({state, moves, measure}) => {
             style={[styles.input, {color: palette.text}]}
           />
         </View>
+        <SideTool {...undoTool(state, moves)} />
         {measure.canClear && (
           <SideTool
             icon={Eraser}

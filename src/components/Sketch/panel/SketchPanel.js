@@ -9,6 +9,7 @@ import {Remark} from './Remark';
 import {StartTools} from './StartTools';
 import {ToolRow} from './ToolRow';
 import {toolsFor} from './tools';
+import {undoTool} from './undoTool';
 
 const START_HINT = 'Tap the corners, or start from a shape.';
 
@@ -18,9 +19,9 @@ const remarkOf = (state, face, moves) => {
   const {entry, typing, note, chosen, isList} = state;
   const {problem, offers = []} = typing[entry?.key] ?? {};
   if (problem) {
-    const actions = offers.map(({label, value}) => ({
-      label,
-      onPress: () => moves.setMeasure(entry.key, value),
+    const actions = offers.map(offer => ({
+      label: offer.label,
+      onPress: () => moves.acceptOffer(entry.key, offer),
     }));
     return {tone: offers.length ? 'warning' : 'error', text: problem, actions};
   }
@@ -69,7 +70,7 @@ const Body = ({state, moves}) => {
   return (
     <>
       {(remark || !state.isList) && <Remark text={hint} {...remark} />}
-      <ToolRow tools={tools} />
+      <ToolRow tools={[state.isList && undoTool(state, moves), ...tools]} />
     </>
   );
 };

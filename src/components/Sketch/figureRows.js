@@ -1,0 +1,86 @@
+// A drawing's figures in words: `{label, value}` for the strip and for its sheet.
+import {
+  facesOf,
+  formatArea,
+  formatLength,
+  formatQuantity,
+  roundArea,
+} from '~core';
+import {adjustmentsOn, netM2Of} from '~core/geometry/editor';
+import {netAreaText} from './wording';
+
+const figureOf = areaM2 => formatQuantity(roundArea(areaM2), 'm2');
+const signOf = sign => (sign < 0 ? '−' : '+');
+
+export const headlineOf = ({sketch}, face) => {
+  const isAlone = sketch.faces.length + sketch.walls.length === 1;
+  const name = isAlone ? 'Net area' : face.name;
+  const isRough = face.edges.some(edge => edge.state === 'drawn');
+  return {
+    label: isRough ? `${name}, as drawn` : name,
+    value: netAreaText(face),
+  };
+};
+
+const allWallsOf = (area, face) => {
+  const walls =
+    face.surface === 'wall'
+      ? facesOf(area).filter(each => each.surface === 'wall')
+      : [];
+  return walls.length > 1
+    ? [{key: 'walls', label: 'All walls', value: formatArea(netM2Of(walls))}]
+    : [];
+};
+
+const perimeterOf = ({perimeterM}, lengthUnit) => ({
+  key: 'perimeter',
+  label: 'Perimeter',
+  value: formatLength(Number(perimeterM.toFixed(2)), lengthUnit),
+});
+
+const sumOf = (adjustments, sign, label) => {
+  const parts = adjustments.filter(part => part.sign === sign);
+  const areaM2 = parts.reduce((sum, part) => sum + part.areaM2, 0);
+  return parts.length
+    ? [{key: label, label, value: signOf(sign) + figureOf(areaM2)}]
+    : [];
+};
+
+/** The most useful first, since the strip shows only as many as fit. */
+export const summaryOf = (area, face, lengthUnit) => {
+  if (face.fault) {
+    return [];
+  }
+  const adjustments = adjustmentsOn(face);
+  return [
+    ...allWallsOf(area, face),
+    ...sumOf(adjustments, -1, 'Less'),
+    ...sumOf(adjustments, 1, 'Plus'),
+    ...(adjustments.length
+      ? [{key: 'gross', label: 'Gross', value: figureOf(face.grossM2)}]
+      : []),
+    perimeterOf(face, lengthUnit),
+  ];
+};
+
+/** Groups of rows, each ending in its total. */
+export const workingOf = (area, face, lengthUnit) => {
+  const rowOf = ({name, areaM2, sign}) => ({
+    label: name,
+    value: (sign ? signOf(sign) : '') + formatArea(roundArea(areaM2)),
+  });
+  return [
+    [
+      perimeterOf(face, lengthUnit),
+      rowOf({name: 'Gross', areaM2: face.grossM2}),
+      ...adjustmentsOn(face).map(rowOf),
+      headlineOf(area, face),
+    ],
+    [
+      ...face.zoneShares.map(zone =>
+        rowOf({...zone, name: `Of which ${zone.name}`}),
+      ),
+      ...allWallsOf(area, face),
+    ],
+  ].filter(rows => rows.length);
+};

@@ -311,7 +311,7 @@ journey(
 
     await subtract(phone, 'Bath');
     await subtract(phone, 'Round pillar');
-    await phone.page.getByTestId('sketch-figures').tap();
+    await phone.tap(/^Net area/);
     await phone.see('−1.19 m²');
     await looksRight(phone);
   },

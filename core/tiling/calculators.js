@@ -1,5 +1,6 @@
 // The six calculators: what each works out, its working in a line, and the
 // quote line that its answer makes.
+import {topEdgeOf} from '../geometry/sketch/zones.js';
 import {formatArea, formatCount, formatQuantity} from '../money/index.js';
 import {MIXING_EXTRA_PERCENT} from './formulas.js';
 import {isSoldSingly, tileSizeText} from './products.js';
@@ -89,9 +90,13 @@ export const CALCULATORS = {
   },
 };
 
-/** What a zone gives a calculator. With no reveals or niches, trim runs round the edge. */
+// With no exposed edges to go by, trim runs along the top of a wall or round a floor.
+const edgeOf = zone =>
+  zone.trimM || (zone.surface === 'wall' ? topEdgeOf(zone) : zone.perimeterM);
+
+/** The figure that a zone gives a calculator. */
 export const measureOf = (zone, measure) =>
-  measure === 'edgeM' ? zone.trimM || zone.perimeterM : zone.areaM2;
+  measure === 'edgeM' ? edgeOf(zone) : zone.areaM2;
 
 /** What its answer is counted in. A saved tile that is sold singly has no boxes. */
 export const answerUnitOf = ({unit}, {tilesPerBox}, product) =>

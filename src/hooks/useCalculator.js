@@ -1,6 +1,14 @@
 // The calculators' form, its answer, and where the answer can go.
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
+import isEqual from 'fast-deep-equal';
+import pick from 'lodash/pick';
+import {
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 import {useFieldValues, useFields} from '~components/Common';
 import {calculatorFields, figureNamesOf} from '~config/calculatorFields';
 import {
@@ -22,8 +30,13 @@ import {
 import {newId} from '~utils/newId';
 import {notify} from '~utils/notify';
 import {useBusiness, useJobFile} from './useBooks';
+import {useCalculatorMemory} from './useCalculatorMemory';
 import {useEdits} from './useEdits';
 import {usePreferences} from './usePreferences';
+import {useProductsById} from './useProducts';
+
+// A bag of grout is not the size or price of a bag of adhesive.
+const BAG_FIELDS = ['bagKg', 'bagPrice'];
 
 export const useCalculator = ({jobId: givenJobId, quoteId, invoiceId}) => {
   const navigation = useNavigation();
@@ -31,8 +44,9 @@ export const useCalculator = ({jobId: givenJobId, quoteId, invoiceId}) => {
   const {currency} = useBusiness();
   const {lengthUnit} = usePreferences();
   const [jobId, setJobId] = useState(givenJobId);
-  const [zoneKey, setZoneKey] = useState(null);
-  const [product, setProduct] = useState(null);
+  const [earlier, remember] = useCalculatorMemory(givenJobId);
+  const [zoneKey, setZoneKey] = useState(earlier.zoneKey);
+  const [tabs, setTabs] = useState(earlier.tabs);
   const file = useJobFile(jobId);
   const isForArea = Boolean(givenJobId) && !quoteId && !invoiceId;
 
@@ -50,6 +64,46 @@ export const useCalculator = ({jobId: givenJobId, quoteId, invoiceId}) => {
     figureNamesOf(calculator).map(name => [name, values[name]]),
   );
 
+  const answer = isValid ? spec.answer(figures) : null;
+  const product = useProductsById().get(tabs[calculator]?.productId) ?? null;
+  const setTab = fields =>
+    setTabs({...tabs, [calculator]: {...tabs[calculator], ...fields}});
+
+  const retype = texts =>
+    Object.entries(texts).forEach(
+      ([name, text]) => form.fields[name] && form.hookForm.setValue(name, text),
+    );
+  // The Area tab's last answer to reach the other tabs, so that it fills them only once.
+  const carried = useRef(earlier.carried);
+
+  const switchTo = next => {
+    const {bagKg} = MATERIAL_KINDS[CALCULATORS[next].kind]?.sizes ?? {};
+    if (calculator === 'rectangle' && answer) {
+      const isWall = values.surface === 'wall';
+      const edgeM = isWall ? figures.lengthM : answer.perimeterM;
+      const measures = {areaM2: answer.areaM2, edgeM};
+      if (!isEqual(measures, carried.current)) {
+        carried.current = measures;
+        form.fill(measures);
+      }
+    }
+    setTab({bag: pick(typed, BAG_FIELDS)});
+    form.hookForm.clearErrors();
+    form.fill({calculator: next, ...(bagKg && {bagKg, bagPrice: null})});
+    retype(tabs[next]?.bag ?? {});
+  };
+
+  const restore = useEffectEvent(() =>
+    retype({...earlier.typed, ...(isForArea && {calculator: 'rectangle'})}),
+  );
+  useLayoutEffect(() => restore(), []);
+  useEffect(() => {
+    remember(
+      {jobId, zoneKey, typed, tabs, carried: carried.current},
+      {isQuiet: true},
+    );
+  }, [remember, jobId, zoneKey, typed, tabs]);
+
   const zones = file ? jobZonesOf(file) : [];
   const picked = zones.find(({key}) => key === zoneKey);
   // Typing over an area's figure lets go of the area.
@@ -65,6 +119,7 @@ export const useCalculator = ({jobId: givenJobId, quoteId, invoiceId}) => {
   });
 
   const addTo = async toJobId => {
+    setJobId(toJobId);
     const line = {
       id: newId(),
       ...calculatorLine(calculator, figures, {zone, product}),
@@ -100,7 +155,7 @@ export const useCalculator = ({jobId: givenJobId, quoteId, invoiceId}) => {
     calculator,
     spec,
     figures,
-    answer: isValid ? spec.answer(figures) : null,
+    answer,
     file,
     zones,
     zone,
@@ -109,21 +164,13 @@ export const useCalculator = ({jobId: givenJobId, quoteId, invoiceId}) => {
     setJobId,
     addTo,
 
-    // A bag of grout is not the size or price of a bag of adhesive.
-    switchTo: next => {
-      if (next !== calculator) {
-        const {bagKg} = MATERIAL_KINDS[CALCULATORS[next].kind]?.sizes ?? {};
-        setProduct(null);
-        form.hookForm.clearErrors();
-        form.fill({calculator: next, ...(bagKg && {bagKg, bagPrice: null})});
-      }
-    },
+    switchTo: next => next !== calculator && switchTo(next),
     pickZone: key => {
       setZoneKey(key);
       form.fill(measuresOf(zones.find(each => each.key === key)));
     },
     pickProduct: next => {
-      setProduct(next);
+      setTab({productId: next?.id});
       if (next) {
         const {name, ...sizes} = next;
         form.fill({...sizes, [spec.priceField]: perPack(next, next.unitPrice)});
@@ -132,7 +179,13 @@ export const useCalculator = ({jobId: givenJobId, quoteId, invoiceId}) => {
     saveArea: form.submit(async ({name, surface, lengthM, widthM}) => {
       const points = rectanglePoints(lengthM, widthM);
       const named = name || (surface === 'wall' ? 'Wall' : 'Floor');
-      if (await edits.add('area', {jobId, name: named, surface, points})) {
+      const area = {name: named, surface, points};
+      const isSame = other => isEqual(pick(other, Object.keys(area)), area);
+      if (file.areas.some(isSame)) {
+        notify(
+          `${named} is already saved. Name it differently to add another.`,
+        );
+      } else if (await edits.add('area', {jobId, ...area})) {
         notify(`${named} saved to ${file.job.title}`, {tone: 'success'});
         if (givenJobId) {
           navigation.goBack();

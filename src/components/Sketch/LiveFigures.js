@@ -73,7 +73,6 @@ const Strip = memo(({width, hasWorking}) => {
     <>
       <PinnedText>
         <Frame
-          testID="sketch-figures"
           {...(hasWorking && {onPress: () => setOpen(true)})}
           style={[styles.strip, {borderColor}]}>
           <Figures count={Math.max(count, 0)} />

@@ -52,13 +52,14 @@ export const summaryOf = (area, face, lengthUnit) => {
     return [];
   }
   const adjustments = adjustmentsOn(face);
+  const walls = allWallsOf(area, face);
   return [
-    ...allWallsOf(area, face),
-    ...sumOf(adjustments, -1, 'Less'),
-    ...sumOf(adjustments, 1, 'Plus'),
-    ...(adjustments.length
+    ...walls,
+    ...(adjustments.length && !walls.length
       ? [{key: 'gross', label: 'Gross', value: figureOf(face.grossM2)}]
       : []),
+    ...sumOf(adjustments, -1, 'Less'),
+    ...sumOf(adjustments, 1, 'Plus'),
     perimeterOf(face, lengthUnit),
   ];
 };

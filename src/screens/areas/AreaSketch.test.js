@@ -119,7 +119,7 @@ test('every length and cut-out can be edited from the list', async () => {
   await tap('Walls');
   await tap(/^Wall CD/);
   await tap('Tile 3 walls');
-  await fill('Height of wall AB', '1.2');
+  await fill('Height of wall AB', '1200');
   await see('20.40 m²');
   await tap('Zone');
   await tap('Feature strip');
@@ -132,12 +132,12 @@ test('every length and cut-out can be edited from the list', async () => {
     const height = await field('Height of wall AB');
     await act(async () => fireEvent.changeText(height, text));
   };
-  await typeHeight('1.3');
+  await typeHeight('1300');
   await tap('Back');
   await tap(/^Hall/);
   await tap('Show as a list');
-  expect((await field('Height of wall AB')).props.value).toBe('1.30');
-  await typeHeight('1.4');
+  expect((await field('Height of wall AB')).props.value).toBe('1300');
+  await typeHeight('1400');
   await saveArea(phone);
   await see('20.30 m²');
   await waitFor(() =>

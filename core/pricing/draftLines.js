@@ -60,9 +60,8 @@ const withListedMinimum = (line, products) => {
     : line;
 };
 
-const measuredHandLine = remember((stored, areas, products, override) => {
+const measuredHandLine = remember((stored, zone, products, override) => {
   const {source} = stored;
-  const zone = source?.areaId ? zoneAt({areas}, source) : null;
   const measuredQty = zone && qtyIn(zone, source);
   const seenQty = override?.seenQty ?? stored.qty;
   const room = zone && !source.fixedRoom ? zone.room : stored.room;
@@ -89,25 +88,30 @@ const measuredHandLine = remember((stored, areas, products, override) => {
 const withoutNulls = item =>
   Object.fromEntries(Object.entries(item ?? {}).filter(([, x]) => x !== null));
 
+const typedOver = remember((entry, whole, own) => {
+  const override = {...whole, ...withoutNulls(own)};
+  const isForIt = entry.parts.some(({id}) =>
+    override.quantity?.partIds.includes(id),
+  );
+  return isForIt ? {...entry, override} : withoutQuantity({...entry, override});
+});
+
+const withoutQuantity = entry => ({
+  ...entry,
+  override: {...entry.override, quantity: null},
+});
+
 // A line that a race has split starts with what was typed on the whole. A quantity is
 // charged once, and only for the rooms that it was typed for.
 const withOverrides = (pooled, overrides) => {
   const used = new Set();
-  return pooled.map(entry => {
-    const {line, parts} = entry;
-    const {quantity, ...override} = {
-      ...overrides.get(lineIdOf(parts[0])),
-      ...withoutNulls(overrides.get(line.id)),
-    };
-    const applies =
-      quantity &&
-      !used.has(quantity) &&
-      parts.some(({id}) => quantity.partIds.includes(id));
-    used.add(applies && quantity);
-    return {
-      ...entry,
-      override: {...override, quantity: applies ? quantity : null},
-    };
+  return pooled.map(plain => {
+    const ids = [lineIdOf(plain.parts[0]), plain.line.id];
+    const entry = typedOver(plain, ...ids.map(id => overrides.get(id)));
+    const {quantity} = entry.override;
+    const isUsed = quantity && used.has(quantity);
+    used.add(quantity);
+    return isUsed ? withoutQuantity(entry) : entry;
   });
 };
 
@@ -141,7 +145,7 @@ const overridden = (line, override) => {
   };
 };
 
-const entryOf = ({line: plain, seenQty, ...entry}) => {
+const entryOf = remember(({line: plain, seenQty, ...entry}) => {
   const {measuredQty, override} = entry;
   const line = overridden(plain, override);
   const hasMoved =
@@ -154,7 +158,7 @@ const entryOf = ({line: plain, seenQty, ...entry}) => {
     wasQty: hasMoved ? seenQty : null,
     isAdrift: isMeasured(line) && measuredQty === null,
   };
-};
+});
 
 // An extra names the parts that it replaces, so it still does when a room's tile changes.
 // A part that has gone is forgotten if the same one in another room is still replaced.
@@ -198,9 +202,14 @@ const derive = remember((lines, choices, parts, overrides, areas, products) => {
     [
       ...withOverrides(pooled, typed),
       ...byHand.map(line =>
-        measuredHandLine(line, areas, products, typed.get(line.id)),
+        measuredHandLine(
+          line,
+          line.source?.areaId ? zoneAt({areas}, line.source) : null,
+          products,
+          typed.get(line.id),
+        ),
       ),
-    ].map(entryOf),
+    ].map(entry => entryOf(entry)),
   ).sort(byPosition);
   const topUps = topUpsOf(entries.map(entry => entry.line));
   return entries.flatMap(entry => {

@@ -4,14 +4,18 @@ import {remember} from '../geometry/remember.js';
 import {isFeatureZone} from '../geometry/sketch/zones.js';
 import {jobZonesOf, zoneAt} from './jobZones.js';
 import {topUpIdOf} from './minimumCharges.js';
-import {needOf} from './needs.js';
+import {isNeededIn} from './needs.js';
 import {chargedPartsOf, isRemoved, partsOf, settingsOf} from './parts.js';
 
 // Trim that has no edge to go on gives no line.
 const zonesWithLines = (file, draft) =>
-  chargedPartsOf(draft)
-    .filter(part => needOf(part, zoneAt(file, part.choices)))
-    .map(part => part.choices);
+  chargedPartsOf(draft).reduce(
+    (found, part) =>
+      found.has(part.choices) || !isNeededIn(zoneAt(file, part.choices), part)
+        ? found
+        : found.add(part.choices),
+    new Set(),
+  );
 
 // A calculator's line is one material, which does not price its zone.
 const pricedZonesOf = (file, ...drafts) =>
@@ -59,13 +63,13 @@ export const zonesCutFromPriced = (file, draft) => {
 
 /** `[{zone, missing}]`: each zone that is priced, with the products whose lines were removed. */
 export const partPricedZonesOf = (file, draft) => {
-  const charged = new Set(zonesWithLines(file, draft));
+  const charged = zonesWithLines(file, draft);
   const leftOut = partsOf(draft).filter(x => isRemoved(settingsOf(draft, x)));
   return [...charged]
     .map(choices => {
       const zone = zoneAt(file, choices);
       const missing = leftOut
-        .filter(part => part.choices === choices && needOf(part, zone))
+        .filter(part => part.choices === choices && isNeededIn(zone, part))
         .map(part => part.chosen);
       return {zone, missing};
     })

@@ -13,13 +13,19 @@ import {
 import {packOf, soldUnitOf} from '../tiling/products.js';
 import {withListedSizes} from './priceList.js';
 
-// Tiles, kilograms, metres, or the product's own unit; null where the zone takes none.
+/** Trim needs an edge to go on, and grout a tile. */
+export const isNeededIn = (zone, {slot, chosen, choices: {tile, tiling}}) =>
+  Boolean(zone) &&
+  (slot !== 'trim' || (chosen.edgeM ?? zone.trimM) > 0) &&
+  (!['tile', 'grout'].includes(slot) || Boolean(tile && tiling));
+
+// Tiles, kilograms, metres, or the product's own unit.
 const amountOf = (product, {areaM2, trimM}, {tile, tiling, wastePercent}) => {
   const laid = tile &&
     tiling && {...tile, jointMm: tiling.jointMm, areaM2, wastePercent};
   switch (product.kind) {
     case 'tile':
-      return laid && tilesFor(laid);
+      return tilesFor(laid);
     case 'leveller':
       return levellerKgFor({...product, areaM2});
     case 'adhesive':
@@ -28,9 +34,9 @@ const amountOf = (product, {areaM2, trimM}, {tile, tiling, wastePercent}) => {
         kgPerM2: product.typedKgPerM2 ?? product.kgPerM2,
       });
     case 'grout':
-      return laid && groutKgFor({...laid, density: product.density});
+      return groutKgFor({...laid, density: product.density});
     case 'trim':
-      return (product.edgeM ?? trimM) || null;
+      return product.edgeM ?? trimM;
     default:
       return product.unit === 'm2' ? areaM2 : (product.qty ?? 1);
   }
@@ -43,12 +49,15 @@ const amountOf = (product, {areaM2, trimM}, {tile, tiling, wastePercent}) => {
  * @example {part: Part, zone, product: ChosenProduct, tile: ChosenProduct, amount: 59.4, spare: 0}
  */
 export const needOf = (part, zone, products) => {
+  if (!isNeededIn(zone, part)) {
+    return null;
+  }
   const {choices, chosen} = part;
   const product = withListedSizes(chosen, products);
   const tile = choices.tile && withListedSizes(choices.tile, products);
-  const amount = zone && amountOf(product, zone, {...choices, tile});
+  const amount = amountOf(product, zone, {...choices, tile});
   const spare = product.kind === 'tile' ? choices.spareBoxes : 0;
-  return amount === null ? null : {part, zone, product, tile, amount, spare};
+  return {part, zone, product, tile, amount, spare};
 };
 
 const packSizeOf = product =>

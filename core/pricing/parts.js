@@ -54,8 +54,10 @@ export const asEdited = ({id, editCount}) => ({
 
 export const NO_SETTINGS = partSchema.parse({id: 'none'});
 
-export const settingsOf = (draft, {id}) =>
-  byId(draft.parts).get(id) ?? {...NO_SETTINGS, id};
+const noSettingsFor = remember(({id}) => ({...NO_SETTINGS, id}));
+
+export const settingsOf = (draft, part) =>
+  byId(draft.parts).get(part.id) ?? noSettingsFor(part);
 
 const chosenIn = remember(choices => {
   const parts = [];
@@ -72,10 +74,14 @@ const chosenIn = remember(choices => {
  * @example {id: 'hall.main:grout', slot: 'grout', choices: ZoneChoices, chosen: ChosenProduct}
  */
 export const partsOf = ({choices = []}) =>
-  choices.filter(each => !isRemoved(each)).flatMap(chosenIn);
+  choices.filter(each => !isRemoved(each)).flatMap(each => chosenIn(each));
 
-export const chargedPartsOf = draft =>
-  partsOf(draft).filter(part => !isRemoved(settingsOf(draft, part)));
+const chargedIn = remember((choices, parts) =>
+  partsOf({choices}).filter(part => !isRemoved(settingsOf({parts}, part))),
+);
+
+export const chargedPartsOf = ({choices, parts}) =>
+  choices ? chargedIn(choices, parts) : [];
 
 /** Labour is billed zone by zone, and a material is pooled. */
 export const firstLineIdOf = (choices, {id, kind}) =>

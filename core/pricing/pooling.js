@@ -18,6 +18,7 @@ const measuresOf = remember((part, zone, products) => {
   const seen = part.choices.lastSeen ?? zone;
   const last = needOf(part, seen);
   return {
+    part,
     now: needOf(part, zone, products),
     before: seen?.isGone ? null : last,
     last,
@@ -27,22 +28,23 @@ const measuresOf = remember((part, zone, products) => {
 const isSupplied = ({slot, choices}) =>
   slot === 'tile' && choices.customerSupplies;
 
+const productKeyOf = remember((part, products) => {
+  const product = withListedSizes(part.chosen, products);
+  const pack =
+    product.kind === 'labour' ? part.choices.id : packOf(product)?.detail;
+  return [product.id, product.unit, pack, isSupplied(part)].join('|');
+});
+
 /** Gives `part => key`. Parts can share a line only if their keys are equal. */
 export const poolKeysIn = ({products}, draft) => {
-  const extras = [...draft.lines, ...(draft.parts ?? [])].filter(
-    ({replaces}) => replaces.length > 0,
-  );
-  return part => {
-    const product = withListedSizes(part.chosen, products);
-    return JSON.stringify([
-      product.id,
-      product.unit,
-      product.kind === 'labour' ? part.choices.id : packOf(product)?.detail,
-      isSupplied(part),
-      settingsOf(draft, part).optional,
-      extras.filter(x => x.replaces.includes(part.id)).map(({id}) => id),
-    ]);
-  };
+  const replacedBy = new Map();
+  for (const {id, replaces} of [...draft.lines, ...(draft.parts ?? [])]) {
+    replaces.forEach(each =>
+      replacedBy.set(each, `${replacedBy.get(each) ?? ''} ${id}`),
+    );
+  }
+  return part =>
+    `${productKeyOf(part, products)}|${settingsOf(draft, part).optional}|${replacedBy.get(part.id)}`;
 };
 
 export const freeIdLike = (id, isTaken, count = 1) => {
@@ -60,19 +62,18 @@ const poolsOf = (basis, draft) => {
       const key = `${lineIdOf(part)} ${keyOf(part)}`;
       const members = pools.get(key) ?? [];
       pools.set(key, members);
-      members.push({part, ...measures});
+      members.push(measures);
     }
   }
   return [...pools.values()];
 };
 
-const measuredLineOf = (draft, members, id) => {
+const measuredLineOf = (members, settings, id) => {
   const [parts, now, before, last] = ['part', 'now', 'before', 'last'].map(
     name => members.map(member => member[name]).filter(Boolean),
   );
   const needs = [now, before, last].find(some => some.length > 0);
   const line = pooledLine(needs, parts[0].chosen, isSupplied(parts[0]));
-  const settings = parts.map(part => settingsOf(draft, part));
   return {
     line: {
       ...BLANK_LINE,
@@ -94,6 +95,11 @@ const measuredLineOf = (draft, members, id) => {
   };
 };
 
+// An edit leaves most lines as they were.
+const rememberedLineOf = remember((first, id, count, ...both) =>
+  measuredLineOf(both.slice(0, count), both.slice(count), id),
+);
+
 /**
  * Each `{line, parts, needs, measuredQty, seenQty}`. If one phone adds a room to a line
  * that another makes optional, the two cannot share it, and the later pool gets a new id.
@@ -109,6 +115,13 @@ export const pooledLinesOf = (basis, draft, takenIds) => {
       other => taken.has(other) || (other !== own && named.has(other)),
     );
     taken.add(id);
-    return measuredLineOf(draft, members, id);
+    const settings = members.map(({part}) => settingsOf(draft, part));
+    return rememberedLineOf(
+      members[0],
+      id,
+      members.length,
+      ...members,
+      ...settings,
+    );
   });
 };

@@ -38,7 +38,9 @@ const isAt = place => choices =>
 
 /** A zone's choices on this quote, even if it has been taken off; else on the job's latest quote that has any. */
 export const choicesAt = ({quotes}, quote, place) =>
-  [...quotes, quote].flatMap(x => x.choices).findLast(isAt(place)) ?? null;
+  quote.choices.find(isAt(place)) ??
+  quotes.flatMap(x => x.choices).findLast(isAt(place)) ??
+  null;
 
 export const isZoneOn = (quote, place) =>
   chargedPartsOf(quote).some(part => isAt(place)(part.choices));

@@ -101,7 +101,8 @@ const replayed = ({records, queue}) =>
   );
 
 test('drafts and queues from generated histories are migrated with the same figures, once', () => {
-  for (let seed = 0; seed < 60; seed++) {
+  // The last prices one area three times and then deletes it.
+  for (const seed of [...Array(60).keys(), 464]) {
     const {job, store} = playOffline(seed);
     const expected = figuresIn(firstCore, job.ledger.books, job.jobId);
     const records = core.recordsToFormat2(recordsOf(job.ledger.books));

@@ -51,7 +51,11 @@ export const withFieldVersions = record => {
   };
 };
 
+// A change with no fields marks its record as in use, and so follows the last that did.
+const onlyMarksUse = ({fields}) => fields && Object.keys(fields).length === 0;
+
 const sharesField = (one, other) =>
+  (onlyMarksUse(one) && onlyMarksUse(other)) ||
   Object.keys(one.fields ?? {}).some(
     name => name !== 'updatedAt' && name in (other.fields ?? {}),
   );

@@ -7,7 +7,7 @@
  * @example [outerRing, holeRing]
  */
 
-import {difference, FillRule, intersect} from 'clipper2-ts';
+import {difference, FillRule, intersect, union} from 'clipper2-ts';
 
 import {TOUCHING_M} from './limits.js';
 import {
@@ -39,9 +39,14 @@ const clipWith = operation => (region, other) =>
 export const regionOf = rings =>
   rings.map(ring => (signedAreaOf(ring) < 0 ? [...ring].reverse() : ring));
 
-const regionLess = clipWith(difference);
+export const regionLess = clipWith(difference);
+
+export const regionJoined = clipWith(union);
 
 export const regionWithin = clipWith(intersect);
+
+export const regionContains = (region, point) =>
+  region.filter(ring => ringContains(ring, point)).length % 2 === 1;
 
 export const regionAreaOf = region =>
   region.reduce((sum, ring) => sum + signedAreaOf(ring), 0);

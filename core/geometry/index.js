@@ -13,5 +13,6 @@ export {parseLength} from './parseLength.js';
 export {layOutPlan} from './plan/layOutPlan.js';
 export {boundsOf, rectanglePoints} from './polygons.js';
 export {exampleAreas, sketchArea} from './sketch/examples.js';
-export {areaM2Of, faceOf, facesOf} from './sketch/faces.js';
-export {isFeatureZone, topEdgeOf, zonesOf} from './sketch/zones.js';
+export {faceOf, facesOf} from './sketch/faces.js';
+export {roomModelOf} from './sketch/roomModel.js';
+export {areaM2Of, isFeatureZone, topEdgeOf, zonesOf} from './sketch/zones.js';

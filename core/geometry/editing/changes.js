@@ -12,6 +12,7 @@
  * @example {problem: 'AB is too short to split.'}
  */
 
+import {floorWithEdge} from '../sketch/walls.js';
 import {times} from '../vectors.js';
 import {letGo, placeAnchoredFeatures} from './keptPlaces.js';
 
@@ -35,12 +36,48 @@ export const changedById = (items, id, fields) =>
     fields,
   );
 
-export const withFeature = (sketch, face, id, fields) =>
-  withFace(sketch, face, {
-    features: face.stored.features.map(feature =>
-      feature.id === id ? letGo({...feature, ...fields}) : feature,
+// A strip that runs round the room keeps one height and size on every wall.
+const withStripsLike = (sketch, {id, zoneId, depthM, y, holds}) => ({
+  ...sketch,
+  walls: sketch.walls.map(wall => ({
+    ...wall,
+    features: wall.features.map(each =>
+      each.runsRound && each.zoneId === zoneId && each.id !== id
+        ? {...each, depthM, y, holds}
+        : each,
     ),
-  });
+  })),
+});
+
+// The two doors of a doorway are one opening, so they keep one size.
+const withDoorBeyond = (sketch, id, {widthM, depthM}) => {
+  const ids = sketch.faces
+    .map(({doorway}) => [doorway?.fromDoorId, doorway?.doorId])
+    .find(pair => pair.includes(id));
+  if (!ids) {
+    return sketch;
+  }
+  const sized = door =>
+    ids.includes(door.id)
+      ? {...door, widthM: widthM ?? door.widthM, depthM: depthM ?? door.depthM}
+      : door;
+  return {
+    ...sketch,
+    walls: sketch.walls.map(wall => ({
+      ...wall,
+      features: wall.features.map(sized),
+    })),
+  };
+};
+
+export const withFeature = (sketch, face, id, fields) => {
+  const features = face.stored.features.map(feature =>
+    feature.id === id ? letGo({...feature, ...fields}) : feature,
+  );
+  const changed = withDoorBeyond(withFace(sketch, face, {features}), id, fields);
+  const feature = features.find(each => each.id === id);
+  return feature?.runsRound ? withStripsLike(changed, feature) : changed;
+};
 
 export const featureOn = (face, id) =>
   face.features.find(feature => feature.id === id);
@@ -82,10 +119,10 @@ export const withCorners = (sketch, face, corners, more = {}) => {
         })) ?? null,
     };
   });
-  const walls =
-    face.stored === sketch.faces[0]
-      ? all.filter(wall => isKept(wall.edgeId))
-      : sketch.walls;
+  const walls = all.filter(
+    ({edgeId}) =>
+      isKept(edgeId) || floorWithEdge(sketch, edgeId) !== face.stored,
+  );
   return withFace({...sketch, walls}, face, {
     corners,
     diagonals: diagonals.filter(({from, to}) => isKept(from) && isKept(to)),

@@ -2,25 +2,46 @@
 // on their own.
 import {SKETCH_LIMITS} from '../limits.js';
 import {blankFace} from '../sketch/blank.js';
+import {tiledWallsOf, wallOptionsOf} from '../sketch/defaults.js';
+import {isOpening} from '../sketch/openings.js';
+import {floorWithEdge} from '../sketch/walls.js';
+
+export const untiledWall = edgeId => ({
+  edgeId,
+  heightM: null,
+  isTiled: false,
+  features: [],
+});
 
 /**
- * Sets which edges of the floor have tiled walls. A wall that was already tiled keeps its
- * features.
+ * Sets which edges have tiled walls. A wall that stays tiled keeps its features, and one
+ * that does not keeps its doors and windows.
  */
-export const raiseWalls = (sketch, edgeIds, tilingHeightM) => ({
-  sketch: {
-    ...sketch,
-    tilingHeightM,
-    walls: edgeIds.map(
-      edgeId =>
-        sketch.walls.find(wall => wall.edgeId === edgeId) ?? {
-          edgeId,
-          heightM: null,
-          features: [],
-        },
-    ),
-  },
-});
+export const raiseWalls = (sketch, edgeIds, tilingHeightM) => {
+  const wallOn = edgeId => {
+    const {isTiled, ...wall} =
+      sketch.walls.find(each => each.edgeId === edgeId) ?? untiledWall(edgeId);
+    return wall;
+  };
+  const bared = sketch.walls
+    .filter(wall => !edgeIds.includes(wall.edgeId))
+    .map(wall =>
+      wallOptionsOf(wall).isTiled
+        ? {
+            ...wall,
+            ...untiledWall(wall.edgeId),
+            features: wall.features.filter(isOpening),
+          }
+        : wall,
+    );
+  return {
+    sketch: {
+      ...sketch,
+      tilingHeightM,
+      walls: [...edgeIds.map(wallOn), ...bared],
+    },
+  };
+};
 
 export const addDrawing = sketch => {
   if (sketch.faces.length >= SKETCH_LIMITS.drawings) {
@@ -37,9 +58,25 @@ export const addDrawing = sketch => {
   };
 };
 
-/** Must not be called for a sketch's only drawing, or for a floor that has walls. */
-export const removeDrawing = (sketch, {stored}) => {
+/**
+ * Removes a drawing and the walls on it. A raised wall only loses its tiling. Must not be
+ * called for a sketch's only drawing, or for the first of its joined rooms.
+ */
+export const removeDrawing = (sketch, {stored, floorId}) => {
+  if (floorId) {
+    const others = tiledWallsOf(sketch).filter(wall => wall !== stored);
+    return {
+      ...raiseWalls(
+        sketch,
+        others.map(wall => wall.edgeId),
+        sketch.tilingHeightM,
+      ),
+      faceId: floorId,
+    };
+  }
   const faces = sketch.faces.filter(face => face !== stored);
-  const walls = sketch.walls.filter(wall => wall !== stored);
+  const walls = sketch.walls.filter(
+    wall => floorWithEdge(sketch, wall.edgeId) !== stored,
+  );
   return {sketch: {...sketch, faces, walls}, faceId: faces[0].id};
 };

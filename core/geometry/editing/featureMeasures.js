@@ -1,7 +1,9 @@
 // The sizes of a feature, and its distances from the edges that it faces.
+import {ceilingOf} from '../sketch/defaults.js';
 import {kindOfFeature, shapeOfFeature} from '../sketch/featureKinds.js';
 import {gapsOf} from '../sketch/gaps.js';
 import {SMALLEST_FEATURE_M} from '../sketch/schema.js';
+import {standingHeightOf} from '../sketch/walls.js';
 import {changedById} from './changes.js';
 import {changeFeature} from './features.js';
 import {resizeFeature} from './resizing.js';
@@ -10,13 +12,21 @@ import {areAtAnAngle} from './snapping.js';
 const DEEPEST_RETURN_M = 1.5;
 const PLAIN_KINDS = ['box', 'drawn'];
 
+const DEPTH_WORDS = {box: 'depth', wall: 'thickness'};
+
 const sizeWords = (feature, surface) =>
   ({round: {widthM: 'diameter'}, strip: {depthM: 'height'}, drawn: {}})[
     shapeOfFeature(feature)
   ] ??
   (surface === 'wall'
     ? {widthM: 'width', depthM: 'height'}
-    : {widthM: 'length', depthM: 'width'});
+    : {
+        widthM: 'length',
+        depthM:
+          DEPTH_WORDS[
+            kindOfFeature(feature).goesOnWall && kindOfFeature(feature).build
+          ] ?? 'width',
+      });
 
 const fieldMeasure = (sketch, face, feature, field, words, range) => ({
   key: `${feature.id}:${field}`,
@@ -61,6 +71,19 @@ const gapMeasure = (sketch, face, feature, {edge, gapM, isHeld, from, to}) => ({
   },
 });
 
+const heightWords = (sketch, feature) => {
+  const valueM =
+    feature.heightM || standingHeightOf(feature, ceilingOf(sketch));
+  if (valueM > feature.heightM) {
+    return {valueM, hint: 'to the ceiling'};
+  }
+  return {
+    hint: kindOfFeature(feature).tiledWithWalls
+      ? null
+      : 'it hides the wall to here',
+  };
+};
+
 export const hasReturn = (face, {kind, role}) =>
   face.surface === 'wall' &&
   (role === 'niche' ||
@@ -86,7 +109,7 @@ export const featureMeasures = (sketch, face, feature) => {
       ? [
           {
             ...field('heightM', 'height', {min: 0}),
-            hint: 'it hides the wall to here',
+            ...heightWords(sketch, feature),
           },
         ]
       : []),

@@ -23,7 +23,7 @@ const zoneIdFor = (sketch, face, {name, zoneId}) =>
     .find(other => other.role === 'zone' && isSameName(other.name, name))
     ?.zoneId ?? zoneId;
 
-const withNewFeature = (sketch, face, feature) => {
+export const withNewFeature = (sketch, face, feature) => {
   if (face.stored.features.length >= SKETCH_LIMITS.cutouts) {
     return {problem: TOO_MANY_CUTOUTS};
   }
@@ -60,13 +60,35 @@ export const addDrawnFeature = (sketch, face, kind, points) => {
 };
 
 export const duplicateFeature = (sketch, face, id) =>
-  withNewFeature(sketch, face, settleFeature(face, storedOn(face, id)));
+  withNewFeature(
+    sketch,
+    face,
+    settleFeature(face, {...storedOn(face, id), runsRound: false}),
+  );
 
-export const removeFeature = (sketch, face, id) => ({
-  sketch: withFace(sketch, face, {
-    features: face.stored.features.filter(feature => feature.id !== id),
-  }),
-});
+/** A strip that runs round the room goes from every wall. */
+export const removeFeature = (sketch, face, id) => {
+  const {runsRound, zoneId} = storedOn(face, id);
+  const without = (holder, isGone) => ({
+    features: holder.features.filter(each => !isGone(each)),
+  });
+  const isSameStrip = each => each.runsRound && each.zoneId === zoneId;
+  return {
+    sketch: runsRound
+      ? {
+          ...sketch,
+          walls: sketch.walls.map(wall => ({
+            ...wall,
+            ...without(wall, isSameStrip),
+          })),
+        }
+      : withFace(
+          sketch,
+          face,
+          without(face.stored, each => each.id === id),
+        ),
+  };
+};
 
 export const dragFeature = (sketch, face, {featureId}, shift, {reachM}) => {
   const at = plus(featureOn(face, featureId), shift);
@@ -132,7 +154,11 @@ export const runRoundWalls = (area, face, id) => {
   const above = face.bounds.bottom - featureOn(face, id).y;
   const sketch = facesOf(area)
     .filter(
-      wall => wall.surface === 'wall' && wall.id !== face.id && !wall.fault,
+      wall =>
+        wall.surface === 'wall' &&
+        wall.isTiled &&
+        wall.id !== face.id &&
+        !wall.fault,
     )
     .reduce((grown, wall) => {
       const at = wall.toRough({x: 0, y: wall.bounds.bottom - above});

@@ -21,7 +21,7 @@ import {arcLengthOf} from '../curves.js';
 import {boundsOf} from '../polygons.js';
 import {outlineOf} from '../sketch/outline.js';
 import {placeFeature, stretchAlong} from '../sketch/placing.js';
-import {WALL_SIDES, wallOutlineOf} from '../sketch/walls.js';
+import {floorWithEdge, WALL_SIDES, wallOutlineOf} from '../sketch/walls.js';
 import {
   clamp,
   dot,
@@ -120,11 +120,13 @@ export const placeAnchoredFeatures = sketch => {
   if (!walls.some(wall => wall.features.some(feature => feature.kept))) {
     return sketch;
   }
-  const floor = outlineOf(faces[0].corners, faces[0].diagonals);
   const wallOn = edge => walls.find(wall => wall.edgeId === edge.id);
   const stood = walls.flatMap(wall =>
     wall.features.map(feature => {
       const {kept} = feature;
+      const {corners, diagonals} =
+        floorWithEdge(sketch, wall.edgeId) ?? faces[0];
+      const floor = outlineOf(corners, diagonals);
       const corner = kept && cornerOf(floor, kept.cornerId);
       const point = corner && plus(corner, kept);
       const edge =

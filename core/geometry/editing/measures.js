@@ -11,7 +11,7 @@ import {
 
 const sidesOf = (area, face) =>
   face.floorEdge
-    ? wallMeasures(area.sketch, face, faceOf(area))
+    ? wallMeasures(area.sketch, face, faceOf(area, face.floorId))
     : face.edges.map(edge => edgeMeasure(area.sketch, face, edge));
 
 /** Every length of the outline: its sides, then its curves and diagonals. */

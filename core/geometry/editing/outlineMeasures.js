@@ -117,11 +117,17 @@ export const measureBetween = (sketch, face, fromIndex, toIndex) => {
 export const wallMeasures = (sketch, wall, floor) => [
   {
     key: 'height',
-    label: `Height of wall ${wall.floorEdge.name}`,
+    label: wall.isTiled
+      ? `Height of wall ${wall.floorEdge.name}`
+      : 'Ceiling height',
     valueM: wall.bounds.height,
     state: 'typed',
     canClear: wall.stored.heightM !== null,
-    set: heightM => ({sketch: withFace(sketch, wall, {heightM})}),
+    set: heightM => ({
+      sketch: wall.isTiled
+        ? withFace(sketch, wall, {heightM})
+        : {...sketch, ceilingM: heightM},
+    }),
   },
   {
     ...edgeMeasure(sketch, floor, wall.floorEdge),

@@ -20,6 +20,7 @@ import {
   zonesOf,
 } from '../index.js';
 import {sketchSchema} from '../sketch/schema.js';
+import {solidsOn} from '../sketch/solids.js';
 import {editedAreas} from '../testing/anyEdits.js';
 import {
   assertNear,
@@ -96,7 +97,7 @@ describe('any sketch', () => {
         assert.deepEqual(sketchSchema.safeParse(area.sketch).error, undefined);
         assertNear(
           total(zonesOf(area).flatMap(zone => zone.faces.map(netAreaOf))),
-          total(facesOf(area).map(face => face.netM2)),
+          total(facesOf(area).map(face => face.netM2 + total(solidsOn(area, face).map(solid => solid.areaM2)))),
           0.001,
         );
       }

@@ -3,22 +3,25 @@
 import {SKETCH_LIMITS} from '../limits.js';
 import {TOO_MANY_CUTOUTS} from '../measureArea.js';
 import {before} from '../polygons.js';
+import {wallOptionsOf} from '../sketch/defaults.js';
 import {faceOf} from '../sketch/faces.js';
 import {shapeOfFeature} from '../sketch/featureKinds.js';
-import {WALL_SIDES, wallIdOf} from '../sketch/walls.js';
+import {WALL_SIDES, wallIdOf, wallsRaisedFrom} from '../sketch/walls.js';
 import {featureOn} from './changes.js';
 import {keptAt, letGo, spotOf} from './keptPlaces.js';
+
+const isTiled = part => wallOptionsOf(part.wall).isTiled;
 
 const isStrip = feature => shapeOfFeature(feature) === 'strip';
 
 const wallOn = (sketch, floor, edgeId) =>
-  floor.stored === sketch.faces[0] &&
-  sketch.walls.find(wall => wall.edgeId === edgeId);
+  wallsRaisedFrom(sketch, floor.stored).find(wall => wall.edgeId === edgeId);
 
 // A strip runs all along the wall, so each new piece has it too.
 const piecesLike = (wall, edgeIds) =>
   edgeIds.map(edgeId => ({
     ...wall,
+    ...(wall.name && {name: ''}),
     edgeId,
     features: wall.features.filter(isStrip),
   }));
@@ -76,7 +79,7 @@ export const joinWalls = (sketch, floor, index) => {
   const parts = edges
     .map(edge => ({edge, wall: wallOn(sketch, floor, edge.id)}))
     .filter(part => part.wall)
-    .sort((a, b) => b.edge.lengthM - a.edge.lengthM);
+    .sort((a, b) => isTiled(b) - isTiled(a) || b.edge.lengthM - a.edge.lengthM);
   const features = parts
     .flatMap(({edge, wall}) =>
       wall.features.map(feature =>
@@ -98,13 +101,18 @@ export const joinWalls = (sketch, floor, index) => {
       ),
     }));
   if (!parts.length) {
-    return {walls: floor.stored === sketch.faces[0] ? others : sketch.walls};
+    return {
+      walls:
+        wallsRaisedFrom(sketch, floor.stored).length > 0
+          ? others
+          : sketch.walls,
+    };
   }
   const moved = features.filter(each => !isStrip(each)).map(each => each.name);
   return {
     walls: [...others, {...parts[0].wall, edgeId: from.id, features}],
     note: [
-      parts.length === 1 && 'All of the joined wall is tiled.',
+      parts.filter(isTiled).length === 1 && 'All of the joined wall is tiled.',
       moved.length && `Moved to the joined wall: ${moved.join(', ')}.`,
     ]
       .filter(Boolean)

@@ -2,8 +2,9 @@
 import {formatLength} from '../formatLength.js';
 import {SKETCH_LIMITS} from '../limits.js';
 import {after, before} from '../polygons.js';
-import {cornersFrom, newCorner} from '../sketch/blank.js';
+import {cornersFrom, firstCornerIdOf, newCorner} from '../sketch/blank.js';
 import {outlineOf} from '../sketch/outline.js';
+import {floorWithEdge} from '../sketch/walls.js';
 import {between, stepFrom} from '../vectors.js';
 import {
   changedById,
@@ -19,15 +20,22 @@ import {isStraightOn, TOO_MANY_CORNERS} from './tracing.js';
 const NOTCH_DEPTH_M = 0.4;
 
 export const startOutline = (sketch, face, points) => ({
-  sketch: withFace(sketch, face, {corners: cornersFrom(points)}),
+  sketch: withFace(sketch, face, {
+    corners: cornersFrom(points, firstCornerIdOf(face.stored)),
+  }),
 });
 
 /** Clears a drawing, and removes the walls that were raised from it. */
 export const clearOutline = (sketch, face) => ({
   sketch: withFace(
-    {...sketch, walls: face.stored === sketch.faces[0] ? [] : sketch.walls},
+    {
+      ...sketch,
+      walls: sketch.walls.filter(
+        wall => floorWithEdge(sketch, wall.edgeId) !== face.stored,
+      ),
+    },
     face,
-    {corners: [], diagonals: [], features: []},
+    {corners: [], diagonals: [], features: [], stairs: undefined},
   ),
 });
 

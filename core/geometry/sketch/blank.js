@@ -16,8 +16,14 @@ export const newCorner = (id, {x, y}, lengthM = null) => ({
   riseM: 0,
 });
 
-export const cornersFrom = points =>
-  points.map((point, i) => newCorner(i + 1, point));
+export const cornersFrom = (points, firstId = 1) =>
+  points.map((point, i) => newCorner(firstId + i, point));
+
+const CORNER_IDS_PER_ROOM = 10000;
+
+/** Each joined room numbers its corners in a range of its own. */
+export const firstCornerIdOf = ({id, doorway}) =>
+  doorway ? Number(id.replace('face-', '')) * CORNER_IDS_PER_ROOM + 1 : 1;
 
 const typedCornersFrom = points =>
   points.map((point, i) => ({
@@ -41,6 +47,7 @@ export const blankSketch = () => ({
   faces: [blankFace('main')],
   walls: [],
   tilingHeightM: DEFAULT_TILING_HEIGHT_M,
+  ceilingM: null,
   nextId: 1,
 });
 

@@ -4,6 +4,13 @@ import {addDrawing, raiseWalls} from '../editing/drawings.js';
 import {addFeature} from '../editing/features.js';
 import {measureAt} from '../editing/measures.js';
 import {startOutline} from '../editing/reshaping.js';
+import {
+  addOnWall,
+  joinRoom,
+  setStairs,
+  switchRuns,
+  tileFitting,
+} from '../editing/room.js';
 import {STARTING_SHAPES} from '../editing/startingShapes.js';
 import {blankSketch} from './blank.js';
 import {areaFieldsOf, faceOf} from './faces.js';
@@ -13,6 +20,11 @@ export const sketchArea = (surface = 'floor') => {
   const area = {surface, sketch: blankSketch()};
   let faceId;
   let featureId;
+  const typeAll = measures =>
+    Object.entries(measures).reduce(
+      (built, [key, metres]) => built.type(`${featureId}:${key}`, metres),
+      steps,
+    );
   const steps = {
     edit: makeEdit => {
       const result = makeEdit(area.sketch, faceOf(area, faceId));
@@ -40,13 +52,39 @@ export const sketchArea = (surface = 'floor') => {
     },
     add: (kind, measures = {}) => {
       steps.edit((sketch, face) => addFeature(sketch, face, kind));
-      Object.entries(measures).forEach(([key, metres]) =>
-        steps.type(`${featureId}:${key}`, metres),
-      );
-      return steps;
+      return typeAll(measures);
     },
     walls: (edgeIds, heightM) =>
       steps.edit(sketch => raiseWalls(sketch, edgeIds, heightM)),
+    ceiling: ceilingM =>
+      steps.edit(sketch => ({sketch: {...sketch, ceilingM}})),
+    /** Sets any of `isTiled` and `tilesBehind` on the last thing added. */
+    tile: switches =>
+      steps.edit((sketch, face) =>
+        tileFitting(sketch, face, featureId, switches),
+      ),
+    /** Puts something on a wall of the floor in view, and takes its measures there. */
+    onWall: (edgeId, kind, measures = {}) => {
+      const floorId = faceOf(area, faceId).id;
+      steps.edit((sketch, face) =>
+        addOnWall(
+          sketch,
+          face,
+          kind,
+          face.edges.find(edge => edge.id === edgeId),
+        ),
+      );
+      return typeAll(measures).on(floorId);
+    },
+    /** Joins a room to the floor in view, through its edge at `index`, and moves on to it. */
+    join: (index, room) =>
+      steps.edit((sketch, face) =>
+        joinRoom(sketch, face, face.edges[index], null, room),
+      ),
+    stairs: flight =>
+      steps.edit((sketch, face) => setStairs(sketch, face, flight)),
+    lengths: (key, isOn) => steps.edit(sketch => switchRuns(sketch, key, isOn)),
+    count: count => steps.edit(sketch => ({sketch: {...sketch, count}})),
     named: name => ({name, room: name, ...areaFieldsOf(area)}),
   };
   return steps;
@@ -57,6 +95,7 @@ const bathroom = () =>
     .outline('rectangle', [2.4, 1.9, 2.4, 1.9])
     .add('bath')
     .walls([1, 2, 3, 4], 2.35)
+    .ceiling(2.35)
     .on('wall-1')
     .add('niche', {'gap:4': 0.55, 'gap:3': 0.9})
     .on('wall-2')

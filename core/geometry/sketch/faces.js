@@ -9,6 +9,11 @@
  * @property {?Edge} floorEdge For a raised wall, the edge of the floor that it stands on.
  * @property {Drawing | RaisedWall} stored What the sketch stores for it.
  * @property {Feature[]} features Each at its fitted position, with its `points`.
+ * @property {string} [floorId] For a raised wall, that floor's id.
+ * @property {boolean} isTiled False for a raised wall that is tiled only in its zones.
+ * @property {Ring} wholeWall Its outline, which for a raised wall goes on up to the ceiling.
+ * @property {Ring[]} tiled The region that is tiled, before cut-outs. It takes in any zone
+ *   that rises above the outline.
  * @property {Ring[]} cutouts
  * @property {number} grossM2
  * @property {number} netM2 Gross, less cut-outs, plus the sides of reveals and niches.
@@ -18,15 +23,36 @@
  */
 
 import {less, roundedToSum} from '../../utils/decimals.js';
-import {deductionsOf, total} from '../clipping.js';
+import {
+  deductionsOf,
+  regionAreaOf,
+  regionJoined,
+  regionOf,
+  regionWithin,
+  total,
+} from '../clipping.js';
 import {cutoutCountProblem, roundArea} from '../measureArea.js';
-import {ringAreaOf, ringLengthOf} from '../polygons.js';
+import {
+  boundsOf,
+  rectanglePoints,
+  ringLengthOf,
+  signedAreaOf,
+} from '../polygons.js';
 import {remember} from '../remember.js';
 import {sketchOf} from './blank.js';
+import {ceilingOf, drawingOptionsOf, wallOptionsOf} from './defaults.js';
 import {outlineOf} from './outline.js';
 import {placeFeature} from './placing.js';
 import {returnsOf} from './returns.js';
-import {hiddenPartsOf, wallIdOf, wallOutlineOf} from './walls.js';
+import {wallNamesOf} from './wallNames.js';
+import {
+  featuresFromFloor,
+  floorWithEdge,
+  wallHeightOf,
+  wallIdOf,
+  wallOutlineOf,
+  wallsRaisedFrom,
+} from './walls.js';
 
 const faultOn = (outline, features, own) => {
   if (outline.fault) {
@@ -38,6 +64,25 @@ const faultOn = (outline, features, own) => {
   }
   const problem = cutoutCountProblem(own.map(feature => feature.points));
   return problem && {problem, edges: []};
+};
+
+/** The ring within which a zone on this face counts. */
+export const reachOf = ({wholeWall, points}, zone) =>
+  zone.mayRise ? wholeWall : points;
+
+const tiledRegionOf = ({isTiled, floorEdge, wholeWall}, outline, patches) => {
+  const plain = isTiled ? regionOf([outline.points]) : [];
+  const beyond = patches.filter(
+    patch =>
+      floorEdge &&
+      (!isTiled || (patch.mayRise && boundsOf(patch.points).top < 0)),
+  );
+  return beyond.length === 0
+    ? plain
+    : regionJoined(
+        plain,
+        regionWithin(regionOf(beyond.map(patch => patch.points)), [wholeWall]),
+      );
 };
 
 const measureFace = (identity, outline, stored, hidden) => {
@@ -53,19 +98,29 @@ const measureFace = (identity, outline, stored, hidden) => {
     .filter(feature => feature.role === 'zone')
     .reverse();
   const covering = [...deducted, ...patches];
-  const shares = deductionsOf(
-    outline.points,
-    covering.map(feature => feature.points),
-  ).map((areaM2, i) => ({id: covering[i].id, name: covering[i].name, areaM2}));
+  const tiled = fault ? [] : tiledRegionOf(identity, outline, patches);
+  const rings = covering.map(feature => feature.points);
+  // A hole in the region runs anticlockwise, and gives back what was taken within it.
+  const taken = tiled.map(ring =>
+    deductionsOf(ring, rings).map(
+      areaM2 => areaM2 * Math.sign(signedAreaOf(ring)),
+    ),
+  );
+  const shares = covering.map(({id, name}, i) => ({
+    id,
+    name,
+    areaM2: total(taken.map(each => each[i])),
+  }));
   const deductions = shares.slice(0, deducted.length);
-  const returns = returnsOf(outline.points, measurable);
-  const grossM2 = fault ? 0 : ringAreaOf(outline.points);
+  const returns = returnsOf(tiled, measurable);
+  const grossM2 = regionAreaOf(tiled);
   return {
     ...outline,
     ...identity,
     outline,
     stored,
     features,
+    tiled,
     cutouts,
     fault,
     grossM2,
@@ -79,60 +134,103 @@ const measureFace = (identity, outline, stored, hidden) => {
   };
 };
 
-const drawnFace = remember((stored, surface, name) =>
-  measureFace(
-    {id: stored.id, name, surface, floorEdge: null},
-    outlineOf(stored.corners, stored.diagonals),
-    stored,
-    [],
-  ),
-);
-
-const raisedFace = remember((wall, floor, tilingHeightM) => {
-  const edge = floor.edges.find(each => each.id === wall.edgeId);
-  const heightM = wall.heightM ?? tilingHeightM;
+const drawnFace = remember((stored, surface, name) => {
+  const outline = outlineOf(stored.corners, stored.diagonals);
   return measureFace(
     {
-      id: wallIdOf(edge.id),
-      name: `Wall ${edge.name}`,
-      surface: 'wall',
-      floorEdge: edge,
+      id: stored.id,
+      name,
+      surface,
+      floorEdge: null,
+      isTiled: true,
+      wholeWall: outline.points,
     },
-    wallOutlineOf(edge, heightM),
-    wall,
-    hiddenPartsOf(floor, edge, heightM),
+    outline,
+    stored,
+    [],
   );
 });
 
-const drawnFaceAt = ({faces}, index, surface) => {
-  const plain = surface === 'wall' ? 'Wall' : 'Floor';
-  const name = faces.length > 1 ? `${plain} ${index + 1}` : plain;
-  return drawnFace(faces[index], surface, faces[index].name || name);
+const raisedFace = remember((wall, floor, heightM, ceilingM, name) => {
+  const edge = floor.edges.find(each => each.id === wall.edgeId);
+  const outline = wallOutlineOf(edge, heightM);
+  return measureFace(
+    {
+      id: wallIdOf(edge.id),
+      name,
+      surface: 'wall',
+      floorEdge: edge,
+      floorId: floor.id,
+      isTiled: wallOptionsOf(wall).isTiled,
+      wholeWall: rectanglePoints(
+        outline.bounds.width,
+        ceilingM,
+        0,
+        heightM - ceilingM,
+      ),
+    },
+    outline,
+    wall,
+    featuresFromFloor(floor, edge, heightM, ceilingM),
+  );
+});
+
+const drawnFaceOf = ({faces}, stored, surface = 'floor') => {
+  const plain = drawingOptionsOf(stored).stairs
+    ? 'Stairs'
+    : surface === 'wall'
+      ? 'Wall'
+      : 'Floor';
+  const name =
+    faces.length > 1 ? `${plain} ${faces.indexOf(stored) + 1}` : plain;
+  return drawnFace(stored, surface, stored.name || name);
 };
 
 /** One drawing, by its id or else the first, without measuring the others. */
 export const faceOf = (area, faceId) => {
   const sketch = sketchOf(area);
-  const index = sketch.faces.findIndex(face => face.id === faceId);
-  const drawn = drawnFaceAt(
+  const wall = sketch.walls.find(each => wallIdOf(each.edgeId) === faceId);
+  const stored = wall
+    ? floorWithEdge(sketch, wall.edgeId)
+    : sketch.faces.find(face => face.id === faceId);
+  const drawn = drawnFaceOf(
     sketch,
-    Math.max(index, 0),
+    stored ?? sketch.faces[0],
     area.surface ?? 'floor',
   );
-  const wall = sketch.walls.find(each => wallIdOf(each.edgeId) === faceId);
-  return wall ? raisedFace(wall, drawn, sketch.tilingHeightM) : drawn;
+  if (!wall) {
+    return drawn;
+  }
+  const ceilingM = ceilingOf(sketch);
+  const name = wallNamesOf(drawn, sketch).get(wall.edgeId);
+  return raisedFace(
+    wall,
+    drawn,
+    wallHeightOf(wall, sketch, ceilingM),
+    ceilingM,
+    name,
+  );
 };
 
-/** Every drawing: those sketched, then the walls in order round the room. */
+const isWorthDrawing = ({isTiled, features}) =>
+  isTiled ||
+  features.some(({isFromFloor, role}) => !isFromFloor || role === 'zone');
+
+/** The walls of one floor, in order round it. A wall with no tiles and nothing on it is left out. */
+export const wallsOn = (area, floor) => {
+  const raised = new Set(
+    wallsRaisedFrom(sketchOf(area), floor.stored).map(wall => wall.edgeId),
+  );
+  return floor.edges
+    .filter(edge => raised.has(edge.id))
+    .map(edge => faceOf(area, wallIdOf(edge.id)))
+    .filter(isWorthDrawing);
+};
+
+/** Every drawing: those sketched, then their walls. */
 export const facesOf = area => {
-  const sketch = sketchOf(area);
-  const raised = new Set(sketch.walls.map(wall => wall.edgeId));
-  return [
-    ...sketch.faces.map(face => face.id),
-    ...sketch.faces[0].corners
-      .filter(corner => raised.has(corner.id))
-      .map(corner => wallIdOf(corner.id)),
-  ].map(id => faceOf(area, id));
+  const drawn = sketchOf(area).faces.map(face => faceOf(area, face.id));
+  return [...drawn, ...drawn.flatMap(face => wallsOn(area, face))];
 };
 
 export const netM2Of = faces => roundArea(total(faces.map(face => face.netM2)));
@@ -153,10 +251,6 @@ export const adjustmentsOn = ({grossM2, netM2, deductions, returns}) => {
   );
   return parts.map((part, at) => ({...part, areaM2: Math.abs(shown[at])}));
 };
-
-/** The area of the drawn faces only. Walls raised from a floor are a separate zone. */
-export const areaM2Of = area =>
-  netM2Of(sketchOf(area).faces.map(face => faceOf(area, face.id)));
 
 /** Why this cannot be saved as an area: `{faceId, problem}`, or null. */
 export const sketchFaultOf = area => {

@@ -15,6 +15,9 @@ const kind = (name, surfaces, [widthM, depthM], rest) => ({
   heightM: 0,
   // How deep its reveal or recess is.
   returnM: 0,
+  // How it is tiled, if it can be: 'panels' are its sides, a 'box' has a top too, and a
+  // 'wall' is tiled as high as the room's walls.
+  build: null,
   ...rest,
 });
 
@@ -22,19 +25,41 @@ const FLOOR = ['floor'];
 const WALL = ['wall'];
 const BOTH = ['floor', 'wall'];
 
+const BOXED = {build: 'box', tiledWithWalls: true, goesOnWall: true};
+const WALLED = {build: 'wall', tiledWithWalls: true};
+
 export const FEATURE_KINDS = {
-  bath: kind('Bath', FLOOR, [1.7, 0.7], {stands: 'corner', heightM: 0.55}),
-  tray: kind('Shower tray', FLOOR, [1.2, 0.8], {stands: 'corner'}),
+  bath: kind('Bath', FLOOR, [1.7, 0.7], {
+    stands: 'corner',
+    heightM: 0.55,
+    build: 'panels',
+    isWet: true,
+  }),
+  tray: kind('Shower tray', FLOOR, [1.2, 0.8], {stands: 'corner', isWet: true}),
   quadrant: kind('Quadrant tray', FLOOR, [0.9, 0.9], {
     stands: 'corner',
     shape: 'quadrant',
+    isWet: true,
   }),
   island: kind('Island', FLOOR, [1.8, 0.9]),
   units: kind('Run of units', FLOOR, [2.4, 0.6], {
     stands: 'corner',
     heightM: 0.9,
   }),
-  pillar: kind('Round pillar', FLOOR, [0.3, 0.3], {shape: 'round'}),
+  pillar: kind('Round pillar', FLOOR, [0.3, 0.3], {
+    shape: 'round',
+    build: 'wall',
+  }),
+  boxing: kind('Boxing', FLOOR, [0.6, 0.2], {...BOXED, heightM: 1}),
+  bench: kind('Bench', FLOOR, [0.9, 0.4], {...BOXED, heightM: 0.45}),
+  ledge: kind('Ledge', FLOOR, [1.2, 0.15], {...BOXED, heightM: 1.1}),
+  stub: kind('Stub wall', FLOOR, [1.2, 0.1], {...WALLED, goesOnWall: true}),
+  halfWall: kind('Half wall', FLOOR, [1.2, 0.1], {
+    ...WALLED,
+    goesOnWall: true,
+    heightM: 1.1,
+  }),
+  column: kind('Square pillar', FLOOR, [0.3, 0.3], WALLED),
   door: kind('Door', WALL, [0.762, 1.981], {stands: 'floor', opens: true}),
   window: kind('Window', WALL, [0.9, 1], {stands: 'sill', opens: true}),
   niche: kind('Niche', WALL, [0.6, 0.3], {role: 'niche', returnM: 0.09}),
@@ -72,6 +97,7 @@ export const newFeature = (kindName, id, fields) => {
     zoneId: role === 'zone' ? `zone-${id}` : null,
     corners: null,
     holds: [],
+    ...(role === 'zone' && {mayRise: true}),
     ...fields,
   };
 };

@@ -3,6 +3,7 @@ import {isSquare, pitchOf} from '../fitting/slants.js';
 import {formatLength} from '../formatLength.js';
 import {boundsOf} from '../polygons.js';
 import {headingOf, toDegrees} from '../vectors.js';
+import {reachOf} from './faces.js';
 import {unlikelySizeOn} from './unlikelySizes.js';
 
 const NOTICEABLE_M = 0.001;
@@ -11,29 +12,51 @@ const NOTICEABLE_M = 0.001;
 const OVERHANG_TOLERANCE_M = 0.05;
 
 const OPENINGS = ['door', 'window', 'niche', 'box'];
-const FITTINGS = ['bath', 'tray', 'quadrant', 'island', 'units', 'pillar'];
+const FITTINGS = [
+  'bath',
+  'tray',
+  'quadrant',
+  'island',
+  'units',
+  'pillar',
+  'boxing',
+  'bench',
+  'ledge',
+  'stub',
+  'halfWall',
+  'column',
+];
 const ZONES = ['strip', 'enclosure', 'panel'];
 
 // Finds a feature that sticks out of the face. A door or window may rise above the tiling,
 // so only its sides are checked.
-const overhangOn = ({surface, features, bounds: {left, right, top, bottom}}) =>
-  features.find(({kind, points}) => {
-    const isBoundAllRound =
-      FITTINGS.includes(kind) ||
-      ZONES.includes(kind) ||
-      (kind === 'box' && surface === 'floor');
+const overhangOn = face =>
+  face.features.find(feature => {
+    const {kind, points, isFromFloor} = feature;
+    const {left, right, top, bottom} = boundsOf(reachOf(face, feature));
+    const isBoundAllRound = FITTINGS.includes(kind) || ZONES.includes(kind) || (kind === 'box' && face.surface === 'floor');
     const isPast = ({x, y}) =>
       Math.max(left - x, x - right) > OVERHANG_TOLERANCE_M ||
       (isBoundAllRound && Math.max(top - y, y - bottom) > OVERHANG_TOLERANCE_M);
-    return (isBoundAllRound || OPENINGS.includes(kind)) && points.some(isPast);
+    return (
+      !isFromFloor &&
+      (isBoundAllRound || OPENINGS.includes(kind)) &&
+      points.some(isPast)
+    );
   });
 
-const overhangInWords = ({name, role, points}, face) => {
+const overhangInWords = (feature, face) => {
+  const {name, role, points, mayRise} = feature;
   const isWall = face.surface === 'wall';
-  const isAbove = boundsOf(points).top < face.bounds.top - OVERHANG_TOLERANCE_M;
-  return isWall && role === 'zone' && isAbove
-    ? `${name} rises above the tiling on ${face.name}, and only the part within counts. Raise that wall to match, and subtract what stays bare.`
-    : `${name} runs past the end of ${isWall ? face.name : 'the room'}, and only the part within counts.`;
+  const isAbove =
+    boundsOf(points).top <
+    boundsOf(reachOf(face, feature)).top - OVERHANG_TOLERANCE_M;
+  if (!isAbove || role !== 'zone' || !face.floorEdge) {
+    return `${name} runs past the end of ${isWall ? face.name : 'the room'}, and only the part within counts.`;
+  }
+  return mayRise
+    ? `${name} rises above the ceiling on ${face.name}, and only the part below counts. The ceiling’s height is under Walls.`
+    : `${name} rises above the tiling on ${face.name}, and only the part within counts. Type its height again to count it all.`;
 };
 
 // A typo can go unnoticed by changing a slant's angle, so report the fitted angles.
@@ -115,7 +138,8 @@ export const findingOn = (face, lengthUnit) => {
       edges: [],
     };
   }
-  const idle = face.deductions.find(({areaM2}) => areaM2 < 1e-6);
+  const idle =
+    face.isTiled && face.deductions.find(({areaM2}) => areaM2 < 1e-6);
   const isPinned = face.diagonals.length >= edges.length - 3;
   const text = [
     pitchesOn(face),

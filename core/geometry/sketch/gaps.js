@@ -1,5 +1,6 @@
 // The distances from a feature to the edges that it faces.
 import {TOUCHING_M} from '../limits.js';
+import {sharesAcross} from '../stretches.js';
 import {
   dot,
   leastBy,
@@ -11,7 +12,6 @@ import {
 } from '../vectors.js';
 import {shapeOfFeature} from './featureKinds.js';
 import {gapBetween} from './placing.js';
-import {sharesAcross} from './returns.js';
 
 // The point to look from when finding the edges that a feature faces. A window's centre can
 // be above the tiling, so the point is moved down to be inside the wall.

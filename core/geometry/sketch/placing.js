@@ -18,6 +18,7 @@ import {
   towards,
   turnedBy,
 } from '../vectors.js';
+import {FEATURE_DEFAULTS} from './defaults.js';
 import {shapeOfFeature} from './featureKinds.js';
 import {edgesOf, stateOfEdge} from './outline.js';
 
@@ -119,6 +120,7 @@ export const placeFeature = remember((feature, outline) => {
   const shift = shiftToHolds(loose, holds);
   const points = loose.map(point => plus(point, shift));
   return {
+    ...FEATURE_DEFAULTS,
     ...feature,
     ...plus(centre, shift),
     turn,

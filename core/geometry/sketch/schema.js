@@ -5,6 +5,10 @@
  * @property {Drawing[]} faces The first is the floor plan, or the area's first wall.
  * @property {RaisedWall[]} walls
  * @property {number} tilingHeightM The default height of the raised walls.
+ * @property {?number} [ceilingM] Null until typed. Optional fields are read through defaults.js.
+ * @property {number} [count] How many rooms are alike, such as a builder's plots.
+ * @property {Object<string, boolean>} [runs] The Runs, or whole kinds, that were switched.
+ * @property {number} [skirtingHeightM]
  * @property {number} nextId The id for the next feature or drawing.
  * @example {faces: [floor], walls: [], tilingHeightM: 2.4, nextId: 1}
  */
@@ -17,15 +21,21 @@
  * @property {Corner[]} corners
  * @property {{from: number, to: number, lengthM: number}[]} diagonals Between corner ids.
  * @property {Feature[]} features
+ * @property {{fromDoorId: number, doorId: number, thicknessM: number, sharesFloor: boolean}}
+ *   [doorway] Joins a further floor, by its own door, to a door of an earlier one. Such a
+ *   floor's corner ids are used by no other, so an edge's id is enough to place a wall.
+ * @property {{steps: number, riseM: number}} [stairs]
  * @example {id: 'main', name: '', corners, diagonals: [{from: 1, to: 3, lengthM: 3.06}],
  *   features: []}
  */
 
 /**
  * @typedef {object} RaisedWall
- * A tiled wall that stands on an edge of the floor plan.
+ * A wall that stands on an edge of the floor plan.
  * @property {number} edgeId
  * @property {?number} heightM Null to use the sketch's `tilingHeightM`.
+ * @property {boolean} [isTiled] False for a wall that only carries a door, a window or a zone.
+ * @property {string} [name] Typed over the name that it takes from what is on it.
  * @property {Feature[]} features
  * @example {edgeId: 2, heightM: 1.2, features: []}
  */
@@ -54,6 +64,10 @@
  *   two edges.
  * @property {?Corner[]} corners For a drawn shape, relative to its centre.
  * @property {?string} zoneId
+ * @property {?boolean} [isTiled] Whether its own faces are tiled, if it was switched.
+ * @property {boolean} [tilesBehind] Whether the walls behind it are tiled to the ceiling.
+ * @property {boolean} [mayRise] Whether a zone counts above its wall's tiling.
+ * @property {boolean} [runsRound] Whether a strip moves with its like on the other walls.
  * @property {Anchor} [kept]
  * @example {id: 1, kind: 'bath', name: 'Bath', role: 'cutout', x: 0.85, y: 0.35, turn: 0,
  *   widthM: 1.7, depthM: 0.7, holds: [{edgeId: 1, distanceM: 0}], ...}
@@ -70,6 +84,11 @@ const {shortestEdgeM, longestEdgeM, reachM, cornersInAll, diagonalsInAll} =
 
 export const SMALLEST_FEATURE_M = 0.04;
 export const LONGEST_FEATURE_NAME = 60;
+export const THICKEST_WALL_M = 2;
+export const MOST_STEPS = 50;
+export const HIGHEST_STEP_M = 0.5;
+export const HIGHEST_SKIRTING_M = 0.5;
+export const MOST_ROOMS_ALIKE = 200;
 
 const within = (least, most) => z.number().min(least).max(most);
 const upTo = (schema, most, what) =>
@@ -111,6 +130,10 @@ const feature = pointSchema
     heightM: within(0, longestEdgeM),
     returnM: within(0, longestEdgeM),
     hasSill: z.boolean(),
+    isTiled: z.boolean().nullish(),
+    tilesBehind: z.boolean().optional(),
+    mayRise: z.boolean().optional(),
+    runsRound: z.boolean().optional(),
     zoneId: z
       .string()
       .regex(/^zone-\d{1,10}$/)
@@ -157,11 +180,27 @@ const face = z.looseObject({
     'diagonals to a drawing',
   ),
   features,
+  doorway: z
+    .looseObject({
+      fromDoorId: serial,
+      doorId: serial,
+      thicknessM: within(shortestEdgeM, THICKEST_WALL_M),
+      sharesFloor: z.boolean(),
+    })
+    .optional(),
+  stairs: z
+    .looseObject({
+      steps: z.int().min(1).max(MOST_STEPS),
+      riseM: within(0, HIGHEST_STEP_M),
+    })
+    .optional(),
 });
 
 const wall = z.looseObject({
   edgeId: serial,
   heightM: length.nullable(),
+  isTiled: z.boolean().optional(),
+  name: name.optional(),
   features,
 });
 
@@ -178,12 +217,21 @@ export const sketchSchema = z
       .refine(haveOwnIds, 'Each drawing needs its own id.'),
     walls: upTo(wall, SKETCH_LIMITS.corners, 'walls'),
     tilingHeightM: length,
+    ceilingM: length.nullish(),
+    count: z.int().min(1).max(MOST_ROOMS_ALIKE).optional(),
+    runs: z.record(z.string().max(100), z.boolean()).optional(),
+    skirtingHeightM: within(shortestEdgeM, HIGHEST_SKIRTING_M).optional(),
     nextId: serial,
   })
   .refine(
     ({faces, walls}) =>
       areDistinct(walls.map(each => each.edgeId)) &&
-      walls.every(each => faces[0] && hasCorner(faces[0], each.edgeId)),
+      walls.every(each =>
+        faces.some(
+          (floor, i) =>
+            (i === 0 || floor.doorway) && hasCorner(floor, each.edgeId),
+        ),
+      ),
     'Each wall must stand on its own edge of the floor.',
   )
   .refine(

@@ -57,7 +57,7 @@ export const unlikelySizeOn = (face, lengthUnit) => {
   }
   const leftM2 = face.grossM2 - total(face.deductions.map(cut => cut.areaM2));
   const isCutOut = face.stored.features.some(({role}) => role === 'cutout');
-  return isCutOut && roundArea(leftM2) <= 0
+  return face.isTiled && isCutOut && roundArea(leftM2) <= 0
     ? warning(`The cut-outs leave nothing of ${face.name} to tile.`)
     : null;
 };

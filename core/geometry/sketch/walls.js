@@ -6,16 +6,33 @@ import {ringFault} from '../measureArea.js';
 import {boundsOf, rectanglePoints} from '../polygons.js';
 import {remember} from '../remember.js';
 import {stepFrom} from '../vectors.js';
-import {newFeature} from './featureKinds.js';
+import {wallOptionsOf} from './defaults.js';
+import {kindOfFeature, newFeature} from './featureKinds.js';
 import {edgesOf} from './outline.js';
 import {gapBetween, stretchAlong} from './placing.js';
 
 // A bath or unit this close to a wall hides it, so that part is not tiled.
-const AGAINST_M = 0.05;
+export const AGAINST_M = 0.05;
 
 export const WALL_SIDES = {top: 1, right: 2, floor: 3, left: 4};
 
 export const wallIdOf = edgeId => `wall-${edgeId}`;
+
+/** The stored floor that has this edge. */
+export const floorWithEdge = ({faces}, edgeId) =>
+  faces.find(face => face.corners.some(corner => corner.id === edgeId));
+
+/** The stored walls that stand on a stored floor. */
+export const wallsRaisedFrom = (sketch, floor) =>
+  sketch.walls.filter(wall => floorWithEdge(sketch, wall.edgeId) === floor);
+
+/** How high a wall's drawing is: its tiling, or the whole wall if it has none. */
+export const wallHeightOf = (wall, {tilingHeightM}, ceilingM) =>
+  wallOptionsOf(wall).isTiled ? (wall.heightM ?? tilingHeightM) : ceilingM;
+
+/** The point on the floor plan that is `x` from the left end of an edge's wall. */
+export const planPointAt = ({start, along, lengthM, riseM}, x) =>
+  stepFrom(start, along, (x * lengthM) / arcLengthOf(lengthM, riseM));
 
 export const wallOutlineOf = remember((edge, heightM) => {
   const points = rectanglePoints(
@@ -50,41 +67,70 @@ export const wallOutlineOf = remember((edge, heightM) => {
   };
 });
 
-const stretchesAgainst = (feature, edge) => {
-  const {start, along, inward, lengthM} = edge;
+const bandAlong = ({start, along, inward, lengthM}) => {
   const end = stepFrom(start, along, lengthM);
-  const band = [
+  return [
     start,
     end,
     stepFrom(end, inward, AGAINST_M),
     stepFrom(start, inward, AGAINST_M),
   ];
-  return regionWithin(regionOf([feature.points]), [band]).map(ring =>
-    stretchAlong(ring, edge),
-  );
 };
 
-/** The parts of a wall that the floor's baths and units hide, as cut-outs. */
-export const hiddenPartsOf = (floor, edge, heightM) =>
-  floor.features
-    .filter(
-      feature =>
-        feature.role === 'cutout' &&
-        feature.heightM > 0 &&
-        !edge.riseM &&
-        gapBetween(feature.points, edge) < AGAINST_M,
-    )
-    .flatMap(feature =>
-      stretchesAgainst(feature, edge).map(({near, far}, i) => {
-        const [widthM, depthM] = [far - near, feature.heightM];
-        return newFeature('box', `hidden-${feature.id}-${i}`, {
-          name: feature.name,
-          isFromFloor: true,
-          x: (near + far) / 2,
-          y: heightM - depthM / 2,
-          widthM,
-          depthM,
-          points: rectanglePoints(widthM, depthM, near, heightM - depthM),
-        });
-      }),
+/** For each of a floor's edges, the `{near, far}` stretches that a feature stands against. */
+export const stretchesAgainst = remember((feature, edges) =>
+  edges.map(edge =>
+    edge.riseM || gapBetween(feature.points, edge) >= AGAINST_M
+      ? []
+      : regionWithin(regionOf([feature.points]), [bandAlong(edge)]).map(ring =>
+          stretchAlong(ring, edge),
+        ),
+  ),
+);
+
+/** With no height typed, a stub wall or a tiled pillar goes up to the ceiling. */
+export const standingHeightOf = (feature, ceilingM) => {
+  const {build, tiledWithWalls} = kindOfFeature(feature);
+  const reachesCeiling =
+    build === 'wall' && (tiledWithWalls || feature.isTiled);
+  return Math.min(feature.heightM || (reachesCeiling ? ceilingM : 0), ceilingM);
+};
+
+/** The zone of the walls behind a bath or a tray. */
+export const zoneBehind = ({id, kind}) => ({
+  zoneId: `zone-${id}`,
+  name: kind === 'bath' ? 'Bath walls' : 'Shower walls',
+});
+
+/**
+ * What the floor's fittings do to the wall on one edge, as features of that wall: a cut-out
+ * where one hides it, and a zone up to the ceiling where it is tiled behind one.
+ */
+export const featuresFromFloor = (floor, edge, heightM, ceilingM) =>
+  floor.features.flatMap(feature => {
+    const hidesM =
+      feature.role === 'cutout' ? standingHeightOf(feature, ceilingM) : 0;
+    if (!hidesM && !feature.tilesBehind) {
+      return [];
+    }
+    return stretchesAgainst(feature, floor.edges)[edge.index].flatMap(
+      ({near, far}, i) => {
+        const standing = (kind, word, depthM, fields) =>
+          newFeature(kind, `${word}-${feature.id}-${i}`, {
+            isFromFloor: true,
+            floorFeatureId: feature.id,
+            x: (near + far) / 2,
+            y: heightM - depthM / 2,
+            widthM: far - near,
+            depthM,
+            points: rectanglePoints(far - near, depthM, near, heightM - depthM),
+            ...fields,
+          });
+        return [
+          hidesM > 0 && standing('box', 'hidden', hidesM, {name: feature.name}),
+          feature.tilesBehind &&
+            standing('panel', 'behind', ceilingM, zoneBehind(feature)),
+        ].filter(Boolean);
+      },
     );
+  });

@@ -3,20 +3,33 @@
 /**
  * @typedef {object} Zone
  * The part of an area that takes one choice of tile. It is derived from the sketch.
- * @property {string} id 'main', 'walls' for the walls raised from a floor, or a feature's
- *   `zoneId`.
+ * @property {string} id 'main', 'walls' for the walls raised from a floor, a feature's
+ *   `zoneId`, or the id of a joined room that has its own tile.
  * @property {string} name
  * @property {'floor' | 'wall'} surface
+ * @property {number} count How many rooms are alike. Every figure is for all of them, but
+ *   `faces` are one room's.
  * @property {number} areaM2
  * @property {number} perimeterM
- * @property {number} trimM The length of trim round its reveals and niches.
+ * @property {number} trimM Every exposed edge. `siliconeM`, `skirtingM`, `thresholdM` and
+ *   `movementM` are the totals of the other kinds of Run.
+ * @property {Object<string, number[]>} cuts The straight
+ *   pieces that make up each of those totals.
+ * @property {number} skirtingHeightM
+ * @property {number} steps
  * @property {object[]} faces Its flat pieces, each `{id, name, points, cutouts, drawingId,
  *   isReturn, patchId?}`, in the coordinates of the drawing that it is on.
  * @example {id: 'main', name: 'Floor', surface: 'floor', areaM2: 3.37, perimeterM: 8.6,
  *   trimM: 0, faces}
  */
 
-import {netAreaOf, regionOf, regionWithin, total} from '../clipping.js';
+import {
+  netAreaOf,
+  regionJoined,
+  regionOf,
+  regionWithin,
+  total,
+} from '../clipping.js';
 import {roundArea, roundLength} from '../measureArea.js';
 import {
   boundsOf,
@@ -24,21 +37,31 @@ import {
   rectanglePoints,
   ringContains,
   ringLengthOf,
+  signedAreaOf,
 } from '../polygons.js';
 import {remember} from '../remember.js';
+import {stepFrom} from '../vectors.js';
 import {sketchOf} from './blank.js';
-import {facesOf} from './faces.js';
+import {sketchOptionsOf} from './defaults.js';
+import {facesOf, reachOf} from './faces.js';
+import {hasJoinedRooms, movedBy, roomsOf} from './joinedRooms.js';
+import {RUN_KINDS, runsOf} from './runs/index.js';
+import {facetsOf} from './runs/solidRuns.js';
+import {baseZoneIdOf} from './runs/wallRuns.js';
+import {solidsOn} from './solids.js';
+import {stepsOf} from './stairs.js';
+import {zoneBehind} from './walls.js';
 import {withDistinctNames} from './zoneNames.js';
 
-const baseZoneOf = face =>
-  face.floorEdge ? {zoneId: 'walls', name: 'Walls'} : {zoneId: 'main'};
+// A doorway reaches this far into each room, so that rounding leaves no crack between them.
+const OVERLAP_M = 0.001;
 
 /** A feature strip, a shower or a panel, which takes a tile of its own. */
-export const isFeatureZone = ({id}) => id !== 'main' && id !== 'walls';
+export const isFeatureZone = ({id}) => id.startsWith('zone-');
 
-const partOf = (zone, face, fields) => ({
-  zone: {...zone, surface: face.surface},
-  trimM: 0,
+const partOf = ({zoneId}, face, fields) => ({
+  zoneId,
+  surface: face.surface,
   face: {name: face.name, drawingId: face.id, isReturn: false, ...fields},
 });
 
@@ -49,25 +72,26 @@ const patchParts = (face, patches) =>
       ...face.cutouts,
       ...patches.slice(i + 1).map(later => later.points),
     ];
-    return regionWithin(regionOf([patch.points]), regionOf([face.points])).map(
-      (points, k) =>
-        partOf(patch, face, {
-          id: `${face.id}.${patch.id}.${k}`,
-          patchId: patch.id,
-          points,
-          cutouts: covers.filter(ring =>
-            boundsOverlap(boundsOf(ring), boundsOf(points)),
-          ),
-        }),
+    return regionWithin(
+      regionOf([patch.points]),
+      regionOf([reachOf(face, patch)]),
+    ).map((points, k) =>
+      partOf(patch, face, {
+        id: `${face.id}.${patch.id}.${k}`,
+        patchId: patch.id,
+        points,
+        cutouts: covers.filter(ring =>
+          boundsOverlap(boundsOf(ring), boundsOf(points)),
+        ),
+      }),
     );
   });
 
 // A reveal's sides are laid out as one strip, in the same zone as the wall around it.
-const returnParts = (face, patches) =>
-  face.returns.map(({feature, name, lengthM}) => ({
-    ...partOf(
-      patches.filter(patch => ringContains(patch.points, feature)).pop() ??
-        baseZoneOf(face),
+const returnParts = (face, patches, base) =>
+  face.returns.map(({feature, name, lengthM}) =>
+    partOf(
+      patches.findLast(patch => ringContains(patch.points, feature)) ?? base,
       face,
       {
         id: `${face.id}.${feature.id}.return`,
@@ -77,47 +101,199 @@ const returnParts = (face, patches) =>
         cutouts: [],
       },
     ),
-    trimM: lengthM,
-  }));
+  );
 
-const partsOf = face => {
-  const patches = face.features.filter(feature => feature.role === 'zone');
+// Each tread and riser is laid on its own.
+const stepParts = (face, base, cutouts) =>
+  stepsOf(face).flatMap(({treads, nosings, riseM}, i) => [
+    ...treads.map((points, k) =>
+      partOf(base, face, {
+        id: `${face.id}.tread.${i}.${k}`,
+        name: `Tread ${i + 1}`,
+        points,
+        cutouts,
+      }),
+    ),
+    ...(riseM > 0 ? nosings : []).map(({lengthM}, k) =>
+      partOf(base, face, {
+        id: `${face.id}.riser.${i}.${k}`,
+        name: `Riser ${i + 1}`,
+        isReturn: true,
+        points: rectanglePoints(lengthM, riseM),
+        cutouts: [],
+      }),
+    ),
+  ]);
+
+const solidParts = solid => {
+  const {id, name} = solid.feature;
+  const drawing = {id: `solid-${id}`, name, surface: 'wall'};
   return [
-    partOf(baseZoneOf(face), face, {
-      id: face.id,
-      points: face.points.map(({x, y}) => ({x, y})),
-      cutouts: [...face.cutouts, ...patches.map(patch => patch.points)],
-    }),
-    ...patchParts(face, patches),
-    ...returnParts(face, patches),
+    ...facetsOf(solid)
+      .filter(({baseM, topM}) => topM > baseM)
+      .map((facet, i) =>
+        partOf(facet, drawing, {
+          id: `${drawing.id}.${i}`,
+          name: `${name}, side ${i + 1}`,
+          points: rectanglePoints(facet.lengthM, facet.topM - facet.baseM),
+          cutouts: [],
+        }),
+      ),
+    ...solid.tops.map((top, i) =>
+      partOf(solid, drawing, {
+        id: `${drawing.id}.top.${i}`,
+        name: `${name}, top`,
+        isReturn: true,
+        ...top,
+      }),
+    ),
   ];
 };
 
-const zoneFrom = (id, name, surface, parts) => {
-  const faces = parts.map(part => part.face);
-  const flat = faces.filter(face => !face.isReturn);
+const partsOf = (face, zoneId) => {
+  const patches = face.features.filter(feature => feature.role === 'zone');
+  const cutouts = [...face.cutouts, ...patches.map(patch => patch.points)];
+  const steps = stepParts(face, {zoneId}, cutouts);
+  const points = face.points.map(({x, y}) => ({x, y}));
+  return [
+    ...steps,
+    ...(face.isTiled && steps.length === 0
+      ? [partOf({zoneId}, face, {id: face.id, points, cutouts})]
+      : []),
+    ...patchParts(face, patches),
+    ...returnParts(face, patches, {zoneId}),
+  ];
+};
+
+const lappedDoorway = ({doorway, doors: [other, own]}) =>
+  doorway.map((point, i) =>
+    stepFrom(point, (i < 2 ? other : own).edge.inward, OVERLAP_M),
+  );
+
+// Joined rooms of one tile are one face on the first room's drawing, so that one grid runs through.
+const joinedParts = rooms => {
+  const first = rooms[0].face;
+  const parts = rooms.flatMap(({face, offset, zoneId}) =>
+    partsOf(face, zoneId).map(part => ({
+      ...part,
+      isPlain: part.face.id === face.id,
+      face: {
+        ...part.face,
+        drawingId: first.id,
+        points: movedBy(part.face.points, offset),
+        cutouts: part.face.cutouts.map(ring => movedBy(ring, offset)),
+      },
+    })),
+  );
+  const floors = [...new Set(rooms.map(room => room.zoneId))].flatMap(
+    zoneId => {
+      const own = parts
+        .filter(part => part.isPlain && part.zoneId === zoneId)
+        .map(part => part.face);
+      const doorways = rooms
+        .filter(room => room.zoneId === zoneId && room.doorway)
+        .map(room =>
+          room.face.id === zoneId ? room.doorway : lappedDoorway(room),
+        );
+      const region = regionJoined(
+        regionOf(own.map(face => face.points)),
+        regionOf(doorways),
+      );
+      const holes = region.filter(ring => signedAreaOf(ring) < 0);
+      return region
+        .filter(ring => !holes.includes(ring))
+        .map((points, k) =>
+          partOf({zoneId}, first, {
+            id: k === 0 ? zoneId : `${zoneId}.${k}`,
+            name: own.map(face => face.name).join(', '),
+            points,
+            cutouts: [...own.flatMap(face => face.cutouts), ...holes],
+          }),
+        );
+    },
+  );
+  return [...floors, ...parts.filter(part => !part.isPlain)];
+};
+
+const lengthsOf = (pieces, count) => {
+  const cuts = Object.entries(RUN_KINDS).map(([kind, {field}]) => {
+    const own = pieces
+      .filter(piece => piece.kind === kind)
+      .map(piece => piece.lengthM);
+    return [field, Array.from({length: count}, () => own).flat()];
+  });
   return {
-    id,
-    name,
-    surface,
-    // A room's walls are summed, and then rounded once.
-    areaM2: roundArea(total(faces.map(netAreaOf))),
-    perimeterM: roundLength(total(flat.map(face => ringLengthOf(face.points)))),
-    trimM: roundLength(total(parts.map(part => part.trimM))),
-    faces: [...flat, ...faces.filter(face => face.isReturn)],
+    ...Object.fromEntries(
+      cuts.map(([field, own]) => [field, roundLength(total(own))]),
+    ),
+    cuts: Object.fromEntries(
+      cuts.map(([field, own]) => [field, own.map(roundLength)]),
+    ),
   };
 };
 
+const zoneNamesOf = (faces, surface) => {
+  const features = faces.flatMap(face => face.features);
+  const floorName = stepsOf(faces[0]).length > 0 ? 'Stairs' : 'Floor';
+  return new Map([
+    ...faces.map(face => [face.id, `${face.name} floor`]),
+    ...features
+      .filter(each => each.tilesBehind)
+      .map(each => Object.values(zoneBehind(each))),
+    ...features
+      .filter(each => each.zoneId)
+      .reverse()
+      .map(each => [each.zoneId, each.name]),
+    [
+      'main',
+      surface === 'wall' ? (faces.length > 1 ? 'Walls' : 'Wall') : floorName,
+    ],
+    ['walls', 'Walls'],
+  ]);
+};
+
 const zonesOfSketch = remember((sketch, surface) => {
-  const faces = facesOf({sketch, surface});
-  const parts = faces.filter(face => !face.fault).flatMap(partsOf);
-  const several = faces.length > 1 ? 'Walls' : 'Wall';
-  const mainName = surface === 'wall' ? several : 'Floor';
-  const ids = new Set(['main', ...parts.map(part => part.zone.zoneId)]);
-  const zones = [...ids].map(id => {
-    const own = parts.filter(part => part.zone.zoneId === id);
-    const zone = id === 'main' ? {name: mainName, surface} : own[0].zone;
-    return zoneFrom(id, zone.name, zone.surface, own);
+  const area = {sketch, surface};
+  const faces = facesOf(area);
+  const sound = faces.filter(face => !face.fault);
+  const rooms = hasJoinedRooms(sketch)
+    ? roomsOf(area).filter(room => !room.face.fault)
+    : [];
+  const parts = [
+    ...(rooms.length > 0 ? joinedParts(rooms) : []),
+    ...sound
+      .filter(face => !rooms.some(room => room.face.id === face.id))
+      .flatMap(face => partsOf(face, baseZoneIdOf(face))),
+    ...sound.flatMap(face => solidsOn(area, face)).flatMap(solidParts),
+  ];
+  const pieces = runsOf(area).flatMap(run => (run.isOn ? run.pieces : []));
+  const names = zoneNamesOf(faces, surface);
+  const {count, skirtingHeightM} = sketchOptionsOf(sketch);
+  const zones = [...new Set(['main', ...parts.map(part => part.zoneId)])].map(id => {
+    const own = parts.filter(part => part.zoneId === id);
+    const flat = own.map(part => part.face).filter(face => !face.isReturn);
+    const all = [
+      ...flat,
+      ...own.map(part => part.face).filter(face => face.isReturn),
+    ];
+    return {
+      id,
+      name: names.get(id),
+      surface: id === 'main' ? surface : own[0].surface,
+      count,
+      // A room's walls are summed, and then rounded once.
+      areaM2: roundArea(count * roundArea(total(all.map(netAreaOf)))),
+      perimeterM: roundLength(
+        count * total(flat.map(face => ringLengthOf(face.points))),
+      ),
+      ...lengthsOf(
+        pieces.filter(piece => piece.zoneId === id),
+        count,
+      ),
+      skirtingHeightM,
+      steps: id === 'main' ? count * stepsOf(faces[0]).length : 0,
+      faces: all,
+    };
   });
   return withDistinctNames(zones);
 });
@@ -125,6 +301,19 @@ const zonesOfSketch = remember((sketch, surface) => {
 /** An area's Zones, with 'main' first. */
 export const zonesOf = area =>
   zonesOfSketch(sketchOf(area), area.surface ?? 'floor');
+
+/** The area's own surface, with any zones on it. Walls raised from a floor are left out. */
+export const areaM2Of = area =>
+  roundArea(
+    sketchOptionsOf(sketchOf(area)).count *
+      roundArea(
+        total(
+          zonesOf(area)
+            .filter(zone => zone.surface === (area.surface ?? 'floor'))
+            .flatMap(zone => zone.faces.map(netAreaOf)),
+        ),
+      ),
+  );
 
 const TOP_BAND_M = 0.01;
 

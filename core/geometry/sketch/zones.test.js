@@ -48,7 +48,7 @@ describe('worked jobs', () => {
   });
 
   it('a splashback on two walls, with sockets that are only drawn', () =>
-    assert.deepEqual(figuresOf(splashback), [['Walls', 2.16, 0]]));
+    assert.deepEqual(figuresOf(splashback), [['Walls', 2.16, 4.8]]));
 });
 
 describe('walls', () => {
@@ -60,7 +60,7 @@ describe('walls', () => {
       .named('');
     assert.deepEqual(figuresOf(area), [
       ['Floor', 4.51, 0],
-      ['Walls', 8.48, 0],
+      ['Walls', 8.48, 4.9],
     ]);
   });
 
@@ -74,15 +74,16 @@ describe('walls', () => {
     walled
       .on('main')
       .edit((sketch, face) => addCorner(sketch, face, face.edges[0]));
-    assert.match(finding().text, /^Window runs past the end of Wall AB/);
+    assert.match(finding().text, /^Window runs past the end of Window wall/);
     assert.equal(finding().tone, 'warning');
   });
 
-  it('stand a shower on the floor, and warn when it rises above the tiling', () => {
+  it('stand a shower on the floor, and warn when it rises above the ceiling', () => {
     const showerOn = heightM =>
       faceOf(
         room()
           .walls([1], heightM)
+          .ceiling(heightM)
           .on('wall-1')
           .add('enclosure', {depthM: 2})
           .named(''),
@@ -94,7 +95,7 @@ describe('walls', () => {
     assert.equal(findingOn(full, 'm'), null);
     const {tone, text} = findingOn(showerOn(1.2), 'm');
     assert.equal(tone, 'warning');
-    assert.match(text, /^Shower rises above the tiling on Wall AB/);
+    assert.match(text, /^Shower rises above the ceiling on Shower wall/);
   });
 
   it('leave a door and a shower out of the length along a strip', () => {
@@ -177,7 +178,7 @@ describe('walls', () => {
       .named('');
     assert.deepEqual(figuresOf(area), [
       ['Floor', 7.57, 0],
-      ['Walls', 6.28, 0],
+      ['Walls', 6.28, 7.142],
     ]);
   });
 
@@ -189,7 +190,7 @@ describe('walls', () => {
       .edit((sketch, face) =>
         describeFeature(sketch, face, 1, {hasSill: false}),
       );
-    assert.deepEqual(figuresOf(window.named('')), [['Wall', 5.39, 2.9]]);
+    assert.deepEqual(figuresOf(window.named('')), [['Wall', 5.39, 5.9]]);
   });
 });
 
@@ -206,7 +207,7 @@ describe('zones', () => {
       )
       .named('');
     assert.deepEqual(figuresOf(area).slice(1), [
-      ['Walls', 14.82, 0],
+      ['Walls', 14.82, 7.8],
       ['Feature strip', 0.78, 0],
     ]);
     assert.equal(zonesOf(area)[2].faces.length, 4);
@@ -219,9 +220,9 @@ describe('zones', () => {
       .add('niche', {'gap:4': 0.1, 'gap:3': 1.4})
       .named('');
     assert.deepEqual(figuresOf(area), [
-      ['Wall', 3.99, 0],
+      ['Wall', 3.99, 2.1],
       ['Feature strip', 0.21, 0],
-      ['Shower', 1.96, 1.8],
+      ['Shower', 1.96, 2.7],
     ]);
     assert.equal(areaM2Of(area), 6.16);
   });

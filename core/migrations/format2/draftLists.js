@@ -1,5 +1,8 @@
 // 0.1.0 stored a draft's pooled lines, and each zone's choices in a `takeOff` record that they
 // named. This turns the two into a draft's lists, with the same figures.
+import {total} from '../../geometry/clipping.js';
+import {roundLength} from '../../geometry/measureArea.js';
+import {boundsOf} from '../../geometry/polygons.js';
 import {lineTotalOf, sumOf} from '../../money/index.js';
 import {withItems} from '../../pricing/draftChanges.js';
 import {entriesOf} from '../../pricing/draftLines.js';
@@ -179,6 +182,19 @@ const minimumOverrides = (oldLines, entries) => {
   });
 };
 
+// 0.1.0's trim went round reveals and niches alone, and today's takes every exposed edge.
+const withOldTrim = (lists, basis) => ({
+  ...lists,
+  choices: lists.choices.map(choices => {
+    const faces = zoneAt(basis, choices)?.faces ?? [];
+    const reveals = faces.filter(face => face.isReturn);
+    const edgeM = roundLength(total(reveals.map(face => boundsOf(face.points).width)));
+    return choices.trim?.edgeM === null && edgeM > 0
+      ? {...choices, trim: {...choices.trim, edgeM}}
+      : choices;
+  }),
+});
+
 const NO_OVERRIDE = overrideSchema.parse({id: 'none'});
 
 /** `{lines, choices, parts, overrides}` for 0.1.0's `lines` and the job's take-offs, oldest first. */
@@ -186,7 +202,7 @@ export const listsOf = (stored, takeOffs, basis, {isDraft}) => {
   const oldLines = stored.filter(line => !isTopUp(line));
   const lists = plainListsOf(oldLines, takeOffs, basis);
   const asChosen = new Map(
-    entriesOf({areas: basis.areas}, lists).map(x => [x.line.id, x]),
+    entriesOf({areas: basis.areas}, withOldTrim(lists, basis)).map(x => [x.line.id, x]),
   );
   const typed = entriesOf(basis, lists).flatMap(entry => {
     const {id} = entry.line;

@@ -97,7 +97,13 @@ describe('any sketch', () => {
         assert.deepEqual(sketchSchema.safeParse(area.sketch).error, undefined);
         assertNear(
           total(zonesOf(area).flatMap(zone => zone.faces.map(netAreaOf))),
-          total(facesOf(area).map(face => face.netM2 + total(solidsOn(area, face).map(solid => solid.areaM2)))),
+          total(
+            facesOf(area).map(
+              face =>
+                face.netM2 +
+                total(solidsOn(area, face).map(solid => solid.areaM2)),
+            ),
+          ),
           0.001,
         );
       }

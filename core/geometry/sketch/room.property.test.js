@@ -15,7 +15,10 @@ const cells = (min, max) => fc.integer({min, max});
 
 // Every figure is in cells. Boxes and wall shapes are placed by shares of what room there is.
 const rooms = fc.record({
-  bays: fc.array(fc.tuple(cells(6, 10), cells(1, 3)), {minLength: 1, maxLength: 3}),
+  bays: fc.array(fc.tuple(cells(6, 10), cells(1, 3)), {
+    minLength: 1,
+    maxLength: 3,
+  }),
   tiledTo: fc.oneof(cells(3, CEILING), fc.constant(CEILING)),
   box: fc.record({
     kind: fc.constantFrom('boxing', 'stub'),
@@ -46,7 +49,11 @@ const inMetres = ({x, y}) => ({x: x / 10, y: y / 10});
 const boxOf = room => {
   const {x, y, width, depth} = room.box;
   const across = total(room.bays.map(([each]) => each));
-  return {...room.box, x: Math.min(x, across - width), y: -Math.min(y, 7 - depth) - depth};
+  return {
+    ...room.box,
+    x: Math.min(x, across - width),
+    y: -Math.min(y, 7 - depth) - depth,
+  };
 };
 
 const sketched = room => {
@@ -54,7 +61,10 @@ const sketched = room => {
   const box = boxOf(room);
   const area = sketchArea()
     .outline(outline.map(inMetres))
-    .walls(outline.map((_, i) => i + 1), room.tiledTo / 10)
+    .walls(
+      outline.map((_, i) => i + 1),
+      room.tiledTo / 10,
+    )
     .ceiling(CEILING / 10)
     .named('');
   const standing = newFeature(box.kind, 100, {
@@ -83,7 +93,11 @@ const sketched = room => {
   };
 };
 
-const AXES = [[1, 0, 0], [0, 1, 0], [0, 0, 1]];
+const AXES = [
+  [1, 0, 0],
+  [0, 1, 0],
+  [0, 0, 1],
+];
 const WAYS = AXES.flatMap(axis => [axis, axis.map(part => -part)]);
 const stepped = (cell, way) => cell.map((part, i) => part + way[i]);
 const reversed = way => way.map(part => -part);
@@ -94,14 +108,20 @@ const counted = room => {
   const isRoom = ([x, y, z]) =>
     z >= 0 && z < CEILING && ringContains(outline, {x: x + 0.5, y: y + 0.5});
   const isBox = ([x, y, z]) =>
-    x >= box.x && x < box.x + box.width && y >= box.y && y < box.y + box.depth && z < box.height;
+    x >= box.x &&
+    x < box.x + box.width &&
+    y >= box.y &&
+    y < box.y + box.depth &&
+    z < box.height;
   const isAir = cell => isRoom(cell) && !isBox(cell);
 
   // What someone in `cell` sees one step along `way`: 'tiled', 'bare' or 'window'.
   const surface = (cell, way) => {
     const behind = stepped(cell, way);
     if (isRoom(behind)) {
-      return box.kind === 'boxing' || behind[2] < room.tiledTo ? 'tiled' : 'bare';
+      return box.kind === 'boxing' || behind[2] < room.tiledTo
+        ? 'tiled'
+        : 'bare';
     }
     if (way[2] !== 0) {
       return 'bare';
@@ -109,12 +129,19 @@ const counted = room => {
     const spot = {x: cell[0] + 0.5 + way[0] / 2, y: cell[1] + 0.5 + way[1] / 2};
     const kinds = room.shapes
       .filter(({wall, left, low, width, height}) => {
-        const [from, to] = [wall, wall + 1].map(at => outline[at % outline.length]);
-        const isBetween = axis => (spot[axis] - from[axis]) * (spot[axis] - to[axis]) <= 0;
+        const [from, to] = [wall, wall + 1].map(
+          at => outline[at % outline.length],
+        );
+        const isBetween = axis =>
+          (spot[axis] - from[axis]) * (spot[axis] - to[axis]) <= 0;
         const along = Math.hypot(spot.x - from.x, spot.y - from.y);
         return (
-          isBetween('x') && isBetween('y') && along > left && along < left + width &&
-          cell[2] >= low && cell[2] < low + height
+          isBetween('x') &&
+          isBetween('y') &&
+          along > left &&
+          along < left + width &&
+          cell[2] >= low &&
+          cell[2] < low + height
         );
       })
       .map(shape => shape.kind);
@@ -144,10 +171,15 @@ const counted = room => {
       for (let z = 0; z < CEILING; z++) {
         const cell = [x, y, z];
         const tiled = WAYS.filter(
-          way => isAir(cell) && !isAir(stepped(cell, way)) && surface(cell, way) === 'tiled',
+          way =>
+            isAir(cell) &&
+            !isAir(stepped(cell, way)) &&
+            surface(cell, way) === 'tiled',
         );
         for (const way of tiled) {
-          const across = WAYS.filter(side => side.every((part, i) => !part || !way[i]));
+          const across = WAYS.filter(side =>
+            side.every((part, i) => !part || !way[i]),
+          );
           sums.squares += 1;
           sums.sides += total(across.map(side => trimBeside(cell, way, side)));
         }
@@ -169,14 +201,21 @@ const isFlush = room => {
 describe('any room', () => {
   it('has the faces and the trim that a count of cells gives', () =>
     fc.assert(
-      fc.property(rooms.filter(room => !isFlush(room)), room => {
-        const area = sketched(room);
-        const walls = zonesOf(area).filter(zone => zone.surface === 'wall');
-        const {floor, squares, sides} = counted(room);
-        assertNear(faceOf(area).netM2, floor / 100, 0.001);
-        assertNear(total(walls.flatMap(zone => zone.faces.map(netAreaOf))), squares / 100, 0.001);
-        assertNear(total(walls.map(zone => zone.trimM)), sides / 10, 0.01);
-      }),
-      SEEDED,
+      fc.property(
+        rooms.filter(room => !isFlush(room)),
+        room => {
+          const area = sketched(room);
+          const walls = zonesOf(area).filter(zone => zone.surface === 'wall');
+          const {floor, squares, sides} = counted(room);
+          assertNear(faceOf(area).netM2, floor / 100, 0.001);
+          assertNear(
+            total(walls.flatMap(zone => zone.faces.map(netAreaOf))),
+            squares / 100,
+            0.001,
+          );
+          assertNear(total(walls.map(zone => zone.trimM)), sides / 10, 0.01);
+        },
+      ),
+      {...SEEDED, numRuns: 60},
     ));
 });

@@ -47,9 +47,9 @@ export const isSolidTiled = (feature, walls) =>
   (kindOfFeature(feature).tiledWithWalls === true &&
     walls.some(wall => wall.isTiled));
 
-// A bench within a shower takes the shower's tile. A bath's panels are outside it.
+// A bench within a shower takes the shower's tile. A bath's panels and a stub wall bound it.
 const zoneAround = (feature, walls) =>
-  kindOfFeature(feature).build === 'panels'
+  kindOfFeature(feature).build !== 'box'
     ? null
     : walls
         .flatMap(wall => {
@@ -74,7 +74,7 @@ const solidOf = (feature, floor, walls, sketch) => {
   const besideM =
     walls.find(wall => wall.isTiled && partOn(wall, feature))?.bounds.height ??
     sketch.tilingHeightM;
-  const followsWalls = build === 'wall' && zoneId === 'walls';
+  const followsWalls = build === 'wall';
   const tiledToM = isTiled
     ? Math.min(heightM, followsWalls ? besideM : Infinity)
     : 0;

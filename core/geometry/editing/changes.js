@@ -74,7 +74,11 @@ export const withFeature = (sketch, face, id, fields) => {
   const features = face.stored.features.map(feature =>
     feature.id === id ? letGo({...feature, ...fields}) : feature,
   );
-  const changed = withDoorBeyond(withFace(sketch, face, {features}), id, fields);
+  const changed = withDoorBeyond(
+    withFace(sketch, face, {features}),
+    id,
+    fields,
+  );
   const feature = features.find(each => each.id === id);
   return feature?.runsRound ? withStripsLike(changed, feature) : changed;
 };

@@ -26,6 +26,10 @@ export const resizeFeature = (sketch, face, id, size) => {
       {x: before.x, y: before.y - sillDropM},
     );
   return {
-    sketch: withFeature(sketch, face, id, {...size, ...(stored.zoneId && {mayRise: true}), ...face.toRough(centre)}),
+    sketch: withFeature(sketch, face, id, {
+      ...size,
+      ...(stored.zoneId && {mayRise: true}),
+      ...face.toRough(centre),
+    }),
   };
 };

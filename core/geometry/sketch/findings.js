@@ -34,7 +34,10 @@ const overhangOn = face =>
   face.features.find(feature => {
     const {kind, points, isFromFloor} = feature;
     const {left, right, top, bottom} = boundsOf(reachOf(face, feature));
-    const isBoundAllRound = FITTINGS.includes(kind) || ZONES.includes(kind) || (kind === 'box' && face.surface === 'floor');
+    const isBoundAllRound =
+      FITTINGS.includes(kind) ||
+      ZONES.includes(kind) ||
+      (kind === 'box' && face.surface === 'floor');
     const isPast = ({x, y}) =>
       Math.max(left - x, x - right) > OVERHANG_TOLERANCE_M ||
       (isBoundAllRound && Math.max(top - y, y - bottom) > OVERHANG_TOLERANCE_M);

@@ -269,32 +269,34 @@ const zonesOfSketch = remember((sketch, surface) => {
   const pieces = runsOf(area).flatMap(run => (run.isOn ? run.pieces : []));
   const names = zoneNamesOf(faces, surface);
   const {count, skirtingHeightM} = sketchOptionsOf(sketch);
-  const zones = [...new Set(['main', ...parts.map(part => part.zoneId)])].map(id => {
-    const own = parts.filter(part => part.zoneId === id);
-    const flat = own.map(part => part.face).filter(face => !face.isReturn);
-    const all = [
-      ...flat,
-      ...own.map(part => part.face).filter(face => face.isReturn),
-    ];
-    return {
-      id,
-      name: names.get(id),
-      surface: id === 'main' ? surface : own[0].surface,
-      count,
-      // A room's walls are summed, and then rounded once.
-      areaM2: roundArea(count * roundArea(total(all.map(netAreaOf)))),
-      perimeterM: roundLength(
-        count * total(flat.map(face => ringLengthOf(face.points))),
-      ),
-      ...lengthsOf(
-        pieces.filter(piece => piece.zoneId === id),
+  const zones = [...new Set(['main', ...parts.map(part => part.zoneId)])].map(
+    id => {
+      const own = parts.filter(part => part.zoneId === id);
+      const flat = own.map(part => part.face).filter(face => !face.isReturn);
+      const all = [
+        ...flat,
+        ...own.map(part => part.face).filter(face => face.isReturn),
+      ];
+      return {
+        id,
+        name: names.get(id),
+        surface: id === 'main' ? surface : own[0].surface,
         count,
-      ),
-      skirtingHeightM,
-      steps: id === 'main' ? count * stepsOf(faces[0]).length : 0,
-      faces: all,
-    };
-  });
+        // A room's walls are summed, and then rounded once.
+        areaM2: roundArea(count * roundArea(total(all.map(netAreaOf)))),
+        perimeterM: roundLength(
+          count * total(flat.map(face => ringLengthOf(face.points))),
+        ),
+        ...lengthsOf(
+          pieces.filter(piece => piece.zoneId === id),
+          count,
+        ),
+        skirtingHeightM,
+        steps: id === 'main' ? count * stepsOf(faces[0]).length : 0,
+        faces: all,
+      };
+    },
+  );
   return withDistinctNames(zones);
 });
 

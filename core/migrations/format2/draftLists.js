@@ -188,7 +188,9 @@ const withOldTrim = (lists, basis) => ({
   choices: lists.choices.map(choices => {
     const faces = zoneAt(basis, choices)?.faces ?? [];
     const reveals = faces.filter(face => face.isReturn);
-    const edgeM = roundLength(total(reveals.map(face => boundsOf(face.points).width)));
+    const edgeM = roundLength(
+      total(reveals.map(face => boundsOf(face.points).width)),
+    );
     return choices.trim?.edgeM === null && edgeM > 0
       ? {...choices, trim: {...choices.trim, edgeM}}
       : choices;
@@ -202,7 +204,10 @@ export const listsOf = (stored, takeOffs, basis, {isDraft}) => {
   const oldLines = stored.filter(line => !isTopUp(line));
   const lists = plainListsOf(oldLines, takeOffs, basis);
   const asChosen = new Map(
-    entriesOf({areas: basis.areas}, withOldTrim(lists, basis)).map(x => [x.line.id, x]),
+    entriesOf({areas: basis.areas}, withOldTrim(lists, basis)).map(x => [
+      x.line.id,
+      x,
+    ]),
   );
   const typed = entriesOf(basis, lists).flatMap(entry => {
     const {id} = entry.line;

@@ -8,3 +8,4 @@ export * from './pricing/index.js';
 export * from './workflow/index.js';
 export * from './tiling/index.js';
 export * from './migrations/index.js';
+export * from './utils/textDirection.js';

@@ -66,7 +66,7 @@ test('the walk, and the OpenAPI description, have every route', async () => {
   for (const [route, {gets}] of Object.entries(requests).filter(
     ([name]) => name !== 'GET /*',
   )) {
-    const [method, path] = route.replace(/:(\w+)/, '{$1}').split(' ');
+    const [method, path] = route.replace(/:(\w+)|(\*)/, '{$1$2}').split(' ');
     const {summary, security} = paths[path][method.toLowerCase()];
     assert.ok(summary, route);
     assert.equal(security.length, gets === 'public' ? 0 : 1, route);

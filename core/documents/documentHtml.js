@@ -1,4 +1,5 @@
 // The one template: the preview, the PDF and the customer's page all come from here.
+import {withNamesIsolated} from '../utils/textDirection.js';
 import {headOf} from './head.js';
 import {layoutNamed} from './layouts/index.js';
 import {markup} from './markup.js';
@@ -16,6 +17,7 @@ import {
   termsBlocks,
 } from './sections/closing.js';
 import {extrasBlocks} from './sections/extras.js';
+import {acceptanceBlocks, outcomeBlocks} from './sections/outcome.js';
 import {partiesBlocks} from './sections/parties.js';
 import {plansBlocks} from './sections/plans.js';
 import {priceBlocks} from './sections/price.js';
@@ -23,11 +25,20 @@ import {headedProse, proseBlocks, SECTION_SPACE} from './sections/prose.js';
 
 const slotBlocks = slot => (slot ? [{slot, space: SECTION_SPACE}] : []);
 
+const answerBlocks = (printable, setting, slots) => {
+  if (printable.outcome) {
+    return acceptanceBlocks(printable, setting);
+  }
+  return setting.paper && printable.document.type === 'quote'
+    ? signingBlocks(printable, setting)
+    : slotBlocks(slots.decision);
+};
+
 const blocksOf = (printable, setting, slots) => {
   const {document} = printable;
-  const {layout, paper} = setting;
-  const isSigned = paper && document.type === 'quote';
+  const {layout} = setting;
   return [
+    slots.top ? [] : outcomeBlocks(printable),
     proseBlocks('small', setting.head.overflow, 0),
     partiesBlocks(printable, setting),
     headedProse(layout, 'Scope of work', document.scope),
@@ -38,7 +49,7 @@ const blocksOf = (printable, setting, slots) => {
     headedProse(layout, 'Not included', document.exclusions),
     plansBlocks(printable, setting),
     termsBlocks(printable, setting),
-    isSigned ? signingBlocks(printable, setting) : slotBlocks(slots.decision),
+    answerBlocks(printable, setting, slots),
     linkBlocks(printable, setting),
     signOffBlocks(printable),
     cancellationBlocks(printable, setting),
@@ -49,7 +60,7 @@ const flowingBody = (blocks, {head, layout}, slots) =>
   markup`${slots.top}<header>${flowBox(layout.opening(head))}</header><main>${blocks.map(
     ({box, slot, space = 0}) =>
       markup`<div style="margin-top:${Math.round(space * 1.4)}px">${slot ?? flowBox(box)}</div>`,
-  )}</main><footer class="is-small" style="color:var(--muted)">${head.smallPrint}</footer>`;
+  )}</main><footer class="is-small" style="color:var(--muted)">${withNamesIsolated(`${head.smallPrint}\n${head.registration}`.trim())}</footer>`;
 
 /**
  * A whole HTML page for a printable, with its fonts inside it and no script.

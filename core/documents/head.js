@@ -6,6 +6,8 @@ const PICTURE = /^data:image\/(png|jpeg|webp);base64,/;
 // Past this many characters the contact details are set as text under the opening.
 const MOST_IN_LETTERHEAD = 320;
 
+const MARKS = {billed: 'invoiced'};
+
 const initialsOf = name =>
   (name.match(/[^\s&+'"“‘(<[.,-]\S*/g) ?? [])
     .slice(0, 2)
@@ -21,6 +23,18 @@ export const referenceOf = ({title, number}) =>
 export const headlineRowOf = totalRows =>
   totalRows.filter(({strong}) => strong).pop();
 
+const registrationOf = ({
+  companyNumber,
+  registeredIn,
+  registeredOffice,
+  address,
+}) => {
+  const office = tidyLines(registeredOffice || address, 1);
+  return companyNumber
+    ? `Registered${registeredIn ? ` in ${registeredIn}` : ''}, company no. ${companyNumber}.${office && ` Registered office: ${office}`}`
+    : '';
+};
+
 export const headOf = (printable, logo) => {
   const {business, currency} = printable.document;
   const name = tidyLines(business.name, 1);
@@ -30,6 +44,8 @@ export const headOf = (printable, logo) => {
   const address = tidyLines(business.address, 6);
   const contact = tidyLines(business.contactLines.join('\n'), 6);
   const fits = (name + address + contact).length <= MOST_IN_LETTERHEAD;
+  const registration = registrationOf(business);
+  const fitsFoot = registration.length <= MOST_IN_LETTERHEAD;
   return {
     name,
     shortName: shortened(name),
@@ -38,7 +54,9 @@ export const headOf = (printable, logo) => {
     logoOnColour: business.logoOnColour,
     address: fits ? address : '',
     contact: fits ? contact : '',
-    overflow: fits ? '' : `${address}\n${contact}`,
+    overflow: [!fits && address, !fits && contact, !fitsFoot && registration]
+      .filter(Boolean)
+      .join('\n'),
     title: printable.title,
     number: printable.number === null ? 'Draft' : printable.number,
     reference,
@@ -47,8 +65,11 @@ export const headOf = (printable, logo) => {
       label: headline.label,
       amount: formatMoney(headline.amount, currency),
     },
+    registration: fitsFoot ? registration : '',
     smallPrint: [
-      reference,
+      printable.outcome
+        ? `${reference} (${MARKS[printable.outcome.status] ?? printable.outcome.status})`
+        : reference,
       legalName && legalName !== name
         ? `${legalName}, trading as ${name}`
         : name,

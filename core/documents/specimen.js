@@ -66,6 +66,7 @@ export const specimenQuote = (business, today) => {
       file: {quotes: []},
       record: {id: 'specimen'},
       today,
+      business,
     }),
   };
 };

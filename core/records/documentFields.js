@@ -23,4 +23,7 @@ export const documentFields = {
     .array(lineSchema)
     .max(MAX_LINES, `A document holds up to ${MAX_LINES} lines.`),
   discount: optional(discountSchema),
+  // Prints a minimum charge within its labour and, where line prices are hidden, an extra at
+  // the difference that it makes. A paper that was sent without it keeps its figures.
+  foldsPrices: z.boolean().optional(),
 };

@@ -19,14 +19,35 @@ const PRINTED = [
   'signOff',
 ];
 
-const pickPrinted = source =>
-  Object.fromEntries(PRINTED.map(name => [name, source[name]]));
+const COMPANY = ['companyNumber', 'registeredIn', 'registeredOffice'];
+
+const pick = (source, names) =>
+  Object.fromEntries(names.map(name => [name, source[name]]));
 
 export const letterheadSchema = z.object({
-  ...pickPrinted(business.fields),
+  ...pick(business.fields, PRINTED),
   // The owner may have chosen one that only a later release can draw.
   layout: withDefault(z.string().max(30), business.defaults.layout),
   paper: withDefault(z.string().max(30), business.defaults.paper),
+  ...Object.fromEntries(
+    COMPANY.map(name => [name, z.string().max(500).optional()]),
+  ),
 });
 
-export const letterheadOf = pickPrinted;
+/** The server knows a saved letterhead by a digest of this, so only a company's has a company's fields. */
+export const letterheadOf = source =>
+  pick(source, source.companyNumber ? [...PRINTED, ...COMPANY] : PRINTED);
+
+const PLACES = {
+  SC: 'Scotland',
+  SO: 'Scotland',
+  NI: 'Northern Ireland',
+  NC: 'Northern Ireland',
+};
+
+/** The part of the UK that a company's number belongs to, or '' for a business elsewhere. */
+export const placeOfRegistration = (companyNumber, currency) =>
+  currency === 'GBP' && companyNumber.trim()
+    ? (PLACES[companyNumber.trim().slice(0, 2).toUpperCase()] ??
+      'England and Wales')
+    : '';

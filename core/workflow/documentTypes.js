@@ -5,7 +5,7 @@
 // content   ({books, business, customer, file, draft, today}) => a draft's content
 // price     (document) => it with its totals, from its own content alone
 // problem   ({document, file, draft}) => why it cannot be sent, or null
-// describe  ({document, file, record, today}) => {title, totalRows, facts, statements}
+// describe  ({document, file, record, today, business}) => {title, totalRows, facts, statements}
 import {invoiceDocument} from './invoices/invoiceDocument.js';
 import {quoteDocument} from './quotes/quoteDocument.js';
 

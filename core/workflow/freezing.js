@@ -41,6 +41,7 @@ const contentOf = (books, type, record, today) => {
     ...own,
     type,
     issuedAt: today,
+    foldsPrices: true,
     currency: own.currency ?? business.currency,
     vatRate: own.vatRate ?? file.job.vatRate ?? business.vatRate,
     business,
@@ -72,6 +73,12 @@ export const printableOf = (books, type, id, today) => {
     number: record.number ?? null,
     link: record.link ?? null,
     linkIsPublic: record.linkIsPublic ?? false,
-    ...DOCUMENT_TYPES[type].describe({document, file, record, today}),
+    ...DOCUMENT_TYPES[type].describe({
+      document,
+      file,
+      record,
+      today,
+      business: businessIn(books),
+    }),
   };
 };

@@ -24,6 +24,7 @@ import {
 import {acceptancesOf} from './quotes/acceptance.js';
 import {isTurnedDown} from './quotes/drafts.js';
 import {familyIdOf, sentFamilyOf} from './revisions.js';
+import {justAcceptedQuery} from './sharing/quoteWarnings.js';
 
 const adriftQuery = ({entries}) => {
   const [first, ...others] = entries.filter(entry => entry.isAdrift);
@@ -187,6 +188,7 @@ const vatChangeQuery = ({file, draft, document, business}) => {
 
 const QUERIES = {
   quote: [
+    justAcceptedQuery,
     adriftQuery,
     partPricedQuery,
     leftOutQuery,

@@ -148,8 +148,10 @@ const hasUnseenEdits = (books, send, record) => {
       ...pricingOf(basisIn(books, record.jobId), draft),
     };
   });
+  // A switch that no one has set is no edit, though the sender may have read it as off.
+  const isUnset = name => seen[name] === false && held[name] === null;
   return Object.keys(stored.draft).some(
-    name => !isEqual(seen[name], held[name]),
+    name => !isEqual(seen[name], held[name]) && !isUnset(name),
   );
 };
 

@@ -18,3 +18,9 @@ export const vatQueryOn = ({vatNumber, vatRate}) => {
   }
   return null;
 };
+
+const UK_VAT_RATE = 20;
+
+/** The rate that goes with a VAT number, where that is known; else 0. */
+export const standardVatRateFor = (vatNumber, currency) =>
+  vatNumber.trim() && currency === 'GBP' ? UK_VAT_RATE : 0;

@@ -9,6 +9,7 @@ import {
 
 const BUSINESS = {
   name: 'Example Tiling',
+  address: '1 Example Yard, Exampleton EX1 2AB',
   contactLines: ['07700 900123', 'office@example.com'],
   vatRate: 20,
 };

@@ -9,8 +9,9 @@ import {
 import {commitSigned} from '../records/signedRecords.js';
 import {writeBooks} from '../records/writer.js';
 import {linkedDocumentIn} from './linkedDocument.js';
+import {wasTotalShown} from './runningTotal.js';
 
-const OUTCOMES = {accept: 'accepted', decline: 'declined'};
+const OUTCOMES = {accept: 'accepted', review: 'accepted', decline: 'declined'};
 
 // The form names an extra by its index, so that the page reveals no record's id.
 const answerIn = ({choice, name, reason, extra, earlyStart}, quote) => {
@@ -41,9 +42,9 @@ const lengthProblem = answer => {
 };
 
 /**
- * Gives `{linked}` with one of `isTaken`, `isTooLate`, or the `answer` to show again and its
- * `problem`. The quote's status is checked with the business locked, so a revision or a second
- * answer cannot arrive in between.
+ * Gives `{linked}` with one of `isTaken`, `isTooLate`, or the `answer` to show again with its
+ * `problem` or `isTotalUnseen`. The quote's status is checked with the business locked, so a
+ * revision or a second answer cannot arrive in between.
  */
 export const recordAnswer = (app, link, form) =>
   writeBooks(app.db, link.businessId, async writer => {
@@ -59,6 +60,12 @@ export const recordAnswer = (app, link, form) =>
     const problem = lengthProblem(answer) ?? answerProblem(record, answer);
     if (problem || !answer.outcome) {
       return {linked, answer, problem};
+    }
+    if (
+      answer.outcome === 'accepted' &&
+      !wasTotalShown(linked.printable.document, answer.extraIds, form)
+    ) {
+      return {linked, answer, isTotalUnseen: true};
     }
     const ticks = answer.outcome === 'declined' && {
       extraIds: [],

@@ -26,7 +26,8 @@ const FAULT_TITLES = {404: 'This link leads nowhere', 429: 'One moment'};
 const params = z.object({token: z.string()});
 
 const answerForm = z.object({
-  choice: z.enum(['accept', 'decline', 'total']),
+  choice: z.enum(['accept', 'review', 'decline', 'total']),
+  shown: z.coerce.number().optional(),
   name: z.string().default(''),
   // A browser sends each line break as two characters, but counts it as one.
   reason: z
@@ -113,6 +114,21 @@ export const customerPageRoutes = async app => {
         reply,
         customerPage(linked, await logoFor(linked), posted),
       );
+    },
+  );
+
+  // Mail and chat apps sometimes add a slash to a link.
+  app.get(
+    '/d/*',
+    {
+      config: limitedTo(60),
+      schema: {summary: 'Leads to the link without what was added after it'},
+    },
+    async (request, reply) => {
+      const [token, ...rest] = request.params['*'].split('/');
+      await linkFor(app.db, token);
+      const page = rest[0] === 'pdf' ? `${token}/pdf` : token;
+      return reply.redirect(`${'../'.repeat(rest.length)}${page}`, 302);
     },
   );
 

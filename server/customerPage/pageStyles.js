@@ -5,10 +5,10 @@ export const PAGE_STYLES = ownMarkup(`
 .standing{display:flex;flex-wrap:wrap;align-items:center;gap:12px 20px;padding:18px 20px;border-bottom:1px solid var(--hair);background:var(--paper)}
 .standing>div{flex:1 1 340px;display:grid;gap:2px}
 .standing nav{flex:1 1 auto;display:flex;flex-wrap:wrap;gap:8px}
-.standing.good{background:#E6F5EC}
-.standing.good h2{color:#14602F}
-.standing.warn{background:#FFF3E0}
-.standing.warn h2{color:#8A3C00}
+.standing.good{background:var(--goodTint)}
+.standing.good h2{color:var(--good)}
+.standing.warn{background:var(--warningTint)}
+.standing.warn h2{color:var(--warning)}
 .button{display:flex;align-items:center;justify-content:center;min-height:54px;padding:8px 16px;border:1px solid var(--muted);border-radius:8px;background:var(--paper);color:var(--ink);font:inherit;font-weight:600;text-align:center;text-decoration:none;cursor:pointer}
 .button.small{flex:1 1 auto;min-height:48px;font-size:.94rem}
 .button.main{border-color:var(--brand);background:var(--brand);color:var(--onBrand)}
@@ -31,5 +31,5 @@ label.extra{cursor:pointer}
 #name[aria-invalid],#reason[aria-invalid]{border-color:#B3261E}
 .problem{color:#B3261E}
 .sum.problem{background:#FDECEA}
-#answer,#extras{scroll-margin-top:16px}
+#answer,#extras,#pay{scroll-margin-top:16px}
 #answer summary{margin-top:8px;padding:13px 0;color:var(--muted);cursor:pointer}`);

@@ -1,29 +1,34 @@
 // The customer's page is the document's own template, with forms in its slots.
-import {documentHtml, markup, onlineStatusOf} from '../../core/index.js';
+import {documentHtml, markup} from '../../core/index.js';
 import {invoiceBanner} from './invoiceBanner.js';
 import {PAGE_STYLES} from './pageStyles.js';
 import {quoteBanner} from './quoteBanner.js';
 import {chosenExtras, quoteForms} from './quoteForms.js';
+import {totalStep} from './totalStep.js';
 
 const slotsOf = (linked, posted) => {
-  const {type, file, record, today} = linked;
-  if (type !== 'quote') {
+  if (linked.type !== 'quote') {
     return {top: invoiceBanner(linked)};
   }
-  const status = onlineStatusOf(file, record, today);
+  const {outcome} = linked.printable;
   return {
-    top: quoteBanner(linked, status),
-    ...(status === 'accepted' && {extras: chosenExtras(linked)}),
-    ...(status === 'sent' && quoteForms(linked, posted)),
+    top: quoteBanner(linked),
+    ...(outcome?.agreed && {extras: chosenExtras(linked)}),
+    ...(!outcome && quoteForms(linked, posted)),
   };
 };
 
 const NOT_INDEXED = markup`<meta name="robots" content="noindex,nofollow"><link rel="icon" href="data:,">`;
 
-/** `posted` is `{answer, problem}` when a form comes back to be put right. */
+/** `posted` is `{answer, problem}` when a form comes back to be put right, or has a total still to show. */
 export const customerPage = (linked, logo, posted = {}) => {
-  const {css, ...slots} = slotsOf(linked, posted);
-  return documentHtml(linked.printable, {
+  const {
+    printable,
+    slots: {css, ...slots},
+  } = posted.isTotalUnseen
+    ? totalStep(linked, posted.answer)
+    : {printable: linked.printable, slots: slotsOf(linked, posted)};
+  return documentHtml(printable, {
     logo,
     medium: 'screen',
     slots: {

@@ -1,5 +1,5 @@
 // Pieces that a quote's page and an invoice's share.
-import {markup} from '../../core/index.js';
+import {markup, withNamesIsolated} from '../../core/index.js';
 import {tokenIn} from '../records/links.js';
 
 /** The document's status, above its letterhead. `tone` is good, warn or plain. */
@@ -7,7 +7,7 @@ export const banner = ({tone = 'plain', title, lines = [], links = []}) =>
   markup`<section class="standing ${tone}" aria-label="Where this stands"><div><h2 class="is-heading">${title}</h2>${lines
     .filter(Boolean)
     .map(
-      line => markup`<p class="is-body">${line}</p>`,
+      line => markup`<p class="is-body">${withNamesIsolated(line)}</p>`,
     )}</div><nav>${links}</nav></section>`;
 
 export const buttonLink = (href, label, kind = 'second') =>

@@ -7,7 +7,7 @@ import {
   extrasOfferedIn,
   markup,
 } from '../../core/index.js';
-import {runningTotalOf, totalRow} from './runningTotal.js';
+import {runningTotalOf} from './runningTotal.js';
 
 const problemAt = (problem, field) =>
   problem?.field === field &&
@@ -42,17 +42,22 @@ const earlyStartChoice = isTicked =>
     isTicked && markup` checked`
   }><span><span class="is-strong">Start sooner (optional)</span><span class="is-small">${EARLY_START_REQUEST}</span></span></label>`;
 
-const acceptForm = (
-  document,
-  {by, asksEarlyStart},
-  problem,
-  {total, needsButton},
-) =>
+// A browser that cannot follow the ticks shows the first button, which leads to the total.
+const acceptButtons = ({isLive, needsButton, shown}) =>
+  markup`${
+    isLive &&
+    markup`<button class="button main still" name="choice" value="review">Check the total and accept</button>`
+  }${
+    needsButton &&
+    markup`<input type="hidden" name="shown" value="${shown || 0}"><p class="is-small">If your extras change the total, you will see it before anything is agreed.</p>`
+  }<button class="button main${isLive && ' live'}" name="choice" value="accept">Accept quote</button>`;
+
+const acceptForm = (document, {by, asksEarlyStart}, problem, running) =>
   markup`<form class="part boxed" id="accept" method="post" action="#answer"><h2 class="is-heading">Ready to go ahead?</h2>${
     problem?.field === 'extraIds'
       ? markup`${problemAt(problem, 'extraIds')}<a class="button small" href="#extras">Change your extras</a>`
-      : !needsButton && total
-  }<label class="is-strong" for="name">Your full name</label><input id="name" name="name" value="${by}" required maxlength="200" autocomplete="name"${flagged(problem, 'by')}>${problemAt(problem, 'by')}${document.cancellationNotice && earlyStartChoice(asksEarlyStart)}<p class="is-small">${acceptanceInWords(document)}</p><button class="button main" name="choice" value="accept">Accept quote</button></form>`;
+      : !running.needsButton && running.total
+  }<label class="is-strong" for="name">Your full name</label><input id="name" name="name" value="${by}" required maxlength="200" autocomplete="name"${flagged(problem, 'by')}>${problemAt(problem, 'by')}${document.cancellationNotice && earlyStartChoice(asksEarlyStart)}<p class="is-small">${acceptanceInWords(document)}</p>${acceptButtons(running)}</form>`;
 
 const declineForm = ({reason}, problem) =>
   markup`<details${problem?.field === 'reason' && markup` open`}><summary class="is-body">Not going ahead? Decline</summary><form class="part" method="post" action="#answer"><label class="is-strong" for="reason">Your reason (optional)</label><textarea id="reason" name="reason" rows="3" maxlength="1000"${flagged(problem, 'reason')}>${reason}</textarea>${problemAt(problem, 'reason')}<button class="button second" name="choice" value="decline">Decline quote</button></form></details>`;
@@ -71,7 +76,7 @@ export const quoteForms = ({file, record, printable: {document}}, posted) => {
   };
 };
 
-/** Once the quote is accepted: which of its extras were taken, and the price agreed. */
+/** Once the quote is accepted: which of its extras were taken. */
 export const chosenExtras = ({file, record, printable: {document}}) => {
   const offered = extrasOfferedIn(document);
   const agreed = extrasAgreedFor(file, record);
@@ -81,6 +86,6 @@ export const chosenExtras = ({file, record, printable: {document}}) => {
   );
   return (
     offered.length > 0 &&
-    markup`<section class="part"><h2 class="is-heading">Optional extras</h2>${rows}${totalRow(document, agreed, 'Agreed total')}</section>`
+    markup`<section class="part"><h2 class="is-heading">Optional extras</h2>${rows}</section>`
   );
 };

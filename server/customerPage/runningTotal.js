@@ -11,7 +11,7 @@ import {
 // Five extras make 32 totals. Past that, a button asks the server instead.
 const MAX_LIVE_EXTRAS = 5;
 
-export const totalRow = (document, extraIds, label, className = '') => {
+const totalRow = (document, extraIds, label, className = '') => {
   const clash = extrasProblem(document.lines, extraIds);
   if (clash) {
     return markup`<p class="sum problem is-body ${className}">${clash}</p>`;
@@ -24,7 +24,21 @@ export const totalRow = (document, extraIds, label, className = '') => {
   }</p>`;
 };
 
-/** `{css, total, needsButton}` for a document whose `tickedIds` were last posted. */
+/**
+ * Whether the page that posted `form` showed the total with these extras. It says which one it
+ * `shown` where that does not follow the ticks, and asks to `review` where the browser cannot.
+ */
+export const wasTotalShown = (document, extraIds, {choice, shown}) => {
+  const {total} = totalsWithExtras(document, extraIds);
+  const isLive =
+    choice === 'accept' &&
+    document.lines.filter(line => line.optional).length <= MAX_LIVE_EXTRAS;
+  return shown === undefined
+    ? isLive || total === document.total
+    : shown === total;
+};
+
+/** `{css, total, needsButton, shown, isLive}` for a document whose `tickedIds` were last posted. */
 export const runningTotalOf = (document, tickedIds) => {
   const ids = document.lines.filter(line => line.optional).map(({id}) => id);
   if (ids.length === 0) {
@@ -32,7 +46,13 @@ export const runningTotalOf = (document, tickedIds) => {
   }
   if (ids.length > MAX_LIVE_EXTRAS) {
     const label = `Total with ${tickedIds.length} of ${ids.length} extras`;
-    return {total: totalRow(document, tickedIds, label), needsButton: true};
+    return {
+      total: totalRow(document, tickedIds, label),
+      needsButton: true,
+      shown:
+        !extrasProblem(document.lines, tickedIds) &&
+        totalsWithExtras(document, tickedIds).total,
+    };
   }
   const combinations = Array.from({length: 2 ** ids.length}, (_, count) =>
     ids.map((id, at) => Math.floor(count / 2 ** at) % 2 === 1),
@@ -45,8 +65,9 @@ export const runningTotalOf = (document, tickedIds) => {
     return `body${state.join('')} .sum-${count}`;
   });
   return {
+    isLive: true,
     css: ownMarkup(
-      `.sum.live{display:none}@supports selector(:has(a)){.sum.still{display:none}${rules.join()}{display:flex}}`,
+      `.sum.live,.button.live{display:none}@supports selector(:has(a)){.sum.still,.button.still{display:none}.button.live{display:flex}${rules.join()}{display:flex}}`,
     ),
     total: [
       totalRow(document, [], 'Total before extras', 'still'),

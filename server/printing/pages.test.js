@@ -27,7 +27,7 @@ const htmlOf = (business, count) =>
     sentBathroom({
       area: null,
       business: {terms: LONG_TERMS, ...business},
-      quote: {lines: numberedLines(count)},
+      quote: {lines: numberedLines(count), cancellationNotice: false},
     }),
   );
 

@@ -10,6 +10,8 @@ import {
 import {insertNew} from '../database/batches.js';
 import {digestOf} from '../secrets.js';
 
+const printedSchema = letterheadSchema.transform(letterheadOf);
+
 // The wording that a quote copies from the business, apart from its letterhead.
 const wordingSchema = z
   .object(RECORD_TYPES.business.fields)
@@ -25,7 +27,7 @@ export const saveLetterheads = (db, businessId, businesses) =>
     db,
     'letterheads',
     businesses.flatMap(business =>
-      [letterheadSchema, wordingSchema].map(schema => ({
+      [printedSchema, wordingSchema].map(schema => ({
         businessId,
         digest: digestBy(schema, business),
       })),
@@ -46,7 +48,7 @@ export const withSavedLetterhead = async (
   const current = businessIn(books);
   return {
     ...document,
-    ...(!(await wasSaved(letterheadSchema, document.business)) && {
+    ...(!(await wasSaved(printedSchema, document.business)) && {
       business: letterheadOf(current),
     }),
     ...(!(await wasSaved(wordingSchema, document)) &&

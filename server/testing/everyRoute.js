@@ -145,6 +145,7 @@ export const requestsAbout = ({
     'GET /auth/open/:token': open({params: {token: 'spent'}}),
     'POST /auth/magic-link/verify': open({body: {token: 'spent'}}),
     'GET /d/:token': open({params: link}),
+    'GET /d/*': open({params: {'*': 'spent/'}}),
     'GET /d/:token/pdf': open({params: link}),
     'POST /d/:token': open({
       params: link,

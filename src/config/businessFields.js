@@ -35,6 +35,8 @@ const counter = (label, series) => ({
   prefix: `${series}-`,
 });
 
+const isCompany = typed => Boolean(typed.companyNumber?.trim());
+
 export const businessFields = {
   name: {
     label: 'Business name',
@@ -60,7 +62,35 @@ export const businessFields = {
     kind: 'multiline',
     schema: rules.address,
     input: {autoCapitalize: 'words'},
-    hint: 'An invoice must show it.',
+    hint: 'Invoices and cancellation forms must show it.',
+  },
+  companyNumber: {
+    label: 'Company number',
+    schema: rules.companyNumber,
+    input: {autoCapitalize: 'characters', autoCorrect: false},
+    hint: 'Leave it empty unless you are a limited company.',
+  },
+  legalName: {
+    label: 'Registered name',
+    kind: 'name',
+    schema: rules.legalName,
+    hint: 'Leave it empty if it is your business name.',
+    when: isCompany,
+  },
+  registeredIn: {
+    label: 'Registered in',
+    kind: 'name',
+    schema: rules.registeredIn,
+    placeholder: 'Such as England and Wales',
+    when: isCompany,
+  },
+  registeredOffice: {
+    label: 'Registered office',
+    kind: 'multiline',
+    schema: rules.registeredOffice,
+    input: {autoCapitalize: 'words'},
+    hint: 'Leave it empty if it is your business address.',
+    when: isCompany,
   },
   vatNumber: {
     label: 'VAT number',
@@ -99,7 +129,7 @@ export const businessFields = {
     label: 'Bank details',
     kind: 'multiline',
     schema: rules.bankDetails,
-    hint: 'Printed on invoices: account name, sort code and number.',
+    hint: 'Printed on invoices and for deposits: account name, sort code and number.',
   },
   nextQuoteNo: counter('Next quote number', 'Q'),
   nextInvoiceNo: counter('Next invoice number', 'INV'),

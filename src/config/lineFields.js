@@ -2,7 +2,9 @@
 import {
   percentField,
   priceField,
+  discountForTotal,
   formatArea,
+  formatMoney,
   formatUnit,
   lineSchema,
   NO_ROOM,
@@ -10,6 +12,7 @@ import {
   signedField,
   unitFromText,
 } from '~core';
+import {readField} from './fieldKinds';
 import {costField, moneyField} from './figureFields';
 
 const {unit, room} = lineSchema.shape;
@@ -81,14 +84,44 @@ export const checkLine = ({keep, unitPrice}) => ({
   unitPrice: keep && unitPrice < 0 && 'A saved price cannot be below zero.',
 });
 
-export const discountFields = ({currency, linesTotal}) => ({
+const allInField = document => {
+  const plain = moneyField('Total to pay', document.currency, {
+    schema: priceField,
+  });
+  return {
+    ...plain,
+    hint: [
+      document.vatRate > 0 && 'With VAT.',
+      document.lines.some(line => line.optional) &&
+        'Optional extras go on top.',
+      'The discount is worked out from it.',
+    ]
+      .filter(Boolean)
+      .join(' '),
+    when: ({kind}) => kind === 'total',
+    parse: typed => {
+      const read = readField(plain, typed);
+      const {problem, nearest = []} = read.problem
+        ? {}
+        : discountForTotal(document, read.value);
+      const offers = nearest.map(value => ({
+        value,
+        label: formatMoney(value, document.currency),
+      }));
+      return problem ? {problem, offers} : read;
+    },
+  };
+};
+
+export const discountFields = ({currency, linesTotal, document}) => ({
   kind: {
     kind: 'segments',
-    label: 'Take off',
+    label: 'Set it by',
     initial: 'percent',
     options: [
       {value: 'percent', label: 'A percentage'},
       {value: 'amount', label: 'An amount'},
+      {value: 'total', label: 'All-in total'},
     ],
   },
   percent: {
@@ -102,6 +135,7 @@ export const discountFields = ({currency, linesTotal}) => ({
     schema: priceField.max(linesTotal, 'That is more than the lines come to.'),
     when: ({kind}) => kind === 'amount',
   }),
+  total: allInField(document),
 });
 
 export const zoneOption = zone => ({

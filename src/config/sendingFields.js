@@ -1,19 +1,27 @@
 // The fields of the send sheet.
-import {longTextField, RECORD_TYPES} from '~core';
+import {longTextField, RECORD_TYPES, requiredText} from '~core';
+import {businessFields} from './businessFields';
 
 const {phone, email} = RECORD_TYPES.customer.fields;
 
 export const messageFields = {
-  message: {
-    label: 'Message',
-    kind: 'multiline',
-    schema: longTextField,
-  },
+  message: {label: 'Message', kind: 'multiline', schema: longTextField},
 };
 
-/** For a customer who has no contact details yet. */
-export const contactAndMessageFields = {
+const contactFields = {
   phone: {label: 'Phone', kind: 'phone', schema: phone},
   email: {label: 'Email', kind: 'email', schema: email},
-  ...messageFields,
 };
+
+const addressField = {
+  ...businessFields.address,
+  schema: requiredText('Enter your business address.', 500),
+  hint: 'The cancellation form must show it. You are asked only once.',
+};
+
+/** The message, after whatever the customer or the business still lacks. */
+export const sendingFields = ({needsContact, needsAddress}) => ({
+  ...(needsContact && contactFields),
+  ...(needsAddress && {address: addressField}),
+  ...messageFields,
+});

@@ -1,8 +1,14 @@
 // The business's details, on first run and from Settings.
 import {useNavigation} from '@react-navigation/native';
+import {useRef} from 'react';
 import {useConfirm, useFields, useLeaveGuard} from '~components/Common';
 import {businessFields} from '~config/businessFields';
-import {counterProblemOn, vatQueryOn} from '~core';
+import {
+  counterProblemOn,
+  placeOfRegistration,
+  standardVatRateFor,
+  vatQueryOn,
+} from '~core';
 import {notify} from '~utils/notify';
 import {useBusiness} from './useBooks';
 import {useEdits} from './useEdits';
@@ -17,6 +23,28 @@ export const useBusinessSetup = isFirstRun => {
   const form = useFields(businessFields, {values: business});
   useLeaveGuard(form);
   const asTyped = useKeptTyping(form, undefined, business);
+
+  // What follows from another field is filled in, and kept up, until the tiler types their own.
+  const suggested = useRef({});
+  const suggest = (name, text) => {
+    const typed = form.hookForm.getValues(name);
+    if (['', '0', suggested.current[name]].includes(typed)) {
+      suggested.current[name] = text;
+      form.retype(name, text);
+    }
+  };
+  const onVatNumber = vatNumber =>
+    suggest(
+      'vatRate',
+      String(
+        standardVatRateFor(vatNumber, form.hookForm.getValues('currency')),
+      ),
+    );
+  const onCompanyNumber = number =>
+    suggest(
+      'registeredIn',
+      placeOfRegistration(number, form.hookForm.getValues('currency')),
+    );
 
   const isVatMeant = async values => {
     const query = vatQueryOn(values);
@@ -53,5 +81,5 @@ export const useBusinessSetup = isFirstRun => {
   });
 
   const zones = isFirstRun ? [] : [...new Set([business.timeZone, deviceZone])];
-  return {business, form, save, zones};
+  return {business, form, save, zones, onVatNumber, onCompanyNumber};
 };

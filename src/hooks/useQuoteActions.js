@@ -1,6 +1,7 @@
 // What can be done with a job's quotes, from any screen.
 import {useConfirm} from '~context/ConfirmContext';
 import {
+  answerInWords,
   decisionEdit,
   decisionOn,
   draftQuoteOf,
@@ -27,9 +28,30 @@ export const useQuoteActions = () => {
   const {open, openDraft, deleteDraft} = useDraftEditor('quote');
   const {lengthUnit} = usePreferences();
 
-  const decide = async (quote, answer) => {
+  const decisionNowOn = quote =>
+    decisionOn(jobFileIn(books(), quote.jobId), quote);
+
+  /**
+   * `seen` is the decision that the tiler had on show. Overruling one that has come since asks
+   * first. Gives false if the answer could not be saved.
+   */
+  const decide = async (quote, answer, seen = null) => {
     const id = newId();
-    const corrects = decisionOn(jobFileIn(books(), quote.jobId), quote)?.id;
+    const latest = decisionNowOn(quote);
+    const corrects = latest?.id;
+    const isMeant =
+      !latest ||
+      latest.id === seen?.id ||
+      (await confirm({
+        title: `${quote.number} has just been ${latest.outcome}`,
+        message: `${answerInWords(jobFileIn(books(), quote.jobId), quote)} Your answer would take its place.`,
+        confirmLabel: `Mark ${answer.outcome}`,
+        cancelLabel: 'Keep theirs',
+        danger: true,
+      }));
+    if (!isMeant) {
+      return true;
+    }
     const isSaved = await commit([
       decisionEdit(quote, {...answer, corrects: corrects ?? null}, id),
     ]);

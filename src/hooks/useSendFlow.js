@@ -1,11 +1,14 @@
 // Sending a quote or an invoice, from the Send button to the share sheet. Give
 // the result, as `flow`, to the parts in ~components/Sending.
-import {useRef, useState} from 'react';
+import {useCallback, useState} from 'react';
 import {useConfirm} from '~context/ConfirmContext';
 import {
+  businessIn,
   documentOf,
   hasContact,
+  isSent,
   jobFileIn,
+  lacksTraderAddress,
   messageFor,
   recordIn,
   reminderFor,
@@ -14,11 +17,19 @@ import {
   withoutFieldName,
 } from '~core';
 import {notify} from '~utils/notify';
+import {useAccount} from './useAccount';
 import {useLatestBooks} from './useBooks';
 import {useEdits} from './useEdits';
+import {useFieldProblems} from './useFieldProblems';
 import {useSend} from './useSend';
 import {useSharing} from './useSharing';
 import {todayIn} from './useToday';
+
+const NO_ADDRESS_FOR_A_MEMBER = {
+  title: 'Send without the business address?',
+  message:
+    'The cancellation form must show it. Only the owner can add it, in Business details.',
+};
 
 export const useSendFlow = (type, id) => {
   const latestBooks = useLatestBooks();
@@ -28,11 +39,12 @@ export const useSendFlow = (type, id) => {
   const {shareDocument, shareReminder, ...sharing} = useSharing(type, id);
   const [sheet, setSheet] = useState(null);
   const closeSheet = () => setSheet(null);
-
-  // A field that shows a problem has saved only part of what was typed in it.
-  const holds = useRef(new Map());
-  const holdFor = (label, problem) =>
-    problem ? holds.current.set(label, problem) : holds.current.delete(label);
+  const updateSheet = useCallback(
+    news => setSheet(open => open && {...open, ...news}),
+    [],
+  );
+  const {holdFor, isHeld} = useFieldProblems(id);
+  const {isOwner} = useAccount();
 
   const read = () => {
     const books = latestBooks();
@@ -42,32 +54,51 @@ export const useSendFlow = (type, id) => {
     return {books, record, customer, today: todayIn(books)};
   };
 
+  /** Puts each of Send's questions that is not among `asked`. Gives them all, or null after a no. */
+  const ask = async (asked = []) => {
+    const {books, record, today} = read();
+    const queries = [
+      ...sendQueries(books, type, record, today),
+      !isOwner &&
+        lacksTraderAddress(documentOf(books, type, record, today)) &&
+        NO_ADDRESS_FOR_A_MEMBER,
+    ].filter(Boolean);
+    for (const query of queries) {
+      const isAsked = asked.some(
+        each => each.title === query.title && each.message === query.message,
+      );
+      if (!isAsked && !(await confirm({...query, confirmLabel: 'Carry on'}))) {
+        return null;
+      }
+    }
+    return queries;
+  };
+
   const startSending = async () => {
-    const [hold] = holds.current;
-    if (hold) {
-      notify(hold.join(': '), {tone: 'error'});
+    if (isHeld()) {
       return;
     }
     const {books, record, customer, today} = read();
     const problem = sendProblem(books, type, record, today);
     // A missing contact is put right in the sheet itself.
     const needsContact = !hasContact(customer);
-    const {lines, customer: addressee} = documentOf(books, type, record, today);
-    if (problem && !(needsContact && lines.length > 0)) {
+    const document = documentOf(books, type, record, today);
+    if (problem && !(needsContact && document.lines.length > 0)) {
       notify(withoutFieldName(problem), {tone: 'error'});
       return;
     }
-    for (const query of sendQueries(books, type, record, today)) {
-      if (!(await confirm({...query, confirmLabel: 'Carry on'}))) {
-        return;
-      }
+    const asked = await ask();
+    if (!asked) {
+      return;
     }
     const written = messageFor(books, type, id, today);
     setSheet({
       ...written,
       purpose: 'send',
-      customer: {...customer, ...addressee},
+      customer: {...customer, ...document.customer},
       needsContact,
+      needsAddress: isOwner && lacksTraderAddress(document),
+      asked,
     });
   };
 
@@ -81,8 +112,9 @@ export const useSendFlow = (type, id) => {
   };
 
   // The sheet stays up meanwhile: iOS will not present over one that is closing.
-  const submitSheet = async ({message, ...contact}) => {
-    const {purpose, number, customer, needsContact} = sheet;
+  const submitSheet = async ({message, address, ...contact}) => {
+    const {purpose, number, total, customer, needsContact, needsAddress} =
+      sheet;
     if (purpose === 'remind') {
       if ((await shareReminder({message, number})).shared) {
         closeSheet();
@@ -92,12 +124,24 @@ export const useSendFlow = (type, id) => {
     if (needsContact && !(await change('customer', customer.id, contact))) {
       return;
     }
-    const sent = await send(type, id);
-    if (sent.problem) {
-      setSheet({...sheet, problem: sent.problem});
+    if (
+      needsAddress &&
+      !(await change('business', businessIn(latestBooks()).id, {address}))
+    ) {
       return;
     }
-    await shareDocument(sent.id, {message, number});
+    // Another phone's change, or the customer's answer, may have come while the sheet was open.
+    const {record} = read();
+    if (!isSent(record) && !(await ask(sheet.asked))) {
+      closeSheet();
+      return;
+    }
+    const sent = await send(type, id);
+    if (sent.problem) {
+      updateSheet({problem: sent.problem});
+      return;
+    }
+    await shareDocument(sent.id, {message, number, total});
     closeSheet();
   };
 
@@ -106,6 +150,8 @@ export const useSendFlow = (type, id) => {
     id,
     sheet,
     holdFor,
+    isHeld,
+    updateSheet,
     startSending,
     startReminding,
     submitSheet,

@@ -9,6 +9,7 @@ import {
   messageFor,
   recordIn,
   sharingOf,
+  withFiguresOf,
 } from '~core';
 import {copyText} from '~native/clipboard';
 import {share} from '~native/share';
@@ -44,8 +45,9 @@ export const useSharing = (type, id) => {
   const latest = (recordId = id) => {
     const books = latestBooks();
     const record = recordIn(books, type, recordId);
-    const usual = messageFor(books, type, recordId, todayIn(books));
-    return {record, usual, file: jobFileIn(books, record.jobId)};
+    const today = todayIn(books);
+    const usual = messageFor(books, type, recordId, today);
+    return {record, usual, today, file: jobFileIn(books, record.jobId)};
   };
 
   const note = (record, kind, message = '') =>
@@ -91,14 +93,18 @@ export const useSharing = (type, id) => {
     }
   };
 
-  /** `written` is `{message, number}`: the words, and the number that they were written for. */
+  /** `written` is `{message, number, total}`: the words, and the figures that they were written for. */
   const shareDocument = async (recordId = id, written = unshared) => {
-    const {record, usual, file} = latest(recordId);
-    const {message: words, number} = written ?? usual;
+    const {record, usual, file, today} = latest(recordId);
+    // Words that asked for an answer do not go with a quote that has had one.
+    const words =
+      written && !usual.isClosed
+        ? withFiguresOf(usual, written)
+        : usual.message;
     const {isRenumbered, isShared} = sharingOf(file, record);
     const message = [
       isRenumbered && isShared && correctionInWords(record),
-      finishedMessage(file, record, words, number),
+      finishedMessage(file, record, words, today),
     ]
       .filter(Boolean)
       .join('\n\n');
@@ -144,12 +150,17 @@ export const useSharing = (type, id) => {
     shareLink: () =>
       shareWords(
         'link_shared',
-        ({file, record, usual}) =>
-          `${usual.subject}. ${linkInWords(file, record)}`,
+        ({file, record, usual, today}) =>
+          `${usual.subject}. ${linkInWords(file, record, today)}`,
       ),
     shareReminder: ({message, number}) =>
-      shareWords('reminded', ({file, record}) =>
-        finishedMessage(file, record, message, number),
+      shareWords('reminded', ({file, record, usual, today}) =>
+        finishedMessage(
+          file,
+          record,
+          withFiguresOf(usual, {message, number}),
+          today,
+        ),
       ),
     markShared: () => {
       setPdfFault(null);

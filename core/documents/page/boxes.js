@@ -1,8 +1,8 @@
 // The few boxes that a document is described in. `paged.js` sets them to exact
 // sizes for paper, and `flowing.js` lets them reflow on a phone.
 //
-// Any box takes: width, pad [top, right, bottom, left], fill, radius, and over
-// or under [thickness, colour] for a rule. Colours are names in the palette.
+// Any box takes: width, pad [top, right, bottom, left], fill, radius, anchor (to link to), and
+// over or under [thickness, colour] for a rule. Colours are names in the palette.
 import {markup} from '../markup.js';
 
 /** Also takes ink, align, tag, link, figures (to line up digits) and measure (the longest line). Empty text makes no box. */
@@ -60,5 +60,5 @@ export const elementOf = (box, sizing, content) => {
   const inside = box.link
     ? markup`<a href="${box.link}">${content}</a>`
     : content;
-  return markup`<${tag} class="is-${look}" style="${css}">${inside}</${tag}>`;
+  return markup`<${tag}${box.anchor && markup` id="${box.anchor}"`} class="is-${look}" style="${css}">${inside}</${tag}>`;
 };

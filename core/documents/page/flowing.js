@@ -1,4 +1,5 @@
 // Sets a box for a screen of any width, where the browser breaks the lines.
+import {withNamesIsolated} from '../../utils/textDirection.js';
 import {elementOf} from './boxes.js';
 
 const REM = 16;
@@ -13,7 +14,7 @@ const shareOf = (child, {wrapAt}) => {
 };
 
 const CONTENTS = {
-  text: box => box.value.trim(),
+  text: box => withNamesIsolated(box.value.trim()),
   stack: box => box.children.map(child => flowBox(child)),
   row: box => box.children.map(child => flowBox(child, shareOf(child, box))),
   figure: box => box.content,

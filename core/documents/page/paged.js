@@ -1,4 +1,5 @@
 // Sets a box for paper: given its width, gives its markup and exact height.
+import {withNamesIsolated} from '../../utils/textDirection.js';
 import {breakLines} from '../type/measure.js';
 import {TYPE} from '../type/styles.js';
 import {elementOf, padOf} from './boxes.js';
@@ -14,7 +15,7 @@ const CONTENTS = {
   text: (box, width) => {
     const lines = linesIn(box, width);
     return {
-      content: lines.join('\n'),
+      content: lines.map(withNamesIsolated).join('\n'),
       height: lines.length * TYPE[box.style].leading,
     };
   },

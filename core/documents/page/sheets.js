@@ -1,7 +1,7 @@
 // Builds the pages: the layout's opening, running heads, blocks and numbered feet.
 import {markup} from '../markup.js';
 import {textWidth} from '../type/measure.js';
-import {row, text} from './boxes.js';
+import {row, stack, text} from './boxes.js';
 import {setBox} from './paged.js';
 import {paginate} from './paginate.js';
 
@@ -16,16 +16,22 @@ const smallPrintIn = ({smallPrint}, width) =>
     ? smallPrint.replace(/ · (?!.* · )/, '\n')
     : smallPrint;
 
-const footOf = (smallPrint, number, count) =>
-  row(
+const footOf = (smallPrint, registration, number, count) =>
+  stack(
     [
-      text('small', smallPrint),
-      text('small', `Page ${number} of ${count}`, {
-        width: FOLIO,
-        align: 'right',
-      }),
+      row(
+        [
+          text('small', smallPrint),
+          text('small', `Page ${number} of ${count}`, {
+            width: FOLIO,
+            align: 'right',
+          }),
+        ],
+        {gap: GAP},
+      ),
+      text('small', registration),
     ],
-    {ink: 'muted', gap: GAP, over: [1, 'hair'], pad: [8, 0, 0, 0]},
+    {ink: 'muted', over: [1, 'hair'], pad: [8, 0, 0, 0]},
   );
 
 export const columnWidthOf = (layout, paper) =>
@@ -36,7 +42,10 @@ export const sheetsOf = (blocks, {head, layout, paper}) => {
   const smallPrint = smallPrintIn(head, width);
   const first = setBox(layout.opening(head, paper), paper.width);
   const later = setBox(layout.runningHead(head), paper.width);
-  const footHeight = setBox(footOf(smallPrint, 1, 1), width).height;
+  const footHeight = setBox(
+    footOf(smallPrint, head.registration, 1, 1),
+    width,
+  ).height;
   const floor = paper.height - FOOT_MARGIN - footHeight - ABOVE_FOOT;
   const pages = paginate(blocks, {
     width,
@@ -50,7 +59,10 @@ export const sheetsOf = (blocks, {head, layout, paper}) => {
       ({space, content}) =>
         markup`<div style="padding-top:${space}px">${content}</div>`,
     );
-    const foot = setBox(footOf(smallPrint, at + 1, pages.length), width);
+    const foot = setBox(
+      footOf(smallPrint, head.registration, at + 1, pages.length),
+      width,
+    );
     return markup`<section class="page">${
       rail && markup`<aside>${setBox(rail, paper.width).content}</aside>`
     }<header>${(at === 0 ? first : later).content}</header><div class="column" style="margin-left:${

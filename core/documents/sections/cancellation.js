@@ -1,12 +1,12 @@
 // The 14-day notice and form that go with work agreed in a UK customer's home.
 import {EARLY_START_REQUEST} from '../../workflow/quotes/earlyStart.js';
-import {inOneLine, labelled} from '../layouts/parts.js';
 import {text} from '../page/boxes.js';
+import {tidyLines} from '../type/measure.js';
 import {writingLines} from './closing.js';
 import {headingBlock, panelOf, proseBlocks} from './prose.js';
 
 const noticeFrom = name => `
-If you accept this quote, you can still change your mind within 14 days, and you need not say why. The 14 days start on the day after you accept. Where we also supply goods, such as tiles, they run until 14 days after the last of those reach you.
+You have the right to cancel this contract within 14 days without giving any reason. The 14 days start on the day after you accept this quote. Where we also supply goods, such as tiles, they run until 14 days after the last of those reach you.
 
 To cancel, tell ${name} clearly before the time is up, using the contact details below. You may use the form, but any clear message will do, and it counts from when you send it.
 
@@ -21,28 +21,44 @@ const earlyStartOf = layout =>
     writingLines(['Signature', 'Date']),
   ]);
 
-export const cancellationBlocks = ({document}, {head, layout, paper}) => {
-  if (!document.cancellationNotice) {
-    return [];
-  }
-  const trader = [head.name, head.address, head.contact].filter(Boolean);
-  const form = [
-    labelled('Send to', [
-      text('body', inOneLine(trader.join('\n'))),
-      head.overflow && text('body', 'at the address on the first page'),
-    ]),
+// The wording is that of the Consumer Contracts Regulations 2013, Schedule 3, part B.
+const formOf = (printable, head) => {
+  const {business, job} = printable.document;
+  const trader = [
+    business.legalName !== business.name && business.legalName
+      ? `${business.legalName}, trading as ${head.name}`
+      : head.name,
+    business.address,
+    ...business.contactLines,
+  ];
+  return [
+    text('body', `To ${tidyLines(trader.join('\n'), 1)}:`),
     text(
       'body',
-      `I am cancelling my contract for the work in ${head.reference}.`,
+      'I/We [*] hereby give notice that I/We [*] cancel my/our [*] contract of sale of the following goods [*]/for the supply of the following service [*],',
     ),
-    writingLines(['Name', 'Date I accepted']),
-    writingLines(['Address']),
-    writingLines(['Signature, if sent on paper', 'Today’s date']),
+    text('strong', `${head.reference}: ${tidyLines(job.title, 1)}`),
+    writingLines(['Ordered on [*]/received on [*]', 'Name of consumer(s)']),
+    writingLines(['Address of consumer(s)']),
+    writingLines([
+      'Signature of consumer(s) (only if this form is notified on paper)',
+      'Date',
+    ]),
+    text('small', '[*] Delete as appropriate.', {ink: 'muted'}),
   ];
+};
+
+export const cancellationBlocks = (printable, {head, layout, paper}) => {
+  const {document, outcome} = printable;
+  const isDead = outcome && !outcome.agreed && outcome.status !== 'billed';
+  if (!document.cancellationNotice || isDead) {
+    return [];
+  }
+  const offersEarlyStart = paper && !outcome?.agreed?.asksEarlyStart;
   const blocks = [
     headingBlock(layout, 'Your right to cancel'),
     ...proseBlocks('body', noticeFrom(head.name), 6),
-    ...(paper ? [{box: earlyStartOf(layout), space: 18}] : []),
+    ...(offersEarlyStart ? [{box: earlyStartOf(layout), space: 18}] : []),
     headingBlock(layout, 'Cancellation form'),
     {
       box: text('body', 'Fill this in only if you want to cancel.', {
@@ -50,8 +66,13 @@ export const cancellationBlocks = ({document}, {head, layout, paper}) => {
       }),
       space: 4,
     },
-    ...form.map(box => ({box, space: 8})),
+    ...formOf(printable, head).map(box => ({box, space: 8})),
   ];
-  // It stays in one piece, so that it can be posted without the quote.
-  return blocks.map(block => ({...block, splits: false, keep: true}));
+  // It stays in one piece, so that it can be posted without the quote, unless the
+  // trader's details are so long that they must run on.
+  return blocks.map(block => ({
+    ...block,
+    splits: Boolean(head.overflow) && block.box.kind === 'text',
+    keep: block.keep || !head.overflow,
+  }));
 };

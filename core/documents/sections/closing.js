@@ -64,7 +64,9 @@ export const linkBlocks = (printable, setting) => {
     return [];
   }
   const title =
-    printable.document.type === 'quote' && text('strong', 'Or accept online');
+    printable.document.type === 'quote' &&
+    !printable.outcome &&
+    text('strong', 'Or accept online');
   return [
     {
       box: panelOf(setting.layout, withQrCode([title], link)),
@@ -123,7 +125,10 @@ export const panelBlocks = (printable, setting) =>
   (printable.panels ?? []).map((panel, at, all) => {
     const link = at === all.length - 1 && printedLinkOf(printable, setting);
     return {
-      box: panelOf(setting.layout, withQrCode(panelContentOf(panel), link)),
+      box: {
+        ...panelOf(setting.layout, withQrCode(panelContentOf(panel), link)),
+        anchor: panel.anchor,
+      },
       space: SECTION_SPACE,
       // How to pay is never on a page without how much.
       clings: true,

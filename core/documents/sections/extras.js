@@ -1,7 +1,8 @@
 // A quote's optional extras, which are priced but outside the total.
-import {formatMoney, lineTotalOf, sumOf} from '../../money/index.js';
+import {formatMoney, less, lineTotalOf, sumOf} from '../../money/index.js';
 import {extrasOfferedIn} from '../../workflow/quotes/extras.js';
 import {namerAmong} from '../../workflow/quotes/lineNames.js';
+import {printedLinesOf} from '../../workflow/quotes/printedLines.js';
 import {text} from '../page/boxes.js';
 import {tidyLines} from '../type/measure.js';
 import {lineTableOf} from './lineTable.js';
@@ -10,23 +11,62 @@ import {headingBlock} from './prose.js';
 
 const MOST_NAMED_CHARACTERS = 240;
 
-export const extrasBlocks = ({document}, setting) => {
-  const all = document.lines ?? [];
-  const extras = all.filter(line => line.optional).map(withTotal);
+const replacedBy = ({replaces = []}, lines) =>
+  lines.filter(line => !line.optional && replaces.includes(line.id));
+
+const groupsOf = (extras, outcome) => {
+  if (!outcome) {
+    return [
+      [
+        'Optional extras',
+        'Yours to take or leave, and not in the total.',
+        extras,
+      ],
+    ];
+  }
+  if (!outcome.agreed) {
+    return [['Optional extras', 'These were not in the total.', extras]];
+  }
+  const isChosen = ({id}) => outcome.agreed.extraIds.includes(id);
+  return [
+    [
+      'Extras chosen',
+      'These are in the agreed total.',
+      extras.filter(isChosen),
+    ],
+    [
+      'Extras not taken',
+      'These are not part of the job.',
+      extras.filter(extra => !isChosen(extra)),
+    ],
+  ].filter(([, , lines]) => lines.length > 0);
+};
+
+export const extrasBlocks = ({document, outcome}, setting) => {
+  const all = printedLinesOf(document);
+  const isItemised = document.detail === 'lines';
+  const savedBy = extra => sumOf(replacedBy(extra, all).map(lineTotalOf));
+  // Its own price beside its effect on the total would give away the price that it replaces.
+  const showsDifference = !isItemised && document.foldsPrices;
+  const extras = all
+    .filter(line => line.optional)
+    .map(withTotal)
+    .map(extra =>
+      showsDifference
+        ? {...extra, lineTotal: less(extra.lineTotal, savedBy(extra))}
+        : extra,
+    );
   if (extras.length === 0) {
     return [];
   }
-  const isItemised = document.detail === 'lines';
   const table = lineTableOf(
     {lines: extras, keys: isItemised ? figureKeysOf(document) : ['amount']},
     document,
     setting,
   );
   const nameOf = namerAmong(all);
-  const replacingNoteOn = ({replaces = []}) => {
-    const replaced = all.filter(
-      line => !line.optional && replaces.includes(line.id),
-    );
+  const replacingNoteOn = extra => {
+    const replaced = replacedBy(extra, all);
     if (replaced.length === 0) {
       return null;
     }
@@ -37,8 +77,9 @@ export const extrasBlocks = ({document}, setting) => {
       named.length > MOST_NAMED_CHARACTERS
         ? `${replaced.length} of the lines above`
         : named;
-    const saved = sumOf(replaced.map(lineTotalOf));
-    return `In place of ${names}, so ${formatMoney(saved, document.currency)} comes off.`;
+    return showsDifference
+      ? `In place of ${names}. The amount is the difference.`
+      : `In place of ${names}, so ${formatMoney(savedBy(extra), document.currency)} comes off.`;
   };
   // The customer's page gives this figure, and it is the one that they pay.
   const offered = new Map(
@@ -54,26 +95,22 @@ export const extrasBlocks = ({document}, setting) => {
         : `In all, it adds ${amount} to the total.`)
     );
   };
+  const mayCount = ({id}) => !outcome || outcome.agreed?.extraIds.includes(id);
   const noteOn = line =>
-    [replacingNoteOn(line), effectNoteOn(line)].filter(Boolean).join(' ');
+    [replacingNoteOn(line), mayCount(line) && effectNoteOn(line)]
+      .filter(Boolean)
+      .join(' ');
   const discount =
     document.discount?.kind === 'percent' && document.discount.value > 0
       ? ` The ${document.discount.value} % discount comes off these too.`
       : '';
   const vat = document.vatRate > 0 ? ' Prices are before VAT.' : '';
-  return [
-    headingBlock(setting.layout, 'Optional extras'),
-    {
-      box: text(
-        'body',
-        `Yours to take or leave, and not in the total.${vat}${discount}`,
-      ),
-      space: 4,
-      keep: true,
-    },
+  return groupsOf(extras, outcome).flatMap(([title, lead, lines]) => [
+    headingBlock(setting.layout, title),
+    {box: text('body', `${lead}${vat}${discount}`), space: 4, keep: true},
     {box: table.head, space: 8, keep: true},
-    ...extras
+    ...lines
       .flatMap(line => table.lineRows(line, {note: noteOn(line)}))
       .map(box => ({box, carry: [table.head]})),
-  ];
+  ]);
 };

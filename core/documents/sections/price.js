@@ -3,6 +3,7 @@ import {formatCount, formatMoney, lineTotalOf} from '../../money/index.js';
 import {isUnpriced, linesByRoom, NO_ROOM} from '../../pricing/rooms.js';
 import {isTopUp} from '../../pricing/minimumCharges.js';
 import {sharedOut} from '../../pricing/sharedLines.js';
+import {printedLinesOf} from '../../workflow/quotes/printedLines.js';
 import {headlineRowOf} from '../head.js';
 import {row, stack, text} from '../page/boxes.js';
 import {shortened, textWidth, tidyLines} from '../type/measure.js';
@@ -153,7 +154,7 @@ const totalsBlocks = (printable, setting) => {
 
 export const priceBlocks = (printable, setting) => {
   const {document} = printable;
-  const lines = (document.lines ?? [])
+  const lines = printedLinesOf(document)
     .filter(line => !line.optional)
     .map(withTotal);
   const heading =

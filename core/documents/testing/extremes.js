@@ -8,6 +8,7 @@ const filledWith = filler => {
     business: {
       name: fill(200),
       legalName: `x${fill(190)}`,
+      companyNumber: '00000000',
       address: fill(500),
       contactLines: Array(12).fill(fill(200)),
       vatNumber: fill(40),

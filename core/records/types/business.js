@@ -57,6 +57,10 @@ export const business = recordType({
     ),
     legalName: textField(),
     address: textField(500),
+    // A limited company must print these. Blank for the office means the address above.
+    companyNumber: textField(40),
+    registeredIn: textField(60),
+    registeredOffice: textField(500),
     brandColour: withDefault(
       z.string().regex(/^#[\da-f]{6}$/i, 'Give a colour as #RRGGBB.'),
       DEFAULT_BRAND_COLOUR,

@@ -4,9 +4,9 @@ import {partSchema, zoneChoicesSchema} from '../choiceFields.js';
 import {draftType} from '../draftType.js';
 import {
   choiceField,
-  flagField,
   idField,
   longTextField,
+  optional,
   percentField,
   withDefault,
 } from '../fields.js';
@@ -21,7 +21,8 @@ export const quote = draftType('quote', {
     exclusions: longTextField,
     detail: withDefault(choiceField(['lines', 'rooms', 'total']), 'lines'),
     depositPercent: withDefault(percentField, 0),
-    cancellationNotice: flagField,
+    // Until it is set, a homeowner's quote in pounds has the notice.
+    cancellationNotice: optional(z.boolean({error: 'Give true or false.'})),
     // By area id: where the tiler has overruled which plans are printed.
     showsPlan: withDefault(z.record(idField, z.boolean()), {}),
     lengthUnit: withDefault(choiceField(['m', 'mm']), 'm'),

@@ -194,7 +194,7 @@ test('under the reverse charge the quote, a change and the job ask for what is b
   const {document, statements} = job.printable(quote, 'quote');
   assert.deepEqual(statements, [
     'Reverse charge: Customer to pay the VAT to HMRC. VAT at 20 % is £200.01, and is not in the total.',
-    'A deposit of 25 % (£250.01) is invoiced when you accept.',
+    'The agreed deposit is 25 % (£250.01).',
   ]);
   assert.match(
     core.messageFor(books, 'quote', quote.id, today).message,

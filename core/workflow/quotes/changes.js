@@ -8,6 +8,7 @@ import {sentDocumentOf} from '../sharing/sentDocument.js';
 import {showsVat} from '../totalRows.js';
 import {extrasTaken, pricedWithExtras} from './extras.js';
 import {nameOf, namerAmong} from './lineNames.js';
+import {printedLinesOf} from './printedLines.js';
 import {decisionOn} from './quoteStatus.js';
 
 const quantityInWords = ({qty, unit}) => formatCount(qty, unit);
@@ -51,7 +52,7 @@ const WORDING = {
 const changesInWords = ({changesNet, currency, vatRate}) =>
   `Changes agreed separately ${changesNet > 0 ? 'add' : 'take off'} ${formatMoney(Math.abs(changesNet), currency)}${vatRate > 0 ? ' before VAT' : ''}, and are not in this total`;
 
-/** `{lines, others}`, each a list of phrases. Only `lines` gives away line prices. */
+/** `lines` and `others` are lists of phrases. Only `lines` gives away line prices. */
 const changesBetween = (before, after, {extraIds, wasBilled, accepted}) => {
   const hasExtras = extrasTaken(after.lines, extraIds).length > 0;
   const agreed = hasExtras ? pricedWithExtras(after, extraIds) : after;
@@ -61,7 +62,12 @@ const changesBetween = (before, after, {extraIds, wasBilled, accepted}) => {
     before[name] !== after[name] &&
     `${label} ${show(before[name], before)} to ${show(after[name], after)}`;
   return {
-    lines: changesOfLines(before.lines, after.lines, money),
+    totalWithExtras: hasExtras ? agreed.total : null,
+    lines: changesOfLines(
+      printedLinesOf({...after, lines: before.lines}),
+      printedLinesOf(after),
+      money,
+    ),
     others: [
       ...Object.keys(WORDING)
         .filter(name => before[name] !== after[name])
@@ -85,7 +91,7 @@ const changesBetween = (before, after, {extraIds, wasBilled, accepted}) => {
   };
 };
 
-/** `{previous, lines, others}` for a revision, sent or in draft; null for a first quote. */
+/** `{previous, lines, others, totalWithExtras}` for a revision, sent or in draft; null for a first quote. */
 export const revisionNoteOf = (file, quote, document) => {
   const family = sentFamilyOf(file.quotes, quote);
   const at = family.findIndex(({id}) => id === quote.id);

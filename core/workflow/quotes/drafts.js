@@ -50,8 +50,7 @@ const isForContractor = (books, jobId) => {
 
 /**
  * A new quote is laid out, and asks for a deposit, as the last new one to the same
- * kind of customer did: a homeowner has a right to cancel, and a contractor has
- * none. Its plans are in the unit that the tiler works in.
+ * kind of customer did. Its plans are in the unit that the tiler works in.
  */
 export const newQuoteFields = (books, jobId, lengthUnit = 'm') => {
   const isTrade = isForContractor(books, jobId);
@@ -64,8 +63,8 @@ export const newQuoteFields = (books, jobId, lengthUnit = 'm') => {
   if (!last) {
     return {jobId, lengthUnit};
   }
-  const {detail, depositPercent, cancellationNotice} = last;
-  return {jobId, lengthUnit, detail, depositPercent, cancellationNotice};
+  const {detail, depositPercent} = last;
+  return {jobId, lengthUnit, detail, depositPercent};
 };
 
 /** A new draft on another job. Its quantities no longer follow this job's areas. */
@@ -80,11 +79,7 @@ export const quoteCopyEdit = (books, quote, jobId, newId) => ({
     choices: [],
     parts: [],
     overrides: [],
-    ...(isForContractor(books, jobId) !==
-      isForContractor(books, quote.jobId) && {
-      cancellationNotice:
-        newQuoteFields(books, jobId).cancellationNotice ?? false,
-    }),
+    cancellationNotice: null,
     lines: linesForAnotherJob(
       isSent(quote) ? quote.lines : draftLinesOf(books, quote),
       newId,

@@ -5,7 +5,7 @@ import {newQuoteFields, quoteCopyEdit} from '../../index.js';
 import {openLedger} from '../../testing/ledger.js';
 import {oneLine} from '../invoices/testing/billedJob.js';
 
-test('the cancellation notice carries on to homeowners, and never to a contractor', () => {
+test('a homeowner’s quote in pounds has the cancellation notice, unless it is switched off on that quote', () => {
   const ledger = openLedger();
   const jobFor = isContractor => ledger.addJob({}, {isContractor});
   const send = fields => {
@@ -19,17 +19,21 @@ test('the cancellation notice carries on to homeowners, and never to a contracto
   };
   const copiedFor = (isContractor, quote) => {
     const jobId = jobFor(isContractor);
-    return quoteCopyEdit(ledger.books, quote, jobId, ledger.newId).fields;
+    return send(quoteCopyEdit(ledger.books, quote, jobId, ledger.newId).fields);
   };
-  const home = send({jobId: jobFor(false), cancellationNotice: true});
+  const hasNotice = quote => quote.frozen.cancellationNotice;
+  const home = send({jobId: jobFor(false)});
+  const without = send({jobId: jobFor(false), cancellationNotice: false});
+  assert.deepEqual([home, without, startedFor(false)].map(hasNotice), [
+    true,
+    false,
+    true,
+  ]);
   const trade = startedFor(true);
   assert.deepEqual(
-    [
-      trade,
-      startedFor(false),
-      copiedFor(true, home),
-      copiedFor(false, trade),
-    ].map(quote => quote.cancellationNotice),
-    [false, true, false, true],
+    [trade, copiedFor(true, home), copiedFor(false, trade)].map(hasNotice),
+    [false, false, true],
   );
+  ledger.change('business', 'business', {currency: 'EUR'});
+  assert.equal(hasNotice(startedFor(false)), false);
 });

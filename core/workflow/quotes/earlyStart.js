@@ -1,7 +1,8 @@
 // A homeowner who can still cancel owes nothing for work that they did not ask to have begun.
 import {addDays, dayAt, formatLongDay} from '../../calendar/index.js';
 import {lostOrderOf} from '../facts.js';
-import {acceptedQuoteOf, decisionOn} from './quoteStatus.js';
+import {answerOn} from './answers.js';
+import {acceptedQuoteOf} from './quoteStatus.js';
 
 const DAYS_TO_CANCEL = 14;
 
@@ -12,7 +13,7 @@ export const EARLY_START_REQUEST =
 const acceptancesOn = file => {
   const lostAt = lostOrderOf(file);
   return file.quotes
-    .map(quote => decisionOn(file, quote))
+    .map(quote => answerOn(file, quote))
     .filter(answer => answer?.outcome === 'accepted' && answer.order > lostAt)
     .sort((a, b) => a.order - b.order);
 };

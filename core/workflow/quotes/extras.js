@@ -6,6 +6,7 @@ import {priceLines} from '../../money/priceLines.js';
 import {vatPartsOf} from '../../money/vat.js';
 import {chargedRateOf} from '../reverseCharge.js';
 import {namerAmong} from './lineNames.js';
+import {printedLinesOf, replacedIdsOf} from './printedLines.js';
 
 const chosenAmong = (lines, extraIds) => {
   const ids = new Set(extraIds);
@@ -55,7 +56,9 @@ export const withExtraToggled = (lines, extraIds, id) => {
 export const pricedWithExtras = (document, extraIds) => {
   const {lines, discount, billedApart} = document;
   const taken = new Set(extrasTaken(lines, extraIds));
-  const replaced = new Set([...taken].flatMap(extra => extra.replaces));
+  const replaced = new Set(
+    [...taken].flatMap(extra => replacedIdsOf(document, extra)),
+  );
   const billed = lines
     .filter(line => (line.optional ? taken.has(line) : !replaced.has(line.id)))
     .map(line =>
@@ -85,7 +88,7 @@ export const extrasOfferedIn = document =>
     .filter(line => line.optional)
     .map(({id, description, replaces}) => {
       const adds = less(pricedWithExtras(document, [id]).total, document.total);
-      const replaced = document.lines
+      const replaced = printedLinesOf(document)
         .filter(line => !line.optional && replaces.includes(line.id))
         .map(namerAmong(document.lines));
       return {

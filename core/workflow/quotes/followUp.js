@@ -8,6 +8,7 @@ import {
 import {gatherFromJobs} from '../../records/acrossJobs.js';
 import {standingFacts} from '../facts.js';
 import {activitiesOn, sharingOf} from '../sharing/activities.js';
+import {isLostSince} from './answers.js';
 import {decisionOn, quoteStatus} from './quoteStatus.js';
 
 const EXPIRING_WITHIN_DAYS = 7;
@@ -23,9 +24,12 @@ const hasMovedOn = (file, quote) =>
   standingFacts(file, 'moves').some(({order}) => order > quote.sentOrder) ||
   isBilledSince(file, quote);
 
-/** `quoteStatus` for the customer's page, where 'billed' keeps a late answer off a finished bill. */
+/** `quoteStatus` for the customer's page, where a job that is 'billed', or 'closed' as lost, takes no late answer. */
 export const onlineStatusOf = (file, quote, today) => {
   const status = quoteStatus(file, quote, today);
+  if (['sent', 'expired'].includes(status) && isLostSince(file, quote)) {
+    return 'closed';
+  }
   return status === 'sent' && isBilledSince(file, quote) ? 'billed' : status;
 };
 

@@ -1,4 +1,5 @@
 export * from './acceptance.js';
+export * from './answers.js';
 export * from './changes.js';
 export * from './deposit.js';
 export * from './drafts.js';

@@ -21,7 +21,8 @@ import {jobAccountOf} from '../invoices/jobAccount.js';
 import {billedApartFrom} from '../invoices/priceInvoice.js';
 import {plansOf, plansSchema} from '../plans.js';
 import {mayReverseCharge, reverseChargeInWords} from '../reverseCharge.js';
-import {plainTotalRows} from '../totalRows.js';
+import {depositPanelOf, quoteOutcomeOf} from '../sharing/quoteOutcome.js';
+import {plainTotalRows, showsVat} from '../totalRows.js';
 import {changeListOf, revisionNoteOf} from './changes.js';
 import {depositAskedOn} from './deposit.js';
 import {pricedWithExtras} from './extras.js';
@@ -61,14 +62,40 @@ const problem = ({document}) => {
     : null;
 };
 
-const depositStatement = document => {
-  const {total} = depositAskedOn(document);
+const depositStatement = (document, outcome) => {
   const {depositPercent, currency} = document;
-  return (
-    total > 0 &&
-    `A deposit of ${depositPercent} % (${formatMoney(total, currency)}) is invoiced when you accept.`
-  );
+  const total = outcome?.agreed?.deposit ?? depositAskedOn(document).total;
+  const deposit = `${depositPercent} % (${formatMoney(total, currency)})`;
+  if (total <= 0) {
+    return null;
+  }
+  if (!outcome) {
+    return `A deposit of ${deposit} is invoiced when you accept.`;
+  }
+  return outcome.agreed
+    ? `The agreed deposit is ${deposit}.`
+    : `It asked for a deposit of ${deposit}.`;
 };
+
+// The figures that were sent stay, and the extras that were chosen follow them.
+const totalRowsOf = (document, agreed) => {
+  const rows = plainTotalRows(document);
+  if (!agreed?.extraIds.length) {
+    return rows;
+  }
+  return [
+    ...rows.slice(0, -1),
+    {label: 'Before extras', amount: document.total},
+    {label: 'Extras chosen', amount: agreed.extrasAdd},
+    {label: 'Agreed total', amount: agreed.total, strong: true},
+  ];
+};
+
+const agreedVatStatement = (document, agreed) =>
+  agreed?.extraIds.length > 0 &&
+  showsVat(document) &&
+  agreed.vat > 0 &&
+  `The agreed total includes ${formatMoney(agreed.vat, document.currency)} of VAT.`;
 
 // A quote that hides its line prices does not give them away here.
 const revisionStatement = (note, {detail}) =>
@@ -91,20 +118,35 @@ const moreWorkStatement = (file, {addsTo}) => {
 const vatReversedOn = ({subtotal, vatRate, billedApart}) =>
   percentOf(Math.max(less(subtotal, billedApart?.subtotal ?? 0), 0), vatRate);
 
-const describe = ({document, file, record}) => {
+const describe = ({document, file, record, today, business}) => {
+  const outcome = quoteOutcomeOf(file, record, today, business.timeZone);
+  const agreed = outcome?.agreed;
+  const howToPay = agreed && depositPanelOf(file, record, agreed, business);
   const note = revisionNoteOf(file, record, document);
   return {
     title: 'Quote',
-    totalRows: plainTotalRows(document),
+    outcome,
+    totalRows: totalRowsOf(document, agreed),
+    panels: howToPay ? [howToPay] : [],
     facts: [
       {label: 'Date', value: formatLongDay(document.issuedAt)},
-      {label: 'Valid until', value: formatLongDay(document.validUntil)},
+      agreed
+        ? {label: 'Accepted', value: agreed.day}
+        : {label: 'Valid until', value: formatLongDay(document.validUntil)},
     ],
     statements: [
       document.reverseCharge &&
-        reverseChargeInWords(document, vatReversedOn(document)),
+        reverseChargeInWords(
+          document,
+          vatReversedOn(
+            agreed
+              ? {...document, ...pricedWithExtras(document, agreed.extraIds)}
+              : document,
+          ),
+        ),
       moreWorkStatement(file, document),
-      depositStatement(document),
+      agreedVatStatement(document, agreed),
+      depositStatement(document, outcome),
       note && revisionStatement(note, document),
     ].filter(Boolean),
   };
@@ -128,6 +170,10 @@ const termsOf = (business, customer, file, draft) => {
   const isMoreWork = addsTo.length > 0;
   return {
     ...terms,
+    cancellationNotice:
+      draft.cancellationNotice ??
+      (!customer.isContractor &&
+        (terms.currency ?? business.currency) === 'GBP'),
     billedApart: isMoreWork ? null : billedApartFrom(terms, standing),
     changesNet: isMoreWork
       ? 0
@@ -144,6 +190,7 @@ export const quoteDocument = {
       all => all.filter(line => line.optional).length <= MAX_EXTRAS,
       `A quote can offer up to ${MAX_EXTRAS} optional extras.`,
     ),
+    cancellationNotice: flagField,
     reverseCharge: flagField,
     // The quotes that stood accepted when it was first sent. It is for more work than those.
     addsTo: withDefault(z.array(idField).max(MAX_EXTRAS), []),

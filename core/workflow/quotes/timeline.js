@@ -1,5 +1,6 @@
 import {isUndone} from '../facts.js';
 import {factEvent, revisionEvents, timelineOf} from '../sharing/timeline.js';
+import {decisionsBehind} from './answers.js';
 import {extrasTaken} from './extras.js';
 import {decisionOn} from './quoteStatus.js';
 
@@ -27,8 +28,8 @@ export const decisionDetailOf = (quote, {extraIds, reason, asksEarlyStart}) => {
     .join('\n');
 };
 
-const noteOn = (file, decision, standing) => {
-  if (decision === standing) {
+const noteOn = (file, decision, standing, behind) => {
+  if (behind.includes(decision)) {
     return null;
   }
   if (isUndone(file, decision)) {
@@ -41,12 +42,17 @@ const noteOn = (file, decision, standing) => {
 
 const decisionEvents = (file, quote) => {
   const standing = decisionOn(file, quote);
+  const behind = decisionsBehind(file, quote);
+  const wordsFor = decision =>
+    decision.via === 'hand' && behind.indexOf(decision) > 0
+      ? 'Noted on the answer'
+      : decisionInWords(decision);
   return file.decisions
     .filter(({quoteId}) => quoteId === quote.id)
     .map(decision => ({
-      ...factEvent(decision, decision.outcome, decisionInWords(decision)),
+      ...factEvent(decision, decision.outcome, wordsFor(decision)),
       detail: decisionDetailOf(quote, decision),
-      note: noteOn(file, decision, standing),
+      note: noteOn(file, decision, standing, behind),
     }));
 };
 

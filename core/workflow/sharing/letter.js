@@ -1,3 +1,5 @@
+import {isolated, withNamesIsolated} from '../../utils/textDirection.js';
+
 /** A message to a document's customer, from its business. */
 export const letter = ({customer, business}, body) =>
-  `Hello ${customer.name},\n\n${body}\n\nThanks,\n${business.name}`;
+  `Hello ${isolated(customer.name)},\n\n${withNamesIsolated(body)}\n\nThanks,\n${business.name}`;

@@ -3,13 +3,14 @@ import {formatLongDay} from '../../calendar/index.js';
 import {formatMoney} from '../../money/format.js';
 import {businessIn, jobFileIn, recordIn} from '../../records/books.js';
 import {isSent} from '../../records/draftType.js';
+import {isolated} from '../../utils/textDirection.js';
 import {DOCUMENT_TYPES} from '../documentTypes.js';
 import {printableOf} from '../freezing.js';
 import {owedBesideInWords, paidAheadInWords} from '../invoices/balances.js';
 import {invoiceReminderOf} from '../invoices/reminder.js';
 import {takeNumber} from '../numbering.js';
-import {acceptanceOf, worthOf} from '../quotes/acceptance.js';
-import {decisionOn} from '../quotes/quoteStatus.js';
+import {revisionNoteOf} from '../quotes/changes.js';
+import {onlineStatusOf} from '../quotes/followUp.js';
 
 export const MESSAGE_FIELDS = [
   'customer',
@@ -39,6 +40,10 @@ const ACCEPTED_QUOTE_MESSAGE = letter(
   'Here is your copy of quote {number} for {job}, which you have accepted. It comes to {total}.',
 );
 
+const CLOSED_QUOTE_MESSAGE = letter(
+  'Here is a copy of quote {number} for {job}, for your records. {outcome}',
+);
+
 export const QUOTE_REMINDER = letter(
   'Have you had a chance to look at quote {number} for {job}? The price of {total} holds until {date}, and I am happy to talk anything through.',
 );
@@ -58,7 +63,7 @@ export const templateProblem = template => {
 const filled = (template, values) =>
   template.replace(FIELD, (typed, name) =>
     Object.hasOwn(values, name.toLowerCase())
-      ? values[name.toLowerCase()]
+      ? isolated(values[name.toLowerCase()])
       : typed,
   );
 
@@ -70,27 +75,42 @@ const withOwed = template => {
   return paragraphs.join('\n\n');
 };
 
+// Against a total that they agreed with extras, one without them would read as a cut.
+const totalInWords = (amount, note, {currency}) => {
+  const total = formatMoney(amount, currency);
+  return note?.totalWithExtras
+    ? `${formatMoney(note.totalWithExtras, currency)} with the extras you chose (${total} without)`
+    : total;
+};
+
 /**
- * `{number, title, subject, message}` from `template`, or else the business's
+ * `{number, total, title, subject, message, isClosed}` from `template`, or else the business's
  * own. A draft is given the number that it expects. `extra` adds fields.
  */
 export const messageFor = (books, type, id, today, {template, extra} = {}) => {
   const record = recordIn(books, type, id);
-  const {document, title, totalRows} = printableOf(books, type, id, today);
+  const {document, title, totalRows, outcome} = printableOf(
+    books,
+    type,
+    id,
+    today,
+  );
   const series = DOCUMENT_TYPES[type].series(document);
   const {number} = isSent(record)
     ? record
     : takeNumber(books, {type, draft: record, series});
   const file = jobFileIn(books, record.jobId);
-  const isAccepted = Boolean(acceptanceOf(file, record));
   const usual =
     (series === 'CN' && CREDIT_NOTE_MESSAGE) ||
-    (isAccepted && ACCEPTED_QUOTE_MESSAGE) ||
+    (outcome &&
+      (outcome.agreed ? ACCEPTED_QUOTE_MESSAGE : CLOSED_QUOTE_MESSAGE)) ||
     businessIn(books)[`${type}Message`]?.trim() ||
     DEFAULT_MESSAGES[type];
-  const amount = isAccepted
-    ? worthOf(file, record, document)
-    : totalRows.findLast(({strong}) => strong).amount;
+  const total = totalInWords(
+    totalRows.findLast(({strong}) => strong).amount,
+    type === 'quote' && !outcome && revisionNoteOf(file, record, document),
+    document,
+  );
   const beside = series === 'INV' && owedBesideInWords(file, record);
   // A reminder brings its own template, which gives the balance.
   const owed = [
@@ -102,13 +122,16 @@ export const messageFor = (books, type, id, today, {template, extra} = {}) => {
   const wording = template ?? usual;
   return {
     number,
+    total,
+    isClosed: Boolean(outcome),
     title,
     subject: `${title} ${number} from ${document.business.name}`,
     message: filled(owed ? withOwed(wording) : wording, {
       customer: document.customer.name,
       job: document.job.title,
       number,
-      total: formatMoney(amount, document.currency),
+      total,
+      outcome: outcome && `${outcome.title}. ${outcome.lines.join(' ')}`,
       date: formatLongDay(document.validUntil ?? document.dueAt ?? today),
       business: document.business.name,
       owed,
@@ -132,19 +155,25 @@ export const reminderFor = (books, type, id, today) => {
   return template && messageFor(books, type, id, today, {template, extra});
 };
 
-export const linkInWords = (file, record) =>
-  file.quotes.some(({id}) => id === record.id) && !decisionOn(file, record)
+export const linkInWords = (file, record, today) =>
+  file.quotes.some(({id}) => id === record.id) &&
+  onlineStatusOf(file, record, today) === 'sent'
     ? `See it and give your answer here: ${record.link}`
     : `See it online: ${record.link}`;
 
-/**
- * A message as it leaves, written for number `writtenFor`: it takes the number
- * that the document was given, and the link if a customer can reach it.
- */
-export const finishedMessage = (file, record, message, writtenFor) => {
-  const text = message.split(writtenFor).join(record.number).trim();
+/** A `written` message with the `number` and `total` that it was written for brought up to date. */
+export const withFiguresOf = (latest, written) =>
+  ['number', 'total'].reduce(
+    (text, name) =>
+      written[name] ? text.split(written[name]).join(latest[name]) : text,
+    written.message,
+  );
+
+/** A message as it leaves, with the link if a customer can reach it. */
+export const finishedMessage = (file, record, message, today) => {
+  const text = message.trim();
   return record.linkIsPublic && !text.includes(record.link)
-    ? `${text}\n\n${linkInWords(file, record)}`.trim()
+    ? `${text}\n\n${linkInWords(file, record, today)}`.trim()
     : text;
 };
 

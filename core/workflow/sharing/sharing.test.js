@@ -10,6 +10,7 @@ import {
   renumberedIn,
   sharingOf,
   templateProblem,
+  withFiguresOf,
 } from '../../index.js';
 import {sentQuote} from '../quotes/testing/sentQuote.js';
 
@@ -36,13 +37,16 @@ test("a message is filled from the business's wording, and names stay as typed",
 });
 
 test('a message leaves with the number that was given, and a link only if it is public', () => {
-  const {file, quote} = sentQuote();
+  const {ledger, file, quote} = sentQuote();
   const leaving = linkIsPublic =>
     finishedMessage(
       file(),
       {...quote(), number: 'Q-0002', link: LINK, linkIsPublic},
-      'Here is Q-0001. ',
-      'Q-0001',
+      withFiguresOf(
+        {number: 'Q-0002'},
+        {message: 'Here is Q-0001. ', number: 'Q-0001'},
+      ),
+      ledger.today,
     );
   assert.equal(leaving(false), 'Here is Q-0002.');
   assert.equal(
@@ -60,7 +64,7 @@ test('a copy of an accepted quote gives the agreed price, and asks for no answer
       file(),
       {...quote(), link: LINK, linkIsPublic: true},
       message,
-      'Q-0001',
+      ledger.today,
     ),
     /have accepted\. It comes to £2,754\.62\.\n.*See it online: https/s,
   );

@@ -7,17 +7,31 @@ import {
   useTextLimit,
   useTextScale,
 } from '~context/TextScaleContext';
+import {withNamesIsolated} from '~core';
 import {followingTextSize} from '~native/textSize';
 import {lettering, paintOf} from '~theme';
 
 // Display text is already twice the body size. Any larger, and a price could wrap.
 const LARGEST_DISPLAY = 1.25;
 
+const isText = child => ['string', 'number'].includes(typeof child);
+
+// In `Hello {name}` the name is a child of its own.
+const inReadingOrder = children => {
+  if (Array.isArray(children)) {
+    return children.every(isText)
+      ? withNamesIsolated(children.join(''))
+      : children;
+  }
+  return typeof children === 'string' ? withNamesIsolated(children) : children;
+};
+
 export const Words = ({
   variant = 'body',
   tone = 'text',
   align,
   style,
+  children,
   numberOfLines,
   maxFontSizeMultiplier = variant === 'display' ? LARGEST_DISPLAY : undefined,
   ...rest
@@ -38,8 +52,9 @@ export const Words = ({
       ]}
       maxFontSizeMultiplier={most}
       numberOfLines={ignoresLineLimit ? undefined : numberOfLines}
-      {...rest}
-    />
+      {...rest}>
+      {inReadingOrder(children)}
+    </Text>
   );
 };
 

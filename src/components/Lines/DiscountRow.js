@@ -1,4 +1,4 @@
-// A discount by percent or amount, taken before VAT.
+// A discount by percent or amount, taken before VAT. The amount can be worked out from a total.
 import Percent from 'lucide-react-native/icons/badge-percent';
 import {useState} from 'react';
 import {
@@ -10,10 +10,21 @@ import {
   useFields,
 } from '~components/Common';
 import {discountFields} from '~config/lineFields';
-import {formatMoney, formatQuantity} from '~core';
+import {discountForTotal, documentOf, formatMoney, formatQuantity} from '~core';
+import {useBooks} from '~hooks/useBooks';
+import {useToday} from '~hooks/useToday';
 
-const DiscountSheet = ({discount, linesTotal, currency, onChange, onClose}) => {
-  const form = useFields(discountFields({currency, linesTotal}), {
+const DiscountSheet = ({
+  type,
+  draft,
+  linesTotal,
+  currency,
+  onChange,
+  onClose,
+}) => {
+  const {discount} = draft;
+  const document = documentOf(useBooks(), type, draft, useToday());
+  const form = useFields(discountFields({currency, linesTotal, document}), {
     values: discount && {kind: discount.kind, [discount.kind]: discount.value},
   });
   const keep = async next => (await onChange(next)) && onClose();
@@ -26,7 +37,11 @@ const DiscountSheet = ({discount, linesTotal, currency, onChange, onClose}) => {
         <ActionButton
           label="Save discount"
           onPress={form.submit(({kind, ...typed}) =>
-            keep({kind, value: typed[kind]}),
+            keep(
+              kind === 'total'
+                ? discountForTotal(document, typed.total).discount
+                : {kind, value: typed[kind]},
+            ),
           )}
         />
       }>
@@ -43,7 +58,8 @@ const DiscountSheet = ({discount, linesTotal, currency, onChange, onClose}) => {
   );
 };
 
-export const DiscountRow = ({discount, margin, currency, onChange}) => {
+export const DiscountRow = ({type, draft, margin, currency, onChange}) => {
+  const {discount} = draft;
   const [isOpen, setOpen] = useState(false);
   const open = () => setOpen(true);
   const {discountAmount, linesTotal} = margin;
@@ -72,7 +88,7 @@ export const DiscountRow = ({discount, margin, currency, onChange}) => {
       )}
       {isOpen && (
         <DiscountSheet
-          {...{discount, linesTotal, currency, onChange}}
+          {...{type, draft, linesTotal, currency, onChange}}
           onClose={() => setOpen(false)}
         />
       )}

@@ -74,7 +74,7 @@ const DraftLines = ({type, draft, currency, children}) => {
       </Section>
       {lines.length > 0 && (
         <DiscountRow
-          {...{discount, margin, currency}}
+          {...{type, draft, margin, currency}}
           onChange={editor.setDiscount}
         />
       )}

@@ -15,7 +15,7 @@ import {ExtrasPicker} from './ExtrasPicker';
 
 export const DecisionSheet = ({file, quote, document, outcome, onClose}) => {
   const {decide, reopen} = useQuoteActions();
-  const earlier = decisionOn(file, quote);
+  const [earlier] = useState(() => decisionOn(file, quote));
   const replaced = quotesReplacedBy(file, quote).map(({number}) => number);
   const [extraIds, setExtraIds] = useState(() => extrasAgreedFor(file, quote));
   const form = useFields(decisionFields, {values: {...earlier, outcome}});
@@ -23,7 +23,9 @@ export const DecisionSheet = ({file, quote, document, outcome, onClose}) => {
 
   const closeIf = isDone => isDone && onClose();
   const save = async answer =>
-    closeIf(await decide(quote, {...answer, ...(isAccepting && {extraIds})}));
+    closeIf(
+      await decide(quote, {...answer, ...(isAccepting && {extraIds})}, earlier),
+    );
 
   return (
     <Sheet

@@ -19,6 +19,7 @@ import {
   plainTotalRows,
 } from '~core';
 import {useEdits} from '~hooks/useEdits';
+import {AcceptedVersionNotice} from './AnswerNotices';
 import {QuotePlans} from './QuotePlans';
 import {RevisionChanges} from './RevisionChanges';
 import {WordingField} from './WordingField';
@@ -41,6 +42,7 @@ export const DraftQuote = ({file, quote, document, onProblem}) => {
   return (
     <Columns>
       <Column>
+        <AcceptedVersionNotice {...{file, quote}} />
         <LinesEditor type="quote" id={quote.id} currency={currency}>
           {document.lines.length > 0 && (
             <Card>
@@ -68,7 +70,10 @@ export const DraftQuote = ({file, quote, document, onProblem}) => {
                 )}
                 <LiveField {...live('detail')} hint={detailHint(document)} />
                 {(currency === 'GBP' || quote.cancellationNotice) && (
-                  <LiveField {...live('cancellationNotice')} />
+                  <LiveField
+                    {...live('cancellationNotice')}
+                    value={document.cancellationNotice}
+                  />
                 )}
               </Stack>
             </Card>

@@ -12,12 +12,13 @@ import {
 } from '~components/Common';
 import {
   acceptanceOf,
+  answerOn,
   decisionDetailOf,
   decisionInWords,
-  decisionOn,
   depositAskedOn,
   formatDay,
   formatMoney,
+  signedDecisionOn,
   successorOf,
   worthOf,
 } from '~core';
@@ -34,18 +35,19 @@ const headlineOf = (file, quote, status) => {
     case 'replaced':
       return `Replaced by ${successorOf(file, quote).number}`;
     default:
-      return decisionInWords(decisionOn(file, quote));
+      return decisionInWords(answerOn(file, quote));
   }
 };
 
 export const QuoteStanding = ({file, quote, document, status}) => {
   const money = amount => formatMoney(amount, document.currency);
-  const decision = status === 'replaced' ? null : decisionOn(file, quote);
+  const decision = status === 'replaced' ? null : answerOn(file, quote);
   const detail = decision && decisionDetailOf(quote, decision);
   const deposit =
     status === 'accepted'
       ? acceptanceOf(file, quote).deposit
       : depositAskedOn(document);
+  const signed = signedDecisionOn(file, quote);
   const isLive = ['sent', 'accepted'].includes(status);
   return (
     <Card>
@@ -67,8 +69,11 @@ export const QuoteStanding = ({file, quote, document, status}) => {
             </Words>
           )}
         </Stack>
-        {decision?.signature && (
-          <Signature path={decision.signature} by={decision.by} />
+        {signed && <Signature path={signed.signature} by={signed.by} />}
+        {signed && decision && !decision.signature && (
+          <Words variant="small" tone="muted">
+            Signed before the answer was corrected.
+          </Words>
         )}
         <Divider />
         <Row gap="sm">

@@ -18,6 +18,7 @@ import {
 import {RemeasureNotice, RoomCards} from '~components/Lines';
 import {CustomerLink, SendNotices, Timeline} from '~components/Sending';
 import {
+  isLostSince,
   laterVersionOf,
   plainTotalRows,
   quoteTimelineOf,
@@ -25,6 +26,7 @@ import {
   worthOf,
 } from '~core';
 import {useQuoteActions} from '~hooks/useQuoteActions';
+import {AcceptedVersionNotice, OverruledNotice} from './AnswerNotices';
 import {QuoteStanding} from './QuoteStanding';
 import {QuoteWording} from './QuoteWording';
 import {RevisionChanges} from './RevisionChanges';
@@ -58,11 +60,11 @@ const RevisionNotice = ({file, quote, status}) => {
   );
 };
 
-const NextSteps = ({quote, status, flow}) => {
+const NextSteps = ({quote, status, isOpen, flow}) => {
   const navigation = useNavigation();
   const {reviseQuote} = useQuoteActions();
   const steps = [
-    status === 'sent' && {
+    isOpen && {
       label: 'Remind',
       icon: BellRing,
       onPress: flow.startReminding,
@@ -89,6 +91,7 @@ export const SentQuote = ({file, quote, document, status, flow}) => {
   const {currency, total} = document;
   const entries = useMemo(() => lines.map(line => ({line})), [lines]);
   const worth = worthOf(file, quote, document);
+  const isOpen = status === 'sent' && !isLostSince(file, quote);
   const totalRows = [
     ...plainTotalRows(document),
     worth !== total && {
@@ -99,11 +102,19 @@ export const SentQuote = ({file, quote, document, status, flow}) => {
   return (
     <Columns>
       <Column>
-        <SendNotices flow={flow} isSettled={status !== 'sent'} />
+        <SendNotices flow={flow} isSettled={!isOpen} />
+        <OverruledNotice {...{file, quote}} />
+        {isOpen && <AcceptedVersionNotice {...{file, quote}} />}
+        {status === 'sent' && !isOpen && (
+          <Notice
+            title="The job is marked lost"
+            text="The customer’s page says that this quote is closed, and takes no answer."
+          />
+        )}
         <RevisionNotice {...{file, quote, status}} />
         <QuoteStanding {...{file, quote, document, status}} />
         {['sent', 'expired', 'accepted'].includes(status) && (
-          <NextSteps {...{quote, status, flow}} />
+          <NextSteps {...{quote, status, isOpen, flow}} />
         )}
         <Timeline events={quoteTimelineOf(file, quote)} />
         <CustomerLink flow={flow} />

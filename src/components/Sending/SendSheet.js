@@ -9,9 +9,10 @@ import {
   useFields,
   Words,
 } from '~components/Common';
-import {contactAndMessageFields, messageFields} from '~config/sendingFields';
+import {sendingFields} from '~config/sendingFields';
 import {hasContact} from '~core';
 import {formatPhone} from '~utils/contact';
+import {DraftNews} from './DraftNews';
 import {ReminderNews} from './ReminderNews';
 
 const contactProblems = values =>
@@ -19,10 +20,10 @@ const contactProblems = values =>
 
 const OpenSheet = ({flow, sheet}) => {
   const {purpose, title, number, message, customer, needsContact} = sheet;
-  const form = useFields(
-    needsContact ? contactAndMessageFields : messageFields,
-    {values: {message}, check: needsContact ? contactProblems : undefined},
-  );
+  const form = useFields(sendingFields(sheet), {
+    values: {message},
+    check: needsContact ? contactProblems : undefined,
+  });
   const isReminder = purpose === 'remind';
   const what = title.replace(/^[A-Z](?![A-Z])/, first => first.toLowerCase());
   return (
@@ -43,6 +44,7 @@ const OpenSheet = ({flow, sheet}) => {
       {sheet.problem && (
         <Notice tone="error" title="Not sent" text={sheet.problem} />
       )}
+      {!isReminder && <DraftNews {...{flow, form}} />}
       {needsContact && (
         <Notice text="Add a phone number or an email. It is saved to the customer." />
       )}

@@ -20,7 +20,8 @@ import {useBusinessSetup} from '~hooks/useBusinessSetup';
 import {useSignOut} from '~hooks/useSignOut';
 
 const SetupForm = ({isFirstRun}) => {
-  const {business, form, save, zones} = useBusinessSetup(isFirstRun);
+  const {business, form, save, zones, onVatNumber, onCompanyNumber} =
+    useBusinessSetup(isFirstRun);
   const signOut = useSignOut();
   return (
     <ScreenFrame
@@ -46,7 +47,8 @@ const SetupForm = ({isFirstRun}) => {
       <OutOfSight>
         <Section title="VAT and currency">
           <Card>
-            <Fields form={form} names={['vatNumber', 'vatRate']} />
+            <Field form={form} name="vatNumber" onChange={onVatNumber} />
+            <Field form={form} name="vatRate" />
             <Field
               form={form}
               name="currency"
@@ -71,6 +73,19 @@ const SetupForm = ({isFirstRun}) => {
               />
             )}
             <Fields form={form} names={['bankDetails', 'reviewLink']} />
+          </Card>
+        </Section>
+        <Section title="Limited company">
+          <Card>
+            <Field
+              form={form}
+              name="companyNumber"
+              onChange={onCompanyNumber}
+            />
+            <Fields
+              form={form}
+              names={['legalName', 'registeredIn', 'registeredOffice']}
+            />
           </Card>
         </Section>
         <Section title="Numbering">

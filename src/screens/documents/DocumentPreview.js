@@ -42,7 +42,7 @@ export const DocumentPreview = ({route}) => {
         isDraft && {
           icon: FileDown,
           label: 'Share draft PDF',
-          onPress: sharePdf,
+          onPress: () => flow.isHeld() || sharePdf(),
         },
       ]}
       footer={

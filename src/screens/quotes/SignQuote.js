@@ -17,6 +17,7 @@ import {signingFields} from '~config/quoteFields';
 import {
   acceptanceInWords,
   answerProblem,
+  decisionOn,
   extrasAgreedFor,
   isSignature,
 } from '~core';
@@ -26,6 +27,7 @@ import {useQuoteActions} from '~hooks/useQuoteActions';
 const Signing = ({navigation, file, quote, document}) => {
   const {decide} = useQuoteActions();
   const [extraIds, setExtraIds] = useState(() => extrasAgreedFor(file, quote));
+  const [earlier] = useState(() => decisionOn(file, quote));
   const [isDrawing, setDrawing] = useState(false);
   const answer = {outcome: 'accepted', via: 'signature', extraIds};
   const form = useFields(signingFields, {
@@ -38,7 +40,7 @@ const Signing = ({navigation, file, quote, document}) => {
   useLeaveGuard(form);
 
   const accept = async signed => {
-    if (await decide(quote, {...answer, ...signed})) {
+    if (await decide(quote, {...answer, ...signed}, earlier)) {
       navigation.goBack();
     }
   };

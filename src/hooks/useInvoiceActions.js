@@ -9,6 +9,7 @@ import {
   finalInvoiceFields,
   invoiceRevisionEdit,
   jobFileIn,
+  withdrawalFields,
 } from '~core';
 import {newId} from '~utils/newId';
 import {useLatestBooks} from './useBooks';
@@ -45,6 +46,9 @@ export const useInvoiceActions = () => {
     /** The customer holds it, so it is cancelled on paper, by a credit note. */
     cancelInvoice: (invoice, reason) =>
       openCredit(cancellationFields(invoice, reason)),
+
+    withdrawCredit: note =>
+      openDraft(withdrawalFields(jobFileIn(books(), note.jobId), note)),
 
     creditExcess: (file, changeId) =>
       openCredit(excessCreditFields(file, changeId)),

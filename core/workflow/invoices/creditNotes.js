@@ -34,6 +34,8 @@ export const cancellationFields = (invoice, description = '') =>
 export const isCancellation = ({lowersPrice, portion}) =>
   !lowersPrice && portion?.basis === 'percent' && portion.value === 100;
 
+export const NO_EXCESS = {subtotal: 0, materials: 0, changes: []};
+
 /** `{subtotal, materials, changes}`: what is billed over the job's price, or just for one change. */
 export const excessOn = (file, changeId) => {
   const changes = unbilledChangesOn(file).filter(
@@ -45,7 +47,7 @@ export const excessOn = (file, changeId) => {
     : [account?.unbilled.subtotal, account?.unbilledMaterials];
   return amount < 0
     ? {subtotal: -amount, materials: -materials, changes}
-    : {subtotal: 0, materials: 0, changes: []};
+    : NO_EXCESS;
 };
 
 /** The changes, each with its `amount`, that crediting `subtotal` of an excess settles: extras first, then the oldest. */
@@ -91,7 +93,7 @@ export const settledInWords = settled => {
     .join('; ');
   return text.length > LONGEST_REASON
     ? `${text.slice(0, LONGEST_REASON - 1)}…`
-    : text;
+    : text || 'Billed over the agreed price';
 };
 
 /** A credit note for an excess, against the latest invoice that has room for it and for its CIS. */

@@ -78,6 +78,12 @@ export const invoiceRevisionEdit = (file, invoice, recordId) =>
     recordId,
   );
 
+/** A credit note is withdrawn by revising it to nothing. */
+export const withdrawalFields = (file, note) => ({
+  ...invoiceRevisionEdit(file, note).fields,
+  portion: {basis: 'net', value: 0},
+});
+
 export const draftFinalOf = file =>
   file.invoices.findLast(each => each.kind === 'final' && !isSent(each)) ??
   null;

@@ -33,6 +33,7 @@ import {
   excessOn,
   isCancellation,
   materialsCredited,
+  NO_EXCESS,
   settledBy,
   settledInWords,
 } from './creditNotes.js';
@@ -45,14 +46,6 @@ import {
 } from './jobAccount.js';
 import {priceWork} from './priceInvoice.js';
 import {releaseDaysOf} from './retention.js';
-
-const NOTHING_BILLED = {
-  changes: [],
-  billedBefore: [],
-  quoteIds: [],
-  settles: [],
-  left: null,
-};
 
 const termsOf = ({business, customer, file, draft, sent}) => {
   const quoted = quotedWorkOf(file);
@@ -76,32 +69,26 @@ const termsOf = ({business, customer, file, draft, sent}) => {
   };
 };
 
+const materialsMoved = (from, to) =>
+  less(materialsIn(to.lines), materialsIn(from.lines));
+
 // A revision stays on the quotes that it billed, while they stand and until it is given other lines.
-const quotesBilled = ({file, draft, sent, settled}, isAsSent) => {
-  const staysOnQuotes =
+const quotesBilled = ({file, draft, sent, settled, isFixed}) => {
+  const stays =
     sent?.quoteId === draft.quoteId &&
     sent.frozen.quoteIds.every(id => isAccepted(file, {id}));
-  if (isAsSent || staysOnQuotes) {
-    const {quoteIds, agreedNet, differenceInMaterials} = sent.frozen;
-    const moved = less(materialsIn(draft.lines), materialsIn(sent.lines));
-    return {
-      quoteIds,
-      agreedNet,
-      differenceInMaterials: sumOf([differenceInMaterials, moved]),
-    };
+  if (isFixed || stays) {
+    const {quoteIds, agreedNet, differenceInMaterials: was} = sent.frozen;
+    const moved = sumOf([was, materialsMoved(sent, draft)]);
+    return {quoteIds, agreedNet, differenceInMaterials: moved};
   }
   const quoted = quotedWorkOf(file);
+  const credited = amountIn(settled.filter(({id}) => id === QUOTED));
   return (
     quoted && {
       quoteIds: quoted.quoteIds,
-      agreedNet: less(
-        quoted.baseNet,
-        amountIn(settled.filter(({id}) => id === QUOTED)),
-      ),
-      differenceInMaterials: less(
-        materialsIn(draft.lines),
-        materialsIn(quoted.lines),
-      ),
+      agreedNet: less(quoted.baseNet, credited),
+      differenceInMaterials: materialsMoved(quoted, draft),
     }
   );
 };
@@ -129,33 +116,26 @@ const listedToday = ({file, draft, own, settled}, {currency}) => {
   };
 };
 
-const listedAsSent = ({file, draft, sent: {frozen, lines}}) => ({
-  changes: frozen.changes,
-  credited: frozen.credited,
-  billedBefore: frozen.billedBefore.map(entry => ({
+const listedAsSent = ({file, draft, sent}) => {
+  const {changes, credited, materials, materialsTypedOver} = sent.frozen;
+  const billedBefore = sent.frozen.billedBefore.map(entry => ({
     ...entry,
     id: billsIn(file.invoices).billOf(entry.id)?.invoice.id ?? entry.id,
-  })),
-  materials: sumOf([
-    frozen.materials,
-    -frozen.materialsTypedOver,
-    materialsIn(draft.lines),
-    -materialsIn(lines),
-  ]),
-});
+  }));
+  const costs = [materials, -materialsTypedOver, materialsMoved(sent, draft)];
+  return {changes, credited, billedBefore, materials: sumOf(costs)};
+};
+
+// An omission that is more than is left of an invoice is for a credit note to settle.
+const hasRoomFor = ({changes, billedBefore}, {invoice, left}) =>
+  sumOf([invoice.frozen.baseNet, amountIn(changes), left.subtotal]) >=
+  sumOf([addAmounts(billedBefore).subtotal, invoice.subtotal]);
 
 const finalContent = (given, terms) => {
   const {business, file, draft, sent, own, isFixed, today} = given;
   const current = listedToday(given, terms);
-  // An omission that is more than is left of the invoice is for a credit note to settle.
-  const hasRoom = () =>
-    sumOf([sent.frozen.baseNet, amountIn(current.changes)]) >=
-    sumOf([
-      addAmounts(current.billedBefore).subtotal,
-      sent.subtotal,
-      -own.left.subtotal,
-    ]);
-  const listed = own && (isFixed || !hasRoom()) ? listedAsSent(given) : current;
+  const isAsSent = own && (isFixed || !hasRoomFor(current, own));
+  const listed = isAsSent ? listedAsSent(given) : current;
   const typedOver =
     sent && draft.materialsCost === sent.materialsCost
       ? sent.frozen.materialsTypedOver
@@ -163,7 +143,7 @@ const finalContent = (given, terms) => {
   const move = standingFacts(file, 'moves').find(({to}) => to === 'complete');
   return {
     ...listed,
-    ...quotesBilled(given, isFixed),
+    ...quotesBilled(given),
     materials: sumOf([listed.materials, typedOver]),
     materialsTypedOver: typedOver,
     suppliedOn:
@@ -173,11 +153,8 @@ const finalContent = (given, terms) => {
 };
 
 /** The one line that bills or credits a portion of `whole`. `share` is a percentage of it with VAT. */
-const portionContent = (
-  {portion, description, lines},
-  terms,
-  {whole, left, usualWords},
-) => {
+const portionContent = (draft, terms, {whole, left, usualWords}) => {
+  const {portion, description, lines} = draft;
   if (!portion) {
     return {lines, left};
   }
@@ -223,12 +200,8 @@ const earlyContent = ({file: wholeFile, draft}, terms) => {
   const materials = left
     ? shareOf(left.materials, priceLines(content).subtotal, left.subtotal)
     : 0;
-  return {
-    ...content,
-    billedBefore,
-    materials,
-    quoteIds: agreed?.quoteIds ?? [],
-  };
+  const {quoteIds = []} = agreed ?? {};
+  return {...content, billedBefore, materials, quoteIds};
 };
 
 // A credit note takes its invoice's terms and addressee, whatever the job's are today.
@@ -242,25 +215,16 @@ const creditContent = ({file: wholeFile, draft}, usualTerms) => {
   const terms = {vatRate, currency, cisRate, reverseCharge, exchangeRate};
   const maySettle =
     !draft.lowersPrice && !isCancellation(draft) && standing.includes(bill);
-  const excess = maySettle
-    ? excessOn(file, draft.changeId)
-    : {subtotal: 0, materials: 0, changes: []};
-  const isForExcess = draft.portion?.basis === 'changes';
-  const value = Math.min(excess.subtotal, left?.subtotal ?? 0);
-  const content = portionContent(
-    isForExcess ? {...draft, portion: {basis: 'net', value}} : draft,
-    terms,
-    {
-      left,
-      whole: left?.subtotal ?? 0,
-      usualWords: isForExcess
-        ? settledInWords(settledBy(excess, value)) ||
-          'Billed over the agreed price'
-        : draft.lowersPrice
-          ? 'Agreed reduction'
-          : 'Invoice cancelled',
-    },
-  );
+  const excess = maySettle ? excessOn(file, draft.changeId) : NO_EXCESS;
+  const whole = left?.subtotal ?? 0;
+  const value = Math.min(excess.subtotal, whole);
+  const reason = draft.lowersPrice ? 'Agreed reduction' : 'Invoice cancelled';
+  const [portion, usualWords] =
+    draft.portion?.basis === 'changes'
+      ? [{basis: 'net', value}, settledInWords(settledBy(excess, value))]
+      : [draft.portion, reason];
+  const asked = {left, whole, usualWords};
+  const content = portionContent({...draft, portion}, terms, asked);
   const {subtotal} = priceLines(content);
   const unbilled = jobAccountOf(file)?.unbilled;
   return {
@@ -277,38 +241,43 @@ const creditContent = ({file: wholeFile, draft}, usualTerms) => {
   };
 };
 
+const ASKED = [
+  'portion',
+  'lowersPrice',
+  'changeId',
+  'vatRate',
+  'reverseCharge',
+];
+
 /** A revision that asks for the same portion of the same quotes is for the same amount. */
-const withAmountKept = ({file, draft, sent, own, isFixed}, content) => {
+const amountKept = ({file, sent, own, isFixed}, content) => {
   const same = name =>
     isEqual(sent.frozen[name] || null, content[name] || null);
+  const {surplusCredits} = billsIn(file.invoices);
   const counts =
-    sent &&
-    (own
-      ? !own.doubleOf
-      : !billsIn(file.invoices).surplusCredits.includes(sent));
-  if (
-    !(counts && draft.portion) ||
-    !['portion', 'lowersPrice', 'changeId', 'vatRate', 'reverseCharge'].every(
-      same,
-    ) ||
-    !(isFixed || same('quoteIds'))
-  ) {
-    return content;
+    sent?.portion && !own?.doubleOf && !surplusCredits.includes(sent);
+  if (!counts || !ASKED.every(same) || !(isFixed || same('quoteIds'))) {
+    return null;
   }
   const {left, share, settles, billedBefore, materials} = sent.frozen;
-  const [line] = sent.lines;
+  const [{description}] = (same('description') ? sent : content).lines;
+  const lines = [{...sent.lines[0], description}];
+  const isTyped = sent.materialsCost !== null;
   return {
-    ...{...content, left, share, settles, billedBefore},
-    ...(sent.materialsCost === null && {materials}),
-    lines: [
-      {
-        ...line,
-        description: same('description')
-          ? line.description
-          : content.lines[0].description,
-      },
-    ],
+    left,
+    share,
+    settles,
+    billedBefore,
+    lines,
+    ...(!isTyped && {materials}),
   };
+};
+
+const partContent = (given, terms, blank) => {
+  const contentOf = blank.kind === 'credit' ? creditContent : earlyContent;
+  const fresh = {...blank, ...contentOf(given, terms), discount: null};
+  const content = {...fresh, ...amountKept(given, fresh)};
+  return {...content, materials: blank.materialsCost ?? content.materials};
 };
 
 export const invoiceContent = basis => {
@@ -322,24 +291,16 @@ export const invoiceContent = basis => {
   const given = {...basis, sent, own, isFixed, settled};
   const terms = termsOf(given);
   const blank = {
-    ...{...draft, ...terms, ...NOTHING_BILLED},
+    ...{...draft, ...terms, changes: [], billedBefore: [], quoteIds: []},
     dueAt:
       draft.dueOn ?? sent?.dueAt ?? addDays(today, business.paymentTermsDays),
     suppliedOn: draft.suppliedOn ?? today,
     releaseDays: terms.retentionPercent && releaseDaysOf(file.job),
   };
-  const contentOf = draft.kind === 'credit' ? creditContent : earlyContent;
   const content =
     draft.kind === 'final'
       ? {...blank, ...finalContent(given, terms)}
-      : {
-          ...withAmountKept(given, {
-            ...blank,
-            ...contentOf(given, terms),
-            discount: null,
-          }),
-          ...(draft.materialsCost !== null && {materials: draft.materialsCost}),
-        };
+      : partContent(given, terms, blank);
   // What materials cost is private, unless CIS needs it stated.
   const materials =
     content.cisRate === null ? 0 : Math.max(content.materials, 0);

@@ -2,12 +2,13 @@
 import {daysBetween, formatDay} from '../../calendar/index.js';
 import {formatMoney} from '../../money/format.js';
 import {less, sumOf} from '../../money/pennies.js';
-import {jobFileIn, jobFilesOfCustomer, perFile} from '../../records/books.js';
 import {
-  MAX_PARTS,
-  moneyField,
-  PAYMENT_METHODS,
-} from '../../records/types/payment.js';
+  jobFileIn,
+  jobFilesOfCustomer,
+  perFile,
+  recordIn,
+} from '../../records/books.js';
+import {MAX_PARTS, PAYMENT_METHODS} from '../../records/types/payment.js';
 import {undoEdit} from '../facts.js';
 import {sentFamilyOf} from '../revisions.js';
 import {amountIn} from './amounts.js';
@@ -16,7 +17,7 @@ import {billsIn} from './bills.js';
 import {pastDayProblem} from './days.js';
 import {payableOn} from './retention.js';
 
-export {moneyField, PAYMENT_METHODS};
+export {moneyField, PAYMENT_METHODS} from '../../records/types/payment.js';
 
 const DOUBLE_WITHIN_DAYS = 3;
 
@@ -140,69 +141,60 @@ export const paymentProblems = (balance, payment, today) => ({
     `Only ${formatMoney(balance.credit, balance.currency)} is held as credit.`,
 });
 
-/** `{title, message}` to confirm before `shares`, each `{invoice, amount}`, are recorded; or null. */
-export const paymentQuery = (books, shares, {paidOn, isRefund}) => {
-  const money = amount =>
-    formatMoney(amount, shares[0].invoice.frozen.currency);
-  const doubts = shares.flatMap(({invoice, amount}) => {
-    const file = jobFileIn(books, invoice.jobId);
-    const {outstanding, payments} = balanceOn(file, invoice);
-    const payment = {amount, paidOn, isRefund};
-    const twin = payments.find(
-      other => isSameSum(payment, other) && isSameTime(payment, other),
-    );
-    const began = [file.job.createdAt.slice(0, 10), invoice.issuedAt].sort()[0];
-    return [
-      !isRefund &&
-        amount > outstanding && [
-          `Record ${money(less(amount, outstanding))} more than is owed?`,
-          `${money(outstanding)} is outstanding on ${invoice.number}. The rest will be held as their credit.`,
-        ],
-      twin && [
-        'Record the same amount again?',
-        `${money(amount)} is already on record for ${formatDay(twin.paidOn)}.`,
-      ],
-      paidOn < began && [
-        'Paid before the job began?',
-        `${formatDay(paidOn)} is before this job was added, on ${formatDay(began)}.`,
-      ],
-    ].filter(Boolean);
-  });
-  return doubts.length > 0
-    ? {title: doubts[0][0], message: doubts.map(([, text]) => text).join(' ')}
-    : null;
+const queryOn = (file, invoice, payment) => {
+  const {outstanding, payments, currency} = balanceOn(file, invoice);
+  const {amount, paidOn, isRefund} = payment;
+  const money = sum => formatMoney(sum, currency);
+  const twin = payments.find(
+    other => isSameSum(payment, other) && isSameTime(payment, other),
+  );
+  const [began] = [file.job.createdAt.slice(0, 10), invoice.issuedAt].sort();
+  const titles = [
+    !isRefund &&
+      amount > outstanding &&
+      `Record ${money(less(amount, outstanding))} more than is owed?`,
+    twin && 'Record the same amount again?',
+    paidOn < began && 'Paid before the job began?',
+  ];
+  const reasons = [
+    `${money(outstanding)} is outstanding on ${invoice.number}. The rest will be held as their credit.`,
+    twin &&
+      `${money(amount)} is already on record for ${formatDay(twin.paidOn)}.`,
+    `${formatDay(paidOn)} is before this job was added, on ${formatDay(began)}.`,
+  ];
+  return {
+    title: titles.find(Boolean),
+    message: reasons.filter((_, at) => titles[at]).join(' '),
+  };
 };
+
+/** `{title, message}` to confirm before `shares`, each `{invoice, amount}`, are recorded; or null. */
+export const paymentQuery = (books, shares, fields) =>
+  shares
+    .map(({invoice, amount}) =>
+      queryOn(jobFileIn(books, invoice.jobId), invoice, {...fields, amount}),
+    )
+    .find(({title}) => title) ?? null;
 
 /** `{edits, message}`. Money that was refunded or moved out of a payment is reversed with it. */
 export const reversalOf = (books, payment) => {
-  const parts = partsOf(payment).flatMap(({id, jobId}) =>
-    balancesOf(jobFileIn(books, jobId)).flatMap(balance =>
-      balance.payments
-        .filter(each => each.id === id)
-        .map(part => ({part, balance})),
-    ),
+  const parts = partsOf(payment).flatMap(
+    ({id}) => recordIn(books, 'payment', id) ?? [],
   );
-  const refunds = parts.flatMap(({part, balance}) =>
-    !part.isRefund && part.amount > sumOf(balance.payments.map(signedAmountOf))
-      ? balance.payments.filter(
-          each => each.isRefund && each.order > part.order,
-        )
-      : [],
-  );
-  const money = amount => formatMoney(amount, parts[0]?.balance.currency);
-  const whole = payment.isCreditMove
-    ? payment.amount
-    : amountIn(parts.map(({part}) => part));
+  const balanceOf = ({jobId, invoiceId}) =>
+    balanceOn(jobFileIn(books, jobId), recordIn(books, 'invoice', invoiceId));
+  const refunds = parts.flatMap(part => {
+    const {payments} = balanceOf(part);
+    const isSpent = signedAmountOf(part) > sumOf(payments.map(signedAmountOf));
+    const later = payments.filter(({order}) => order > part.order);
+    return later.filter(each => isSpent && each.isRefund && !part.isRefund);
+  });
+  const money = all => formatMoney(amountIn(all), balanceOf(payment).currency);
+  const numbers = parts.map(part => balanceOf(part).invoice.number);
+  const also = ` Nor will the ${money(refunds)} that was refunded or moved out of it.`;
   return {
     edits: [payment, ...refunds].flatMap(partsOf).map(undoEdit),
-    message: [
-      `${money(whole)} will no longer count${parts.length > 1 ? `, on ${parts.map(({balance}) => balance.invoice.number).join(' and ')}` : ''}.`,
-      refunds.length > 0 &&
-        `Nor will the ${money(amountIn(refunds))} that was refunded or moved out of it.`,
-      'It stays on record, marked as reversed.',
-    ]
-      .filter(Boolean)
-      .join(' '),
+    message: `${money(payment.isCreditMove ? [payment] : parts)} will no longer count on ${numbers.join(' or ')}.${refunds.length > 0 ? also : ''} It stays on record, marked as reversed.`,
   };
 };
 

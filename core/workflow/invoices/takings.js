@@ -7,8 +7,6 @@ import {billsIn} from './bills.js';
 import {doublePaymentsOn, partsOf} from './payments.js';
 import {overdueOn} from './retention.js';
 
-const inPennies = amount => Math.round(amount * 100);
-
 export const monthOf = day => day.slice(0, 7);
 
 /** The invoices and credit notes with a double, or a refund of more than was paid, for the tiler to settle. */
@@ -28,36 +26,39 @@ export const invoicesToCheckOn = perFile(file => {
   ];
 });
 
-const newTally = () => ({count: 0, pennies: new Map()});
-
-const addPennies = ({pennies}, currency, more) =>
-  pennies.set(currency, (pennies.get(currency) ?? 0) + more);
-
-const add = (tally, currency, amount, counts = true) => {
-  if (amount !== 0) {
-    tally.count += Number(counts);
-    addPennies(tally, currency, inPennies(amount));
+// `counts` is false for an entry that adds to the sum and not to the count.
+const tallyOf = entries => {
+  const pennies = new Map();
+  let count = 0;
+  for (const {currency, amount, counts = true} of entries.filter(
+    each => each.amount,
+  )) {
+    pennies.set(
+      currency,
+      (pennies.get(currency) ?? 0) + Math.round(amount * 100),
+    );
+    count += Number(counts);
   }
+  const currencies = [...pennies.keys()].sort();
+  return {
+    count,
+    sums: currencies.map(currency => ({
+      currency,
+      amount: pennies.get(currency) / 100,
+    })),
+  };
 };
-
-const totalled = ({count, pennies}) => ({
-  count,
-  sums: [...pennies]
-    .map(([currency, sum]) => ({currency, amount: sum / 100}))
-    .sort((a, b) => (a.currency < b.currency ? -1 : 1)),
-});
 
 // Nothing here depends on the day, so it can be kept until a job changes.
 const summaryOf = files => {
   const balances = files.flatMap(file => balancesOf(file));
-  const byMonth = new Map();
+  const byMonth = {};
   for (const {payments, currency} of balances) {
     for (const payment of payments.filter(each => !each.isCreditMove)) {
-      const month = monthOf(payment.paidOn);
       // A refund is no payment, and one sum is one payment however many invoices it pays.
       const counts = !payment.isRefund && partsOf(payment)[0].id === payment.id;
-      byMonth.set(month, byMonth.get(month) ?? newTally());
-      add(byMonth.get(month), currency, signedAmountOf(payment), counts);
+      const entry = {currency, amount: signedAmountOf(payment), counts};
+      (byMonth[monthOf(payment.paidOn)] ??= []).push(entry);
     }
   }
   const open = balances.filter(each => each.outstanding > 0 || each.credit > 0);
@@ -65,25 +66,18 @@ const summaryOf = files => {
 };
 
 const takingsFrom = (summaries, today) => {
-  const month = monthOf(today);
-  const [owed, overdue, credit, received] = Array.from({length: 4}, newTally);
-  for (const {open, byMonth} of summaries) {
-    for (const balance of open) {
-      add(owed, balance.currency, balance.outstanding);
-      add(overdue, balance.currency, overdueOn(balance, today));
-      add(credit, balance.currency, balance.credit);
-    }
-    const paid = byMonth.get(month);
-    received.count += paid?.count ?? 0;
-    paid?.pennies.forEach((more, currency) =>
-      addPennies(received, currency, more),
+  const open = summaries.flatMap(summary => summary.open);
+  const tally = amountOf =>
+    tallyOf(
+      open.map(each => ({currency: each.currency, amount: amountOf(each)})),
     );
-  }
   return {
-    owed: totalled(owed),
-    overdue: totalled(overdue),
-    credit: totalled(credit),
-    received: totalled(received),
+    owed: tally(each => each.outstanding),
+    overdue: tally(each => overdueOn(each, today)),
+    credit: tally(each => each.credit),
+    received: tallyOf(
+      summaries.flatMap(({byMonth}) => byMonth[monthOf(today)] ?? []),
+    ),
   };
 };
 
@@ -102,11 +96,15 @@ export const takingsIn = (books, today) =>
   takingsFrom(summariesIn(books), today);
 
 /** What `quotesAwaitingReply` comes to, as `{count, sums}`. */
-export const quotedIn = waiting => {
-  const tally = newTally();
-  waiting.forEach(({quote}) => add(tally, quote.frozen.currency, quote.total));
-  return {...totalled(tally), count: waiting.length};
-};
+export const quotedIn = waiting => ({
+  ...tallyOf(
+    waiting.map(({quote}) => ({
+      currency: quote.frozen.currency,
+      amount: quote.total,
+    })),
+  ),
+  count: waiting.length,
+});
 
 /** "£230.00 and €50.00"; empty for no sums. */
 export const formatSums = sums =>

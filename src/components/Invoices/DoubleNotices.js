@@ -50,7 +50,7 @@ const SurplusCredit = ({note}) => {
     <Notice
       tone="warning"
       title="Credited twice"
-      text={`${note.number} is for more than was left on its invoice, so it does not count. Revise it to less, or to 0 to withdraw it.`}
+      text={`${note.number} is for more than was left on its invoice, so it does not count. Revise it to less, or withdraw it.`}
       actions={[
         {label: `Revise ${note.number}`, onPress: () => reviseInvoice(note)},
       ]}

@@ -22,6 +22,7 @@ import {
   hasOldBankDetails,
   invoiceTimelineOf,
   isAwaitingPayment,
+  isCreditNote,
   payableOn,
   relativesOf,
 } from '~core';
@@ -55,7 +56,7 @@ const CreditOffer = ({invoice, balance}) => {
 };
 
 const NextSteps = ({invoice, status, balance, today, flow, onAsk}) => {
-  const {reviseInvoice, cancelInvoice} = useInvoiceActions();
+  const {reviseInvoice, cancelInvoice, withdrawCredit} = useInvoiceActions();
   const business = useBusiness();
   const mayCredit = status !== 'double' && balance?.left.subtotal > 0;
   const steps = [
@@ -76,6 +77,12 @@ const NextSteps = ({invoice, status, balance, today, flow, onAsk}) => {
       icon: FileX,
       onPress: () => cancelInvoice(invoice),
     },
+    isCreditNote(invoice) &&
+      invoice.total > 0 && {
+        label: 'Withdraw',
+        icon: FileX,
+        onPress: () => withdrawCredit(invoice),
+      },
   ];
   return (
     <>

@@ -91,6 +91,19 @@ test('a mistyped invoice asks first, and cancelling it offers the agreed price a
   await see('£500.00 for the whole job');
 });
 
+test('a price that was lowered by mistake is put back by withdrawing the credit note', async () => {
+  await openJob((await seed([600])).account);
+  await tap(/^INV-0001/);
+  await tap('Lower the price');
+  await fill('Amount', 100);
+  await tap('Create credit note');
+  await send('CN-0001');
+  await tap('Withdraw');
+  await send('CN-0001-2');
+  await tap('Go to the job');
+  await total('Outstanding £600.00');
+});
+
 test('one omission is credited by name, and a revision takes in the other', async () => {
   const {account, jobs} = await seed([1000]);
   for (const [description, price] of [

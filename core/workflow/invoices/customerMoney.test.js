@@ -42,7 +42,7 @@ test('one transfer pays two jobs, counts once, has one receipt and is reversed w
   const [payment] = second.file().payments;
   assert.match(
     second.printable(payment, 'payment').message,
-    /payment of £1,500\.00 \(£600\.00 on INV-0001, £900\.00 on INV-0002\)\. There is nothing more to pay on INV-0001 or INV-0002\./,
+    /payment of £1,500\.00 for Bathroom and Bathroom \(£600\.00 on INV-0001, £900\.00 on INV-0002\)\. There is nothing more to pay on INV-0001 or INV-0002\./,
   );
   ledger.commit(core.reversalOf(ledger.books, payment).edits);
   assert.deepEqual(first.takings().owed.sums, pounds(1500));

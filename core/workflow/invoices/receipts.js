@@ -61,20 +61,15 @@ export const receiptOf = (books, type, id, today) => {
   if (!invoice || payment.isCreditMove) {
     return null;
   }
-  const {business, customer, job, vatRate, currency} = invoice.frozen;
-  const document = {
-    type: 'receipt',
-    currency,
-    vatRate,
-    business,
-    customer,
-    job,
-  };
+  const {business, customer, vatRate, currency} = invoice.frozen;
   const money = sum => formatMoney(sum, currency);
   const parts = partsOf(payment).flatMap(
     part => recordIn(books, type, part.id) ?? [],
   );
   const files = [...new Set(parts.map(fileOf))];
+  const title = files.map(file => file.job.title).join(' and ');
+  const job = files.length > 1 ? {title, siteAddress: ''} : invoice.frozen.job;
+  const paper = {currency, vatRate, business, customer, job};
   const amount = amountIn(parts);
   const shares = parts.flatMap(part => sharesOfPayment(fileOf(part), part));
   const split = splitOf(shares, amount, invoice);
@@ -92,7 +87,7 @@ export const receiptOf = (books, type, id, today) => {
   );
   const {isRefund, paidOn} = payment;
   return {
-    document,
+    document: {...paper, type: 'receipt'},
     title: isRefund ? 'Refund' : 'Receipt',
     fileMark: `${invoice.number} ${paidOn}`,
     facts: [
@@ -113,8 +108,8 @@ export const receiptOf = (books, type, id, today) => {
         : `Balance on ${formatLongDay(today)}\n${standing}`,
     ],
     message: letter(
-      document,
-      `${isRefund ? `${money(amount)} has been refunded` : `Thank you for your payment of ${money(amount)}`}${files.length > 1 ? '' : ` for ${job.title}`}${splitInWords && ` (${splitInWords})`}. ${standing}`,
+      paper,
+      `${isRefund ? `${money(amount)} has been refunded` : `Thank you for your payment of ${money(amount)}`} for ${job.title}${splitInWords && ` (${splitInWords})`}. ${standing}`,
     ),
   };
 };

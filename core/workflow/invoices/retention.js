@@ -4,11 +4,11 @@ import {yearAfter} from '../../calendar/index.js';
 import {less, percentOf} from '../../money/pennies.js';
 import {amountIn} from './amounts.js';
 
-/** Null where the contractor has not named the day yet. */
-export const releaseDaysOf = ({firstReleaseOn, secondReleaseOn}) => [
-  firstReleaseOn,
-  secondReleaseOn ?? (firstReleaseOn && yearAfter(firstReleaseOn)),
-];
+/** In order. Null until the contractor has named a day. */
+export const releaseDaysOf = ({firstReleaseOn, secondReleaseOn}) => {
+  const first = firstReleaseOn ?? secondReleaseOn;
+  return [first, secondReleaseOn ?? (first && yearAfter(first))].sort();
+};
 
 export const retentionOf = (toPay, {retentionPercent}) =>
   percentOf(Math.max(toPay, 0), retentionPercent ?? 0);

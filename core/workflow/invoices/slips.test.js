@@ -131,6 +131,18 @@ test('quotes that were open together are alternatives, and a lost job starts afr
   assert.equal(priceOf(job), 150);
 });
 
+test('more work joins the shopping list', () => {
+  const boxes = qty =>
+    linesFrom([['Tiles', qty, 'box', 50, {category: 'material'}]]);
+  const job = openBilledJob({quote: {lines: boxes(10)}});
+  job.accept({lines: boxes(2)});
+  const {items} = core.shoppingListOf(job.file(), new Map());
+  assert.deepEqual(
+    items.map(({qty}) => qty),
+    [12],
+  );
+});
+
 test('a quote for more work is in the job’s currency', () => {
   const job = openBilledJob({quote: {lines: oneLine(100)}});
   job.ledger.change('business', 'business', {currency: 'EUR'});

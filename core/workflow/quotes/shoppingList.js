@@ -6,6 +6,7 @@ import {standingFacts} from '../facts.js';
 import {acceptanceOf} from './acceptance.js';
 import {draftQuoteOf, quoteToReviseOf} from './drafts.js';
 import {pricedWithExtras} from './extras.js';
+import {acceptedQuoteOf, acceptedQuotesOf} from './quoteStatus.js';
 
 const WHOLE_UNITS = ['box', 'bag', 'each', 'length'];
 
@@ -92,9 +93,14 @@ const toBuy = entry => {
 };
 
 const linesToShopFor = (file, products) => {
-  const accepted = acceptanceOf(file);
-  const quote = accepted?.quote ?? draftQuoteOf(file) ?? quoteToReviseOf(file);
-  const lines = quote ? entriesOf({...file, products}, quote).map(toBuy) : [];
+  const quote =
+    acceptedQuoteOf(file) ?? draftQuoteOf(file) ?? quoteToReviseOf(file);
+  const linesOf = each => {
+    const lines = entriesOf({...file, products}, each).map(toBuy);
+    const extraIds = acceptanceOf(file, each)?.decision.extraIds ?? [];
+    return pricedWithExtras({lines}, extraIds).lines;
+  };
+  const moreWork = acceptedQuotesOf(file).slice(1);
   const changes = standingFacts(file, 'variations').filter(
     change => suppliesOf(change).length > 0,
   );
@@ -102,14 +108,14 @@ const linesToShopFor = (file, products) => {
     quote,
     changes,
     lines: [
-      ...pricedWithExtras({lines}, accepted?.decision.extraIds ?? []).lines,
+      ...(quote ? [quote, ...moreWork] : []).flatMap(linesOf),
       ...changes.flatMap(suppliesOf),
     ],
   };
 };
 
 /**
- * `{quote, changes, items}`, from the accepted quote with its chosen extras, or else
+ * `{quote, changes, items}`, from the accepted quotes with their chosen extras, or else
  * the newest, at today's measurements and pack sizes. `changes` are the agreed changes that add
  * materials or take them off. Each product is one item.
  */

@@ -1,5 +1,5 @@
 // Runs one of core's migrations over the stored records, a business at a time. Their place in the
-// sync order is left alone, since each phone runs the same migration on its own copy.
+// sync order is left alone, so a phone that has not been updated keeps the copy that it understands.
 
 const upgradeBusiness = async (db, businessId, upgrade) => {
   const rows = await db

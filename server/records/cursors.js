@@ -53,7 +53,7 @@ export const requireSameEpoch = async ({server, caller, query}) => {
   if (cursor.epoch !== caller.epoch) {
     throw restored(caller.epoch);
   }
-  if (cursor.position > caller.counter) {
+  if (Math.max(cursor.position, cursor.wholeAt) > caller.counter) {
     await refuseAhead(server.db, caller);
   }
 };

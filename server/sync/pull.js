@@ -36,8 +36,10 @@ const readPage = async (db, {businessId, counter}, after, bytes) => {
 
 /** How many records a pull has given up to `position`, on all of its pages, and of how many. */
 const progressOf = async (db, {businessId}, {wholeAt}, position) => {
+  // A phone that fetches everything again starts from before what it had.
+  const start = position < wholeAt ? 0 : wholeAt;
   const {done, total} = await recordsOf(db, businessId)
-    .where('version', '>', wholeAt)
+    .where('version', '>', start)
     .select(({fn}) => [
       fn.countAll().filterWhere('version', '<=', position).as('done'),
       fn.countAll().as('total'),

@@ -6,11 +6,16 @@ import {cp} from 'node:fs/promises';
 import {test} from 'node:test';
 import partition from 'lodash/partition.js';
 
-import {documentHtml, printableOf, recordIn} from '../../core/index.js';
+import {
+  documentHtml,
+  printableOf,
+  recordIn,
+  recordsIn,
+} from '../../core/index.js';
 import {tempFolderFor} from '../../server/testing/backups.js';
 import {bodyOf} from '../../server/testing/index.js';
 import {createMemoryStorage} from '../../src/services/sync/memoryStorage.js';
-import {openDevice} from '../sync/testing/device.js';
+import {openDevice, remoteFor} from '../sync/testing/device.js';
 import {openPhone} from '../sync/testing/phone.js';
 import {figuresOf, TODAY} from './testing/figures.js';
 import {assertHolds, RELEASES} from './testing/releases.js';
@@ -91,6 +96,9 @@ for (const {name, pathOf, figures, stored, openServer} of RELEASES) {
     assert.deepEqual([waiting, refusals], [0, before.refusals]);
     assert.deepEqual(figuresOf(books), figures.device);
     assert.deepEqual(recordIn(books, 'quote', send.recordId).frozen, frozen);
+    const newcomer = await openDevice(remoteFor(server.url, owner.account));
+    await newcomer.sync();
+    assert.deepEqual(recordsIn(books, 'quote'), newcomer.all('quote'));
     const [[failed], pending] = partition(
       Object.keys(before.uploads),
       key => before.uploads[key].state === 'failed',

@@ -1,6 +1,6 @@
 // Migrates a device's store to this release's format. No transaction can span a whole store, so
 // the result is first written under "staged/", and moved into place only once it is complete.
-import {readCursor, storeToFormat2} from '../../../core/index.js';
+import {readCursor, storeToFormat2, writeCursor} from '../../../core/index.js';
 import {inStoreBatches} from './bulkReads.js';
 import {byPosition} from './queueEntries.js';
 
@@ -9,6 +9,7 @@ const MIGRATIONS = {1: storeToFormat2};
 const STORE_FORMAT = 2;
 
 const STAGED = 'staged/';
+const PROGRESS = 'sync/progress';
 const SECTIONS = ['record/', 'queue/', 'kept/'];
 
 const writeAll = async (storage, pairs) => {
@@ -44,15 +45,24 @@ const pairsOf = ({records, queue, kept}) =>
     ...Object.entries(kept).map(([name, value]) => [`kept/${name}`, value]),
   ].map(([key, value]) => [key, JSON.stringify(value)]);
 
+// A record's new form can depend on other records that this device had not yet pulled. So the
+// next pull fetches everything again, and the server's result replaces the device's own.
+const fromTheStart = progress =>
+  JSON.stringify({
+    ...progress,
+    cursor: writeCursor({...readCursor(progress.cursor), position: 0}),
+  });
+
 /** Writes the migrated store under "staged/". An empty value marks a key to delete. */
 const stage = async (storage, migration) => {
   await removeAll(storage, await storage.getKeysUnder(STAGED));
-  const {cursor} = JSON.parse(await storage.getItem('sync/progress')) ?? {};
-  const asOf = cursor ? readCursor(cursor).wholeAt : 0;
+  const progress = JSON.parse(await storage.getItem(PROGRESS));
+  const asOf = progress?.cursor ? readCursor(progress.cursor).wholeAt : 0;
   const sections = await storage.getUnder(SECTIONS);
   const next = new Map([
     ...sections.flat().map(([key]) => [key, '']),
     ...pairsOf(migration(contentsOf(sections, asOf), asOf)),
+    ...(progress?.cursor ? [[PROGRESS, fromTheStart(progress)]] : []),
   ]);
   await writeAll(
     storage,

@@ -140,7 +140,7 @@ test('a layout, a paper and a cut-out of a later release are drawn as ones that 
 
   const {bathroom} = exampleAreas();
   const later = JSON.parse(
-    JSON.stringify(bathroom).replace('"kind":"bath"', '"kind":"bench"'),
+    JSON.stringify(bathroom).replace('"kind":"window"', '"kind":"porthole"'),
   );
   assert.notDeepEqual(later, bathroom);
   const areasOf = area => zonesOf(area).map(({areaM2}) => areaM2);

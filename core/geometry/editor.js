@@ -7,6 +7,12 @@ export * from './editing/features.js';
 export * from './editing/history.js';
 export * from './editing/measures.js';
 export {measureBetween} from './editing/outlineMeasures.js';
+export {
+  addPicture,
+  clearScale,
+  removePicture,
+  SCALE_KEY,
+} from './editing/pictures.js';
 export * from './editing/reshaping.js';
 export {STARTING_SHAPES} from './editing/startingShapes.js';
 export {closeTrail, extendTrail, nextCorner} from './editing/tracing.js';
@@ -36,5 +42,11 @@ export {
 } from './sketch/faces.js';
 export {FEATURE_KINDS, shapeOfFeature} from './sketch/featureKinds.js';
 export {findingOn} from './sketch/findings.js';
+export {
+  needsScale,
+  pictureEndsOf,
+  pictureKeysOf,
+  pictureOn,
+} from './sketch/picture.js';
 export {LONGEST_FEATURE_NAME} from './sketch/schema.js';
 export {between, clamp, distance, minus} from './vectors.js';

@@ -18,4 +18,4 @@ export {COUNTERS} from './types/business.js';
 export {RECORD_TYPES} from './types/index.js';
 export * from './signInLink.js';
 export {describeChange} from './describeChange.js';
-export {PICTURE_LIMITS} from './types/photo.js';
+export {PICTURE_LIMITS, sitePhotosOf} from './types/photo.js';

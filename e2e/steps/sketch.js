@@ -62,7 +62,10 @@ export const fingersOn = async ({page, context}) => {
     await page.waitForFunction(() => {
       const box = document.querySelector('[data-testid="sketch-canvas"]');
       return (
-        box && Math.abs(box.clientHeight - box.firstChild.clientHeight) <= 1
+        box &&
+        Math.abs(
+          box.clientHeight - box.querySelector(':scope > svg').clientHeight,
+        ) <= 1
       );
     });
     return canvas.boundingBox();

@@ -3,6 +3,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useConfirm} from '~components/Common';
 import {MAX_NAME_LENGTH} from '~core';
 import {notify} from '~utils/notify';
+import {usePlanPictures} from './sketch/usePlanPictures';
 import {useUnsavedSketch} from './sketch/useUnsavedSketch';
 import {useEdits} from './useEdits';
 
@@ -22,6 +23,7 @@ export const useAreaActions = area => {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const {add, remove} = useEdits();
+  const pictures = usePlanPictures(jobId, areaId);
   const [unsaved, keep] = useUnsavedSketch(jobId, areaId);
 
   const duplicate = async () => {
@@ -42,6 +44,7 @@ export const useAreaActions = area => {
     });
     if (isMeant && (await remove('area', areaId))) {
       keep(undefined);
+      await pictures.deleteUnused([sketch, unsaved?.draft.sketch]);
     }
   };
 

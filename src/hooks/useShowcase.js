@@ -1,5 +1,5 @@
 // A showcase post: its photos, layout and caption, and handing it to the share sheet.
-import {useEffect, useRef, useState} from 'react';
+import {useEffect, useMemo, useRef, useState} from 'react';
 import {useFields, useLeaveGuard} from '~components/Common';
 import {captionFields} from '~config/photoFields';
 import {
@@ -9,6 +9,7 @@ import {
   showcaseCaptionFor,
   suggestedLayoutFor,
   suggestedPhotoIds,
+  sitePhotosOf,
 } from '~core';
 import {share} from '~native/share';
 import {captureView} from '~native/snapshot';
@@ -34,7 +35,8 @@ const useCaptionForm = draft => {
   return form;
 };
 
-export const useShowcase = ({job, photos}) => {
+export const useShowcase = ({job, photos: stored}) => {
+  const photos = useMemo(() => sitePhotosOf({photos: stored}), [stored]);
   const business = useBusiness();
   const {change} = useEdits();
   const picture = useRef(null);

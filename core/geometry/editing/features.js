@@ -50,7 +50,12 @@ export const addFeature = (sketch, face, kind) => {
 
 export const addDrawnFeature = (sketch, face, kind, points) => {
   const drawn = drawnFeatureFields(points, about =>
-    cornersFrom(about.map(point => times(point, 1 / face.scale))),
+    cornersFrom(
+      about.map((point, i) => ({
+        ...points[i],
+        ...times(point, 1 / face.scale),
+      })),
+    ),
   );
   const feature = newFeature(kind, sketch.nextId, drawn);
   return withNewFeature(sketch, face, {

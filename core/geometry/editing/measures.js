@@ -8,6 +8,7 @@ import {
   riseMeasure,
   wallMeasures,
 } from './outlineMeasures.js';
+import {SCALE_KEY, scaleMeasures} from './pictures.js';
 
 const sidesOf = (area, face) =>
   face.floorEdge
@@ -29,6 +30,9 @@ export const outlineMeasures = (area, face) => [
 
 /** The group of measures that this key is in, such as all the sides or one feature's sizes. */
 export const measuresBeside = (area, face, key) => {
+  if (key === SCALE_KEY) {
+    return scaleMeasures(area.sketch, face);
+  }
   const [kind, first, second] = key.split(':');
   const indexOf = id =>
     face.corners.findIndex(corner => corner.id === Number(id));

@@ -6,7 +6,7 @@
  * @property {string} key Such as 'edge:1', 'diagonal:1:3', or '7:widthM' for feature 7.
  * @property {string} label
  * @property {number} valueM
- * @property {'typed' | 'workedOut' | 'drawn'} state As on an Edge.
+ * @property {'typed' | 'workedOut' | 'traced' | 'drawn'} state As on an Edge.
  * @property {{min?: number, max?: number}} [range]
  * @property {boolean} [canClear]
  * @property {(metres: ?number) => EditResult} set Null clears the typed length.

@@ -196,7 +196,8 @@ export const fitLengths = shape => {
   }
 
   const drawn = points.map((point, i) => distance(point, after(points, i)));
-  const scale = scaleOf(points, drawn, typed, diagonals);
+  // A traced outline is already at its true size, so one typed length must not rescale the rest.
+  const scale = shape.isToScale ? 1 : scaleOf(points, drawn, typed, diagonals);
   const asDrawn = {
     headings: points.map((point, i) => headingOf(point, after(points, i))),
     lengths: typed.map((lengthM, i) => lengthM ?? drawn[i] * scale),

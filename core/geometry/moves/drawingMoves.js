@@ -2,8 +2,10 @@
 import {addDrawnFeature} from '../editing/features.js';
 import {outlineMeasures} from '../editing/measures.js';
 import {measureBetween} from '../editing/outlineMeasures.js';
+import {asTraced, markEnd, SCALE_KEY} from '../editing/pictures.js';
 import {startOutline} from '../editing/reshaping.js';
 import {closeTrail, extendTrail} from '../editing/tracing.js';
+import {needsScale, pictureOn} from '../sketch/picture.js';
 import {distance} from '../vectors.js';
 import {
   atRest,
@@ -40,6 +42,12 @@ export const finishTrail = (state, reachM) => {
     return say(state, 'warning', 'A shape needs at least 3 corners.');
   }
   const closed = closeTrail(points, state.snap, reachM);
+  if (pictureOn(faceIn(state))) {
+    // Traced lengths need no typing, so the keypad stays shut.
+    return makes
+      ? edit(state, addDrawnFeature, makes, asTraced(closed))
+      : refit(edit(state, startOutline, asTraced(closed)));
+  }
   if (!makes) {
     return startShape(state, closed);
   }
@@ -49,11 +57,21 @@ export const finishTrail = (state, reachM) => {
     : added;
 };
 
+const markKnownLength = afterTyping((state, at) => {
+  const marked = edit({...state, entry: null}, markEnd, at);
+  return pictureOn(faceIn(marked)).ends.length === 2 && !marked.note
+    ? openKeypad(marked, SCALE_KEY)
+    : marked;
+});
+
 /**
  * Adds a corner for a touch at `at`, snapped to `point`. A touch on the first corner closes
  * the shape.
  */
 export const placeCorner = (state, {at, point, reachM}) => {
+  if (needsScale(faceIn(state))) {
+    return markKnownLength(state, at);
+  }
   const {makes = null, points = []} = draftOf(state).trail ?? {};
   const isBack = spot => distance(spot, points[0]) <= reachM;
   if (points.length >= 3 && (isBack(at) || isBack(point))) {

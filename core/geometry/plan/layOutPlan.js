@@ -21,6 +21,7 @@
 import {roundArea} from '../measureArea.js';
 import {boundsOf, rectanglePoints} from '../polygons.js';
 import {faceOf} from '../sketch/faces.js';
+import {pictureCornersOf, pictureOn} from '../sketch/picture.js';
 import {labelFace, NO_LABELS} from './labelFace.js';
 import {pathThrough, viewFitting} from './view.js';
 
@@ -32,6 +33,10 @@ const BLANK_SHEET = rectanglePoints(4, 4);
  */
 export const viewOfFace = (face, page, trail = []) => {
   const {fontSize = 11, isBare} = page;
+  const picture = pictureOn(face);
+  if (picture && !face.points.length) {
+    return viewFitting(boundsOf(pictureCornersOf(picture)), page, {x: 4, y: 4});
+  }
   return viewFitting(
     face.points.length ? face.bounds : boundsOf([...BLANK_SHEET, ...trail]),
     page,

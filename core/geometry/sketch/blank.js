@@ -17,7 +17,10 @@ export const newCorner = (id, {x, y}, lengthM = null) => ({
 });
 
 export const cornersFrom = (points, firstId = 1) =>
-  points.map((point, i) => newCorner(firstId + i, point));
+  points.map((point, i) => ({
+    ...newCorner(firstId + i, point),
+    ...(point.isTraced && {isTraced: true}),
+  }));
 
 const CORNER_IDS_PER_ROOM = 10000;
 

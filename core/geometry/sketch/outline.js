@@ -14,7 +14,7 @@
  * @typedef {object} Edge
  * @property {number} id The id of the corner that it starts from.
  * @property {string} name
- * @property {'typed' | 'workedOut' | 'drawn'} state Whether its length was typed, follows
+ * @property {'typed' | 'workedOut' | 'traced' | 'drawn'} state Whether its length was typed, follows
  *   from other typed lengths, or is only an estimate from the drawing.
  * @property {Point} from
  * @property {Point} to
@@ -70,7 +70,10 @@ export const stateOfEdge = (corner, index, fit) => {
   if (corner.lengthM !== null) {
     return 'typed';
   }
-  return fit.workedOut?.includes(index) ? 'workedOut' : 'drawn';
+  if (fit.workedOut?.includes(index)) {
+    return 'workedOut';
+  }
+  return corner.isTraced ? 'traced' : 'drawn';
 };
 
 const faultOf = (fit, edges, points) => {
@@ -109,6 +112,7 @@ export const outlineOf = remember((drawn, typedDiagonals) => {
   const fit = fitLengths({
     points: drawn,
     lengths: drawn.map(corner => corner.lengthM),
+    isToScale: drawn.some(corner => corner.isTraced),
     diagonals,
   });
   const corners = (fit.points ?? drawn).map(({x, y}, i) => ({

@@ -41,7 +41,11 @@ const quadrantPoints = (width, depth) => {
 
 const drawnShape = remember((corners, scale) => {
   const points = corners.map(corner => times(corner, scale));
-  const fit = fitLengths({points, lengths: corners.map(c => c.lengthM)});
+  const fit = fitLengths({
+    points,
+    lengths: corners.map(c => c.lengthM),
+    isToScale: corners.some(c => c.isTraced),
+  });
   if (!fit.points || fit.points === points) {
     return {points, fit};
   }

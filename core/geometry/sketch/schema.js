@@ -78,6 +78,7 @@ import * as z from 'zod';
 import {total} from '../clipping.js';
 import {SKETCH_LIMITS} from '../limits.js';
 import {FEATURE_KINDS, shapeOfFeature} from './featureKinds.js';
+import {pictureSchema} from './picture.js';
 
 const {shortestEdgeM, longestEdgeM, reachM, cornersInAll, diagonalsInAll} =
   SKETCH_LIMITS;
@@ -113,6 +114,8 @@ const corners = upTo(
     riseM: within(-longestEdgeM, longestEdgeM),
     // The length came with the area's points, and was not typed here.
     isGiven: z.boolean().optional(),
+    // It was tapped over a scaled picture.
+    isTraced: z.boolean().optional(),
   }),
   SKETCH_LIMITS.corners,
   'corners to a shape',
@@ -179,6 +182,7 @@ const face = z.looseObject({
     SKETCH_LIMITS.diagonals,
     'diagonals to a drawing',
   ),
+  picture: pictureSchema.nullish(),
   features,
   doorway: z
     .looseObject({

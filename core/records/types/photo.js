@@ -10,6 +10,10 @@ import {jobRecordType} from '../jobRecordType.js';
 /** What a picture may be as it is picked or uploaded, before it is scaled down. */
 export const PICTURE_LIMITS = {megabytes: 25, megapixels: 64};
 
+/** A job's photos, without the pictures of plans that its areas were traced from. */
+export const sitePhotosOf = ({photos}) =>
+  photos.filter(({kind}) => kind !== 'plan');
+
 export const photo = jobRecordType({
   // Its file goes with it, so an edit that raced with the removal has nothing to bring back.
   staysRemoved: true,
@@ -17,7 +21,10 @@ export const photo = jobRecordType({
   ignored: ['uploadState'],
   fields: {
     storageKey: optional(idField),
-    kind: withDefault(choiceField(['before', 'after', 'progress']), 'progress'),
+    kind: withDefault(
+      choiceField(['before', 'after', 'progress', 'plan']),
+      'progress',
+    ),
     takenAt: optional(instantField),
   },
   settle: record => ({...record, storageKey: record.storageKey ?? record.id}),

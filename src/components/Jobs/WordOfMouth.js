@@ -3,7 +3,7 @@ import {useNavigation} from '@react-navigation/native';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Star from 'lucide-react-native/icons/star';
 import {Card, ListRow} from '~components/Common';
-import {formatDay, reviewAskedOn, reviewObstacleOf} from '~core';
+import {formatDay, reviewAskedOn, reviewObstacleOf, sitePhotosOf} from '~core';
 import {useAccount} from '~hooks/useAccount';
 import {useBusiness} from '~hooks/useBooks';
 
@@ -31,7 +31,8 @@ export const ReviewLinkRow = () => {
 export const WordOfMouth = ({file}) => {
   const {navigate} = useNavigation();
   const business = useBusiness();
-  const {job, photos} = file;
+  const {job} = file;
+  const photos = sitePhotosOf(file);
   const hasPhotos = photos.length > 0;
   const obstacle = reviewObstacleOf(file, business);
   const askedOn = reviewAskedOn(job, business);

@@ -2,6 +2,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {Card, Section, Words} from '~components/Common';
+import {sitePhotosOf} from '~core';
 import {AddPhotos} from './AddPhotos';
 import {PhotoSheet} from './PhotoSheet';
 import {numberedPhotos, PhotoRows, PhotoTile} from './PhotoTile';
@@ -12,7 +13,8 @@ const MOST_SHOWN = 6;
 export const PhotosSection = ({file}) => {
   const {navigate} = useNavigation();
   const [openId, setOpenId] = useState(null);
-  const {job, photos} = file;
+  const {job} = file;
+  const photos = sitePhotosOf(file);
   const seeAll = photos.length > MOST_SHOWN && {
     label: `All ${photos.length} photos`,
     onPress: () => navigate('JobPhotos', {jobId: job.id}),

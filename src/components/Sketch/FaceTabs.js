@@ -2,6 +2,7 @@
 import {FilterChips} from '~components/Common';
 import {blankAreaNamed, ROOM_NAMES} from '~config/sketchFields';
 import {faceOf, facesOf} from '~core';
+import {pictureOn} from '~core/geometry/editor';
 
 export const FaceTabs = ({draft, moves, offersNames}) => {
   const faces = facesOf(draft);
@@ -15,7 +16,9 @@ export const FaceTabs = ({draft, moves, offersNames}) => {
       />
     );
   }
-  return faces[0].corners.length || !offersNames ? null : (
+  return faces[0].corners.length ||
+    pictureOn(faces[0]) ||
+    !offersNames ? null : (
     <FilterChips
       label="Room"
       options={ROOM_NAMES}

@@ -15,9 +15,11 @@ const signOf = sign => (sign < 0 ? '−' : '+');
 export const headlineOf = ({sketch}, face) => {
   const isAlone = sketch.faces.length + sketch.walls.length === 1;
   const name = isAlone ? 'Net area' : face.name;
-  const isRough = face.edges.some(edge => edge.state === 'drawn');
+  const doubt = ['drawn', 'traced'].find(state =>
+    face.edges.some(edge => edge.state === state),
+  );
   return {
-    label: isRough ? `${name}, as drawn` : name,
+    label: doubt ? `${name}, as ${doubt}` : name,
     value: netAreaText(face),
   };
 };

@@ -27,6 +27,7 @@ export const differs = (draft, saved) =>
 export const isDrawn = ({sketch, trail}) =>
   sketch.faces[0].corners.length > 0 ||
   sketch.faces.length > 1 ||
+  Boolean(sketch.faces[0].picture) ||
   trail?.points.length > 0;
 
 /** Only what has changed, so that a new name cannot clash with another phone's sketch. */

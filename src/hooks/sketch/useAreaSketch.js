@@ -23,6 +23,7 @@ import {
   isDrawn,
   resumed,
 } from './areaDraft';
+import {usePlanPictures} from './usePlanPictures';
 import {useSketchEditor} from './useSketchEditor';
 import {useUnsavedSketch} from './useUnsavedSketch';
 
@@ -41,6 +42,7 @@ export const useAreaSketch = (jobId, areaId) => {
     };
   });
   const {state, moves} = useSketchEditor(opened.draft, unsaved?.typing);
+  const pictures = usePlanPictures(jobId, areaId);
   const draft = draftOf(state);
   const name = draft.name || freeName(areas, draft.surface);
   const hasChanges = areaId
@@ -59,7 +61,13 @@ export const useAreaSketch = (jobId, areaId) => {
     }
   }, [draft, typing, hasChanges, keep, opened]);
 
-  const leave = () => {
+  const leave = savedSketch => {
+    const {past, future} = state.history;
+    const drafts = [opened.start.from, ...past, draft, ...future];
+    pictures.deleteUnused(
+      drafts.map(each => each.sketch),
+      savedSketch,
+    );
     isOver.current = true;
     keep(undefined);
     navigation.goBack();
@@ -93,7 +101,7 @@ export const useAreaSketch = (jobId, areaId) => {
       notify(`${name} saved: ${areasText(final)}`, {
         tone: 'success',
       });
-      leave();
+      leave(final.sketch);
     }
   };
 
@@ -107,7 +115,7 @@ export const useAreaSketch = (jobId, areaId) => {
       danger: true,
     });
     if (isSure) {
-      leave();
+      leave(areas.find(area => area.id === areaId)?.sketch);
     }
   };
 
@@ -118,6 +126,7 @@ export const useAreaSketch = (jobId, areaId) => {
     state,
     moves,
     save,
+    storePicture: pictures.store,
     discard: hasChanges ? discard : null,
   };
 };

@@ -31,10 +31,8 @@ const ROOMY_HEADER = 360;
 const ROOMY_CANVAS = 700;
 
 export const AreaSketch = ({route: {params}}) => {
-  const {job, isMissing, name, state, moves, save, discard} = useAreaSketch(
-    params?.jobId,
-    params?.areaId,
-  );
+  const {job, isMissing, name, state, moves, save, discard, storePicture} =
+    useAreaSketch(params?.jobId, params?.areaId);
   const {width, height} = useWindowDimensions();
   const isWide = useIsWide();
   const isLarge = useIsLargeText();
@@ -108,6 +106,7 @@ export const AreaSketch = ({route: {params}}) => {
         state={state}
         moves={moves}
         discard={discard}
+        storePicture={storePicture}
         otherView={otherView}
       />
     </ScreenFrame>

@@ -10,6 +10,7 @@ import {
   PhotoTile,
   UploadNotice,
 } from '~components/Photos';
+import {sitePhotosOf} from '~core';
 import {useJobFile} from '~hooks/useBooks';
 
 export const JobPhotos = ({route}) => {
@@ -25,7 +26,7 @@ export const JobPhotos = ({route}) => {
       scroll={false}
       footer={<AddPhotos file={file} />}>
       <PhotoGrid
-        items={numberedPhotos(file.photos)}
+        items={numberedPhotos(sitePhotosOf(file))}
         renderTile={({id, ...tile}) => (
           <PhotoTile {...tile} onPress={() => setOpenId(id)} />
         )}

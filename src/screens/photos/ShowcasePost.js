@@ -20,12 +20,14 @@ import {PickSheet, PlaceSheet} from '~components/Showcase/ChoosingSheets';
 import {PostPicture} from '~components/Showcase/PostPicture';
 import {jobFields} from '~config/jobFields';
 import {showcaseLayoutOptions} from '~config/photoFields';
+import {sitePhotosOf} from '~core';
 import {useJobFile} from '~hooks/useBooks';
 import {useShowcase} from '~hooks/useShowcase';
 import {countOf} from '~utils/countOf';
 
 const Post = ({file}) => {
-  const {job, photos} = file;
+  const {job} = file;
+  const photos = sitePhotosOf(file);
   const post = useShowcase(file);
   const {layout, filled, picked, missing, isDrawn} = post;
   const [isPicking, setPicking] = useState(false);

@@ -7,16 +7,19 @@ import {
   boundsOverlap,
   clamp,
   pathThrough,
+  pictureOn,
   toGround,
   viewThrough,
 } from '~core/geometry/editor';
+import {fillOpacityOn, markedPointsOf} from './overPicture';
 import {dotsPath} from './paths';
 import {TrailMarks} from './PlanMarks';
+import {PlanPicture} from './PlanPicture';
 import {Ink} from './PlanShapes';
 
 const SIDE = 96;
 const LIFT = 100;
-const ENLARGED = 1.4;
+const ENLARGED = {drawing: 1.4, picture: 3};
 
 /**
  * The loupe's box, by its centre: above the finger, or beside it near the top of the
@@ -36,11 +39,13 @@ export const loupeBox = (finger, {width}) => {
 const MIDDLE = {x: SIDE / 2, y: SIDE / 2};
 const SPOT = dotsPath({scale: 1, x: 0, y: 0}, [MIDDLE], 4);
 
-export const Loupe = ({area, drag, scale}) => {
+export const Loupe = ({area, drag, scale, pictureUri}) => {
   const palette = usePalette();
   const {x, y} = drag.loupe;
-  const view = viewThrough(drag.point, MIDDLE, scale * ENLARGED);
-  const {points, features} = faceOf(area, area.faceId);
+  const face = faceOf(area, area.faceId);
+  const {points, features} = face;
+  const zoom = pictureUri ? ENLARGED.picture : ENLARGED.drawing;
+  const view = viewThrough(drag.point, MIDDLE, scale * zoom);
   const seen = boundsOf([
     toGround(view, {x: 0, y: 0}),
     toGround(view, {x: SIDE, y: SIDE}),
@@ -59,10 +64,16 @@ export const Loupe = ({area, drag, scale}) => {
           transform: [{translateX: x - MIDDLE.x}, {translateY: y - MIDDLE.y}],
         },
       ]}>
+      {pictureUri && (
+        <View style={styles.glass}>
+          <PlanPicture picture={pictureOn(face)} uri={pictureUri} view={view} />
+        </View>
+      )}
       <Svg width={SIDE} height={SIDE} style={styles.glass}>
         <Ink
           d={pathThrough(view, points, true)}
           fill="infoTint"
+          fillOpacity={fillOpacityOn(face)}
           stroke="text"
           width={2.5}
         />
@@ -76,8 +87,9 @@ export const Loupe = ({area, drag, scale}) => {
         {drag.isAiming && (
           <TrailMarks
             view={view}
-            points={area.trail?.points ?? []}
+            points={markedPointsOf(area, face)}
             aim={drag.point}
+            isMagnified
           />
         )}
         <Ink d={SPOT} fill="mark" />

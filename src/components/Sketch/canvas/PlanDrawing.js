@@ -11,6 +11,7 @@ import {
 } from '~core/geometry/editor';
 import {sizes} from '~theme';
 
+import {fillOpacityOn, markedPointsOf} from './overPicture';
 import {PlanLabels} from './PlanLabels';
 import {PlanMarks, TrailMarks} from './PlanMarks';
 import {Ink, PlanShapes} from './PlanShapes';
@@ -53,10 +54,14 @@ export const PlanDrawing = memo(({state, page, view, drag}) => {
   const finding = findingOn(face, lengthUnit);
   const faulty = faultyEdges(face, finding);
   const prefix = finding?.featureId ? `${finding.featureId}:` : '';
-  const points = draft.trail?.points ?? [];
+  const points = markedPointsOf(draft, face);
   return (
     <>
-      <PlanShapes plan={plan} isEdited={!drag} />
+      <PlanShapes
+        plan={plan}
+        isEdited={!drag}
+        fillOpacity={fillOpacityOn(face)}
+      />
       {drag?.guides && (
         <Ink d={linesPath(view, drag.guides)} stroke="mark" dashes="2 5" />
       )}

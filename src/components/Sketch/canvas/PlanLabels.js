@@ -7,6 +7,7 @@ import {faces} from '~theme';
 const LOOKS = {
   typed: {fill: 'selected', edge: 'selected', ink: 'onSelected'},
   workedOut: {fill: 'card', edge: 'text', ink: 'text'},
+  traced: {fill: 'card', edge: 'text', ink: 'text', dashes: '3 2'},
   drawn: {fill: 'card', edge: 'outline', ink: 'muted', dashes: '3 2'},
   // The selected cut-out's lengths are blue, like its outline.
   ownTyped: {fill: 'info', edge: 'info', ink: 'card'},

@@ -104,7 +104,7 @@ export const PlanMarks = ({
  * A shape that is being tapped out. Its first corner is circled once the shape can be
  * closed.
  */
-export const TrailMarks = ({view, points, aim}) => (
+export const TrailMarks = ({view, points, aim, isMagnified}) => (
   <>
     {points.length >= 3 && (
       <Ink
@@ -126,7 +126,11 @@ export const TrailMarks = ({view, points, aim}) => (
       width={2}
     />
     <Ink
-      d={dotsPath(view, [...points.slice(-1), ...(aim ? [aim] : [])], 7)}
+      d={dotsPath(
+        view,
+        [...points.slice(-1), ...(aim && !isMagnified ? [aim] : [])],
+        7,
+      )}
       fill="accent"
       stroke="text"
       width={2}

@@ -11,31 +11,35 @@ const LOOKS = {
 };
 
 /** A path in the palette's colours. It draws again only when its data changes. */
-export const Ink = memo(({d, fill, stroke, width = 1.5, dashes, testID}) => {
-  const palette = usePalette();
-  return d ? (
-    <Path
-      testID={testID}
-      d={d}
-      fill={fill ? palette[fill] : 'none'}
-      stroke={stroke ? palette[stroke] : 'none'}
-      strokeWidth={width}
-      strokeDasharray={dashes}
-      strokeLinejoin="round"
-      strokeLinecap="round"
-    />
-  ) : null;
-});
+export const Ink = memo(
+  ({d, fill, stroke, width = 1.5, dashes, fillOpacity, testID}) => {
+    const palette = usePalette();
+    return d ? (
+      <Path
+        testID={testID}
+        d={d}
+        fill={fill ? palette[fill] : 'none'}
+        fillOpacity={fillOpacity}
+        stroke={stroke ? palette[stroke] : 'none'}
+        strokeWidth={width}
+        strokeDasharray={dashes}
+        strokeLinejoin="round"
+        strokeLinecap="round"
+      />
+    ) : null;
+  },
+);
 
 const pathOf = ({features}, role) =>
   features.map(feature => (feature.role === role ? feature.path : '')).join('');
 
 /** The editor draws the outline's edges itself, each by its state. */
-export const PlanShapes = ({plan, lineWidth, isEdited}) => (
+export const PlanShapes = ({plan, lineWidth, isEdited, fillOpacity}) => (
   <>
     <Ink
       d={plan.outline}
       fill="infoTint"
+      fillOpacity={fillOpacity}
       testID={isEdited ? 'sketch-outline' : undefined}
     />
     {/* One by one, so that a later zone covers an earlier one's lines. */}

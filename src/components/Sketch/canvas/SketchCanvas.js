@@ -8,13 +8,16 @@ import {
   useIsCramped,
   useTextScale,
 } from '~components/Common';
-import {draftOf, faceIn} from '~core/geometry/editor';
+import {draftOf, faceIn, needsScale, pictureOn} from '~core/geometry/editor';
+import {useRecord} from '~hooks/useBooks';
+import {usePhotoUri} from '~hooks/usePictures';
 import {lettering} from '~theme';
 import {LiveFigures} from '../LiveFigures';
 import {CanvasTools, TOOLS_HEIGHT} from './CanvasTools';
 import {Loupe} from './Loupe';
 import {gridPath} from './paths';
 import {PlanDrawing} from './PlanDrawing';
+import {PlanPicture} from './PlanPicture';
 import {Ink} from './PlanShapes';
 import {TouchLayer} from './TouchLayer';
 import {useCanvas} from './useCanvas';
@@ -54,6 +57,8 @@ export const SketchCanvas = ({
     moves,
     page,
   );
+  const picture = pictureOn(faceIn(state));
+  const pictureUri = usePhotoUri(useRecord('photo', picture?.key));
   const grid = useMemo(() => gridPath(shownView, size), [shownView, size]);
 
   return (
@@ -70,12 +75,15 @@ export const SketchCanvas = ({
         testID="sketch-canvas"
         style={styles.canvas}
         onLayout={event => setSize(event.nativeEvent.layout)}>
+        {pictureUri && (
+          <PlanPicture picture={picture} uri={pictureUri} view={shownView} />
+        )}
         <Svg
           aria-hidden
           width={size.width}
           height={size.height}
           style={styles.paper}>
-          <Ink d={grid} stroke="border" width={1} />
+          {!pictureUri && <Ink d={grid} stroke="border" width={1} />}
           <G transform={transformBetween(view, shownView)}>
             <PlanDrawing {...{state, page, view, drag}} />
           </G>
@@ -88,7 +96,10 @@ export const SketchCanvas = ({
             <CanvasTools
               history={state.history}
               snap={state.snap}
-              showsSnap={isTracing || state.chosen?.kind === 'corner'}
+              showsSnap={
+                (isTracing && !needsScale(faceIn(state))) ||
+                state.chosen?.kind === 'corner'
+              }
               moves={moves}
             />
           </PinnedText>
@@ -98,6 +109,7 @@ export const SketchCanvas = ({
             area={drag.area ?? draftOf(state)}
             drag={drag}
             scale={view.scale}
+            pictureUri={pictureUri}
           />
         )}
       </View>

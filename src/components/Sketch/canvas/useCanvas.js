@@ -13,6 +13,7 @@ import {
   hitAt,
   minus,
   nextCorner,
+  pictureOn,
   toGround,
 } from '~core/geometry/editor';
 import {loupeBox} from './Loupe';
@@ -49,7 +50,8 @@ export const useCanvas = (state, moves, page) => {
     const at = toGround(view, finger);
     const options = {
       snap: state.snap,
-      reachM: (2 * SNAP_DISTANCE) / view.scale,
+      // Over a picture the finger is aimed at something, so it snaps less.
+      reachM: ((pictureOn(face) ? 0.5 : 2) * SNAP_DISTANCE) / view.scale,
       others: face.corners,
     };
     const corner = nextCorner(draft.trail?.points ?? [], at, options);

@@ -24,6 +24,7 @@ import {placeholderOf} from '../wording';
 
 const STATE_HINTS = {
   drawn: 'Only drawn',
+  traced: 'Traced from the picture',
   workedOut: 'Worked out from the others',
 };
 const ROLE_WORDS = {

@@ -18,6 +18,8 @@ import {Keypad} from './Keypad';
 import {Tool} from './ToolRow';
 import {undoTool} from './undoTool';
 
+const STATE_WORDS = {workedOut: 'worked out', traced: 'traced'};
+
 const captionOf = (measure, text, lengthUnit, keys) => {
   const {value} = parseLength(text, lengthUnit, measure.range);
   if (value !== undefined) {
@@ -25,9 +27,7 @@ const captionOf = (measure, text, lengthUnit, keys) => {
   }
   const place =
     keys.length > 1 && `${keys.indexOf(measure.key) + 1} of ${keys.length}`;
-  return (
-    (measure.state === 'workedOut' ? 'worked out' : measure.hint) || place || ''
-  );
+  return STATE_WORDS[measure.state] || measure.hint || place || '';
 };
 
 // With large text the tool shows only its icon, to leave room for the input.

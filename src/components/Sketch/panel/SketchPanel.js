@@ -2,9 +2,16 @@
 // at the side in a wide window.
 import {StyleSheet, View} from 'react-native';
 import {PinnedText, useFootRoom, usePalette} from '~components/Common';
-import {draftOf, faceIn, findingOn, measureIn} from '~core/geometry/editor';
+import {
+  draftOf,
+  faceIn,
+  findingOn,
+  measureIn,
+  pictureOn,
+} from '~core/geometry/editor';
 import {radius, space} from '~theme';
 import {LengthEntry} from './LengthEntry';
+import {pictureTools} from './pictureTools';
 import {Remark} from './Remark';
 import {StartTools} from './StartTools';
 import {ToolRow} from './ToolRow';
@@ -58,7 +65,9 @@ const Body = ({state, moves}) => {
       </>
     );
   }
-  if (!face.corners.length && !draft.trail) {
+  const isBlank = !face.corners.length && !draft.trail;
+  const picture = pictureOn(face);
+  if (isBlank && !picture) {
     return (
       <>
         <Remark text={START_HINT} {...remark} />
@@ -66,7 +75,9 @@ const Body = ({state, moves}) => {
       </>
     );
   }
-  const {hint, tools} = toolsFor(state, face, moves);
+  const {hint, tools} = isBlank
+    ? pictureTools(picture, moves)
+    : toolsFor(state, face, moves);
   return (
     <>
       {(remark || !state.isList) && <Remark text={hint} {...remark} />}

@@ -1,6 +1,7 @@
 // A blank drawing: floor or wall, and the shapes to start from.
+import ImageIcon from 'lucide-react-native/icons/image';
 import {StyleSheet, View} from 'react-native';
-import {Segments} from '~components/Common';
+import {Glyph, Segments} from '~components/Common';
 import {STARTING_SHAPES} from '~core/geometry/editor';
 import {space} from '~theme';
 import {PlanThumbnail} from '../PlanThumbnail';
@@ -26,17 +27,29 @@ export const StartTools = ({draft, moves}) => (
     <ToolRow
       key={draft.surface}
       scrolls
-      tools={Object.values(STARTING_SHAPES)
-        .filter(shape => shape.surfaces.includes(draft.surface))
-        .map(shape => ({
-          text: shape.name,
-          picture: <PlanThumbnail area={shape} width={48} height={42} />,
-          onPress: () => moves.startShape(shape.points),
-        }))}
+      tools={[
+        {
+          text: 'Trace a plan',
+          picture: (
+            <View style={styles.picture}>
+              <Glyph icon={ImageIcon} size={34} />
+            </View>
+          ),
+          onPress: () => moves.openSheet('trace'),
+        },
+        ...Object.values(STARTING_SHAPES)
+          .filter(shape => shape.surfaces.includes(draft.surface))
+          .map(shape => ({
+            text: shape.name,
+            picture: <PlanThumbnail area={shape} width={48} height={42} />,
+            onPress: () => moves.startShape(shape.points),
+          })),
+      ]}
     />
   </>
 );
 
 const styles = StyleSheet.create({
+  picture: {height: 42, justifyContent: 'center'},
   surface: {paddingHorizontal: space.sm, paddingBottom: space.xs},
 });

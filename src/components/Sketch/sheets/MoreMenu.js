@@ -1,10 +1,17 @@
 // The less common actions: naming, units, and starting again.
 import Eraser from 'lucide-react-native/icons/eraser';
+import ImageOff from 'lucide-react-native/icons/image-off';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Trash from 'lucide-react-native/icons/trash';
 import {MenuSheet} from '~components/Common';
-import {clearOutline, draftOf, removeDrawing} from '~core/geometry/editor';
+import {
+  clearOutline,
+  draftOf,
+  pictureOn,
+  removeDrawing,
+  removePicture,
+} from '~core/geometry/editor';
 import {usePreferences} from '~hooks/usePreferences';
 
 export const MoreMenu = ({face, state, moves, discard, otherView}) => {
@@ -25,6 +32,12 @@ export const MoreMenu = ({face, state, moves, discard, otherView}) => {
           icon: Ruler,
           label: isMetres ? 'Work in millimetres' : 'Work in metres',
           onPress: () => setPreference('lengthUnit', isMetres ? 'mm' : 'm'),
+        },
+        pictureOn(face) && {
+          icon: ImageOff,
+          label: 'Remove the picture',
+          subtitle: 'What was traced stays',
+          onPress: () => moves.rework(removePicture),
         },
         !face.floorEdge &&
           face.corners.length > 0 && {

@@ -6,6 +6,7 @@ import {MoreMenu} from './MoreMenu';
 import {NameSheet} from './NameSheet';
 import {PresetSheet} from './PresetSheet';
 import {ReshapeMenu} from './ReshapeMenu';
+import {TraceSheet} from './TraceSheet';
 import {WallsSheet} from './WallsSheet';
 
 const SHEETS = {
@@ -15,6 +16,7 @@ const SHEETS = {
   name: NameSheet,
   reshape: ReshapeMenu,
   subtract: PresetSheet,
+  trace: TraceSheet,
   walls: WallsSheet,
   zone: PresetSheet,
 };

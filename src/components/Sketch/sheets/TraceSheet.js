@@ -1,0 +1,48 @@
+// Chooses or photographs a plan to trace.
+import {useState} from 'react';
+import {Notice, Sheet, Words} from '~components/Common';
+import {CameraSheet} from '~components/Pictures/CameraSheet';
+import {PictureSources} from '~components/Pictures/PictureSources';
+import {addPicture} from '~core/geometry/editor';
+import {pickPictures} from '~native/picker';
+
+export const TraceSheet = ({moves, storePicture}) => {
+  const [problem, setProblem] = useState(null);
+  const trace = async picture => {
+    const key = picture && (await storePicture(picture));
+    if (key) {
+      moves.closeSheet();
+      moves.rework(addPicture, {...picture, key});
+    }
+  };
+  const choose = () =>
+    pickPictures().then(
+      ([picture]) => trace(picture),
+      error => setProblem(error.message),
+    );
+  const viewfinder = close => (
+    <CameraSheet
+      title="Photograph the plan"
+      subtitle="Hold the phone flat above it"
+      onPicture={picture => {
+        close();
+        return trace(picture);
+      }}
+      onClose={close}
+    />
+  );
+  return (
+    <Sheet title="Trace a plan" onClose={moves.closeSheet}>
+      <Words tone="muted">
+        Use a photo or screenshot of a scale drawing. You mark one length that
+        you know, and then tap the corners. The customer does not see it.
+      </Words>
+      <PictureSources
+        noun="a plan"
+        onLibrary={choose}
+        viewfinder={viewfinder}
+      />
+      {problem ? <Notice tone="error" text={problem} /> : null}
+    </Sheet>
+  );
+};

@@ -1,7 +1,7 @@
 // From a draft quote to the customer's answer, and all that can go wrong on the way.
 import assert from 'node:assert/strict';
 import {rectanglePoints} from '../core/index.js';
-import {EXTRAS} from '../core/workflow/quotes/testing/extras.js';
+import {EXTRAS, HEATING} from '../core/workflow/quotes/testing/extras.js';
 import {seedBathroom} from '../server/printing/testing/seedBathroom.js';
 import {faultsInFit, looksRight, setTextSize} from './steps/looks.js';
 import {
@@ -213,5 +213,54 @@ journey(
     await phone.tap(/^En suite/);
     await phone.see('Zoë Example · En suite');
     await phone.see('£2,324.42');
+  },
+);
+
+/** How far from the left each of `parts` is drawn, within one element's text. */
+const leftEdgesOf = (locator, parts) =>
+  locator.evaluate((element, wanted) => {
+    const [node] = element.childNodes;
+    return wanted.map(part => {
+      const range = element.ownerDocument.createRange();
+      range.setStart(node, node.data.indexOf(part));
+      range.setEnd(node, node.data.indexOf(part) + part.length);
+      return range.getBoundingClientRect().left;
+    });
+  }, parts);
+
+journey(
+  'with six extras the total is shown before it binds, and a Hebrew name leaves the figures in order',
+  async stage => {
+    const more = [1, 2, 3].map(at => ({
+      ...HEATING,
+      id: `rail-${at}`,
+      description: `Towel rail ${at}`,
+    }));
+    const {account, phone, quoteId} = await openBathroom(
+      stage,
+      async (me, job) => {
+        await me.change('quote', job.quoteId, {lines: [...EXTRAS, ...more]});
+        await me.change('customer', job.customerId, {name: 'שרה'});
+        await me.change('job', job.jobId, {title: '12 High Street'});
+      },
+    );
+    const [name, number] = await leftEdgesOf(
+      phone.text(/שרה.*12 High/).first(),
+      ['שרה', '12'],
+    );
+    assert.ok(name < number);
+
+    const {link} = await account.send('quote', quoteId);
+    const customer = await openAsCustomer(stage.open, `${link}/`);
+    await customer.page.getByRole('checkbox', {name: 'Towel rail 3'}).check();
+    await customer.fill('Your full name', 'Sarah Example');
+    await customer.tap('Accept quote');
+    await customer.see('Check your total');
+    assert.deepEqual(await account.records('decision'), []);
+    await customer.tap('Accept for £2,670.62');
+    await customer.see('Accepted. Thank you.');
+    assert.deepEqual((await account.records('decision'))[0].extraIds, [
+      'rail-3',
+    ]);
   },
 );

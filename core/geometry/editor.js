@@ -1,4 +1,7 @@
 // What the sketch screen needs in addition to the exports of index.js.
+export {VIEWPOINTS} from './cutaway/camera.js';
+export {paintOfShape} from './cutaway/cutawaySvg.js';
+export * from './cutaway/layOutCutaway.js';
 export {featureOn} from './editing/changes.js';
 export {dragCorner, dragEdge} from './editing/dragging.js';
 export * from './editing/drawings.js';

@@ -1,3 +1,4 @@
+export {cutawaySvg} from './cutaway/cutawaySvg.js';
 export {
   netAreaOf,
   netRegionOf,

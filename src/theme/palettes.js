@@ -36,6 +36,8 @@ export const lightPalette = {
   warningTint: '#FEF0E1',
   error: '#B91C1C',
   errorTint: '#FDE9E9',
+  tile: '#B5D3F5',
+  secondTile: '#F8C795',
 };
 
 export const darkPalette = {
@@ -62,6 +64,8 @@ export const darkPalette = {
   warningTint: '#48301A',
   error: '#FCA5A5',
   errorTint: '#4C2229',
+  tile: '#2F6099',
+  secondTile: '#9A6230',
 };
 
 /** The background colour for a tone: 'neutral', 'info', 'success', 'warning' or 'error'. */

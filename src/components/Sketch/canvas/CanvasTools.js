@@ -1,4 +1,5 @@
 // The buttons along the foot of the canvas, where a thumb rests.
+import Cube from 'lucide-react-native/icons/box';
 import Redo from 'lucide-react-native/icons/redo-2';
 import Scan from 'lucide-react-native/icons/scan';
 import Undo from 'lucide-react-native/icons/undo-2';
@@ -15,45 +16,54 @@ const SNAPS = [
   {value: 0, label: 'Free'},
 ];
 
-export const CanvasTools = memo(({history, snap, showsSnap, moves}) => {
-  const palette = usePalette();
-  const raised = [
-    styles.group,
-    {backgroundColor: palette.card, boxShadow: palette.shadow},
-  ];
-  return (
-    <View style={styles.tools}>
-      <View style={raised}>
-        <IconButton
-          repeats
-          icon={Undo}
-          label="Undo"
-          disabled={!history.past.length}
-          onPress={moves.undo}
-        />
-        <IconButton
-          repeats
-          icon={Redo}
-          label="Redo"
-          disabled={!history.future.length}
-          onPress={moves.redo}
-        />
+export const CanvasTools = memo(
+  ({history, snap, showsSnap, hasRoom, moves}) => {
+    const palette = usePalette();
+    const raised = [
+      styles.group,
+      {backgroundColor: palette.card, boxShadow: palette.shadow},
+    ];
+    return (
+      <View style={styles.tools}>
+        <View style={raised}>
+          <IconButton
+            repeats
+            icon={Undo}
+            label="Undo"
+            disabled={!history.past.length}
+            onPress={moves.undo}
+          />
+          <IconButton
+            repeats
+            icon={Redo}
+            label="Redo"
+            disabled={!history.future.length}
+            onPress={moves.redo}
+          />
+        </View>
+        {showsSnap && (
+          <Segments
+            hugs
+            label="Snap"
+            options={SNAPS}
+            value={snap}
+            onChange={moves.setSnap}
+          />
+        )}
+        <View style={raised}>
+          {hasRoom && !showsSnap && (
+            <IconButton
+              icon={Cube}
+              label="See the room"
+              onPress={() => moves.openSheet('cutaway')}
+            />
+          )}
+          <IconButton icon={Scan} label="Fit to screen" onPress={moves.refit} />
+        </View>
       </View>
-      {showsSnap && (
-        <Segments
-          hugs
-          label="Snap"
-          options={SNAPS}
-          value={snap}
-          onChange={moves.setSnap}
-        />
-      )}
-      <View style={raised}>
-        <IconButton icon={Scan} label="Fit to screen" onPress={moves.refit} />
-      </View>
-    </View>
-  );
-});
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   tools: {

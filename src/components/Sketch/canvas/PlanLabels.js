@@ -12,6 +12,7 @@ const LOOKS = {
   // The selected cut-out's lengths are blue, like its outline.
   ownTyped: {fill: 'info', edge: 'info', ink: 'card'},
   ownLoose: {fill: 'card', edge: 'info', ink: 'info', dashes: '3 2'},
+  wallName: {fill: 'card', edge: 'outline', ink: 'text'},
   focus: {fill: 'accent', edge: 'accent', ink: 'onAccent'},
   fault: {fill: 'errorTint', edge: 'error', ink: 'error'},
 };
@@ -78,6 +79,9 @@ const Label = memo(({name, x, y, ...wording}) => (
 ));
 
 const lookOf = (kind, state) => {
+  if (kind === 'wall') {
+    return 'wallName';
+  }
   if (kind !== 'size' && kind !== 'gap') {
     return state;
   }

@@ -8,6 +8,7 @@ import {
   useIsCramped,
   useTextScale,
 } from '~components/Common';
+import {faceOf} from '~core';
 import {draftOf, faceIn, needsScale, pictureOn} from '~core/geometry/editor';
 import {useRecord} from '~hooks/useBooks';
 import {usePhotoUri} from '~hooks/usePictures';
@@ -99,6 +100,10 @@ export const SketchCanvas = ({
               showsSnap={
                 (isTracing && !needsScale(faceIn(state))) ||
                 state.chosen?.kind === 'corner'
+              }
+              hasRoom={
+                draftOf(state).surface === 'floor' &&
+                !faceOf(draftOf(state)).fault
               }
               moves={moves}
             />

@@ -1,5 +1,6 @@
 // Whichever of the sketch's sheets is open.
 import {faceIn} from '~core/geometry/editor';
+import {CutawaySheet} from './CutawaySheet';
 import {DiagonalSheet} from './DiagonalSheet';
 import {FeatureSheet} from './FeatureSheet';
 import {MoreMenu} from './MoreMenu';
@@ -10,6 +11,7 @@ import {TraceSheet} from './TraceSheet';
 import {WallsSheet} from './WallsSheet';
 
 const SHEETS = {
+  cutaway: CutawaySheet,
   diagonal: DiagonalSheet,
   feature: FeatureSheet,
   more: MoreMenu,

@@ -60,6 +60,8 @@ journey(
     await looksRight(phone);
 
     await phone.tap('Mark started');
+    await phone.see('Have they asked you to start?');
+    await phone.tap('Mark started');
     await phone.tap('Mark complete');
     await createInvoice(phone);
     await seeTotal(phone, 'Total', '£1,858.96');

@@ -48,11 +48,11 @@ const walkOnTablet = async phone => {
   await phone.tap('Back');
 
   await phone.tap(/^Kitchen$/);
-  await seeInSecondHalf(/^Subtract$/);
+  await seeInSecondHalf(/^Add$/);
   await phone.field('Wall AB').waitFor();
   const canvas = await phone.page.getByTestId('sketch-canvas').boundingBox();
   assert.ok(canvas.width === TABLET.width && canvas.height > 500);
-  await assertDoubles(phone, [/^Subtract$/, 'Net area']);
+  await assertDoubles(phone, [/^Add$/, 'Net area']);
   await phone.tap('Lengths');
   await assertDoubles(phone, [/^7$/, /^mm$/, /^Next$/]);
 };

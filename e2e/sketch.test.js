@@ -141,7 +141,7 @@ journey(
     await phone.tap('Done');
 
     await phone.tap('Walls');
-    await phone.fill('Tiling height', '2350mm');
+    await phone.fill('Ceiling height', '2350mm');
     await phone.tap('Tile 4 walls');
     await subtract(phone, 'Niche');
     await phone.tap('Wall BC');
@@ -232,7 +232,7 @@ journey(
     await phone.tap('Undo');
 
     const addTwoSockets = async () => {
-      for (const name of ['Subtract', 'Socket', 'Done', 'Copy', 'Done']) {
+      for (const name of ['Add', 'Socket', 'Done', 'Copy', 'Done']) {
         await phone.tap(name);
       }
     };

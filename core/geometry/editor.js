@@ -39,11 +39,17 @@ export {blankSketch, sketchOf} from './sketch/blank.js';
 export {
   adjustmentsOn,
   areaFieldsOf,
+  faceOf,
   netM2Of,
   sketchFaultOf,
   unmeasuredOf,
+  wallsOn,
 } from './sketch/faces.js';
-export {FEATURE_KINDS, shapeOfFeature} from './sketch/featureKinds.js';
+export {
+  FEATURE_KINDS,
+  kindOfFeature,
+  shapeOfFeature,
+} from './sketch/featureKinds.js';
 export {findingOn} from './sketch/findings.js';
 export {
   needsScale,
@@ -51,5 +57,24 @@ export {
   pictureKeysOf,
   pictureOn,
 } from './sketch/picture.js';
-export {LONGEST_FEATURE_NAME} from './sketch/schema.js';
+export {
+  HIGHEST_SKIRTING_M,
+  HIGHEST_STEP_M,
+  LONGEST_FEATURE_NAME,
+  MOST_ROOMS_ALIKE,
+  MOST_STEPS,
+  SMALLEST_FEATURE_M,
+  THICKEST_WALL_M,
+} from './sketch/schema.js';
 export {between, clamp, distance, minus} from './vectors.js';
+export {describeDrawing, switchRuns} from './editing/room.js';
+export {runAt, runLinesOn} from './plan/roomMarks.js';
+export {
+  ceilingOf,
+  predatesCeilings,
+  sketchOptionsOf,
+  tiledWallsOf,
+} from './sketch/defaults.js';
+export {isOpening, openingsOf} from './sketch/openings.js';
+export {lengthOn, RUN_KINDS, runsOf} from './sketch/runs/index.js';
+export {isSolidTiled, solidsOn} from './sketch/solids.js';

@@ -27,7 +27,7 @@ export const walkLengths = async (phone, lengths) => {
 
 /** Drops a preset, such as 'Bath', and types its measures in the keypad's order. */
 export const subtract = async (phone, preset, lengths = [null]) => {
-  await phone.tap('Subtract');
+  await phone.tap('Add');
   await phone.tap(preset);
   await walkLengths(phone, lengths);
   await phone.tap('Done');

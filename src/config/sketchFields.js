@@ -1,6 +1,6 @@
 // The small forms of the Area Sketch.
 import * as z from 'zod';
-import {lengthFigure, parseLength, RECORD_TYPES} from '~core';
+import {RECORD_TYPES} from '~core';
 import {LONGEST_FEATURE_NAME} from '~core/geometry/editor';
 
 export const ROOM_NAMES = [
@@ -63,15 +63,3 @@ export const featureFields = {
     hint: 'Off, the reveal has three sides.',
   },
 };
-
-export const tilingHeightFields = lengthUnit => ({
-  heightM: {
-    label: 'Tiling height',
-    kind: 'amount',
-    signed: true,
-    suffix: lengthUnit,
-    hint: 'Each wall can be given its own afterwards.',
-    parse: text => parseLength(text, lengthUnit),
-    format: heightM => lengthFigure(heightM, lengthUnit),
-  },
-});

@@ -1,5 +1,6 @@
 // One floor or wall, drawn to scale with its tiles, cut-outs and lengths.
 import {layOutPlan} from '../../geometry/plan/layOutPlan.js';
+import {extentOf} from '../../geometry/plan/roomMarks.js';
 import {pathThrough, viewThrough} from '../../geometry/plan/view.js';
 import {centreOf} from '../../geometry/polygons.js';
 import {isFeatureZone} from '../../geometry/sketch/zones.js';
@@ -20,16 +21,18 @@ export const zoneColoursOf = zone =>
     : {fill: 'tint', joint: 'wash'};
 
 /** The largest scale at which every one of `faces` fits a box. */
-export const scaleFitting = (faces, {width, height}) =>
+export const scaleFitting = (area, faces, {width, height}) =>
   Math.min(
-    ...faces.flatMap(({bounds}) => [
-      (width - 2 * MARGIN.x) / bounds.width,
-      (height - 2 * MARGIN.y) / bounds.height,
-    ]),
+    ...faces
+      .map(face => extentOf(area, face))
+      .flatMap(bounds => [
+        (width - 2 * MARGIN.x) / bounds.width,
+        (height - 2 * MARGIN.y) / bounds.height,
+      ]),
   );
 
-export const drawnHeightOf = (face, scale) =>
-  Math.ceil(Math.max(face.bounds.height * scale, 30)) + 2 * MARGIN.y;
+export const drawnHeightOf = (area, face, scale) =>
+  Math.ceil(Math.max(extentOf(area, face).height * scale, 30)) + 2 * MARGIN.y;
 
 const filled = (path, colour) =>
   markup`<path d="${path}" style="fill:var(--${colour})"/>`;
@@ -75,7 +78,7 @@ export const planDrawingOf = (
   {width, height, scale},
 ) => {
   const view = viewThrough(
-    centreOf(face.bounds),
+    centreOf(extentOf(area, face)),
     {x: width / 2, y: height / 2},
     scale,
   );
@@ -101,7 +104,11 @@ export const planDrawingOf = (
     markup`<g stroke-dasharray="3 3">${ruled(plan.spans, 'muted', 0.6)}</g>`,
     labels.filter(({kind}) => kind === 'name').map(backingOf),
     fittings.map(outlineOf),
-    ruled(plan.outline, 'ink', 1.6),
+    ruled(plan.steps, 'ink', 0.8),
+    ruled(plan.border + plan.rooms, 'ink', 1.6),
+    [plan.doors, plan.windows].map(
+      path => path && [filled(path, 'paper'), ruled(path, 'ink', 0.6)],
+    ),
     ruled(plan.leaders, 'muted', 0.5),
     labels.filter(({kind}) => kind === 'diagonal').map(backingOf),
     labels.map(labelOf),

@@ -49,7 +49,7 @@ const keyEntryOf = zone =>
       stack([
         text(
           'strong',
-          `${tidyLines(zone.name, 1)}, ${formatArea(zone.areaM2)}`,
+          `${tidyLines(zone.name, 1)}${zone.count > 1 ? ` × ${zone.count}` : ''}, ${formatArea(zone.areaM2)}`,
         ),
         text('small', tidyLines(zone.tileName, 1), {ink: 'muted'}),
         zone.tiling &&
@@ -83,7 +83,7 @@ const wallBlocks = (plan, walls, firstScale, {paper, width: column}) => {
   const width = paper ? Math.floor((column - GAP) / 2) : PHONE_WIDTH;
   const scale = Math.min(
     firstScale,
-    scaleFitting(walls, {width, height: WALL_HEIGHT}),
+    scaleFitting(plan.area, walls, {width, height: WALL_HEIGHT}),
   );
   const carry = [
     text('strong', `${tidyLines(plan.area.name, 1) || 'Plan'}, continued`),
@@ -93,7 +93,9 @@ const wallBlocks = (plan, walls, firstScale, {paper, width: column}) => {
       return [];
     }
     const pair = walls.slice(at, at + 2);
-    const height = Math.max(...pair.map(face => drawnHeightOf(face, scale)));
+    const height = Math.max(
+      ...pair.map(face => drawnHeightOf(plan.area, face, scale)),
+    );
     const drawings = pair.map(face =>
       captioned(plan, face, {width, height, scale}),
     );
@@ -126,8 +128,8 @@ const areaBlocks = (
   );
   const plan = {area, zones, lengthUnit};
   const width = setting.paper ? setting.width - KEY_WIDTH - GAP : PHONE_WIDTH;
-  const scale = scaleFitting([first], {width, height: FIRST_HEIGHT});
-  const size = {width, scale, height: drawnHeightOf(first, scale)};
+  const scale = scaleFitting(area, [first], {width, height: FIRST_HEIGHT});
+  const size = {width, scale, height: drawnHeightOf(area, first, scale)};
   const drawing = captioned(plan, first, size, walls.length === 0);
   const entries = zones.map(keyEntryOf);
   const key = stack(

@@ -31,6 +31,8 @@ export const openEditor = draft => ({
   entry: null,
   // Text that is typed but not yet applied, by measure key: {text, problem, offers}.
   typing: {},
+  // The floor to go back to, while a door or window that was reached from it is chosen.
+  planId: null,
   note: null,
   sheet: null,
   isList: false,

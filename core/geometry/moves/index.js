@@ -1,6 +1,7 @@
 // Every move that the sketch screen can make, by name.
 import * as drawingMoves from './drawingMoves.js';
 import {refit, say} from './editorState.js';
+import * as roomMoves from './roomMoves.js';
 import * as toolMoves from './toolMoves.js';
 import {
   closeKeypad,
@@ -15,6 +16,7 @@ import {
 
 export const EDITOR_MOVES = {
   ...drawingMoves,
+  ...roomMoves,
   ...toolMoves,
   ...{refit, say},
   ...{openKeypad, closeKeypad, pressKey, walkOn},

@@ -5,7 +5,8 @@ import {featureMeasures} from '../editing/featureMeasures.js';
 import {addFeature} from '../editing/features.js';
 import {redoStep, undoStep} from '../editing/history.js';
 import {releaseMeasures} from '../editing/measures.js';
-import {facesOf} from '../sketch/faces.js';
+import {tiledWallsOf} from '../sketch/defaults.js';
+import {faceOf, wallsOn} from '../sketch/faces.js';
 import {
   atRest,
   draftOf,
@@ -70,6 +71,7 @@ export const showList = afterTyping((state, isList) =>
 export const showFace = afterTyping((state, faceId) =>
   refit({
     ...atRest(state),
+    planId: null,
     history: {
       ...state.history,
       present: {...draftOf(state), faceId, trail: null},
@@ -97,11 +99,21 @@ export const dropFeature = (state, kind) => {
   return dropped.chosen ? sizeFeature(dropped) : dropped;
 };
 
-export const tileWalls = (state, edgeIds, heightM) => {
-  const {sketch} = raiseWalls(draftOf(state).sketch, edgeIds, heightM);
-  const faces = facesOf({...draftOf(state), sketch});
-  const shown = faces.find(face => face.floorEdge) ?? faces[0];
-  return take(state, {sketch, faceId: shown.id});
+/** Tiles the walls on `edgeIds` of one floor, and leaves other floors' walls as they are. */
+export const tileWalls = (state, floor, edgeIds, {heightM, ceilingM}) => {
+  const before = draftOf(state).sketch;
+  const elsewhere = tiledWallsOf(before)
+    .map(wall => wall.edgeId)
+    .filter(id => !floor.edges.some(edge => edge.id === id));
+  const {sketch} = raiseWalls(
+    {...before, ceilingM},
+    [...elsewhere, ...edgeIds],
+    heightM,
+  );
+  const shown = wallsOn({sketch}, faceOf({sketch}, floor.id)).find(
+    wall => wall.isTiled,
+  );
+  return take({...state, planId: null}, {sketch, faceId: (shown ?? floor).id});
 };
 
 export const release = (state, keys) =>

@@ -11,6 +11,7 @@ import {
   placeCornerLetters,
   placeDimensions,
   placeFeatureName,
+  placeRoomName,
 } from './labels.js';
 import {boxAround, linesPath, toPage} from './view.js';
 
@@ -52,7 +53,7 @@ const dimensionsOf = (face, chosen, changedSince) => [
   ...(chosen ? gapDimensions(face, chosen) : []),
 ];
 
-export const labelFace = (face, page, options) => {
+export const labelFace = (face, page, options, roomNames) => {
   const {focusKey, featureId, changedSince, taken = []} = options;
   const sheet = {...page, isCrowded: face.edges.length > CROWDED};
   const chosen = face.features.find(feature => feature.id === featureId);
@@ -75,6 +76,7 @@ export const labelFace = (face, page, options) => {
     face.features.forEach(feature =>
       placeFeatureName(board, sheet, face, feature, feature !== chosen),
     );
+    roomNames().forEach(name => placeRoomName(board, sheet, name));
   }
   // A diagonal is long and has many places for its label, so it goes last.
   leftOut.push(...place(each => !isFocus(each) && isDiagonal(each)));

@@ -146,7 +146,10 @@ export const placeFeatureName = (board, sheet, face, feature, hasSize) => {
     return null;
   }
   const text = shortened(feature.name);
-  const detail = hasSize ? featureSizeText(feature, lengthUnit) : null;
+  const detail =
+    hasSize && !(feature.isFromFloor && feature.role === 'zone')
+      ? featureSizeText(feature, lengthUnit)
+      : null;
   const size = labelSize(fontSize * 0.9, text, detail);
   const {width: across, height: down} = boxAround(view, feature.points);
   // A name that would cover a small thing goes beside it.
@@ -167,5 +170,25 @@ export const placeFeatureName = (board, sheet, face, feature, hasSize) => {
   const placed = board.place(label, size, spots.length, i => spots[i]);
   return (
     placed ?? (detail && placeFeatureName(board, sheet, face, feature, false))
+  );
+};
+
+const DOWN = {x: 0, y: 1};
+
+/** A room's name goes about its middle, and a door's just inside the room, or else outside. */
+export const placeRoomName = (board, sheet, {key, text: name, at, away}) => {
+  const anchor = toPage(sheet.view, at);
+  const text = shortened(name);
+  const size = labelSize(sheet.fontSize * 0.9, text);
+  const {x, y} = away ?? DOWN;
+  const step = Math.abs(x) * size.width + Math.abs(y) * size.height;
+  const reaches = away
+    ? [step / 2 + 5, -step / 2 - 5]
+    : [0, 1, -1, 2, -2, 3].map(rows => rows * (step + 2));
+  return (
+    isOnPage(anchor, sheet) &&
+    board.place({key, kind: 'name', text}, size, reaches.length, i =>
+      stepFrom(anchor, {x, y}, reaches[i]),
+    )
   );
 };

@@ -129,7 +129,11 @@ export const featuresFromFloor = (floor, edge, heightM, ceilingM) =>
         return [
           hidesM > 0 && standing('box', 'hidden', hidesM, {name: feature.name}),
           feature.tilesBehind &&
-            standing('panel', 'behind', ceilingM, zoneBehind(feature)),
+            standing('panel', 'behind', ceilingM, {
+              ...zoneBehind(feature),
+              // Its name goes high up, clear of the bath and of the top of the tiling.
+              y: heightM - 0.8 * ceilingM,
+            }),
         ].filter(Boolean);
       },
     );

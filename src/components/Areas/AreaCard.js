@@ -4,7 +4,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
 import Trash from 'lucide-react-native/icons/trash';
 import {useState} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {
   ActionButton,
   Card,
@@ -15,7 +15,7 @@ import {
   useIsLargeText,
   Words,
 } from '~components/Common';
-import {PlanThumbnail} from '~components/Sketch';
+import {lengthsText, PlanThumbnail} from '~components/Sketch';
 import {formatArea, isZonePriced, zonesOf} from '~core';
 import {unmeasuredOf} from '~core/geometry/editor';
 import {useAreaActions} from '~hooks/useAreaActions';
@@ -33,13 +33,18 @@ const subtitleOf = (area, hasUnsavedWork) => {
   return area.room === area.name ? null : area.room;
 };
 
-const ZoneLine = ({zone, label, isPriced, onPress}) => (
+const ZoneLine = ({zone, lengths, label, isPriced, onPress}) => (
   <Row wrap spread style={styles.zone}>
-    <Words
-      numberOfLines={2}
-      style={[styles.zoneName, useIsLargeText() && styles.alone]}>
-      {zone.name}
-    </Words>
+    <View style={[styles.zoneName, useIsLargeText() && styles.alone]}>
+      <Words numberOfLines={2}>
+        {zone.count > 1 ? `${zone.name} × ${zone.count}` : zone.name}
+      </Words>
+      {lengths ? (
+        <Words variant="small" tone="muted">
+          {lengths}
+        </Words>
+      ) : null}
+    </View>
     <Words variant="strong">{formatArea(zone.areaM2)}</Words>
     <ActionButton
       kind={isPriced ? 'quiet' : 'second'}
@@ -79,6 +84,7 @@ export const AreaCard = ({area, file}) => {
           <ZoneLine
             key={zone.id}
             zone={zone}
+            lengths={lengthsText([zone])}
             label={zones.length > 1 ? `${name}: ${zone.name}` : name}
             isPriced={isZonePriced(file, {areaId: area.id, zoneId: zone.id})}
             onPress={() => price(zone.id)}

@@ -5,13 +5,18 @@ import {faceOf, facesOf} from '~core';
 import {pictureOn} from '~core/geometry/editor';
 
 export const FaceTabs = ({draft, moves, offersNames}) => {
-  const faces = facesOf(draft);
+  const shown = faceOf(draft, draft.faceId);
+  // A wall that only carries a door is reached from the plan, and has a tab while it is open.
+  const drawn = facesOf(draft).filter(face => face.isTiled || face.grossM2 > 0);
+  const faces = drawn.some(face => face.id === shown.id)
+    ? drawn
+    : [...drawn, shown];
   if (faces.length > 1) {
     return (
       <FilterChips
         label="Drawing"
         options={faces.map(face => ({value: face.id, label: face.name}))}
-        value={faceOf(draft, draft.faceId).id}
+        value={shown.id}
         onChange={moves.showFace}
       />
     );

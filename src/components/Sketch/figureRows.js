@@ -5,14 +5,23 @@ import {
   formatLength,
   formatQuantity,
   roundArea,
+  zonesOf,
 } from '~core';
-import {adjustmentsOn, netM2Of} from '~core/geometry/editor';
+import {adjustmentsOn, netM2Of, solidsOn} from '~core/geometry/editor';
 import {netAreaText} from './wording';
 
 const figureOf = areaM2 => formatQuantity(roundArea(areaM2), 'm2');
 const signOf = sign => (sign < 0 ? '−' : '+');
 
-export const headlineOf = ({sketch}, face) => {
+export const headlineOf = (area, face) => {
+  const {sketch} = area;
+  if (face.stored.stairs && !face.fault) {
+    const {count, areaM2} = zonesOf(area)[0];
+    return {
+      label: 'Treads and risers',
+      value: formatArea(roundArea(areaM2 / count)),
+    };
+  }
   const isAlone = sketch.faces.length + sketch.walls.length === 1;
   const name = isAlone ? 'Net area' : face.name;
   const doubt = ['drawn', 'traced'].find(state =>
@@ -25,10 +34,13 @@ export const headlineOf = ({sketch}, face) => {
 };
 
 const allWallsOf = (area, face) => {
-  const walls =
-    face.surface === 'wall'
-      ? facesOf(area).filter(each => each.surface === 'wall')
-      : [];
+  const faces = face.surface === 'wall' ? facesOf(area) : [];
+  const walls = [
+    ...faces.filter(each => each.surface === 'wall' && each.grossM2 > 0),
+    ...faces
+      .flatMap(each => solidsOn(area, each))
+      .map(solid => ({netM2: solid.areaM2})),
+  ];
   return walls.length > 1
     ? [{key: 'walls', label: 'All walls', value: formatArea(netM2Of(walls))}]
     : [];
@@ -41,7 +53,9 @@ const perimeterOf = ({perimeterM}, lengthUnit) => ({
 });
 
 const sumOf = (adjustments, sign, label) => {
-  const parts = adjustments.filter(part => part.sign === sign);
+  const parts = adjustments.filter(
+    part => part.sign === sign && part.areaM2 > 0,
+  );
   const areaM2 = parts.reduce((sum, part) => sum + part.areaM2, 0);
   return parts.length
     ? [{key: label, label, value: signOf(sign) + figureOf(areaM2)}]
@@ -75,7 +89,10 @@ export const workingOf = (area, face, lengthUnit) => {
   return [
     [
       perimeterOf(face, lengthUnit),
-      rowOf({name: 'Gross', areaM2: face.grossM2}),
+      rowOf({
+        name: face.stored.stairs ? 'Treads' : 'Gross',
+        areaM2: face.grossM2,
+      }),
       ...adjustmentsOn(face).map(rowOf),
       headlineOf(area, face),
     ],
@@ -83,6 +100,11 @@ export const workingOf = (area, face, lengthUnit) => {
       ...face.zoneShares.map(zone =>
         rowOf({...zone, name: `Of which ${zone.name}`}),
       ),
+      ...solidsOn(area, face)
+        .filter(solid => solid.areaM2 > 0)
+        .map(({feature, areaM2}) =>
+          rowOf({name: `${feature.name}, tiled with the walls`, areaM2}),
+        ),
       ...allWallsOf(area, face),
     ],
   ].filter(rows => rows.length);

@@ -5,4 +5,4 @@ export * from './LiveFigures';
 export * from './panel/SketchPanel';
 export * from './PlanThumbnail';
 export * from './sheets/SketchSheet';
-export {netAreaText} from './wording';
+export {lengthsText, netAreaText} from './wording';

@@ -76,7 +76,7 @@ test('an L is tapped out, kept through a restart, cut and saved', async () => {
   await openJob();
   await tap(/Unfinished sketch/);
   await see('11.00 m²');
-  await tap('Subtract');
+  await tap('Add');
   await tap('Draw a shape');
   await tapAt([300, 200], [380, 200], [380, 280]);
   await tap('Close shape');
@@ -121,7 +121,7 @@ test('every length and cut-out can be edited from the list', async () => {
   await tap('Tile 3 walls');
   await fill('Height of wall AB', '1200');
   await see('20.40 m²');
-  await tap('Zone');
+  await tap('Add');
   await tap('Feature strip');
   await tap('Details');
   await tap('Run it round every wall');

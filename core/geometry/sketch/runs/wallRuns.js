@@ -98,7 +98,10 @@ const edgeBetween = (face, facing, ceilingY) => (inside, beyond) => {
     edge = {
       kind: 'trim',
       key: own ? `${patch.zoneId}-${facing}` : facing,
-      words: `${own ? `${patch.name.toLowerCase()}, ` : ''}${EDGE_WORDS[facing]}`,
+      words: EDGE_WORDS[facing],
+      ...(own && {
+        name: `${patch.name}: ${EDGE_WORDS[facing]} on ${face.floorEdge?.name ?? face.name}`,
+      }),
       // A wall sketched alone does not say what its ends meet, or whether a slope is a ceiling.
       isUsual:
         Boolean(face.floorEdge) ||
@@ -156,7 +159,7 @@ export const wallPiecesOf = (face, sketch) => {
       .map(({value: {key, words, ...edge}, ...stretch}) => ({
         ...edge,
         key: `${face.id}:${key}`,
-        name: `${face.name}: ${words}`,
+        name: edge.name ?? `${face.name}: ${words}`,
         lengthM: stretch.lengthM,
         lines: linesOf(face, stretch),
       })),

@@ -8,6 +8,8 @@ import {
   findingOn,
   linesPath,
   measureIn,
+  runLinesOn,
+  runsOf,
 } from '~core/geometry/editor';
 import {sizes} from '~theme';
 
@@ -15,8 +17,12 @@ import {fillOpacityOn, markedPointsOf} from './overPicture';
 import {PlanLabels} from './PlanLabels';
 import {PlanMarks, TrailMarks} from './PlanMarks';
 import {Ink, PlanShapes} from './PlanShapes';
+import {OpeningMarks, RunMarks} from './RoomMarks';
 
 const FINGERTIP = {width: sizes.target, height: sizes.target};
+
+// Silicone is in nearly every corner, and would hide the rest. Edges shows it.
+const isDrawnOnSketch = ({isOn, kind}) => isOn && kind !== 'silicone';
 
 const faultyEdges = (face, finding) => {
   const {edges = []} = featureOn(face, finding?.featureId) ?? face;
@@ -72,6 +78,19 @@ export const PlanDrawing = memo(({state, page, view, drag}) => {
         isDragged={Boolean(drag)}
         isFault={finding?.tone === 'error'}
       />
+      <OpeningMarks plan={plan} />
+      {!drag && !entry && (
+        <RunMarks
+          view={view}
+          runLines={runLinesOn(
+            area,
+            face,
+            runsOf(area).filter(isDrawnOnSketch),
+          )}
+          stroke="success"
+          width={3}
+        />
+      )}
       <PlanLabels
         plan={plan}
         focusKey={entry?.key}

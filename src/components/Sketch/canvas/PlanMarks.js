@@ -38,7 +38,7 @@ export const PlanMarks = ({
   const {view} = plan;
   const feature = featureOn(face, chosen?.featureId);
   const corner = face.corners[chosen?.index];
-  const edges = isDragged ? [] : face.edges;
+  const edges = isDragged || face.floorEdge ? [] : face.edges;
   const handles = face.floorEdge || isDragged ? [] : face.corners;
   const isPicking = chosen?.kind === 'diagonal';
   return (
@@ -57,6 +57,9 @@ export const PlanMarks = ({
         stroke="text"
         width={3}
       />
+      {chosen?.kind === 'wall' && (
+        <Ink d={edgesPath(view, edges)} stroke="mark" width={6} />
+      )}
       <Ink d={plan.spans} stroke="info" width={1.25} dashes="4 4" />
       <Ink d={plan.leaders} stroke="outline" width={1} />
       {feature && (

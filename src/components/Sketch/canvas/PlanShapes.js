@@ -37,11 +37,18 @@ const pathOf = ({features}, role) =>
 export const PlanShapes = ({plan, lineWidth, isEdited, fillOpacity}) => (
   <>
     <Ink
-      d={plan.outline}
+      d={plan.rooms}
       fill="infoTint"
+      stroke="outline"
+      width={lineWidth ?? 2}
+    />
+    <Ink
+      d={plan.outline}
+      fill={plan.isTiled ? 'infoTint' : 'neutralTint'}
       fillOpacity={fillOpacity}
       testID={isEdited ? 'sketch-outline' : undefined}
     />
+    <Ink d={plan.steps} stroke="outline" width={1} />
     {/* One by one, so that a later zone covers an earlier one's lines. */}
     {plan.features.map(
       ({id, role, path}) =>
@@ -49,11 +56,15 @@ export const PlanShapes = ({plan, lineWidth, isEdited, fillOpacity}) => (
           <Ink key={id} d={path} width={lineWidth} {...ZONE_LOOK} />
         ),
     )}
+    {/* On a wall, a door or a window breaks the top of the tiling. */}
+    {plan.isRaised && (
+      <Ink d={plan.border} stroke="text" width={lineWidth ?? 2.5} />
+    )}
     {Object.entries(LOOKS).map(([role, look]) => (
       <Ink key={role} d={pathOf(plan, role)} width={lineWidth} {...look} />
     ))}
-    {!isEdited && (
-      <Ink d={plan.outline} stroke="text" width={lineWidth ?? 2.5} />
+    {!isEdited && !plan.isRaised && (
+      <Ink d={plan.border} stroke="text" width={lineWidth ?? 2.5} />
     )}
   </>
 );

@@ -88,7 +88,10 @@ export const useCanvas = (state, moves, page) => {
       }
       const {labels} = layOutPlan(draft, planOptionsOf(state, page, view));
       const cornersOnly = state.chosen?.kind === 'diagonal';
-      moves.tapOn(hitAt(face, view, finger, {featureId, labels, cornersOnly}));
+      moves.tapAt(hitAt(face, view, finger, {featureId, labels, cornersOnly}), {
+        at: toGround(view, finger),
+        reachM: FINGER / view.scale,
+      });
     },
     onDrag: (from, finger) => {
       grip.current ??= takeGrip(from);

@@ -8,10 +8,10 @@ const MOST_STRETCH = 1.25;
 
 export const useView = (state, page) => {
   const face = faceIn(state);
-  const {trail} = draftOf(state);
+  const draft = draftOf(state);
   const fitted = useMemo(
-    () => viewOfFace(face, page, trail?.points),
-    [face, trail, page],
+    () => viewOfFace(draft, face, page, draft.trail?.points),
+    [draft, face, page],
   );
   const [held, setHeld] = useState(null);
   const {view = fitted, shownView = view} =

@@ -11,16 +11,17 @@ import {
   TextField,
   Words,
 } from '~components/Common';
-import {formatArea, formatLength, zonesOf} from '~core';
+import {formatArea, zonesOf} from '~core';
 import {
   draftOf,
   faceIn,
   featureMeasures,
   featureSizeText,
+  openingsOf,
   outlineMeasures,
 } from '~core/geometry/editor';
 import {space} from '~theme';
-import {placeholderOf} from '../wording';
+import {lengthsText, placeholderOf} from '../wording';
 
 const STATE_HINTS = {
   drawn: 'Only drawn',
@@ -106,6 +107,7 @@ const FeatureCard = ({state, moves, face, feature}) => {
 export const MeasureList = ({state, moves}) => {
   const face = faceIn(state);
   const features = face.features.filter(feature => !feature.isFromFloor);
+  const openings = openingsOf(face, draftOf(state).sketch);
   if (!face.corners.length) {
     return (
       <ScrollArea contentStyle={styles.padded}>
@@ -121,21 +123,30 @@ export const MeasureList = ({state, moves}) => {
         <OutlineFields {...{state, moves, face}} />
       </Section>
       <Section title="Cut-outs and zones">
-        {features.length === 0 && (
-          <Words tone="muted">None yet. Subtract adds one.</Words>
+        {features.length + openings.length === 0 && (
+          <Words tone="muted">None yet. Add has them all.</Words>
         )}
         {features.map(feature => (
           <FeatureCard key={feature.id} {...{state, moves, face, feature}} />
         ))}
+        {openings.map(({id, name, edge, faceId}) => (
+          <Card key={id} rows>
+            <ListRow
+              title={name}
+              subtitle={`On wall ${edge.name}`}
+              onPress={() => moves.showOpening({id, faceId})}
+            />
+          </Card>
+        ))}
       </Section>
       <Section title="To tile">
         <Card rows>
-          {zonesOf(draftOf(state)).map(({id, name, areaM2, trimM}) => (
+          {zonesOf(draftOf(state)).map(zone => (
             <ListRow
-              key={id}
-              title={name}
-              subtitle={trimM ? `${formatLength(trimM)} of trim` : null}
-              value={formatArea(areaM2)}
+              key={zone.id}
+              title={zone.name}
+              subtitle={lengthsText([zone], state.lengthUnit)}
+              value={formatArea(zone.areaM2)}
             />
           ))}
         </Card>

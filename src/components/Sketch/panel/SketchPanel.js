@@ -5,6 +5,7 @@ import {PinnedText, useFootRoom, usePalette} from '~components/Common';
 import {
   draftOf,
   faceIn,
+  featureOn,
   findingOn,
   measureIn,
   pictureOn,
@@ -14,6 +15,7 @@ import {LengthEntry} from './LengthEntry';
 import {pictureTools} from './pictureTools';
 import {Remark} from './Remark';
 import {StartTools} from './StartTools';
+import {TilingOffers, tilingOffersFor} from './TilingOffers';
 import {ToolRow} from './ToolRow';
 import {toolsFor} from './tools';
 import {undoTool} from './undoTool';
@@ -57,10 +59,15 @@ const Body = ({state, moves}) => {
   const face = faceIn(state);
   const remark = remarkOf(state, face, moves);
   const measure = state.entry && measureIn(state, state.entry.key);
+  const feature = featureOn(face, state.chosen?.featureId);
+  const offers = tilingOffersFor(draft, face, feature);
   if (measure) {
+    // Only a bath's or a tray's are worth the height above the keypad.
+    const isOffered = offers.some(offer => offer.field === 'tilesBehind');
     return (
       <>
         {remark && <Remark {...remark} />}
+        {!remark && isOffered && <TilingOffers {...{offers, moves}} />}
         <LengthEntry state={state} moves={moves} measure={measure} />
       </>
     );
@@ -75,13 +82,19 @@ const Body = ({state, moves}) => {
       </>
     );
   }
-  const {hint, tools} = isBlank
+  const {hint, tools, scrolls} = isBlank
     ? pictureTools(picture, moves)
     : toolsFor(state, face, moves);
   return (
     <>
-      {(remark || !state.isList) && <Remark text={hint} {...remark} />}
-      <ToolRow tools={[state.isList && undoTool(state, moves), ...tools]} />
+      {(remark || (!state.isList && offers.length === 0)) && (
+        <Remark text={hint} {...remark} />
+      )}
+      {offers.length > 0 && <TilingOffers {...{offers, moves}} />}
+      <ToolRow
+        scrolls={scrolls}
+        tools={[state.isList && undoTool(state, moves), ...tools]}
+      />
     </>
   );
 };

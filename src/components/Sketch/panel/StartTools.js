@@ -12,6 +12,20 @@ const SURFACES = [
   {value: 'wall', label: 'Wall'},
 ];
 
+// A flight from the side, for its button.
+const FLIGHT = {
+  points: [
+    [0, 3],
+    [0, 2],
+    [1, 2],
+    [1, 1],
+    [2, 1],
+    [2, 0],
+    [3, 0],
+    [3, 3],
+  ].map(([x, y]) => ({x, y})),
+};
+
 export const StartTools = ({draft, moves}) => (
   <>
     {draft.sketch.faces.length === 1 && (
@@ -44,6 +58,12 @@ export const StartTools = ({draft, moves}) => (
             picture: <PlanThumbnail area={shape} width={48} height={42} />,
             onPress: () => moves.startShape(shape.points),
           })),
+        draft.surface === 'floor' &&
+          draft.sketch.faces.length === 1 && {
+            text: 'Stairs',
+            picture: <PlanThumbnail area={FLIGHT} width={48} height={42} />,
+            onPress: () => moves.openSheet('stairs'),
+          },
       ]}
     />
   </>

@@ -1,29 +1,33 @@
 // The tools and the hint for the current selection.
 import BrickWall from 'lucide-react-native/icons/brick-wall';
+import Steps from 'lucide-react-native/icons/chart-no-axes-column-increasing';
 import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
 import Diagonal from 'lucide-react-native/icons/move-diagonal';
 import Rotate from 'lucide-react-native/icons/rotate-cw';
-import Zones from 'lucide-react-native/icons/rows-3';
+import Plus from 'lucide-react-native/icons/plus';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Sliders from 'lucide-react-native/icons/sliders-horizontal';
-import Subtract from 'lucide-react-native/icons/square-minus';
+import Edges from 'lucide-react-native/icons/square-dashed';
 import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
 import {
   addDrawing,
   draftOf,
   duplicateFeature,
+  FEATURE_KINDS,
   featureOn,
   removeCorner,
-  removeFeature,
   shapeOfFeature,
   turnFeature,
 } from '~core/geometry/editor';
+import {totalsText} from '../wording';
 
 const tool = (icon, text, onPress, more) => ({icon, text, onPress, ...more});
 
-const done = moves => tool(Check, 'Done', () => moves.choose(null));
+const done = moves => tool(Check, 'Done', moves.leaveFeature);
+
+const add = moves => tool(Plus, 'Add', moves.openAddSheet);
 
 const forTrail = ({points}, moves) => ({
   hint:
@@ -52,9 +56,10 @@ const forFeature = (feature, {isList}, moves) => ({
       ),
     tool(Copy, 'Copy', () => moves.adjust(duplicateFeature, feature.id)),
     tool(Sliders, 'Details', () => moves.openSheet('feature', feature.id)),
-    tool(Trash, 'Remove', () => moves.rework(removeFeature, feature.id), {
+    tool(Trash, 'Remove', moves.removeChosen, {
       tone: 'error',
     }),
+    !isList && add(moves),
     done(moves),
   ],
 });
@@ -81,20 +86,41 @@ const forDiagonal = ({index}, face, moves) => ({
   tools: [tool(X, 'Cancel', () => moves.choose(null))],
 });
 
+const forWall = ({chosen: {makes}}, face, moves) => ({
+  hint: `Tap the wall where the ${makes === 'room' ? 'doorway' : FEATURE_KINDS[makes].name.toLowerCase()} goes.`,
+  tools: [
+    tool(X, 'Cancel', () => moves.choose(null)),
+    ...face.edges.map(({index, name}) =>
+      tool(BrickWall, name, () => moves.placeOnWall(index), {
+        label: `On wall ${name}`,
+      }),
+    ),
+  ],
+  scrolls: true,
+});
+
+const forStairs = (state, moves) => ({
+  hint: totalsText(draftOf(state), state.lengthUnit),
+  tools: [
+    tool(Steps, 'Steps', () => moves.openSheet('stairs')),
+    tool(Edges, 'Edges', () => moves.openSheet('edges')),
+  ],
+});
+
 const forFace = (state, face, moves) => {
   const {isList} = state;
   const isRough = face.edges.some(edge => edge.state === 'drawn');
   const dragHint = face.floorEdge
-    ? 'Seen from inside. Subtract doors and windows.'
-    : 'Subtract what is not tiled, or save the area.';
+    ? 'Seen from inside. Add doors and windows.'
+    : 'Add what is in the room, or save the area.';
   return {
     hint: isRough
       ? 'Tap a length to type it, or drag a corner or wall.'
-      : dragHint,
+      : totalsText(draftOf(state), state.lengthUnit) || dragHint,
     tools: [
       !isList &&
         tool(Ruler, face.floorEdge ? 'Height' : 'Lengths', moves.walkRound),
-      tool(Subtract, 'Subtract', () => moves.openSheet('subtract')),
+      add(moves),
       !face.floorEdge &&
         face.corners.length > 3 &&
         tool(Diagonal, 'Diagonal', () =>
@@ -105,7 +131,7 @@ const forFace = (state, face, moves) => {
       draftOf(state).surface === 'floor'
         ? tool(BrickWall, 'Walls', () => moves.openSheet('walls'))
         : tool(BrickWall, 'Add wall', () => moves.rework(addDrawing)),
-      tool(Zones, 'Zone', () => moves.openSheet('zone')),
+      tool(Edges, 'Edges', () => moves.openSheet('edges')),
     ],
   };
 };
@@ -122,6 +148,12 @@ export const toolsFor = (state, face, moves) => {
   }
   if (chosen?.kind === 'corner') {
     return forCorner(state, face, moves);
+  }
+  if (chosen?.kind === 'wall') {
+    return forWall(state, face, moves);
+  }
+  if (face.stored.stairs && !chosen) {
+    return forStairs(state, moves);
   }
   return chosen?.kind === 'diagonal'
     ? forDiagonal(chosen, face, moves)

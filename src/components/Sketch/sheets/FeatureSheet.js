@@ -36,6 +36,7 @@ export const FeatureSheet = ({subject: id, face, state, moves}) => {
   const draft = draftOf(state);
   const mayRunRound =
     shape === 'strip' &&
+    !feature.runsRound &&
     facesOf(draft).filter(each => each.surface === 'wall').length > 1;
 
   const finish = then =>

@@ -1,4 +1,5 @@
 // The less common actions: naming, units, and starting again.
+import Copies from 'lucide-react-native/icons/copy-plus';
 import Eraser from 'lucide-react-native/icons/eraser';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -11,11 +12,18 @@ import {
   pictureOn,
   removeDrawing,
   removePicture,
+  sketchOptionsOf,
 } from '~core/geometry/editor';
 import {usePreferences} from '~hooks/usePreferences';
 
 export const MoreMenu = ({face, state, moves, discard, otherView}) => {
   const {lengthUnit, setPreference} = usePreferences();
+  const {sketch} = draftOf(state);
+  const {count} = sketchOptionsOf(sketch);
+  const hasOthers = Boolean(face.floorEdge) || sketch.faces.length > 1;
+  // The other rooms hang from the first.
+  const isFirstRoom =
+    face.surface === 'floor' && face.stored === sketch.faces[0];
   const isMetres = lengthUnit === 'm';
   return (
     <MenuSheet
@@ -27,6 +35,21 @@ export const MoreMenu = ({face, state, moves, discard, otherView}) => {
           icon: Pencil,
           label: 'Name this area',
           onPress: () => moves.openSheet('name'),
+        },
+        hasOthers && {
+          icon: Pencil,
+          label: `${face.stored.doorway ? 'Edit' : 'Rename'} ${face.name}`,
+          subtitle:
+            face.stored.doorway &&
+            'Its name, its tile and the wall’s thickness',
+          onPress: () => moves.openSheet('drawing'),
+        },
+        face.corners.length > 0 && {
+          icon: Copies,
+          label: 'Rooms alike',
+          subtitle:
+            count > 1 ? `× ${count}` : 'Multiply it, for a builder’s plots',
+          onPress: () => moves.openSheet('count'),
         },
         {
           icon: Ruler,
@@ -46,13 +69,17 @@ export const MoreMenu = ({face, state, moves, discard, otherView}) => {
             subtitle: 'Undo brings it back',
             onPress: () => moves.rework(clearOutline),
           },
-        (face.floorEdge || draftOf(state).sketch.faces.length > 1) && {
-          icon: Trash,
-          label: `Remove ${face.name}`,
-          subtitle: 'Undo brings it back',
-          danger: true,
-          onPress: () => moves.rework(removeDrawing),
-        },
+        hasOthers &&
+          face.isTiled &&
+          !isFirstRoom && {
+            icon: Trash,
+            label: face.floorEdge
+              ? `Leave ${face.name} untiled`
+              : `Remove ${face.name}`,
+            subtitle: 'Undo brings it back',
+            danger: true,
+            onPress: () => moves.rework(removeDrawing),
+          },
         discard && {
           icon: Trash,
           label: 'Discard unsaved work',

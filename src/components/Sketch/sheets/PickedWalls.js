@@ -1,16 +1,21 @@
 // The floor plan with the selected walls highlighted, to show which wall "AB" or "BC" is.
 import {View} from 'react-native';
 import Svg from 'react-native-svg';
-import {faceOf, layOutPlan} from '~core';
+import {layOutPlan} from '~core';
 import {edgesPath} from '~core/geometry/editor';
 import {PlanLabels} from '../canvas/PlanLabels';
 import {Ink, PlanShapes} from '../canvas/PlanShapes';
 
 const HEIGHT = 170;
 
-export const PickedWalls = ({area, picked, width, lengthUnit}) => {
-  const plan = layOutPlan(area, {width, height: HEIGHT, lengthUnit});
-  const edges = faceOf(area).edges.filter(edge => picked.includes(edge.id));
+export const PickedWalls = ({area, floor, picked, width, lengthUnit}) => {
+  const plan = layOutPlan(area, {
+    width,
+    height: HEIGHT,
+    lengthUnit,
+    faceId: floor.id,
+  });
+  const edges = floor.edges.filter(edge => picked.includes(edge.id));
   const labels = plan.labels.filter(label => label.kind === 'corner');
   return (
     <View aria-hidden>

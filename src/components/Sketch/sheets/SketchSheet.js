@@ -1,26 +1,39 @@
 // Whichever of the sketch's sheets is open.
 import {faceIn} from '~core/geometry/editor';
 import {CutawaySheet} from './CutawaySheet';
+import {AddSheet} from './AddSheet';
 import {DiagonalSheet} from './DiagonalSheet';
+import {EdgesSheet} from './EdgesSheet';
 import {FeatureSheet} from './FeatureSheet';
 import {MoreMenu} from './MoreMenu';
 import {NameSheet} from './NameSheet';
-import {PresetSheet} from './PresetSheet';
 import {ReshapeMenu} from './ReshapeMenu';
 import {TraceSheet} from './TraceSheet';
+import {
+  CountSheet,
+  DrawingSheet,
+  NextRoomSheet,
+  SkirtingSheet,
+  StairsSheet,
+} from './RoomSheets';
 import {WallsSheet} from './WallsSheet';
 
 const SHEETS = {
   cutaway: CutawaySheet,
+  add: AddSheet,
+  count: CountSheet,
   diagonal: DiagonalSheet,
+  drawing: DrawingSheet,
+  edges: EdgesSheet,
   feature: FeatureSheet,
   more: MoreMenu,
   name: NameSheet,
+  nextRoom: NextRoomSheet,
   reshape: ReshapeMenu,
-  subtract: PresetSheet,
+  skirting: SkirtingSheet,
+  stairs: StairsSheet,
   trace: TraceSheet,
   walls: WallsSheet,
-  zone: PresetSheet,
 };
 
 export const SketchSheet = ({state, ...rest}) => {

@@ -1,4 +1,4 @@
-// Raises walls from the floor plan: a tiling height, and which walls are tiled.
+// Raises walls from the floor plan: the tiling's height and the ceiling's, and which walls are tiled.
 import {useState} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 import {
@@ -8,39 +8,73 @@ import {
   SwitchRow,
   useFields,
 } from '~components/Common';
-import {tilingHeightFields} from '~config/sketchFields';
+import {wallHeightFields} from '~config/roomFields';
 import {faceOf, formatLength} from '~core';
-import {draftOf} from '~core/geometry/editor';
+import {
+  ceilingOf,
+  draftOf,
+  isOpening,
+  predatesCeilings,
+  tiledWallsOf,
+  wallsOn,
+} from '~core/geometry/editor';
 import {sizes, space} from '~theme';
 import {PickedWalls} from './PickedWalls';
 
 const actionLabel = count =>
   count ? `Tile ${count} ${count > 1 ? 'walls' : 'wall'}` : 'Tile no walls';
 
-export const WallsSheet = ({state, moves}) => {
+export const WallsSheet = ({face, state, moves}) => {
   const draft = draftOf(state);
-  const {walls, tilingHeightM} = draft.sketch;
-  const {edges} = faceOf(draft);
+  const {sketch} = draft;
+  const floor = faceOf(draft, face.floorId ?? face.id);
+  const {edges} = floor;
+  const walls = wallsOn(draft, floor);
+  const tiled = walls.filter(wall => wall.isTiled);
+  const ceilingM = ceilingOf(sketch);
   const width =
     Math.min(useWindowDimensions().width, sizes.column) - 2 * space.lg;
   const [picked, setPicked] = useState(
-    walls.length ? walls.map(wall => wall.edgeId) : edges.map(edge => edge.id),
+    (tiled.length ? tiled.map(wall => wall.floorEdge) : edges).map(
+      edge => edge.id,
+    ),
   );
-  const form = useFields(tilingHeightFields(state.lengthUnit), {
-    values: {heightM: tilingHeightM},
+  const form = useFields(wallHeightFields(state.lengthUnit), {
+    values: {
+      heightM:
+        tiledWallsOf(sketch).length > 0 && sketch.tilingHeightM < ceilingM
+          ? sketch.tilingHeightM
+          : null,
+      ceilingM,
+    },
   });
 
-  const hintOf = ({id, lengthM}) => {
-    const lost = picked.includes(id)
-      ? []
-      : walls.find(wall => wall.edgeId === id)?.features;
-    return lost?.length
-      ? `Goes with it: ${lost.map(feature => feature.name).join(', ')}`
-      : formatLength(lengthM, state.lengthUnit);
+  const hintOf = ({id, name, lengthM}) => {
+    const wall = walls.find(each => each.floorEdge.id === id);
+    const lost =
+      wall?.isTiled && !picked.includes(id)
+        ? wall.stored.features.filter(feature => !isOpening(feature))
+        : [];
+    const length = formatLength(lengthM, state.lengthUnit);
+    if (lost.length > 0) {
+      return `Goes with it: ${lost.map(feature => feature.name).join(', ')}`;
+    }
+    return wall && !wall.name.endsWith(`Wall ${name}`)
+      ? `${wall.name}, ${length}`
+      : length;
   };
-  const raise = form.submit(({heightM}) => {
+  const raise = form.submit((read, changed) => {
+    if (read.heightM > changed.ceilingM) {
+      form.refuse('heightM', 'This is above the ceiling.');
+      return;
+    }
     moves.closeSheet();
-    moves.tileWalls(picked, heightM);
+    moves.tileWalls(floor, picked, {
+      heightM: read.heightM ?? read.ceilingM,
+      ceilingM:
+        changed.ceilingM ??
+        (predatesCeilings(sketch) ? ceilingM : sketch.ceilingM),
+    });
   });
 
   return (
@@ -54,6 +88,7 @@ export const WallsSheet = ({state, moves}) => {
       <Fields form={form} />
       <PickedWalls
         area={draft}
+        floor={floor}
         picked={picked}
         width={width}
         lengthUnit={state.lengthUnit}

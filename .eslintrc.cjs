@@ -14,6 +14,10 @@ const platform = {
   group: ['node:*', 'react', 'react-*', '@react-*/**', 'axios'],
   message: 'core holds rules only: no React and no I/O.',
 };
+const publicCalls = {
+  group: ['~core', '!~core/', '**/core/index.js'],
+  message: "core/index.js is for other programs. Import from core's folders.",
+};
 const deviceServices = {
   group: [
     'expo-*',
@@ -35,10 +39,46 @@ const iconBarrel = {
   message: 'Import lucide-react-native/icons/<name>; the barrel adds 1.9 MB.',
 };
 
+// A folder of core imports only from the rows below its own.
+const CORE_ROWS = [
+  ['migrations'],
+  ['documents', 'lists', 'marketing'],
+  ['sending', 'jobs'],
+  ['billing', 'clashes'],
+  ['quotes'],
+  ['pricing', 'search'],
+  ['records'],
+  ['tiling'],
+  ['geometry', 'money', 'calendar'],
+  ['utils'],
+];
+const coreTests = ['**/*.test.js', '**/testing/**'];
+const coreFolders = folders => ({
+  group: [
+    '../index.js',
+    '../../index.js',
+    ...folders.map(folder => `../**/${folder}/**`),
+  ],
+  message:
+    'A folder of core imports only from the rows below its own in CORE_ROWS.',
+});
+const coreRows = CORE_ROWS.flatMap((row, at) =>
+  row.map(folder => {
+    const notBelow = CORE_ROWS.slice(0, at + 1).flat();
+    const others = notBelow.filter(other => other !== folder);
+    return {
+      files: [`core/${folder}/**`],
+      excludedFiles: coreTests,
+      rules: forbid(app, server, platform, coreFolders(others)),
+    };
+  }),
+);
+
 const looseText = {
   selector:
-    'JSXElement:not([openingElement.name.name=/(Words|Text)$/]) > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.value=/./])',
-  message: 'A phone cannot draw text, even a space, that is outside <Words>.',
+    'JSXElement:not([openingElement.name.name=/Text$/]) > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.value=/./])',
+  message:
+    'A phone cannot draw text, even a space, that is outside <ThemedText>.',
 };
 
 module.exports = {
@@ -58,15 +98,17 @@ module.exports = {
   overrides: [
     {
       files: ['core/**'],
-      excludedFiles: ['**/*.test.js', '**/testing/**'],
-      rules: forbid(app, server, platform),
+      excludedFiles: coreTests,
+      // So a new folder imports nothing until it is given a row.
+      rules: forbid(app, server, platform, coreFolders(CORE_ROWS.flat())),
     },
-    {files: ['server/**'], rules: forbid(app)},
+    ...coreRows,
+    {files: ['server/**'], rules: forbid(app, publicCalls)},
     {
       files: ['src/**'],
       excludedFiles: ['src/native/**'],
       rules: {
-        ...forbid(server, deviceServices, iconBarrel),
+        ...forbid(server, publicCalls, deviceServices, iconBarrel),
         'react-native/no-color-literals': 'error',
         'no-restricted-syntax': ['error', looseText],
       },
@@ -79,7 +121,7 @@ module.exports = {
         '@react-native/no-deep-imports': 'off',
       },
     },
-    {files: ['src/native/**'], rules: forbid(server, iconBarrel)},
+    {files: ['src/native/**'], rules: forbid(server, publicCalls, iconBarrel)},
     {
       files: ['**/*.web.js', 'web/**', 'e2e/**', 'bench/**'],
       env: {browser: true},

@@ -1,11 +1,30 @@
-// Every rule of the product, as pure functions that the app and the server share.
-export * from './calendar/index.js';
-export * from './documents/index.js';
-export * from './geometry/index.js';
-export * from './money/index.js';
-export * from './records/index.js';
-export * from './pricing/index.js';
-export * from './workflow/index.js';
-export * from './tiling/index.js';
-export * from './migrations/index.js';
-export * from './utils/textDirection.js';
+// The package's public calls. The app and the server import from core's folders.
+export {
+  documentFileName,
+  documentHtml,
+  markup,
+  printableFor,
+} from './documents/index.js';
+export {
+  fitLengths,
+  measureArea,
+  parseLength,
+  sketchArea,
+  zonesOf,
+} from './geometry/index.js';
+export {parseAmount, priceLines} from './money/index.js';
+export {
+  EMPTY_RECORD_INDEX,
+  inRecoveryOrder,
+  withRecords,
+} from './records/index.js';
+export {
+  avoidSlivers,
+  checkSpare,
+  countTiles,
+  drawSetOut,
+  groutKgPerM2,
+  jointsOf,
+  layOutTiles,
+  tileQuantity,
+} from './tiling/index.js';

@@ -2,9 +2,10 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 
+import {rectanglePoints} from './geometry/polygons.js';
 import * as core from './index.js';
 
-const ROOM = core.rectanglePoints(4, 3);
+const ROOM = rectanglePoints(4, 3);
 const TILE = {tileWidthMm: 300, tileHeightMm: 300};
 const NOTCH = [
   {x: 3, y: 2},
@@ -95,6 +96,33 @@ test('priceLines gives each line its total, and never guesses at a discount', ()
     core.priceLines({lines, discount: {kind: '%', value: 10}}).problem,
     /discount/,
   );
+});
+
+test('the package exports its documented names, and no others', () => {
+  assert.deepEqual(Object.keys(core), [
+    'EMPTY_RECORD_INDEX',
+    'avoidSlivers',
+    'checkSpare',
+    'countTiles',
+    'documentFileName',
+    'documentHtml',
+    'drawSetOut',
+    'fitLengths',
+    'groutKgPerM2',
+    'inRecoveryOrder',
+    'jointsOf',
+    'layOutTiles',
+    'markup',
+    'measureArea',
+    'parseAmount',
+    'parseLength',
+    'priceLines',
+    'printableFor',
+    'sketchArea',
+    'tileQuantity',
+    'withRecords',
+    'zonesOf',
+  ]);
 });
 
 test('typed text gives a value, and anything else a problem', () => {

@@ -235,7 +235,7 @@ journey(
     const account = await signUp();
     const phone = await open({account, ...INTERCEPTABLE});
     await phone.see('Add your first customer');
-    // The screens offer nothing that the server forbids, so the verdict is supplied.
+    // The screens offer nothing that the server forbids, so the refusal is supplied.
     await phone.context.route('**/sync/push*', route => {
       const refuse = ({id}) => ({id, status: 403, message: 'Not allowed.'});
       const results = route.request().postDataJSON().changes.map(refuse);

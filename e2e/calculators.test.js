@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 
-import {sketchArea} from '../core/index.js';
+import {sketchArea} from '../core/geometry/index.js';
 import {eventually, journey} from './support/index.js';
 
 const addJob = async account => {

@@ -1,6 +1,6 @@
 // A contractor with several jobs: more work, retention, and one transfer for everything.
+import {oneLine} from '../core/billing/testing/billedJob.js';
 import {FERN_TILING} from '../core/documents/testing/bathroom.js';
-import {oneLine} from '../core/workflow/invoices/testing/billedJob.js';
 import {
   acceptedJob,
   assertSays,

@@ -1,10 +1,10 @@
 // From an accepted quote to money in the bank, with the figures read back from the PDFs.
 import assert from 'node:assert/strict';
+import {splashbackLines} from '../core/billing/testing/splashback.js';
 import {
-  FERN_TILING,
   BATHROOM_QUOTE,
+  FERN_TILING,
 } from '../core/documents/testing/bathroom.js';
-import {splashbackLines} from '../core/workflow/invoices/testing/splashback.js';
 import {
   acceptedJob,
   assertSays,

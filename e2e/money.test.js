@@ -1,7 +1,7 @@
 // Chasing, correcting and settling: Home's figures, the Money tab and two phones at once.
 import assert from 'node:assert/strict';
+import {oneLine} from '../core/billing/testing/billedJob.js';
 import {FERN_TILING} from '../core/documents/testing/bathroom.js';
-import {oneLine} from '../core/workflow/invoices/testing/billedJob.js';
 import {goToTab} from './steps/account.js';
 import {
   acceptedJob,

@@ -1,9 +1,6 @@
 import assert from 'node:assert/strict';
-import {
-  exampleAreas,
-  rectanglePoints,
-  starterListEdits,
-} from '../core/index.js';
+import {exampleAreas, rectanglePoints} from '../core/geometry/index.js';
+import {starterListEdits} from '../core/pricing/index.js';
 import {fillIn} from './steps/forms.js';
 import {looksRight} from './steps/looks.js';
 import {

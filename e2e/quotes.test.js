@@ -1,7 +1,7 @@
 // From a draft quote to the customer's answer, and all that can go wrong on the way.
 import assert from 'node:assert/strict';
-import {rectanglePoints} from '../core/index.js';
-import {EXTRAS, HEATING} from '../core/workflow/quotes/testing/extras.js';
+import {rectanglePoints} from '../core/geometry/index.js';
+import {EXTRAS, HEATING} from '../core/quotes/testing/extras.js';
 import {seedBathroom} from '../server/printing/testing/seedBathroom.js';
 import {faultsInFit, looksRight, setTextSize} from './steps/looks.js';
 import {

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 
-import {areaM2Of, zonesOf} from '../core/index.js';
+import {areaM2Of, zonesOf} from '../core/geometry/index.js';
 import {looksRight} from './steps/looks.js';
 import {
   fingersOn,

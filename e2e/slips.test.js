@@ -1,7 +1,7 @@
 // A thumb that bounces, and the browser's own Back and Forward.
 import assert from 'node:assert/strict';
+import {oneLine} from '../core/billing/testing/billedJob.js';
 import {FERN_TILING} from '../core/documents/testing/bathroom.js';
-import {oneLine} from '../core/workflow/invoices/testing/billedJob.js';
 import {acceptedJob, invoicePath, seeTotal} from './steps/invoices.js';
 import {journey} from './support/index.js';
 
@@ -32,7 +32,7 @@ const doubleTap = async ({page, control}, name, outcome) => {
   await tap();
   await outcome();
   await tap();
-  await release.evaluate(letGo => letGo());
+  await release.evaluate(withoutAnchor => withoutAnchor());
 };
 
 journey(

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import {rectanglePoints} from '../core/index.js';
+import {rectanglePoints} from '../core/geometry/index.js';
 import {chooseTakeOff} from './steps/pricing.js';
 import {sendDraft} from './steps/quotes.js';
 import {saveArea, walkLengths} from './steps/sketch.js';

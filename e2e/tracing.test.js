@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import sharp from 'sharp';
 
-import {areaM2Of} from '../core/index.js';
+import {areaM2Of} from '../core/geometry/index.js';
 import {looksRight} from './steps/looks.js';
 import {seedJob} from './steps/photos.js';
 import {fingersOn, saveArea, walkLengths} from './steps/sketch.js';

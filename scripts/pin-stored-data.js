@@ -12,11 +12,11 @@ import {deletedAccountListIn} from '../server/settings.js';
 import {signedInAgain} from '../server/testing/backups.js';
 import {addMember, bodyOf, startServer} from '../server/testing/index.js';
 import {VERSION} from '../server/version.js';
+import {postgresDumpOf, sqliteDumpOf} from '../tests/stored/testing/dumps.js';
 import {figuresOf} from '../tests/stored/testing/figures.js';
-import {tellStory} from '../tests/stored/testing/story.js';
+import {addStoredJobs} from '../tests/stored/testing/story.js';
 import {openDevice, remoteFor} from '../tests/sync/testing/device.js';
 import {openPhone} from '../tests/sync/testing/phone.js';
-import {postgresDumpOf, sqliteDumpOf} from '../tests/stored/testing/dumps.js';
 import {inProject} from './support/root.js';
 import {startPostgres} from './test/postgres.js';
 
@@ -69,7 +69,7 @@ try {
   await mkdir(pictures);
   // Moving the clock forward expires the token, so sign in again.
   const signIn = () => signedInAgain(server, owner);
-  await tellStory({
+  await addStoredJobs({
     businessId: owner.businessId,
     device,
     newId,
@@ -89,8 +89,11 @@ try {
   const db = new Sqlite(sqliteFileIn(server.dataDir));
   db.exec(FORGET_SECRETS);
   const tokens = db.prepare('select token from links').pluck().all();
-  const {books, confirmed} = device.state();
-  const figures = {device: figuresOf(books), server: figuresOf(confirmed)};
+  const {recordIndex, confirmed} = device.state();
+  const figures = {
+    device: figuresOf(recordIndex),
+    server: figuresOf(confirmed),
+  };
   postgres = startPostgres(join(scratch, 'postgres'));
   const databaseUrl = postgres.url;
   const files = {

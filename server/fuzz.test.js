@@ -3,7 +3,7 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import fc from 'fast-check';
-import {PRINTED_TYPES} from '../core/index.js';
+import {PRINTED_TYPES} from '../core/documents/index.js';
 import {
   NO_CHROMIUM,
   perform,

@@ -1,5 +1,5 @@
 // The server's own limits, each well above real use. core has those of single records.
-import {PICTURE_LIMITS} from '../core/index.js';
+import {PICTURE_LIMITS} from '../core/records/index.js';
 
 export const MEGABYTE = 1024 * 1024;
 

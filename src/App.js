@@ -8,8 +8,8 @@ import {ConfirmProvider} from '~context/ConfirmContext';
 import {FooterProvider} from '~context/FooterContext';
 import {PaletteProvider} from '~context/PaletteContext';
 import {TextScaleProvider} from '~context/TextScaleContext';
-import {usePreferences} from '~hooks/usePreferences';
-import {BooksProvider} from '~providers/BooksProvider';
+import {usePreferences} from '~hooks/device/usePreferences';
+import {WorkspaceProvider} from '~providers/WorkspaceProvider';
 import {Routes} from '~routes/Routes';
 
 const Screens = () => (
@@ -29,11 +29,11 @@ export const App = () => (
   <GestureHandlerRootView style={styles.fill}>
     <SafeAreaProvider>
       <AppBoundary>
-        <BooksProvider>
+        <WorkspaceProvider>
           <TextScaleProvider>
             <Screens />
           </TextScaleProvider>
-        </BooksProvider>
+        </WorkspaceProvider>
       </AppBoundary>
     </SafeAreaProvider>
   </GestureHandlerRootView>

@@ -1,7 +1,7 @@
 // The app starts with no signal on each release's device store, and its screens find all that was kept.
 import {cpSync, readdirSync, readFileSync} from 'node:fs';
 import {join} from 'node:path';
-import {folderOf, remember, storageOf} from '~services/deviceMemory';
+import {folderOf, saveOnDevice, storageOf} from '~services/deviceMemory';
 import {openJob} from '../e2e/steps/photos';
 import {goOffline, renderApp, see, tap} from './testing';
 import {phone} from './testing/acceptance';
@@ -27,7 +27,7 @@ test.each(RELEASES)(
     cpSync(pathOf('pictures'), join(folders.documents, folderOf(ACCOUNT)), {
       recursive: true,
     });
-    await remember('account', ACCOUNT);
+    await saveOnDevice('account', ACCOUNT);
     await goOffline();
     await renderApp();
 

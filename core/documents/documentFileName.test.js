@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
 
-import {documentFileName} from '../index.js';
+import {documentFileName} from './fileName.js';
 import {sentBathroom} from './testing/bathroom.js';
 
 test('a file name is tidy, and never a path', () => {

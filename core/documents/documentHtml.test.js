@@ -1,19 +1,17 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 
+import {businessIn} from '../records/recordIndex.js';
+import {documentHtml} from './documentHtml.js';
+import {LAYOUTS as DOCUMENT_LAYOUTS} from './layouts/index.js';
+import {markup} from './markup.js';
+import {printableFor} from './printables.js';
+import {specimenQuote} from './specimen.js';
 import {
-  documentHtml,
-  DOCUMENT_LAYOUTS,
-  markup,
-  printableFor,
-  specimenQuote,
-} from '../index.js';
-import {businessIn} from '../records/books.js';
-import {
-  draftBathroom,
   BATHROOM_QUOTE,
-  bathroomChoices,
   BATHROOM_ROWS,
+  bathroomChoices,
+  draftBathroom,
   linesFrom,
   sentBathroom,
 } from './testing/bathroom.js';
@@ -191,7 +189,7 @@ test('a plan shows the room, its cut-outs and its tiles as they were when sent',
   const jointsIn = html => html.match(/stroke-width="0\.7"/g)?.length;
   assert.equal(jointsIn(sent), 5);
 
-  const [area] = ledger.file(jobId).areas;
+  const [area] = ledger.jobRecords(jobId).areas;
   const [floor, walls] = bathroomChoices(area.id);
   const tile = {...floor.tile, tileWidthMm: 10, tileHeightMm: 10};
   ledger.change('area', area.id, {name: 'Wet room'});
@@ -203,7 +201,7 @@ test('a plan shows the room, its cut-outs and its tiles as they were when sent',
   assert.equal(documentHtml(printable()), sent);
 
   const mosaic = documentHtml(
-    printableFor(ledger.books, 'quote', next, ledger.today),
+    printableFor(ledger.recordIndex, 'quote', next, ledger.today),
   );
   assert.match(textOf(mosaic), /Wet room .*10 × 10 mm/);
   assert.equal(jointsIn(mosaic), 4);
@@ -278,7 +276,7 @@ test('an invoice gives each line’s VAT rate, and how to pay beside its link', 
 test('the example quote wears the business’s own words', () => {
   const {ledger} = draftBathroom();
   const text = textOf(
-    documentHtml(specimenQuote(businessIn(ledger.books), ledger.today)),
+    documentHtml(specimenQuote(businessIn(ledger.recordIndex), ledger.today)),
   );
   assert.match(
     text,

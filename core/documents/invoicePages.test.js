@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 
-import {agreedLinesFields, DOCUMENT_LAYOUTS, documentHtml} from '../index.js';
-import {openBilledJob} from '../workflow/invoices/testing/billedJob.js';
+import {agreedLinesFields} from '../billing/index.js';
+import {openBilledJob} from '../billing/testing/billedJob.js';
+import {documentHtml} from './documentHtml.js';
+import {LAYOUTS as DOCUMENT_LAYOUTS} from './layouts/index.js';
 import {FERN_TILING, linesFrom} from './testing/bathroom.js';
 
 const pagesOf = printable =>
@@ -58,7 +60,7 @@ test('after a quote for one total, the invoice bills the job as one item, with i
     job: {title: 'Plot 4'},
     quote: {lines: TWO_ROOMS, detail: 'total'},
   });
-  job.change(120);
+  job.variation(120);
   const printable = job.printable(job.final());
   assertSays(
     wordsOf(printable, 'print'),
@@ -99,7 +101,7 @@ test('tiles that the customer buys make no item of £0.00', () => {
   const job = openBilledJob({
     quote: {lines: [...TWO_ROOMS, theirs], detail: 'rooms'},
   });
-  const [quote] = job.file().quotes;
+  const [quote] = job.jobRecords().quotes;
   assertSays(wordsOf(job.printable(quote, 'quote'), 'print'), 'General Tiles');
   assert.doesNotMatch(wordsOf(job.printable(job.final()), 'print'), /General/);
 });
@@ -108,7 +110,11 @@ test('a draft that catches up with a later quote takes its detail too', () => {
   const job = openBilledJob({quote: {lines: TWO_ROOMS}});
   const id = job.drafts.final();
   job.acceptRevision({lines: TWO_ROOMS, detail: 'total'});
-  job.ledger.change('invoice', id, agreedLinesFields(job.file(), job.get(id)));
+  job.ledger.change(
+    'invoice',
+    id,
+    agreedLinesFields(job.jobRecords(), job.get(id)),
+  );
   assert.doesNotMatch(wordsOf(job.printable({id}), 'print'), LINE_PRICES);
 });
 

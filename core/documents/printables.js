@@ -1,20 +1,20 @@
 // The records that can be printed, and what describes each for the template.
-import {recordIn} from '../records/books.js';
-import {printableOf} from '../workflow/freezing.js';
-import {agreedChangeOf} from '../workflow/invoices/agreedChanges.js';
-import {receiptOf} from '../workflow/invoices/receipts.js';
+import {receiptOf} from '../billing/receipts.js';
+import {variationPrintableOf} from '../billing/variationPrintable.js';
+import {recordIn} from '../records/recordIndex.js';
+import {quoteOrInvoicePrintable} from '../sending/freezing.js';
 
 const DESCRIBERS = {
-  quote: printableOf,
-  invoice: printableOf,
+  quote: quoteOrInvoicePrintable,
+  invoice: quoteOrInvoicePrintable,
   payment: receiptOf,
-  variation: agreedChangeOf,
+  variation: variationPrintableOf,
 };
 
 export const PRINTED_TYPES = Object.keys(DESCRIBERS);
 
 /** Null for a record that is missing, or of a type that has no paper. */
-export const printableFor = (books, type, id, today) =>
-  PRINTED_TYPES.includes(type) && recordIn(books, type, id)
-    ? DESCRIBERS[type](books, type, id, today)
+export const printableFor = (recordIndex, type, id, today) =>
+  PRINTED_TYPES.includes(type) && recordIn(recordIndex, type, id)
+    ? DESCRIBERS[type](recordIndex, type, id, today)
     : null;

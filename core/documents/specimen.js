@@ -1,8 +1,8 @@
 // An example quote in a business's own branding, for choosing that branding.
 import {addDays} from '../calendar/index.js';
 import {rectanglePoints} from '../geometry/polygons.js';
-import {DOCUMENT_TYPES} from '../workflow/documentTypes.js';
 import {letterheadOf} from '../records/letterhead.js';
+import {DOCUMENT_TYPES} from '../sending/documentTypes.js';
 
 const LINES = [
   ['Lay the floor, half brick', 6.01, 'm2', 50],
@@ -63,7 +63,7 @@ export const specimenQuote = (business, today) => {
     number: 'Example',
     ...describe({
       document,
-      file: {quotes: []},
+      jobRecords: {quotes: []},
       record: {id: 'specimen'},
       today,
       business,

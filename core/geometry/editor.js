@@ -22,13 +22,13 @@ export {closeTrail, extendTrail, nextCorner} from './editing/tracing.js';
 export {draftOf, faceIn, openEditor} from './moves/editorState.js';
 export {EDITOR_MOVES} from './moves/index.js';
 export {
-  foreseenArea,
-  isStuck,
+  previewArea,
+  hasInvalidTyping,
   measureIn,
   pendingTypingOf,
   resumeTyping,
-  takeAllTyping,
-  walkOf,
+  applyAllTyping,
+  keypadOrderOf,
 } from './moves/typingMoves.js';
 export {boundsOverlap} from './polygons.js';
 export {FINGER, hitAt} from './plan/hitting.js';

@@ -5,8 +5,8 @@ import fc from 'fast-check';
 
 import {netAreaOf, netRegionOf, regionAreaOf} from './clipping.js';
 import {arcPoints, circlePoints} from './curves.js';
-import {measureArea, rectanglePoints as box} from './index.js';
-import {ringAreaOf} from './polygons.js';
+import {measureArea} from './measureArea.js';
+import {rectanglePoints as box, ringAreaOf} from './polygons.js';
 import {
   assertNear,
   metres,

@@ -3,7 +3,8 @@ import {describe, it} from 'node:test';
 
 import fc from 'fast-check';
 
-import {formatLength, parseLength} from './index.js';
+import {formatLength} from './formatLength.js';
+import {parseLength} from './parseLength.js';
 import {metres, SEEDED} from './testing/shapes.js';
 
 // prettier-ignore

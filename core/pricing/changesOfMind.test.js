@@ -1,14 +1,12 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
-import {
-  formatMoney,
-  linesForAnotherJob,
-  printableFor,
-  remeasuredIn,
-  sketchArea,
-  unpricedZonesOf,
-} from '../index.js';
+import {printableFor} from '../documents/index.js';
+import {sketchArea} from '../geometry/index.js';
+import {formatMoney} from '../money/index.js';
+import {remeasuredIn} from './draftLines.js';
+import {linesForAnotherJob} from './editing.js';
+import {unpricedZonesOf} from './gaps.js';
 import {openPricedJob} from './testing/pricedJob.js';
 
 const CHOICES = {
@@ -51,10 +49,10 @@ test('whatever a revision is priced with, the accepted quote and the next revisi
     for (const {room, ...choices} of steps) {
       job.price(rooms[room], {...CHOICES, ...choices});
       assert.deepEqual(job.shoppingList().items, items);
-      assert.deepEqual(remeasuredIn(job.file(), job.quote()), []);
+      assert.deepEqual(remeasuredIn(job.jobRecords(), job.quote()), []);
     }
     remove(job, 'quote', job.quote().id);
-    assert.deepEqual(remeasuredIn(job.file(), sent), []);
+    assert.deepEqual(remeasuredIn(job.jobRecords(), sent), []);
     assert.deepEqual(job.counts(), counts);
   };
   fc.assert(fc.property(pricings, check), {seed: 9, numRuns: 25});
@@ -87,7 +85,7 @@ test('a room is taken off a quote with its share of the pooled lines, and put ba
   const alone = openPricedJob();
   alone.price(alone.measure('Hall', 4, 3), CHOICES);
   assert.deepEqual(job.counts(), alone.counts());
-  assert.deepEqual(unpricedZonesOf(job.file(), job.quote()), [
+  assert.deepEqual(unpricedZonesOf(job.jobRecords(), job.quote()), [
     job.zone(kitchen),
   ]);
   undo();
@@ -106,7 +104,7 @@ test('a zone that comes back after its lines were removed is unpriced', () => {
   const counts = job.counts();
   job.ledger.change('area', kitchen, {jobId, name, points});
   assert.deepEqual(job.counts(), counts);
-  assert.deepEqual(unpricedZonesOf(job.file(), job.quote()), [
+  assert.deepEqual(unpricedZonesOf(job.jobRecords(), job.quote()), [
     job.zone(kitchen),
   ]);
 });
@@ -117,7 +115,7 @@ test('a room deleted after acceptance calls for a revision', () => {
   job.price(kitchen, {tile: 'Wall tile'});
   const sent = accept(job);
   remove(job, 'area', kitchen);
-  assert.equal(remeasuredIn(job.file(), sent).length, 1);
+  assert.equal(remeasuredIn(job.jobRecords(), sent).length, 1);
 });
 
 test('trim that only a remeasure calls for is added, and shown as a change', () => {
@@ -130,7 +128,7 @@ test('trim that only a remeasure calls for is added, and shown as a change', () 
   assert.equal(job.entry('Trim'), undefined);
   ledger.change('area', areaId, wall().add('niche').named('Shower'));
   const {line, wasQty} = job.entry('Trim');
-  assert.deepEqual([line.qty, wasQty, job.queries()], [1, 0, []]);
+  assert.deepEqual([line.qty, wasQty, job.warnings()], [1, 0, []]);
 });
 
 test('taking one room off leaves the price that was agreed for another', () => {
@@ -143,10 +141,10 @@ test('taking one room off leaves the price that was agreed for another', () => {
   accept(job);
   job.takeOff(hall);
   assert.equal(job.entry('Floor tile').line.unitPrice, unitPrice);
-  assert.deepEqual(job.queries(), ['Leave out an area?']);
+  assert.deepEqual(job.warnings(), ['Leave out an area?']);
 });
 
-test('an extra follows the tile that it replaces, and is queried if there is none', () => {
+test('an extra follows the tile that it replaces, and gets a warning if there is none', () => {
   const job = openPricedJob();
   const hall = job.measure('Hall', 4, 3);
   job.price(hall, CHOICES);
@@ -159,9 +157,9 @@ test('an extra follows the tile that it replaces, and is queried if there is non
   job.price(hall, {...CHOICES, tile: 'Wall tile'});
   assert.deepEqual(job.entry('Marble').line.replaces, [idOf('Wall tile')]);
   job.takeOff(hall);
-  assert.deepEqual(job.queries(), ['Offer this extra on top?']);
+  assert.deepEqual(job.warnings(), ['Offer this extra on top?']);
   job.price(hall, {...CHOICES, tile: 'Wall tile'});
-  assert.deepEqual(job.queries(), []);
+  assert.deepEqual(job.warnings(), []);
 });
 
 test('a copy’s extra still replaces the minimum charge', () => {
@@ -172,13 +170,13 @@ test('a copy’s extra still replaces the minimum charge', () => {
   assert.deepEqual(extra.replaces, [work.id, `${work.id}.min`]);
 });
 
-test('a discount that has outgrown the quote is queried', () => {
+test('a discount that has outgrown the quote gets a warning', () => {
   const job = openPricedJob();
   job.add({unitPrice: 150});
   job.ledger.change('quote', job.quote().id, {
     discount: {kind: 'amount', value: 200},
   });
-  assert.deepEqual(job.queries(), ['Send a quote for nothing?']);
+  assert.deepEqual(job.warnings(), ['Send a quote for nothing?']);
 });
 
 test('after a declined revision, the next starts from the accepted quote and names its price', () => {
@@ -194,7 +192,7 @@ test('after a declined revision, the next starts from the accepted quote and nam
 
   job.add({description: 'Skip'});
   const said = printableFor(
-    ledger.books,
+    ledger.recordIndex,
     'quote',
     job.quote().id,
     ledger.today,
@@ -236,13 +234,13 @@ test('a tile that is an optional extra stays one when another is chosen', () => 
   assert.equal(job.entry('Wall tile').line.optional, true);
 });
 
-test('a quantity that was rounded up is queried once another room needs more', () => {
+test('a quantity that was rounded up gets a warning once another room needs more', () => {
   const {job} = twoRooms();
   const tile = job.entry('Floor tile');
   job.edit(tile, {qty: tile.line.qty + 1});
-  assert.deepEqual(job.queries(), []);
+  assert.deepEqual(job.warnings(), []);
   job.price(job.measure('Porch', 3, 3), CHOICES);
-  assert.deepEqual(job.queries(), ['Keep the typed quantity?']);
+  assert.deepEqual(job.warnings(), ['Keep the typed quantity?']);
 });
 
 test('deleting the room that a material was first chosen for leaves its price', () => {

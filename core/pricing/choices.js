@@ -1,7 +1,7 @@
 // A zone's choices as they are remembered and reused.
 import * as z from 'zod';
-import {recordIn} from '../records/books.js';
 import {choiceFields} from '../records/choiceFields.js';
+import {recordIn} from '../records/recordIndex.js';
 import {patternWasteOf} from '../tiling/figures.js';
 import {withEachProduct} from './parts.js';
 import {productsIn, withListedSizes} from './priceList.js';
@@ -56,15 +56,18 @@ const laidStraight = choices => ({
 });
 
 /** Remembered choices as listed today: `{choices, gone}`, where `gone` names what was deleted since. */
-export const reapplied = (books, remembered) => {
+export const reapplied = (recordIndex, remembered) => {
   const gone = [];
   const choices = withEachProduct(reusableChoicesOf(remembered), product => {
-    const listed = productsIn(books).get(product.id);
+    const listed = productsIn(recordIndex).get(product.id);
     if (listed?.kind === product.kind) {
       return {...product, ...listed};
     }
     // A tile typed in for one job was never listed.
-    if (product.kind === 'tile' && !recordIn(books, 'material', product.id)) {
+    if (
+      product.kind === 'tile' &&
+      !recordIn(recordIndex, 'material', product.id)
+    ) {
       return product;
     }
     gone.push(product.name);
@@ -78,7 +81,7 @@ export const reapplied = (books, remembered) => {
  * unlikely to misprice it unnoticed is carried. Days and niches were that room's alone.
  * Another job, or a first feature zone such as a mosaic strip, takes only the usual products.
  */
-export const choicesAfter = (books, last, {jobId, isFirstFeature}) => {
+export const choicesAfter = (recordIndex, last, {jobId, isFirstFeature}) => {
   const isSameJob = last.jobId === jobId;
   const usual = {
     ...last,
@@ -86,11 +89,12 @@ export const choicesAfter = (books, last, {jobId, isFirstFeature}) => {
     labour: last.labour && {...last.labour, qty: 1},
   };
   if (isSameJob && !isFirstFeature) {
-    return reapplied(books, usual);
+    return reapplied(recordIndex, usual);
   }
   const {tile, tiling, adhesive, grout, trim, labour} = usual;
-  return reapplied(books, {
-    tile: isSameJob || recordIn(books, 'material', tile?.id) ? tile : null,
+  return reapplied(recordIndex, {
+    tile:
+      isSameJob || recordIn(recordIndex, 'material', tile?.id) ? tile : null,
     customerSupplies: isSameJob && last.customerSupplies,
     tiling: tiling && {jointMm: tiling.jointMm},
     adhesive: adhesive && {...adhesive, typedKgPerM2: null},

@@ -1,7 +1,7 @@
 // A draft's lines, from its choices, what was typed over them, and the lines typed by hand.
-import {remember} from '../geometry/remember.js';
 import {isSent} from '../records/draftType.js';
 import {CALCULATORS, measureOf} from '../tiling/calculators.js';
+import {memoizeByRef} from '../utils/memoizeByRef.js';
 import {zoneAt} from './jobZones.js';
 import {isTopUp, topUpsOf} from './minimumCharges.js';
 import {wordedFor} from './newLines.js';
@@ -60,7 +60,7 @@ const withListedMinimum = (line, products) => {
     : line;
 };
 
-const measuredHandLine = remember((stored, zone, products, override) => {
+const measuredHandLine = memoizeByRef((stored, zone, products, override) => {
   const {source} = stored;
   const measuredQty = zone && qtyIn(zone, source);
   const seenQty = override?.seenQty ?? stored.qty;
@@ -88,7 +88,7 @@ const measuredHandLine = remember((stored, zone, products, override) => {
 const withoutNulls = item =>
   Object.fromEntries(Object.entries(item ?? {}).filter(([, x]) => x !== null));
 
-const typedOver = remember((entry, whole, own) => {
+const typedOver = memoizeByRef((entry, whole, own) => {
   const override = {...whole, ...withoutNulls(own)};
   const isForIt = entry.parts.some(({id}) =>
     override.quantity?.partIds.includes(id),
@@ -145,7 +145,7 @@ const overridden = (line, override) => {
   };
 };
 
-const entryOf = remember(({line: plain, seenQty, ...entry}) => {
+const entryOf = memoizeByRef(({line: plain, seenQty, ...entry}) => {
   const {measuredQty, override} = entry;
   const line = overridden(plain, override);
   const hasMoved =
@@ -189,34 +189,36 @@ const UNMEASURED = {
   isAdrift: false,
 };
 
-const derive = remember((lines, choices, parts, overrides, areas, products) => {
-  const byHand = handLinesOf({lines, choices, parts});
-  const draft = {lines: byHand, choices, parts};
-  const typed = byId(overrides);
-  const pooled = pooledLinesOf(
-    {areas, products},
-    draft,
-    byHand.map(({id}) => id),
-  );
-  const entries = withReplacedLines(
-    [
-      ...withOverrides(pooled, typed),
-      ...byHand.map(line =>
-        measuredHandLine(
-          line,
-          line.source?.areaId ? zoneAt({areas}, line.source) : null,
-          products,
-          typed.get(line.id),
+const derive = memoizeByRef(
+  (lines, choices, parts, overrides, areas, products) => {
+    const byHand = handLinesOf({lines, choices, parts});
+    const draft = {lines: byHand, choices, parts};
+    const typed = byId(overrides);
+    const pooled = pooledLinesOf(
+      {areas, products},
+      draft,
+      byHand.map(({id}) => id),
+    );
+    const entries = withReplacedLines(
+      [
+        ...withOverrides(pooled, typed),
+        ...byHand.map(line =>
+          measuredHandLine(
+            line,
+            line.source?.areaId ? zoneAt({areas}, line.source) : null,
+            products,
+            typed.get(line.id),
+          ),
         ),
-      ),
-    ].map(entry => entryOf(entry)),
-  ).sort(byPosition);
-  const topUps = topUpsOf(entries.map(entry => entry.line));
-  return entries.flatMap(entry => {
-    const line = topUps.get(entry.line.id);
-    return line ? [entry, {line, ...UNMEASURED}] : [entry];
-  });
-});
+      ].map(entry => entryOf(entry)),
+    ).sort(byPosition);
+    const topUps = topUpsOf(entries.map(entry => entry.line));
+    return entries.flatMap(entry => {
+      const line = topUps.get(entry.line.id);
+      return line ? [entry, {line, ...UNMEASURED}] : [entry];
+    });
+  },
+);
 
 /**
  * Each line of a draft with how it stands. `wasQty` is set when a remeasure or a change in
@@ -238,8 +240,8 @@ export const entriesOf = ({areas, products}, draft) =>
   );
 
 /** A draft's lines as they would be sent now. */
-export const draftLinesOf = (books, draft) =>
-  entriesOf(basisIn(books, draft.jobId), draft).map(entry => entry.line);
+export const draftLinesOf = (recordIndex, draft) =>
+  entriesOf(basisIn(recordIndex, draft.jobId), draft).map(entry => entry.line);
 
 /** Whether an entry's quantity was typed beside another measure than today's. */
 export const isOutdated = ({line: {qty, source}, measuredQty}) =>

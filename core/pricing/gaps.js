@@ -1,55 +1,58 @@
 // What a draft lacks, has twice, or points at and no longer has.
 import isEqual from 'fast-deep-equal';
-import {remember} from '../geometry/remember.js';
 import {isFeatureZone} from '../geometry/sketch/zones.js';
+import {memoizeByRef} from '../utils/memoizeByRef.js';
 import {jobZonesOf, zoneAt} from './jobZones.js';
 import {topUpIdOf} from './minimumCharges.js';
 import {isNeededIn} from './needs.js';
 import {chargedPartsOf, isRemoved, partsOf, settingsOf} from './parts.js';
 
 // Trim that has no edge to go on gives no line.
-const zonesWithLines = (file, draft) =>
+const zonesWithLines = (jobRecords, draft) =>
   chargedPartsOf(draft).reduce(
     (found, part) =>
-      found.has(part.choices) || !isNeededIn(zoneAt(file, part.choices), part)
+      found.has(part.choices) ||
+      !isNeededIn(zoneAt(jobRecords, part.choices), part)
         ? found
         : found.add(part.choices),
     new Set(),
   );
 
 // A calculator's line is one material, which does not price its zone.
-const pricedZonesOf = (file, ...drafts) =>
+const pricedZonesOf = (jobRecords, ...drafts) =>
   new Set(
     drafts
       .flatMap(draft => [
-        ...zonesWithLines(file, draft),
+        ...zonesWithLines(jobRecords, draft),
         ...draft.lines.map(x => x.source).filter(x => x?.kind === 'area'),
       ])
-      .map(place => zoneAt(file, place)),
+      .map(place => zoneAt(jobRecords, place)),
   );
 
 /** The zones that have neither choices nor an area × rate line on this draft. */
-export const unpricedZonesOf = (file, draft) => {
-  const priced = pricedZonesOf(file, draft);
-  return jobZonesOf(file).filter(zone => !priced.has(zone));
+export const unpricedZonesOf = (jobRecords, draft) => {
+  const priced = pricedZonesOf(jobRecords, draft);
+  return jobZonesOf(jobRecords).filter(zone => !priced.has(zone));
 };
 
-const quotedZonesOf = remember(file => pricedZonesOf(file, ...file.quotes));
+const quotedZonesOf = memoizeByRef(jobRecords =>
+  pricedZonesOf(jobRecords, ...jobRecords.quotes),
+);
 
 /** Whether any of the job's quotes prices the zone. */
-export const isZonePriced = (file, place) =>
-  quotedZonesOf(file).has(zoneAt(file, place));
+export const isZonePriced = (jobRecords, place) =>
+  quotedZonesOf(jobRecords).has(zoneAt(jobRecords, place));
 
 /** The unpriced zones that `others` have priced. */
-export const zonesPricedElsewhere = (file, draft, others) => {
-  const priced = pricedZonesOf(file, ...others);
-  return unpricedZonesOf(file, draft).filter(zone => priced.has(zone));
+export const zonesPricedElsewhere = (jobRecords, draft, others) => {
+  const priced = pricedZonesOf(jobRecords, ...others);
+  return unpricedZonesOf(jobRecords, draft).filter(zone => priced.has(zone));
 };
 
 /** The unpriced zones, such as a feature strip, that take their m² out of a priced surface. */
-export const zonesCutFromPriced = (file, draft) => {
-  const priced = [...pricedZonesOf(file, draft)].filter(Boolean);
-  return unpricedZonesOf(file, draft).filter(
+export const zonesCutFromPriced = (jobRecords, draft) => {
+  const priced = [...pricedZonesOf(jobRecords, draft)].filter(Boolean);
+  return unpricedZonesOf(jobRecords, draft).filter(
     zone =>
       isFeatureZone(zone) &&
       priced.some(
@@ -62,12 +65,12 @@ export const zonesCutFromPriced = (file, draft) => {
 };
 
 /** `[{zone, missing}]`: each zone that is priced, with the products whose lines were removed. */
-export const partPricedZonesOf = (file, draft) => {
-  const charged = zonesWithLines(file, draft);
+export const partPricedZonesOf = (jobRecords, draft) => {
+  const charged = zonesWithLines(jobRecords, draft);
   const leftOut = partsOf(draft).filter(x => isRemoved(settingsOf(draft, x)));
   return [...charged]
     .map(choices => {
-      const zone = zoneAt(file, choices);
+      const zone = zoneAt(jobRecords, choices);
       const missing = leftOut
         .filter(part => part.choices === choices && isNeededIn(zone, part))
         .map(part => part.chosen);

@@ -1,15 +1,59 @@
-export * from './choices.js';
+// A draft's lines, from the tiler's choices and the drawing.
+export {
+  choicesAfter,
+  choicesAsListed,
+  choicesOf,
+  hasOwnWaste,
+  MAX_PREPARATION,
+  NO_CHOICES,
+  reapplied,
+  reusableChoicesOf,
+  tilingOf,
+} from './choices.js';
 export {draftEdits} from './draftChanges.js';
-export * from './draftLines.js';
-export * from './editing.js';
-export * from './gaps.js';
-export * from './jobZones.js';
-export * from './listPrices.js';
-export * from './margin.js';
+export {
+  entriesOf,
+  hasDerivedLines,
+  isOutdated,
+  isResized,
+  remeasuredIn,
+} from './draftLines.js';
+export {
+  addedLine,
+  duplicatedLine,
+  editedLine,
+  keptLines,
+  remeasureSeen,
+  removedLines,
+  waivedMinimum,
+} from './editing.js';
+export {
+  isZonePriced,
+  needsCharged,
+  outdatedEdgesOf,
+  partPricedZonesOf,
+  unpricedZonesOf,
+} from './gaps.js';
+export {jobZonesOf, zoneAt} from './jobZones.js';
+export {hasOwnPrice, listedPriceOf, listingOf} from './listPrices.js';
+export {marginOf} from './margin.js';
 export {isTopUp} from './minimumCharges.js';
 export {calculatorLine, productLine, zoneLine} from './newLines.js';
-export * from './priceList.js';
-export * from './priceZone.js';
-export * from './rooms.js';
-export * from './sharedLines.js';
-export * from './starterList.js';
+export {basisIn, listedProductsOf, productsById} from './priceList.js';
+export {
+  choicesAt,
+  isZoneOn,
+  priceZone,
+  spareTilesIn,
+  typedLinesDropped,
+  zoneTakenOff,
+} from './priceZone.js';
+export {
+  linesByRoom,
+  movableRoomsOf,
+  movedLine,
+  movedRoom,
+  NO_ROOM,
+} from './rooms.js';
+export {isShared} from './sharedLines.js';
+export {starterListEdits} from './starterList.js';

@@ -1,10 +1,10 @@
 // A job's measurements, as the zones that can each be priced.
 import {zonesOf} from '../geometry/sketch/zones.js';
-import {perFile} from '../records/books.js';
+import {memoizeByRef} from '../utils/memoizeByRef.js';
 
 const keyOf = (areaId, zoneId) => `${areaId} ${zoneId}`;
 
-const placedZonesOf = perFile(area => {
+const placedZonesOf = memoizeByRef(area => {
   // A sketch that is unfinished or crossed has no faces, and nothing to price.
   const zones = zonesOf(area).filter(zone => zone.faces.length > 0);
   const room = area.room || area.name;
@@ -21,14 +21,14 @@ const placedZonesOf = perFile(area => {
   });
 });
 
-const zonesOfAreas = perFile(areas => areas.flatMap(placedZonesOf));
+const zonesOfAreas = memoizeByRef(areas => areas.flatMap(placedZonesOf));
 
-const zonesByKey = perFile(
+const zonesByKey = memoizeByRef(
   zones => new Map(zones.map(zone => [zone.key, zone])),
 );
 
 /** Every zone of every area, each with its `areaId`, `room` and a `label` to show. */
-export const jobZonesOf = file => zonesOfAreas(file.areas);
+export const jobZonesOf = jobRecords => zonesOfAreas(jobRecords.areas);
 
-export const zoneAt = (file, {areaId, zoneId}) =>
-  zonesByKey(jobZonesOf(file)).get(keyOf(areaId, zoneId)) ?? null;
+export const zoneAt = (jobRecords, {areaId, zoneId}) =>
+  zonesByKey(jobZonesOf(jobRecords)).get(keyOf(areaId, zoneId)) ?? null;

@@ -1,19 +1,12 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {
-  calculatorLine,
-  documentOf,
-  hasOwnPrice,
-  linesByRoom,
-  linesForAnotherJob,
-  listedPriceOf,
-  marginOf,
-  movedLine,
-  productLine,
-  remeasuredIn,
-  sendQueries,
-  zoneLine,
-} from '../index.js';
+import {documentOf, sendWarnings} from '../sending/index.js';
+import {remeasuredIn} from './draftLines.js';
+import {linesForAnotherJob} from './editing.js';
+import {hasOwnPrice, listedPriceOf} from './listPrices.js';
+import {marginOf} from './margin.js';
+import {calculatorLine, productLine, zoneLine} from './newLines.js';
+import {linesByRoom, movedLine} from './rooms.js';
 import {openPricedJob} from './testing/pricedJob.js';
 
 const TILES = {
@@ -38,7 +31,7 @@ const hallJob = () => {
 const quantitiesOf = job => job.lines().map(line => line.qty);
 const totalOf = ({ledger, quote}) =>
   documentOf(
-    ledger.books,
+    ledger.recordIndex,
     'quote',
     ledger.get('quote', quote().id),
     ledger.today,
@@ -48,13 +41,13 @@ test('lines follow a remeasure, and show the change until it has been seen', () 
   const {job, hall} = hallJob();
   job.remeasure(hall, 5, 3);
   assert.deepEqual(quantitiesOf(job), [15, 23, 4, 2]);
-  const moved = remeasuredIn(job.file(), job.quote());
+  const moved = remeasuredIn(job.jobRecords(), job.quote());
   assert.deepEqual(
     moved.map(entry => entry.wasQty),
     [12, 19, 3],
   );
   job.acceptRemeasure();
-  assert.deepEqual(remeasuredIn(job.file(), job.quote()), []);
+  assert.deepEqual(remeasuredIn(job.jobRecords(), job.quote()), []);
 });
 
 test('a typed quantity stays through a remeasure; a typed price does not pin it', () => {
@@ -79,10 +72,10 @@ test('a sent quote never moves, and its revision follows', () => {
   job.remeasure(hall, 5, 3);
   job.ledger.send('quote', id);
   const sent = job.ledger.get('quote', id);
-  assert.deepEqual(remeasuredIn(job.file(), sent), []);
+  assert.deepEqual(remeasuredIn(job.jobRecords(), sent), []);
   job.remeasure(hall, 6, 3);
   assert.equal(job.ledger.get('quote', id).lines[0].qty, 15);
-  assert.equal(remeasuredIn(job.file(), sent).length, 3);
+  assert.equal(remeasuredIn(job.jobRecords(), sent).length, 3);
   assert.equal(job.lines()[0].qty, 18);
 });
 
@@ -96,21 +89,21 @@ test('a line whose area has gone keeps its quantity, and says so', () => {
   );
 });
 
-test('lines whose area has gone are queried at sending, until removed or kept', () => {
+test('lines whose area has gone get a warning at sending, until removed or kept', () => {
   const {job, hall} = hallJob();
   const {ledger} = job;
-  const queries = () =>
-    sendQueries(ledger.books, 'quote', job.quote(), ledger.today);
-  assert.deepEqual(queries(), []);
+  const warnings = () =>
+    sendWarnings(ledger.recordIndex, 'quote', job.quote(), ledger.today);
+  assert.deepEqual(warnings(), []);
   ledger.commit([{type: 'area', recordId: hall, remove: true}]);
-  assert.match(queries()[0].message, /Floor tiling, and 2 more\./);
+  assert.match(warnings()[0].message, /Floor tiling, and 2 more\./);
 
   const adrift = job.lines().slice(0, 3);
   const undo = job.remove(...adrift.map(({id}) => id));
-  assert.deepEqual([quantitiesOf(job), queries()], [[2], []]);
+  assert.deepEqual([quantitiesOf(job), warnings()], [[2], []]);
   undo();
   job.keepAdrift();
-  assert.deepEqual([quantitiesOf(job), queries()], [[12, 19, 3, 2], []]);
+  assert.deepEqual([quantitiesOf(job), warnings()], [[12, 19, 3, 2], []]);
 });
 
 test('a new price in Materials & Rates moves no line, and is offered', () => {
@@ -213,7 +206,7 @@ test('a copy for another job keeps its figures and extras, but not its areas', (
     copy.lines.map(line => line.qty),
     [12, 19, 3, 2],
   );
-  assert.deepEqual(remeasuredIn(job.file(), copy), []);
+  assert.deepEqual(remeasuredIn(job.jobRecords(), copy), []);
   assert.deepEqual(copy.lines[3].replaces, [copy.lines[0].id]);
 });
 

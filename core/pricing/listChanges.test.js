@@ -1,27 +1,16 @@
 // What a draft does when Materials & Rates, a choice or the drawing changes under it.
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {
-  avoidSlivers,
-  calculatorLine,
-  choicesAfter,
-  countTiles,
-  documentHtml,
-  isZonePriced,
-  jobZonesOf,
-  listingOf,
-  outdatedEdgesOf,
-  priceZone,
-  printableFor,
-  productLine,
-  remeasuredIn,
-  reusableChoicesOf,
-  sketchArea,
-  spareTilesIn,
-  tilingOf,
-  typedLinesDropped,
-  zoneLine,
-} from '../index.js';
+import {documentHtml, printableFor} from '../documents/index.js';
+import {sketchArea} from '../geometry/index.js';
+import {avoidSlivers, countTiles} from '../tiling/index.js';
+import {choicesAfter, reusableChoicesOf, tilingOf} from './choices.js';
+import {remeasuredIn} from './draftLines.js';
+import {isZonePriced, outdatedEdgesOf} from './gaps.js';
+import {jobZonesOf} from './jobZones.js';
+import {listingOf} from './listPrices.js';
+import {calculatorLine, productLine, zoneLine} from './newLines.js';
+import {priceZone, spareTilesIn, typedLinesDropped} from './priceZone.js';
 import {openPricedJob} from './testing/pricedJob.js';
 import {WORKED_PRICES} from './testing/workedPrices.js';
 
@@ -34,7 +23,7 @@ const hallWith = (choices, prices) => {
 
 const startAfter = (job, place) =>
   choicesAfter(
-    job.ledger.books,
+    job.ledger.recordIndex,
     {...reusableChoicesOf(job.quote().choices[0]), jobId: job.jobId},
     place,
   );
@@ -74,7 +63,10 @@ test('a corrected box leaves a sent quote alone, and reaches its shopping list',
   const {id} = job.quote();
   job.ledger.send('quote', id);
   job.relist('Porcelain', {tilesPerBox: 4});
-  assert.deepEqual(remeasuredIn(job.file(), job.ledger.get('quote', id)), []);
+  assert.deepEqual(
+    remeasuredIn(job.jobRecords(), job.ledger.get('quote', id)),
+    [],
+  );
   assert.equal(job.shoppingList().items[0].qty, 16);
 });
 
@@ -193,7 +185,7 @@ test('a calculator’s line does not price its area', () => {
   const areaId = job.measure('Hall', 5, 4);
   const figures = {areaM2: 20, kgPerM2: 4, bagKg: 20};
   job.add(calculatorLine('adhesive', figures, {zone: job.zone(areaId)}));
-  assert.equal(isZonePriced(job.file(), {areaId, zoneId: 'main'}), false);
+  assert.equal(isZonePriced(job.jobRecords(), {areaId, zoneId: 'main'}), false);
 });
 
 test('Send asks about a zone that has been cut out of a priced floor', () => {
@@ -205,18 +197,18 @@ test('Send asks about a zone that has been cut out of a priced floor', () => {
   });
   job.price(areaId, {labour: 'Floor tiling'});
   job.ledger.change('area', areaId, floor().add('panel').named('Hall'));
-  assert.deepEqual(job.queries(), ['Send it with a zone unpriced?']);
-  const {id: zoneId} = jobZonesOf(job.file())[1];
+  assert.deepEqual(job.warnings(), ['Send it with a zone unpriced?']);
+  const {id: zoneId} = jobZonesOf(job.jobRecords())[1];
   job.price(areaId, {zoneId, labour: 'Floor tiling'});
-  assert.deepEqual(job.queries(), []);
+  assert.deepEqual(job.warnings(), []);
 });
 
 test('Send asks about a rate that is charged twice for one area', () => {
   const {job, hall} = hallWith({labour: 'Floor tiling'});
   job.add(zoneLine(job.product('Wall tiling'), job.zone(hall)));
-  assert.deepEqual(job.queries(), []);
+  assert.deepEqual(job.warnings(), []);
   job.add(zoneLine(job.product('Floor tiling'), job.zone(hall)));
-  assert.deepEqual(job.queries(), ['Charge for this twice?']);
+  assert.deepEqual(job.warnings(), ['Charge for this twice?']);
 });
 
 test('a material whose kind changes keeps its price and unit on a draft', () => {
@@ -260,7 +252,7 @@ test('a typed length of trim is marked after a remeasure, until its area is save
     job.price(hall, {trim: {...job.product('Trim'), edgeM: 18}});
   const marks = () => [
     outdatedEdgesOf(job.entry('Trim')).length,
-    job.queries(),
+    job.warnings(),
   ];
   price();
   assert.deepEqual(marks(), [0, []]);
@@ -296,7 +288,7 @@ test('a pattern from a later release is kept and priced by the formula, with no 
   const {ledger} = job;
   const {id} = job.quote();
   ledger.send('quote', id);
-  const printable = printableFor(ledger.books, 'quote', id, ledger.today);
+  const printable = printableFor(ledger.recordIndex, 'quote', id, ledger.today);
   assert.match(documentHtml(printable), /600 × 300 mm, versailles/);
   const [{tiling: frozen}] = printable.document.plans[0].tilings;
   for (const kept of [frozen, job.quote().choices[0].tiling]) {

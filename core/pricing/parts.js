@@ -1,6 +1,6 @@
 // A part is one product in one zone, such as the hall's adhesive. A line pools parts.
-import {remember} from '../geometry/remember.js';
 import {partSchema} from '../records/choiceFields.js';
+import {memoizeByRef} from '../utils/memoizeByRef.js';
 
 /** In the order of their lines. Each item of preparation is a slot of its own. */
 const SLOTS = [
@@ -37,7 +37,7 @@ export const withEachProduct = (choices, change) => {
 
 export const partIdOf = (choices, slot) => `${choices.id}:${slot}`;
 
-export const byId = remember(items => new Map(items.map(x => [x.id, x])));
+export const byId = memoizeByRef(items => new Map(items.map(x => [x.id, x])));
 
 export const isRemoved = ({editCount, removedAt}) => editCount === removedAt;
 
@@ -54,12 +54,12 @@ export const asEdited = ({id, editCount}) => ({
 
 export const NO_SETTINGS = partSchema.parse({id: 'none'});
 
-const noSettingsFor = remember(({id}) => ({...NO_SETTINGS, id}));
+const noSettingsFor = memoizeByRef(({id}) => ({...NO_SETTINGS, id}));
 
 export const settingsOf = (draft, part) =>
   byId(draft.parts).get(part.id) ?? noSettingsFor(part);
 
-const chosenIn = remember(choices => {
+const chosenIn = memoizeByRef(choices => {
   const parts = [];
   withEachProduct(choices, (chosen, slot) =>
     parts.push({id: partIdOf(choices, slot), slot, choices, chosen}),
@@ -76,7 +76,7 @@ const chosenIn = remember(choices => {
 export const partsOf = ({choices = []}) =>
   choices.filter(each => !isRemoved(each)).flatMap(each => chosenIn(each));
 
-const chargedIn = remember((choices, parts) =>
+const chargedIn = memoizeByRef((choices, parts) =>
   partsOf({choices}).filter(part => !isRemoved(settingsOf({parts}, part))),
 );
 

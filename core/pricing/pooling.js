@@ -1,7 +1,7 @@
 // The lines that a quote's choices give: each product pooled over its zones, and rounded up once.
-import {remember} from '../geometry/remember.js';
 import {lineSchema} from '../records/line.js';
 import {packOf} from '../tiling/products.js';
+import {memoizeByRef} from '../utils/memoizeByRef.js';
 import {zoneAt} from './jobZones.js';
 import {needOf, pool} from './needs.js';
 import {pooledLine} from './newLines.js';
@@ -14,7 +14,7 @@ const {source: BLANK_SOURCE, ...BLANK_LINE} = lineSchema.parse({
 });
 
 // Kept per part, so that typing in a quote measures nothing again.
-const measuresOf = remember((part, zone, products) => {
+const measuresOf = memoizeByRef((part, zone, products) => {
   const seen = part.choices.lastSeen ?? zone;
   const last = needOf(part, seen);
   return {
@@ -28,7 +28,7 @@ const measuresOf = remember((part, zone, products) => {
 const isSupplied = ({slot, choices}) =>
   slot === 'tile' && choices.customerSupplies;
 
-const productKeyOf = remember((part, products) => {
+const productKeyOf = memoizeByRef((part, products) => {
   const product = withListedSizes(part.chosen, products);
   const pack =
     product.kind === 'labour' ? part.choices.id : packOf(product)?.detail;
@@ -96,7 +96,7 @@ const measuredLineOf = (members, settings, id) => {
 };
 
 // An edit leaves most lines as they were.
-const rememberedLineOf = remember((first, id, count, ...both) =>
+const rememberedLineOf = memoizeByRef((first, id, count, ...both) =>
   measuredLineOf(both.slice(0, count), both.slice(count), id),
 );
 

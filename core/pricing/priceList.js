@@ -1,11 +1,11 @@
 // Materials & Rates as products, and what a draft's lines are worked out from.
-import {remember} from '../geometry/remember.js';
-import {jobFileIn, recordsIn} from '../records/books.js';
+import {jobRecordsIn, recordsIn} from '../records/recordIndex.js';
 import {
   MATERIAL_KINDS,
   productOfMaterial,
   productOfRate,
 } from '../tiling/products.js';
+import {memoizeByRef} from '../utils/memoizeByRef.js';
 
 const KIND_ORDER = ['labour', ...Object.keys(MATERIAL_KINDS)];
 
@@ -23,24 +23,27 @@ export const listedProductsOf = (materials, labourRates) =>
   ].sort(byKindThenName);
 
 /** The same, as a Map by id. */
-export const productsById = remember(
+export const productsById = memoizeByRef(
   (materials, labourRates) =>
     new Map(
       listedProductsOf(materials, labourRates).map(each => [each.id, each]),
     ),
 );
 
-export const productsIn = books =>
-  productsById(recordsIn(books, 'material'), recordsIn(books, 'labourRate'));
+export const productsIn = recordIndex =>
+  productsById(
+    recordsIn(recordIndex, 'material'),
+    recordsIn(recordIndex, 'labourRate'),
+  );
 
 /**
  * A job's drawing and the price list. With no `products`, each stays as it was chosen.
  *
  * @typedef {{areas: object[], products?: Map<string, object>}} Basis
  */
-export const basisIn = (books, jobId) => ({
-  areas: jobFileIn(books, jobId).areas,
-  products: productsIn(books),
+export const basisIn = (recordIndex, jobId) => ({
+  areas: jobRecordsIn(recordIndex, jobId).areas,
+  products: productsIn(recordIndex),
 });
 
 /** A chosen product with the sizes, pack, coverage and minimum charge that the list has now. */

@@ -1,10 +1,10 @@
 // What a zone's choices would do to a draft quote, and the changes that save them.
 import Big from 'big.js';
-import {remember} from '../geometry/remember.js';
 import {lineTotalOf, priceLines, sumOf} from '../money/index.js';
 import {zoneChoicesSchema} from '../records/choiceFields.js';
 import {MAX_LINES, TOO_MANY_LINES} from '../records/line.js';
-import {checkSpare, countTiles, hasSetOut} from '../tiling/setout/index.js';
+import {checkSpare, countTiles, hasSetOut} from '../tiling/index.js';
+import {memoizeByRef} from '../utils/memoizeByRef.js';
 import {tilingOf} from './choices.js';
 import {combined, differenceOf} from './draftChanges.js';
 import {entriesOf} from './draftLines.js';
@@ -17,7 +17,6 @@ import {
   asEdited,
   asRemoved,
   asRestored,
-  settingsOf,
   chargedPartsOf,
   choicesIdOf,
   firstLineIdOf,
@@ -25,6 +24,7 @@ import {
   partIdOf,
   partsOf,
   positionOf,
+  settingsOf,
   withEachProduct,
   withPlaces,
 } from './parts.js';
@@ -185,7 +185,7 @@ export const typedLinesDropped = (basis, quote, {changes, rows}) =>
     .filter(({id}) => !rows.some(({line}) => line.id === id));
 
 // Laying out is the costly part, and most keystrokes leave the tiling as it was.
-const lastCountOf = remember(() => ({}));
+const lastCountOf = memoizeByRef(() => ({}));
 const tilesTakenBy = ({zone, tile, part}) => {
   const tiling = tilingOf({...part.choices, tile});
   const last = lastCountOf(zone);

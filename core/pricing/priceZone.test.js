@@ -1,16 +1,11 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
-import {
-  calculatorLine,
-  choicesAfter,
-  isZonePriced,
-  reapplied,
-  shoppingText,
-  spareTilesIn,
-  productLine,
-  unpricedZonesOf,
-} from '../index.js';
+import {shoppingText} from '../quotes/index.js';
+import {choicesAfter, reapplied} from './choices.js';
+import {isZonePriced, unpricedZonesOf} from './gaps.js';
+import {calculatorLine, productLine} from './newLines.js';
+import {spareTilesIn} from './priceZone.js';
 import {openPricedJob} from './testing/pricedJob.js';
 import {WORKED_PRICES} from './testing/workedPrices.js';
 
@@ -174,7 +169,7 @@ test('pricing after a send starts a revision, and the sent quote stays', () => {
   job.ledger.send('quote', id);
   const porch = job.measure('Porch', 2, 2);
   assert.deepEqual(
-    unpricedZonesOf(job.file(), job.quote()).map(zone => zone.label),
+    unpricedZonesOf(job.jobRecords(), job.quote()).map(zone => zone.label),
     ['Porch'],
   );
   job.price(porch, {adhesive: 'Adhesive'});
@@ -193,7 +188,10 @@ test("remembered choices come back at today's prices, without what was deleted",
   });
   job.ledger.change('material', job.product('Wall tile').id, {unitPrice: 35});
   job.ledger.change('material', job.product('Grey grout').id, {archived: true});
-  const {choices, gone} = reapplied(job.ledger.books, job.quote().choices[0]);
+  const {choices, gone} = reapplied(
+    job.ledger.recordIndex,
+    job.quote().choices[0],
+  );
   assert.deepEqual(
     [
       choices.tile.unitPrice,
@@ -239,7 +237,7 @@ test('the last choices bring no other room’s niche, and no other customer’s 
   });
   const last = {...job.quote().choices[0], jobId: job.jobId};
   const next = (jobId, from = last) =>
-    choicesAfter(job.ledger.books, from, {jobId}).choices;
+    choicesAfter(job.ledger.recordIndex, from, {jobId}).choices;
   assert.deepEqual(
     next(job.jobId).preparation.map(({name}) => name),
     ['Wall tiling'],
@@ -259,7 +257,7 @@ test('a tile that is left behind takes its pattern’s waste with it, but not th
   const last = {...job.quote().choices[0], jobId: job.jobId};
   const wasteFrom = (wastePercent, id) =>
     choicesAfter(
-      job.ledger.books,
+      job.ledger.recordIndex,
       {
         ...last,
         wastePercent,
@@ -277,7 +275,8 @@ test('a tile that is left behind takes its pattern’s waste with it, but not th
 test('a zone is priced for as long as a quote has a line from it', () => {
   const job = openPricedJob();
   const areaId = job.measure('Hall', 4, 1);
-  const isPriced = () => isZonePriced(job.file(), {areaId, zoneId: 'main'});
+  const isPriced = () =>
+    isZonePriced(job.jobRecords(), {areaId, zoneId: 'main'});
   job.price(areaId, {labour: 'Floor tiling'});
   assert.equal(isPriced(), true);
   job.ledger.commit([{type: 'quote', recordId: job.quote().id, remove: true}]);

@@ -3,12 +3,12 @@
 import assert from 'node:assert/strict';
 import {readFileSync} from 'node:fs';
 import {test} from 'node:test';
-import * as core from '../index.js';
 import {
   digestOf,
   HISTORY_PRICES,
   playHistory,
   readingOf,
+  TODAYS_RULES,
 } from './testing/histories.js';
 import {openPricedJob} from './testing/pricedJob.js';
 
@@ -19,8 +19,8 @@ const RECORDED = JSON.parse(
 test('generated histories give the figures that were recorded', () => {
   for (const [seed, digest] of Object.entries(RECORDED)) {
     const job = openPricedJob(HISTORY_PRICES);
-    playHistory(job, core, seed);
-    const reading = readingOf(job, core);
+    playHistory(job, TODAYS_RULES, seed);
+    const reading = readingOf(job, TODAYS_RULES);
     assert.equal(
       digestOf(reading),
       digest,

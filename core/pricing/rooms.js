@@ -5,9 +5,9 @@ import {isTopUp} from './minimumCharges.js';
 
 /** Heads the lines of no one room. Beside their sum it must not read as the job's total. */
 export const NO_ROOM = 'General';
-export const CHANGES_ROOM = 'Agreed changes';
+export const VARIATIONS_ROOM = 'Agreed changes';
 
-const rankOf = room => ['', CHANGES_ROOM].indexOf(room);
+const rankOf = room => ['', VARIATIONS_ROOM].indexOf(room);
 
 /** The customer buys these, so only the quantity matters. */
 export const isUnpriced = ({customerSupplies, unitPrice}) =>

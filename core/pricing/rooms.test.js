@@ -2,12 +2,8 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
 
-import {
-  linesByRoom,
-  movableRoomsOf,
-  movedRoom,
-  printableFor,
-} from '../index.js';
+import {printableFor} from '../documents/index.js';
+import {linesByRoom, movableRoomsOf, movedRoom} from './rooms.js';
 import {openPricedJob} from './testing/pricedJob.js';
 
 const idsByRoom = lines =>
@@ -55,8 +51,8 @@ test('a moved room keeps its place through a remeasure, and its plan goes with i
   job.remeasure(hall, 5, 3);
   job.price(hall, {labour: 'Floor tiling', adhesive: 'Adhesive'});
 
-  const {books, today} = job.ledger;
-  const {document} = printableFor(books, 'quote', job.quote().id, today);
+  const {recordIndex, today} = job.ledger;
+  const {document} = printableFor(recordIndex, 'quote', job.quote().id, today);
   assert.deepEqual(
     [
       linesByRoom(document.lines).map(({room}) => room),

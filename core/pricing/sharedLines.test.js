@@ -2,15 +2,11 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
 
-import {
-  documentHtml,
-  finalInvoiceFields,
-  linesByRoom,
-  lineTotalOf,
-  printableFor,
-  sharedOut,
-  sumOf,
-} from '../index.js';
+import {finalInvoiceFields} from '../billing/index.js';
+import {documentHtml, printableFor} from '../documents/index.js';
+import {lineTotalOf, sumOf} from '../money/index.js';
+import {linesByRoom} from './rooms.js';
+import {sharedOut} from './sharedLines.js';
 import {openPricedJob} from './testing/pricedJob.js';
 
 const pricesIn = lines =>
@@ -27,9 +23,9 @@ const twoRooms = () => {
 };
 
 test('by room, a quote and its invoice put pooled materials in the rooms that take them', () => {
-  const {ledger, jobId, file, quote, remeasure, porch} = twoRooms();
+  const {ledger, jobId, jobRecords, quote, remeasure, porch} = twoRooms();
   const wordsOf = (type, id) =>
-    documentHtml(printableFor(ledger.books, type, id, ledger.today))
+    documentHtml(printableFor(ledger.recordIndex, type, id, ledger.today))
       .replace(/<[^>]*>/g, ' ')
       .replace(/\s+/g, ' ');
   const quoteId = quote().id;
@@ -44,7 +40,7 @@ test('by room, a quote and its invoice put pooled materials in the rooms that ta
     /Hall £666.00 Floor tiling Adhesive Porch £222.00 Floor tiling Adhesive Subtotal £888.00/,
   );
   assert.match(
-    wordsOf('invoice', ledger.add('invoice', finalInvoiceFields(file()))),
+    wordsOf('invoice', ledger.add('invoice', finalInvoiceFields(jobRecords()))),
     /Hall Floor tiling; Adhesive 1 £666.00 .* Porch Floor tiling; Adhesive 1 £222.00/,
   );
 });

@@ -4,7 +4,7 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
 
-import {choicesAt} from '../index.js';
+import {choicesAt} from './priceZone.js';
 import {queuedBy} from './testing/offline.js';
 import {openPricedJob} from './testing/pricedJob.js';
 
@@ -38,8 +38,8 @@ const readingOf = job => {
   };
 };
 
-/** Does `deeds`, and gives the last reading with a diary of what was meant on the way. */
-const work = (job, areaIds, deeds) => {
+/** Does `actions`, and gives the last reading with a diary of what was meant on the way. */
+const work = (job, areaIds, actions) => {
   const diary = {
     ...{rooms: [], cutRooms: [], edited: [], retyped: []},
     ...{figures: [], optional: [], replaced: []},
@@ -51,14 +51,14 @@ const work = (job, areaIds, deeds) => {
     undoLast = undo;
   };
   const save = job.edit;
-  const onLine = act => deed => {
+  const onLine = act => action => {
     const measured = job.entries().filter(({line}) => line.source);
-    const entry = measured[deed.at % measured.length];
-    return entry && act(entry, sharesOn(entry), deed);
+    const entry = measured[action.at % measured.length];
+    return entry && act(entry, sharesOn(entry), action);
   };
   const editing = act =>
-    onLine((entry, shares, deed) => {
-      act(entry, deed);
+    onLine((entry, shares, action) => {
+      act(entry, action);
       diary.edited.push(...shares);
       diary.retyped.push(entry.line.sourceId);
       diary.figures.push(
@@ -67,7 +67,7 @@ const work = (job, areaIds, deeds) => {
           .map(each => each.figures),
       );
     });
-  const DEEDS = {
+  const ACTIONS = {
     price: ({room, tile, adhesive, labour}) => {
       job.price(areaIds[room], {tile, adhesive, labour});
       diary.rooms.push(ROOMS[room]);
@@ -93,16 +93,16 @@ const work = (job, areaIds, deeds) => {
     return reading;
   };
   let last = note();
-  for (const deed of deeds) {
-    DEEDS[deed.kind](deed);
+  for (const action of actions) {
+    ACTIONS[action.kind](action);
     last = note();
   }
   return {last, diary};
 };
 
 const chosenFor = (job, room) => {
-  const areaId = job.file().areas.find(({name}) => name === room).id;
-  const {tile, adhesive, labour} = choicesAt(job.file(), job.quote(), {
+  const areaId = job.jobRecords().areas.find(({name}) => name === room).id;
+  const {tile, adhesive, labour} = choicesAt(job.jobRecords(), job.quote(), {
     areaId,
     zoneId: 'main',
   });
@@ -131,7 +131,7 @@ const assertNothingLost = (job, merged, one, other) => {
       const isWhole = chosenFor(job, room).every(share =>
         merged.shares.includes(share),
       );
-      assert.ok(isWhole || merged.queries.includes('Send it part priced?'));
+      assert.ok(isWhole || merged.warnings.includes('Send it part priced?'));
     } else {
       assert.ok(
         other.diary.rooms.includes(room) &&
@@ -178,7 +178,7 @@ const assertTypedStands = (job, merged, one, other, figuresSeen) => {
       !isAsMeasured && !figuresSeen.includes(figures),
   );
   assert.ok(
-    unseen.length === 0 || merged.queries.includes('Keep the typed quantity?'),
+    unseen.length === 0 || merged.warnings.includes('Keep the typed quantity?'),
   );
 };
 
@@ -192,12 +192,12 @@ const deedOf = (...kinds) =>
     adhesive: fc.constantFrom('Adhesive', 'Adhesive', null),
     labour: fc.constantFrom(null, 'Floor tiling'),
   });
-const anyDeed = deedOf(
+const anyAction = deedOf(
   ...['price', 'price', 'price', 'remeasure', 'acceptRemeasure'],
   ...['takeOff', 'remove', 'undo', 'undo'],
   ...['type', 'makeOptional', 'offerInstead'],
 );
-const deeds = fc.array(anyDeed, {minLength: 1, maxLength: 5});
+const actions = fc.array(anyAction, {minLength: 1, maxLength: 5});
 
 test('in either order, no room is charged twice or loses its materials, and no typed quantity goes wrong unsaid', () => {
   const check = (start, isRevision, ...phonesDeeds) => {
@@ -216,11 +216,11 @@ test('in either order, no room is charged twice or loses its materials, and no t
       return {...done, queue};
     });
     const figuresSeen = [before, ...phones].flatMap(({diary}) => diary.figures);
-    const {books} = ledger;
+    const {recordIndex} = ledger;
     for (const arrivals of [phones, [...phones].reverse()]) {
-      ledger.books = books;
+      ledger.recordIndex = recordIndex;
       ledger.commit(arrivals.flatMap(({queue}) => queue));
-      const merged = {...readingOf(job), queries: job.queries()};
+      const merged = {...readingOf(job), warnings: job.warnings()};
       assertChargedOnce(merged);
       for (const [one, other] of [phones, [...phones].reverse()]) {
         assertNothingLost(job, merged, one, other);
@@ -231,9 +231,9 @@ test('in either order, no room is charged twice or loses its materials, and no t
   };
   const start = fc.tuple(
     fc.array(deedOf('price'), {maxLength: 3}),
-    fc.array(anyDeed, {maxLength: 1}),
+    fc.array(anyAction, {maxLength: 1}),
   );
-  fc.assert(fc.property(start, fc.boolean(), deeds, deeds, check), {
+  fc.assert(fc.property(start, fc.boolean(), actions, actions, check), {
     seed: 9,
     numRuns: 200,
   });

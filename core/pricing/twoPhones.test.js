@@ -2,19 +2,17 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
+import {clashesInJob, describeClash} from '../clashes/index.js';
+import {draftFieldsOf, extrasOfferedIn} from '../quotes/index.js';
 import {
-  clashesInJob,
-  describeClash,
-  draftFieldsOf,
-  freezeDraft,
-  remeasuredIn,
-  takingEdits,
   documentOf,
-  extrasOfferedIn,
-  movedLine,
-  sendQueries,
-  zoneLine,
-} from '../index.js';
+  freezeDraft,
+  sendWarnings,
+  takingEdits,
+} from '../sending/index.js';
+import {remeasuredIn} from './draftLines.js';
+import {zoneLine} from './newLines.js';
+import {movedLine} from './rooms.js';
 import {offline, queuedBy} from './testing/offline.js';
 import {openPricedJob} from './testing/pricedJob.js';
 
@@ -50,7 +48,7 @@ test('whichever rooms each prices, on a draft or a revision, the quote is as one
     const alone = threeRooms();
     alone.price([...before, ...mine, ...theirs])();
     assert.deepEqual(job.counts().sort(), alone.job.counts().sort());
-    assert.deepEqual(job.queries(), []);
+    assert.deepEqual(job.warnings(), []);
   };
   fc.assert(fc.property(some(0), fc.boolean(), some(1), some(1), check), {
     seed: 9,
@@ -72,21 +70,23 @@ test('of two tiles for one room the later stands, and the other is offered', () 
   offline(job, price([0]), () =>
     job.price(rooms[0], {...CHOICES, tile: 'Wall tile'}),
   );
-  const [clash, ...others] = clashesInJob(job.file());
-  const {label, standing, other} = describeClash(job.ledger.books, clash);
+  const [clash, ...others] = clashesInJob(job.jobRecords());
+  const {label, current, other} = describeClash(job.ledger.recordIndex, clash);
   assert.deepEqual([label, others], ['Tile of Kitchen', []]);
   assert.match(
-    `${standing} / ${other}`,
+    `${current} / ${other}`,
     /^Wall tile.*£31.68.* \/ Floor tile.*£24.50/,
   );
   const tiles = () => job.counts().filter(count => / tile:/.test(count));
   assert.deepEqual(
-    [tiles(), job.queries().length],
+    [tiles(), job.warnings().length],
     [['Wall tile: 10 boxes'], 1],
   );
 
-  job.ledger.commit(takingEdits(job.ledger.books, clash, job.ledger.newId));
-  assert.deepEqual([tiles(), job.queries()], [['Floor tile: 14 boxes'], []]);
+  job.ledger.commit(
+    takingEdits(job.ledger.recordIndex, clash, job.ledger.newId),
+  );
+  assert.deepEqual([tiles(), job.warnings()], [['Floor tile: 14 boxes'], []]);
 });
 
 const inBothOrders = (phonesOn, check) => {
@@ -107,7 +107,7 @@ test('different choices for one room both stand', () =>
     ],
     job => {
       assert.ok(job.entry('Wall tile') && job.entry('White grout'));
-      assert.deepEqual([job.lines().length, job.queries()], [5, []]);
+      assert.deepEqual([job.lines().length, job.warnings()], [5, []]);
     },
   ));
 
@@ -166,7 +166,12 @@ test('a quote is sent as its phone saw it, and a room that came first goes on a 
   price([0])();
   const {ledger} = job;
   const seen = ledger.get('quote', job.quote().id);
-  const {document} = freezeDraft(ledger.books, 'quote', seen, ledger.today);
+  const {document} = freezeDraft(
+    ledger.recordIndex,
+    'quote',
+    seen,
+    ledger.today,
+  );
   price([1])();
   const both = job.counts();
   ledger.trySend({
@@ -175,7 +180,10 @@ test('a quote is sent as its phone saw it, and a room that came first goes on a 
     document,
     draft: draftFieldsOf('quote', seen),
   });
-  assert.deepEqual(remeasuredIn(job.file(), ledger.get('quote', seen.id)), []);
+  assert.deepEqual(
+    remeasuredIn(job.jobRecords(), ledger.get('quote', seen.id)),
+    [],
+  );
   assert.deepEqual([job.quote().revisionOf, job.counts()], [seen.id, both]);
 });
 
@@ -195,11 +203,11 @@ test('where each starts a draft, sending one asks about the other’s room', () 
   const job = openPricedJob();
   const rooms = [job.measure('Kitchen', 4, 3), job.measure('Hall', 5, 1)];
   offline(job, ...rooms.map(room => () => job.price(room, CHOICES)));
-  assert.deepEqual(job.queries(), ['Leave out an area?']);
+  assert.deepEqual(job.warnings(), ['Leave out an area?']);
 });
 
 // The kitchen takes 14 boxes and 3 bags, and the hall 12 and 3; together, 25 and 6.
-const whileTheHallIsPriced = (deed, check) => {
+const whileTheHallIsPriced = (action, check) => {
   for (const isFirst of [true, false]) {
     const job = openPricedJob();
     const [kitchen, hall] = [
@@ -208,19 +216,19 @@ const whileTheHallIsPriced = (deed, check) => {
     ];
     const choices = {...CHOICES, grout: null};
     job.price(kitchen, choices);
-    const phones = [() => deed(job, kitchen), () => job.price(hall, choices)];
+    const phones = [() => action(job, kitchen), () => job.price(hall, choices)];
     offline(job, ...(isFirst ? phones : phones.reverse()));
-    const {books, today} = job.ledger;
+    const {recordIndex, today} = job.ledger;
     check(job, {
-      ...documentOf(books, 'quote', job.quote(), today),
-      asked: sendQueries(books, 'quote', job.quote(), today).map(
+      ...documentOf(recordIndex, 'quote', job.quote(), today),
+      asked: sendWarnings(recordIndex, 'quote', job.quote(), today).map(
         ({message}) => message,
       ),
     });
   }
 };
 
-test('what was typed on a pooled line stays as a room joins it, and its quantity is queried until seen', () =>
+test('what was typed on a pooled line stays as a room joins it, and its quantity gets a warning until seen', () =>
   whileTheHallIsPriced(
     job => job.edit(job.entry('Adhesive'), {qty: 8, description: 'S1'}),
     (job, {subtotal, asked}) => {
@@ -229,7 +237,7 @@ test('what was typed on a pooled line stays as a room joins it, and its quantity
         'S1 was typed as 8 bags when it measured 3 bags. It now measures 6 bags.',
       ]);
       job.edit(job.entry('S1'), {});
-      assert.deepEqual([job.entry('S1').line.qty, job.queries()], [8, []]);
+      assert.deepEqual([job.entry('S1').line.qty, job.warnings()], [8, []]);
     },
   ));
 
@@ -266,7 +274,7 @@ test('an extra replaces only the room that it was offered for', () =>
 
 test('removing a line, taking a room off, and undoing either, leave the other phone’s room priced', () => {
   const removal = job => job.remove(job.entry('Adhesive').line.id);
-  const drop = job => job.takeOff(job.file().areas[0].id);
+  const drop = job => job.takeOff(job.jobRecords().areas[0].id);
   for (const [cut, left] of [
     [removal, 1778.5],
     [drop, 860],
@@ -311,11 +319,11 @@ test('pricing an area, in either way, brings it back from another phone’s dele
       () => pricing(job, recordId),
     );
     assert.deepEqual(
-      job.file().areas.map(({name, points}) => [name, points]),
+      job.jobRecords().areas.map(({name, points}) => [name, points]),
       [[area.name, area.points]],
     );
     assert.deepEqual(
-      [job.counts(), job.queries()],
+      [job.counts(), job.warnings()],
       [['Floor tiling: 10.00 m²'], []],
     );
   }

@@ -1,10 +1,9 @@
-// The one rule for taking a change into the books. The device runs it to show
+// The one rule for taking a change into the record index. The device runs it to show
 // an edit at once, and the server runs it again to decide.
 import isEqual from 'fast-deep-equal';
 import * as z from 'zod';
 
 import {applyRemoval} from './applyRemoval.js';
-import {isRecordType, recordIn, removedIn, updateOf} from './books.js';
 import {checkFields} from './checkFields.js';
 import {asCreated, asEdited} from './clashes.js';
 import {isSent} from './draftType.js';
@@ -12,6 +11,7 @@ import {firstProblem, idField} from './fields.js';
 import {mergeFields} from './keyedLists.js';
 import {merged} from './merged.js';
 import {applied, refused} from './outcomes.js';
+import {isRecordType, recordIn, removedIn, updateOf} from './recordIndex.js';
 import {depthProblem, sizeProblem} from './recordSize.js';
 import {linkProblem, parentOf} from './relations.js';
 import {revivals, revivedAncestors} from './revival.js';
@@ -50,12 +50,12 @@ const mayWrite = (role, writers) =>
   role === 'server' || writers === 'team' || writers === role;
 
 const conflictWith = (before, type, fields) => {
-  const {isFact, isDraft} = RECORD_TYPES[type];
+  const {isEvent, isDraft} = RECORD_TYPES[type];
   if (isDraft && isSent(before)) {
     return `${before.number} has been sent, so it is locked.`;
   }
   const differs = name => !isEqual(fields[name], before[name]);
-  return isFact && Object.keys(fields).some(differs)
+  return isEvent && Object.keys(fields).some(differs)
     ? `A ${type} cannot be edited. Undo it instead.`
     : null;
 };
@@ -65,12 +65,12 @@ const timesFor = (record, {fields}, given, {now}) => ({
   ...(fields.updatedAt && {updatedAt: given.updatedAt ?? now}),
 });
 
-const applyFields = (books, change, write, context) => {
+const applyFields = (recordIndex, change, write, context) => {
   const {type, recordId} = change;
   const dismiss = change.dismiss ?? [];
   const rules = RECORD_TYPES[type];
-  const live = recordIn(books, type, recordId);
-  const gone = !live && removedIn(books, type, recordId);
+  const live = recordIn(recordIndex, type, recordId);
+  const gone = !live && removedIn(recordIndex, type, recordId);
   const onlyDismisses =
     dismiss.length > 0 && Object.keys(change.fields).length === 0;
   if ((gone && rules.staysRemoved) || (!live && onlyDismisses)) {
@@ -80,14 +80,14 @@ const applyFields = (books, change, write, context) => {
     return refused(403, 'That is not this business.');
   }
   // If another phone removed the record while this one edited it, it comes back.
-  const revived = gone ? revivals(books, type, gone, write) : [];
+  const revived = gone ? revivals(recordIndex, type, gone, write) : [];
   const stored = gone ? {id: recordId, ...revived.at(-1).fields} : live;
 
   const {fields, problem} = checkFields(type, change.fields, {isNew: !stored});
   if (problem) {
     return refused(400, problem);
   }
-  if (context.role !== 'server' && rules.isWitnessed?.(fields)) {
+  if (context.role !== 'server' && rules.isServerSigned?.(fields)) {
     return refused(
       403,
       'Not allowed: only the server can say what a customer did online.',
@@ -114,14 +114,14 @@ const applyFields = (books, change, write, context) => {
   const {before} = merging;
   let {record} = merging;
   Object.assign(record, timesFor(record, rules, fields, context));
-  record = rules.settle?.(record, stored) ?? record;
+  record = rules.normalise?.(record, stored) ?? record;
   record = stored
     ? asEdited(rules, {before, record, fields, dismiss}, write)
     : asCreated(record, write);
 
   const refusal =
-    linkProblem(books, type, record, fields) ??
-    rules.problem?.(record, books) ??
+    linkProblem(recordIndex, type, record, fields) ??
+    rules.problem?.(record, recordIndex) ??
     sizeProblem(type, record);
   if (refusal) {
     return refused(400, refusal);
@@ -130,7 +130,7 @@ const applyFields = (books, change, write, context) => {
     !gone || parentOf(type, record)?.id !== parentOf(type, gone)?.id;
   return applied([
     ...revived.slice(0, -1),
-    ...(isRefiled ? revivedAncestors(books, type, record, write) : []),
+    ...(isRefiled ? revivedAncestors(recordIndex, type, record, write) : []),
     updateOf(type, record),
   ]);
 };
@@ -143,7 +143,7 @@ const applyFields = (books, change, write, context) => {
  * context.now    ISO time, only ever shown
  * context.newId  makes an id
  */
-export const applyChange = (books, change, context) => {
+export const applyChange = (recordIndex, change, context) => {
   const envelope = changeSchema.safeParse(change);
   if (!envelope.success) {
     return refused(400, firstProblem(envelope.error));
@@ -161,6 +161,6 @@ export const applyChange = (books, change, context) => {
     hasSeen: seenFrom(envelope.data.base),
   };
   return change.remove
-    ? applyRemoval(books, change, write)
-    : applyFields(books, change, write, context);
+    ? applyRemoval(recordIndex, change, write)
+    : applyFields(recordIndex, change, write, context);
 };

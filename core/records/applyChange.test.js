@@ -3,8 +3,10 @@ import {describe, test} from 'node:test';
 
 import fc from 'fast-check';
 
+import {sendWarnings} from '../sending/index.js';
 import {openLedger} from '../testing/ledger.js';
-import {jobFilesIn, MAX_LINES, recordsIn, sendQueries} from '../index.js';
+import {MAX_LINES} from './line.js';
+import {recordsByJobIn, recordsIn} from './recordIndex.js';
 
 const add = (ledger, type, fields, context) =>
   ledger.tryChange({type, recordId: ledger.newId(), fields}, context);
@@ -60,7 +62,7 @@ describe('checking a change', () => {
     assert.equal(add(ledger, 'business', {name: 'Second'}).status, 403);
   });
 
-  test('never edits or removes a fact', () => {
+  test('never edits or removes an event', () => {
     const ledger = openLedger();
     const id = ledger.add('move', {jobId: ledger.addJob(), to: 'complete'});
     const edit = {type: 'move', recordId: id, fields: {to: 'lost'}};
@@ -174,7 +176,12 @@ describe('two phones', () => {
       }
       for (const sending of ['quote', 'invoice']) {
         const draft = ledger.get(sending, ledger.add(sending, {jobId, lines}));
-        const asked = sendQueries(ledger.books, sending, draft, ledger.today);
+        const asked = sendWarnings(
+          ledger.recordIndex,
+          sending,
+          draft,
+          ledger.today,
+        );
         assert.equal(
           asked.some(({message}) => /The message sent with/.test(message)),
           sending === type,
@@ -222,8 +229,8 @@ describe('removing', () => {
     );
     assert.equal(remove(ledger, 'job', drafted).status, 200);
     assert.match(remove(ledger, 'job', quoted).message, /Q-0001 has been sent/);
-    assert.equal(recordsIn(ledger.books, 'quote').length, 1);
-    assert.equal(jobFilesIn(ledger.books).length, 1);
+    assert.equal(recordsIn(ledger.recordIndex, 'quote').length, 1);
+    assert.equal(recordsByJobIn(ledger.recordIndex).length, 1);
   });
 });
 
@@ -234,14 +241,17 @@ test('a document is refused past its limit of lines', () => {
   assert.match(outcome.message, /up to 1000 lines/);
 });
 
-test("a change leaves every other job's file as the same object", () => {
+test("a change leaves every other job's records as the same object", () => {
   const ledger = openLedger();
   const [changed, untouched] = [ledger.addJob(), ledger.addJob()];
-  const [before, other] = [ledger.file(changed), ledger.file(untouched)];
+  const [before, other] = [
+    ledger.jobRecords(changed),
+    ledger.jobRecords(untouched),
+  ];
   ledger.add('quote', {jobId: changed});
-  assert.equal(ledger.file(untouched), other);
+  assert.equal(ledger.jobRecords(untouched), other);
   assert.deepEqual(
-    [before.quotes.length, ledger.file(changed).quotes.length],
+    [before.quotes.length, ledger.jobRecords(changed).quotes.length],
     [0, 1],
   );
 });

@@ -1,6 +1,6 @@
-import {jobsOfCustomer, recordIn, updateOf} from './books.js';
 import {isSent} from './draftType.js';
 import {applied, refused} from './outcomes.js';
+import {jobsOfCustomer, recordIn, updateOf} from './recordIndex.js';
 import {contentsOfJob} from './relations.js';
 import {RECORD_TYPES} from './types/index.js';
 import {REMOVED, stampsIn} from './versions.js';
@@ -17,27 +17,30 @@ const isSentDocument = ({type, record}) =>
   RECORD_TYPES[type].isDraft && isSent(record);
 
 /** The record and all that is in it, as `{type, record}`. A customer with jobs is only archived. */
-export const recordsRemovedWith = (books, type, record) => [
-  ...(type === 'job' ? contentsOfJob(books, record.id) : []),
+export const recordsRemovedWith = (recordIndex, type, record) => [
+  ...(type === 'job' ? contentsOfJob(recordIndex, record.id) : []),
   ...(type === 'customer'
-    ? jobsOfCustomer(books, record.id).map(job => ({type: 'job', record: job}))
+    ? jobsOfCustomer(recordIndex, record.id).map(job => ({
+        type: 'job',
+        record: job,
+      }))
     : []),
   {type, record},
 ];
 
 /** A removal takes only what its phone had seen. */
-export const applyRemoval = (books, {type, recordId}, write) => {
-  const record = recordIn(books, type, recordId);
+export const applyRemoval = (recordIndex, {type, recordId}, write) => {
+  const record = recordIn(recordIndex, type, recordId);
   if (!record) {
     return applied();
   }
   if (type === 'business') {
     return refused(403, 'A business goes only with its account.');
   }
-  if (RECORD_TYPES[type].isFact) {
+  if (RECORD_TYPES[type].isEvent) {
     return refused(409, `A ${type} stays on record. Undo it instead.`);
   }
-  const affected = recordsRemovedWith(books, type, record);
+  const affected = recordsRemovedWith(recordIndex, type, record);
   const sent = affected.find(isSentDocument);
   if (sent) {
     return refused(

@@ -2,8 +2,8 @@
 import isEqual from 'fast-deep-equal';
 
 import {recordsRemovedWith} from './applyRemoval.js';
-import {recordIn, removedIn} from './books.js';
 import {isItemPath, pathsIn} from './paths.js';
+import {recordIn, removedIn} from './recordIndex.js';
 import {RECORD_TYPES} from './types/index.js';
 import {
   baseOf,
@@ -43,19 +43,21 @@ const narrowed = (base, {type, fields}, record) => {
 };
 
 /**
- * `edit.base` is from when a form opened; with none, the edit was made on `books` as they are.
- * `seenUpTo` is the order up to which those books have everything.
+ * `edit.base` is from when a form opened; with none, the edit was made on `recordIndex` as it is.
+ * `seenUpTo` is the order up to which that index has everything.
  */
-export const baseForEdit = (books, edit, seenUpTo) => {
+export const baseForEdit = (recordIndex, edit, seenUpTo) => {
   const {type, recordId, remove} = edit;
-  const record = recordIn(books, type, recordId);
+  const record = recordIn(recordIndex, type, recordId);
   const version = versionAt(seenUpTo);
   if (remove) {
-    const affected = record ? recordsRemovedWith(books, type, record) : [];
+    const affected = record
+      ? recordsRemovedWith(recordIndex, type, record)
+      : [];
     const ids = affected.flatMap(each => pendingIdsIn(each.record));
     return {version, after: [...new Set(ids)]};
   }
-  const held = record ?? removedIn(books, type, recordId);
+  const held = record ?? removedIn(recordIndex, type, recordId);
   return held
     ? narrowed(edit.base ?? baseOf(held), edit, held)
     : (edit.base ?? version);

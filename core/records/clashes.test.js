@@ -1,15 +1,11 @@
 import assert from 'node:assert/strict';
 import {describe, test} from 'node:test';
 
+import {describeClash} from '../clashes/index.js';
+import {keepingEdits, takingEdits, unpickingEdits} from '../sending/index.js';
 import {openLedger} from '../testing/ledger.js';
-import {
-  clashesIn,
-  describeClash,
-  keepingEdits,
-  takingEdits,
-  unpickingEdits,
-  withRecords,
-} from '../index.js';
+import {clashesIn} from './openClashes.js';
+import {withRecords} from './recordIndex.js';
 
 /** Each edit is made on the record as it is now, and they arrive in turn. */
 const race = (ledger, type, recordId, ...edits) => {
@@ -17,10 +13,10 @@ const race = (ledger, type, recordId, ...edits) => {
   ledger.commit(edits.map(fields => ({type, recordId, base, fields})));
 };
 
-const offered = ({books}) =>
-  clashesIn(books).map(open => {
-    const {label, standing, other} = describeClash(books, open);
-    return [label, standing, other];
+const offered = ({recordIndex}) =>
+  clashesIn(recordIndex).map(open => {
+    const {label, current, other} = describeClash(recordIndex, open);
+    return [label, current, other];
   });
 
 const withAddresses = () => {
@@ -33,7 +29,7 @@ const withAddresses = () => {
     {siteAddress: '3 Mill Row, gate 1966'},
     {siteAddress: 'Flat 2, 3 Mill Row'},
   );
-  const [open] = clashesIn(ledger.books);
+  const [open] = clashesIn(ledger.recordIndex);
   const address = () => ledger.get('job', jobId).siteAddress;
   return {ledger, jobId, open, address};
 };
@@ -61,11 +57,11 @@ describe('two values for one field', () => {
 
   test('either can be picked, and the pick undone', () => {
     for (const [pick, expected] of [
-      [(books, open) => keepingEdits(open), 'Flat 2, 3 Mill Row'],
+      [(recordIndex, open) => keepingEdits(open), 'Flat 2, 3 Mill Row'],
       [takingEdits, '3 Mill Row, gate 1966'],
     ]) {
       const {ledger, open, address} = withAddresses();
-      ledger.commit(pick(ledger.books, open));
+      ledger.commit(pick(ledger.recordIndex, open));
       assert.deepEqual([address(), offered(ledger)], [expected, []]);
       ledger.commit(unpickingEdits(open));
       assert.deepEqual(offered(ledger), BOTH);
@@ -101,10 +97,12 @@ describe('two values for one field', () => {
     const {ledger, id} = withQuote();
     race(ledger, 'quote', id, {depositPercent: 25}, {depositPercent: 10});
     ledger.send('quote', id);
-    const [open] = clashesIn(ledger.books);
-    ledger.commit(takingEdits(ledger.books, open, ledger.newId));
+    const [open] = clashesIn(ledger.recordIndex);
+    ledger.commit(takingEdits(ledger.recordIndex, open, ledger.newId));
     assert.deepEqual(
-      ledger.file(open.record.jobId).quotes.map(quote => quote.depositPercent),
+      ledger
+        .jobRecords(open.record.jobId)
+        .quotes.map(quote => quote.depositPercent),
       [10, 25],
     );
     assert.deepEqual(offered(ledger), []);
@@ -125,9 +123,11 @@ describe('two values for one field', () => {
     assert.deepEqual(offered(ledger), [
       ['Sketch', 'Floor 8.00 m²', 'Floor 2.00 m²'],
     ]);
-    ledger.commit(takingEdits(ledger.books, clashesIn(ledger.books)[0]));
+    ledger.commit(
+      takingEdits(ledger.recordIndex, clashesIn(ledger.recordIndex)[0]),
+    );
     assert.deepEqual(
-      ledger.file(jobId).areas.map(({points}) => points[1].x),
+      ledger.jobRecords(jobId).areas.map(({points}) => points[1].x),
       [2],
     );
   });
@@ -171,7 +171,7 @@ describe('records of another release', () => {
     const {ledger, id} = withQuote();
     const {scope, lines, ...fields} = ledger.get('quote', id);
     const older = {...fields, lines: [{id: 'work', unitPrice: 40}]};
-    ledger.books = withRecords(ledger.books, [
+    ledger.recordIndex = withRecords(ledger.recordIndex, [
       {type: 'quote', id, fields: older},
     ]);
     const read = ledger.get('quote', id);

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 
-import {parseServerAddress} from '../index.js';
+import {parseServerAddress} from './credentials.js';
 
 test('a server address is read as people type and paste it', () => {
   const readings = {

@@ -1,7 +1,7 @@
 import {idField, instantField, optional} from './fields.js';
 import {recordType} from './recordType.js';
 
-/** A record that is kept in its job's file, on the named shelf. */
+/** A record that belongs to a job, and is listed in the named collection of that job's records. */
 export const jobRecordType = ({fields, ...rest}) =>
   recordType({
     ...rest,

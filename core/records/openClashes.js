@@ -1,5 +1,5 @@
 // The clashes that wait for someone to pick, each as `{type, record, clash}`.
-import {perFile} from './books.js';
+import {memoizeByRef} from '../utils/memoizeByRef.js';
 import {valuesOf} from './shardedMap.js';
 import {RECORD_TYPES} from './types/index.js';
 
@@ -7,14 +7,14 @@ export const clashesOn = (type, record) =>
   (record?.clashes ?? []).map(clash => ({type, record, clash}));
 
 // Remembered by shard, so a save looks again at only the few records beside it.
-const clashingInShard = perFile(shard =>
+const clashingInShard = memoizeByRef(shard =>
   valuesOf([shard]).filter(({clashes}) => clashes),
 );
-const clashingIn = perFile(map => map.flatMap(clashingInShard));
+const clashingIn = memoizeByRef(map => map.flatMap(clashingInShard));
 
-export const clashesIn = books =>
+export const clashesIn = recordIndex =>
   Object.keys(RECORD_TYPES).flatMap(type =>
-    clashingIn(books[type]).flatMap(record => clashesOn(type, record)),
+    clashingIn(recordIndex[type]).flatMap(record => clashesOn(type, record)),
   );
 
 export const isJoinedText = (record, name) =>

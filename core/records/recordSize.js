@@ -1,5 +1,5 @@
 // Android cannot read back a stored value of 2 MB, which would lock a phone out
-// of its books. A queued send holds a draft and its document, so each gets half.
+// of its records. A queued send holds a draft and its document, so each gets half.
 const MAX_RECORD_BYTES = 900000;
 
 // At most: a character that is not ASCII takes two or three bytes.

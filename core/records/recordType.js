@@ -39,16 +39,16 @@ const mapValues = (object, map) =>
  * lists       {field: the zod object of one item}, for lists that merge by id (keyedLists.js)
  * ignored     derived or server-set fields, dropped from a change without complaint
  * parent      {field, type}: the record that it belongs to
- * shelf       its list in the job's file, for a record whose parent is a job
+ * collection  its list in the job's records, for a record whose parent is a job
  * refs        {field: type}: other records of the same job that it names
  * writers     'team' (the default), 'owner' or 'server'
- * isFact      only ever added; an `undo` takes it back
- * isWitnessed (fields) => whether the server saw it happen, and so alone may write it
+ * isEvent     only ever added; an `undo` takes it back
+ * isServerSigned (fields) => whether the server saw it happen, and so alone may write it
  * staysRemoved  an edit does not bring it back
  * texts       fields that show both phones' lines after a clash
  * together    {path: fields} that make one value, and so share a version
- * settle      (record, before) => the record to store
- * problem     (record, books) => why the whole record is refused, or null
+ * normalise   (record, before) => the record to store
+ * problem     (record, recordIndex) => why the whole record is refused, or null
  */
 export const recordType = ({fields, lists = {}, ignored = [], ...rest}) => ({
   writers: 'team',

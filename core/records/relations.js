@@ -1,5 +1,10 @@
 // How records hang together: parents, children and what a change must see.
-import {isRecordType, jobFileIn, recordIn, removedIn} from './books.js';
+import {
+  isRecordType,
+  jobRecordsIn,
+  recordIn,
+  removedIn,
+} from './recordIndex.js';
 import {RECORD_TYPES} from './types/index.js';
 
 /** `{type, id}` of the customer or job that a record belongs to, or null. */
@@ -8,12 +13,12 @@ export const parentOf = (type, fields) => {
   return parent ? {type: parent.type, id: fields[parent.field]} : null;
 };
 
-export const recordOrTombstone = (books, type, id) =>
-  recordIn(books, type, id) ?? removedIn(books, type, id);
+export const recordOrTombstone = (recordIndex, type, id) =>
+  recordIn(recordIndex, type, id) ?? removedIn(recordIndex, type, id);
 
 /**
  * The stored records that `applyChange` reads, for a caller that does not hold
- * the whole books. Load `records` with their tombstones and all their
+ * the whole record index. Load `records` with their tombstones and all their
  * ancestors, and every record whose parent is `childrenOf` or a removed job.
  */
 export const contextOf = ({type, recordId, fields, remove}) => {
@@ -32,26 +37,32 @@ export const contextOf = ({type, recordId, fields, remove}) => {
 };
 
 /** Why the records that `fields` name cannot be its parent or references. */
-export const linkProblem = (books, type, record, fields) => {
+export const linkProblem = (recordIndex, type, record, fields) => {
   const {parent, refs} = RECORD_TYPES[type];
-  if (parent && !recordOrTombstone(books, parent.type, record[parent.field])) {
+  if (
+    parent &&
+    !recordOrTombstone(recordIndex, parent.type, record[parent.field])
+  ) {
     return `${parent.field}: There is no such ${parent.type}.`;
   }
   for (const [field, linked] of Object.entries(refs)) {
     const id = fields[field];
-    if (id && recordOrTombstone(books, linked, id)?.jobId !== record.jobId) {
+    if (
+      id &&
+      recordOrTombstone(recordIndex, linked, id)?.jobId !== record.jobId
+    ) {
       return `${field}: There is no such ${linked} on this job.`;
     }
   }
-  return recordOrTombstone(books, type, fields.revisionOf)?.revisionOf
+  return recordOrTombstone(recordIndex, type, fields.revisionOf)?.revisionOf
     ? `revisionOf: Name the first ${type}, and not one of its revisions.`
     : null;
 };
 
-/** Everything in a job's file but the job, as `{type, record}`. */
-export const contentsOfJob = (books, jobId) => {
-  const file = jobFileIn(books, jobId);
-  return Object.entries(RECORD_TYPES).flatMap(([type, {shelf}]) =>
-    shelf ? file[shelf].map(record => ({type, record})) : [],
+/** All of a job's records but the job itself, as `{type, record}`. */
+export const contentsOfJob = (recordIndex, jobId) => {
+  const jobRecords = jobRecordsIn(recordIndex, jobId);
+  return Object.entries(RECORD_TYPES).flatMap(([type, {collection}]) =>
+    collection ? jobRecords[collection].map(record => ({type, record})) : [],
   );
 };

@@ -1,6 +1,6 @@
 // If one phone removed a record while another worked on it, or on something in it, it comes back.
-import {recordIn, removedIn, updateOf} from './books.js';
 import {removalClash, withClashes} from './clashes.js';
+import {recordIn, removedIn, updateOf} from './recordIndex.js';
 import {parentOf} from './relations.js';
 import {valuesOf} from './shardedMap.js';
 import {RECORD_TYPES} from './types/index.js';
@@ -14,20 +14,20 @@ const restored = (tombstone, {stamp}) => {
 };
 
 /** What the same removal took with a job, as `{type, record}`. A photo's file has gone for good. */
-const removedWith = (books, job) =>
-  valuesOf(books.removed).filter(
+const removedWith = (recordIndex, job) =>
+  valuesOf(recordIndex.removed).filter(
     ({type, record}) =>
       record.jobId === job.id &&
       !RECORD_TYPES[type].staysRemoved &&
-      !recordIn(books, type, record.id) &&
+      !recordIn(recordIndex, type, record.id) &&
       removalOf(job) &&
       removalOf(record)?.changeId === removalOf(job).changeId,
   );
 
 /** The updates that bring back a removed record, whose own is the last. */
-export const revivals = (books, type, tombstone, write) => {
-  const ancestors = revivedAncestors(books, type, tombstone, write);
-  const contents = type === 'job' ? removedWith(books, tombstone) : [];
+export const revivals = (recordIndex, type, tombstone, write) => {
+  const ancestors = revivedAncestors(recordIndex, type, tombstone, write);
+  const contents = type === 'job' ? removedWith(recordIndex, tombstone) : [];
   const removal = removalOf(tombstone);
   // The phone that removed it is told once, on the outermost record.
   const isNews = ancestors.length === 0 && !write.hasSeen(removal);
@@ -43,12 +43,12 @@ export const revivals = (books, type, tombstone, write) => {
 };
 
 /** The same for a record's job or customer, if that was removed. A customer comes back archived. */
-export const revivedAncestors = (books, type, record, write) => {
+export const revivedAncestors = (recordIndex, type, record, write) => {
   const parent = parentOf(type, record);
-  if (!parent || recordIn(books, parent.type, parent.id)) {
+  if (!parent || recordIn(recordIndex, parent.type, parent.id)) {
     return [];
   }
-  const gone = removedIn(books, parent.type, parent.id);
+  const gone = removedIn(recordIndex, parent.type, parent.id);
   const back = parent.type === 'customer' ? {...gone, deleted: true} : gone;
-  return revivals(books, parent.type, back, write);
+  return revivals(recordIndex, parent.type, back, write);
 };

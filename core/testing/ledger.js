@@ -1,22 +1,21 @@
-// Books for tests, changed only through the rules that the product uses.
+// A record index for tests, changed only through the rules that the product uses.
 import assert from 'node:assert/strict';
 
 import {
   applyChange,
-  applySend,
-  EMPTY_BOOKS,
-  jobFileIn,
+  EMPTY_RECORD_INDEX,
+  jobRecordsIn,
   recordIn,
-  sendQueries,
   withRecords,
-} from '../index.js';
+} from '../records/index.js';
+import {applySend, sendWarnings} from '../sending/index.js';
 
 export const openLedger = (business = {}) => {
   let count = 0;
   const newId = () => `id-${++count}`;
   const run = (rule, input, context) => {
     const outcome = rule(
-      ledger.books,
+      ledger.recordIndex,
       {id: newId(), ...input},
       {
         role: 'owner',
@@ -27,7 +26,7 @@ export const openLedger = (business = {}) => {
         ...context,
       },
     );
-    ledger.books = withRecords(ledger.books, outcome.updates);
+    ledger.recordIndex = withRecords(ledger.recordIndex, outcome.updates);
     return outcome;
   };
   const taken = outcome => {
@@ -36,7 +35,7 @@ export const openLedger = (business = {}) => {
   };
 
   const ledger = {
-    books: EMPTY_BOOKS,
+    recordIndex: EMPTY_RECORD_INDEX,
     today: '2026-10-01',
     newId,
     /** These two give the outcome; the rest fail the test on a refusal. */
@@ -54,7 +53,7 @@ export const openLedger = (business = {}) => {
     send: (type, recordId) => taken(ledger.trySend({type, recordId})).reply,
     /** The title of each question that sending this draft would ask. */
     queriesOn: (type, draft) =>
-      sendQueries(ledger.books, type, draft, ledger.today).map(
+      sendWarnings(ledger.recordIndex, type, draft, ledger.today).map(
         ({title}) => title,
       ),
     addJob: (job = {}, customer = {}) =>
@@ -67,8 +66,8 @@ export const openLedger = (business = {}) => {
         }),
         ...job,
       }),
-    get: (type, id) => recordIn(ledger.books, type, id),
-    file: jobId => jobFileIn(ledger.books, jobId),
+    get: (type, id) => recordIn(ledger.recordIndex, type, id),
+    jobRecords: jobId => jobRecordsIn(ledger.recordIndex, jobId),
   };
 
   const fields = {name: 'Fern Tiling', vatNumber: 'GB000000000', vatRate: 20};

@@ -46,7 +46,7 @@ const layoutFaults = leastTarget => {
   ];
 };
 
-const settle = page =>
+const waitUntilStill = page =>
   page.evaluate(
     () =>
       new Promise(resolve =>
@@ -61,13 +61,13 @@ const faultsInLook = async ({page}) => {
   await page.waitForFunction(() => !document.querySelector('button:active'));
   for (const [colorScheme, rules] of [['dark', COLOUR_RULES], ['light']]) {
     await page.emulateMedia({colorScheme});
-    await settle(page);
+    await waitUntilStill(page);
     const findings = await seriousFindings(page, rules);
     faults.push(...findings.map(finding => `${colorScheme} ${finding}`));
   }
   const viewport = page.viewportSize();
   await page.setViewportSize(SMALL_PHONE);
-  await settle(page);
+  await waitUntilStill(page);
   faults.push(...(await page.evaluate(layoutFaults, LEAST_TARGET)));
   await page.setViewportSize(viewport);
   return faults;
@@ -116,8 +116,8 @@ export const setTextSize = async ({page, devTools}, scale) => {
   await devTools.send('Page.setFontSizes', {
     fontSizes: {standard: DEFAULT_FONT_SIZE * scale},
   });
-  await settle(page);
-  await settle(page);
+  await waitUntilStill(page);
+  await waitUntilStill(page);
 };
 
 /** What is off the side, cut short or broken in two, as the page now stands. */

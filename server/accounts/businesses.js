@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {picturesOf} from '../photos/pictureFiles.js';
 import {newEpoch} from '../records/epochs.js';
-import {writeBooksIn} from '../records/writer.js';
+import {writeRecordsIn} from '../records/writer.js';
 import {recordDeletedAccounts} from './deletedAccounts.js';
 
 /** An empty business, which Business Setup fills in. Its record's id is the business's id. */
@@ -10,7 +10,7 @@ export const createBusiness = async (trx, id = randomUUID()) => {
     .insertInto('businesses')
     .values({id, epoch: newEpoch(), counter: 0})
     .execute();
-  await writeBooksIn(trx, id, writer =>
+  await writeRecordsIn(trx, id, writer =>
     writer.commit([{type: 'business', recordId: id, fields: {}}]),
   );
   return id;

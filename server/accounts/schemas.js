@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {requiredEmail} from '../../core/index.js';
+import {requiredEmail} from '../../core/records/index.js';
 
 // A mail program would read these as a list or a display name, and so post a sign-in
 // link to some other mailbox than the account's.

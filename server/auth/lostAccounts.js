@@ -12,7 +12,7 @@ import {
   userByEmail,
 } from '../accounts/users.js';
 import {epochAfter} from '../records/epochs.js';
-import {writeBooksIn} from '../records/writer.js';
+import {writeRecordsIn} from '../records/writer.js';
 import {hasOwnRecords} from '../team/invites.js';
 
 const isIn = async (trx, table, id) =>
@@ -38,7 +38,7 @@ const recreateBusiness = async (trx, {businessId, memberId}) => {
 
 const isUnused = (trx, user) =>
   user.role === 'owner' &&
-  writeBooksIn(
+  writeRecordsIn(
     trx,
     user.businessId,
     async writer => !(await hasOwnRecords(writer, user.memberId)),

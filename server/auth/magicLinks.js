@@ -3,7 +3,7 @@ import {endSignInsOf, startSignIn} from '../accounts/signIns.js';
 import {createUser, updateUser, userByEmail} from '../accounts/users.js';
 import {instantIn, instantNow} from '../database/instants.js';
 import {Refusal} from '../errors.js';
-import {writeBooksIn} from '../records/writer.js';
+import {writeRecordsIn} from '../records/writer.js';
 import {digestOf, newSecret} from '../secrets.js';
 import {removeTeamIfUnused} from '../team/removal.js';
 
@@ -65,7 +65,7 @@ const markEmailVerified = async (trx, {dataDir}, user, caller) => {
   const isSignedIn = caller?.userId === user.id;
   const passwordHash = isSignedIn ? user.passwordHash : null;
   if (!isSignedIn && user.role === 'owner') {
-    await writeBooksIn(trx, user.businessId, writer =>
+    await writeRecordsIn(trx, user.businessId, writer =>
       removeTeamIfUnused(writer, dataDir),
     );
   }

@@ -1,5 +1,9 @@
 import {z} from 'zod';
-import {idField, newPasswordField, passwordField} from '../../core/index.js';
+import {
+  idField,
+  newPasswordField,
+  passwordField,
+} from '../../core/records/index.js';
 import {done, email, secret, signedIn} from '../accounts/schemas.js';
 import {
   endSignIn,

@@ -13,7 +13,7 @@ import {endSignInsOf} from '../accounts/signIns.js';
 import {createOwnedBusiness, updateUser} from '../accounts/users.js';
 import {scrubSqlite} from '../database/scrub.js';
 import {OperatorError} from '../errors.js';
-import {writeBooksIn} from '../records/writer.js';
+import {writeRecordsIn} from '../records/writer.js';
 import {removeMemberRecord} from '../team/removal.js';
 
 const deletedFrom = (trx, table, column) =>
@@ -50,7 +50,7 @@ const removeMemberRecords = async trx => {
     .where('removed', '=', 0)
     .execute();
   for (const {businessId, id} of members) {
-    await writeBooksIn(trx, businessId, writer =>
+    await writeRecordsIn(trx, businessId, writer =>
       removeMemberRecord(writer, id),
     );
   }

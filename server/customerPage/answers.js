@@ -4,10 +4,10 @@ import {
   answerProblem,
   decisionEdit,
   onlineStatusOf,
-  RECORD_TYPES,
-} from '../../core/index.js';
+} from '../../core/quotes/index.js';
+import {RECORD_TYPES} from '../../core/records/index.js';
 import {commitSigned} from '../records/signedRecords.js';
-import {writeBooks} from '../records/writer.js';
+import {writeRecords} from '../records/writer.js';
 import {linkedDocumentIn} from './linkedDocument.js';
 import {wasTotalShown} from './runningTotal.js';
 
@@ -47,12 +47,13 @@ const lengthProblem = answer => {
  * revision or a second answer cannot arrive in between.
  */
 export const recordAnswer = (app, link, form) =>
-  writeBooks(app.db, link.businessId, async writer => {
+  writeRecords(app.db, link.businessId, async writer => {
     await writer.loadJobOf(link.type, link.recordId);
-    const linked = linkedDocumentIn(writer.books, link);
-    const {type, file, record, today} = linked;
+    const linked = linkedDocumentIn(writer.recordIndex, link);
+    const {type, jobRecords, record, today} = linked;
     const answer = answerIn(form, record);
-    const status = type === 'quote' && onlineStatusOf(file, record, today);
+    const status =
+      type === 'quote' && onlineStatusOf(jobRecords, record, today);
     if (status !== 'sent') {
       // Repeating the answer that is already recorded counts as success.
       return {linked, isTaken: status === answer.outcome, isTooLate: true};

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import {after, before, test} from 'node:test';
-import {freezeDraft, revisionEdit} from '../../core/index.js';
 import {draftBathroom} from '../../core/documents/testing/bathroom.js';
-import {EXTRAS, HEATING} from '../../core/workflow/quotes/testing/extras.js';
+import {revisionEdit} from '../../core/quotes/index.js';
+import {EXTRAS, HEATING} from '../../core/quotes/testing/extras.js';
+import {freezeDraft} from '../../core/sending/index.js';
 import {needsPrinting, pdfPages} from '../printing/testing/readPdf.js';
 import {seedBathroom} from '../printing/testing/seedBathroom.js';
 import {startServer} from '../testing/index.js';
@@ -145,7 +146,12 @@ test("opening decides nothing, and only a person's visit counts, once a day", as
 test('an expired, replaced or withdrawn quote says so, and cannot be accepted', async () => {
   const {ledger, quoteId} = draftBathroom();
   const draft = ledger.get('quote', quoteId);
-  const {document} = freezeDraft(ledger.books, 'quote', draft, '2020-01-01');
+  const {document} = freezeDraft(
+    ledger.recordIndex,
+    'quote',
+    draft,
+    '2020-01-01',
+  );
   const expired = await sentJob({document});
   const replaced = await sentJob();
   const {link} = await revise(replaced.me);

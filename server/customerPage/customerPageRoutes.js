@@ -1,11 +1,11 @@
 // What a customer reaches by a link, with no account. Only a POST decides anything.
 import formBody from '@fastify/formbody';
 import {z} from 'zod';
-import {documentHtml} from '../../core/index.js';
+import {documentHtml} from '../../core/documents/index.js';
 import {Refusal} from '../errors.js';
 import {logoOf} from '../printing/logos.js';
 import {replyWithPdf} from '../printing/replyWithPdf.js';
-import {booksAround} from '../records/reader.js';
+import {recordIndexAround} from '../records/reader.js';
 import {recordAnswer} from './answers.js';
 import {linkedDocumentIn, linkFor} from './linkedDocument.js';
 import {customerPage, plainPage} from './pages.js';
@@ -70,8 +70,13 @@ export const customerPageRoutes = async app => {
   const open = async ({params: {token}}) => {
     const link = await linkFor(app.db, token);
     const {businessId, type, recordId} = link;
-    const books = await booksAround(app.db, businessId, type, recordId);
-    return linkedDocumentIn(books, link);
+    const recordIndex = await recordIndexAround(
+      app.db,
+      businessId,
+      type,
+      recordId,
+    );
+    return linkedDocumentIn(recordIndex, link);
   };
   const logoFor = ({businessId, printable}) =>
     logoOf(app, businessId, printable);

@@ -2,8 +2,9 @@
 import assert from 'node:assert/strict';
 import {after, before, test} from 'node:test';
 import {draftBathroom} from '../../core/documents/testing/bathroom.js';
-import {freezeDraft, revisionEdit} from '../../core/index.js';
-import {EXTRAS} from '../../core/workflow/quotes/testing/extras.js';
+import {revisionEdit} from '../../core/quotes/index.js';
+import {EXTRAS} from '../../core/quotes/testing/extras.js';
+import {freezeDraft} from '../../core/sending/index.js';
 import {needsPrinting, pdfPages} from '../printing/testing/readPdf.js';
 import {seedBathroom} from '../printing/testing/seedBathroom.js';
 import {startServer} from '../testing/index.js';
@@ -134,7 +135,12 @@ test(
   async () => {
     const {ledger, quoteId} = draftBathroom();
     const draft = ledger.get('quote', quoteId);
-    const {document} = freezeDraft(ledger.books, 'quote', draft, '2020-01-01');
+    const {document} = freezeDraft(
+      ledger.recordIndex,
+      'quote',
+      draft,
+      '2020-01-01',
+    );
     const expired = await sentJob({document});
     const replaced = await sentJob();
     const [first] = await replaced.me.records('quote');

@@ -1,21 +1,19 @@
 import {
   balanceOn,
-  formatLongDay,
-  formatMoney,
   invoiceProgressOf,
   invoiceStatus,
   isAwaitingPayment,
   isCreditNote,
-  less,
   owedBesideInWords,
   payableOn,
-  sentFamilyOf,
-  sumOf,
-} from '../../core/index.js';
+} from '../../core/billing/index.js';
+import {formatLongDay} from '../../core/calendar/index.js';
+import {formatMoney, less, sumOf} from '../../core/money/index.js';
+import {sentFamilyOf} from '../../core/quotes/index.js';
 import {banner, linkToLater, pdfLink} from './parts.js';
 
-const replacedBanner = (file, record) => {
-  const latest = sentFamilyOf(file.invoices, record).at(-1);
+const replacedBanner = (jobRecords, record) => {
+  const latest = sentFamilyOf(jobRecords.invoices, record).at(-1);
   const warning = isCreditNote(record) ? '' : ' Please do not pay this one.';
   return {
     tone: 'warn',
@@ -25,23 +23,23 @@ const replacedBanner = (file, record) => {
   };
 };
 
-const balanceBanner = (file, balance, status, today) => {
-  const {invoice, outstanding, dueAt, paid, credit, credits, doubleOf} =
+const balanceBanner = (jobRecords, balance, status, today) => {
+  const {invoice, outstanding, dueAt, paid, credit, credits, duplicateOf} =
     balance;
   const money = amount => formatMoney(amount, balance.currency);
   const credited = sumOf(credits.map(note => note.frozen.toPay));
-  const beside = owedBesideInWords(file, invoice);
+  const beside = owedBesideInWords(jobRecords, invoice);
   const notes = [
     credited > 0 &&
       `${money(credited)} credited by ${credits.map(note => note.number).join(', ')}.`,
     credit > 0 && `${money(credit)} is held to your credit.`,
   ];
-  if (doubleOf) {
+  if (duplicateOf) {
     return {
       tone: 'warn',
       title: 'Please do not pay this one yet',
       lines: [
-        `It overlaps ${doubleOf.number}. ${invoice.frozen.business.name} will confirm which stands.`,
+        `It overlaps ${duplicateOf.number}. ${invoice.frozen.business.name} will confirm which stands.`,
       ],
     };
   }
@@ -79,19 +77,24 @@ const balanceBanner = (file, balance, status, today) => {
     : {title: 'There is nothing to pay on this', lines: [...notes, beside]};
 };
 
-const bannerOf = ({file, record, today}) => {
-  const status = invoiceStatus(file, record, today);
+const bannerOf = ({jobRecords, record, today}) => {
+  const status = invoiceStatus(jobRecords, record, today);
   if (status === 'replaced') {
-    return replacedBanner(file, record);
+    return replacedBanner(jobRecords, record);
   }
   if (!isCreditNote(record)) {
-    return balanceBanner(file, balanceOn(file, record), status, today);
+    return balanceBanner(
+      jobRecords,
+      balanceOn(jobRecords, record),
+      status,
+      today,
+    );
   }
   return {
     tone: status === 'double' ? 'warn' : 'plain',
     title: `Credit note ${record.number}`,
     lines: [
-      `${invoiceProgressOf(file, record, today)}.`,
+      `${invoiceProgressOf(jobRecords, record, today)}.`,
       status === 'double' && 'It does not count until it is corrected.',
     ],
   };

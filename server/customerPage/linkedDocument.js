@@ -1,11 +1,7 @@
 // The sent quote or invoice that a link points to, with its current status.
-import {
-  businessIn,
-  dayAt,
-  jobFileIn,
-  printableOf,
-  recordIn,
-} from '../../core/index.js';
+import {dayAt} from '../../core/calendar/index.js';
+import {businessIn, jobRecordsIn, recordIn} from '../../core/records/index.js';
+import {quoteOrInvoicePrintable} from '../../core/sending/index.js';
 import {Refusal} from '../errors.js';
 import {findLink} from '../records/links.js';
 
@@ -20,9 +16,9 @@ export const linkFor = async (db, token) => {
   return link;
 };
 
-export const linkedDocumentIn = (books, {businessId, type, recordId}) => {
-  const record = recordIn(books, type, recordId);
-  const {timeZone} = businessIn(books);
+export const linkedDocumentIn = (recordIndex, {businessId, type, recordId}) => {
+  const record = recordIn(recordIndex, type, recordId);
+  const {timeZone} = businessIn(recordIndex);
   const today = dayAt(Date.now(), timeZone);
   return {
     businessId,
@@ -30,7 +26,7 @@ export const linkedDocumentIn = (books, {businessId, type, recordId}) => {
     record,
     timeZone,
     today,
-    file: jobFileIn(books, record.jobId),
-    printable: printableOf(books, type, recordId, today),
+    jobRecords: jobRecordsIn(recordIndex, record.jobId),
+    printable: quoteOrInvoicePrintable(recordIndex, type, recordId, today),
   };
 };

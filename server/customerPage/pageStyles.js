@@ -1,5 +1,5 @@
 // Styles added to the document's own stylesheet, using its colours.
-import {ownMarkup} from '../../core/index.js';
+import {ownMarkup} from '../../core/documents/index.js';
 
 export const PAGE_STYLES = ownMarkup(`
 .standing{display:flex;flex-wrap:wrap;align-items:center;gap:12px 20px;padding:18px 20px;border-bottom:1px solid var(--hair);background:var(--paper)}

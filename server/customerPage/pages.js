@@ -1,5 +1,5 @@
 // The customer's page is the document's own template, with forms in its slots.
-import {documentHtml, markup} from '../../core/index.js';
+import {documentHtml, markup} from '../../core/documents/index.js';
 import {invoiceBanner} from './invoiceBanner.js';
 import {PAGE_STYLES} from './pageStyles.js';
 import {quoteBanner} from './quoteBanner.js';

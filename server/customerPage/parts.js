@@ -1,5 +1,6 @@
 // Pieces that a quote's page and an invoice's share.
-import {markup, withNamesIsolated} from '../../core/index.js';
+import {markup} from '../../core/documents/index.js';
+import {withNamesIsolated} from '../../core/utils/index.js';
 import {tokenIn} from '../records/links.js';
 
 /** The document's status, above its letterhead. `tone` is good, warn or plain. */

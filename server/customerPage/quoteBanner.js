@@ -1,9 +1,6 @@
-import {
-  formatLongDay,
-  formatMoney,
-  sentFamilyOf,
-  successorOf,
-} from '../../core/index.js';
+import {formatLongDay} from '../../core/calendar/index.js';
+import {formatMoney} from '../../core/money/index.js';
+import {sentFamilyOf, successorOf} from '../../core/quotes/index.js';
 import {banner, buttonLink, linkToLater, pdfLink} from './parts.js';
 
 const open = ({record}) => ({
@@ -18,10 +15,10 @@ const open = ({record}) => ({
   ],
 });
 
-const accepted = ({file, record, printable: {outcome, panels}}) => {
+const accepted = ({jobRecords, record, printable: {outcome, panels}}) => {
   const {business, currency} = record.frozen;
   const {deposit, isLost} = outcome.agreed;
-  const latest = sentFamilyOf(file.quotes, record).at(-1);
+  const latest = sentFamilyOf(jobRecords.quotes, record).at(-1);
   const isRevised = latest.id !== record.id;
   if (isLost) {
     return outcome;
@@ -43,12 +40,12 @@ const accepted = ({file, record, printable: {outcome, panels}}) => {
   };
 };
 
-const closed = ({file, record, printable: {outcome}}) => ({
+const closed = ({jobRecords, record, printable: {outcome}}) => ({
   ...outcome,
   tone: ['declined', 'billed'].includes(outcome.status) ? 'plain' : 'warn',
   links: [
     outcome.status === 'replaced' &&
-      linkToLater(record, successorOf(file, record)),
+      linkToLater(record, successorOf(jobRecords, record)),
   ],
 });
 

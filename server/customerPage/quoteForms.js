@@ -1,12 +1,12 @@
 // The extras to tick, and Accept or Decline: plain forms that need no script.
+import {markup} from '../../core/documents/index.js';
+import {chargedRateOf} from '../../core/money/index.js';
 import {
   acceptanceInWords,
-  chargedRateOf,
   EARLY_START_REQUEST,
   extrasAgreedFor,
   extrasOfferedIn,
-  markup,
-} from '../../core/index.js';
+} from '../../core/quotes/index.js';
 import {runningTotalOf} from './runningTotal.js';
 
 const problemAt = (problem, field) =>
@@ -63,9 +63,16 @@ const declineForm = ({reason}, problem) =>
   markup`<details${problem?.field === 'reason' && markup` open`}><summary class="is-body">Not going ahead? Decline</summary><form class="part" method="post" action="#answer"><label class="is-strong" for="reason">Your reason (optional)</label><textarea id="reason" name="reason" rows="3" maxlength="1000"${flagged(problem, 'reason')}>${reason}</textarea>${problemAt(problem, 'reason')}<button class="button second" name="choice" value="decline">Decline quote</button></form></details>`;
 
 /** `{css, extras, decision}`. `answer` and `problem` come from a form that was sent back. */
-export const quoteForms = ({file, record, printable: {document}}, posted) => {
+export const quoteForms = (
+  {jobRecords, record, printable: {document}},
+  posted,
+) => {
   const {
-    answer = {by: '', reason: '', extraIds: extrasAgreedFor(file, record)},
+    answer = {
+      by: '',
+      reason: '',
+      extraIds: extrasAgreedFor(jobRecords, record),
+    },
     problem,
   } = posted;
   const running = runningTotalOf(document, answer.extraIds);
@@ -77,9 +84,9 @@ export const quoteForms = ({file, record, printable: {document}}, posted) => {
 };
 
 /** Once the quote is accepted: which of its extras were taken. */
-export const chosenExtras = ({file, record, printable: {document}}) => {
+export const chosenExtras = ({jobRecords, record, printable: {document}}) => {
   const offered = extrasOfferedIn(document);
-  const agreed = extrasAgreedFor(file, record);
+  const agreed = extrasAgreedFor(jobRecords, record);
   const rows = offered.map(
     ({id, name, price}) =>
       markup`<p class="extra"><span class="is-body">${name}</span><b class="is-strong">${agreed.includes(id) ? price : 'Not taken'}</b></p>`,

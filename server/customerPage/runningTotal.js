@@ -1,12 +1,8 @@
 // The total with the ticked extras. With no script to add them up, the page holds
 // the total of every combination, and CSS shows the one that matches the ticks.
-import {
-  extrasProblem,
-  formatMoney,
-  markup,
-  ownMarkup,
-  totalsWithExtras,
-} from '../../core/index.js';
+import {markup, ownMarkup} from '../../core/documents/index.js';
+import {formatMoney} from '../../core/money/index.js';
+import {extrasProblem, totalsWithExtras} from '../../core/quotes/index.js';
 
 // Five extras make 32 totals. Past that, a button asks the server instead.
 const MAX_LIVE_EXTRAS = 5;

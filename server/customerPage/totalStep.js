@@ -1,12 +1,11 @@
 // A step of its own, for a total that the quote's page could not show as the extras were ticked.
+import {markup} from '../../core/documents/index.js';
+import {formatMoney, less} from '../../core/money/index.js';
 import {
   acceptanceInWords,
   extrasOfferedIn,
-  formatMoney,
-  less,
-  markup,
   totalsWithExtras,
-} from '../../core/index.js';
+} from '../../core/quotes/index.js';
 import {banner} from './parts.js';
 
 const hidden = (name, value) =>

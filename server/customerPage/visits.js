@@ -1,7 +1,7 @@
 // "Opened" on the tiler's timeline: a person's visit, once a day at most.
-import {activityEdit} from '../../core/index.js';
+import {activityEdit} from '../../core/quotes/index.js';
 import {commitSigned} from '../records/signedRecords.js';
-import {writeBooks} from '../records/writer.js';
+import {writeRecords} from '../records/writer.js';
 
 // Chat apps and mail scanners fetch a link to draw its preview, and say who they are.
 const PREVIEWER =
@@ -16,11 +16,14 @@ const isCustomer = ({method, headers, query}) =>
 
 export const recordVisit = async (
   request,
-  {businessId, record, file, today},
+  {businessId, record, jobRecords, today},
 ) => {
   const id = `opened-${today}-${record.id.slice(-80)}`;
-  if (isCustomer(request) && !file.activities.some(each => each.id === id)) {
-    await writeBooks(request.server.db, businessId, writer =>
+  if (
+    isCustomer(request) &&
+    !jobRecords.activities.some(each => each.id === id)
+  ) {
+    await writeRecords(request.server.db, businessId, writer =>
       commitSigned(request.server, writer, activityEdit(record, 'opened', id)),
     );
   }

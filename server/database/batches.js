@@ -1,4 +1,4 @@
-import {inBatches} from '../../core/index.js';
+import {inBatches} from '../../core/records/index.js';
 
 // Well inside the number of parameters that either database takes in one statement.
 const BATCH_SIZE = 500;

@@ -1,7 +1,7 @@
 // The database's format. A released migration is never edited: add the next one.
 // Only text and integers are used, which SQLite and PostgreSQL treat alike.
 // Instants are ISO text in UTC, so they compare as strings.
-import {recordsToFormat2} from '../../core/index.js';
+import {recordsToFormat2} from '../../core/migrations/index.js';
 import {upgradeRecords} from './upgradeRecords.js';
 
 const required = column => column.notNull();

@@ -1,7 +1,7 @@
 // Every release's database, from tests/stored, must open whole and give the same figures.
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {EMPTY_BOOKS, withRecords} from '../../core/index.js';
+import {EMPTY_RECORD_INDEX, withRecords} from '../../core/records/index.js';
 import {figuresOf} from '../../tests/stored/testing/figures.js';
 import {assertHolds, RELEASES} from '../../tests/stored/testing/releases.js';
 import {readDeletedAccountList} from '../accounts/deletedAccountList.js';
@@ -11,11 +11,11 @@ for (const {name, pathOf, figures, openServer} of RELEASES) {
   test(`a database of ${name} opens whole, with its links, pictures and deleted accounts`, async t => {
     const {rows, server, owner} = await openServer(t);
     const {records} = await owner.pull();
-    const books = withRecords(EMPTY_BOOKS, records);
+    const recordIndex = withRecords(EMPTY_RECORD_INDEX, records);
     rows
       .filter(({businessId}) => businessId === owner.businessId)
-      .forEach(row => assertHolds(books, row));
-    assert.deepEqual(figuresOf(books), figures.server);
+      .forEach(row => assertHolds(recordIndex, row));
+    assert.deepEqual(figuresOf(recordIndex), figures.server);
     for (const {fields} of records.filter(each => each.fields?.link)) {
       const page = await bodyOf(owner.get(new URL(fields.link).pathname));
       assert.ok(page.includes(fields.number), `${fields.number} has its page`);

@@ -5,7 +5,7 @@ import {updateDeletedAccountList} from '../accounts/deletedAccountList.js';
 import {recordDeletedAccounts} from '../accounts/deletedAccounts.js';
 import {scrubSqlite} from '../database/scrub.js';
 import {deleteMailTo} from '../mail/mailer.js';
-import {writeBooks} from '../records/writer.js';
+import {writeRecords} from '../records/writer.js';
 import {moveToEmptyBusiness, removeMemberRecord} from '../team/removal.js';
 
 /** Gives the addresses that the business has invited. */
@@ -32,7 +32,7 @@ export const deleteAccount = async (
   {userId, memberId, businessId, role, email},
 ) => {
   const {db, settings} = app;
-  await writeBooks(db, businessId, async writer => {
+  await writeRecords(db, businessId, async writer => {
     const addresses = [email];
     if (role === 'owner') {
       addresses.push(...(await deleteBusiness(writer, settings.dataDir)));

@@ -2,16 +2,20 @@
 import {Readable} from 'node:stream';
 import {finished} from 'node:stream/promises';
 import yazl from 'yazl';
-import {businessIn, dayAt, RECORD_TYPES, recordsIn} from '../../core/index.js';
+import {dayAt} from '../../core/calendar/index.js';
+import {businessIn, RECORD_TYPES, recordsIn} from '../../core/records/index.js';
 import {picturesOf} from '../photos/pictureFiles.js';
-import {BooksReader} from '../records/reader.js';
+import {RecordReader} from '../records/reader.js';
 import {jobFolderNames, plainName} from './names.js';
 import {invoicesCsv, paymentsCsv} from './spreadsheets.js';
 
-const recordsJson = books =>
+const recordsJson = recordIndex =>
   JSON.stringify(
     Object.fromEntries(
-      Object.keys(RECORD_TYPES).map(type => [type, recordsIn(books, type)]),
+      Object.keys(RECORD_TYPES).map(type => [
+        type,
+        recordsIn(recordIndex, type),
+      ]),
     ),
     null,
     1,
@@ -19,10 +23,10 @@ const recordsJson = books =>
 
 // An entry cannot be removed from a streamed zip, so each photo is read before its entry is
 // added. One that has been deleted by then is left out.
-const addPhotos = async (zip, pictures, books) => {
-  const photos = recordsIn(books, 'photo');
+const addPhotos = async (zip, pictures, recordIndex) => {
+  const photos = recordsIn(recordIndex, 'photo');
   const folders = jobFolderNames(
-    books,
+    recordIndex,
     photos.map(({jobId}) => jobId),
   );
   for (const [at, {jobId, kind, storageKey}] of photos.entries()) {
@@ -37,10 +41,13 @@ const addPhotos = async (zip, pictures, books) => {
   }
 };
 
-const addLogos = async (zip, pictures, books) => {
-  const sent = [...recordsIn(books, 'quote'), ...recordsIn(books, 'invoice')];
+const addLogos = async (zip, pictures, recordIndex) => {
+  const sent = [
+    ...recordsIn(recordIndex, 'quote'),
+    ...recordsIn(recordIndex, 'invoice'),
+  ];
   const letterheads = [
-    businessIn(books),
+    businessIn(recordIndex),
     ...sent.map(({frozen}) => frozen?.business),
   ];
   const keys = new Set(
@@ -58,19 +65,19 @@ const addLogos = async (zip, pictures, books) => {
 };
 
 export const exportOf = async ({db, settings}, businessId) => {
-  const reader = new BooksReader(db, businessId);
+  const reader = new RecordReader(db, businessId);
   await reader.loadWhere(rows => rows.where('removed', '=', 0));
-  const {books} = reader;
-  const today = dayAt(Date.now(), businessIn(books).timeZone);
+  const {recordIndex} = reader;
+  const today = dayAt(Date.now(), businessIn(recordIndex).timeZone);
   const pictures = picturesOf(settings.dataDir, businessId);
 
   const zip = new yazl.ZipFile();
   const fail = error => zip.outputStream.destroy(error);
   zip.on('error', fail);
-  zip.addBuffer(Buffer.from(invoicesCsv(books, today)), 'invoices.csv');
-  zip.addBuffer(Buffer.from(paymentsCsv(books)), 'payments.csv');
-  zip.addBuffer(Buffer.from(recordsJson(books)), 'records.json');
-  await addLogos(zip, pictures, books);
-  addPhotos(zip, pictures, books).then(() => zip.end(), fail);
+  zip.addBuffer(Buffer.from(invoicesCsv(recordIndex, today)), 'invoices.csv');
+  zip.addBuffer(Buffer.from(paymentsCsv(recordIndex)), 'payments.csv');
+  zip.addBuffer(Buffer.from(recordsJson(recordIndex)), 'records.json');
+  await addLogos(zip, pictures, recordIndex);
+  addPhotos(zip, pictures, recordIndex).then(() => zip.end(), fail);
   return {stream: zip.outputStream, fileName: `Business export ${today}.zip`};
 };

@@ -4,8 +4,8 @@ import {unzipSync} from 'fflate';
 import {
   cancellationFields,
   creditNoteFields,
-  sentDocumentOf,
-} from '../../core/index.js';
+} from '../../core/billing/index.js';
+import {sentDocumentOf} from '../../core/records/index.js';
 import {
   addDraft,
   addJob,

@@ -1,5 +1,5 @@
 // Names for the files and folders in an export, which must unzip on any system.
-import {recordIn} from '../../core/index.js';
+import {recordIn} from '../../core/records/index.js';
 
 // A mark or a joiner is part of its word: without its vowel signs, "शर्मा" is another name.
 const WORD = /[\p{L}\p{N}-](?:[\p{L}\p{M}\p{N}-]|\p{Join_Control})*/gu;
@@ -22,11 +22,11 @@ export const plainName = text => {
 };
 
 /** A folder for each of these jobs, by id, such as "Bathroom - Ann Example". No two are the same. */
-export const jobFolderNames = (books, jobIds) => {
+export const jobFolderNames = (recordIndex, jobIds) => {
   const uses = new Map();
   const nameOf = jobId => {
-    const {title, customerId} = recordIn(books, 'job', jobId);
-    const customer = recordIn(books, 'customer', customerId);
+    const {title, customerId} = recordIn(recordIndex, 'job', jobId);
+    const customer = recordIn(recordIndex, 'customer', customerId);
     const name = `${plainName(title) || 'Job'} - ${plainName(customer?.name ?? '') || 'Customer'}`;
     // Windows and macOS ignore case.
     const key = name.toUpperCase();

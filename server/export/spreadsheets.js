@@ -6,19 +6,21 @@ import {
   billsIn,
   invoiceStatus,
   isCreditNote,
-  isReplaced,
-  isSent,
-  jobFilesIn,
   outstandingOn,
   paidAmountOf,
   PAYMENT_METHODS,
   paymentInWords,
-  recordIn,
   retainedOn,
   signedAmountOf,
-  standingFacts,
-  sumOf,
-} from '../../core/index.js';
+} from '../../core/billing/index.js';
+import {sumOf} from '../../core/money/index.js';
+import {isReplaced} from '../../core/quotes/index.js';
+import {
+  activeEvents,
+  isSent,
+  recordIn,
+  recordsByJobIn,
+} from '../../core/records/index.js';
 
 // The byte order mark tells Excel that the text is UTF-8. A cell that starts like a formula gets
 // an apostrophe, and quoting keeps a semicolon from starting a new cell.
@@ -37,32 +39,34 @@ const csvOf = (columns, rows) =>
     },
   );
 
-const isCounted = (file, invoice) => {
-  const {billOf, surplusCredits} = billsIn(file.invoices);
+const isCounted = (jobRecords, invoice) => {
+  const {billOf, surplusCredits} = billsIn(jobRecords.invoices);
   const bill = billOf(isCreditNote(invoice) ? invoice.invoiceId : invoice.id);
-  return !bill?.doubleOf && !surplusCredits.includes(invoice);
+  return !bill?.duplicateOf && !surplusCredits.includes(invoice);
 };
 
 // A duplicate invoice keeps its row, so that no number is missing, but has no amounts to add up.
 const figure =
   name =>
-  ({file, invoice}) =>
-    isCounted(file, invoice)
+  ({jobRecords, invoice}) =>
+    isCounted(jobRecords, invoice)
       ? (isCreditNote(invoice) ? -1 : 1) * invoice.frozen[name]
       : null;
 
 // A credit note's amount is shown as credited on its invoice's row, and as the opposite on its
 // own. So each row adds across, and the credited column sums to zero.
-const credited = ({file, invoice}) =>
+const credited = ({jobRecords, invoice}) =>
   isCreditNote(invoice)
-    ? figure('toPay')({file, invoice})
-    : sumOf(balanceOn(file, invoice).credits.map(({frozen}) => frozen.toPay));
+    ? figure('toPay')({jobRecords, invoice})
+    : sumOf(
+        balanceOn(jobRecords, invoice).credits.map(({frozen}) => frozen.toPay),
+      );
 
 const INVOICE_COLUMNS = {
   Number: ({invoice}) => invoice.number,
   Kind: ({invoice}) => invoice.kind,
-  Credits: ({file, invoice}) =>
-    billsIn(file.invoices).billOf(invoice.invoiceId)?.invoice.number,
+  Credits: ({jobRecords, invoice}) =>
+    billsIn(jobRecords.invoices).billOf(invoice.invoiceId)?.invoice.number,
   Issued: ({invoice}) => invoice.issuedAt,
   Supplied: ({invoice}) => invoice.frozen.suppliedOn,
   Due: ({invoice}) => (isCreditNote(invoice) ? null : invoice.dueAt),
@@ -79,12 +83,14 @@ const INVOICE_COLUMNS = {
   'CIS withheld': figure('withheld'),
   'To pay': figure('toPay'),
   Credited: credited,
-  Paid: ({file, invoice}) => paidAmountOf(file, invoice),
-  Outstanding: ({file, invoice}) => outstandingOn(file, invoice),
-  'Held as credit': ({file, invoice}) => balanceOn(file, invoice)?.credit ?? 0,
-  Status: ({file, invoice, today}) => invoiceStatus(file, invoice, today),
-  'Retention outstanding': ({file, invoice}) =>
-    isCreditNote(invoice) ? 0 : retainedOn(balanceOn(file, invoice)),
+  Paid: ({jobRecords, invoice}) => paidAmountOf(jobRecords, invoice),
+  Outstanding: ({jobRecords, invoice}) => outstandingOn(jobRecords, invoice),
+  'Held as credit': ({jobRecords, invoice}) =>
+    balanceOn(jobRecords, invoice)?.credit ?? 0,
+  Status: ({jobRecords, invoice, today}) =>
+    invoiceStatus(jobRecords, invoice, today),
+  'Retention outstanding': ({jobRecords, invoice}) =>
+    isCreditNote(invoice) ? 0 : retainedOn(balanceOn(jobRecords, invoice)),
 };
 
 const PAYMENT_COLUMNS = {
@@ -102,26 +108,28 @@ const PAYMENT_COLUMNS = {
 };
 
 /** Each invoice and credit note at its latest revision, in the order that they were sent. */
-export const invoicesCsv = (books, today) =>
+export const invoicesCsv = (recordIndex, today) =>
   csvOf(
     INVOICE_COLUMNS,
-    jobFilesIn(books)
-      .flatMap(file => file.invoices.map(invoice => ({file, invoice, today})))
+    recordsByJobIn(recordIndex)
+      .flatMap(jobRecords =>
+        jobRecords.invoices.map(invoice => ({jobRecords, invoice, today})),
+      )
       .filter(
-        ({file, invoice}) =>
-          isSent(invoice) && !isReplaced(file.invoices, invoice),
+        ({jobRecords, invoice}) =>
+          isSent(invoice) && !isReplaced(jobRecords.invoices, invoice),
       )
       .sort((a, b) => a.invoice.sentOrder - b.invoice.sentOrder),
   );
 
-export const paymentsCsv = books =>
+export const paymentsCsv = recordIndex =>
   csvOf(
     PAYMENT_COLUMNS,
-    jobFilesIn(books)
-      .flatMap(file => standingFacts(file, 'payments'))
+    recordsByJobIn(recordIndex)
+      .flatMap(jobRecords => activeEvents(jobRecords, 'payments'))
       .map(payment => ({
         payment,
-        invoice: recordIn(books, 'invoice', payment.invoiceId),
+        invoice: recordIn(recordIndex, 'invoice', payment.invoiceId),
       }))
       .filter(({invoice}) => invoice && isSent(invoice))
       .sort(

@@ -9,7 +9,7 @@ import {
   jsonSchemaTransform,
   validatorCompiler,
 } from 'fastify-type-provider-zod';
-import {FORMAT, FORMAT_HEADER} from '../../core/index.js';
+import {FORMAT, FORMAT_HEADER} from '../../core/records/index.js';
 import {VERSION} from '../version.js';
 import {replyNotFound, replyToError} from './errorReplies.js';
 import {registerRateLimits} from './rateLimits.js';

@@ -1,6 +1,6 @@
 import multipart from '@fastify/multipart';
 import {z} from 'zod';
-import {idField} from '../../core/index.js';
+import {idField} from '../../core/records/index.js';
 import {Refusal} from '../errors.js';
 import {LIMITS} from '../limits.js';
 import {requireSameEpoch, sinceQuery} from '../records/cursors.js';

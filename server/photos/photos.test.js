@@ -78,7 +78,7 @@ test('a logo keeps its transparency and its name, and is never replaced', async 
   );
 });
 
-test("a repeated upload makes no double, and keeps the phone's later edits", async () => {
+test("a repeated upload makes no duplicate, and keeps the phone's later edits", async () => {
   const upload = id => bodyOf(tiler.upload(jpeg, {id, jobId, kind: 'before'}));
   const before = (await tiler.records('photo')).length;
   await Promise.all([upload('twice'), upload('twice')]);

@@ -1,10 +1,15 @@
 import {randomUUID} from 'node:crypto';
 import {z} from 'zod';
-import {firstProblem, idField, recordIn, updateOf} from '../../core/index.js';
+import {
+  firstProblem,
+  idField,
+  recordIn,
+  updateOf,
+} from '../../core/records/index.js';
 import {Refusal} from '../errors.js';
 import {LIMITS, MEGABYTE} from '../limits.js';
-import {BooksReader} from '../records/reader.js';
-import {writeBooks} from '../records/writer.js';
+import {RecordReader} from '../records/reader.js';
+import {writeRecords} from '../records/writer.js';
 import {picturesOf} from './pictureFiles.js';
 import {prepareLogo, preparePhoto} from './pictures.js';
 
@@ -68,7 +73,7 @@ const readForm = async request => {
 
 /** Tells other phones that a photo's file can be fetched. */
 export const markUploaded = (writer, id) => {
-  const photo = recordIn(writer.books, 'photo', id);
+  const photo = recordIn(writer.recordIndex, 'photo', id);
   if (photo.uploadState !== 'uploaded') {
     writer.stage([updateOf('photo', {...photo, uploadState: 'uploaded'})]);
   }
@@ -80,7 +85,7 @@ const storePhotoRecord = async (writer, role, {id, file, size, ...fields}) => {
   if (writer.stored('photo', id)?.removed) {
     return false;
   }
-  if (!recordIn(writer.books, 'photo', id)) {
+  if (!recordIn(writer.recordIndex, 'photo', id)) {
     await writer.commit(
       [{type: 'photo', recordId: id, fields: {...fields, storageKey: id}}],
       role,
@@ -117,7 +122,7 @@ export const receivePiece = async (
     );
   }
   const pictures = picturesOf(app.settings.dataDir, businessId);
-  const received = await writeBooks(app.db, businessId, async writer =>
+  const received = await writeRecords(app.db, businessId, async writer =>
     (await isUnneeded(writer, pictures, id))
       ? size
       : pictures.pieces.add({id, userId, size}, offset, body),
@@ -132,7 +137,7 @@ const joinPieces = async (app, {businessId, userId}, {id, size}) => {
   if (bytes) {
     return {bytes, name: 'The file'};
   }
-  if (await isUnneeded(new BooksReader(app.db, businessId), pictures, id)) {
+  if (await isUnneeded(new RecordReader(app.db, businessId), pictures, id)) {
     return null;
   }
   throw new Refusal(
@@ -151,7 +156,7 @@ export const receiveUpload = async (app, request) => {
   const file = form.file ?? (await joinPieces(app, request.caller, form));
   if (file) {
     const files = await (form.jobId ? preparePhoto : prepareLogo)(file);
-    await writeBooks(app.db, businessId, async writer => {
+    await writeRecords(app.db, businessId, async writer => {
       if (!form.jobId || (await storePhotoRecord(writer, role, form))) {
         await pictures.keep(form.id, files);
       }

@@ -2,13 +2,13 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {chromium} from 'playwright-core';
-import {EXTREMES} from '../../core/documents/testing/extremes.js';
+import {DOCUMENT_LAYOUTS, documentHtml} from '../../core/documents/index.js';
 import {
   LONG_TERMS,
   numberedLines,
   sentBathroom,
 } from '../../core/documents/testing/bathroom.js';
-import {DOCUMENT_LAYOUTS, documentHtml} from '../../core/index.js';
+import {EXTREMES} from '../../core/documents/testing/extremes.js';
 import {chromiumProgram} from '../../scripts/support/programs.js';
 import {openPrinter} from './printer.js';
 import {needsPrinting, pdfPages, poppler} from './testing/readPdf.js';

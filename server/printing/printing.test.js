@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {readdir} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {after, before, test} from 'node:test';
-import {DOCUMENT_LAYOUTS} from '../../core/index.js';
+import {DOCUMENT_LAYOUTS} from '../../core/documents/index.js';
 import {eventually} from '../../e2e/support/eventually.js';
 import {tempFolderFor} from '../testing/backups.js';
 import {startServer} from '../testing/index.js';

@@ -1,15 +1,11 @@
 // PDFs for the browser build. They are made from the server's own records, never
 // from HTML that a client sends.
 import {z} from 'zod';
-import {
-  businessIn,
-  dayAt,
-  idField,
-  printableFor,
-  PRINTED_TYPES,
-} from '../../core/index.js';
+import {dayAt} from '../../core/calendar/index.js';
+import {printableFor, PRINTED_TYPES} from '../../core/documents/index.js';
+import {businessIn, idField} from '../../core/records/index.js';
 import {Refusal} from '../errors.js';
-import {booksAround} from '../records/reader.js';
+import {recordIndexAround} from '../records/reader.js';
 import {replyWithPdf} from './replyWithPdf.js';
 
 export const printingRoutes = async app => {
@@ -24,9 +20,14 @@ export const printingRoutes = async app => {
         },
       },
       async ({caller: {businessId}, params: {id}}, reply) => {
-        const books = await booksAround(app.db, businessId, type, id);
-        const today = dayAt(Date.now(), businessIn(books).timeZone);
-        const printable = printableFor(books, type, id, today);
+        const recordIndex = await recordIndexAround(
+          app.db,
+          businessId,
+          type,
+          id,
+        );
+        const today = dayAt(Date.now(), businessIn(recordIndex).timeZone);
+        const printable = printableFor(recordIndex, type, id, today);
         if (!printable) {
           throw new Refusal(404, `There is no such ${type}.`);
         }

@@ -1,4 +1,4 @@
-import {documentFileName, documentHtml} from '../../core/index.js';
+import {documentFileName, documentHtml} from '../../core/documents/index.js';
 import {logoOf} from './logos.js';
 
 // The plain name is for old clients; the starred one keeps accents (RFC 6266).

@@ -1,6 +1,6 @@
 // Checks that a phone's cursor is from the business's current epoch.
 import {z} from 'zod';
-import {readCursor} from '../../core/index.js';
+import {readCursor} from '../../core/records/index.js';
 import {Refusal} from '../errors.js';
 import {epochAfter} from './epochs.js';
 

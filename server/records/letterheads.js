@@ -6,7 +6,7 @@ import {
   letterheadOf,
   letterheadSchema,
   RECORD_TYPES,
-} from '../../core/index.js';
+} from '../../core/records/index.js';
 import {insertNew} from '../database/batches.js';
 import {digestOf} from '../secrets.js';
 
@@ -35,7 +35,7 @@ export const saveLetterheads = (db, businessId, businesses) =>
   );
 
 export const withSavedLetterhead = async (
-  {db, businessId, books},
+  {db, businessId, recordIndex},
   document,
 ) => {
   const wasSaved = (schema, source) =>
@@ -45,7 +45,7 @@ export const withSavedLetterhead = async (
       .where('businessId', '=', businessId)
       .where('digest', '=', digestBy(schema, source))
       .executeTakeFirst();
-  const current = businessIn(books);
+  const current = businessIn(recordIndex);
   return {
     ...document,
     ...(!(await wasSaved(printedSchema, document.business)) && {

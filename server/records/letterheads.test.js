@@ -4,7 +4,7 @@ import {
   draftBathroom,
   FERN_TILING,
 } from '../../core/documents/testing/bathroom.js';
-import {freezeDraft} from '../../core/index.js';
+import {freezeDraft} from '../../core/sending/index.js';
 import {digestOf} from '../secrets.js';
 import {addDraft, recordOf, serverFor} from '../testing/index.js';
 
@@ -40,7 +40,7 @@ test('a letterhead from before a company’s details is still known, and those d
   });
   const {ledger, quoteId} = draftBathroom();
   const {document} = freezeDraft(
-    ledger.books,
+    ledger.recordIndex,
     'quote',
     ledger.get('quote', quoteId),
     ledger.today,

@@ -1,13 +1,13 @@
-// Loads just the part of a business's records that a request needs into core's `books`.
+// Loads just the part of a business's records that a request needs into core's `recordIndex`.
 // Every query of the records table starts from `recordsOf`, so none can cross businesses.
 import {
-  EMPTY_BOOKS,
+  EMPTY_RECORD_INDEX,
   idField,
   isRecordType,
   parentOf,
   RECORD_TYPES,
   withRecords,
-} from '../../core/index.js';
+} from '../../core/records/index.js';
 import {batchesOf} from '../database/batches.js';
 
 export const recordsOf = (db, businessId) =>
@@ -23,8 +23,8 @@ const BUSINESS_AND_PRICES = Object.keys(RECORD_TYPES).filter(
 export const isId = id =>
   typeof id === 'string' && idField.safeParse(id).success;
 
-export class BooksReader {
-  books = EMPTY_BOOKS;
+export class RecordReader {
+  recordIndex = EMPTY_RECORD_INDEX;
 
   /** By key, each stored row that was loaded, or null for one found not to exist. */
   seen = new Map();
@@ -50,7 +50,7 @@ export class BooksReader {
       .filter(row => isRecordType(row.type) && !this.seen.has(keyOf(row)))
       .map(row => ({...row, fields: JSON.parse(row.fields)}));
     fresh.forEach(row => this.seen.set(keyOf(row), row));
-    this.books = withRecords(this.books, fresh);
+    this.recordIndex = withRecords(this.recordIndex, fresh);
     return fresh
       .map(({type, fields}) => parentOf(type, fields))
       .filter(Boolean);
@@ -99,7 +99,7 @@ export class BooksReader {
     return this.loadWhere(rows => rows.where('type', 'in', types));
   }
 
-  /** A record of a job, with that job's whole file, its customer, and the business with its prices. */
+  /** A record of a job, with all of that job's records, its customer, and the business with its prices. */
   async loadJobOf(type, id) {
     await this.load([{type, id}]);
     const jobId = type === 'job' ? id : this.stored(type, id)?.fields.jobId;
@@ -108,9 +108,9 @@ export class BooksReader {
   }
 }
 
-/** The `books` of the job that a quote, an invoice or any other record belongs to. */
-export const booksAround = async (db, businessId, type, id) => {
-  const reader = new BooksReader(db, businessId);
+/** The `recordIndex` of the job that a quote, an invoice or any other record belongs to. */
+export const recordIndexAround = async (db, businessId, type, id) => {
+  const reader = new RecordReader(db, businessId);
   await reader.loadJobOf(type, id);
   // One receipt covers a sum that paid several jobs.
   for (const part of reader
@@ -118,5 +118,5 @@ export const booksAround = async (db, businessId, type, id) => {
     ?.fields.parts?.filter(each => each.jobId) ?? []) {
     await reader.loadJobOf('job', part.jobId);
   }
-  return reader.books;
+  return reader.recordIndex;
 };

@@ -1,6 +1,6 @@
 // Only the server may record what a customer did on their page. It signs each such record, in
 // the `seal` field, so that it can tell a real one when a phone offers it back after a restore.
-import {RECORD_TYPES, recordIn, updateOf} from '../../core/index.js';
+import {RECORD_TYPES, recordIn, updateOf} from '../../core/records/index.js';
 import {isValidSignature, signatureOf} from '../signatures.js';
 
 const signedText = (businessId, {type, id, fields: {seal, ...fields}}) =>
@@ -15,7 +15,7 @@ const signedText = (businessId, {type, id, fields: {seal, ...fields}}) =>
 
 export const commitSigned = async ({signingKey}, writer, edit) => {
   await writer.commit([edit]);
-  const record = recordIn(writer.books, edit.type, edit.recordId);
+  const record = recordIn(writer.recordIndex, edit.type, edit.recordId);
   const text = signedText(writer.businessId, updateOf(edit.type, record));
   writer.stage([
     updateOf(edit.type, {...record, seal: signatureOf(signingKey, text)}),
@@ -27,5 +27,5 @@ export const commitSigned = async ({signingKey}, writer, edit) => {
  * wrote it.
  */
 export const isSignedByServer = async ({db, businessId}, offer) =>
-  Boolean(RECORD_TYPES[offer.type].isWitnessed && offer.fields.seal) &&
+  Boolean(RECORD_TYPES[offer.type].isServerSigned && offer.fields.seal) &&
   isValidSignature(db, offer.fields.seal, signedText(businessId, offer));

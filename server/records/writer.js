@@ -1,4 +1,4 @@
-// One writing transaction on a business. It runs core's rules on the loaded books, stages their
+// One writing transaction on a business. It runs core's rules on the loaded records, stages their
 // updates in memory, and stores them in a few statements at the end.
 import {randomUUID} from 'node:crypto';
 import {
@@ -6,12 +6,12 @@ import {
   contextOf,
   parentOf,
   withRecords,
-} from '../../core/index.js';
+} from '../../core/records/index.js';
 import {batchesOf} from '../database/batches.js';
 import {instantNow} from '../database/instants.js';
 import {Refusal} from '../errors.js';
 import {saveLetterheads} from './letterheads.js';
-import {BooksReader, keyOf} from './reader.js';
+import {keyOf, RecordReader} from './reader.js';
 
 const REPLACED = [
   'version',
@@ -42,7 +42,7 @@ const rowOf = (businessId, {type, id, fields, removed, version, asOf}) => {
   };
 };
 
-class BooksWriter extends BooksReader {
+class RecordWriter extends RecordReader {
   #unsaved = new Map();
   #businessStates = [];
 
@@ -62,7 +62,7 @@ class BooksWriter extends BooksReader {
 
   /** Stages core's updates. Each gets its own version, so a page of a pull can end anywhere. */
   stage(updates) {
-    this.books = withRecords(this.books, updates);
+    this.recordIndex = withRecords(this.recordIndex, updates);
     for (const update of updates) {
       const version = ++this.counter;
       const row = {version, asOf: version, ...update};
@@ -101,7 +101,7 @@ class BooksWriter extends BooksReader {
     for (const edit of edits) {
       const change = {id: randomUUID(), ...edit};
       const {status, message, updates} = applyChange(
-        this.books,
+        this.recordIndex,
         change,
         this.contextFor(role),
       );
@@ -137,8 +137,8 @@ class BooksWriter extends BooksReader {
   }
 }
 
-/** As `writeBooks`, inside a transaction that is already open. */
-export const writeBooksIn = async (trx, businessId, work) => {
+/** As `writeRecords`, inside a transaction that is already open. */
+export const writeRecordsIn = async (trx, businessId, work) => {
   // Locking the business's row first makes its versions commit in order, so pull misses none.
   const business = await trx
     .updateTable('businesses')
@@ -149,7 +149,7 @@ export const writeBooksIn = async (trx, businessId, work) => {
   if (!business) {
     throw new Refusal(404, 'That business is no longer here.');
   }
-  const writer = new BooksWriter(trx, businessId, business.counter);
+  const writer = new RecordWriter(trx, businessId, business.counter);
   const result = await work(writer);
   await writer.save();
   return result;
@@ -159,5 +159,5 @@ export const writeBooksIn = async (trx, businessId, work) => {
  * Runs `work(writer)` with the business locked, and commits what it staged. A throw rolls
  * everything back. Query through `writer.db` in there: on SQLite, `app.db` would deadlock.
  */
-export const writeBooks = (db, businessId, work) =>
-  db.transaction().execute(trx => writeBooksIn(trx, businessId, work));
+export const writeRecords = (db, businessId, work) =>
+  db.transaction().execute(trx => writeRecordsIn(trx, businessId, work));

@@ -1,17 +1,19 @@
 // Where an app and this server are too far apart to sync safely, the app gets a 503. Every release
 // keeps its queue on that, whereas a 400 or 409 would make it put the work back.
 import {
-  FORMAT_HEADER,
-  freeze,
-  hasDerivedLines,
   isOldDocument,
   isOldPricing,
-  jobFileIn,
   lacksWhatItBills,
+} from '../../core/migrations/index.js';
+import {hasDerivedLines} from '../../core/pricing/index.js';
+import {
+  FORMAT_HEADER,
+  jobRecordsIn,
   outdatedSide,
   recordIn,
   UPDATE_MESSAGES,
-} from '../../core/index.js';
+} from '../../core/records/index.js';
+import {freeze} from '../../core/sending/index.js';
 import {Refusal} from '../errors.js';
 
 const updateNeeded = side =>
@@ -56,16 +58,16 @@ export const holdOlderAppsSend = async ({headers, body}, writer, type, id) => {
     return;
   }
   await writer.loadJobOf(type, id);
-  const stored = recordIn(writer.books, type, id);
+  const stored = recordIn(writer.recordIndex, type, id);
   if (!stored || (body.id && body.id === stored.sendId)) {
     return;
   }
   const old =
     isOldDocument(body.document) && freeze(type, body.document).document;
-  const file = jobFileIn(writer.books, stored.jobId);
+  const jobRecords = jobRecordsIn(writer.recordIndex, stored.jobId);
   if (
     hasDerivedLines(stored) ||
-    (old && lacksWhatItBills(type, file, stored, old))
+    (old && lacksWhatItBills(type, jobRecords, stored, old))
   ) {
     throw updateNeeded('app');
   }

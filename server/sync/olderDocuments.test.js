@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
+import {asOld} from '../../core/migrations/format2/testing/oldDocuments.js';
 import {
-  EMPTY_BOOKS,
-  freezeDraft,
+  EMPTY_RECORD_INDEX,
   recordIn,
   withRecords,
-} from '../../core/index.js';
-import {asOld} from '../../core/migrations/format2/testing/oldDocuments.js';
+} from '../../core/records/index.js';
+import {freezeDraft} from '../../core/sending/index.js';
 import {addDraft, recordOf, startServer, TILES} from '../testing/index.js';
 
 const server = await startServer();
@@ -23,11 +23,11 @@ test('a document that 0.1.0 froze waits for the update only if the job’s price
   const statusOf = async (type, lines) => {
     const id = await owner.add(type, {jobId, lines});
     const {body} = await owner.request('GET', '/sync/pull');
-    const books = withRecords(EMPTY_BOOKS, body.records);
+    const recordIndex = withRecords(EMPTY_RECORD_INDEX, body.records);
     const {document} = freezeDraft(
-      books,
+      recordIndex,
       type,
-      recordIn(books, type, id),
+      recordIn(recordIndex, type, id),
       '2026-10-01',
     );
     return (

@@ -1,5 +1,5 @@
 // A page of changed records. Their stored JSON goes into the reply unparsed.
-import {writeCursor} from '../../core/index.js';
+import {writeCursor} from '../../core/records/index.js';
 import {LIMITS} from '../limits.js';
 import {recordsOf} from '../records/reader.js';
 

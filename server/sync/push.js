@@ -1,9 +1,13 @@
-import {applyChange, withImpliedBase, writeCursor} from '../../core/index.js';
+import {
+  applyChange,
+  withImpliedBase,
+  writeCursor,
+} from '../../core/records/index.js';
 import {insertNew} from '../database/batches.js';
 import {LIMITS} from '../limits.js';
 import {picturesOf} from '../photos/pictureFiles.js';
 import {isId} from '../records/reader.js';
-import {writeBooks} from '../records/writer.js';
+import {writeRecords} from '../records/writer.js';
 
 const appliedAmong = async ({db, businessId}, changes) => {
   const ids = changes.map(({id}) => id).filter(isId);
@@ -32,7 +36,7 @@ const applyInOrder = async (writer, role, {changes, cursor}) => {
       return {id, status: 200};
     }
     const {status, message, updates} = applyChange(
-      writer.books,
+      writer.recordIndex,
       withImpliedBase(change, cursor?.wholeAt, () => [...applied]),
       writer.contextFor(role),
     );
@@ -80,7 +84,7 @@ export const pushChanges = async (
   if (changes.length === 0) {
     return {results: []};
   }
-  const pushed = await writeBooks(db, businessId, writer =>
+  const pushed = await writeRecords(db, businessId, writer =>
     applyInOrder(writer, role, {changes, cursor}),
   );
   await picturesOf(settings.dataDir, businessId).dropRemovedPhotos(

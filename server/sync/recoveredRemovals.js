@@ -2,7 +2,7 @@
 // such a record yet, so the report is stored, in case a phone that is further behind offers it
 // later.
 import {randomUUID} from 'node:crypto';
-import {applyChange, RECORD_TYPES, recordIn} from '../../core/index.js';
+import {applyChange, RECORD_TYPES, recordIn} from '../../core/records/index.js';
 import {keyOf} from '../records/reader.js';
 
 /** By `keyOf`, the latest position by which some phone saw each of these records removed. */
@@ -31,7 +31,7 @@ const predates = (type, asOf, removedAt) =>
 /** Removes a record by the rules of a push, unless it or anything in it is newer than the phone. */
 export const replayRemoval = async (writer, offer, {role, wholeAt}) => {
   const outcome = applyChange(
-    writer.books,
+    writer.recordIndex,
     {id: randomUUID(), type: offer.type, recordId: offer.id, remove: true},
     writer.contextFor(role),
   );
@@ -46,21 +46,21 @@ export const replayRemoval = async (writer, offer, {role, wholeAt}) => {
   if (outcome.updates.every(wasSeen)) {
     writer.stage(outcome.updates.map(update => ({...update, asOf: wholeAt})));
   }
-  // A fact cannot be removed by itself, and goes with its job.
-  return RECORD_TYPES[offer.type].isFact ? {status: 200} : outcome;
+  // An event cannot be removed by itself, and goes with its job.
+  return RECORD_TYPES[offer.type].isEvent ? {status: 200} : outcome;
 };
 
 /**
  * Whether another phone saw this record removed after this copy was made. Reports about records
  * that cannot be removed, such as sent documents, are ignored.
  */
-export const wasRemovedLater = ({books}, offer, {wholeAt}) => {
+export const wasRemovedLater = ({recordIndex}, offer, {wholeAt}) => {
   const {type, id, fields, stamps, removedAt} = offer;
   return (
     removedAt !== undefined &&
     predates(type, wholeAt, removedAt) &&
-    !recordIn(books, type, id) &&
+    !recordIn(recordIndex, type, id) &&
     !stamps.frozen &&
-    !(RECORD_TYPES[type].isFact && recordIn(books, 'job', fields.jobId))
+    !(RECORD_TYPES[type].isEvent && recordIn(recordIndex, 'job', fields.jobId))
   );
 };

@@ -6,7 +6,7 @@ import {
   instantField,
   orderOfVersion,
   stampsIn,
-} from '../../core/index.js';
+} from '../../core/records/index.js';
 import {linkToken, tokenIn} from '../records/links.js';
 import {numberField, recordFields} from './schemas.js';
 

@@ -1,6 +1,6 @@
 // Member records offered by the owner's phone after a restore. They can remove a member, but
 // never add one.
-import {recordIn} from '../../core/index.js';
+import {recordIn} from '../../core/records/index.js';
 import {activeMember} from '../team/invites.js';
 import {removeMember, removeMemberRecord} from '../team/removal.js';
 import {recordRemoval} from './recoveredRemovals.js';
@@ -16,7 +16,10 @@ const dropFromList = (writer, offer) => {
 export const recoverMember = async (writer, dataDir, offer, owner) => {
   const {id, removed, removedAt} = offer;
   if (removed) {
-    if (recordIn(writer.books, 'member', id)?.role === 'member' && !removedAt) {
+    if (
+      recordIn(writer.recordIndex, 'member', id)?.role === 'member' &&
+      !removedAt
+    ) {
       await removeMember(writer, dataDir, id);
     }
   } else if (!writer.stored('member', id)) {

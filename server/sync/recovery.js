@@ -11,7 +11,7 @@ import {
   recordIn,
   sentDocumentOf,
   withWritesSince,
-} from '../../core/index.js';
+} from '../../core/records/index.js';
 import {saveLetterheads} from '../records/letterheads.js';
 import {findLink, newLink} from '../records/links.js';
 import {keyOf} from '../records/reader.js';
@@ -49,7 +49,7 @@ const withHistory = (fields, history) => {
 const outcomeOf = (writer, {type, id, fields, stamps}, role) => {
   const context = writer.contextFor(role);
   return applyChange(
-    writer.books,
+    writer.recordIndex,
     {
       id: randomUUID(),
       type,
@@ -93,7 +93,7 @@ const replayFields = async (writer, offer, phone) => {
 // this copy: keeps both.
 const mergeWithLater = (writer, offer, {role, restoredAt}) => {
   const {type, id, stamps} = offer;
-  const stored = recordIn(writer.books, type, id);
+  const stored = recordIn(writer.recordIndex, type, id);
   if (
     !stored ||
     stored.frozen ||
@@ -149,7 +149,7 @@ const raiseCounters = (writer, offered) => {
       fields: Object.fromEntries(raised),
     };
     const {updates} = applyChange(
-      writer.books,
+      writer.recordIndex,
       change,
       writer.contextFor('server'),
     );

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {sentDocumentOf} from '../../core/index.js';
+import {sentDocumentOf} from '../../core/records/index.js';
 import {findLink} from '../records/links.js';
 import {byKey, offer, withBackupFolder} from '../testing/backups.js';
 import {

@@ -4,13 +4,13 @@ import {
   MAX_CHANGES_PER_PUSH,
   readCursor,
   RECORD_TYPES,
-} from '../../core/index.js';
+} from '../../core/records/index.js';
 import {updateDeletedAccountList} from '../accounts/deletedAccountList.js';
 import {Refusal} from '../errors.js';
 import {picturesOf} from '../photos/pictureFiles.js';
 import {markUploaded} from '../photos/upload.js';
 import {cursorField} from '../records/cursors.js';
-import {writeBooks} from '../records/writer.js';
+import {writeRecords} from '../records/writer.js';
 import {holdOlderAppsOffer, requireSafeFormat} from './olderApps.js';
 import {recoverRecords} from './recovery.js';
 import {changeResult, recordFields, recordsBodyOptions} from './schemas.js';
@@ -84,7 +84,7 @@ export const recoveryRoutes = async app => {
         wholeAt: Math.min(since.wholeAt, restoredAt),
       };
       const pictures = picturesOf(app.settings.dataDir, businessId);
-      const {writer, ...reply} = await writeBooks(
+      const {writer, ...reply} = await writeRecords(
         app.db,
         businessId,
         async open => ({

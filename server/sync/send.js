@@ -1,4 +1,6 @@
-import {applySend, businessIn, dayAt} from '../../core/index.js';
+import {dayAt} from '../../core/calendar/index.js';
+import {businessIn} from '../../core/records/index.js';
+import {applySend} from '../../core/sending/index.js';
 import {withSavedLetterhead} from '../records/letterheads.js';
 
 // Raising a number counter does not count as editing the business, so after a restore an owner's
@@ -21,11 +23,11 @@ export const sendDocument = async (writer, send, {token, ...context}) => {
   const document =
     send.document && (await withSavedLetterhead(writer, send.document));
   const outcome = applySend(
-    writer.books,
+    writer.recordIndex,
     {...send, document},
     {
       ...writer.contextFor(context.role),
-      today: dayAt(writer.now, businessIn(writer.books).timeZone),
+      today: dayAt(writer.now, businessIn(writer.recordIndex).timeZone),
       ...context,
     },
   );

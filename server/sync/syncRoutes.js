@@ -4,11 +4,11 @@ import {
   instantField,
   MAX_CHANGES_PER_PUSH,
   readCursor,
-} from '../../core/index.js';
+} from '../../core/records/index.js';
 import {Refusal} from '../errors.js';
 import {cursorOf, requireSameEpoch, sinceQuery} from '../records/cursors.js';
 import {newLink} from '../records/links.js';
-import {writeBooks} from '../records/writer.js';
+import {writeRecords} from '../records/writer.js';
 import {
   holdOlderAppsPush,
   holdOlderAppsSend,
@@ -80,7 +80,7 @@ const sendRoute = (app, type) =>
       },
     },
     ({caller: {businessId, role}, params, body, headers}) =>
-      writeBooks(app.db, businessId, async writer => {
+      writeRecords(app.db, businessId, async writer => {
         await holdOlderAppsSend({headers, body}, writer, type, params.id);
         const send = {...body, type, recordId: params.id};
         const {status, message, reply} = await sendDocument(writer, send, {

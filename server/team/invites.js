@@ -1,7 +1,7 @@
 // An invite is a code for one email address. Its id is that of the member record, which
 // is how phones see the team.
 import {randomInt, randomUUID} from 'node:crypto';
-import {businessIn, recordsIn} from '../../core/index.js';
+import {businessIn, recordsIn} from '../../core/records/index.js';
 import {eraseBusiness} from '../accounts/businesses.js';
 import {endSignInsOf, startSignIn} from '../accounts/signIns.js';
 import {updateUser} from '../accounts/users.js';
@@ -9,7 +9,7 @@ import {instantIn, instantNow} from '../database/instants.js';
 import {Refusal} from '../errors.js';
 import {LIMITS} from '../limits.js';
 import {recordsOf} from '../records/reader.js';
-import {writeBooks, writeBooksIn} from '../records/writer.js';
+import {writeRecords, writeRecordsIn} from '../records/writer.js';
 import {digestOf} from '../secrets.js';
 
 export const INVITE_DAYS = 14;
@@ -34,9 +34,9 @@ export const activeMember = ({memberId, userId, email}, role) => ({
 
 /** Inviting an address again gives it a new code, and the old one stops working. */
 export const inviteMember = (db, owner, email) =>
-  writeBooks(db, owner.businessId, async writer => {
+  writeRecords(db, owner.businessId, async writer => {
     await writer.loadTypes('member', 'business');
-    const team = recordsIn(writer.books, 'member');
+    const team = recordsIn(writer.recordIndex, 'member');
     const earlier = team.find(({invitedEmail}) => invitedEmail === email);
     if (email === owner.email || earlier?.status === 'active') {
       throw new Refusal(409, `${email} is already in your team.`, {
@@ -65,7 +65,7 @@ export const inviteMember = (db, owner, email) =>
       .values({businessId: owner.businessId, memberId, email, ...terms})
       .onConflict(clash => clash.column('memberId').doUpdateSet(terms))
       .execute();
-    return {code, memberId, businessName: businessIn(writer.books).name};
+    return {code, memberId, businessName: businessIn(writer.recordIndex).name};
   });
 
 const consumeInvite = async (trx, email, code) => {
@@ -119,10 +119,10 @@ const refuseUnlessEmpty = async (writer, {role, memberId}) => {
 export const acceptInvite = (app, caller, code) =>
   app.db.transaction().execute(async trx => {
     const {businessId, memberId} = await consumeInvite(trx, caller.email, code);
-    await writeBooksIn(trx, caller.businessId, writer =>
+    await writeRecordsIn(trx, caller.businessId, writer =>
       refuseUnlessEmpty(writer, caller),
     );
-    await writeBooksIn(trx, businessId, writer =>
+    await writeRecordsIn(trx, businessId, writer =>
       writer.commit([activeMember({...caller, memberId}, 'member')]),
     );
     await updateUser(trx, caller.userId, {

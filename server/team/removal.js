@@ -1,4 +1,4 @@
-import {businessIn, recordIn, recordsIn} from '../../core/index.js';
+import {businessIn, recordIn, recordsIn} from '../../core/records/index.js';
 import {recordDeletedAccounts} from '../accounts/deletedAccounts.js';
 import {endSignInsOf} from '../accounts/signIns.js';
 import {createOwnedBusiness, updateUser} from '../accounts/users.js';
@@ -22,7 +22,7 @@ export const removeMember = async (writer, dataDir, memberId) => {
   if (!writer.stored('member', memberId)) {
     throw new Refusal(404, 'That person is not in your team.');
   }
-  const member = recordIn(writer.books, 'member', memberId);
+  const member = recordIn(writer.recordIndex, 'member', memberId);
   if (!member) {
     return;
   }
@@ -52,11 +52,14 @@ export const removeTeamIfUnused = async (writer, dataDir) => {
   await writer.loadWhere(rows =>
     rows.where('type', '=', 'customer').where('removed', '=', 0).limit(1),
   );
-  const {books} = writer;
-  if (businessIn(books).name || recordsIn(books, 'customer').length > 0) {
+  const {recordIndex} = writer;
+  if (
+    businessIn(recordIndex).name ||
+    recordsIn(recordIndex, 'customer').length > 0
+  ) {
     return;
   }
-  for (const {id, role} of recordsIn(books, 'member')) {
+  for (const {id, role} of recordsIn(recordIndex, 'member')) {
     if (role !== 'owner') {
       await removeMember(writer, dataDir, id);
     }

@@ -1,9 +1,9 @@
 import {z} from 'zod';
-import {idField} from '../../core/index.js';
+import {idField} from '../../core/records/index.js';
 import {updateDeletedAccountList} from '../accounts/deletedAccountList.js';
 import {done, email, signedIn} from '../accounts/schemas.js';
 import {limitBy} from '../http/rateLimits.js';
-import {writeBooks} from '../records/writer.js';
+import {writeRecords} from '../records/writer.js';
 import {acceptInvite, INVITE_DAYS, inviteMember} from './invites.js';
 import {removeMember} from './removal.js';
 
@@ -95,7 +95,7 @@ export const teamRoutes = async app => {
       },
     },
     async ({caller, params}) => {
-      await writeBooks(app.db, caller.businessId, writer =>
+      await writeRecords(app.db, caller.businessId, writer =>
         removeMember(writer, app.settings.dataDir, params.id),
       );
       await updateDeletedAccountList(app);

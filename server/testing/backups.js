@@ -5,7 +5,7 @@ import {cp, mkdir, mkdtemp, readFile, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {dirname, join} from 'node:path';
 import {promisify} from 'node:util';
-import {inRecoveryOrder, withRemovals} from '../../core/index.js';
+import {inRecoveryOrder, withRemovals} from '../../core/records/index.js';
 import {postgresProgram} from '../../scripts/support/programs.js';
 import {backup, restore} from '../backup/commands.js';
 import {photosIn} from '../photos/pictureFiles.js';

@@ -6,7 +6,7 @@ import {
   cornersFrom,
 } from '../../core/geometry/sketch/blank.js';
 import {newFeature} from '../../core/geometry/sketch/featureKinds.js';
-import {sentDocumentOf} from '../../core/index.js';
+import {sentDocumentOf} from '../../core/records/index.js';
 import {tokenIn} from '../records/links.js';
 import {bodyOf, newEmail, PASSWORD} from './client.js';
 import {

@@ -4,7 +4,7 @@ import {
   parseSignInLink,
   requiredEmail,
   requiredText,
-} from '~core';
+} from '~core/records';
 
 const email = {label: 'Email', kind: 'email', schema: requiredEmail};
 

@@ -1,4 +1,4 @@
-import {parseServerAddress, passwordField} from '~core';
+import {parseServerAddress, passwordField} from '~core/records';
 import {firstPasswordFields, mailLinkFields} from './accessFields';
 
 const email = {...mailLinkFields.email, input: {autoComplete: 'email'}};

@@ -1,12 +1,6 @@
-import {
-  DEFAULT_MESSAGES,
-  DOCUMENT_LAYOUTS,
-  MESSAGE_FIELDS,
-  PAPERS,
-  parseColour,
-  RECORD_TYPES,
-  templateProblem,
-} from '~core';
+import {DOCUMENT_LAYOUTS, PAPERS, parseColour} from '~core/documents';
+import {RECORD_TYPES} from '~core/records';
+import {DEFAULT_MESSAGES, MESSAGE_FIELDS, templateProblem} from '~core/sending';
 import {businessFields} from './businessFields';
 
 const rules = RECORD_TYPES.business.fields;

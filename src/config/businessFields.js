@@ -1,4 +1,4 @@
-import {COUNTERS, RECORD_TYPES, requiredText} from '~core';
+import {COUNTERS, RECORD_TYPES, requiredText} from '~core/records';
 
 const rules = RECORD_TYPES.business.fields;
 

@@ -1,5 +1,7 @@
 // One form serves all six calculators, so an area or tile size is typed once.
-import {CALCULATORS, RECORD_TYPES, lengthFigure, parseLength} from '~core';
+import {lengthFigure, parseLength} from '~core/geometry';
+import {RECORD_TYPES} from '~core/records';
+import {CALCULATORS} from '~core/tiling';
 import {figureFields, moneyField} from './figureFields';
 
 const PRICE_LABELS = {

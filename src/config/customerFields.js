@@ -1,4 +1,4 @@
-import {RECORD_TYPES} from '~core';
+import {RECORD_TYPES} from '~core/records';
 import {cisRateField, retentionField} from './invoiceFields';
 
 const rules = RECORD_TYPES.customer.fields;

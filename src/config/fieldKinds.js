@@ -1,6 +1,6 @@
 // The kinds of form field: the keypad that each needs, how a saved value is
 // shown in it (`show`), and how what was typed is read back (`read`).
-import {amountText, parseAmount} from '~core';
+import {amountText, parseAmount} from '~core/money';
 
 const asIs = {show: value => value ?? null, read: value => ({value})};
 const words = input => ({

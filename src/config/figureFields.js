@@ -1,5 +1,7 @@
 // The figures that materials, calculators and take-offs ask for, described once.
-import {FIGURES, USUAL, currencySignOf, parseLength} from '~core';
+import {parseLength} from '~core/geometry';
+import {currencySignOf} from '~core/money';
+import {FIGURES, USUAL} from '~core/tiling';
 
 const figure = (name, label, suffix, more) => ({
   [name]: {

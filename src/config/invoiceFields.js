@@ -1,4 +1,5 @@
-import {PAYMENT_METHODS, priceField, RECORD_TYPES} from '~core';
+import {PAYMENT_METHODS} from '~core/billing';
+import {priceField, RECORD_TYPES} from '~core/records';
 import {optionsOf} from './optionsOf';
 import {quoteFields} from './quoteFields';
 

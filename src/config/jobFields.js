@@ -1,4 +1,4 @@
-import {RECORD_TYPES} from '~core';
+import {RECORD_TYPES} from '~core/records';
 import {customerFields} from './customerFields';
 
 const rules = RECORD_TYPES.job.fields;

@@ -1,17 +1,14 @@
 // The forms that add and change a draft's lines.
+import {formatArea, formatMoney, formatUnit, unitFromText} from '~core/money';
+import {NO_ROOM} from '~core/pricing';
 import {
+  lineSchema,
   percentField,
   priceField,
-  discountForTotal,
-  formatArea,
-  formatMoney,
-  formatUnit,
-  lineSchema,
-  NO_ROOM,
   requiredText,
   signedField,
-  unitFromText,
-} from '~core';
+} from '~core/records';
+import {discountForTotal} from '~core/sending';
 import {readField} from './fieldKinds';
 import {costField, moneyField} from './figureFields';
 

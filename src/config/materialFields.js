@@ -1,5 +1,6 @@
 // The forms of Materials & Rates.
-import {FIGURES, MATERIAL_KINDS, requiredText} from '~core';
+import {requiredText} from '~core/records';
+import {FIGURES, MATERIAL_KINDS} from '~core/tiling';
 import {costField, figureFields, moneyField} from './figureFields';
 
 const name = placeholder => ({

@@ -1,4 +1,4 @@
-import {longTextField} from '~core';
+import {longTextField} from '~core/records';
 import {optionsOf} from './optionsOf';
 
 export const PHOTO_KINDS = {

@@ -1,5 +1,6 @@
 // What a quote says besides its lines, and the answer to it.
-import {EARLY_START_REQUEST, RECORD_TYPES} from '~core';
+import {EARLY_START_REQUEST} from '~core/quotes';
+import {RECORD_TYPES} from '~core/records';
 
 const quote = RECORD_TYPES.quote.fields;
 const decision = RECORD_TYPES.decision.fields;

@@ -1,6 +1,6 @@
 // The forms that describe a room.
 import * as z from 'zod';
-import {lengthFigure, parseLength} from '~core';
+import {lengthFigure, parseLength} from '~core/geometry';
 import {
   HIGHEST_SKIRTING_M,
   HIGHEST_STEP_M,

@@ -1,5 +1,5 @@
 // The fields of the send sheet.
-import {longTextField, RECORD_TYPES, requiredText} from '~core';
+import {longTextField, RECORD_TYPES, requiredText} from '~core/records';
 import {businessFields} from './businessFields';
 
 const {phone, email} = RECORD_TYPES.customer.fields;

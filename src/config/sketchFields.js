@@ -1,7 +1,7 @@
 // The small forms of the Area Sketch.
 import * as z from 'zod';
-import {RECORD_TYPES} from '~core';
 import {LONGEST_FEATURE_NAME} from '~core/geometry/editor';
+import {RECORD_TYPES} from '~core/records';
 
 export const ROOM_NAMES = [
   'Bathroom',

@@ -1,5 +1,6 @@
 // The form of Price this area, and how its flat fields map to a take-off's choices.
-import {FIGURES, RECORD_TYPES, TILE_PATTERNS, USUAL, requiredText} from '~core';
+import {RECORD_TYPES, requiredText} from '~core/records';
+import {FIGURES, TILE_PATTERNS, USUAL} from '~core/tiling';
 import {figureFields, moneyField} from './figureFields';
 
 const picked = (label, more) => ({

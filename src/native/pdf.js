@@ -1,6 +1,6 @@
 // Prints a document's HTML to a PDF on the phone itself, so it needs no signal.
 import {generatePDF} from 'react-native-html-to-pdf';
-import {fileNameOf, PAPER_COLOUR} from '~core';
+import {fileNameOf, PAPER_COLOUR} from '~core/documents';
 import {shareableFrom} from './shareable';
 import {withinTime} from '~utils/withinTime';
 

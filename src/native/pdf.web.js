@@ -1,5 +1,5 @@
 // A browser cannot write a PDF, so the server prints it. Failing that, the print dialog can save one.
-import {fileNameOf} from '~core';
+import {fileNameOf} from '~core/documents';
 
 let frame;
 

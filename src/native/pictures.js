@@ -1,5 +1,5 @@
 // What a phone and a browser share about pictures.
-import {PICTURE_LIMITS} from '~core';
+import {PICTURE_LIMITS} from '~core/records';
 
 export const MAX_SIDE = 2048;
 export const JPEG_QUALITY = 0.85;

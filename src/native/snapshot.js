@@ -1,7 +1,7 @@
 // A picture of a mounted view, which needs `collapsable={false}` and a solid background.
 import {PixelRatio, Platform} from 'react-native';
 import {captureRef} from 'react-native-view-shot';
-import {fileNameOf} from '~core';
+import {fileNameOf} from '~core/documents';
 import {JPEG_QUALITY} from './pictures';
 import {shareableFrom} from './shareable';
 

@@ -1,5 +1,5 @@
 // A picture of a mounted view, redrawn on a canvas.
-import {fileNameOf} from '~core';
+import {fileNameOf} from '~core/documents';
 import {JPEG_QUALITY} from './pictures';
 
 // html2canvas shrinks a background picture to its size on the screen, which is how an Image is

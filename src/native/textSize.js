@@ -3,5 +3,5 @@ import {useWindowDimensions} from 'react-native';
 
 export const useSystemTextScale = () => useWindowDimensions().fontScale;
 
-/** What to add to a style of lettering so that it follows that size, up to `most` times. */
+/** What to add to a text style so that it follows that size, up to `most` times. */
 export const followingTextSize = () => null;

@@ -4,8 +4,8 @@ import {removeFolder} from '~native/files';
 import {
   eraseFromDevice,
   folderOf,
-  recall,
-  remember,
+  readFromDevice,
+  saveOnDevice,
   storesOfUser,
   tokensOf,
 } from '~services/deviceMemory';
@@ -23,7 +23,7 @@ const NEEDS_HTTPS = !__DEV__ && Platform.OS !== 'web';
 
 export const startApp = () => async dispatch => {
   const [account] = await Promise.all([
-    recall('account'),
+    readFromDevice('account'),
     dispatch(loadPreferences()),
   ]);
   await dispatch(account ? openAccount(account, {isRemembered: true}) : left());
@@ -66,7 +66,7 @@ export const askServer =
   };
 
 /** Posts to a route that replies with tokens, and opens their account. */
-export const enterThrough = (path, body) => async (dispatch, getState) => {
+export const signInWith = (path, body) => async (dispatch, getState) => {
   const serverUrl = serverUrlIn(getState());
   const {data, ...refusal} = await dispatch(askServer('post', path, body));
   if (data) {
@@ -99,7 +99,7 @@ export const setPassword = passwords => async (dispatch, getState) => {
   const result = await dispatch(askServer('post', '/auth/password', passwords));
   if (result.data) {
     const account = {...getState().account.current, needsPassword: false};
-    await remember('account', account);
+    await saveOnDevice('account', account);
     dispatch(entered(account));
   }
   return result;
@@ -116,7 +116,7 @@ export const joinTeam = code => async (dispatch, getState, open) => {
       problem: 'Joining needs the server. Check your signal and try again.',
     };
   }
-  const refusal = await dispatch(enterThrough('/members/accept', {code}));
+  const refusal = await dispatch(signInWith('/members/accept', {code}));
   if (!refusal.problem) {
     await dispatch(closeAccount(own, {erase: true}));
   }

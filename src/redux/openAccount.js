@@ -5,7 +5,7 @@ import {
   eraseFromDevice,
   folderOf,
   listStore,
-  remember,
+  saveOnDevice,
   storageOf,
   tokensOf,
 } from '~services/deviceMemory';
@@ -14,10 +14,10 @@ import {createApiClient} from '~services/sync/apiClient';
 import {createServerRemote} from '~services/sync/serverRemote';
 import {openWorkspace} from '~services/workspace';
 import {entered, failedToOpen, left, opening} from './reducers/accountSlice';
-import {keptLoaded} from './reducers/keptSlice';
+import {deviceStateLoaded} from './reducers/deviceStateSlice';
 import {emptied, published} from './reducers/workspaceSlice';
 import {clearRemovedMembers} from './signedOutStores';
-import {announceRound} from './syncNews';
+import {notifyOfSync} from './syncNotices';
 
 const SIGN_IN_AGAIN =
   'Please sign in again. Anything not yet synced is safe on this device.';
@@ -53,7 +53,7 @@ export const closeAccount =
         dispatch(closeWorkspace());
         // Leave the screens first, so that none of them renders with no records.
         dispatch(left(reason));
-        await remember('account', null);
+        await saveOnDevice('account', null);
         withTokens?.(await tokensOf(account).read());
         await tokensOf(account).forget();
         dispatch(emptied());
@@ -83,7 +83,7 @@ export const openAccount =
           folder: folderOf(account),
           role: account.role,
           onState: state => dispatch(published(state)),
-          onRound: announceRound,
+          onRound: notifyOfSync,
           onFault: error => logFault('Sync', error),
           onShutOut: (status, reply) =>
             dispatch(
@@ -94,9 +94,9 @@ export const openAccount =
             ),
         });
         if (!isRemembered) {
-          await remember('account', account.isSample ? null : account);
+          await saveOnDevice('account', account.isSample ? null : account);
         }
-        dispatch(keptLoaded(open.workspace.kept));
+        dispatch(deviceStateLoaded(open.workspace.deviceState));
         dispatch(entered(account));
         open.workspace.sync();
         if (!account.isSample) {

@@ -1,7 +1,7 @@
 // The floating tab bar, with an orange mark over the current tab.
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {Glyph, Tappable, usePalette, Words} from '~components/Common';
+import {Tappable, ThemedIcon, ThemedText, usePalette} from '~components/Common';
 import {column, radius, sizes, space} from '~theme';
 
 // The five names fit a 320-point bar at 120 %, and a wider one in proportion, up to 200 %.
@@ -40,14 +40,14 @@ export const FloatingTabs = ({state, descriptors, navigation}) => {
                   isCurrent && {backgroundColor: palette.mark},
                 ]}
               />
-              <Glyph icon={descriptors[key].options.icon} tone={tone} />
-              <Words
+              <ThemedIcon icon={descriptors[key].options.icon} tone={tone} />
+              <ThemedText
                 variant="tiny"
                 tone={tone}
                 numberOfLines={1}
                 maxFontSizeMultiplier={largestText}>
                 {name}
-              </Words>
+              </ThemedText>
             </Tappable>
           );
         })}

@@ -8,8 +8,8 @@ import {
 import {useEffect, useMemo, useRef} from 'react';
 import {OverTabBar, usePalette} from '~components/Common';
 import {ScreenBoundary} from '~components/Faults/ScreenBoundary';
-import {useAccount} from '~hooks/useAccount';
-import {useSignInLinks} from '~hooks/useSignInLinks';
+import {useAccount} from '~hooks/account/useAccount';
+import {useSignInLinks} from '~hooks/account/useSignInLinks';
 import {hideSplash} from '~native/splash';
 import {createStack, createTabs} from '~patches/navigators';
 import {FirstRun} from '~screens/account/BusinessSetup';

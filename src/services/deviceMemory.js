@@ -5,9 +5,10 @@ import {openStorage} from '~native/storage';
 
 const device = () => openStorage('device');
 
-export const recall = async key => JSON.parse(await device().getItem(key));
+export const readFromDevice = async key =>
+  JSON.parse(await device().getItem(key));
 
-export const remember = (key, value) =>
+export const saveOnDevice = (key, value) =>
   value === null
     ? device().removeItem(key)
     : device().setItem(key, JSON.stringify(value));
@@ -22,9 +23,10 @@ export const storageOf = account => openStorage(folderOf(account));
 export const tokensOf = account => {
   const key = `tokens/${folderOf(account)}`;
   return {
-    read: async () => (await recall(key)) ?? {token: '-', refreshToken: '-'},
-    save: ({token, refreshToken}) => remember(key, {token, refreshToken}),
-    forget: () => remember(key, null),
+    read: async () =>
+      (await readFromDevice(key)) ?? {token: '-', refreshToken: '-'},
+    save: ({token, refreshToken}) => saveOnDevice(key, {token, refreshToken}),
+    forget: () => saveOnDevice(key, null),
   };
 };
 
@@ -36,18 +38,20 @@ const storeKeyOf = account => `stores/${folderOf(account)}`;
  */
 export const listStore = async account => {
   const {userId, businessId, serverUrl} = account;
-  const tokens = await recall(`tokens/${folderOf(account)}`);
+  const tokens = await readFromDevice(`tokens/${folderOf(account)}`);
   if (tokens) {
     const [memberId] = tokens.refreshToken.split('.');
     const listed = {userId, businessId, memberId, serverUrl};
-    await remember(storeKeyOf(account), listed);
+    await saveOnDevice(storeKeyOf(account), listed);
   }
 };
 
 /** Each `{userId, businessId, memberId, serverUrl}` that has a store here, signed in or not. */
 export const listedStores = async () =>
   (
-    await Promise.all((await device().getKeysUnder('stores/')).map(recall))
+    await Promise.all(
+      (await device().getKeysUnder('stores/')).map(readFromDevice),
+    )
   ).filter(Boolean);
 
 export const eraseFromDevice = async account => {
@@ -55,7 +59,7 @@ export const eraseFromDevice = async account => {
   await removeFolder(folderOf(account));
   await emptyCache();
   await tokensOf(account).forget();
-  await remember(storeKeyOf(account), null);
+  await saveOnDevice(storeKeyOf(account), null);
 };
 
 /**

@@ -1,6 +1,6 @@
 // Discards the work that has not reached the server. A record syncs before its picture, so
 // any record that refers to a discarded picture is corrected too.
-import {businessIn, recordIn} from '~core';
+import {businessIn, recordIn} from '~core/records';
 
 const UPLOADED_LOGO = 'kept/uploadedLogo';
 
@@ -12,13 +12,13 @@ export const noteUploadedLogo = async ({store, replica, pictures}) => {
   }
 };
 
-const editsWithout = (key, books, uploadedLogo) => {
-  const business = businessIn(books);
+const editsWithout = (key, recordIndex, uploadedLogo) => {
+  const business = businessIn(recordIndex);
   if (business.logoKey === key) {
     const logoKey = uploadedLogo === key ? null : uploadedLogo;
     return [{type: 'business', recordId: business.id, fields: {logoKey}}];
   }
-  return recordIn(books, 'photo', key)
+  return recordIn(recordIndex, 'photo', key)
     ? [{type: 'photo', recordId: key, remove: true}]
     : [];
 };
@@ -27,7 +27,9 @@ export const discardUnsent = async ({store, replica, pictures}) => {
   const [uploadedLogo] = await store.get([UPLOADED_LOGO]);
   await replica.discardQueue();
   for (const key of Object.keys(pictures.uploads())) {
-    await replica.commit(books => editsWithout(key, books, uploadedLogo));
+    await replica.commit(recordIndex =>
+      editsWithout(key, recordIndex, uploadedLogo),
+    );
     await pictures.forget(key);
   }
 };

@@ -1,6 +1,6 @@
 // The services of one signed-in account while the app is open: its records, pictures,
 // device state and sync.
-import {businessIn, recordIn} from '~core';
+import {businessIn, recordIn} from '~core/records';
 import {oneTabAtATime} from '~native/oneTabAtATime';
 import {newId} from '~utils/newId';
 import {withinTime} from '~utils/withinTime';
@@ -12,7 +12,7 @@ import {openDeviceStore} from './sync/deviceStore';
 import {openReplica} from './sync/replica';
 import {createRetryLoop} from './sync/retryLoop';
 import {syncRound} from './sync/syncRound';
-import {watchForSyncMoments} from './syncMoments';
+import {watchSyncTriggers} from './syncTriggers';
 
 // Wait this long before syncing, so that a burst of typing goes in one push.
 const AFTER_EDIT_MS = 400;
@@ -44,11 +44,12 @@ export const openWorkspace = async ({
 
   const publish = () => {
     if (isOpen) {
-      const {books, queue, refusals, isWhole, isOpening} = replica.state();
+      const {recordIndex, queue, refusals, isWhole, isOpening} =
+        replica.state();
       const uploads = pictures.uploads();
       const waiting = queue.length;
       onState({
-        books,
+        recordIndex,
         waiting,
         refusals,
         isWhole,
@@ -81,7 +82,7 @@ export const openWorkspace = async ({
 
   // Documents must print with the logo where there is no signal.
   const fetchLogo = () => {
-    const {logoKey} = businessIn(replica.state().books);
+    const {logoKey} = businessIn(replica.state().recordIndex);
     return logoKey && pictures.uriOf(logoKey).catch(() => {});
   };
 
@@ -132,8 +133,8 @@ export const openWorkspace = async ({
     }),
   );
 
-  const stopWatching = watchForSyncMoments({
-    onMoment: loop.run,
+  const stopWatching = watchSyncTriggers({
+    onTrigger: loop.run,
     onConnection: connected => {
       // The sample business has no server, so it is never offline.
       isConnected = connected || !api;
@@ -149,7 +150,7 @@ export const openWorkspace = async ({
 
   return {
     api,
-    kept: Object.fromEntries(kept),
+    deviceState: Object.fromEntries(kept),
     pictures: {
       ...pictures,
       addLogo: async picked => {
@@ -189,7 +190,7 @@ export const openWorkspace = async ({
         return {problem: answer.message};
       }
       const id = answer?.recordId ?? recordId;
-      const {number, link} = recordIn(replica.state().books, type, id);
+      const {number, link} = recordIn(replica.state().recordIndex, type, id);
       return {id, number, link};
     },
 

@@ -1,4 +1,4 @@
-export * from './lettering';
+export * from './textStyles';
 export * from './measures';
 export * from './palettes';
 export * from './paint';

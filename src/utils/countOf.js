@@ -1,4 +1,4 @@
-import {formatQuantity} from '~core';
+import {formatQuantity} from '~core/money';
 
 /** "1 job", "1,200 jobs". */
 export const countOf = (count, noun) =>

@@ -1,5 +1,5 @@
 import uuid from 'react-native-uuid';
-import {timeFirst} from '~services/sync/timeFirst';
+import {toUuidV7} from '~services/sync/toUuidV7';
 
 /** For records and changes. It comes from Math.random, so never for a secret. */
-export const newId = () => timeFirst(uuid.v4());
+export const newId = () => toUuidV7(uuid.v4());

@@ -3,11 +3,19 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
 
-import * as core from '../../core/index.js';
 import {
-  oneLine,
-  openBilledJob,
-} from '../../core/workflow/invoices/testing/billedJob.js';
+  activeFinalOf,
+  excessOn,
+  finalInvoiceFields,
+  hasMoreToBill,
+  invoiceTotalRows,
+  isBilledOver,
+  jobAccountOf,
+} from '../../core/billing/index.js';
+import {oneLine, openBilledJob} from '../../core/billing/testing/billedJob.js';
+import {documentHtml} from '../../core/documents/index.js';
+import {isSent} from '../../core/records/index.js';
+import {documentOf, messageFor} from '../../core/sending/index.js';
 import {invoiceBanner} from '../../server/customerPage/invoiceBanner.js';
 
 const pennies = amount => Math.round(amount * 100) + 0;
@@ -17,15 +25,17 @@ const familyOf = ({id, revisionOf}) => revisionOf ?? id;
 
 /** What was agreed. It is told of each step, and never reads the job. */
 const openLedger = vatRate => {
-  const [quotes, changes, differences, reductions] = [1, 2, 3, 4].map(
+  const [quotes, variations, differences, reductions] = [1, 2, 3, 4].map(
     () => new Map(),
   );
   const work = () =>
-    total([quotes, changes, differences].flatMap(each => [...each.values()]));
+    total(
+      [quotes, variations, differences].flatMap(each => [...each.values()]),
+    );
   const reduced = name =>
     total([...reductions.values()].map(note => pennies(note[name])));
   return {
-    ...{quotes, changes, differences, reductions, work, reduced},
+    ...{quotes, changes: variations, differences, reductions, work, reduced},
     net: () => work() - reduced('subtotal'),
     gross: () =>
       work() + Math.floor((work() * vatRate + 50) / 100) - reduced('total'),
@@ -34,10 +44,8 @@ const openLedger = vatRate => {
 
 const latestOf = job =>
   job
-    .file()
-    .invoices.filter(
-      each => core.isSent(each) && job.status(each) !== 'replaced',
-    );
+    .jobRecords()
+    .invoices.filter(each => isSent(each) && job.status(each) !== 'replaced');
 const openInvoicesOf = job =>
   latestOf(job).filter(
     each => each.kind !== 'credit' && job.status(each) !== 'credited',
@@ -57,31 +65,31 @@ const onInvoice = act => (job, ledger, step) => {
   return invoice && act(job, ledger, invoice, step);
 };
 const agree = (job, ledger, amount) =>
-  ledger.changes.set(job.change(amount / 100), amount);
+  ledger.changes.set(job.variation(amount / 100), amount);
 const cancel = (job, ledger, invoice) => {
   const note = trySend(job, job.drafts.cancellation(invoice));
   ledger.differences.delete(note && familyOf(invoice));
   return note;
 };
 const billFinal = (job, ledger, slip) => {
-  const {lines} = core.finalInvoiceFields(job.file());
+  const {lines} = finalInvoiceFields(job.jobRecords());
   const id = job.drafts.final({lines: [...lines, slipLine(slip)]});
   const asked = job.ledger.queriesOn('invoice', job.get(id));
   assert.equal(
     asked.some(title => /than was agreed/.test(title)),
     slip !== 0,
   );
-  const sent = core.hasMoreToBill(job.file()) && trySend(job, id);
+  const sent = hasMoreToBill(job.jobRecords()) && trySend(job, id);
   return sent && ledger.differences.set(sent.id, slip) && sent;
 };
 
-// Each gives the paper that it sent, if any.
+// Each gives the document that it sent, if any.
 const ACTIONS = {
   extra: (job, ledger, {amount}) => agree(job, ledger, amount),
   omission: (job, ledger, {amount}) => agree(job, ledger, -amount),
-  takeBack: (job, {changes}, {at}) => {
-    const change = pick(changes.keys(), at);
-    return changes.delete(change) && job.undo(change);
+  takeBack: (job, {changes: variations}, {at}) => {
+    const variation = pick(variations.keys(), at);
+    return variations.delete(variation) && job.undo(variation);
   },
   moreWork: (job, {quotes}, {amount}) =>
     quotes.set(job.accept({lines: oneLine(amount / 100)}).id, amount),
@@ -114,16 +122,16 @@ const ACTIONS = {
       trySend(job, job.drafts.revision(invoice, {lines: [slipLine(slip)]}));
     return sent && differences.set(familyOf(invoice), slip) && sent;
   }),
-  creditOne: (job, {changes}, {at}) => {
-    const change = pick(changes.keys(), at);
+  creditOne: (job, {changes: variations}, {at}) => {
+    const variation = pick(variations.keys(), at);
     return (
-      change &&
-      core.excessOn(job.file(), change.id).subtotal > 0 &&
-      trySend(job, job.drafts.excess(change))
+      variation &&
+      excessOn(job.jobRecords(), variation.id).subtotal > 0 &&
+      trySend(job, job.drafts.excess(variation))
     );
   },
   creditTheDifference: job =>
-    core.isBilledOver(job.file()) && trySend(job, job.drafts.excess()),
+    isBilledOver(job.jobRecords()) && trySend(job, job.drafts.excess()),
   pay: onInvoice((job, ledger, invoice, {amount}) =>
     job.pay(invoice, amount / 100),
   ),
@@ -163,13 +171,13 @@ const forAll = (check, numRuns) =>
 test('the price is always the quotes plus the changes less the reductions, and following the app bills just that', () => {
   forAll(history => {
     const {job, ledger} = play(history, (now, agreed) => {
-      const {price, billed} = core.jobAccountOf(now.file());
+      const {price, billed} = jobAccountOf(now.jobRecords());
       assert.deepEqual(
         [price.subtotal, price.total, billed.total].map(pennies),
         [agreed.net(), agreed.gross(), signedSum(now, 'total')],
       );
     });
-    while (core.isBilledOver(job.file())) {
+    while (isBilledOver(job.jobRecords())) {
       job.excess();
     }
     billFinal(job, ledger, 0);
@@ -190,7 +198,7 @@ test('cancelling every invoice and billing again gives what billing once would',
     ledger.quotes.forEach(net => fresh.accept({lines: oneLine(net / 100)}));
     [...ledger.changes.values(), ...ledger.differences.values()]
       .filter(Boolean)
-      .forEach(net => fresh.change(net / 100));
+      .forEach(net => fresh.variation(net / 100));
     assert.equal(
       pennies(again.total),
       pennies(fresh.final().total) - ledger.reduced('total'),
@@ -207,7 +215,7 @@ test('a revision of the last invoice bills each change once, whichever were cred
       ...history,
       steps: [{action: 'early', at: 9}, {action: 'final'}, ...steps],
     });
-    job.revision(core.standingFinalOf(job.file()));
+    job.revision(activeFinalOf(job.jobRecords()));
     assert.equal(signedSum(job, 'subtotal'), ledger.net());
   }, 80);
 });
@@ -226,19 +234,20 @@ test('the screen, the message, the page and the PDF give one total', () => {
       if (!sent) {
         return;
       }
-      const {books, today} = job.ledger;
-      const file = job.file();
+      const {recordIndex, today} = job.ledger;
+      const jobRecords = job.jobRecords();
       const printable = job.printable(sent);
-      const row = core
-        .invoiceTotalRows(core.documentOf(books, 'invoice', sent, today), file)
-        .at(-1);
-      const {message} = core.messageFor(books, 'invoice', sent.id, today);
+      const row = invoiceTotalRows(
+        documentOf(recordIndex, 'invoice', sent, today),
+        jobRecords,
+      ).at(-1);
+      const {message} = messageFor(recordIndex, 'invoice', sent.id, today);
       assert.deepEqual(
         [
           pennies(row.amount),
           amountAfter('(?:comes to|, for)', message),
           ...['screen', 'print'].map(medium =>
-            amountAfter(row.label, core.documentHtml(printable, {medium})),
+            amountAfter(row.label, documentHtml(printable, {medium})),
           ),
         ],
         Array(4).fill(pennies(sent.total)),
@@ -246,7 +255,7 @@ test('the screen, the message, the page and the PDF give one total', () => {
       if (job.outstanding(sent) > 0) {
         const banner = String(
           invoiceBanner({
-            file,
+            jobRecords,
             record: {...sent, link: 'http://localhost/d/x'},
             today,
           }),

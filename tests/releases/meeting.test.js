@@ -2,17 +2,16 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 
+import {documentHtml} from '../../core/documents/index.js';
+import {exampleAreas, zonesOf} from '../../core/geometry/index.js';
+import {revisionEdit} from '../../core/quotes/index.js';
 import {
   clashesIn,
-  documentHtml,
   FORMAT,
   FORMAT_HEADER,
-  printableOf,
-  revisionEdit,
   withRecords,
-  zonesOf,
-  exampleAreas,
-} from '../../core/index.js';
+} from '../../core/records/index.js';
+import {quoteOrInvoicePrintable} from '../../core/sending/index.js';
 import {startServer} from '../../server/testing/index.js';
 import {createMemoryStorage} from '../../src/services/sync/memoryStorage.js';
 import {createServerRemote} from '../../src/services/sync/serverRemote.js';
@@ -96,7 +95,7 @@ test('what a 0.1.0 app could get wrong waits, and goes through once it updates',
   await today.sync();
   const {scope, exclusions} = today.get('quote', quoteId);
   assert.deepEqual([scope, exclusions], ['Tile the hall', 'Painting']);
-  assert.deepEqual(clashesIn(today.state().books), []);
+  assert.deepEqual(clashesIn(today.state().recordIndex), []);
 });
 
 test('fields of a later release survive an edit, a send and a revision', async t => {
@@ -130,11 +129,14 @@ test('a layout, a paper and a cut-out of a later release are drawn as ones that 
   const {today, quoteId} = await oldAndNew(t);
   const [{id, ...business}] = today.all('business');
   const fields = {...business, layout: 'gallery', paper: 'A5'};
-  const books = withRecords(today.state().books, [
+  const recordIndex = withRecords(today.state().recordIndex, [
     {type: 'business', id, fields},
   ]);
   assert.match(
-    documentHtml(printableOf(books, 'quote', quoteId, '2027-01-11'), {}),
+    documentHtml(
+      quoteOrInvoicePrintable(recordIndex, 'quote', quoteId, '2027-01-11'),
+      {},
+    ),
     /Tiling/,
   );
 
@@ -171,8 +173,8 @@ test('the queue waits for a 0.1.0 server, and goes through once that updates', a
   const second = await started(t, startServer, env);
   const again = await openDevice(remoteFor(second.url, account), {storage});
   await again.sync();
-  const {books, queue, refusals} = again.state();
-  assert.deepEqual([queue, refusals, clashesIn(books)], [[], [], []]);
+  const {recordIndex, queue, refusals} = again.state();
+  assert.deepEqual([queue, refusals, clashesIn(recordIndex)], [[], [], []]);
   assert.equal(again.get('job', jobId).title, 'Hall');
 });
 

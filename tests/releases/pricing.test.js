@@ -2,12 +2,21 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 
-import * as core from '../../core/index.js';
+import {rectanglePoints} from '../../core/geometry/index.js';
+import {recordsToFormat2, storeToFormat2} from '../../core/migrations/index.js';
 import {
   HISTORY_PRICES,
   playHistory,
   readingOf,
+  TODAYS_RULES,
 } from '../../core/pricing/testing/histories.js';
+import {
+  applyChange,
+  clashesIn,
+  EMPTY_RECORD_INDEX,
+  withRecords,
+} from '../../core/records/index.js';
+import {applySend, documentOf} from '../../core/sending/index.js';
 import {startServer} from '../../server/testing/index.js';
 import {openDevice, remoteFor} from '../sync/testing/device.js';
 import {firstCore, openFirstPricedJob} from './testing/firstPricedJob.js';
@@ -16,23 +25,29 @@ import {importFirstRelease} from './testing/firstRelease.js';
 const oldApp = await importFirstRelease('tests/sync/testing/device.js');
 const oldServer = await importFirstRelease('server/testing/index.js');
 
+const FIRST_RULES = {
+  ...firstCore,
+  jobRecordsIn: firstCore.jobFileIn,
+  sendWarnings: firstCore.sendQueries,
+};
+
 const TODAY = '2026-10-01';
 const asJson = value => JSON.parse(JSON.stringify(value));
 
-const recordsOf = books =>
+const recordsOf = recordIndex =>
   Object.keys(firstCore.RECORD_TYPES).flatMap(type =>
     firstCore
-      .recordsIn(books, type)
+      .recordsIn(recordIndex, type)
       .map(({id, ...fields}) => asJson({type, id, fields, asOf: 1})),
   );
 
-const figuresIn = (release, books, jobId) => {
-  const file = () => release.jobFileIn(books, jobId);
+const figuresIn = (release, recordIndex, jobId) => {
+  const jobRecords = () => release.jobRecordsIn(recordIndex, jobId);
   const {lines, totals} = readingOf(
-    {ledger: {books, today: TODAY}, file},
+    {ledger: {recordIndex, today: TODAY}, jobRecords},
     release,
   );
-  return {lines, totals, quotes: file().quotes.length};
+  return {lines, totals, quotes: jobRecords().quotes.length};
 };
 
 /** Plays a history on 0.1.0. Gives the job, and what a phone that went offline at its second step holds. */
@@ -70,7 +85,7 @@ const playOffline = seed => {
   };
   playHistory(
     job,
-    firstCore,
+    FIRST_RULES,
     seed,
     () => (store.records ??= recordsOf(ledger.books)),
   );
@@ -83,7 +98,7 @@ const playOffline = seed => {
 
 const replayed = ({records, queue}) =>
   asJson(queue).reduce(
-    (books, {kind, at, body}, order) => {
+    (recordIndex, {kind, at, body}, order) => {
       const context = {
         role: 'owner',
         order: 1000 + order,
@@ -92,27 +107,24 @@ const replayed = ({records, queue}) =>
         newId: () => `new-${order}`,
       };
       const {status, message, updates} = (
-        kind === 'send' ? core.applySend : core.applyChange
-      )(books, body, context);
+        kind === 'send' ? applySend : applyChange
+      )(recordIndex, body, context);
       assert.equal(status, 200, message);
-      return core.withRecords(books, updates);
+      return withRecords(recordIndex, updates);
     },
-    core.withRecords(core.EMPTY_BOOKS, asJson(records)),
+    withRecords(EMPTY_RECORD_INDEX, asJson(records)),
   );
 
 test('drafts and queues from generated histories are migrated with the same figures, once', () => {
   // The last prices one area three times and then deletes it.
   for (const seed of [...Array(60).keys(), 464]) {
     const {job, store} = playOffline(seed);
-    const expected = figuresIn(firstCore, job.ledger.books, job.jobId);
-    const records = core.recordsToFormat2(recordsOf(job.ledger.books));
-    assert.deepEqual(core.recordsToFormat2(asJson(records)), asJson(records));
-    for (const migrated of [
-      {records, queue: []},
-      core.storeToFormat2(store, 1),
-    ]) {
+    const expected = figuresIn(FIRST_RULES, job.ledger.books, job.jobId);
+    const records = recordsToFormat2(recordsOf(job.ledger.books));
+    assert.deepEqual(recordsToFormat2(asJson(records)), asJson(records));
+    for (const migrated of [{records, queue: []}, storeToFormat2(store, 1)]) {
       assert.deepEqual(
-        figuresIn(core, replayed(migrated), job.jobId),
+        figuresIn(TODAYS_RULES, replayed(migrated), job.jobId),
         expected,
         `seed ${seed}`,
       );
@@ -140,11 +152,11 @@ const afterServerUpdate = async t => {
     const areaId = await phone.add('area', {
       jobId,
       name,
-      points: core.rectanglePoints(4, 3),
+      points: rectanglePoints(4, 3),
     });
-    const {books} = phone.state();
+    const {books: recordIndex} = phone.state();
     const [adhesive] = firstCore.listedProductsOf(phone.all('material'), []);
-    const quote = firstCore.quoteToPriceIn(books, {jobId}, 'quote');
+    const quote = firstCore.quoteToPriceIn(recordIndex, {jobId}, 'quote');
     const fields = {
       ...firstCore.NO_CHOICES,
       adhesive,
@@ -154,7 +166,7 @@ const afterServerUpdate = async t => {
       zoneId: 'main',
     };
     const priced = firstCore.priceTakeOff({
-      file: firstCore.jobFileIn(books, jobId),
+      file: firstCore.jobFileIn(recordIndex, jobId),
       quote,
       fields,
     });
@@ -176,18 +188,18 @@ const afterServerUpdate = async t => {
     const [updated, other] = [await today({storage}), await today()];
     await updated.sync();
     await other.sync();
-    const {books} = other.state();
+    const {recordIndex} = other.state();
     assert.deepEqual(
-      [updated.state().refusals, core.clashesIn(books)],
+      [updated.state().refusals, clashesIn(recordIndex)],
       [[], []],
     );
     return other
       .all('quote')
       .map(quote => [
         quote.number ?? null,
-        ...core
-          .documentOf(books, 'quote', quote, TODAY)
-          .lines.map(({qty, unitPrice}) => `${qty} × ${unitPrice}`),
+        ...documentOf(recordIndex, 'quote', quote, TODAY).lines.map(
+          ({qty, unitPrice}) => `${qty} × ${unitPrice}`,
+        ),
       ]);
   };
   return {phone, price, today, update};

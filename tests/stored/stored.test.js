@@ -6,12 +6,9 @@ import {cp} from 'node:fs/promises';
 import {test} from 'node:test';
 import partition from 'lodash/partition.js';
 
-import {
-  documentHtml,
-  printableOf,
-  recordIn,
-  recordsIn,
-} from '../../core/index.js';
+import {documentHtml} from '../../core/documents/index.js';
+import {recordIn, recordsIn} from '../../core/records/index.js';
+import {quoteOrInvoicePrintable} from '../../core/sending/index.js';
 import {tempFolderFor} from '../../server/testing/backups.js';
 import {bodyOf} from '../../server/testing/index.js';
 import {createMemoryStorage} from '../../src/services/sync/memoryStorage.js';
@@ -42,7 +39,7 @@ for (const {name, pathOf, figures, stored, openServer} of RELEASES) {
     await device.replica.catchUp();
     assert.equal(titles()[0], 'Hall floor');
 
-    const {books, confirmed, queue, refusals} = device.state();
+    const {recordIndex, confirmed, queue, refusals} = device.state();
     for (const [key, fields] of under('record')) {
       const [type, id] = key.split('/').slice(-2);
       assertHolds(confirmed, {type, id, fields});
@@ -62,10 +59,13 @@ for (const {name, pathOf, figures, stored, openServer} of RELEASES) {
       (await device.replica.readRemovals()).map(({type}) => type),
       ['customer', 'member'],
     );
-    assert.deepEqual(figuresOf(books), figures.device);
+    assert.deepEqual(figuresOf(recordIndex), figures.device);
     for (const type of ['quote', 'invoice']) {
       for (const {id, number} of device.all(type)) {
-        const html = documentHtml(printableOf(books, type, id, TODAY), {});
+        const html = documentHtml(
+          quoteOrInvoicePrintable(recordIndex, type, id, TODAY),
+          {},
+        );
         assert.ok(html.includes(number), `${number} prints`);
       }
     }
@@ -83,22 +83,25 @@ for (const {name, pathOf, figures, stored, openServer} of RELEASES) {
     const storage = await storageOf();
     const phone = await openPhone(server.url, owner.account, {folder, storage});
     t.after(phone.close);
-    assert.deepEqual(phone.kept, valuesUnder('kept'));
+    assert.deepEqual(phone.deviceState, valuesUnder('kept'));
     const before = phone.state();
     assert.deepEqual(before.uploads, valuesUnder('upload'));
     const {body: send} = Object.values(valuesUnder('queue')).find(
       ({kind}) => kind === 'send',
     );
-    const {frozen} = recordIn(before.books, 'quote', send.recordId);
+    const {frozen} = recordIn(before.recordIndex, 'quote', send.recordId);
 
     await phone.syncWithPhotos();
-    const {waiting, refusals, books, uploads} = phone.state();
+    const {waiting, refusals, recordIndex, uploads} = phone.state();
     assert.deepEqual([waiting, refusals], [0, before.refusals]);
-    assert.deepEqual(figuresOf(books), figures.device);
-    assert.deepEqual(recordIn(books, 'quote', send.recordId).frozen, frozen);
+    assert.deepEqual(figuresOf(recordIndex), figures.device);
+    assert.deepEqual(
+      recordIn(recordIndex, 'quote', send.recordId).frozen,
+      frozen,
+    );
     const newcomer = await openDevice(remoteFor(server.url, owner.account));
     await newcomer.sync();
-    assert.deepEqual(recordsIn(books, 'quote'), newcomer.all('quote'));
+    assert.deepEqual(recordsIn(recordIndex, 'quote'), newcomer.all('quote'));
     const [[failed], pending] = partition(
       Object.keys(before.uploads),
       key => before.uploads[key].state === 'failed',

@@ -4,7 +4,7 @@ import {randomUUID} from 'node:crypto';
 import {after, before, describe, test} from 'node:test';
 
 import {startServer} from '../../server/testing/index.js';
-import {createStandIn} from '../../src/services/sync/standIn.js';
+import {createMemoryRemote} from '../../src/services/sync/memoryRemote.js';
 import {remoteFor} from './testing/device.js';
 
 const LINE = {id: 'tiles', description: 'Tiles', qty: 11, unitPrice: 25};
@@ -29,7 +29,7 @@ const backends = {
   },
   'the stand-in': async () => {
     const now = () => new Date().toISOString();
-    return [createStandIn({businessId: 'b', newId: randomUUID, now}), 'b'];
+    return [createMemoryRemote({businessId: 'b', newId: randomUUID, now}), 'b'];
   },
 };
 

@@ -2,7 +2,8 @@
 import assert from 'node:assert/strict';
 import {after, before, test} from 'node:test';
 
-import {jobFileIn, jobStatus} from '../../core/index.js';
+import {jobStatus} from '../../core/jobs/index.js';
+import {jobRecordsIn} from '../../core/records/index.js';
 import {startServer} from '../../server/testing/index.js';
 import {openDevice, remoteFor} from './testing/device.js';
 
@@ -47,7 +48,7 @@ test('a sale made offline survives a restart and syncs with its tax', async () =
   await a.sync();
   await b.sync();
   assert.equal(b.get('invoice', invoiceId).total, 330);
-  assert.equal(jobStatus(jobFileIn(b.state().books, jobId)), 'paid');
+  assert.equal(jobStatus(jobRecordsIn(b.state().recordIndex, jobId)), 'paid');
   assert.deepEqual(a.state().queue, []);
 });
 

@@ -2,7 +2,8 @@
 import assert from 'node:assert/strict';
 import {after, before, test} from 'node:test';
 
-import {isJoinedText, revisionEdit} from '../../core/index.js';
+import {revisionEdit} from '../../core/quotes/index.js';
+import {isJoinedText} from '../../core/records/index.js';
 import {startServer} from '../../server/testing/index.js';
 import {openDevice, remoteFor} from './testing/device.js';
 

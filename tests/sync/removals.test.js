@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import {after, before, test} from 'node:test';
 
-import {clashesIn} from '../../core/index.js';
+import {clashesIn} from '../../core/records/index.js';
 import {
   addJob,
   bodyOf,
@@ -56,7 +56,7 @@ test('a job comes back with what was in it, and both phones are told, when the w
   for (const phone of [a, b]) {
     assertKept(phone, jobId);
     assert.deepEqual(
-      clashesIn(phone.state().books).map(({type, clash}) => [
+      clashesIn(phone.state().recordIndex).map(({type, clash}) => [
         type,
         clash.isRemoval,
       ]),

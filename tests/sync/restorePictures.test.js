@@ -4,7 +4,7 @@ import {readdir, writeFile} from 'node:fs/promises';
 import {join} from 'node:path';
 import {test} from 'node:test';
 
-import {recordsIn} from '../../core/index.js';
+import {recordsIn} from '../../core/records/index.js';
 import {
   signedInAgain,
   tempFolderFor,
@@ -67,10 +67,13 @@ test('each lost picture is uploaded again by a phone that has it and may', async
   await loseDisk();
   for (const phone of [await van.reopen(), await office.reopen()]) {
     await phone.sync();
-    const {uploads, refusals, books} = phone.state();
+    const {uploads, refusals, recordIndex} = phone.state();
     assert.deepEqual([uploads, refusals], [{}, []]);
     assert.deepEqual(
-      recordsIn(books, 'photo').map(({id, uploadState}) => [id, uploadState]),
+      recordsIn(recordIndex, 'photo').map(({id, uploadState}) => [
+        id,
+        uploadState,
+      ]),
       [early, late, viewed].map(id => [id, 'uploaded']),
     );
   }

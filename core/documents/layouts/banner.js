@@ -33,7 +33,7 @@ const identity = head =>
           monogramOf(head, {fill: 'onBrand', ink: 'brand'}),
           text('subject', head.name),
         ],
-        {gap: 14, settle: 'center'},
+        {gap: 14, alignItems: 'center'},
       );
 
 const block = (head, paper) => {
@@ -71,7 +71,7 @@ const block = (head, paper) => {
               {align, width: 260},
             ),
         ],
-        {gap: 16, settle: 'end', wrapAt: 280},
+        {gap: 16, alignItems: 'end', wrapAt: 280},
       ),
     ],
     {

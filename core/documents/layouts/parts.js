@@ -38,9 +38,9 @@ export const labelled = (label, boxes, options) =>
   });
 
 /** Dates and references, a label and its value to a line. */
-export const factList = facts =>
+export const headerFieldList = headerFields =>
   stack(
-    facts.map(({label, value}) =>
+    headerFields.map(({label, value}) =>
       row(
         [
           text('body', label, {
@@ -55,11 +55,12 @@ export const factList = facts =>
     {width: 226},
   );
 
-export const factCells = facts =>
-  facts.map(({label, value}) => labelled(label, [text('body', value)]));
+export const headerFieldCells = headerFields =>
+  headerFields.map(({label, value}) => labelled(label, [text('body', value)]));
 
 /** The same for a phone, two to a row. */
-export const factGrid = facts => row(factCells(facts), {gap: 20, wrapAt: 130});
+export const headerFieldGrid = headerFields =>
+  row(headerFieldCells(headerFields), {gap: 20, wrapAt: 130});
 
 /** The largest of `styles` that keeps `value` on one line. */
 export const fitted = (styles, value, width, options) =>

@@ -2,9 +2,9 @@
 import {blank, stack, text} from '../page/boxes.js';
 import {setBox} from '../page/paged.js';
 import {
-  factCells,
-  factGrid,
   fitted,
+  headerFieldCells,
+  headerFieldGrid,
   labelled,
   logoOf,
   monogramOf,
@@ -49,7 +49,7 @@ export const studio = {
   summary: 'Your details in a tinted side column.',
   faces: ['regular', 'strong'],
   margins: MARGINS,
-  showsFacts: true,
+  showsHeaderFields: true,
   subject: 'subject',
   heading: title =>
     text('heading', title, {tag: 'h2', over: [1, 'ink'], pad: [8, 0, 0, 0]}),
@@ -67,7 +67,11 @@ export const studio = {
       : stack(
           [
             stack(
-              [identity(head, true), factGrid(head.facts), headlineOf(head)],
+              [
+                identity(head, true),
+                headerFieldGrid(head.facts),
+                headlineOf(head),
+              ],
               {gap: 16, fill: 'tint', radius: 12, pad: [20, 20, 20, 20]},
             ),
             stack([titleOf(head)], {pad: [0, 8, 0, 8]}),
@@ -81,7 +85,7 @@ export const studio = {
     const top = identity(head, isFirst);
     const bottom = stack(
       isFirst
-        ? [...factCells(head.facts), headlineOf(head)]
+        ? [...headerFieldCells(head.facts), headlineOf(head)]
         : [text('label', head.reference, {ink: 'accent'})],
       {gap: 10},
     );

@@ -17,7 +17,7 @@ export const stack = (children, options) => ({
 });
 
 /**
- * Children with no width share what is left. Also takes gap, settle ('center',
+ * Children with no width share what is left. Also takes gap, alignItems ('center',
  * 'end' or 'baseline'), and wrapAt: a child's least width on a phone.
  */
 export const row = (children, options) => ({
@@ -52,7 +52,7 @@ export const elementOf = (box, sizing, content) => {
     (box.ink ? `color:var(--${box.ink});` : '') +
     (box.radius ? `border-radius:${box.radius}px;` : '') +
     (box.align ? `text-align:${box.align};` : '') +
-    (box.settle ? `align-items:${box.settle};` : '') +
+    (box.alignItems ? `align-items:${box.alignItems};` : '') +
     ruleCss('top', box.over) +
     ruleCss('bottom', box.under);
   const tag = box.tag ?? 'div';

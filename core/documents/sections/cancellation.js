@@ -1,5 +1,5 @@
 // The 14-day notice and form that go with work agreed in a UK customer's home.
-import {EARLY_START_REQUEST} from '../../workflow/quotes/earlyStart.js';
+import {EARLY_START_REQUEST} from '../../quotes/earlyStart.js';
 import {text} from '../page/boxes.js';
 import {tidyLines} from '../type/measure.js';
 import {writingLines} from './closing.js';

@@ -1,7 +1,7 @@
 // How a document ends: how to pay, the place to sign, the link and the sign-off.
 import {encode} from 'uqr';
 
-import {acceptanceInWords} from '../../workflow/quotes/acceptance.js';
+import {acceptanceInWords} from '../../quotes/acceptance.js';
 import {markup} from '../markup.js';
 import {blank, figure, row, stack, text} from '../page/boxes.js';
 import {tidyLines} from '../type/measure.js';
@@ -52,7 +52,7 @@ const withQrCode = (boxes, link) =>
     ? [
         row([stack([...boxes, linkWords(link)], {gap: 6}), qrCodeOf(link)], {
           gap: 16,
-          settle: 'center',
+          alignItems: 'center',
         }),
       ]
     : boxes;
@@ -100,14 +100,14 @@ export const signingBlocks = ({document}, {layout}) => {
   ];
 };
 
-const panelContentOf = ({title, text: words, facts = []}) => [
+const panelContentOf = ({title, text: words, facts: headerFields = []}) => [
   text('heading', title, {ink: 'accent', tag: 'h2'}),
   row(
     [
       text('body', tidyLines(words, 12)),
-      facts.length > 0 &&
+      headerFields.length > 0 &&
         stack(
-          facts.map(({label, value}) =>
+          headerFields.map(({label, value}) =>
             stack([
               text('label', label, {ink: 'muted'}),
               text('strong', tidyLines(value, 1)),

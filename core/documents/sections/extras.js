@@ -1,8 +1,8 @@
 // A quote's optional extras, which are priced but outside the total.
 import {formatMoney, less, lineTotalOf, sumOf} from '../../money/index.js';
-import {extrasOfferedIn} from '../../workflow/quotes/extras.js';
-import {namerAmong} from '../../workflow/quotes/lineNames.js';
-import {printedLinesOf} from '../../workflow/quotes/printedLines.js';
+import {extrasOfferedIn} from '../../quotes/extras.js';
+import {namerAmong} from '../../quotes/lineNames.js';
+import {printedLinesOf} from '../../quotes/printedLines.js';
 import {text} from '../page/boxes.js';
 import {tidyLines} from '../type/measure.js';
 import {lineTableOf} from './lineTable.js';

@@ -1,6 +1,6 @@
 // A quote that no longer invites an answer says so first, and an accepted one ends with its acceptance.
+import {acceptanceInWords} from '../../quotes/acceptance.js';
 import {SIGNATURE_BOX} from '../../records/types/decision.js';
-import {acceptanceInWords} from '../../workflow/quotes/acceptance.js';
 import {labelled} from '../layouts/parts.js';
 import {markup} from '../markup.js';
 import {figure, row, stack, text} from '../page/boxes.js';

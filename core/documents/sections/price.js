@@ -1,9 +1,9 @@
 // The lines by room, in as much detail as the quote asks for, and the totals.
 import {formatCount, formatMoney, lineTotalOf} from '../../money/index.js';
-import {isUnpriced, linesByRoom, NO_ROOM} from '../../pricing/rooms.js';
 import {isTopUp} from '../../pricing/minimumCharges.js';
+import {isUnpriced, linesByRoom, NO_ROOM} from '../../pricing/rooms.js';
 import {sharedOut} from '../../pricing/sharedLines.js';
-import {printedLinesOf} from '../../workflow/quotes/printedLines.js';
+import {printedLinesOf} from '../../quotes/printedLines.js';
 import {headlineRowOf} from '../head.js';
 import {row, stack, text} from '../page/boxes.js';
 import {shortened, textWidth, tidyLines} from '../type/measure.js';

@@ -1,7 +1,7 @@
-// A worked bathroom, as books and as a printable, for tests and benchmarks.
+// A worked bathroom, as records and as a printable, for tests and benchmarks.
 import {exampleAreas} from '../../geometry/sketch/examples.js';
+import {quoteOrInvoicePrintable} from '../../sending/freezing.js';
 import {openLedger} from '../../testing/ledger.js';
-import {printableOf} from '../../workflow/freezing.js';
 
 export const FERN_TILING = {
   name: 'Fern Tiling',
@@ -122,7 +122,7 @@ export const draftBathroom = ({business, customer, job, area, quote} = {}) => {
     ...quote,
   });
   const printable = () =>
-    printableOf(ledger.books, 'quote', quoteId, ledger.today);
+    quoteOrInvoicePrintable(ledger.recordIndex, 'quote', quoteId, ledger.today);
   return {ledger, jobId, quoteId, printable};
 };
 

@@ -4,19 +4,16 @@ import {describe, it} from 'node:test';
 import fc from 'fast-check';
 
 import {cutawayShapeAt, layOutCutaway} from '../editor.js';
-import {
-  cutawaySvg,
-  exampleAreas,
-  faceOf,
-  roomModelOf,
-  sketchArea,
-} from '../index.js';
 import {boundsOf, centreOf, ringContains} from '../polygons.js';
+import {exampleAreas, sketchArea} from '../sketch/examples.js';
+import {faceOf} from '../sketch/faces.js';
+import {roomModelOf} from '../sketch/roomModel.js';
 import {editedAreas} from '../testing/anyEdits.js';
 import {halfTiledBathroom} from '../testing/rooms.js';
 import {metres, SEEDED} from '../testing/shapes.js';
 import {stepFrom} from '../vectors.js';
 import {cameraAt, SHADOW_PER_M} from './camera.js';
+import {cutawaySvg} from './cutawaySvg.js';
 import {piecesOf} from './pieces.js';
 
 const PAGE = {width: 360, height: 400};

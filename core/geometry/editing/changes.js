@@ -14,7 +14,7 @@
 
 import {floorWithEdge} from '../sketch/walls.js';
 import {times} from '../vectors.js';
-import {letGo, placeAnchoredFeatures} from './keptPlaces.js';
+import {placeAnchoredFeatures, withoutAnchor} from './anchors.js';
 
 const swap = (items, old, fields) =>
   items.map(item => (item === old ? {...item, ...fields} : item));
@@ -72,7 +72,7 @@ const withDoorBeyond = (sketch, id, {widthM, depthM}) => {
 
 export const withFeature = (sketch, face, id, fields) => {
   const features = face.stored.features.map(feature =>
-    feature.id === id ? letGo({...feature, ...fields}) : feature,
+    feature.id === id ? withoutAnchor({...feature, ...fields}) : feature,
   );
   const changed = withDoorBeyond(
     withFace(sketch, face, {features}),
@@ -94,7 +94,7 @@ export const fittedCorners = (corners, points) =>
  * Reshaping stores the fitted outline as the drawing, which would make a mistyped length
  * permanent. So it is refused while a typo is suspected.
  */
-export const slipProblem = ({fit, edges}) =>
+export const typoProblem = ({fit, edges}) =>
   fit.slip
     ? `Check ${edges[fit.slip.edge].name} before reshaping, or pin the shape with a diagonal.`
     : null;

@@ -1,9 +1,9 @@
 // Dragging a corner or a whole edge. A drag that would change a typed length is refused,
 // with a message that names the length.
 import {SKETCH_LIMITS} from '../limits.js';
+import {diagonalKey} from '../plan/dimensions.js';
 import {after, before} from '../polygons.js';
 import {drawnFeatureFields, newCorner} from '../sketch/blank.js';
-import {diagonalKey} from '../plan/dimensions.js';
 import {
   distance,
   dot,
@@ -15,8 +15,8 @@ import {
 } from '../vectors.js';
 import {
   featureOn,
-  slipProblem,
   fittedCorners,
+  typoProblem,
   withCorners,
   withFeature,
 } from './changes.js';
@@ -41,7 +41,7 @@ const shapeOn = (sketch, face, featureId) => {
         ends: [face.corners[span.from], face.corners[span.to]],
       })),
       prefix: '',
-      problem: slipProblem(face),
+      problem: typoProblem(face),
       others: [],
       store: (corners, {steps}) =>
         withCorners(sketch, face, corners, {

@@ -2,13 +2,11 @@ import assert from 'node:assert/strict';
 import {describe, it} from 'node:test';
 
 import * as editor from '../editor.js';
-import {
-  areaM2Of,
-  faceOf,
-  layOutPlan,
-  rectanglePoints as box,
-  sketchArea,
-} from '../index.js';
+import {layOutPlan} from '../plan/layOutPlan.js';
+import {rectanglePoints as box} from '../polygons.js';
+import {sketchArea} from '../sketch/examples.js';
+import {faceOf} from '../sketch/faces.js';
+import {areaM2Of} from '../sketch/zones.js';
 import {assertNear, ring, sidesOf, steppedRoom} from '../testing/shapes.js';
 
 const {addCorner, dragCorner, dragEdge, dragFeature, pushNotch, removeCorner} =
@@ -266,7 +264,7 @@ describe('reshaping', () => {
     assert.equal(area.sketch.faces[0].corners[0].lengthM, 4);
   });
 
-  it('waits until a slip has been put right', () => {
+  it('waits until a typo has been put right', () => {
     const slipped = room([4, 3, 1.4, 3]);
     for (const edit of [
       notch(true),

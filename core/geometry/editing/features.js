@@ -7,9 +7,9 @@ import {newFeature} from '../sketch/featureKinds.js';
 import {SMALLEST_FEATURE_M} from '../sketch/schema.js';
 import {isSameName} from '../sketch/zoneNames.js';
 import {plus, times} from '../vectors.js';
+import {withoutAnchor} from './anchors.js';
 import {featureOn, withFace, withFeature} from './changes.js';
-import {letGo} from './keptPlaces.js';
-import {settleFeature, snapFeature} from './snapping.js';
+import {placeAtUsualSpot, snapFeature} from './snapping.js';
 
 const TOUCH_M = 0.002;
 
@@ -28,7 +28,7 @@ export const withNewFeature = (sketch, face, feature) => {
     return {problem: TOO_MANY_CUTOUTS};
   }
   const added = {
-    ...letGo(feature),
+    ...withoutAnchor(feature),
     id: sketch.nextId,
     zoneId: feature.zoneId && zoneIdFor(sketch, face, feature),
   };
@@ -45,7 +45,7 @@ export const addFeature = (sketch, face, kind) => {
   if (kind === 'enclosure' && face.surface === 'wall') {
     feature.depthM = Math.max(face.bounds.height, SMALLEST_FEATURE_M);
   }
-  return withNewFeature(sketch, face, settleFeature(face, feature));
+  return withNewFeature(sketch, face, placeAtUsualSpot(face, feature));
 };
 
 export const addDrawnFeature = (sketch, face, kind, points) => {
@@ -68,7 +68,7 @@ export const duplicateFeature = (sketch, face, id) =>
   withNewFeature(
     sketch,
     face,
-    settleFeature(face, {...storedOn(face, id), runsRound: false}),
+    placeAtUsualSpot(face, {...storedOn(face, id), runsRound: false}),
   );
 
 /** A strip that runs round the room goes from every wall. */

@@ -13,15 +13,16 @@ import {
   pictureOn,
   unmeasuredOf,
 } from '../editor.js';
-import {areaM2Of, layOutPlan} from '../index.js';
+import {layOutPlan} from '../plan/layOutPlan.js';
 import {sketchSchema} from '../sketch/schema.js';
+import {areaM2Of} from '../sketch/zones.js';
 import {assertNear, ring, SEEDED, sidesOf} from '../testing/shapes.js';
 import {times, toRadians, towards, turnedBy} from '../vectors.js';
 
 const L = ring(-2, -1.5, 2, -1.5, 2, 0.5, 1, 0.5, 1, 1.5, -2, 1.5);
 
 const withPicture = () =>
-  moves.rework(
+  moves.editAndDeselect(
     {
       ...openEditor({surface: 'floor', faceId: 'main', sketch: blankSketch()}),
       lengthUnit: 'm',

@@ -3,7 +3,7 @@ import {describe, it} from 'node:test';
 
 import fc from 'fast-check';
 
-import {total} from '../clipping.js';
+import {netAreaOf, total} from '../clipping.js';
 import {
   recordStep,
   redoStep,
@@ -11,16 +11,12 @@ import {
   startHistory,
   undoStep,
 } from '../editor.js';
-import {
-  faceOf,
-  facesOf,
-  layOutPlan,
-  netAreaOf,
-  sketchArea,
-  zonesOf,
-} from '../index.js';
+import {layOutPlan} from '../plan/layOutPlan.js';
+import {sketchArea} from '../sketch/examples.js';
+import {faceOf, facesOf} from '../sketch/faces.js';
 import {sketchSchema} from '../sketch/schema.js';
 import {solidsOn} from '../sketch/solids.js';
+import {zonesOf} from '../sketch/zones.js';
 import {editedAreas} from '../testing/anyEdits.js';
 import {
   assertNear,

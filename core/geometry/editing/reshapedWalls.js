@@ -7,8 +7,8 @@ import {wallOptionsOf} from '../sketch/defaults.js';
 import {faceOf} from '../sketch/faces.js';
 import {shapeOfFeature} from '../sketch/featureKinds.js';
 import {WALL_SIDES, wallIdOf, wallsRaisedFrom} from '../sketch/walls.js';
+import {anchorAt, spotOf, withoutAnchor} from './anchors.js';
 import {featureOn} from './changes.js';
-import {keptAt, letGo, spotOf} from './keptPlaces.js';
 
 const isTiled = part => wallOptionsOf(part.wall).isTiled;
 
@@ -28,14 +28,14 @@ const piecesLike = (wall, edgeIds) =>
 
 // Anchors a feature between two corners. A hold from the top of the tiling is dropped,
 // because the wall that it moves to may be tiled to a different height.
-const keptBetween = (sketch, floor, edge, from, to) => feature => {
+const anchoredBetween = (sketch, floor, edge, from, to) => feature => {
   const face = faceOf({sketch}, wallIdOf(edge.id));
   const placed = featureOn(face, feature.id);
   return {
     ...feature,
     ...face.toRough(placed),
     holds: feature.holds.filter(({edgeId}) => edgeId !== WALL_SIDES.top),
-    kept: keptAt(spotOf(placed, floor, edge), edge, from, to),
+    kept: anchorAt(spotOf(placed, floor, edge), edge, from, to),
   };
 };
 
@@ -45,7 +45,7 @@ export const splitWalls = (sketch, floor, edge, added) => {
   if (!whole) {
     return sketch.walls;
   }
-  const keep = keptBetween(sketch, floor, edge, edge.from, edge.to);
+  const keep = anchoredBetween(sketch, floor, edge, edge.from, edge.to);
   const features = whole.features.map(feature =>
     isStrip(feature) || feature.kept ? feature : keep(feature),
   );
@@ -74,8 +74,8 @@ const isSameStrip = (a, b) =>
 export const joinWalls = (sketch, floor, index) => {
   const edges = [before(floor.edges, index), floor.edges[index]];
   const [{from}, {to, id: goneId}] = edges;
-  const isAnchoredToCorner = ({kept}) =>
-    [kept?.from, kept?.to].includes(goneId);
+  const isAnchoredToCorner = ({kept: anchor}) =>
+    [anchor?.from, anchor?.to].includes(goneId);
   const parts = edges
     .map(edge => ({edge, wall: wallOn(sketch, floor, edge.id)}))
     .filter(part => part.wall)
@@ -85,7 +85,7 @@ export const joinWalls = (sketch, floor, index) => {
       wall.features.map(feature =>
         isStrip(feature) || (feature.kept && !isAnchoredToCorner(feature))
           ? feature
-          : keptBetween(sketch, floor, edge, from, to)(feature),
+          : anchoredBetween(sketch, floor, edge, from, to)(feature),
       ),
     )
     .filter((each, i, all) => !all.slice(0, i).some(a => isSameStrip(a, each)));
@@ -97,7 +97,7 @@ export const joinWalls = (sketch, floor, index) => {
     .map(wall => ({
       ...wall,
       features: wall.features.map(each =>
-        isAnchoredToCorner(each) ? letGo(each) : each,
+        isAnchoredToCorner(each) ? withoutAnchor(each) : each,
       ),
     }));
   if (!parts.length) {

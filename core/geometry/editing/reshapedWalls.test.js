@@ -4,14 +4,11 @@ import {describe, it} from 'node:test';
 import fc from 'fast-check';
 
 import * as editor from '../editor.js';
-import {
-  faceOf,
-  facesOf,
-  rectanglePoints as box,
-  sketchArea,
-  zonesOf,
-} from '../index.js';
+import {rectanglePoints as box} from '../polygons.js';
+import {sketchArea} from '../sketch/examples.js';
+import {faceOf, facesOf} from '../sketch/faces.js';
 import {sketchSchema} from '../sketch/schema.js';
+import {zonesOf} from '../sketch/zones.js';
 import {editedAreas} from '../testing/anyEdits.js';
 import {assertNear, metres, SEEDED} from '../testing/shapes.js';
 

@@ -8,8 +8,8 @@ import {floorWithEdge} from '../sketch/walls.js';
 import {between, stepFrom} from '../vectors.js';
 import {
   changedById,
-  slipProblem,
   fittedCorners,
+  typoProblem,
   withCorners,
   withFace,
 } from './changes.js';
@@ -73,7 +73,7 @@ const withKnownLengths = (face, split, corners, diagonals) => {
 
 // A length typed for the whole edge is kept, as a diagonal between its two ends.
 const splitEdge = (sketch, face, edge, points) => {
-  const problem = slipProblem(face) ?? splitProblem(face, edge, points.length);
+  const problem = typoProblem(face) ?? splitProblem(face, edge, points.length);
   if (problem) {
     return {problem};
   }
@@ -129,7 +129,7 @@ export const removeCorner = (sketch, face, index, lengthUnit) => {
   const corners = cornersOf(face);
   const problem =
     corners.length > 3
-      ? slipProblem(face)
+      ? typoProblem(face)
       : 'An outline needs at least 3 corners.';
   if (problem) {
     return {problem};

@@ -128,7 +128,7 @@ const SPOTS = {
  * Places a new feature at whichever usual spot leaves most of it inside the outline and
  * clear of other features. Ties go to the earlier spot.
  */
-export const settleFeature = (face, feature) => {
+export const placeAtUsualSpot = (face, feature) => {
   const others = face.features
     .filter(other => (other.role === 'zone') === (feature.role === 'zone'))
     .map(other => other.points);

@@ -38,12 +38,12 @@ import {
 import {solveChain, workedOutEdges} from './chain.js';
 import {
   edgesIn,
-  hasSwungWild,
+  hasTurnedTooFar,
   slantsOf,
   slopeDrawnSquare,
   withMirroredPairsTied,
 } from './slants.js';
-import {isGapTooLarge, likeliestSlip} from './slips.js';
+import {isGapTooLarge, likeliestTypo} from './typos.js';
 
 // Extra diagonals may disagree by this much, since a tape sags.
 const DIAGONAL_TOLERANCE_M = 0.02;
@@ -148,7 +148,7 @@ const refusalOf = (chain, laid) => {
 
 // Positions the solved outline so that its first corner, and the direction of its longest
 // square edge, are as they were drawn.
-const settle = (points, drawn, chain, laid) => {
+const orient = (points, drawn, chain, laid) => {
   const slanted = edgesIn(chain.slants);
   const firm = [...drawn.keys()].filter(i => !slanted.includes(i));
   const anchor = leastBy(
@@ -214,20 +214,20 @@ export const fitLengths = shape => {
   };
   const swung = swingChain(chain, square);
   const laid = closeChain(chain, square, swung);
-  const likely = hasSwungWild(chain, swung) ? square : swung;
+  const likely = hasTurnedTooFar(chain, swung) ? square : swung;
   const bendDegrees = toDegrees(Math.max(0, ...laid.bends.map(Math.abs)));
   const refusal = refusalOf(chain, laid);
   const isConfirmedByDiagonals =
     !refusal && diagonals.length > 0 && bendDegrees < CONFIRMED_BEND_DEGREES;
   const slip =
     isGapTooLarge(chain, likely) && !isConfirmedByDiagonals
-      ? likeliestSlip(drawn, typed, chain, likely)
+      ? likeliestTypo(drawn, typed, chain, likely)
       : null;
   if (refusal) {
     return {problem: refusal, slip};
   }
   return {
-    points: settle(points, drawn, chain, laid),
+    points: orient(points, drawn, chain, laid),
     gapM: gapOf(square),
     missM: gapOf(slip ? likely : swung),
     swung: edgesIn(chain.slants).filter(

@@ -3,8 +3,8 @@ import {describe, it} from 'node:test';
 
 import fc from 'fast-check';
 
-import {fitLengths, measureArea, rectanglePoints as box} from '../index.js';
-import {ringAreaOf} from '../polygons.js';
+import {measureArea} from '../measureArea.js';
+import {rectanglePoints as box, ringAreaOf} from '../polygons.js';
 import {
   assertNear,
   metres,
@@ -15,6 +15,7 @@ import {
   steppedRooms,
 } from '../testing/shapes.js';
 import {distance} from '../vectors.js';
+import {fitLengths} from './fitLengths.js';
 
 const ROUGH_L = ring(0, 0, 5, 0, 5, 3, 3, 3, 3, 4.4, 0, 4.4);
 const KITCHEN = [5.2, 3.001, 2.26, 1.56, 3.001, 4.52];
@@ -92,7 +93,7 @@ describe('fitLengths', () => {
     );
   });
 
-  it('points at a slip of the finger', () => {
+  it('points at a typo', () => {
     for (const [edge, slipped] of [
       [0, 2.5],
       [1, 0.3],

@@ -125,7 +125,7 @@ export const slopeDrawnSquare = ({lengths, untyped}, {points, directions}) => {
  * Whether a typed slant has rotated further than rough drawing can explain. A single slope
  * in a four-sided shape may take any angle, since the other three sides check it.
  */
-export const hasSwungWild = ({headings, untyped, slants}, laid) =>
+export const hasTurnedTooFar = ({headings, untyped, slants}, laid) =>
   (slants.length > 1 || headings.length > 4) &&
   edgesIn(slants).some(
     edge =>

@@ -4,9 +4,12 @@ import {describe, it} from 'node:test';
 import fc from 'fast-check';
 
 import {findingOn, pushNotch, unmeasuredOf} from '../editor.js';
-import {faceOf, fitLengths, roundArea, sketchArea} from '../index.js';
+import {roundArea} from '../measureArea.js';
 import {ringAreaOf} from '../polygons.js';
+import {sketchArea} from '../sketch/examples.js';
+import {faceOf} from '../sketch/faces.js';
 import {assertNear, metres, ring, SEEDED, sidesOf} from '../testing/shapes.js';
+import {fitLengths} from './fitLengths.js';
 
 const wall = (shape, lengths) => sketchArea('wall').outline(shape, lengths);
 const faceAfter = steps => faceOf(steps.named(''));
@@ -90,7 +93,7 @@ describe('a slanted edge', () => {
     }
   });
 
-  it('is queried in a floor that was drawn square, until a diagonal vouches for it', () => {
+  it('gets a warning in a floor that was drawn square, until a diagonal vouches for it', () => {
     const floor = sketchArea().outline('rectangle', [2.1, 1.95, 2.13, 1.59]);
     const finding = () => findingOn(faceAfter(floor), 'm');
     assert.equal(finding().tone, 'warning');

@@ -8,30 +8,30 @@ import {closeTrail, extendTrail} from '../editing/tracing.js';
 import {needsScale, pictureOn} from '../sketch/picture.js';
 import {distance} from '../vectors.js';
 import {
-  atRest,
+  applyEdit,
+  deselected,
   draftOf,
   edit,
   faceIn,
   record,
   refit,
-  say,
-  take,
+  showNote,
 } from './editorState.js';
 import {afterTyping, closeKeypad, openKeypad} from './typingMoves.js';
 
 /** Opens the keypad on the first length that has not been typed. */
-export const walkRound = afterTyping(state => {
+export const typeFirstLength = afterTyping(state => {
   const measures = outlineMeasures(draftOf(state), faceIn(state));
   const next = measures.find(measure => measure.state === 'drawn');
   return state.isList ? state : openKeypad(state, (next ?? measures[0]).key);
 });
 
 export const startShape = (state, points) =>
-  walkRound(refit(edit(state, startOutline, points)));
+  typeFirstLength(refit(edit(state, startOutline, points)));
 
 /** Starts drawing a shape by taps. `makes` is the kind of feature that it will become. */
 export const startTrail = afterTyping((state, makes) =>
-  record({...atRest(state), isList: false}, {trail: {makes, points: []}}),
+  record({...deselected(state), isList: false}, {trail: {makes, points: []}}),
 );
 
 export const dropTrail = state => record(state, {trail: null});
@@ -39,7 +39,7 @@ export const dropTrail = state => record(state, {trail: null});
 export const finishTrail = (state, reachM) => {
   const {makes, points} = draftOf(state).trail;
   if (points.length < 3) {
-    return say(state, 'warning', 'A shape needs at least 3 corners.');
+    return showNote(state, 'warning', 'A shape needs at least 3 corners.');
   }
   const closed = closeTrail(points, state.snap, reachM);
   if (pictureOn(faceIn(state))) {
@@ -79,7 +79,7 @@ export const placeCorner = (state, {at, point, reachM}) => {
   }
   const {trail, problem} = extendTrail(points, point);
   if (problem) {
-    return say(state, 'warning', problem);
+    return showNote(state, 'warning', problem);
   }
   return trail === points
     ? state
@@ -96,12 +96,12 @@ export const choose = afterTyping((state, chosen) => ({
  * Applies a finished drag. The keypad closes, because the drag may have removed the edge
  * being typed.
  */
-export const takeDrag = (state, result) => {
+export const applyDrag = (state, result) => {
   const {kind, index, featureId} = result.hit;
   const isStillChosen =
     state.chosen?.kind === 'corner' && kind === 'corner' && !featureId;
-  return take(
-    {...atRest(state), chosen: isStillChosen ? {kind, index} : null},
+  return applyEdit(
+    {...deselected(state), chosen: isStillChosen ? {kind, index} : null},
     result,
   );
 };

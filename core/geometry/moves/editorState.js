@@ -46,7 +46,7 @@ export const faceIn = state => faceOf(draftOf(state), draftOf(state).faceId);
 
 export const refit = state => ({...state, fits: state.fits + 1});
 
-export const say = (state, tone, text, more) => ({
+export const showNote = (state, tone, text, more) => ({
   ...state,
   note: {tone, text, ...more},
 });
@@ -57,7 +57,7 @@ export const record = (state, fields) => ({
   note: null,
 });
 
-export const atRest = state => ({
+export const deselected = state => ({
   ...state,
   chosen: null,
   entry: null,
@@ -66,14 +66,14 @@ export const atRest = state => ({
 });
 
 /** Applies an EditResult from one of the edits in ../editing. */
-export const take = (state, result) => {
+export const applyEdit = (state, result) => {
   const {sketch, problem, heldKeys, note, faceId, featureId} = result;
   if (problem) {
-    return say(state, 'warning', problem, {heldKeys});
+    return showNote(state, 'warning', problem, {heldKeys});
   }
   const taken = record(state, {sketch, trail: null, ...(faceId && {faceId})});
   return {
-    ...(faceId ? refit(atRest(taken)) : taken),
+    ...(faceId ? refit(deselected(taken)) : taken),
     ...(featureId && {chosen: {kind: 'feature', featureId}}),
     note: note ? {tone: 'info', text: note} : null,
   };
@@ -81,10 +81,10 @@ export const take = (state, result) => {
 
 /** Runs an edit of the form `(sketch, face, ...rest)` on the face in view. */
 export const edit = (state, change, ...rest) =>
-  take(state, change(draftOf(state).sketch, faceIn(state), ...rest));
+  applyEdit(state, change(draftOf(state).sketch, faceIn(state), ...rest));
 
-export const travel = (state, step) => {
-  const moved = {...atRest(state), history: step(state.history)};
+export const moveInHistory = (state, step) => {
+  const moved = {...deselected(state), history: step(state.history)};
   // Do not zoom to fit while a shape is being tapped out, or its corners would move on screen.
   return draftOf(moved).trail ? moved : refit(moved);
 };

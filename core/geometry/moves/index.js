@@ -1,24 +1,24 @@
 // Every move that the sketch screen can make, by name.
 import * as drawingMoves from './drawingMoves.js';
-import {refit, say} from './editorState.js';
+import {refit, showNote} from './editorState.js';
 import * as roomMoves from './roomMoves.js';
 import * as toolMoves from './toolMoves.js';
 import {
+  applyAllTyping,
+  applyTyping,
   closeKeypad,
   openKeypad,
   pressKey,
   setMeasure,
-  takeAllTyping,
-  takeTyping,
+  typeNextLength,
   typeText,
-  walkOn,
 } from './typingMoves.js';
 
 export const EDITOR_MOVES = {
   ...drawingMoves,
   ...roomMoves,
   ...toolMoves,
-  ...{refit, say},
-  ...{openKeypad, closeKeypad, pressKey, walkOn},
-  ...{setMeasure, takeAllTyping, takeTyping, typeText},
+  ...{refit, showNote},
+  ...{openKeypad, closeKeypad, pressKey, typeNextLength},
+  ...{setMeasure, applyAllTyping, applyTyping, typeText},
 };

@@ -12,15 +12,20 @@ import {faceOf, facesOf} from '../sketch/faces.js';
 import {distanceToSegment, leastBy} from '../vectors.js';
 import {choose, tapOn} from './drawingMoves.js';
 import {
-  atRest,
+  applyEdit,
+  deselected,
   draftOf,
   edit,
   faceIn,
   record,
   refit,
-  take,
 } from './editorState.js';
-import {openSheet, rework, showFace, sizeFeature} from './toolMoves.js';
+import {
+  editAndDeselect,
+  openSheet,
+  showFace,
+  sizeFeature,
+} from './toolMoves.js';
 import {afterTyping, closeKeypad} from './typingMoves.js';
 
 /** Waits for a tap on a wall. `makes` is a kind of feature, or 'room'. */
@@ -31,9 +36,15 @@ export const placeOnWall = (state, index, at = null) => {
   const floor = faceIn(state);
   const {makes} = state.chosen;
   if (makes === 'room') {
-    return openSheet(atRest(state), 'nextRoom', {index, at});
+    return openSheet(deselected(state), 'nextRoom', {index, at});
   }
-  const placed = edit(atRest(state), addOnWall, makes, floor.edges[index], at);
+  const placed = edit(
+    deselected(state),
+    addOnWall,
+    makes,
+    floor.edges[index],
+    at,
+  );
   return placed.chosen ? sizeFeature({...placed, planId: floor.id}) : placed;
 };
 
@@ -49,7 +60,7 @@ export const openAddSheet = afterTyping(state =>
 );
 
 export const removeChosen = afterTyping(state => {
-  const removed = rework(state, removeFeature, state.chosen.featureId);
+  const removed = editAndDeselect(state, removeFeature, state.chosen.featureId);
   const {id, floorId} = faceIn(removed);
   const isStillDrawn = facesOf(draftOf(removed)).some(face => face.id === id);
   return isStillDrawn ? leaveFeature(removed) : showFace(removed, floorId);
@@ -106,8 +117,8 @@ export const tileChosen = afterTyping((state, switches) =>
 export const stripRound = state => {
   const {floorId, id} = faceIn(state);
   const floor = faceOf(draftOf(state), floorId ?? id);
-  const added = take(
-    atRest(state),
+  const added = applyEdit(
+    deselected(state),
     addStripRound(draftOf(state).sketch, floor),
   );
   return added.chosen
@@ -121,7 +132,7 @@ export const joinNextRoom = (state, {index, at}, room) =>
 export const drawStairs = (state, flight) => {
   const {sketch, name} = draftOf(state);
   const drawn = setStairs(sketch, faceIn(state), flight);
-  return refit(record(atRest(state), {...drawn, name: name || 'Stairs'}));
+  return refit(record(deselected(state), {...drawn, name: name || 'Stairs'}));
 };
 
 /** Sets fields of the sketch itself, such as its `count`. */

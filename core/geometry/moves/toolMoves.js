@@ -8,21 +8,21 @@ import {releaseMeasures} from '../editing/measures.js';
 import {tiledWallsOf} from '../sketch/defaults.js';
 import {faceOf, wallsOn} from '../sketch/faces.js';
 import {
-  atRest,
+  applyEdit,
+  deselected,
   draftOf,
   edit,
   faceIn,
+  moveInHistory,
   record,
   refit,
-  take,
-  travel,
 } from './editorState.js';
 import {
   afterTyping,
+  keypadOrderOf,
   measureIn,
   openKeypad,
   pendingTypingOf,
-  walkOf,
 } from './typingMoves.js';
 
 // The keypad stays open, on the length that the step changed.
@@ -32,7 +32,7 @@ const withKeypadKept = (before, after) => {
     return measure?.state === 'typed' ? measure.valueM : null;
   };
   const key =
-    walkOf(before).find(
+    keypadOrderOf(before).find(
       each => valueIn(before, each) !== valueIn(after, each),
     ) ?? before.entry.key;
   return draftOf(after).faceId === draftOf(before).faceId &&
@@ -46,11 +46,11 @@ export const undo = state => {
   if (pendingTypingOf(state)) {
     return {...state, typing: {}};
   }
-  const undone = travel(state, undoStep);
+  const undone = moveInHistory(state, undoStep);
   return state.entry ? withKeypadKept(state, undone) : undone;
 };
 
-export const redo = state => travel(state, redoStep);
+export const redo = state => moveInHistory(state, redoStep);
 
 export const setSnap = (state, snap) => ({...state, snap});
 
@@ -64,13 +64,13 @@ export const openSheet = afterTyping((state, name, subject) => ({
 export const closeSheet = state => ({...state, sheet: null});
 
 export const showList = afterTyping((state, isList) =>
-  refit({...atRest(state), isList}),
+  refit({...deselected(state), isList}),
 );
 
 // Switching to another drawing adds no undo step.
 export const showFace = afterTyping((state, faceId) =>
   refit({
-    ...atRest(state),
+    ...deselected(state),
     planId: null,
     history: {
       ...state.history,
@@ -80,11 +80,11 @@ export const showFace = afterTyping((state, faceId) =>
 );
 
 /** Runs an edit and keeps the selection. */
-export const adjust = afterTyping(edit);
+export const editChosen = afterTyping(edit);
 
 /** Runs an edit and clears the selection. */
-export const rework = afterTyping((state, change, ...rest) =>
-  refit(edit(atRest(state), change, ...rest)),
+export const editAndDeselect = afterTyping((state, change, ...rest) =>
+  refit(edit(deselected(state), change, ...rest)),
 );
 
 export const sizeFeature = state => {
@@ -95,7 +95,7 @@ export const sizeFeature = state => {
 };
 
 export const dropFeature = (state, kind) => {
-  const dropped = edit(atRest(state), addFeature, kind);
+  const dropped = edit(deselected(state), addFeature, kind);
   return dropped.chosen ? sizeFeature(dropped) : dropped;
 };
 
@@ -113,8 +113,11 @@ export const tileWalls = (state, floor, edgeIds, {heightM, ceilingM}) => {
   const shown = wallsOn({sketch}, faceOf({sketch}, floor.id)).find(
     wall => wall.isTiled,
   );
-  return take({...state, planId: null}, {sketch, faceId: (shown ?? floor).id});
+  return applyEdit(
+    {...state, planId: null},
+    {sketch, faceId: (shown ?? floor).id},
+  );
 };
 
 export const release = (state, keys) =>
-  take(state, releaseMeasures(draftOf(state), faceIn(state), keys));
+  applyEdit(state, releaseMeasures(draftOf(state), faceIn(state), keys));

@@ -2,7 +2,7 @@
 import {measureAt, measuresBeside} from '../editing/measures.js';
 import {parseLength} from '../parseLength.js';
 import {faceOf} from '../sketch/faces.js';
-import {draftOf, faceIn, refit, take} from './editorState.js';
+import {applyEdit, draftOf, faceIn, refit} from './editorState.js';
 
 export const measureIn = (state, key) =>
   measureAt(draftOf(state), faceIn(state), key);
@@ -43,7 +43,7 @@ const resultOf = (state, key) => {
 };
 
 /** The area as it would be if the text on the keypad were applied now. */
-export const foreseenArea = state => {
+export const previewArea = state => {
   const sketch = state.entry && resultOf(state, state.entry.key)?.sketch;
   const area = sketch && {...draftOf(state), sketch};
   // On the way to "2.62", the "2" may not close.
@@ -60,16 +60,16 @@ const takeResult = (state, key, result) => {
     });
   }
   const cleared = withTyping(state, key, null);
-  return result ? refit(take(cleared, result)) : cleared;
+  return result ? refit(applyEdit(cleared, result)) : cleared;
 };
 
-export const takeTyping = (state, key) =>
+export const applyTyping = (state, key) =>
   takeResult(state, key, resultOf(state, key));
 
-export const isStuck = state => Object.keys(state.typing).length > 0;
+export const hasInvalidTyping = state => Object.keys(state.typing).length > 0;
 
-export const takeAllTyping = state =>
-  Object.keys(state.typing).reduce(takeTyping, state);
+export const applyAllTyping = state =>
+  Object.keys(state.typing).reduce(applyTyping, state);
 
 /**
  * Wraps a move so that pending text is applied first. If any of it is invalid, the move
@@ -78,8 +78,8 @@ export const takeAllTyping = state =>
 export const afterTyping =
   move =>
   (state, ...rest) => {
-    const settled = takeAllTyping(state);
-    return isStuck(settled) ? settled : move(settled, ...rest);
+    const settled = applyAllTyping(state);
+    return hasInvalidTyping(settled) ? settled : move(settled, ...rest);
   };
 
 export const openKeypad = afterTyping((state, key) => {
@@ -100,7 +100,7 @@ export const closeKeypad = afterTyping(state =>
  * The measure keys that "Next" steps through, starting from the one that the keypad was
  * opened on.
  */
-export const walkOf = state => {
+export const keypadOrderOf = state => {
   const {key, firstKey} = state.entry;
   const keys = measuresBeside(draftOf(state), faceIn(state), key).map(
     measure => measure.key,
@@ -109,8 +109,8 @@ export const walkOf = state => {
   return [...keys.slice(first), ...keys.slice(0, first)];
 };
 
-export const walkOn = afterTyping((state, step = 1) => {
-  const keys = walkOf(state);
+export const typeNextLength = afterTyping((state, step = 1) => {
+  const keys = keypadOrderOf(state);
   const at = keys.indexOf(state.entry.key) + step;
   const key = at < 0 ? keys[keys.length - 1] : keys[at];
   return key ? {...state, entry: {...state.entry, key}} : closeKeypad(state);
@@ -144,8 +144,8 @@ export const resumeTyping = (state, {faceId, entry, typing}) => {
 /** Sets a measure to an offered value, or clears it with null. */
 export const setMeasure = (state, key, valueM) => {
   const set = takeResult(state, key, measureIn(state, key).set(valueM));
-  if (!set.entry || isStuck(set)) {
+  if (!set.entry || hasInvalidTyping(set)) {
     return set;
   }
-  return valueM === null && key.includes('edge') ? set : walkOn(set);
+  return valueM === null && key.includes('edge') ? set : typeNextLength(set);
 };

@@ -16,15 +16,11 @@ import {
   sketchFaultOf,
   sketchOf,
 } from '../editor.js';
-import {
-  areaM2Of,
-  boundsOf,
-  faceOf,
-  layOutPlan,
-  rectanglePoints,
-  sketchArea,
-  zonesOf,
-} from '../index.js';
+import {layOutPlan} from '../plan/layOutPlan.js';
+import {boundsOf, rectanglePoints} from '../polygons.js';
+import {sketchArea} from '../sketch/examples.js';
+import {faceOf} from '../sketch/faces.js';
+import {areaM2Of, zonesOf} from '../sketch/zones.js';
 import {assertNear, metres, SEEDED} from '../testing/shapes.js';
 
 const editorOn = area => ({
@@ -34,7 +30,8 @@ const editorOn = area => ({
 
 const typed = (state, key, ...texts) =>
   texts.reduce(
-    (now, text) => moves.walkOn(moves.typeText(now, now.entry.key, text)),
+    (now, text) =>
+      moves.typeNextLength(moves.typeText(now, now.entry.key, text)),
     moves.openKeypad(state, key),
   );
 

@@ -1,7 +1,7 @@
 // A sketch stores the rough drawing and the typed lengths separately. The real outline is
 // always worked out from the two (outline.js), and is not stored in the sketch.
+import {memoizeByRef} from '../../utils/memoizeByRef.js';
 import {boundsOf, centreOf} from '../polygons.js';
-import {remember} from '../remember.js';
 import {distance, minus} from '../vectors.js';
 import {newFeature} from './featureKinds.js';
 
@@ -64,7 +64,7 @@ export const drawnFeatureFields = (points, toCorners = cornersFrom) => {
 };
 
 // An area saved with points but no sketch has exact points, so its lengths count as typed.
-const sketchFromPoints = remember((points, cutouts) => ({
+const sketchFromPoints = memoizeByRef((points, cutouts) => ({
   ...blankSketch(),
   faces: [
     {

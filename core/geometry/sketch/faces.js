@@ -23,6 +23,7 @@
  */
 
 import {less, roundedToSum} from '../../utils/decimals.js';
+import {memoizeByRef} from '../../utils/memoizeByRef.js';
 import {
   deductionsOf,
   regionAreaOf,
@@ -38,7 +39,6 @@ import {
   ringLengthOf,
   signedAreaOf,
 } from '../polygons.js';
-import {remember} from '../remember.js';
 import {sketchOf} from './blank.js';
 import {ceilingOf, drawingOptionsOf, wallOptionsOf} from './defaults.js';
 import {outlineOf} from './outline.js';
@@ -134,7 +134,7 @@ const measureFace = (identity, outline, stored, hidden) => {
   };
 };
 
-const drawnFace = remember((stored, surface, name) => {
+const drawnFace = memoizeByRef((stored, surface, name) => {
   const outline = outlineOf(stored.corners, stored.diagonals);
   return measureFace(
     {
@@ -151,7 +151,7 @@ const drawnFace = remember((stored, surface, name) => {
   );
 });
 
-const raisedFace = remember((wall, floor, heightM, ceilingM, name) => {
+const raisedFace = memoizeByRef((wall, floor, heightM, ceilingM, name) => {
   const edge = floor.edges.find(each => each.id === wall.edgeId);
   const outline = wallOutlineOf(edge, heightM);
   return measureFace(

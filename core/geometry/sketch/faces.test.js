@@ -4,7 +4,10 @@ import fc from 'fast-check';
 
 import {sumOf} from '../../money/pennies.js';
 import {adjustmentsOn} from '../editor.js';
-import {faceOf, rectanglePoints, roundArea, sketchArea} from '../index.js';
+import {roundArea} from '../measureArea.js';
+import {rectanglePoints} from '../polygons.js';
+import {sketchArea} from './examples.js';
+import {faceOf} from './faces.js';
 
 const signed = face =>
   adjustmentsOn(face).map(({areaM2, sign}) => sign * areaM2);

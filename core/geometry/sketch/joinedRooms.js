@@ -12,8 +12,8 @@
  * @example {face, offset: {x: 2.4, y: 5.1}, zoneId: 'main', doorway, doors}
  */
 
+import {memoizeByRef} from '../../utils/memoizeByRef.js';
 import {boundsOf} from '../polygons.js';
-import {remember} from '../remember.js';
 import {between, minus, plus, stepFrom} from '../vectors.js';
 import {sketchOf} from './blank.js';
 import {drawingOptionsOf} from './defaults.js';
@@ -74,7 +74,7 @@ const apart = (face, placed) => {
   };
 };
 
-const placeRooms = remember(sketch =>
+const placeRooms = memoizeByRef(sketch =>
   sketch.faces.reduce((placed, {id}) => {
     const face = faceOf({sketch}, id);
     return [...placed, joined(face, placed, sketch) ?? apart(face, placed)];

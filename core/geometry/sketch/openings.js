@@ -13,8 +13,8 @@
  *   from: {x: 2.7, y: 2.3}, to: {x: 1.94, y: 2.3}}
  */
 
+import {memoizeByRef} from '../../utils/memoizeByRef.js';
 import {boundsOf} from '../polygons.js';
-import {remember} from '../remember.js';
 import {clamp} from '../vectors.js';
 import {ceilingOf} from './defaults.js';
 import {placeFeature} from './placing.js';
@@ -29,7 +29,7 @@ import {
 export const isOpening = ({kind}) => kind === 'door' || kind === 'window';
 
 /** The Openings in the walls of one floor. */
-export const openingsOf = remember((floor, sketch) =>
+export const openingsOf = memoizeByRef((floor, sketch) =>
   floor.edges.flatMap(edge => {
     const wall = wallsRaisedFrom(sketch, floor.stored).find(
       each => each.edgeId === edge.id,

@@ -24,6 +24,7 @@
  *   inward: {x: 0, y: 1}, lengthM: 2.4, ...}
  */
 
+import {memoizeByRef} from '../../utils/memoizeByRef.js';
 import {arcPoints} from '../curves.js';
 import {fitLengths} from '../fitting/fitLengths.js';
 import {ringFault} from '../measureArea.js';
@@ -35,7 +36,6 @@ import {
   signedAreaOf,
   spanName,
 } from '../polygons.js';
-import {remember} from '../remember.js';
 import {directionOf, distance} from '../vectors.js';
 
 /**
@@ -101,7 +101,7 @@ const mapping = (from, to) => point => ({
   y: to.top + ((point.y - from.top) * to.height) / (from.height || 1),
 });
 
-export const outlineOf = remember((drawn, typedDiagonals) => {
+export const outlineOf = memoizeByRef((drawn, typedDiagonals) => {
   const indexOf = id => drawn.findIndex(corner => corner.id === id);
   const diagonals = typedDiagonals.map(({from, to, lengthM}) => ({
     from: indexOf(from),

@@ -1,10 +1,10 @@
 // Works out a feature's position. Its `holds` fix its distance from up to two edges, so a
 // bath stays in its corner when the room is remeasured.
+import {memoizeByRef} from '../../utils/memoizeByRef.js';
 import {arcPoints, circlePoints} from '../curves.js';
 import {fitLengths} from '../fitting/fitLengths.js';
 import {ringFault} from '../measureArea.js';
 import {boundsOf, centreOf, edgeName, rectanglePoints} from '../polygons.js';
-import {remember} from '../remember.js';
 import {
   dot,
   meetingOf,
@@ -39,7 +39,7 @@ const quadrantPoints = (width, depth) => {
   return [back, right, from, ...curve, to, left];
 };
 
-const drawnShape = remember((corners, scale) => {
+const drawnShape = memoizeByRef((corners, scale) => {
   const points = corners.map(corner => times(corner, scale));
   const fit = fitLengths({
     points,
@@ -106,7 +106,7 @@ const drawnParts = (feature, points, fit) => ({
 });
 
 /** The feature with its fitted `x`, `y`, `turn` and `points` on this outline. */
-export const placeFeature = remember((feature, outline) => {
+export const placeFeature = memoizeByRef((feature, outline) => {
   const shape = shapeOfFeature(feature);
   const {points: local, fit} = SHAPES[shape](feature, outline);
   const holds = feature.holds

@@ -4,11 +4,13 @@ import {describe, it} from 'node:test';
 
 import fc from 'fast-check';
 
-import {total} from '../clipping.js';
-import {faceOf, netAreaOf, sketchArea, zonesOf} from '../index.js';
+import {netAreaOf, total} from '../clipping.js';
 import {ringContains} from '../polygons.js';
 import {assertNear, SEEDED, steppedRoom} from '../testing/shapes.js';
+import {sketchArea} from './examples.js';
+import {faceOf} from './faces.js';
 import {newFeature} from './featureKinds.js';
+import {zonesOf} from './zones.js';
 
 const CEILING = 12;
 const cells = (min, max) => fc.integer({min, max});

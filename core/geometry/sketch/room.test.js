@@ -3,18 +3,14 @@ import {describe, it} from 'node:test';
 
 import {removeFeature} from '../editing/features.js';
 import {addStripRound} from '../editing/room.js';
-import {
-  areaM2Of,
-  faceOf,
-  facesOf,
-  roomModelOf,
-  sketchArea,
-  zonesOf,
-} from '../index.js';
 import {halfTiledBathroom, stairs, threeRooms} from '../testing/rooms.js';
 import {assertNear} from '../testing/shapes.js';
+import {sketchArea} from './examples.js';
+import {faceOf, facesOf} from './faces.js';
+import {roomModelOf} from './roomModel.js';
 import {lengthOn, runsOf} from './runs/index.js';
 import {sketchSchema} from './schema.js';
+import {areaM2Of, zonesOf} from './zones.js';
 
 const figuresOf = built =>
   zonesOf(built.named('')).map(({name, areaM2, trimM}) => [

@@ -53,9 +53,9 @@
  *   patches}
  */
 
+import {memoizeByRef} from '../../utils/memoizeByRef.js';
 import {regionOf, regionWithin} from '../clipping.js';
 import {rectanglePoints} from '../polygons.js';
-import {remember} from '../remember.js';
 import {between, directionOf, distance, plus} from '../vectors.js';
 import {sketchOf} from './blank.js';
 import {ceilingOf} from './defaults.js';
@@ -212,7 +212,7 @@ const floorOf = ({face, zoneId}, points, features = []) => ({
   patches: [tiledPatch(zoneId, lifted(points, 0)), ...features],
 });
 
-const modelOfSketch = remember(sketch => {
+const modelOfSketch = memoizeByRef(sketch => {
   const area = {sketch};
   const ceilingM = ceilingOf(sketch);
   const rooms = roomsOf(area).filter(room => !room.face.fault);

@@ -24,9 +24,9 @@
  * @example {from, to, lengthM: 0.6, baseM: 0, topM: 1, zoneId: 'walls'}
  */
 
+import {memoizeByRef} from '../../utils/memoizeByRef.js';
 import {netAreaOf, regionOf, regionWithin, total} from '../clipping.js';
 import {ringContains} from '../polygons.js';
-import {remember} from '../remember.js';
 import {sidesOfRing, stretchesAlong} from '../stretches.js';
 import {sketchOf} from './blank.js';
 import {ceilingOf} from './defaults.js';
@@ -131,7 +131,7 @@ const solidOf = (feature, floor, walls, sketch) => {
   return {feature, heightM, zoneId, sides, tops, areaM2};
 };
 
-const solidsOnFloor = remember((floor, sketch) => {
+const solidsOnFloor = memoizeByRef((floor, sketch) => {
   const built = floor.features.filter(
     feature =>
       feature.role === 'cutout' &&

@@ -9,16 +9,16 @@
  * @example {treads: [ring], nosings: [{from, to, lengthM: 0.9}], riseM: 0.2}
  */
 
+import {memoizeByRef} from '../../utils/memoizeByRef.js';
 import {regionOf, regionWithin} from '../clipping.js';
 import {rectanglePoints, ringContains} from '../polygons.js';
-import {remember} from '../remember.js';
 import {stretchesAlong} from '../stretches.js';
 import {drawingOptionsOf} from './defaults.js';
 
 const JUST_BEHIND_M = -0.0005;
 
 /** The Steps of a floor, from the lowest. A level floor has none. */
-export const stepsOf = remember(face => {
+export const stepsOf = memoizeByRef(face => {
   const {stairs} = drawingOptionsOf(face.stored);
   if (!stairs || face.fault) {
     return [];

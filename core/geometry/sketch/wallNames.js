@@ -1,5 +1,5 @@
 // Names each raised wall for what is on it, such as "Bath wall".
-import {remember} from '../remember.js';
+import {memoizeByRef} from '../../utils/memoizeByRef.js';
 import {predatesCeilings, wallOptionsOf} from './defaults.js';
 import {stretchesAgainst, wallsRaisedFrom} from './walls.js';
 
@@ -17,7 +17,7 @@ const NAMED_FOR = Object.entries({
 });
 
 // A bath in a corner touches two walls, and names the one that it lies along.
-const edgeBehind = remember((feature, edges) => {
+const edgeBehind = memoizeByRef((feature, edges) => {
   const lengths = stretchesAgainst(feature, edges).map(stretches =>
     stretches.reduce((sum, {near, far}) => sum + far - near, 0),
   );
@@ -28,7 +28,7 @@ const edgeBehind = remember((feature, edges) => {
 });
 
 /** The name of each wall of `floor`, by the id of its edge. */
-export const wallNamesOf = remember((floor, sketch) => {
+export const wallNamesOf = memoizeByRef((floor, sketch) => {
   const isNaming = ({kind}) => NAMED_FOR.some(([each]) => each === kind);
   const fittings = floor.features.filter(isNaming);
   const raised = wallsRaisedFrom(sketch, floor.stored);

@@ -1,10 +1,10 @@
 // A wall raised from an edge of the floor plan, as seen from inside the room.
 // Its width is always that edge's length, so it follows a remeasured floor.
+import {memoizeByRef} from '../../utils/memoizeByRef.js';
 import {regionOf, regionWithin} from '../clipping.js';
 import {arcLengthOf} from '../curves.js';
 import {ringFault} from '../measureArea.js';
 import {boundsOf, rectanglePoints} from '../polygons.js';
-import {remember} from '../remember.js';
 import {stepFrom} from '../vectors.js';
 import {wallOptionsOf} from './defaults.js';
 import {kindOfFeature, newFeature} from './featureKinds.js';
@@ -34,7 +34,7 @@ export const wallHeightOf = (wall, {tilingHeightM}, ceilingM) =>
 export const planPointAt = ({start, along, lengthM, riseM}, x) =>
   stepFrom(start, along, (x * lengthM) / arcLengthOf(lengthM, riseM));
 
-export const wallOutlineOf = remember((edge, heightM) => {
+export const wallOutlineOf = memoizeByRef((edge, heightM) => {
   const points = rectanglePoints(
     arcLengthOf(edge.lengthM, edge.riseM),
     heightM,
@@ -78,7 +78,7 @@ const bandAlong = ({start, along, inward, lengthM}) => {
 };
 
 /** For each of a floor's edges, the `{near, far}` stretches that a feature stands against. */
-export const stretchesAgainst = remember((feature, edges) =>
+export const stretchesAgainst = memoizeByRef((feature, edges) =>
   edges.map(edge =>
     edge.riseM || gapBetween(feature.points, edge) >= AGAINST_M
       ? []

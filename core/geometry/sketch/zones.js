@@ -23,6 +23,7 @@
  *   trimM: 0, faces}
  */
 
+import {memoizeByRef} from '../../utils/memoizeByRef.js';
 import {
   netAreaOf,
   regionJoined,
@@ -39,7 +40,6 @@ import {
   ringLengthOf,
   signedAreaOf,
 } from '../polygons.js';
-import {remember} from '../remember.js';
 import {stepFrom} from '../vectors.js';
 import {sketchOf} from './blank.js';
 import {sketchOptionsOf} from './defaults.js';
@@ -252,7 +252,7 @@ const zoneNamesOf = (faces, surface) => {
   ]);
 };
 
-const zonesOfSketch = remember((sketch, surface) => {
+const zonesOfSketch = memoizeByRef((sketch, surface) => {
   const area = {sketch, surface};
   const faces = facesOf(area);
   const sound = faces.filter(face => !face.fault);

@@ -8,18 +8,12 @@ import {
   pushNotch,
   runRoundWalls,
 } from '../editor.js';
-import {
-  areaM2Of,
-  boundsOf,
-  exampleAreas,
-  faceOf,
-  measureArea,
-  rectanglePoints,
-  topEdgeOf,
-  sketchArea,
-  zonesOf,
-} from '../index.js';
+import {measureArea} from '../measureArea.js';
+import {boundsOf, rectanglePoints} from '../polygons.js';
 import {assertNear} from '../testing/shapes.js';
+import {exampleAreas, sketchArea} from './examples.js';
+import {faceOf} from './faces.js';
+import {areaM2Of, topEdgeOf, zonesOf} from './zones.js';
 
 const figuresOf = area =>
   zonesOf(area).map(({name, areaM2, trimM}) => [name, areaM2, trimM]);

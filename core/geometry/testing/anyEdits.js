@@ -2,7 +2,9 @@
 import fc from 'fast-check';
 
 import * as editor from '../editor.js';
-import {faceOf, facesOf, rectanglePoints, sketchArea} from '../index.js';
+import {rectanglePoints} from '../polygons.js';
+import {sketchArea} from '../sketch/examples.js';
+import {faceOf, facesOf} from '../sketch/faces.js';
 import {metres} from './shapes.js';
 
 const pick = (items, n) => items[n % items.length];

@@ -1,29 +1,18 @@
 // 0.1.0 worked out from amounts what each quote and invoice was for. This writes that into the
 // frozen copy, once. It reads only what came before each send, so a phone that is behind the
 // server comes to the same answer. No printed figure changes.
+import {addAmounts, amountIn, materialsIn} from '../../billing/amounts.js';
+import {billsIn, finalAfter, jobRecordsWithout} from '../../billing/bills.js';
+import {excessOn, settledBy} from '../../billing/creditNotes.js';
+import {materialsCostOf, priceVariationsOn} from '../../billing/jobAccount.js';
+import {signedVariation} from '../../billing/variations.js';
 import {less, percentOf, sumOf} from '../../money/pennies.js';
+import {chargedRateOf} from '../../money/reverseCharge.js';
 import {netOfGross} from '../../money/vat.js';
+import {quotedWorkOf} from '../../quotes/acceptance.js';
+import {pricedWithExtras} from '../../quotes/extras.js';
+import {quotesAddedToBy} from '../../quotes/quoteStatus.js';
 import {RECORD_TYPES} from '../../records/types/index.js';
-import {
-  addAmounts,
-  amountIn,
-  materialsIn,
-} from '../../workflow/invoices/amounts.js';
-import {
-  billsIn,
-  fileBeside,
-  finalAfter,
-} from '../../workflow/invoices/bills.js';
-import {changeOf} from '../../workflow/invoices/changes.js';
-import {excessOn, settledBy} from '../../workflow/invoices/creditNotes.js';
-import {
-  materialsCostOf,
-  priceChangesOn,
-} from '../../workflow/invoices/jobAccount.js';
-import {quotedWorkOf} from '../../workflow/quotes/acceptance.js';
-import {pricedWithExtras} from '../../workflow/quotes/extras.js';
-import {quotesAddedToBy} from '../../workflow/quotes/quoteStatus.js';
-import {chargedRateOf} from '../../workflow/reverseCharge.js';
 
 const TYPES = ['quote', 'invoice', 'decision', 'variation', 'undo', 'move'];
 const MOST_EXTRAS = 6;
@@ -66,26 +55,28 @@ const statedDepositsOf = document => {
   return stated.length > 0 ? Object.fromEntries(stated) : null;
 };
 
-const billedByFinal = (file, record, document) => {
-  const {billOf, standing} = billsIn(file.invoices);
+const billedByFinal = (jobRecords, record, document) => {
+  const {billOf, active} = billsIn(jobRecords.invoices);
   const {billedBefore, lines, baseNet} = document;
   const own = billOf(record.revisionOf ?? record.id);
   const bills = billedBefore.flatMap(({id}) => billOf(id) ?? []);
-  const quoted = quotedWorkOf(file);
+  const quoted = quotedWorkOf(jobRecords);
   // A further invoice repeated the lines of the one before, with any difference in them.
-  const repeated = priceChangesOn(file, bills).filter(({invoice}) => invoice);
+  const repeated = priceVariationsOn(jobRecords, bills).filter(
+    ({invoice}) => invoice,
+  );
   const {quoteIds, agreedNet} =
-    own && finalAfter(own, standing)
+    own && finalAfter(own, active)
       ? own.invoice.frozen
       : {
           quoteIds: quoted?.quoteIds ?? [],
           agreedNet: quoted && sumOf([quoted.baseNet, amountIn(repeated)]),
         };
-  const listed = file.variations.filter(({id}) =>
+  const listed = jobRecords.variations.filter(({id}) =>
     document.changes.some(each => each.id === id),
   );
   const workedOut = less(
-    materialsCostOf(lines, listed.map(changeOf), bills),
+    materialsCostOf(lines, listed.map(signedVariation), bills),
     addAmounts(billedBefore).materials,
   );
   const isTyped = document.cisRate !== null && record.materialsCost !== null;
@@ -107,35 +98,40 @@ const billedByFinal = (file, record, document) => {
 };
 
 // One that took all that was left of its invoice cancelled it.
-const settledByCredit = (file, record, {lowersPrice, subtotal, left}) => ({
+const settledByCredit = (
+  jobRecords,
+  record,
+  {lowersPrice, subtotal, left},
+) => ({
   settles:
     lowersPrice || subtotal === left?.subtotal
       ? []
-      : settledBy(excessOn(fileBeside(file, record)), subtotal).map(
-          ({id, amount}) => ({id, amount}),
-        ),
+      : settledBy(
+          excessOn(jobRecordsWithout(jobRecords, record)),
+          subtotal,
+        ).map(({id, amount}) => ({id, amount})),
 });
 
-/** What an old `document` did not record, given its job's `file` as it was at the send. */
-const recordedFor = (type, file, record, document) => {
+/** What an old `document` did not record, given its job's `jobRecords` as it was at the send. */
+const recordedFor = (type, jobRecords, record, document) => {
   if (type === 'quote') {
     return {addsTo: [], statedDeposits: statedDepositsOf(document)};
   }
   const byKind = {final: billedByFinal, credit: settledByCredit}[document.kind];
   return {
     ...BLANK_INVOICE,
-    ...(byKind?.(file, record, document) ?? {
-      quoteIds: quotedWorkOf(file)?.quoteIds ?? [],
+    ...(byKind?.(jobRecords, record, document) ?? {
+      quoteIds: quotedWorkOf(jobRecords)?.quoteIds ?? [],
     }),
   };
 };
 
 /** Whether a document that 0.1.0 froze would count wrongly without what today's app records. */
-export const lacksWhatItBills = (type, file, record, document) => {
-  const recorded = recordedFor(type, file, record, document);
+export const lacksWhatItBills = (type, jobRecords, record, document) => {
+  const recorded = recordedFor(type, jobRecords, record, document);
   return type === 'quote'
     ? Boolean(recorded.statedDeposits) ||
-        quotesAddedToBy(file, record).length > 0
+        quotesAddedToBy(jobRecords, record).length > 0
     : Boolean(
         recorded.difference ||
         recorded.materialsTypedOver ||
@@ -147,14 +143,20 @@ const placeOf = ({sentOrder, order}) => sentOrder ?? order;
 
 /** Each job's history, to be added to in the order that it happened. */
 const openFiles = () => {
-  const files = new Map();
+  const recordsByJob = new Map();
   const empty = Object.fromEntries(
-    TYPES.map(type => [RECORD_TYPES[type].shelf, []]),
+    TYPES.map(type => [RECORD_TYPES[type].collection, []]),
   );
-  const fileOf = jobId => files.get(jobId) ?? empty;
+  const fileOf = jobId => recordsByJob.get(jobId) ?? empty;
   const add = (type, record) => {
-    const [file, {shelf}] = [fileOf(record.jobId), RECORD_TYPES[type]];
-    files.set(record.jobId, {...file, [shelf]: [...file[shelf], record]});
+    const [jobRecords, {collection}] = [
+      fileOf(record.jobId),
+      RECORD_TYPES[type],
+    ];
+    recordsByJob.set(record.jobId, {
+      ...jobRecords,
+      [collection]: [...jobRecords[collection], record],
+    });
   };
   return {fileOf, add};
 };
@@ -166,7 +168,7 @@ const readRecord = ({type, id, fields}) => ({
 });
 
 const replayed = records => {
-  const files = openFiles();
+  const recordsByJob = openFiles();
   const upgraded = new Map();
   const history = records
     .filter(
@@ -182,7 +184,7 @@ const replayed = records => {
     if (frozen && isOldDocument(frozen)) {
       record.frozen = {
         ...frozen,
-        ...recordedFor(stored.type, files.fileOf(jobId), record, {
+        ...recordedFor(stored.type, recordsByJob.fileOf(jobId), record, {
           ...frozen,
           lines,
         }),
@@ -192,16 +194,19 @@ const replayed = records => {
         fields: {...stored.fields, frozen: record.frozen},
       });
     }
-    files.add(stored.type, record);
+    recordsByJob.add(stored.type, record);
   }
-  return {files, records: records.map(each => upgraded.get(each) ?? each)};
+  return {
+    recordsByJob,
+    records: records.map(each => upgraded.get(each) ?? each),
+  };
 };
 
 export const withWhatIsBilled = records => replayed(records).records;
 
 /** A device's queue, with the same recorded on each document that is waiting to go. */
 export const queueWithWhatIsBilled = (records, queue) => {
-  const {files} = replayed(records);
+  const {recordsByJob} = replayed(records);
   const known = new Map(
     records
       .filter(({type}) => TYPES.includes(type))
@@ -225,19 +230,25 @@ export const queueWithWhatIsBilled = (records, queue) => {
     known.set(`${type} ${id}`, record);
     if (!document) {
       if (fields && !before && !RECORD_TYPES[type].isDraft) {
-        files.add(type, record);
+        recordsByJob.add(type, record);
       }
       return entry;
     }
-    const file = files.fileOf(record.jobId);
+    const jobRecords = recordsByJob.fileOf(record.jobId);
     const recorded = isOldDocument(document) && {
-      ...recordedFor(type, file, record, document),
+      ...recordedFor(type, jobRecords, record, document),
       ...(type === 'quote' &&
-        !answered.has(id) && {addsTo: quotesAddedToBy(file, record)}),
+        !answered.has(id) && {addsTo: quotesAddedToBy(jobRecords, record)}),
     };
     const frozen = {...document, ...recorded};
     if (!record.frozen) {
-      files.add(type, {...record, ...frozen, number, sentOrder: order, frozen});
+      recordsByJob.add(type, {
+        ...record,
+        ...frozen,
+        number,
+        sentOrder: order,
+        frozen,
+      });
     }
     return {...entry, body: {...entry.body, document: frozen}};
   });

@@ -2,17 +2,21 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 
-import * as core from '../../index.js';
+import {jobAccountOf} from '../../billing/index.js';
+import {oneLine, openBilledJob} from '../../billing/testing/billedJob.js';
 import {
-  oneLine,
-  openBilledJob,
-} from '../../workflow/invoices/testing/billedJob.js';
-import {asOld} from './testing/oldDocuments.js';
+  EMPTY_RECORD_INDEX,
+  RECORD_TYPES,
+  recordsIn,
+  sentDocumentOf,
+  withRecords,
+} from '../../records/index.js';
 import {queueWithWhatIsBilled, withWhatIsBilled} from './billing.js';
+import {asOld} from './testing/oldDocuments.js';
 
 const storedBy = job =>
-  Object.keys(core.RECORD_TYPES).flatMap(type =>
-    core.recordsIn(job.ledger.books, type).map(({id, ...fields}) => ({
+  Object.keys(RECORD_TYPES).flatMap(type =>
+    recordsIn(job.ledger.recordIndex, type).map(({id, ...fields}) => ({
       type,
       id,
       fields: {...fields, ...(fields.frozen && {frozen: asOld(fields.frozen)})},
@@ -22,17 +26,17 @@ const storedBy = job =>
 const upgrade = job => {
   const records = withWhatIsBilled(storedBy(job));
   assert.deepEqual(withWhatIsBilled(records), records);
-  job.ledger.books = core.withRecords(core.EMPTY_BOOKS, records);
+  job.ledger.recordIndex = withRecords(EMPTY_RECORD_INDEX, records);
   return records;
 };
-const priceOf = job => core.jobAccountOf(job.file()).price.total;
+const priceOf = job => jobAccountOf(job.jobRecords()).price.total;
 const open = () =>
   openBilledJob({business: {vatRate: 0}, quote: {lines: oneLine(1000)}});
 
 test('an invoice above its quote keeps the job at its price, and a credited omission is not taken off again', () => {
   const job = open();
   const final = job.final({lines: oneLine(1100)});
-  job.change(-80);
+  job.variation(-80);
   job.credit(final, 80, {lowersPrice: false});
   upgrade(job);
   assert.deepEqual([priceOf(job), job.outstanding(final)], [1020, 1020]);
@@ -60,7 +64,7 @@ test('a quote that was replaced stays replaced, and a deposit stays as it was pr
   upgrade(job);
   assert.equal(priceOf(job), 297);
   assert.deepEqual(job.printable(second, 'quote').statements, [
-    'A deposit of 25 % (£74.26) is invoiced when you accept.',
+    'The agreed deposit is 25 % (£74.26).',
   ]);
   assert.equal(job.early().total, 74.26);
 });
@@ -79,16 +83,16 @@ test('a queued send records what it bills, after the work queued before it', () 
         type,
         recordId: sent.id,
         number: sent.number,
-        document: asOld(core.sentDocumentOf(sent)),
+        document: asOld(sentDocumentOf(sent)),
       },
     });
-    return core.sentDocumentOf(sent);
+    return sentDocumentOf(sent);
   };
   const final = queueSend('invoice', job.final({lines: oneLine(1100)}));
-  queueChange('variation', job.change(-80));
+  queueChange('variation', job.variation(-80));
   const note = queueSend(
     'invoice',
-    job.credit(job.file().invoices[0], 80, {lowersPrice: false}),
+    job.credit(job.jobRecords().invoices[0], 80, {lowersPrice: false}),
   );
   const quote = queueSend('quote', job.sendQuote({lines: oneLine(150)}));
 

@@ -44,7 +44,7 @@ const openJobs = records => {
       ...fields,
       id,
     };
-    groupOf(home).set(id, rules?.settle?.(record, before) ?? record);
+    groupOf(home).set(id, rules?.normalise?.(record, before) ?? record);
     products = fields.jobId || before?.jobId ? products : null;
   };
   records.forEach(({type, id, fields, removed}) =>

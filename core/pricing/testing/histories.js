@@ -1,7 +1,26 @@
 // Seeded histories of one tiler's work on one job, and all that the quote then says.
-// `job` is an `openPricedJob`, and `core` the release's exports, so any release can play them.
+// `job` is an `openPricedJob`, and `rules` are as `TODAYS_RULES`, so any release can play them.
 import {createHash} from 'node:crypto';
+import {documentHtml, printableFor} from '../../documents/index.js';
+import {jobRecordsIn} from '../../records/index.js';
+import {sendWarnings} from '../../sending/index.js';
+import {isTopUp} from '../minimumCharges.js';
+import {productLine, zoneLine} from '../newLines.js';
+import {movedLine, movedRoom} from '../rooms.js';
 import {WORKED_PRICES} from './workedPrices.js';
+
+/** What a history asks of a release. */
+export const TODAYS_RULES = {
+  documentHtml,
+  isTopUp,
+  jobRecordsIn,
+  movedLine,
+  movedRoom,
+  printableFor,
+  productLine,
+  sendWarnings,
+  zoneLine,
+};
 
 export const HISTORY_PRICES = [
   ...WORKED_PRICES.bathroom,
@@ -16,7 +35,7 @@ export const HISTORY_PRICES = [
 
 const ROOMS = ['Hall', 'Kitchen', 'Porch'];
 
-const diceFrom = seed => {
+const randomFrom = seed => {
   let count = 0;
   const roll = sides =>
     createHash('md5').update(`${seed} ${count++}`).digest().readUInt32BE() %
@@ -24,7 +43,7 @@ const diceFrom = seed => {
   return {roll, pick: (...options) => options[roll(options.length)]};
 };
 
-const stepsOn = (job, core, {roll, pick}) => {
+const stepsOn = (job, rules, {roll, pick}) => {
   const {ledger} = job;
   const areas = ROOMS.map(name => job.measure(name, 1 + roll(40) / 10, 2));
   const onArea = act => () => {
@@ -32,7 +51,7 @@ const stepsOn = (job, core, {roll, pick}) => {
     return job.zone(areaId) && act(areaId);
   };
   const onLine = act => () => {
-    const entries = job.entries().filter(({line}) => !core.isTopUp(line));
+    const entries = job.entries().filter(({line}) => !rules.isTopUp(line));
     const entry = entries[roll(1000) % entries.length];
     return entry && act(entry, entry.line);
   };
@@ -71,10 +90,10 @@ const stepsOn = (job, core, {roll, pick}) => {
     ),
     takeOff: onArea(id => job.isOn(id) && perhapsUndone(job.takeOff(id))),
     addByArea: onArea(id =>
-      job.add(core.zoneLine(job.product('Wall tiling'), job.zone(id))),
+      job.add(rules.zoneLine(job.product('Wall tiling'), job.zone(id))),
     ),
     addSaved: () =>
-      job.add(core.productLine(job.product('Silicone'), 1 + roll(3))),
+      job.add(rules.productLine(job.product('Silicone'), 1 + roll(3))),
     addText: () =>
       job.add({
         description: 'Skip',
@@ -106,18 +125,18 @@ const stepsOn = (job, core, {roll, pick}) => {
     remove: onLine((entry, {id}) => perhapsUndone(job.remove(id))),
     duplicate: onLine((entry, line) => job.duplicate(line)),
     moveLine: onLine((entry, line) =>
-      job.move(core.movedLine(job.lines(), line, pick(-1, 1))),
+      job.move(rules.movedLine(job.lines(), line, pick(-1, 1))),
     ),
     moveRoom: onLine((entry, {room}) =>
-      job.move(core.movedRoom(job.lines(), room, pick(-1, 1))),
+      job.move(rules.movedRoom(job.lines(), room, pick(-1, 1))),
     ),
     waive: () => {
-      const topUp = job.lines().find(core.isTopUp);
+      const topUp = job.lines().find(rules.isTopUp);
       return topUp && perhapsUndone(job.waive(topUp));
     },
     acceptRemeasure: () =>
       job.quote().opening.length === 0 && job.acceptRemeasure(),
-    settleAdrift: () =>
+    resolveAdrift: () =>
       adrift().length > 0 &&
       (roll(2)
         ? job.keepAdrift()
@@ -135,12 +154,12 @@ const stepsOn = (job, core, {roll, pick}) => {
 };
 
 /** Plays a history, and calls `afterStep(name)` as it goes. */
-export const playHistory = (job, core, seed, afterStep = () => {}) => {
-  const dice = diceFrom(seed);
-  const steps = stepsOn(job, core, dice);
+export const playHistory = (job, rules, seed, afterStep = () => {}) => {
+  const random = randomFrom(seed);
+  const steps = stepsOn(job, rules, random);
   const names = [...Object.keys(steps), ...Array(7).fill('price')];
-  const later = Array.from({length: 2 + dice.roll(10)}, () =>
-    dice.pick(...names),
+  const later = Array.from({length: 2 + random.roll(10)}, () =>
+    random.pick(...names),
   );
   for (const name of ['price', ...later]) {
     steps[name]();
@@ -149,10 +168,10 @@ export const playHistory = (job, core, seed, afterStep = () => {}) => {
 };
 
 /** The latest quote's lines, totals, questions at sending and page, with no ids. */
-export const readingOf = ({ledger, file}, core) => {
-  const {books, today} = ledger;
-  const quote = file().quotes.at(-1);
-  const printable = core.printableFor(books, 'quote', quote.id, today);
+export const readingOf = ({ledger, jobRecords}, rules) => {
+  const {recordIndex, today} = ledger;
+  const quote = jobRecords().quotes.at(-1);
+  const printable = rules.printableFor(recordIndex, 'quote', quote.id, today);
   const {lines, subtotal, vat, total} = printable.document;
   return {
     lines: lines.map(line =>
@@ -173,8 +192,12 @@ export const readingOf = ({ledger, file}, core) => {
       ].join('|'),
     ),
     totals: [subtotal, vat, total],
-    asked: quote.number ? [] : core.sendQueries(books, 'quote', quote, today),
-    html: core.documentHtml(printable, {}).replace(/<style[^]*?<\/style>/g, ''),
+    asked: quote.number
+      ? []
+      : rules.sendWarnings(recordIndex, 'quote', quote, today),
+    html: rules
+      .documentHtml(printable, {})
+      .replace(/<style[^]*?<\/style>/g, ''),
   };
 };
 

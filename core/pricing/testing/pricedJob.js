@@ -1,39 +1,41 @@
 // A job with a price list, worked on as the screens do.
 import assert from 'node:assert/strict';
+import {rectanglePoints} from '../../geometry/index.js';
+import {formatCount} from '../../money/index.js';
 import {
-  addedLine,
-  basisIn,
-  duplicatedLine,
-  editedLine,
-  entriesOf,
-  formatCount,
-  isZoneOn,
-  keptLines,
-  priceZone,
-  productsIn,
   quoteEdits,
   quoteToPriceIn,
-  rectanglePoints,
+  shoppingListOf,
+} from '../../quotes/index.js';
+import {openLedger} from '../../testing/ledger.js';
+import {entriesOf} from '../draftLines.js';
+import {
+  addedLine,
+  duplicatedLine,
+  editedLine,
+  keptLines,
   remeasureSeen,
   removedLines,
-  shoppingListOf,
   waivedMinimum,
-  zoneAt,
-  zoneTakenOff,
-} from '../../index.js';
-import {openLedger} from '../../testing/ledger.js';
+} from '../editing.js';
+import {zoneAt} from '../jobZones.js';
+import {basisIn, productsIn} from '../priceList.js';
+import {isZoneOn, priceZone, zoneTakenOff} from '../priceZone.js';
 import {WORKED_PRICES} from './workedPrices.js';
 
 export const openPricedJob = (prices = WORKED_PRICES.bathroom) => {
   const ledger = openLedger();
   const jobId = ledger.addJob();
   prices.forEach(([type, fields]) => ledger.add(type, fields));
-  const file = () => ledger.file(jobId);
-  const basis = () => basisIn(ledger.books, jobId);
-  const quote = () => quoteToPriceIn(ledger.books, {jobId}, ledger.newId());
+  const jobRecords = () => ledger.jobRecords(jobId);
+  const basis = () => basisIn(ledger.recordIndex, jobId);
+  const quote = () =>
+    quoteToPriceIn(ledger.recordIndex, {jobId}, ledger.newId());
   const entries = () => entriesOf(basis(), quote());
   const product = name =>
-    [...productsIn(ledger.books).values()].find(each => each.name === name);
+    [...productsIn(ledger.recordIndex).values()].find(
+      each => each.name === name,
+    );
   const apply = (changes = {}) => ledger.commit(quoteEdits(quote(), changes));
   const undoable = ({changes, undo}) => {
     apply(changes);
@@ -45,7 +47,7 @@ export const openPricedJob = (prices = WORKED_PRICES.bathroom) => {
   return {
     ledger,
     jobId,
-    file,
+    jobRecords,
     basis,
     quote,
     entries,
@@ -73,15 +75,15 @@ export const openPricedJob = (prices = WORKED_PRICES.bathroom) => {
         ),
       ),
     acceptRemeasure: () => apply(remeasureSeen(basis(), quote())),
-    queries: () => ledger.queriesOn('quote', quote()),
+    warnings: () => ledger.queriesOn('quote', quote()),
     lines: () => entries().map(({line}) => line),
-    shoppingList: () => shoppingListOf(file(), basis().products),
+    shoppingList: () => shoppingListOf(jobRecords(), basis().products),
     /** Each line as "Adhesive: 6 bags". */
     counts: () =>
       entries().map(
         ({line}) => `${line.description}: ${formatCount(line.qty, line.unit)}`,
       ),
-    zone: (areaId, zoneId = 'main') => zoneAt(file(), {areaId, zoneId}),
+    zone: (areaId, zoneId = 'main') => zoneAt(jobRecords(), {areaId, zoneId}),
     measure: (name, width, depth) =>
       ledger.add('area', {jobId, name, points: rectanglePoints(width, depth)}),
     remeasure: (areaId, width, depth) =>

@@ -3,9 +3,9 @@ import {jobRecordType} from '../jobRecordType.js';
 
 /** Something that happened to a sent quote or invoice, under `number`. */
 export const activity = jobRecordType({
-  shelf: 'activities',
-  isFact: true,
-  isWitnessed: ({kind}) => kind === 'opened',
+  collection: 'activities',
+  isEvent: true,
+  isServerSigned: ({kind}) => kind === 'opened',
   ignored: ['seal'],
   fields: {
     documentId: idField,

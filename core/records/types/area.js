@@ -21,7 +21,7 @@ const isRedrawnByPoints = (record, before) =>
 
 // The points follow the sketch, so the two cannot disagree. New points with no
 // new sketch replace it.
-const settle = (record, before) => {
+const normalise = (record, before) => {
   if (!record.sketch) {
     return record;
   }
@@ -39,7 +39,7 @@ const problem = record => {
 };
 
 export const area = jobRecordType({
-  shelf: 'areas',
+  collection: 'areas',
   ignored: ['areaM2'],
   together: {sketch: ['surface', 'points', 'cutouts', 'sketch']},
   fields: {
@@ -50,6 +50,6 @@ export const area = jobRecordType({
     cutouts: withDefault(z.array(outline).max(cutouts, TOO_MANY_CUTOUTS), []),
     sketch: optional(sketchSchema),
   },
-  settle,
+  normalise,
   problem,
 });

@@ -80,7 +80,7 @@ export const business = recordType({
     nextCreditNo: counterField,
   },
   // A counter can be set, but never back over a number that has gone out.
-  settle: record => {
+  normalise: record => {
     const raised = Object.entries(record.highestIssued ?? {}).map(
       ([series, highest]) => [
         COUNTERS[series],

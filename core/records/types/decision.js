@@ -23,9 +23,9 @@ const signatureField = z
 
 /** The answer to a sent quote. A later one corrects an earlier one. */
 export const decision = jobRecordType({
-  shelf: 'decisions',
-  isFact: true,
-  isWitnessed: ({via}) => via === 'link',
+  collection: 'decisions',
+  isEvent: true,
+  isServerSigned: ({via}) => via === 'link',
   ignored: ['seal'],
   refs: {quoteId: 'quote'},
   fields: {

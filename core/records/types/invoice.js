@@ -26,7 +26,7 @@ const portionSchema = z.looseObject({
 
 /** An invoice or a credit note. A null choice follows the job, customer or business. */
 export const invoice = draftType('invoice', {
-  shelf: 'invoices',
+  collection: 'invoices',
   ignored: ['dueAt', 'paidAmount'],
   refs: {quoteId: 'quote', invoiceId: 'invoice'},
   fields: {

@@ -3,7 +3,7 @@ import {jobRecordType} from '../jobRecordType.js';
 
 /** A step that the tiler marks by hand; documents make the others. */
 export const move = jobRecordType({
-  shelf: 'moves',
-  isFact: true,
+  collection: 'moves',
+  isEvent: true,
   fields: {to: choiceField(['in_progress', 'complete', 'lost'])},
 });

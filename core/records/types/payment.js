@@ -28,8 +28,8 @@ export const moneyField = priceField
 
 /** Money that came in or, with `isRefund`, went back. */
 export const payment = jobRecordType({
-  shelf: 'payments',
-  isFact: true,
+  collection: 'payments',
+  isEvent: true,
   refs: {invoiceId: 'invoice'},
   fields: {
     invoiceId: idField,
@@ -48,10 +48,10 @@ export const payment = jobRecordType({
   },
 });
 
-/** The tiler's word that a payment which looks like a double is not one. */
+/** The tiler's word that a payment which looks like a duplicate is not one. */
 export const paymentCheck = jobRecordType({
-  shelf: 'paymentChecks',
-  isFact: true,
+  collection: 'paymentChecks',
+  isEvent: true,
   refs: {paymentId: 'payment'},
   fields: {paymentId: idField},
 });

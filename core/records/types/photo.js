@@ -17,7 +17,7 @@ export const sitePhotosOf = ({photos}) =>
 export const photo = jobRecordType({
   // Its file goes with it, so an edit that raced with the removal has nothing to bring back.
   staysRemoved: true,
-  shelf: 'photos',
+  collection: 'photos',
   ignored: ['uploadState'],
   fields: {
     storageKey: optional(idField),
@@ -27,5 +27,8 @@ export const photo = jobRecordType({
     ),
     takenAt: optional(instantField),
   },
-  settle: record => ({...record, storageKey: record.storageKey ?? record.id}),
+  normalise: record => ({
+    ...record,
+    storageKey: record.storageKey ?? record.id,
+  }),
 });

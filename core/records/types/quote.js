@@ -12,7 +12,7 @@ import {
 } from '../fields.js';
 
 export const quote = draftType('quote', {
-  shelf: 'quotes',
+  collection: 'quotes',
   texts: ['scope', 'exclusions'],
   ignored: ['validUntil'],
   lists: {choices: zoneChoicesSchema, parts: partSchema},

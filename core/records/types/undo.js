@@ -1,9 +1,9 @@
 import {idField} from '../fields.js';
 import {jobRecordType} from '../jobRecordType.js';
 
-/** Takes back one fact of the same job, which stays on record. */
+/** Takes back one event of the same job, which stays on record. */
 export const undo = jobRecordType({
-  shelf: 'undos',
-  isFact: true,
+  collection: 'undos',
+  isEvent: true,
   fields: {factId: idField},
 });

@@ -30,8 +30,8 @@ const asAgreedSchema = z.object({
 
 /** An extra or an omission agreed after the quote. `price` is before VAT. */
 export const variation = jobRecordType({
-  shelf: 'variations',
-  isFact: true,
+  collection: 'variations',
+  isEvent: true,
   fields: {
     description: requiredText('Say what the change is.', 500),
     price: moneyField,
@@ -44,7 +44,7 @@ export const variation = jobRecordType({
     ),
     agreedOn: dayField,
     agreedBy: requiredText('Say who agreed to it.'),
-    // The rest of what its paper says, as things stood when it was recorded.
+    // The rest of what its document says, as things stood when it was recorded.
     asAgreed: optional(asAgreedSchema),
   },
 });

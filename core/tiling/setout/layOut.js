@@ -1,10 +1,10 @@
 // Lays a tiling on a face and counts what it takes.
 import {netRegionOf, regionAreaOf, total} from '../../geometry/clipping.js';
 import {ringLengthOf} from '../../geometry/polygons.js';
-import {remember} from '../../geometry/remember.js';
+import {memoizeByRef} from '../../utils/memoizeByRef.js';
 import {findTiles, tileAlong} from './courses.js';
 import {cutTile, inwardEdges, isBrushed} from './cuts.js';
-import {GRAZE_M, cornersOf, patternOn} from './pattern.js';
+import {cornersOf, GRAZE_M, patternOn} from './pattern.js';
 import {tilesForCuts} from './sharing.js';
 import {hasSetOut} from './tiling.js';
 
@@ -19,7 +19,7 @@ export const sliverLimitMm = ({tileWidthMm, tileHeightMm}) =>
 export const totalBy = (items, valueOf) => total(items.map(valueOf));
 
 // Records never change in place, so a face is clipped once however many set-outs are tried on it.
-export const tiledRegionOf = remember(face =>
+export const tiledRegionOf = memoizeByRef(face =>
   face.points.length < 3 ? [] : netRegionOf(face),
 );
 

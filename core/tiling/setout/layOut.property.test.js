@@ -7,17 +7,12 @@ import {
   regionWithin,
 } from '../../geometry/clipping.js';
 import {ringLengthOf} from '../../geometry/polygons.js';
-import {
-  SET_OUT_STARTS,
-  TILE_PATTERNS,
-  avoidSlivers,
-  checkSpare,
-  countTiles,
-  layOutTiles,
-} from './index.js';
-import {totalBy} from './layOut.js';
+import {avoidSlivers} from './avoidSlivers.js';
+import {countTiles, layOutTiles, totalBy} from './layOut.js';
 import {cornersOf, patternOn} from './pattern.js';
+import {checkSpare} from './spare.js';
 import {box, metres} from './testing/faces.js';
+import {SET_OUT_STARTS, TILE_PATTERNS} from './tiling.js';
 
 const between = (min, max) => fc.integer({min, max});
 const choice = choices => fc.constantFrom(...choices.map(each => each.value));

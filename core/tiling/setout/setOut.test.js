@@ -1,17 +1,11 @@
 import assert from 'node:assert/strict';
 import {describe, test} from 'node:test';
-import {
-  avoidSlivers,
-  checkSpare,
-  countTiles,
-  drawSetOut,
-  jointsOf,
-  layOutTiles,
-  moveSetOut,
-  restartSetOut,
-  tilingSchema,
-} from './index.js';
+import {avoidSlivers} from './avoidSlivers.js';
+import {drawSetOut, jointsOf} from './drawing.js';
+import {countTiles, layOutTiles} from './layOut.js';
+import {checkSpare} from './spare.js';
 import {box, kitchen, metres, plainFace, tiles} from './testing/faces.js';
+import {moveSetOut, restartSetOut, tilingSchema} from './tiling.js';
 
 const porcelain = tiles(600, 600, 3);
 

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import {areaM2Of} from '../../../core/index.js';
+import {areaM2Of} from '../../../core/geometry/index.js';
 import {saveArea, walkLengths} from '../../steps/sketch.js';
 import {addHallJob, openHallJob} from '../hallJob.js';
 

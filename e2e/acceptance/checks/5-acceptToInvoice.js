@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import {daysBetween, formatLongDay} from '../../../core/index.js';
+import {daysBetween, formatLongDay} from '../../../core/calendar/index.js';
 import {addHallJob, openHallJob, TILES} from '../hallJob.js';
 
 const LABOUR = {

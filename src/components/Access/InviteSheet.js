@@ -4,13 +4,13 @@ import {
   ActionButton,
   Fields,
   Sheet,
+  ThemedText,
   useFields,
-  Words,
 } from '~components/Common';
 import {inviteFields} from '~config/accessFields';
-import {useAccount} from '~hooks/useAccount';
-import {useBusiness} from '~hooks/useBooks';
-import {showRefusal} from '~hooks/useServer';
+import {useAccount} from '~hooks/account/useAccount';
+import {showRefusal} from '~hooks/account/useServer';
+import {useBusiness} from '~hooks/records/useRecordIndex';
 import {shareText} from '~utils/shareText';
 
 const InviteCode = ({invite: {code, email, mailed}, onClose}) => {
@@ -27,13 +27,13 @@ const InviteCode = ({invite: {code, email, mailed}, onClose}) => {
           onPress={() => shareText(message)}
         />
       }>
-      <Words variant="figure" align="center" selectable>
+      <ThemedText variant="figure" align="center" selectable>
         {code}
-      </Words>
-      <Words tone="muted">
+      </ThemedText>
+      <ThemedText tone="muted">
         {mailed ? `We have emailed it to ${email}.` : `Pass it on to ${email}.`}{' '}
         They sign up with that address, choose “I have an invite”, and enter it.
-      </Words>
+      </ThemedText>
     </Sheet>
   );
 };

@@ -6,13 +6,13 @@ import {
   Fields,
   Notice,
   Sheet,
+  ThemedText,
   useFields,
-  Words,
 } from '~components/Common';
 import {joinFields} from '~config/accessFields';
-import {useAccount} from '~hooks/useAccount';
-import {useBusiness} from '~hooks/useBooks';
-import {showRefusal} from '~hooks/useServer';
+import {useAccount} from '~hooks/account/useAccount';
+import {showRefusal} from '~hooks/account/useServer';
+import {useBusiness} from '~hooks/records/useRecordIndex';
 
 const JoinSheet = ({onClose}) => {
   const {account, joinTeam} = useAccount();
@@ -26,9 +26,9 @@ const JoinSheet = ({onClose}) => {
       title="Join a team"
       onClose={onClose}
       footer={<ActionButton label="Join" onPress={join} />}>
-      <Words tone="muted">
+      <ThemedText tone="muted">
         Enter the code that was made for {account?.email}.
-      </Words>
+      </ThemedText>
       {name ? (
         <Notice
           tone="warning"

@@ -5,12 +5,12 @@ import {
   Fields,
   Notice,
   Sheet,
+  ThemedText,
   useFields,
-  Words,
 } from '~components/Common';
 import {mailLinkFields, pasteLinkFields} from '~config/accessFields';
-import {useAccount} from '~hooks/useAccount';
-import {showRefusal, useServer} from '~hooks/useServer';
+import {useAccount} from '~hooks/account/useAccount';
+import {showRefusal, useServer} from '~hooks/account/useServer';
 
 export const MailLinkSheet = ({email, onClose}) => {
   const ask = useServer();
@@ -47,11 +47,11 @@ export const MailLinkSheet = ({email, onClose}) => {
           actions={[{label: 'Send another', onPress: () => setSentTo(null)}]}
         />
       ) : (
-        <Words tone="muted">
+        <ThemedText tone="muted">
           No password needed, so it is the way in if you have forgotten yours.
           Your first link asks for a new password, and signs your other devices
           out.
-        </Words>
+        </ThemedText>
       )}
       <Fields key={sentTo} form={sentTo ? pasting : asking} />
     </Sheet>

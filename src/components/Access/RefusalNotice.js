@@ -1,7 +1,7 @@
 // Shown on Home until every change that the server refused has been dismissed.
 import {useNavigation} from '@react-navigation/native';
 import {Notice} from '~components/Common';
-import {useRefusals} from '~hooks/useUnsynced';
+import {useRefusals} from '~hooks/sync/useUnsynced';
 import {countOf} from '~utils/countOf';
 
 export const RefusalNotice = () => {

@@ -1,8 +1,8 @@
 // The card with the owner's "Export everything" button.
 import Download from 'lucide-react-native/icons/download';
 import {useSelector} from 'react-redux';
-import {ActionButton, Card, Notice, Words} from '~components/Common';
-import {useExport} from '~hooks/useYourData';
+import {ActionButton, Card, Notice, ThemedText} from '~components/Common';
+import {useExport} from '~hooks/account/useYourData';
 import {countOf} from '~utils/countOf';
 
 const sizeInWords = kilobytes =>
@@ -15,10 +15,10 @@ export const ExportCard = ({kind}) => {
   );
   return (
     <Card>
-      <Words tone="muted">
+      <ThemedText tone="muted">
         One zip file with every record and photo, and your invoices and payments
         as spreadsheets for an accountant.
-      </Words>
+      </ThemedText>
       {waiting > 0 && (
         <Notice
           tone="warning"
@@ -33,10 +33,10 @@ export const ExportCard = ({kind}) => {
         onPress={exportAll}
       />
       {kilobytes > 0 && (
-        <Words
+        <ThemedText
           variant="small"
           tone="muted"
-          align="center">{`${sizeInWords(kilobytes)} downloaded so far`}</Words>
+          align="center">{`${sizeInWords(kilobytes)} downloaded so far`}</ThemedText>
       )}
     </Card>
   );

@@ -2,7 +2,7 @@
 import {Linking, Platform} from 'react-native';
 import {ActionButton, Fields, Sheet, useFields} from '~components/Common';
 import {serverFields} from '~config/accountFields';
-import {usePreferences} from '~hooks/usePreferences';
+import {usePreferences} from '~hooks/device/usePreferences';
 
 export const ServerSheet = ({onClose}) => {
   const {serverUrl, setPreference} = usePreferences();

@@ -2,7 +2,7 @@
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Svg, {Rect} from 'react-native-svg';
-import {usePalette, Words} from '~components/Common';
+import {ThemedText, usePalette} from '~components/Common';
 import {column, radius, space} from '~theme';
 
 const TILE = {width: 64, height: 30, joint: 4};
@@ -40,12 +40,16 @@ export const Welcome = ({width}) => {
         <Tiles />
       </View>
       <View style={[styles.words, {marginTop: top, maxWidth: width}]}>
-        <Words variant="display" tone="onHeader" role="heading" aria-level={1}>
+        <ThemedText
+          variant="display"
+          tone="onHeader"
+          role="heading"
+          aria-level={1}>
           Tiling Quotes
-        </Words>
-        <Words tone="onHeaderMuted">
+        </ThemedText>
+        <ThemedText tone="onHeaderMuted">
           From the tape measure to a paid invoice, with or without signal.
-        </Words>
+        </ThemedText>
       </View>
     </View>
   );

@@ -12,13 +12,15 @@ import {
   ListRow,
   MenuSheet,
   Row,
+  ThemedText,
   useIsLargeText,
-  Words,
 } from '~components/Common';
 import {lengthsText, PlanThumbnail} from '~components/Sketch';
-import {formatArea, isZonePriced, zonesOf} from '~core';
+import {zonesOf} from '~core/geometry';
 import {unmeasuredOf} from '~core/geometry/editor';
-import {useAreaActions} from '~hooks/useAreaActions';
+import {formatArea} from '~core/money';
+import {isZonePriced} from '~core/pricing';
+import {useAreaActions} from '~hooks/sketch/useAreaActions';
 import {space} from '~theme';
 
 const THUMBNAIL = 64;
@@ -36,16 +38,16 @@ const subtitleOf = (area, hasUnsavedWork) => {
 const ZoneLine = ({zone, lengths, label, isPriced, onPress}) => (
   <Row wrap spread style={styles.zone}>
     <View style={[styles.zoneName, useIsLargeText() && styles.alone]}>
-      <Words numberOfLines={2}>
+      <ThemedText numberOfLines={2}>
         {zone.count > 1 ? `${zone.name} × ${zone.count}` : zone.name}
-      </Words>
+      </ThemedText>
       {lengths ? (
-        <Words variant="small" tone="muted">
+        <ThemedText variant="small" tone="muted">
           {lengths}
-        </Words>
+        </ThemedText>
       ) : null}
     </View>
-    <Words variant="strong">{formatArea(zone.areaM2)}</Words>
+    <ThemedText variant="strong">{formatArea(zone.areaM2)}</ThemedText>
     <ActionButton
       kind={isPriced ? 'quiet' : 'second'}
       compact
@@ -57,7 +59,7 @@ const ZoneLine = ({zone, lengths, label, isPriced, onPress}) => (
   </Row>
 );
 
-export const AreaCard = ({area, file}) => {
+export const AreaCard = ({area, jobRecords}) => {
   const {hasUnsavedWork, open, price, duplicate, deleteArea} =
     useAreaActions(area);
   const [showsMenu, setShowsMenu] = useState(false);
@@ -86,7 +88,10 @@ export const AreaCard = ({area, file}) => {
             zone={zone}
             lengths={lengthsText([zone])}
             label={zones.length > 1 ? `${name}: ${zone.name}` : name}
-            isPriced={isZonePriced(file, {areaId: area.id, zoneId: zone.id})}
+            isPriced={isZonePriced(jobRecords, {
+              areaId: area.id,
+              zoneId: zone.id,
+            })}
             onPress={() => price(zone.id)}
           />
         ))}

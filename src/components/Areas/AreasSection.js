@@ -8,21 +8,21 @@ import {
   ListRow,
   Row,
   Section,
-  Words,
+  ThemedText,
 } from '~components/Common';
+import {useJobRecords} from '~hooks/records/useRecordIndex';
 import {useUnsavedSketch} from '~hooks/sketch/useUnsavedSketch';
-import {useJobFile} from '~hooks/useBooks';
 import {AreaCard} from './AreaCard';
 
 export const AreasSection = ({jobId}) => {
   const {navigate} = useNavigation();
-  const file = useJobFile(jobId);
+  const jobRecords = useJobRecords(jobId);
   const [unfinished] = useUnsavedSketch(jobId);
   const sketch = () => navigate('AreaSketch', {jobId});
   return (
     <Section title="Areas">
-      {file.areas.map(area => (
-        <AreaCard key={area.id} area={area} file={file} />
+      {jobRecords.areas.map(area => (
+        <AreaCard key={area.id} area={area} jobRecords={jobRecords} />
       ))}
       {unfinished && (
         <Card rows>
@@ -35,10 +35,10 @@ export const AreasSection = ({jobId}) => {
           />
         </Card>
       )}
-      {!unfinished && file.areas.length === 0 && (
-        <Words variant="small" tone="muted">
+      {!unfinished && jobRecords.areas.length === 0 && (
+        <ThemedText variant="small" tone="muted">
           Nothing measured yet. Sketch the room, or type a plain rectangle.
-        </Words>
+        </ThemedText>
       )}
       <Row gap="sm" wrap>
         {!unfinished && (

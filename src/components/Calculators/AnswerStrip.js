@@ -1,17 +1,20 @@
 // A calculator's answer and its working, pinned where the keyboard does not hide them.
 import {StyleSheet, View} from 'react-native';
-import {Row, Words} from '~components/Common';
-import {answerUnitOf, formatCount, formatMoney} from '~core';
+import {Row, ThemedText} from '~components/Common';
+import {formatCount, formatMoney} from '~core/money';
+import {answerUnitOf} from '~core/tiling';
 
 const Counts = ({spec, figures, answer, product}) => {
   const unit = answerUnitOf(spec, figures, product);
   const amount = spec.amountOf(answer, figures);
   return unit === 'each' ? (
-    <Words variant="title">{amount}</Words>
+    <ThemedText variant="title">{amount}</ThemedText>
   ) : (
     <Row wrap gap="sm" style={styles.counts}>
-      <Words variant="title">{formatCount(spec.qtyOf(answer), unit)}</Words>
-      <Words tone="muted">{amount}</Words>
+      <ThemedText variant="title">
+        {formatCount(spec.qtyOf(answer), unit)}
+      </ThemedText>
+      <ThemedText tone="muted">{amount}</ThemedText>
     </Row>
   );
 };
@@ -23,17 +26,17 @@ export const AnswerStrip = ({spec, figures, answer, product, currency}) => (
         <Row wrap spread gap="xs">
           <Counts {...{spec, figures, answer, product}} />
           {answer.cost > 0 && (
-            <Words variant="heading">
+            <ThemedText variant="heading">
               {formatMoney(answer.cost, currency)}
-            </Words>
+            </ThemedText>
           )}
         </Row>
-        <Words variant="small" tone="muted">
+        <ThemedText variant="small" tone="muted">
           {spec.working(figures, answer)}
-        </Words>
+        </ThemedText>
       </>
     ) : (
-      <Words tone="muted">Fill in the figures for the answer.</Words>
+      <ThemedText tone="muted">Fill in the figures for the answer.</ThemedText>
     )}
   </View>
 );

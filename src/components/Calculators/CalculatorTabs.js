@@ -1,15 +1,15 @@
 // The six calculators, three abreast.
 import {StyleSheet} from 'react-native';
 import {
-  Glyph,
   Row,
   Tappable,
+  ThemedIcon,
+  ThemedText,
   useIsLargeText,
   usePalette,
-  Words,
 } from '~components/Common';
 import {KIND_ICONS} from '~config/kindIcons';
-import {CALCULATORS} from '~core';
+import {CALCULATORS} from '~core/tiling';
 import {paintOf, radius, sizes, space} from '~theme';
 
 export const CalculatorTabs = ({value, onChange}) => {
@@ -32,14 +32,14 @@ export const CalculatorTabs = ({value, onChange}) => {
               aria-checked={isCurrent}
               onPress={() => onChange(calculator)}
               style={[styles.tab, isLarge && styles.large, colours]}>
-              <Glyph
+              <ThemedIcon
                 icon={KIND_ICONS[kind]}
                 tone={tone}
                 size={sizes.smallIcon}
               />
-              <Words variant="label" tone={tone}>
+              <ThemedText variant="label" tone={tone}>
                 {name}
-              </Words>
+              </ThemedText>
             </Tappable>
           );
         },

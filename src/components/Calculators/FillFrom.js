@@ -6,7 +6,7 @@ import {zoneOption} from '~config/lineFields';
 import {JobSheet} from './JobSheet';
 
 export const FillFrom = ({sum, mayChangeJob}) => {
-  const {spec, file, zones} = sum;
+  const {spec, jobRecords, zones} = sum;
   const [isAsking, setAsking] = useState(false);
   const fillsItIn = ({kind, unit}) =>
     spec.kind ? kind === spec.kind : kind === 'labour' && unit === 'm2';
@@ -19,7 +19,7 @@ export const FillFrom = ({sum, mayChangeJob}) => {
             grow
             label="Job"
             placeholder="None"
-            text={file?.job.title}
+            text={jobRecords?.job.title}
             onPress={() => setAsking(true)}
           />
         )}
@@ -45,7 +45,7 @@ export const FillFrom = ({sum, mayChangeJob}) => {
       )}
       {isAsking && (
         <JobSheet
-          value={file?.job.id}
+          value={jobRecords?.job.id}
           onChange={sum.setJobId}
           onClose={() => setAsking(false)}
         />

@@ -2,19 +2,20 @@
 import {useNavigation} from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import {ChoiceSheet} from '~components/Common';
-import {isOngoing, jobFileIn, recordIn, recordsIn} from '~core';
-import {useBooks} from '~hooks/useBooks';
+import {isOngoing} from '~core/jobs';
+import {jobRecordsIn, recordIn, recordsIn} from '~core/records';
+import {useRecordIndex} from '~hooks/records/useRecordIndex';
 
 export const JobSheet = sheet => {
   const navigation = useNavigation();
-  const books = useBooks();
-  const options = recordsIn(books, 'job')
-    .filter(job => isOngoing(jobFileIn(books, job.id)))
+  const recordIndex = useRecordIndex();
+  const options = recordsIn(recordIndex, 'job')
+    .filter(job => isOngoing(jobRecordsIn(recordIndex, job.id)))
     .reverse()
     .map(job => ({
       value: job.id,
       label: job.title,
-      subtitle: recordIn(books, 'customer', job.customerId)?.name,
+      subtitle: recordIn(recordIndex, 'customer', job.customerId)?.name,
     }));
   return (
     <ChoiceSheet

@@ -6,7 +6,7 @@ import {
   Notice,
   Row,
   Stack,
-  Words,
+  ThemedText,
 } from '~components/Common';
 import {PlanThumbnail} from '~components/Sketch';
 
@@ -17,10 +17,10 @@ const Value = ({caption, text, sketch, action, onPress}) => (
     <Row>
       {sketch && <PlanThumbnail area={sketch} width={THUMBNAIL} />}
       <Stack grow gap="xs">
-        <Words variant="small" tone="muted">
+        <ThemedText variant="small" tone="muted">
           {caption}
-        </Words>
-        <Words selectable>{text}</Words>
+        </ThemedText>
+        <ThemedText selectable>{text}</ThemedText>
       </Stack>
     </Row>
     {onPress && (
@@ -31,7 +31,7 @@ const Value = ({caption, text, sketch, action, onPress}) => (
 
 /** `onKeep` and `onTake` are left out for someone who may not change the record. */
 export const ClashCard = ({clash, wording, onKeep, onTake}) => {
-  const {subject, label, standing, other, sketches = []} = wording;
+  const {subject, label, current, other, sketches = []} = wording;
   if (clash.isRemoval) {
     return (
       <Notice
@@ -45,16 +45,16 @@ export const ClashCard = ({clash, wording, onKeep, onTake}) => {
   return (
     <Card>
       <Stack gap="xs">
-        <Words variant="strong" tone="warning">
+        <ThemedText variant="strong" tone="warning">
           {label}: changed on two phones
-        </Words>
-        <Words variant="small" tone="muted">
+        </ThemedText>
+        <ThemedText variant="small" tone="muted">
           {subject}
-        </Words>
+        </ThemedText>
       </Stack>
       <Value
         caption={clash.isJoined ? 'Now, with both phones’ lines' : 'Now'}
-        text={standing}
+        text={current}
         sketch={sketches[0]}
         action={clash.isJoined ? 'Keep both' : 'Keep this'}
         onPress={onKeep}

@@ -1,12 +1,12 @@
-import {describeClash} from '~core';
-import {useBooks} from '~hooks/useBooks';
-import {useClashPicking} from '~hooks/useClashPicking';
+import {describeClash} from '~core/clashes';
+import {useRecordIndex} from '~hooks/records/useRecordIndex';
+import {useClashPicking} from '~hooks/sync/useClashPicking';
 import {ClashCard} from './ClashCard';
 
 const OpenClash = ({open}) => (
   <ClashCard
     clash={open.clash}
-    wording={describeClash(useBooks(), open)}
+    wording={describeClash(useRecordIndex(), open)}
     {...useClashPicking(open)}
   />
 );

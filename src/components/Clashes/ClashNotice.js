@@ -1,15 +1,17 @@
 // Stands on Home for as long as anything that two phones changed waits to be checked.
 import {useNavigation} from '@react-navigation/native';
 import {Notice} from '~components/Common';
-import {clashesIn, mayPick} from '~core';
-import {useAccount} from '~hooks/useAccount';
-import {useBooks} from '~hooks/useBooks';
+import {clashesIn} from '~core/records';
+import {mayPick} from '~core/sending';
+import {useAccount} from '~hooks/account/useAccount';
+import {useRecordIndex} from '~hooks/records/useRecordIndex';
 import {countOf} from '~utils/countOf';
 
 export const ClashNotice = () => {
   const {role} = useAccount().account ?? {};
-  const count = useBooks(
-    books => clashesIn(books).filter(open => mayPick(role, open)).length,
+  const count = useRecordIndex(
+    recordIndex =>
+      clashesIn(recordIndex).filter(open => mayPick(role, open)).length,
   );
   const navigation = useNavigation();
   return count === 0 ? null : (

@@ -3,11 +3,11 @@ import {ActivityIndicator, StyleSheet} from 'react-native';
 import {usePalette} from '~context/PaletteContext';
 import {useIsLargeText} from '~context/TextScaleContext';
 import {paintOf, radius, sizes, space} from '~theme';
-import {Glyph} from './Glyph';
+import {ThemedIcon} from './ThemedIcon';
 import {Row} from './Layout';
 import {Tappable} from './Tappable';
 import {usePress} from './usePress';
-import {Words} from './Words';
+import {ThemedText} from './ThemedText';
 
 const KINDS = {
   main: {fill: 'accent', edge: 'accent', ink: 'onAccent'},
@@ -48,15 +48,15 @@ export const ActionButton = ({
       {isBusy ? (
         <ActivityIndicator aria-hidden color={palette[ink]} />
       ) : (
-        icon && <Glyph icon={icon} tone={ink} size={sizes.smallIcon} />
+        icon && <ThemedIcon icon={icon} tone={ink} size={sizes.smallIcon} />
       )}
-      <Words
+      <ThemedText
         variant={compact ? 'label' : 'strong'}
         tone={ink}
         align="center"
         style={styles.label}>
         {label}
-      </Words>
+      </ThemedText>
     </Tappable>
   );
 };

@@ -4,7 +4,7 @@ import {useEffect, useId} from 'react';
 import {useQuestion} from '~context/ConfirmContext';
 import {ActionButton} from './ActionButton';
 import {SheetPanel} from './SheetPanel';
-import {Words} from './Words';
+import {ThemedText} from './ThemedText';
 
 export const ConfirmHost = () => {
   const id = useId();
@@ -32,7 +32,7 @@ export const ConfirmHost = () => {
           />
         </>
       }>
-      {message ? <Words>{message}</Words> : null}
+      {message ? <ThemedText>{message}</ThemedText> : null}
     </SheetPanel>
   );
 };

@@ -4,9 +4,9 @@ import {StyleSheet} from 'react-native';
 import {useIsLargeText} from '~context/TextScaleContext';
 import {space} from '~theme';
 import {Card} from './Card';
-import {GlyphTile} from './Glyph';
+import {IconTile} from './ThemedIcon';
 import {Row} from './Layout';
-import {Words} from './Words';
+import {ThemedText} from './ThemedText';
 
 // At full size, half of a small phone's width fits "£1,234.56" and no more.
 const LONG_FIGURE = 9;
@@ -22,20 +22,20 @@ export const FigureCard = ({label, value, note, icon, tone, onPress}) => (
       [label, value, note].filter(part => part || part === 0).join(', ')
     }>
     <Row gap="xs" top style={styles.head}>
-      <Words variant="label" tone="muted" style={styles.label}>
+      <ThemedText variant="label" tone="muted" style={styles.label}>
         {label}
-      </Words>
-      {icon && <GlyphTile icon={icon} tone={tone} size={30} />}
+      </ThemedText>
+      {icon && <IconTile icon={icon} tone={tone} size={30} />}
     </Row>
-    <Words
+    <ThemedText
       variant={useContext(VariantContext)}
       tone={tone === 'error' ? tone : 'text'}>
       {value}
-    </Words>
+    </ThemedText>
     {note ? (
-      <Words variant="small" tone="muted">
+      <ThemedText variant="small" tone="muted">
         {note}
-      </Words>
+      </ThemedText>
     ) : null}
   </Card>
 );

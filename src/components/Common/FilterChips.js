@@ -5,7 +5,7 @@ import {usePalette} from '~context/PaletteContext';
 import {paintOf, radius, space} from '~theme';
 import {useIsWide} from './Columns';
 import {Tappable} from './Tappable';
-import {Words} from './Words';
+import {ThemedText} from './ThemedText';
 
 // When scrolling to the selected chip, leave this many points in view to its left.
 const PEEK = 120;
@@ -24,13 +24,13 @@ export const Chip = ({label, count, selected, ...rest}) => {
           fill[selected ? 'selected' : 'card'],
           edge[selected ? 'selected' : 'border'],
         ]}>
-        <Words variant="label" tone={ink} style={styles.label}>
+        <ThemedText variant="label" tone={ink} style={styles.label}>
           {label}
-        </Words>
+        </ThemedText>
         {count !== undefined && (
-          <Words variant="tiny" tone={selected ? ink : 'muted'}>
+          <ThemedText variant="tiny" tone={selected ? ink : 'muted'}>
             {count}
-          </Words>
+          </ThemedText>
         )}
       </View>
     </Tappable>

@@ -2,7 +2,7 @@
 import {StyleSheet} from 'react-native';
 import {usePalette} from '~context/PaletteContext';
 import {paintOf, radius} from '~theme';
-import {Glyph} from './Glyph';
+import {ThemedIcon} from './ThemedIcon';
 import {Tappable} from './Tappable';
 import {usePress} from './usePress';
 
@@ -23,7 +23,7 @@ export const IconButton = ({icon, kind = 'plain', onPress, style, ...rest}) => {
       onPress={press}
       style={[styles.button, paintOf(palette).fill[fill], style]}
       {...rest}>
-      <Glyph icon={icon} tone={ink} />
+      <ThemedIcon icon={icon} tone={ink} />
     </Tappable>
   );
 };

@@ -5,9 +5,9 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {StyleSheet, View} from 'react-native';
 import {useIsLargeText} from '~context/TextScaleContext';
 import {sizes, space} from '~theme';
-import {Glyph, GlyphTile} from './Glyph';
+import {IconTile, ThemedIcon} from './ThemedIcon';
 import {Tappable} from './Tappable';
-import {Words} from './Words';
+import {ThemedText} from './ThemedText';
 
 export const ListRow = ({
   title,
@@ -15,7 +15,7 @@ export const ListRow = ({
   subtitle,
   icon,
   tone,
-  leading = icon && <GlyphTile icon={icon} tone={tone} />,
+  leading = icon && <IconTile icon={icon} tone={tone} />,
   value,
   trailing,
   actions,
@@ -28,7 +28,7 @@ export const ListRow = ({
   const end =
     value || trailing ? (
       <View style={isLarge ? styles.under : styles.end}>
-        {value ? <Words variant="strong">{value}</Words> : null}
+        {value ? <ThemedText variant="strong">{value}</ThemedText> : null}
         {trailing}
       </View>
     ) : null;
@@ -39,19 +39,19 @@ export const ListRow = ({
       {...rest}>
       {!isLarge || !icon ? leading : null}
       <View style={styles.words}>
-        <Words variant="strong" numberOfLines={titleLines || undefined}>
+        <ThemedText variant="strong" numberOfLines={titleLines || undefined}>
           {title}
-        </Words>
+        </ThemedText>
         {subtitle ? (
-          <Words variant="small" tone="muted" numberOfLines={3}>
+          <ThemedText variant="small" tone="muted" numberOfLines={3}>
             {subtitle}
-          </Words>
+          </ThemedText>
         ) : null}
         {isLarge && end}
       </View>
       {!isLarge && end}
       {chevron && (
-        <Glyph icon={ChevronRight} tone="muted" size={sizes.smallIcon} />
+        <ThemedIcon icon={ChevronRight} tone="muted" size={sizes.smallIcon} />
       )}
     </Body>
   );

@@ -4,10 +4,10 @@ import {StyleSheet, View} from 'react-native';
 import {usePalette} from '~context/PaletteContext';
 import {radius, space, tintOf} from '~theme';
 import {ActionButton} from './ActionButton';
-import {Glyph} from './Glyph';
+import {ThemedIcon} from './ThemedIcon';
 import {Row, Stack} from './Layout';
 import {toneIcons} from './ToastHost';
-import {Words} from './Words';
+import {ThemedText} from './ThemedText';
 
 export const Notice = ({tone = 'info', icon, title, text, actions = []}) => {
   const buttons = actions.filter(Boolean);
@@ -16,14 +16,14 @@ export const Notice = ({tone = 'info', icon, title, text, actions = []}) => {
       role={tone === 'error' ? 'alert' : 'status'}
       style={[styles.notice, {backgroundColor: tintOf(usePalette(), tone)}]}>
       <Row top>
-        <Glyph icon={icon ?? toneIcons[tone]} tone={tone} />
+        <ThemedIcon icon={icon ?? toneIcons[tone]} tone={tone} />
         <Stack grow gap="xs">
           {title ? (
-            <Words variant="strong" tone={tone}>
+            <ThemedText variant="strong" tone={tone}>
               {title}
-            </Words>
+            </ThemedText>
           ) : null}
-          {text ? <Words variant="small">{text}</Words> : null}
+          {text ? <ThemedText variant="small">{text}</ThemedText> : null}
         </Stack>
       </Row>
       {buttons.length > 0 && (

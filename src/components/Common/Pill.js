@@ -4,13 +4,13 @@ import {StyleSheet, View} from 'react-native';
 import {statusLooks} from '~config/statuses';
 import {usePalette} from '~context/PaletteContext';
 import {paintOf, radius, space} from '~theme';
-import {Words} from './Words';
+import {ThemedText} from './ThemedText';
 
 export const Pill = ({label, tone = 'neutral'}) => (
   <View style={[styles.pill, paintOf(usePalette()).fill[`${tone}Tint`]]}>
-    <Words variant="tiny" tone={tone}>
+    <ThemedText variant="tiny" tone={tone}>
       {label}
-    </Words>
+    </ThemedText>
   </View>
 );
 

@@ -6,11 +6,11 @@ import {useFooterReport} from '~context/FooterContext';
 import {usePalette} from '~context/PaletteContext';
 import {PinnedText} from '~context/TextScaleContext';
 import {column, paintOf, sizes, space} from '~theme';
-import {useFootRoom} from './useFootRoom';
+import {useBottomInset} from './useBottomInset';
 
 export const PinnedFooter = ({isWide, children}) => {
   const {fill, edge} = paintOf(usePalette());
-  const paddingBottom = useFootRoom() + space.md;
+  const paddingBottom = useBottomInset() + space.md;
   const report = useFooterReport();
   const [height, setHeight] = useState(0);
   useFocusEffect(

@@ -7,7 +7,7 @@ import {useCallback, useEffect, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {space} from '~theme';
 import {Card} from './Card';
-import {useFootRoom} from './useFootRoom';
+import {useBottomInset} from './useBottomInset';
 
 const idOf = item => item.id;
 // By default the list keeps the visible rows in place, which would hide a row added at the top.
@@ -24,7 +24,7 @@ export const RecordList = ({
   underChips,
   ...rest
 }) => {
-  const paddingBottom = useFootRoom() + space.lg;
+  const paddingBottom = useBottomInset() + space.lg;
   const paddingTop = underChips ? 0 : space.lg;
   const list = useRef(null);
   useEffect(() => {

@@ -14,7 +14,7 @@ import {useIsWide} from './Columns';
 import {PinnedFooter} from './PinnedFooter';
 import {ScrollArea} from './ScrollArea';
 import {TitleBar, titleVariantOf} from './TitleBar';
-import {useFootRoom, useIsTabScreen} from './useFootRoom';
+import {useBottomInset, useIsTabScreen} from './useBottomInset';
 import {useHeadingFit} from './useHeadingFit';
 
 export const ScreenFrame = ({
@@ -35,7 +35,7 @@ export const ScreenFrame = ({
   const {fill} = paintOf(usePalette());
   const navigation = useNavigation();
   const {top} = useSafeAreaInsets();
-  const footRoom = useFootRoom();
+  const footRoom = useBottomInset();
   const isCramped = useIsCramped();
   const canGoBack = !useIsTabScreen() && navigation.canGoBack();
   const goBack = onBack ?? (canGoBack ? () => navigation.goBack() : null);

@@ -5,8 +5,8 @@ import {StyleSheet, TextInput, View} from 'react-native';
 import {usePalette} from '~context/PaletteContext';
 import {useIsLargeText} from '~context/TextScaleContext';
 import {followingTextSize} from '~native/textSize';
-import {lettering, paintOf, radius, sizes, space} from '~theme';
-import {Glyph} from './Glyph';
+import {paintOf, radius, sizes, space, textStyles} from '~theme';
+import {ThemedIcon} from './ThemedIcon';
 import {IconButton} from './IconButton';
 
 export const SearchBox = ({label, placeholder = label, value, onChange}) => {
@@ -15,7 +15,7 @@ export const SearchBox = ({label, placeholder = label, value, onChange}) => {
   const isLarge = useIsLargeText();
   return (
     <View style={[styles.box, fill.card, edge.outline]}>
-      <Glyph icon={Search} tone="muted" size={sizes.smallIcon} />
+      <ThemedIcon icon={Search} tone="muted" size={sizes.smallIcon} />
       <TextInput
         role="searchbox"
         aria-label={label}
@@ -48,8 +48,8 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   input: {
-    ...lettering.input,
-    ...followingTextSize(lettering.input),
+    ...textStyles.input,
+    ...followingTextSize(textStyles.input),
     flex: 1,
     minWidth: 0,
     minHeight: sizes.target,

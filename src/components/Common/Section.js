@@ -4,24 +4,24 @@ import {useIsLargeText} from '~context/TextScaleContext';
 import {space} from '~theme';
 import {ActionButton} from './ActionButton';
 import {Row, Stack} from './Layout';
-import {Words} from './Words';
+import {ThemedText} from './ThemedText';
 
 export const Section = ({title, note, action, children}) => {
   const isLarge = useIsLargeText();
   return (
     <Stack style={styles.section}>
       <Row gap="sm" wrap={isLarge}>
-        <Words
+        <ThemedText
           variant="heading"
           role="heading"
           aria-level={2}
           style={isLarge ? styles.wholeTitle : styles.title}>
           {title}
-        </Words>
+        </ThemedText>
         {note ? (
-          <Words variant="label" tone="muted">
+          <ThemedText variant="label" tone="muted">
             {note}
-          </Words>
+          </ThemedText>
         ) : null}
         {action && (
           <ActionButton

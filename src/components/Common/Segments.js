@@ -5,7 +5,7 @@ import {usePalette} from '~context/PaletteContext';
 import {useIsLargeText} from '~context/TextScaleContext';
 import {paintOf, radius, space} from '~theme';
 import {Tappable} from './Tappable';
-import {Words} from './Words';
+import {ThemedText} from './ThemedText';
 
 // The most characters that fit across a small phone in equal segments. Beyond that, each
 // segment is sized to its label.
@@ -38,12 +38,12 @@ export const Segments = ({label, options, value, onChange, disabled, hugs}) => {
               isEven && styles.even,
               isChosen && fill.selected,
             ]}>
-            <Words
+            <ThemedText
               variant="label"
               tone={isChosen ? 'onSelected' : 'neutral'}
               align="center">
               {option.label}
-            </Words>
+            </ThemedText>
           </Tappable>
         );
       })}

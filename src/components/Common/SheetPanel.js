@@ -23,8 +23,8 @@ import {IconButton} from './IconButton';
 import {Row, Stack} from './Layout';
 import {ScrollArea} from './ScrollArea';
 import {useHeadingFit} from './useHeadingFit';
-import {useRise} from './useRise';
-import {Words} from './Words';
+import {useSlideUp} from './useSlideUp';
+import {ThemedText} from './ThemedText';
 
 export const SheetPanel = ({
   title,
@@ -38,7 +38,7 @@ export const SheetPanel = ({
   children,
 }) => {
   const palette = usePalette();
-  const rise = useRise();
+  const rise = useSlideUp();
   const {top, bottom} = useSafeAreaInsets();
   const isCramped = useIsCramped();
   const isLarge = useIsLargeText();
@@ -59,13 +59,13 @@ export const SheetPanel = ({
     <Row top={isTall} onLayout={measure('head')} style={styles.head}>
       <View style={styles.fill}>
         <PinnedText>
-          <Words variant="heading" role="heading" aria-level={2}>
+          <ThemedText variant="heading" role="heading" aria-level={2}>
             {title}
-          </Words>
+          </ThemedText>
           {subtitle ? (
-            <Words variant="small" tone="muted">
+            <ThemedText variant="small" tone="muted">
               {subtitle}
-            </Words>
+            </ThemedText>
           ) : null}
         </PinnedText>
       </View>

@@ -4,8 +4,8 @@ import {StyleSheet, View} from 'react-native';
 import {usePalette} from '~context/PaletteContext';
 import {useIsLargeText, useTextScale} from '~context/TextScaleContext';
 import {paintOf, radius, space} from '~theme';
-import {Glyph} from './Glyph';
-import {Words} from './Words';
+import {ThemedIcon} from './ThemedIcon';
+import {ThemedText} from './ThemedText';
 
 export const StepBar = ({steps, current}) => {
   const {fill} = paintOf(usePalette());
@@ -43,26 +43,26 @@ export const StepBar = ({steps, current}) => {
                   isDone ? fill.selected : waiting,
                 ]}>
                 {isDone ? (
-                  <Glyph icon={Check} tone="onSelected" size={16} />
+                  <ThemedIcon icon={Check} tone="onSelected" size={16} />
                 ) : (
-                  <Words
+                  <ThemedText
                     variant="tiny"
                     tone={isCurrent ? 'onAccent' : 'neutral'}>
                     {index + 1}
-                  </Words>
+                  </ThemedText>
                 )}
               </View>
               {rail(index < steps.length - 1, isDone)}
             </View>
             {(isCurrent || !isLarge) && (
-              <Words
+              <ThemedText
                 variant="tiny"
                 tone={index <= current ? 'text' : 'muted'}
                 align="center"
                 numberOfLines={1}
                 adjustsFontSizeToFit>
                 {step}
-              </Words>
+              </ThemedText>
             )}
           </View>
         );

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {usePalette} from '~context/PaletteContext';
 import {paintOf, radius, space} from '~theme';
 import {Tappable} from './Tappable';
-import {Words} from './Words';
+import {ThemedText} from './ThemedText';
 
 export const SwitchRow = ({label, hint, value, onChange, disabled}) => {
   const {fill} = paintOf(usePalette());
@@ -16,11 +16,11 @@ export const SwitchRow = ({label, hint, value, onChange, disabled}) => {
       onPress={() => onChange(!value)}
       style={styles.row}>
       <View style={styles.words}>
-        <Words variant="label">{label}</Words>
+        <ThemedText variant="label">{label}</ThemedText>
         {hint ? (
-          <Words variant="small" tone="muted">
+          <ThemedText variant="small" tone="muted">
             {hint}
-          </Words>
+          </ThemedText>
         ) : null}
       </View>
       <View

@@ -1,7 +1,7 @@
 // A row of a list that is ticked or unticked by a tap anywhere on it.
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check-big';
-import {Glyph} from './Glyph';
+import {ThemedIcon} from './ThemedIcon';
 import {ListRow} from './ListRow';
 
 export const TickRow = ({isTicked, ...row}) => (
@@ -9,7 +9,7 @@ export const TickRow = ({isTicked, ...row}) => (
     role="checkbox"
     aria-checked={isTicked}
     leading={
-      <Glyph
+      <ThemedIcon
         icon={isTicked ? SquareCheck : Square}
         tone={isTicked ? 'success' : 'muted'}
       />

@@ -7,7 +7,7 @@ import {PinnedText} from '~context/TextScaleContext';
 import {column, paintOf, radius, sizes, space} from '~theme';
 import {IconButton} from './IconButton';
 import {Row} from './Layout';
-import {Words} from './Words';
+import {ThemedText} from './ThemedText';
 
 export const titleVariantOf = onBack => (onBack ? 'heading' : 'title');
 
@@ -28,17 +28,17 @@ export const TitleBar = ({
   const isCrowded = tools.length + (action ? 1 : 0) > 1;
   const heading = (
     <PinnedText>
-      <Words
+      <ThemedText
         variant={titleVariantOf(onBack)}
         tone="onHeader"
         role="heading"
         aria-level={1}>
         {title}
-      </Words>
+      </ThemedText>
       {typeof subtitle === 'string' && subtitle ? (
-        <Words variant="small" tone="onHeaderMuted">
+        <ThemedText variant="small" tone="onHeaderMuted">
           {subtitle}
-        </Words>
+        </ThemedText>
       ) : (
         subtitle || null
       )}

@@ -17,9 +17,9 @@ import {usePalette} from '~context/PaletteContext';
 import {PinnedText, useIsLargeText} from '~context/TextScaleContext';
 import {column, radius, sizes, space} from '~theme';
 import {carryToastOver, dismissToast} from '~utils/notify';
-import {Glyph} from './Glyph';
+import {ThemedIcon} from './ThemedIcon';
 import {Tappable} from './Tappable';
-import {Words} from './Words';
+import {ThemedText} from './ThemedText';
 
 export const toneIcons = {
   neutral: Info,
@@ -55,18 +55,18 @@ const Message = ({text, tone, action, isAtFoot}) => {
           },
         ]}>
         <View style={styles.message}>
-          {!isLarge && <Glyph icon={toneIcons[tone] ?? Info} tone={ink} />}
-          <Words variant="label" tone={ink} style={styles.text}>
+          {!isLarge && <ThemedIcon icon={toneIcons[tone] ?? Info} tone={ink} />}
+          <ThemedText variant="label" tone={ink} style={styles.text}>
             {text}
-          </Words>
+          </ThemedText>
         </View>
         {action && (
           <Tappable
             onPress={act}
             style={[styles.action, {borderColor: palette[ink]}]}>
-            <Words variant="strong" tone={ink} align="center">
+            <ThemedText variant="strong" tone={ink} align="center">
               {action.label}
-            </Words>
+            </ThemedText>
           </Tappable>
         )}
       </View>

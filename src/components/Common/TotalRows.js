@@ -2,9 +2,9 @@
 import {StyleSheet, View} from 'react-native';
 import {usePalette} from '~context/PaletteContext';
 import {useIsLargeText} from '~context/TextScaleContext';
-import {formatMoney} from '~core';
+import {formatMoney} from '~core/money';
 import {radius, space} from '~theme';
-import {Words} from './Words';
+import {ThemedText} from './ThemedText';
 
 export const TotalRows = ({rows, currency}) => {
   const backgroundColor = usePalette().warningTint;
@@ -23,13 +23,15 @@ export const TotalRows = ({rows, currency}) => {
             role="group"
             aria-label={`${label} ${text}`}
             style={[styles.row, isLast && [styles.last, {backgroundColor}]]}>
-            <Words
+            <ThemedText
               variant={isLast ? 'strong' : variant}
               tone={isLast || strong ? 'text' : 'muted'}
               style={isLarge ? styles.wholeLabel : styles.label}>
               {label}
-            </Words>
-            <Words variant={isLast ? 'heading' : variant}>{text}</Words>
+            </ThemedText>
+            <ThemedText variant={isLast ? 'heading' : variant}>
+              {text}
+            </ThemedText>
           </View>
         );
       })}

@@ -2,7 +2,7 @@
 // because measuring it would render every screen twice.
 import {useWindowDimensions} from 'react-native';
 import {useTextScale} from '~context/TextScaleContext';
-import {lettering, sizes, space} from '~theme';
+import {sizes, space, textStyles} from '~theme';
 
 // The width of a Poppins character in ems. It is a little over the average, since wrapped
 // lines end early.
@@ -30,8 +30,8 @@ export const useHeadingFit = (texts, buttons, widest = sizes.column) => {
     .filter(([words]) => words && typeof words === 'string')
     .map(([words, variant]) => ({
       words,
-      letter: lettering[variant].fontSize * scale * LETTER,
-      lineHeight: lettering[variant].lineHeight * scale,
+      letter: textStyles[variant].fontSize * scale * LETTER,
+      lineHeight: textStyles[variant].lineHeight * scale,
     }));
   const total = amountOf =>
     parts.reduce((sum, part) => sum + amountOf(part), 0);

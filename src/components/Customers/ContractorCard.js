@@ -2,8 +2,8 @@
 import HardHat from 'lucide-react-native/icons/hard-hat';
 import Percent from 'lucide-react-native/icons/percent';
 import {Card, ListRow, Section} from '~components/Common';
-import {contractorTermsOf} from '~core';
-import {useBusiness} from '~hooks/useBooks';
+import {contractorTermsOf} from '~core/billing';
+import {useBusiness} from '~hooks/records/useRecordIndex';
 
 export const ContractorCard = ({customer}) => {
   const {cis, vat} = contractorTermsOf(customer, useBusiness());

@@ -1,7 +1,12 @@
 // A customer in a list: their initials, their name and where to find them.
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {ListRow, useIsLargeText, usePalette, Words} from '~components/Common';
+import {
+  ListRow,
+  ThemedText,
+  useIsLargeText,
+  usePalette,
+} from '~components/Common';
 import {paintOf, radius} from '~theme';
 import {formatPhone, oneLine} from '~utils/contact';
 
@@ -18,9 +23,9 @@ const initialsOf = name => {
 
 const Initials = ({name}) => (
   <View aria-hidden style={[styles.disc, paintOf(usePalette()).fill.infoTint]}>
-    <Words variant="label" tone="info">
+    <ThemedText variant="label" tone="info">
       {initialsOf(name)}
-    </Words>
+    </ThemedText>
   </View>
 );
 

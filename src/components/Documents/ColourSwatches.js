@@ -2,7 +2,7 @@
 import Check from 'lucide-react-native/icons/check';
 import {StyleSheet, View} from 'react-native';
 import {FieldFrame, Tappable, usePalette} from '~components/Common';
-import {BRAND_COLOURS, brandPalette, parseColour} from '~core';
+import {BRAND_COLOURS, brandPalette, parseColour} from '~core/documents';
 import {radius, sizes, space} from '~theme';
 
 export const ColourSwatches = ({value, onChange}) => {

@@ -8,7 +8,7 @@ import {ToastHost, usePalette} from '~components/Common';
 import {PaletteProvider} from '~context/PaletteContext';
 import {TextScaleProvider} from '~context/TextScaleContext';
 import {hideSplash} from '~native/splash';
-import {UPDATE_MESSAGES} from '~core';
+import {UPDATE_MESSAGES} from '~core/records';
 import {onUncaught} from '~native/uncaught';
 import {causeOf} from '~services/faults/causeOf';
 import {logFault} from '~services/faults/faultLog';

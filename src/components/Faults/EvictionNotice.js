@@ -1,7 +1,7 @@
 // Warns when unsynced work is in a browser that has not granted persistent storage.
 import {useEffect, useState} from 'react';
 import {Notice} from '~components/Common';
-import {useSyncState, useSyncStop} from '~hooks/useSyncState';
+import {useSyncState, useSyncStop} from '~hooks/sync/useSyncState';
 import {askToKeepStorage} from '~native/storage';
 import {countOf} from '~utils/countOf';
 

@@ -3,8 +3,8 @@ import {useNavigation, useRoute} from '@react-navigation/native';
 import {useState} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
 import {ActionButton, ScreenFrame} from '~components/Common';
-import {KeptKeysContext} from '~context/KeptKeysContext';
-import {useCrashedTyping} from '~hooks/useCrashedTyping';
+import {DeviceStateKeysContext} from '~context/DeviceStateKeysContext';
+import {useCrashedTyping} from '~hooks/forms/useCrashedTyping';
 import {logFault} from '~services/faults/faultLog';
 import {FaultMessage} from './FaultMessage';
 
@@ -48,12 +48,12 @@ const CrashedScreen = ({resetErrorBoundary}) => {
 export const ScreenBoundary = ({name, children}) => {
   const [keptKeys] = useState(() => new Set());
   return (
-    <KeptKeysContext value={keptKeys}>
+    <DeviceStateKeysContext value={keptKeys}>
       <ErrorBoundary
         FallbackComponent={CrashedScreen}
         onError={error => logFault(`${name} screen`, error)}>
         {children}
       </ErrorBoundary>
-    </KeptKeysContext>
+    </DeviceStateKeysContext>
   );
 };

@@ -1,6 +1,6 @@
 // Shown while sync has stopped for a reason other than lack of signal.
 import {Notice} from '~components/Common';
-import {useSyncState, useSyncStop} from '~hooks/useSyncState';
+import {useSyncState, useSyncStop} from '~hooks/sync/useSyncState';
 import {shareFaultLog} from '~utils/shareFaultLog';
 
 export const STOP_NOTICES = {

@@ -3,35 +3,31 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import {memo} from 'react';
 import {Card, IconButton, ListRow, Section} from '~components/Common';
 import {SendSheet} from '~components/Sending';
-import {
-  balanceOn,
-  formatMoney,
-  invoiceProgressOf,
-  jobFileIn,
-  lastChasedInWords,
-  overdueInvoicesIn,
-  overdueOn,
-  sentFamilyOf,
-} from '~core';
-import {useInvoiceActions} from '~hooks/useInvoiceActions';
-import {useBusiness, useRecord} from '~hooks/useBooks';
-import {useSendFlow} from '~hooks/useSendFlow';
+import {balanceOn, invoiceProgressOf, overdueOn} from '~core/billing';
+import {overdueInvoicesIn} from '~core/jobs';
+import {formatMoney} from '~core/money';
+import {lastChasedInWords, sentFamilyOf} from '~core/quotes';
+import {jobRecordsIn} from '~core/records';
+import {useInvoiceActions} from '~hooks/invoices/useInvoiceActions';
+import {useBusiness, useRecord} from '~hooks/records/useRecordIndex';
+import {useSendFlow} from '~hooks/sending/useSendFlow';
 
 const MOST_SHOWN = 3;
 
-const LateInvoice = memo(({file, invoice, today}) => {
+const LateInvoice = memo(({jobRecords, invoice, today}) => {
   const {id, number, frozen} = invoice;
   const {timeZone} = useBusiness();
-  const {name} = useRecord('customer', file.job.customerId) ?? frozen.customer;
+  const {name} =
+    useRecord('customer', jobRecords.job.customerId) ?? frozen.customer;
   const flow = useSendFlow('invoice', id);
   const {openInvoice} = useInvoiceActions();
   const owed = formatMoney(
-    overdueOn(balanceOn(file, invoice), today),
+    overdueOn(balanceOn(jobRecords, invoice), today),
     frozen.currency,
   );
   const chased = lastChasedInWords(
-    file,
-    sentFamilyOf(file.invoices, invoice),
+    jobRecords,
+    sentFamilyOf(jobRecords.invoices, invoice),
     today,
     timeZone,
   );
@@ -39,7 +35,7 @@ const LateInvoice = memo(({file, invoice, today}) => {
     <>
       <ListRow
         title={name}
-        subtitle={`${number} · ${owed} · ${invoiceProgressOf(file, invoice, today)}\n${chased ?? 'Not reminded yet'}`}
+        subtitle={`${number} · ${owed} · ${invoiceProgressOf(jobRecords, invoice, today)}\n${chased ?? 'Not reminded yet'}`}
         onPress={() => openInvoice(id)}
         actions={
           <IconButton
@@ -55,8 +51,8 @@ const LateInvoice = memo(({file, invoice, today}) => {
   );
 });
 
-export const OverdueInvoices = ({books, today}) => {
-  const invoices = overdueInvoicesIn(books, today);
+export const OverdueInvoices = ({recordIndex, today}) => {
+  const invoices = overdueInvoicesIn(recordIndex, today);
   const isCut = invoices.length > MOST_SHOWN;
   return invoices.length === 0 ? null : (
     <Section
@@ -66,7 +62,7 @@ export const OverdueInvoices = ({books, today}) => {
         {invoices.slice(0, MOST_SHOWN).map(invoice => (
           <LateInvoice
             key={invoice.id}
-            file={jobFileIn(books, invoice.jobId)}
+            jobRecords={jobRecordsIn(recordIndex, invoice.jobId)}
             {...{invoice, today}}
           />
         ))}

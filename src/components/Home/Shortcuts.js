@@ -5,7 +5,7 @@ import Hammer from 'lucide-react-native/icons/hammer';
 import Layers from 'lucide-react-native/icons/layers';
 import Users from 'lucide-react-native/icons/users';
 import {StyleSheet} from 'react-native';
-import {Card, GlyphTile, Tappable, Words} from '~components/Common';
+import {Card, IconTile, Tappable, ThemedText} from '~components/Common';
 import {space} from '~theme';
 
 const ICONS = {
@@ -25,8 +25,8 @@ export const Shortcuts = () => {
           label={name}
           onPress={() => navigation.navigate(name)}
           style={styles.shortcut}>
-          <GlyphTile icon={icon} size={44} />
-          <Words variant="tiny">{name}</Words>
+          <IconTile icon={icon} size={44} />
+          <ThemedText variant="tiny">{name}</ThemedText>
         </Tappable>
       ))}
     </Card>

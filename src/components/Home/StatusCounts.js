@@ -5,13 +5,14 @@ import {StyleSheet, View} from 'react-native';
 import {
   Card,
   Tappable,
+  ThemedText,
   useIsLargeText,
   usePalette,
-  Words,
 } from '~components/Common';
 import {statusLooks} from '~config/statuses';
-import {formatQuantity, JOB_STATUSES} from '~core';
-import {useIsOpening} from '~hooks/useSyncState';
+import {JOB_STATUSES} from '~core/jobs';
+import {formatQuantity} from '~core/money';
+import {useIsOpening} from '~hooks/sync/useSyncState';
 import {radius, space, tintOf} from '~theme';
 
 const StatusCount = memo(({status, count}) => {
@@ -32,16 +33,16 @@ const StatusCount = memo(({status, count}) => {
             backgroundColor: count ? tintOf(palette, tone) : palette.ground,
           },
         ]}>
-        <Words variant="strong" tone={count ? tone : 'muted'}>
+        <ThemedText variant="strong" tone={count ? tone : 'muted'}>
           {isUnknown ? '…' : formatQuantity(count)}
-        </Words>
+        </ThemedText>
       </View>
-      <Words
+      <ThemedText
         variant="label"
         tone={count ? 'text' : 'muted'}
         style={styles.label}>
         {label}
-      </Words>
+      </ThemedText>
     </Tappable>
   );
 });

@@ -3,8 +3,8 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import {Glyph, percentOf, Row, Words} from '~components/Common';
-import {useSyncState} from '~hooks/useSyncState';
+import {percentOf, Row, ThemedIcon, ThemedText} from '~components/Common';
+import {useSyncState} from '~hooks/sync/useSyncState';
 
 const ICONS = {
   opening: RefreshCw,
@@ -32,7 +32,7 @@ const STEPS = {sending: 'Sent', fetching: 'Fetched', restoring: 'Restored'};
 export const progressInWords = ({step, done, total}) =>
   `${STEPS[step]} ${done} of ${total}`;
 
-export const syncWordsOf = ({state, unsent, failed, progress, photoShare}) => {
+export const syncLabelOf = ({state, unsent, failed, progress, photoShare}) => {
   if (state === 'opening') {
     return 'Opening past jobs';
   }
@@ -59,10 +59,10 @@ export const SyncMark = () => {
   const sync = useSyncState();
   return (
     <Row gap="xs" wrap>
-      <Glyph icon={syncIconOf(sync)} tone="onHeaderMuted" size={16} />
-      <Words variant="small" tone="onHeaderMuted">
-        {syncWordsOf(sync)}
-      </Words>
+      <ThemedIcon icon={syncIconOf(sync)} tone="onHeaderMuted" size={16} />
+      <ThemedText variant="small" tone="onHeaderMuted">
+        {syncLabelOf(sync)}
+      </ThemedText>
     </Row>
   );
 };

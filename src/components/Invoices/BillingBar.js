@@ -1,17 +1,18 @@
 // An accepted quote's footer: one tap from here to its invoice.
 import {useNavigation} from '@react-navigation/native';
 import {ActionButton, ButtonRow, Stack} from '~components/Common';
-import {billingOffersOn, draftFinalOf, standingFinalOf} from '~core';
-import {useInvoiceActions} from '~hooks/useInvoiceActions';
+import {activeFinalOf, draftFinalOf} from '~core/billing';
+import {billingOffersOn} from '~core/jobs';
+import {useInvoiceActions} from '~hooks/invoices/useInvoiceActions';
 
-export const BillingBar = ({file}) => {
+export const BillingBar = ({jobRecords}) => {
   const navigation = useNavigation();
   const {openInvoice, startInvoice, startDeposit} = useInvoiceActions();
-  const jobId = file.job.id;
-  const final = standingFinalOf(file);
-  const offers = billingOffersOn(file);
+  const jobId = jobRecords.job.id;
+  const final = activeFinalOf(jobRecords);
+  const offers = billingOffersOn(jobRecords);
   const isDepositDue = Boolean(offers.deposit);
-  const draft = draftFinalOf(file);
+  const draft = draftFinalOf(jobRecords);
   const start = draft ? 'Open the invoice' : 'Create invoice';
   return (
     <Stack gap="sm">

@@ -2,32 +2,34 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import {useState} from 'react';
 import {
+  AfterFirstFrame,
   Card,
   Column,
   Columns,
   ListRow,
-  OutOfSight,
   Section,
 } from '~components/Common';
 import {LinesEditor} from '~components/Lines';
 import {
   billsIn,
   creditEffectInWords,
-  formatMoney,
   isCancellation,
   isCreditNote,
-} from '~core';
-import {useEdits} from '~hooks/useEdits';
+} from '~core/billing';
+import {formatMoney} from '~core/money';
+import {useEdits} from '~hooks/records/useEdits';
 import {DraftNotices, MissingDetails} from './DraftNotices';
 import {ContractorTerms, InvoiceTerms} from './InvoiceTerms';
 import {InvoiceTotals} from './InvoiceTotals';
 import {PortionSheet} from './PortionSheet';
 
-const Portion = ({file, invoice, document}) => {
+const Portion = ({jobRecords, invoice, document}) => {
   const {change} = useEdits();
   const [isOpen, setOpen] = useState(false);
   const [{description, lineTotal}] = document.lines;
-  const credited = billsIn(file.invoices).billOf(invoice.invoiceId)?.invoice;
+  const credited = billsIn(jobRecords.invoices).billOf(
+    invoice.invoiceId,
+  )?.invoice;
   // A cancellation, or a credit for agreed changes, has no amount to choose.
   const isTyped =
     !isCancellation(invoice) && invoice.portion.basis !== 'changes';
@@ -42,17 +44,17 @@ const Portion = ({file, invoice, document}) => {
           titleLines={0}
           subtitle={
             isCreditNote(invoice)
-              ? creditEffectInWords(file, document)
+              ? creditEffectInWords(jobRecords, document)
               : 'The final invoice takes this off.'
           }
           value={formatMoney(lineTotal, document.currency)}
           onPress={onPress}
         />
       </Card>
-      <InvoiceTotals {...{file, document}} />
+      <InvoiceTotals {...{jobRecords, document}} />
       {isOpen && (
         <PortionSheet
-          file={file}
+          jobRecords={jobRecords}
           start={invoice}
           label="Save"
           onSave={fields => change('invoice', invoice.id, fields)}
@@ -64,7 +66,7 @@ const Portion = ({file, invoice, document}) => {
 };
 
 export const DraftInvoice = current => {
-  const {file, invoice, document} = current;
+  const {jobRecords, invoice, document} = current;
   const isBill = !isCreditNote(invoice);
   const hasCis = document.cisRate !== null;
   return (
@@ -81,17 +83,17 @@ export const DraftInvoice = current => {
               id={invoice.id}
               currency={document.currency}>
               {invoice.lines.length > 0 && (
-                <InvoiceTotals {...{file, document}} />
+                <InvoiceTotals {...{jobRecords, document}} />
               )}
             </LinesEditor>
           )}
         </Column>
         {(isBill || hasCis) && (
           <Column>
-            <OutOfSight>
+            <AfterFirstFrame>
               {hasCis && <ContractorTerms {...current} />}
               {isBill && <InvoiceTerms {...current} />}
-            </OutOfSight>
+            </AfterFirstFrame>
           </Column>
         )}
       </Columns>

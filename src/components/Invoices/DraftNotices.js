@@ -2,18 +2,17 @@
 import {useNavigation} from '@react-navigation/native';
 import {Notice} from '~components/Common';
 import {
-  acceptedQuotesOf,
   agreedLinesFields,
   differenceInWords,
+  duplicateFinalOf,
   missingDetailsOf,
   newVatRateFor,
-  rivalFinalOf,
-  unansweredQuoteOf,
-} from '~core';
-import {useAccount} from '~hooks/useAccount';
-import {useBusiness} from '~hooks/useBooks';
-import {useEdits} from '~hooks/useEdits';
-import {useQuoteActions} from '~hooks/useQuoteActions';
+} from '~core/billing';
+import {acceptedQuotesOf, unansweredQuoteOf} from '~core/quotes';
+import {useAccount} from '~hooks/account/useAccount';
+import {useQuoteActions} from '~hooks/quotes/useQuoteActions';
+import {useEdits} from '~hooks/records/useEdits';
+import {useBusiness} from '~hooks/records/useRecordIndex';
 
 // A customer says yes on the doorstep, and the quote is never marked.
 const UnansweredQuote = ({quote}) => {
@@ -34,16 +33,19 @@ const UnansweredQuote = ({quote}) => {
   );
 };
 
-export const DraftNotices = ({file, invoice, document}) => {
+export const DraftNotices = ({jobRecords, invoice, document}) => {
   const {change} = useEdits();
   const apply = fields => () => change('invoice', invoice.id, fields);
-  const rival = rivalFinalOf(file, invoice, document);
-  const vatRate = newVatRateFor(file, invoice, document, useBusiness());
+  const rival = duplicateFinalOf(jobRecords, invoice, document);
+  const vatRate = newVatRateFor(jobRecords, invoice, document, useBusiness());
   const leftOut =
     invoice.kind === 'final' &&
-    acceptedQuotesOf(file).find(({id}) => !document.quoteIds.includes(id));
+    acceptedQuotesOf(jobRecords).find(
+      ({id}) => !document.quoteIds.includes(id),
+    );
   const unanswered =
-    invoice.kind === 'final' && unansweredQuoteOf(file, document.issuedAt);
+    invoice.kind === 'final' &&
+    unansweredQuoteOf(jobRecords, document.issuedAt);
   return (
     <>
       {unanswered && <UnansweredQuote quote={unanswered} />}
@@ -85,7 +87,7 @@ export const DraftNotices = ({file, invoice, document}) => {
           actions={[
             {
               label: 'Use the agreed lines',
-              onPress: apply(agreedLinesFields(file, invoice)),
+              onPress: apply(agreedLinesFields(jobRecords, invoice)),
             },
           ]}
         />
@@ -99,12 +101,12 @@ const inList = names =>
     ? `${names.slice(0, -1).join(', ')} and ${names.at(-1)}`
     : names[0];
 
-export const MissingDetails = ({file, document}) => {
+export const MissingDetails = ({jobRecords, document}) => {
   const {navigate} = useNavigation();
   const {isOwner} = useAccount();
   const missing = missingDetailsOf(document);
   const lacks = whose => missing.some(({of}) => of === whose);
-  const {customerId} = file.job;
+  const {customerId} = jobRecords.job;
   return (
     missing.length > 0 && (
       <Notice

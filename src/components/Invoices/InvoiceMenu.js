@@ -5,8 +5,9 @@ import Hammer from 'lucide-react-native/icons/hammer';
 import Trash from 'lucide-react-native/icons/trash';
 import {MenuSheet} from '~components/Common';
 import {sharingItems} from '~components/Sending';
-import {isCreditNote, isSent} from '~core';
-import {useInvoiceActions} from '~hooks/useInvoiceActions';
+import {isCreditNote} from '~core/billing';
+import {isSent} from '~core/records';
+import {useInvoiceActions} from '~hooks/invoices/useInvoiceActions';
 
 export const InvoiceMenu = ({invoice, status, flow, onAsk, ...sheet}) => {
   const navigation = useNavigation();

@@ -1,44 +1,43 @@
 // An invoice or credit note in a list. `showJob` names its customer and job.
-import {ListRow, StatusTag, Words} from '~components/Common';
+import {ListRow, StatusTag, ThemedText} from '~components/Common';
 import {
-  documentOf,
-  formatMoney,
   invoiceNameOf,
   invoiceProgressOf,
   invoiceStatus,
   invoiceTitleOf,
   isAwaitingPayment,
   isCreditNote,
-  jobFileIn,
   outstandingOn,
-  recordIn,
-} from '~core';
-import {useBooksInView} from '~hooks/useBooksInView';
-import {useInvoiceActions} from '~hooks/useInvoiceActions';
-import {useToday} from '~hooks/useToday';
+} from '~core/billing';
+import {formatMoney} from '~core/money';
+import {jobRecordsIn, recordIn} from '~core/records';
+import {documentOf} from '~core/sending';
+import {useInvoiceActions} from '~hooks/invoices/useInvoiceActions';
+import {useIndexWhileFocused} from '~hooks/records/useIndexWhileFocused';
+import {useToday} from '~hooks/records/useToday';
 
 export const InvoiceRow = ({invoice: {id}, showJob}) => {
-  const books = useBooksInView();
-  const invoice = recordIn(books, 'invoice', id);
-  const file = jobFileIn(books, invoice?.jobId);
+  const recordIndex = useIndexWhileFocused();
+  const invoice = recordIn(recordIndex, 'invoice', id);
+  const jobRecords = jobRecordsIn(recordIndex, invoice?.jobId);
   const today = useToday();
   const {openInvoice} = useInvoiceActions();
-  if (!file) {
+  if (!jobRecords) {
     return null;
   }
-  const document = documentOf(books, 'invoice', invoice, today);
+  const document = documentOf(recordIndex, 'invoice', invoice, today);
   const money = amount => formatMoney(amount, document.currency);
-  const status = invoiceStatus(file, invoice, today);
-  const name = invoiceNameOf(file, invoice);
+  const status = invoiceStatus(jobRecords, invoice, today);
+  const name = invoiceNameOf(jobRecords, invoice);
   const total = isCreditNote(invoice) ? 0 - document.toPay : document.toPay;
   // While money is owed the row shows how much, so that a list adds up to Home's figure.
   const shown = isAwaitingPayment(status)
-    ? outstandingOn(file, invoice)
+    ? outstandingOn(jobRecords, invoice)
     : total;
   const kind = invoice.number && invoiceTitleOf(document);
   const subtitle = [
-    showJob ? `${name} · ${file.job.title}` : kind !== 'Invoice' && kind,
-    invoiceProgressOf(file, invoice, today),
+    showJob ? `${name} · ${jobRecords.job.title}` : kind !== 'Invoice' && kind,
+    invoiceProgressOf(jobRecords, invoice, today),
   ];
   return (
     <ListRow
@@ -48,7 +47,9 @@ export const InvoiceRow = ({invoice: {id}, showJob}) => {
       trailing={
         <>
           {shown !== total && (
-            <Words variant="tiny" tone="muted">{`of ${money(total)}`}</Words>
+            <ThemedText
+              variant="tiny"
+              tone="muted">{`of ${money(total)}`}</ThemedText>
           )}
           <StatusTag status={status} />
         </>

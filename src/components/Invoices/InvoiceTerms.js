@@ -1,16 +1,11 @@
 // A draft invoice's dates and tax. Each shows what will be printed, until it is changed.
 import {Card, LiveField, Section, Stack} from '~components/Common';
 import {invoiceFields} from '~config/invoiceFields';
-import {
-  acceptanceOf,
-  currencySignOf,
-  dueDateProblem,
-  isCreditNote,
-  needsSterling,
-  showsVat,
-} from '~core';
-import {useBusiness} from '~hooks/useBooks';
-import {useEdits} from '~hooks/useEdits';
+import {dueDateProblem, isCreditNote, needsSterling} from '~core/billing';
+import {currencySignOf, showsVat} from '~core/money';
+import {acceptanceOf} from '~core/quotes';
+import {useEdits} from '~hooks/records/useEdits';
+import {useBusiness} from '~hooks/records/useRecordIndex';
 import {countOf} from '~utils/countOf';
 import {ReleaseDays} from './RetentionSection';
 
@@ -24,9 +19,9 @@ const useLiveField = ({invoice, document, onProblem}) => {
   });
 };
 
-const vatHintOf = (file, {vatRate}) => {
-  const quoted = acceptanceOf(file)?.vatRate ?? vatRate;
-  const forJob = file.job.vatRate ?? vatRate;
+const vatHintOf = (jobRecords, {vatRate}) => {
+  const quoted = acceptanceOf(jobRecords)?.vatRate ?? vatRate;
+  const forJob = jobRecords.job.vatRate ?? vatRate;
   if (quoted !== vatRate) {
     return `The accepted quote has ${quoted} %.`;
   }
@@ -34,10 +29,10 @@ const vatHintOf = (file, {vatRate}) => {
 };
 
 export const InvoiceTerms = draft => {
-  const {file, invoice, document} = draft;
+  const {jobRecords, invoice, document} = draft;
   const live = useLiveField(draft);
   const {paymentTermsDays, vatRate} = useBusiness();
-  const problem = dueDateProblem(file, invoice, document);
+  const problem = dueDateProblem(jobRecords, invoice, document);
   const terms =
     paymentTermsDays > 0
       ? `${countOf(paymentTermsDays, 'day')} from the day that you send it.`
@@ -61,7 +56,10 @@ export const InvoiceTerms = draft => {
           />
           <LiveField {...live('suppliedOn')} />
           {(showsVat(document) || vatRate > 0) && (
-            <LiveField {...live('vatRate')} hint={vatHintOf(file, document)} />
+            <LiveField
+              {...live('vatRate')}
+              hint={vatHintOf(jobRecords, document)}
+            />
           )}
           {(needsSterling(document) || invoice.exchangeRate) && (
             <LiveField

@@ -1,29 +1,29 @@
 // What comes under an invoice's lines: the agreed changes, the totals and their notes.
-import {Card, TotalRows, Words} from '~components/Common';
-import {invoiceNotesOf, invoiceTotalRows} from '~core';
-import {ChangeRow} from './ChangesSection';
+import {Card, ThemedText, TotalRows} from '~components/Common';
+import {invoiceNotesOf, invoiceTotalRows} from '~core/billing';
+import {VariationRow} from './VariationsSection';
 
-export const InvoiceTotals = ({file, document}) => {
-  const {changes, currency} = document;
+export const InvoiceTotals = ({jobRecords, document}) => {
+  const {changes: variations, currency} = document;
   return (
     <>
-      {changes.length > 0 && (
+      {variations.length > 0 && (
         <Card rows>
-          {changes.map(change => (
-            <ChangeRow key={change.id} {...{change, currency}} />
+          {variations.map(variation => (
+            <VariationRow key={variation.id} {...{variation, currency}} />
           ))}
         </Card>
       )}
       <Card>
         <TotalRows
-          rows={invoiceTotalRows(document, file)}
+          rows={invoiceTotalRows(document, jobRecords)}
           currency={currency}
         />
       </Card>
       {invoiceNotesOf(document).map(note => (
-        <Words key={note} variant="small" tone="muted">
+        <ThemedText key={note} variant="small" tone="muted">
           {note}
-        </Words>
+        </ThemedText>
       ))}
     </>
   );

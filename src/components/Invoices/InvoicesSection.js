@@ -3,41 +3,37 @@ import HandCoins from 'lucide-react-native/icons/hand-coins';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import {useState} from 'react';
 import {Card, ListRow, Section} from '~components/Common';
-import {
-  billingOffersOn,
-  draftFinalOf,
-  earlyInvoiceFields,
-  formatMoney,
-  isReplaced,
-  jobAccountOf,
-} from '~core';
-import {useJobFile} from '~hooks/useBooks';
-import {useInvoiceActions} from '~hooks/useInvoiceActions';
-import {ChangesSection} from './ChangesSection';
-import {JobDoubles} from './DoubleNotices';
+import {draftFinalOf, earlyInvoiceFields, jobAccountOf} from '~core/billing';
+import {billingOffersOn} from '~core/jobs';
+import {formatMoney} from '~core/money';
+import {isReplaced} from '~core/quotes';
+import {useInvoiceActions} from '~hooks/invoices/useInvoiceActions';
+import {useJobRecords} from '~hooks/records/useRecordIndex';
+import {VariationsSection} from './VariationsSection';
+import {JobDuplicates} from './DuplicateNotices';
 import {InvoiceRow} from './InvoiceRow';
 import {JobTotals, OldVatNotice, OverbilledNotice} from './JobTotals';
 import {NewPortionSheet} from './PortionSheet';
 
-const startersOf = (file, {startInvoice, startDeposit}, askEarly) => {
-  const account = jobAccountOf(file);
-  const {deposit, final, part} = billingOffersOn(file);
+const startersOf = (jobRecords, {startInvoice, startDeposit}, askEarly) => {
+  const account = jobAccountOf(jobRecords);
+  const {deposit, final, part} = billingOffersOn(jobRecords);
   const money = amount => formatMoney(amount, account.currency);
   return [
     deposit && {
       icon: HandCoins,
       title: 'Bill the deposit',
       subtitle: `${money(deposit.total)}, as the quote asks`,
-      onPress: () => startDeposit(file.job.id),
+      onPress: () => startDeposit(jobRecords.job.id),
     },
     final &&
-      !draftFinalOf(file) && {
+      !draftFinalOf(jobRecords) && {
         icon: ReceiptText,
         title: 'Create invoice',
         subtitle: account
           ? `${money(account.unbilled.total)} ${account.billed.total > 0 ? 'left to bill' : 'for the whole job'}`
           : 'A small job needs no quote',
-        onPress: () => startInvoice(file.job.id),
+        onPress: () => startInvoice(jobRecords.job.id),
       },
     part && {
       icon: HandCoins,
@@ -49,37 +45,37 @@ const startersOf = (file, {startInvoice, startDeposit}, askEarly) => {
 };
 
 export const InvoicesSection = ({jobId}) => {
-  const file = useJobFile(jobId);
+  const jobRecords = useJobRecords(jobId);
   const actions = useInvoiceActions();
   const [isAsking, setAsking] = useState(false);
-  if (!file) {
+  if (!jobRecords) {
     return null;
   }
   // An earlier version is reached from the one that replaced it.
-  const invoices = file.invoices.filter(
-    each => !isReplaced(file.invoices, each),
+  const invoices = jobRecords.invoices.filter(
+    each => !isReplaced(jobRecords.invoices, each),
   );
   return (
     <>
-      <ChangesSection file={file} />
+      <VariationsSection jobRecords={jobRecords} />
       <Section title="Invoices">
-        <JobDoubles file={file} />
-        <OverbilledNotice file={file} />
-        <OldVatNotice file={file} />
+        <JobDuplicates jobRecords={jobRecords} />
+        <OverbilledNotice jobRecords={jobRecords} />
+        <OldVatNotice jobRecords={jobRecords} />
         <Card rows>
           {invoices.reverse().map(invoice => (
             <InvoiceRow key={invoice.id} invoice={invoice} />
           ))}
-          {startersOf(file, actions, () => setAsking(true)).map(row => (
+          {startersOf(jobRecords, actions, () => setAsking(true)).map(row => (
             <ListRow key={row.title} {...row} />
           ))}
         </Card>
-        <JobTotals file={file} />
+        <JobTotals jobRecords={jobRecords} />
       </Section>
       {isAsking && (
         <NewPortionSheet
-          file={file}
-          start={earlyInvoiceFields(file)}
+          jobRecords={jobRecords}
+          start={earlyInvoiceFields(jobRecords)}
           onClose={() => setAsking(false)}
         />
       )}

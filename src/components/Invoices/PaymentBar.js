@@ -1,19 +1,27 @@
 // A sent invoice's footer: take the money, or else the step that follows.
 import {useNavigation} from '@react-navigation/native';
 import {ActionButton, ButtonRow} from '~components/Common';
-import {payableOn, sentFamilyOf} from '~core';
-import {useInvoiceActions} from '~hooks/useInvoiceActions';
-import {usePayments} from '~hooks/usePayments';
-import {useSharePaper} from '~hooks/useSharePaper';
+import {payableOn} from '~core/billing';
+import {sentFamilyOf} from '~core/quotes';
+import {useInvoiceActions} from '~hooks/invoices/useInvoiceActions';
+import {usePayments} from '~hooks/invoices/usePayments';
+import {useSharePrintable} from '~hooks/sending/useSharePrintable';
 
-export const PaymentBar = ({file, invoice, status, balance, today, onAsk}) => {
+export const PaymentBar = ({
+  jobRecords,
+  invoice,
+  status,
+  balance,
+  today,
+  onAsk,
+}) => {
   const navigation = useNavigation();
   const {openInvoice} = useInvoiceActions();
   const {markPaid} = usePayments(invoice);
-  const sharePaper = useSharePaper();
+  const sharePrintable = useSharePrintable();
 
   if (status === 'replaced') {
-    const {id, number} = sentFamilyOf(file.invoices, invoice).at(-1);
+    const {id, number} = sentFamilyOf(jobRecords.invoices, invoice).at(-1);
     return (
       <ActionButton label={`Open ${number}`} onPress={() => openInvoice(id)} />
     );
@@ -26,7 +34,7 @@ export const PaymentBar = ({file, invoice, status, balance, today, onAsk}) => {
   const last = balance?.payments.findLast(({isCreditMove}) => !isCreditMove);
   const receipt = last && {
     label: 'Share receipt',
-    onPress: () => sharePaper('payment', last.id),
+    onPress: () => sharePrintable('payment', last.id),
   };
   const payable = balance && payableOn(balance, today);
   const [second, main] =

@@ -1,8 +1,8 @@
 // Records a payment, which may pay several of a customer's invoices, or a refund of credit.
 import {ActionButton, Field, Sheet} from '~components/Common';
-import {currencySignOf, formatMoney} from '~core';
-import {usePaymentForm} from '~hooks/usePaymentForm';
-import {usePayments} from '~hooks/usePayments';
+import {currencySignOf, formatMoney} from '~core/money';
+import {usePaymentForm} from '~hooks/invoices/usePaymentForm';
+import {usePayments} from '~hooks/invoices/usePayments';
 import {lengthenDoubleTap} from '~patches/doubleTaps';
 
 export const PaymentSheet = ({

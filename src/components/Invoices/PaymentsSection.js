@@ -13,22 +13,22 @@ import {
 } from '~components/Common';
 import {
   balanceRowsOf,
-  formatDay,
-  formatMoney,
-  isUndone,
   paymentHistoryOf,
   paymentInWords,
   signedAmountOf,
-} from '~core';
-import {usePayments} from '~hooks/usePayments';
-import {useSharePaper} from '~hooks/useSharePaper';
+} from '~core/billing';
+import {formatDay} from '~core/calendar';
+import {formatMoney} from '~core/money';
+import {isUndone} from '~core/records';
+import {usePayments} from '~hooks/invoices/usePayments';
+import {useSharePrintable} from '~hooks/sending/useSharePrintable';
 
-export const PaymentsSection = ({file, invoice, balance, onAsk}) => {
+export const PaymentsSection = ({jobRecords, invoice, balance, onAsk}) => {
   const {reverse} = usePayments(invoice);
-  const sharePaper = useSharePaper();
+  const sharePrintable = useSharePrintable();
   const [open, setOpen] = useState(null);
   const {currency, credit} = balance;
-  const payments = paymentHistoryOf(file, invoice);
+  const payments = paymentHistoryOf(jobRecords, invoice);
   const rows = balanceRowsOf(balance);
   if (payments.length === 0 && !rows) {
     return null;
@@ -54,7 +54,7 @@ export const PaymentsSection = ({file, invoice, balance, onAsk}) => {
                 .filter(Boolean)
                 .join(' · ')}
               value={amountOf(payment)}
-              {...(isUndone(file, payment)
+              {...(isUndone(jobRecords, payment)
                 ? {trailing: <Pill label="Reversed" />}
                 : {chevron: true, onPress: () => setOpen(payment)})}
             />
@@ -74,7 +74,7 @@ export const PaymentsSection = ({file, invoice, balance, onAsk}) => {
             !open.isCreditMove && {
               label: 'Share receipt',
               icon: Share2,
-              onPress: () => sharePaper('payment', open.id),
+              onPress: () => sharePrintable('payment', open.id),
             },
             {
               label: 'Reverse it',

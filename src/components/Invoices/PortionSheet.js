@@ -1,17 +1,23 @@
 // How much to bill early, or to credit, with the totals following the typing.
-import {ActionButton, Field, Sheet, TotalRows, Words} from '~components/Common';
+import {
+  ActionButton,
+  Field,
+  Sheet,
+  ThemedText,
+  TotalRows,
+} from '~components/Common';
 import {basisOptions} from '~config/invoiceFields';
 import {
   creditEffectInWords,
-  currencySignOf,
   invoiceTotalRows,
   isCreditNote,
   leftInWords,
-} from '~core';
-import {useInvoiceActions} from '~hooks/useInvoiceActions';
-import {usePortionForm} from '~hooks/usePortionForm';
+} from '~core/billing';
+import {currencySignOf} from '~core/money';
+import {useInvoiceActions} from '~hooks/invoices/useInvoiceActions';
+import {usePortionForm} from '~hooks/invoices/usePortionForm';
 
-export const PortionSheet = ({file, start, label, onSave, onClose}) => {
+export const PortionSheet = ({jobRecords, start, label, onSave, onClose}) => {
   const {form, typed, document, chargesVat, submit} = usePortionForm(start);
   const {left, currency} = document;
   const isCredit = isCreditNote(start);
@@ -30,9 +36,9 @@ export const PortionSheet = ({file, start, label, onSave, onClose}) => {
       onClose={onClose}
       footer={<ActionButton label={label} onPress={submit(save)} />}>
       {isCredit ? (
-        <Words variant="small" tone="muted">
-          {creditEffectInWords(file, document)}
-        </Words>
+        <ThemedText variant="small" tone="muted">
+          {creditEffectInWords(jobRecords, document)}
+        </ThemedText>
       ) : (
         <Field form={form} name="kind" />
       )}
@@ -47,7 +53,10 @@ export const PortionSheet = ({file, start, label, onSave, onClose}) => {
           : {prefix: currencySignOf(currency)})}
       />
       <Field form={form} name="description" />
-      <TotalRows rows={invoiceTotalRows(document, file)} currency={currency} />
+      <TotalRows
+        rows={invoiceTotalRows(document, jobRecords)}
+        currency={currency}
+      />
     </Sheet>
   );
 };

@@ -6,11 +6,11 @@ import FileX from 'lucide-react-native/icons/file-x';
 import {useMemo} from 'react';
 import {
   ActionButton,
+  AfterFirstFrame,
   Card,
   Column,
   Columns,
   Notice,
-  OutOfSight,
   Row,
   Section,
 } from '~components/Common';
@@ -18,27 +18,27 @@ import {RoomCards} from '~components/Lines';
 import {CustomerLink, SendNotices, Timeline} from '~components/Sending';
 import {
   creditOfferedFor,
-  formatMoney,
   hasOldBankDetails,
   invoiceTimelineOf,
   isAwaitingPayment,
   isCreditNote,
   payableOn,
   relativesOf,
-} from '~core';
-import {useBooks, useBusiness} from '~hooks/useBooks';
-import {useInvoiceActions} from '~hooks/useInvoiceActions';
-import {usePayments} from '~hooks/usePayments';
-import {InvoiceDoubles} from './DoubleNotices';
+} from '~core/billing';
+import {formatMoney} from '~core/money';
+import {useInvoiceActions} from '~hooks/invoices/useInvoiceActions';
+import {usePayments} from '~hooks/invoices/usePayments';
+import {useBusiness, useRecordIndex} from '~hooks/records/useRecordIndex';
+import {InvoiceDuplicates} from './DuplicateNotices';
 import {InvoiceRow} from './InvoiceRow';
-import {InvoiceStanding} from './InvoiceStanding';
+import {InvoiceSummary} from './InvoiceSummary';
 import {InvoiceTotals} from './InvoiceTotals';
 import {PaymentsSection} from './PaymentsSection';
 import {RetentionSection} from './RetentionSection';
 
 const CreditOffer = ({invoice, balance}) => {
   const {moveCredit} = usePayments(invoice);
-  const offer = creditOfferedFor(useBooks(), balance);
+  const offer = creditOfferedFor(useRecordIndex(), balance);
   return (
     offer && (
       <Notice
@@ -103,18 +103,18 @@ const NextSteps = ({invoice, status, balance, today, flow, onAsk}) => {
 };
 
 export const SentInvoice = current => {
-  const {file, invoice, document, status, balance, flow} = current;
+  const {jobRecords, invoice, document, status, balance, flow} = current;
   const {lines} = invoice;
   const entries = useMemo(() => lines.map(line => ({line})), [lines]);
-  const relatives = relativesOf(file, invoice);
+  const relatives = relativesOf(jobRecords, invoice);
   const isCurrent = status !== 'replaced';
   const isUnanswered = ['sent', 'overdue', 'issued'].includes(status);
   return (
     <Columns>
       <Column>
         <SendNotices flow={flow} isSettled={!isUnanswered} />
-        {isCurrent && <InvoiceDoubles {...{file, invoice}} />}
-        <InvoiceStanding {...current} />
+        {isCurrent && <InvoiceDuplicates {...{jobRecords, invoice}} />}
+        <InvoiceSummary {...current} />
         {isAwaitingPayment(status) && <CreditOffer {...current} />}
         {isCurrent && status !== 'credited' && <NextSteps {...current} />}
         {isAwaitingPayment(status) && <RetentionSection {...current} />}
@@ -123,9 +123,9 @@ export const SentInvoice = current => {
       <Column>
         <Section title="Lines">
           <RoomCards entries={entries} currency={document.currency} />
-          <InvoiceTotals {...{file, document}} />
+          <InvoiceTotals {...{jobRecords, document}} />
         </Section>
-        <OutOfSight>
+        <AfterFirstFrame>
           {relatives.length > 0 && (
             <Section title="Goes with">
               <Card rows>
@@ -135,9 +135,9 @@ export const SentInvoice = current => {
               </Card>
             </Section>
           )}
-          <Timeline events={invoiceTimelineOf(file, invoice)} />
+          <Timeline events={invoiceTimelineOf(jobRecords, invoice)} />
           <CustomerLink flow={flow} />
-        </OutOfSight>
+        </AfterFirstFrame>
       </Column>
     </Columns>
   );

@@ -16,8 +16,10 @@ import {
 } from '~components/Common';
 import {ProductAmount} from '~components/Materials/ProductAmount';
 import {supplyFields} from '~config/lineFields';
-import {formatCount, formatUnit, materialsToOmit, productLine} from '~core';
-import {useProductsById} from '~hooks/useProducts';
+import {formatCount, formatUnit} from '~core/money';
+import {productLine} from '~core/pricing';
+import {materialsToOmit} from '~core/quotes';
+import {useProductsById} from '~hooks/pricing/useProducts';
 import {newId} from '~utils/newId';
 
 const isMaterial = ({kind}) => kind !== 'labour';
@@ -85,7 +87,7 @@ const SupplySheet = ({toOmit, onAdd, onClose}) => {
 };
 
 export const SuppliesField = ({
-  file,
+  jobRecords,
   isOmission,
   value,
   onChange,
@@ -122,7 +124,7 @@ export const SuppliesField = ({
       />
       {isAdding && (
         <SupplySheet
-          toOmit={isOmission && materialsToOmit(file, products, value)}
+          toOmit={isOmission && materialsToOmit(jobRecords, products, value)}
           onAdd={line => onChange([...value, line])}
           onClose={() => setAdding(false)}
         />

@@ -7,28 +7,29 @@ import {
   FieldFrame,
   ListRow,
   SearchBox,
-  Words,
+  ThemedText,
 } from '~components/Common';
 import {CustomerRow} from '~components/Customers/CustomerRow';
 import {NEW_CUSTOMER} from '~config/jobFields';
-import {findCustomers, hasCustomers, recentCustomers, recordIn} from '~core';
+import {findCustomers, hasCustomers, recentCustomers} from '~core/jobs';
+import {recordIn} from '~core/records';
 import {space} from '~theme';
 
 const RECENT = 3;
 const MOST_FOUND = 6;
 
-const Finder = ({books, onChoose, onAdd}) => {
+const Finder = ({recordIndex, onChoose, onAdd}) => {
   const [query, setQuery] = useState('');
   const sought = query.trim();
   const found = useMemo(
     () =>
       sought
         ? [
-            ...findCustomers(books, sought),
-            ...findCustomers(books, sought, {archived: true}),
+            ...findCustomers(recordIndex, sought),
+            ...findCustomers(recordIndex, sought, {archived: true}),
           ]
-        : recentCustomers(books, RECENT),
-    [books, sought],
+        : recentCustomers(recordIndex, RECENT),
+    [recordIndex, sought],
   );
   return (
     <>
@@ -57,16 +58,22 @@ const Finder = ({books, onChoose, onAdd}) => {
         />
       </View>
       {found.length > MOST_FOUND && (
-        <Words variant="small" tone="muted">
+        <ThemedText variant="small" tone="muted">
           {found.length - MOST_FOUND} more match. Keep typing to narrow them.
-        </Words>
+        </ThemedText>
       )}
     </>
   );
 };
 
-export const CustomerChooser = ({books, value, onChange, onAdd, ...frame}) => {
-  const customer = recordIn(books, 'customer', value);
+export const CustomerChooser = ({
+  recordIndex,
+  value,
+  onChange,
+  onAdd,
+  ...frame
+}) => {
+  const customer = recordIn(recordIndex, 'customer', value);
   const change = (
     <ActionButton
       kind="quiet"
@@ -82,7 +89,7 @@ export const CustomerChooser = ({books, value, onChange, onAdd, ...frame}) => {
           icon={UserPlus}
           tone="success"
           title="New customer"
-          actions={hasCustomers(books) && change}
+          actions={hasCustomers(recordIndex) && change}
         />
       </View>
     );
@@ -94,7 +101,7 @@ export const CustomerChooser = ({books, value, onChange, onAdd, ...frame}) => {
   ) : (
     <FieldFrame {...frame}>
       <Finder
-        books={books}
+        recordIndex={recordIndex}
         onChoose={({id}) => onChange(id)}
         onAdd={typed => {
           onChange(NEW_CUSTOMER);

@@ -6,8 +6,8 @@ import Play from 'lucide-react-native/icons/play';
 import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import {MenuSheet} from '~components/Common';
-import {jobStatus, mayDeleteJob, movesOpenTo, takeBackEdits} from '~core';
-import {takeBackWording, useJobMoves} from '~hooks/useJobMoves';
+import {jobStatus, mayDeleteJob, movesOpenTo, takeBackEdits} from '~core/jobs';
+import {takeBackWording, useJobMoves} from '~hooks/jobs/useJobMoves';
 
 const MOVES = {
   in_progress: {label: 'Mark started', icon: Play},
@@ -15,25 +15,25 @@ const MOVES = {
   lost: {label: 'Mark lost', icon: CircleX},
 };
 
-export const JobMenu = ({file, visible, onEdit, onClose}) => {
-  const {move, takeBack, deleteJob} = useJobMoves(file);
+export const JobMenu = ({jobRecords, visible, onEdit, onClose}) => {
+  const {move, takeBack, deleteJob} = useJobMoves(jobRecords);
   return (
     <MenuSheet
       visible={visible}
-      title={file.job.title}
+      title={jobRecords.job.title}
       onClose={onClose}
       items={[
         {label: 'Edit job', icon: Pencil, onPress: onEdit},
-        ...movesOpenTo(file).map(to => ({
+        ...movesOpenTo(jobRecords).map(to => ({
           ...MOVES[to],
           onPress: () => move(to),
         })),
-        takeBackEdits(file).length > 0 && {
-          label: takeBackWording[jobStatus(file)].label,
+        takeBackEdits(jobRecords).length > 0 && {
+          label: takeBackWording[jobStatus(jobRecords)].label,
           icon: Undo2,
           onPress: takeBack,
         },
-        mayDeleteJob(file) && {
+        mayDeleteJob(jobRecords) && {
           label: 'Delete job',
           icon: Trash,
           danger: true,

@@ -1,6 +1,6 @@
 // A job's notes, saved as they are typed.
 import {Section, TextField} from '~components/Common';
-import {useLiveText} from '~hooks/useLiveText';
+import {useLiveText} from '~hooks/forms/useLiveText';
 
 const PAUSE_MS = 300;
 

@@ -2,28 +2,30 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {ListRow, StatusTag} from '~components/Common';
-import {formatMoney, jobAccountOf, jobStatus, leadingQuoteOf} from '~core';
+import {jobAccountOf} from '~core/billing';
+import {jobStatus, leadingQuoteOf} from '~core/jobs';
+import {formatMoney} from '~core/money';
 import {oneLine} from '~utils/contact';
 
-const priceOf = file => {
-  const account = jobAccountOf(file);
+const priceOf = jobRecords => {
+  const account = jobAccountOf(jobRecords);
   if (account) {
     return formatMoney(account.price.total, account.currency);
   }
-  const quote = leadingQuoteOf(file);
+  const quote = leadingQuoteOf(jobRecords);
   return quote && formatMoney(quote.total, quote.frozen.currency);
 };
 
-export const JobRow = memo(({file, customerName}) => {
+export const JobRow = memo(({jobRecords, customerName}) => {
   const navigation = useNavigation();
-  const {id, title, siteAddress} = file.job;
+  const {id, title, siteAddress} = jobRecords.job;
   const about = [customerName, oneLine(siteAddress)].filter(Boolean);
   return (
     <ListRow
       title={title}
       subtitle={about.join(' · ')}
-      value={priceOf(file)}
-      trailing={<StatusTag status={jobStatus(file)} />}
+      value={priceOf(jobRecords)}
+      trailing={<StatusTag status={jobStatus(jobRecords)} />}
       onPress={() => navigation.navigate('JobDetail', {jobId: id})}
     />
   );

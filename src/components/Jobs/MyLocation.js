@@ -3,7 +3,7 @@ import {useRoute} from '@react-navigation/native';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import {useEffect, useRef} from 'react';
 import {ActionButton, Notice} from '~components/Common';
-import {useMyLocation} from '~hooks/useMyLocation';
+import {useMyLocation} from '~hooks/jobs/useMyLocation';
 
 export const MyLocation = ({form}) => {
   const {notice, isLocating, locate} = useMyLocation(form);

@@ -3,24 +3,24 @@ import {useNavigation} from '@react-navigation/native';
 import Ruler from 'lucide-react-native/icons/ruler';
 import {
   ActionButton,
+  EmptyList,
   Field,
-  NothingYet,
   Notice,
   Sheet,
-  useFieldValues,
   useFields,
+  useFieldValues,
 } from '~components/Common';
 import {ProductField} from '~components/Materials/ProductField';
 import {areaLineFields, zoneOption} from '~config/lineFields';
-import {jobZonesOf, needsCharged, zoneLine} from '~core';
-import {useJobFile} from '~hooks/useBooks';
+import {jobZonesOf, needsCharged, zoneLine} from '~core/pricing';
+import {useJobRecords} from '~hooks/records/useRecordIndex';
 import {LineTotal} from './LineTotal';
 
 const isByArea = product => product.unit === 'm2';
 
 export const AreaLineSheet = ({type, id, jobId, editor, currency, onClose}) => {
   const navigation = useNavigation();
-  const zones = jobZonesOf(useJobFile(jobId));
+  const zones = jobZonesOf(useJobRecords(jobId));
   const options = zones.map(zoneOption);
   const chargedIn = ({areaId, id: zoneId}) =>
     needsCharged(editor.entries, {areaId, zoneId}).map(need => need.product);
@@ -81,7 +81,7 @@ export const AreaLineSheet = ({type, id, jobId, editor, currency, onClose}) => {
           )}
         </>
       ) : (
-        <NothingYet
+        <EmptyList
           icon={Ruler}
           title="Nothing measured yet"
           text="Sketch a floor or wall, and its m² comes here."

@@ -10,9 +10,10 @@ import {
   useFields,
 } from '~components/Common';
 import {discountFields} from '~config/lineFields';
-import {discountForTotal, documentOf, formatMoney, formatQuantity} from '~core';
-import {useBooks} from '~hooks/useBooks';
-import {useToday} from '~hooks/useToday';
+import {formatMoney, formatQuantity} from '~core/money';
+import {discountForTotal, documentOf} from '~core/sending';
+import {useRecordIndex} from '~hooks/records/useRecordIndex';
+import {useToday} from '~hooks/records/useToday';
 
 const DiscountSheet = ({
   type,
@@ -23,7 +24,7 @@ const DiscountSheet = ({
   onClose,
 }) => {
   const {discount} = draft;
-  const document = documentOf(useBooks(), type, draft, useToday());
+  const document = documentOf(useRecordIndex(), type, draft, useToday());
   const form = useFields(discountFields({currency, linesTotal, document}), {
     values: discount && {kind: discount.kind, [discount.kind]: discount.value},
   });

@@ -1,12 +1,12 @@
 // Where a line differs from its measurement or its listed price, the tap that goes back to it.
-import {Chip, Row, Words, useFieldValues} from '~components/Common';
-import {formatCount, formatMoney} from '~core';
+import {Chip, Row, ThemedText, useFieldValues} from '~components/Common';
+import {formatCount, formatMoney} from '~core/money';
 
 const Offer = ({text, label, onPress}) => (
   <Row wrap spread gap="sm">
-    <Words variant="small" tone="muted">
+    <ThemedText variant="small" tone="muted">
       {text}
-    </Words>
+    </ThemedText>
     <Chip label={label} onPress={onPress} />
   </Row>
 );

@@ -1,14 +1,15 @@
 // One line: what it is, its sum, and a mark for anything that is not as measured or listed.
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Pill, Row, Tappable, useIsLargeText, Words} from '~components/Common';
 import {
-  formatCount,
-  formatMoney,
-  hasOwnPrice,
-  isOutdated,
-  lineTotalOf,
-} from '~core';
+  Pill,
+  Row,
+  Tappable,
+  ThemedText,
+  useIsLargeText,
+} from '~components/Common';
+import {formatCount, formatMoney, lineTotalOf} from '~core/money';
+import {hasOwnPrice, isOutdated} from '~core/pricing';
 import {space} from '~theme';
 import {MoveButtons} from './MoveButtons';
 
@@ -51,8 +52,8 @@ const marksOf = ({
   ].filter(Boolean);
 };
 
-const Line = ({onOpen, onMove, isFirst, isLast, note, ...facts}) => {
-  const {line, currency} = facts;
+const Line = ({onOpen, onMove, isFirst, isLast, note, ...rest}) => {
+  const {line, currency} = rest;
   const name = line.description || 'No description';
   const count = formatCount(line.qty, line.unit);
   const isUnpriced = line.customerSupplies && line.unitPrice === 0;
@@ -61,7 +62,7 @@ const Line = ({onOpen, onMove, isFirst, isLast, note, ...facts}) => {
     : `${count} × ${formatMoney(line.unitPrice, currency)}`;
   const total = isUnpriced ? '' : formatMoney(lineTotalOf(line), currency);
   const isLarge = useIsLargeText();
-  const marks = marksOf(facts);
+  const marks = marksOf(rest);
   const label = [name, sum, note, total, ...marks.map(([, text]) => text)]
     .filter(Boolean)
     .join(', ');
@@ -74,17 +75,19 @@ const Line = ({onOpen, onMove, isFirst, isLast, note, ...facts}) => {
       <Body style={[styles.body, isLarge && styles.alone]} {...body}>
         <Row top wrap>
           <View style={[styles.name, isLarge && styles.alone]}>
-            <Words variant="label" numberOfLines={3}>
+            <ThemedText variant="label" numberOfLines={3}>
               {name}
-            </Words>
-            <Words variant="small" tone="muted">
+            </ThemedText>
+            <ThemedText variant="small" tone="muted">
               {note ? `${sum}\n${note}` : sum}
-            </Words>
+            </ThemedText>
           </View>
           {!onMove && (
-            <Words variant="strong" tone={line.optional ? 'muted' : 'text'}>
+            <ThemedText
+              variant="strong"
+              tone={line.optional ? 'muted' : 'text'}>
               {total}
-            </Words>
+            </ThemedText>
           )}
         </Row>
         {marks.length > 0 && (

@@ -5,14 +5,15 @@ import {
   Notice,
   Row,
   Sheet,
-  Words,
-  useFieldValues,
+  ThemedText,
   useFields,
+  useFieldValues,
 } from '~components/Common';
 import {FieldPairs} from '~components/Materials/FieldPairs';
 import {checkLine, lineFields} from '~config/lineFields';
-import {formatMoney, formatUnit, isTopUp} from '~core';
-import {useAccount} from '~hooks/useAccount';
+import {formatMoney, formatUnit} from '~core/money';
+import {isTopUp} from '~core/pricing';
+import {useAccount} from '~hooks/account/useAccount';
 import {LineActions} from './LineActions';
 import {PriceOffer, QuantityOffer} from './LineOffers';
 import {LineTotal} from './LineTotal';
@@ -33,11 +34,11 @@ const TopUpSheet = ({entry: {line}, editor, currency, onClose}) => (
         }}
       />
     }>
-    <Words>
+    <ThemedText>
       This rate has a minimum of{' '}
       {formatMoney(line.source.minimumCharge, currency)}. The line makes up the
       difference, and goes when the work comes to that much.
-    </Words>
+    </ThemedText>
   </Sheet>
 );
 

@@ -1,6 +1,6 @@
 // What a line that is being typed comes to, once it has a quantity and a price.
 import {TotalRows} from '~components/Common';
-import {formatCount, formatMoney, lineTotalOf} from '~core';
+import {formatCount, formatMoney, lineTotalOf} from '~core/money';
 
 export const LineTotal = ({line, currency}) =>
   line?.qty != null && line.unitPrice != null ? (

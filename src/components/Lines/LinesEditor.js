@@ -3,10 +3,11 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Check from 'lucide-react-native/icons/check';
 import {useMemo, useState} from 'react';
-import {Section, Stack, Words} from '~components/Common';
-import {changesOn, marginOf} from '~core';
-import {useJobFile, useRecord} from '~hooks/useBooks';
-import {useDraftLines} from '~hooks/useDraftLines';
+import {Section, Stack, ThemedText} from '~components/Common';
+import {variationsOn} from '~core/billing';
+import {marginOf} from '~core/pricing';
+import {useDraftLines} from '~hooks/pricing/useDraftLines';
+import {useJobRecords, useRecord} from '~hooks/records/useRecordIndex';
 import {AddLines} from './AddLines';
 import {DiscountRow} from './DiscountRow';
 import {LineSheet} from './LineSheet';
@@ -22,10 +23,10 @@ const DraftLines = ({type, draft, currency, children}) => {
   const [openId, setOpenId] = useState(null);
   const [wantsReorder, setReordering] = useState(false);
   const isReordering = wantsReorder && lines.length > 1;
-  const file = useJobFile(draft.jobId);
-  const billed = type === 'invoice' ? file : null;
+  const jobRecords = useJobRecords(draft.jobId);
+  const billed = type === 'invoice' ? jobRecords : null;
   const margin = useMemo(
-    () => marginOf(lines, discount, billed ? changesOn(billed) : []),
+    () => marginOf(lines, discount, billed ? variationsOn(billed) : []),
     [lines, discount, billed],
   );
   const open = openId && entries.find(entry => entry.line.id === openId);
@@ -52,9 +53,9 @@ const DraftLines = ({type, draft, currency, children}) => {
           }
         }>
         {lines.length === 0 && (
-          <Words tone="muted">
+          <ThemedText tone="muted">
             No lines yet. Add the first from one of these.
-          </Words>
+          </ThemedText>
         )}
         <RoomCards
           entries={entries}

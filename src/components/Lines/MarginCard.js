@@ -1,14 +1,14 @@
 // Cost and margin, for the tiler alone. It folds away for when the customer is looking on.
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import {Card, Section, TotalRows, Words} from '~components/Common';
-import {useKept} from '~hooks/useKept';
+import {Card, Section, ThemedText, TotalRows} from '~components/Common';
+import {useDeviceState} from '~hooks/device/useDeviceState';
 
 export const MarginCard = ({
   margin: {cost, margin, percent, uncosted},
   currency,
 }) => {
-  const [isHidden, setHidden] = useKept('hidesMargin', false);
+  const [isHidden, setHidden] = useDeviceState('hidesMargin', false);
   return (
     <Section
       title="Only you see this"
@@ -30,11 +30,11 @@ export const MarginCard = ({
             ]}
           />
           {uncosted > 0 && (
-            <Words variant="small" tone="muted">
+            <ThemedText variant="small" tone="muted">
               {uncosted === 1
                 ? 'One material has no cost, so it counts at its price.'
                 : `${uncosted} materials have no cost, so they count at their price.`}
-            </Words>
+            </ThemedText>
           )}
         </Card>
       )}

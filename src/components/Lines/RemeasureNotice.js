@@ -1,7 +1,8 @@
 // Says which lines a change to the job's areas has moved, or left behind.
 import Ruler from 'lucide-react-native/icons/ruler';
 import {Notice} from '~components/Common';
-import {formatCount, formatMoney, isResized, lineTotalOf} from '~core';
+import {formatCount, formatMoney, lineTotalOf} from '~core/money';
+import {isResized} from '~core/pricing';
 
 const MOST_LISTED = 5;
 

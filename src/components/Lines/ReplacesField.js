@@ -5,7 +5,7 @@ import {
   PickerField,
   Sheet,
   SwitchRow,
-  Words,
+  ThemedText,
 } from '~components/Common';
 
 export const ReplacesField = ({lines, value, onChange, options, ...field}) => {
@@ -27,7 +27,9 @@ export const ReplacesField = ({lines, value, onChange, options, ...field}) => {
           onClose={close}
           footer={<ActionButton label="Done" onPress={close} />}>
           {lines.length === 0 && (
-            <Words tone="muted">The quote has no other lines yet.</Words>
+            <ThemedText tone="muted">
+              The quote has no other lines yet.
+            </ThemedText>
           )}
           {lines.map(({id, description, room}) => (
             <SwitchRow

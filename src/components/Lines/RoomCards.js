@@ -1,15 +1,21 @@
 // Lines grouped by room, each room with its subtotal. With no `onOpen` they are only read.
 import {memo} from 'react';
 import {StyleSheet} from 'react-native';
-import {Card, Row, useIsLargeText, usePalette, Words} from '~components/Common';
 import {
-  formatMoney,
+  Card,
+  Row,
+  ThemedText,
+  useIsLargeText,
+  usePalette,
+} from '~components/Common';
+import {formatMoney} from '~core/money';
+import {
   isTopUp,
   linesByRoom,
   movableRoomsOf,
   NO_ROOM,
   outdatedEdgesOf,
-} from '~core';
+} from '~core/pricing';
 import {space} from '~theme';
 import {LineRow} from './LineRow';
 import {MoveButtons} from './MoveButtons';
@@ -28,13 +34,13 @@ const RoomHeading = ({name, sum, move}) => {
         role="group"
         aria-label={`${name} ${sum}`.trim()}
         style={[styles.room, isLarge && styles.alone]}>
-        <Words
+        <ThemedText
           variant="label"
           numberOfLines={2}
           style={[styles.name, isLarge && styles.alone]}>
           {name}
-        </Words>
-        {!move && <Words variant="label">{sum}</Words>}
+        </ThemedText>
+        {!move && <ThemedText variant="label">{sum}</ThemedText>}
       </Row>
       {move && <MoveButtons kind="plain" name={`all of ${name}`} {...move} />}
     </Row>

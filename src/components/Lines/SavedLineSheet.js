@@ -7,7 +7,7 @@ import {
 } from '~components/Common';
 import {ProductAmount} from '~components/Materials/ProductAmount';
 import {savedLineFields} from '~config/lineFields';
-import {productLine} from '~core';
+import {productLine} from '~core/pricing';
 import {LineTotal} from './LineTotal';
 import {RoomField} from './RoomField';
 

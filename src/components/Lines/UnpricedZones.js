@@ -2,7 +2,7 @@
 import {useNavigation} from '@react-navigation/native';
 import Grid from 'lucide-react-native/icons/grid-2x2';
 import {Card, ListRow} from '~components/Common';
-import {formatArea} from '~core';
+import {formatArea} from '~core/money';
 
 export const UnpricedZones = ({zones, quote}) => {
   const navigation = useNavigation();

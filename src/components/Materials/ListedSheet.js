@@ -2,7 +2,7 @@
 import Trash from 'lucide-react-native/icons/trash-2';
 import {useState} from 'react';
 import {ActionButton, Notice, Sheet} from '~components/Common';
-import {usePriceList} from '~hooks/usePriceList';
+import {usePriceList} from '~hooks/pricing/usePriceList';
 
 export const ListedSheet = ({
   type,

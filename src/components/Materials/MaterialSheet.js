@@ -1,13 +1,13 @@
 // Adds or edits a material. Its kind decides which sizes it is asked for.
-import {Field, useFieldValues, Words, useFields} from '~components/Common';
+import {Field, ThemedText, useFields, useFieldValues} from '~components/Common';
 import {
   BOX_NOTES,
   materialFields,
   materialProblems,
   unitOptionsOf,
 } from '~config/materialFields';
-import {MATERIAL_KINDS} from '~core';
-import {useBusiness} from '~hooks/useBooks';
+import {MATERIAL_KINDS} from '~core/tiling';
+import {useBusiness} from '~hooks/records/useRecordIndex';
 import {FieldPairs} from './FieldPairs';
 import {ListedSheet} from './ListedSheet';
 
@@ -49,9 +49,9 @@ export const MaterialSheet = ({record, kind = 'other', ...sheet}) => {
         names={Object.keys(MATERIAL_KINDS[typed.kind].sizes)}
       />
       {typed.kind === 'tile' && BOX_NOTES[typed.unit] && (
-        <Words variant="small" tone="muted">
+        <ThemedText variant="small" tone="muted">
           {BOX_NOTES[typed.unit]}
-        </Words>
+        </ThemedText>
       )}
     </ListedSheet>
   );

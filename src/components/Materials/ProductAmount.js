@@ -1,6 +1,7 @@
 // A form's `product` and `qty`: something from Materials & Rates, and how much of it, in its own unit.
 import {Field, useFieldValues} from '~components/Common';
-import {formatUnit, soldUnitOf} from '~core';
+import {formatUnit} from '~core/money';
+import {soldUnitOf} from '~core/tiling';
 import {ProductField} from './ProductField';
 
 const anything = () => true;

@@ -3,10 +3,10 @@
 import Plus from 'lucide-react-native/icons/plus';
 import {useState} from 'react';
 import {ChoiceField} from '~components/Common';
-import {productOfMaterial, productOfRate, productSummary} from '~core';
-import {useAccount} from '~hooks/useAccount';
-import {useBusiness} from '~hooks/useBooks';
-import {useProducts} from '~hooks/useProducts';
+import {productOfMaterial, productOfRate, productSummary} from '~core/tiling';
+import {useAccount} from '~hooks/account/useAccount';
+import {useProducts} from '~hooks/pricing/useProducts';
+import {useBusiness} from '~hooks/records/useRecordIndex';
 import {MaterialSheet} from './MaterialSheet';
 import {RateSheet} from './RateSheet';
 

@@ -1,6 +1,7 @@
 // A saved material or rate in the list, with its price and size.
 import {ListRow, Pill} from '~components/Common';
-import {formatMoney, productTerms} from '~core';
+import {formatMoney} from '~core/money';
+import {productTerms} from '~core/tiling';
 
 export const ProductRow = ({product, currency, onPress}) => (
   <ListRow

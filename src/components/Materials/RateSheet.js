@@ -1,7 +1,7 @@
 // Adds or edits a labour rate.
 import {Fields, useFields} from '~components/Common';
 import {rateFields} from '~config/materialFields';
-import {useBusiness} from '~hooks/useBooks';
+import {useBusiness} from '~hooks/records/useRecordIndex';
 import {ListedSheet} from './ListedSheet';
 
 export const RateSheet = ({record, ...sheet}) => {

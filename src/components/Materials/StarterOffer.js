@@ -1,8 +1,8 @@
 // Offers the example list to an owner who has saved nothing yet.
 import {Notice} from '~components/Common';
-import {useAccount} from '~hooks/useAccount';
-import {usePriceList} from '~hooks/usePriceList';
-import {useProducts} from '~hooks/useProducts';
+import {useAccount} from '~hooks/account/useAccount';
+import {usePriceList} from '~hooks/pricing/usePriceList';
+import {useProducts} from '~hooks/pricing/useProducts';
 
 export const StarterOffer = () => {
   const {isOwner} = useAccount();

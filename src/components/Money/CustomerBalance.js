@@ -4,17 +4,17 @@ import {useState} from 'react';
 import {Card, FigureCard, FigureGrid, Section} from '~components/Common';
 import {InvoiceRow} from '~components/Invoices';
 import {PaymentSheet} from '~components/Invoices/PaymentSheet';
-import {balancesOf, isBilledOver, takingsOf} from '~core';
-import {useBusiness} from '~hooks/useBooks';
-import {useToday} from '~hooks/useToday';
+import {balancesOf, isBilledOver, takingsOf} from '~core/billing';
+import {useBusiness} from '~hooks/records/useRecordIndex';
+import {useToday} from '~hooks/records/useToday';
 import {figureOf} from './MoneyFigures';
 
-export const CustomerBalance = ({files}) => {
+export const CustomerBalance = ({recordsByJob}) => {
   const {currency} = useBusiness();
   const today = useToday();
   const [paying, setPaying] = useState(null);
-  const {owed, overdue, credit} = takingsOf(files, today);
-  const balances = files.flatMap(balancesOf);
+  const {owed, overdue, credit} = takingsOf(recordsByJob, today);
+  const balances = recordsByJob.flatMap(balancesOf);
   const open = balances.filter(each => each.outstanding > 0 || each.credit > 0);
   const [oldest] = open
     .filter(each => each.outstanding > 0)
@@ -36,7 +36,9 @@ export const CustomerBalance = ({files}) => {
             label="Owes"
             {...figure(owed)}
             {...(owed.count === 0 && {note: 'All paid up'})}
-            {...(files.some(isBilledOver) && {note: 'A credit note is due'})}
+            {...(recordsByJob.some(isBilledOver) && {
+              note: 'A credit note is due',
+            })}
           />
           {overdue.count > 0 && (
             <FigureCard label="Overdue" tone="error" {...figure(overdue)} />

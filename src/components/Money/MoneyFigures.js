@@ -7,14 +7,14 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import {memo} from 'react';
 import {FigureCard, FigureGrid, Notice} from '~components/Common';
 import {
-  businessIn,
-  formatMoney,
   formatSums,
   invoicesToCheckIn,
   quotedIn,
-  quotesAwaitingReply,
   takingsIn,
-} from '~core';
+} from '~core/billing';
+import {formatMoney} from '~core/money';
+import {quotesAwaitingReply} from '~core/quotes';
+import {businessIn} from '~core/records';
 import {countOf} from '~utils/countOf';
 
 /** A tally for a FigureCard: one currency in large, and any others beneath it. */
@@ -36,12 +36,12 @@ const Figure = memo(({list, group, ...card}) => {
   );
 });
 
-export const MoneyFigures = ({books, today}) => {
+export const MoneyFigures = ({recordIndex, today}) => {
   const {navigate} = useNavigation();
-  const {currency} = businessIn(books);
-  const {owed, overdue, received, credit} = takingsIn(books, today);
-  const quoted = quotedIn(quotesAwaitingReply(books, today));
-  const toCheck = invoicesToCheckIn(books).length;
+  const {currency} = businessIn(recordIndex);
+  const {owed, overdue, received, credit} = takingsIn(recordIndex, today);
+  const quoted = quotedIn(quotesAwaitingReply(recordIndex, today));
+  const toCheck = invoicesToCheckIn(recordIndex).length;
   return (
     <>
       {toCheck > 0 && (

@@ -1,7 +1,9 @@
 // A payment in a list across jobs. It opens its invoice.
 import {ListRow} from '~components/Common';
-import {formatDay, formatMoney, paymentInWords, signedAmountOf} from '~core';
-import {useInvoiceActions} from '~hooks/useInvoiceActions';
+import {paymentInWords, signedAmountOf} from '~core/billing';
+import {formatDay} from '~core/calendar';
+import {formatMoney} from '~core/money';
+import {useInvoiceActions} from '~hooks/invoices/useInvoiceActions';
 
 export const PaymentRow = ({payment, invoice}) => {
   const {openInvoice} = useInvoiceActions();

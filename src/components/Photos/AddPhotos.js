@@ -4,7 +4,7 @@ import {Notice, Segments} from '~components/Common';
 import {CameraSheet} from '~components/Pictures/CameraSheet';
 import {PictureSources} from '~components/Pictures/PictureSources';
 import {photoKindOptions} from '~config/photoFields';
-import {useNewPhotos} from '~hooks/useJobPhotos';
+import {useNewPhotos} from '~hooks/photos/useJobPhotos';
 import {countOf} from '~utils/countOf';
 
 const JobCamera = ({photos: {kind, setKind, keep}, onClose}) => {
@@ -35,8 +35,8 @@ const JobCamera = ({photos: {kind, setKind, keep}, onClose}) => {
   );
 };
 
-export const AddPhotos = ({file}) => {
-  const photos = useNewPhotos(file);
+export const AddPhotos = ({jobRecords}) => {
+  const photos = useNewPhotos(jobRecords);
   const viewfinder = close => <JobCamera photos={photos} onClose={close} />;
   return (
     <>

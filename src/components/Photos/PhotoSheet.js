@@ -5,14 +5,14 @@ import {
   ActionButton,
   Segments,
   Sheet,
+  ThemedText,
   usePalette,
-  Words,
 } from '~components/Common';
 import {PHOTO_KINDS, photoKindOptions} from '~config/photoFields';
-import {dayAt, formatDay} from '~core';
-import {useBusiness, useRecord} from '~hooks/useBooks';
-import {usePhotoActions, useUploadState} from '~hooks/useJobPhotos';
-import {usePhotoUri} from '~hooks/usePictures';
+import {dayAt, formatDay} from '~core/calendar';
+import {usePhotoActions, useUploadState} from '~hooks/photos/useJobPhotos';
+import {usePhotoUri} from '~hooks/photos/usePictures';
+import {useBusiness, useRecord} from '~hooks/records/useRecordIndex';
 import {space} from '~theme';
 import {UploadNotice} from './UploadNotice';
 
@@ -58,11 +58,11 @@ const OpenPhoto = ({photo, onClose}) => {
             style={StyleSheet.absoluteFill}
           />
         ) : (
-          <Words tone="neutral" align="center">
+          <ThemedText tone="neutral" align="center">
             {photo.uploadState === 'uploaded'
               ? 'This photo shows as soon as there is signal to fetch it.'
               : 'This photo is still on the phone that took it.'}
-          </Words>
+          </ThemedText>
         )}
       </View>
     </Sheet>

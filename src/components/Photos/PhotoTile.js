@@ -6,18 +6,18 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import ImageIcon from 'lucide-react-native/icons/image';
 import {Image, StyleSheet, View} from 'react-native';
 import {
-  Glyph,
-  GlyphTile,
+  IconTile,
   percentOf,
   Pill,
   PinnedText,
   Tappable,
+  ThemedIcon,
   useIsLargeText,
   usePalette,
 } from '~components/Common';
 import {PHOTO_KINDS} from '~config/photoFields';
-import {useUploadShare, useUploadState} from '~hooks/useJobPhotos';
-import {usePhotoUri} from '~hooks/usePictures';
+import {useUploadShare, useUploadState} from '~hooks/photos/useJobPhotos';
+import {usePhotoUri} from '~hooks/photos/usePictures';
 import {radius, space} from '~theme';
 
 // A third of a phone is too narrow for “Progress” in large text.
@@ -64,7 +64,7 @@ export const PhotoTile = ({
           style={StyleSheet.absoluteFill}
         />
       ) : (
-        <Glyph icon={ImageIcon} tone="muted" />
+        <ThemedIcon icon={ImageIcon} tone="muted" />
       )}
       {checked && (
         <View
@@ -89,7 +89,7 @@ export const PhotoTile = ({
       )}
       {mark && (
         <View style={styles.mark}>
-          <GlyphTile icon={mark.icon} tone={mark.tone} size={30} />
+          <IconTile icon={mark.icon} tone={mark.tone} size={30} />
         </View>
       )}
     </Tappable>

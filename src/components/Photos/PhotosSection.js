@@ -1,8 +1,8 @@
 // The latest photos on Job Detail, with a link to all of them.
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {Card, Section, Words} from '~components/Common';
-import {sitePhotosOf} from '~core';
+import {Card, Section, ThemedText} from '~components/Common';
+import {sitePhotosOf} from '~core/records';
 import {AddPhotos} from './AddPhotos';
 import {PhotoSheet} from './PhotoSheet';
 import {numberedPhotos, PhotoRows, PhotoTile} from './PhotoTile';
@@ -10,11 +10,11 @@ import {UploadNotice} from './UploadNotice';
 
 const MOST_SHOWN = 6;
 
-export const PhotosSection = ({file}) => {
+export const PhotosSection = ({jobRecords}) => {
   const {navigate} = useNavigation();
   const [openId, setOpenId] = useState(null);
-  const {job} = file;
-  const photos = sitePhotosOf(file);
+  const {job} = jobRecords;
+  const photos = sitePhotosOf(jobRecords);
   const seeAll = photos.length > MOST_SHOWN && {
     label: `All ${photos.length} photos`,
     onPress: () => navigate('JobPhotos', {jobId: job.id}),
@@ -30,13 +30,13 @@ export const PhotosSection = ({file}) => {
             )}
           />
         ) : (
-          <Words variant="small" tone="muted">
+          <ThemedText variant="small" tone="muted">
             Keep before, progress and after photos with the job. They save with
             no signal.
-          </Words>
+          </ThemedText>
         )}
         <UploadNotice photos={photos} />
-        <AddPhotos file={file} />
+        <AddPhotos jobRecords={jobRecords} />
       </Card>
       <PhotoSheet photoId={openId} onClose={() => setOpenId(null)} />
     </Section>

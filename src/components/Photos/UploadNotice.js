@@ -1,6 +1,6 @@
 // Says which of `photos` could not be uploaded, and offers to try again.
 import {Notice} from '~components/Common';
-import {useFailedUploads} from '~hooks/useJobPhotos';
+import {useFailedUploads} from '~hooks/photos/useJobPhotos';
 import {countOf} from '~utils/countOf';
 
 export const UploadNotice = ({photos}) => {

@@ -9,9 +9,9 @@ import {
   Row,
   usePalette,
 } from '~components/Common';
-import {brandPalette} from '~core';
-import {useBusiness} from '~hooks/useBooks';
-import {usePictures, usePictureUri} from '~hooks/usePictures';
+import {brandPalette} from '~core/documents';
+import {usePictures, usePictureUri} from '~hooks/photos/usePictures';
+import {useBusiness} from '~hooks/records/useRecordIndex';
 import {pickPictures} from '~native/picker';
 import {radius, space} from '~theme';
 import {CameraSheet} from './CameraSheet';

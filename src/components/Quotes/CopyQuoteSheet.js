@@ -1,17 +1,18 @@
 // Picks the job that a quote is copied to.
 import {useState} from 'react';
-import {Card, ListRow, SearchBox, Sheet, Words} from '~components/Common';
-import {findJobs, recordIn} from '~core';
-import {useBooks} from '~hooks/useBooks';
-import {useQuoteActions} from '~hooks/useQuoteActions';
+import {Card, ListRow, SearchBox, Sheet, ThemedText} from '~components/Common';
+import {findJobs} from '~core/jobs';
+import {recordIn} from '~core/records';
+import {useQuoteActions} from '~hooks/quotes/useQuoteActions';
+import {useRecordIndex} from '~hooks/records/useRecordIndex';
 
 const MOST_SHOWN = 20;
 
 export const CopyQuoteSheet = ({quote, onClose}) => {
-  const books = useBooks();
+  const recordIndex = useRecordIndex();
   const {copyQuote} = useQuoteActions();
   const [query, setQuery] = useState('');
-  const found = findJobs(books, query).filter(
+  const found = findJobs(recordIndex, query).filter(
     ({job}) => job.id !== quote.jobId,
   );
   const copyTo = job => {
@@ -25,27 +26,27 @@ export const CopyQuoteSheet = ({quote, onClose}) => {
       onClose={onClose}>
       <SearchBox label="Search jobs" value={query} onChange={setQuery} />
       {found.length === 0 ? (
-        <Words tone="muted">
+        <ThemedText tone="muted">
           {query
             ? 'No other job matches that.'
             : 'There is no other job yet. Add one, then copy this quote to it.'}
-        </Words>
+        </ThemedText>
       ) : (
         <Card rows>
           {found.slice(0, MOST_SHOWN).map(({job}) => (
             <ListRow
               key={job.id}
               title={job.title}
-              subtitle={recordIn(books, 'customer', job.customerId)?.name}
+              subtitle={recordIn(recordIndex, 'customer', job.customerId)?.name}
               onPress={() => copyTo(job)}
             />
           ))}
         </Card>
       )}
       {found.length > MOST_SHOWN && (
-        <Words variant="small" tone="muted">
+        <ThemedText variant="small" tone="muted">
           These are the newest {MOST_SHOWN}. Search for an older job.
-        </Words>
+        </ThemedText>
       )}
     </Sheet>
   );

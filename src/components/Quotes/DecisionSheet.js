@@ -4,20 +4,30 @@ import {
   ActionButton,
   Field,
   Sheet,
+  ThemedText,
   useFields,
   useFieldValues,
-  Words,
 } from '~components/Common';
 import {decisionFields} from '~config/quoteFields';
-import {decisionOn, extrasAgreedFor, quotesReplacedBy} from '~core';
-import {useQuoteActions} from '~hooks/useQuoteActions';
+import {decisionOn, extrasAgreedFor, quotesReplacedBy} from '~core/quotes';
+import {useQuoteActions} from '~hooks/quotes/useQuoteActions';
 import {ExtrasPicker} from './ExtrasPicker';
 
-export const DecisionSheet = ({file, quote, document, outcome, onClose}) => {
+export const DecisionSheet = ({
+  jobRecords,
+  quote,
+  document,
+  outcome,
+  onClose,
+}) => {
   const {decide, reopen} = useQuoteActions();
-  const [earlier] = useState(() => decisionOn(file, quote));
-  const replaced = quotesReplacedBy(file, quote).map(({number}) => number);
-  const [extraIds, setExtraIds] = useState(() => extrasAgreedFor(file, quote));
+  const [earlier] = useState(() => decisionOn(jobRecords, quote));
+  const replaced = quotesReplacedBy(jobRecords, quote).map(
+    ({number}) => number,
+  );
+  const [extraIds, setExtraIds] = useState(() =>
+    extrasAgreedFor(jobRecords, quote),
+  );
   const form = useFields(decisionFields, {values: {...earlier, outcome}});
   const isAccepting = useFieldValues(form).typed.outcome === 'accepted';
 
@@ -49,9 +59,9 @@ export const DecisionSheet = ({file, quote, document, outcome, onClose}) => {
         <ExtrasPicker {...{document, extraIds}} onChange={setExtraIds} />
       )}
       {isAccepting && replaced.length > 0 && (
-        <Words variant="small" tone="warning">
+        <ThemedText variant="small" tone="warning">
           This takes the place of {replaced.join(' and ')}, accepted earlier.
-        </Words>
+        </ThemedText>
       )}
       {document.cancellationNotice && (
         <Field form={form} name="asksEarlyStart" />

@@ -1,24 +1,21 @@
 // The body of the Quote Editor before sending. Everything saves as it is typed.
 import {
+  AfterFirstFrame,
   Card,
   Column,
   Columns,
   LiveField,
-  OutOfSight,
   Section,
   Stack,
   TotalRows,
 } from '~components/Common';
 import {LinesEditor} from '~components/Lines';
 import {quoteFields} from '~config/quoteFields';
-import {
-  depositAskedOn,
-  formatMoney,
-  isBilled,
-  isShared,
-  plainTotalRows,
-} from '~core';
-import {useEdits} from '~hooks/useEdits';
+import {isBilled} from '~core/billing';
+import {formatMoney, plainTotalRows} from '~core/money';
+import {isShared} from '~core/pricing';
+import {depositAskedOn} from '~core/quotes';
+import {useEdits} from '~hooks/records/useEdits';
 import {AcceptedVersionNotice} from './AnswerNotices';
 import {QuotePlans} from './QuotePlans';
 import {RevisionChanges} from './RevisionChanges';
@@ -29,7 +26,7 @@ const detailHint = ({detail, lines}) =>
     ? 'Each room’s price includes its share of the pooled materials. The invoice will do the same.'
     : detail !== 'lines' && 'The invoice will do the same.';
 
-export const DraftQuote = ({file, quote, document, onProblem}) => {
+export const DraftQuote = ({jobRecords, quote, document, onProblem}) => {
   const {change} = useEdits();
   const {currency} = document;
   const deposit = depositAskedOn(document).total;
@@ -42,24 +39,24 @@ export const DraftQuote = ({file, quote, document, onProblem}) => {
   return (
     <Columns>
       <Column>
-        <AcceptedVersionNotice {...{file, quote}} />
+        <AcceptedVersionNotice {...{jobRecords, quote}} />
         <LinesEditor type="quote" id={quote.id} currency={currency}>
           {document.lines.length > 0 && (
             <Card>
               <TotalRows rows={plainTotalRows(document)} currency={currency} />
             </Card>
           )}
-          <RevisionChanges {...{file, quote, document}} />
+          <RevisionChanges {...{jobRecords, quote, document}} />
         </LinesEditor>
       </Column>
       <Column>
-        <OutOfSight>
+        <AfterFirstFrame>
           <Section title="On the quote">
             <Card>
               <Stack gap="lg">
                 <WordingField name="scope" {...{quote, onProblem}} />
                 <WordingField name="exclusions" {...{quote, onProblem}} />
-                {!isBilled(file) && (
+                {!isBilled(jobRecords) && (
                   <LiveField
                     {...live('depositPercent')}
                     hint={
@@ -78,8 +75,8 @@ export const DraftQuote = ({file, quote, document, onProblem}) => {
               </Stack>
             </Card>
           </Section>
-          <QuotePlans {...{file, quote}} lines={document.lines} />
-        </OutOfSight>
+          <QuotePlans {...{jobRecords, quote}} lines={document.lines} />
+        </AfterFirstFrame>
       </Column>
     </Columns>
   );

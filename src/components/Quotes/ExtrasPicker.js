@@ -1,13 +1,13 @@
 // A quote's optional extras to tick, and what it then comes to.
 import {useMemo} from 'react';
 import {StyleSheet} from 'react-native';
-import {Card, Stack, TickRow, TotalRows, Words} from '~components/Common';
+import {Card, Stack, ThemedText, TickRow, TotalRows} from '~components/Common';
+import {formatMoney} from '~core/money';
 import {
   extrasOfferedIn,
-  formatMoney,
   totalsWithExtras,
   withExtraToggled,
-} from '~core';
+} from '~core/quotes';
 import {space} from '~theme';
 
 export const ExtrasPicker = ({document, extraIds, onChange}) => {
@@ -32,9 +32,9 @@ export const ExtrasPicker = ({document, extraIds, onChange}) => {
           currency={currency}
         />
         {deposit.total > 0 && (
-          <Words variant="small" tone="muted" align="right">
+          <ThemedText variant="small" tone="muted" align="right">
             {`Of which deposit: ${formatMoney(deposit.total, currency)}`}
-          </Words>
+          </ThemedText>
         )}
       </Stack>
     </Card>

@@ -9,68 +9,70 @@ import {
   Row,
   Section,
   Tappable,
-  Words,
+  ThemedText,
 } from '~components/Common';
 import {SendSheet} from '~components/Sending';
+import {formatMoney} from '~core/money';
 import {
   expiryInWords,
   followUpInWords,
-  formatMoney,
   quotesAwaitingReply,
-} from '~core';
-import {useBusiness} from '~hooks/useBooks';
-import {useBooksInView} from '~hooks/useBooksInView';
-import {useQuoteActions} from '~hooks/useQuoteActions';
-import {useSendFlow} from '~hooks/useSendFlow';
-import {useToday} from '~hooks/useToday';
+} from '~core/quotes';
+import {useQuoteActions} from '~hooks/quotes/useQuoteActions';
+import {useIndexWhileFocused} from '~hooks/records/useIndexWhileFocused';
+import {useBusiness} from '~hooks/records/useRecordIndex';
+import {useToday} from '~hooks/records/useToday';
+import {useSendFlow} from '~hooks/sending/useSendFlow';
 import {space} from '~theme';
 import {OnlineAnswers} from './OnlineAnswers';
 
 const FIRST_FEW = 3;
 const MORE_AT_ONCE = 20;
 
-const WaitingQuote = memo(({file, quote, daysLeft, isExpiring, today}) => {
-  const flow = useSendFlow('quote', quote.id);
-  const {timeZone} = useBusiness();
-  const {openQuote} = useQuoteActions();
-  const {customer, currency} = quote.frozen;
-  return (
-    <Row gap="sm" style={styles.row}>
-      <Tappable style={styles.words} onPress={() => openQuote(quote.id)}>
-        <Words variant="strong" numberOfLines={2}>
-          {customer.name}
-        </Words>
-        <Words variant="small" tone="muted">
-          {[
-            quote.number,
-            formatMoney(quote.total, currency),
-            followUpInWords(file, quote, today, timeZone),
-          ].join(' · ')}
-        </Words>
-        {isExpiring && (
-          <Words variant="tiny" tone="warning">
-            {expiryInWords(daysLeft)}
-          </Words>
-        )}
-      </Tappable>
-      <View>
-        <IconButton
-          kind="tinted"
-          icon={BellRing}
-          label={`Remind ${customer.name} about ${quote.number}`}
-          onPress={flow.startReminding}
-        />
-        <SendSheet flow={flow} />
-      </View>
-    </Row>
-  );
-});
+const WaitingQuote = memo(
+  ({jobRecords, quote, daysLeft, isExpiring, today}) => {
+    const flow = useSendFlow('quote', quote.id);
+    const {timeZone} = useBusiness();
+    const {openQuote} = useQuoteActions();
+    const {customer, currency} = quote.frozen;
+    return (
+      <Row gap="sm" style={styles.row}>
+        <Tappable style={styles.words} onPress={() => openQuote(quote.id)}>
+          <ThemedText variant="strong" numberOfLines={2}>
+            {customer.name}
+          </ThemedText>
+          <ThemedText variant="small" tone="muted">
+            {[
+              quote.number,
+              formatMoney(quote.total, currency),
+              followUpInWords(jobRecords, quote, today, timeZone),
+            ].join(' · ')}
+          </ThemedText>
+          {isExpiring && (
+            <ThemedText variant="tiny" tone="warning">
+              {expiryInWords(daysLeft)}
+            </ThemedText>
+          )}
+        </Tappable>
+        <View>
+          <IconButton
+            kind="tinted"
+            icon={BellRing}
+            label={`Remind ${customer.name} about ${quote.number}`}
+            onPress={flow.startReminding}
+          />
+          <SendSheet flow={flow} />
+        </View>
+      </Row>
+    );
+  },
+);
 
-const Awaiting = ({books, today}) => {
+const Awaiting = ({recordIndex, today}) => {
   const [limit, setLimit] = useState(FIRST_FEW);
   const waiting = useMemo(
-    () => quotesAwaitingReply(books, today),
-    [books, today],
+    () => quotesAwaitingReply(recordIndex, today),
+    [recordIndex, today],
   );
   if (waiting.length === 0) {
     return null;
@@ -95,12 +97,12 @@ const Awaiting = ({books, today}) => {
 };
 
 export const FollowUpSection = () => {
-  const books = useBooksInView();
+  const recordIndex = useIndexWhileFocused();
   const today = useToday();
   return (
     <>
-      <OnlineAnswers books={books} today={today} />
-      <Awaiting books={books} today={today} />
+      <OnlineAnswers recordIndex={recordIndex} today={today} />
+      <Awaiting recordIndex={recordIndex} today={today} />
     </>
   );
 };

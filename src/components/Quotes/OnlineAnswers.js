@@ -1,15 +1,15 @@
 // For Home: what customers have answered through their links, so that a yes is not missed.
 import {useMemo} from 'react';
 import {Card, Section} from '~components/Common';
-import {freshOnlineAnswers} from '~core';
+import {freshOnlineAnswers} from '~core/quotes';
 import {QuoteRow} from './QuoteRow';
 
 const MOST_SHOWN = 5;
 
-export const OnlineAnswers = ({books, today}) => {
+export const OnlineAnswers = ({recordIndex, today}) => {
   const answers = useMemo(
-    () => freshOnlineAnswers(books, today).slice(0, MOST_SHOWN),
-    [books, today],
+    () => freshOnlineAnswers(recordIndex, today).slice(0, MOST_SHOWN),
+    [recordIndex, today],
   );
   return (
     answers.length > 0 && (

@@ -5,11 +5,12 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import {MenuSheet} from '~components/Common';
 import {sharingItems} from '~components/Sending';
-import {decisionOn, isSent} from '~core';
-import {useQuoteActions} from '~hooks/useQuoteActions';
+import {decisionOn} from '~core/quotes';
+import {isSent} from '~core/records';
+import {useQuoteActions} from '~hooks/quotes/useQuoteActions';
 
 export const QuoteMenu = ({
-  file,
+  jobRecords,
   quote,
   status,
   flow,
@@ -18,7 +19,7 @@ export const QuoteMenu = ({
   ...sheet
 }) => {
   const {withdraw, deleteDraft} = useQuoteActions();
-  const decision = decisionOn(file, quote);
+  const decision = decisionOn(jobRecords, quote);
   const items = [
     ...(isSent(quote) ? sharingItems(flow) : []),
     (decision || status === 'replaced') && {

@@ -1,12 +1,12 @@
 // Which of the job's areas a draft quote prints, and in what unit.
 import {Card, LiveField, Section, Stack, SwitchRow} from '~components/Common';
 import {preferenceFields} from '~config/preferenceFields';
-import {planChoicesOf} from '~core';
-import {useEdits} from '~hooks/useEdits';
+import {planChoicesOf} from '~core/quotes';
+import {useEdits} from '~hooks/records/useEdits';
 
-export const QuotePlans = ({file, quote, lines}) => {
+export const QuotePlans = ({jobRecords, quote, lines}) => {
   const {change} = useEdits();
-  const choices = planChoicesOf(file, {...quote, lines});
+  const choices = planChoicesOf(jobRecords, {...quote, lines});
   const save = fields => change('quote', quote.id, fields);
   return (
     choices.length > 0 && (

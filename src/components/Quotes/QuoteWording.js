@@ -1,5 +1,5 @@
 // A sent quote's own words, to be read. `names` picks among them.
-import {Card, Stack, Words} from '~components/Common';
+import {Card, Stack, ThemedText} from '~components/Common';
 
 const HEADINGS = {
   scope: 'Scope of work',
@@ -15,10 +15,10 @@ export const QuoteWording = ({document, names}) => {
         <Stack>
           {written.map(name => (
             <Stack key={name} gap="xs">
-              <Words variant="label" tone="muted">
+              <ThemedText variant="label" tone="muted">
                 {HEADINGS[name]}
-              </Words>
-              <Words>{document[name].trim()}</Words>
+              </ThemedText>
+              <ThemedText>{document[name].trim()}</ThemedText>
             </Stack>
           ))}
         </Stack>

@@ -2,20 +2,20 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import Plus from 'lucide-react-native/icons/plus';
 import {Card, ListRow, Section} from '~components/Common';
-import {draftQuoteOf} from '~core';
-import {useJobFile} from '~hooks/useBooks';
-import {useQuoteActions} from '~hooks/useQuoteActions';
+import {draftQuoteOf} from '~core/quotes';
+import {useQuoteActions} from '~hooks/quotes/useQuoteActions';
+import {useJobRecords} from '~hooks/records/useRecordIndex';
 import {QuoteRow} from './QuoteRow';
 
 export const QuotesSection = ({jobId}) => {
-  const file = useJobFile(jobId);
+  const jobRecords = useJobRecords(jobId);
   const {startQuote} = useQuoteActions();
-  if (!file) {
+  if (!jobRecords) {
     return null;
   }
-  const {quotes} = file;
+  const {quotes} = jobRecords;
   const onPress = () => startQuote(jobId);
-  const mayAdd = quotes.length > 0 && !draftQuoteOf(file);
+  const mayAdd = quotes.length > 0 && !draftQuoteOf(jobRecords);
   return (
     <Section
       title="Quotes"

@@ -1,12 +1,12 @@
 // What a revision changes from the version sent before it.
 import GitCompare from 'lucide-react-native/icons/git-compare-arrows';
 import {Notice} from '~components/Common';
-import {changeListOf, revisionNoteOf} from '~core';
+import {changeListOf, revisionNoteOf} from '~core/sending';
 
 const MOST_LINES = 12;
 
-export const RevisionChanges = ({file, quote, document}) => {
-  const note = revisionNoteOf(file, quote, document);
+export const RevisionChanges = ({jobRecords, quote, document}) => {
+  const note = revisionNoteOf(jobRecords, quote, document);
   if (!note) {
     return null;
   }

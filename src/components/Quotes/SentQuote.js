@@ -6,34 +6,34 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import {useMemo} from 'react';
 import {
   ActionButton,
+  AfterFirstFrame,
   Card,
   Column,
   Columns,
   Notice,
-  OutOfSight,
   Row,
   Section,
   TotalRows,
 } from '~components/Common';
 import {RemeasureNotice, RoomCards} from '~components/Lines';
 import {CustomerLink, SendNotices, Timeline} from '~components/Sending';
+import {plainTotalRows} from '~core/money';
+import {remeasuredIn} from '~core/pricing';
 import {
   isLostSince,
   laterVersionOf,
-  plainTotalRows,
   quoteTimelineOf,
-  remeasuredIn,
   worthOf,
-} from '~core';
-import {useQuoteActions} from '~hooks/useQuoteActions';
+} from '~core/quotes';
+import {useQuoteActions} from '~hooks/quotes/useQuoteActions';
 import {AcceptedVersionNotice, OverruledNotice} from './AnswerNotices';
-import {QuoteStanding} from './QuoteStanding';
+import {QuoteSummary} from './QuoteSummary';
 import {QuoteWording} from './QuoteWording';
 import {RevisionChanges} from './RevisionChanges';
 
-const RevisionNotice = ({file, quote, status}) => {
+const RevisionNotice = ({jobRecords, quote, status}) => {
   const {openQuote, reviseQuote} = useQuoteActions();
-  const later = laterVersionOf(file, quote);
+  const later = laterVersionOf(jobRecords, quote);
   if (status === 'replaced') {
     return null;
   }
@@ -41,7 +41,7 @@ const RevisionNotice = ({file, quote, status}) => {
     return (
       <RemeasureNotice
         title="Remeasured since this was sent"
-        entries={remeasuredIn(file, quote)}
+        entries={remeasuredIn(jobRecords, quote)}
         action={{label: 'Make a revision', onPress: () => reviseQuote(quote)}}
       />
     );
@@ -86,12 +86,12 @@ const NextSteps = ({quote, status, isOpen, flow}) => {
   );
 };
 
-export const SentQuote = ({file, quote, document, status, flow}) => {
+export const SentQuote = ({jobRecords, quote, document, status, flow}) => {
   const {lines} = quote;
   const {currency, total} = document;
   const entries = useMemo(() => lines.map(line => ({line})), [lines]);
-  const worth = worthOf(file, quote, document);
-  const isOpen = status === 'sent' && !isLostSince(file, quote);
+  const worth = worthOf(jobRecords, quote, document);
+  const isOpen = status === 'sent' && !isLostSince(jobRecords, quote);
   const totalRows = [
     ...plainTotalRows(document),
     worth !== total && {
@@ -103,33 +103,33 @@ export const SentQuote = ({file, quote, document, status, flow}) => {
     <Columns>
       <Column>
         <SendNotices flow={flow} isSettled={!isOpen} />
-        <OverruledNotice {...{file, quote}} />
-        {isOpen && <AcceptedVersionNotice {...{file, quote}} />}
+        <OverruledNotice {...{jobRecords, quote}} />
+        {isOpen && <AcceptedVersionNotice {...{jobRecords, quote}} />}
         {status === 'sent' && !isOpen && (
           <Notice
             title="The job is marked lost"
             text="The customer’s page says that this quote is closed, and takes no answer."
           />
         )}
-        <RevisionNotice {...{file, quote, status}} />
-        <QuoteStanding {...{file, quote, document, status}} />
+        <RevisionNotice {...{jobRecords, quote, status}} />
+        <QuoteSummary {...{jobRecords, quote, document, status}} />
         {['sent', 'expired', 'accepted'].includes(status) && (
           <NextSteps {...{quote, status, isOpen, flow}} />
         )}
-        <Timeline events={quoteTimelineOf(file, quote)} />
+        <Timeline events={quoteTimelineOf(jobRecords, quote)} />
         <CustomerLink flow={flow} />
       </Column>
       <Column>
-        <OutOfSight>
+        <AfterFirstFrame>
           <Section title="Lines">
             <RoomCards entries={entries} currency={currency} />
             <Card>
               <TotalRows rows={totalRows} currency={currency} />
             </Card>
           </Section>
-          <RevisionChanges {...{file, quote, document}} />
+          <RevisionChanges {...{jobRecords, quote, document}} />
           <QuoteWording document={document} names={['scope', 'exclusions']} />
-        </OutOfSight>
+        </AfterFirstFrame>
       </Column>
     </Columns>
   );

@@ -2,7 +2,7 @@
 import {StyleSheet, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import {usePalette} from '~components/Common';
-import {SIGNATURE_BOX} from '~core';
+import {SIGNATURE_BOX} from '~core/quotes';
 import {radius} from '~theme';
 
 const {width, height} = SIGNATURE_BOX;

@@ -3,7 +3,7 @@ import {useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {ActionButton, FieldFrame, usePalette} from '~components/Common';
-import {extendedSignature, SIGNATURE_BOX} from '~core';
+import {extendedSignature, SIGNATURE_BOX} from '~core/quotes';
 import {inThisFrame} from '~patches/inThisFrame';
 import {ownTouches} from '~patches/ownTouches';
 import {radius, space} from '~theme';

@@ -1,7 +1,7 @@
 // A draft's scope or exclusions. What another phone writes while this is typed in is kept.
 import {TextField} from '~components/Common';
 import {quoteFields} from '~config/quoteFields';
-import {problemWithText, useLiveText} from '~hooks/useLiveText';
+import {problemWithText, useLiveText} from '~hooks/forms/useLiveText';
 
 const WordingEditor = ({quote, name, onProblem}) => {
   const {label, placeholder} = quoteFields[name];

@@ -5,15 +5,15 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import {Linking} from 'react-native';
 import {
   ActionButton,
+  ButtonRow,
   Card,
   IconButton,
-  ButtonRow,
   Section,
   Stack,
-  Words,
+  ThemedText,
 } from '~components/Common';
-import {useAccount} from '~hooks/useAccount';
-import {useRecord} from '~hooks/useBooks';
+import {useAccount} from '~hooks/account/useAccount';
+import {useRecord} from '~hooks/records/useRecordIndex';
 import {copyText} from '~native/clipboard';
 import {notify} from '~utils/notify';
 
@@ -53,9 +53,9 @@ export const CustomerLink = ({flow}) => {
     <Section title="Customer’s page">
       <Card>
         <Stack>
-          <Words variant="small" tone="muted">
+          <ThemedText variant="small" tone="muted">
             {explanationOf(flow.type, record, isSample)}
-          </Words>
+          </ThemedText>
           {link && !isSample && (
             <ButtonRow>
               <ActionButton

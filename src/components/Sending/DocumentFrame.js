@@ -4,8 +4,9 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Eye from 'lucide-react-native/icons/eye';
 import {ClashCards} from '~components/Clashes/ClashCards';
 import {ScreenFrame} from '~components/Common';
-import {clashesOn, isOffered} from '~core';
-import {useRecord} from '~hooks/useBooks';
+import {isOffered} from '~core/clashes';
+import {clashesOn} from '~core/records';
+import {useRecord} from '~hooks/records/useRecordIndex';
 import {SendSheet} from './SendSheet';
 
 export const DocumentFrame = ({

@@ -1,19 +1,22 @@
 // Keeps the message's total true while the sheet is open, since another phone can change the draft.
 import {useEffect, useMemo, useState} from 'react';
 import {Notice} from '~components/Common';
-import {isSent, messageFor, recordIn, withFiguresOf} from '~core';
-import {useBooks} from '~hooks/useBooks';
-import {useToday} from '~hooks/useToday';
+import {isSent, recordIn} from '~core/records';
+import {messageFor, withFiguresOf} from '~core/sending';
+import {useRecordIndex} from '~hooks/records/useRecordIndex';
+import {useToday} from '~hooks/records/useToday';
 
 export const DraftNews = ({flow: {type, id, sheet, updateSheet}, form}) => {
-  const books = useBooks();
+  const recordIndex = useRecordIndex();
   const today = useToday();
   const [firstTotal] = useState(sheet.total);
   const {hookForm} = form;
   const latest = useMemo(() => {
-    const record = recordIn(books, type, id);
-    return record && !isSent(record) && messageFor(books, type, id, today);
-  }, [books, type, id, today]);
+    const record = recordIn(recordIndex, type, id);
+    return (
+      record && !isSent(record) && messageFor(recordIndex, type, id, today)
+    );
+  }, [recordIndex, type, id, today]);
 
   useEffect(() => {
     if (latest && latest.message !== sheet.message) {

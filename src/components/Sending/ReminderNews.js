@@ -2,13 +2,13 @@
 import {useEffect, useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {Notice} from '~components/Common';
-import {reminderFor} from '~core';
-import {useBooks} from '~hooks/useBooks';
-import {useToday} from '~hooks/useToday';
+import {reminderFor} from '~core/sending';
+import {useRecordIndex} from '~hooks/records/useRecordIndex';
+import {useToday} from '~hooks/records/useToday';
 import {notify} from '~utils/notify';
 
 export const ReminderNews = ({flow: {type, id, sheet, closeSheet}, form}) => {
-  const latest = reminderFor(useBooks(), type, id, useToday())?.message;
+  const latest = reminderFor(useRecordIndex(), type, id, useToday())?.message;
   const typed = useWatch({control: form.control, name: 'message'});
   const [written, setWritten] = useState(sheet.message);
   const rewrite = () => {

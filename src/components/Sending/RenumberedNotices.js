@@ -1,8 +1,8 @@
 // For Home: each document whose number was taken, until it is resent or dismissed.
 import {useMemo} from 'react';
-import {renumberedIn} from '~core';
-import {useBooksInView} from '~hooks/useBooksInView';
-import {useSharing} from '~hooks/useSharing';
+import {renumberedIn} from '~core/quotes';
+import {useIndexWhileFocused} from '~hooks/records/useIndexWhileFocused';
+import {useSharing} from '~hooks/sending/useSharing';
 import {RenumberedNotice} from './SendNotices';
 
 const OneNotice = ({type, record}) => (
@@ -14,8 +14,10 @@ const OneNotice = ({type, record}) => (
 );
 
 export const RenumberedNotices = () => {
-  const books = useBooksInView();
-  return useMemo(() => renumberedIn(books), [books]).map(({type, record}) => (
-    <OneNotice key={record.id} type={type} record={record} />
-  ));
+  const recordIndex = useIndexWhileFocused();
+  return useMemo(() => renumberedIn(recordIndex), [recordIndex]).map(
+    ({type, record}) => (
+      <OneNotice key={record.id} type={type} record={record} />
+    ),
+  );
 };

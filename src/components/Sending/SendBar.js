@@ -2,8 +2,8 @@
 import {useNavigation} from '@react-navigation/native';
 import Send from 'lucide-react-native/icons/send';
 import {StyleSheet, View} from 'react-native';
-import {ActionButton, ButtonRow, Row, Words} from '~components/Common';
-import {formatMoney} from '~core';
+import {ActionButton, ButtonRow, Row, ThemedText} from '~components/Common';
+import {formatMoney} from '~core/money';
 
 export const SendButton = ({flow, ...rest}) => (
   <ActionButton
@@ -20,10 +20,12 @@ export const SendBar = ({flow, total, currency, label = 'Total'}) => {
   return (
     <Row wrap gap="sm">
       <View style={styles.total}>
-        <Words variant="tiny" tone="muted">
+        <ThemedText variant="tiny" tone="muted">
           {label}
-        </Words>
-        <Words variant="heading">{formatMoney(total, currency)}</Words>
+        </ThemedText>
+        <ThemedText variant="heading">
+          {formatMoney(total, currency)}
+        </ThemedText>
       </View>
       <ButtonRow style={styles.buttons}>
         <ActionButton

@@ -1,8 +1,9 @@
 // What is still to do after a send: at most one notice, the most pressing.
 import Link from 'lucide-react-native/icons/link';
 import {Notice} from '~components/Common';
-import {isSent, sharingOf} from '~core';
-import {useJobFile, useRecord} from '~hooks/useBooks';
+import {sharingOf} from '~core/quotes';
+import {isSent} from '~core/records';
+import {useJobRecords, useRecord} from '~hooks/records/useRecordIndex';
 
 export const RenumberedNotice = ({flow, record, customerName}) => (
   <Notice
@@ -24,12 +25,12 @@ export const RenumberedNotice = ({flow, record, customerName}) => (
 /** With `isSettled`, as once it is answered or paid, the customer evidently has it. */
 export const SendNotices = ({flow, isSettled}) => {
   const record = useRecord(flow.type, flow.id);
-  const file = useJobFile(record?.jobId);
+  const jobRecords = useJobRecords(record?.jobId);
   // While the send sheet is up, the share is still on its way.
-  if (!file || !isSent(record) || flow.sheet?.purpose === 'send') {
+  if (!jobRecords || !isSent(record) || flow.sheet?.purpose === 'send') {
     return null;
   }
-  const {isShared, isRenumbered, lacksLink} = sharingOf(file, record);
+  const {isShared, isRenumbered, lacksLink} = sharingOf(jobRecords, record);
   const customerName = record.frozen.customer.name;
   if (isRenumbered) {
     return <RenumberedNotice {...{flow, record, customerName}} />;

@@ -6,11 +6,11 @@ import {
   Fields,
   Notice,
   Sheet,
+  ThemedText,
   useFields,
-  Words,
 } from '~components/Common';
 import {sendingFields} from '~config/sendingFields';
-import {hasContact} from '~core';
+import {hasContact} from '~core/sending';
 import {formatPhone} from '~utils/contact';
 import {DraftNews} from './DraftNews';
 import {ReminderNews} from './ReminderNews';
@@ -51,10 +51,10 @@ const OpenSheet = ({flow, sheet}) => {
       {isReminder && <ReminderNews {...{flow, form}} />}
       <Fields form={form} />
       {!isReminder && (
-        <Words variant="small" tone="muted">
+        <ThemedText variant="small" tone="muted">
           The PDF goes with this message, and you choose the app next. Sending
           locks the {what}.
-        </Words>
+        </ThemedText>
       )}
     </Sheet>
   );

@@ -1,8 +1,8 @@
 // A sent document's history, from core's `timelineOf`, oldest first.
 import {StyleSheet, View} from 'react-native';
-import {Card, Row, Section, usePalette, Words} from '~components/Common';
-import {formatMoment} from '~core';
-import {useBusiness} from '~hooks/useBooks';
+import {Card, Row, Section, ThemedText, usePalette} from '~components/Common';
+import {formatMoment} from '~core/quotes';
+import {useBusiness} from '~hooks/records/useRecordIndex';
 import {radius, space} from '~theme';
 
 const TONES = {
@@ -27,13 +27,13 @@ const Event = ({event, timeZone, isLast}) => {
         )}
       </View>
       <View style={[styles.words, !isLast && styles.spaced]}>
-        <Words variant="label" tone={note ? 'muted' : 'text'}>
+        <ThemedText variant="label" tone={note ? 'muted' : 'text'}>
           {note ? `${text} (${note})` : text}
-        </Words>
-        {detail ? <Words variant="small">{detail}</Words> : null}
-        <Words variant="small" tone="muted">
+        </ThemedText>
+        {detail ? <ThemedText variant="small">{detail}</ThemedText> : null}
+        <ThemedText variant="small" tone="muted">
           {formatMoment(at, timeZone)}
-        </Words>
+        </ThemedText>
       </View>
     </Row>
   );

@@ -1,7 +1,7 @@
 // Looks for a set-out with fewer slivers, and says what it found.
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import {ActionButton} from '~components/Common';
-import {avoidSlivers, countTiles} from '~core';
+import {avoidSlivers, countTiles} from '~core/tiling';
 import {notify} from '~utils/notify';
 import {countOf} from '~utils/countOf';
 

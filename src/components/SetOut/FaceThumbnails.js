@@ -1,8 +1,9 @@
 // A zone's largest faces side by side, all to one scale.
 import {useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Words} from '~components/Common';
-import {boundsOf, drawSetOut, netAreaOf} from '~core';
+import {ThemedText} from '~components/Common';
+import {boundsOf, netAreaOf} from '~core/geometry';
+import {drawSetOut} from '~core/tiling';
 import {space} from '~theme';
 import {countOf} from '~utils/countOf';
 import {scaleToFit} from './fitFace';
@@ -47,20 +48,24 @@ export const FaceThumbnails = ({faces, tiling}) => {
               scale={scale}
             />
             {!isAlone && (
-              <Words
+              <ThemedText
                 variant="tiny"
                 tone="muted"
                 align="center"
                 numberOfLines={1}>
                 {face.name}
-              </Words>
+              </ThemedText>
             )}
           </View>
         ))}
       {faces.length > shown.length && (
-        <Words variant="tiny" tone="muted" align="center" style={styles.more}>
+        <ThemedText
+          variant="tiny"
+          tone="muted"
+          align="center"
+          style={styles.more}>
           and {countOf(faces.length - shown.length, 'smaller face')}
-        </Words>
+        </ThemedText>
       )}
     </View>
   );

@@ -2,8 +2,8 @@
 import {useMemo, useRef, useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
-import {Card, useIsLargeText, Words} from '~components/Common';
-import {drawSetOut, tilingSummary} from '~core';
+import {Card, ThemedText, useIsLargeText} from '~components/Common';
+import {drawSetOut, tilingSummary} from '~core/tiling';
 import {inThisFrame} from '~patches/inThisFrame';
 import {ownTouches} from '~patches/ownTouches';
 import {space} from '~theme';
@@ -14,9 +14,9 @@ import {drawingCaption} from './wording';
 // Large, it keeps to one line that scrolls, to leave the drawing its height.
 const Caption = ({text}) => {
   const words = (
-    <Words variant="tiny" tone="muted" align="center">
+    <ThemedText variant="tiny" tone="muted" align="center">
       {text}
-    </Words>
+    </ThemedText>
   );
   return useIsLargeText() ? (
     <ScrollView horizontal tabIndex={0} style={styles.caption}>

@@ -5,17 +5,17 @@ import {Modal, ScrollView, StyleSheet, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {
   ActionButton,
-  Row,
   FilterChips,
+  Row,
   ScreenFrame,
   Stack,
+  ThemedText,
   ToastHost,
   useIsLargeText,
   useIsOnItsSide,
-  Words,
 } from '~components/Common';
-import {TILE_PATTERNS, tilingSummary} from '~core';
-import {useSetOut} from '~hooks/useSetOut';
+import {TILE_PATTERNS, tilingSummary} from '~core/tiling';
+import {useSetOut} from '~hooks/pricing/useSetOut';
 import {sizes, space} from '~theme';
 import {AvoidSliversButton} from './AvoidSliversButton';
 import {NudgeButtons} from './NudgeButtons';
@@ -26,7 +26,7 @@ import {faceLabel} from './wording';
 
 const Labelled = ({label, children}) => (
   <Stack gap="xs" style={styles.inset}>
-    <Words variant="label">{label}</Words>
+    <ThemedText variant="label">{label}</ThemedText>
     {children}
   </Stack>
 );

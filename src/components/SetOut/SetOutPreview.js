@@ -3,8 +3,8 @@
 import Move from 'lucide-react-native/icons/move';
 import {useEffect, useRef, useState} from 'react';
 import {ActionButton, Card, Row, Tappable} from '~components/Common';
-import {hasSetOut, tilingSummary} from '~core';
-import {useCheckedTiling, useTileCounts} from '~hooks/useSetOut';
+import {hasSetOut, tilingSummary} from '~core/tiling';
+import {useCheckedTiling, useTileCounts} from '~hooks/pricing/useSetOut';
 import {dismissToastAbout} from '~utils/notify';
 import {AvoidSliversButton} from './AvoidSliversButton';
 import {FaceThumbnails} from './FaceThumbnails';

@@ -5,8 +5,8 @@ import ArrowUpLeft from 'lucide-react-native/icons/square-arrow-up-left';
 import ArrowUpRight from 'lucide-react-native/icons/square-arrow-up-right';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import {StyleSheet, View} from 'react-native';
-import {Glyph, Tappable, usePalette} from '~components/Common';
-import {SET_OUT_STARTS} from '~core';
+import {Tappable, ThemedIcon, usePalette} from '~components/Common';
+import {SET_OUT_STARTS} from '~core/tiling';
 import {radius} from '~theme';
 
 const ICONS = {
@@ -40,7 +40,7 @@ export const StartButtons = ({value, onChange}) => {
               styles.start,
               isChosen && {backgroundColor: palette.selected},
             ]}>
-            <Glyph
+            <ThemedIcon
               icon={ICONS[start.value]}
               tone={isChosen ? 'onSelected' : 'text'}
             />

@@ -1,7 +1,7 @@
 // Whole, cut and sliver counts, which are also the drawing's key.
 import {StyleSheet, View} from 'react-native';
-import {Row, Stack, Words, usePalette} from '~components/Common';
-import {formatQuantity} from '~core';
+import {Row, Stack, ThemedText, usePalette} from '~components/Common';
+import {formatQuantity} from '~core/money';
 import {countOf} from '~utils/countOf';
 import {CUT_OPACITY} from './TileDrawing';
 import {countsSummary} from './wording';
@@ -13,9 +13,9 @@ const Key = ({text, tone, fill, opacity}) => {
       <View style={[styles.swatch, {borderColor: palette.outline}]}>
         <View style={[styles.ink, {backgroundColor: palette[fill], opacity}]} />
       </View>
-      <Words variant="strong" tone={tone}>
+      <ThemedText variant="strong" tone={tone}>
         {text}
-      </Words>
+      </ThemedText>
     </Row>
   );
 };
@@ -41,9 +41,9 @@ export const TileCounts = ({counts, tiling}) => (
         />
       </Row>
     )}
-    <Words variant="small" tone="muted">
+    <ThemedText variant="small" tone="muted">
       {countsSummary(counts, tiling)}
-    </Words>
+    </ThemedText>
   </Stack>
 );
 

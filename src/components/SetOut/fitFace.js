@@ -1,5 +1,5 @@
 // Places a face in a box of the screen, and writes its shapes as SVG paths there.
-import {boundsOf} from '~core';
+import {boundsOf} from '~core/geometry';
 
 const MARGIN = 4;
 

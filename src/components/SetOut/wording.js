@@ -1,5 +1,6 @@
 // What the set-out says about itself.
-import {formatQuantity, sliverLimitMm, tilingSummary} from '~core';
+import {formatQuantity} from '~core/money';
+import {sliverLimitMm, tilingSummary} from '~core/tiling';
 import {countOf} from '~utils/countOf';
 
 export const countsSummary = (counts, tiling) => {

@@ -6,7 +6,7 @@ import {
   PhotoRows,
   PhotoTile,
 } from '~components/Photos';
-import {MOST_SHOWCASE_PHOTOS} from '~core';
+import {MOST_SHOWCASE_PHOTOS} from '~core/marketing';
 
 export const PickSheet = ({photos, picked, onToggle, onClose}) => (
   <Sheet

@@ -1,8 +1,8 @@
 // The square picture that is posted. It looks the same in either theme and at any size of text.
 import {Image, Pressable, StyleSheet, View} from 'react-native';
-import {usePalette, Words} from '~components/Common';
-import {SHOWCASE_LAYOUTS} from '~core';
-import {usePhotoUri} from '~hooks/usePictures';
+import {ThemedText, usePalette} from '~components/Common';
+import {SHOWCASE_LAYOUTS} from '~core/marketing';
+import {usePhotoUri} from '~hooks/photos/usePictures';
 import {radius, space} from '~theme';
 
 const Place = ({name, photo, isNamed, onLoad, onPress}) => {
@@ -26,9 +26,9 @@ const Place = ({name, photo, isNamed, onLoad, onPress}) => {
       ) : null}
       {isNamed && (
         <View style={[styles.tag, {backgroundColor: palette.paper}]}>
-          <Words variant="tiny" tone="black" maxFontSizeMultiplier={1}>
+          <ThemedText variant="tiny" tone="black" maxFontSizeMultiplier={1}>
             {name}
-          </Words>
+          </ThemedText>
         </View>
       )}
     </Pressable>
@@ -61,7 +61,7 @@ export const PostPicture = ({
         ))}
       </View>
     ))}
-    <Words
+    <ThemedText
       variant="strong"
       tone="black"
       align="center"
@@ -69,7 +69,7 @@ export const PostPicture = ({
       maxFontSizeMultiplier={1}
       style={styles.name}>
       {businessName}
-    </Words>
+    </ThemedText>
   </View>
 );
 

@@ -1,7 +1,7 @@
 // Tabs for an area's floor and walls. A new, blank area shows common room names instead.
 import {FilterChips} from '~components/Common';
 import {blankAreaNamed, ROOM_NAMES} from '~config/sketchFields';
-import {faceOf, facesOf} from '~core';
+import {faceOf, facesOf} from '~core/geometry';
 import {pictureOn} from '~core/geometry/editor';
 
 export const FaceTabs = ({draft, moves, offersNames}) => {

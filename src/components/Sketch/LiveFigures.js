@@ -4,16 +4,16 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {createContext, memo, useContext, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {
-  Glyph,
   PinnedText,
   Sheet,
   Tappable,
+  ThemedIcon,
+  ThemedText,
   TotalRows,
   usePalette,
   useTextScale,
-  Words,
 } from '~components/Common';
-import {faceOf} from '~core';
+import {faceOf} from '~core/geometry';
 import {sizes, space} from '~theme';
 import {headlineOf, summaryOf, workingOf} from './figureRows';
 
@@ -22,17 +22,17 @@ const NET_WIDTH = 170;
 const FIGURE_WIDTH = 70;
 
 const Caption = memo(({label}) => (
-  <Words variant="tiny" tone="muted" numberOfLines={1}>
+  <ThemedText variant="tiny" tone="muted" numberOfLines={1}>
     {label}
-  </Words>
+  </ThemedText>
 ));
 
 const Figure = memo(({label, value, variant = 'label', style}) => (
   <View style={style}>
     <Caption label={label} />
-    <Words variant={variant} numberOfLines={1} style={styles.digits}>
+    <ThemedText variant={variant} numberOfLines={1} style={styles.digits}>
       {value}
-    </Words>
+    </ThemedText>
   </View>
 ));
 
@@ -77,7 +77,11 @@ const Strip = memo(({width, hasWorking}) => {
           style={[styles.strip, {borderColor}]}>
           <Figures count={Math.max(count, 0)} />
           {hasWorking && (
-            <Glyph icon={ChevronDown} tone="muted" size={sizes.smallIcon} />
+            <ThemedIcon
+              icon={ChevronDown}
+              tone="muted"
+              size={sizes.smallIcon}
+            />
           )}
         </Frame>
       </PinnedText>

@@ -2,7 +2,7 @@
 import {memo} from 'react';
 import {View} from 'react-native';
 import Svg from 'react-native-svg';
-import {layOutPlan} from '~core';
+import {layOutPlan} from '~core/geometry';
 import {PlanShapes} from './canvas/PlanShapes';
 
 export const PlanThumbnail = memo(({area, width, height = width}) => (

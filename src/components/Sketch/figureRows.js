@@ -1,13 +1,7 @@
 // A drawing's figures in words: `{label, value}` for the strip and for its sheet.
-import {
-  facesOf,
-  formatArea,
-  formatLength,
-  formatQuantity,
-  roundArea,
-  zonesOf,
-} from '~core';
+import {facesOf, formatLength, roundArea, zonesOf} from '~core/geometry';
 import {adjustmentsOn, netM2Of, solidsOn} from '~core/geometry/editor';
+import {formatArea, formatQuantity} from '~core/money';
 import {netAreaText} from './wording';
 
 const figureOf = areaM2 => formatQuantity(roundArea(areaM2), 'm2');

@@ -1,11 +1,6 @@
-import {
-  formatArea,
-  formatLength,
-  lengthFigure,
-  roundArea,
-  zonesOf,
-} from '~core';
+import {formatLength, lengthFigure, roundArea, zonesOf} from '~core/geometry';
 import {RUN_KINDS} from '~core/geometry/editor';
+import {formatArea} from '~core/money';
 
 export const netAreaText = face => {
   if (face.fault) {

@@ -1,7 +1,7 @@
 // What Price this area says about choices that the tiler has not made on this screen.
 import History from 'lucide-react-native/icons/history';
 import {Notice} from '~components/Common';
-import {formatCount, formatMoney} from '~core';
+import {formatCount, formatMoney} from '~core/money';
 
 export const SameAsLastTime = ({isCarried, gone, onClear}) => {
   const text =

@@ -11,11 +11,11 @@ import {
   Section,
   Sheet,
   Stack,
-  Words,
+  ThemedText,
   useFields,
 } from '~components/Common';
 import {combinationFields} from '~config/takeOffFields';
-import {useCombinations} from '~hooks/useCombinations';
+import {useCombinations} from '~hooks/pricing/useCombinations';
 
 export const Combinations = ({onApply}) => {
   const {combinations, remove} = useCombinations();
@@ -37,7 +37,7 @@ export const Combinations = ({onApply}) => {
           {combinations.map(each => (
             <Row key={each.id}>
               <Stack grow>
-                <Words>{each.name}</Words>
+                <ThemedText>{each.name}</ThemedText>
               </Stack>
               <IconButton
                 kind="danger"

@@ -2,7 +2,7 @@
 import {ActionButton, Field, Sheet, useFields} from '~components/Common';
 import {FieldPairs} from '~components/Materials/FieldPairs';
 import {ownTileFields} from '~config/takeOffFields';
-import {useBusiness, useRecord} from '~hooks/useBooks';
+import {useBusiness, useRecord} from '~hooks/records/useRecordIndex';
 import {newId} from '~utils/newId';
 
 const FIGURE_NAMES = [

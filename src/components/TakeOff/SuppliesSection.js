@@ -1,7 +1,8 @@
 // Adhesive, grout, leveller and trim, each with the one figure that varies by job.
 import {Card, Field, Section} from '~components/Common';
 import {ProductField} from '~components/Materials/ProductField';
-import {formatLength, formatQuantity, topEdgeOf} from '~core';
+import {formatLength, topEdgeOf} from '~core/geometry';
+import {formatQuantity} from '~core/money';
 
 // Walls meet at their ends, so their perimeters added up are no edge to trim.
 const likelyEdgeOf = zone =>

@@ -1,17 +1,18 @@
 // The tile, how it is laid, and whether the order leaves enough spare.
 import {useState} from 'react';
-import {Card, Field, Notice, OutOfSight, Section} from '~components/Common';
+import {
+  AfterFirstFrame,
+  Card,
+  Field,
+  Notice,
+  Section,
+} from '~components/Common';
 import {FieldPairs} from '~components/Materials/FieldPairs';
 import {ProductField} from '~components/Materials/ProductField';
 import {SetOutPreview} from '~components/SetOut';
-import {
-  formatCount,
-  formatUnit,
-  hasOwnWaste,
-  packOf,
-  patternWasteOf,
-  tilingOf,
-} from '~core';
+import {formatCount, formatUnit} from '~core/money';
+import {hasOwnWaste, tilingOf} from '~core/pricing';
+import {packOf, patternWasteOf} from '~core/tiling';
 import {OwnTileSheet} from './OwnTileSheet';
 
 const isTile = product => product.kind === 'tile';
@@ -81,7 +82,7 @@ export const TileSection = ({form, typed, zone, choices, spare, isCarried}) => {
         )}
         <Field form={form} name="customerSupplies" />
       </Card>
-      <OutOfSight>
+      <AfterFirstFrame>
         {typed.tile && choices?.tile && (
           <SetOutPreview
             zone={zone}
@@ -112,7 +113,7 @@ export const TileSection = ({form, typed, zone, choices, spare, isCarried}) => {
             ]}
           />
         )}
-      </OutOfSight>
+      </AfterFirstFrame>
       {isTyping && (
         <OwnTileSheet
           tile={typed.tile}

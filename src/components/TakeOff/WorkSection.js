@@ -11,12 +11,14 @@ import {
   Section,
   Sheet,
   Stack,
-  Words,
+  ThemedText,
   useFields,
 } from '~components/Common';
 import {ProductField} from '~components/Materials/ProductField';
 import {preparationFields} from '~config/takeOffFields';
-import {MAX_PREPARATION, formatCount, productSummary} from '~core';
+import {formatCount} from '~core/money';
+import {MAX_PREPARATION} from '~core/pricing';
+import {productSummary} from '~core/tiling';
 
 const isLabour = product => product.kind === 'labour';
 
@@ -75,13 +77,13 @@ export const WorkSection = ({form, typed, currency}) => {
         {preparation.map(work => (
           <Row key={work.id}>
             <Stack grow gap="xs">
-              <Words variant="label">{work.name}</Words>
-              <Words variant="small" tone="muted">
+              <ThemedText variant="label">{work.name}</ThemedText>
+              <ThemedText variant="small" tone="muted">
                 {work.unit === 'm2'
                   ? ''
                   : `${formatCount(work.qty, work.unit)} at `}
                 {productSummary(work, currency)}
-              </Words>
+              </ThemedText>
             </Stack>
             <IconButton
               icon={X}

@@ -1,7 +1,7 @@
 // Converts between an area record and the editor's AreaDraft.
 import isEqual from 'fast-deep-equal';
 import pick from 'lodash/pick';
-import {baseOf, facesOf, formatArea, zonesOf} from '~core';
+import {facesOf, zonesOf} from '~core/geometry';
 import {
   areaFieldsOf,
   blankSketch,
@@ -9,6 +9,8 @@ import {
   sketchOf,
   unmeasuredOf,
 } from '~core/geometry/editor';
+import {formatArea} from '~core/money';
+import {baseOf} from '~core/records';
 
 const NAMES_LISTED = 8;
 
@@ -87,7 +89,7 @@ const roughWarning = names => ({
 });
 
 /** Why the area may be wrong, as `{title, message}`, or null. */
-export const doubtAbout = (draft, lengthUnit) => {
+export const saveWarningFor = (draft, lengthUnit) => {
   const slip = facesOf(draft)
     .map(face => findingOn(face, lengthUnit))
     .find(finding => finding?.tone === 'warning');

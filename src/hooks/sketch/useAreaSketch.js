@@ -4,24 +4,24 @@ import {useEffect, useMemo, useRef, useState} from 'react';
 import {useConfirm} from '~components/Common';
 
 import {
+  applyAllTyping,
   draftOf,
-  isStuck,
+  hasInvalidTyping,
   pendingTypingOf,
   sketchFaultOf,
-  takeAllTyping,
 } from '~core/geometry/editor';
-import {useJobFile} from '~hooks/useBooks';
-import {useEdits} from '~hooks/useEdits';
+import {useEdits} from '~hooks/records/useEdits';
+import {useJobRecords} from '~hooks/records/useRecordIndex';
 import {newId} from '~utils/newId';
 import {dismissToast, notify} from '~utils/notify';
 import {
   areasText,
   changedFields,
   differs,
-  doubtAbout,
   freeName,
   isDrawn,
   resumed,
+  saveWarningFor,
 } from './areaDraft';
 import {usePlanPictures} from './usePlanPictures';
 import {useSketchEditor} from './useSketchEditor';
@@ -31,7 +31,7 @@ export const useAreaSketch = (jobId, areaId) => {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const {commit} = useEdits();
-  const {job, areas = []} = useJobFile(jobId) ?? {};
+  const {job, areas = []} = useJobRecords(jobId) ?? {};
   const [unsaved, keep] = useUnsavedSketch(jobId, areaId);
   const [opened] = useState(() => {
     const area = areas.find(each => each.id === areaId);
@@ -74,23 +74,23 @@ export const useAreaSketch = (jobId, areaId) => {
   };
 
   const save = async () => {
-    const settled = takeAllTyping(state);
+    const settled = applyAllTyping(state);
     const final = draftOf(settled);
-    moves.takeAllTyping();
-    if (isStuck(settled)) {
+    moves.applyAllTyping();
+    if (hasInvalidTyping(settled)) {
       return;
     }
     if (final.trail?.points.length) {
-      moves.say('warning', 'Not saved yet. Close the shape first.');
+      moves.showNote('warning', 'Not saved yet. Close the shape first.');
       return;
     }
     const fault = sketchFaultOf(final);
     if (fault) {
       moves.showFace(fault.faceId);
-      moves.say('error', `Not saved yet. ${fault.problem}`);
+      moves.showNote('error', `Not saved yet. ${fault.problem}`);
       return;
     }
-    const doubt = doubtAbout(final, state.lengthUnit);
+    const doubt = saveWarningFor(final, state.lengthUnit);
     if (doubt && !(await confirm({...doubt, confirmLabel: 'Save anyway'}))) {
       return;
     }

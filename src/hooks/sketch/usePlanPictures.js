@@ -1,14 +1,14 @@
 // The pictures that a job's areas are traced from. Each is a photo record of kind 'plan',
 // so it is stored, uploaded and exported as photos are.
 import {pictureKeysOf} from '~core/geometry/editor';
-import {useJobFile} from '../useBooks';
-import {showSaveFailure, useEdits} from '../useEdits';
-import {useWorkspace} from '../useWorkspace';
+import {showSaveFailure, useEdits} from '~hooks/records/useEdits';
+import {useJobRecords} from '~hooks/records/useRecordIndex';
+import {useWorkspace} from '~hooks/records/useWorkspace';
 
 export const usePlanPictures = (jobId, areaId) => {
   const workspace = useWorkspace();
   const {commit} = useEdits();
-  const {areas = [], photos = []} = useJobFile(jobId) ?? {};
+  const {areas = [], photos = []} = useJobRecords(jobId) ?? {};
   return {
     /** Gives the picture's key, or null if it was not saved. */
     store: picture =>

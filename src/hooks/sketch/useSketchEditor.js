@@ -1,7 +1,7 @@
 // Holds the editor's state, and binds each move to it, as in `moves.undo()`.
 import {useMemo, useState} from 'react';
 import {EDITOR_MOVES, openEditor, resumeTyping} from '~core/geometry/editor';
-import {usePreferences} from '~hooks/usePreferences';
+import {usePreferences} from '~hooks/device/usePreferences';
 
 export const useSketchEditor = (firstDraft, pendingTyping) => {
   const {lengthUnit, setPreference} = usePreferences();

@@ -1,7 +1,7 @@
 // This device's preferences, whoever is signed in.
 import {createSlice} from '@reduxjs/toolkit';
 import {defaultServerUrl} from '~native/serverAddress';
-import {recall, remember} from '~services/deviceMemory';
+import {readFromDevice, saveOnDevice} from '~services/deviceMemory';
 
 const slice = createSlice({
   name: 'preferences',
@@ -12,14 +12,14 @@ const slice = createSlice({
 export const preferences = slice.reducer;
 
 export const loadPreferences = () => async dispatch =>
-  dispatch(slice.actions.preferred(await recall('preferences')));
+  dispatch(slice.actions.preferred(await readFromDevice('preferences')));
 
 // Store only the preferences that were changed, so that the others follow a new
 // release's defaults.
-export const prefer = (name, value) => async dispatch => {
+export const savePreferences = (name, value) => async dispatch => {
   dispatch(slice.actions.preferred({[name]: value}));
-  await remember('preferences', {
-    ...(await recall('preferences')),
+  await saveOnDevice('preferences', {
+    ...(await readFromDevice('preferences')),
     [name]: value,
   });
 };

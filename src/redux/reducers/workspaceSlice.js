@@ -1,10 +1,10 @@
 // The open account's record index and sync status, as services/workspace.js publishes them.
 import {createSlice} from '@reduxjs/toolkit';
-import {EMPTY_BOOKS} from '~core';
+import {EMPTY_RECORD_INDEX} from '~core/records';
 import {STOP_CAUSES} from '~services/faults/causeOf';
 
 const initialState = {
-  books: EMPTY_BOOKS,
+  recordIndex: EMPTY_RECORD_INDEX,
   isWhole: false,
   isOpening: false,
   activity: 'idle',

@@ -1,17 +1,17 @@
 import {configureStore} from '@reduxjs/toolkit';
-import {createTurns} from '~services/sync/inTurn';
+import {createSerialQueue} from '~services/sync/serialQueue';
 import {account} from '../reducers/accountSlice';
-import {kept} from '../reducers/keptSlice';
+import {deviceState} from '../reducers/deviceStateSlice';
 import {preferences} from '../reducers/preferencesSlice';
 import {workspace} from '../reducers/workspaceSlice';
 
 /** Thunks get `open`, whose `workspace` is the signed-in account's services. */
 export const createAppStore = () =>
   configureStore({
-    reducer: {account, kept, preferences, workspace},
+    reducer: {account, deviceState, preferences, workspace},
     middleware: standard =>
       standard({
-        thunk: {extraArgument: {workspace: null, inTurn: createTurns()}},
+        thunk: {extraArgument: {workspace: null, inTurn: createSerialQueue()}},
         // Both checks would visit every record on every action.
         immutableCheck: false,
         serializableCheck: false,

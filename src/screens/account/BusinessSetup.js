@@ -2,22 +2,22 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import {
   ActionButton,
+  AfterFirstFrame,
   Card,
   Field,
   Fields,
-  OutOfSight,
   Row,
   ScreenFrame,
   Section,
-  Words,
+  ThemedText,
 } from '~components/Common';
 import {JoinTeam} from '~components/Access/JoinTeam';
 import {LogoField} from '~components/Pictures/LogoField';
 import {OwnerOnly} from '~components/Account/OwnerOnly';
 import {currencyOptions} from '~config/businessFields';
-import {COUNTERS} from '~core';
-import {useBusinessSetup} from '~hooks/useBusinessSetup';
-import {useSignOut} from '~hooks/useSignOut';
+import {COUNTERS} from '~core/records';
+import {useBusinessSetup} from '~hooks/account/useBusinessSetup';
+import {useSignOut} from '~hooks/account/useSignOut';
 
 const SetupForm = ({isFirstRun}) => {
   const {business, form, save, zones, onVatNumber, onCompanyNumber} =
@@ -44,7 +44,7 @@ const SetupForm = ({isFirstRun}) => {
           />
         </Card>
       </Section>
-      <OutOfSight>
+      <AfterFirstFrame>
         <Section title="VAT and currency">
           <Card>
             <Field form={form} name="vatNumber" onChange={onVatNumber} />
@@ -90,14 +90,14 @@ const SetupForm = ({isFirstRun}) => {
         </Section>
         <Section title="Numbering">
           <Card>
-            <Words variant="small" tone="muted">
+            <ThemedText variant="small" tone="muted">
               Coming from another tool or a paper book? Carry on from where you
               were.
-            </Words>
+            </ThemedText>
             <Fields form={form} names={Object.values(COUNTERS)} />
           </Card>
         </Section>
-      </OutOfSight>
+      </AfterFirstFrame>
     </ScreenFrame>
   );
 };

@@ -5,13 +5,13 @@ import {
   Fields,
   Notice,
   ScreenFrame,
+  ThemedText,
   useFields,
-  Words,
 } from '~components/Common';
 import {changePasswordFields, firstPasswordFields} from '~config/accessFields';
-import {useAccount} from '~hooks/useAccount';
-import {showRefusal} from '~hooks/useServer';
-import {useSignOut} from '~hooks/useSignOut';
+import {useAccount} from '~hooks/account/useAccount';
+import {showRefusal} from '~hooks/account/useServer';
+import {useSignOut} from '~hooks/account/useSignOut';
 import {notify} from '~utils/notify';
 
 export const ChoosePassword = ({navigation}) => {
@@ -40,10 +40,10 @@ export const ChoosePassword = ({navigation}) => {
       <Card>
         <Fields form={form} />
       </Card>
-      <Words variant="small" tone="muted">
+      <ThemedText variant="small" tone="muted">
         Other devices will ask you to sign in again. They keep any work that has
         not synced.
-      </Words>
+      </ThemedText>
       {isFirst && (
         <ActionButton kind="quiet" label="Sign out" onPress={signOut} />
       )}

@@ -4,18 +4,18 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import {ActivityIndicator} from 'react-native';
 import {
   ActionButton,
-  NothingYet,
+  EmptyList,
   ProgressBar,
   ScreenFrame,
   Stack,
+  ThemedText,
   usePalette,
-  Words,
 } from '~components/Common';
 import {STOP_NOTICES, SyncStopNotice} from '~components/Faults/SyncStopNotice';
 import {progressInWords} from '~components/Home/SyncMark';
-import {useAccount} from '~hooks/useAccount';
-import {useSignOut} from '~hooks/useSignOut';
-import {useSyncState} from '~hooks/useSyncState';
+import {useAccount} from '~hooks/account/useAccount';
+import {useSignOut} from '~hooks/account/useSignOut';
+import {useSyncState} from '~hooks/sync/useSyncState';
 
 export const FirstSync = () => {
   const {info} = usePalette();
@@ -30,7 +30,7 @@ export const FirstSync = () => {
       {STOP_NOTICES[state] ? (
         <SyncStopNotice />
       ) : state === 'offline' ? (
-        <NothingYet
+        <EmptyList
           icon={CloudOff}
           title="The server cannot be reached"
           text={
@@ -41,7 +41,7 @@ export const FirstSync = () => {
           action={{label: 'Try again', onPress: syncNow}}
         />
       ) : (
-        <NothingYet icon={CloudDownload} title="Fetching your records" />
+        <EmptyList icon={CloudDownload} title="Fetching your records" />
       )}
       {progress ? (
         <Stack gap="sm">
@@ -49,9 +49,9 @@ export const FirstSync = () => {
             label="Records fetched"
             share={progress.done / progress.total}
           />
-          <Words tone="muted" align="center">
+          <ThemedText tone="muted" align="center">
             {progressInWords(progress)}
-          </Words>
+          </ThemedText>
         </Stack>
       ) : (
         !isStopped && (

@@ -15,14 +15,14 @@ import {
   Notice,
   ScrollArea,
   Stack,
-  useFootRoom,
+  ThemedText,
+  useBottomInset,
   usePress,
-  Words,
 } from '~components/Common';
-import {useAccount} from '~hooks/useAccount';
-import {usePreferences} from '~hooks/usePreferences';
-import {useRemovalCheck} from '~hooks/useRemovalCheck';
-import {useSignInForm} from '~hooks/useSignInForm';
+import {useAccount} from '~hooks/account/useAccount';
+import {useRemovalCheck} from '~hooks/account/useRemovalCheck';
+import {useSignInForm} from '~hooks/account/useSignInForm';
+import {usePreferences} from '~hooks/device/usePreferences';
 import {column, space} from '~theme';
 
 const WIDTH = 480;
@@ -36,15 +36,15 @@ export const SignIn = () => {
   const [sheet, setSheet] = useState(null);
   const closeSheet = () => setSheet(null);
   useRemovalCheck();
-  const paddingBottom = useFootRoom() + space.lg;
+  const paddingBottom = useBottomInset() + space.lg;
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <ScrollArea contentStyle={{paddingBottom}}>
         <Welcome width={WIDTH} />
         <Stack style={styles.body}>
-          <Words variant="title" role="heading" aria-level={2}>
+          <ThemedText variant="title" role="heading" aria-level={2}>
             {isNew ? 'Create your account' : 'Sign in to your business'}
-          </Words>
+          </ThemedText>
           {reason ? <Notice tone="warning" text={reason} /> : null}
           <Field
             form={form}

@@ -20,8 +20,8 @@ import {
   SketchPanel,
   SketchSheet,
 } from '~components/Sketch';
-import {faceOf} from '~core';
-import {draftOf, faceIn, foreseenArea} from '~core/geometry/editor';
+import {faceOf} from '~core/geometry';
+import {draftOf, faceIn, previewArea} from '~core/geometry/editor';
 import {useAreaSketch} from '~hooks/sketch/useAreaSketch';
 import {sizes} from '~theme';
 
@@ -54,7 +54,7 @@ export const AreaSketch = ({route: {params}}) => {
     (isShort || (isLarge && !isWide)) && Boolean(state.entry);
   const listsBeside =
     isWide && !isList && !state.entry && faceIn(state).corners.length > 0;
-  const foreseen = foreseenArea(state);
+  const foreseen = previewArea(state);
   const tabs = !state.entry && (
     <FaceTabs draft={draft} moves={moves} offersNames={!isShort} />
   );

@@ -14,22 +14,22 @@ import {
 } from '~components/Common';
 import {FieldPairs} from '~components/Materials/FieldPairs';
 import {figureNamesOf} from '~config/calculatorFields';
-import {useCalculator} from '~hooks/useCalculator';
+import {useCalculator} from '~hooks/pricing/useCalculator';
 
 export const Calculators = ({route: {params = {}}}) => {
   const sum = useCalculator(params);
-  const {form, calculator, spec, figures, answer, file, currency} = sum;
+  const {form, calculator, spec, figures, answer, jobRecords, currency} = sum;
   const [needsJob, setNeedsJob] = useState(false);
-  const canSaveArea = file && calculator === 'rectangle';
+  const canSaveArea = jobRecords && calculator === 'rectangle';
   const isAreaFirst = canSaveArea && sum.isForArea;
   const add = form.submit(() =>
-    file ? sum.addTo(file.job.id) : setNeedsJob(true),
+    jobRecords ? sum.addTo(jobRecords.job.id) : setNeedsJob(true),
   );
 
   return (
     <ScreenFrame
       title="Calculators"
-      subtitle={file?.job.title ?? 'Answers as you type'}
+      subtitle={jobRecords?.job.title ?? 'Answers as you type'}
       footer={
         <>
           <AnswerStrip

@@ -9,45 +9,46 @@ import {
   Notice,
   ScreenFrame,
   Section,
-  Words,
+  ThemedText,
 } from '~components/Common';
 import {ContactCard} from '~components/Customers/ContactCard';
 import {ContractorCard} from '~components/Customers/ContractorCard';
 import {JobRow} from '~components/Jobs/JobRow';
 import {CustomerBalance} from '~components/Money/CustomerBalance';
-import {clashesOn, isOngoing, jobFilesOfCustomer, recordIn} from '~core';
-import {useBooksInView} from '~hooks/useBooksInView';
-import {useCustomerActions} from '~hooks/useCustomerActions';
+import {isOngoing} from '~core/jobs';
+import {clashesOn, customerJobRecordsIn, recordIn} from '~core/records';
+import {useCustomerActions} from '~hooks/customers/useCustomerActions';
+import {useIndexWhileFocused} from '~hooks/records/useIndexWhileFocused';
 import {countOf} from '~utils/countOf';
 
-const JobGroup = ({title, files, none}) => (
+const JobGroup = ({title, recordsByJob, none}) => (
   <Section title={title}>
-    {files.length > 0 ? (
+    {recordsByJob.length > 0 ? (
       <Card rows>
-        {files.map(file => (
-          <JobRow key={file.job.id} file={file} />
+        {recordsByJob.map(jobRecords => (
+          <JobRow key={jobRecords.job.id} jobRecords={jobRecords} />
         ))}
       </Card>
     ) : (
-      <Words tone="muted">{none}</Words>
+      <ThemedText tone="muted">{none}</ThemedText>
     )}
   </Section>
 );
 
 export const CustomerDetail = ({route, navigation}) => {
   const customerId = route.params?.customerId;
-  const books = useBooksInView();
-  const customer = recordIn(books, 'customer', customerId);
+  const recordIndex = useIndexWhileFocused();
+  const customer = recordIn(recordIndex, 'customer', customerId);
   const {restore} = useCustomerActions(customer);
   if (!customer) {
     return <MissingRecord what="customer" />;
   }
-  const files = jobFilesOfCustomer(books, customerId).reverse();
+  const recordsByJob = customerJobRecordsIn(recordIndex, customerId).reverse();
   const edit = () => navigation.navigate('CustomerForm', {customerId});
   return (
     <ScreenFrame
       title={customer.name}
-      subtitle={countOf(files.length, 'job')}
+      subtitle={countOf(recordsByJob.length, 'job')}
       tools={[{icon: Pencil, label: 'Edit customer', onPress: edit}]}
       footer={
         customer.deleted ? (
@@ -73,19 +74,19 @@ export const CustomerDetail = ({route, navigation}) => {
       {customer.notes ? (
         <Section title="Notes">
           <Card>
-            <Words selectable>{customer.notes}</Words>
+            <ThemedText selectable>{customer.notes}</ThemedText>
           </Card>
         </Section>
       ) : null}
-      <CustomerBalance files={files} />
+      <CustomerBalance recordsByJob={recordsByJob} />
       <JobGroup
         title="Ongoing jobs"
-        files={files.filter(isOngoing)}
+        recordsByJob={recordsByJob.filter(isOngoing)}
         none="Nothing on the go."
       />
       <JobGroup
         title="Job history"
-        files={files.filter(file => !isOngoing(file))}
+        recordsByJob={recordsByJob.filter(jobRecords => !isOngoing(jobRecords))}
         none="Paid and lost jobs will be listed here."
       />
     </ScreenFrame>

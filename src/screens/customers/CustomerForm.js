@@ -8,21 +8,24 @@ import {
   MissingRecord,
   ScreenFrame,
   Stack,
-  Words,
+  ThemedText,
 } from '~components/Common';
-import {formatSums, jobFilesOfCustomer, jobsOfCustomer, takingsOf} from '~core';
-import {useBooks, useRecord} from '~hooks/useBooks';
-import {useCustomerActions} from '~hooks/useCustomerActions';
-import {useCustomerForm} from '~hooks/useCustomerForm';
-import {useToday} from '~hooks/useToday';
+import {formatSums, takingsOf} from '~core/billing';
+import {customerJobRecordsIn, jobsOfCustomer} from '~core/records';
+import {useCustomerActions} from '~hooks/customers/useCustomerActions';
+import {useCustomerForm} from '~hooks/customers/useCustomerForm';
+import {useRecord, useRecordIndex} from '~hooks/records/useRecordIndex';
+import {useToday} from '~hooks/records/useToday';
 import {countOf} from '~utils/countOf';
 
 const Removal = ({customer, onGone}) => {
-  const jobCount = useBooks(books => jobsOfCustomer(books, customer.id).length);
+  const jobCount = useRecordIndex(
+    recordIndex => jobsOfCustomer(recordIndex, customer.id).length,
+  );
   const today = useToday();
-  const owed = useBooks(books => {
-    const files = jobFilesOfCustomer(books, customer.id);
-    return formatSums(takingsOf(files, today).owed.sums);
+  const owed = useRecordIndex(recordIndex => {
+    const recordsByJob = customerJobRecordsIn(recordIndex, customer.id);
+    return formatSums(takingsOf(recordsByJob, today).owed.sums);
   });
   const {archive, remove} = useCustomerActions(customer);
   const leaving = act => async () => (await act()) && onGone();
@@ -44,11 +47,11 @@ const Removal = ({customer, onGone}) => {
         label="Archive customer"
         onPress={leaving(archive)}
       />
-      <Words variant="small" tone="muted" align="center">
+      <ThemedText variant="small" tone="muted" align="center">
         With {countOf(jobCount, 'job')} on record they cannot be deleted.
         Archiving hides them from your list.
         {owed && ` They still owe ${owed}, which stays on Home and Money.`}
-      </Words>
+      </ThemedText>
     </Stack>
   );
 };

@@ -4,19 +4,19 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import Users from 'lucide-react-native/icons/users';
 import {useCallback} from 'react';
 import {
+  EmptyList,
   FilterChips,
-  NothingYet,
   RecordList,
   ScreenFrame,
   SearchBox,
 } from '~components/Common';
 import {CustomerRow} from '~components/Customers/CustomerRow';
-import {useCustomerList} from '~hooks/useCustomerList';
+import {useCustomerList} from '~hooks/customers/useCustomerList';
 import {countOf} from '~utils/countOf';
 
 export const CustomerList = ({navigation}) => {
   const list = useCustomerList();
-  const {found, shelf, query} = list;
+  const {found, group, query} = list;
   const add = () => navigation.navigate('CustomerForm');
   const renderRow = useCallback(
     customer => (
@@ -46,8 +46,8 @@ export const CustomerList = ({navigation}) => {
       {list.archivedCount > 0 && (
         <FilterChips
           label="Which customers"
-          value={shelf}
-          onChange={list.setShelf}
+          value={group}
+          onChange={list.setGroup}
           options={[
             {value: 'current', label: 'Current', count: found.current.length},
             {
@@ -59,19 +59,19 @@ export const CustomerList = ({navigation}) => {
         />
       )}
       <RecordList
-        items={found[shelf]}
-        topWhen={`${shelf} ${query}`}
+        items={found[group]}
+        topWhen={`${group} ${query}`}
         underChips={list.archivedCount > 0}
         renderRow={renderRow}
         empty={
           query ? (
-            <NothingYet
+            <EmptyList
               icon={SearchX}
               title="No customer matches"
               text="Try part of a name, a phone number or a postcode."
             />
           ) : (
-            <NothingYet
+            <EmptyList
               icon={Users}
               title={
                 list.archivedCount > 0

@@ -4,18 +4,18 @@ import {useState} from 'react';
 import {OwnerOnly} from '~components/Account/OwnerOnly';
 import {
   ActionButton,
+  AfterFirstFrame,
   Card,
   Field,
   Fields,
-  OutOfSight,
   ScreenFrame,
   Section,
 } from '~components/Common';
 import {ColourSwatches} from '~components/Documents/ColourSwatches';
 import {LivePreview} from '~components/Documents/LivePreview';
 import {LogoField} from '~components/Pictures/LogoField';
-import {layoutNamed} from '~core';
-import {useBranding} from '~hooks/useBranding';
+import {layoutNamed} from '~core/documents';
+import {useBranding} from '~hooks/documents/useBranding';
 
 const BrandingForm = () => {
   const {form, layout, html, suggest, save} = useBranding();
@@ -34,7 +34,7 @@ const BrandingForm = () => {
         <Field form={form} name="logoKey" as={LogoField} />
         <Field form={form} name="logoOnColour" />
       </Card>
-      <OutOfSight>
+      <AfterFirstFrame>
         <Section title="Letterhead">
           <Card>
             <Fields form={form} names={['legalName', 'address', 'paper']} />
@@ -52,7 +52,7 @@ const BrandingForm = () => {
             <Fields form={form} names={['quoteMessage', 'invoiceMessage']} />
           </Card>
         </Section>
-      </OutOfSight>
+      </AfterFirstFrame>
     </ScreenFrame>
   );
 };

@@ -1,4 +1,4 @@
-// A quote, an invoice or a shorter paper, exactly as the customer will get it.
+// A quote, an invoice or a shorter document, exactly as the customer will get it.
 import FileDown from 'lucide-react-native/icons/file-down';
 import Share from 'lucide-react-native/icons/share';
 import {StyleSheet} from 'react-native';
@@ -11,9 +11,9 @@ import {
   Stack,
 } from '~components/Common';
 import {SendButton, SendNotices, SendSheet} from '~components/Sending';
-import {RECORD_TYPES} from '~core';
-import {useDocumentPreview} from '~hooks/useDocumentPreview';
-import {useSendFlow} from '~hooks/useSendFlow';
+import {RECORD_TYPES} from '~core/records';
+import {useDocumentPreview} from '~hooks/documents/useDocumentPreview';
+import {useSendFlow} from '~hooks/sending/useSendFlow';
 import {HtmlView} from '~native/HtmlView';
 import {space} from '~theme';
 

@@ -1,6 +1,6 @@
 // The device's storage could not be read. Nobody is signed out and nothing is erased.
 import {useDispatch, useSelector} from 'react-redux';
-import {ActionButton, ScreenFrame, Words} from '~components/Common';
+import {ActionButton, ScreenFrame, ThemedText} from '~components/Common';
 import {FaultMessage} from '~components/Faults/FaultMessage';
 import {tryToOpenAgain} from '~redux/recoveryFlows';
 import {left} from '~redux/reducers/accountSlice';
@@ -26,9 +26,9 @@ export const CannotOpen = () => {
           onPress={() => dispatch(left())}
         />
       </FaultMessage>
-      <Words variant="small" tone="muted" align="center" selectable>
+      <ThemedText variant="small" tone="muted" align="center" selectable>
         {`The reason given: ${message}`}
-      </Words>
+      </ThemedText>
     </ScreenFrame>
   );
 };

@@ -4,9 +4,9 @@ import {useEffect, useState} from 'react';
 import {
   ActionButton,
   Card,
-  NothingYet,
+  EmptyList,
   ScreenFrame,
-  Words,
+  ThemedText,
 } from '~components/Common';
 import {faultLogText, readFaultLog} from '~services/faults/faultLog';
 import {shareFaultLog} from '~utils/shareFaultLog';
@@ -29,7 +29,7 @@ export const FaultLog = () => {
       }>
       {log?.length === 0 && (
         <Card>
-          <NothingYet
+          <EmptyList
             icon={CircleCheck}
             title="No faults"
             text="If the app ever goes wrong, it is noted here for you to share."
@@ -38,14 +38,14 @@ export const FaultLog = () => {
       )}
       {hasFaults && (
         <>
-          <Words tone="muted">
+          <ThemedText tone="muted">
             Send this to whoever looks after your app. It holds no names,
             addresses or prices, and nothing that you typed.
-          </Words>
+          </ThemedText>
           <Card>
-            <Words variant="small" selectable>
+            <ThemedText variant="small" selectable>
               {faultLogText(log)}
-            </Words>
+            </ThemedText>
           </Card>
         </>
       )}

@@ -65,7 +65,7 @@ afterEach(() => {
   jest.restoreAllMocks();
 });
 
-const isBooks = name => name !== 'device';
+const isAccountStore = name => name !== 'device';
 
 const sharedLog = async () => {
   await tap('Share the fault log');
@@ -181,7 +181,7 @@ test('an uncaught error or rejection is told and logged, and is not fatal', asyn
 
 test.each([
   ['who is signed in', () => true],
-  ['the records', isBooks],
+  ['the records', isAccountStore],
 ])('a failed first read of %s loses nothing', async (_, isDamaged) => {
   const account = await signUp();
   await renderApp({account});
@@ -226,7 +226,7 @@ test('sync and saving tell a fault from a full device, and both from no signal',
   await see('Device full');
 
   device.isStorageFull = false;
-  device.isDamaged = isBooks;
+  device.isDamaged = isAccountStore;
   await tap('Try again');
   await see('A fault has stopped sync');
   expect(await sharedLog()).toMatch(

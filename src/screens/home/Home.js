@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import {
   Card,
-  NothingYet,
+  EmptyList,
   Notice,
   ScreenFrame,
   Section,
@@ -19,23 +19,24 @@ import {SyncMark} from '~components/Home/SyncMark';
 import {MoneyFigures} from '~components/Money/MoneyFigures';
 import {FollowUpSection} from '~components/Quotes';
 import {RenumberedNotices} from '~components/Sending';
-import {recordsIn, statusCountsIn} from '~core';
-import {useAccount} from '~hooks/useAccount';
-import {useBooks, useBusiness} from '~hooks/useBooks';
-import {useBooksInView} from '~hooks/useBooksInView';
-import {useToday} from '~hooks/useToday';
+import {statusCountsIn} from '~core/jobs';
+import {recordsIn} from '~core/records';
+import {useAccount} from '~hooks/account/useAccount';
+import {useIndexWhileFocused} from '~hooks/records/useIndexWhileFocused';
+import {useBusiness, useRecordIndex} from '~hooks/records/useRecordIndex';
+import {useToday} from '~hooks/records/useToday';
 
 // Only this part subscribes to the records, so a change does not re-render the rest of Home.
 const Figures = () => {
-  const books = useBooksInView();
+  const recordIndex = useIndexWhileFocused();
   const today = useToday();
   return (
     <>
-      <MoneyFigures books={books} today={today} />
-      <OverdueInvoices books={books} today={today} />
+      <MoneyFigures recordIndex={recordIndex} today={today} />
+      <OverdueInvoices recordIndex={recordIndex} today={today} />
       <FollowUpSection />
       <Section title="Jobs by status">
-        <StatusCounts counts={statusCountsIn(books)} />
+        <StatusCounts counts={statusCountsIn(recordIndex)} />
       </Section>
     </>
   );
@@ -43,7 +44,9 @@ const Figures = () => {
 
 export const Home = ({navigation}) => {
   const {name} = useBusiness() ?? {};
-  const isNew = useBooks(books => recordsIn(books, 'customer').length === 0);
+  const isNew = useRecordIndex(
+    recordIndex => recordsIn(recordIndex, 'customer').length === 0,
+  );
   const {account, signOut} = useAccount();
   const isSample = account?.isSample;
   return (
@@ -69,7 +72,7 @@ export const Home = ({navigation}) => {
       <Shortcuts />
       {isNew ? (
         <Card>
-          <NothingYet
+          <EmptyList
             icon={UserPlus}
             title="Ready for your first job"
             text="Start with who it is for. Then measure the room, and the quote follows."

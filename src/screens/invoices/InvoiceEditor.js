@@ -8,9 +8,9 @@ import {PaymentSheet} from '~components/Invoices/PaymentSheet';
 import {NewPortionSheet} from '~components/Invoices/PortionSheet';
 import {SentInvoice} from '~components/Invoices/SentInvoice';
 import {DocumentFrame, SendBar} from '~components/Sending';
-import {creditNoteFields, invoiceNameOf, invoiceTotalRows} from '~core';
-import {useInvoice} from '~hooks/useInvoice';
-import {useSendFlow} from '~hooks/useSendFlow';
+import {creditNoteFields, invoiceNameOf, invoiceTotalRows} from '~core/billing';
+import {useInvoice} from '~hooks/invoices/useInvoice';
+import {useSendFlow} from '~hooks/sending/useSendFlow';
 
 export const InvoiceEditor = ({route}) => {
   const id = route.params?.invoiceId;
@@ -20,10 +20,10 @@ export const InvoiceEditor = ({route}) => {
   if (!current) {
     return <MissingRecord what="invoice" />;
   }
-  const {file, invoice, document, status} = current;
+  const {jobRecords, invoice, document, status} = current;
   const isDraft = status === 'draft';
-  const name = invoiceNameOf(file, invoice);
-  const {label, amount} = invoiceTotalRows(document, file).at(-1);
+  const name = invoiceNameOf(jobRecords, invoice);
+  const {label, amount} = invoiceTotalRows(document, jobRecords).at(-1);
   const onClose = () => onAsk(null);
 
   return (
@@ -65,7 +65,7 @@ export const InvoiceEditor = ({route}) => {
       {sheet === 'credit' && (
         <NewPortionSheet
           start={creditNoteFields(invoice)}
-          {...{file, onClose}}
+          {...{jobRecords, onClose}}
         />
       )}
     </>

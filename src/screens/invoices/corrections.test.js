@@ -1,6 +1,7 @@
 // Slips and their corrections, and a customer's money, through the screens.
 import {screen, waitFor} from '@testing-library/react-native';
-import {EMPTY_BOOKS, freezeDraft, recordIn, withRecords} from '~core';
+import {EMPTY_RECORD_INDEX, recordIn, withRecords} from '~core/records';
+import {freezeDraft} from '~core/sending';
 import {FERN_TILING, linesFrom} from '../../../core/documents/testing/bathroom';
 import {
   device,
@@ -50,11 +51,11 @@ const seed = async (prices, {customer, isBilled = true} = {}) => {
 const sendLongAgo = async (account, fields) => {
   const id = await account.add('invoice', fields);
   const {body} = await account.request('GET', '/sync/pull');
-  const books = withRecords(EMPTY_BOOKS, body.records);
+  const recordIndex = withRecords(EMPTY_RECORD_INDEX, body.records);
   const {document} = freezeDraft(
-    books,
+    recordIndex,
     'invoice',
-    recordIn(books, 'invoice', id),
+    recordIn(recordIndex, 'invoice', id),
     '2026-01-02',
   );
   await account.request('POST', `/invoices/${id}/send`, {document});

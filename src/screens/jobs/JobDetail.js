@@ -10,6 +10,7 @@ import {AreasSection} from '~components/Areas';
 import {ClashCards} from '~components/Clashes/ClashCards';
 import {
   ActionButton,
+  AfterFirstFrame,
   Card,
   Column,
   Columns,
@@ -17,25 +18,25 @@ import {
   IconButton,
   ListRow,
   MissingRecord,
-  OutOfSight,
   Row,
   ScreenFrame,
   Stack,
   StatusTag,
   StepBar,
+  ThemedText,
   useIsLargeText,
-  Words,
 } from '~components/Common';
 import {CustomerRow} from '~components/Customers/CustomerRow';
 import {InvoicesSection} from '~components/Invoices';
 import {JobMenu} from '~components/Jobs/JobMenu';
 import {JobNotes} from '~components/Jobs/JobNotes';
-import {WordOfMouth} from '~components/Jobs/WordOfMouth';
+import {MarketingSection} from '~components/Jobs/MarketingSection';
 import {PhotosSection} from '~components/Photos';
 import {QuotesSection} from '~components/Quotes';
-import {clashesInJob, isOffered, JOB_STAGES, jobStatus} from '~core';
-import {useJobFile, useRecord} from '~hooks/useBooks';
-import {useNextStep} from '~hooks/useNextStep';
+import {clashesInJob, isOffered} from '~core/clashes';
+import {JOB_STAGES, jobStatus} from '~core/jobs';
+import {useNextStep} from '~hooks/jobs/useNextStep';
+import {useJobRecords, useRecord} from '~hooks/records/useRecordIndex';
 import {callNumber, formatPhone, oneLine} from '~utils/contact';
 
 const CustomerAndSite = ({job, customer, onCustomer, onEdit, onLocate}) => {
@@ -79,11 +80,11 @@ const CustomerAndSite = ({job, customer, onCustomer, onEdit, onLocate}) => {
   );
 };
 
-const OpenJob = ({file, navigation}) => {
-  const {job} = file;
+const OpenJob = ({jobRecords, navigation}) => {
+  const {job} = jobRecords;
   const {id: jobId, customerId} = job;
   const customer = useRecord('customer', customerId);
-  const step = useNextStep(file);
+  const step = useNextStep(jobRecords);
   const [showsMenu, setShowsMenu] = useState(false);
   const isLarge = useIsLargeText();
   const edit = () => navigation.navigate('JobForm', {jobId});
@@ -102,7 +103,7 @@ const OpenJob = ({file, navigation}) => {
       footer={
         step.take && <ActionButton label={step.label} onPress={step.take} />
       }>
-      <ClashCards clashes={clashesInJob(file).filter(isOffered)} />
+      <ClashCards clashes={clashesInJob(jobRecords).filter(isOffered)} />
       <Columns>
         <Column>
           <Card>
@@ -110,11 +111,11 @@ const OpenJob = ({file, navigation}) => {
             <Divider />
             <Row wrap={isLarge}>
               <Stack grow={!isLarge} style={isLarge && styles.line}>
-                <Words variant="small" tone="muted">
+                <ThemedText variant="small" tone="muted">
                   {step.hint}
-                </Words>
+                </ThemedText>
               </Stack>
-              <StatusTag status={jobStatus(file)} />
+              <StatusTag status={jobStatus(jobRecords)} />
             </Row>
           </Card>
           {customer && (
@@ -133,9 +134,9 @@ const OpenJob = ({file, navigation}) => {
           <AreasSection jobId={jobId} />
         </Column>
         <Column>
-          <OutOfSight>
+          <AfterFirstFrame>
             <QuotesSection jobId={jobId} />
-            {file.quotes.length > 0 && (
+            {jobRecords.quotes.length > 0 && (
               <Card rows>
                 <ListRow
                   icon={ShoppingCart}
@@ -145,14 +146,14 @@ const OpenJob = ({file, navigation}) => {
               </Card>
             )}
             <InvoicesSection jobId={jobId} />
-            <PhotosSection file={file} />
-            <WordOfMouth file={file} />
+            <PhotosSection jobRecords={jobRecords} />
+            <MarketingSection jobRecords={jobRecords} />
             <JobNotes job={job} />
-          </OutOfSight>
+          </AfterFirstFrame>
         </Column>
       </Columns>
       <JobMenu
-        file={file}
+        jobRecords={jobRecords}
         visible={showsMenu}
         onEdit={edit}
         onClose={() => setShowsMenu(false)}
@@ -162,9 +163,9 @@ const OpenJob = ({file, navigation}) => {
 };
 
 export const JobDetail = ({route, navigation}) => {
-  const file = useJobFile(route.params?.jobId);
-  return file ? (
-    <OpenJob file={file} navigation={navigation} />
+  const jobRecords = useJobRecords(route.params?.jobId);
+  return jobRecords ? (
+    <OpenJob jobRecords={jobRecords} navigation={navigation} />
   ) : (
     <MissingRecord what="job" />
   );

@@ -11,9 +11,10 @@ import {
 } from '~components/Common';
 import {CustomerChooser} from '~components/Jobs/CustomerChooser';
 import {MyLocation} from '~components/Jobs/MyLocation';
-import {businessIn, COMMON_JOB_TYPES, phoneField} from '~core';
-import {useRecord} from '~hooks/useBooks';
-import {useJobForm} from '~hooks/useJobForm';
+import {COMMON_JOB_TYPES} from '~core/jobs';
+import {businessIn, phoneField} from '~core/records';
+import {useJobForm} from '~hooks/jobs/useJobForm';
+import {useRecord} from '~hooks/records/useRecordIndex';
 
 // Which field of a new customer to fill with the text from the search box.
 const fieldFor = typed => {
@@ -24,8 +25,8 @@ const fieldFor = typed => {
 };
 
 const Details = ({job, customerId}) => {
-  const {books, form, save, followCustomer} = useJobForm(job, customerId);
-  const {vatRate} = businessIn(books);
+  const {recordIndex, form, save, followCustomer} = useJobForm(job, customerId);
+  const {vatRate} = businessIn(recordIndex);
   return (
     <ScreenFrame
       title={job ? 'Edit job' : 'New job'}
@@ -38,7 +39,7 @@ const Details = ({job, customerId}) => {
           form={form}
           name="customerId"
           as={CustomerChooser}
-          books={books}
+          recordIndex={recordIndex}
           onChange={followCustomer}
           onAdd={typed => typed && form.fill({[fieldFor(typed)]: typed})}
         />

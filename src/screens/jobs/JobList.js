@@ -4,16 +4,17 @@ import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import {useCallback, useEffect, useState} from 'react';
 import {
+  EmptyList,
   FilterChips,
-  NothingYet,
   RecordList,
   ScreenFrame,
   SearchBox,
 } from '~components/Common';
 import {JobRow} from '~components/Jobs/JobRow';
 import {statusLooks} from '~config/statuses';
-import {JOB_STATUSES, recordIn} from '~core';
-import {useJobList} from '~hooks/useJobList';
+import {JOB_STATUSES} from '~core/jobs';
+import {recordIn} from '~core/records';
+import {useJobList} from '~hooks/jobs/useJobList';
 import {countOf} from '~utils/countOf';
 
 const jobIdOf = ({job}) => job.id;
@@ -32,15 +33,17 @@ export const JobList = ({route: {params}, navigation}) => {
     }
   }, [params?.status, navigation]);
 
-  const {books, files, counts, total} = useJobList(status, query);
+  const {recordIndex, recordsByJob, counts, total} = useJobList(status, query);
   const renderRow = useCallback(
-    file => (
+    jobRecords => (
       <JobRow
-        file={file}
-        customerName={recordIn(books, 'customer', file.job.customerId)?.name}
+        jobRecords={jobRecords}
+        customerName={
+          recordIn(recordIndex, 'customer', jobRecords.job.customerId)?.name
+        }
       />
     ),
-    [books],
+    [recordIndex],
   );
   const add = () => navigation.navigate('JobForm');
   const options = ['all', ...JOB_STATUSES]
@@ -73,14 +76,14 @@ export const JobList = ({route: {params}, navigation}) => {
         />
       )}
       <RecordList
-        items={files}
+        items={recordsByJob}
         keyOf={jobIdOf}
         topWhen={`${status} ${query}`}
         underChips={total > 0}
         renderRow={renderRow}
         empty={
           total > 0 ? (
-            <NothingYet
+            <EmptyList
               icon={SearchX}
               title="No job matches"
               action={{
@@ -90,7 +93,7 @@ export const JobList = ({route: {params}, navigation}) => {
               }}
             />
           ) : (
-            <NothingYet
+            <EmptyList
               icon={Hammer}
               title="No jobs yet"
               text="A job holds the measurements, the quote and the invoice."

@@ -3,9 +3,9 @@ import Package from 'lucide-react-native/icons/package';
 import Plus from 'lucide-react-native/icons/plus';
 import {useState} from 'react';
 import {
+  EmptyList,
   FilterChips,
   Notice,
-  NothingYet,
   RecordList,
   ScreenFrame,
   SearchBox,
@@ -14,12 +14,12 @@ import {MaterialSheet} from '~components/Materials/MaterialSheet';
 import {ProductRow} from '~components/Materials/ProductRow';
 import {RateSheet} from '~components/Materials/RateSheet';
 import {StarterOffer} from '~components/Materials/StarterOffer';
-import {useAccount} from '~hooks/useAccount';
-import {useBusiness, useRecords} from '~hooks/useBooks';
+import {useAccount} from '~hooks/account/useAccount';
+import {useBusiness, useRecords} from '~hooks/records/useRecordIndex';
 
-import {useProducts} from '~hooks/useProducts';
+import {useProducts} from '~hooks/pricing/useProducts';
 
-const SHELVES = {
+const GROUPS = {
   material: {label: 'Materials', noun: 'material', Editor: MaterialSheet},
   labourRate: {label: 'Labour rates', noun: 'rate', Editor: RateSheet},
 };
@@ -42,7 +42,7 @@ export const Materials = () => {
     name.toLowerCase().includes(sought),
   );
   const foundOf = wanted => found.filter(product => typeOf(product) === wanted);
-  const {label, noun, Editor} = SHELVES[type];
+  const {label, noun, Editor} = GROUPS[type];
   const add = isOwner && {
     icon: Plus,
     label: `Add ${noun}`,
@@ -55,12 +55,12 @@ export const Materials = () => {
   }));
 
   const empty = sought ? (
-    <NothingYet
+    <EmptyList
       title="Nothing found"
       text={`No ${label.toLowerCase()} match that search.`}
     />
   ) : (
-    <NothingYet
+    <EmptyList
       icon={Package}
       title={`No ${label.toLowerCase()} yet`}
       text={
@@ -94,9 +94,9 @@ export const Materials = () => {
         label="Show"
         value={type}
         onChange={setType}
-        options={Object.entries(SHELVES).map(([value, shelf]) => ({
+        options={Object.entries(GROUPS).map(([value, group]) => ({
           value,
-          label: shelf.label,
+          label: group.label,
           count: foundOf(value).length,
         }))}
       />

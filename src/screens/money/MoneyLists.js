@@ -3,8 +3,8 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import {useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {
+  EmptyList,
   FilterChips,
-  NothingYet,
   RecordList,
   ScreenFrame,
   SearchBox,
@@ -14,8 +14,8 @@ import {InvoiceRow} from '~components/Invoices';
 import {PaymentRow} from '~components/Money/PaymentRow';
 import {QuoteRow} from '~components/Quotes';
 import {moneyLists} from '~config/moneyLists';
-import {formatSums} from '~core';
-import {useMoneyList} from '~hooks/useMoneyList';
+import {formatSums} from '~core/billing';
+import {useMoneyList} from '~hooks/invoices/useMoneyList';
 import {space} from '~theme';
 
 const ROWS = {
@@ -109,7 +109,7 @@ export const MoneyLists = ({route: {params}, navigation}) => {
         renderRow={ROWS[list]}
         empty={
           total > 0 ? (
-            <NothingYet
+            <EmptyList
               icon={SearchX}
               title={`No ${look.noun} matches`}
               action={{
@@ -119,7 +119,7 @@ export const MoneyLists = ({route: {params}, navigation}) => {
               }}
             />
           ) : (
-            <NothingYet
+            <EmptyList
               icon={look.icon}
               title={`No ${list} yet`}
               text={look.none}

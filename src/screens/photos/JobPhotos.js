@@ -1,7 +1,7 @@
 // Every photo of a job, newest first.
 import Images from 'lucide-react-native/icons/images';
 import {useState} from 'react';
-import {MissingRecord, NothingYet, ScreenFrame} from '~components/Common';
+import {EmptyList, MissingRecord, ScreenFrame} from '~components/Common';
 import {
   AddPhotos,
   numberedPhotos,
@@ -10,29 +10,29 @@ import {
   PhotoTile,
   UploadNotice,
 } from '~components/Photos';
-import {sitePhotosOf} from '~core';
-import {useJobFile} from '~hooks/useBooks';
+import {sitePhotosOf} from '~core/records';
+import {useJobRecords} from '~hooks/records/useRecordIndex';
 
 export const JobPhotos = ({route}) => {
-  const file = useJobFile(route.params?.jobId);
+  const jobRecords = useJobRecords(route.params?.jobId);
   const [openId, setOpenId] = useState(null);
-  if (!file) {
+  if (!jobRecords) {
     return <MissingRecord what="job" />;
   }
   return (
     <ScreenFrame
       title="Photos"
-      subtitle={file.job.title}
+      subtitle={jobRecords.job.title}
       scroll={false}
-      footer={<AddPhotos file={file} />}>
+      footer={<AddPhotos jobRecords={jobRecords} />}>
       <PhotoGrid
-        items={numberedPhotos(sitePhotosOf(file))}
+        items={numberedPhotos(sitePhotosOf(jobRecords))}
         renderTile={({id, ...tile}) => (
           <PhotoTile {...tile} onPress={() => setOpenId(id)} />
         )}
-        header={<UploadNotice photos={file.photos} />}
+        header={<UploadNotice photos={jobRecords.photos} />}
         empty={
-          <NothingYet
+          <EmptyList
             icon={Images}
             title="No photos yet"
             text="Take one, or choose some from the library."

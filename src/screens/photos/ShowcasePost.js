@@ -4,31 +4,31 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import {useState} from 'react';
 import {
   ActionButton,
+  AfterFirstFrame,
   Card,
   Fields,
   ListRow,
   LiveField,
   MissingRecord,
   Notice,
-  OutOfSight,
   ScreenFrame,
   Segments,
   Stack,
-  Words,
+  ThemedText,
 } from '~components/Common';
 import {PickSheet, PlaceSheet} from '~components/Showcase/ChoosingSheets';
 import {PostPicture} from '~components/Showcase/PostPicture';
 import {jobFields} from '~config/jobFields';
 import {showcaseLayoutOptions} from '~config/photoFields';
-import {sitePhotosOf} from '~core';
-import {useJobFile} from '~hooks/useBooks';
-import {useShowcase} from '~hooks/useShowcase';
+import {sitePhotosOf} from '~core/records';
+import {useShowcase} from '~hooks/marketing/useShowcase';
+import {useJobRecords} from '~hooks/records/useRecordIndex';
 import {countOf} from '~utils/countOf';
 
-const Post = ({file}) => {
-  const {job} = file;
-  const photos = sitePhotosOf(file);
-  const post = useShowcase(file);
+const Post = ({jobRecords}) => {
+  const {job} = jobRecords;
+  const photos = sitePhotosOf(jobRecords);
+  const post = useShowcase(jobRecords);
   const {layout, filled, picked, missing, isDrawn} = post;
   const [isPicking, setPicking] = useState(false);
   const [place, setPlace] = useState(null);
@@ -63,11 +63,11 @@ const Post = ({file}) => {
             text={`This layout needs ${countOf(missing, 'more photo')}.`}
           />
         ) : (
-          <Words variant="small" tone="muted" align="center">
+          <ThemedText variant="small" tone="muted" align="center">
             {isDrawn
               ? 'Tap a photo to swap it.'
               : 'Fetching the photos, which may need signal.'}
-          </Words>
+          </ThemedText>
         )}
       </Stack>
       <Card rows>
@@ -80,7 +80,7 @@ const Post = ({file}) => {
       </Card>
       <Card>
         <Fields form={post.form} />
-        <OutOfSight>
+        <AfterFirstFrame>
           {['jobType', 'town'].map(name => (
             <LiveField
               key={name}
@@ -89,7 +89,7 @@ const Post = ({file}) => {
               onValue={value => post.describeJob({[name]: value})}
             />
           ))}
-        </OutOfSight>
+        </AfterFirstFrame>
       </Card>
       {isPicking && (
         <PickSheet
@@ -111,6 +111,10 @@ const Post = ({file}) => {
 };
 
 export const ShowcasePost = ({route}) => {
-  const file = useJobFile(route.params?.jobId);
-  return file ? <Post file={file} /> : <MissingRecord what="job" />;
+  const jobRecords = useJobRecords(route.params?.jobId);
+  return jobRecords ? (
+    <Post jobRecords={jobRecords} />
+  ) : (
+    <MissingRecord what="job" />
+  );
 };

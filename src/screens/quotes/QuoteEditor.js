@@ -8,9 +8,9 @@ import {DraftQuote} from '~components/Quotes/DraftQuote';
 import {QuoteMenu} from '~components/Quotes/QuoteMenu';
 import {SentQuote} from '~components/Quotes/SentQuote';
 import {DocumentFrame, SendBar} from '~components/Sending';
-import {quoteNameOf} from '~core';
-import {useQuote} from '~hooks/useQuote';
-import {useSendFlow} from '~hooks/useSendFlow';
+import {quoteNameOf} from '~core/quotes';
+import {useQuote} from '~hooks/quotes/useQuote';
+import {useSendFlow} from '~hooks/sending/useSendFlow';
 
 export const QuoteEditor = ({route}) => {
   const {quoteId: id} = route.params;
@@ -20,9 +20,9 @@ export const QuoteEditor = ({route}) => {
   if (!current) {
     return <MissingRecord what="quote" />;
   }
-  const {file, quote, document, status} = current;
+  const {jobRecords, quote, document, status} = current;
   const isDraft = status === 'draft';
-  const name = quoteNameOf(file, quote);
+  const name = quoteNameOf(jobRecords, quote);
   const onClose = () => setSheet(null);
   const onAsk = outcome => setSheet({name: 'decision', outcome});
 
@@ -53,7 +53,7 @@ export const QuoteEditor = ({route}) => {
         <QuoteMenu
           title={name}
           onCopy={() => setSheet({name: 'copy'})}
-          {...{file, quote, status, flow, onAsk, onClose}}
+          {...{jobRecords, quote, status, flow, onAsk, onClose}}
         />
       )}
       {sheet?.name === 'copy' && <CopyQuoteSheet {...{quote, onClose}} />}

@@ -6,9 +6,9 @@ import {
   MissingRecord,
   ScreenFrame,
   Section,
+  ThemedText,
   useFields,
   useLeaveGuard,
-  Words,
 } from '~components/Common';
 import {ExtrasPicker} from '~components/Quotes/ExtrasPicker';
 import {QuoteWording} from '~components/Quotes/QuoteWording';
@@ -20,14 +20,16 @@ import {
   decisionOn,
   extrasAgreedFor,
   isSignature,
-} from '~core';
-import {useQuote} from '~hooks/useQuote';
-import {useQuoteActions} from '~hooks/useQuoteActions';
+} from '~core/quotes';
+import {useQuote} from '~hooks/quotes/useQuote';
+import {useQuoteActions} from '~hooks/quotes/useQuoteActions';
 
-const Signing = ({navigation, file, quote, document}) => {
+const Signing = ({navigation, jobRecords, quote, document}) => {
   const {decide} = useQuoteActions();
-  const [extraIds, setExtraIds] = useState(() => extrasAgreedFor(file, quote));
-  const [earlier] = useState(() => decisionOn(file, quote));
+  const [extraIds, setExtraIds] = useState(() =>
+    extrasAgreedFor(jobRecords, quote),
+  );
+  const [earlier] = useState(() => decisionOn(jobRecords, quote));
   const [isDrawing, setDrawing] = useState(false);
   const answer = {outcome: 'accepted', via: 'signature', extraIds};
   const form = useFields(signingFields, {
@@ -64,7 +66,7 @@ const Signing = ({navigation, file, quote, document}) => {
       {document.cancellationNotice && (
         <Field form={form} name="asksEarlyStart" />
       )}
-      <Words>{acceptanceInWords(document)}</Words>
+      <ThemedText>{acceptanceInWords(document)}</ThemedText>
       <Field form={form} name="by" />
       <Field
         form={form}

@@ -6,19 +6,24 @@ import Star from 'lucide-react-native/icons/star';
 import {
   ActionButton,
   Card,
+  EmptyList,
   Fields,
   IconButton,
   ListRow,
   MissingRecord,
-  NothingYet,
   Notice,
   ScreenFrame,
 } from '~components/Common';
 import {CustomerRow} from '~components/Customers/CustomerRow';
-import {ReviewLinkRow} from '~components/Jobs/WordOfMouth';
-import {formatDay, reviewObstacleOf} from '~core';
-import {useBusiness, useJobFile, useRecord} from '~hooks/useBooks';
-import {useReviewRequest} from '~hooks/useReviewRequest';
+import {ReviewLinkRow} from '~components/Jobs/MarketingSection';
+import {formatDay} from '~core/calendar';
+import {reviewObstacleOf} from '~core/marketing';
+import {useReviewRequest} from '~hooks/marketing/useReviewRequest';
+import {
+  useBusiness,
+  useJobRecords,
+  useRecord,
+} from '~hooks/records/useRecordIndex';
 import {formatPhone} from '~utils/contact';
 
 const TITLE = 'Review request';
@@ -76,21 +81,21 @@ const Request = ({job, customer, navigation}) => {
 };
 
 export const ReviewRequest = ({route, navigation}) => {
-  const file = useJobFile(route.params?.jobId);
-  const customer = useRecord('customer', file?.job.customerId);
+  const jobRecords = useJobRecords(route.params?.jobId);
+  const customer = useRecord('customer', jobRecords?.job.customerId);
   const business = useBusiness();
   if (!customer) {
     return <MissingRecord what="job" />;
   }
-  const obstacle = reviewObstacleOf(file, business);
+  const obstacle = reviewObstacleOf(jobRecords, business);
   return obstacle ? (
-    <ScreenFrame title={TITLE} subtitle={file.job.title}>
+    <ScreenFrame title={TITLE} subtitle={jobRecords.job.title}>
       {obstacle === 'noLink' ? (
         <Card rows>
           <ReviewLinkRow />
         </Card>
       ) : (
-        <NothingYet
+        <EmptyList
           icon={Star}
           title="This job is not finished"
           text="Mark it complete, and then ask for a review."
@@ -98,6 +103,6 @@ export const ReviewRequest = ({route, navigation}) => {
       )}
     </ScreenFrame>
   ) : (
-    <Request job={file.job} {...{customer, navigation}} />
+    <Request job={jobRecords.job} {...{customer, navigation}} />
   );
 };

@@ -1,18 +1,18 @@
 // Lists the unresolved clashes, where two phones changed the same thing.
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {ClashCards} from '~components/Clashes/ClashCards';
-import {Card, NothingYet, ScreenFrame} from '~components/Common';
-import {clashesIn} from '~core';
-import {useBooksInView} from '~hooks/useBooksInView';
+import {Card, EmptyList, ScreenFrame} from '~components/Common';
+import {clashesIn} from '~core/records';
+import {useIndexWhileFocused} from '~hooks/records/useIndexWhileFocused';
 
 export const Clashes = () => {
-  const clashes = clashesIn(useBooksInView());
+  const clashes = clashesIn(useIndexWhileFocused());
   return (
     <ScreenFrame title="Two versions" subtitle="Choose which to keep">
       <ClashCards clashes={clashes} />
       {clashes.length === 0 && (
         <Card>
-          <NothingYet
+          <EmptyList
             icon={CircleCheck}
             title="Nothing to check"
             text="If two phones change the same thing, both versions are kept here."

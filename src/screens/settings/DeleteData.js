@@ -8,10 +8,10 @@ import {
   Notice,
   ScreenFrame,
   Section,
-  Words,
+  ThemedText,
 } from '~components/Common';
-import {useAccount} from '~hooks/useAccount';
-import {useDeletion} from '~hooks/useYourData';
+import {useAccount} from '~hooks/account/useAccount';
+import {useDeletion} from '~hooks/account/useYourData';
 
 const WHAT_GOES = {
   owner:
@@ -47,7 +47,9 @@ export const DeleteData = () => {
       )}
       <Section title="This cannot be undone">
         <Card>
-          <Words tone="muted">{WHAT_GOES[isOwner ? 'owner' : 'member']}</Words>
+          <ThemedText tone="muted">
+            {WHAT_GOES[isOwner ? 'owner' : 'member']}
+          </ThemedText>
           <Fields form={form} />
         </Card>
       </Section>

@@ -12,20 +12,20 @@ import Users from 'lucide-react-native/icons/users';
 import {JoinTeam} from '~components/Access/JoinTeam';
 import {
   ActionButton,
+  AfterFirstFrame,
   Card,
   ListRow,
   LiveField,
-  OutOfSight,
   ScreenFrame,
   Section,
 } from '~components/Common';
-import {syncIconOf, syncWordsOf} from '~components/Home/SyncMark';
+import {syncIconOf, syncLabelOf} from '~components/Home/SyncMark';
 import {preferenceFields} from '~config/preferenceFields';
-import {useAccount} from '~hooks/useAccount';
-import {useMayJoinTeam} from '~hooks/useTeam';
-import {usePreferences} from '~hooks/usePreferences';
-import {useSignOut} from '~hooks/useSignOut';
-import {useSyncState} from '~hooks/useSyncState';
+import {useAccount} from '~hooks/account/useAccount';
+import {useSignOut} from '~hooks/account/useSignOut';
+import {useMayJoinTeam} from '~hooks/account/useTeam';
+import {usePreferences} from '~hooks/device/usePreferences';
+import {useSyncState} from '~hooks/sync/useSyncState';
 
 const SyncRow = ({onPress}) => {
   const sync = useSyncState();
@@ -34,7 +34,7 @@ const SyncRow = ({onPress}) => {
       icon={syncIconOf(sync)}
       tone={sync.isStopped ? 'warning' : 'success'}
       title="Sync"
-      subtitle={syncWordsOf(sync)}
+      subtitle={syncLabelOf(sync)}
       onPress={onPress}
     />
   );
@@ -95,7 +95,7 @@ export const Preferences = ({navigation}) => {
           ))}
         </Card>
       </Section>
-      <OutOfSight>
+      <AfterFirstFrame>
         <Section title="Your account" note={!isOwner && 'Team member'}>
           <Card rows>
             {!isSample && (
@@ -138,7 +138,7 @@ export const Preferences = ({navigation}) => {
           label={isSample ? 'Leave the sample' : 'Sign out'}
           onPress={signOut}
         />
-      </OutOfSight>
+      </AfterFirstFrame>
     </ScreenFrame>
   );
 };

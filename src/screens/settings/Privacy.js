@@ -1,5 +1,5 @@
 // What the app collects, in plain words.
-import {Card, ScreenFrame, Stack, Words} from '~components/Common';
+import {Card, ScreenFrame, Stack, ThemedText} from '~components/Common';
 
 const TOPICS = {
   'Your account':
@@ -25,10 +25,10 @@ export const Privacy = () => (
     {Object.entries(TOPICS).map(([title, text]) => (
       <Card key={title}>
         <Stack gap="xs">
-          <Words variant="strong" role="heading" aria-level={2}>
+          <ThemedText variant="strong" role="heading" aria-level={2}>
             {title}
-          </Words>
-          <Words tone="muted">{text}</Words>
+          </ThemedText>
+          <ThemedText tone="muted">{text}</ThemedText>
         </Stack>
       </Card>
     ))}

@@ -3,20 +3,20 @@ import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import {
   ActionButton,
   Card,
+  EmptyList,
   ListRow,
-  NothingYet,
   Row,
   ScreenFrame,
   Section,
-  Words,
+  ThemedText,
 } from '~components/Common';
 import {EvictionNotice} from '~components/Faults/EvictionNotice';
 import {STOP_NOTICES, SyncStopNotice} from '~components/Faults/SyncStopNotice';
-import {syncIconOf, syncWordsOf} from '~components/Home/SyncMark';
+import {syncIconOf, syncLabelOf} from '~components/Home/SyncMark';
 import {UploadNotice} from '~components/Photos';
-import {describeChange} from '~core';
-import {useRecords} from '~hooks/useBooks';
-import {useUnsynced} from '~hooks/useUnsynced';
+import {describeChange} from '~core/records';
+import {useRecords} from '~hooks/records/useRecordIndex';
+import {useUnsynced} from '~hooks/sync/useUnsynced';
 import {copyText} from '~native/clipboard';
 import {notify} from '~utils/notify';
 
@@ -25,11 +25,11 @@ const RefusedCard = ({refusal, onDismiss}) => {
   const copy = async () => (await copyText(typed)) && notify('Copied.');
   return (
     <Card>
-      <Words variant="strong">{title}</Words>
-      <Words variant="small" tone="error">
+      <ThemedText variant="strong">{title}</ThemedText>
+      <ThemedText variant="small" tone="error">
         {refusal.message}
-      </Words>
-      {typed ? <Words selectable>{typed}</Words> : null}
+      </ThemedText>
+      {typed ? <ThemedText selectable>{typed}</ThemedText> : null}
       <Row wrap>
         {typed ? (
           <ActionButton
@@ -64,7 +64,7 @@ export const SyncDetail = () => {
         <ListRow
           icon={syncIconOf(sync)}
           tone={sync.isStopped ? 'warning' : 'success'}
-          title={syncWordsOf(sync)}
+          title={syncLabelOf(sync)}
           subtitle={
             sync.unsent > sync.failed &&
             !STOP_NOTICES[sync.state] &&
@@ -78,7 +78,7 @@ export const SyncDetail = () => {
       <Section title="Not accepted by the server">
         {refusals.length === 0 && (
           <Card>
-            <NothingYet
+            <EmptyList
               icon={CloudCheck}
               title="Nothing was turned down"
               text="If a change ever is, what you typed is kept here."

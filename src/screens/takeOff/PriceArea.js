@@ -1,14 +1,14 @@
 // Price this area: the tile, materials and labour for one zone, with the total live.
 import {
   ActionButton,
+  AfterFirstFrame,
   Column,
   Columns,
   MissingRecord,
   Notice,
-  OutOfSight,
   Row,
   ScreenFrame,
-  Words,
+  ThemedText,
 } from '~components/Common';
 import {StarterOffer} from '~components/Materials/StarterOffer';
 import {
@@ -20,9 +20,10 @@ import {SuppliesSection} from '~components/TakeOff/SuppliesSection';
 import {TakeOffRows} from '~components/TakeOff/TakeOffRows';
 import {TileSection} from '~components/TakeOff/TileSection';
 import {WorkSection} from '~components/TakeOff/WorkSection';
-import {formatArea, formatMoney, zoneAt} from '~core';
-import {useBusiness, useJobFile} from '~hooks/useBooks';
-import {useTakeOff} from '~hooks/useTakeOff';
+import {formatArea, formatMoney} from '~core/money';
+import {zoneAt} from '~core/pricing';
+import {useTakeOff} from '~hooks/pricing/useTakeOff';
+import {useBusiness, useJobRecords} from '~hooks/records/useRecordIndex';
 
 const PriceZone = ({zone, jobId, quoteId}) => {
   const {currency, vatRate} = useBusiness();
@@ -48,19 +49,19 @@ const PriceZone = ({zone, jobId, quoteId}) => {
       footer={
         <>
           {spare?.isShort && (
-            <Words variant="small" tone="warning">
+            <ThemedText variant="small" tone="warning">
               Too few spare tiles: see under the drawing.
-            </Words>
+            </ThemedText>
           )}
           <Row spread wrap gap="xs" role="status">
-            <Words tone="muted">
+            <ThemedText tone="muted">
               {vatRate > 0 ? 'Quote before VAT' : 'Quote total'}
-            </Words>
-            <Words variant="title">
+            </ThemedText>
+            <ThemedText variant="title">
               {priced?.subtotal == null
                 ? '–'
                 : formatMoney(priced.subtotal, currency)}
-            </Words>
+            </ThemedText>
           </Row>
           <ActionButton
             label={isQuoted ? 'Update quote' : 'Add to quote'}
@@ -85,7 +86,7 @@ const PriceZone = ({zone, jobId, quoteId}) => {
           />
         </Column>
         <Column>
-          <OutOfSight>
+          <AfterFirstFrame>
             <WorkSection {...{form, typed, currency}} />
             <SuppliesSection {...{form, typed, zone}} />
             {priced?.rows?.length > 0 && (
@@ -101,7 +102,7 @@ const PriceZone = ({zone, jobId, quoteId}) => {
                 onPress={actions.drop}
               />
             )}
-          </OutOfSight>
+          </AfterFirstFrame>
         </Column>
       </Columns>
     </ScreenFrame>
@@ -110,8 +111,8 @@ const PriceZone = ({zone, jobId, quoteId}) => {
 
 export const PriceArea = ({route: {params}}) => {
   const {jobId, quoteId, areaId, zoneId = 'main'} = params;
-  const file = useJobFile(jobId);
-  const zone = file && zoneAt(file, {areaId, zoneId});
+  const jobRecords = useJobRecords(jobId);
+  const zone = jobRecords && zoneAt(jobRecords, {areaId, zoneId});
   return zone ? (
     <PriceZone key={zone.key} {...{zone, jobId, quoteId}} />
   ) : (

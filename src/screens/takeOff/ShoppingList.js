@@ -4,18 +4,19 @@ import Cart from 'lucide-react-native/icons/shopping-cart';
 import {
   ActionButton,
   Card,
+  EmptyList,
   ListRow,
   MissingRecord,
-  NothingYet,
   ScreenFrame,
   Section,
+  ThemedText,
   TickRow,
-  Words,
 } from '~components/Common';
 import {RemeasureNotice} from '~components/Lines';
-import {formatCount, formatQuantity, remeasuredIn} from '~core';
-import {useJobFile} from '~hooks/useBooks';
-import {useShoppingList} from '~hooks/useShoppingList';
+import {formatCount, formatQuantity} from '~core/money';
+import {remeasuredIn} from '~core/pricing';
+import {useShoppingList} from '~hooks/pricing/useShoppingList';
+import {useJobRecords} from '~hooks/records/useRecordIndex';
 import {countOf} from '~utils/countOf';
 
 const sourcesOf = ({quote, changes}) =>
@@ -42,13 +43,13 @@ const ItemToTick = ({item, onPress}) => {
   );
 };
 
-const JobList = ({file}) => {
-  const list = useShoppingList(file);
+const JobList = ({jobRecords}) => {
+  const list = useShoppingList(jobRecords);
   const {quote, ours, theirs} = list;
   return (
     <ScreenFrame
       title="Shopping list"
-      subtitle={file.job.title}
+      subtitle={jobRecords.job.title}
       footer={
         list.toBuy.length > 0 && (
           <ActionButton
@@ -59,7 +60,7 @@ const JobList = ({file}) => {
         )
       }>
       {ours.length + theirs.length === 0 && (
-        <NothingYet
+        <EmptyList
           icon={Cart}
           title="Nothing to buy yet"
           text="Price an area or put materials on the quote, and they are listed here."
@@ -68,7 +69,7 @@ const JobList = ({file}) => {
       {quote && (
         <RemeasureNotice
           title={`Remeasured since ${quote.number ?? 'it was priced'}`}
-          entries={remeasuredIn(file, quote).filter(
+          entries={remeasuredIn(jobRecords, quote).filter(
             ({line}) => line.category === 'material',
           )}
         />
@@ -84,10 +85,10 @@ const JobList = ({file}) => {
               />
             ))}
           </Card>
-          <Words variant="small" tone="muted">
+          <ThemedText variant="small" tone="muted">
             Quantities follow today’s measurements, unless you typed them. Tick
             what you already have, and it is left off the order.
-          </Words>
+          </ThemedText>
         </Section>
       )}
       {theirs.length > 0 && (
@@ -111,6 +112,10 @@ const JobList = ({file}) => {
 };
 
 export const ShoppingList = ({route}) => {
-  const file = useJobFile(route.params.jobId);
-  return file ? <JobList file={file} /> : <MissingRecord what="job" />;
+  const jobRecords = useJobRecords(route.params.jobId);
+  return jobRecords ? (
+    <JobList jobRecords={jobRecords} />
+  ) : (
+    <MissingRecord what="job" />
+  );
 };

@@ -1,5 +1,5 @@
 import {screen, waitFor} from '@testing-library/react-native';
-import {rectanglePoints} from '~core';
+import {rectanglePoints} from '~core/geometry';
 import {fill, gone, renderApp, see, signUp, tap} from '../../testing';
 
 const seeSum = words => screen.findAllByLabelText(words);

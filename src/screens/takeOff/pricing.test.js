@@ -1,5 +1,5 @@
 import {screen, waitFor, within} from '@testing-library/react-native';
-import {rectanglePoints} from '~core';
+import {rectanglePoints} from '~core/geometry';
 import {PASSWORD, newEmail, signUpAt} from '../../../server/testing/client';
 import {acceptedJob} from '../../../e2e/steps/invoices';
 import {

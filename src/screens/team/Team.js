@@ -8,14 +8,14 @@ import {JoinTeam} from '~components/Access/JoinTeam';
 import {OwnerOnly} from '~components/Account/OwnerOnly';
 import {
   Card,
+  EmptyList,
   IconButton,
   ListRow,
-  NothingYet,
   Pill,
   ScreenFrame,
-  Words,
+  ThemedText,
 } from '~components/Common';
-import {useTeam} from '~hooks/useTeam';
+import {useTeam} from '~hooks/account/useTeam';
 
 const MemberRow = ({member, onInviteAgain, onRemove}) => {
   const isActive = member.status === 'active';
@@ -56,7 +56,7 @@ const TeamList = () => {
       }>
       <Card rows={members.length > 0}>
         {members.length === 0 ? (
-          <NothingYet
+          <EmptyList
             icon={Users}
             title="Just you so far"
             text="Invite the people who work with you."
@@ -73,10 +73,10 @@ const TeamList = () => {
           ))
         )}
       </Card>
-      <Words variant="small" tone="muted">
+      <ThemedText variant="small" tone="muted">
         Members work on customers, jobs, quotes and invoices. Only you can
         change branding, bank details, materials, rates and the team.
-      </Words>
+      </ThemedText>
       {members.length === 0 && <JoinTeam />}
       {inviting && (
         <InviteSheet

@@ -2,15 +2,15 @@
 import isEqual from 'fast-deep-equal';
 import {Platform} from 'react-native';
 import {version} from '../../../package.json';
-import {recall, remember} from '../deviceMemory';
-import {createTurns} from '../sync/inTurn';
+import {readFromDevice, saveOnDevice} from '../deviceMemory';
+import {createSerialQueue} from '../sync/serialQueue';
 import {causeOf} from './causeOf';
 import {faultEntryOf} from './faultEntry';
 
 const KEY = 'faults';
 const MOST_ENTRIES = 30;
 
-const inTurn = createTurns();
+const inTurn = createSerialQueue();
 // Entries not yet written. They wait in memory, since storage itself may be what failed.
 let unwritten = [];
 
@@ -32,13 +32,15 @@ export const logFault = (where, error) =>
     const fault = {where, version, isFull, ...faultEntryOf(error)};
     const at = new Date().toISOString();
     unwritten = withEntry(unwritten, {fault, at, count: 1});
-    await remember(KEY, withUnwritten(await recall(KEY)));
+    await saveOnDevice(KEY, withUnwritten(await readFromDevice(KEY)));
     unwritten = [];
   }).catch(() => {});
 
 /** Each entry is `{at, count, fault: {where, version, isFull, kind, frames}}`. */
 export const readFaultLog = () =>
-  inTurn(async () => withUnwritten(await recall(KEY).catch(() => null)));
+  inTurn(async () =>
+    withUnwritten(await readFromDevice(KEY).catch(() => null)),
+  );
 
 const textOfEntry = ({at, count, fault}) =>
   [

@@ -1,6 +1,6 @@
 // Stores and uploads logos and job photos. A picture's key is made on the device, so
 // records can refer to it with no signal. A job photo's key is also its record's id.
-import {recordIn, recordsIn} from '~core';
+import {recordIn, recordsIn} from '~core/records';
 import {newId} from '~utils/newId';
 import {openPictureFiles} from './pictureFiles';
 import {openUploadQueue} from './uploadQueue';
@@ -27,9 +27,10 @@ export const openPictureStore = ({
     mayGo: (key, {isPhoto}) =>
       isConnected() &&
       !closing.signal.aborted &&
-      (!isPhoto || Boolean(photoIn('confirmed', key) && photoIn('books', key))),
+      (!isPhoto ||
+        Boolean(photoIn('confirmed', key) && photoIn('recordIndex', key))),
     post: (key, {mimeType}, onProgress) => {
-      const {jobId, kind, takenAt} = photoIn('books', key) ?? {};
+      const {jobId, kind, takenAt} = photoIn('recordIndex', key) ?? {};
       const since = replica.state().cursor;
       return files.post(key, {
         mimeType,
@@ -77,7 +78,7 @@ export const openPictureStore = ({
     ];
     seen = photos;
     for (const key of candidates) {
-      if (!photoIn('books', key) && !beingAdded.has(key)) {
+      if (!photoIn('recordIndex', key) && !beingAdded.has(key)) {
         await forget(key);
       }
     }

@@ -13,7 +13,7 @@
  */
 
 import {describeFailure, statusOf} from '../sync/apiClient';
-import {createTurns} from '../sync/inTurn';
+import {createSerialQueue} from '../sync/serialQueue';
 import {createRetryLoop} from '../sync/retryLoop';
 import {isTimeOut} from '../sync/silence';
 
@@ -29,7 +29,7 @@ const QUEUE_WIDE_STATUSES = [401, 410, 412, 429];
  */
 export const openUploadQueue = ({store, saved, mayGo, post, onChange}) => {
   let uploads = Object.fromEntries(saved);
-  const inTurn = createTurns();
+  const inTurn = createSerialQueue();
 
   // `next` gets the current entry, and returns the new one, or undefined to delete it.
   const update = (key, next) =>

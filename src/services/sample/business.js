@@ -1,5 +1,5 @@
 // Who the sample business is. Every name, number and address here is made up.
-import {starterListEdits} from '../../../core/index.js';
+import {starterListEdits} from '../../../core/pricing/index.js';
 
 const SAMPLE_BUSINESS = {
   name: 'Fern Tiling',

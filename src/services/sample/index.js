@@ -1,14 +1,14 @@
 // The sample business. It is saved to a server in memory, through the same rules as real work.
-import {addDays, dayAt} from '~core';
+import {addDays, dayAt} from '~core/calendar';
 import {newId} from '~utils/newId';
 import {openDeviceStore} from '../sync/deviceStore';
 import {createMemoryStorage} from '../sync/memoryStorage';
 import {openReplica} from '../sync/replica';
-import {createStandIn} from '../sync/standIn';
+import {createMemoryRemote} from '../sync/memoryRemote';
 import {syncRound} from '../sync/syncRound';
 import {sampleSetUp} from './business';
 import {tilersSteps} from './steps';
-import {tellSampleStory} from './story';
+import {addSampleJobs} from './story';
 
 export const SAMPLE_ACCOUNT = {
   userId: 'sample',
@@ -24,7 +24,7 @@ export const openSampleServer = async () => {
   // The sample's dates count back from today, so they never look old.
   let day = null;
   const now = () => (day ? `${day}T09:00:00.000Z` : new Date().toISOString());
-  const server = createStandIn({businessId, newId, now});
+  const server = createMemoryRemote({businessId, newId, now});
   const store = await openDeviceStore(createMemoryStorage());
   const replica = await openReplica({
     store,
@@ -40,10 +40,7 @@ export const openSampleServer = async () => {
 
   await daysAgo(42);
   await replica.commit(sampleSetUp(businessId, newId));
-  await tellSampleStory(
-    tilersSteps({replica, newId, today: () => day}),
-    daysAgo,
-  );
+  await addSampleJobs(tilersSteps({replica, newId, today: () => day}), daysAgo);
   await syncRound(replica, server);
   day = null;
   return server;

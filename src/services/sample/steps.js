@@ -3,23 +3,27 @@
 import {
   basisIn,
   choicesOf,
-  draftQuoteOf,
-  finalInvoiceFields,
-  jobFileIn,
   listedProductsOf,
-  patternWasteOf,
   priceZone,
+} from '../../../core/pricing/index.js';
+import {
+  draftQuoteOf,
   quoteEdits,
   quoteToPriceIn,
+} from '../../../core/quotes/index.js';
+import {finalInvoiceFields} from '../../../core/billing/index.js';
+import {
+  jobRecordsIn,
   recordIn,
   recordsIn,
-} from '../../../core/index.js';
+} from '../../../core/records/index.js';
+import {patternWasteOf} from '../../../core/tiling/index.js';
 
 /** `today()` gives the day that each step happens on. */
 export const tilersSteps = ({replica, newId, today}) => {
   const {commit} = replica;
-  const books = () => replica.state().books;
-  const fileOf = jobId => jobFileIn(books(), jobId);
+  const recordIndex = () => replica.state().recordIndex;
+  const jobRecordsOf = jobId => jobRecordsIn(recordIndex(), jobId);
 
   const add = async (type, fields) => {
     const recordId = newId();
@@ -29,15 +33,15 @@ export const tilersSteps = ({replica, newId, today}) => {
 
   const sendAndShare = async (type, id) => {
     await replica.send(type, id, today());
-    const sent = recordIn(books(), type, id);
+    const sent = recordIn(recordIndex(), type, id);
     const {jobId, number} = sent;
     await add('activity', {jobId, documentId: id, kind: 'shared', number});
     return sent;
   };
 
   const price = (jobId, choices) => {
-    const quote = quoteToPriceIn(books(), {jobId}, newId());
-    const {changes} = priceZone(basisIn(books(), jobId), quote, choices);
+    const quote = quoteToPriceIn(recordIndex(), {jobId}, newId());
+    const {changes} = priceZone(basisIn(recordIndex(), jobId), quote, choices);
     return commit(quoteEdits(quote, changes));
   };
 
@@ -47,8 +51,8 @@ export const tilersSteps = ({replica, newId, today}) => {
     /** A zone's choices, from the starter list by name. */
     choose: (tile, labour, {pattern = 'straight', trim} = {}) => {
       const listed = listedProductsOf(
-        recordsIn(books(), 'material'),
-        recordsIn(books(), 'labourRate'),
+        recordsIn(recordIndex(), 'material'),
+        recordsIn(recordIndex(), 'labourRate'),
       );
       const named = name => listed.find(product => product.name === name);
       const choices = {
@@ -72,7 +76,7 @@ export const tilersSteps = ({replica, newId, today}) => {
       for (const [zoneId, choices] of Object.entries(zones)) {
         await price(jobId, {areaId, zoneId, ...choices});
       }
-      const quote = draftQuoteOf(fileOf(jobId));
+      const quote = draftQuoteOf(jobRecordsOf(jobId));
       await commit([{type: 'quote', recordId: quote.id, fields: {scope}}]);
       return quote;
     },
@@ -88,7 +92,7 @@ export const tilersSteps = ({replica, newId, today}) => {
       await add('move', {jobId, to: 'complete'});
       return sendAndShare(
         'invoice',
-        await add('invoice', finalInvoiceFields(fileOf(jobId))),
+        await add('invoice', finalInvoiceFields(jobRecordsOf(jobId))),
       );
     },
 

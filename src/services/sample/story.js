@@ -1,10 +1,7 @@
 // Six weeks of the sample business: one job paid, one overdue, one quoted and
 // one measured and priced, ready to send.
-import {
-  exampleAreas,
-  reusableChoicesOf,
-  sketchArea,
-} from '../../../core/index.js';
+import {exampleAreas, sketchArea} from '../../../core/geometry/index.js';
+import {reusableChoicesOf} from '../../../core/pricing/index.js';
 
 const customer = (name, count, street) => ({
   name,
@@ -56,7 +53,7 @@ export const sampleJobs = ({choose}) => {
 };
 
 /** `daysAgo` sets the day of the steps that follow. */
-export const tellSampleStory = async (tiler, daysAgo) => {
+export const addSampleJobs = async (tiler, daysAgo) => {
   const jobs = sampleJobs(tiler);
   const win = async job => {
     const quote = await tiler.quote(await tiler.measureAndPrice(job));

@@ -1,5 +1,5 @@
 // Adds bulk reads, which opening a large business needs, to a storage that can only read by key.
-import {inBatches} from '../../../core/index.js';
+import {inBatches} from '../../../core/records/index.js';
 
 // One AsyncStorage batch is one transaction, of fewer than 999 keys on Android.
 const BATCH = 900;

@@ -3,7 +3,11 @@
 // or strip their fields. So the app sends no records until the server has stated a format.
 import {AxiosError} from 'axios';
 
-import {FORMAT, FORMAT_HEADER, UPDATE_MESSAGES} from '../../../core/index.js';
+import {
+  FORMAT,
+  FORMAT_HEADER,
+  UPDATE_MESSAGES,
+} from '../../../core/records/index.js';
 
 const carriesRecords = ({url}) => /^\/sync\/|\/send$/.test(url);
 

@@ -25,16 +25,18 @@
 import {
   alteredFields,
   applyChange,
-  applySend,
   baseForEdit,
-  draftFieldsOf,
-  freezeDraft,
   PENDING_ORDER,
   RECORD_TYPES,
   recordIn,
-  sendProblem,
   withRecords,
-} from '../../../core/index.js';
+} from '../../../core/records/index.js';
+import {
+  applySend,
+  freezeDraft,
+  sendProblem,
+} from '../../../core/sending/index.js';
+import {draftFieldsOf} from '../../../core/quotes/index.js';
 
 /** An edit broke one of core's rules. The message is for the user. */
 export class EditRefused extends Error {}
@@ -42,8 +44,8 @@ export class EditRefused extends Error {}
 export const byPosition = (a, b) =>
   a.position - b.position || (a.body.id < b.body.id ? -1 : 1);
 
-const applyEntry = (books, {kind, position, at, body}, role) =>
-  (kind === 'send' ? applySend : applyChange)(books, body, {
+const applyEntry = (recordIndex, {kind, position, at, body}, role) =>
+  (kind === 'send' ? applySend : applyChange)(recordIndex, body, {
     role,
     order: PENDING_ORDER + position,
     now: at,
@@ -54,30 +56,34 @@ const applyEntry = (books, {kind, position, at, body}, role) =>
  * Applies queued entries to the records. One that no longer applies is skipped, but stays
  * queued for the server to decide.
  */
-export const replay = (books, entries, role) =>
+export const replay = (recordIndex, entries, role) =>
   entries.reduce(
     (sofar, entry) =>
       withRecords(sofar, applyEntry(sofar, entry, role).updates),
-    books,
+    recordIndex,
   );
 
-const applyOrRefuse = (books, entry, role) => {
-  const {status, message, updates, reply} = applyEntry(books, entry, role);
+const applyOrRefuse = (recordIndex, entry, role) => {
+  const {status, message, updates, reply} = applyEntry(
+    recordIndex,
+    entry,
+    role,
+  );
   if (status !== 200) {
     throw new EditRefused(message);
   }
-  return {books: withRecords(books, updates), reply};
+  return {recordIndex: withRecords(recordIndex, updates), reply};
 };
 
 /** An edit as a change: with its id, its base and the time that it was made. */
-const changeFor = (books, edit, id, {at, seenUpTo}) => {
+const changeFor = (recordIndex, edit, id, {at, seenUpTo}) => {
   const {type, recordId, remove, dismiss} = edit;
-  const base = baseForEdit(books, edit, seenUpTo);
+  const base = baseForEdit(recordIndex, edit, seenUpTo);
   if (remove) {
     return {id, type, recordId, remove: true, base};
   }
   const rules = RECORD_TYPES[type];
-  const before = recordIn(books, type, recordId);
+  const before = recordIn(recordIndex, type, recordId);
   const fields = {
     ...(!before && rules.fields.createdAt && {createdAt: at}),
     ...(before && !edit.base
@@ -95,22 +101,22 @@ const changeFor = (books, edit, id, {at, seenUpTo}) => {
  * Returns new entries, numbered from `position`, and the record index with them applied.
  * Throws `EditRefused`.
  */
-export const entriesForEdits = (books, edits, context) => {
+export const entriesForEdits = (recordIndex, edits, context) => {
   const {role, position, at, newId} = context;
-  let next = books;
+  let next = recordIndex;
   const entries = edits.map((edit, offset) => {
     const body = changeFor(next, edit, edit.changeId ?? newId(), context);
     const entry = {kind: 'change', position: position + offset, at, body};
-    next = applyOrRefuse(next, entry, role).books;
+    next = applyOrRefuse(next, entry, role).recordIndex;
     return entry;
   });
-  return {entries, books: next};
+  return {entries, recordIndex: next};
 };
 
 /** The same for a send, which claims the next document number that this device knows of. */
-export const entriesForSend = (books, {type, draft, today}, context) => {
+export const entriesForSend = (recordIndex, {type, draft, today}, context) => {
   const {role, position, at, newId} = context;
-  const problem = sendProblem(books, type, draft, today);
+  const problem = sendProblem(recordIndex, type, draft, today);
   if (problem) {
     throw new EditRefused(problem);
   }
@@ -119,13 +125,13 @@ export const entriesForSend = (books, {type, draft, today}, context) => {
     type,
     recordId: draft.id,
     sentAt: at,
-    document: freezeDraft(books, type, draft, today).document,
+    document: freezeDraft(recordIndex, type, draft, today).document,
     draft: draftFieldsOf(type, draft),
   };
   const entry = {kind: 'send', position, at, body};
-  const {books: next, reply} = applyOrRefuse(books, entry, role);
+  const {recordIndex: next, reply} = applyOrRefuse(recordIndex, entry, role);
   return {
     entries: [{...entry, body: {...body, number: reply.number}}],
-    books: next,
+    recordIndex: next,
   };
 };

@@ -1,6 +1,6 @@
 // The device keeps a key, `removed/<type>/<id>`, for each record that it saw
 // removed. They are read only to tell a server that was restored from a backup.
-import {isRecordType} from '../../../core/index.js';
+import {isRecordType} from '../../../core/records/index.js';
 
 /** The `[key, value]` pairs to store with a pulled page. */
 export const removalMarksOf = page =>

@@ -9,26 +9,26 @@ import {
   readCursor,
   recordIn,
   withRecords,
-} from '../../../core/index.js';
+} from '../../../core/records/index.js';
 import {checkpointsIn} from './checkpoints.js';
-import {createTurns} from './inTurn.js';
+import {createSerialQueue} from './serialQueue.js';
 import {
   EditRefused,
   entriesForEdits,
   entriesForSend,
   replay,
 } from './queueEntries.js';
-import {savedBooksIn, withoutOrphans} from './savedBooks.js';
-import {takeVerdicts} from './verdicts.js';
+import {savedIndexIn, withoutOrphans} from './savedIndex.js';
+import {applyResults} from './applyResults.js';
 
 export const openReplica = async ({store, role, newId, now, onChange}) => {
-  const saved = savedBooksIn(store);
-  const inTurn = createTurns();
+  const saved = savedIndexIn(store);
+  const inTurn = createSerialQueue();
   let marks = null;
   let confirmed;
   let queue;
   let refusals;
-  let books;
+  let recordIndex;
   // Whether `confirmed` has pulled pages that the screens do not see yet.
   let isBehind = false;
 
@@ -45,7 +45,7 @@ export const openReplica = async ({store, role, newId, now, onChange}) => {
   const show = () => {
     markSeen();
     const shown = marks.progress.more ? withoutOrphans(confirmed) : confirmed;
-    books = replay(shown, queue, role);
+    recordIndex = replay(shown, queue, role);
   };
 
   // `found` must be read before the data. If another tab writes in between, the
@@ -103,27 +103,27 @@ export const openReplica = async ({store, role, newId, now, onChange}) => {
       await loadIfChanged();
       const made = makeEntries();
       await enqueue(made);
-      books = made.books;
+      recordIndex = made.recordIndex;
       onChange();
       return made.entries.map(({body}) => body.id);
     });
 
-  const settle = async answers => {
+  const finishRound = async answers => {
     const isAnswered = ({body}) => answers.has(body.id);
     const unanswered = () => queue.filter(entry => !isAnswered(entry));
     const rebased = replay(confirmed, unanswered(), role);
     markSeen();
-    const verdicts = takeVerdicts(rebased, queue, answers, nextEntry());
-    await enqueue(verdicts);
-    await saved.dropEntries(queue.filter(isAnswered), verdicts.refused);
+    const pushOutcomes = applyResults(rebased, queue, answers, nextEntry());
+    await enqueue(pushOutcomes);
+    await saved.dropEntries(queue.filter(isAnswered), pushOutcomes.refused);
     queue = unanswered();
-    if (verdicts.refused.length > 0) {
-      refusals = [...refusals, ...verdicts.refused];
+    if (pushOutcomes.refused.length > 0) {
+      refusals = [...refusals, ...pushOutcomes.refused];
     }
-    books = verdicts.books;
+    recordIndex = pushOutcomes.recordIndex;
     isBehind = false;
     onChange();
-    return verdicts;
+    return pushOutcomes;
   };
 
   const readRest = await load(saved.readLiveFirst, await saved.readMarks());
@@ -131,7 +131,7 @@ export const openReplica = async ({store, role, newId, now, onChange}) => {
 
   return {
     state: () => ({
-      books,
+      recordIndex,
       confirmed,
       queue,
       refusals,
@@ -156,20 +156,20 @@ export const openReplica = async ({store, role, newId, now, onChange}) => {
     /** Saves all of the edits or none, and gives their change ids. */
     commit: edits =>
       record(() => {
-        const list = typeof edits === 'function' ? edits(books) : edits;
-        return entriesForEdits(books, list, nextEntry());
+        const list = typeof edits === 'function' ? edits(recordIndex) : edits;
+        return entriesForEdits(recordIndex, list, nextEntry());
       }),
 
     /** Freezes and numbers a draft. Gives the send's id, unless it was sent before. */
     send: async (type, recordId, today) => {
       const [sendId] = await record(() => {
-        const draft = recordIn(books, type, recordId);
+        const draft = recordIn(recordIndex, type, recordId);
         if (!draft) {
           throw new EditRefused(`This ${type} has been deleted.`);
         }
         return isSent(draft)
-          ? {entries: [], books}
-          : entriesForSend(books, {type, draft, today}, nextEntry());
+          ? {entries: [], recordIndex}
+          : entriesForSend(recordIndex, {type, draft, today}, nextEntry());
       });
       return sendId;
     },
@@ -195,10 +195,10 @@ export const openReplica = async ({store, role, newId, now, onChange}) => {
      * the queue only now, after the pull has brought their results, so an edit never
      * disappears from the screen in between.
      */
-    settle: answers =>
+    finishRound: answers =>
       inTurn(async () => {
         const {refused = [], revised = []} =
-          isBehind || answers.size > 0 ? await settle(answers) : {};
+          isBehind || answers.size > 0 ? await finishRound(answers) : {};
         return {refused, revised};
       }),
 
@@ -206,7 +206,7 @@ export const openReplica = async ({store, role, newId, now, onChange}) => {
       inTurn(async () => {
         await saved.dropEntries(queue, []);
         queue = [];
-        books = confirmed;
+        recordIndex = confirmed;
         onChange();
       }),
 

@@ -4,16 +4,15 @@
 import isEqual from 'fast-deep-equal';
 
 import {
-  EMPTY_BOOKS,
+  EMPTY_RECORD_INDEX,
   inBatches,
   isRecordType,
-  jobFileIn,
-  jobFilesIn,
-  liveJobIdsAmong,
+  jobRecordsIn,
   recordIn,
-  settledOn,
+  recordsByJobIn,
   withRecords,
-} from '../../../core/index.js';
+} from '../../../core/records/index.js';
+import {liveJobIdsAmong, settledOn} from '../../../core/jobs/index.js';
 
 // Null if there are no past jobs.
 const LIVE_JOBS = 'sync/liveJobs';
@@ -36,8 +35,11 @@ const recordFrom = ([name, fields]) => {
   return {type, id, fields};
 };
 
-const booksFrom = sections =>
-  withRecords(EMPTY_BOOKS, Object.values(sections).flat().map(recordFrom));
+const recordIndexFrom = sections =>
+  withRecords(
+    EMPTY_RECORD_INDEX,
+    Object.values(sections).flat().map(recordFrom),
+  );
 
 /** Sorted keys as runs of neighbours, leaving out those of `jobIds`. */
 const runsApartFrom = (keys, jobIds) => {
@@ -59,19 +61,19 @@ export const savedRecordsIn = store => {
   const readLiveJobIds = async () => (await store.get([LIVE_JOBS]))[0];
 
   const readAll = async () => ({
-    confirmed: booksFrom(await store.read('record')),
+    confirmed: recordIndexFrom(await store.read('record')),
   });
 
   // Loads past jobs in small steps, caching each job's totals, so that the screen
   // stays responsive.
-  const readInSteps = async (books, readJobIds) => {
-    let whole = books;
+  const readInSteps = async (recordIndex, readJobIds) => {
+    let whole = recordIndex;
     for (const run of runsApartFrom(await store.keysIn('record'), readJobIds)) {
       const records = (await store.readRun(run)).map(recordFrom);
       whole = withRecords(whole, records);
       records
         .filter(({type}) => type === 'job')
-        .forEach(({id}) => settledOn(jobFileIn(whole, id)));
+        .forEach(({id}) => settledOn(jobRecordsIn(whole, id)));
     }
     return whole;
   };
@@ -111,7 +113,7 @@ export const savedRecordsIn = store => {
         return readAll();
       }
       const first = [NO_JOB, ...live];
-      const confirmed = booksFrom(
+      const confirmed = recordIndexFrom(
         await store.read(...first.map(jobId => `record/${jobId}`)),
       );
       return {
@@ -142,9 +144,9 @@ export const savedRecordsIn = store => {
      */
     markPastJobs: async (confirmed, today) => {
       if (markedOn !== today) {
-        const files = jobFilesIn(confirmed);
-        const live = liveJobIdsAmong(files, today).sort();
-        const wanted = live.length < files.length ? live : null;
+        const recordsByJob = recordsByJobIn(confirmed);
+        const live = liveJobIdsAmong(recordsByJob, today).sort();
+        const wanted = live.length < recordsByJob.length ? live : null;
         if (!isEqual(wanted, await readLiveJobIds())) {
           await store.write([[LIVE_JOBS, wanted]]);
         }

@@ -6,7 +6,7 @@ import {createPace} from './pace.js';
 const REFUSAL_STATUSES = [400, 403, 404, 409, 413];
 
 // An error without our `message` came from a proxy, so it is rethrown and not taken as a refusal.
-const verdictOf = error => {
+const resultOf = error => {
   const {status, data} = error.response ?? {};
   if (REFUSAL_STATUSES.includes(status) && typeof data?.message === 'string') {
     return {status, message: data.message};
@@ -83,7 +83,7 @@ export const createServerRemote = (api, gzipBody) => {
       // Halving finds the one item that is too large, so that it holds up no other.
       return canShrink
         ? postBatch(path, items.slice(0, texts.length / 2), bodyOf, since)
-        : {results: [{id: items[0].id, ...verdictOf(error)}]};
+        : {results: [{id: items[0].id, ...resultOf(error)}]};
     }
   };
 
@@ -111,7 +111,7 @@ export const createServerRemote = (api, gzipBody) => {
       `/${path}/${encodeURIComponent(recordId)}/send`,
       JSON.stringify(body),
       {since},
-    ).then(reply => ({status: 200, ...bodyWith('number', reply)}), verdictOf);
+    ).then(reply => ({status: 200, ...bodyWith('number', reply)}), resultOf);
 
   return {
     push,

@@ -1,6 +1,7 @@
 // Migrates a device's store to this release's format. No transaction can span a whole store, so
 // the result is first written under "staged/", and moved into place only once it is complete.
-import {readCursor, storeToFormat2, writeCursor} from '../../../core/index.js';
+import {readCursor, writeCursor} from '../../../core/records/index.js';
+import {storeToFormat2} from '../../../core/migrations/index.js';
 import {inStoreBatches} from './bulkReads.js';
 import {byPosition} from './queueEntries.js';
 

@@ -1,15 +1,15 @@
 // One round of sync: push the queue in order, pull what is new, then drop the answered
 // entries. An interrupted round leaves the queue unchanged, and the next round resumes from
 // its checkpoints. Sending an entry twice is harmless.
+import {followMovedSends} from '../../../core/sending/index.js';
 import {
-  followMovedSends,
   inRecoveryOrder,
   MAX_CHANGES_PER_PUSH,
   RECORD_TYPES,
   recordsIn,
   updateOf,
   withRemovals,
-} from '../../../core/index.js';
+} from '../../../core/records/index.js';
 import {statusOf} from './apiClient.js';
 
 /** The changes from `from` that go in one push: up to the next send. */
@@ -155,12 +155,12 @@ export const syncRound = async (replica, remote, listeners = {}) => {
     if (!isCurrent) {
       await pullSince(replica.state().cursor, replica, remote, onProgress);
     }
-    const verdicts = await replica.settle(answers);
+    const pushOutcomes = await replica.finishRound(answers);
     if (hasCheckpoint) {
       await replica.checkpoints.dropAnswers();
     }
     await replica.markPastJobs();
-    return {answers, ...verdicts};
+    return {answers, ...pushOutcomes};
   };
   await replica.catchUp();
   return exchange().catch(async error => {

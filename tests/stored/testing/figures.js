@@ -1,34 +1,35 @@
-import {
-  documentOf,
-  invoiceStatus,
-  jobFilesIn,
-  jobStatus,
-  outstandingOn,
-  quoteStatus,
-  zonesOf,
-} from '../../../core/index.js';
+import {invoiceStatus, outstandingOn} from '../../../core/billing/index.js';
+import {zonesOf} from '../../../core/geometry/index.js';
+import {jobStatus} from '../../../core/jobs/index.js';
+import {quoteStatus} from '../../../core/quotes/index.js';
+import {recordsByJobIn} from '../../../core/records/index.js';
+import {documentOf} from '../../../core/sending/index.js';
 
 /** The day that pinned data was last written on, and is always judged on. */
 export const TODAY = '2026-10-01';
 
 /** What a tiler would see of each job, by its title. */
-export const figuresOf = books => {
+export const figuresOf = recordIndex => {
   const rowOf = (type, record, status) => {
-    const {subtotal, vat, total} = documentOf(books, type, record, TODAY);
+    const {subtotal, vat, total} = documentOf(recordIndex, type, record, TODAY);
     return {number: record.number ?? null, status, subtotal, vat, total};
   };
   return Object.fromEntries(
-    jobFilesIn(books).map(file => [
-      file.job.title,
+    recordsByJobIn(recordIndex).map(jobRecords => [
+      jobRecords.job.title,
       {
-        status: jobStatus(file),
-        zonesM2: file.areas.flatMap(zonesOf).map(({areaM2}) => areaM2),
-        quotes: file.quotes.map(quote =>
-          rowOf('quote', quote, quoteStatus(file, quote, TODAY)),
+        status: jobStatus(jobRecords),
+        zonesM2: jobRecords.areas.flatMap(zonesOf).map(({areaM2}) => areaM2),
+        quotes: jobRecords.quotes.map(quote =>
+          rowOf('quote', quote, quoteStatus(jobRecords, quote, TODAY)),
         ),
-        invoices: file.invoices.map(invoice => ({
-          ...rowOf('invoice', invoice, invoiceStatus(file, invoice, TODAY)),
-          outstanding: outstandingOn(file, invoice),
+        invoices: jobRecords.invoices.map(invoice => ({
+          ...rowOf(
+            'invoice',
+            invoice,
+            invoiceStatus(jobRecords, invoice, TODAY),
+          ),
+          outstanding: outstandingOn(jobRecords, invoice),
         })),
       },
     ]),

@@ -6,12 +6,8 @@ import {fileURLToPath} from 'node:url';
 import Sqlite from 'better-sqlite3';
 import pg from 'pg';
 
-import {
-  choicesAt,
-  jobFileIn,
-  recordIn,
-  reusableChoicesOf,
-} from '../../../core/index.js';
+import {choicesAt, reusableChoicesOf} from '../../../core/pricing/index.js';
+import {jobRecordsIn, recordIn} from '../../../core/records/index.js';
 import {sqliteFileIn} from '../../../server/database/open.js';
 import {signedInByLink} from '../../../server/testing/backups.js';
 import {freshSite, startServer} from '../../../server/testing/index.js';
@@ -19,19 +15,19 @@ import {freshSite, startServer} from '../../../server/testing/index.js';
 const STORED = new URL('..', import.meta.url);
 
 // 0.1.0 kept a zone's choices in a record of their own. They are now on its job's quotes.
-const assertHoldsChoices = (books, takeOff) => {
-  const file = jobFileIn(books, takeOff.jobId);
-  const held = choicesAt(file, file.quotes.at(-1), takeOff);
+const assertHoldsChoices = (recordIndex, takeOff) => {
+  const jobRecords = jobRecordsIn(recordIndex, takeOff.jobId);
+  const held = choicesAt(jobRecords, jobRecords.quotes.at(-1), takeOff);
   assert.deepEqual(reusableChoicesOf(held), reusableChoicesOf(takeOff));
 };
 
 // A later release may add fields, and must lose none. A version is opaque, so it may change.
-export const assertHolds = (books, {type, id, fields}) => {
+export const assertHolds = (recordIndex, {type, id, fields}) => {
   const {version, ...stored} = JSON.parse(fields);
   if (type === 'takeOff') {
-    return assertHoldsChoices(books, stored);
+    return assertHoldsChoices(recordIndex, stored);
   }
-  const record = recordIn(books, type, id);
+  const record = recordIn(recordIndex, type, id);
   if (stored.frozen) {
     stored.frozen = {...record.frozen, ...stored.frozen};
   }
@@ -61,8 +57,8 @@ const loadPostgres = async ({DATABASE_URL}, textOf) => {
 };
 
 const releaseNamed = name => {
-  const pathOf = file => fileURLToPath(new URL(`${name}/${file}`, STORED));
-  const textOf = file => readFileSync(pathOf(file), 'utf8');
+  const pathOf = path => fileURLToPath(new URL(`${name}/${path}`, STORED));
+  const textOf = path => readFileSync(pathOf(path), 'utf8');
   return {
     name,
     pathOf,

@@ -1,13 +1,13 @@
 // The work that pinned data holds: a paid job from months ago, a live one with
-// most kinds of fact, and a job that was quoted with no signal.
+// most kinds of event, and a job that was quoted with no signal.
 import {
-  addDays,
   creditNoteFields,
   earlyInvoiceFields,
-  jobFileIn,
   variationEdit,
-  starterListEdits,
-} from '../../../core/index.js';
+} from '../../../core/billing/index.js';
+import {addDays} from '../../../core/calendar/index.js';
+import {starterListEdits} from '../../../core/pricing/index.js';
+import {jobRecordsIn} from '../../../core/records/index.js';
 import {bodyOf, plainPicture} from '../../../server/testing/index.js';
 import {tilersSteps} from '../../../src/services/sample/steps.js';
 import {sampleJobs} from '../../../src/services/sample/story.js';
@@ -18,7 +18,7 @@ import {leaveUnfinished, meetRefusals} from './unfinished.js';
  * `setDay` moves the clock, `signIn` gives a client for the owner, and `onPhone`
  * runs the whole workspace on the device's store. It ends with work still queued.
  */
-export const tellStory = async cast => {
+export const addStoredJobs = async cast => {
   const {businessId, device, newId, setDay, signIn} = cast;
   const upload = async (...parts) => bodyOf((await signIn()).upload(...parts));
   let day;
@@ -58,8 +58,8 @@ export const tellStory = async cast => {
   const {jobId} = draft;
   await device.change('quote', draft.id, {depositPercent: 25, detail: 'rooms'});
   await tiler.answer(await tiler.quote(draft), 'accepted');
-  const file = jobFileIn(device.state().books, jobId);
-  const deposit = await sendInvoice(earlyInvoiceFields(file));
+  const jobRecords = jobRecordsIn(device.state().recordIndex, jobId);
+  const deposit = await sendInvoice(earlyInvoiceFields(jobRecords));
   await tiler.pay(deposit);
   await tiler.add('undo', {jobId, factId: await tiler.pay(deposit, 10)});
   const change = {
@@ -70,7 +70,9 @@ export const tellStory = async cast => {
     agreedOn: day,
     agreedBy: 'Alex Example',
   };
-  await replica.commit(books => [variationEdit(books, change, newId())]);
+  await replica.commit(recordIndex => [
+    variationEdit(recordIndex, change, newId()),
+  ]);
   const final = await tiler.finishAndInvoice(draft);
   await sendInvoice(
     creditNoteFields(final, {portion: {basis: 'gross', value: 60}}),

@@ -1,11 +1,9 @@
-// What a phone holds beside its books: a refused change, pictures still to go, and kept values.
+// What a phone holds beside its records: a refused change, pictures still to go, and device state.
 import {writeFile} from 'node:fs/promises';
 import {join} from 'node:path';
-import {
-  exampleAreas,
-  recordsIn,
-  reusableChoicesOf,
-} from '../../../core/index.js';
+import {exampleAreas} from '../../../core/geometry/index.js';
+import {reusableChoicesOf} from '../../../core/pricing/index.js';
+import {recordsIn} from '../../../core/records/index.js';
 import {plainPicture, TILES} from '../../../server/testing/index.js';
 import {importFromApp} from '../../sync/testing/phone.js';
 
@@ -38,7 +36,7 @@ export const leaveUnfinished = ({onPhone, scratch}, jobId) =>
     await pictures.addPhoto(picked, {jobId, kind: 'before'});
     await pictures.addLogo(picked);
 
-    const latest = type => recordsIn(state().books, type).at(-1);
+    const latest = type => recordsIn(state().recordIndex, type).at(-1);
     const area = latest('area');
     const quote = latest('quote');
     const kept = {

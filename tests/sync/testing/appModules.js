@@ -4,7 +4,7 @@ import {extname} from 'node:path';
 import {pathToFileURL} from 'node:url';
 import aliases from '../../../aliases.cjs';
 
-const REPLACED = ['~native/files', '~utils/newId', './syncMoments'];
+const REPLACED = ['~native/files', '~utils/newId', './syncTriggers'];
 
 const SOURCE = new URL('../../../src/', import.meta.url).href;
 
@@ -15,9 +15,8 @@ export const resolve = (name, context, next) => {
   if (REPLACED.includes(name)) {
     return next(new URL('phoneServices.js', import.meta.url).href, context);
   }
-  const path = (name === '~core' ? '~core/index' : name).replace(
-    /^~\w+/,
-    alias => pathToFileURL(aliases[alias]).href,
-  );
+  const path = name
+    .replace(/^~core\/\w+$/, '$&/index')
+    .replace(/^~\w+/, alias => pathToFileURL(aliases[alias]).href);
   return next(extname(path) ? path : `${path}.js`, context);
 };

@@ -5,7 +5,7 @@ import axios, {AxiosError} from 'axios';
 
 const FAULTS = ['drop', 'loseReply', 'repeat', 'delay', 'serverError'];
 
-export const createBadNetwork = (server, dice) => {
+export const createBadNetwork = (server, random) => {
   const delayed = [];
   const network = {faultRate: 0.25};
 
@@ -21,7 +21,7 @@ export const createBadNetwork = (server, dice) => {
   };
 
   network.adapter = async config => {
-    const fault = dice.chance(network.faultRate) ? dice.pick(FAULTS) : null;
+    const fault = random.chance(network.faultRate) ? random.pick(FAULTS) : null;
     const silence = new AxiosError('No reply', 'ERR_NETWORK', config);
     if (fault === 'delay') {
       delayed.push(config);
@@ -51,7 +51,7 @@ export const createBadNetwork = (server, dice) => {
   /** A request that its phone gave up on long ago arrives after all. */
   network.deliverDelayed = async () => {
     if (delayed.length > 0) {
-      await deliver(delayed.splice(dice.below(delayed.length), 1)[0]);
+      await deliver(delayed.splice(random.below(delayed.length), 1)[0]);
     }
   };
 

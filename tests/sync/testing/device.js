@@ -1,7 +1,7 @@
 // The app's own sync client, with no screens, on storage that outlasts a restart.
 import {randomUUID} from 'node:crypto';
 
-import {recordIn, recordsIn} from '../../../core/index.js';
+import {recordIn, recordsIn} from '../../../core/records/index.js';
 import {gzipBody} from '../../../src/native/gzipBody.web.js';
 import {createApiClient} from '../../../src/services/sync/apiClient.js';
 import {openDeviceStore} from '../../../src/services/sync/deviceStore.js';
@@ -9,9 +9,9 @@ import {createMemoryStorage} from '../../../src/services/sync/memoryStorage.js';
 import {openReplica} from '../../../src/services/sync/replica.js';
 import {createServerRemote} from '../../../src/services/sync/serverRemote.js';
 import {syncRound} from '../../../src/services/sync/syncRound.js';
-import {timeFirst} from '../../../src/services/sync/timeFirst.js';
+import {toUuidV7} from '../../../src/services/sync/toUuidV7.js';
 
-export const idAsTheAppMakes = () => timeFirst(randomUUID());
+export const idAsTheAppMakes = () => toUuidV7(randomUUID());
 
 export const apiFor = (serverUrl, account, adapter) => {
   let saved = account;
@@ -44,8 +44,8 @@ export const openDevice = async (
       device.replica = await openReplica({store, role, newId, now, onChange});
     },
     state: () => device.replica.state(),
-    all: type => recordsIn(device.state().books, type),
-    get: (type, id) => recordIn(device.state().books, type, id),
+    all: type => recordsIn(device.state().recordIndex, type),
+    get: (type, id) => recordIn(device.state().recordIndex, type, id),
     change: (type, recordId, fields) =>
       device.replica.commit([{type, recordId, fields}]),
     add: async (type, fields, recordId = newId()) => {

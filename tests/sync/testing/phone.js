@@ -1,4 +1,4 @@
-// The app's own workspace, with its pictures and kept values, and no screens.
+// The app's own workspace, with its pictures and device state, and no screens.
 import {register} from 'node:module';
 import {gzipBody} from '../../../src/native/gzipBody.web.js';
 import {createMemoryStorage} from '../../../src/services/sync/memoryStorage.js';

@@ -19,4 +19,4 @@ export const uploadPart = async (name, type) =>
   new Blob([readFileSync(name)], {type});
 
 /** The test says when to sync. */
-export const watchForSyncMoments = () => () => {};
+export const watchSyncTriggers = () => () => {};

@@ -3,7 +3,7 @@
 import assert from 'node:assert/strict';
 import {parentPort, workerData as seeds} from 'node:worker_threads';
 
-import {isSent, RECORD_TYPES} from '../../../core/index.js';
+import {isSent, RECORD_TYPES} from '../../../core/records/index.js';
 import {startSignIn} from '../../../server/accounts/signIns.js';
 import {createUser, hashPassword} from '../../../server/accounts/users.js';
 import {
@@ -13,10 +13,10 @@ import {
   startServer,
 } from '../../../server/testing/index.js';
 import {EditRefused} from '../../../src/services/sync/queueEntries.js';
+import {ACTIONS} from './actions.js';
 import {createBadNetwork} from './badNetwork.js';
-import {DEEDS} from './deeds.js';
 import {openDevice, remoteFor} from './device.js';
-import {createDice} from './dice.js';
+import {createRandom} from './random.js';
 import {countTypedValues} from './typedValues.js';
 
 const STEPS = 80;
@@ -75,11 +75,11 @@ const openFirm = async () => {
 };
 
 const simulate = async seed => {
-  const dice = createDice(seed);
+  const random = createRandom(seed);
   let count = 0;
   const typed = countTypedValues();
-  const world = {dice, typed, newId: () => `${seed}-${++count}`};
-  const network = createBadNetwork(server, dice);
+  const world = {random, typed, newId: () => `${seed}-${++count}`};
+  const network = createBadNetwork(server, random);
   const [owner, member] = await openFirm();
   const reliable = remoteFor(server.url, owner);
   const phones = [];
@@ -111,18 +111,18 @@ const simulate = async seed => {
 
   const promises = [];
   for (let step = 0; step < STEPS; step++) {
-    const phone = dice.pick(phones);
-    if (dice.chance(0.3)) {
+    const phone = random.pick(phones);
+    if (random.chance(0.3)) {
       await phone.sync().catch(networkFault);
-    } else if (dice.chance(0.06)) {
+    } else if (random.chance(0.06)) {
       await phone.restart();
-    } else if (dice.chance(0.08)) {
+    } else if (random.chance(0.08)) {
       await network.deliverDelayed();
-    } else if (dice.chance(0.001)) {
+    } else if (random.chance(0.001)) {
       await server.restart();
     } else {
       promises.push(
-        await Promise.resolve(dice.pick(DEEDS)(phone, world)).catch(
+        await Promise.resolve(random.pick(ACTIONS)(phone, world)).catch(
           refusedOnThePhone,
         ),
       );
@@ -144,9 +144,9 @@ const simulate = async seed => {
       [],
     );
   }
-  assert.deepEqual(typed.lostFrom(newcomer.state().books), []);
+  assert.deepEqual(typed.lostFrom(newcomer.state().recordIndex), []);
   for (const {what, holds} of promises.filter(Boolean)) {
-    assert.ok(holds(newcomer.state().books), `lost: ${what}`);
+    assert.ok(holds(newcomer.state().recordIndex), `lost: ${what}`);
   }
   assertNumbering(newcomer.all('quote'));
   assertNumbering(newcomer.all('invoice'));

@@ -1,6 +1,6 @@
 // Keeps count of what the phones typed, apart from the rules that it checks. Every typed value is
 // unique, so it can be looked for anywhere: in a field, in a clash or in a draft revision.
-import {RECORD_TYPES, recordsIn} from '../../../core/index.js';
+import {RECORD_TYPES, recordsIn} from '../../../core/records/index.js';
 
 // What no screen shows, so a value that is only here has been lost.
 const UNSHOWN = ['versions', 'removedItems', 'frozen'];
@@ -16,7 +16,7 @@ const valuesIn = value => {
 
 export const countTypedValues = () => {
   const typed = [];
-  const letGo = new Set();
+  const withoutAnchor = new Set();
   const noting = make => () => {
     const value = make(typed.length + 1);
     typed.push(String(value));
@@ -36,16 +36,18 @@ export const countTypedValues = () => {
         typed.length = count;
         throw error;
       }
-      valuesIn(seen).forEach(value => letGo.add(value));
+      valuesIn(seen).forEach(value => withoutAnchor.add(value));
     },
 
     /** Those that are neither standing nor offered, and that nobody who saw them replaced. */
-    lostFrom: books => {
+    lostFrom: recordIndex => {
       const records = Object.keys(RECORD_TYPES).map(type =>
-        recordsIn(books, type),
+        recordsIn(recordIndex, type),
       );
       const held = new Set(valuesIn(records));
-      return typed.filter(value => !held.has(value) && !letGo.has(value));
+      return typed.filter(
+        value => !held.has(value) && !withoutAnchor.has(value),
+      );
     },
   };
   return values;

@@ -26,9 +26,9 @@
  *   lengthM: 2.1, pieces}
  */
 
+import {memoizeByRef} from '../../../utils/memoizeByRef.js';
 import {total} from '../../clipping.js';
 import {roundLength} from '../../measureArea.js';
-import {remember} from '../../remember.js';
 import {sketchOf} from '../blank.js';
 import {ceilingOf, sketchOptionsOf} from '../defaults.js';
 import {facesOf, wallsOn} from '../faces.js';
@@ -76,7 +76,7 @@ const piecesOf = area =>
         .filter(room => !room.face.fault)
         .flatMap((room, _, rooms) => roomPiecesOf(area, room, rooms));
 
-const runsOfSketch = remember((sketch, surface) => {
+const runsOfSketch = memoizeByRef((sketch, surface) => {
   const {runs: switched} = sketchOptionsOf(sketch);
   const byId = new Map();
   for (const piece of piecesOf({sketch, surface})) {

@@ -5,11 +5,11 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {space} from '~theme';
 import {ActionButton} from '../ActionButton';
-import {Glyph} from '../Glyph';
+import {ThemedIcon} from '../ThemedIcon';
 import {ListRow} from '../ListRow';
 import {SearchBox} from '../SearchBox';
 import {Sheet} from '../Sheet';
-import {Words} from '../Words';
+import {ThemedText} from '../ThemedText';
 import {PickerField} from './PickerField';
 
 const SHORT_LIST = 8;
@@ -47,7 +47,9 @@ export const ChoiceSheet = ({
       {options.length > SHORT_LIST && (
         <SearchBox label="Search" value={query} onChange={setQuery} />
       )}
-      {found.length === 0 && <Words tone="muted">Nothing to choose.</Words>}
+      {found.length === 0 && (
+        <ThemedText tone="muted">Nothing to choose.</ThemedText>
+      )}
       <View role="radiogroup" aria-label={title} style={styles.rows}>
         {found.map(option => (
           <ListRow
@@ -58,7 +60,9 @@ export const ChoiceSheet = ({
             subtitle={option.subtitle}
             chevron={false}
             trailing={
-              option.value === value && <Glyph icon={Check} tone="success" />
+              option.value === value && (
+                <ThemedIcon icon={Check} tone="success" />
+              )
             }
             onPress={closing(() => onChange(option.value))}
           />

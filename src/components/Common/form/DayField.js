@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {usePalette} from '~context/PaletteContext';
 import {DayPicker} from '~native/DayPicker';
 import {followingTextSize} from '~native/textSize';
-import {lettering} from '~theme';
+import {textStyles} from '~theme';
 import {FieldFrame, useBoxStyle} from './FieldFrame';
 
 export const DayField = ({value, onChange, min, max, ...frame}) => {
@@ -17,8 +17,8 @@ export const DayField = ({value, onChange, min, max, ...frame}) => {
           scheme={palette.isDark ? 'dark' : 'light'}
           style={styles.picker}
           textStyle={[
-            lettering.input,
-            followingTextSize(lettering.input),
+            textStyles.input,
+            followingTextSize(textStyles.input),
             {color: palette.text},
           ]}
         />

@@ -5,7 +5,7 @@ import {useIsLargeText} from '~context/TextScaleContext';
 import {paintOf, radius, sizes, space} from '~theme';
 import {Chip} from '../FilterChips';
 import {Row} from '../Layout';
-import {Words} from '../Words';
+import {ThemedText} from '../ThemedText';
 
 /** The outline of a field's control. */
 export const useBoxStyle = ({problem, isFocused}) => {
@@ -39,15 +39,15 @@ export const FieldFrame = ({
       grow && styles.grow,
       useIsLargeText() && grow && styles.alone,
     ]}>
-    {label ? <Words variant="label">{label}</Words> : null}
+    {label ? <ThemedText variant="label">{label}</ThemedText> : null}
     {children}
     {problem || hint ? (
-      <Words
+      <ThemedText
         variant="small"
         tone={problem ? 'error' : 'muted'}
         role={problem ? 'alert' : undefined}>
         {problem || hint}
-      </Words>
+      </ThemedText>
     ) : null}
     {offers.length > 0 && (
       <Row wrap gap="sm">

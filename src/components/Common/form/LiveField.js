@@ -20,9 +20,9 @@ export const LiveField = ({field, value, onValue, onProblem, ...rest}) => {
   // Tapping a suggestion causes no blur event, so end the typing here.
   const takeOffer = offer => {
     change(offer.text ?? typedOf(field, offer.value));
-    settle();
+    endTyping();
   };
-  const settle = () => setTyping(now => (now?.problem ? now : null));
+  const endTyping = () => setTyping(now => (now?.problem ? now : null));
 
   return (
     <FieldControl
@@ -32,7 +32,7 @@ export const LiveField = ({field, value, onValue, onProblem, ...rest}) => {
       offers={typing?.offers}
       onChange={change}
       onOffer={takeOffer}
-      onBlur={settle}
+      onBlur={endTyping}
       {...rest}
     />
   );

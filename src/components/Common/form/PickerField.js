@@ -2,9 +2,9 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {StyleSheet} from 'react-native';
 import {sizes, space} from '~theme';
-import {Glyph} from '../Glyph';
+import {ThemedIcon} from '../ThemedIcon';
 import {Tappable} from '../Tappable';
-import {Words} from '../Words';
+import {ThemedText} from '../ThemedText';
 import {FieldFrame, useBoxStyle} from './FieldFrame';
 
 export const PickerField = ({
@@ -22,13 +22,13 @@ export const PickerField = ({
       onPress={onPress}
       disabled={disabled}
       style={useBoxStyle(frame)}>
-      <Words
+      <ThemedText
         tone={text ? 'text' : 'muted'}
         numberOfLines={2}
         style={styles.text}>
         {text || placeholder}
-      </Words>
-      <Glyph icon={icon} tone="muted" size={sizes.smallIcon} />
+      </ThemedText>
+      <ThemedIcon icon={icon} tone="muted" size={sizes.smallIcon} />
     </Tappable>
     {children}
   </FieldFrame>

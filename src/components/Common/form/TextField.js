@@ -3,8 +3,8 @@ import {useState} from 'react';
 import {StyleSheet, TextInput, View} from 'react-native';
 import {usePalette} from '~context/PaletteContext';
 import {followingTextSize} from '~native/textSize';
-import {lettering, paintOf, sizes, space} from '~theme';
-import {Words} from '../Words';
+import {paintOf, sizes, space, textStyles} from '~theme';
+import {ThemedText} from '../ThemedText';
 import {FieldFrame, useBoxStyle} from './FieldFrame';
 
 export const TextField = ({
@@ -32,7 +32,7 @@ export const TextField = ({
       label={hideLabel ? null : label}
       {...{hint, problem, offers, onOffer, grow, frameRef}}>
       <View collapsable={false} style={boxStyle}>
-        {prefix ? <Words tone="muted">{prefix}</Words> : null}
+        {prefix ? <ThemedText tone="muted">{prefix}</ThemedText> : null}
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(problem)}
@@ -54,7 +54,7 @@ export const TextField = ({
           ]}
           {...input}
         />
-        {suffix ? <Words tone="muted">{suffix}</Words> : null}
+        {suffix ? <ThemedText tone="muted">{suffix}</ThemedText> : null}
         {end ? <View style={styles.end}>{end}</View> : null}
       </View>
     </FieldFrame>
@@ -63,8 +63,8 @@ export const TextField = ({
 
 const styles = StyleSheet.create({
   input: {
-    ...lettering.input,
-    ...followingTextSize(lettering.input),
+    ...textStyles.input,
+    ...followingTextSize(textStyles.input),
     flex: 1,
     minWidth: 0,
     minHeight: sizes.input - 2,

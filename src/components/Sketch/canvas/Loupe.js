@@ -2,7 +2,7 @@
 import {StyleSheet, View} from 'react-native';
 import Svg from 'react-native-svg';
 import {usePalette} from '~components/Common';
-import {boundsOf, faceOf} from '~core';
+import {boundsOf, faceOf} from '~core/geometry';
 import {
   boundsOverlap,
   clamp,

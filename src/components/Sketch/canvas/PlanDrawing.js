@@ -1,7 +1,7 @@
 // One face as the editor shows it. It re-renders only when the sketch or a drag changes it.
 // Panning and pinching move it with a transform instead.
 import {memo} from 'react';
-import {faceOf, layOutPlan} from '~core';
+import {faceOf, layOutPlan} from '~core/geometry';
 import {
   draftOf,
   featureOn,

@@ -3,16 +3,16 @@ import {useMemo, useState} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import Svg, {G} from 'react-native-svg';
 import {
-  OutOfSight,
+  AfterFirstFrame,
   PinnedText,
   useIsCramped,
   useTextScale,
 } from '~components/Common';
-import {faceOf} from '~core';
+import {faceOf} from '~core/geometry';
 import {draftOf, faceIn, needsScale, pictureOn} from '~core/geometry/editor';
-import {useRecord} from '~hooks/useBooks';
-import {usePhotoUri} from '~hooks/usePictures';
-import {lettering} from '~theme';
+import {usePhotoUri} from '~hooks/photos/usePictures';
+import {useRecord} from '~hooks/records/useRecordIndex';
+import {textStyles} from '~theme';
 import {LiveFigures} from '../LiveFigures';
 import {CanvasTools, TOOLS_HEIGHT} from './CanvasTools';
 import {Loupe} from './Loupe';
@@ -47,7 +47,7 @@ export const SketchCanvas = ({
   });
   const largestText = LARGEST_TEXT[useIsCramped() ? 'cramped' : 'roomy'];
   const fontSize =
-    lettering.tiny.fontSize * Math.min(useTextScale(), largestText);
+    textStyles.tiny.fontSize * Math.min(useTextScale(), largestText);
   const toolsHeight = entry ? 0 : TOOLS_HEIGHT;
   const page = useMemo(
     () => ({width: size.width, height: size.height - toolsHeight, fontSize}),
@@ -89,9 +89,9 @@ export const SketchCanvas = ({
             <PlanDrawing {...{state, page, view, drag}} />
           </G>
         </Svg>
-        <OutOfSight>
+        <AfterFirstFrame>
           <TouchLayer fingers={fingers} name={faceIn(state).name} />
-        </OutOfSight>
+        </AfterFirstFrame>
         {!entry && (
           <PinnedText>
             <CanvasTools

@@ -1,7 +1,7 @@
 // Turns gestures on the canvas into editor moves. A drag in progress changes every frame,
 // so its state is kept here, and the editor is told only when it ends.
 import {useRef, useState} from 'react';
-import {boundsOf, faceOf, layOutPlan} from '~core';
+import {boundsOf, faceOf, layOutPlan} from '~core/geometry';
 import {
   draftOf,
   dragCorner,
@@ -115,7 +115,7 @@ export const useCanvas = (state, moves, page) => {
       setDrag(null);
       commitView();
       if (isDone && frame) {
-        (frame.isAiming ? moves.placeCorner : moves.takeDrag)(frame);
+        (frame.isAiming ? moves.placeCorner : moves.applyDrag)(frame);
       }
     },
     onPinch: panAndZoom,

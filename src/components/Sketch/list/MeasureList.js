@@ -9,9 +9,9 @@ import {
   Section,
   Stack,
   TextField,
-  Words,
+  ThemedText,
 } from '~components/Common';
-import {formatArea, zonesOf} from '~core';
+import {zonesOf} from '~core/geometry';
 import {
   draftOf,
   faceIn,
@@ -20,6 +20,7 @@ import {
   openingsOf,
   outlineMeasures,
 } from '~core/geometry/editor';
+import {formatArea} from '~core/money';
 import {space} from '~theme';
 import {lengthsText, placeholderOf} from '../wording';
 
@@ -51,8 +52,8 @@ const MeasureField = ({measure, state, moves, end}) => {
       autoCorrect={false}
       selectTextOnFocus
       onChange={typed => moves.typeText(key, typed)}
-      onBlur={() => moves.takeTyping(key)}
-      onSubmitEditing={() => moves.takeTyping(key)}
+      onBlur={() => moves.applyTyping(key)}
+      onSubmitEditing={() => moves.applyTyping(key)}
       onOffer={offer => moves.acceptOffer(key, offer)}
       {...{problem, offers, end}}
     />
@@ -111,9 +112,9 @@ export const MeasureList = ({state, moves}) => {
   if (!face.corners.length) {
     return (
       <ScrollArea contentStyle={styles.padded}>
-        <Words tone="muted">
+        <ThemedText tone="muted">
           Choose a shape, and its lengths are listed here.
-        </Words>
+        </ThemedText>
       </ScrollArea>
     );
   }
@@ -124,7 +125,7 @@ export const MeasureList = ({state, moves}) => {
       </Section>
       <Section title="Cut-outs and zones">
         {features.length + openings.length === 0 && (
-          <Words tone="muted">None yet. Add has them all.</Words>
+          <ThemedText tone="muted">None yet. Add has them all.</ThemedText>
         )}
         {features.map(feature => (
           <FeatureCard key={feature.id} {...{state, moves, face, feature}} />

@@ -4,11 +4,11 @@ import Delete from 'lucide-react-native/icons/delete';
 import {memo} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {
-  Glyph,
   Tappable,
+  ThemedIcon,
+  ThemedText,
   useIsLargeText,
   usePalette,
-  Words,
 } from '~components/Common';
 import {radius, sizes} from '~theme';
 
@@ -50,14 +50,14 @@ const rowsOf = (moves, isLast, isLarge) => {
     look: 'sign',
     icon: ArrowLeft,
     label: 'Previous',
-    onPress: () => moves.walkOn(-1),
+    onPress: () => moves.typeNextLength(-1),
   };
   const done = {text: 'Done', closes: true, onPress: () => moves.closeKeypad()};
   const onward = isLast
     ? [{...done, look: 'main', share: 3}]
     : [
         {...done, look: 'sign', ...(isLarge ? {share: 2} : {variant: 'tiny'})},
-        {look: 'main', text: 'Next', onPress: () => moves.walkOn()},
+        {look: 'main', text: 'Next', onPress: () => moves.typeNextLength()},
       ];
   const wider = key => ({...key, share: 1.6});
   // With large text the unit keys must be wider, so there are five columns and a fifth row.
@@ -94,11 +94,11 @@ const Key = ({
       style={{flex: share, minWidth, height}}>
       <View style={[styles.cap, {backgroundColor: usePalette()[fill]}]}>
         {icon ? (
-          <Glyph icon={icon} tone={ink} />
+          <ThemedIcon icon={icon} tone={ink} />
         ) : (
-          <Words variant={variant} tone={ink}>
+          <ThemedText variant={variant} tone={ink}>
             {text}
-          </Words>
+          </ThemedText>
         )}
       </View>
     </Tappable>

@@ -5,14 +5,14 @@ import {StyleSheet, TextInput, View} from 'react-native';
 import {
   IconButton,
   Row,
+  ThemedText,
   useIsLargeText,
   usePalette,
-  Words,
 } from '~components/Common';
-import {formatLength, parseLength} from '~core';
-import {walkOf} from '~core/geometry/editor';
+import {formatLength, parseLength} from '~core/geometry';
+import {keypadOrderOf} from '~core/geometry/editor';
 import {followingTextSize} from '~native/textSize';
-import {lettering, radius, sizes, space} from '~theme';
+import {radius, sizes, space, textStyles} from '~theme';
 import {placeholderOf} from '../wording';
 import {Keypad} from './Keypad';
 import {Tool} from './ToolRow';
@@ -42,7 +42,7 @@ export const LengthEntry = ({state, moves, measure}) => {
   const palette = usePalette();
   const {key, label} = measure;
   const {text = '', problem} = state.typing[key] ?? {};
-  const keys = walkOf(state);
+  const keys = keypadOrderOf(state);
   const [kind, edgeId] = key.split(':');
   return (
     <View style={styles.entry}>
@@ -52,14 +52,14 @@ export const LengthEntry = ({state, moves, measure}) => {
             styles.box,
             {borderColor: problem ? palette.error : palette.mark},
           ]}>
-          <Words
+          <ThemedText
             variant="tiny"
             tone="muted"
             numberOfLines={1}
             aria-live="polite">
-            <Words variant="tiny">{label}</Words>
+            <ThemedText variant="tiny">{label}</ThemedText>
             {`  ${captionOf(measure, text, state.lengthUnit, keys)}`}
-          </Words>
+          </ThemedText>
           {/* A real input, so that a keyboard and pasting work too. */}
           <TextInput
             autoFocus
@@ -74,7 +74,7 @@ export const LengthEntry = ({state, moves, measure}) => {
             placeholder={`${placeholderOf(measure, state.lengthUnit)} ${state.lengthUnit}`}
             placeholderTextColor={palette.muted}
             onChangeText={typed => moves.typeText(key, typed)}
-            onSubmitEditing={() => moves.walkOn()}
+            onSubmitEditing={() => moves.typeNextLength()}
             style={[styles.input, {color: palette.text}]}
           />
         </View>
@@ -111,9 +111,9 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   input: {
-    fontFamily: lettering.title.fontFamily,
-    fontSize: lettering.title.fontSize,
-    ...followingTextSize({fontSize: lettering.title.fontSize}),
+    fontFamily: textStyles.title.fontFamily,
+    fontSize: textStyles.title.fontSize,
+    ...followingTextSize({fontSize: textStyles.title.fontSize}),
     padding: 0,
     outlineStyle: 'solid',
     outlineWidth: 0,

@@ -2,9 +2,9 @@
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {
   ActionButton,
+  ThemedText,
   useIsLargeText,
   usePalette,
-  Words,
 } from '~components/Common';
 import {radius, sizes, space, tintOf} from '~theme';
 
@@ -24,13 +24,13 @@ export const Remark = ({tone, text, actions = []}) => {
         !isLarge && styles.abreast,
         tone && {backgroundColor: tintOf(palette, tone)},
       ]}>
-      <Words
+      <ThemedText
         variant="small"
         tone={tone ?? 'muted'}
         align={tone ? 'left' : 'center'}
         style={styles.text}>
         {text}
-      </Words>
+      </ThemedText>
       {actions.map(action => (
         <ActionButton key={action.label} kind="second" compact {...action} />
       ))}

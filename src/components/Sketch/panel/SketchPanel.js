@@ -1,7 +1,7 @@
 // The panel with the keypad, the starting shapes or the tools. It is below the sketch, or
 // at the side in a wide window.
 import {StyleSheet, View} from 'react-native';
-import {PinnedText, useFootRoom, usePalette} from '~components/Common';
+import {PinnedText, useBottomInset, usePalette} from '~components/Common';
 import {
   draftOf,
   faceIn,
@@ -101,7 +101,7 @@ const Body = ({state, moves}) => {
 
 export const SketchPanel = ({isAtSide, style, ...props}) => {
   const palette = usePalette();
-  const paddingBottom = useFootRoom() + space.sm;
+  const paddingBottom = useBottomInset() + space.sm;
   return (
     <View
       style={[

@@ -1,7 +1,7 @@
 // A blank drawing: floor or wall, and the shapes to start from.
 import ImageIcon from 'lucide-react-native/icons/image';
 import {StyleSheet, View} from 'react-native';
-import {Glyph, Segments} from '~components/Common';
+import {Segments, ThemedIcon} from '~components/Common';
 import {STARTING_SHAPES} from '~core/geometry/editor';
 import {space} from '~theme';
 import {PlanThumbnail} from '../PlanThumbnail';
@@ -46,7 +46,7 @@ export const StartTools = ({draft, moves}) => (
           text: 'Trace a plan',
           picture: (
             <View style={styles.picture}>
-              <Glyph icon={ImageIcon} size={34} />
+              <ThemedIcon icon={ImageIcon} size={34} />
             </View>
           ),
           onPress: () => moves.openSheet('trace'),

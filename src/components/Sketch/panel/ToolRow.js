@@ -2,11 +2,11 @@
 // height is short.
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {
-  Glyph,
   Tappable,
+  ThemedIcon,
+  ThemedText,
   useIsCramped,
   useIsLargeText,
-  Words,
 } from '~components/Common';
 import {sizes, space} from '~theme';
 
@@ -20,10 +20,10 @@ export const Tool = ({
   ...rest
 }) => (
   <Tappable label={label} style={[styles.tool, style]} {...rest}>
-    {picture ?? <Glyph icon={icon} tone={tone} />}
-    <Words variant="tiny" tone={tone} align="center">
+    {picture ?? <ThemedIcon icon={icon} tone={tone} />}
+    <ThemedText variant="tiny" tone={tone} align="center">
       {text}
-    </Words>
+    </ThemedText>
   </Tappable>
 );
 

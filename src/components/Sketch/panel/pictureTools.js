@@ -24,12 +24,12 @@ export const pictureTools = ({ends, knownM}, moves) => ({
     knownM && {
       icon: Rotate,
       text: 'Scale again',
-      onPress: () => moves.rework(clearScale),
+      onPress: () => moves.editAndDeselect(clearScale),
     },
     {
       icon: ImageOff,
       text: 'Remove picture',
-      onPress: () => moves.rework(removePicture),
+      onPress: () => moves.editAndDeselect(removePicture),
     },
   ],
 });

@@ -51,10 +51,14 @@ const forFeature = (feature, {isList}, moves) => ({
         Rotate,
         'Turn',
         () =>
-          moves.adjust(turnFeature, feature.id, Math.round(feature.turn) + 90),
+          moves.editChosen(
+            turnFeature,
+            feature.id,
+            Math.round(feature.turn) + 90,
+          ),
         {repeats: true},
       ),
-    tool(Copy, 'Copy', () => moves.adjust(duplicateFeature, feature.id)),
+    tool(Copy, 'Copy', () => moves.editChosen(duplicateFeature, feature.id)),
     tool(Sliders, 'Details', () => moves.openSheet('feature', feature.id)),
     tool(Trash, 'Remove', moves.removeChosen, {
       tone: 'error',
@@ -71,7 +75,7 @@ const forCorner = ({chosen: {index}, lengthUnit}, face, moves) => ({
     tool(
       Trash,
       'Remove corner',
-      () => moves.rework(removeCorner, index, lengthUnit),
+      () => moves.editAndDeselect(removeCorner, index, lengthUnit),
       {tone: 'error'},
     ),
     done(moves),
@@ -119,7 +123,11 @@ const forFace = (state, face, moves) => {
       : totalsText(draftOf(state), state.lengthUnit) || dragHint,
     tools: [
       !isList &&
-        tool(Ruler, face.floorEdge ? 'Height' : 'Lengths', moves.walkRound),
+        tool(
+          Ruler,
+          face.floorEdge ? 'Height' : 'Lengths',
+          moves.typeFirstLength,
+        ),
       add(moves),
       !face.floorEdge &&
         face.corners.length > 3 &&
@@ -130,7 +138,7 @@ const forFace = (state, face, moves) => {
         ),
       draftOf(state).surface === 'floor'
         ? tool(BrickWall, 'Walls', () => moves.openSheet('walls'))
-        : tool(BrickWall, 'Add wall', () => moves.rework(addDrawing)),
+        : tool(BrickWall, 'Add wall', () => moves.editAndDeselect(addDrawing)),
       tool(Edges, 'Edges', () => moves.openSheet('edges')),
     ],
   };

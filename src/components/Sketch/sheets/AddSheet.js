@@ -22,12 +22,12 @@ import Quadrant from 'lucide-react-native/icons/square-round-corner';
 import Niche from 'lucide-react-native/icons/square-square';
 import {StyleSheet, View} from 'react-native';
 import {
-  Glyph,
   Sheet,
   Tappable,
+  ThemedIcon,
+  ThemedText,
   useIsLargeText,
   usePalette,
-  Words,
 } from '~components/Common';
 import {draftOf, faceOf, FEATURE_KINDS, wallsOn} from '~core/geometry/editor';
 import {radius, space} from '~theme';
@@ -100,10 +100,10 @@ const Choice = ({icon, label, onPress}) => (
     onPress={onPress}
     style={[styles.cell, useIsLargeText() && styles.large]}>
     <View style={[styles.tile, {backgroundColor: usePalette().neutralTint}]}>
-      <Glyph icon={icon} />
-      <Words variant="tiny" align="center">
+      <ThemedIcon icon={icon} />
+      <ThemedText variant="tiny" align="center">
         {label}
-      </Words>
+      </ThemedText>
     </View>
   </Tappable>
 );
@@ -117,9 +117,9 @@ export const AddSheet = ({face, state, moves}) => (
       return (
         choices.length > 0 && (
           <View key={title} role="group" aria-label={title}>
-            <Words variant="label" tone="muted">
+            <ThemedText variant="label" tone="muted">
               {title}
-            </Words>
+            </ThemedText>
             <View style={styles.grid}>
               {choices.map(({kind, add}) => (
                 <Choice

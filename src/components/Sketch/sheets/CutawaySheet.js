@@ -4,7 +4,13 @@ import TurnRight from 'lucide-react-native/icons/rotate-cw';
 import {useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
-import {IconButton, Row, Sheet, usePalette, Words} from '~components/Common';
+import {
+  IconButton,
+  Row,
+  Sheet,
+  ThemedText,
+  usePalette,
+} from '~components/Common';
 import {
   bestViewpointOf,
   cutawayShapeAt,
@@ -13,7 +19,7 @@ import {
   VIEWPOINTS,
 } from '~core/geometry/editor';
 import {ownTouches} from '~patches/ownTouches';
-import {lettering, radius} from '~theme';
+import {radius, textStyles} from '~theme';
 import {CutawayDrawing, cutawayColoursOf} from '../CutawayDrawing';
 
 const KEY = [
@@ -39,7 +45,7 @@ const ColourKey = ({shapes}) => {
                 },
               ]}
             />
-            <Words variant="tiny">{name}</Words>
+            <ThemedText variant="tiny">{name}</ThemedText>
           </Row>
         ),
       )}
@@ -57,7 +63,7 @@ export const CutawaySheet = ({state, moves}) => {
       layOutCutaway(area, {
         ...size,
         viewpoint,
-        fontSize: lettering.tiny.fontSize,
+        fontSize: textStyles.tiny.fontSize,
       }),
     [area, size, viewpoint],
   );

@@ -1,6 +1,6 @@
 // Picks a diagonal's two corners without the drawing.
 import {useState} from 'react';
-import {ActionButton, FilterChips, Sheet, Words} from '~components/Common';
+import {ActionButton, FilterChips, Sheet, ThemedText} from '~components/Common';
 
 export const DiagonalSheet = ({face, moves}) => {
   const [ends, setEnds] = useState({from: 0, to: 2});
@@ -14,7 +14,7 @@ export const DiagonalSheet = ({face, moves}) => {
   };
   const corners = (end, label) => (
     <>
-      <Words variant="label">{label}</Words>
+      <ThemedText variant="label">{label}</ThemedText>
       <FilterChips
         wrap
         label={label}

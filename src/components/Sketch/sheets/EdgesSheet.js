@@ -8,9 +8,9 @@ import {
   ListRow,
   Sheet,
   SwitchRow,
-  Words,
+  ThemedText,
 } from '~components/Common';
-import {formatLength, layOutPlan} from '~core';
+import {formatLength, layOutPlan} from '~core/geometry';
 import {
   draftOf,
   FINGER,
@@ -88,7 +88,7 @@ export const EdgesSheet = ({subject, face, state, moves}) => {
   const {count, skirtingHeightM} = sketchOptionsOf(draft.sketch);
   const isAnyOn = runs.some(run => run.isOn);
   const onSwitch = (key, isOn) =>
-    moves.adjust(sketch => switchRuns(sketch, key, isOn));
+    moves.editChosen(sketch => switchRuns(sketch, key, isOn));
   return (
     <Sheet
       title="Edges"
@@ -111,7 +111,7 @@ export const EdgesSheet = ({subject, face, state, moves}) => {
         }))}
       />
       <RunsDrawing area={draft} {...{face, runs, onSwitch}} />
-      {runs.length === 0 && <Words tone="muted">{NONE_FOUND}</Words>}
+      {runs.length === 0 && <ThemedText tone="muted">{NONE_FOUND}</ThemedText>}
       <View>
         {kind === 'skirting' && runs.length > 0 && (
           <SwitchRow

@@ -2,7 +2,7 @@
 import Rows from 'lucide-react-native/icons/rows-3';
 import {ActionButton, Fields, Sheet, useFields} from '~components/Common';
 import {featureFields} from '~config/sketchFields';
-import {facesOf} from '~core';
+import {facesOf} from '~core/geometry';
 import {
   describeFeature,
   draftOf,
@@ -43,12 +43,14 @@ export const FeatureSheet = ({subject: id, face, state, moves}) => {
     form.submit((_, changed) => {
       moves.closeSheet();
       if (Object.keys(changed).length) {
-        moves.adjust(describeFeature, id, changed);
+        moves.editChosen(describeFeature, id, changed);
       }
       then?.();
     });
   const runRound = () =>
-    moves.adjust((sketch, wall) => runRoundWalls({...draft, sketch}, wall, id));
+    moves.editChosen((sketch, wall) =>
+      runRoundWalls({...draft, sketch}, wall, id),
+    );
 
   return (
     <Sheet

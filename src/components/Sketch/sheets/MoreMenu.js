@@ -14,7 +14,7 @@ import {
   removePicture,
   sketchOptionsOf,
 } from '~core/geometry/editor';
-import {usePreferences} from '~hooks/usePreferences';
+import {usePreferences} from '~hooks/device/usePreferences';
 
 export const MoreMenu = ({face, state, moves, discard, otherView}) => {
   const {lengthUnit, setPreference} = usePreferences();
@@ -60,14 +60,14 @@ export const MoreMenu = ({face, state, moves, discard, otherView}) => {
           icon: ImageOff,
           label: 'Remove the picture',
           subtitle: 'What was traced stays',
-          onPress: () => moves.rework(removePicture),
+          onPress: () => moves.editAndDeselect(removePicture),
         },
         !face.floorEdge &&
           face.corners.length > 0 && {
             icon: Eraser,
             label: 'Start this drawing again',
             subtitle: 'Undo brings it back',
-            onPress: () => moves.rework(clearOutline),
+            onPress: () => moves.editAndDeselect(clearOutline),
           },
         hasOthers &&
           face.isTiled &&
@@ -78,7 +78,7 @@ export const MoreMenu = ({face, state, moves, discard, otherView}) => {
               : `Remove ${face.name}`,
             subtitle: 'Undo brings it back',
             danger: true,
-            onPress: () => moves.rework(removeDrawing),
+            onPress: () => moves.editAndDeselect(removeDrawing),
           },
         discard && {
           icon: Trash,

@@ -1,7 +1,7 @@
 // The floor plan with the selected walls highlighted, to show which wall "AB" or "BC" is.
 import {View} from 'react-native';
 import Svg from 'react-native-svg';
-import {layOutPlan} from '~core';
+import {layOutPlan} from '~core/geometry';
 import {edgesPath} from '~core/geometry/editor';
 import {PlanLabels} from '../canvas/PlanLabels';
 import {Ink, PlanShapes} from '../canvas/PlanShapes';

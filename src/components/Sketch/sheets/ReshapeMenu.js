@@ -24,27 +24,29 @@ export const ReshapeMenu = ({subject: edgeId, face, state, moves}) => {
           icon: In,
           label: 'Push in a notch',
           subtitle: 'A chimney breast or boxed pipes',
-          onPress: () => moves.rework(pushNotch, edge, {isAlcove: false}),
+          onPress: () =>
+            moves.editAndDeselect(pushNotch, edge, {isAlcove: false}),
         },
         {
           icon: Out,
           label: 'Push out an alcove',
           subtitle: 'A recess or a doorway',
-          onPress: () => moves.rework(pushNotch, edge, {isAlcove: true}),
+          onPress: () =>
+            moves.editAndDeselect(pushNotch, edge, {isAlcove: true}),
         },
         curve('out', 'A bow window or an arch'),
         curve('in', 'A wall that bulges into the room'),
         {
           icon: Plus,
           label: 'Add a corner',
-          onPress: () => moves.rework(addCorner, edge),
+          onPress: () => moves.editAndDeselect(addCorner, edge),
         },
         {
           icon: Trash,
           label: `Remove corner ${edge.from.letter}`,
           danger: true,
           onPress: () =>
-            moves.rework(removeCorner, edge.index, state.lengthUnit),
+            moves.editAndDeselect(removeCorner, edge.index, state.lengthUnit),
         },
       ]}
     />

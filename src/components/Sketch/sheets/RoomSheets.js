@@ -86,7 +86,7 @@ export const DrawingSheet = ({face, state, moves}) => {
       fields={drawingFields(state.lengthUnit, face)}
       values={{name, ...doorway}}
       onClose={moves.closeSheet}
-      onSave={details => moves.adjust(describeDrawing, details)}
+      onSave={details => moves.editChosen(describeDrawing, details)}
     />
   );
 };

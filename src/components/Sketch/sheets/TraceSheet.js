@@ -1,6 +1,6 @@
 // Chooses or photographs a plan to trace.
 import {useState} from 'react';
-import {Notice, Sheet, Words} from '~components/Common';
+import {Notice, Sheet, ThemedText} from '~components/Common';
 import {CameraSheet} from '~components/Pictures/CameraSheet';
 import {PictureSources} from '~components/Pictures/PictureSources';
 import {addPicture} from '~core/geometry/editor';
@@ -12,7 +12,7 @@ export const TraceSheet = ({moves, storePicture}) => {
     const key = picture && (await storePicture(picture));
     if (key) {
       moves.closeSheet();
-      moves.rework(addPicture, {...picture, key});
+      moves.editAndDeselect(addPicture, {...picture, key});
     }
   };
   const choose = () =>
@@ -33,10 +33,10 @@ export const TraceSheet = ({moves, storePicture}) => {
   );
   return (
     <Sheet title="Trace a plan" onClose={moves.closeSheet}>
-      <Words tone="muted">
+      <ThemedText tone="muted">
         Use a photo or screenshot of a scale drawing. You mark one length that
         you know, and then tap the corners. The customer does not see it.
-      </Words>
+      </ThemedText>
       <PictureSources
         noun="a plan"
         onLibrary={choose}

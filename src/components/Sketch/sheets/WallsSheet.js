@@ -9,7 +9,7 @@ import {
   useFields,
 } from '~components/Common';
 import {wallHeightFields} from '~config/roomFields';
-import {faceOf, formatLength} from '~core';
+import {faceOf, formatLength} from '~core/geometry';
 import {
   ceilingOf,
   draftOf,

@@ -1,0 +1,70 @@
+// A clash on a quote's choices, or on what was typed over a line, in the tiler's words.
+import {formatCount, formatMoney} from '../money/format.js';
+import {entriesOf} from '../pricing/draftLines.js';
+import {zoneAt} from '../pricing/jobZones.js';
+import {basisIn} from '../pricing/priceList.js';
+import {businessIn} from '../records/recordIndex.js';
+import {productSummary} from '../tiling/products.js';
+
+const LABELS = {
+  tiling: 'Set-out',
+  wastePercent: 'Waste %',
+  isWasteTyped: 'Typed waste',
+  replaces: 'Replaced lines',
+};
+
+const productInWords = (product, currency) => {
+  const {name, qty = 1, unit, typedKgPerM2, depthMm, edgeM} = product;
+  return [
+    name,
+    productSummary(product, currency),
+    qty !== 1 && formatCount(qty, unit),
+    typedKgPerM2 && `${typedKgPerM2} kg/m²`,
+    depthMm && `${depthMm} mm deep`,
+    edgeM && formatCount(edgeM, 'm'),
+  ]
+    .filter(Boolean)
+    .join(', ');
+};
+
+const tilingInWords = ({pattern, jointMm, setOut}) => {
+  const start = setOut ? `, from the ${setOut.start.replace('_', ' ')}` : '';
+  return `${pattern.replace(/_/g, ' ')}, ${jointMm} mm joint${start}`;
+};
+
+/**
+ * `{item, label, inWords}` for a path within `choices`, `parts` or `overrides`, or else null.
+ * `inWords(value)` is undefined for a plain value.
+ */
+export const describePricedItem = (recordIndex, draft, path) => {
+  const [list, id, field] = path.split('/');
+  if (!['choices', 'parts', 'overrides'].includes(list)) {
+    return null;
+  }
+  const {currency} = businessIn(recordIndex);
+  const basis = basisIn(recordIndex, draft.jobId);
+  const entries = entriesOf(basis, draft);
+  const lineOf = key =>
+    entries.find(x => [x.line, ...x.parts].some(each => each.id === key))?.line;
+  const choices = list === 'choices' && draft.choices.find(x => x.id === id);
+  const product = value => productInWords(value, currency);
+  const words = {
+    tiling: tilingInWords,
+    preparation: works => works.map(product).join('; '),
+    replaces: ids =>
+      [...new Set(ids.map(x => lineOf(x)?.description))].join(', '),
+    quantity: ({qty}) =>
+      qty === null ? 'As measured' : formatCount(qty, lineOf(id)?.unit ?? ''),
+    price: ({unitPrice, cost}) =>
+      formatMoney(unitPrice, currency) +
+      (cost ? `, costing ${formatMoney(cost, currency)}` : ''),
+    wording: ({text}) => text,
+  };
+  return {
+    item: choices ? zoneAt(basis, choices)?.label : lineOf(id)?.description,
+    label: LABELS[field],
+    inWords: value =>
+      (value?.kind ? product(value) : value && words[field]?.(value)) ||
+      undefined,
+  };
+};

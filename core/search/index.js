@@ -1,0 +1,2 @@
+// Matching what people type to names, numbers and addresses.
+export {matcherFor, searchKeyOf} from './matching.js';

@@ -1,0 +1,108 @@
+// Offline work that reaches the server after another phone sent the same draft.
+import isEqual from 'fast-deep-equal';
+
+import {draftRevisionOf, revisionEdit} from '../quotes/revisions.js';
+import {isSent} from '../records/draftType.js';
+import {pathsIn, valueAtPath} from '../records/paths.js';
+import {jobRecordsIn, recordIn} from '../records/recordIndex.js';
+import {RECORD_TYPES} from '../records/types/index.js';
+import {
+  baseWith,
+  changeIdsOf,
+  CREATED,
+  readBase,
+  seenFrom,
+  stampAt,
+} from '../records/versions.js';
+
+export const isLateEdit = (recordIndex, {type, recordId, remove}) => {
+  const record =
+    RECORD_TYPES[type]?.isDraft && recordIn(recordIndex, type, recordId);
+  return Boolean(record) && !remove && isSent(record);
+};
+
+// The server remembers the refused id, so the edit goes again under one that is made from it.
+const idAgain = id => `late-${id}`;
+
+/** The late edit's base, with each write to `draft` that only copied what its phone had seen in `sent`. */
+const baseOn = (draft, sent, {type, fields, base}) => {
+  const rules = RECORD_TYPES[type];
+  const hasSeen = seenFrom(base);
+  const isSeenCopy = path =>
+    hasSeen(stampAt(sent, path)) &&
+    isEqual(valueAtPath(rules, draft, path), valueAtPath(rules, sent, path));
+  const paths = pathsIn(rules, fields).filter(
+    path => valueAtPath(rules, draft, path) !== undefined,
+  );
+  // An item's own path counts only where the edit removes it.
+  const written = paths.filter(
+    path => !paths.some(other => other.startsWith(`${path}/`)),
+  );
+  const idsAt = some => changeIdsOf(some.map(path => stampAt(draft, path)));
+  const unseen = idsAt(written.filter(path => !isSeenCopy(path)));
+  return baseWith(base, [
+    ...readBase(base).after.map(idAgain),
+    ...idsAt(written.filter(isSeenCopy)).filter(id => !unseen.includes(id)),
+  ]);
+};
+
+/** An edit to a line that was removed before the send brings the whole line back. */
+const withRemovedItems = (type, sent, fields) => {
+  const whole = name =>
+    fields[name].map(patch => ({
+      ...(!patch.remove && sent.removedItems?.[`${name}/${patch.id}`]?.item),
+      ...patch,
+    }));
+  const lists = Object.keys(RECORD_TYPES[type].lists).filter(
+    name => fields[name],
+  );
+  return {
+    ...fields,
+    ...Object.fromEntries(lists.map(name => [name, whole(name)])),
+  };
+};
+
+/** The edits that make a change to a sent document in its draft revision instead. */
+export const lateEditAsRevision = (recordIndex, change, newId) => {
+  const {id, type, recordId, base} = change;
+  const sent = recordIn(recordIndex, type, recordId);
+  const documents = jobRecordsIn(recordIndex, sent.jobId)[
+    RECORD_TYPES[type].collection
+  ];
+  const opened = draftRevisionOf(documents, sent);
+  const opening = !opened && {
+    ...revisionEdit(type, sent, newId()),
+    changeId: newId(),
+  };
+  const draft = opened ?? {
+    ...sent,
+    id: opening.recordId,
+    versions: {[CREATED]: {changeId: opening.changeId}},
+  };
+  const {revisionOf, ...fields} = change.fields;
+  const edit = {
+    changeId: id && idAgain(id),
+    type,
+    recordId: draft.id,
+    fields: withRemovedItems(type, sent, fields),
+    base: base === undefined ? base : baseOn(draft, sent, change),
+  };
+  return opening ? [opening, edit] : [edit];
+};
+
+const DOCUMENT_REFS = ['quoteId', 'invoiceId', 'documentId'];
+
+/**
+ * A send can come out as a new revision. What its phone recorded next, such as
+ * an acceptance, is about that version. `movedTo` maps the old ids to the new.
+ */
+export const followMovedSends = (change, movedTo) => {
+  const moved = DOCUMENT_REFS.filter(name =>
+    movedTo.has(change.fields?.[name]),
+  );
+  if (moved.length === 0) {
+    return change;
+  }
+  const refs = moved.map(name => [name, movedTo.get(change.fields[name])]);
+  return {...change, fields: {...change.fields, ...Object.fromEntries(refs)}};
+};

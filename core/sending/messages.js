@@ -1,0 +1,194 @@
+// The words that go with a document into the share sheet.
+import {owedBesideInWords, paidAheadInWords} from '../billing/balances.js';
+import {invoiceReminderOf} from '../billing/reminder.js';
+import {formatLongDay} from '../calendar/index.js';
+import {formatMoney} from '../money/format.js';
+import {onlineStatusOf} from '../quotes/followUp.js';
+import {isSent} from '../records/draftType.js';
+import {businessIn, jobRecordsIn, recordIn} from '../records/recordIndex.js';
+import {isolated} from '../utils/textDirection.js';
+import {DOCUMENT_TYPES} from './documentTypes.js';
+import {quoteOrInvoicePrintable} from './freezing.js';
+import {takeNumber} from './numbering.js';
+import {revisionNoteOf} from './revisionNote.js';
+
+export const MESSAGE_FIELDS = [
+  'customer',
+  'job',
+  'number',
+  'total',
+  'date',
+  'business',
+];
+
+const letter = body => `Hello {customer},\n\n${body}\n\nThanks,\n{business}`;
+
+export const DEFAULT_MESSAGES = {
+  quote: letter(
+    'Here is quote {number} for {job}. It comes to {total} and is valid until {date}. Any questions, just ask.',
+  ),
+  invoice: letter(
+    'Here is invoice {number} for {job}. It comes to {total} and is due by {date}.',
+  ),
+};
+
+const CREDIT_NOTE_MESSAGE = letter(
+  'Here is credit note {number} for {job}, for {total}.',
+);
+
+const ACCEPTED_QUOTE_MESSAGE = letter(
+  'Here is your copy of quote {number} for {job}, which you have accepted. It comes to {total}.',
+);
+
+const CLOSED_QUOTE_MESSAGE = letter(
+  'Here is a copy of quote {number} for {job}, for your records. {outcome}',
+);
+
+export const QUOTE_REMINDER = letter(
+  'Have you had a chance to look at quote {number} for {job}? The price of {total} holds until {date}, and I am happy to talk anything through.',
+);
+
+const FIELD = /\{\s*(\w+)\s*\}/g;
+
+/** Why a business's own wording cannot be used, or null. */
+export const templateProblem = template => {
+  const unknown = [...template.matchAll(FIELD)].find(
+    ([, name]) => !MESSAGE_FIELDS.includes(name.toLowerCase()),
+  );
+  const known = MESSAGE_FIELDS.map(name => `{${name}}`).join(', ');
+  return unknown ? `${unknown[0]} cannot be filled in. Use ${known}.` : null;
+};
+
+// One pass, so braces in a customer's name are never read as a field.
+const filled = (template, values) =>
+  template.replace(FIELD, (typed, name) =>
+    Object.hasOwn(values, name.toLowerCase())
+      ? isolated(values[name.toLowerCase()])
+      : typed,
+  );
+
+// It follows the paragraph that names the invoice, so that it comes before the sign-off.
+const withOwed = template => {
+  const paragraphs = template.split('\n\n');
+  const at = paragraphs.findIndex(each => /\{\s*number\s*\}/i.test(each));
+  paragraphs.splice(at + 1 || paragraphs.length, 0, '{owed}');
+  return paragraphs.join('\n\n');
+};
+
+// Against a total that they agreed with extras, one without them would read as a cut.
+const totalInWords = (amount, note, {currency}) => {
+  const total = formatMoney(amount, currency);
+  return note?.totalWithExtras
+    ? `${formatMoney(note.totalWithExtras, currency)} with the extras you chose (${total} without)`
+    : total;
+};
+
+/**
+ * `{number, total, title, subject, message, isClosed}` from `template`, or else the business's
+ * own. A draft is given the number that it expects. `extra` adds fields.
+ */
+export const messageFor = (
+  recordIndex,
+  type,
+  id,
+  today,
+  {template, extra} = {},
+) => {
+  const record = recordIn(recordIndex, type, id);
+  const {document, title, totalRows, outcome} = quoteOrInvoicePrintable(
+    recordIndex,
+    type,
+    id,
+    today,
+  );
+  const series = DOCUMENT_TYPES[type].series(document);
+  const {number} = isSent(record)
+    ? record
+    : takeNumber(recordIndex, {type, draft: record, series});
+  const jobRecords = jobRecordsIn(recordIndex, record.jobId);
+  const usual =
+    (series === 'CN' && CREDIT_NOTE_MESSAGE) ||
+    (outcome &&
+      (outcome.agreed ? ACCEPTED_QUOTE_MESSAGE : CLOSED_QUOTE_MESSAGE)) ||
+    businessIn(recordIndex)[`${type}Message`]?.trim() ||
+    DEFAULT_MESSAGES[type];
+  const total = totalInWords(
+    totalRows.findLast(({strong}) => strong).amount,
+    type === 'quote' &&
+      !outcome &&
+      revisionNoteOf(jobRecords, record, document),
+    document,
+  );
+  const beside = series === 'INV' && owedBesideInWords(jobRecords, record);
+  // A reminder brings its own template, which gives the balance.
+  const owed = [
+    series === 'INV' &&
+      !template &&
+      paidAheadInWords(jobRecords, record, document),
+    beside && `As well as this, ${beside}`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+  const wording = template ?? usual;
+  return {
+    number,
+    total,
+    isClosed: Boolean(outcome),
+    title,
+    subject: `${title} ${number} from ${document.business.name}`,
+    message: filled(owed ? withOwed(wording) : wording, {
+      customer: document.customer.name,
+      job: document.job.title,
+      number,
+      total,
+      outcome: outcome && `${outcome.title}. ${outcome.lines.join(' ')}`,
+      date: formatLongDay(document.validUntil ?? document.dueAt ?? today),
+      business: document.business.name,
+      owed,
+      ...extra,
+    }),
+  };
+};
+
+/** The same for a reminder, which greets whoever the job is for today. Null once an invoice has nothing to chase. */
+export const reminderFor = (recordIndex, type, id, today) => {
+  const record = recordIn(recordIndex, type, id);
+  const jobRecords = jobRecordsIn(recordIndex, record.jobId);
+  const {name} = recordIn(recordIndex, 'customer', jobRecords.job.customerId);
+  const {bankDetails} = businessIn(recordIndex);
+  const template =
+    type === 'quote'
+      ? QUOTE_REMINDER
+      : invoiceReminderOf(jobRecords, record, bankDetails, today);
+  // Today's bank details are a field, so their braces stay text.
+  const extra = {customer: name, bank: bankDetails};
+  return (
+    template && messageFor(recordIndex, type, id, today, {template, extra})
+  );
+};
+
+export const linkInWords = (jobRecords, record, today) =>
+  jobRecords.quotes.some(({id}) => id === record.id) &&
+  onlineStatusOf(jobRecords, record, today) === 'sent'
+    ? `See it and give your answer here: ${record.link}`
+    : `See it online: ${record.link}`;
+
+/** A `written` message with the `number` and `total` that it was written for brought up to date. */
+export const withFiguresOf = (latest, written) =>
+  ['number', 'total'].reduce(
+    (text, name) =>
+      written[name] ? text.split(written[name]).join(latest[name]) : text,
+    written.message,
+  );
+
+/** A message as it leaves, with the link if a customer can reach it. */
+export const finishedMessage = (jobRecords, record, message, today) => {
+  const text = message.trim();
+  return record.linkIsPublic && !text.includes(record.link)
+    ? `${text}\n\n${linkInWords(jobRecords, record, today)}`.trim()
+    : text;
+};
+
+/** Goes above the message when a customer holds a copy under a taken number. */
+export const correctionInWords = ({number, formerNumber}) =>
+  `This replaces the copy numbered ${formerNumber}. Only its number has changed, to ${number}.`;

@@ -1,0 +1,2 @@
+// Exact sums of decimals, and memoising.
+export {withNamesIsolated} from './textDirection.js';

@@ -1,0 +1,165 @@
+// One zone's choices as they are made, priced live against the job's draft quote.
+import {useNavigation} from '@react-navigation/native';
+import isEqual from 'fast-deep-equal';
+import {useRef, useState} from 'react';
+import {
+  useFields,
+  useFieldValues,
+  useHasOpened,
+  useLeaveGuard,
+} from '~components/Common';
+import {
+  choicesOfValues,
+  takeOffFields,
+  valuesOfChoices,
+} from '~config/takeOffFields';
+import {isFeatureZone} from '~core/geometry';
+import {
+  basisIn,
+  choicesAfter,
+  choicesAsListed,
+  choicesAt,
+  choicesOf,
+  isZoneOn,
+  NO_CHOICES,
+  priceZone,
+  reapplied,
+  reusableChoicesOf,
+  spareTilesIn,
+  typedLinesDropped,
+  zoneTakenOff,
+} from '~core/pricing';
+import {quoteEdits, quoteToPriceIn} from '~core/quotes';
+import {jobRecordsIn} from '~core/records';
+import {useDeviceState} from '~hooks/device/useDeviceState';
+import {usePreferences} from '~hooks/device/usePreferences';
+import {useSavedTyping} from '~hooks/forms/useSavedTyping';
+import {useEdits} from '~hooks/records/useEdits';
+import {useRecordIndex} from '~hooks/records/useRecordIndex';
+import {newId} from '~utils/newId';
+import {notify} from '~utils/notify';
+
+// A feature strip's mosaic is no start for the next room's walls.
+const useLastChoices = zone => {
+  const plain = useDeviceState(`choices for a ${zone.surface}`, NO_CHOICES);
+  const feature = useDeviceState(`choices for a ${zone.surface} zone`);
+  const [last, remember] = isFeatureZone(zone) ? feature : plain;
+  return {last: last ?? plain[0], isFirstFeature: !last, remember};
+};
+
+export const useTakeOff = ({zone, jobId, quoteId}) => {
+  const navigation = useNavigation();
+  const recordIndex = useRecordIndex();
+  const {change, commit} = useEdits();
+  const {lengthUnit} = usePreferences();
+  const {last: lastChoices, isFirstFeature, remember} = useLastChoices(zone);
+  const place = {areaId: zone.areaId, zoneId: zone.id};
+  const [newQuoteId] = useState(newId);
+  const jobRecords = jobRecordsIn(recordIndex, jobId);
+  const quote = quoteToPriceIn(
+    recordIndex,
+    {jobId, quoteId, lengthUnit},
+    newQuoteId,
+  );
+  const basis = basisIn(recordIndex, jobId);
+  const saved = choicesAt(jobRecords, quote, place);
+  const [start] = useState(() =>
+    saved
+      ? {choices: choicesAsListed(saved, basis.products), gone: []}
+      : choicesAfter(recordIndex, lastChoices, {jobId, isFirstFeature}),
+  );
+  const [isCarried, setCarried] = useState(
+    !saved && !isEqual(choicesOf(start.choices), NO_CHOICES),
+  );
+
+  const form = useFields(takeOffFields, {
+    live: true,
+    values: valuesOfChoices(start.choices),
+  });
+  useLeaveGuard(form);
+  useSavedTyping(form, zone.key);
+  const {values, typed, isValid} = useFieldValues(form);
+
+  // What was not touched here stays as it is on the quote, which another phone may have changed.
+  const fieldsOf = read => {
+    const opened = choicesOfValues(
+      valuesOfChoices(start.choices),
+      start.choices,
+    );
+    const chosen = Object.entries(choicesOfValues(read, start.choices));
+    const touched = chosen.filter(
+      ([name, value]) => !saved || !isEqual(value, opened[name]),
+    );
+    return {
+      ...(saved && choicesAsListed(saved, basis.products)),
+      ...Object.fromEntries(touched),
+      ...place,
+    };
+  };
+  const price = fields => ({fields, ...priceZone(basis, quote, fields)});
+  const priced = isValid ? price(fieldsOf(values)) : null;
+  const openQuote = () => navigation.popTo('QuoteEditor', {quoteId: quote.id});
+
+  // The drawing and its warning hold still while a figure is half typed.
+  const last = useRef(null);
+  last.current = priced ?? last.current;
+  const lastPriced = last.current;
+
+  // Counting the spare lays out every tile, which is no reason to open late.
+  const rowsToCount = useHasOpened() && lastPriced?.rows;
+
+  return {
+    form,
+    typed,
+    priced,
+    lastPriced,
+    spare: rowsToCount ? spareTilesIn(rowsToCount) : null,
+    revises: quote.revises,
+    isQuoted: isZoneOn(quote, place),
+    typedOver: lastPriced?.rows
+      ? typedLinesDropped(basis, quote, lastPriced)
+      : [],
+    isCarried,
+    gone: start.gone,
+
+    startBlank: () => {
+      form.reset(valuesOfChoices(NO_CHOICES));
+      setCarried(false);
+    },
+
+    drop: async () => {
+      const {changes, undo} = zoneTakenOff(basis, quote, place);
+      if (await commit(quoteEdits(quote, changes))) {
+        notify(`${zone.label} is off the quote.`, {
+          action: {
+            label: 'Undo',
+            onPress: () => change('quote', quote.id, undo),
+          },
+        });
+        form.leave(openQuote);
+      }
+    },
+
+    apply: combination => {
+      const {choices, gone} = reapplied(recordIndex, combination);
+      form.fill(valuesOfChoices(choices));
+      setCarried(false);
+      if (gone.length > 0) {
+        notify(`No longer in Materials & Rates: ${gone.join(', ')}.`, {
+          tone: 'warning',
+        });
+      }
+    },
+
+    save: form.submit(async read => {
+      const fields = fieldsOf(read);
+      const chosen = price(fields);
+      if (chosen.problem) {
+        notify(chosen.problem, {tone: 'warning'});
+      } else if (await commit(quoteEdits(quote, chosen.changes))) {
+        remember({...reusableChoicesOf(fields), jobId});
+        openQuote();
+      }
+    }),
+  };
+};

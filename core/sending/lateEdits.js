@@ -46,13 +46,18 @@ const baseOn = (draft, sent, {type, fields, base}) => {
   ]);
 };
 
-/** An edit to a line that was removed before the send brings the whole line back. */
-const withRemovedItems = (type, sent, fields) => {
+const itemIn = (type, record, path) =>
+  valueAtPath(RECORD_TYPES[type], record, path) ??
+  record.removedItems?.[path]?.item;
+
+/** An edit to a line that the revision has never had brings the whole line from the sent document. */
+const withMissingItems = (type, sent, draft, fields) => {
   const whole = name =>
-    fields[name].map(patch => ({
-      ...(!patch.remove && sent.removedItems?.[`${name}/${patch.id}`]?.item),
-      ...patch,
-    }));
+    fields[name].map(patch => {
+      const path = `${name}/${patch.id}`;
+      const isMissing = !patch.remove && !itemIn(type, draft, path);
+      return {...(isMissing && itemIn(type, sent, path)), ...patch};
+    });
   const lists = Object.keys(RECORD_TYPES[type].lists).filter(
     name => fields[name],
   );
@@ -77,6 +82,7 @@ export const lateEditAsRevision = (recordIndex, change, newId) => {
   const draft = opened ?? {
     ...sent,
     id: opening.recordId,
+    removedItems: {},
     versions: {[CREATED]: {changeId: opening.changeId}},
   };
   const {revisionOf, ...fields} = change.fields;
@@ -84,7 +90,7 @@ export const lateEditAsRevision = (recordIndex, change, newId) => {
     changeId: id && idAgain(id),
     type,
     recordId: draft.id,
-    fields: withRemovedItems(type, sent, fields),
+    fields: withMissingItems(type, sent, draft, fields),
     base: base === undefined ? base : baseOn(draft, sent, change),
   };
   return opening ? [opening, edit] : [edit];

@@ -91,3 +91,15 @@ test('it replaces its own words that arrived ahead of the send', async () => {
   await type('Tile the porch');
   assert.deepEqual(await outcome(), ['Tile the porch', false]);
 });
+
+test('two late edits to a line that the sender had removed both reach the revision', async () => {
+  const {a, b, id, outcome} = await twoPhones();
+  const other = {id: 'other', description: 'Grouting', unitPrice: 50};
+  await a.change('quote', id, {lines: [other, {id: 'work', remove: true}]});
+  await a.send('quote', id);
+  await b.change('quote', id, {lines: [{id: 'work', description: 'Slate'}]});
+  await b.change('quote', id, {lines: [{id: 'work', qty: 3}]});
+  await outcome();
+  const {description, qty, unitPrice} = a.all('quote')[1].lines[0];
+  assert.deepEqual([description, qty, unitPrice], ['Slate', 3, 100]);
+});

@@ -32,7 +32,7 @@ export {
   differenceInWords,
   dueDateProblem,
   duplicateFinalOf,
-  INVOICE_QUERIES,
+  INVOICE_WARNINGS,
   leftInWords,
   missingDetailsOf,
   needsSterling,

@@ -125,7 +125,7 @@ export const needsSterling = ({business, currency, vatRate}) =>
   /^(GB|XI|\d{9}$)/i.test(business.vatNumber?.replace(/\s/g, '') ?? '');
 
 /** Each gives the `{title, message}` to confirm before a draft goes, if it applies. */
-export const INVOICE_QUERIES = [
+export const INVOICE_WARNINGS = [
   ({document, jobRecords, draft}) => {
     const rival = duplicateFinalOf(jobRecords, draft, document);
     return (

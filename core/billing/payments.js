@@ -148,7 +148,7 @@ export const paymentProblems = (balance, payment, today) => ({
     `Only ${formatMoney(balance.credit, balance.currency)} is held as credit.`,
 });
 
-const queryOn = (jobRecords, invoice, payment) => {
+const warningOn = (jobRecords, invoice, payment) => {
   const {outstanding, payments, currency} = balanceOn(jobRecords, invoice);
   const {amount, paidOn, isRefund} = payment;
   const money = sum => formatMoney(sum, currency);
@@ -182,7 +182,7 @@ const queryOn = (jobRecords, invoice, payment) => {
 export const paymentWarning = (recordIndex, shares, fields) =>
   shares
     .map(({invoice, amount}) =>
-      queryOn(jobRecordsIn(recordIndex, invoice.jobId), invoice, {
+      warningOn(jobRecordsIn(recordIndex, invoice.jobId), invoice, {
         ...fields,
         amount,
       }),

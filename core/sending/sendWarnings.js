@@ -1,6 +1,6 @@
 // What is worth a second thought before a draft is sent.
 import {
-  INVOICE_QUERIES,
+  INVOICE_WARNINGS,
   jobAccountOf,
   newVatRateFor,
 } from '../billing/index.js';
@@ -202,7 +202,7 @@ const WARNINGS = {
     allDiscountedWarning,
     belowBilledWarning,
   ],
-  invoice: [adriftWarning, vatChangeWarning, clashWarning, ...INVOICE_QUERIES],
+  invoice: [adriftWarning, vatChangeWarning, clashWarning, ...INVOICE_WARNINGS],
 };
 
 /** Each `{title, message}` to confirm. */

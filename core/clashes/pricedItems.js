@@ -2,11 +2,16 @@
 import {formatCount, formatMoney} from '../money/format.js';
 import {entriesOf} from '../pricing/draftLines.js';
 import {zoneAt} from '../pricing/jobZones.js';
+import {lineSumOf} from '../pricing/rooms.js';
+import {choicesBehind} from '../pricing/parts.js';
 import {basisIn} from '../pricing/priceList.js';
+import {isTypedOn} from '../pricing/priceZone.js';
+import {withChanges} from '../pricing/sharedEffects.js';
 import {businessIn} from '../records/recordIndex.js';
 import {productSummary} from '../tiling/products.js';
 
 const LABELS = {
+  customerSupplies: 'Customer’s own tiles',
   tiling: 'Set-out',
   wastePercent: 'Waste %',
   isWasteTyped: 'Typed waste',
@@ -32,9 +37,17 @@ const tilingInWords = ({pattern, jointMm, setOut}) => {
   return `${pattern.replace(/_/g, ' ')}, ${jointMm} mm joint${start}`;
 };
 
+/** The edited lines that a zone would have with this `value` for one of its choices. */
+const editedLinesWith = (basis, draft, id, field, value) =>
+  entriesOf(basis, withChanges(draft, {choices: [{id, [field]: value}]}))
+    .filter(({parts}) =>
+      parts.some(x => x.choices.id === id && field in choicesBehind(x)),
+    )
+    .filter(isTypedOn);
+
 /**
- * `{item, label, inWords}` for a path within `choices`, `parts` or `overrides`, or else null.
- * `inWords(value)` is undefined for a plain value.
+ * `{item, label, inWords, noteOn}` for a path within `choices`, `parts` or `overrides`, or else null.
+ * `inWords(value)` is undefined for a plain value, and `noteOn(value)` says what was typed on its lines.
  */
 export const describePricedItem = (recordIndex, draft, path) => {
   const [list, id, field] = path.split('/');
@@ -66,5 +79,12 @@ export const describePricedItem = (recordIndex, draft, path) => {
     inWords: value =>
       (value?.kind ? product(value) : value && words[field]?.(value)) ||
       undefined,
+    noteOn: value =>
+      (choices ? editedLinesWith(basis, draft, id, field, value) : [])
+        .map(
+          ({line}) =>
+            `Edited line: ${line.description}, ${lineSumOf(line, currency)}`,
+        )
+        .join('\n'),
   };
 };

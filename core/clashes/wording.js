@@ -8,14 +8,19 @@ import {RECORD_TYPES} from '../records/types/index.js';
 import {describePricedItem} from './pricedItems.js';
 
 const LABELS = {
+  cisRate: 'CIS rate',
   customerId: 'Customer',
+  customerReference: 'Their order number',
   deleted: 'Archived',
   depositPercent: 'Deposit %',
+  detail: 'Prices the customer sees',
+  dueOn: 'Due date',
   exclusions: 'Not included',
   intro: 'Introduction',
   invoiceMessage: 'The message sent with an invoice',
   location: 'Site position',
   logoKey: 'Logo',
+  portion: 'Amount',
   qty: 'Quantity',
   quoteMessage: 'The message sent with a quote',
   scope: 'Scope of work',
@@ -50,6 +55,11 @@ const valueInWords = (recordIndex, field, value) => {
     return AMOUNTS.test(field)
       ? formatMoney(value, businessIn(recordIndex).currency)
       : formatQuantity(value);
+  }
+  if (['discount', 'portion'].includes(field)) {
+    return (value.kind ?? value.basis) === 'percent'
+      ? `${formatQuantity(value.value)} %`
+      : formatMoney(value.value, businessIn(recordIndex).currency);
   }
   const linked = field.replace(/Id$/, '');
   const named =
@@ -87,8 +97,13 @@ export const describeClash = (recordIndex, {type, record, clash}) => {
   const field = itemField ?? name;
   const label = priced?.label ?? LABELS[field] ?? labelled(field);
   const values = [valueAtPath(rules, record, clash.path), clash.value];
-  const [current, other] = values.map(
-    each => priced?.inWords(each) ?? valueInWords(recordIndex, field, each),
+  const [current, other] = values.map(each =>
+    [
+      priced?.inWords(each) ?? valueInWords(recordIndex, field, each),
+      priced?.noteOn(each),
+    ]
+      .filter(Boolean)
+      .join('\n'),
   );
   return {
     subject,

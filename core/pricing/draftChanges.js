@@ -44,14 +44,17 @@ export const withItems = (items, changed = [], blank = {}) => [
 // An edit with no fields changes nothing, but brings back what another phone has deleted.
 const areaKept = recordId => ({type: 'area', recordId, fields: {}});
 
-/** The edits that save `changes` to a draft, and keep the areas that they price. */
-export const draftEdits = (type, recordId, changes) => {
+/**
+ * The edits that save `changes` to a draft, and keep the areas that they price. A form gives
+ * the `base` that it opened with.
+ */
+export const draftEdits = (type, recordId, changes, base) => {
   const {lines = [], choices = []} = changes;
   const places = [...lines.map(({source}) => source), ...choices];
   return [
     ...[...new Set(places.map(place => place?.areaId))]
       .filter(Boolean)
       .map(areaKept),
-    {type, recordId, fields: changes},
+    {type, recordId, fields: changes, ...(base && {base})},
   ];
 };

@@ -5,10 +5,10 @@ import {entriesOf, isMeasured, isOutdated} from './draftLines.js';
 import {zoneAt} from './jobZones.js';
 import {isTopUp, topUpIdOf} from './minimumCharges.js';
 import {
-  asEdited,
+  asKept,
   asRemoved,
-  asRestored,
   byId,
+  choicesBehind,
   lineIdOf,
   withEachProduct,
 } from './parts.js';
@@ -56,7 +56,7 @@ const splitsKept = entries => {
   };
 };
 
-const editedPooledLine = ({line, parts}, changed, listPrice) => {
+const editedPooledLine = ({line, parts}, changed, listPrice, hasNewQty) => {
   const {description, category, optional, replaces} = changed;
   const {id, customerSupplies, source} = line;
   const after = {...line, ...changed};
@@ -64,6 +64,7 @@ const editedPooledLine = ({line, parts}, changed, listPrice) => {
     after.unitPrice !== line.unitPrice ||
     after.cost !== line.cost ||
     listPrice !== source.listPrice;
+  const isTyped = hasNewQty || isRepriced || description;
   return {
     overrides: [
       {
@@ -74,11 +75,12 @@ const editedPooledLine = ({line, parts}, changed, listPrice) => {
       },
     ],
     parts: parts.map(part => ({
-      ...asEdited(part.settings),
+      ...asKept(part),
+      ...(isTyped && {typedFor: choicesBehind(part)}),
       ...(optional !== undefined && {optional}),
       ...(replaces && {replaces}),
     })),
-    choices: parts.length === 1 ? [asEdited(parts[0].choices)] : [],
+    choices: parts.length === 1 ? [asKept(parts[0].choices)] : [],
   };
 };
 
@@ -126,7 +128,7 @@ export const editedLine = (entries, entry, changed) => {
   return parts.length > 0
     ? combined(
         splitsKept(entries),
-        editedPooledLine(entry, fields, listPrice),
+        editedPooledLine(entry, fields, listPrice, isTyped),
         {overrides: [override]},
       )
     : combined(
@@ -170,9 +172,7 @@ const unmeasured = ({source}) =>
   };
 
 const leftOut = (parts, isLeftOut) => ({
-  parts: parts
-    .map(part => part.settings)
-    .map(isLeftOut ? asRemoved : asRestored),
+  parts: parts.map(isLeftOut ? asRemoved : asKept),
 });
 
 /** Keeps lines whose area has gone, as lines that follow no area. */

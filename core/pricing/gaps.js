@@ -5,7 +5,7 @@ import {memoizeByRef} from '../utils/memoizeByRef.js';
 import {jobZonesOf, zoneAt} from './jobZones.js';
 import {topUpIdOf} from './minimumCharges.js';
 import {isNeededIn} from './needs.js';
-import {chargedPartsOf, isRemoved, partsOf, settingsOf} from './parts.js';
+import {chargedPartsOf, partsOf, settingsOf} from './parts.js';
 
 // Trim that has no edge to go on gives no line.
 const zonesWithLines = (jobRecords, draft) =>
@@ -67,7 +67,7 @@ export const zonesCutFromPriced = (jobRecords, draft) => {
 /** `[{zone, missing}]`: each zone that is priced, with the products whose lines were removed. */
 export const partPricedZonesOf = (jobRecords, draft) => {
   const charged = zonesWithLines(jobRecords, draft);
-  const leftOut = partsOf(draft).filter(x => isRemoved(settingsOf(draft, x)));
+  const leftOut = partsOf(draft).filter(x => settingsOf(draft, x).isRemoved);
   return [...charged]
     .map(choices => {
       const zone = zoneAt(jobRecords, choices);

@@ -49,7 +49,9 @@ export {
   zoneTakenOff,
 } from './priceZone.js';
 export {
+  isUnpriced,
   linesByRoom,
+  lineSumOf,
   movableRoomsOf,
   movedLine,
   movedRoom,

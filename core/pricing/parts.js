@@ -39,18 +39,17 @@ export const partIdOf = (choices, slot) => `${choices.id}:${slot}`;
 
 export const byId = memoizeByRef(items => new Map(items.map(x => [x.id, x])));
 
-export const isRemoved = ({editCount, removedAt}) => editCount === removedAt;
+export const asRemoved = ({id}) => ({id, isRemoved: true});
 
-export const asRemoved = ({id, editCount}) => ({id, removedAt: editCount});
+/** Puts a zone or a part on the quote, or keeps it there if another phone removes it meanwhile. */
+export const asKept = ({id}) => ({id, isRemoved: false});
 
-export const asRestored = ({id}) => ({id, removedAt: null});
-
-/** Puts a zone or a part on the quote, even if another phone has removed it meanwhile. */
-export const asEdited = ({id, editCount}) => ({
-  id,
-  editCount: editCount + 1,
-  removedAt: null,
-});
+/** The fields of its zone's choices that decide which line a part is on. */
+export const choicesBehind = ({slot, choices}) => {
+  const name = SLOTS.includes(slot) ? slot : 'preparation';
+  const {customerSupplies} = choices;
+  return {[name]: choices[name], ...(slot === 'tile' && {customerSupplies})};
+};
 
 export const NO_SETTINGS = partSchema.parse({id: 'none'});
 
@@ -74,10 +73,10 @@ const chosenIn = memoizeByRef(choices => {
  * @example {id: 'hall.main:grout', slot: 'grout', choices: ZoneChoices, chosen: ChosenProduct}
  */
 export const partsOf = ({choices = []}) =>
-  choices.filter(each => !isRemoved(each)).flatMap(each => chosenIn(each));
+  choices.filter(each => !each.isRemoved).flatMap(each => chosenIn(each));
 
 const chargedIn = memoizeByRef((choices, parts) =>
-  partsOf({choices}).filter(part => !isRemoved(settingsOf({parts}, part))),
+  partsOf({choices}).filter(part => !settingsOf({parts}, part).isRemoved),
 );
 
 export const chargedPartsOf = ({choices, parts}) =>

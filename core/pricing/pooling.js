@@ -88,7 +88,7 @@ const measuredLineOf = (members, settings, id) => {
         partIds: parts.map(part => part.id),
       },
     },
-    parts: parts.map((part, at) => ({...part, settings: settings[at]})),
+    parts,
     needs: now,
     measuredQty: now.length > 0 ? line.qty : null,
     seenQty: before.length > 0 ? pool(before).qty : 0,

@@ -14,9 +14,8 @@ import {zoneAt} from './jobZones.js';
 import {isTopUp} from './minimumCharges.js';
 import {pool, workingOf} from './needs.js';
 import {
-  asEdited,
+  asKept,
   asRemoved,
-  asRestored,
   chargedPartsOf,
   choicesIdOf,
   firstLineIdOf,
@@ -55,7 +54,7 @@ const entriesByPart = (entries, choicesId) =>
     ),
   );
 
-const isTypedOn = ({override: {quantity, price, wording}}) =>
+export const isTypedOn = ({override: {quantity, price, wording}}) =>
   Boolean(quantity || price || wording);
 
 /** `choices` with each product on a line: its own, else one that it can pool with, else a new one. */
@@ -102,17 +101,17 @@ export const zoneTakenOff = (basis, quote, place) => {
   const choices = quote.choices.find(isAt(place));
   return {
     changes: withSharedEffects(basis, quote, {choices: [asRemoved(choices)]}),
-    undo: {choices: [asRestored(choices)]},
+    undo: {choices: [asKept(choices)]},
   };
 };
 
 const zoneChoicesFrom = (fields, id, zone) => {
-  const choices = zoneChoicesSchema.parse({...fields, id, removedAt: null});
+  const choices = zoneChoicesSchema.parse({...fields, id, isRemoved: false});
   const {trim} = choices;
   const {tileWidthMm, tileHeightMm, ...tiling} = choices.tiling ?? {};
   return {
     ...withEachProduct(choices, ({isExample, ...product}) => product),
-    tiling: choices.tile && choices.tiling && tiling,
+    tiling: choices.tiling && tiling,
     lastSeen: lastSeenOf(zone),
     ...(trim && {
       trim: {...trim, typedAgainst: trim.edgeM === null ? null : edgesOf(zone)},
@@ -125,7 +124,13 @@ const changesFor = (basis, quote, fields) => {
   const entries = entriesOf(basis, quote);
   const stored = quote.choices.find(isAt(fields));
   const id = stored?.id ?? choicesIdOf(fields);
-  const wanted = zoneChoicesFrom(fields, id, zoneAt(basis, fields));
+  const before = stored ?? {...BLANKS.choices, id};
+  // With no tile, how it was laid is left as it is, since another phone may have chosen one.
+  const {tiling, wastePercent, isWasteTyped} = before;
+  const wanted = {
+    ...zoneChoicesFrom(fields, id, zoneAt(basis, fields)),
+    ...(!fields.tile && {tiling, wastePercent, isWasteTyped}),
+  };
   const charged = entriesByPart(entries, id);
   const parts = partsOf({choices: [wanted]}).flatMap(part => {
     const settings = settingsOf(quote, part);
@@ -135,12 +140,11 @@ const changesFor = (basis, quote, fields) => {
     }
     // Another tile in place of an optional one is optional too. A part that comes back is not.
     const afresh = {id: part.id, optional: false, replaces: []};
-    return {...(!was && differenceOf(settings, afresh)), ...asEdited(settings)};
+    return {...(!was && differenceOf(settings, afresh)), ...asKept(settings)};
   });
   const keyOf = poolKeysIn(basis, withChanges(quote, {parts}));
   const placed = placedOnLines(entries, wanted, keyOf);
-  const before = stored ?? {...BLANKS.choices, id};
-  const item = {...differenceOf(before, placed), ...asEdited(before), areaId};
+  const item = {...differenceOf(before, placed), ...asKept(before), areaId};
   return withSharedEffects(
     basis,
     quote,

@@ -1,5 +1,5 @@
 // Lines by room, and moving them.
-import {lineTotalOf, sumOf} from '../money/index.js';
+import {formatCount, formatMoney, lineTotalOf, sumOf} from '../money/index.js';
 import {combined} from './draftChanges.js';
 import {isTopUp} from './minimumCharges.js';
 
@@ -12,6 +12,12 @@ const rankOf = room => ['', VARIATIONS_ROOM].indexOf(room);
 /** The customer buys these, so only the quantity matters. */
 export const isUnpriced = ({customerSupplies, unitPrice}) =>
   customerSupplies && unitPrice === 0;
+
+/** Such as "14 boxes × £33.00". */
+export const lineSumOf = (line, currency) =>
+  isUnpriced(line)
+    ? `${formatCount(line.qty, line.unit)} to buy`
+    : `${formatCount(line.qty, line.unit)} × ${formatMoney(line.unitPrice, currency)}`;
 
 /** Rooms in the order of their first line, then the lines of no room, then agreed changes. */
 export const linesByRoom = lines => {

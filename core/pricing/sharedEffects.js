@@ -66,7 +66,7 @@ const orphansBetween = (before, after) => {
   const measured = new Set(before.filter(x => !x.isAdrift).map(x => x.line.id));
   return after
     .filter(({line, isAdrift}) => isAdrift && measured.has(line.id))
-    .flatMap(({parts}) => parts.map(part => asRemoved(part.settings)));
+    .flatMap(({parts}) => parts.map(asRemoved));
 };
 
 /** `changes` to a zone, with what they call for on the lines that it shares. */

@@ -166,10 +166,14 @@ const assertTypedStands = (job, merged, one, other, figuresSeen) => {
   for (const {shares, qty} of one.last.typed) {
     const isContested =
       other.diary.retyped.includes(job.product(productOf(shares[0])).id) ||
-      shares.some(share => other.diary.rooms.includes(roomOf(share)));
+      shares.some(share => other.diary.cutRooms.includes(roomOf(share)));
+    const isOffered = merged.warnings.includes('Send before checking?');
     const isNew = shares.some(share => one.diary.edited.includes(share));
     assert.ok(
-      isContested || !isNew || merged.typed.some(each => each.qty === qty),
+      isContested ||
+        isOffered ||
+        !isNew ||
+        merged.typed.some(each => each.qty === qty),
       `${qty} typed for ${shares}`,
     );
   }

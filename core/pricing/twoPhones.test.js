@@ -7,6 +7,7 @@ import {draftFieldsOf, extrasOfferedIn} from '../quotes/index.js';
 import {
   documentOf,
   freezeDraft,
+  keepingEdits,
   sendWarnings,
   takingEdits,
 } from '../sending/index.js';
@@ -95,9 +96,90 @@ const inBothOrders = (phonesOn, check) => {
     price([0])();
     const phones = phonesOn(job, rooms[0]);
     offline(job, ...(isReversed ? phones.reverse() : phones));
-    check(job);
+    check(job, rooms[0]);
   }
 };
+
+const clashesShown = job =>
+  clashesInJob(job.jobRecords()).map(clash =>
+    describeClash(job.ledger.recordIndex, clash),
+  );
+
+const noticesIn = job => clashesShown(job).map(({label}) => label);
+
+const takeOther = ({ledger, jobRecords}) =>
+  ledger.commit(
+    takingEdits(
+      ledger.recordIndex,
+      clashesInJob(jobRecords())[0],
+      ledger.newId,
+    ),
+  );
+
+test('what is typed on a line whose product the other phone changes is offered, and Send asks', () => {
+  const typings = [
+    [{qty: 16}, 'Floor tile, 16 boxes × £24.50'],
+    [{unitPrice: 33}, 'Floor tile, 14 boxes × £33.00'],
+    [{description: 'Grey'}, 'Grey, 14 boxes × £24.50'],
+  ];
+  for (const [typed, words] of typings) {
+    for (const tile of ['Wall tile', null]) {
+      inBothOrders(
+        (job, kitchen) => [
+          () => job.edit('Floor tile', typed),
+          () =>
+            job.price(kitchen, {
+              ...CHOICES,
+              tile,
+              ...(!tile && {tiling: null}),
+            }),
+        ],
+        job => {
+          assert.deepEqual(noticesIn(job), ['Tile of Kitchen']);
+          assert.ok(
+            clashesShown(job)[0].other.endsWith(`Edited line: ${words}`),
+          );
+          assert.deepEqual(job.warnings(), ['Send before checking?']);
+          takeOther(job);
+          const {line} = job.entry(typed.description ?? 'Floor tile');
+          assert.deepEqual({...line, ...typed}, line);
+          assert.deepEqual(
+            [job.entry('Wall tile'), job.warnings()],
+            [undefined, []],
+          );
+        },
+      );
+    }
+  }
+});
+
+test('a price that the other phone hides with Customer supplies is offered, until it is turned down', () =>
+  inBothOrders(
+    (job, kitchen) => [
+      () => job.edit('Floor tile', {unitPrice: 33}),
+      () => job.price(kitchen, {...CHOICES, customerSupplies: true}),
+    ],
+    (job, kitchen) => {
+      assert.match(clashesShown(job)[0].other, /^No\n.*14 boxes × £33.00$/);
+      job.ledger.commit(keepingEdits(clashesInJob(job.jobRecords())[0]));
+      job.price(kitchen, {...CHOICES, customerSupplies: true, spareBoxes: 1});
+      assert.deepEqual(noticesIn(job), []);
+    },
+  ));
+
+test('a phone that types on a line, then drops its product or removes it, has no clash with itself', () =>
+  inBothOrders(
+    (job, kitchen) => [
+      () => {
+        job.edit('Grey grout', {qty: 2});
+        job.price(kitchen, {...CHOICES, grout: null});
+        job.edit('Adhesive', {qty: 5});
+        job.remove(job.entry('Adhesive').line.id);
+      },
+      () => job.edit('Floor tile', {qty: 16}),
+    ],
+    job => assert.deepEqual([noticesIn(job), job.lines().length], [[], 3]),
+  ));
 
 test('different choices for one room both stand', () =>
   inBothOrders(
@@ -126,8 +208,32 @@ test('a removed line stays if the other phone edited it, and not if it only move
     job => {
       assert.equal(job.entry('Floor tile').line.unitPrice, 40);
       assert.equal(job.entry('Grey grout'), undefined);
+      assert.deepEqual(noticesIn(job), ['Floor tile']);
     },
   ));
+
+test('a line stays though its remover had edited it too, with one notice for all its rooms', () => {
+  for (const isReversed of [false, true]) {
+    const {job, price} = threeRooms();
+    price([0, 1, 2])();
+    const remove = () => job.remove(job.entry('Adhesive').line.id);
+    const phones = [
+      () => {
+        job.edit('Adhesive', {category: 'other'});
+        remove();
+      },
+      () => job.edit('Adhesive', {unitPrice: 25}),
+    ];
+    offline(job, ...(isReversed ? phones.reverse() : phones));
+    const {line, parts} = job.entry('Adhesive');
+    assert.deepEqual(
+      [line.unitPrice, parts.length, noticesIn(job)],
+      [25, 3, ['Adhesive']],
+    );
+    remove();
+    assert.deepEqual([job.entry('Adhesive'), noticesIn(job)], [undefined, []]);
+  }
+});
 
 test('a room that one phone takes off stays if the other prices it or types on it', () => {
   const works = [
@@ -137,7 +243,11 @@ test('a room that one phone takes off stays if the other prices it or types on i
   works.forEach(work =>
     inBothOrders(
       (job, kitchen) => [() => job.takeOff(kitchen), () => work(job, kitchen)],
-      job => assert.equal(job.entry('Floor tile').line.qty, 16),
+      job =>
+        assert.deepEqual(
+          [job.entry('Floor tile').line.qty, noticesIn(job)],
+          [16, ['Kitchen']],
+        ),
     ),
   );
 });

@@ -38,7 +38,7 @@ export const quoteToPriceIn = (
 };
 
 /** The edits that save `changes` to that quote, and open it if need be. */
-export const quoteEdits = (quote, changes) => [
+export const quoteEdits = (quote, changes, base) => [
   ...quote.opening,
-  ...draftEdits('quote', quote.id, changes),
+  ...draftEdits('quote', quote.id, changes, quote.opening.length === 0 && base),
 ];

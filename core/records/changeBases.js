@@ -26,15 +26,16 @@ export const alteredFields = (type, record, fields) => {
   );
 };
 
+// A part, such as 'hall.main:tile', can clash with its zone's choices, 'hall.main'.
+const itemIdOf = path => path.split('/')[1]?.split(':')[0];
+
 // Naming every pending change to a long draft would make the queue grow with its square.
 const narrowed = (base, {type, fields}, record) => {
   const {version, after} = readBase(base);
   const paths = new Set(pathsIn(RECORD_TYPES[type], fields));
-  const items = new Set([...paths].filter(isItemPath));
+  const items = new Set([...paths].filter(isItemPath).map(itemIdOf));
   const isTouched = path =>
-    path.startsWith('*') ||
-    paths.has(path) ||
-    items.has(path.split('/', 2).join('/'));
+    path.startsWith('*') || paths.has(path) || items.has(itemIdOf(path));
   const named = new Set(after);
   const ids = changeIdsOf(stampsIn(record, isTouched)).filter(id =>
     named.has(id),

@@ -80,12 +80,13 @@ export const choiceFields = {
   preparation: withDefault(z.array(work).max(MAX_PREPARATION), []),
 };
 
-// A zone or a part is off the quote while these two are equal, and keeps its choices. Each
-// edit raises the count, so one that the remover had not seen puts it back, in either order.
-const removable = {
-  editCount: withDefault(z.int(), 0),
-  removedAt: optional(z.int()),
-};
+// A zone or a part that is off the quote keeps its choices. Each edit writes `false` again, so
+// that a removal which had not seen the edit is found (choiceClashes.js).
+const removable = {isRemoved: flagField};
+
+const isChoice = ([name, value]) =>
+  Object.hasOwn(choiceFields, name) &&
+  choiceFields[name].safeParse(value).success;
 
 /**
  * One zone's choices on a quote.
@@ -93,7 +94,7 @@ const removable = {
  * @typedef {object} ZoneChoices
  * @example {id: 'hall.main', areaId: 'hall', zoneId: 'main', tile: ChosenProduct,
  *   tiling: {pattern: 'diagonal', jointMm: 3, setOut: null}, wastePercent: 15,
- *   labour: ChosenProduct, preparation: [], spareBoxes: 1, editCount: 1, removedAt: null,
+ *   labour: ChosenProduct, preparation: [], spareBoxes: 1, isRemoved: false,
  *   lastSeen: {areaM2: 12, trimM: 0, room: 'Hall', placeInRoom: '', isGone: false}}
  */
 export const zoneChoicesSchema = z.looseObject({
@@ -123,11 +124,21 @@ export const zoneChoicesSchema = z.looseObject({
  * line, so that it never spreads to a room that another phone adds to that line.
  *
  * @typedef {object} PartSettings
- * @example {id: 'hall.main:tile', optional: true, replaces: [], editCount: 0, removedAt: null}
+ * @example {id: 'hall.main:tile', optional: true, replaces: [], isRemoved: false,
+ *   typedFor: {tile: ChosenProduct, customerSupplies: false}}
  */
 export const partSchema = z.looseObject({
   id: idField,
   optional: flagField,
   replaces: replacesField,
+  // The choices behind its line when a quantity, price or wording was last typed on that.
+  typedFor: optional(
+    z
+      .record(z.string(), z.unknown())
+      .refine(
+        given => Object.entries(given).every(isChoice),
+        "Give some of a zone's choices.",
+      ),
+  ),
   ...removable,
 });

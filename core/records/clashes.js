@@ -25,7 +25,7 @@ import {
  * The change that is being applied.
  */
 
-const clashOf = (path, written, displaced, more) => ({
+export const clashOf = (path, written, displaced, more) => ({
   id: `${path} ${written.changeId ?? ''}`,
   path,
   written,
@@ -99,7 +99,9 @@ const writePath = (rules, before, next, path, write) => {
     record => !isItemPath(itemPath) || valueAtPath(rules, record, itemPath),
   );
   if (!isItemPath(path)) {
-    if (was && is) {
+    if (was && is && rules.marks.includes(path.split('/')[2])) {
+      restamp(next, path, stampAt(before, path), write);
+    } else if (was && is) {
       writeField(rules, before, next, path, write);
     }
   } else if (!was && is) {
@@ -142,5 +144,6 @@ export const asEdited = (rules, {before, record, fields, dismiss}, write) => {
   if (Object.keys(fields).length + dismiss.length === 0) {
     restamp(next, USED, next.versions[USED], write);
   }
-  return withClashes(next, next.clashes);
+  const resolved = rules.moreClashes?.(before, next, paths, write) ?? next;
+  return withClashes(resolved, resolved.clashes);
 };

@@ -14,8 +14,6 @@ const UNVERSIONED = new Set([
   'movedTo',
   'lastSeen',
   'seenQty',
-  'editCount',
-  'removedAt',
 ]);
 
 export const isVersioned = name => !UNVERSIONED.has(name);

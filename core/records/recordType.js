@@ -46,6 +46,8 @@ const mapValues = (object, map) =>
  * isServerSigned (fields) => whether the server saw it happen, and so alone may write it
  * staysRemoved  an edit does not bring it back
  * texts       fields that show both phones' lines after a clash
+ * marks       fields of a list's items that take a new version at each write, and never clash
+ * moreClashes (before, record, paths, write) => the record, with any clashes between different fields
  * together    {path: fields} that make one value, and so share a version
  * normalise   (record, before) => the record to store
  * problem     (record, recordIndex) => why the whole record is refused, or null
@@ -54,6 +56,7 @@ export const recordType = ({fields, lists = {}, ignored = [], ...rest}) => ({
   writers: 'team',
   refs: {},
   texts: [],
+  marks: [],
   together: {},
   ...rest,
   ...shapeOf({...mapValues(lists, () => patchesField), ...fields}),

@@ -89,7 +89,7 @@ export const bathroomChoices = areaId =>
     ...zone,
     areaId,
     id: zone.zoneId,
-    removedAt: 0,
+    isRemoved: true,
   }));
 
 /** `count` numbered lines, fifteen to a room. */

@@ -68,7 +68,6 @@ const choicesOfTakeOff = (takeOff, basis) => {
         ? {typedAgainst: edgesOf(zone), ...trim}
         : trim,
     lastSeen: zone && lastSeenOf(zone),
-    removedAt: null,
   });
 };
 
@@ -110,7 +109,7 @@ const plainListsOf = (lines, takeOffs, basis) => {
           optional: part.line.optional,
           replaces: partsBehind(part.line.replaces),
         }
-      : (part.isNeeded || part.line) && {removedAt: 0};
+      : (part.isNeeded || part.line) && {isRemoved: true};
   const placed = choices => (chosen, slot) => {
     const line = lineOf.get(partIdOf(choices, slot));
     return line && {lineId: line.id, position: line.position};
@@ -125,7 +124,7 @@ const plainListsOf = (lines, takeOffs, basis) => {
       })),
     choices: zones.map(({choices, parts}) => ({
       ...withPlaces(choices, placed(choices)),
-      removedAt: parts.some(isOn) ? null : 0,
+      isRemoved: !parts.some(isOn),
     })),
     parts: pricedParts
       .filter(settingsOf)

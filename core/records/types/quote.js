@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import {withChoiceClashes} from '../choiceClashes.js';
 import {partSchema, zoneChoicesSchema} from '../choiceFields.js';
 import {draftType} from '../draftType.js';
 import {
@@ -16,6 +17,8 @@ export const quote = draftType('quote', {
   texts: ['scope', 'exclusions'],
   ignored: ['validUntil'],
   lists: {choices: zoneChoicesSchema, parts: partSchema},
+  marks: ['isRemoved', 'typedFor'],
+  moreClashes: withChoiceClashes,
   fields: {
     scope: longTextField,
     exclusions: longTextField,

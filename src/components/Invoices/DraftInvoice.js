@@ -17,6 +17,7 @@ import {
   isCreditNote,
 } from '~core/billing';
 import {formatMoney} from '~core/money';
+import {alteredFields, baseOf} from '~core/records';
 import {useEdits} from '~hooks/records/useEdits';
 import {DraftNotices, MissingDetails} from './DraftNotices';
 import {ContractorTerms, InvoiceTerms} from './InvoiceTerms';
@@ -24,8 +25,18 @@ import {InvoiceTotals} from './InvoiceTotals';
 import {PortionSheet} from './PortionSheet';
 
 const Portion = ({jobRecords, invoice, document}) => {
-  const {change} = useEdits();
-  const [isOpen, setOpen] = useState(false);
+  const {commit} = useEdits();
+  // The invoice as it was when its sheet opened.
+  const [opened, setOpened] = useState(null);
+  const save = fields =>
+    commit([
+      {
+        type: 'invoice',
+        recordId: invoice.id,
+        fields: alteredFields('invoice', opened, fields),
+        base: baseOf(opened),
+      },
+    ]);
   const [{description, lineTotal}] = document.lines;
   const credited = billsIn(jobRecords.invoices).billOf(
     invoice.invoiceId,
@@ -33,7 +44,7 @@ const Portion = ({jobRecords, invoice, document}) => {
   // A cancellation, or a credit for agreed changes, has no amount to choose.
   const isTyped =
     !isCancellation(invoice) && invoice.portion.basis !== 'changes';
-  const onPress = isTyped ? () => setOpen(true) : undefined;
+  const onPress = isTyped ? () => setOpened(invoice) : undefined;
   return (
     <Section
       title={credited ? `Against ${credited.number}` : 'To bill'}
@@ -52,13 +63,13 @@ const Portion = ({jobRecords, invoice, document}) => {
         />
       </Card>
       <InvoiceTotals {...{jobRecords, document}} />
-      {isOpen && (
+      {opened && (
         <PortionSheet
           jobRecords={jobRecords}
           start={invoice}
           label="Save"
-          onSave={fields => change('invoice', invoice.id, fields)}
-          onClose={() => setOpen(false)}
+          onSave={save}
+          onClose={() => setOpened(null)}
         />
       )}
     </Section>

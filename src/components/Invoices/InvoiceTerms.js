@@ -4,17 +4,17 @@ import {invoiceFields} from '~config/invoiceFields';
 import {dueDateProblem, isCreditNote, needsSterling} from '~core/billing';
 import {currencySignOf, showsVat} from '~core/money';
 import {acceptanceOf} from '~core/quotes';
-import {useEdits} from '~hooks/records/useEdits';
+import {useLiveFields} from '~hooks/forms/useLiveFields';
 import {useBusiness} from '~hooks/records/useRecordIndex';
 import {countOf} from '~utils/countOf';
 import {ReleaseDays} from './RetentionSection';
 
 const useLiveField = ({invoice, document, onProblem}) => {
-  const {change} = useEdits();
+  const saving = useLiveFields('invoice', invoice);
   return (name, value = document[name]) => ({
     field: invoiceFields[name],
     value,
-    onValue: typed => change('invoice', invoice.id, {[name]: typed}),
+    ...saving(name),
     onProblem: problem => onProblem(invoiceFields[name].label, problem),
   });
 };

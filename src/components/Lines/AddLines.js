@@ -8,7 +8,7 @@ import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {ActionButton, Row, useIsLargeText} from '~components/Common';
 import {AreaLineSheet} from './AreaLineSheet';
-import {LineSheet} from './LineSheet';
+import {LineForm} from './LineSheet';
 import {SavedLineSheet} from './SavedLineSheet';
 
 export const AddLines = ({id, jobId, ...shared}) => {
@@ -21,7 +21,7 @@ export const AddLines = ({id, jobId, ...shared}) => {
     {label: 'Area × rate', icon: Ruler, Adder: AreaLineSheet},
     {label: 'Saved item', icon: Package, Adder: SavedLineSheet},
     {label: 'Calculator', icon: Calculator},
-    {label: 'Free text', icon: PencilLine, Adder: LineSheet},
+    {label: 'Free text', icon: PencilLine, Adder: LineForm},
   ];
 
   return (

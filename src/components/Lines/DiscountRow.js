@@ -11,6 +11,7 @@ import {
 } from '~components/Common';
 import {discountFields} from '~config/lineFields';
 import {formatMoney, formatQuantity} from '~core/money';
+import {baseOf} from '~core/records';
 import {discountForTotal, documentOf} from '~core/sending';
 import {useRecordIndex} from '~hooks/records/useRecordIndex';
 import {useToday} from '~hooks/records/useToday';
@@ -24,11 +25,12 @@ const DiscountSheet = ({
   onClose,
 }) => {
   const {discount} = draft;
+  const [base] = useState(() => baseOf(draft));
   const document = documentOf(useRecordIndex(), type, draft, useToday());
   const form = useFields(discountFields({currency, linesTotal, document}), {
     values: discount && {kind: discount.kind, [discount.kind]: discount.value},
   });
-  const keep = async next => (await onChange(next)) && onClose();
+  const keep = async next => (await onChange(next, base)) && onClose();
   return (
     <Sheet
       title="Discount"

@@ -5,12 +5,12 @@ import Grid from 'lucide-react-native/icons/grid-2x2';
 import Trash from 'lucide-react-native/icons/trash-2';
 import {ActionButton, ButtonRow, Stack} from '~components/Common';
 
-export const LineActions = ({entry, editor, saveThen, onClose}) => {
+export const LineActions = ({entry, editor, base, saveThen, onClose}) => {
   const {line} = entry;
   const navigation = useNavigation();
   const remove = () => {
     onClose();
-    editor.remove(line);
+    editor.remove(line, base);
   };
   return (
     <Stack gap="sm">

@@ -9,7 +9,7 @@ import {
   useIsLargeText,
 } from '~components/Common';
 import {formatCount, formatMoney, lineTotalOf} from '~core/money';
-import {hasOwnPrice, isOutdated} from '~core/pricing';
+import {hasOwnPrice, isOutdated, isUnpriced, lineSumOf} from '~core/pricing';
 import {space} from '~theme';
 import {MoveButtons} from './MoveButtons';
 
@@ -55,12 +55,10 @@ const marksOf = ({
 const Line = ({onOpen, onMove, isFirst, isLast, note, ...rest}) => {
   const {line, currency} = rest;
   const name = line.description || 'No description';
-  const count = formatCount(line.qty, line.unit);
-  const isUnpriced = line.customerSupplies && line.unitPrice === 0;
-  const sum = isUnpriced
-    ? `${count} to buy`
-    : `${count} × ${formatMoney(line.unitPrice, currency)}`;
-  const total = isUnpriced ? '' : formatMoney(lineTotalOf(line), currency);
+  const sum = lineSumOf(line, currency);
+  const total = isUnpriced(line)
+    ? ''
+    : formatMoney(lineTotalOf(line), currency);
   const isLarge = useIsLargeText();
   const marks = marksOf(rest);
   const label = [name, sum, note, total, ...marks.map(([, text]) => text)]

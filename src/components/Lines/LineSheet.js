@@ -1,4 +1,5 @@
-// Edits one line, or with no `entry` types a new one.
+// Edits one line, or types a new one.
+import {useState} from 'react';
 import {
   ActionButton,
   Field,
@@ -13,6 +14,7 @@ import {FieldPairs} from '~components/Materials/FieldPairs';
 import {checkLine, lineFields} from '~config/lineFields';
 import {formatMoney, formatUnit} from '~core/money';
 import {isTopUp} from '~core/pricing';
+import {baseOf} from '~core/records';
 import {useAccount} from '~hooks/account/useAccount';
 import {LineActions} from './LineActions';
 import {PriceOffer, QuantityOffer} from './LineOffers';
@@ -50,7 +52,8 @@ const TypedTotal = ({form, unit, currency}) => (
   />
 );
 
-const LineForm = ({type, entry, editor, currency, onClose}) => {
+/** With no `entry` it adds a line. */
+export const LineForm = ({type, entry, editor, base, currency, onClose}) => {
   const {isOwner} = useAccount();
   const line = entry?.line;
   const hasUnit = !line?.source;
@@ -78,7 +81,7 @@ const LineForm = ({type, entry, editor, currency, onClose}) => {
             ...(!('qty' in changed) && {measuredQty: null}),
           }
         : entry;
-      if (await editor.save(seen, fields)) {
+      if (await editor.save(seen, fields, base)) {
         onClose();
         next?.(changed);
       }
@@ -127,14 +130,22 @@ const LineForm = ({type, entry, editor, currency, onClose}) => {
         lines={editor.lines.filter(other => other !== line && !other.optional)}
       />
       <Field form={form} name="keep" />
-      {entry && <LineActions {...{entry, editor, saveThen, onClose}} />}
+      {entry && <LineActions {...{entry, editor, base, saveThen, onClose}} />}
     </Sheet>
   );
 };
 
-export const LineSheet = props =>
-  props.entry && isTopUp(props.entry.line) ? (
-    <TopUpSheet {...props} />
+// The sheet works on the draft as it was when it opened. So it stays up if another phone
+// removes the line, and saving neither replaces nor removes anything that arrived since.
+export const LineSheet = ({lineId, draft, editor, ...props}) => {
+  const [opened] = useState(() => ({
+    editor,
+    entry: editor.entries.find(({line}) => line.id === lineId),
+    base: baseOf(draft),
+  }));
+  return opened.entry && isTopUp(opened.entry.line) ? (
+    <TopUpSheet {...opened} {...props} />
   ) : (
-    <LineForm {...props} />
+    <LineForm {...opened} {...props} />
   );
+};

@@ -29,7 +29,6 @@ const DraftLines = ({type, draft, currency, children}) => {
     () => marginOf(lines, discount, billed ? variationsOn(billed) : []),
     [lines, discount, billed],
   );
-  const open = openId && entries.find(entry => entry.line.id === openId);
 
   return (
     <Stack gap="lg">
@@ -81,11 +80,11 @@ const DraftLines = ({type, draft, currency, children}) => {
       )}
       {children}
       {lines.length > 0 && <MarginCard {...{margin, currency}} />}
-      {open && (
+      {openId && (
         <LineSheet
-          entry={open}
+          lineId={openId}
           onClose={() => setOpenId(null)}
-          {...{type, editor, currency}}
+          {...{type, draft, editor, currency}}
         />
       )}
     </Stack>

@@ -15,7 +15,7 @@ import {isBilled} from '~core/billing';
 import {formatMoney, plainTotalRows} from '~core/money';
 import {isShared} from '~core/pricing';
 import {depositAskedOn} from '~core/quotes';
-import {useEdits} from '~hooks/records/useEdits';
+import {useLiveFields} from '~hooks/forms/useLiveFields';
 import {AcceptedVersionNotice} from './AnswerNotices';
 import {QuotePlans} from './QuotePlans';
 import {RevisionChanges} from './RevisionChanges';
@@ -27,13 +27,13 @@ const detailHint = ({detail, lines}) =>
     : detail !== 'lines' && 'The invoice will do the same.';
 
 export const DraftQuote = ({jobRecords, quote, document, onProblem}) => {
-  const {change} = useEdits();
+  const saving = useLiveFields('quote', quote);
   const {currency} = document;
   const deposit = depositAskedOn(document).total;
   const live = name => ({
     field: quoteFields[name],
     value: quote[name],
-    onValue: value => change('quote', quote.id, {[name]: value}),
+    ...saving(name),
     onProblem: problem => onProblem(quoteFields[name].label, problem),
   });
   return (

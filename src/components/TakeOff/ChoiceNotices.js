@@ -1,7 +1,7 @@
 // What Price this area says about choices that the tiler has not made on this screen.
 import History from 'lucide-react-native/icons/history';
 import {Notice} from '~components/Common';
-import {formatCount, formatMoney} from '~core/money';
+import {lineSumOf} from '~core/pricing';
 
 export const SameAsLastTime = ({isCarried, gone, onClear}) => {
   const text =
@@ -23,11 +23,11 @@ export const SameAsLastTime = ({isCarried, gone, onClear}) => {
 
 /** `lines` have something typed on them, and these choices take them off the quote. */
 export const TypedLinesGoing = ({lines, currency}) =>
-  lines.map(({id, description, qty, unit, unitPrice}) => (
+  lines.map(line => (
     <Notice
-      key={id}
+      key={line.id}
       tone="warning"
-      title={`${description} comes off the quote`}
-      text={`You edited it: ${formatCount(qty, unit)} at ${formatMoney(unitPrice, currency)}. That comes back if you choose it again.`}
+      title={`${line.description} comes off the quote`}
+      text={`You edited it: ${lineSumOf(line, currency)}. That comes back if you choose it again.`}
     />
   ));

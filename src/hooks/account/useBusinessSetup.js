@@ -19,7 +19,7 @@ export const useBusinessSetup = isFirstRun => {
   const deviceZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
   const form = useFields(businessFields, {values: business});
   useLeaveGuard(form);
-  const asTyped = useSavedTyping(form, undefined, business);
+  const {asTyped} = useSavedTyping(form, undefined, business);
 
   // What follows from another field is filled in, and kept up, until the tiler types their own.
   const suggested = useRef({});

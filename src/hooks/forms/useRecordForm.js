@@ -26,7 +26,7 @@ export const useRecordForm = (type, record, described) => {
   const [fields] = useState(() => withJoinedHints(described, record));
   const form = useFields(fields, {values: record});
   useLeaveGuard(form);
-  const asTyped = useSavedTyping(form, record?.id, record);
+  const {asTyped} = useSavedTyping(form, record?.id, record);
 
   const saveEdits = async ([edit, ...others], savedMessage) => {
     if (!(await commit([...asTyped(edit), ...others]))) {

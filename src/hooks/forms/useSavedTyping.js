@@ -2,15 +2,16 @@
 // with a Save button is stored on the device, and restored when that form next opens.
 import {useNavigation, useRoute} from '@react-navigation/native';
 import groupBy from 'lodash/groupBy';
+import minBy from 'lodash/minBy';
 import {useEffect, useEffectEvent, useState} from 'react';
-import {baseOf, readBase} from '~core/records';
+import {baseOf, orderOfVersion, readBase} from '~core/records';
 import {useDeviceState} from '~hooks/device/useDeviceState';
 import {notify} from '~utils/notify';
 
 /**
- * `subject` distinguishes the records that one screen edits. Returns `asTyped(edit)`, which
+ * `subject` distinguishes the records that one screen edits. `asTyped(edit)`
  * splits an edit of `record` by base, so that each field is saved against the versions that
- * were on screen when it was typed.
+ * were on screen when it was typed. `oldestBase` is for a form that saves as one edit.
  */
 export const useSavedTyping = (form, subject = 'new', record = null) => {
   const navigation = useNavigation();
@@ -24,6 +25,13 @@ export const useSavedTyping = (form, subject = 'new', record = null) => {
       return restored ? readBase(restored[2]) : opened;
     };
   });
+
+  const [oldestBase] = useState(() =>
+    minBy(
+      [...(earlier ?? []).map(([name]) => baseFor(name)), baseFor()],
+      base => orderOfVersion(base?.version),
+    ),
+  );
 
   const start = useEffectEvent(() => {
     if (earlier) {
@@ -51,7 +59,7 @@ export const useSavedTyping = (form, subject = 'new', record = null) => {
   });
   useEffect(() => start(), []);
 
-  return edit =>
+  const asTyped = edit =>
     record
       ? Object.values(
           groupBy(Object.entries(edit.fields), ([name]) =>
@@ -63,4 +71,5 @@ export const useSavedTyping = (form, subject = 'new', record = null) => {
           base: baseFor(entries[0][0]),
         }))
       : [edit];
+  return {asTyped, oldestBase};
 };

@@ -47,7 +47,7 @@ export const useJobForm = (job, givenCustomerId) => {
   const values = job ?? startingValues(recordIndex, givenCustomerId);
   const form = useFields(jobFields, {values});
   useLeaveGuard(form);
-  const asTyped = useSavedTyping(form, job?.id ?? givenCustomerId, job);
+  const {asTyped} = useSavedTyping(form, job?.id ?? givenCustomerId, job);
   useTypeFollowingTitle(form);
 
   // Fill the site address from the chosen customer, unless a different address was typed.

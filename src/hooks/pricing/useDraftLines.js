@@ -29,7 +29,7 @@ export const useDraftLines = (type, draft) => {
   const {id, jobId, lines: handLines, choices, parts, overrides} = draft;
   const {areas} = useJobRecords(jobId);
   const products = useProductsById();
-  const {change, commit} = useEdits();
+  const {commit} = useEdits();
   const derived = entriesOf({areas, products}, draft);
   const lines = useStableLines(derived);
 
@@ -43,13 +43,14 @@ export const useDraftLines = (type, draft) => {
       listed: listedPriceOf(entry.line, products.get(entry.line.sourceId)),
     }));
     const adrift = entries.filter(entry => entry.isAdrift);
-    const apply = changes => commit(draftEdits(type, id, changes));
-    const undoable = async (said, {changes, undo}) => {
-      if (await apply(changes)) {
+    const apply = (changes, base) =>
+      commit(draftEdits(type, id, changes, base));
+    const undoable = async (said, {changes, undo}, base) => {
+      if (await apply(changes, base)) {
         notify(said, {action: {label: 'Undo', onPress: () => apply(undo)}});
       }
     };
-    const remove = (said, going) =>
+    const remove = (said, going, base) =>
       undoable(
         said,
         removedLines(
@@ -57,9 +58,10 @@ export const useDraftLines = (type, draft) => {
           lists,
           going.map(line => line.id),
         ),
+        base,
       );
 
-    const save = (entry, {keep, ...values}) => {
+    const save = (entry, {keep, ...values}, base) => {
       const listing = keep && listingOf({...entry?.line, ...values}, newId());
       const fields = {...values, ...listing?.lineFields};
       const changes = entry
@@ -67,7 +69,7 @@ export const useDraftLines = (type, draft) => {
         : addedLine(entries, {id: newId(), ...fields});
       return commit([
         ...(listing ? [listing.edit] : []),
-        ...draftEdits(type, id, changes),
+        ...draftEdits(type, id, changes, base),
       ]);
     };
 
@@ -90,7 +92,7 @@ export const useDraftLines = (type, draft) => {
       move: (line, step) => apply(movedLine(lines, line, step)),
       moveRoom: (room, step) => apply(movedRoom(lines, room, step)),
       duplicate: line => apply(duplicatedLine(entries, line, newId())),
-      remove: line => remove('Line removed', [line]),
+      remove: (line, base) => remove('Line removed', [line], base),
       removeAdrift: () =>
         remove(
           `${countOf(adrift.length, 'line')} removed`,
@@ -100,7 +102,7 @@ export const useDraftLines = (type, draft) => {
       waive: topUp =>
         undoable('Minimum charge waived', waivedMinimum(entries, topUp)),
       acceptRemeasure: () => apply(remeasureSeen(basis, lists)),
-      setDiscount: discount => change(type, id, {discount}),
+      setDiscount: (discount, base) => apply({discount}, base),
     };
   }, [
     type,
@@ -114,7 +116,6 @@ export const useDraftLines = (type, draft) => {
     lines,
     areas,
     products,
-    change,
     commit,
   ]);
 };

@@ -1,6 +1,7 @@
 // One zone's choices as they are made, priced live against the job's draft quote.
 import {useNavigation} from '@react-navigation/native';
 import isEqual from 'fast-deep-equal';
+import pickBy from 'lodash/pickBy';
 import {useRef, useState} from 'react';
 import {
   useFields,
@@ -65,7 +66,11 @@ export const useTakeOff = ({zone, jobId, quoteId}) => {
   const saved = choicesAt(jobRecords, quote, place);
   const [start] = useState(() =>
     saved
-      ? {choices: choicesAsListed(saved, basis.products), gone: []}
+      ? {
+          choices: choicesAsListed(saved, basis.products),
+          gone: [],
+          isSaved: true,
+        }
       : choicesAfter(recordIndex, lastChoices, {jobId, isFirstFeature}),
   );
   const [isCarried, setCarried] = useState(
@@ -77,22 +82,17 @@ export const useTakeOff = ({zone, jobId, quoteId}) => {
     values: valuesOfChoices(start.choices),
   });
   useLeaveGuard(form);
-  useSavedTyping(form, zone.key);
+  const {oldestBase: base} = useSavedTyping(form, zone.key, quote);
   const {values, typed, isValid} = useFieldValues(form);
 
   // What was not touched here stays as it is on the quote, which another phone may have changed.
   const fieldsOf = read => {
-    const opened = choicesOfValues(
-      valuesOfChoices(start.choices),
-      start.choices,
-    );
-    const chosen = Object.entries(choicesOfValues(read, start.choices));
-    const touched = chosen.filter(
-      ([name, value]) => !saved || !isEqual(value, opened[name]),
-    );
+    const onQuote = start.isSaved ? start.choices : NO_CHOICES;
+    const opened = choicesOfValues(valuesOfChoices(onQuote), onQuote);
+    const chosen = choicesOfValues(read, start.choices);
     return {
-      ...(saved && choicesAsListed(saved, basis.products)),
-      ...Object.fromEntries(touched),
+      ...(saved ? choicesAsListed(saved, basis.products) : chosen),
+      ...pickBy(chosen, (value, name) => !isEqual(value, opened[name])),
       ...place,
     };
   };
@@ -129,7 +129,7 @@ export const useTakeOff = ({zone, jobId, quoteId}) => {
 
     drop: async () => {
       const {changes, undo} = zoneTakenOff(basis, quote, place);
-      if (await commit(quoteEdits(quote, changes))) {
+      if (await commit(quoteEdits(quote, changes, base))) {
         notify(`${zone.label} is off the quote.`, {
           action: {
             label: 'Undo',
@@ -156,7 +156,7 @@ export const useTakeOff = ({zone, jobId, quoteId}) => {
       const chosen = price(fields);
       if (chosen.problem) {
         notify(chosen.problem, {tone: 'warning'});
-      } else if (await commit(quoteEdits(quote, chosen.changes))) {
+      } else if (await commit(quoteEdits(quote, chosen.changes, base))) {
         remember({...reusableChoicesOf(fields), jobId});
         openQuote();
       }

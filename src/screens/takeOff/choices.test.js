@@ -105,7 +105,7 @@ test('another tile says what was typed on the one that it replaces', async () =>
   await fill('Unit price', 33);
   await tap('Change the choices for Hall');
   await choose('Tile', 'Quarry');
-  await see('You edited it: 14 boxes at £33.00.');
+  await see('You edited it: 14 boxes × £33.00.');
   await choose('Tile', 'Slate');
   await seeSum(/^Slate, 14 boxes × £33.00/);
 });

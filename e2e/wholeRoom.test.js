@@ -1,7 +1,20 @@
 import assert from 'node:assert/strict';
 
+import {
+  halfTiledBathroom,
+  stairs,
+  threeRooms,
+} from '../core/geometry/testing/rooms.js';
 import {looksRight} from './steps/looks.js';
+import {
+  chooseFrom,
+  chooseTakeOff,
+  priceArea,
+  seeLine,
+} from './steps/pricing.js';
+import {quotePath} from './steps/quotes.js';
 import {fingersOn, keyIn, saveArea} from './steps/sketch.js';
+import {addWorkedPrices} from './steps/workedJobs.js';
 import {journey} from './support/index.js';
 
 const MOST_TAPS = 45;
@@ -192,3 +205,37 @@ journey(
     await phone.see('31.62 m²');
   },
 );
+
+journey('what is measured reaches the quote', async ({signUp, open}) => {
+  const account = await signUp();
+  await addWorkedPrices(account, 'bathroom');
+  await account.add('labourRate', {name: 'Step', basis: 'fixed', price: 70});
+  const customerId = await account.add('customer', {name: 'Ann Example'});
+  const jobId = await account.add('job', {customerId, title: 'Refit'});
+  await account.add('area', {jobId, ...halfTiledBathroom().named('Bathroom')});
+  await account.add('area', {jobId, ...threeRooms().named('Downstairs')});
+  await account.add('area', {jobId, ...stairs().named('Stairs')});
+  const quoteId = await account.add('quote', {jobId});
+  const phone = await open({account, path: quotePath(quoteId)});
+
+  await phone.tap(/^Price Stairs/);
+  await priceArea(phone, {choose: {Labour: 'Step', Tile: 'Floor tile'}});
+  await seeLine(phone, 'Step, 13 × £70.00, £910.00');
+  await phone.tap(/^Price Downstairs/);
+  await chooseTakeOff(phone, {choose: {Labour: 'Floor tiling'}});
+  await phone.see('Skirting, 30.90 m');
+  await priceArea(phone, {});
+
+  await phone.tap(/^Price Bathroom: Walls/);
+  await priceArea(phone, {choose: {Labour: 'Wall tiling', Tile: 'Wall tile'}});
+  await phone.tap(/^Edges not priced in Bathroom: Walls/);
+  await phone.tap('Price Silicone, 17.19 m');
+  await chooseFrom(phone, 'Work or material', 'Silicone');
+  await phone.tap('Add');
+  await phone.control('Add').waitFor({state: 'detached'});
+  await priceArea(phone, {choose: {Trim: 'Trim'}});
+  await phone.tap(/^Price Bathroom: Shower walls/);
+  await priceArea(phone, {choose: {Tile: 'Floor tile', Trim: 'Trim'}});
+  await seeLine(phone, 'Trim, 7 lengths × £11.50');
+  await phone.gone(/^Edges not priced in Bathroom: Walls/);
+});

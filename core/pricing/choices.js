@@ -85,8 +85,14 @@ export const choicesAfter = (recordIndex, last, {jobId, isFirstFeature}) => {
   const isSameJob = last.jobId === jobId;
   const usual = {
     ...last,
-    preparation: last.preparation.filter(({unit}) => unit === 'm2'),
-    labour: last.labour && {...last.labour, qty: 1},
+    preparation: last.preparation.filter(
+      ({unit, follows}) => unit === 'm2' || follows,
+    ),
+    labour: last.labour && {
+      ...last.labour,
+      qty: 1,
+      ...(last.labour.follows && {follows: null}),
+    },
   };
   if (isSameJob && !isFirstFeature) {
     return reapplied(recordIndex, usual);

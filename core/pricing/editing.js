@@ -1,4 +1,5 @@
 // What the tiler does to a draft's lines. Each gives the `DraftChanges` to save.
+import {seenMeasureFields} from '../records/choiceFields.js';
 import {choicesAsListed} from './choices.js';
 import {combined, differenceOf} from './draftChanges.js';
 import {entriesOf, isMeasured, isOutdated} from './draftLines.js';
@@ -137,11 +138,16 @@ export const editedLine = (entries, entry, changed) => {
       );
 };
 
-export const lastSeenOf = ({areaM2, trimM, room, placeInRoom}) => ({
-  areaM2,
-  trimM,
-  room,
-  placeInRoom,
+const SEEN = [
+  'areaM2',
+  'trimM',
+  'room',
+  'placeInRoom',
+  ...Object.keys(seenMeasureFields),
+];
+
+export const lastSeenOf = zone => ({
+  ...Object.fromEntries(SEEN.map(name => [name, zone[name]])),
   isGone: false,
 });
 

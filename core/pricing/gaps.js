@@ -2,6 +2,7 @@
 import isEqual from 'fast-deep-equal';
 import {isFeatureZone} from '../geometry/sketch/zones.js';
 import {memoizeByRef} from '../utils/memoizeByRef.js';
+import {ZONE_MEASURES} from '../tiling/zoneMeasures.js';
 import {jobZonesOf, zoneAt} from './jobZones.js';
 import {topUpIdOf} from './minimumCharges.js';
 import {isNeededIn} from './needs.js';
@@ -77,6 +78,41 @@ export const partPricedZonesOf = (jobRecords, draft) => {
       return {zone, missing};
     })
     .filter(({missing}) => missing.length > 0);
+};
+
+/** The lengths of a zone, as keys of ZONE_MEASURES, that nothing in its choices follows. */
+export const unpricedLengthsIn = (zone, {trim, preparation}) =>
+  Object.keys(ZONE_MEASURES).filter(
+    measure =>
+      measure !== 'steps' &&
+      zone[measure] > 0 &&
+      !(measure === 'trimM' && trim) &&
+      !preparation.some(work => work.follows === measure),
+  );
+
+/**
+ * `[{zone, lengths}]` for each priced zone with lengths that are not. A line that names one,
+ * such as "Silicone sealant" at a typed quantity, is taken to cover it.
+ */
+export const unpricedLengthsOf = (jobRecords, draft) => {
+  const wording = [
+    ...draft.lines.map(line => line.description),
+    ...chargedPartsOf(draft).flatMap(({slot, chosen}) =>
+      slot === 'trim' || chosen.follows ? [] : chosen.name,
+    ),
+  ].join(' ');
+  const isNamed = measure => ZONE_MEASURES[measure].words.test(wording);
+  return [...zonesWithLines(jobRecords, draft)]
+    .map(choices => {
+      const zone = zoneAt(jobRecords, choices);
+      return {
+        zone,
+        lengths: unpricedLengthsIn(zone, choices).filter(
+          each => !isNamed(each),
+        ),
+      };
+    })
+    .filter(({lengths}) => lengths.length > 0);
 };
 
 /** The needs of the lines that are in the total, for one zone. */

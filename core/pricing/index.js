@@ -32,6 +32,8 @@ export {
   needsCharged,
   outdatedEdgesOf,
   partPricedZonesOf,
+  unpricedLengthsIn,
+  unpricedLengthsOf,
   unpricedZonesOf,
 } from './gaps.js';
 export {jobZonesOf, zoneAt} from './jobZones.js';

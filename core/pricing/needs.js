@@ -3,6 +3,11 @@
 import Big from 'big.js';
 import {formatCount, formatQuantity, toPenny} from '../money/index.js';
 import {
+  lengthsForCuts,
+  tilesForSkirting,
+  tilesForSteps,
+} from '../tiling/cutPieces.js';
+import {
   MIXING_EXTRA_PERCENT,
   adhesiveKgFor,
   groutKgFor,
@@ -11,34 +16,60 @@ import {
   tilesFor,
 } from '../tiling/formulas.js';
 import {packOf, soldUnitOf} from '../tiling/products.js';
+import {needsCoverage} from '../tiling/zoneMeasures.js';
 import {withListedSizes} from './priceList.js';
 
-/** Trim needs an edge to go on, and grout a tile. */
+/** Trim needs an edge to go on, grout a tile, and other work whatever measure it follows. */
 export const isNeededIn = (zone, {slot, chosen, choices: {tile, tiling}}) =>
   Boolean(zone) &&
   (slot !== 'trim' || (chosen.edgeM ?? zone.trimM) > 0) &&
+  (slot === 'labour' || !chosen.follows || zone[chosen.follows] > 0) &&
   (!['tile', 'grout'].includes(slot) || Boolean(tile && tiling));
 
+// A step's pieces are few and large, so a share for waste is not enough for them.
+const tilesIn = (zone, laid) =>
+  Math.max(tilesFor(laid), zone.stepSize ? tilesForSteps(zone, laid) : 0) +
+  tilesForSkirting(zone, laid);
+
+const workIn = (zone, work) => {
+  const measured = work.follows ? zone[work.follows] : 0;
+  if (work.unit === 'm2') {
+    return zone.areaM2;
+  }
+  if (!measured) {
+    return Big(work.qty ?? 1).times(zone.count);
+  }
+  return needsCoverage(work)
+    ? Big(measured).div(work.coversM ?? 1)
+    : toPenny(measured);
+};
+
 // Tiles, kilograms, metres, or the product's own unit.
-const amountOf = (product, {areaM2, trimM}, {tile, tiling, wastePercent}) => {
+const amountOf = (product, zone, {tile, tiling, wastePercent}) => {
+  const {areaM2, trimM, skirtingM, skirtingHeightM} = zone;
   const laid = tile &&
     tiling && {...tile, jointMm: tiling.jointMm, areaM2, wastePercent};
+  const withSkirtingM2 = Big(skirtingM).times(skirtingHeightM).plus(areaM2);
   switch (product.kind) {
     case 'tile':
-      return tilesFor(laid);
+      return tilesIn(zone, laid);
     case 'leveller':
       return levellerKgFor({...product, areaM2});
     case 'adhesive':
       return adhesiveKgFor({
-        areaM2,
+        areaM2: withSkirtingM2,
         kgPerM2: product.typedKgPerM2 ?? product.kgPerM2,
       });
     case 'grout':
-      return groutKgFor({...laid, density: product.density});
+      return groutKgFor({
+        ...laid,
+        areaM2: withSkirtingM2,
+        density: product.density,
+      });
     case 'trim':
       return product.edgeM ?? trimM;
     default:
-      return product.unit === 'm2' ? areaM2 : (product.qty ?? 1);
+      return workIn(zone, product);
   }
 };
 
@@ -73,6 +104,21 @@ const amountTextOf = ({kind}, amount) => {
   return kind === 'trim' ? `${figure} m` : `${figure} kg${extra}`;
 };
 
+// The zones of a room share their offcuts, but rooms that are alike are each cut on their own.
+// A length that was typed has no pieces, and only counts towards the total.
+const lengthsCutFor = needs => {
+  const measured = needs.filter(
+    ({product}) => product.kind === 'trim' && product.edgeM === null,
+  );
+  const counts = new Set(measured.map(({zone}) => zone.count));
+  return [...counts].reduce((sum, count) => {
+    const cutsM = measured.flatMap(({zone}) =>
+      zone.count === count ? zone.trimCutsM : [],
+    );
+    return sum + count * lengthsForCuts(cutsM, needs[0].product.trimLengthM);
+  }, 0);
+};
+
 /** One product's needs as one quantity, rounded up once to whole packs. */
 export const pool = needs => {
   const {product} = needs[0];
@@ -80,10 +126,17 @@ export const pool = needs => {
   const pack = packOf(product);
   const unit = soldUnitOf(product);
   if (!pack) {
-    return {qty: amount.toNumber(), unit, amount: amount.toNumber()};
+    const isWhole = needs.some(need => needsCoverage(need.product));
+    return {
+      qty: isWhole ? packsFor(amount.round(9), 1) : amount.toNumber(),
+      unit,
+      amount: amount.toNumber(),
+    };
   }
   const spare = needs.reduce((sum, need) => sum + need.spare, 0);
-  const packs = packsFor(amount, packSizeOf(product)) + spare;
+  const packs =
+    Math.max(packsFor(amount, packSizeOf(product)), lengthsCutFor(needs)) +
+    spare;
   const qty = Big(packs).times(pack.holds).toNumber();
   return {qty, unit, amount: amount.toNumber(), packs, spare};
 };
@@ -91,10 +144,10 @@ export const pool = needs => {
 /** How a pooled quantity was reached, such as "101.82 kg with 10 % extra for 2 areas: 6 bags". */
 export const workingOf = needs => {
   const {product} = needs[0];
-  const {amount, packs, spare, unit} = pool(needs);
+  const {qty, amount, packs, spare, unit} = pool(needs);
   const shared = needs.length > 1 ? ` for ${needs.length} areas` : '';
   if (packs === undefined) {
-    return shared && `${formatCount(amount, unit)}${shared}`;
+    return shared && `${formatCount(qty, unit)}${shared}`;
   }
   const needed = amountTextOf(product, amount);
   const bought = formatCount(packs, packOf(product).unit);

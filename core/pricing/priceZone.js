@@ -3,7 +3,12 @@ import Big from 'big.js';
 import {lineTotalOf, priceLines, sumOf} from '../money/index.js';
 import {zoneChoicesSchema} from '../records/choiceFields.js';
 import {MAX_LINES, TOO_MANY_LINES} from '../records/line.js';
-import {checkSpare, countTiles, hasSetOut} from '../tiling/index.js';
+import {
+  checkSpare,
+  countTiles,
+  hasSetOut,
+  tilesForSkirting,
+} from '../tiling/index.js';
 import {memoizeByRef} from '../utils/memoizeByRef.js';
 import {tilingOf} from './choices.js';
 import {combined, differenceOf} from './draftChanges.js';
@@ -197,7 +202,7 @@ const tilesTakenBy = ({zone, tile, part}) => {
   if (last.key !== key) {
     Object.assign(last, {key, needed: countTiles(zone.faces, tiling).needed});
   }
-  return last.needed;
+  return last.needed * zone.count + tilesForSkirting(zone, tile);
 };
 
 /** The tile order among `rows` against what its set-outs take (`checkSpare`), or null with no tile or set-out. */

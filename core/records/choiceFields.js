@@ -4,6 +4,7 @@ import * as z from 'zod';
 import {FIGURES, USUAL} from '../tiling/figures.js';
 import {MATERIAL_KINDS} from '../tiling/products.js';
 import {tilingSchema} from '../tiling/setout/tiling.js';
+import {ZONE_MEASURES} from '../tiling/zoneMeasures.js';
 import {
   choiceField,
   flagField,
@@ -46,13 +47,18 @@ const sized = (kind, more) => {
   );
 };
 
-/** Labour, or a material with no size. `qty` is for one that is not by the m². */
+/**
+ * Labour, or a material with no size. One that is not by the m² has a `qty` for each room, unless
+ * it `follows` one of ZONE_MEASURES. `coversM` is then the length that one item does.
+ */
 const work = z.looseObject({
   ...chosen,
   kind: choiceField(['labour', 'other']),
   unit: choiceField([...MATERIAL_KINDS.other.units, 'day']),
   minimumCharge: optional(FIGURES.minimumCharge),
   qty: withDefault(FIGURES.qty, 1),
+  follows: choiceField(Object.keys(ZONE_MEASURES)).nullish(),
+  coversM: FIGURES.coversM.nullish(),
 });
 
 export const choiceFields = {
@@ -70,10 +76,10 @@ export const choiceFields = {
   leveller: sized('leveller', {
     depthMm: withDefault(FIGURES.depthMm, USUAL.depthMm),
   }),
-  // With no `edgeM`, trim follows the zone's reveals and niches.
+  // With no `edgeM`, trim follows the zone's exposed edges.
   trim: sized('trim', {
     edgeM: optional(FIGURES.edgeM),
-    // The zone's perimeter and its reveals, in metres, when `edgeM` was typed.
+    // The zone's perimeter and its exposed edges, in metres, when `edgeM` was typed.
     typedAgainst: optional(z.array(z.number()).max(2)),
   }),
   labour: optional(work),
@@ -87,6 +93,27 @@ const removable = {isRemoved: flagField};
 const isChoice = ([name, value]) =>
   Object.hasOwn(choiceFields, name) &&
   choiceFields[name].safeParse(value).success;
+
+const measure = z.number().min(0);
+
+/** What else of a zone its quantities are worked out from. */
+export const seenMeasureFields = {
+  count: withDefault(z.int().min(1), 1),
+  siliconeM: withDefault(measure, 0),
+  skirtingM: withDefault(measure, 0),
+  skirtingHeightM: withDefault(measure.positive(), 0.1),
+  thresholdM: withDefault(measure, 0),
+  movementM: withDefault(measure, 0),
+  trimCutsM: withDefault(z.array(measure).max(10000), []),
+  steps: withDefault(measure, 0),
+  stepSize: optional(
+    z.looseObject({
+      widthM: measure.positive(),
+      goingM: measure.positive(),
+      riseM: measure,
+    }),
+  ),
+};
 
 /**
  * One zone's choices on a quote.
@@ -112,6 +139,7 @@ export const zoneChoicesSchema = z.looseObject({
     z.looseObject({
       areaM2: z.number().min(0),
       trimM: z.number().min(0),
+      ...seenMeasureFields,
       room: textField(),
       placeInRoom: textField(500),
       isGone: flagField,

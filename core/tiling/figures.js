@@ -37,6 +37,7 @@ export const FIGURES = {
   depthMm: between('The depth', 0.5, 200, 'mm'),
   edgeM: between('The edge', 0, 10000, 'm'),
   trimLengthM: between('One length', 0.1, 50, 'm'),
+  coversM: between('The length that one covers', 0.01, 1000, 'm'),
   qty: between('The quantity', 0, 100000),
   price: amount('The price'),
   cost: amount('The cost'),

@@ -1,5 +1,6 @@
 // Quantity formulas, patterns and the set-out.
 export {answerUnitOf, CALCULATORS, measureOf} from './calculators.js';
+export {tilesForSkirting} from './cutPieces.js';
 export {FIGURES, patternWasteOf, USUAL} from './figures.js';
 export {
   MATERIAL_KINDS,
@@ -26,3 +27,4 @@ export {
   tilingSchema,
   tilingSummary,
 } from './setout/tiling.js';
+export {measureText, needsCoverage, ZONE_MEASURES} from './zoneMeasures.js';

@@ -4,6 +4,7 @@ import Big from 'big.js';
 import {formatMoney, formatQuantity, formatUnit} from '../money/index.js';
 import {USUAL} from './figures.js';
 import {boxM2For} from './formulas.js';
+import {followsLength} from './zoneMeasures.js';
 
 const UNIT_OF_BASIS = {per_m2: 'm2', per_day: 'day', fixed: 'each'};
 
@@ -81,8 +82,13 @@ export const productOfRate = ({
 });
 
 /** The unit that a product's line shows. */
-export const soldUnitOf = ({kind, unit}) =>
-  kind === 'trim' && unit === 'each' ? 'length' : unit;
+export const soldUnitOf = product => {
+  const {kind, unit} = product;
+  if (kind === 'labour' && followsLength(product)) {
+    return 'm';
+  }
+  return kind === 'trim' && unit === 'each' ? 'length' : unit;
+};
 
 export const tileSizeText = ({tileWidthMm, tileHeightMm}) =>
   `${tileWidthMm} × ${tileHeightMm} mm`;

@@ -1,6 +1,6 @@
 // The form of Price this area, and how its flat fields map to a take-off's choices.
 import {RECORD_TYPES, requiredText} from '~core/records';
-import {FIGURES, TILE_PATTERNS, USUAL} from '~core/tiling';
+import {FIGURES, needsCoverage, TILE_PATTERNS, USUAL} from '~core/tiling';
 import {figureFields, moneyField} from './figureFields';
 
 const picked = (label, more) => ({
@@ -35,7 +35,8 @@ export const takeOffFields = {
   labourQty: {
     ...figureFields.qty,
     initial: 1,
-    when: ({labour}) => Boolean(labour) && labour.unit !== 'm2',
+    when: ({labour}) =>
+      Boolean(labour) && labour.unit !== 'm2' && !labour.follows,
   },
   adhesive: picked('Adhesive'),
   kgPerM2: {...figureFields.kgPerM2, when: typed => Boolean(typed.adhesive)},
@@ -109,7 +110,25 @@ export const preparationFields = {
     label: 'Quantity',
     schema: FIGURES.qty,
     initial: 1,
-    when: ({product}) => Boolean(product) && product.unit !== 'm2',
+    when: ({product, follows}) =>
+      Boolean(product) && product.unit !== 'm2' && !follows,
+  },
+  follows: {
+    kind: 'chips',
+    label: 'Measured by',
+    initial: '',
+    when: ({product}) =>
+      Boolean(product) && !['m2', 'day'].includes(product.unit),
+  },
+  coversM: {
+    kind: 'amount',
+    label: 'One covers',
+    suffix: 'm',
+    schema: FIGURES.coversM,
+    when: ({product, follows}) =>
+      Boolean(product) &&
+      needsCoverage({...product, follows}) &&
+      product.unit !== 'm2',
   },
 };
 

@@ -75,8 +75,13 @@ export const removeDrawing = (sketch, {stored, floorId}) => {
     };
   }
   const faces = sketch.faces.filter(face => face !== stored);
-  const walls = sketch.walls.filter(
-    wall => floorWithEdge(sketch, wall.edgeId) !== stored,
-  );
+  const walls = sketch.walls
+    .filter(wall => floorWithEdge(sketch, wall.edgeId) !== stored)
+    .map(wall => ({
+      ...wall,
+      features: wall.features.filter(
+        ({id}) => id !== stored.doorway?.fromDoorId,
+      ),
+    }));
   return {sketch: {...sketch, faces, walls}, faceId: faces[0].id};
 };

@@ -92,6 +92,11 @@ export const removeFeature = (sketch, face, id) => {
           face,
           without(face.stored, each => each.id === id),
         ),
+    note: sketch.faces.some(({doorway}) =>
+      [doorway?.doorId, doorway?.fromDoorId].includes(id),
+    )
+      ? 'Without their doorway the rooms stand apart. Undo joins them again.'
+      : null,
   };
 };
 

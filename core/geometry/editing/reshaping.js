@@ -26,18 +26,19 @@ export const startOutline = (sketch, face, points) => ({
 });
 
 /** Clears a drawing, and removes the walls that were raised from it. */
-export const clearOutline = (sketch, face) => ({
-  sketch: withFace(
-    {
+export const clearOutline = (sketch, face) => {
+  const {stairs, ...level} = face.stored;
+  const blank = {...level, corners: [], diagonals: [], features: []};
+  return {
+    sketch: {
       ...sketch,
+      faces: sketch.faces.map(each => (each === face.stored ? blank : each)),
       walls: sketch.walls.filter(
         wall => floorWithEdge(sketch, wall.edgeId) !== face.stored,
       ),
     },
-    face,
-    {corners: [], diagonals: [], features: [], stairs: undefined},
-  ),
-});
+  };
+};
 
 const cornersOf = face => fittedCorners(face.stored.corners, face.corners);
 

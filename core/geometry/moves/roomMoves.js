@@ -63,7 +63,10 @@ export const removeChosen = afterTyping(state => {
   const removed = editAndDeselect(state, removeFeature, state.chosen.featureId);
   const {id, floorId} = faceIn(removed);
   const isStillDrawn = facesOf(draftOf(removed)).some(face => face.id === id);
-  return isStillDrawn ? leaveFeature(removed) : showFace(removed, floorId);
+  const left = isStillDrawn
+    ? leaveFeature(removed)
+    : showFace(removed, floorId);
+  return {...left, note: removed.note};
 });
 
 /** Opens the wall that a door or window is on, with it chosen. */

@@ -13,10 +13,10 @@
  * @property {number} perimeterM
  * @property {number} trimM Every exposed edge. `siliconeM`, `skirtingM`, `thresholdM` and
  *   `movementM` are the totals of the other kinds of Run.
- * @property {Object<string, number[]>} cuts The straight
- *   pieces that make up each of those totals.
+ * @property {number[]} trimCutsM The straight pieces of one room's trim.
  * @property {number} skirtingHeightM
  * @property {number} steps
+ * @property {?{widthM: number, goingM: number, riseM: number}} stepSize
  * @property {object[]} faces Its flat pieces, each `{id, name, points, cutouts, drawingId,
  *   isReturn, patchId?}`, in the coordinates of the drawing that it is on.
  * @example {id: 'main', name: 'Floor', surface: 'floor', areaM2: 3.37, perimeterM: 8.6,
@@ -216,19 +216,31 @@ const joinedParts = rooms => {
 };
 
 const lengthsOf = (pieces, count) => {
-  const cuts = Object.entries(RUN_KINDS).map(([kind, {field}]) => {
-    const own = pieces
-      .filter(piece => piece.kind === kind)
-      .map(piece => piece.lengthM);
-    return [field, Array.from({length: count}, () => own).flat()];
-  });
+  const cutsOf = kind =>
+    pieces.filter(piece => piece.kind === kind).map(piece => piece.lengthM);
   return {
     ...Object.fromEntries(
-      cuts.map(([field, own]) => [field, roundLength(total(own))]),
+      Object.entries(RUN_KINDS).map(([kind, {field}]) => [
+        field,
+        roundLength(count * total(cutsOf(kind))),
+      ]),
     ),
-    cuts: Object.fromEntries(
-      cuts.map(([field, own]) => [field, own.map(roundLength)]),
-    ),
+    trimCutsM: cutsOf('trim').map(roundLength),
+  };
+};
+
+const flightOf = (face, count) => {
+  const steps = face ? stepsOf(face) : [];
+  return {
+    steps: count * steps.length,
+    stepSize:
+      steps.length > 0
+        ? {
+            widthM: roundLength(face.bounds.width),
+            goingM: roundLength(face.bounds.height / steps.length),
+            riseM: steps[0].riseM,
+          }
+        : null,
   };
 };
 
@@ -292,7 +304,7 @@ const zonesOfSketch = memoizeByRef((sketch, surface) => {
           count,
         ),
         skirtingHeightM,
-        steps: id === 'main' ? count * stepsOf(faces[0]).length : 0,
+        ...flightOf(id === 'main' && faces[0], count),
         faces: all,
       };
     },

@@ -37,12 +37,23 @@ export const SuppliesSection = ({form, typed, zone}) => (
       <Supply form={form} kind="grout" />
       <Supply form={form} kind="leveller" />
       <Field form={form} name="depthMm" />
-      <Supply form={form} kind="trim" />
+      <Supply
+        form={form}
+        kind="trim"
+        {...(zone.trimM > 0 &&
+          !typed.trim && {
+            hint: `${formatLength(zone.trimM)} of ${zone.steps > 0 ? 'nosing' : 'exposed edge'} is measured, and not priced.`,
+          })}
+      />
       <Field
         form={form}
         name="edgeM"
         placeholder={zone.trimM > 0 ? formatQuantity(zone.trimM) : undefined}
-        hint={`Left empty, ${zone.trimM > 0 ? 'it follows the reveals and niches' : 'no trim is added'}. ${likelyEdgeOf(zone)}`}
+        hint={
+          zone.trimM > 0
+            ? 'Left empty, it follows the edges on the sketch.'
+            : `Left empty, no trim is added. ${likelyEdgeOf(zone)}`
+        }
       />
     </Card>
   </Section>

@@ -14,6 +14,7 @@ import {
   partPricedZonesOf,
   remeasureSeen,
   removedLines,
+  unpricedLengthsOf,
   unpricedZonesOf,
   waivedMinimum,
 } from '~core/pricing';
@@ -81,6 +82,7 @@ export const useDraftLines = (type, draft) => {
       unpriced: [
         ...unpricedZonesOf(basis, lists).map(zone => ({zone})),
         ...partPricedZonesOf(basis, lists),
+        ...unpricedLengthsOf(basis, lists),
       ],
       save,
       zonesBehind: ({needs}) =>

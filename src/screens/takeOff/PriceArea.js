@@ -87,7 +87,7 @@ const PriceZone = ({zone, jobId, quoteId}) => {
         </Column>
         <Column>
           <AfterFirstFrame>
-            <WorkSection {...{form, typed, currency}} />
+            <WorkSection {...{form, typed, zone, currency}} />
             <SuppliesSection {...{form, typed, zone}} />
             {priced?.rows?.length > 0 && (
               <>

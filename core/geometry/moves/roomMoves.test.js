@@ -99,7 +99,7 @@ describe('any room', () => {
       ),
     (state, a, b) =>
       moves.tileChosen(
-        moves.adjust(
+        moves.editChosen(
           state,
           addFeature,
           pick(['bath', 'quadrant', 'pillar'], a),
@@ -124,14 +124,18 @@ describe('any room', () => {
         {heightM: pick([1.2, 2.4], b), ceilingM: null},
       ),
     (state, a, b) =>
-      moves.rework(state, pushNotch, edgeIn(state, a), {isAlcove: b % 2 > 0}),
+      moves.editAndDeselect(state, pushNotch, edgeIn(state, a), {
+        isAlcove: b % 2 > 0,
+      }),
     (state, a) =>
-      moves.rework(state, removeCorner, edgeIn(state, a).index, 'm'),
+      moves.editAndDeselect(state, removeCorner, edgeIn(state, a).index, 'm'),
     (state, a) =>
       moves.setMeasure(state, `rise:${edgeIn(state, a).id}:out`, 0.3),
     state => moves.stripRound(state),
     state =>
-      faceIn(state).stored.doorway ? moves.rework(state, removeDrawing) : state,
+      faceIn(state).stored.doorway
+        ? moves.editAndDeselect(state, removeDrawing)
+        : state,
   ];
 
   it('can be measured, drawn and stored, whatever is done to it', () =>

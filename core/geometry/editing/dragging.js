@@ -1,6 +1,7 @@
 // Dragging a corner or a whole edge. A drag that would change a typed length is refused,
 // with a message that names the length.
 import {SKETCH_LIMITS} from '../limits.js';
+import {edgesOf} from '../sketch/outline.js';
 import {diagonalKey} from '../plan/dimensions.js';
 import {after, before} from '../polygons.js';
 import {drawnFeatureFields, newCorner} from '../sketch/blank.js';
@@ -102,7 +103,12 @@ const firstAllowed = (shape, candidates, guides) => {
     ({corners}) => !changedTypedLengths(shape, corners).length,
   );
   if (allowed) {
-    return {sketch: shape.store(allowed.corners, allowed), guides};
+    const {corners} = allowed;
+    const points = edgesOf(corners, i => corners[i]).flatMap(edge => [
+      edge.from,
+      ...edge.curve,
+    ]);
+    return {sketch: shape.store(corners, allowed), guides, corners, points};
   }
   const held = changedTypedLengths(shape, candidates[0].corners);
   const names = held.map(span => span.name).join(' and ');

@@ -4,6 +4,7 @@ import {TOO_MANY_CUTOUTS} from '../measureArea.js';
 import {cornersFrom, drawnFeatureFields} from '../sketch/blank.js';
 import {facesOf} from '../sketch/faces.js';
 import {newFeature} from '../sketch/featureKinds.js';
+import {placeFeature} from '../sketch/placing.js';
 import {SMALLEST_FEATURE_M} from '../sketch/schema.js';
 import {isSameName} from '../sketch/zoneNames.js';
 import {plus, times} from '../vectors.js';
@@ -106,6 +107,7 @@ export const dragFeature = (sketch, face, {featureId}, shift, {reachM}) => {
   const rest = snapFeature(face, stored, at, reachM);
   return {
     sketch: withFeature(sketch, face, featureId, rest),
+    points: placeFeature({...stored, ...rest}, face.outline).points,
     note: stored.holds.some(hold => hold.distanceM > 0)
       ? `${stored.name} has left the distance that was typed. Undo puts it back.`
       : null,

@@ -66,9 +66,11 @@ export const scaleMeasures = (sketch, face) => {
 const toCentimetre = metres => Math.round(metres * 100) / 100;
 
 /** Corners tapped over a scaled picture. Their edges are measurements, not guesses. */
-export const asTraced = points =>
-  points.map(({x, y}) => ({
-    x: toCentimetre(x),
-    y: toCentimetre(y),
+export const asTraced = points => {
+  const [first] = points;
+  return points.map(({x, y}) => ({
+    x: first.x + toCentimetre(x - first.x),
+    y: first.y + toCentimetre(y - first.y),
     isTraced: true,
   }));
+};

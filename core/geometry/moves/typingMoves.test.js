@@ -119,6 +119,7 @@ describe('sizing a cut-out', () => {
 
   it('asks about a size that is probably mistyped', () => {
     for (const [steps, faceId, text] of [
+      [wallOf(1.2).ceiling(24), 'wall-1', /ceiling is 24.00 m high/],
       [wallOf(23), 'wall-1', /is 23.00 m high/],
       [wallOf(2.4).add('window', {depthM: 10}), 'wall-1', /10.00 m high/],
       [wallOf(2.4).add('window', {widthM: 10}), 'wall-1', /10.00 m wide/],

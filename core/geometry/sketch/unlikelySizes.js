@@ -2,6 +2,7 @@
 import {total} from '../clipping.js';
 import {formatLength} from '../formatLength.js';
 import {roundArea} from '../measureArea.js';
+import {boundsOf} from '../polygons.js';
 
 const HIGHEST_WALL_M = 6;
 const HIGHEST_FITTING_M = 3.5;
@@ -46,6 +47,10 @@ export const unlikelySizeOn = (face, lengthUnit) => {
   if (face.surface === 'wall' && isMeasured && height > HIGHEST_WALL_M) {
     const key = face.floorEdge ? 'height' : undefined;
     return sizeWarning(face.name, height, 'high', key, lengthUnit);
+  }
+  const ceilingM = face.floorEdge ? boundsOf(face.wholeWall).height : 0;
+  if (ceilingM > HIGHEST_WALL_M) {
+    return sizeWarning('The ceiling', ceilingM, 'high', undefined, lengthUnit);
   }
   for (const feature of face.stored.features) {
     for (const [field, word, mostM] of limitsOf(feature, face)) {

@@ -11,6 +11,7 @@ import {
   walkLengths,
 } from '../../../e2e/steps/sketch';
 import {
+  device,
   field,
   fill,
   gone,
@@ -20,6 +21,7 @@ import {
   signUp,
   tap,
 } from '../../testing';
+import {examplePicture} from '../../testing/modules/pictures';
 
 const phone = {tap, see};
 
@@ -156,4 +158,36 @@ test('a splashback is sketched as a wall', async () => {
   });
   await see('1.92 m²');
   await see('Wall');
+});
+
+test('a plan is traced from the library, and seen as a room', async () => {
+  await startOnJob();
+  await tap('Sketch an area');
+  await tap('Trace a plan');
+  device.library = [examplePicture];
+  await tap('Choose a plan from library');
+  await see('Tap one end');
+  await screen.findByTestId('sketch-picture', {includeHiddenElements: true});
+  await tapAt([200, 200], [600, 200]);
+  await walkLengths(phone, [4]);
+  await tapAt([200, 200], [600, 200], [600, 400], [200, 400], [200, 200]);
+  await see('8.00 m²');
+
+  await tap('Walls');
+  await tap('Tile 4 walls');
+  await tap('Floor');
+  await tap('See the room');
+  await act(async () =>
+    fireEvent(screen.getByLabelText(/^The room from/), 'layout', {
+      nativeEvent: {layout: {width: 400, height: 400}},
+    }),
+  );
+  await gesture('cutaway-tap', [
+    {state: State.BEGAN, x: 300, y: 150},
+    {state: State.ACTIVE, x: 300, y: 150},
+    {state: State.END, x: 300, y: 150},
+  ]);
+  await screen.findByLabelText(/^Sketch of Wall AB/);
+  await saveArea(phone);
+  await see('Keep before, progress and after photos');
 });

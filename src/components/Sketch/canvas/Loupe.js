@@ -2,7 +2,7 @@
 import {StyleSheet, View} from 'react-native';
 import Svg from 'react-native-svg';
 import {usePalette} from '~components/Common';
-import {boundsOf, faceOf} from '~core/geometry';
+import {boundsOf} from '~core/geometry';
 import {
   boundsOverlap,
   clamp,
@@ -11,7 +11,7 @@ import {
   toGround,
   viewThrough,
 } from '~core/geometry/editor';
-import {fillOpacityOn, markedPointsOf} from './overPicture';
+import {fillOpacityOn} from './overPicture';
 import {dotsPath} from './paths';
 import {TrailMarks} from './PlanMarks';
 import {PlanPicture} from './PlanPicture';
@@ -39,20 +39,20 @@ export const loupeBox = (finger, {width}) => {
 const MIDDLE = {x: SIDE / 2, y: SIDE / 2};
 const SPOT = dotsPath({scale: 1, x: 0, y: 0}, [MIDDLE], 4);
 
-export const Loupe = ({area, drag, scale, pictureUri}) => {
+export const Loupe = ({frame, face, look, trail, scale, pictureUri}) => {
   const palette = usePalette();
-  const {x, y} = drag.loupe;
-  const face = faceOf(area, area.faceId);
-  const {points, features} = face;
+  const {x, y} = frame.loupe;
   const zoom = pictureUri ? ENLARGED.picture : ENLARGED.drawing;
-  const view = viewThrough(drag.point, MIDDLE, scale * zoom);
+  const view = viewThrough(frame.point, MIDDLE, scale * zoom);
   const seen = boundsOf([
     toGround(view, {x: 0, y: 0}),
     toGround(view, {x: SIDE, y: SIDE}),
   ]);
-  const near = features.filter(feature =>
-    boundsOverlap(seen, boundsOf(feature.points)),
+  const near = face.features.filter(
+    ({id, points}) =>
+      id !== frame.featureId && boundsOverlap(seen, boundsOf(points)),
   );
+  const isOutlineDragged = !trail && !frame.featureId;
   return (
     <View
       testID="loupe"
@@ -70,13 +70,15 @@ export const Loupe = ({area, drag, scale, pictureUri}) => {
         </View>
       )}
       <Svg width={SIDE} height={SIDE} style={styles.glass}>
-        <Ink
-          d={pathThrough(view, points, true)}
-          fill="infoTint"
-          fillOpacity={fillOpacityOn(face)}
-          stroke="text"
-          width={2.5}
-        />
+        {!isOutlineDragged && (
+          <Ink
+            d={pathThrough(view, face.points, true)}
+            fill="infoTint"
+            fillOpacity={fillOpacityOn(face)}
+            stroke="text"
+            width={2.5}
+          />
+        )}
         <Ink
           d={near
             .map(feature => pathThrough(view, feature.points, true))
@@ -84,13 +86,15 @@ export const Loupe = ({area, drag, scale, pictureUri}) => {
           fill="card"
           stroke="info"
         />
-        {drag.isAiming && (
+        {trail ? (
           <TrailMarks
             view={view}
-            points={markedPointsOf(area, face)}
-            aim={drag.point}
+            points={trail}
+            aim={frame.point}
             isMagnified
           />
+        ) : (
+          <Ink d={pathThrough(view, frame.points, true)} {...look} />
         )}
         <Ink d={SPOT} fill="mark" />
       </Svg>

@@ -6,7 +6,6 @@ import {
   draftOf,
   featureOn,
   findingOn,
-  linesPath,
   measureIn,
   runLinesOn,
   runsOf,
@@ -16,7 +15,7 @@ import {sizes} from '~theme';
 import {fillOpacityOn, markedPointsOf} from './overPicture';
 import {PlanLabels} from './PlanLabels';
 import {PlanMarks, TrailMarks} from './PlanMarks';
-import {Ink, PlanShapes} from './PlanShapes';
+import {PlanShapes} from './PlanShapes';
 import {OpeningMarks, RunMarks} from './RoomMarks';
 
 const FINGERTIP = {width: sizes.target, height: sizes.target};
@@ -48,6 +47,12 @@ const dragOptionsOf = (drag, before) => ({
   taken: [{...drag.finger, ...FINGERTIP}, ...(drag.loupe ? [drag.loupe] : [])],
 });
 
+// DragLayer draws the dragged shape.
+const withoutDragged = (plan, {featureId}) =>
+  featureId
+    ? {...plan, features: plan.features.filter(({id}) => id !== featureId)}
+    : {...plan, outline: ''};
+
 export const PlanDrawing = memo(({state, page, view, drag}) => {
   const draft = draftOf(state);
   const {entry, lengthUnit} = state;
@@ -64,16 +69,13 @@ export const PlanDrawing = memo(({state, page, view, drag}) => {
   return (
     <>
       <PlanShapes
-        plan={plan}
+        plan={drag?.hit ? withoutDragged(plan, drag) : plan}
         isEdited={!drag}
         fillOpacity={fillOpacityOn(face)}
       />
-      {drag?.guides && (
-        <Ink d={linesPath(view, drag.guides)} stroke="mark" dashes="2 5" />
-      )}
       <PlanMarks
         {...{plan, face, faulty}}
-        chosen={drag ? {featureId: drag.featureId} : state.chosen}
+        chosen={drag ? null : state.chosen}
         focus={entry && measureIn(state, entry.key)}
         isDragged={Boolean(drag)}
         isFault={finding?.tone === 'error'}
@@ -96,9 +98,7 @@ export const PlanDrawing = memo(({state, page, view, drag}) => {
         focusKey={entry?.key}
         faultKeys={faulty.map(edge => `${prefix}edge:${edge.id}`)}
       />
-      {(drag?.isAiming || points.length > 0) && (
-        <TrailMarks view={view} points={points} aim={drag?.point} />
-      )}
+      {!drag && points.length > 0 && <TrailMarks view={view} points={points} />}
     </>
   );
 });

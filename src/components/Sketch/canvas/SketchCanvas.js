@@ -15,7 +15,7 @@ import {useRecord} from '~hooks/records/useRecordIndex';
 import {textStyles} from '~theme';
 import {LiveFigures} from '../LiveFigures';
 import {CanvasTools, TOOLS_HEIGHT} from './CanvasTools';
-import {Loupe} from './Loupe';
+import {DragLayer} from './DragLayer';
 import {gridPath} from './paths';
 import {PlanDrawing} from './PlanDrawing';
 import {PlanPicture} from './PlanPicture';
@@ -53,7 +53,7 @@ export const SketchCanvas = ({
     () => ({width: size.width, height: size.height - toolsHeight, fontSize}),
     [size, toolsHeight, fontSize],
   );
-  const {view, shownView, drag, fingers, isTracing} = useCanvas(
+  const {view, shownView, drag, dragLayer, fingers, isTracing} = useCanvas(
     state,
     moves,
     page,
@@ -109,14 +109,12 @@ export const SketchCanvas = ({
             />
           </PinnedText>
         )}
-        {drag?.loupe && (
-          <Loupe
-            area={drag.area ?? draftOf(state)}
-            drag={drag}
-            scale={view.scale}
-            pictureUri={pictureUri}
-          />
-        )}
+        <DragLayer
+          ref={dragLayer}
+          draft={draftOf(state)}
+          face={faceIn(state)}
+          {...{view, size, pictureUri}}
+        />
       </View>
     </>
   );

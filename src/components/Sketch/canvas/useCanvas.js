@@ -1,7 +1,8 @@
 // Turns gestures on the canvas into editor moves. A drag in progress changes every frame,
 // so its state is kept here, and the editor is told only when it ends.
+import throttle from 'lodash/throttle';
 import {useRef, useState} from 'react';
-import {boundsOf, faceOf, layOutPlan} from '~core/geometry';
+import {boundsOf, layOutPlan} from '~core/geometry';
 import {
   draftOf,
   dragCorner,
@@ -24,17 +25,20 @@ import {useView} from './useView';
 // How near, in points, a thing must come to snap.
 const SNAP_DISTANCE = 10;
 
+// The dragged shape follows every frame. Measuring it and setting its figures costs more than
+// that, and nobody can read a figure that changes 60 times a second.
+const FIGURES_EVERY_MS = 125;
+
 const DRAGS = {corner: dragCorner, edge: dragEdge, feature: dragFeature};
 
 // The point for the loupe to show. Null for a cut-out much larger than a finger, which
 // needs no loupe.
-const hiddenPoint = (face, {kind, index, featureId}, at, {scale}) => {
-  const feature = featureOn(face, featureId);
+const hiddenPoint = ({corners, points}, {kind, index}, at, {scale}) => {
   if (kind === 'feature') {
-    const {width, height} = boundsOf(feature.points);
+    const {width, height} = boundsOf(points);
     return Math.min(width, height) * scale < 2.5 * FINGER ? at : null;
   }
-  return kind === 'corner' ? (feature?.points ?? face.corners)[index] : at;
+  return kind === 'corner' ? corners[index] : at;
 };
 
 export const useCanvas = (state, moves, page) => {
@@ -42,6 +46,8 @@ export const useCanvas = (state, moves, page) => {
   const face = faceIn(state);
   const {view, shownView, commitView, panAndZoom} = useView(state, page);
   const [drag, setDrag] = useState(null);
+  const [showFigures] = useState(() => throttle(setDrag, FIGURES_EVERY_MS));
+  const dragLayer = useRef(null);
   const grip = useRef(null);
   const isTracing = Boolean(draft.trail) || !face.corners.length;
   const featureId = state.chosen?.featureId;
@@ -63,9 +69,20 @@ export const useCanvas = (state, moves, page) => {
     const shift = minus(at, toGround(view, from));
     const options = {snap: state.snap, reachM: SNAP_DISTANCE / view.scale};
     const result = DRAGS[hit.kind](draft.sketch, face, hit, shift, options);
-    const area = {...draft, sketch: result.sketch ?? draft.sketch};
-    const point = hiddenPoint(faceOf(area, face.id), hit, at, view);
-    return {...result, area, point, hit, featureId: hit.featureId};
+    // A drag that is refused leaves the shape where it was.
+    const {points, corners} = featureOn(face, hit.featureId) ?? face;
+    const shape = {
+      points,
+      corners: hit.featureId ? points : corners,
+      ...result,
+    };
+    return {
+      ...shape,
+      hit,
+      featureId: hit.featureId,
+      area: {...draft, sketch: result.sketch ?? draft.sketch},
+      point: hiddenPoint(shape, hit, at, view),
+    };
   };
 
   const takeGrip = from => {
@@ -100,11 +117,10 @@ export const useCanvas = (state, moves, page) => {
       if (isTracing || hit) {
         const frame = hit ? moveTo(hit, from, finger) : aimAt(finger);
         grip.current.frame = frame;
-        setDrag({
-          ...frame,
-          finger,
-          loupe: frame.point && loupeBox(finger, page),
-        });
+        const loupe = frame.point && loupeBox(finger, page);
+        const shown = {...frame, finger, loupe};
+        dragLayer.current(shown);
+        showFigures(shown);
       } else {
         panAndZoom(last, finger, 1);
       }
@@ -112,6 +128,8 @@ export const useCanvas = (state, moves, page) => {
     onDragEnd: isDone => {
       const frame = grip.current?.frame;
       grip.current = null;
+      showFigures.cancel();
+      dragLayer.current(null);
       setDrag(null);
       commitView();
       if (isDone && frame) {
@@ -127,5 +145,5 @@ export const useCanvas = (state, moves, page) => {
     },
   });
 
-  return {view, shownView, drag, fingers, isTracing};
+  return {view, shownView, drag, dragLayer, fingers, isTracing};
 };

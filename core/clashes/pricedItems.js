@@ -5,8 +5,8 @@ import {zoneAt} from '../pricing/jobZones.js';
 import {lineSumOf} from '../pricing/rooms.js';
 import {choicesBehind} from '../pricing/parts.js';
 import {basisIn} from '../pricing/priceList.js';
-import {isTypedOn} from '../pricing/priceZone.js';
-import {withChanges} from '../pricing/sharedEffects.js';
+import {isTypedOn} from '../pricing/overrides.js';
+import {withChanges} from '../pricing/draftChanges.js';
 import {businessIn} from '../records/recordIndex.js';
 import {productSummary} from '../tiling/products.js';
 

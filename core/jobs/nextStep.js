@@ -8,7 +8,7 @@ import {
   invoiceStatus,
 } from '../billing/index.js';
 import {formatDay} from '../calendar/index.js';
-import {remeasuredIn} from '../pricing/draftLines.js';
+import {remeasuredIn} from '../pricing/remeasure.js';
 import {quoteStatus} from '../quotes/index.js';
 import {isSent} from '../records/draftType.js';
 import {leadingQuoteOf} from './jobList.js';

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import {printableFor} from '../documents/index.js';
 import {sketchArea} from '../geometry/index.js';
 import {formatMoney} from '../money/index.js';
-import {remeasuredIn} from './draftLines.js';
+import {remeasuredIn} from './remeasure.js';
 import {linesForAnotherJob} from './editing.js';
 import {unpricedZonesOf} from './gaps.js';
 import {openPricedJob} from './testing/pricedJob.js';

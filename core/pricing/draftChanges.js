@@ -1,6 +1,8 @@
 // What is saved when the tiler works on a draft's lines.
 import isEqual from 'fast-deep-equal';
-import {byId} from './parts.js';
+import {zoneChoicesSchema} from '../records/choiceFields.js';
+import {overrideSchema} from '../records/line.js';
+import {byId, NO_SETTINGS} from './parts.js';
 
 /**
  * The items that changed in each of a draft's lists, each with only its changed fields.
@@ -58,3 +60,21 @@ export const draftEdits = (type, recordId, changes, base) => {
     {type, recordId, fields: changes, ...(base && {base})},
   ];
 };
+
+export const BLANKS = {
+  parts: NO_SETTINGS,
+  overrides: overrideSchema.parse({id: 'blank'}),
+  choices: zoneChoicesSchema.parse({id: 'blank', areaId: 'blank'}),
+};
+
+export const withChanges = (quote, changes) => ({
+  ...quote,
+  ...Object.fromEntries(
+    Object.entries(changes).map(([list, items]) => [
+      list,
+      withItems(quote[list], items, BLANKS[list]),
+    ]),
+  ),
+});
+
+export const idsOf = items => items.map(({id}) => id);

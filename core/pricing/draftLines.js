@@ -1,149 +1,16 @@
 // A draft's lines, from its choices, what was typed over them, and the lines typed by hand.
-import {isSent} from '../records/draftType.js';
-import {CALCULATORS, measureOf} from '../tiling/calculators.js';
 import {memoizeByRef} from '../utils/memoizeByRef.js';
+import {handLinesOf, isMeasured, measuredHandLine} from './handLines.js';
 import {zoneAt} from './jobZones.js';
-import {isTopUp, topUpsOf} from './minimumCharges.js';
-import {wordedFor} from './newLines.js';
-import {byId, chargedPartsOf, lineIdOf, slotOf} from './parts.js';
+import {topUpsOf} from './minimumCharges.js';
+import {overridden, withOverrides} from './overrides.js';
+import {byId, chargedPartsOf, slotOf} from './parts.js';
 import {pooledLinesOf} from './pooling.js';
 import {basisIn} from './priceList.js';
-
-export const isMeasured = ({source}) =>
-  Boolean(source && (source.kind === 'takeOff' || source.areaId));
 
 /** Whether a draft's `lines` alone are not the whole of it. */
 export const hasDerivedLines = draft =>
   chargedPartsOf(draft).length > 0 || draft.overrides.length > 0;
-
-/** The lines that were added by hand. A sent quote's `lines` hold those of its choices too. */
-export const handLinesOf = draft => {
-  const parts = chargedPartsOf(draft);
-  const partIds = new Set(parts.map(part => part.id));
-  const lineIds = new Set(parts.map(lineIdOf));
-  const isDerived = ({id, source}) =>
-    (source?.kind === 'takeOff' && lineIds.has(id)) ||
-    source?.partIds?.some(partId => partIds.has(partId));
-  const partsOn = lineId =>
-    byId(draft.lines)
-      .get(lineId)
-      ?.source?.partIds?.filter(id => partIds.has(id)) ??
-    parts.filter(part => lineIdOf(part) === lineId).map(part => part.id);
-  const asStored = id => (partsOn(id).length > 0 ? partsOn(id) : id);
-  return draft.lines
-    .filter(line => !isTopUp(line) && !isDerived(line))
-    .map(line =>
-      line.replaces.length > 0
-        ? {...line, replaces: line.replaces.flatMap(asStored)}
-        : line,
-    );
-};
-
-const qtyIn = (zone, source) => {
-  if (source.kind === 'area') {
-    return zone.areaM2;
-  }
-  const {answer, qtyOf, measure} = CALCULATORS[source.calculator] ?? {};
-  const result = answer?.({
-    ...source.figures,
-    [measure]: measureOf(zone, measure),
-  });
-  return !result || result.problem ? null : qtyOf(result);
-};
-
-// A minimum of 0 has been waived.
-const withListedMinimum = (line, products) => {
-  const {source} = line;
-  const rate = source?.minimumCharge !== 0 && products?.get(line.sourceId);
-  return source && rate?.kind === 'labour'
-    ? {...line, source: {...source, minimumCharge: rate.minimumCharge || null}}
-    : line;
-};
-
-const measuredHandLine = memoizeByRef((stored, zone, products, override) => {
-  const {source} = stored;
-  const measuredQty = zone && qtyIn(zone, source);
-  const seenQty = override?.seenQty ?? stored.qty;
-  const room = zone && !source.fixedRoom ? zone.room : stored.room;
-  const line = withListedMinimum(stored, products);
-  return {
-    line: isMeasured(line)
-      ? {...line, room, qty: measuredQty ?? seenQty}
-      : line,
-    parts: [],
-    needs: [],
-    measuredQty,
-    seenQty,
-    override: {
-      ...override,
-      quantity:
-        override?.quantity ??
-        (source?.fixedQty
-          ? {qty: stored.qty, measured: source.measuredWhenTyped}
-          : null),
-    },
-  };
-});
-
-const withoutNulls = item =>
-  Object.fromEntries(Object.entries(item ?? {}).filter(([, x]) => x !== null));
-
-const typedOver = memoizeByRef((entry, whole, own) => {
-  const override = {...whole, ...withoutNulls(own)};
-  const isForIt = entry.parts.some(({id}) =>
-    override.quantity?.partIds.includes(id),
-  );
-  return isForIt ? {...entry, override} : withoutQuantity({...entry, override});
-});
-
-const withoutQuantity = entry => ({
-  ...entry,
-  override: {...entry.override, quantity: null},
-});
-
-// A line that a race has split starts with what was typed on the whole. A quantity is
-// charged once, and only for the rooms that it was typed for.
-const withOverrides = (pooled, overrides) => {
-  const used = new Set();
-  return pooled.map(plain => {
-    const ids = [lineIdOf(plain.parts[0]), plain.line.id];
-    const entry = typedOver(plain, ...ids.map(id => overrides.get(id)));
-    const {quantity} = entry.override;
-    const isUsed = quantity && used.has(quantity);
-    used.add(quantity);
-    return isUsed ? withoutQuantity(entry) : entry;
-  });
-};
-
-const overridden = (line, override) => {
-  const {quantity, price, wording, room, category, movedTo, minimumCharge} =
-    override;
-  const {customerSupplies} = line;
-  const isFixed = quantity?.qty != null;
-  const hasPrice = price?.customerSupplies === customerSupplies;
-  return {
-    ...line,
-    room: room ?? line.room,
-    category: category ?? line.category,
-    position: movedTo ?? line.position,
-    ...(isFixed && {qty: quantity.qty}),
-    ...(hasPrice && {unitPrice: price.unitPrice, cost: price.cost}),
-    ...(wording && {
-      description:
-        wording.customerSupplies === customerSupplies
-          ? wording.text
-          : wordedFor(wording.text, customerSupplies),
-    }),
-    source: line.source && {
-      ...line.source,
-      fixedQty: isFixed,
-      measuredWhenTyped: isFixed ? quantity.measured : null,
-      ...(room != null && {fixedRoom: true}),
-      ...(hasPrice && {listPrice: price.listPrice}),
-      ...(minimumCharge != null && {minimumCharge}),
-    },
-  };
-};
 
 const entryOf = memoizeByRef(({line: plain, seenQty, ...entry}) => {
   const {measuredQty, override} = entry;
@@ -242,28 +109,3 @@ export const entriesOf = ({areas, products}, draft) =>
 /** A draft's lines as they would be sent now. */
 export const draftLinesOf = (recordIndex, draft) =>
   entriesOf(basisIn(recordIndex, draft.jobId), draft).map(entry => entry.line);
-
-/** Whether an entry's quantity was typed beside another measure than today's. */
-export const isOutdated = ({line: {qty, source}, measuredQty}) =>
-  source?.measuredWhenTyped != null &&
-  measuredQty != null &&
-  ![source.measuredWhenTyped, qty].includes(measuredQty);
-
-/** Whether the list has changed an entry's size, pack or coverage since that was last seen. */
-export const isResized = ({needs}) =>
-  needs.some(
-    ({product, part}) => product.kind !== 'labour' && product !== part.chosen,
-  );
-
-const againstSent = quote => entry => {
-  const {line, measuredQty} = entry;
-  const sentQty = byId(quote.lines).get(line.id)?.qty ?? 0;
-  const hasMoved = measuredQty !== null && line.qty !== sentQty;
-  return {...entry, wasQty: hasMoved ? sentQty : null};
-};
-
-/** The entries that have moved or are adrift. On a sent quote they call for a revision. */
-export const remeasuredIn = (basis, quote) =>
-  entriesOf(basis, quote)
-    .map(isSent(quote) ? againstSent(quote) : entry => entry)
-    .filter(entry => entry.wasQty !== null || entry.isAdrift);

@@ -1,21 +1,10 @@
 // What the tiler does to a draft's lines. Each gives the `DraftChanges` to save.
-import {seenMeasureFields} from '../records/choiceFields.js';
-import {choicesAsListed} from './choices.js';
-import {combined, differenceOf} from './draftChanges.js';
-import {entriesOf, isMeasured, isOutdated} from './draftLines.js';
-import {zoneAt} from './jobZones.js';
+import {combined, differenceOf, idsOf} from './draftChanges.js';
+import {isMeasured} from './handLines.js';
 import {isTopUp, topUpIdOf} from './minimumCharges.js';
-import {
-  asKept,
-  asRemoved,
-  byId,
-  choicesBehind,
-  lineIdOf,
-  withEachProduct,
-} from './parts.js';
-import {priceOverrideOf, withSharedEffects} from './sharedEffects.js';
-
-const idsOf = items => items.map(({id}) => id);
+import {priceOverrideOf} from './overrides.js';
+import {asKept, choicesBehind, lineIdOf, withEachProduct} from './parts.js';
+import {isOutdated} from './remeasure.js';
 
 export const nextPositionIn = entries =>
   (entries.at(-1)?.line.position ?? 0) + 1;
@@ -138,73 +127,13 @@ export const editedLine = (entries, entry, changed) => {
       );
 };
 
-const SEEN = [
-  'areaM2',
-  'trimM',
-  'room',
-  'placeInRoom',
-  ...Object.keys(seenMeasureFields),
-];
-
-export const lastSeenOf = zone => ({
-  ...Object.fromEntries(SEEN.map(name => [name, zone[name]])),
-  isGone: false,
-});
-
-/** Takes today's measurements and listed sizes as seen, so that no line shows what it was. */
-export const remeasureSeen = (basis, draft) =>
-  combined({
-    choices: (draft.choices ?? []).map(choices => {
-      const zone = zoneAt(basis, choices);
-      const {lastSeen} = choices;
-      return differenceOf(choices, {
-        ...choicesAsListed(choices, basis.products),
-        lastSeen: zone
-          ? lastSeenOf(zone)
-          : lastSeen && {...lastSeen, isGone: true},
-      });
-    }),
-    overrides: entriesOf(basis, draft)
-      .filter(({parts, wasQty}) => parts.length === 0 && wasQty !== null)
-      .map(({line}) => ({id: line.id, seenQty: line.qty})),
-  });
-
-const unmeasured = ({source}) =>
+export const unmeasured = ({source}) =>
   source && {
     kind: 'list',
     listPrice: source.listPrice,
     minimumCharge: source.minimumCharge,
     pack: source.pack,
   };
-
-const leftOut = (parts, isLeftOut) => ({
-  parts: parts.map(isLeftOut ? asRemoved : asKept),
-});
-
-/** Keeps lines whose area has gone, as lines that follow no area. */
-export const keptLines = (entries, adrift) =>
-  combined(
-    ...adrift.flatMap(({line, parts}) => [
-      addedLine(entries, {
-        ...line,
-        source: {...unmeasured(line), partIds: idsOf(parts)},
-      }),
-      leftOut(parts, true),
-      {
-        overrides: [
-          {
-            id: line.id,
-            quantity: null,
-            price: null,
-            wording: null,
-            room: null,
-            category: null,
-            movedTo: null,
-          },
-        ],
-      },
-    ]),
-  );
 
 /** The copy sits under its original, and keeps the quantity that it was copied at. */
 export const duplicatedLine = (entries, line, id) => {
@@ -216,62 +145,6 @@ export const duplicatedLine = (entries, line, id) => {
     source: unmeasured(line),
   });
 };
-
-const withUndo = changeFor => ({
-  changes: changeFor(true),
-  undo: changeFor(false),
-});
-
-/**
- * `{changes, undo}`. An extra that replaced one of the lines no longer does. Where their zone
- * has been deleted it leaves the pooled lines too, so that it is unpriced if it comes back.
- */
-export const removedLines = (basis, draft, ids) => {
-  const entries = entriesOf(basis, draft);
-  const removed = entries.filter(({line}) => ids.includes(line.id));
-  const parts = removed.flatMap(entry => entry.parts);
-  const deletedZones = parts
-    .map(part => part.choices)
-    .filter(choices => !zoneAt(basis, choices));
-  const pooledElsewhere = entries
-    .flatMap(entry => (entry.isAdrift ? [] : entry.parts))
-    .filter(part => deletedZones.includes(part.choices));
-  const byHand = removed
-    .filter(entry => entry.parts.length === 0)
-    .map(({line}) => byId(draft.lines).get(line.id));
-  const gone = [...ids, ...idsOf(parts)];
-  return withUndo(isRemoved => {
-    const released = extras =>
-      extras
-        .filter(
-          x => !gone.includes(x.id) && x.replaces.some(id => gone.includes(id)),
-        )
-        .map(({id, replaces}) => ({
-          id,
-          replaces: replaces.filter(
-            each => !(isRemoved && gone.includes(each)),
-          ),
-        }));
-    return combined(
-      {lines: isRemoved ? byHand.map(({id}) => ({id, remove: true})) : byHand},
-      leftOut(parts, isRemoved),
-      pooledElsewhere.length > 0 &&
-        withSharedEffects(basis, draft, leftOut(pooledElsewhere, isRemoved)),
-      {lines: released(draft.lines), parts: released(draft.parts ?? [])},
-    );
-  });
-};
-
-/** `{changes, undo}` that drop the minimum charge behind a top-up line. */
-export const waivedMinimum = (entries, topUp) =>
-  withUndo(isWaived => ({
-    overrides: entries
-      .filter(({line}) => line.sourceId === topUp.sourceId && !isTopUp(line))
-      .map(({line, override}) => ({
-        id: line.id,
-        minimumCharge: isWaived ? 0 : (override.minimumCharge ?? null),
-      })),
-  }));
 
 /** Lines for another job: new ids, and no tie to this job's areas. */
 export const linesForAnotherJob = (lines, newId) => {

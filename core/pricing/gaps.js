@@ -1,8 +1,7 @@
 // What a draft lacks, has twice, or points at and no longer has.
-import isEqual from 'fast-deep-equal';
 import {isFeatureZone} from '../geometry/sketch/zones.js';
-import {memoizeByRef} from '../utils/memoizeByRef.js';
 import {ZONE_MEASURES} from '../tiling/zoneMeasures.js';
+import {memoizeByRef} from '../utils/memoizeByRef.js';
 import {jobZonesOf, zoneAt} from './jobZones.js';
 import {topUpIdOf} from './minimumCharges.js';
 import {isNeededIn} from './needs.js';
@@ -10,13 +9,10 @@ import {chargedPartsOf, partsOf, settingsOf} from './parts.js';
 
 // Trim that has no edge to go on gives no line.
 const zonesWithLines = (jobRecords, draft) =>
-  chargedPartsOf(draft).reduce(
-    (found, part) =>
-      found.has(part.choices) ||
-      !isNeededIn(zoneAt(jobRecords, part.choices), part)
-        ? found
-        : found.add(part.choices),
-    new Set(),
+  new Set(
+    chargedPartsOf(draft)
+      .filter(part => isNeededIn(zoneAt(jobRecords, part.choices), part))
+      .map(part => part.choices),
   );
 
 // A calculator's line is one material, which does not price its zone.
@@ -131,16 +127,6 @@ export const linesChargedTwice = entries =>
         !optional &&
         needsCharged(entries, source).some(x => x.product.id === sourceId),
     );
-
-/** What a typed length of trim is checked against after a remeasure. */
-export const edgesOf = ({perimeterM, trimM}) => [perimeterM, trimM];
-
-/** The needs of an entry whose length of trim was typed before their zone was remeasured. */
-export const outdatedEdgesOf = ({needs = []}) =>
-  needs.filter(
-    ({product: {typedAgainst}, zone}) =>
-      typedAgainst && !isEqual(typedAgainst, edgesOf(zone)),
-  );
 
 /** The optional extras that replace a line which has gone. */
 export const strandedExtrasIn = lines => {

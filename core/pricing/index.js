@@ -11,26 +11,24 @@ export {
   tilingOf,
 } from './choices.js';
 export {draftEdits} from './draftChanges.js';
+export {entriesOf, hasDerivedLines} from './draftLines.js';
 export {
-  entriesOf,
-  hasDerivedLines,
   isOutdated,
   isResized,
+  outdatedEdgesOf,
   remeasuredIn,
-} from './draftLines.js';
-export {
-  addedLine,
-  duplicatedLine,
-  editedLine,
-  keptLines,
   remeasureSeen,
+} from './remeasure.js';
+export {addedLine, duplicatedLine, editedLine} from './editing.js';
+export {
+  keptLines,
   removedLines,
   waivedMinimum,
-} from './editing.js';
+  zoneTakenOff,
+} from './removing.js';
 export {
   isZonePriced,
   needsCharged,
-  outdatedEdgesOf,
   partPricedZonesOf,
   unpricedLengthsIn,
   unpricedLengthsOf,
@@ -46,10 +44,9 @@ export {
   choicesAt,
   isZoneOn,
   priceZone,
-  spareTilesIn,
   typedLinesDropped,
-  zoneTakenOff,
 } from './priceZone.js';
+export {spareTilesIn} from './spareTiles.js';
 export {
   isUnpriced,
   linesByRoom,

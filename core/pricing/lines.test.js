@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {documentOf, sendWarnings} from '../sending/index.js';
-import {remeasuredIn} from './draftLines.js';
+import {remeasuredIn} from './remeasure.js';
 import {linesForAnotherJob} from './editing.js';
 import {hasOwnPrice, listedPriceOf} from './listPrices.js';
 import {marginOf} from './margin.js';

@@ -5,12 +5,13 @@ import {documentHtml, printableFor} from '../documents/index.js';
 import {sketchArea} from '../geometry/index.js';
 import {avoidSlivers, countTiles} from '../tiling/index.js';
 import {choicesAfter, reusableChoicesOf, tilingOf} from './choices.js';
-import {remeasuredIn} from './draftLines.js';
-import {isZonePriced, outdatedEdgesOf} from './gaps.js';
+import {outdatedEdgesOf, remeasuredIn} from './remeasure.js';
+import {isZonePriced} from './gaps.js';
 import {jobZonesOf} from './jobZones.js';
 import {listingOf} from './listPrices.js';
 import {calculatorLine, productLine, zoneLine} from './newLines.js';
-import {priceZone, spareTilesIn, typedLinesDropped} from './priceZone.js';
+import {priceZone, typedLinesDropped} from './priceZone.js';
+import {spareTilesIn} from './spareTiles.js';
 import {openPricedJob} from './testing/pricedJob.js';
 import {WORKED_PRICES} from './testing/workedPrices.js';
 

@@ -53,10 +53,8 @@ export const choicesBehind = ({slot, choices}) => {
 
 export const NO_SETTINGS = partSchema.parse({id: 'none'});
 
-const noSettingsFor = memoizeByRef(({id}) => ({...NO_SETTINGS, id}));
-
 export const settingsOf = (draft, part) =>
-  byId(draft.parts).get(part.id) ?? noSettingsFor(part);
+  byId(draft.parts).get(part.id) ?? NO_SETTINGS;
 
 const chosenIn = memoizeByRef(choices => {
   const parts = [];
@@ -106,3 +104,6 @@ export const withPlaces = (choices, placeOf) => {
   });
   return {...placed, positions};
 };
+
+export const isAt = place => choices =>
+  choices.areaId === place.areaId && choices.zoneId === place.zoneId;

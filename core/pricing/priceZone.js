@@ -1,29 +1,20 @@
 // What a zone's choices would do to a draft quote, and the changes that save them.
-import Big from 'big.js';
 import {lineTotalOf, priceLines, sumOf} from '../money/index.js';
 import {zoneChoicesSchema} from '../records/choiceFields.js';
 import {MAX_LINES, TOO_MANY_LINES} from '../records/line.js';
-import {
-  checkSpare,
-  countTiles,
-  hasSetOut,
-  tilesForSkirting,
-} from '../tiling/index.js';
-import {memoizeByRef} from '../utils/memoizeByRef.js';
-import {tilingOf} from './choices.js';
-import {combined, differenceOf} from './draftChanges.js';
+import {BLANKS, combined, differenceOf, withChanges} from './draftChanges.js';
 import {entriesOf} from './draftLines.js';
-import {lastSeenOf, nextPositionIn} from './editing.js';
-import {edgesOf} from './gaps.js';
+import {nextPositionIn} from './editing.js';
 import {zoneAt} from './jobZones.js';
 import {isTopUp} from './minimumCharges.js';
-import {pool, workingOf} from './needs.js';
+import {workingOf} from './needs.js';
+import {isTypedOn} from './overrides.js';
 import {
   asKept,
-  asRemoved,
   chargedPartsOf,
   choicesIdOf,
   firstLineIdOf,
+  isAt,
   lineIdOf,
   partIdOf,
   partsOf,
@@ -33,12 +24,10 @@ import {
   withPlaces,
 } from './parts.js';
 import {freeIdLike, poolKeysIn} from './pooling.js';
-import {BLANKS, withChanges, withSharedEffects} from './sharedEffects.js';
+import {edgesOf, lastSeenOf} from './remeasure.js';
+import {withSharedEffects} from './sharedEffects.js';
 
 const NOTHING_CHOSEN = 'Choose a tile, labour or a material first.';
-
-const isAt = place => choices =>
-  choices.areaId === place.areaId && choices.zoneId === place.zoneId;
 
 /** A zone's choices on this quote, even if it has been taken off; else on the job's latest quote that has any. */
 export const choicesAt = ({quotes}, quote, place) =>
@@ -58,9 +47,6 @@ const entriesByPart = (entries, choicesId) =>
         .map(part => [part.id, entry]),
     ),
   );
-
-export const isTypedOn = ({override: {quantity, price, wording}}) =>
-  Boolean(quantity || price || wording);
 
 /** `choices` with each product on a line: its own, else one that it can pool with, else a new one. */
 const placedOnLines = (entries, choices, keyOf) => {
@@ -101,15 +87,6 @@ const placedOnLines = (entries, choices, keyOf) => {
   });
 };
 
-/** `{changes, undo}` that take a zone's own lines off, and its share of the pooled ones. */
-export const zoneTakenOff = (basis, quote, place) => {
-  const choices = quote.choices.find(isAt(place));
-  return {
-    changes: withSharedEffects(basis, quote, {choices: [asRemoved(choices)]}),
-    undo: {choices: [asKept(choices)]},
-  };
-};
-
 const zoneChoicesFrom = (fields, id, zone) => {
   const choices = zoneChoicesSchema.parse({...fields, id, isRemoved: false});
   const {trim} = choices;
@@ -138,14 +115,16 @@ const changesFor = (basis, quote, fields) => {
   };
   const charged = entriesByPart(entries, id);
   const parts = partsOf({choices: [wanted]}).flatMap(part => {
-    const settings = settingsOf(quote, part);
     const was = charged.get(part.id)?.line;
     if (!stored || was?.sourceId === part.chosen.id) {
       return [];
     }
     // Another tile in place of an optional one is optional too. A part that comes back is not.
-    const afresh = {id: part.id, optional: false, replaces: []};
-    return {...(!was && differenceOf(settings, afresh)), ...asKept(settings)};
+    const afresh = {optional: false, replaces: []};
+    return {
+      ...(!was && differenceOf(settingsOf(quote, part), afresh)),
+      ...asKept(part),
+    };
   });
   const keyOf = poolKeysIn(basis, withChanges(quote, {parts}));
   const placed = placedOnLines(entries, wanted, keyOf);
@@ -184,46 +163,7 @@ export const priceZone = (basis, quote, fields) => {
 
 /** The lines with something typed on them that these `rows` would take off the quote. */
 export const typedLinesDropped = (basis, quote, {changes, rows}) =>
-  [
-    ...new Set(
-      entriesByPart(entriesOf(basis, quote), changes.choices[0].id).values(),
-    ),
-  ]
+  [...entriesByPart(entriesOf(basis, quote), changes.choices[0].id).values()]
     .filter(entry => entry.parts.length === 1 && isTypedOn(entry))
     .map(entry => entry.line)
     .filter(({id}) => !rows.some(({line}) => line.id === id));
-
-// Laying out is the costly part, and most keystrokes leave the tiling as it was.
-const lastCountOf = memoizeByRef(() => ({}));
-const tilesTakenBy = ({zone, tile, part}) => {
-  const tiling = tilingOf({...part.choices, tile});
-  const last = lastCountOf(zone);
-  const key = JSON.stringify(tiling);
-  if (last.key !== key) {
-    Object.assign(last, {key, needed: countTiles(zone.faces, tiling).needed});
-  }
-  return last.needed * zone.count + tilesForSkirting(zone, tile);
-};
-
-/** The tile order among `rows` against what its set-outs take (`checkSpare`), or null with no tile or set-out. */
-export const spareTilesIn = rows => {
-  const row = rows.find(({needs}) => needs[0]?.product.kind === 'tile');
-  const isLaidOut = ({part}) => hasSetOut(part.choices.tiling);
-  if (!row?.needs.every(isLaidOut)) {
-    return null;
-  }
-  const {line, needs} = row;
-  const {tilesPerBox} = needs[0].product;
-  const isFixed = line.source.fixedQty;
-  const boxes = isFixed
-    ? Big(line.qty)
-        .div(line.source.pack.holds)
-        .round(0, Big.roundDown)
-        .toNumber()
-    : pool(needs).packs;
-  const needed = sumOf(needs.map(tilesTakenBy));
-  return {
-    ...checkSpare({needed, ordered: boxes * tilesPerBox, tilesPerBox}),
-    isFixed,
-  };
-};

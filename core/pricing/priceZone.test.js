@@ -5,7 +5,7 @@ import {shoppingText} from '../quotes/index.js';
 import {choicesAfter, reapplied} from './choices.js';
 import {isZonePriced, unpricedZonesOf} from './gaps.js';
 import {calculatorLine, productLine} from './newLines.js';
-import {spareTilesIn} from './priceZone.js';
+import {spareTilesIn} from './spareTiles.js';
 import {openPricedJob} from './testing/pricedJob.js';
 import {WORKED_PRICES} from './testing/workedPrices.js';
 

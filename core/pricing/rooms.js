@@ -36,18 +36,14 @@ export const linesByRoom = lines => {
     }));
 };
 
-const placed = moves => {
-  const isDerived = ([{source}]) =>
-    source?.kind === 'takeOff' && source.partIds;
-  return combined({
-    lines: moves
-      .filter(move => !isDerived(move))
-      .map(([{id}, position]) => ({id, position})),
-    overrides: moves
-      .filter(isDerived)
-      .map(([{id}, movedTo]) => ({id, movedTo})),
-  });
-};
+const placed = moves =>
+  combined(
+    ...moves.map(([{id, source}, position]) =>
+      source?.kind === 'takeOff' && source.partIds
+        ? {overrides: [{id, movedTo: position}]}
+        : {lines: [{id, position}]},
+    ),
+  );
 
 /** Swaps a line with the one above (-1) or below (1) it in its room; none at either end. */
 export const movedLine = (lines, line, step) => {

@@ -2,7 +2,7 @@
 import {tilingOf} from './choices.js';
 import {withItems} from './draftChanges.js';
 import {entriesOf} from './draftLines.js';
-import {remeasureSeen} from './editing.js';
+import {remeasureSeen} from './remeasure.js';
 
 /** The lists that a draft keeps when it is sent. Its revision starts with nothing shown as moved. */
 export const listsAsSent = (basis, draft) => {

@@ -1,32 +1,9 @@
 // What a change to one zone calls for on the lines that it shares with others.
-import {zoneChoicesSchema} from '../records/choiceFields.js';
-import {overrideSchema} from '../records/line.js';
-import {combined, differenceOf, withItems} from './draftChanges.js';
+import {BLANKS, combined, differenceOf, withChanges} from './draftChanges.js';
 import {entriesOf} from './draftLines.js';
 import {hasOwnPrice} from './listPrices.js';
-import {asRemoved, NO_SETTINGS} from './parts.js';
-
-export const BLANKS = {
-  parts: NO_SETTINGS,
-  overrides: overrideSchema.parse({id: 'blank'}),
-  choices: zoneChoicesSchema.parse({id: 'blank', areaId: 'blank'}),
-};
-
-export const withChanges = (quote, changes) => ({
-  ...quote,
-  ...Object.fromEntries(
-    Object.entries(changes).map(([list, items]) => [
-      list,
-      withItems(quote[list], items, BLANKS[list]),
-    ]),
-  ),
-});
-
-/** The override that gives a line of the choices a price. */
-export const priceOverrideOf = (line, listPrice) => {
-  const {id, unitPrice, cost, customerSupplies} = line;
-  return {id, price: {unitPrice, cost, listPrice, customerSupplies}};
-};
+import {priceOverrideOf} from './overrides.js';
+import {asRemoved} from './parts.js';
 
 /**
  * A line keeps its price as rooms come and go. It takes a new one when that has been

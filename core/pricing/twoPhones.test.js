@@ -11,7 +11,7 @@ import {
   sendWarnings,
   takingEdits,
 } from '../sending/index.js';
-import {remeasuredIn} from './draftLines.js';
+import {remeasuredIn} from './remeasure.js';
 import {zoneLine} from './newLines.js';
 import {movedLine} from './rooms.js';
 import {offline, queuedBy} from './testing/offline.js';

@@ -8,7 +8,7 @@ import {choicesAsListed, tilingOf} from '../pricing/choices.js';
 import {unpricedZonesOf} from '../pricing/gaps.js';
 import {jobZonesOf, zoneAt} from '../pricing/jobZones.js';
 import {choicesAt} from '../pricing/priceZone.js';
-import {isMeasured} from '../pricing/draftLines.js';
+import {isMeasured} from '../pricing/handLines.js';
 import {tilingSchema} from '../tiling/setout/tiling.js';
 
 const MOST_PLANS = 200;

@@ -1,6 +1,6 @@
 // A document and its revisions are a family. Each revision's `revisionOf` is
 // the id of the first, and the one sent last is the one that stands.
-import {handLinesOf} from '../pricing/draftLines.js';
+import {handLinesOf} from '../pricing/handLines.js';
 import {isSent} from '../records/draftType.js';
 import {RECORD_TYPES} from '../records/types/index.js';
 

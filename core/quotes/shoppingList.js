@@ -1,6 +1,7 @@
 // What to buy for a job, from its quote and agreed changes, in whole packs.
 import {formatCount, less, sumOf} from '../money/index.js';
-import {entriesOf, isOutdated} from '../pricing/draftLines.js';
+import {entriesOf} from '../pricing/draftLines.js';
+import {isOutdated} from '../pricing/remeasure.js';
 import {activeEvents} from '../records/events.js';
 import {packsFor} from '../tiling/formulas.js';
 import {acceptanceOf} from './acceptance.js';

@@ -8,10 +8,10 @@ import {variationsOn} from '../billing/variations.js';
 import {clashesInDocument} from '../clashes/whereShown.js';
 import {describeClash} from '../clashes/wording.js';
 import {formatArea, formatCount, formatMoney, sumOf} from '../money/index.js';
-import {entriesOf, isOutdated} from '../pricing/draftLines.js';
+import {entriesOf} from '../pricing/draftLines.js';
+import {isOutdated, outdatedEdgesOf} from '../pricing/remeasure.js';
 import {
   linesChargedTwice,
-  outdatedEdgesOf,
   partPricedZonesOf,
   strandedExtrasIn,
   zonesCutFromPriced,

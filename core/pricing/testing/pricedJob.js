@@ -9,18 +9,17 @@ import {
 } from '../../quotes/index.js';
 import {openLedger} from '../../testing/ledger.js';
 import {entriesOf} from '../draftLines.js';
+import {addedLine, duplicatedLine, editedLine} from '../editing.js';
 import {
-  addedLine,
-  duplicatedLine,
-  editedLine,
   keptLines,
-  remeasureSeen,
   removedLines,
   waivedMinimum,
-} from '../editing.js';
+  zoneTakenOff,
+} from '../removing.js';
+import {remeasureSeen} from '../remeasure.js';
 import {zoneAt} from '../jobZones.js';
 import {basisIn, productsIn} from '../priceList.js';
-import {isZoneOn, priceZone, zoneTakenOff} from '../priceZone.js';
+import {isZoneOn, priceZone} from '../priceZone.js';
 import {WORKED_PRICES} from './workedPrices.js';
 
 export const openPricedJob = (prices = WORKED_PRICES.bathroom) => {

@@ -1,4 +1,4 @@
-// A clash on a quote's choices, or on what was typed over a line, in the tiler's words.
+// Describes a clash on a quote's choices or overrides, in words for the tiler.
 import {formatCount, formatMoney} from '../money/format.js';
 import {entriesOf} from '../pricing/draftLines.js';
 import {zoneAt} from '../pricing/jobZones.js';

@@ -5,7 +5,10 @@ import {businessIn, recordIn} from '../records/recordIndex.js';
 import {RECORD_TYPES} from '../records/types/index.js';
 import {memoizeByRef} from '../utils/memoizeByRef.js';
 
-/** A joined text is marked in its own field, so a screen that shows the field needs only the rest. */
+/**
+ * False for merged text. That is flagged in its own field, so a screen that shows the field
+ * needs no card for it.
+ */
 export const isOffered = ({clash}) => !clash.isJoined;
 
 export const clashesInJob = memoizeByRef(jobRecords => [
@@ -23,7 +26,7 @@ const BUSINESS_WORDING = {
 const among = (paths, clashes) =>
   clashes.filter(({clash}) => paths.includes(clash.path));
 
-/** Those on anything that a draft would print or is priced from. */
+/** The clashes on anything that a draft prints or is priced from. */
 export const clashesInDocument = ({recordIndex, type, draft, jobRecords}) => {
   const business = businessIn(recordIndex);
   const customer = recordIn(recordIndex, 'customer', jobRecords.job.customerId);

@@ -1,4 +1,4 @@
-// A clash in the tiler's words.
+// Describes a clash in words for the tiler.
 import {zonesOf} from '../geometry/sketch/zones.js';
 import {formatArea, formatMoney, formatQuantity} from '../money/format.js';
 import {inWords, labelled} from '../records/describeChange.js';

@@ -8,8 +8,8 @@ import {
 import {jobStatus} from './jobStatus.js';
 
 /**
- * `{deposit, final, part}`. The price of a lost job will not be earned, so only a
- * part of it is offered, for work done or a cancellation charge.
+ * Which invoices can be started: `{deposit, final, part}`. A lost job will not earn its
+ * full price, so only a part invoice is offered, for work done or a cancellation charge.
  */
 export const billingOffersOn = jobRecords => {
   const account = jobAccountOf(jobRecords);

@@ -31,7 +31,10 @@ const directoryOf = memoizeByRef(customers => {
   };
 });
 
-/** The customers that `query` finds, by name: the current ones, or else the archived. */
+/**
+ * The customers that match `query`, sorted by name. Current ones by default, or else
+ * `archived` ones.
+ */
 export const findCustomers = (recordIndex, query, {archived = false} = {}) => {
   const matches = matcherFor(query);
   const directory = directoryOf(recordsIn(recordIndex, 'customer'));
@@ -43,7 +46,7 @@ export const findCustomers = (recordIndex, query, {archived = false} = {}) => {
 export const hasCustomers = recordIndex =>
   recordsIn(recordIndex, 'customer').length > 0;
 
-/** Those added, or given a job, most lately: the likeliest to want another. */
+/** The customers most recently added or given a job, who are the likeliest to want another. */
 export const recentCustomers = (recordIndex, count) => {
   const latest = [
     ...recordsIn(recordIndex, 'customer').slice(-count),

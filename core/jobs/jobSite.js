@@ -1,8 +1,9 @@
-// A job's position belongs to its address. Left with another address, it would offer
-// that address to the next customer who lives at the position.
+// A job's GPS position is tied to its address. If the address changes to another
+// site, the position is cleared. Otherwise "Use my location" would later suggest
+// the wrong address at that position.
 import {wordsOf} from '../search/matching.js';
 
-/** Whether most of an address is still there, as after adding a flat number or mending a typo. */
+/** Whether most of the address's words remain, as after adding a flat number or fixing a typo. */
 export const isSameSite = (address, retyped) => {
   const [before, after] = [wordsOf(address), wordsOf(retyped)];
   const kept = before.filter(word => after.includes(word));
@@ -16,9 +17,9 @@ export const siteAddressFields = (job, siteAddress) =>
     : {siteAddress, siteLat: null, siteLng: null};
 
 /**
- * What to save of a job form's changed `fields`. `job` is missing for a new one.
- * `fix` is `{lat, lng, address, town}`, as the tiler accepted it from "Use my location",
- * or null. Typing another address over it takes back the position and the town.
+ * The fields to save, given a job form's changed `fields`. `job` is undefined for a new
+ * job. `fix` is the accepted result of "Use my location", `{lat, lng, address, town}`, or
+ * null. If a different address was then typed, the fix's position and town are dropped.
  */
 export const withPosition = (job, fields, fix) => {
   const siteAddress = fields.siteAddress ?? job.siteAddress;

@@ -15,13 +15,13 @@ export const JOB_STATUSES = [
   'lost',
 ];
 
-// Expiry does not move a job.
+// A quote's expiry does not change the job's status, so quotes are read as of EARLIEST_DAY.
 const quotingStageOf = jobRecords => {
   const withStatus = status =>
     jobRecords.quotes.filter(
       quote => quoteStatus(jobRecords, quote, EARLIEST_DAY) === status,
     );
-  // Marking a job lost closes what came before it, and a new quote reopens it.
+  // Marking a job lost cancels earlier quotes and acceptances. A later quote reopens it.
   const lostAt = lostOrderOf(jobRecords);
   if (quotedWorkOf(jobRecords)?.order > lostAt) {
     return 'accepted';
@@ -32,7 +32,7 @@ const quotingStageOf = jobRecords => {
   return lostAt >= 0 || withStatus('declined').length > 0 ? 'lost' : 'enquiry';
 };
 
-/** The furthest event that has not been undone gives a job its status. */
+/** A job's status: the furthest stage that it has reached, ignoring events that were undone. */
 export const jobStatus = memoizeByRef(jobRecords => {
   const moves = activeEvents(jobRecords, 'moves');
   return (

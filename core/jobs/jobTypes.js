@@ -1,4 +1,5 @@
-// A job's type is printed in public captions, so a title gives one only from this list.
+// A job's type appears in public captions, and a title may name the customer. So a type is
+// taken from the title only if it is in this list.
 import {wordsOf} from '../search/matching.js';
 
 export const COMMON_JOB_TYPES = [
@@ -15,6 +16,6 @@ const spaced = text => ` ${wordsOf(text).join(' ')} `;
 const typeNamedIn = title =>
   COMMON_JOB_TYPES.find(type => spaced(title).includes(spaced(type))) ?? '';
 
-/** The type once a job has a new title. One that did not come from the old title stays. */
+/** The job's type after its title changes. A type that the tiler set separately is kept. */
 export const jobTypeAfterRetitling = ({title, jobType}, newTitle) =>
   jobType === typeNamedIn(title) ? typeNamedIn(newTitle) : jobType;

@@ -1,4 +1,4 @@
-// Moving a job by hand, and taking a move back.
+// Changing a job's status by hand (a "move"), and undoing a status.
 import {balancesOf, billsIn, partsOf} from '../billing/index.js';
 import {formatMoney} from '../money/format.js';
 import {acceptedQuotesOf} from '../quotes/index.js';
@@ -26,7 +26,7 @@ const decisions = (jobRecords, wanted) =>
     ({outcome}) => outcome === wanted,
   );
 
-// A loss from before the last quote was ended by that quote, and is history.
+// The events that make the job lost now. Any from before the last quote was sent no longer count.
 const losses = jobRecords => {
   const reopenedAt = Math.max(
     -1,
@@ -42,7 +42,7 @@ const losses = jobRecords => {
   );
 };
 
-const FACTS_BEHIND = {
+const EVENTS_BEHIND = {
   accepted: jobRecords =>
     decisions(jobRecords, 'accepted').filter(
       ({quoteId}) => quoteId === acceptedQuotesOf(jobRecords).at(-1).id,
@@ -58,18 +58,18 @@ const FACTS_BEHIND = {
 };
 
 /**
- * The edits that take back whatever gave a job its status, on however many
- * phones it was marked. There are none for a send, which the customer holds:
- * a quote is revised or lost, and an invoice revised or credited.
+ * The edits that undo whatever gave a job its status, even if several phones recorded it. A
+ * send cannot be undone, because the customer has the document. Instead a quote is revised
+ * or marked lost, and an invoice is revised or credited.
  */
 export const takeBackEdits = jobRecords =>
-  (FACTS_BEHIND[jobStatus(jobRecords)]?.(jobRecords) ?? []).map(undoEdit);
+  (EVENTS_BEHIND[jobStatus(jobRecords)]?.(jobRecords) ?? []).map(undoEdit);
 
-/** Nothing that has been sent is ever deleted, so neither is its job. */
+/** Sent documents are never deleted, so a job that has one cannot be either. */
 export const mayDeleteJob = ({quotes, invoices}) =>
   !quotes.some(isSent) && !invoices.some(isSent);
 
-/** What backing out of a job leaves standing, or null. */
+/** Describes the invoices that remain owed or paid if the job is called off, or null. */
 export const billingLeftInWords = jobRecords => {
   const each = balancesOf(jobRecords)
     .filter(({left, paid}) => left.toPay > 0 || paid > 0)

@@ -1,4 +1,4 @@
-// Where a job stands, and the one thing to do about it next.
+// A job's current stage, and the next action to offer.
 import {
   balanceOn,
   balancesOf,

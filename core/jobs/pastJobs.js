@@ -1,5 +1,5 @@
-// A past job is one that nothing on Home depends on, so the app can open first
-// and fetch it from the device's store afterwards.
+// A past job is one that nothing on Home depends on, so the app can open first and
+// load it afterwards.
 import {invoicesToCheckOn, takingsOf} from '../billing/index.js';
 import {addDays, EARLIEST_DAY} from '../calendar/index.js';
 import {memoizeByRef} from '../utils/memoizeByRef.js';
@@ -8,7 +8,10 @@ import {isOngoing} from './jobList.js';
 // Longer than any month, since Home shows what came in this month.
 const QUIET_DAYS = 45;
 
-/** The last day that anything happened on a settled job; null while it is live. */
+/**
+ * The day of the last activity on a paid or lost job with nothing owed or to check.
+ * Otherwise null.
+ */
 export const settledOn = memoizeByRef(jobRecords => {
   const {owed, credit} = takingsOf([jobRecords], EARLIEST_DAY);
   const loose =

@@ -1,2 +1,2 @@
-// The Money tab's lists, and warming the caches behind the long lists.
+// The Money tab's lists.
 export {countByGroup, findMoneyRows, moneyRowsIn} from './moneyLists.js';

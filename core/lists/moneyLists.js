@@ -1,5 +1,5 @@
-// The Money tab's lists, newest first. A row is cached with its job's records,
-// so a search or a payment reads one job afresh and the rest from memory.
+// The Money tab's lists, newest first. Rows are cached by job, so after a payment only that
+// job's rows are rebuilt.
 import {balancesOf} from '../billing/balances.js';
 import {isCreditNote} from '../billing/bills.js';
 import {invoiceStatus, isAwaitingPayment} from '../billing/invoiceStatus.js';
@@ -84,21 +84,21 @@ const ROWS_OF = {
             payment.note,
           ),
           invoice,
-          // By the day that it was paid, and within a day as it was recorded.
+          // Payments sort by the day paid, and then in the order recorded.
           day: payment.paidOn,
         })),
     ),
 };
 
-/** Keeps each list's rows with their subject, until the day turns. */
+/** Caches `rowsOf` for each subject and list, until the day changes. */
 const cachedForTheDay = rowsOf => {
-  const memoryOf = memoizeByRef(() => ({}));
+  const cacheOf = memoizeByRef(() => ({}));
   return (subject, list, today) => {
-    const memory = memoryOf(subject);
-    if (memory[list]?.today !== today) {
-      memory[list] = {today, rows: rowsOf(subject, list, today)};
+    const cache = cacheOf(subject);
+    if (cache[list]?.today !== today) {
+      cache[list] = {today, rows: rowsOf(subject, list, today)};
     }
-    return memory[list].rows;
+    return cache[list].rows;
   };
 };
 
@@ -134,7 +134,8 @@ export const moneyRowsIn = (recordIndex, list, today) => {
   );
 };
 
-// A draft's total follows the business and the customer too, so it is kept with the whole record index.
+// A draft's total also depends on the business and the customer, so it is cached by the
+// whole record index and not by job.
 const draftKeysIn = memoizeByRef(recordIndex =>
   memoizeByRef(({record, jobRecords}) => {
     const type = jobRecords.quotes.includes(record) ? 'quote' : 'invoice';
@@ -153,7 +154,7 @@ export const findMoneyRows = (recordIndex, rows, query) => {
   if (query.trim() === '') {
     return rows;
   }
-  // "£1,858.96" is sought as it is stored.
+  // Strip the sign and commas, so that "£1,858.96" finds 1858.96.
   const matches = matcherFor(query.replace(/[£$€−]|,(?=\d{3})/g, ''));
   const hasDigit = /\d/.test(query);
   return rows.filter(row => {

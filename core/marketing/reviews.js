@@ -49,7 +49,7 @@ const isLetter = (character = '') =>
 /** Only the first mention changes, since the business may share the customer's surname. */
 export const withCorrectedName = (message, oldName, newName) => {
   let at = message.indexOf(oldName);
-  // "Al" is not in "Also".
+  // Match whole words only, so that "Al" does not match "Also".
   while (
     at >= 0 &&
     [message[at - 1], message[at + oldName.length]].some(isLetter)

@@ -16,7 +16,10 @@ const ofKind = (photos, wanted) => photos.filter(({kind}) => kind === wanted);
 const finishedFirst = photos =>
   ['after', 'progress', 'before'].flatMap(kind => ofKind(photos, kind));
 
-/** The ids that a post starts with: the newest of the finished work, and room for one from before. */
+/**
+ * The photos to preselect: the newest of the finished work, plus one "before" photo
+ * if there is one.
+ */
 export const suggestedPhotoIds = photos => {
   const ranked = finishedFirst([...photos].reverse());
   const best = ranked.slice(0, MOST_SHOWCASE_PHOTOS);
@@ -51,14 +54,17 @@ export const fillShowcase = (layout, picked, placed = {}) => {
       spare.find(({id}) => id === placed[place]),
     );
   }
-  // "After" chooses first, so a job with no photo of that kind still ends on its latest.
+  // Fill "After" first, so that it gets the most finished photo even if none is marked "after".
   for (const place of layout === 'beforeAfter' ? ['After', 'Before'] : places) {
     put(place, filled[place] ?? spare.at(place === 'Before' ? -1 : 0));
   }
   return filled;
 };
 
-/** `placed` once a photo is put in a place. If it was in another, the two change over. */
+/**
+ * The new `placed` after a photo is put in a place. If it was in another place, the
+ * two photos swap.
+ */
 export const placeInShowcase = (filled, place, id) =>
   Object.fromEntries(
     Object.entries(filled).map(([other, photo]) => {

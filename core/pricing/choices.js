@@ -30,7 +30,7 @@ export const tilingOf = ({tile, tiling}) =>
     tileHeightMm: tile.tileHeightMm,
   };
 
-/** Without what belongs to one zone alone: its lines, set-out and length of trim. */
+/** The choices without what is specific to one zone: its line ids, set-out and trim length. */
 export const reusableChoicesOf = record => {
   const choices = choicesOf(record);
   const {tiling, trim} = choices;
@@ -55,7 +55,10 @@ const laidStraight = choices => ({
     : NO_CHOICES.wastePercent,
 });
 
-/** Remembered choices as listed today: `{choices, gone}`, where `gone` names what was deleted since. */
+/**
+ * Updates remembered choices from today's price list. Returns `{choices, gone}`, where
+ * `gone` names the products deleted since.
+ */
 export const reapplied = (recordIndex, remembered) => {
   const gone = [];
   const choices = withEachProduct(reusableChoicesOf(remembered), product => {
@@ -63,7 +66,7 @@ export const reapplied = (recordIndex, remembered) => {
     if (listed?.kind === product.kind) {
       return {...product, ...listed};
     }
-    // A tile typed in for one job was never listed.
+    // Keep a tile that was typed in for one job, since it was never in the list.
     if (
       product.kind === 'tile' &&
       !recordIn(recordIndex, 'material', product.id)
@@ -77,9 +80,10 @@ export const reapplied = (recordIndex, remembered) => {
 };
 
 /**
- * How an unpriced zone starts, from the `last` choices: `{choices, gone}`. Only what is
- * unlikely to misprice it unnoticed is carried. Days and niches were that room's alone.
- * Another job, or a first feature zone such as a mosaic strip, takes only the usual products.
+ * The starting choices for an unpriced zone, based on the `last` ones: `{choices, gone}`.
+ * It copies only what is unlikely to cause an unnoticed wrong price. Counts, such as 3 days
+ * of labour, are never copied. Another job, or a first feature zone such as a mosaic strip,
+ * gets only the basic products.
  */
 export const choicesAfter = (recordIndex, last, {jobId, isFirstFeature}) => {
   const isSameJob = last.jobId === jobId;

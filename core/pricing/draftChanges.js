@@ -43,7 +43,7 @@ export const withItems = (items, changed = [], blank = {}) => [
     .map(item => ({...blank, ...item})),
 ];
 
-// An edit with no fields changes nothing, but brings back what another phone has deleted.
+// An edit with no fields changes nothing, but restores the area if another phone has deleted it.
 const areaKept = recordId => ({type: 'area', recordId, fields: {}});
 
 /**

@@ -27,8 +27,9 @@ const entryOf = memoizeByRef(({line: plain, seenQty, ...entry}) => {
   };
 });
 
-// An extra names the parts that it replaces, so it still does when a room's tile changes.
-// A part that has gone is forgotten if the same one in another room is still replaced.
+// An extra stores the parts that it replaces, not the lines, so that it survives a change
+// of tile. This maps them back to line ids. A part that no longer exists is ignored if the
+// extra still replaces the same slot in another room.
 const withReplacedLines = entries => {
   const lineIds = new Map(
     entries.flatMap(({line, parts}) => parts.map(({id}) => [id, line.id])),
@@ -88,13 +89,13 @@ const derive = memoizeByRef(
 );
 
 /**
- * Each line of a draft with how it stands. `wasQty` is set when a remeasure or a change in
- * the list has moved it, and `isAdrift` when its area has gone. A line that was added by
- * hand has no `parts`.
+ * A draft's lines, each with its pricing details. `wasQty` is the previous quantity, if a
+ * remeasure or a price list edit has changed it. `isAdrift` means that its area has been
+ * deleted. A line added by hand has no `parts`.
  *
  * @typedef {object} Entry
- * @example {line: Line, parts: [Part], needs: [Need], override: Override,
- *   measuredQty: 14, wasQty: 12, isAdrift: false}
+ * @example {line: Line, parts: [Part], needs: [Need], override: Override, measuredQty: 14,
+ *   wasQty: 12, isAdrift: false}
  */
 export const entriesOf = ({areas, products}, draft) =>
   derive(

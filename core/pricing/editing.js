@@ -9,7 +9,7 @@ import {isOutdated} from './remeasure.js';
 export const nextPositionIn = entries =>
   (entries.at(-1)?.line.position ?? 0) + 1;
 
-// What an extra stores for the lines that it replaces.
+// Converts line ids to the part ids that an extra stores in `replaces`.
 const partsBehind = (entries, lineIds) =>
   lineIds.flatMap(id => {
     const {parts = []} = entries.find(({line}) => line.id === id) ?? {};
@@ -27,7 +27,8 @@ export const addedLine = (entries, line) => ({
   ],
 });
 
-// Once a line that a race has split is edited, each half keeps its id and what was typed on it.
+// If two phones' edits have split a pooled line, store each half's id and override, so that
+// they stay separate lines after this edit.
 const splitsKept = entries => {
   const split = entries.filter(
     ({line, parts}) => parts.length > 0 && lineIdOf(parts[0]) !== line.id,
@@ -89,9 +90,9 @@ const editedHandLine = ({line}, changed, listPrice) => {
 };
 
 /**
- * Saves a line's `changed` fields. A quantity other than the measured one stays through a
- * remeasure, as a typed room does through a new name. A new measure beside a typed
- * quantity counts as seen, and so does a new `listed` price on the entry.
+ * Saves a line's `changed` fields. A typed quantity survives a remeasure, and a typed room
+ * survives renaming the area. Saving also acknowledges the current measured quantity and
+ * the entry's `listed` price, which clears their warnings.
  */
 export const editedLine = (entries, entry, changed) => {
   const {line, parts, measuredQty, listed} = entry;

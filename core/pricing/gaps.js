@@ -7,7 +7,7 @@ import {topUpIdOf} from './minimumCharges.js';
 import {isNeededIn} from './needs.js';
 import {chargedPartsOf, partsOf, settingsOf} from './parts.js';
 
-// Trim that has no edge to go on gives no line.
+// The zones that produce at least one line. Trim with no edge to cover produces none.
 const zonesWithLines = (jobRecords, draft) =>
   new Set(
     chargedPartsOf(draft)
@@ -15,7 +15,7 @@ const zonesWithLines = (jobRecords, draft) =>
       .map(part => part.choices),
   );
 
-// A calculator's line is one material, which does not price its zone.
+// A calculator's line covers only one material, so it does not make its zone count as priced.
 const pricedZonesOf = (jobRecords, ...drafts) =>
   new Set(
     drafts
@@ -46,7 +46,9 @@ export const zonesPricedElsewhere = (jobRecords, draft, others) => {
   return unpricedZonesOf(jobRecords, draft).filter(zone => priced.has(zone));
 };
 
-/** The unpriced zones, such as a feature strip, that take their m² out of a priced surface. */
+/**
+ * The unpriced zones, such as a feature strip, whose m² are deducted from a priced floor or wall.
+ */
 export const zonesCutFromPriced = (jobRecords, draft) => {
   const priced = [...pricedZonesOf(jobRecords, draft)].filter(Boolean);
   return unpricedZonesOf(jobRecords, draft).filter(

@@ -1,4 +1,5 @@
-// A line's price beside Materials & Rates. The list never moves a line; it only offers.
+// Compares a line's price with Materials & Rates. Editing that list never changes a line's
+// price. The new price is only offered.
 import {formatCount, lineTotalOf} from '../money/index.js';
 import {MAX_NAME_LENGTH} from '../records/fields.js';
 import {
@@ -17,7 +18,7 @@ export const listedPriceOf = (line, product) => {
     return null;
   }
   const pack = packOf(product);
-  // A price for another size of box or bag says nothing about this line.
+  // A price for a different size of box or bag does not apply to this line.
   if (pack?.detail !== line.source.pack?.detail) {
     return null;
   }

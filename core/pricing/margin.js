@@ -4,9 +4,9 @@ import {less, lineTotalOf, priceLines, sumOf} from '../money/index.js';
 const hasNoCost = line => line.category === 'material' && line.cost === null;
 
 /**
- * What is left for the tiler, before VAT and without optional extras. A material
- * with no cost counts at its price, so the margin is never flattered. `changes`
- * are an invoice's agreed ones, which take no discount.
+ * The tiler's margin, before VAT and without optional extras. A material with no cost is
+ * assumed to cost its price, so the margin is never overstated. `changes` are an invoice's
+ * variations, which are not discounted.
  */
 export const marginOf = (lines, discount, changes = []) => {
   const counted = lines.filter(line => !line.optional);

@@ -1,4 +1,4 @@
-// The line that makes a rate's work up to its minimum charge.
+// A top-up is the line that brings the work at one labour rate up to its minimum charge.
 import {less, lineTotalOf, sumOf} from '../money/index.js';
 
 const TOP_UP = {

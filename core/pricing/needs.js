@@ -74,7 +74,7 @@ const amountOf = (product, zone, {tile, tiling, wastePercent}) => {
 };
 
 /**
- * What a part takes in `zone`, at the sizes in `products`; or null.
+ * How much of a part's product `zone` needs, using the sizes in `products`; or null.
  *
  * @typedef {object} Need
  * @example {part: Part, zone, product: ChosenProduct, tile: ChosenProduct, amount: 59.4, spare: 0}

@@ -1,5 +1,6 @@
-// New lines from each source. A line's `source` is all that it needs to follow
-// a remeasure, and to know a price or quantity that the tiler has overridden.
+// Makes new lines from a product, a zone or a calculator. A line's `source` records where
+// it came from, so that it can follow a remeasure, and so that a typed price or quantity
+// can be told from a derived one.
 import {sumOf} from '../money/index.js';
 import {answerUnitOf, CALCULATORS} from '../tiling/calculators.js';
 import {packOf, perPack, soldUnitOf} from '../tiling/products.js';
@@ -7,7 +8,7 @@ import {pool} from './needs.js';
 
 const placeOf = zone => ({areaId: zone.areaId, zoneId: zone.id});
 
-// "Wall tiling" already says that it is for the walls.
+// Adds the place to a name, unless it is already there: "Wall tiling" needs no "(Walls)".
 const describedIn = (name, {placeInRoom}) =>
   name.toLowerCase().includes(placeInRoom.toLowerCase().replace(/s$/, ''))
     ? name
@@ -46,7 +47,10 @@ const sharedRoomOf = needs => {
   return needs.every(need => need.zone.room === room) ? room : '';
 };
 
-/** `[{room, share}]` by what each need takes, spare boxes included; null within one room. */
+/**
+ * Each room's fraction of a pooled line, `[{room, share}]`, including spare boxes. Null if
+ * there is only one room.
+ */
 const sharesOf = needs => {
   if (sharedRoomOf(needs)) {
     return null;
@@ -63,7 +67,7 @@ const sharesOf = needs => {
 
 const SUPPLIED = ' (customer to supply)';
 
-/** A line's wording, saying or not saying that the customer buys it. */
+/** Adds or removes "(customer to supply)". */
 export const wordedFor = (text, customerSupplies) =>
   text.replace(SUPPLIED, '') + (customerSupplies ? SUPPLIED : '');
 

@@ -13,7 +13,7 @@ const SLOTS = [
   'trim',
 ];
 
-// Ids are made from what they are for, so that two phones with no signal make the same ones.
+// Ids are derived from the area and zone, so that two offline phones make the same ones.
 export const choicesIdOf = ({areaId, zoneId}) =>
   `${areaId.slice(-40)}.${zoneId.slice(-20)}`;
 
@@ -65,10 +65,11 @@ const chosenIn = memoizeByRef(choices => {
 });
 
 /**
- * Every part of the zones that are on a draft, those that were left out too. An invoice has none.
+ * Every part of the zones on a draft, including removed parts. An invoice has none.
  *
  * @typedef {object} Part
- * @example {id: 'hall.main:grout', slot: 'grout', choices: ZoneChoices, chosen: ChosenProduct}
+ * @example {id: 'hall.main:grout', slot: 'grout', choices: ZoneChoices, chosen:
+ *   ChosenProduct}
  */
 export const partsOf = ({choices = []}) =>
   choices.filter(each => !each.isRemoved).flatMap(each => chosenIn(each));
@@ -87,7 +88,8 @@ export const firstLineIdOf = (choices, {id, kind}) =>
 export const lineIdOf = ({choices, chosen}) =>
   chosen.lineId ?? firstLineIdOf(choices, chosen);
 
-// Where two phones priced one zone, the later's positions may lack a product that the other chose.
+// If two phones priced one zone, the winning `positions` may lack a product that only the
+// other phone chose. That product goes last.
 export const positionOf = ({choices: {positions}, slot}) =>
   positions[slot] ?? Math.max(0, ...Object.values(positions));
 

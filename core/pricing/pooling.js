@@ -13,7 +13,7 @@ const {source: BLANK_SOURCE, ...BLANK_LINE} = lineSchema.parse({
   source: {kind: 'takeOff'},
 });
 
-// Kept per part, so that typing in a quote measures nothing again.
+// Cached by part, so that typing in a quote does not recalculate any quantities.
 const measuresOf = memoizeByRef((part, zone, products) => {
   const seen = part.choices.lastSeen ?? zone;
   const last = needOf(part, seen);
@@ -95,14 +95,15 @@ const measuredLineOf = (members, settings, id) => {
   };
 };
 
-// An edit leaves most lines as they were.
-const rememberedLineOf = memoizeByRef((first, id, count, ...both) =>
+// Cached, because an edit leaves most lines unchanged.
+const cachedLineOf = memoizeByRef((first, id, count, ...both) =>
   measuredLineOf(both.slice(0, count), both.slice(count), id),
 );
 
 /**
- * Each `{line, parts, needs, measuredQty, seenQty}`. If one phone adds a room to a line
- * that another makes optional, the two cannot share it, and the later pool gets a new id.
+ * Returns `{line, parts, needs, measuredQty, seenQty}` for each pooled line. If one phone
+ * adds a room to a line while another makes it optional, the line is split, and the later
+ * half gets a new id.
  */
 export const pooledLinesOf = (basis, draft, takenIds) => {
   const pools = poolsOf(basis, draft);
@@ -116,7 +117,7 @@ export const pooledLinesOf = (basis, draft, takenIds) => {
     );
     taken.add(id);
     const settings = members.map(({part}) => settingsOf(draft, part));
-    return rememberedLineOf(
+    return cachedLineOf(
       members[0],
       id,
       members.length,

@@ -1,4 +1,4 @@
-// Materials & Rates as products, and what a draft's lines are worked out from.
+// Materials & Rates as products, and the inputs from which a draft's lines are derived.
 import {jobRecordsIn, recordsIn} from '../records/recordIndex.js';
 import {
   MATERIAL_KINDS,
@@ -37,9 +37,11 @@ export const productsIn = recordIndex =>
   );
 
 /**
- * A job's drawing and the price list. With no `products`, each stays as it was chosen.
+ * A job's areas and the price list. Without `products`, each product keeps the sizes that
+ * it was chosen with.
  *
  * @typedef {{areas: object[], products?: Map<string, object>}} Basis
+ * @example {areas: [hall], products: new Map([['grey', greyGrout]])}
  */
 export const basisIn = (recordIndex, jobId) => ({
   areas: jobRecordsIn(recordIndex, jobId).areas,
@@ -49,7 +51,8 @@ export const basisIn = (recordIndex, jobId) => ({
 /** A chosen product with the sizes, pack, coverage and minimum charge that the list has now. */
 export const withListedSizes = (chosen, products) => {
   const listed = products?.get(chosen.id);
-  // A price per box says nothing about a tile that is now sold singly.
+  // If its kind or unit has changed (say from boxes to single tiles), the chosen price
+  // would not fit the new sizes.
   if (listed?.kind !== chosen.kind || listed.unit !== chosen.unit) {
     return chosen;
   }

@@ -138,9 +138,9 @@ const changesFor = (basis, quote, fields) => {
 };
 
 /**
- * `{changes, rows, total, subtotal}`, or `{problem}`. `fields` are the zone's `areaId`, `zoneId`
- * and choices. `rows` are its entries, each with its `working`; `total` is theirs, and
- * `subtotal` the quote's.
+ * Previews pricing a zone. `fields` are its `areaId`, `zoneId` and choices. Returns
+ * `{changes, rows, total, subtotal}` or `{problem}`. `rows` are the zone's entries, each
+ * with its `working`. `total` is their sum, and `subtotal` is the whole quote's.
  */
 export const priceZone = (basis, quote, fields) => {
   const changes = changesFor(basis, quote, fields);

@@ -3,7 +3,10 @@ import {formatCount, formatMoney, lineTotalOf, sumOf} from '../money/index.js';
 import {combined} from './draftChanges.js';
 import {isTopUp} from './minimumCharges.js';
 
-/** Heads the lines of no one room. Beside their sum it must not read as the job's total. */
+/**
+ * The heading for lines that belong to no single room. It is printed beside their subtotal,
+ * so it must not sound like the whole job.
+ */
 export const NO_ROOM = 'General';
 export const VARIATIONS_ROOM = 'Agreed changes';
 
@@ -76,7 +79,7 @@ export const movedRoom = (lines, room, step) => {
     return {};
   }
   [rooms[from], rooms[to]] = [rooms[to], rooms[from]];
-  // Rooms' lines are mingled in the order that they were added, so all are numbered again.
+  // Different rooms' positions are interleaved, so every line is renumbered.
   return placed(
     rooms
       .flatMap(each => each.lines)

@@ -4,7 +4,10 @@ import {withItems} from './draftChanges.js';
 import {entriesOf} from './draftLines.js';
 import {remeasureSeen} from './remeasure.js';
 
-/** The lists that a draft keeps when it is sent. Its revision starts with nothing shown as moved. */
+/**
+ * The lists to store when a draft is sent. Measurements are acknowledged, so that a
+ * revision starts with no quantity marked as changed.
+ */
 export const listsAsSent = (basis, draft) => {
   const {choices, parts, overrides} = draft;
   return {
@@ -16,7 +19,10 @@ export const listsAsSent = (basis, draft) => {
   };
 };
 
-/** A draft's lists as what they come to, so that two copies compare equal whatever their history. */
+/**
+ * Reduces a draft's lists to their results, so that two copies that price the same compare
+ * equal whatever their edit history.
+ */
 export const pricingOf = (basis, draft) => {
   const entries = entriesOf(basis, draft);
   const needs = entries.flatMap(entry => entry.needs);

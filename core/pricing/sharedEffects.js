@@ -6,8 +6,9 @@ import {priceOverrideOf} from './overrides.js';
 import {asRemoved} from './parts.js';
 
 /**
- * A line keeps its price as rooms come and go. It takes a new one when that has been
- * chosen for all of them. A line that comes back goes to the end, with its minimum charge.
+ * A pooled line keeps its price when rooms are added or removed. It takes a new price only
+ * once every room on it has been priced with that one. A line that is removed and added
+ * again loses its old position and any waived minimum charge.
  */
 const overridesBetween = (before, after, isChosenNow) => {
   const earlier = new Map(before.map(entry => [entry.line.id, entry]));
@@ -38,7 +39,8 @@ const overridesBetween = (before, after, isChosenNow) => {
     });
 };
 
-// A line that is left with only a deleted area's share would start to charge for that again.
+// If only a deleted area's part is left on a line, the line would start charging for it
+// again. So remove that part too.
 const orphansBetween = (before, after) => {
   const measured = new Set(before.filter(x => !x.isAdrift).map(x => x.line.id));
   return after
@@ -46,7 +48,7 @@ const orphansBetween = (before, after) => {
     .flatMap(({parts}) => parts.map(asRemoved));
 };
 
-/** `changes` to a zone, with what they call for on the lines that it shares. */
+/** `changes` to a zone, plus the changes that they cause on shared lines. */
 export const withSharedEffects = (
   basis,
   quote,

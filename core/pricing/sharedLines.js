@@ -1,5 +1,5 @@
-// A material pooled over several rooms is bought once, so it is one line. Where the
-// customer sees only each room's price, that price must hold the room's part of it.
+// A material pooled over several rooms is bought once, so it is one line. If the customer sees
+// only a price for each room, the line is split so that each room's price includes its share.
 import {lineTotalOf, roundedToSum, sumOf} from '../money/index.js';
 
 // Tiles that the customer buys have no price to share, and are counted once.
@@ -9,7 +9,7 @@ export const isShared = ({room, sharedBy, customerSupplies}) =>
 const partsOf = (line, rooms) => {
   const shares = new Map();
   for (const {room, share} of line.sharedBy) {
-    // A room that was renamed or dropped must not come back for its grout alone.
+    // A share for a room that has no other lines (it was renamed or removed) goes under "General".
     const to = rooms.has(room) ? room : '';
     shares.set(to, (shares.get(to) ?? 0) + share);
   }
@@ -27,7 +27,9 @@ const partsOf = (line, rooms) => {
   }));
 };
 
-/** `lines` with each shared one split between its rooms, to the penny, after their own. */
+/**
+ * `lines` with each shared line split between its rooms, to the penny. The split lines come last.
+ */
 export const sharedOut = lines => {
   const own = lines.filter(line => !isShared(line));
   const rooms = new Set(own.map(({room}) => room));

@@ -1,9 +1,12 @@
-// Figures over every job. Each shard of the record index remembers its part, so after a
-// change only the few jobs that share its shard are read again.
+// Totals and lists over every job. Results are cached for each shard of the record index,
+// so after a change only the few jobs in that shard are read again.
 import {memoizeByRef} from '../utils/memoizeByRef.js';
 import {valuesOf} from './shardedMap.js';
 
-/** From `derive(recordsByJob)`, a function of the record index that gives each shard's result. */
+/**
+ * Returns a function of the record index that runs `derive(recordsByJob)` on each shard,
+ * and lists the results.
+ */
 export const perShard = derive => {
   const resultOf = memoizeByRef(shard =>
     derive(valuesOf([shard]).filter(jobRecords => jobRecords.job)),
@@ -11,7 +14,10 @@ export const perShard = derive => {
   return recordIndex => recordIndex.recordsByJob.map(shard => resultOf(shard));
 };
 
-/** From `listOf(jobRecords)`, a function of the record index that joins every job's list, in no particular order. */
+/**
+ * Returns a function of the record index that concatenates `listOf(jobRecords)` over every
+ * job, in no particular order.
+ */
 export const gatherFromJobs = listOf => {
   const listsIn = perShard(recordsByJob =>
     recordsByJob.flatMap(jobRecords => listOf(jobRecords)),

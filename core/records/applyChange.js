@@ -1,5 +1,19 @@
-// The one rule for taking a change into the record index. The device runs it to show
-// an edit at once, and the server runs it again to decide.
+// Validates a change and works out its effect on the records. The device runs it to show an
+// edit at once, and the server runs it again to decide.
+
+/**
+ * @typedef {object} Change
+ * One write to one record, as it is queued and pushed.
+ * @property {string} id Unique, so that a repeated push is applied only once.
+ * @property {string} type A key of RECORD_TYPES.
+ * @property {string} recordId
+ * @property {object} [fields] Only the fields that changed.
+ * @property {boolean} [remove]
+ * @property {Base} [base] The writes that its phone had seen.
+ * @property {string[]} [dismiss] The ids of the clashes that it resolves.
+ * @example {id: 'c7', type: 'job', recordId: 'j1', fields: {title: 'Hall'}, base: 'v118'}
+ */
+
 import isEqual from 'fast-deep-equal';
 import * as z from 'zod';
 
@@ -126,11 +140,13 @@ const applyFields = (recordIndex, change, write, context) => {
   if (refusal) {
     return refused(400, refusal);
   }
-  const isRefiled =
+  const mayNeedAncestors =
     !gone || parentOf(type, record)?.id !== parentOf(type, gone)?.id;
   return applied([
     ...revived.slice(0, -1),
-    ...(isRefiled ? revivedAncestors(recordIndex, type, record, write) : []),
+    ...(mayNeedAncestors
+      ? revivedAncestors(recordIndex, type, record, write)
+      : []),
     updateOf(type, record),
   ]);
 };

@@ -28,7 +28,10 @@ export const recordsRemovedWith = (recordIndex, type, record) => [
   {type, record},
 ];
 
-/** A removal takes only what its phone had seen. */
+/**
+ * Removes a record and its contents. It is refused if another phone has written to
+ * any of them unseen.
+ */
 export const applyRemoval = (recordIndex, {type, recordId}, write) => {
   const record = recordIn(recordIndex, type, recordId);
   if (!record) {

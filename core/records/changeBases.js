@@ -1,4 +1,4 @@
-// Gives each change its base: what its phone had seen of the things that it touches.
+// Works out each change's base: which writes its phone had seen to the fields that it changes.
 import isEqual from 'fast-deep-equal';
 
 import {recordsRemovedWith} from './applyRemoval.js';
@@ -14,7 +14,10 @@ import {
   versionAt,
 } from './versions.js';
 
-/** Leaves out what an edit would not alter, so that it cannot undo another phone's edit. */
+/**
+ * Drops the fields that an edit leaves unchanged, so that it cannot overwrite another
+ * phone's edit to them.
+ */
 export const alteredFields = (type, record, fields) => {
   const {lists, together} = RECORD_TYPES[type];
   const isKeptWhole = name =>
@@ -44,8 +47,8 @@ const narrowed = (base, {type, fields}, record) => {
 };
 
 /**
- * `edit.base` is from when a form opened; with none, the edit was made on `recordIndex` as it is.
- * `seenUpTo` is the order up to which that index has everything.
+ * `edit.base` is the base from when a form opened. Without one, the edit is taken to be made on
+ * `recordIndex` as it is now. `seenUpTo` is the server order up to which that index is complete.
  */
 export const baseForEdit = (recordIndex, edit, seenUpTo) => {
   const {type, recordId, remove} = edit;
@@ -65,8 +68,9 @@ export const baseForEdit = (recordIndex, edit, seenUpTo) => {
 };
 
 /**
- * For a caller that gives no base of its own: the push's cursor says what it had seen, and so do
- * `earlierIds()`, the push's changes that have been applied. A text with no base is simply replaced.
+ * Supplies a base for an API caller that gives none. The caller is taken to have seen
+ * everything up to the push's cursor, plus `earlierIds()`, the push's changes so far. A
+ * text with no base is simply replaced.
  */
 export const withImpliedBase = (change, seenUpTo, earlierIds) => {
   const {type, base, fields, remove} = change;

@@ -1,4 +1,4 @@
-// How a zone is to be tiled: what a quote and a saved combination both hold.
+// The fields that say how a zone is tiled. Both a quote and a saved combination use them.
 import * as z from 'zod';
 
 import {FIGURES, USUAL} from '../tiling/figures.js';
@@ -18,9 +18,10 @@ import {replacesField} from './line.js';
 export const MAX_PREPARATION = 20;
 
 /**
- * A material or rate as it was chosen. Its price stays. Its sizes and minimum charge are
- * read from the list, and these only show what has changed there, or stand in for a tile
- * that was never listed. On a quote it names its line.
+ * A copy of a material or rate, made when it was chosen. Its price is fixed at that time.
+ * Its sizes and minimum charge are read from the current price list. The copies here are
+ * used only to show what has changed, or for a tile that is not in the list. On a quote,
+ * `lineId` is the line that it is on.
  *
  * @typedef {object} ChosenProduct
  * @example {id: 'grey', kind: 'grout', name: 'Grey grout', unit: 'bag', unitPrice: 14,
@@ -64,12 +65,12 @@ const work = z.looseObject({
 export const choiceFields = {
   tile: sized('tile'),
   customerSupplies: flagField,
-  // The size is the tile's own.
+  // The tile's size comes from `tile`, so it is optional here.
   tiling: optional(
     tilingSchema.partial({tileWidthMm: true, tileHeightMm: true}),
   ),
   wastePercent: withDefault(FIGURES.wastePercent, USUAL.wastePercent),
-  // A typed waste stays when the pattern changes, even if it equals some pattern's own.
+  // A typed waste is kept when the pattern changes, even if it equals a pattern's default.
   isWasteTyped: flagField,
   adhesive: sized('adhesive', {typedKgPerM2: optional(FIGURES.kgPerM2)}),
   grout: sized('grout'),
@@ -130,11 +131,11 @@ export const zoneChoicesSchema = z.looseObject({
   zoneId: withDefault(idField, 'main'),
   ...choiceFields,
   spareBoxes: withDefault(FIGURES.spareBoxes, 0),
-  // By slot, such as `tile`: where its line stood among the others when it was added.
+  // The position of each slot's line when it was added, such as `{tile: 2, grout: 4}`.
   positions: withDefault(z.record(z.string(), z.number()), {}),
   ...removable,
-  // The zone as the tiler last saw it: what a remeasure is shown against, and what is
-  // still charged if the area is deleted.
+  // The zone's measurements when the tiler last saw them. They are used to show what a
+  // remeasure changed, and to keep charging for it if the area is deleted.
   lastSeen: optional(
     z.looseObject({
       areaM2: z.number().min(0),
@@ -148,8 +149,8 @@ export const zoneChoicesSchema = z.looseObject({
 });
 
 /**
- * What was decided about one product in one zone. It is kept for the zone and not for the
- * line, so that it never spreads to a room that another phone adds to that line.
+ * Whether one product in one zone is optional or removed. This is stored by zone and not by
+ * line, so that it does not apply to a room that another phone adds to the same line.
  *
  * @typedef {object} PartSettings
  * @example {id: 'hall.main:tile', optional: true, replaces: [], isRemoved: false,

@@ -1,5 +1,5 @@
-// The one rule for two phones that change the same field: the later value stands, and the other
-// is kept in the record's `clashes` until someone picks. A text also shows both phones' lines.
+// What happens when two phones change the same field: the later value wins, and the other is kept
+// in the record's `clashes` until someone picks one. A long text is also merged, line by line.
 import isEqual from 'fast-deep-equal';
 
 import {joinedText} from './joinedText.js';
@@ -15,12 +15,17 @@ import {
 
 /**
  * @typedef {object} Clash
- * `{id: 'siteAddress c4', path: 'siteAddress', value: '3 Mill Row, gate 1966', written, displaced}`
- * @property {Stamp} written     the write that lost
- * @property {Stamp} displaced   the write that it lost to
- * @property {true} [isJoined]   its lines are also in the text that stands
- * @property {true} [isRemoval]  what lost was a removal of the item, or with no path of the record
- *
+ * @property {string} path The field, as in paths.js.
+ * @property {*} value The value that lost.
+ * @property {Stamp} written The write that lost.
+ * @property {Stamp} displaced The write that won.
+ * @property {true} [isJoined] The lost text's lines were merged into the current text.
+ * @property {true} [isRemoval] What lost was a removal: of the item at `path`, or of the
+ *   whole record if `path` is empty.
+ * @example {id: 'siteAddress c4', path: 'siteAddress', value: '3 Mill Row', written, displaced}
+ */
+
+/**
  * @typedef {{stamp: Stamp, hasSeen: (stamp: Stamp) => boolean}} Write
  * The change that is being applied.
  */
@@ -36,7 +41,10 @@ export const clashOf = (path, written, displaced, more) => ({
 export const removalClash = (path, written, displaced) =>
   clashOf(path, written, displaced, {isRemoval: true});
 
-/** `record` with `clashes`. Empty history is left out, since most records never have any. */
+/**
+ * `record` with these `clashes`. Empty `clashes` and `removedItems` are omitted, since most
+ * records never have any.
+ */
 export const withClashes = (record, clashes) => {
   const next = Object.assign({}, record, {clashes});
   for (const name of ['clashes', 'removedItems']) {
@@ -47,10 +55,11 @@ export const withClashes = (record, clashes) => {
   return next;
 };
 
-/** The values that were already offered at a path, less any that this write replaces. */
+/** The existing clashes at a path that remain unresolved after this write. */
 const stillOffered = (before, clashes, path, {hasSeen}) => {
   const seen = stampsIn(before, each => each === path).filter(hasSeen);
-  // A phone replaces the value that it saw in the field, and not one that it saw offered beside it.
+  // A write resolves a clash only if its phone saw that value in the field itself. Seeing
+  // it listed as the alternative does not count.
   const wasInField = ({written, isJoined}) =>
     hasSeen(written) &&
     (isJoined || seen.every(({order}) => order <= written.order));
@@ -69,13 +78,13 @@ const writeField = (rules, before, next, path, write) => {
   const wasTyped =
     Object.hasOwn(before.versions ?? {}, path) ||
     !isEqual(old, defaultAtPath(rules, path));
-  const rivals = stillOffered(before, next.clashes, path, write);
+  const losing = stillOffered(before, next.clashes, path, write);
   if (wasTyped && !write.hasSeen(written)) {
     const more = {value: old ?? null, ...(isText && {isJoined: true})};
-    rivals.push(clashOf(path, written, write.stamp, more));
+    losing.push(clashOf(path, written, write.stamp, more));
   }
   if (isText) {
-    next[path] = rivals.reduceRight(
+    next[path] = losing.reduceRight(
       (text, {value}) => joinedText(value, text),
       given,
     );
@@ -83,7 +92,7 @@ const writeField = (rules, before, next, path, write) => {
   next.versions[path] = write.stamp;
   next.clashes = [
     ...next.clashes.filter(clash => clash.path !== path),
-    ...rivals.filter(({value}) => !isEqual(value, given)),
+    ...losing.filter(({value}) => !isEqual(value, given)),
   ];
 };
 
@@ -112,8 +121,8 @@ const writePath = (rules, before, next, path, write) => {
   }
 };
 
-// For a write that changes no value. If its phone had not seen the last one, it must not
-// count as having seen that later on, so the stamp names no change.
+// Stamps a write that changes no value. If its phone had not seen the previous write, the change
+// id is left out. Otherwise that phone's next edit would seem to have seen the current value.
 const restamp = (next, path, previous, {stamp, hasSeen}) => {
   next.versions[path] = hasSeen(previous) ? stamp : {order: stamp.order};
 };
@@ -125,7 +134,7 @@ export const asCreated = (record, {stamp}) =>
     versions: {[CREATED]: stamp},
   });
 
-/** `record`, which `fields` made out of `before`, with its versions and clashes. */
+/** Adds versions and clashes to `record`, which is `before` with `fields` applied. */
 export const asEdited = (rules, {before, record, fields, dismiss}, write) => {
   const next = Object.assign({}, record, {
     version: versionAfter(before, write.stamp),
@@ -134,7 +143,8 @@ export const asEdited = (rules, {before, record, fields, dismiss}, write) => {
   });
   const picked = next.clashes.filter(({id}) => dismiss.includes(id));
   next.clashes = next.clashes.filter(clash => !picked.includes(clash));
-  // A phone that is still typing has not seen the joined text, and must not replace it.
+  // Restamp a merged text when its clash is dismissed, so that a phone which has not seen
+  // the merge cannot overwrite it.
   picked
     .filter(({isJoined}) => isJoined)
     .forEach(({path}) => restamp(next, path, stampAt(before, path), write));

@@ -1,4 +1,4 @@
-// What signing in takes, checked alike by the form and the server.
+// Validation for sign-in fields, shared by the form and the server.
 import * as z from 'zod';
 
 export const passwordField = z
@@ -13,10 +13,12 @@ export const newPasswordField = passwordField.min(
 
 const ADDRESS =
   /^(?:(https?):\/\/)?([a-z\d-]+(?:\.[a-z\d-]+)*|\[[\da-f:]+\])(:\d{1,5})?(\/[^\s?#]*)?(?:[?#]\S*)?$/i;
-const NEARBY =
+const LOCAL_HOST =
   /^(localhost|\[::1\]|.+\.local|(127|10)(\.\d+){3}|(192\.168|172\.(1[6-9]|2\d|3[01]))(\.\d+){2})$/;
 
-/** A server's address as typed. A password may go in the clear only to this machine or its own network. */
+/**
+ * Parses a typed server address. Plain http is allowed only for this machine or the local network.
+ */
 export const parseServerAddress = text => {
   const [, typedScheme, typedHost, port = '', path = ''] =
     ADDRESS.exec(text.trim()) ?? [];
@@ -24,9 +26,9 @@ export const parseServerAddress = text => {
     return {problem: 'Enter an address, such as quotes.example.com.'};
   }
   const host = typedHost.toLowerCase();
-  const isNearby = NEARBY.test(host);
-  const scheme = typedScheme?.toLowerCase() ?? (isNearby ? 'http' : 'https');
-  return scheme === 'http' && !isNearby
+  const isLocal = LOCAL_HOST.test(host);
+  const scheme = typedScheme?.toLowerCase() ?? (isLocal ? 'http' : 'https');
+  return scheme === 'http' && !isLocal
     ? {problem: 'Use https://, so that your records travel encrypted.'}
     : {value: `${scheme}://${host}${port}${path.replace(/\/+$/, '')}`};
 };

@@ -1,12 +1,12 @@
 // A refused change in words, so that what was typed can still be read.
-const UNSPOKEN =
+const HIDDEN_FIELDS =
   /^(id|position|createdAt|updatedAt|source|sketch|asAgreed|seen|sourceFields|joins|leaves|returns|wasReplaced|replacedBy)$|Ids?$/;
 
 const spaced = name => name.replace(/[A-Z]/g, big => ` ${big.toLowerCase()}`);
 export const labelled = name => name[0].toUpperCase() + spaced(name.slice(1));
 
-const isSaid = ([name, value]) =>
-  !UNSPOKEN.test(name) &&
+const isShown = ([name, value]) =>
+  !HIDDEN_FIELDS.test(name) &&
   value !== null &&
   value !== false &&
   `${value}` !== '';
@@ -17,7 +17,7 @@ export const inWords = value => {
   }
   return typeof value === 'object' && value !== null
     ? Object.entries(value)
-        .filter(isSaid)
+        .filter(isShown)
         .map(([name, inner]) => `${spaced(name)} ${inWords(inner)}`)
         .join(', ')
     : String(value);
@@ -27,7 +27,7 @@ export const inWords = value => {
 export const describeChange = ({type, fields, draft, number, remove}) => ({
   title: `${labelled(type)} ${number ? `${number} not sent` : remove ? 'not deleted' : 'not saved'}`,
   typed: Object.entries(fields ?? draft ?? {})
-    .filter(isSaid)
+    .filter(isShown)
     .map(([name, value]) => `${labelled(name)}: ${inWords(value)}`)
     .join('\n'),
 });

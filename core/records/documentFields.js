@@ -23,7 +23,8 @@ export const documentFields = {
     .array(lineSchema)
     .max(MAX_LINES, `A document holds up to ${MAX_LINES} lines.`),
   discount: optional(discountSchema),
-  // Prints a minimum charge within its labour and, where line prices are hidden, an extra at
-  // the difference that it makes. A paper that was sent without it keeps its figures.
+  // If set, a minimum charge is printed as part of its labour line. Where line prices are
+  // hidden, an extra is printed as the difference that it makes. Documents sent before this
+  // existed lack it, and print as they did.
   foldsPrices: z.boolean().optional(),
 };

@@ -11,7 +11,9 @@ export const isUndone = (jobRecords, event) =>
 export const activeEvents = (jobRecords, collection) =>
   jobRecords[collection].filter(event => !isUndone(jobRecords, event));
 
-/** Two phones that undo one event write the same record. */
+/**
+ * The id is derived from the event's, so two phones that undo one event write the same record.
+ */
 export const undoEdit = event => ({
   type: 'undo',
   recordId: `undo-${event.id.slice(-95)}`,

@@ -91,7 +91,7 @@ export const phoneField = blankAsNull(string(60).transform(phoneDigits)).refine(
   'Enter a phone number in digits, such as 07700 900123.',
 );
 
-// A browser's address bar leaves out the scheme, and so do people who copy from it by eye.
+// Adds "https://" to a link typed without it, as a browser's address bar shows it.
 const withScheme = text =>
   /^[a-z\d-]+(\.[a-z\d-]+)+(\/|$)/i.test(text ?? '') ? `https://${text}` : text;
 
@@ -102,10 +102,10 @@ export const webLinkField = optionalText(2000)
     'Enter a link that starts with https://',
   );
 
-/** A problem without the name of its field, for a reader who never sees those names. */
+/** Strips the "fieldName: " prefix from a problem, for showing to the user. */
 export const withoutFieldName = problem => problem.replace(/^[\w.]+: /, '');
 
-/** The first of zod's complaints, with the field that it is about. */
+/** The first of zod's errors, as "field: message". */
 export const firstProblem = (error, ...prefix) => {
   const [{path, message}] = error.issues;
   const field = [...prefix, ...path].join('.');

@@ -1,9 +1,11 @@
-// Phones and servers are updated at different times. Each names its format to the other.
+// Phones and servers are updated at different times, so each tells the other its data format.
 
 /** Raise it with any new field, type or choice: an older server could not check them. */
 export const FORMAT = 2;
 
-/** Raise it only when an older app, which keeps what it does not know, would still get something wrong. */
+/**
+ * Raise it only if an older app would get something wrong. Older apps already keep unknown fields.
+ */
 const OLDEST_SAFE_APP = 2;
 
 export const FORMAT_HEADER = 'data-format';

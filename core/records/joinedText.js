@@ -1,14 +1,17 @@
-// Two phones' versions of one text, as one that has the lines of both.
+// Merges two phones' versions of a text, keeping the lines of both.
 
-/** Where a whole line stands among `lines`, looking first from `from`; or -1. */
+/** The index of `line` in `lines`, preferring a match at or after `from`; or -1. */
 const placeOf = (line, lines, from) =>
   lines.includes(line, from) ? lines.indexOf(line, from) : lines.indexOf(line);
 
-/** `mine` whole, with each line that only `theirs` has after the shared line that it followed. */
+/**
+ * All of `mine`, plus each line that only `theirs` has, inserted after the shared
+ * line that it followed.
+ */
 export const joinedText = (theirs, mine) => {
   const myLines = mine.split('\n');
   const myWords = myLines.map(line => line.trim());
-  // By how many of my lines come before them.
+  // `added[n]` holds their lines that go after the first n of mine.
   const added = Array.from({length: myLines.length + 1}, () => []);
   let after = 0;
   let blanks = [];

@@ -11,7 +11,7 @@ import {isWithin, stampsIn} from './versions.js';
 const MAX_ITEMS = 1000;
 const TOO_MANY = `A document holds up to ${MAX_ITEMS} lines.`;
 
-// A removed item is remembered in case another phone is editing it. Older ones make room.
+// A removed item is kept in case another phone is editing it. Only the latest are kept.
 const MAX_REMOVED_ITEMS = 300;
 
 export const patchesField = withDefault(
@@ -110,8 +110,9 @@ const removedItemsAfter = ({name}, before, items, {stamp}) => {
 };
 
 /**
- * Lays `fields` over `stored`, merging its lists. Gives `{problem}`, or the `record` and what it
- * is to be compared with: `before`, which has any items that came back.
+ * Applies `fields` to `stored`, merging its lists by id. Returns `{problem}` or `{record,
+ * before}`. `before` is `stored` plus any removed items that this edit restored, for
+ * finding clashes against.
  */
 export const mergeFields = (rules, stored, fields, write) => {
   let before = stored;

@@ -34,7 +34,10 @@ export const letterheadSchema = z.object({
   ),
 });
 
-/** The server knows a saved letterhead by a digest of this, so only a company's has a company's fields. */
+/**
+ * Company fields are included only for a company. The server identifies a saved letterhead
+ * by a hash of this, which must not change for other businesses.
+ */
 export const letterheadOf = source =>
   pick(source, source.companyNumber ? [...PRINTED, ...COMPANY] : PRINTED);
 

@@ -20,7 +20,7 @@ export const TOO_MANY_LINES = `A document holds up to ${MAX_LINES} lines.`;
 const idsField = withDefault(z.array(idField).max(MAX_LINES), []);
 const categoryField = choiceField(['labour', 'material', 'other']);
 
-/** The lines that an extra takes the place of. A draft names the parts of any that its choices give. */
+/** What an optional extra replaces: line ids, or in a draft the part ids of any derived line. */
 export const replacesField = idsField;
 
 /** Where a line came from, which is how it follows a remeasure. Never printed. */
@@ -47,9 +47,12 @@ const sourceSchema = z.looseObject({
 
 /**
  * @typedef {object} Line
- * @example {id: 'grey', position: 4, description: 'Grey grout', qty: 2, unit: 'bag', unitPrice: 14,
- *   cost: 11, room: 'Hall', category: 'material', sourceId: 'grey', source: {kind: 'list'}}
+ * One row of a quote or invoice. `cost` and `source` are never printed.
+ * @example {id: 'grey', position: 4, description: 'Grey grout', qty: 2, unit: 'bag',
+ *   unitPrice: 14, cost: 11, room: 'Hall', category: 'material', sourceId: 'grey', source:
+ *   {kind: 'list'}}
  */
+
 export const lineSchema = z.looseObject({
   id: idField,
   position: withDefault(z.number(), 0),
@@ -74,16 +77,17 @@ export const lineSchema = z.looseObject({
 });
 
 /**
- * What was typed over the line with this id, where that line is worked out. Null leaves a field
- * as it is worked out.
+ * What the tiler typed over the derived line with this id. A null field keeps the derived value.
  *
  * @typedef {object} Override
- * @example {id: 'porcelain', quantity: {qty: 14, measured: 13, partIds: ['hall.main:tile']},
- *   price: {unitPrice: 33, cost: 27, listPrice: 32.4, customerSupplies: false}, room: null}
+ * @example {id: 'porcelain', quantity: {qty: 14, measured: 13, partIds:
+ *   ['hall.main:tile']}, price: {unitPrice: 33, cost: 27, listPrice: 32.4,
+ *   customerSupplies: false}, room: null}
  */
 export const overrideSchema = z.looseObject({
   id: idField,
-  // With the measure, and the parts, that it was typed against. A null `qty` takes the measure.
+  // `measured` and `partIds` are as they were when it was typed. A null `qty` uses the
+  // measured quantity.
   quantity: optional(
     z.looseObject({
       qty: optional(signedField),
@@ -91,7 +95,7 @@ export const overrideSchema = z.looseObject({
       partIds: idsField,
     }),
   ),
-  // With the listed price that it was typed against, and whether the customer was to buy it.
+  // `listPrice` and `customerSupplies` are as they were when it was typed.
   price: optional(
     z.looseObject({
       unitPrice: signedField,
@@ -106,7 +110,7 @@ export const overrideSchema = z.looseObject({
   room: optional(z.string().trim().max(MAX_NAME_LENGTH)),
   category: optional(categoryField),
   movedTo: optional(z.number()),
-  // In place of the rate's own. 0 waives it.
+  // Replaces the rate's minimum charge. 0 waives it.
   minimumCharge: optional(priceField),
   // For a line that was added by hand and follows an area: its quantity when last seen.
   seenQty: optional(signedField),

@@ -1,4 +1,5 @@
-// After a restore, a record can be edited before the phone that holds its lost edits has synced.
+// Merges two copies of a record after a server restore. One phone may edit the restored
+// copy before another phone, which has the edits that the restore lost, has synced.
 import {asEdited} from './clashes.js';
 import {mergeFields} from './keyedLists.js';
 import {fieldsForPath, valueAtPath} from './paths.js';
@@ -21,7 +22,9 @@ const writesSince = (restoredAt, {versions = {}, removedItems = {}}) =>
 export const holdsLostWrites = (offered, stored, restoredAt) =>
   latestUpTo(restoredAt, offered) > latestUpTo(restoredAt, stored);
 
-/** `offered`, with each write to `stored` since the restore made on it again by the usual rule. */
+/**
+ * Replays on `offered` each write made to `stored` since the restore, with the usual clash rule.
+ */
 export const withWritesSince = (type, offered, stored, restoredAt) => {
   const rules = RECORD_TYPES[type];
   const hasSeen = seenFrom(versionAt(latestUpTo(restoredAt, stored)));

@@ -1,5 +1,5 @@
 /**
- * `{...a, ...b}`, for code that runs on every record. Node 20 gives each such
- * spread a hidden class of its own once it gains a key, which is ten times slower.
+ * `{...a, ...b}`, for code that runs on every record. In Node 20, a spread that adds keys
+ * gives each object its own hidden class, which is ten times slower.
  */
 export const merged = (...parts) => Object.assign({}, ...parts);

@@ -1,4 +1,4 @@
-// The clashes that wait for someone to pick, each as `{type, record, clash}`.
+// The unresolved clashes, each as `{type, record, clash}`.
 import {memoizeByRef} from '../utils/memoizeByRef.js';
 import {valuesOf} from './shardedMap.js';
 import {RECORD_TYPES} from './types/index.js';
@@ -6,7 +6,7 @@ import {RECORD_TYPES} from './types/index.js';
 export const clashesOn = (type, record) =>
   (record?.clashes ?? []).map(clash => ({type, record, clash}));
 
-// Remembered by shard, so a save looks again at only the few records beside it.
+// Cached by shard, so a save rescans only the few records in its shard.
 const clashingInShard = memoizeByRef(shard =>
   valuesOf([shard]).filter(({clashes}) => clashes),
 );

@@ -1,7 +1,7 @@
 // A path names a part of a record that has its own version: a field ('notes'), an item of a
 // list ('lines/l1') or a field of one ('lines/l1/qty'). `rules` are the record's type.
 
-/** Bookkeeping that nobody types, so the later value simply stands. */
+/** Fields that the user does not type. They never clash: the later value just wins. */
 const UNVERSIONED = new Set([
   'id',
   'createdAt',

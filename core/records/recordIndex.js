@@ -1,6 +1,30 @@
-// An immutable index of a business's records, by type and by job.
-// Whatever a write does not touch keeps its identity, so screens and derived
-// figures recompute only for the job that changed.
+// An immutable index of a business's records, by type and by job. Anything that a write
+// does not touch stays the same object, so screens and cached figures update only for the
+// job that changed.
+
+/**
+ * @typedef {object} StoredRecord
+ * A type's fields (see ./types), plus those that every record has.
+ * @property {string} id
+ * @property {number} order The server's sequence number for the change that created it.
+ * @property {?string} version Null until the server has confirmed it.
+ * @property {Object<string, Stamp>} versions The last write to each field.
+ * @property {Clash[]} [clashes]
+ * @example {id: 'j1', order: 12, version: 'v118', versions, customerId: 'c1', title: 'Hall', ...}
+ */
+
+/**
+ * @typedef {object} JobRecords
+ * A job, with a list for each type that belongs to a job. Most rules take one of these.
+ * @example {job, areas: [hall], quotes: [draft], invoices: [], payments: [], photos: [], ...}
+ */
+
+/**
+ * @typedef {object} RecordIndex
+ * Read it through this file's functions, and write it with `withRecords`.
+ * @example recordIn(recordIndex, 'customer', id); jobRecordsIn(recordIndex, jobId)
+ */
+
 import {memoizeByRef} from '../utils/memoizeByRef.js';
 import {merged} from './merged.js';
 import {EMPTY_MAP, openForWriting, valueAt, valuesOf} from './shardedMap.js';

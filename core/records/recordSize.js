@@ -1,19 +1,20 @@
-// Android cannot read back a stored value of 2 MB, which would lock a phone out
-// of its records. A queued send holds a draft and its document, so each gets half.
+// Android cannot read a stored value of 2 MB or more, so one such record would stop the app from
+// opening. A queued send holds both a draft and its document, so each may use under half of that.
 const MAX_RECORD_BYTES = 900000;
 
-// At most: a character that is not ASCII takes two or three bytes.
+// An upper bound on the UTF-8 size: each non-ASCII character is counted as three bytes.
 const bytesIn = text => text.length + 2 * text.replace(/[ -~]+/g, '').length;
 
-// No type has a hundred fields, so a record of these alone is far inside the limit.
-const isBrief = field =>
+// A shortcut: no type has a hundred fields, so a record with only small ones is
+// well under the limit.
+const isSmall = field =>
   typeof field === 'string'
     ? field.length <= 1000
     : !field || typeof field !== 'object';
 
 /** Why a record or a frozen document is too large to keep, or null. */
 export const sizeProblem = (type, value) => {
-  if (Object.values(value).every(isBrief)) {
+  if (Object.values(value).every(isSmall)) {
     return null;
   }
   const text = JSON.stringify(value);

@@ -1,7 +1,8 @@
 import {patchesField} from './keyedLists.js';
 import {HISTORY_FIELDS} from './versions.js';
 
-// Code that handles every type looks for these, so a type that lacks one must never be given it.
+// Generic code gives these fields a special meaning, so they are refused on a type that
+// does not define them.
 const RESERVED = new Set([
   'jobId',
   'revisionOf',

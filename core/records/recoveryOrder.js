@@ -1,5 +1,5 @@
-// The order in which a phone offers its records to a server that was restored
-// from a backup, so that each comes after everything that it names.
+// The order in which a phone sends its records to a server that was restored from a backup,
+// so that each comes after the records that it refers to.
 import {RECORD_TYPES} from './types/index.js';
 
 const depthOf = type => {
@@ -15,12 +15,12 @@ export const inRecoveryOrder = records =>
     (a, b) => depthOf(a.type) - depthOf(b.type) || placeOf(a) - placeOf(b),
   );
 
-// A parent goes after what was in it.
+// A job is removed after its contents, and a customer after their jobs.
 const rankOf = ({type}) => ['job', 'customer'].indexOf(type);
 
 /**
- * The records to offer, with the removals of those that have not come back
- * since. Removed members go first, so that they see none of the rest.
+ * The records to send, plus the removals of records that have not been restored since.
+ * Removed members go first, so that they lose access before anything else arrives.
  */
 export const withRemovals = (records, removals) => {
   const held = new Set(records.map(({type, id}) => `${type}/${id}`));

@@ -1,4 +1,4 @@
-// How records hang together: parents, children and what a change must see.
+// Relations between records: parents, children, and the records that a change depends on.
 import {
   isRecordType,
   jobRecordsIn,
@@ -36,7 +36,9 @@ export const contextOf = ({type, recordId, fields, remove}) => {
   };
 };
 
-/** Why the records that `fields` name cannot be its parent or references. */
+/**
+ * An error if `fields` refer to a missing parent, or to a record of another job. Otherwise null.
+ */
 export const linkProblem = (recordIndex, type, record, fields) => {
   const {parent, refs} = RECORD_TYPES[type];
   if (

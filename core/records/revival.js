@@ -13,7 +13,10 @@ const restored = (tombstone, {stamp}) => {
   return {...tombstone, versions, version: versionAfter(tombstone, stamp)};
 };
 
-/** What the same removal took with a job, as `{type, record}`. A photo's file has gone for good. */
+/**
+ * The records that were deleted along with a job, as `{type, record}`. Photos are left out,
+ * since their files are gone.
+ */
 const removedWith = (recordIndex, job) =>
   valuesOf(recordIndex.removed).filter(
     ({type, record}) =>
@@ -24,16 +27,19 @@ const removedWith = (recordIndex, job) =>
       removalOf(record)?.changeId === removalOf(job).changeId,
   );
 
-/** The updates that bring back a removed record, whose own is the last. */
+/**
+ * The updates that restore a removed record, with its ancestors and contents. Its own
+ * update is last.
+ */
 export const revivals = (recordIndex, type, tombstone, write) => {
   const ancestors = revivedAncestors(recordIndex, type, tombstone, write);
   const contents = type === 'job' ? removedWith(recordIndex, tombstone) : [];
   const removal = removalOf(tombstone);
-  // The phone that removed it is told once, on the outermost record.
-  const isNews = ancestors.length === 0 && !write.hasSeen(removal);
+  // Add a clash to tell the phone that removed it, but only on the outermost restored record.
+  const isUnseenRemoval = ancestors.length === 0 && !write.hasSeen(removal);
   const clashes = [
     ...(tombstone.clashes ?? []),
-    ...(isNews ? [removalClash('', removal, write.stamp)] : []),
+    ...(isUnseenRemoval ? [removalClash('', removal, write.stamp)] : []),
   ];
   return [
     ...ancestors,

@@ -1,5 +1,5 @@
-// An immutable map in shards, each of a few leaves. A write copies one leaf and shares
-// the rest, so a save costs about the same with 50,000 records as with 500.
+// An immutable map, split into shards that each hold a few small Maps (leaves). A write copies
+// one leaf and shares the rest, so a save takes about as long with 50,000 records as with 500.
 const SHARDS = 256;
 const LEAVES = 4;
 const NOTHING = new Map();
@@ -7,7 +7,7 @@ const EMPTY_SHARD = new Array(LEAVES).fill(NOTHING);
 
 export const EMPTY_MAP = Object.freeze(new Array(SHARDS).fill(EMPTY_SHARD));
 
-// Ids differ most at their ends, whether they are random or counted.
+// Hashes only the last four characters, which vary most in both random and sequential ids.
 const placeOf = key => {
   let hash = 0;
   for (let at = Math.max(0, key.length - 4); at < key.length; at++) {
@@ -24,7 +24,7 @@ export const valueAt = (map, key) => {
   return map[shardAt(place)][leafAt(place)].get(key);
 };
 
-/** Those of a map, or of any list of its shards. */
+/** All the values in a map, or in a list of its shards. */
 export const valuesOf = shards => {
   const values = [];
   const take = value => values.push(value);
@@ -32,7 +32,9 @@ export const valuesOf = shards => {
   return values;
 };
 
-/** A private copy to write a batch into; `map` is the result. */
+/**
+ * A copy-on-write editor for a batch of writes. `map` is the result, and `original` is unchanged.
+ */
 export const openForWriting = original => {
   const map = [...original];
   const leafFor = key => {

@@ -1,24 +1,34 @@
-// Each field has a version: the change that last wrote it. Each change has a base: what
-// its phone had seen. Comparing the two is how every clash is found.
+// Each field has a version: the change that last wrote it. Each change has a base: the writes
+// that its phone had seen. A change clashes if its base does not include the field's version.
 
 /**
  * @typedef {{order: number, changeId?: string}} Stamp
- * One write, such as `{order: 118, changeId: 'c7'}`. A record's `versions` holds them by path.
- *
- * @typedef {string | {version: ?string, after: string[]}} Base
- * A record's `version`, such as 'v118', which covers every write up to that order. `after` adds
- * the phone's own changes that had no order yet, so that its edits never clash with each other.
+ * Identifies one write. A record's `versions` holds a Stamp for each path.
+ * @example {order: 118, changeId: 'c7'}
  */
 
-/** Changes that wait on a phone are ordered from here, after all that the server has ordered. */
+/**
+ * @typedef {string | {version: ?string, after: string[]}} Base
+ * A record's `version` covers every write up to that order. `after` adds the phone's own
+ * unsynced changes, so that its edits never clash with each other.
+ * @example 'v118'
+ * @example {version: 'v118', after: ['c8']}
+ */
+
+/**
+ * Unsynced changes get orders from here up, so that they sort after everything from the server.
+ */
 export const PENDING_ORDER = 2 ** 44;
 
-/** Stamps that are not a field's. CREATED stands for every field that has not been edited since. */
+/**
+ * Special keys in `versions`. CREATED is the stamp of every field not edited since the
+ * record was made.
+ */
 export const CREATED = '*';
 export const USED = '*used';
 export const REMOVED = '*removed';
 
-/** What a record holds only to find and show clashes. No change may set these. */
+/** The fields that exist only to find and show clashes. A change cannot set them. */
 export const HISTORY_FIELDS = [
   'version',
   'versions',
@@ -62,7 +72,10 @@ export const stampAt = ({versions = {}}, path) => {
   return versions[own ?? CREATED];
 };
 
-/** Every write that a record still holds something of, or only those to the paths that `isWanted`. */
+/**
+ * All the stamps in a record's versions, removed items and clashes, or only those for paths
+ * that `isWanted`.
+ */
 export const stampsIn = (record, isWanted = () => true) => [
   ...Object.entries(record.versions ?? {})
     .filter(([path]) => isWanted(path))
@@ -88,6 +101,8 @@ export const baseOf = record => ({
   after: pendingIdsIn(record),
 });
 
-/** The record's `version` once `stamp` is on it. It moves only when the server takes a change. */
+/**
+ * The record's `version` after a write. It advances only for a write that the server has ordered.
+ */
 export const versionAfter = (record, {order}) =>
   order < PENDING_ORDER ? versionAt(order) : (record?.version ?? null);

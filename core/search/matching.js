@@ -6,7 +6,7 @@ import {phoneReadings} from './phoneNumbers.js';
 // Letters that Unicode does not split into a plain letter and a mark.
 const PLAIN = {ł: 'l', ø: 'o', đ: 'd', ı: 'i', ß: 'ss', æ: 'ae', œ: 'oe'};
 const IS_ASCII = /^[\s -~]*$/;
-// A number copied from a phone's contacts comes with invisible marks of direction.
+// A number copied from a phone's contacts can contain invisible text direction marks.
 const INVISIBLE = /[\u00ad\u200e\u200f\u202a-\u202e]/g;
 const PHONE_IN_TEXT = /(?:^|\s)[+(]*\d[\d\s().\u2010-\u2015-]{2,}(?=[\s,]|$)/;
 const FEWEST_DIGITS = 3;
@@ -31,7 +31,7 @@ export const wordsOf = text =>
 export const searchKeyOf = (...texts) =>
   foldText(texts.filter(Boolean).join('|')).replace(/\s+/g, '');
 
-// A number may be saved with its country code and sought without, or the other way round.
+// A number may be saved with its country code and searched for without it, or the other way round.
 const phoneFormsOf = text =>
   phoneReadings(phoneDigits(text))
     .map(({national}) => national)
@@ -39,7 +39,7 @@ const phoneFormsOf = text =>
 
 const soughtWordsOf = text => foldText(text).split(/[\s,|]+/);
 
-/** A test of a search key, true where every word of `query` is in it. */
+/** Returns a test that is true for a search key containing every word of `query`. */
 export const matcherFor = query => {
   const words = soughtWordsOf(query);
   const visible = query.replace(INVISIBLE, '');

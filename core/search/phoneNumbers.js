@@ -19,7 +19,10 @@ export const phoneReadings = digits => {
   }));
 };
 
-/** A test of other numbers: +44 7700 900123 is 07700 900123, and is not +33 7700 900123. */
+/**
+ * Returns a test for the same number: +44 7700 900123 matches 07700 900123, but not
+ * +33 7700 900123.
+ */
 export const samePhoneAs = digits => {
   const readings = phoneReadings(digits).filter(
     ({national}) => national.length >= SHORTEST_NUMBER,

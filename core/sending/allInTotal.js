@@ -2,7 +2,10 @@
 import {formatMoney} from '../money/format.js';
 import {DOCUMENT_TYPES} from './documentTypes.js';
 
-/** `{discount}`, which is null if none is needed; or a `{problem}`, with any `nearest` totals that can be had. */
+/**
+ * Returns `{discount}`, which is null if none is needed. Otherwise `{problem}`, with the
+ * `nearest` reachable totals if there are any.
+ */
 export const discountForTotal = (document, total) => {
   const {price} = DOCUMENT_TYPES[document.type];
   const money = amount => formatMoney(amount, document.currency);
@@ -14,7 +17,8 @@ export const discountForTotal = (document, total) => {
   if (total > totalWith(0)) {
     return {problem: `It comes to ${money(totalWith(0))} with no discount.`};
   }
-  // VAT rounds, and may be at two rates, so the least discount that is enough is searched for.
+  // VAT is rounded and may be at two rates, so binary search for the smallest
+  // discount that is enough.
   let least = 0;
   let most = Math.max(Math.round(document.linesTotal * 100), 0);
   while (least < most) {

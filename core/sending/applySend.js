@@ -1,5 +1,5 @@
-// The one rule for sending. The device runs it to claim a number and lock the
-// draft at once, and the server runs it again to decide.
+// Applies a send: numbers a draft and locks it. The device runs it to claim a number at
+// once, and the server runs it again to decide.
 import isEqual from 'fast-deep-equal';
 
 import {basisIn} from '../pricing/priceList.js';
@@ -54,8 +54,8 @@ const replyFor = (record, claimed) => ({
   link: record.link,
 });
 
-// Read by every list, so they sit on the record beside the frozen copy.
-const HEADLINES = [
+// Every list reads these, so they are copied from the frozen document onto the record.
+const SUMMARY_FIELDS = [
   'issuedAt',
   'validUntil',
   'dueAt',
@@ -64,16 +64,19 @@ const HEADLINES = [
   'total',
 ];
 
-/** The draft takes the document's values, so that a revision starts from them. */
+/**
+ * The draft with its frozen document. Its own fields are set from the document, so that a
+ * revision starts from them.
+ */
 const locked = (type, draft, {lines: sentLines, ...frozen}) => {
   const {jobId, revisionOf, ...choices} = draftFieldsOf(type, draft);
-  const shared = [...Object.keys(choices), ...HEADLINES]
+  const shared = [...Object.keys(choices), ...SUMMARY_FIELDS]
     .filter(name => name in frozen)
     .map(name => [name, frozen[name]]);
-  // An earlier release leaves out of its document the fields in a line that it does not know.
+  // An older app drops unknown line fields from its document, so keep them from the stored lines.
   const stored = new Map(draft.lines.map(line => [line.id, line]));
   const lines = sentLines.map(line => ({...stored.get(line.id), ...line}));
-  // Both phones' lines of a joined text have gone out, so there is nothing left to pick.
+  // A merged text has now been sent with both phones' lines, so its clash is resolved.
   const clashes = (draft.clashes ?? []).filter(({isJoined}) => !isJoined);
   return withClashes(
     {...draft, ...Object.fromEntries(shared), lines, frozen},
@@ -95,7 +98,10 @@ const earlierSend = (recordIndex, {id, type}, record, document) => {
   );
 };
 
-/** The draft as the sender saw it, with today's defaults, since that may be an earlier release. */
+/**
+ * The draft as the sender saw it. Today's defaults are added, since the sender may
+ * be an older release.
+ */
 const asSeen = ({type, draft}, record) => {
   const rules = RECORD_TYPES[type];
   const {fields = {}} = checkFields(type, draft ?? {}, {isNew: false});
@@ -123,7 +129,7 @@ const issue = (recordIndex, send, draft, document, context) => {
     formerNumber: send.number && send.number !== number ? send.number : null,
     sendId: send.id ?? null,
     sentOrder: context.order,
-    // One that waited for signal went when the phone says, unless that is still to come.
+    // A send made offline keeps the phone's time, unless that is in the future.
     sentAt:
       Date.parse(send.sentAt) < Date.parse(context.now)
         ? send.sentAt
@@ -140,7 +146,10 @@ const issue = (recordIndex, send, draft, document, context) => {
   };
 };
 
-/** Whether another phone's edits got here first, and so would go under the document. */
+/**
+ * Whether the stored draft has another phone's edits that the sender had not seen, and that
+ * sending would overwrite.
+ */
 const hasUnseenEdits = (recordIndex, send, record) => {
   const {type} = send;
   const stored = {type, draft: draftFieldsOf(type, record)};
@@ -151,7 +160,7 @@ const hasUnseenEdits = (recordIndex, send, record) => {
       ...pricingOf(basisIn(recordIndex, record.jobId), draft),
     };
   });
-  // A switch that no one has set is no edit, though the sender may have read it as off.
+  // A null switch is not a difference, though the sender may have read it as false.
   const isUnset = name => seen[name] === false && held[name] === null;
   return Object.keys(stored.draft).some(
     name => !isEqual(seen[name], held[name]) && !isUnset(name),
@@ -168,7 +177,7 @@ const asRevision = (record, {newId, order}) => ({
 const sendRecord = (recordIndex, send, record, context) => {
   const {type} = send;
   const posted = send.document ? freeze(type, send.document) : {};
-  // Its customer may hold it already, so only what is wrong in itself is refused.
+  // The customer may already have this document, so refuse it only if it is invalid in itself.
   const fault = posted.document
     ? incompleteProblem(posted.document)
     : posted.problem;
@@ -180,7 +189,8 @@ const sendRecord = (recordIndex, send, record, context) => {
     if (earlier) {
       return {...applied(), reply: replyFor(earlier, send.number)};
     }
-    // A customer holds this other version, so it is kept, as the next revision.
+    // The draft was already sent with other content. The customer has this version too, so
+    // keep it as the next revision.
     const revision = asRevision(withClashes(record, []), context);
     return issue(recordIndex, send, revision, posted.document, context);
   }
@@ -216,7 +226,7 @@ export const applySend = (recordIndex, send, context) => {
   if (tooDeep) {
     return refused(400, `document: ${tooDeep}`);
   }
-  // A customer holds the document, so a draft that another phone removed comes back.
+  // If another phone deleted the draft, restore it, because the customer has the document.
   const gone =
     send.document &&
     !recordIn(recordIndex, type, recordId) &&

@@ -1,4 +1,26 @@
-// A document is everything that is printed but the number, which can change.
+// Freezing turns a draft into a document, which never changes once it is sent.
+
+/**
+ * @typedef {object} Document
+ * Everything that is printed except the number, which can still change if another phone
+ * took it. The shared fields are in records/documentFields.js.
+ * @example {type: 'quote', issuedAt: '2026-11-03', currency: 'GBP', vatRate: 20, business,
+ *   customer, job, lines, subtotal: 1000, vat: 200, total: 1200, ...}
+ */
+
+/**
+ * @typedef {object} Printable
+ * The input to the HTML template: a Document, its number, and its wording as of today.
+ * @property {Document} document
+ * @property {?string} number Null for a draft.
+ * @property {string} title
+ * @property {{label: string, amount: number, strong?: boolean}[]} totalRows
+ * @property {{label: string, value: string}[]} facts The dates and references in its header.
+ * @property {string[]} statements Sentences such as the deposit terms.
+ * @example {document, number: 'Q-0004', title: 'Quote', totalRows, facts: [{label: 'Date',
+ *   value: '3 November 2026'}], statements: [], ...}
+ */
+
 import {formatQuantity} from '../money/format.js';
 import {LARGEST_NUMBER} from '../money/parseAmount.js';
 import {draftLinesOf} from '../pricing/draftLines.js';
@@ -55,15 +77,15 @@ export const freezeDraft = (recordIndex, type, draft, today) =>
   freeze(type, contentOf(recordIndex, type, draft, today));
 
 /**
- * A quote or invoice as it reads today: frozen if sent, else priced live. A
- * draft's is not checked again, which keeps typing in a long one quick.
+ * A quote's or invoice's Document: the frozen one if it was sent, or else priced now. A
+ * draft's is not validated, which keeps typing fast in a long one.
  */
 export const documentOf = (recordIndex, type, record, today) =>
   isSent(record)
     ? sentDocumentOf(record)
     : DOCUMENT_TYPES[type].price(contentOf(recordIndex, type, record, today));
 
-/** All that the template prints. `number` is null in a draft. */
+/** The Printable for a quote or invoice. */
 export const quoteOrInvoicePrintable = (recordIndex, type, id, today) => {
   const record = recordIn(recordIndex, type, id);
   const jobRecords = jobRecordsIn(recordIndex, record.jobId);

@@ -21,10 +21,14 @@ export const isLateEdit = (recordIndex, {type, recordId, remove}) => {
   return Boolean(record) && !remove && isSent(record);
 };
 
-// The server remembers the refused id, so the edit goes again under one that is made from it.
+// The server remembers a refused change's id, so the retry needs a new id, derived
+// from the old one.
 const idAgain = id => `late-${id}`;
 
-/** The late edit's base, with each write to `draft` that only copied what its phone had seen in `sent`. */
+/**
+ * The base for redoing a late edit on `draft`. Values that `draft` merely copied from
+ * `sent`, and that the phone had seen there, count as seen, so they cause no clash.
+ */
 const baseOn = (draft, sent, {type, fields, base}) => {
   const rules = RECORD_TYPES[type];
   const hasSeen = seenFrom(base);
@@ -34,7 +38,7 @@ const baseOn = (draft, sent, {type, fields, base}) => {
   const paths = pathsIn(rules, fields).filter(
     path => valueAtPath(rules, draft, path) !== undefined,
   );
-  // An item's own path counts only where the edit removes it.
+  // Keep only the innermost paths: 'lines/l1/qty' and not also 'lines/l1'.
   const written = paths.filter(
     path => !paths.some(other => other.startsWith(`${path}/`)),
   );
@@ -67,7 +71,10 @@ const withMissingItems = (type, sent, draft, fields) => {
   };
 };
 
-/** The edits that make a change to a sent document in its draft revision instead. */
+/**
+ * The edits that apply a change to a draft revision, because its own document has
+ * been sent and is locked.
+ */
 export const lateEditAsRevision = (recordIndex, change, newId) => {
   const {id, type, recordId, base} = change;
   const sent = recordIn(recordIndex, type, recordId);
@@ -99,8 +106,8 @@ export const lateEditAsRevision = (recordIndex, change, newId) => {
 const DOCUMENT_REFS = ['quoteId', 'invoiceId', 'documentId'];
 
 /**
- * A send can come out as a new revision. What its phone recorded next, such as
- * an acceptance, is about that version. `movedTo` maps the old ids to the new.
+ * The server may store a send as a new revision, with a new id. Later changes from the same
+ * phone, such as an acceptance, must then refer to that id. `movedTo` maps old ids to new.
  */
 export const followMovedSends = (change, movedTo) => {
   const moved = DOCUMENT_REFS.filter(name =>

@@ -1,4 +1,4 @@
-// The words that go with a document into the share sheet.
+// The message that is shared along with a document.
 import {owedBesideInWords, paidAheadInWords} from '../billing/balances.js';
 import {invoiceReminderOf} from '../billing/reminder.js';
 import {formatLongDay} from '../calendar/index.js';
@@ -67,7 +67,8 @@ const filled = (template, values) =>
       : typed,
   );
 
-// It follows the paragraph that names the invoice, so that it comes before the sign-off.
+// Inserts {owed} after the paragraph with the invoice number, so that it comes
+// before the sign-off.
 const withOwed = template => {
   const paragraphs = template.split('\n\n');
   const at = paragraphs.findIndex(each => /\{\s*number\s*\}/i.test(each));
@@ -75,7 +76,8 @@ const withOwed = template => {
   return paragraphs.join('\n\n');
 };
 
-// Against a total that they agreed with extras, one without them would read as a cut.
+// If the customer accepted extras before, give the total with them too. Otherwise the
+// revision would look like a price cut.
 const totalInWords = (amount, note, {currency}) => {
   const total = formatMoney(amount, currency);
   return note?.totalWithExtras
@@ -150,7 +152,10 @@ export const messageFor = (
   };
 };
 
-/** The same for a reminder, which greets whoever the job is for today. Null once an invoice has nothing to chase. */
+/**
+ * The same for a reminder, addressed to the job's current customer. Null if nothing is owed
+ * on the invoice.
+ */
 export const reminderFor = (recordIndex, type, id, today) => {
   const record = recordIn(recordIndex, type, id);
   const jobRecords = jobRecordsIn(recordIndex, record.jobId);
@@ -160,7 +165,7 @@ export const reminderFor = (recordIndex, type, id, today) => {
     type === 'quote'
       ? QUOTE_REMINDER
       : invoiceReminderOf(jobRecords, record, bankDetails, today);
-  // Today's bank details are a field, so their braces stay text.
+  // Bank details are passed as a field, so that any braces in them are not read as a placeholder.
   const extra = {customer: name, bank: bankDetails};
   return (
     template && messageFor(recordIndex, type, id, today, {template, extra})
@@ -173,7 +178,7 @@ export const linkInWords = (jobRecords, record, today) =>
     ? `See it and give your answer here: ${record.link}`
     : `See it online: ${record.link}`;
 
-/** A `written` message with the `number` and `total` that it was written for brought up to date. */
+/** Replaces the `number` and `total` in an already `written` message with the latest ones. */
 export const withFiguresOf = (latest, written) =>
   ['number', 'total'].reduce(
     (text, name) =>
@@ -181,7 +186,7 @@ export const withFiguresOf = (latest, written) =>
     written.message,
   );
 
-/** A message as it leaves, with the link if a customer can reach it. */
+/** The final message, with the link added if it is reachable by a customer. */
 export const finishedMessage = (jobRecords, record, message, today) => {
   const text = message.trim();
   return record.linkIsPublic && !text.includes(record.link)
@@ -189,6 +194,6 @@ export const finishedMessage = (jobRecords, record, message, today) => {
     : text;
 };
 
-/** Goes above the message when a customer holds a copy under a taken number. */
+/** The note above the message when a document was renumbered after the customer got it. */
 export const correctionInWords = ({number, formerNumber}) =>
   `This replaces the copy numbered ${formerNumber}. Only its number has changed, to ${number}.`;

@@ -3,7 +3,8 @@ import {businessIn, jobRecordsIn, recordsIn} from '../records/recordIndex.js';
 import {business as businessType, COUNTERS} from '../records/types/business.js';
 import {RECORD_TYPES} from '../records/types/index.js';
 
-// A claim this far past the counter is a fault, not a phone that is ahead.
+// A claimed number this far past the counter is treated as an error. No offline
+// phone sends that many.
 const FURTHEST_CLAIM = 10000;
 
 const formatNumber = (series, count) =>
@@ -21,8 +22,8 @@ const freeClaim = (recordIndex, type, series, claimed) => {
 };
 
 /**
- * The number that `draft` gets now, and the business with its counter moved on.
- * A revision follows its family (Q-0004-2) and takes nothing from the counter.
+ * The number for `draft`, and the business with its counter advanced. A revision is
+ * numbered after the original (Q-0004-2), and does not use the counter.
  */
 export const takeNumber = (recordIndex, {type, draft, series, claimed}) => {
   const documents = jobRecordsIn(recordIndex, draft.jobId)[
@@ -45,7 +46,10 @@ export const takeNumber = (recordIndex, {type, draft, series, claimed}) => {
   };
 };
 
-/** `{field, message}` where `changed` would set a counter back over a number that has gone out, or null. */
+/**
+ * `{field, message}` if `changed` sets a counter to a number that has already been
+ * issued, or null.
+ */
 export const counterProblemOn = ({highestIssued = {}}, changed) => {
   const [series, highest] =
     Object.entries(highestIssued).find(

@@ -1,4 +1,4 @@
-// What a tap on a clash does. Each takes the clash as `{type, record, clash}`.
+// The edits that resolve a clash. Each function takes the clash as `{type, record, clash}`.
 import {isSent} from '../records/draftType.js';
 import {fieldsForPath, valueAtPath} from '../records/paths.js';
 import {RECORD_TYPES} from '../records/types/index.js';
@@ -25,7 +25,10 @@ export const takingEdits = (recordIndex, open, newId) => {
     : [{...edit, dismiss: [open.clash.id]}];
 };
 
-/** Undoes either pick, by writing both values again as two phones that had not seen each other would. */
+/**
+ * Undoes either pick. It writes both values again, the second with an empty base, which
+ * recreates the clash.
+ */
 export const unpickingEdits = open => {
   const {type, record, clash} = open;
   const current = valueAtPath(RECORD_TYPES[type], record, clash.path);

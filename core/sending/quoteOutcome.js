@@ -12,7 +12,7 @@ import {isSent} from '../records/draftType.js';
 
 const WAYS = {link: 'Accepted online', signature: 'Accepted and signed'};
 
-// Who told the tiler is the tiler's own note.
+// For an acceptance recorded by hand, `by` is the tiler's private note and is not printed.
 const whoAccepted = ({via, by}, firm, day) =>
   via === 'hand'
     ? `${firm} recorded your acceptance on ${day}`
@@ -87,7 +87,10 @@ const WORDING = {
   }),
 };
 
-/** `{status, title, lines}`, with what was `agreed` if it is accepted. Null while a quote invites an answer. */
+/**
+ * `{status, title, lines}`, plus `agreed` if it was accepted. Null while the quote is still
+ * open for an answer.
+ */
 export const quoteOutcomeOf = (jobRecords, quote, today, timeZone) => {
   const status = isSent(quote) && onlineStatusOf(jobRecords, quote, today);
   if (!WORDING[status]) {

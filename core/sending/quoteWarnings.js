@@ -1,4 +1,4 @@
-// What the tiler should know of the customer's side before acting on a quote.
+// Warnings for the tiler before acting on a quote.
 import {formatMoney} from '../money/format.js';
 import {acceptanceOf} from '../quotes/acceptance.js';
 import {acceptedVersionOf, answerOn} from '../quotes/answers.js';
@@ -24,7 +24,8 @@ export const answerInWords = (jobRecords, quote) => {
 export const justAcceptedWarning = ({jobRecords, draft, document}) => {
   const quote = acceptedVersionOf(jobRecords, draft, document.issuedAt);
   const answer = quote && answerOn(jobRecords, quote);
-  // A phone with no signal begins its draft earlier than the server hears of it.
+  // Compare times as well as orders, since a draft begun offline gets its order
+  // only when it syncs.
   return (
     answer &&
     (answer.order > draft.order || answer.createdAt > draft.createdAt) && {

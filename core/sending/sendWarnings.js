@@ -1,4 +1,4 @@
-// What is worth a second thought before a draft is sent.
+// The warnings to confirm before a draft is sent.
 import {
   INVOICE_WARNINGS,
   jobAccountOf,
@@ -102,7 +102,7 @@ const typedInWords = entry => {
     : `${line.description} is typed as ${count(line.qty)}, and measures ${count(measuredQty)}.`;
 };
 
-// A typed quantity stays as rooms come and go.
+// A typed quantity does not change when rooms are added or removed, so it may now be wrong.
 const typedQuantityWarning = ({entries}) => {
   const odd = [
     ...entries

@@ -1,5 +1,5 @@
-// The six calculators: what each works out, its working in a line, and the
-// quote line that its answer makes.
+// The six calculators. Each has a formula, a one-line explanation of its working, and a
+// description for the quote line that it makes.
 import {topEdgeOf} from '../geometry/sketch/zones.js';
 import {formatArea, formatCount, formatQuantity} from '../money/index.js';
 import {MIXING_EXTRA_PERCENT} from './formulas.js';

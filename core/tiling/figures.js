@@ -44,7 +44,7 @@ export const FIGURES = {
   minimumCharge: amount('The minimum charge'),
 };
 
-/** What the trade assumes when a product's own figure is not to hand. */
+/** The trade's usual figures, used when a product has none of its own. */
 export const USUAL = {
   wastePercent: 10,
   jointMm: 3,

@@ -1,12 +1,13 @@
-// The trade's formulas, on figures already checked. Each divides once, last,
-// so that an exact fit never tips over into another tile or bag.
+// The trade's formulas, for figures that are already validated. Each divides only once, at
+// the end, so that rounding error never turns an exact fit into one more tile or bag.
 import Big from 'big.js';
 
 const dividingTo = (places, rounding) =>
   Object.assign(Big(), {DP: places, RM: rounding});
 const RoundedUp = dividingTo(0, Big.roundUp);
-// Weights are pooled before they become bags, and cut short they cannot add up to more than the truth.
-const CutShort = dividingTo(20, Big.roundDown);
+// Weights are added up before being rounded up to bags. Rounding each one down ensures that
+// the sum is never too high.
+const RoundedDown = dividingTo(20, Big.roundDown);
 
 const withExtra = (amount, percent) =>
   Big(amount).times(Big(percent).plus(100)).times('0.01');
@@ -43,7 +44,7 @@ export const groutKgOver = (
   areaM2,
   {tileWidthMm, tileHeightMm, tileThicknessMm, jointMm, density},
 ) =>
-  CutShort(areaM2)
+  RoundedDown(areaM2)
     .times(Big(tileWidthMm).plus(tileHeightMm))
     .times(tileThicknessMm)
     .times(jointMm)

@@ -1,5 +1,13 @@
-// A product is a copy of a saved material or labour rate, taken when it is
-// chosen. Take-offs price from the copy, so a later edit to the list moves nothing.
+// Materials and labour rates in one common shape.
+
+/**
+ * @typedef {object} Product
+ * A material or labour rate, with defaults for any missing sizes. A quote stores a copy, as
+ * a ChosenProduct.
+ * @example {id, kind: 'adhesive', name: 'Flexible adhesive', unit: 'bag', unitPrice: 22,
+ *   cost: 18, bagKg: 20, kgPerM2: 4.5}
+ */
+
 import Big from 'big.js';
 import {formatMoney, formatQuantity, formatUnit} from '../money/index.js';
 import {USUAL} from './figures.js';
@@ -8,7 +16,7 @@ import {followsLength} from './zoneMeasures.js';
 
 const UNIT_OF_BASIS = {per_m2: 'm2', per_day: 'day', fixed: 'each'};
 
-/** The units that each kind is sold in, and its sizes with what stands in for a missing one. */
+/** The units that each kind is sold in, and its size fields with their defaults. */
 export const MATERIAL_KINDS = {
   tile: {
     name: 'Tile',
@@ -57,7 +65,7 @@ export const productOfMaterial = material => {
       : (material[size] ?? usual),
   ]);
   const plain = {id, kind: 'other', name, unit, unitPrice, cost, isExample};
-  // Fields merge one by one, so a tile can arrive without its size. It is still sold by its unit.
+  // Fields sync separately, so a tile can lack its size. It is then treated as a plain material.
   return units.includes(unit) && known.every(([, value]) => value !== null)
     ? {...plain, kind, ...Object.fromEntries(known)}
     : plain;
@@ -101,7 +109,10 @@ const soldPerBox = tile =>
     m2: Math.max(Big(boxM2For(tile)).round(2).toNumber(), 0.01),
   })[tile.unit];
 
-/** What leaves the merchant's: one `unit` holds `holds` of the unit that it is priced in. */
+/**
+ * The pack that a product is bought in. `holds` is how many priced units are in one: a box
+ * of tiles priced by the m² might be `{unit: 'box', holds: 1.44}`.
+ */
 export const packOf = product => {
   if (product.kind === 'tile') {
     const size = tileSizeText(product);
@@ -125,7 +136,7 @@ export const packOf = product => {
     : null;
 };
 
-/** An amount for each priced unit, as the amount for a whole pack. */
+/** Converts a price per unit to a price per pack. */
 export const perPack = (product, amount) =>
   Big(amount)
     .times(packOf(product)?.holds ?? 1)

@@ -1,8 +1,8 @@
 // Exact sums of decimals, for money and for m² alike.
 import Big from 'big.js';
 
-// Nearly every figure has at most four decimals. Counted in ten-thousandths it
-// is a whole number, which is as exact as Big and ten times as quick.
+// Nearly every figure has at most four decimals, so it can be scaled to an integer. That is
+// as exact as Big, and ten times faster. `scaled` returns NaN for any other figure.
 const SCALE = 1e4;
 export const scaled = amount => {
   const whole = Math.round(amount * SCALE);
@@ -23,7 +23,7 @@ export const less = (amount, taken) => sumOf([amount, -taken]);
  * sum rounded. Those nearest to the next hundredth go up, and the rest go down.
  */
 export const roundedToSum = (parts, sum) => {
-  // Float noise goes first, so that an exact part never moves.
+  // Round off floating-point error first, so that a part which is already exact stays as it is.
   const exact = parts.map(part => Math.round(part * 1e7) / 1e5);
   const whole = exact.map(Math.floor);
   const over = at => exact[at] - whole[at];

@@ -1,5 +1,6 @@
-// Figures that follow Hebrew or Arabic letters take their direction: "שרה, 3 × £50" is drawn with the
-// 3 to the left of the name. Unicode's isolates are invisible, and keep the direction to the name.
+// Figures that follow Hebrew or Arabic letters take their direction: "שרה, 3 × £50" is
+// drawn with the 3 to the left of the name. Wrapping the name in Unicode's invisible
+// isolate characters prevents that.
 const LETTER = '[\\u0590-\\u08ff\\ufb1d-\\ufdff\\ufe70-\\ufefc]';
 const OUR_WORDING = 'A-Za-z·£€$';
 // A browser takes a line's direction from its first letter, even an isolated one.

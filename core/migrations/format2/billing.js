@@ -1,6 +1,7 @@
-// 0.1.0 worked out from amounts what each quote and invoice was for. This writes that into the
-// frozen copy, once. It reads only what came before each send, so a phone that is behind the
-// server comes to the same answer. No printed figure changes.
+// Today a frozen quote or invoice records what it is for, such as the quotes that it bills.
+// 0.1.0 inferred that from amounts, so this migration infers it once and stores it. It
+// reads only records from before each send, so a phone that is behind the server gets the
+// same result. No printed figure changes.
 import {addAmounts, amountIn, materialsIn} from '../../billing/amounts.js';
 import {billsIn, finalAfter, jobRecordsWithout} from '../../billing/bills.js';
 import {excessOn, settledBy} from '../../billing/creditNotes.js';
@@ -35,7 +36,8 @@ const BLANK_INVOICE = {
 
 export const isOldDocument = frozen => !(frozen.addsTo ?? frozen.quoteIds);
 
-// Where no net came to a deposit's share of the total, 0.1.0 took the share of the net.
+// If no net amount gave exactly the deposit's percentage of the gross total, 0.1.0 used the
+// percentage of the net. Record those deposits as they were printed.
 const statedDepositsOf = document => {
   const {depositPercent, lines} = document;
   const rate = chargedRateOf(document);
@@ -61,7 +63,8 @@ const billedByFinal = (jobRecords, record, document) => {
   const own = billOf(record.revisionOf ?? record.id);
   const bills = billedBefore.flatMap(({id}) => billOf(id) ?? []);
   const quoted = quotedWorkOf(jobRecords);
-  // A further invoice repeated the lines of the one before, with any difference in them.
+  // In 0.1.0 a follow-up invoice repeated the previous invoice's lines, including any edits
+  // to their prices.
   const repeated = priceVariationsOn(jobRecords, bills).filter(
     ({invoice}) => invoice,
   );
@@ -97,7 +100,7 @@ const billedByFinal = (jobRecords, record, document) => {
   };
 };
 
-// One that took all that was left of its invoice cancelled it.
+// A credit note for all that was left of its invoice cancelled it, and so settled no variations.
 const settledByCredit = (
   jobRecords,
   record,
@@ -112,7 +115,10 @@ const settledByCredit = (
         ).map(({id, amount}) => ({id, amount})),
 });
 
-/** What an old `document` did not record, given its job's `jobRecords` as it was at the send. */
+/**
+ * The fields that an old `document` lacks, worked out from its job's records at the
+ * time of the send.
+ */
 const recordedFor = (type, jobRecords, record, document) => {
   if (type === 'quote') {
     return {addsTo: [], statedDeposits: statedDepositsOf(document)};
@@ -126,7 +132,10 @@ const recordedFor = (type, jobRecords, record, document) => {
   };
 };
 
-/** Whether a document that 0.1.0 froze would count wrongly without what today's app records. */
+/**
+ * Whether a document frozen by 0.1.0 would give wrong totals without the fields that
+ * today's app records.
+ */
 export const lacksWhatItBills = (type, jobRecords, record, document) => {
   const recorded = recordedFor(type, jobRecords, record, document);
   return type === 'quote'
@@ -141,16 +150,16 @@ export const lacksWhatItBills = (type, jobRecords, record, document) => {
 
 const placeOf = ({sentOrder, order}) => sentOrder ?? order;
 
-/** Each job's history, to be added to in the order that it happened. */
-const openFiles = () => {
+/** Builds up each job's records one at a time, to replay its history in order. */
+const openJobHistories = () => {
   const recordsByJob = new Map();
   const empty = Object.fromEntries(
     TYPES.map(type => [RECORD_TYPES[type].collection, []]),
   );
-  const fileOf = jobId => recordsByJob.get(jobId) ?? empty;
+  const jobRecordsOf = jobId => recordsByJob.get(jobId) ?? empty;
   const add = (type, record) => {
     const [jobRecords, {collection}] = [
-      fileOf(record.jobId),
+      jobRecordsOf(record.jobId),
       RECORD_TYPES[type],
     ];
     recordsByJob.set(record.jobId, {
@@ -158,7 +167,7 @@ const openFiles = () => {
       [collection]: [...jobRecords[collection], record],
     });
   };
-  return {fileOf, add};
+  return {jobRecordsOf, add};
 };
 
 const readRecord = ({type, id, fields}) => ({
@@ -168,7 +177,7 @@ const readRecord = ({type, id, fields}) => ({
 });
 
 const replayed = records => {
-  const recordsByJob = openFiles();
+  const recordsByJob = openJobHistories();
   const upgraded = new Map();
   const history = records
     .filter(
@@ -184,7 +193,7 @@ const replayed = records => {
     if (frozen && isOldDocument(frozen)) {
       record.frozen = {
         ...frozen,
-        ...recordedFor(stored.type, recordsByJob.fileOf(jobId), record, {
+        ...recordedFor(stored.type, recordsByJob.jobRecordsOf(jobId), record, {
           ...frozen,
           lines,
         }),
@@ -204,7 +213,7 @@ const replayed = records => {
 
 export const withWhatIsBilled = records => replayed(records).records;
 
-/** A device's queue, with the same recorded on each document that is waiting to go. */
+/** Adds the same fields to the documents waiting in a device's queue. */
 export const queueWithWhatIsBilled = (records, queue) => {
   const {recordsByJob} = replayed(records);
   const known = new Map(
@@ -212,7 +221,8 @@ export const queueWithWhatIsBilled = (records, queue) => {
       .filter(({type}) => TYPES.includes(type))
       .map(each => [`${each.type} ${each.id}`, readRecord(each)]),
   );
-  // A quote that was accepted under 0.1.0 replaced the earlier one. One still unanswered adds to it.
+  // Under 0.1.0, accepting a second quote replaced the first. Today it adds to it, so only
+  // unanswered quotes get the new rule.
   const answered = new Set(
     queue.map(({body}) => body.type === 'decision' && body.fields?.quoteId),
   );
@@ -234,7 +244,7 @@ export const queueWithWhatIsBilled = (records, queue) => {
       }
       return entry;
     }
-    const jobRecords = recordsByJob.fileOf(record.jobId);
+    const jobRecords = recordsByJob.jobRecordsOf(record.jobId);
     const recorded = isOldDocument(document) && {
       ...recordedFor(type, jobRecords, record, document),
       ...(type === 'quote' &&

@@ -41,7 +41,7 @@ export const withTypedCoverage = (choices, products) => {
     : choices;
 };
 
-// What 0.1.0 pooled by, and stored as a line's `source.key`.
+// The key by which 0.1.0 pooled products, which it stored as a line's `source.key`.
 const oldKeyOf = ({chosen, choices, slot}, takeOffId) =>
   (chosen.kind === 'labour'
     ? [chosen.id, chosen.unit, zoneIdIn(takeOffId)]
@@ -132,7 +132,8 @@ const plainListsOf = (lines, takeOffs, basis) => {
   };
 };
 
-// `entry` is the line by today's rules, and `asChosen` the same with no help from the list.
+// The override that keeps an old line's figures. `entry` is the line by today's rules.
+// `asChosen` is the same, but with product sizes as chosen and not as listed today.
 const overrideOfPooled = (old, entry, asChosen, isDraft) => {
   const {unitPrice, cost, customerSupplies, source} = old;
   const {line, parts} = entry;
@@ -158,8 +159,8 @@ const overrideOfPooled = (old, entry, asChosen, isDraft) => {
   };
 };
 
-// The list's minimum applies today. The stored one stays only where it was waived, or where
-// the list's would move the total.
+// Today the minimum charge comes from the price list. Keep the stored one as an override
+// only if it was waived, or if using the list's would change the total.
 const minimumOverrides = (oldLines, entries) => {
   const earnedBy = rateId =>
     sumOf(
@@ -229,8 +230,8 @@ export const listsOf = (stored, takeOffs, basis, {isDraft}) => {
 };
 
 /**
- * The other way: `{lines, takeOffs}`. A 0.1.0 app can pull a draft that the server has migrated,
- * while it still has patches queued that are about the old form.
+ * The reverse conversion, to `{lines, takeOffs}`. It is needed because a 0.1.0 app can pull
+ * a migrated draft while it still has old-style patches to that draft in its queue.
  */
 export const oldFormOf = (draft, basis) => {
   const takeOffIdOf = ({areaId, zoneId}) =>

@@ -1,5 +1,6 @@
-// Gives 0.1.0's quotes, invoices and combinations today's form, and drops its take-offs. What it
-// queued is replayed by its own rules, and each step is then queued as the change that it made.
+// Converts 0.1.0's quotes, invoices and combinations to today's form, and drops its
+// take-off records. A queued edit is replayed by 0.1.0's rules, and the difference that it
+// makes is queued in today's form.
 import {differenceOf} from '../../pricing/draftChanges.js';
 import {byId} from '../../pricing/parts.js';
 import {productsById} from '../../pricing/priceList.js';
@@ -20,7 +21,7 @@ export const isOldPricing = ({type, fields}) =>
 
 const byOrder = (a, b) => a.order - b.order || (a.id < b.id ? -1 : 1);
 
-/** What drafts are worked out from, as it stands at each step. */
+/** Tracks the areas, take-offs and price list that drafts depend on, as the queue is replayed. */
 const openJobs = records => {
   const groups = new Map();
   const homes = new Map();
@@ -81,7 +82,7 @@ export const withDraftLists = records => {
     if (!isDocument(type) || fields.overrides) {
       return fields;
     }
-    // A sent document's lines are what the customer holds.
+    // A sent document's lines must not change, since the customer has them.
     const frozen = fields.number && {lines: fields.lines};
     return {...fields, ...listsFor(jobs, type, fields), ...frozen};
   };
@@ -145,7 +146,8 @@ export const queueWithDraftLists = (records, queue) => {
     document.lists = listsFor(jobs, document.type, document);
     return patchesBetween(before, document.lists);
   };
-  // A queued remeasure or a change to the list can call for an override too.
+  // A queued remeasure or price list edit can also change the overrides that a draft needs,
+  // so queue an extra change for them.
   const catchingUp = ({position, at, body}, id) => {
     const fields = patchesFor(id);
     const {type} = documents.get(id);

@@ -3,7 +3,10 @@ import {queueWithWhatIsBilled, withWhatIsBilled} from './billing.js';
 import {queueWithDraftLists, withDraftLists} from './drafts.js';
 import {withBases, withFieldVersions} from './versions.js';
 
-/** Takes and gives one business's `{type, id, fields, removed, asOf}`. It was last written by order `asOf`. */
+/**
+ * Takes and returns one business's records, each `{type, id, fields, removed, asOf}`. Its
+ * last write had an order of at most `asOf`.
+ */
 export const recordsToFormat2 = records =>
   withWhatIsBilled(withDraftLists(records)).map(withFieldVersions);
 

@@ -1,5 +1,6 @@
-// 0.1.0 had versions only for some texts and for sketches. It packed them into one string: the
-// end of each one's last change id, joined by dots. `joined` named the texts with two phones' words.
+// Adds per-field versions. 0.1.0 had versions only for some texts and for sketches, packed
+// into one string: the ends of their last change ids, joined by dots. Its `joined` field
+// named the texts merged from two phones.
 
 const MARKED = {
   area: ['sketch'],
@@ -19,7 +20,7 @@ export const withFieldVersions = record => {
   }
   const {version, joined = {}, ...fields} = record.fields;
   const marks = marksIn(type, version);
-  // When each field was written was not kept, so all count as written with the latest.
+  // 0.1.0 did not record when each field was written, so treat all as written at `asOf`.
   const versions = {'*': {order: asOf}};
   (MARKED[type] ?? []).forEach((name, at) => {
     versions[name] = marks[at]
@@ -51,7 +52,8 @@ export const withFieldVersions = record => {
   };
 };
 
-// A change with no fields marks its record as in use, and so follows the last that did.
+// A change with no fields only marks its record as in use. It is based on the
+// previous such change.
 const onlyMarksUse = ({fields}) => fields && Object.keys(fields).length === 0;
 
 const sharesField = (one, other) =>
@@ -63,7 +65,7 @@ const sharesField = (one, other) =>
 const hasMarkedField = ({type, fields}) =>
   MARKED[type]?.some(name => name in fields);
 
-// A text's own base says which of the earlier changes its typist had seen.
+// For a versioned text, the change's old base tells which earlier changes the user had seen.
 const baseOf = (change, earlier, asOf) => {
   const {base, recordId, remove} = change;
   const idsOf = changes => changes.map(({id}) => id);

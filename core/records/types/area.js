@@ -19,8 +19,8 @@ const isRedrawnByPoints = (record, before) =>
   record.sketch === before.sketch &&
   !isEqual([record.points, record.cutouts], [before.points, before.cutouts]);
 
-// The points follow the sketch, so the two cannot disagree. New points with no
-// new sketch replace it.
+// `points` and `cutouts` are recalculated from the sketch, so they cannot disagree with it.
+// A change that sets only new points discards the sketch.
 const normalise = (record, before) => {
   if (!record.sketch) {
     return record;

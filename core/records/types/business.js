@@ -57,7 +57,7 @@ export const business = recordType({
     ),
     legalName: textField(),
     address: textField(500),
-    // A limited company must print these. Blank for the office means the address above.
+    // A limited company must print these. A blank `registeredOffice` means the address above.
     companyNumber: textField(40),
     registeredIn: textField(60),
     registeredOffice: textField(500),
@@ -79,7 +79,7 @@ export const business = recordType({
     nextInvoiceNo: counterField,
     nextCreditNo: counterField,
   },
-  // A counter can be set, but never back over a number that has gone out.
+  // A counter can be edited, but never to a number that has already been issued.
   normalise: record => {
     const raised = Object.entries(record.highestIssued ?? {}).map(
       ([series, highest]) => [

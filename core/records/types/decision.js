@@ -15,7 +15,7 @@ import {MAX_LINES} from '../line.js';
 export const SIGNATURE_BOX = {width: 600, height: 300};
 export const MAX_SIGNATURE_LENGTH = 40000;
 
-// An SVG path of whole-number moves and lines, and so safe to draw anywhere.
+// An SVG path limited to integer moves and lines, so it is safe to embed anywhere.
 const signatureField = z
   .string({error: 'Give the signature as a path.'})
   .max(MAX_SIGNATURE_LENGTH, 'That signature is too long.')
@@ -33,7 +33,7 @@ export const decision = jobRecordType({
     outcome: choiceField(['accepted', 'declined', 'withdrawn']),
     by: textField(),
     via: withDefault(choiceField(['hand', 'link', 'signature']), 'hand'),
-    // The decision that stood on the phone where this one was made.
+    // The id of the decision that this one replaces, as its phone saw it.
     corrects: optional(idField),
     extraIds: withDefault(z.array(idField).max(MAX_LINES), []),
     // The customer's request for work to begin while they can still cancel.

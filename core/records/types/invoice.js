@@ -43,7 +43,7 @@ export const invoice = draftType('invoice', {
     // A credit note's invoice, and whether the job's price falls with it.
     invoiceId: optional(idField),
     lowersPrice: flagField,
-    // The one change that a credit note settles. Null settles them oldest first.
+    // The variation that a credit note is for. If null, it covers them oldest first.
     changeId: optional(idField),
     vatRate: optional(percentField),
     dueOn: optional(dayField),

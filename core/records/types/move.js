@@ -1,7 +1,10 @@
 import {choiceField} from '../fields.js';
 import {jobRecordType} from '../jobRecordType.js';
 
-/** A step that the tiler marks by hand; documents make the others. */
+/**
+ * A job status that the tiler sets by hand. The other statuses follow from quotes,
+ * invoices and payments.
+ */
 export const move = jobRecordType({
   collection: 'moves',
   isEvent: true,

@@ -38,17 +38,19 @@ export const payment = jobRecordType({
     method: withDefault(choiceField(Object.keys(PAYMENT_METHODS)), 'bank'),
     note: textField(500),
     isRefund: flagField,
-    // A sum that pays several invoices is a payment on each, and each lists them all.
+    // One sum that pays several invoices is stored as a payment on each. Each of those
+    // lists them all here.
     parts: withDefault(
       z.array(z.looseObject({id: idField, jobId: idField})).max(MAX_PARTS),
       [],
     ),
-    // No money changed hands: one part takes credit off an invoice, and the other pays with it.
+    // Moves credit between invoices, with no money received: one part takes it off an
+    // invoice, and the other pays with it.
     isCreditMove: flagField,
   },
 });
 
-/** The tiler's word that a payment which looks like a duplicate is not one. */
+/** Records that the tiler confirmed a suspected duplicate payment as genuine. */
 export const paymentCheck = jobRecordType({
   collection: 'paymentChecks',
   isEvent: true,

@@ -15,7 +15,7 @@ export const sitePhotosOf = ({photos}) =>
   photos.filter(({kind}) => kind !== 'plan');
 
 export const photo = jobRecordType({
-  // Its file goes with it, so an edit that raced with the removal has nothing to bring back.
+  // Deleting a photo deletes its file, so another phone's edit cannot bring it back.
   staysRemoved: true,
   collection: 'photos',
   ignored: ['uploadState'],

@@ -24,9 +24,9 @@ export const quote = draftType('quote', {
     exclusions: longTextField,
     detail: withDefault(choiceField(['lines', 'rooms', 'total']), 'lines'),
     depositPercent: withDefault(percentField, 0),
-    // Until it is set, a homeowner's quote in pounds has the notice.
+    // If null, the notice is included for a homeowner's quote in pounds.
     cancellationNotice: optional(z.boolean({error: 'Give true or false.'})),
-    // By area id: where the tiler has overruled which plans are printed.
+    // By area id: the tiler's overrides of which plans are printed.
     showsPlan: withDefault(z.record(idField, z.boolean()), {}),
     lengthUnit: withDefault(choiceField(['m', 'mm']), 'm'),
   },

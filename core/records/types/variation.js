@@ -44,7 +44,7 @@ export const variation = jobRecordType({
     ),
     agreedOn: dayField,
     agreedBy: requiredText('Say who agreed to it.'),
-    // The rest of what its document says, as things stood when it was recorded.
+    // The rest of the variation's printed content, frozen when it was recorded.
     asAgreed: optional(asAgreedSchema),
   },
 });

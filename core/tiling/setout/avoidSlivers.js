@@ -9,12 +9,13 @@ import {
 import {patternOn} from './pattern.js';
 import {moveSetOut, restartSetOut} from './tiling.js';
 
-// The search cuts about this many tiles in all, so a fine pattern gets fewer tries, not a longer wait.
+// The search's budget, in tile cuts. A pattern of small tiles gets fewer tries, so that it
+// takes no longer.
 const MOST_CUTS_TRIED = 24000;
 const MOST_TRIES_A_SLIDE = 24;
 const ROUNDS = 2;
 
-// A sliver outweighs all else; after that, the wider the narrowest cut the better, up to half a tile.
+// The number of slivers matters most. Ties go to the widest narrowest cut, up to half a tile.
 const costOf = (faces, tiling) =>
   totalBy(faces, face => {
     const survey = surveyFace(face, tiling);
@@ -24,8 +25,9 @@ const costOf = (faces, tiling) =>
     return sliverCountOf(survey) + (1 - narrowest / half) / 100;
   });
 
-// Slides that put the face's corners either on a joint or as far from one as they can all be.
-const telling = (places, repeat) => {
+// The most promising offsets: those that put a corner of the face on a joint, or that put
+// the joint midway in a gap between corners.
+const promisingOffsets = (places, repeat) => {
   const marks = [
     ...new Set(places.map(at => Math.round(((at % repeat) + repeat) % repeat))),
   ].sort((a, b) => a - b);
@@ -49,7 +51,7 @@ const slidesFor = (faces, tiling, axis, tries) => {
       .map(point => (point[axis] - jointAt) * 1000);
   });
   const chosen = isSquareOn
-    ? telling(places, repeatMm).slice(0, tries / 2)
+    ? promisingOffsets(places, repeatMm).slice(0, tries / 2)
     : [];
   const count = tries - chosen.length;
   const even = Array.from(
@@ -61,7 +63,7 @@ const slidesFor = (faces, tiling, axis, tries) => {
   );
 };
 
-// The first of the cheapest, so that nothing moves unless moving is better.
+// Ties go to the first, so that the set-out moves only for an improvement.
 const cheapest = (faces, tilings) =>
   tilings
     .map(tiling => ({tiling, cost: costOf(faces, tiling)}))

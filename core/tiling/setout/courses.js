@@ -49,7 +49,8 @@ const coursesOf = ({along, across}, tile, edges) => {
         const share = (index - start) / (end - start);
         crossings.push(startStep + share * (endStep - startStep));
       }
-      // An edge crosses a tile unless the tile's two axes or its own normal keep them apart.
+      // The separating axis test: an edge crosses a tile unless they are apart along one of
+      // the tile's axes or the edge's normal.
       const x = tile.x + index * across.x - (from.x + to.x) / 2;
       const y = tile.y + index * across.y - (from.y + to.y) / 2;
       const range = {first: -Infinity, last: Infinity};

@@ -37,7 +37,8 @@ const straightCut = (corners, edge) => {
   return ring;
 };
 
-// The clipper is given only what lies near the tile, so a long curved outline costs it no more.
+// Trim the region to near the tile first, so that a long curved outline does not slow the
+// clipping library.
 const shapedCut = (tile, region) => {
   const near = inwardEdges(
     cornersOf({...tile, halfX: tile.halfX * 1.1, halfY: tile.halfY * 1.1}),
@@ -56,7 +57,7 @@ const stripWidth = ring => {
   );
 };
 
-// The narrowest gap that a convex piece would slide through. A notched one is as wide as its legs.
+// A convex piece's least width. For an L or U shape, the width of its legs.
 const widthOf = ring => {
   let width = Infinity;
   for (const edge of inwardEdges(ring)) {
@@ -73,10 +74,13 @@ const widthOf = ring => {
   return width;
 };
 
-// No tape reads finer than a millimetre, and no one cuts that off a tile.
+// Less than a millimetre cannot be measured on a tape, or cut off a tile.
 const SHAVING_M = 0.0009;
 
-/** True where a wall only brushes a tile, as one fitted to taped lengths may. */
+/**
+ * True if the walls overlap a tile by too little to cut, which rounding in typed
+ * lengths can cause.
+ */
 export const isBrushed = ({tile, edges}) =>
   edges.every(edge =>
     cornersOf(tile).every(corner => depthBehind(edge, corner) > -SHAVING_M),

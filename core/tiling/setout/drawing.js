@@ -1,4 +1,5 @@
-// A set-out as few shapes: joints joined into long lines, and only the cut pieces.
+// Draws a set-out with as few shapes as possible: joints merged into long lines, and only
+// the cut pieces.
 import {boundsOf} from '../../geometry/polygons.js';
 import {
   cutPiecesOf,

@@ -18,7 +18,7 @@ export const sliverLimitMm = ({tileWidthMm, tileHeightMm}) =>
 
 export const totalBy = (items, valueOf) => total(items.map(valueOf));
 
-// Records never change in place, so a face is clipped once however many set-outs are tried on it.
+// Cached, so that a face is clipped only once however many set-outs are tried on it.
 export const tiledRegionOf = memoizeByRef(face =>
   face.points.length < 3 ? [] : netRegionOf(face),
 );

@@ -43,7 +43,8 @@ const MOTIFS = {
   herringbone,
 };
 
-// The tiler's rule: centre a tile, unless that leaves under half a tile at the edges; then a joint.
+// The tiler's rule: put a tile's middle on the centre line, unless that leaves less than
+// half a tile at the edges. In that case put a joint there.
 const centred = (least, most, size, joint) => {
   const pitch = size + joint;
   const edgeCut = ((most - least - size) / 2 - joint) % pitch;
@@ -51,7 +52,8 @@ const centred = (least, most, size, joint) => {
   return (least + most + (isNarrow ? pitch : 0)) / 2;
 };
 
-// A slanting pattern has a tile's middle on its start, so that the walls take half tiles.
+// The centre of the first tile. A diagonal pattern centres it on the starting point, so
+// that the walls get half tiles.
 const firstCentre = (face, start, squareSize, joint) => {
   const {left, top, right, bottom} = boundsOf(face.points);
   if (start === 'centre') {
@@ -88,7 +90,7 @@ export const patternOn = (face, tiling) => {
   const isSquareOn = motif.degrees === 0;
   const start = firstCentre(face, setOut.start, isSquareOn && size, joint);
   const originX = start.x + (setOut.acrossMm[faceIdOf(face)] ?? 0) / 1000;
-  // A reveal is not part of the courses: its tiles start whole at its front edge.
+  // A reveal does not follow the wall's courses. Its tiles start whole at its front edge.
   const originY = face.isReturn
     ? firstCentre(face, 'top_left', isSquareOn && size, joint).y
     : start.y + setOut.downMm / 1000;
@@ -101,7 +103,7 @@ export const patternOn = (face, tiling) => {
     cellM2: (width + joint) * (height + joint),
     isSquareOn,
     origin: {x: originX, y: originY},
-    /** How far the pattern slides over the face, each way, before its cuts come round again. */
+    /** The distance in each direction after which the pattern's cuts repeat. */
     repeat: isSquareOn
       ? {x: size.x + joint, y: size.y + joint}
       : {x: slantedRepeat, y: slantedRepeat},

@@ -1,5 +1,6 @@
-// Which cuts can come out of one tile. A cut keeps its factory edge for the joint, so a tile
-// gives at most two, from opposite ends, and only if both are cut the same way.
+// Works out which cut pieces can share one tile. Each piece needs a factory edge for its
+// joint, so a tile gives at most two, from opposite ends, and only if both are cut in the
+// same direction.
 import {GRAZE_M} from './pattern.js';
 
 const SAW_LINES = [
@@ -9,8 +10,8 @@ const SAW_LINES = [
   {x: Math.SQRT1_2, y: -Math.SQRT1_2},
 ];
 
-// The way of cutting that takes the least of the tile, and how much of it that leaves.
-const thriftiestCut = ({tile, rings}) => {
+// The saw direction (`way`) that uses the least of the tile, and the fraction used (`share`).
+const leastWastefulCut = ({tile, rings}) => {
   let best = {share: Infinity};
   SAW_LINES.forEach(({x, y}, way) => {
     const half = tile.halfX * Math.abs(x) + tile.halfY * Math.abs(y);
@@ -28,15 +29,16 @@ const thriftiestCut = ({tile, rings}) => {
       best = {share, way};
     }
   });
-  // A quarter turn swaps each pair of ways: herringbone's second tile is its first so turned,
-  // and a square tile may be turned at will.
+  // Turning a tile by 90° swaps the two directions in each pair. Herringbone's second tile
+  // is its first one turned, and a square tile can be turned either way.
   const pair = Math.floor(best.way / 2);
   const isTurned = tile.halfX < tile.halfY;
   const side = tile.halfX === tile.halfY ? 0 : (best.way + isTurned) % 2;
   return {share: best.share, way: pair * 2 + side};
 };
 
-// Giving the largest cut the smallest that fits beside it makes the most pairs.
+// Counts the pairs that fit in one tile. Matching the largest piece with the smallest gives
+// the most pairs.
 const pairsAmong = shares => {
   shares.sort((a, b) => a - b);
   let pairs = 0;
@@ -52,7 +54,7 @@ const pairsAmong = shares => {
 export const tilesForCuts = cuts => {
   const byWay = SAW_LINES.map(() => []);
   for (const cut of cuts) {
-    const {share, way} = thriftiestCut(cut);
+    const {share, way} = leastWastefulCut(cut);
     byWay[way].push(share);
   }
   return byWay.reduce((left, each) => left - pairsAmong(each), cuts.length);

@@ -1,4 +1,4 @@
-// Whether an order leaves enough for breakages once the set-out has had its tiles.
+// Whether an order leaves enough spare tiles for breakages, after those that the set-out needs.
 const LEAST_SPARE_PERCENT = 5;
 
 const shortfallIn = (spare, ordered) => {

@@ -1,4 +1,11 @@
-// What is laid on a zone: the tile, its joint, the pattern and where the pattern starts.
+/**
+ * @typedef {object} Tiling
+ * What is laid on a zone: the tile's size, the joint, the pattern, and the set-out (where
+ * the pattern starts).
+ * @example {tileWidthMm: 600, tileHeightMm: 300, jointMm: 3, pattern: 'brick_half', setOut:
+ *   {start: 'centre', turned: false, downMm: 0, acrossMm: {main: 40}}}
+ */
+
 import {z} from 'zod';
 import {clamp} from '../../geometry/vectors.js';
 

@@ -51,7 +51,7 @@ const poolsPatchedBy = (draft, patch) => {
   if (joins || returns || (serving().length === 0 && bringsLineBack(patch))) {
     join(draft, patch, zones);
   }
-  // Each of these settles which zones the line is for.
+  // These patches apply only to the zones that their phone saw, so split off any others.
   if (patch.optional || patch.replacedBy || 'source' in patch) {
     serving().forEach(line => splitOffUnseen(draft, line, patch));
   }

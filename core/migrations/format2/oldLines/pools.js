@@ -1,10 +1,11 @@
-// A pooled line is one product for a set of zones. Another phone may have pooled or
-// split it meanwhile, so a patch finds its lines by product and zone. However they merge,
-// a zone has one take-off on a draft, and is on one line for each product.
+// 0.1.0's pooled lines. A pooled line is one product for a set of zones. Another phone may
+// have pooled or split the line meanwhile, so a patch finds its lines by product and zone,
+// and not by id. In any merge order, a zone has one take-off on a draft, and is on one line
+// for each product.
 //
-// `draft` is a Map of lines by id, which these functions change.
+// `draft` is a Map of lines by id, which these functions mutate.
 
-/** A take-off's id is its zone's, a colon, and its quote's. */
+/** A take-off's id is `<zone id>:<quote id>`. */
 export const zoneIdIn = takeOffId => takeOffId.replace(/:[^:]*$/, '');
 
 export const isPooled = line =>
@@ -24,7 +25,10 @@ export const poolsOf = (lines, key) =>
 export const isReplacedAmong = (lines, id) =>
   lines.some(({replaces}) => replaces.includes(id));
 
-/** No more zones join an optional extra, or a line that one replaces. */
+/**
+ * Whether more zones may join a line. They may not if it is an optional extra, or is
+ * replaced by one.
+ */
 export const isOpenAmong = lines => line =>
   !line.optional && !isReplacedAmong(lines, line.id);
 
@@ -45,11 +49,12 @@ const serve = (draft, line, takeOffIds) => {
   return line.id;
 };
 
-// A quantity that was typed for some zones says nothing about others.
+// Drops the typed quantity, which applied only to the zones that it was typed for.
 const untyped = line =>
   withSource(line, {fixedQty: false, measuredWhenTyped: null});
 
-// It must not take the id of a line that an extra replaced, unless that is meant.
+// A copy of the line with no zones and an unused id. It avoids an id that an extra
+// replaces, unless `wasReplaced` says that this is that line.
 const emptied = (draft, line, {wasReplaced} = {}) => ({
   ...withSource(line, {takeOffIds: []}),
   id: freeIdLike(
@@ -97,10 +102,11 @@ const lineToJoin = (draft, {seen, wasReplaced}, takeOffIds) => {
   const named = draft.get(seen.id);
   const wasOn = servesAny(seen, takeOffIds);
   if (wasOn && named && !isPooled(named)) {
-    // It was kept when its area was deleted, and the area is priced after all.
+    // The line was kept as a plain one when its area was deleted, but another phone has
+    // priced that area.
     return {...named, source: {...seen.source, takeOffIds: []}};
   }
-  // Zones go back into an extra's part only if their phone knew them to be in it.
+  // Zones rejoin an optional or replaced line only if their phone saw them on it.
   const fits =
     seen.optional || wasReplaced
       ? line => line === named && line.optional === seen.optional

@@ -1,3 +1,4 @@
-// The browser's entry. The app starts just after the script's own body has ended. Libraries throw
-// and catch as they load, and with that body on the stack Chromium would parse all of it again.
+// The browser's entry point. The app is imported dynamically, so that it starts after this
+// script has finished. Libraries throw and catch errors as they load, and if this script
+// were still on the stack, Chromium would parse all of it again.
 import('./mount');

@@ -1,9 +1,9 @@
-// Keeps the app in the browser for when there is no signal, and offers each new version.
+// Caches the app in the browser for offline use, and offers each new version.
 import {registerSW} from 'virtual:pwa-register';
 import {notify} from '~utils/notify';
 
 export const keepUpToDate = () => {
-  // A new version waits for this tap, or for the app to be closed, so it never cuts into work.
+  // A new version waits for this tap, or for the app to be closed, so it never interrupts work.
   const update = registerSW({
     onNeedRefresh: () =>
       notify('A new version is ready.', {

@@ -41,7 +41,7 @@ export const businessFields = {
   name: {
     label: 'Business name',
     kind: 'name',
-    // A business starts with no name, so its record cannot ask for one.
+    // The record's own schema allows a blank name, since a new business has none.
     schema: requiredText('Enter your business name.'),
   },
   logoKey: {label: 'Logo', kind: 'picked', optional: true},

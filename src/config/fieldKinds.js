@@ -1,5 +1,17 @@
-// The kinds of form field: the keypad that each needs, how a saved value is
-// shown in it (`show`), and how what was typed is read back (`read`).
+// The kinds of form field: the keypad that each needs, how a saved value is shown in it
+// (`show`), and how typed text is parsed (`read`).
+
+/**
+ * @typedef {object} FieldDescription
+ * One field of a form. The other files in this folder describe each form's fields by name.
+ * @property {string} label
+ * @property {string} [kind] A key of KINDS. The default is 'text'.
+ * @property {object} [schema] A zod schema that the parsed value must pass.
+ * @property {boolean} [optional] Whether it may be left blank, giving `blank` or null.
+ * @property {(typed: object) => boolean} [when] Whether it is shown, given the form's text.
+ * @example {label: 'VAT rate', kind: 'amount', suffix: '%', schema: percentField}
+ */
+
 import {amountText, parseAmount} from '~core/money';
 
 const asIs = {show: value => value ?? null, read: value => ({value})};
@@ -60,7 +72,9 @@ export const typedOf = (field, value) =>
     ? field.format(value)
     : kindOf(field).show(value);
 
-/** What was typed as `{value}`, or `{problem, offers}`. The field's own schema has the last word. */
+/**
+ * Parses typed text and checks it against the field's schema: `{value}`, or `{problem, offers}`.
+ */
 export const readField = (field, typed) => {
   const kind = kindOf(field);
   const isBlank = typed === null || (kind.isNumber && typed.trim() === '');

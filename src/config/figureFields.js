@@ -14,7 +14,7 @@ const figure = (name, label, suffix, more) => ({
   },
 });
 
-// A figure past this is taken for millimetres.
+// A larger number is assumed to be millimetres typed by mistake.
 const LONGEST_TRIM_M = 500;
 
 const inMetres = {parse: text => parseLength(text, 'm')};

@@ -3,7 +3,7 @@ import {customerFields} from './customerFields';
 
 const rules = RECORD_TYPES.job.fields;
 
-/** Stands for the customer who is being added along with the job. */
+/** The `customerId` value for a customer who is being added along with the job. */
 export const NEW_CUSTOMER = 'new';
 
 const when = ({customerId}) => customerId === NEW_CUSTOMER;

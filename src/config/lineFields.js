@@ -47,7 +47,8 @@ export const lineFields = ({currency, hasUnit, mayBeExtra, mayKeep}) => ({
   category: {
     kind: 'segments',
     label: 'Counts as',
-    // As a material, typed work would go on the merchant's order and escape CIS.
+    // Not 'material', or typed labour would appear on the shopping list and be exempt from
+    // CIS deductions.
     initial: 'other',
     options: [
       {value: 'labour', label: 'Labour'},

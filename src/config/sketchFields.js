@@ -13,7 +13,7 @@ export const ROOM_NAMES = [
   'Splashback',
 ].map(name => ({value: name, label: name}));
 
-/** What a usual name says of an area that is still blank. */
+/** The fields for a blank area with one of the usual names. A splashback is a wall. */
 export const blankAreaNamed = name => ({
   name,
   ...(name === 'Splashback' && {surface: 'wall'}),

@@ -6,7 +6,7 @@ import {Camera, CameraType} from 'react-native-camera-kit';
 import {JPEG_QUALITY, MAX_SIDE, sizeWithin} from './pictures';
 import {withinTime} from '~utils/withinTime';
 
-// On Android a shot taken before the camera has started, or after it failed to, never settles.
+// On Android, `capture` never resolves if the camera has not started, so it needs a time limit.
 const SHOT_MS = 10000;
 
 // camera-kit's own permission calls throw on Android, and never prompt on iOS.

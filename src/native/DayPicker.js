@@ -6,7 +6,7 @@ import DateTimePicker, {
 } from '@react-native-community/datetimepicker';
 import dayjs from 'dayjs';
 
-// dayjs reads and writes a bare day in local time, so it cannot slip to its neighbour.
+// dayjs reads and writes a bare day in local time, so the time zone cannot shift it by a day.
 const dateOf = day => (day ? dayjs(day).toDate() : undefined);
 
 export const DayPicker = ({

@@ -1,4 +1,4 @@
-// Shows a document's HTML with scripts off, once there is some. Its links go nowhere.
+// Shows a document's HTML with scripts and links disabled. It renders nothing until `html` is set.
 import {WebView} from 'react-native-webview';
 
 export const HtmlView = ({html, accessibilityLabel = 'Document'}) =>
@@ -7,7 +7,8 @@ export const HtmlView = ({html, accessibilityLabel = 'Document'}) =>
       accessibilityLabel={accessibilityLabel}
       source={{html}}
       javaScriptEnabled={false}
-      // An origin outside this list would be handed to the system's browser unasked.
+      // Allow every origin here and block them below. Any origin not listed would open in
+      // the system browser.
       originWhitelist={['*']}
       onShouldStartLoadWithRequest={({url}) => url.startsWith('about:')}
       setSupportMultipleWindows={false}

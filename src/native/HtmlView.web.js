@@ -1,4 +1,4 @@
-// Shows a document's HTML in a frame with scripts off, once there is some.
+// Shows a document's HTML in a frame with scripts disabled. It is empty until `html` is set.
 import {StyleSheet, View} from 'react-native';
 
 export const HtmlView = ({html, accessibilityLabel = 'Document'}) => (

@@ -1,5 +1,6 @@
-// iOS shows a system sheet on top of the front view controller. If that is one of our own
-// sheets, closed by the same tap, the system's goes with it and never answers.
+// iOS presents a system sheet from the front view controller. If that is one of our own
+// sheets, and the same tap closed it, the system sheet is dismissed with it and never
+// returns a result. So wait for ours to close.
 import {Platform} from 'react-native';
 
 const CLOSING_MS = 200;
@@ -14,7 +15,7 @@ const waitOnIos = async ms => {
 export const afterSheetsClose = () => waitOnIos(CLOSING_MS);
 
 /**
- * The share sheet can answer as it starts to slide away. A sheet of ours that closed beneath it
- * then would dismiss only the share sheet, and stay, unseen, taking every touch.
+ * The share sheet can return its result while it is still sliding away. Closing our sheet beneath
+ * it then would dismiss only the share sheet, and leave ours invisible but blocking every touch.
  */
 export const afterShareSheetCloses = () => waitOnIos(SLIDING_AWAY_MS);

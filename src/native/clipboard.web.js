@@ -1,4 +1,4 @@
-// The browser's clipboard, which refuses a page that is not in front.
+// The browser's clipboard. It fails if the page does not have the focus.
 export const copyText = async text => {
   try {
     await navigator.clipboard.writeText(text);

@@ -3,10 +3,10 @@
 import {openDB} from 'idb';
 import {withinTime} from '~utils/withinTime';
 
-// Safari has been known never to answer.
+// Opening can hang for ever in Safari.
 const OPEN_MS = 20000;
 
-// Not every closing has an event, so it is told by the error of the next use.
+// The browser does not always fire a close event, so detect it from these errors on the next use.
 const CLOSED = ['InvalidStateError', 'UnknownError', 'AbortError'];
 
 /** `create(db)` fills a new database. Gives `use(work)`; `work(db)` must be safe to run twice. */
@@ -17,7 +17,7 @@ export const openDatabase = (name, create) => {
     withinTime(
       openDB(name, 1, {
         upgrade: create,
-        // Whoever is deleting it would otherwise wait for this page to close.
+        // Close when asked, or deleting the database elsewhere would block until this page closed.
         blocking: (_, __, event) => event.target.close(),
       }),
       OPEN_MS,

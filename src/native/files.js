@@ -1,7 +1,7 @@
 // Files kept on the phone. Names are relative, because iOS can move the app's folder on an update.
 import {Directory, File, Paths} from 'expo-file-system';
 
-const kept = name => new File(Paths.document, name);
+const fileNamed = name => new File(Paths.document, name);
 
 const withFolder = file => {
   file.parentDirectory.create({intermediates: true, idempotent: true});
@@ -16,27 +16,27 @@ const removeIfThere = entry => {
 
 /** Copies a camera or library picture, which the system may clear at any time. */
 export const keepFile = async (name, uri) =>
-  new File(uri).copy(withFolder(kept(name)), {overwrite: true});
+  new File(uri).copy(withFolder(fileNamed(name)), {overwrite: true});
 
 export const saveBytes = async (name, arrayBuffer) =>
-  withFolder(kept(name)).write(new Uint8Array(arrayBuffer));
+  withFolder(fileNamed(name)).write(new Uint8Array(arrayBuffer));
 
-export const fileBytes = name => kept(name).arrayBuffer();
+export const fileBytes = name => fileNamed(name).arrayBuffer();
 
-export const hasFile = async name => kept(name).exists;
+export const hasFile = async name => fileNamed(name).exists;
 
-export const fileUri = async name => kept(name).uri;
+export const fileUri = async name => fileNamed(name).uri;
 
 export const fileDataUri = async (name, mimeType) =>
-  `data:${mimeType};base64,${await kept(name).base64()}`;
+  `data:${mimeType};base64,${await fileNamed(name).base64()}`;
 
 /** A value for `FormData.append`. Android refuses one with no type. */
 export const uploadPart = async (name, mimeType) => {
-  const file = kept(name);
+  const file = fileNamed(name);
   return {uri: file.uri, name: file.name, type: mimeType};
 };
 
-export const removeFile = async name => removeIfThere(kept(name));
+export const removeFile = async name => removeIfThere(fileNamed(name));
 
 /** The names of a folder's files, as `removeFile` takes them. */
 export const filesIn = async name => {

@@ -1,7 +1,7 @@
-// Whether the phone has a connection. Only a request can tell whether the server is there.
+// Whether the phone has a connection. That does not mean that the server is reachable.
 import NetInfo from '@react-native-community/netinfo';
 
-// Left alone, iOS polls one of Google's hosts.
+// Otherwise, on iOS, NetInfo polls one of Google's hosts.
 NetInfo.configure({reachabilityShouldRun: () => false});
 
 /** Calls `listener(isConnected)` now and on each change. Gives a function that stops it. */

@@ -1,2 +1,2 @@
-// A phone runs one copy of the app, so there is no one to wait for.
+// A phone runs only one copy of the app, so no lock is needed.
 export const oneTabAtATime = (name, work) => work();

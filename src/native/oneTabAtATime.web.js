@@ -1,4 +1,4 @@
-// Tabs share one store, so they take turns at work that rewrites it. Browsers
-// offer locks only over HTTPS and on localhost.
+// Tabs share one store, so work that rewrites it takes a lock. Browsers offer locks only
+// over HTTPS and on localhost.
 export const oneTabAtATime = (name, work) =>
   window.isSecureContext ? navigator.locks.request(name, work) : work();

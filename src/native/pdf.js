@@ -9,8 +9,8 @@ const PAPER_POINTS = {
   Letter: {width: 612, height: 792},
 };
 
-// iOS has no limit of its own, and one job that hung would block all that follow.
-const PATIENCE_MS = 35000;
+// iOS has no time limit of its own, and one hung job would block all the later ones.
+const TIME_LIMIT_MS = 35000;
 
 const print = async ({html, fileName, paper = 'A4'}) => {
   const {filePath} = await withinTime(
@@ -22,7 +22,7 @@ const print = async ({html, fileName, paper = 'A4'}) => {
       bgColor: PAPER_COLOUR,
       shouldPrintBackgrounds: true,
     }),
-    PATIENCE_MS,
+    TIME_LIMIT_MS,
     'The PDF took too long to make. Try again.',
   );
   return shareableFrom(

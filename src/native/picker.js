@@ -9,7 +9,7 @@ const pictureOf = ({uri, type, fileName, fileSize, width, height}) => {
   }
   // The system has already scaled it down, so its pixels need no check.
   checkBytes(fileName, fileSize);
-  // With a quality below 1 both systems write all else as JPEG, whatever type they report.
+  // With a quality below 1, both systems convert other formats to JPEG, whatever type they report.
   const mimeType = ['image/png', 'image/gif'].includes(type)
     ? type
     : 'image/jpeg';

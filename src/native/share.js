@@ -1,15 +1,17 @@
-// The phone's share sheet. `shared` means that an app was chosen, never that anything arrived.
+// The phone's share sheet. `shared` means only that an app was chosen, and not that the
+// message arrived.
 import {Platform} from 'react-native';
 import Share from 'react-native-share';
 import {afterShareSheetCloses, afterSheetsClose} from './afterSheetsClose';
 import {copyText} from './clipboard';
 
 /**
- * Gives `{shared, isUnsure}`. On Android the library hears only what the chosen app answers, and
- * many, Gmail among them, answer "cancelled" after sending. Only the user can then say.
+ * Returns `{shared, isUnsure}`. On Android the result comes from the chosen app, and many,
+ * including Gmail, report "cancelled" even after sending. `isUnsure` means that the user
+ * should be asked.
  */
 export const share = async ({file, message, subject}) => {
-  // WhatsApp can drop the message that comes with a file, so it is ready to paste.
+  // WhatsApp can drop the message that comes with a file, so copy it too, ready to paste.
   if (message) {
     await copyText(message);
   }

@@ -25,7 +25,8 @@ export const share = async ({file, message, subject}) => {
       await navigator.share(content);
       return {shared: true};
     } catch (error) {
-      // Any other refusal, such as a tap that is now too long ago, leaves the download.
+      // AbortError means that the user cancelled. After any other error, such as too long a
+      // delay since the tap, fall back to the download.
       if (error.name === 'AbortError') {
         return {shared: false};
       }

@@ -2,8 +2,8 @@
 import {fileNameOf} from '~core/documents';
 import {JPEG_QUALITY} from './pictures';
 
-// html2canvas shrinks a background picture to its size on the screen, which is how an Image is
-// drawn. A canvas in its place keeps every pixel. Each picture is taken to cover its frame.
+// react-native-web draws an Image as a CSS background, which html2canvas captures at screen
+// resolution. So replace each one with a full-resolution canvas. This assumes resizeMode "cover".
 const sharpen = (view, copy, scale) => {
   const copies = copy.querySelectorAll('img');
   view.querySelectorAll('img').forEach((image, at) => {
@@ -39,7 +39,8 @@ export const captureView = async (
   {current: view},
   {fileName, width, height},
 ) => {
-  // view-shot's browser side draws with this too, but at the screen's size, and then stretches it.
+  // view-shot also uses html2canvas in a browser, but captures at screen size and
+  // then enlarges it.
   const {default: html2canvas} = await import('html2canvas');
   const scale = width / view.offsetWidth;
   const drawn = await html2canvas(view, {

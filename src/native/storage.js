@@ -5,7 +5,7 @@ import {withBulkReads} from '~services/sync/bulkReads';
 
 export const openStorage = name => {
   const storage = createAsyncStorage(name);
-  // It can only list every key, so callers at the same moment share one listing.
+  // AsyncStorage can only list all keys, so concurrent callers share one listing.
   let listing = null;
   return withBulkReads({
     ...storage,
@@ -27,5 +27,5 @@ export const openStorage = name => {
 /** A phone never clears an app's storage by itself. */
 export const askToKeepStorage = async () => true;
 
-/** It ends the app before the user may clear it, so there is nothing to hear. */
+/** A phone stops the app before clearing its storage, so this never fires. */
 export const onStorageCleared = () => () => {};

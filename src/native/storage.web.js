@@ -1,12 +1,12 @@
-// The same storage on IndexedDB. AsyncStorage's own web build makes a request
-// for each key, which takes half a minute for a large business; a range is one.
+// The same storage interface on IndexedDB. AsyncStorage's own web build makes one request per
+// key, which takes half a minute for a large business. Here a range of keys is one request.
 import memoize from 'lodash/memoize';
 import {openDatabase} from './database';
 
 const TABLE = 'entries';
 
-// A browser can clear its storage under an open page. What the server could not give
-// back is therefore held in memory too, and written into the new database.
+// A browser can clear its storage while the page is open. So the keys that the server could
+// not restore are also held in memory, and written into the new database.
 const UNSENT = /^(format$|(queue|refused|upload|kept)\/)/;
 
 const clearListeners = new Set();
@@ -47,20 +47,22 @@ export const openStorage = name => {
   const database = databaseNamed(name);
   let openedAt = null;
 
-  const inOne = (mode, requestsOf) =>
+  const inTransaction = (mode, requestsOf) =>
     database.use(async db => {
       openedAt ??= database.timesCreated;
       const transaction = db.transaction(TABLE, mode);
       const results = Promise.all(requestsOf(transaction.store));
-      // Left to itself it waits to hear from this page again, and is lost if the page closes first.
+      // Commit now. An automatic commit needs another round trip to this page, and is lost
+      // if the page closes first.
       transaction.commit();
-      // Its requests only say that they were aborted. The transaction says why.
+      // If it fails, throw the transaction's error, which has the cause. Its requests only
+      // report an abort.
       await Promise.allSettled([results, transaction.done]);
       await transaction.done;
       return results;
     });
-  const read = requestsOf => inOne('readonly', requestsOf);
-  const write = requestsOf => inOne('readwrite', requestsOf);
+  const read = requestsOf => inTransaction('readonly', requestsOf);
+  const write = requestsOf => inTransaction('readwrite', requestsOf);
   const readRanges = ranges =>
     read(store => ranges.map(range => pairsIn(store, range)));
 
@@ -75,7 +77,8 @@ export const openStorage = name => {
     return pairs;
   };
 
-  // A sync that began before a clearing would store its cursor without the records before it.
+  // After the storage was cleared, write only unsent work. Otherwise a sync in progress
+  // would store its cursor without the earlier records.
   const mayWrite = key =>
     openedAt === database.timesCreated || UNSENT.test(key);
 

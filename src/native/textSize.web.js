@@ -1,4 +1,4 @@
-// A browser's text size moves only what is sized in rem, and react-native-web sizes in pixels.
+// A browser's text size setting affects only sizes in rem, but react-native-web uses pixels.
 import {useSyncExternalStore} from 'react';
 
 const USUAL_REM = 16;
@@ -6,7 +6,7 @@ const USUAL_REM = 16;
 const scaleNow = () =>
   parseFloat(getComputedStyle(document.documentElement).fontSize) / USUAL_REM;
 
-// No event reports the setting, but a box of one rem changes with it.
+// No event reports a change to the setting, so watch the size of an element that is 1rem wide.
 const onScaleChange = report => {
   const gauge = document.createElement('div');
   gauge.style.cssText = 'position:fixed;width:1rem';

@@ -4,7 +4,8 @@
 export const onUncaught = listener => {
   const {ErrorUtils, HermesInternal} = global;
   const standard = ErrorUtils.getGlobalHandler();
-  // Passed on as not fatal: a release would close the app, and a debug build still shows it.
+  // Pass it on as non-fatal, so that a release build does not close and a debug
+  // build still shows it.
   ErrorUtils.setGlobalHandler(error => {
     listener(error);
     standard(error, false);

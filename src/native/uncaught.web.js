@@ -4,7 +4,8 @@
 export const onUncaught = listener => {
   const stop = new AbortController();
   const {signal} = stop;
-  // One with no error is another origin's script, or ResizeObserver's harmless notice.
+  // An event with no `error` comes from another origin's script, or is ResizeObserver's
+  // harmless warning.
   window.addEventListener('error', ({error}) => error && listener(error), {
     signal,
   });

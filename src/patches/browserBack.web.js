@@ -1,16 +1,16 @@
-// Lends the browser's Back button to an open sheet. React Navigation cannot hold a
-// tab, and forgets the history at a reload, so the step is hidden from it and undone.
-// Only the Navigation API says how far a step went.
+// Makes the browser's Back button close an open sheet. React Navigation cannot block Back
+// on a tab, and loses its history on reload. So the history step is hidden from it, and
+// then reversed. This needs the Navigation API, the only way to tell how far a step went.
 const {history, navigation} = window;
 
-const takers = [];
+const backHandlers = [];
 let left = null;
 let isOwnMove = false;
 let returningTo = null;
 
 const hide = event => event.stopImmediatePropagation();
 
-// A second Back may cut this short, and its own step then asks again.
+// A second Back can interrupt this. Its own popstate then calls this again.
 const returnTo = key => {
   returningTo = key === navigation.currentEntry.key ? null : key;
   if (returningTo) {
@@ -28,12 +28,12 @@ const onStep = event => {
   if (returningTo) {
     hide(event);
     returnTo(returningTo);
-  } else if (takers.length && steps > 0 && !wasOwn) {
+  } else if (backHandlers.length && steps > 0 && !wasOwn) {
     hide(event);
     returnTo(from.key);
-    takers.at(-1)();
+    backHandlers.at(-1)();
   } else if (event.state?.isSpare && steps === 1) {
-    // With no sheet to close, the spare entry is passed over. There may be nothing beyond it.
+    // No sheet is open, so skip over the spare entry. There may be no page before it.
     hide(event);
     history.replaceState({id: event.state.id}, '', from.url);
     history.back();
@@ -48,7 +48,8 @@ if (navigation) {
   window.addEventListener('popstate', onStep, {capture: true});
 }
 
-// Back from the app's first entry would leave it unasked, so that entry is doubled.
+// Back from the app's first history entry would leave the app with no event, so add a spare
+// entry behind it.
 const keepAnEntryBehind = () => {
   const index = navigation?.currentEntry?.index;
   if (
@@ -62,16 +63,19 @@ const keepAnEntryBehind = () => {
   }
 };
 
-/** The app has changed screen, so the history's next move is its own, and not the user's. */
+/**
+ * Call when the app changes screen, so that the resulting history move is not taken
+ * for the user's Back.
+ */
 export const expectOwnMove = () => {
   isOwnMove = true;
 };
 
-/** Back calls `onBack` and goes nowhere, until the function that this gives is called. */
+/** Makes Back call `onBack` instead of navigating. Returns a function that restores it. */
 export const takeBack = onBack => {
   keepAnEntryBehind();
-  takers.push(onBack);
+  backHandlers.push(onBack);
   return () => {
-    takers.splice(takers.lastIndexOf(onBack), 1);
+    backHandlers.splice(backHandlers.lastIndexOf(onBack), 1);
   };
 };

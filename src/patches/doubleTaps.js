@@ -1,11 +1,12 @@
-// The second half of a double tap would press whatever the first brought under the finger.
+// Ignores the second tap of a double tap, which would otherwise press whatever the first
+// tap put under the finger.
 import {doubleTap} from '~theme';
 
 let last = {};
 let ms = doubleTap.ms;
 
-// TalkBack's press, or a keyboard's, has no place or time, so it is never near another.
-// VoiceOver's comes as a touch, and takes two taps of its own.
+// A TalkBack or keyboard press has no position or time, so it is never ignored. VoiceOver's
+// arrives as a touch, but already takes a double tap of its own.
 const followsLast = ({pageX, pageY, timestamp}) =>
   timestamp - last.timestamp < ms &&
   Math.hypot(pageX - last.pageX, pageY - last.pageY) < doubleTap.reach;
@@ -19,7 +20,7 @@ export const oncePerDoubleTap = onPress => event => {
   return onPress?.(event);
 };
 
-/** For a tap that is slow to show its result, and then brings something costly under the finger. */
+/** Extends the double tap time, for a slow tap that then puts a risky button under the finger. */
 export const lengthenDoubleTap = () => {
   ms = doubleTap.longMs;
 };

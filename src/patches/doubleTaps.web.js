@@ -1,5 +1,5 @@
-// In a browser a clear spot covers the place of the last tap for a moment. A program that
-// drives the page can see that a control is covered, and wait, where it would lose the tap.
+// In a browser, a transparent element briefly covers the position of the last tap. Browser
+// automation can see that a control is covered and wait, whereas an ignored tap would be lost.
 import {doubleTap} from '~theme';
 
 const spot = document.body.appendChild(document.createElement('div'));
@@ -21,7 +21,7 @@ const cover = ({pageX, pageY}) => {
 };
 
 export const oncePerDoubleTap = onPress => event => {
-  // A click that a key made counts no taps.
+  // A click made by the keyboard has a `detail` of 0.
   if (event.detail > 0) {
     cover(event);
   }

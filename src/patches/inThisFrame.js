@@ -1,2 +1,2 @@
-// A phone draws each update as soon as its JavaScript has run, and has no frame to wait for.
+// A phone renders each update as soon as its JavaScript has run, so this does nothing.
 export const inThisFrame = onMove => onMove;

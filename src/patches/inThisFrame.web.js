@@ -1,5 +1,5 @@
-// A browser reports a moving finger just before it paints. React would draw
-// just after, and so leave the drawing a whole frame behind the finger.
+// A browser reports a pointer move just before it paints, but React would render just
+// after, leaving the drawing a frame behind the finger. So render synchronously.
 import {flushSync} from 'react-dom';
 
 export const inThisFrame = onMove => event => flushSync(() => onMove(event));

@@ -1,2 +1,2 @@
-/** A phone's Back reaches the open sheet before it can leave the app, so there is nothing to ask. */
+/** On a phone, Back closes the open sheet before it can leave the app, so this does nothing. */
 export const useAskBeforeLeavingApp = () => {};

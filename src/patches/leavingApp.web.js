@@ -1,6 +1,6 @@
 import {useEffect, useEffectEvent} from 'react';
 
-/** The browser's own question, on a reload or a closed tab, while `hasTyping()`. */
+/** Shows the browser's "Leave site?" prompt on reload or close, while `hasTyping()` is true. */
 export const useAskBeforeLeavingApp = hasTyping => {
   const ask = useEffectEvent(event => hasTyping() && event.preventDefault());
   useEffect(() => {

@@ -5,7 +5,7 @@ import {takeBack} from './browserBack';
 
 const closers = [];
 
-/** Says whether there was one to ask. */
+/** Asks the top modal to close. Returns whether there was one. */
 export const closeTopModal = () => {
   const top = closers.at(-1);
   top?.current();

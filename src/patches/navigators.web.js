@@ -13,8 +13,9 @@ import {closeTopModal} from './modals';
 
 const isBackOrForward = () => window.event?.type === 'popstate';
 
-// For Forward, and for Back where browserBack.web.js cannot take it.
-// Only a move that removes a screen can be refused. Any other takes the sheet away with the screen.
+// Closes an open sheet on Forward, and on Back where browserBack.web.js is not supported.
+// Only a move that removes a screen can be prevented. For any other, the sheet closes as
+// the screen changes.
 const screenListeners = {
   beforeRemove: event => {
     if (isBackOrForward() && closeTopModal()) {
@@ -32,7 +33,7 @@ const Layer = ({descriptor, isCovered}) => {
   return (
     <div
       className={isCovered ? 'layer covered' : 'layer'}
-      // A covered layer's own box would still be painted.
+      // A covered layer gets no background, which the browser would otherwise still paint.
       style={isCovered ? null : {background}}
       aria-hidden={isCovered}>
       <Screen descriptor={descriptor} />

@@ -1,2 +1,2 @@
-/** A ref for a view that handles its own touches. A phone passes none of them on, so there is nothing to do. */
+/** A ref for a view that handles its own touches. Only a browser needs one. */
 export const ownTouches = undefined;

@@ -2,7 +2,7 @@
 // the next tap only stops it. Cancelling the move prevents the fling.
 const preventFling = event => {
   event.preventDefault();
-  // Gestures read pointer events, so nothing above needs this one.
+  // The gestures use pointer events, so no ancestor needs this touch event.
   event.stopPropagation();
 };
 

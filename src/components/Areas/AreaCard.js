@@ -1,4 +1,4 @@
-// One area of a job: its thumbnail, and each zone with its m² and the way to price it.
+// One area of a job: its thumbnail, and each zone with its m² and a Price button.
 import Copy from 'lucide-react-native/icons/copy';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import PencilRuler from 'lucide-react-native/icons/pencil-ruler';

@@ -1,4 +1,4 @@
-// The six calculators, three abreast.
+// The six calculators' tabs, three to a row.
 import {StyleSheet} from 'react-native';
 import {
   Row,

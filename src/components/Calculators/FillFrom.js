@@ -5,8 +5,8 @@ import {ProductField} from '~components/Materials/ProductField';
 import {zoneOption} from '~config/lineFields';
 import {JobSheet} from './JobSheet';
 
-export const FillFrom = ({sum, mayChangeJob}) => {
-  const {spec, jobRecords, zones} = sum;
+export const FillFrom = ({calculation, mayChangeJob}) => {
+  const {spec, jobRecords, zones} = calculation;
   const [isAsking, setAsking] = useState(false);
   const fillsItIn = ({kind, unit}) =>
     spec.kind ? kind === spec.kind : kind === 'labour' && unit === 'm2';
@@ -30,8 +30,8 @@ export const FillFrom = ({sum, mayChangeJob}) => {
           hint={null}
           accepts={fillsItIn}
           adds={spec.kind ?? 'labour'}
-          value={sum.product}
-          onChange={sum.pickProduct}
+          value={calculation.product}
+          onChange={calculation.pickProduct}
         />
       </Row>
       {spec.measure && zones.length > 0 && (
@@ -39,14 +39,14 @@ export const FillFrom = ({sum, mayChangeJob}) => {
           label="Measured area"
           placeholder="None"
           options={zones.map(zoneOption)}
-          value={sum.zone?.key}
-          onChange={sum.pickZone}
+          value={calculation.zone?.key}
+          onChange={calculation.pickZone}
         />
       )}
       {isAsking && (
         <JobSheet
           value={jobRecords?.job.id}
-          onChange={sum.setJobId}
+          onChange={calculation.setJobId}
           onClose={() => setAsking(false)}
         />
       )}

@@ -1,4 +1,4 @@
-// Chooses one of the jobs in hand, newest first.
+// Chooses one of the ongoing jobs, newest first.
 import {useNavigation} from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import {ChoiceSheet} from '~components/Common';

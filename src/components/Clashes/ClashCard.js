@@ -1,4 +1,4 @@
-// Two phones' values for one field, each with the one tap that picks it.
+// Shows two phones' values for one field, each with a button to pick it.
 import {
   ActionButton,
   Card,

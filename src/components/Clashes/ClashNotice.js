@@ -1,4 +1,4 @@
-// Stands on Home for as long as anything that two phones changed waits to be checked.
+// Shown on Home while any clash between two phones is unresolved.
 import {useNavigation} from '@react-navigation/native';
 import {Notice} from '~components/Common';
 import {clashesIn} from '~core/records';

@@ -1,4 +1,4 @@
-// The four places that a line comes from.
+// The four buttons that add a line.
 import {useNavigation} from '@react-navigation/native';
 import Calculator from 'lucide-react-native/icons/calculator';
 import Package from 'lucide-react-native/icons/package';

@@ -1,4 +1,4 @@
-// What else can be done with a line. Each but Remove first saves what was typed.
+// A line's other actions. All except Remove save what was typed first.
 import {useNavigation} from '@react-navigation/native';
 import Copy from 'lucide-react-native/icons/copy';
 import Grid from 'lucide-react-native/icons/grid-2x2';

@@ -1,4 +1,4 @@
-// Where a line differs from its measurement or its listed price, the tap that goes back to it.
+// Chips that reset a line's quantity to the measured one, or its price to the listed one.
 import {Chip, Row, ThemedText, useFieldValues} from '~components/Common';
 import {formatCount, formatMoney} from '~core/money';
 

@@ -44,7 +44,7 @@ const TopUpSheet = ({entry: {line}, editor, currency, onClose}) => (
   </Sheet>
 );
 
-// Only the parts that show a figure follow the typing, which keeps each key quick.
+// Only the components that show a figure watch the form, so a keystroke re-renders little.
 const TypedTotal = ({form, unit, currency}) => (
   <LineTotal
     currency={currency}
@@ -67,13 +67,14 @@ export const LineForm = ({type, entry, editor, base, currency, onClose}) => {
     {values: line, check: checkLine},
   );
 
-  // Only what was touched is saved, so a change from another phone meanwhile survives.
+  // Only changed fields are saved, so that another phone's edit to the others survives.
   const saveThen = next =>
     form.submit(async (all, changed) => {
       const fields = line
         ? {...changed, ...(changed.optional === false && {replaces: []})}
         : all;
-      // Going on to something else is no answer to a new listed price, or a new measure.
+      // Saving on the way to another action must not acknowledge a new listed price or
+      // measured quantity, unless that field was edited.
       const seen = next
         ? entry && {
             ...entry,

@@ -1,4 +1,4 @@
-// Cost and margin, for the tiler alone. It folds away for when the customer is looking on.
+// Cost and margin, for the tiler only. It can be hidden when the customer is watching.
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import {Card, Section, ThemedText, TotalRows} from '~components/Common';

@@ -1,4 +1,4 @@
-// Says which lines a change to the job's areas has moved, or left behind.
+// Lists the lines whose quantity a remeasure has changed, or whose area was deleted.
 import Ruler from 'lucide-react-native/icons/ruler';
 import {Notice} from '~components/Common';
 import {formatCount, formatMoney, lineTotalOf} from '~core/money';

@@ -102,7 +102,7 @@ const RoomCardList = ({entries, currency, onOpen, onMove, onMoveRoom}) => {
 export const RoomCards = memo(RoomCardList);
 
 const styles = StyleSheet.create({
-  // A browser then passes over rooms that are off the screen at each keystroke.
+  // Lets a browser skip laying out off-screen rooms at each keystroke.
   lazy: {contentVisibility: 'auto', containIntrinsicSize: 'auto 400px'},
   room: {flex: 1, paddingHorizontal: space.lg, paddingVertical: space.sm},
   name: {flex: 1, marginRight: space.sm},

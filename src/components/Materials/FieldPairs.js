@@ -1,4 +1,4 @@
-// Figures two abreast. One that `isWide` or has a hint takes the whole width.
+// Fields two to a row. One that `isWide` or has a hint takes the whole row.
 import {Field, Row} from '~components/Common';
 
 const isWide = field => field.isWide || field.hint;

@@ -1,4 +1,5 @@
-// What the material and labour rate forms share: saving, deleting, and the word on examples.
+// What the material and labour rate forms share: saving, deleting, and the notice
+// on an example item.
 import Trash from 'lucide-react-native/icons/trash-2';
 import {useState} from 'react';
 import {ActionButton, Notice, Sheet} from '~components/Common';
@@ -16,7 +17,7 @@ export const ListedSheet = ({
   const list = usePriceList();
   const [opened] = useState(record);
   const save = form.submit(async (values, changed) => {
-    // A change of kind brings fields that were never touched, so it saves them all.
+    // Changing the kind adds fields that the user never touched, so then save every field.
     const isWhole = !record || 'kind' in changed;
     const id = await list.save(type, opened, isWhole ? values : changed);
     if (id) {

@@ -24,7 +24,8 @@ export const MaterialSheet = ({record, kind = 'other', ...sheet}) => {
   });
   const {typed} = useFieldValues(form);
   const units = unitOptionsOf(typed.kind);
-  // A price per m² is no price per box, so it is asked for again where its unit cannot stay.
+  // Clear the price if the new kind has a different unit. Otherwise £25 a m² would
+  // become £25 a box.
   const changeKind = next => {
     const {unit} = typed;
     const isPriced = Boolean(typed.unitPrice || typed.cost);

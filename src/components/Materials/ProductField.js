@@ -34,7 +34,7 @@ export const ProductField = ({
     ...offered.map(product => ({
       value: product.id,
       label: product.name,
-      // Worded only once the list is open, and not at each key in the form.
+      // A getter, so that it is formatted only when the list is open, and not at each keystroke.
       get subtitle() {
         return `${product.isExample ? 'Example · ' : ''}${productSummary(product, currency)}`;
       },

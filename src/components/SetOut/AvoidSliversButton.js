@@ -5,7 +5,7 @@ import {avoidSlivers, countTiles} from '~core/tiling';
 import {notify} from '~utils/notify';
 import {countOf} from '~utils/countOf';
 
-// The search holds the thread, so the button's spinner is drawn first.
+// The search blocks the JavaScript thread, so let the button's spinner render first.
 const afterPaint = () =>
   new Promise(resolve => requestAnimationFrame(() => setTimeout(resolve)));
 

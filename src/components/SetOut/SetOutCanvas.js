@@ -1,4 +1,5 @@
-// A face as large as its box allows. A finger slides the tiles, and they settle when it lifts.
+// One face's set-out, as large as fits. Dragging slides the tiles, and the move is
+// saved on release.
 import {useMemo, useRef, useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
@@ -11,7 +12,7 @@ import {scaleToFit} from './fitFace';
 import {TileDrawing} from './TileDrawing';
 import {drawingCaption} from './wording';
 
-// Large, it keeps to one line that scrolls, to leave the drawing its height.
+// With large text the caption is one scrolling line, to leave height for the drawing.
 const Caption = ({text}) => {
   const words = (
     <ThemedText variant="tiny" tone="muted" align="center">
@@ -33,7 +34,8 @@ export const SetOutCanvas = ({face, tiling, onDrag, onDrop}) => {
   const drawing = useMemo(() => drawSetOut(face, tiling), [face, tiling]);
   const scale = box && scaleToFit([face], box);
 
-  // A pan's own translation leaves out the distance that it took to be recognised.
+  // Measure from the touch, because a pan's translation leaves out the distance moved
+  // before it was recognised.
   const moveOf = ({absoluteX, absoluteY}) => ({
     acrossMm: ((absoluteX - touched.current.absoluteX) / scale) * 1000,
     downMm: ((absoluteY - touched.current.absoluteY) / scale) * 1000,

@@ -1,5 +1,5 @@
-// The whole screen for a zone's set-out. It lies over the screen that opened it,
-// so that a take-off can be set out before it is saved.
+// The full-screen editor for a zone's set-out. It is a modal over Price this area, so that
+// it can edit choices that are not saved yet.
 import RotateCw from 'lucide-react-native/icons/rotate-cw-square';
 import {Modal, ScrollView, StyleSheet, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
@@ -42,7 +42,8 @@ export const SetOutEditor = ({
   const setOut = useSetOut(faces, opened, onChange);
   const {tiling, face, counts} = setOut;
   const isAtSide = useIsOnItsSide();
-  // With large text the two buttons would take a line each from the drawing.
+  // With large text, Avoid slivers moves out of the footer, where it would take a second
+  // row from the drawing.
   const isLarge = useIsLargeText();
   const avoid = counts.slivers > 0 && (
     <AvoidSliversButton
@@ -146,7 +147,7 @@ export const SetOutEditor = ({
   );
 };
 
-// The drawing's height never depends on the words under it, which change during a drag.
+// The drawing's height must not depend on the text below it, which changes during a drag.
 const styles = StyleSheet.create({
   fill: {flex: 1},
   canvas: {flex: 1, paddingHorizontal: space.lg},

@@ -14,7 +14,8 @@ import {TileCounts} from './TileCounts';
 const Preview = ({zone, tiling, onChange}) => {
   const [isOpen, setIsOpen] = useState(false);
   const counts = useTileCounts(zone.faces, tiling);
-  // Undo comes later, and must leave alone a pattern that was chosen meanwhile.
+  // Undo may be tapped after the pattern has changed, so it restores only the set-out, onto
+  // the latest tiling.
   const latest = useRef(null);
   latest.current = setOut => onChange({...tiling, setOut});
   const restore = setOut => latest.current(setOut);
@@ -65,7 +66,7 @@ const Preview = ({zone, tiling, onChange}) => {
 
 export const SetOutPreview = ({zone, tiling, onChange}) => {
   const checked = useCheckedTiling(tiling);
-  // The Undo of a set-out has nothing to act on once its screen has gone.
+  // Dismiss the set-out's Undo toast on unmount, since it would no longer work.
   useEffect(() => () => dismissToastAbout('setOut'), []);
   return checked && hasSetOut(checked) && zone.faces.length > 0 ? (
     <Preview zone={zone} tiling={checked} onChange={onChange} />

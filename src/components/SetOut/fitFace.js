@@ -3,7 +3,7 @@ import {boundsOf} from '~core/geometry';
 
 const MARGIN = 4;
 
-/** The points to a metre at which every one of the faces fits the box. */
+/** The scale, in points per metre, at which every one of the faces fits the box. */
 export const scaleToFit = (faces, {width, height}) =>
   Math.min(
     ...faces.map(face => {

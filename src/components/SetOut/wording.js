@@ -1,4 +1,4 @@
-// What the set-out says about itself.
+// The text shown with a set-out.
 import {formatQuantity} from '~core/money';
 import {sliverLimitMm, tilingSummary} from '~core/tiling';
 import {countOf} from '~utils/countOf';
@@ -7,7 +7,7 @@ export const countsSummary = (counts, tiling) => {
   if (counts.estimated) {
     return `About ${countOf(counts.needed, 'tile')}: too many to set out one by one. For mosaic, give the size of a sheet.`;
   }
-  // Always about as long, so that the buttons below stay under the thumb.
+  // This text keeps about the same length, so that the buttons below do not move between taps.
   return `${formatQuantity(counts.touched)} to lay, from ${countOf(counts.needed, 'tile')} with offcuts reused. A sliver is a cut under ${Math.round(sliverLimitMm(tiling))} mm.`;
 };
 

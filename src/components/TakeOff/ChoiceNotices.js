@@ -1,4 +1,5 @@
-// What Price this area says about choices that the tiler has not made on this screen.
+// Notices on Price this area about choices carried over from last time, and edited lines
+// that would be removed.
 import History from 'lucide-react-native/icons/history';
 import {Notice} from '~components/Common';
 import {lineSumOf} from '~core/pricing';

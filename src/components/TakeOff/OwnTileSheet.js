@@ -19,7 +19,7 @@ export const OwnTileSheet = ({tile, onSave, onClose}) => {
     values: own && {...own, unitPrice: own.unitPrice || null},
   });
   const save = form.submit(({unitPrice, ...sizes}, changed) => {
-    // Under a new name it is another tile, which must not pool with the last.
+    // A renamed tile gets a new id, so that it is not pooled with the previous one.
     const id = own && !changed.name ? own.id : newId();
     onSave({
       tile: {

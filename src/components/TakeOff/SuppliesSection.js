@@ -4,7 +4,8 @@ import {ProductField} from '~components/Materials/ProductField';
 import {formatLength, topEdgeOf} from '~core/geometry';
 import {formatQuantity} from '~core/money';
 
-// Walls meet at their ends, so their perimeters added up are no edge to trim.
+// For walls, suggest the top edge. Their perimeters would include the corners where they
+// meet, which need no trim.
 const likelyEdgeOf = zone =>
   zone.surface === 'wall'
     ? `Along the top is ${formatLength(topEdgeOf(zone))}.`

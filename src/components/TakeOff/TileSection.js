@@ -40,7 +40,8 @@ export const TileSection = ({form, typed, zone, choices, spare, isCarried}) => {
     if (tile && typed.tile && isSameTile(tile, typed.tile)) {
       return;
     }
-    // These were about the other tile, as was a pattern from last time.
+    // These applied to the previous tile, so reset them. Reset a pattern carried
+    // over from last time too.
     form.fill({setOut: null, spareBoxes: null, customerSupplies: false});
     if (
       isCarried &&

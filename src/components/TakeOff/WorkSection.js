@@ -1,4 +1,4 @@
-// The labour for laying, and whatever has to be done or put down first.
+// The labour for laying the tiles, and any preparation work or materials.
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import {useState} from 'react';

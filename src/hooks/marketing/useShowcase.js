@@ -20,7 +20,7 @@ import {notify} from '~utils/notify';
 // Instagram's full width, in pixels.
 const SIDE = 1080;
 
-/** The caption follows its draft until it is edited. */
+/** The caption tracks the suggested `draft` until the user edits it. */
 const useCaptionForm = draft => {
   const form = useFields(captionFields, {values: {caption: draft}});
   useLeaveGuard(form);

@@ -31,7 +31,7 @@ import {notify} from '~utils/notify';
 import {useCalculatorMemory} from './useCalculatorMemory';
 import {useProductsById} from './useProducts';
 
-// A bag of grout is not the size or price of a bag of adhesive.
+// These are kept separately for each tab, since grout and adhesive come in different bags.
 const BAG_FIELDS = ['bagKg', 'bagPrice'];
 
 export const useCalculator = ({jobId: givenJobId, quoteId, invoiceId}) => {
@@ -69,7 +69,7 @@ export const useCalculator = ({jobId: givenJobId, quoteId, invoiceId}) => {
     Object.entries(texts).forEach(
       ([name, text]) => form.fields[name] && form.hookForm.setValue(name, text),
     );
-  // The Area tab's last answer to reach the other tabs, so that it fills them only once.
+  // The Area tab's last result that was copied to the other tabs. Each result is copied only once.
   const carried = useRef(earlier.carried);
 
   const switchTo = next => {
@@ -102,7 +102,7 @@ export const useCalculator = ({jobId: givenJobId, quoteId, invoiceId}) => {
 
   const zones = jobRecords ? jobZonesOf(jobRecords) : [];
   const picked = zones.find(({key}) => key === zoneKey);
-  // Typing over an area's figure lets go of the area.
+  // Typing over the figure that came from an area unlinks that area.
   const zone =
     picked &&
     spec.measure &&

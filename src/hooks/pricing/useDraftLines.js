@@ -34,7 +34,7 @@ export const useDraftLines = (type, draft) => {
   const derived = entriesOf({areas, products}, draft);
   const lines = useStableLines(derived);
 
-  // Typing elsewhere in the draft leaves these inputs alone, so no line is drawn again.
+  // Memoised, so that typing elsewhere in the draft re-renders no lines.
   return useMemo(() => {
     const basis = {areas, products};
     const lists = {lines: handLines, choices, parts, overrides};

@@ -1,4 +1,5 @@
-// Changes to Materials & Rates. Deleting archives, since lines still name what they came from.
+// Changes to Materials & Rates. Deleting only archives an item, since existing
+// lines still refer to it.
 import {starterListEdits} from '~core/pricing';
 import {baseOf} from '~core/records';
 import {useEdits} from '~hooks/records/useEdits';

@@ -8,7 +8,10 @@ import {
   tilingSchema,
 } from '~core/tiling';
 
-/** The tiling with its defaults, the same object while it says the same; null while it is not one. */
+/**
+ * The tiling with its defaults, or null if it is invalid. It stays the same object until
+ * its content changes.
+ */
 export const useCheckedTiling = tiling => {
   const text = JSON.stringify(tiling ?? null);
   return useMemo(
@@ -17,30 +20,30 @@ export const useCheckedTiling = tiling => {
   );
 };
 
-/** Counting every face may lag a frame, so that it never holds up a drag or typing. */
+/** The count is deferred, so it may lag by a frame but never slows a drag or typing. */
 export const useTileCounts = (faces, tiling) => {
-  const settled = useDeferredValue(tiling);
-  return useMemo(() => countTiles(faces, settled), [faces, settled]);
+  const deferred = useDeferredValue(tiling);
+  return useMemo(() => countTiles(faces, deferred), [faces, deferred]);
 };
 
 /** Every change goes to `onChange` at once, except a drag, which goes when the finger lifts. */
 export const useSetOut = (faces, opened, onChange) => {
-  const [kept, setKept] = useState(opened);
+  const [current, setCurrent] = useState(opened);
   // An Undo changes the set-out from outside.
-  useEffect(() => setKept(opened), [opened]);
+  useEffect(() => setCurrent(opened), [opened]);
   const [dragged, drag] = useState(null);
   const [faceId, showFace] = useState(null);
   const face = faces.find(each => each.id === faceId) ?? faces[0];
   const tiling = useMemo(
-    () => (dragged ? moveSetOut(kept, face, dragged) : kept),
-    [kept, face, dragged],
+    () => (dragged ? moveSetOut(current, face, dragged) : current),
+    [current, face, dragged],
   );
   const {start, turned, downMm, acrossMm} = setOutOf(tiling);
   const isMoved = [downMm, ...Object.values(acrossMm)].some(Boolean);
 
   const change = next => {
     drag(null);
-    setKept(next);
+    setCurrent(next);
     onChange(next);
   };
 
@@ -52,9 +55,9 @@ export const useSetOut = (faces, opened, onChange) => {
     showFace,
     drag,
     change,
-    move: by => change(moveSetOut(kept, face, by)),
-    startFrom: next => change(restartSetOut(kept, {start: next})),
-    turn: () => change(restartSetOut(kept, {turned: !turned})),
-    choosePattern: pattern => change(restartSetOut({...kept, pattern}, {})),
+    move: by => change(moveSetOut(current, face, by)),
+    startFrom: next => change(restartSetOut(current, {start: next})),
+    turn: () => change(restartSetOut(current, {turned: !turned})),
+    choosePattern: pattern => change(restartSetOut({...current, pattern}, {})),
   };
 };

@@ -1,5 +1,5 @@
-// Each edit works every line out afresh. Keeping the old objects for
-// lines that have not changed spares a long quote from being drawn again.
+// Every edit derives all the lines again. Reusing the old objects for unchanged lines
+// avoids re-rendering a long quote.
 import isEqual from 'fast-deep-equal';
 import {useMemo, useRef} from 'react';
 

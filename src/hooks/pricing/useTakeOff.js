@@ -40,7 +40,8 @@ import {useRecordIndex} from '~hooks/records/useRecordIndex';
 import {newId} from '~utils/newId';
 import {notify} from '~utils/notify';
 
-// A feature strip's mosaic is no start for the next room's walls.
+// Feature zones remember their own choices, so that a strip's mosaic is not suggested for
+// the next room's walls.
 const useLastChoices = zone => {
   const plain = useDeviceState(`choices for a ${zone.surface}`, NO_CHOICES);
   const feature = useDeviceState(`choices for a ${zone.surface} zone`);
@@ -85,7 +86,7 @@ export const useTakeOff = ({zone, jobId, quoteId}) => {
   const {oldestBase: base} = useSavedTyping(form, zone.key, quote);
   const {values, typed, isValid} = useFieldValues(form);
 
-  // What was not touched here stays as it is on the quote, which another phone may have changed.
+  // Fields not touched here keep the quote's current values, which another phone may have changed.
   const fieldsOf = read => {
     const onQuote = start.isSaved ? start.choices : NO_CHOICES;
     const opened = choicesOfValues(valuesOfChoices(onQuote), onQuote);
@@ -100,12 +101,13 @@ export const useTakeOff = ({zone, jobId, quoteId}) => {
   const priced = isValid ? price(fieldsOf(values)) : null;
   const openQuote = () => navigation.popTo('QuoteEditor', {quoteId: quote.id});
 
-  // The drawing and its warning hold still while a figure is half typed.
+  // Keep the last valid result, so that the drawing and its warning do not vanish while a
+  // figure is half typed.
   const last = useRef(null);
   last.current = priced ?? last.current;
   const lastPriced = last.current;
 
-  // Counting the spare lays out every tile, which is no reason to open late.
+  // Counting spare tiles is slow, so it waits until after the first frame.
   const rowsToCount = useHasOpened() && lastPriced?.rows;
 
   return {

@@ -17,13 +17,14 @@ import {figureNamesOf} from '~config/calculatorFields';
 import {useCalculator} from '~hooks/pricing/useCalculator';
 
 export const Calculators = ({route: {params = {}}}) => {
-  const sum = useCalculator(params);
-  const {form, calculator, spec, figures, answer, jobRecords, currency} = sum;
+  const calculation = useCalculator(params);
+  const {form, calculator, spec, figures, answer, jobRecords, currency} =
+    calculation;
   const [needsJob, setNeedsJob] = useState(false);
   const canSaveArea = jobRecords && calculator === 'rectangle';
-  const isAreaFirst = canSaveArea && sum.isForArea;
+  const isAreaFirst = canSaveArea && calculation.isForArea;
   const add = form.submit(() =>
-    jobRecords ? sum.addTo(jobRecords.job.id) : setNeedsJob(true),
+    jobRecords ? calculation.addTo(jobRecords.job.id) : setNeedsJob(true),
   );
 
   return (
@@ -34,7 +35,7 @@ export const Calculators = ({route: {params = {}}}) => {
         <>
           <AnswerStrip
             {...{spec, figures, answer, currency}}
-            product={sum.product}
+            product={calculation.product}
           />
           <ButtonRow>
             {canSaveArea && (
@@ -42,7 +43,7 @@ export const Calculators = ({route: {params = {}}}) => {
                 grow
                 kind={isAreaFirst ? 'main' : 'second'}
                 label="Save area"
-                onPress={sum.saveArea}
+                onPress={calculation.saveArea}
               />
             )}
             <ActionButton
@@ -54,15 +55,18 @@ export const Calculators = ({route: {params = {}}}) => {
           </ButtonRow>
         </>
       }>
-      <CalculatorTabs value={calculator} onChange={sum.switchTo} />
+      <CalculatorTabs value={calculator} onChange={calculation.switchTo} />
       <Card>
-        <FillFrom sum={sum} mayChangeJob={!params.jobId} />
+        <FillFrom calculation={calculation} mayChangeJob={!params.jobId} />
         <Divider />
         <FieldPairs form={form} names={figureNamesOf(calculator)} />
         <Fields form={form} names={['name', 'surface']} />
       </Card>
       {needsJob && (
-        <JobSheet onChange={sum.addTo} onClose={() => setNeedsJob(false)} />
+        <JobSheet
+          onChange={calculation.addTo}
+          onClose={() => setNeedsJob(false)}
+        />
       )}
     </ScreenFrame>
   );

@@ -2,7 +2,7 @@ import {formatMoney} from './format.js';
 import {chargedRateOf} from './reverseCharge.js';
 import {vatPartsOf} from './vat.js';
 
-/** A trader with no VAT number and no rate never shows the word. */
+/** Whether a document mentions VAT. It does not if there is no VAT number and no rate. */
 export const showsVat = ({business, vatRate}) =>
   Boolean(business.vatNumber) || vatRate > 0;
 

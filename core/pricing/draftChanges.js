@@ -47,8 +47,8 @@ export const withItems = (items, changed = [], blank = {}) => [
 const areaKept = recordId => ({type: 'area', recordId, fields: {}});
 
 /**
- * The edits that save `changes` to a draft, and keep the areas that they price. A form gives
- * the `base` that it opened with.
+ * The edits that save `changes` to a draft, and stop the areas that they price from being
+ * deleted. A form passes the `base` from when it opened.
  */
 export const draftEdits = (type, recordId, changes, base) => {
   const {lines = [], choices = []} = changes;

@@ -78,7 +78,7 @@ export const partPricedZonesOf = (jobRecords, draft) => {
     .filter(({missing}) => missing.length > 0);
 };
 
-/** The lengths of a zone, as keys of ZONE_MEASURES, that nothing in its choices follows. */
+/** The zone's lengths, as keys of ZONE_MEASURES, that no chosen product is priced by. */
 export const unpricedLengthsIn = (zone, {trim, preparation}) =>
   Object.keys(ZONE_MEASURES).filter(
     measure =>
@@ -89,8 +89,8 @@ export const unpricedLengthsIn = (zone, {trim, preparation}) =>
   );
 
 /**
- * `[{zone, lengths}]` for each priced zone with lengths that are not. A line that names one,
- * such as "Silicone sealant" at a typed quantity, is taken to cover it.
+ * `[{zone, lengths}]` for each priced zone that has unpriced lengths. A line that names
+ * one, such as "Silicone sealant" at a typed quantity, is taken to cover it.
  */
 export const unpricedLengthsOf = (jobRecords, draft) => {
   const wording = [

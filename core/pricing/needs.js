@@ -26,7 +26,8 @@ export const isNeededIn = (zone, {slot, chosen, choices: {tile, tiling}}) =>
   (slot === 'labour' || !chosen.follows || zone[chosen.follows] > 0) &&
   (!['tile', 'grout'].includes(slot) || Boolean(tile && tiling));
 
-// A step's pieces are few and large, so a share for waste is not enough for them.
+// Steps use a few large pieces, so a waste percentage may not be enough. Use the larger of
+// the two counts.
 const tilesIn = (zone, laid) =>
   Math.max(tilesFor(laid), zone.stepSize ? tilesForSteps(zone, laid) : 0) +
   tilesForSkirting(zone, laid);
@@ -44,7 +45,7 @@ const workIn = (zone, work) => {
     : toPenny(measured);
 };
 
-// Tiles, kilograms, metres, or the product's own unit.
+// The amount needed, in tiles, kilograms, metres or the product's own unit.
 const amountOf = (product, zone, {tile, tiling, wastePercent}) => {
   const {areaM2, trimM, skirtingM, skirtingHeightM} = zone;
   const laid = tile &&
@@ -104,8 +105,8 @@ const amountTextOf = ({kind}, amount) => {
   return kind === 'trim' ? `${figure} m` : `${figure} kg${extra}`;
 };
 
-// The zones of a room share their offcuts, but rooms that are alike are each cut on their own.
-// A length that was typed has no pieces, and only counts towards the total.
+// Zones in one room share their offcuts, but each of several identical rooms is cut
+// separately. A typed length has no separate pieces, so it only adds to the total.
 const lengthsCutFor = needs => {
   const measured = needs.filter(
     ({product}) => product.kind === 'trim' && product.edgeM === null,

@@ -107,7 +107,8 @@ const changesFor = (basis, quote, fields) => {
   const stored = quote.choices.find(isAt(fields));
   const id = stored?.id ?? choicesIdOf(fields);
   const before = stored ?? {...BLANKS.choices, id};
-  // With no tile, how it was laid is left as it is, since another phone may have chosen one.
+  // If no tile is chosen, keep the stored pattern and waste, since another phone
+  // may have chosen a tile.
   const {tiling, wastePercent, isWasteTyped} = before;
   const wanted = {
     ...zoneChoicesFrom(fields, id, zoneAt(basis, fields)),

@@ -32,7 +32,8 @@ export const alteredFields = (type, record, fields) => {
 // A part, such as 'hall.main:tile', can clash with its zone's choices, 'hall.main'.
 const itemIdOf = path => path.split('/')[1]?.split(':')[0];
 
-// Naming every pending change to a long draft would make the queue grow with its square.
+// Keeps only the pending changes that wrote the same paths. Listing every pending change to
+// a long draft would make the queue grow quadratically.
 const narrowed = (base, {type, fields}, record) => {
   const {version, after} = readBase(base);
   const paths = new Set(pathsIn(RECORD_TYPES[type], fields));

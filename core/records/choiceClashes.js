@@ -53,7 +53,10 @@ const idsIn = choice => [choice].flat().map(each => each?.id ?? each);
 const stillHas = (choice, typedFor) =>
   idsIn(typedFor).every(id => idsIn(choice).includes(id));
 
-/** Offers the product that a line was typed on, beside the one that another phone chose. */
+/**
+ * If one phone typed on a line while another changed its product, adds a clash that offers
+ * the original product.
+ */
 const offerTypedFor = (before, next, part, paths, {hasSeen}) => {
   const choicesId = part.id.slice(0, part.id.lastIndexOf(':'));
   const [was, is] = [before, next].map(x => itemOf(x, 'choices', choicesId));
@@ -75,7 +78,7 @@ const offerTypedFor = (before, next, part, paths, {hasSeen}) => {
   }, next);
 };
 
-/** `next`, which a write to `paths` made out of the quote `before`, with these clashes too. */
+/** Adds these clashes to `next`, which is the quote `before` after a write to `paths`. */
 export const withChoiceClashes = (before, next, paths, write) => {
   let quote = next;
   for (const path of paths) {

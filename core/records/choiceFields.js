@@ -49,8 +49,9 @@ const sized = (kind, more) => {
 };
 
 /**
- * Labour, or a material with no size. One that is not by the m² has a `qty` for each room, unless
- * it `follows` one of ZONE_MEASURES. `coversM` is then the length that one item does.
+ * Labour, or a material with no size. If it is not priced by the m², it has a `qty` for
+ * each room, unless it `follows` one of ZONE_MEASURES. `coversM` is then the length that
+ * one item covers.
  */
 const work = z.looseObject({
   ...chosen,
@@ -87,8 +88,8 @@ export const choiceFields = {
   preparation: withDefault(z.array(work).max(MAX_PREPARATION), []),
 };
 
-// A zone or a part that is off the quote keeps its choices. Each edit writes `false` again, so
-// that a removal which had not seen the edit is found (choiceClashes.js).
+// A removed zone or part keeps its choices. Every edit writes `isRemoved: false` again, so
+// that a removal which had not seen the edit is detected (choiceClashes.js).
 const removable = {isRemoved: flagField};
 
 const isChoice = ([name, value]) =>
@@ -97,7 +98,7 @@ const isChoice = ([name, value]) =>
 
 const measure = z.number().min(0);
 
-/** What else of a zone its quantities are worked out from. */
+/** A zone's other measurements that its quantities depend on. */
 export const seenMeasureFields = {
   count: withDefault(z.int().min(1), 1),
   siliconeM: withDefault(measure, 0),
@@ -160,7 +161,7 @@ export const partSchema = z.looseObject({
   id: idField,
   optional: flagField,
   replaces: replacesField,
-  // The choices behind its line when a quantity, price or wording was last typed on that.
+  // The choices that its line had when a quantity, price or wording was last typed on it.
   typedFor: optional(
     z
       .record(z.string(), z.unknown())

@@ -3,11 +3,14 @@ import {packsFor} from './formulas.js';
 
 const inMm = metres => Math.round(metres * 1000);
 
-// A cut edge is hidden at the floor, so a tile gives two strips at most, one from each factory edge.
+// A skirting strip needs a factory edge on top, so a tile gives at most two strips.
 const FACTORY_EDGES = 2;
 const STEP_SPARE_PERCENT = 5;
 
-/** The lengths that these cuts take. One shorter than a length is never joined. */
+/**
+ * How many lengths of trim these cuts need. A cut shorter than one length is never made
+ * from two pieces.
+ */
 export const lengthsForCuts = (cutsM, lengthM) => {
   const wholeMm = inMm(lengthM);
   const offcuts = [];
@@ -32,7 +35,7 @@ const sidesOf = ({tileWidthMm, tileHeightMm}) => [
   Math.min(tileWidthMm, tileHeightMm),
 ];
 
-// How many tiles, or what share of one, a strip takes from edge to edge.
+// How many tiles, or what fraction of one, a strip of this height uses.
 const shareAcross = (stripMm, shortMm) =>
   stripMm > shortMm
     ? Math.ceil(stripMm / shortMm)

@@ -2,8 +2,8 @@
 import {formatLength} from '../geometry/formatLength.js';
 
 /**
- * `coversM` is how far one item usually goes: a tube of silicone, or a bar for a doorway.
- * `words` find a line that was typed for it.
+ * `coversM` is how many metres one item usually covers: a tube of silicone, or a bar for a
+ * doorway. `words` matches the description of a line typed for it by hand.
  */
 export const ZONE_MEASURES = {
   siliconeM: {name: 'Silicone', coversM: 10, words: /silicone|sealant/i},

@@ -22,7 +22,7 @@ export const sizes = {
   sidePanel: 392,
 };
 
-/** A tap this soon after another, and this near to it, is part of it. */
+/** A second tap within this time and distance of the first counts as a double tap. */
 export const doubleTap = {ms: 400, longMs: 1500, reach: 32};
 
 /** Keeps content to a readable width on a wide window. */

@@ -3,6 +3,15 @@
 //
 // Any box takes: width, pad [top, right, bottom, left], fill, radius, anchor (to link to), and
 // over or under [thickness, colour] for a rule. Colours are names in the palette.
+
+/**
+ * @typedef {object} Box
+ * One node of a document's layout, made by the functions below.
+ * @property {'text' | 'stack' | 'row' | 'figure'} kind
+ * @property {Box[]} [children] Of a stack or a row.
+ * @example row([text('body', 'Total'), text('body', '£1,200.00', {align: 'right'})])
+ */
+
 import {markup} from '../markup.js';
 
 /** Also takes ink, align, tag, link, figures (to line up digits) and measure (the longest line). Empty text makes no box. */

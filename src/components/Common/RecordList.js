@@ -1,7 +1,6 @@
-// A long list, each row on its own card, for a ScreenFrame with `scroll={false}`.
-// Rows are recycled, so they must keep no state of their own. It goes back to
-// its top when `topWhen` (a search or a filter) changes. Give it a steady
-// `renderRow`, and only the rows that changed are drawn again.
+// A long list with each row on a card, for a ScreenFrame with `scroll={false}`. Rows are
+// recycled, so they must keep no state of their own. It scrolls to the top when `topWhen`
+// (a search or a filter) changes. Memoise `renderRow`, so that only changed rows re-render.
 import {FlashList} from '@shopify/flash-list';
 import {useCallback, useEffect, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';

@@ -1,5 +1,5 @@
-// The base of everything that is tapped: a thumb-sized button that shows the press.
-// A double tap counts as one, except on a key that `repeats`.
+// The base of everything tappable: a full-size touch target with press feedback. A double
+// tap counts as one, unless `repeats` is set, as on a keypad key.
 import {Pressable, StyleSheet} from 'react-native';
 import {oncePerDoubleTap} from '~patches/doubleTaps';
 import {pressFixes} from '~patches/pressFixes';

@@ -16,7 +16,7 @@ const LARGEST_DISPLAY = 1.25;
 
 const isText = child => ['string', 'number'].includes(typeof child);
 
-// In `Hello {name}` the name is a child of its own.
+// In JSX such as `Hello {name}`, the name is a separate child, so join the children first.
 const inReadingOrder = children => {
   if (Array.isArray(children)) {
     return children.every(isText)

@@ -136,8 +136,8 @@ export const LineForm = ({type, entry, editor, base, currency, onClose}) => {
   );
 };
 
-// The sheet works on the draft as it was when it opened. So it stays up if another phone
-// removes the line, and saving neither replaces nor removes anything that arrived since.
+// The sheet works on the draft as it was when it opened. So it stays open if another phone
+// removes the line, and saving never overwrites edits that arrived since.
 export const LineSheet = ({lineId, draft, editor, ...props}) => {
   const [opened] = useState(() => ({
     editor,

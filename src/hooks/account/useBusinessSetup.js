@@ -21,7 +21,8 @@ export const useBusinessSetup = isFirstRun => {
   useLeaveGuard(form);
   const {asTyped} = useSavedTyping(form, undefined, business);
 
-  // What follows from another field is filled in, and kept up, until the tiler types their own.
+  // A field that can be guessed from another is filled in, and updated, until the tiler
+  // types their own value.
   const suggested = useRef({});
   const suggest = (name, text) => {
     const typed = form.hookForm.getValues(name);

@@ -1,5 +1,6 @@
-// A draft's field that shows a problem has saved only part of what was typed in it: "120" as 12.
-// These are kept by draft, because its preview can send it too, from another screen.
+// Tracks a draft's invalid fields. Such a field has saved only its last valid text: a
+// deposit typed as "120" is saved as 12. The problems are stored by draft, because the
+// preview screen can send it too.
 import {useEffect, useRef} from 'react';
 import {notify} from '~utils/notify';
 

@@ -8,7 +8,7 @@ import {byId, chargedPartsOf, slotOf} from './parts.js';
 import {pooledLinesOf} from './pooling.js';
 import {basisIn} from './priceList.js';
 
-/** Whether a draft's `lines` alone are not the whole of it. */
+/** Whether a draft has choices or overrides, so that its stored `lines` are not the full list. */
 export const hasDerivedLines = draft =>
   chargedPartsOf(draft).length > 0 || draft.overrides.length > 0;
 

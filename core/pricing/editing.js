@@ -1,4 +1,4 @@
-// What the tiler does to a draft's lines. Each gives the `DraftChanges` to save.
+// Edits to a draft's lines. Each returns the `DraftChanges` to save.
 import {combined, differenceOf, idsOf} from './draftChanges.js';
 import {isMeasured} from './handLines.js';
 import {isTopUp, topUpIdOf} from './minimumCharges.js';

@@ -1,4 +1,5 @@
-// What a draft lacks, has twice, or points at and no longer has.
+// Finds problems in a draft: unpriced zones, double charges, and references to
+// lines that are gone.
 import {isFeatureZone} from '../geometry/sketch/zones.js';
 import {ZONE_MEASURES} from '../tiling/zoneMeasures.js';
 import {memoizeByRef} from '../utils/memoizeByRef.js';

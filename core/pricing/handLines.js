@@ -7,7 +7,10 @@ import {byId, chargedPartsOf, lineIdOf} from './parts.js';
 export const isMeasured = ({source}) =>
   Boolean(source && (source.kind === 'takeOff' || source.areaId));
 
-/** The lines that were added by hand. A sent quote's `lines` hold those of its choices too. */
+/**
+ * The lines that were added by hand. A sent quote's `lines` also include derived ones,
+ * which this filters out.
+ */
 export const handLinesOf = draft => {
   const parts = chargedPartsOf(draft);
   const partIds = new Set(parts.map(part => part.id));

@@ -1,4 +1,4 @@
-// What was typed over a line, laid on the line as it is worked out.
+// Applies overrides (what the tiler typed over a line) to the derived lines.
 import {memoizeByRef} from '../utils/memoizeByRef.js';
 import {wordedFor} from './newLines.js';
 import {lineIdOf} from './parts.js';
@@ -16,8 +16,9 @@ const withOverride = memoizeByRef((entry, override, quantity) => ({
   override: {...override, quantity},
 }));
 
-// A line that a race has split starts with what was typed on the whole. A quantity is
-// charged once, and only for the rooms that it was typed for.
+// Edits on two phones can split a pooled line in two. Each half inherits the original's
+// override, except that a typed quantity applies only once, to the half with the rooms that
+// it was typed for.
 export const withOverrides = (pooled, overrides) => {
   const used = new Set();
   return pooled.map(entry => {
@@ -67,7 +68,7 @@ export const overridden = (line, override) => {
 export const isTypedOn = ({override: {quantity, price, wording}}) =>
   Boolean(quantity || price || wording);
 
-/** The override that gives a line of the choices a price. */
+/** The override that sets a derived line's price. */
 export const priceOverrideOf = (line, listPrice) => {
   const {id, unitPrice, cost, customerSupplies} = line;
   return {id, price: {unitPrice, cost, listPrice, customerSupplies}};

@@ -48,7 +48,10 @@ const entriesByPart = (entries, choicesId) =>
     ),
   );
 
-/** `choices` with each product on a line: its own, else one that it can pool with, else a new one. */
+/**
+ * Assigns each product in `choices` to a line: its current one, or else one that it can be
+ * pooled with, or else a new one.
+ */
 const placedOnLines = (entries, choices, keyOf) => {
   const own = entriesByPart(entries, choices.id);
   const placeOf = ({parts: [part]}) => ({
@@ -120,7 +123,8 @@ const changesFor = (basis, quote, fields) => {
     if (!stored || was?.sourceId === part.chosen.id) {
       return [];
     }
-    // Another tile in place of an optional one is optional too. A part that comes back is not.
+    // A different tile in place of an optional one stays optional. A removed part that is
+    // added again does not.
     const afresh = {optional: false, replaces: []};
     return {
       ...(!was && differenceOf(settingsOf(quote, part), afresh)),

@@ -1,4 +1,4 @@
-// What a remeasure, or a change in the list, has moved since the tiler last looked.
+// Finds the quantities that a remeasure or a price list edit has changed since they were last seen.
 import isEqual from 'fast-deep-equal';
 import {seenMeasureFields} from '../records/choiceFields.js';
 import {isSent} from '../records/draftType.js';
@@ -8,13 +8,16 @@ import {entriesOf} from './draftLines.js';
 import {zoneAt} from './jobZones.js';
 import {byId} from './parts.js';
 
-/** Whether an entry's quantity was typed beside another measure than today's. */
+/** Whether the measured quantity has changed since the tiler typed over it. */
 export const isOutdated = ({line: {qty, source}, measuredQty}) =>
   source?.measuredWhenTyped != null &&
   measuredQty != null &&
   ![source.measuredWhenTyped, qty].includes(measuredQty);
 
-/** Whether the list has changed an entry's size, pack or coverage since that was last seen. */
+/**
+ * Whether the product's size, pack or coverage has changed in the price list since the
+ * tiler last saw it.
+ */
 export const isResized = ({needs}) =>
   needs.some(
     ({product, part}) => product.kind !== 'labour' && product !== part.chosen,
@@ -27,7 +30,10 @@ const againstSent = quote => entry => {
   return {...entry, wasQty: hasMoved ? sentQty : null};
 };
 
-/** The entries that have moved or are adrift. On a sent quote they call for a revision. */
+/**
+ * The entries whose quantity has changed or whose area was deleted. On a sent quote, they
+ * mean that it needs a revision.
+ */
 export const remeasuredIn = (basis, quote) =>
   entriesOf(basis, quote)
     .map(isSent(quote) ? againstSent(quote) : entry => entry)
@@ -56,7 +62,10 @@ export const lastSeenOf = zone => ({
   isGone: false,
 });
 
-/** Takes today's measurements and listed sizes as seen, so that no line shows what it was. */
+/**
+ * Acknowledges today's measurements and product sizes, so that no line shows its previous
+ * quantity any more.
+ */
 export const remeasureSeen = (basis, draft) =>
   combined({
     choices: (draft.choices ?? []).map(choices => {

@@ -17,8 +17,9 @@ const withUndo = changeFor => ({
 });
 
 /**
- * `{changes, undo}`. An extra that replaced one of the lines no longer does. Where their zone
- * has been deleted it leaves the pooled lines too, so that it is unpriced if it comes back.
+ * Removes lines, and returns `{changes, undo}`. Extras stop replacing them. If their zone
+ * was deleted, it is taken off the other pooled lines too, so that it is fully unpriced if
+ * it is restored.
  */
 export const removedLines = (basis, draft, ids) => {
   const entries = entriesOf(basis, draft);
@@ -55,7 +56,7 @@ export const removedLines = (basis, draft, ids) => {
   });
 };
 
-/** `{changes, undo}` that take a zone's own lines off, and its share of the pooled ones. */
+/** `{changes, undo}` that remove a zone's own lines, and its share of the pooled lines. */
 export const zoneTakenOff = (basis, quote, place) => {
   const choices = quote.choices.find(isAt(place));
   return {
@@ -75,7 +76,7 @@ export const waivedMinimum = (entries, topUp) =>
       })),
   }));
 
-/** Keeps lines whose area has gone, as lines that follow no area. */
+/** Turns lines whose area was deleted into plain lines, with a fixed quantity. */
 export const keptLines = (entries, adrift) =>
   combined(
     ...adrift.flatMap(({line, parts}) => [

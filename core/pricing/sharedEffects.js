@@ -1,4 +1,4 @@
-// What a change to one zone calls for on the lines that it shares with others.
+// The knock-on effects of changing one zone on the lines that it shares with other zones.
 import {BLANKS, combined, differenceOf, withChanges} from './draftChanges.js';
 import {entriesOf} from './draftLines.js';
 import {hasOwnPrice} from './listPrices.js';

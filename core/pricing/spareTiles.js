@@ -7,7 +7,8 @@ import {memoizeByRef} from '../utils/memoizeByRef.js';
 import {tilingOf} from './choices.js';
 import {pool} from './needs.js';
 
-// Laying out is the costly part, and most keystrokes leave the tiling as it was.
+// Caches each zone's tile count, because laying out is slow and most keystrokes do not
+// change the tiling.
 const lastCountOf = memoizeByRef(() => ({}));
 const tilesTakenBy = ({zone, tile, part}) => {
   const tiling = tilingOf({...part.choices, tile});
@@ -19,7 +20,10 @@ const tilesTakenBy = ({zone, tile, part}) => {
   return last.needed * zone.count + tilesForSkirting(zone, tile);
 };
 
-/** The tile order among `rows` against what its set-outs take (`checkSpare`), or null with no tile or set-out. */
+/**
+ * Compares the tiles ordered in `rows` with the number that the set-outs need (see
+ * `checkSpare`). Null if there is no tile or set-out.
+ */
 export const spareTilesIn = rows => {
   const row = rows.find(({needs}) => needs[0]?.product.kind === 'tile');
   const isLaidOut = ({part}) => hasSetOut(part.choices.tiling);

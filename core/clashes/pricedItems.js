@@ -9,6 +9,7 @@ import {isTypedOn} from '../pricing/overrides.js';
 import {withChanges} from '../pricing/draftChanges.js';
 import {businessIn} from '../records/recordIndex.js';
 import {productSummary} from '../tiling/products.js';
+import {ZONE_MEASURES} from '../tiling/zoneMeasures.js';
 
 const LABELS = {
   customerSupplies: 'Customer’s own tiles',
@@ -20,16 +21,23 @@ const LABELS = {
 
 const productInWords = (product, currency) => {
   const {name, qty = 1, unit, typedKgPerM2, depthMm, edgeM} = product;
-  return [
-    name,
+  const {follows, coversM} = product;
+  const details = [
     productSummary(product, currency),
     qty !== 1 && formatCount(qty, unit),
     typedKgPerM2 && `${typedKgPerM2} kg/m²`,
     depthMm && `${depthMm} mm deep`,
     edgeM && formatCount(edgeM, 'm'),
-  ]
-    .filter(Boolean)
-    .join(', ');
+    follows && `measured by ${ZONE_MEASURES[follows].name.toLowerCase()}`,
+    coversM && `one covers ${formatCount(coversM, 'm')}`,
+  ];
+  return `${name}\n${details.filter(Boolean).join(', ')}`;
+};
+
+const typedInWords = ({line, override: {price, wording}}, currency) => {
+  // The typed price is shown even while Customer supplies hides it on the line.
+  const sum = lineSumOf({...line, ...price}, currency);
+  return wording ? `Edited to: ${wording.text}, ${sum}` : `Edited to: ${sum}`;
 };
 
 const tilingInWords = ({pattern, jointMm, setOut}) => {
@@ -63,7 +71,7 @@ export const describePricedItem = (recordIndex, draft, path) => {
   const product = value => productInWords(value, currency);
   const words = {
     tiling: tilingInWords,
-    preparation: works => works.map(product).join('; '),
+    preparation: works => works.map(product).join('\n'),
     replaces: ids =>
       [...new Set(ids.map(x => lineOf(x)?.description))].join(', '),
     quantity: ({qty}) =>
@@ -81,10 +89,7 @@ export const describePricedItem = (recordIndex, draft, path) => {
       undefined,
     noteOn: value =>
       (choices ? editedLinesWith(basis, draft, id, field, value) : [])
-        .map(
-          ({line}) =>
-            `Edited line: ${line.description}, ${lineSumOf(line, currency)}`,
-        )
+        .map(entry => typedInWords(entry, currency))
         .join('\n'),
   };
 };

@@ -45,6 +45,16 @@ test('a new coverage reaches the draft and the next job, unless one was typed', 
   assert.deepEqual(job.counts(), ['Adhesive: 8 bags']);
 });
 
+test('Send asks about a typed coverage with its point in the wrong place', () => {
+  const {job, hall} = hallWith({labour: 'Floor tiling'});
+  const warningsAt = typedKgPerM2 => {
+    job.price(hall, {adhesive: {...job.product('Adhesive'), typedKgPerM2}});
+    return job.warnings();
+  };
+  const asked = ['Keep the typed quantity?'];
+  assert.deepEqual([66, 6.6, 0.66].map(warningsAt), [asked, [], asked]);
+});
+
 test('a corrected box or size moves the count, which shows what it was until that is seen', () => {
   const {job} = hallWith({tile: 'Porcelain'}, WORKED_PRICES.kitchen);
   const after = fields => {

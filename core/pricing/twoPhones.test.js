@@ -11,6 +11,7 @@ import {
   sendWarnings,
   takingEdits,
 } from '../sending/index.js';
+import {lateEditAsRevision} from '../sending/lateEdits.js';
 import {remeasuredIn} from './remeasure.js';
 import {zoneLine} from './newLines.js';
 import {movedLine} from './rooms.js';
@@ -76,7 +77,7 @@ test('of two tiles for one room the later stands, and the other is offered', () 
   assert.deepEqual([label, others], ['Tile of Kitchen', []]);
   assert.match(
     `${current} / ${other}`,
-    /^Wall tile.*£31.68.* \/ Floor tile.*£24.50/,
+    /^Wall tile.*£31.68.* \/ Floor tile.*£24.50/s,
   );
   const tiles = () => job.counts().filter(count => / tile:/.test(count));
   assert.deepEqual(
@@ -118,8 +119,8 @@ const takeOther = ({ledger, jobRecords}) =>
 
 test('what is typed on a line whose product the other phone changes is offered, and Send asks', () => {
   const typings = [
-    [{qty: 16}, 'Floor tile, 16 boxes × £24.50'],
-    [{unitPrice: 33}, 'Floor tile, 14 boxes × £33.00'],
+    [{qty: 16}, '16 boxes × £24.50'],
+    [{unitPrice: 33}, '14 boxes × £33.00'],
     [{description: 'Grey'}, 'Grey, 14 boxes × £24.50'],
   ];
   for (const [typed, words] of typings) {
@@ -136,9 +137,7 @@ test('what is typed on a line whose product the other phone changes is offered, 
         ],
         job => {
           assert.deepEqual(noticesIn(job), ['Tile of Kitchen']);
-          assert.ok(
-            clashesShown(job)[0].other.endsWith(`Edited line: ${words}`),
-          );
+          assert.ok(clashesShown(job)[0].other.endsWith(`Edited to: ${words}`));
           assert.deepEqual(job.warnings(), ['Send before checking?']);
           takeOther(job);
           const {line} = job.entry(typed.description ?? 'Floor tile');
@@ -153,6 +152,20 @@ test('what is typed on a line whose product the other phone changes is offered, 
   }
 });
 
+test('a typed price is shown though the other phone chose the customer’s own tile', () =>
+  inBothOrders(
+    (job, kitchen) => [
+      () => job.edit('Floor tile', {unitPrice: 33}),
+      () =>
+        job.price(kitchen, {
+          ...CHOICES,
+          tile: 'Wall tile',
+          customerSupplies: true,
+        }),
+    ],
+    job => assert.match(clashesShown(job)[0].other, /14 boxes × £33.00$/),
+  ));
+
 test('a price that the other phone hides with Customer supplies is offered, until it is turned down', () =>
   inBothOrders(
     (job, kitchen) => [
@@ -166,6 +179,25 @@ test('a price that the other phone hides with Customer supplies is offered, unti
       assert.deepEqual(noticesIn(job), []);
     },
   ));
+
+test('typing that reaches a quote after its product was changed and sent is offered on the revision', () => {
+  const {job, rooms, price} = threeRooms();
+  price([0])();
+  const {ledger} = job;
+  const [late] = queuedBy(ledger, () =>
+    job.edit('Floor tile', {unitPrice: 33}),
+  ).slice(-1);
+  job.price(rooms[0], {...CHOICES, tile: 'Wall tile'});
+  ledger.send('quote', job.quote().id);
+  ledger.commit(
+    lateEditAsRevision(ledger.recordIndex, late, ledger.newId).map(
+      ({changeId, ...edit}) => ({...edit, id: changeId}),
+    ),
+  );
+  assert.deepEqual(job.warnings(), ['Send before checking?']);
+  takeOther(job);
+  assert.equal(job.entry('Floor tile').line.unitPrice, 33);
+});
 
 test('a phone that types on a line, then drops its product or removes it, has no clash with itself', () =>
   inBothOrders(

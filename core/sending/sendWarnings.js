@@ -94,6 +94,10 @@ const isFarFromMeasured = ({line: {category, qty}, measuredQty}) =>
   measuredQty > 0 &&
   (qty < measuredQty || qty > 2 * measuredQty + 1);
 
+// Such as 66 for 6.6. No notch or back-buttering is three times the usual.
+const hasOddCoverage = ({product: {kgPerM2, typedKgPerM2}}) =>
+  typedKgPerM2 && (typedKgPerM2 > 3 * kgPerM2 || typedKgPerM2 < kgPerM2 / 3);
+
 const typedInWords = entry => {
   const {line, measuredQty} = entry;
   const count = qty => formatCount(qty, line.unit);
@@ -113,6 +117,12 @@ const typedQuantityWarning = ({entries}) => {
       .map(
         ({product, zone}) =>
           `${product.name} was typed as ${formatCount(product.edgeM, 'm')} before ${zone.label} was remeasured.`,
+      ),
+    ...entries
+      .flatMap(({needs}) => needs.filter(hasOddCoverage))
+      .map(
+        ({product, zone}) =>
+          `${product.name} is typed as ${product.typedKgPerM2} kg/m² for ${zone.label}, and listed at ${product.kgPerM2}.`,
       ),
   ];
   return (

@@ -37,7 +37,7 @@ export const ClashCard = ({clash, wording, onKeep, onTake}) => {
       <Notice
         tone="warning"
         title={`${label} has been kept`}
-        text={`One phone deleted it while another was working on it${subject ? `, in ${subject}` : ''}.`}
+        text={`One phone removed it while another was working on it${subject ? `, in ${subject}` : ''}.`}
         actions={[onKeep && {label: 'Got it', onPress: onKeep}]}
       />
     );

@@ -84,7 +84,7 @@ test('Price this area offers the days that arrived', async () => {
   await see('£570.00');
   await tap('Update quote');
   await see('Labour of Hall: changed on two phones');
-  await see(/Day rate.*3 days/);
+  await see(/Day rate.*3 days/s);
 });
 
 test('the discount sheet offers a discount that arrived', async () => {

@@ -72,7 +72,12 @@ journey(
     await phone.tap('Unlock');
     await fingers.hold(onBC, shifted(onBC, 30, 0));
     await phone.page.getByTestId('loupe').waitFor();
-    assert.ok((await netShown(phone)) > 11.5, 'the figure follows the finger');
+    await eventually(async () =>
+      assert.ok(
+        (await netShown(phone)) > 11.5,
+        'the figure follows the finger',
+      ),
+    );
     await fingers.lift();
     await phone.tap('Undo');
     await phone.tap('Undo');

@@ -1,7 +1,6 @@
 // Turns gestures on the canvas into editor moves. A drag in progress changes every frame,
 // so its state is kept here, and the editor is told only when it ends.
-import throttle from 'lodash/throttle';
-import {useRef, useState} from 'react';
+import {useRef} from 'react';
 import {boundsOf, layOutPlan} from '~core/geometry';
 import {
   draftOf,
@@ -19,15 +18,12 @@ import {
 } from '~core/geometry/editor';
 import {loupeBox} from './Loupe';
 import {planOptionsOf} from './PlanDrawing';
+import {useDragFrames} from './useDragFrames';
 import {useFingers} from './useFingers';
 import {useView} from './useView';
 
 // How near, in points, a thing must come to snap.
 const SNAP_DISTANCE = 10;
-
-// The dragged shape follows every frame. Measuring it and setting its figures costs more than
-// that, and nobody can read a figure that changes 60 times a second.
-const FIGURES_EVERY_MS = 125;
 
 const DRAGS = {corner: dragCorner, edge: dragEdge, feature: dragFeature};
 
@@ -45,9 +41,7 @@ export const useCanvas = (state, moves, page) => {
   const draft = draftOf(state);
   const face = faceIn(state);
   const {view, shownView, commitView, panAndZoom} = useView(state, page);
-  const [drag, setDrag] = useState(null);
-  const [showFigures] = useState(() => throttle(setDrag, FIGURES_EVERY_MS));
-  const dragLayer = useRef(null);
+  const {drag, dragLayer, showFrame, endFrames} = useDragFrames();
   const grip = useRef(null);
   const isTracing = Boolean(draft.trail) || !face.corners.length;
   const featureId = state.chosen?.featureId;
@@ -118,9 +112,7 @@ export const useCanvas = (state, moves, page) => {
         const frame = hit ? moveTo(hit, from, finger) : aimAt(finger);
         grip.current.frame = frame;
         const loupe = frame.point && loupeBox(finger, page);
-        const shown = {...frame, finger, loupe};
-        dragLayer.current(shown);
-        showFigures(shown);
+        showFrame({...frame, finger, loupe});
       } else {
         panAndZoom(last, finger, 1);
       }
@@ -128,9 +120,7 @@ export const useCanvas = (state, moves, page) => {
     onDragEnd: isDone => {
       const frame = grip.current?.frame;
       grip.current = null;
-      showFigures.cancel();
-      dragLayer.current(null);
-      setDrag(null);
+      endFrames();
       commitView();
       if (isDone && frame) {
         (frame.isAiming ? moves.placeCorner : moves.applyDrag)(frame);

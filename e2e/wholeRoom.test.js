@@ -5,7 +5,7 @@ import {
   stairs,
   threeRooms,
 } from '../core/geometry/testing/rooms.js';
-import {looksRight} from './steps/looks.js';
+import {faultsInFit, looksRight, setTextSize} from './steps/looks.js';
 import {
   chooseFrom,
   chooseTakeOff,
@@ -239,3 +239,40 @@ journey('what is measured reaches the quote', async ({signUp, open}) => {
   await seeLine(phone, 'Trim, 7 lengths × £11.50');
   await phone.gone(/^Edges not priced in Bathroom: Walls/);
 });
+
+journey(
+  'a stub wall and a strip go on in a few taps, on a small phone with large text',
+  async stage => {
+    const phone = await openJob(stage);
+    const tiler = counting(phone);
+    const {tap, type, putOnWall} = tiler;
+    await rectangle(tiler, 'Bathroom', 4, 3);
+    await tap('Walls');
+    await tap('Tile 4 walls');
+    await tap('Floor');
+    await putOnWall('Stub wall', 3, 0.3);
+    await tap('Done');
+    await looksRight(phone);
+    await tap('Done');
+    await phone.see(total('Walls 39.36 m² · Trim 4.80 m'));
+    await tap('Add');
+    await looksRight(phone);
+    await tap('Strip round the room');
+    await type(0.2);
+    await tap('Done');
+    await tap('Done');
+    await phone.see(total('Feature strip 2.78 m²'));
+
+    await phone.page.setViewportSize({width: 320, height: 568});
+    await setTextSize(phone, 2);
+    await tap('Edges');
+    assert.deepEqual(await faultsInFit(phone), []);
+    await tap('Done');
+    await tap('Add');
+    await tap('Bath');
+    await tap('Done');
+    await tap('Tile up behind it');
+    await phone.see('Tiled up behind');
+    assert.deepEqual(await faultsInFit(phone), []);
+  },
+);

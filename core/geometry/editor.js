@@ -75,6 +75,7 @@ export {
   sketchOptionsOf,
   tiledWallsOf,
 } from './sketch/defaults.js';
+export {overlapOfRooms} from './sketch/joinedRooms.js';
 export {isOpening, openingsOf} from './sketch/openings.js';
 export {lengthOn, RUN_KINDS, runsOf} from './sketch/runs/index.js';
 export {isSolidTiled, solidsOn} from './sketch/solids.js';

@@ -13,6 +13,7 @@
  */
 
 import {memoizeByRef} from '../../utils/memoizeByRef.js';
+import {regionAreaOf, regionOf, regionWithin} from '../clipping.js';
 import {boundsOf} from '../polygons.js';
 import {between, minus, plus, stepFrom} from '../vectors.js';
 import {sketchOf} from './blank.js';
@@ -22,6 +23,7 @@ import {openingsOf} from './openings.js';
 
 const ORIGIN = {x: 0, y: 0};
 const APART_M = 0.5;
+const NOTICEABLE_M2 = 0.005;
 
 export const movedBy = (ring, offset) => ring.map(point => plus(point, offset));
 
@@ -87,3 +89,29 @@ export const roomsOf = area =>
 
 export const hasJoinedRooms = sketch =>
   sketch.faces.some(face => drawingOptionsOf(face).doorway);
+
+const regionOfRoom = ({face, offset}) =>
+  regionOf([movedBy(face.points, offset)]);
+
+/** A finding for two joined rooms that lie on top of each other, or null. */
+export const overlapOfRooms = area => {
+  const rooms = hasJoinedRooms(sketchOf(area))
+    ? roomsOf(area).filter(room => !room.face.fault)
+    : [];
+  for (const [i, room] of rooms.entries()) {
+    const other = rooms
+      .slice(0, i)
+      .find(
+        each =>
+          regionAreaOf(regionWithin(regionOfRoom(room), regionOfRoom(each))) >
+          NOTICEABLE_M2,
+      );
+    if (other) {
+      return {
+        tone: 'warning',
+        text: `${room.face.name} overlaps ${other.face.name}. Move a doorway, or check their lengths.`,
+      };
+    }
+  }
+  return null;
+};

@@ -8,6 +8,7 @@ import {assertNear} from '../testing/shapes.js';
 import {sketchArea} from './examples.js';
 import {faceOf, facesOf} from './faces.js';
 import {roomModelOf} from './roomModel.js';
+import {overlapOfRooms} from './joinedRooms.js';
 import {lengthOn, runsOf} from './runs/index.js';
 import {sketchSchema} from './schema.js';
 import {areaM2Of, zonesOf} from './zones.js';
@@ -228,7 +229,17 @@ describe('one floor through three rooms', () => {
     );
   });
 
+  it('is queried where one room lies on another', () => {
+    assert.equal(overlapOfRooms(threeRooms().named('')), null);
+    assert.match(
+      overlapOfRooms(threeRooms({alongM: 5}).named('')).text,
+      /^WC overlaps Kitchen/,
+    );
+  });
+
   it('takes a movement joint at least every 8 m', () => {
+    // The kitchen and the hall are 9.1 m from end to end, so their doorway takes one.
+    assert.equal(zonesOf(threeRooms().named(''))[0].movementM, 0.8);
     const movementOf = lengths =>
       zonesOf(sketchArea().outline('rectangle', lengths).named(''))[0]
         .movementM;

@@ -6,6 +6,7 @@ import {
   areaFieldsOf,
   blankSketch,
   findingOn,
+  overlapOfRooms,
   sketchOf,
   unmeasuredOf,
 } from '~core/geometry/editor';
@@ -90,9 +91,10 @@ const roughWarning = names => ({
 
 /** Why the area may be wrong, as `{title, message}`, or null. */
 export const saveWarningFor = (draft, lengthUnit) => {
-  const slip = facesOf(draft)
-    .map(face => findingOn(face, lengthUnit))
-    .find(finding => finding?.tone === 'warning');
+  const slip =
+    facesOf(draft)
+      .map(face => findingOn(face, lengthUnit))
+      .find(finding => finding?.tone === 'warning') ?? overlapOfRooms(draft);
   if (slip) {
     return {title: 'A length may be mistyped', message: slip.text};
   }

@@ -2,7 +2,9 @@
 import {rectanglePoints, ringContains} from '../../polygons.js';
 import {stretchesAlong} from '../../stretches.js';
 import {distance, stepFrom} from '../../vectors.js';
+import {movedBy} from '../joinedRooms.js';
 import {openingsOf} from '../openings.js';
+import {stretchAlong} from '../placing.js';
 import {stepsOf} from '../stairs.js';
 import {AGAINST_M} from '../walls.js';
 
@@ -88,8 +90,20 @@ const movementJointsOf = ({face, zoneId}, roomName) => {
   });
 };
 
+// How far the two rooms reach together, straight through their doorway.
+const spanThrough = ({edge}, rooms) => {
+  const points = rooms.flatMap(({face, offset}) =>
+    movedBy(face.points, offset),
+  );
+  const {near, far} = stretchAlong(points, {
+    start: edge.start,
+    along: edge.inward,
+  });
+  return far - near;
+};
+
 // A doorway between two rooms takes a threshold where the tile changes. Where it runs through,
-// the tiler may want a movement joint there.
+// it is the place for a movement joint, which a long floor needs.
 const doorPiecesOf = (room, rooms, doors, roomName) =>
   doors.flatMap(door => {
     const beyond = rooms.find(each => each.doors.includes(door));
@@ -103,7 +117,8 @@ const doorPiecesOf = (room, rooms, doors, roomName) =>
       name: beyond
         ? `Doorway to ${beyond.face.name}`
         : `${roomName}${door.name} on ${door.edge.name}`,
-      isUsual: !runsThrough,
+      isUsual:
+        !runsThrough || spanThrough(door, [room, beyond]) > LONGEST_BAY_M,
     };
     return pieceOn(room.face, room.zoneId, fields, door);
   });

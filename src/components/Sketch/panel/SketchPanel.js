@@ -1,13 +1,19 @@
 // The panel with the keypad, the starting shapes or the tools. It is below the sketch, or
 // at the side in a wide window.
 import {StyleSheet, View} from 'react-native';
-import {PinnedText, useBottomInset, usePalette} from '~components/Common';
+import {
+  PinnedText,
+  useBottomInset,
+  useIsLargeText,
+  usePalette,
+} from '~components/Common';
 import {
   draftOf,
   faceIn,
   featureOn,
   findingOn,
   measureIn,
+  overlapOfRooms,
   pictureOn,
 } from '~core/geometry/editor';
 import {radius, space} from '~theme';
@@ -41,7 +47,8 @@ const remarkOf = (state, face, moves) => {
     };
     return {...note, actions: note.heldKeys ? [unlock] : []};
   }
-  const {tone, text, key} = findingOn(face, state.lengthUnit) ?? {};
+  const {tone, text, key} =
+    findingOn(face, state.lengthUnit) ?? overlapOfRooms(draftOf(state)) ?? {};
   const isBusy = entry || chosen || draftOf(state).trail;
   if (!tone || (tone === 'info' && isBusy) || chosen?.kind === 'diagonal') {
     return null;
@@ -55,6 +62,7 @@ const remarkOf = (state, face, moves) => {
 };
 
 const Body = ({state, moves}) => {
+  const isLarge = useIsLargeText();
   const draft = draftOf(state);
   const face = faceIn(state);
   const remark = remarkOf(state, face, moves);
@@ -63,7 +71,8 @@ const Body = ({state, moves}) => {
   const offers = tilingOffersFor(draft, face, feature);
   if (measure) {
     // Only a bath's or a tray's are worth the height above the keypad.
-    const isOffered = offers.some(offer => offer.field === 'tilesBehind');
+    const isOffered =
+      !isLarge && offers.some(offer => offer.field === 'tilesBehind');
     return (
       <>
         {remark && <Remark {...remark} />}

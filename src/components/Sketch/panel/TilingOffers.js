@@ -5,12 +5,12 @@ import {isSolidTiled, kindOfFeature, wallsOn} from '~core/geometry/editor';
 import {space} from '~theme';
 
 const OWN_FACES = {
-  panels: 'Tile its panels',
-  box: 'Tile its faces',
-  wall: 'Tile its sides',
+  panels: ['Tile its panels', 'Panels tiled'],
+  box: ['Tile its faces', 'Faces tiled'],
+  wall: ['Tile its sides', 'Sides tiled'],
 };
 
-/** `[{label, field, isOn}]`, which is empty for most features. */
+/** `[{labels, field, isOn}]`, with a label for off and one for on. It is empty for most features. */
 export const tilingOffersFor = (draft, face, feature) => {
   if (!feature || face.surface !== 'floor' || feature.role !== 'cutout') {
     return [];
@@ -18,12 +18,12 @@ export const tilingOffersFor = (draft, face, feature) => {
   const {isWet, build} = kindOfFeature(feature);
   return [
     isWet && {
-      label: 'Tile up behind it',
+      labels: ['Tile up behind it', 'Tiled up behind'],
       field: 'tilesBehind',
       isOn: feature.tilesBehind,
     },
     build && {
-      label: OWN_FACES[build],
+      labels: OWN_FACES[build],
       field: 'isTiled',
       isOn: isSolidTiled(feature, wallsOn(draft, face)),
     },
@@ -32,13 +32,13 @@ export const tilingOffersFor = (draft, face, feature) => {
 
 export const TilingOffers = ({offers, moves}) => (
   <View style={styles.line}>
-    {offers.map(({label, field, isOn}) => (
+    {offers.map(({labels: [offer, done], field, isOn}) => (
       <Chip
         key={field}
         role="switch"
         aria-checked={isOn}
         selected={isOn}
-        label={label}
+        label={isOn ? done : offer}
         onPress={() => moves.tileChosen({[field]: !isOn})}
       />
     ))}

@@ -9,3 +9,4 @@ export {boundsOf, rectanglePoints} from './polygons.js';
 export {exampleAreas, sketchArea} from './sketch/examples.js';
 export {faceOf, facesOf} from './sketch/faces.js';
 export {areaM2Of, isFeatureZone, topEdgeOf, zonesOf} from './sketch/zones.js';
+export {predatesCeilings} from './sketch/defaults.js';

@@ -126,8 +126,8 @@ test(
         pageWith(/What we measured/),
         /Bathroom[^]*1\.70 × 0\.70[^]*\bD\b[^]*Floor$/m,
       );
-      assert.match(pageWith(/Window/), /Niche[^]*Wall AB +Wall BC/);
-      assert.match(pageWith(/Door/), /Wall CD +Wall DA/);
+      assert.match(pageWith(/Niche/), /Niche[^]*Bath wall +Window wall/);
+      assert.match(pageWith(/0\.76 × 2\.00/), /Door wall +Wall DA/);
     }
   },
 );

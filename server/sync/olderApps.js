@@ -1,5 +1,6 @@
 // Where an app and this server are too far apart to sync safely, the app gets a 503. Every release
 // keeps its queue on that, whereas a 400 or 409 would make it put the work back.
+import {predatesCeilings} from '../../core/geometry/index.js';
 import {
   isOldDocument,
   isOldPricing,
@@ -49,9 +50,12 @@ export const holdOlderAppsOffer = ({headers, body}) => {
   }
 };
 
+const hasRoomModel = ({sketch}) => sketch && !predatesCeilings(sketch);
+
 /**
  * 0.1.0 sees only a draft's hand-typed lines, so a document that it froze would leave out the rest.
- * Nor does it record what a document bills, which the job's price may depend on.
+ * It would freeze a room without its ceiling and fittings. Nor does it record what a document
+ * bills, which the job's price may depend on.
  */
 export const holdOlderAppsSend = async ({headers, body}, writer, type, id) => {
   if (headers[FORMAT_HEADER] || !body?.document) {
@@ -67,6 +71,7 @@ export const holdOlderAppsSend = async ({headers, body}, writer, type, id) => {
   const jobRecords = jobRecordsIn(writer.recordIndex, stored.jobId);
   if (
     hasDerivedLines(stored) ||
+    (old?.plans?.length > 0 && jobRecords.areas.some(hasRoomModel)) ||
     (old && lacksWhatItBills(type, jobRecords, stored, old))
   ) {
     throw updateNeeded('app');

@@ -98,6 +98,15 @@ test('what a 0.1.0 app could get wrong waits, and goes through once it updates',
   assert.deepEqual(clashesIn(today.state().recordIndex), []);
 });
 
+test('a 0.1.0 app’s send waits if its plan is of a room that it cannot measure', async t => {
+  const {today, old, jobId, quoteId} = await oldAndNew(t);
+  await today.add('area', {jobId, ...exampleAreas().bathroom});
+  await today.sync();
+  await old.sync();
+  await old.send('quote', quoteId);
+  await assert.rejects(old.sync(), needsUpdate('app'));
+});
+
 test('fields of a later release survive an edit, a send and a revision', async t => {
   const {today, quoteId} = await oldAndNew(t);
   await today.change('quote', quoteId, {lines: [{id: 'work', qty: 2}]});

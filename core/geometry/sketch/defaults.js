@@ -30,7 +30,7 @@ export const FEATURE_DEFAULTS = {
   runsRound: false,
 };
 
-/** A sketch has had a `ceilingM` since 0.2.0. It is null until it is typed. */
+/** Only a sketch of 0.1.0 has no `ceilingM`. In any other it is null until it is typed. */
 export const predatesCeilings = sketch => sketch.ceilingM === undefined;
 
 export const tiledWallsOf = sketch =>

@@ -43,9 +43,23 @@ export const holdOlderAppsPush = ({headers, query, body}) => {
   }
 };
 
-/** Holds 0.1.0's offer of its records after a restore, if its drafts would lose their take-offs. */
-export const holdOlderAppsOffer = ({headers, body}) => {
-  if (!headers[FORMAT_HEADER] && body.records.some(isOldPricing)) {
+/**
+ * Holds 0.1.0's offer of its records after a restore, if its drafts would lose their take-offs, or
+ * if it has a sent document that the backup lacks. Only the updated app can say what that one bills.
+ */
+export const holdOlderAppsOffer = async ({headers, body}, writer) => {
+  if (headers[FORMAT_HEADER]) {
+    return;
+  }
+  const documents = body.records.filter(
+    ({fields}) => fields?.frozen && isOldDocument(fields.frozen),
+  );
+  await writer.load(documents);
+  const isMissing = ({type, id, fields}) => {
+    const stored = writer.stored(type, id)?.fields;
+    return !stored?.frozen || stored.sendId !== fields.sendId;
+  };
+  if (body.records.some(isOldPricing) || documents.some(isMissing)) {
     throw updateNeeded('app');
   }
 };

@@ -3,10 +3,12 @@ import {after, test} from 'node:test';
 import {asOld} from '../../core/migrations/format2/testing/oldDocuments.js';
 import {
   EMPTY_RECORD_INDEX,
+  inRecoveryOrder,
   recordIn,
   withRecords,
 } from '../../core/records/index.js';
 import {freezeDraft} from '../../core/sending/index.js';
+import {offer, withBackupFolder} from '../testing/backups.js';
 import {addDraft, recordOf, startServer, TILES} from '../testing/index.js';
 
 const server = await startServer();
@@ -39,4 +41,37 @@ test('a document that 0.1.0 froze waits for the update only if the job’s price
   assert.equal(await statusOf('quote', [TILES]), 503);
   assert.equal(await statusOf('invoice', [{...TILES, qty: 100}]), 503);
   assert.equal(await statusOf('invoice', [TILES]), 200);
+});
+
+test('after a restore, 0.1.0 may not offer an invoice that the backup lacks, so its difference is kept', async t => {
+  const {owner, backUp, putBack} = await withBackupFolder(t);
+  const quoteId = await addDraft(owner, 'quote');
+  await owner.send('quote', quoteId);
+  const {jobId} = await recordOf(owner, 'quote', quoteId);
+  await owner.add('decision', {jobId, quoteId, outcome: 'accepted'});
+  const lines = [{...TILES, qty: TILES.qty + 1}];
+  const invoiceId = await owner.add('invoice', {jobId, quoteId, lines});
+  await backUp();
+  const beforeSend = await owner.pull();
+  await owner.send('invoice', invoiceId);
+  const held = await owner.pull();
+  await putBack();
+
+  const offerAsOld = ({records}) =>
+    owner.post('/sync/recover', {
+      cursor: held.cursor,
+      records: inRecoveryOrder(records).map(({type, id, fields}) => ({
+        type,
+        id,
+        fields: {...fields, frozen: fields.frozen && asOld(fields.frozen)},
+      })),
+    });
+  const {status, body} = await offerAsOld(held);
+  assert.deepEqual([status, body.update], [503, 'app']);
+  assert.equal((await recordOf(owner, 'invoice', invoiceId)).number, undefined);
+  assert.equal((await offerAsOld(beforeSend)).status, 200);
+
+  await offer(owner, held);
+  const {frozen} = await recordOf(owner, 'invoice', invoiceId);
+  assert.equal(frozen.difference, TILES.unitPrice);
 });

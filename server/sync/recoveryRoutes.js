@@ -54,7 +54,6 @@ export const recoveryRoutes = async app => {
     '/sync/recover',
     {
       ...recordsBodyOptions,
-      preHandler: async request => holdOlderAppsOffer(request),
       schema: {
         summary:
           'Offer records again after the server was restored from a backup',
@@ -70,7 +69,9 @@ export const recoveryRoutes = async app => {
         },
       },
     },
-    async ({caller, body: {cursor, records}}) => {
+    async request => {
+      const {caller, body} = request;
+      const {cursor, records} = body;
       const {businessId, epoch, restoredAt} = caller;
       const since = readCursor(cursor);
       if (!restoredAt || since.epoch === epoch) {
@@ -87,16 +88,19 @@ export const recoveryRoutes = async app => {
       const {writer, ...reply} = await writeRecords(
         app.db,
         businessId,
-        async open => ({
-          writer: open,
-          results: await recoverRecords(app, open, records, phone),
-          missingPictures: await missingPictures(
-            pictures,
-            open,
-            records,
-            caller.role,
-          ),
-        }),
+        async open => {
+          await holdOlderAppsOffer(request, open);
+          return {
+            writer: open,
+            results: await recoverRecords(app, open, records, phone),
+            missingPictures: await missingPictures(
+              pictures,
+              open,
+              records,
+              caller.role,
+            ),
+          };
+        },
       );
       const staged = writer.staged();
       await pictures.dropRemovedPhotos(staged);

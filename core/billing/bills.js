@@ -117,7 +117,8 @@ export const billsIn = memoizeByRef(invoices => {
     return record && bills.find(bill => bill.familyId === familyIdOf(record));
   };
   const surplusCredits = [];
-  for (const note of latest.filter(isCreditNote)) {
+  // A credit note for nothing has been withdrawn.
+  for (const note of latest.filter(each => isCreditNote(each) && each.total)) {
     const bill = billOf(note.invoiceId);
     if (bill && note.subtotal <= bill.left.subtotal) {
       takeCredit(bill, note);

@@ -141,7 +141,7 @@ export const creditEffectInWords = (
   const stillLower = (
     billsIn(jobRecords.invoices).billOf(invoiceId)?.credits ?? []
   )
-    .filter(note => note.lowersPrice && note.subtotal > 0)
+    .filter(note => note.lowersPrice)
     .map(
       ({number}) => ` ${number} still lowers it, unless you withdraw that too.`,
     );

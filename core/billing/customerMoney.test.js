@@ -4,7 +4,7 @@ import {test} from 'node:test';
 
 import {nextStepOf, overdueInvoicesIn} from '../jobs/index.js';
 import {findMoneyRows, moneyRowsIn} from '../lists/index.js';
-import {reminderFor} from '../sending/index.js';
+import {messageFor, reminderFor} from '../sending/index.js';
 import {balanceOn} from './balances.js';
 import {
   balancesToPay,
@@ -77,7 +77,9 @@ test('credit on one job is offered against the next, and moving it is no payment
     [owed.sums, credit.sums, received],
     [[], [], {count: 1, sums: pounds(1500)}],
   );
-  ledger.commit(reversalOf(ledger.recordIndex, payment).edits);
+  const {edits, message} = reversalOf(ledger.recordIndex, payment);
+  assert.match(message, /£900\.00 that was refunded or moved to INV-0002\./);
+  ledger.commit(edits);
   assert.deepEqual(
     [first, second].map(job => job.outstanding(job.invoice)),
     [600, 900],
@@ -89,6 +91,10 @@ test('retention is printed and held, and each half is late only after its releas
     customer: {isContractor: true, cisRate: 0, retentionPercent: 5},
   });
   const {ledger, invoice} = job;
+  assert.match(
+    messageFor(ledger.recordIndex, 'invoice', invoice.id, ledger.today).message,
+    /comes to £1,900\.00 .*\n\nA further £100\.00 is held as retention\./,
+  );
   const {totalRows, statements} = job.printable(invoice);
   assert.deepEqual(
     totalRows.slice(-2).map(({label, amount}) => [label, amount]),

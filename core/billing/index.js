@@ -46,6 +46,7 @@ export {
   paidAmountOf,
 } from './invoiceStatus.js';
 export {
+  creditsNote,
   invoiceNotesOf,
   invoiceTitleOf,
   invoiceTotalRows,

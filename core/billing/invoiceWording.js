@@ -138,7 +138,7 @@ export const invoiceNotesOf = document => {
 
 const headerField = (label, value) => value && {label, value};
 
-const replacementNote = (jobRecords, record, {kind, total}) => {
+export const replacementNote = (jobRecords, record, {kind, total}) => {
   const previous = sentFamilyOf(jobRecords.invoices, record)
     .filter(({sentOrder}) => !record.number || sentOrder < record.sentOrder)
     .at(-1);
@@ -147,13 +147,12 @@ const replacementNote = (jobRecords, record, {kind, total}) => {
 };
 
 // A revision restates the whole invoice, and the customer may think that it undoes their credit.
-const creditsNote = (jobRecords, record, {currency}) => {
+export const creditsNote = (jobRecords, record, {currency}) => {
   const earlier = jobRecords.invoices.filter(
     ({sentOrder}) => !record.number || sentOrder < record.sentOrder,
   );
   const notes = billsIn(earlier).billOf(record.revisionOf)?.credits ?? [];
   return notes
-    .filter(({subtotal}) => subtotal > 0)
     .map(
       ({number, frozen}) =>
         `Credit note ${number} still takes ${formatMoney(frozen.toPay, currency)} off this invoice.`,

@@ -41,7 +41,13 @@ export const paymentEdits = (shares, fields, newId) => {
 export const partsOf = payment =>
   payment.parts.length > 0 ? payment.parts : [payment];
 
-/** Two phones that vouch for one payment write the same record. */
+/** The same as whole records, as far as they have synced. */
+export const paymentsInSum = (recordIndex, payment) =>
+  partsOf(payment).flatMap(
+    ({id}) => recordIn(recordIndex, 'payment', id) ?? [],
+  );
+
+/** Marks a payment as not a duplicate. The id is fixed, so two phones write one record. */
 export const paymentCheckEdit = ({id, jobId}) => ({
   type: 'paymentCheck',
   recordId: `check-${id.slice(-94)}`,
@@ -191,9 +197,7 @@ export const paymentWarning = (recordIndex, shares, fields) =>
 
 /** `{edits, message}`. Money that was refunded or moved out of a payment is reversed with it. */
 export const reversalOf = (recordIndex, payment) => {
-  const parts = partsOf(payment).flatMap(
-    ({id}) => recordIn(recordIndex, 'payment', id) ?? [],
-  );
+  const parts = paymentsInSum(recordIndex, payment);
   const balanceOf = ({jobId, invoiceId}) =>
     balanceOn(
       jobRecordsIn(recordIndex, jobId),
@@ -206,11 +210,15 @@ export const reversalOf = (recordIndex, payment) => {
     return later.filter(each => isSpent && each.isRefund && !part.isRefund);
   });
   const money = all => formatMoney(amountIn(all), balanceOf(payment).currency);
-  const numbers = parts.map(part => balanceOf(part).invoice.number);
-  const also = ` Nor will the ${money(refunds)} that was refunded or moved out of it.`;
+  const numbersOf = all =>
+    all.map(each => balanceOf(each).invoice.number).join(' or ');
+  const movedTo = refunds
+    .flatMap(refund => paymentsInSum(recordIndex, refund))
+    .filter(({isRefund}) => !isRefund);
+  const also = ` Nor will the ${money(refunds)} that was refunded${movedTo.length > 0 ? ` or moved to ${numbersOf(movedTo)}` : ' out of it'}.`;
   return {
     edits: [payment, ...refunds].flatMap(partsOf).map(undoEdit),
-    message: `${money(payment.isCreditMove ? [payment] : parts)} will no longer count on ${numbers.join(' or ')}.${refunds.length > 0 ? also : ''} It stays on record, marked as reversed.`,
+    message: `${money(payment.isCreditMove ? [payment] : parts)} will no longer count on ${numbersOf(parts)}.${refunds.length > 0 ? also : ''} It stays on record, marked as reversed.`,
   };
 };
 

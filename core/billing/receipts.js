@@ -13,7 +13,7 @@ import {
   sharesOfPayment,
 } from './balances.js';
 import {letter} from './letter.js';
-import {partsOf} from './payments.js';
+import {paymentsInSum} from './payments.js';
 
 const numbersOf = (invoices, joint) =>
   invoices.map(({number}) => number).join(joint);
@@ -63,9 +63,7 @@ export const receiptOf = (recordIndex, type, id, today) => {
   }
   const {business, customer, vatRate, currency} = invoice.frozen;
   const money = sum => formatMoney(sum, currency);
-  const parts = partsOf(payment).flatMap(
-    part => recordIn(recordIndex, type, part.id) ?? [],
-  );
+  const parts = paymentsInSum(recordIndex, payment);
   const recordsByJob = [...new Set(parts.map(fileOf))];
   const title = recordsByJob
     .map(jobRecords => jobRecords.job.title)

@@ -5,6 +5,7 @@ import {test} from 'node:test';
 import {linesFrom} from '../documents/testing/bathroom.js';
 import {billingOffersOn, nextStepOf} from '../jobs/index.js';
 import {quoteStatus, shoppingListOf} from '../quotes/index.js';
+import {messageFor, reminderFor} from '../sending/index.js';
 import {
   jobAccountOf,
   priceVariationsOn,
@@ -246,4 +247,38 @@ test('a UK VAT invoice in euros gives its VAT in pounds, and so does its credit 
     quote: {lines: oneLine(500)},
   });
   assert.equal(irish.queryOn('invoice', irish.drafts.final()), undefined);
+});
+
+const messageOf = ({ledger}, {id}) =>
+  messageFor(ledger.recordIndex, 'invoice', id, ledger.today).message;
+
+test('a correction’s message says what it replaces or cancels, and that a past due date has passed', () => {
+  const job = openBilledJob({quote: {lines: tiles(10)}});
+  const first = job.final();
+  assert.match(messageOf(job, first), /£600\.00 and is due by/);
+  job.ledger.today = '2027-01-01';
+  const revision = job.revision(first);
+  assert.match(
+    messageOf(job, revision),
+    /£600\.00 and was due on .* 2026\.\n\nThis replaces INV-0001\.\n/,
+  );
+  assert.match(
+    messageOf(job, job.cancellation(revision)),
+    /for £600\.00\.\n\nIt cancels INV-0001-2\.\n/,
+  );
+});
+
+test('a withdrawn credit note says so, and is not named among an invoice’s credits', () => {
+  const job = openBilledJob({business: NO_VAT, quote: {lines: tiles(10)}});
+  const invoice = job.final();
+  job.credit(invoice, 20);
+  const withdrawal = job.revision(job.credit(invoice, 30), {
+    portion: {basis: 'net', value: 0},
+  });
+  assert.match(messageOf(job, withdrawal), /This withdraws CN-0002\./);
+  const {recordIndex, today} = job.ledger;
+  assert.match(
+    reminderFor(recordIndex, 'invoice', invoice.id, today).message,
+    /£20\.00 has been credited \(CN-0001\)\. £480\.00 is still to pay/,
+  );
 });

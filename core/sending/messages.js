@@ -1,6 +1,10 @@
 // The message that is shared along with a document.
 import {owedBesideInWords, paidAheadInWords} from '../billing/balances.js';
+import {billsIn} from '../billing/bills.js';
+import {isCancellation} from '../billing/creditNotes.js';
+import {replacementNote} from '../billing/invoiceWording.js';
 import {invoiceReminderOf} from '../billing/reminder.js';
+import {retentionOf} from '../billing/retention.js';
 import {formatLongDay} from '../calendar/index.js';
 import {formatMoney} from '../money/format.js';
 import {onlineStatusOf} from '../quotes/followUp.js';
@@ -31,6 +35,10 @@ export const DEFAULT_MESSAGES = {
     'Here is invoice {number} for {job}. It comes to {total} and is due by {date}.',
   ),
 };
+
+const LATE_INVOICE_MESSAGE = letter(
+  'Here is invoice {number} for {job}. It comes to {total} and was due on {date}.',
+);
 
 const CREDIT_NOTE_MESSAGE = letter(
   'Here is credit note {number} for {job}, for {total}.',
@@ -76,6 +84,22 @@ const withOwed = template => {
   return paragraphs.join('\n\n');
 };
 
+// What an invoice's or a credit note's total does not say about how much there is to pay.
+const paymentNotesOf = (jobRecords, record, document) => {
+  const cancelled =
+    isCancellation(document) &&
+    billsIn(jobRecords.invoices).billOf(document.invoiceId)?.invoice;
+  const retention = retentionOf(document.toPay, document);
+  return [
+    replacementNote(jobRecords, record, document),
+    retention > 0 &&
+      `A further ${formatMoney(retention, document.currency)} is held as retention.`,
+    document.kind === 'credit'
+      ? cancelled && `It cancels ${cancelled.number}.`
+      : paidAheadInWords(jobRecords, record, document),
+  ];
+};
+
 // If the customer accepted extras before, give the total with them too. Otherwise the
 // revision would look like a price cut.
 const totalInWords = (amount, note, {currency}) => {
@@ -113,7 +137,7 @@ export const messageFor = (
     (outcome &&
       (outcome.agreed ? ACCEPTED_QUOTE_MESSAGE : CLOSED_QUOTE_MESSAGE)) ||
     businessIn(recordIndex)[`${type}Message`]?.trim() ||
-    DEFAULT_MESSAGES[type];
+    (document.dueAt < today ? LATE_INVOICE_MESSAGE : DEFAULT_MESSAGES[type]);
   const total = totalInWords(
     totalRows.findLast(({strong}) => strong).amount,
     type === 'quote' &&
@@ -124,9 +148,9 @@ export const messageFor = (
   const beside = series === 'INV' && owedBesideInWords(jobRecords, record);
   // A reminder brings its own template, which gives the balance.
   const owed = [
-    series === 'INV' &&
-      !template &&
-      paidAheadInWords(jobRecords, record, document),
+    ...(type === 'invoice' && !template
+      ? paymentNotesOf(jobRecords, record, document)
+      : []),
     beside && `As well as this, ${beside}`,
   ]
     .filter(Boolean)

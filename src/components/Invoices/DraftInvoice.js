@@ -62,7 +62,7 @@ const Portion = ({jobRecords, invoice, document}) => {
           onPress={onPress}
         />
       </Card>
-      <InvoiceTotals {...{jobRecords, document}} />
+      <InvoiceTotals {...{jobRecords, invoice, document}} />
       {opened && (
         <PortionSheet
           jobRecords={jobRecords}
@@ -94,7 +94,7 @@ export const DraftInvoice = current => {
               id={invoice.id}
               currency={document.currency}>
               {invoice.lines.length > 0 && (
-                <InvoiceTotals {...{jobRecords, document}} />
+                <InvoiceTotals {...{jobRecords, invoice, document}} />
               )}
             </LinesEditor>
           )}

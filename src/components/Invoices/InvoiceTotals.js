@@ -1,10 +1,14 @@
 // What comes under an invoice's lines: the agreed changes, the totals and their notes.
 import {Card, ThemedText, TotalRows} from '~components/Common';
-import {invoiceNotesOf, invoiceTotalRows} from '~core/billing';
+import {creditsNote, invoiceNotesOf, invoiceTotalRows} from '~core/billing';
 import {VariationRow} from './VariationsSection';
 
-export const InvoiceTotals = ({jobRecords, document}) => {
+export const InvoiceTotals = ({jobRecords, invoice, document}) => {
   const {changes: variations, currency} = document;
+  const notes = [
+    ...invoiceNotesOf(document),
+    creditsNote(jobRecords, invoice, document),
+  ].filter(Boolean);
   return (
     <>
       {variations.length > 0 && (
@@ -20,7 +24,7 @@ export const InvoiceTotals = ({jobRecords, document}) => {
           currency={currency}
         />
       </Card>
-      {invoiceNotesOf(document).map(note => (
+      {notes.map(note => (
         <ThemedText key={note} variant="small" tone="muted">
           {note}
         </ThemedText>

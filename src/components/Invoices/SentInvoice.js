@@ -123,7 +123,7 @@ export const SentInvoice = current => {
       <Column>
         <Section title="Lines">
           <RoomCards entries={entries} currency={document.currency} />
-          <InvoiceTotals {...{jobRecords, document}} />
+          <InvoiceTotals {...{jobRecords, invoice, document}} />
         </Section>
         <AfterFirstFrame>
           {relatives.length > 0 && (

@@ -32,7 +32,7 @@ const doubleTap = async ({page, control}, name, outcome) => {
   await tap();
   await outcome();
   await tap();
-  await release.evaluate(withoutAnchor => withoutAnchor());
+  await release.evaluate(resume => resume());
 };
 
 journey(

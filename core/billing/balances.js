@@ -11,9 +11,11 @@ import {instalmentsOf, releaseDaysOf, retentionOf} from './retention.js';
 export const signedAmountOf = ({amount, isRefund}) =>
   isRefund ? -amount : amount;
 
+export const netPaidIn = payments => sumOf(payments.map(signedAmountOf));
+
 const openBalance = (bill, payments) => {
   const due = bill.duplicateOf ? 0 : bill.left.toPay;
-  const paid = sumOf(payments.map(signedAmountOf));
+  const paid = netPaidIn(payments);
   const balance = less(due, paid);
   return {
     ...bill,
@@ -87,7 +89,7 @@ export const sharesOfPayment = (jobRecords, payment) => {
 export const owedInWords = ({invoice, outstanding, instalments, currency}) =>
   `${formatMoney(outstanding, currency)} is ${instalments[0].isRetention ? 'held as retention' : 'still to pay'} on ${invoice.number}.`;
 
-/** For a customer, who would otherwise take one invoice's figure for all that they owe. */
+/** What is owed on the job's other invoices, so that the customer does not think that this is all. */
 export const owedBesideInWords = (jobRecords, invoice) =>
   balancesOf(jobRecords)
     .filter(
@@ -97,7 +99,7 @@ export const owedBesideInWords = (jobRecords, invoice) =>
     .map(owedInWords)
     .join(' ');
 
-/** For a customer, who would otherwise pay twice what is already in. The invoice may be a draft. */
+/** What is left after payments and credits, so that the customer does not overpay. Works for a draft. */
 export const paidAheadInWords = (jobRecords, invoice, document) => {
   const {toPay, currency} = document;
   const own = balanceOn(jobRecords, invoice);
@@ -105,8 +107,7 @@ export const paidAheadInWords = (jobRecords, invoice, document) => {
     .filter(other => other !== own && other.currency === currency)
     .map(({credit}) => credit);
   const paid = sumOf([own?.paid ?? 0, ...held]);
-  const credited = own?.credits.map(({frozen}) => frozen.toPay) ?? [];
-  const owed = less(toPay, sumOf(credited));
+  const owed = less(toPay, own?.credited ?? 0);
   const retention = retentionOf(owed, document);
   const left = less(owed, sumOf([paid, retention]));
   return (

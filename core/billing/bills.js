@@ -1,5 +1,6 @@
 // Which of a job's sent invoices count, and for how much. A bill is an invoice's
 // latest revision together with its credit notes.
+import {sumOf} from '../money/pennies.js';
 import {familyIdOf, sentFamilyOf} from '../quotes/revisions.js';
 import {isSent} from '../records/draftType.js';
 import {memoizeByRef} from '../utils/memoizeByRef.js';
@@ -15,26 +16,36 @@ const latestVersions = invoices => {
   return [...new Map(sent.map(each => [familyIdOf(each), each])).values()];
 };
 
-const blankBill = (invoice, firstSentOrder) => {
-  const amounts = amountsOf(invoice);
-  return {
-    invoice,
-    firstSentOrder,
-    familyId: familyIdOf(invoice),
-    currency: invoice.frozen.currency,
-    credits: [],
-    left: amounts,
-    billed: amounts,
-    isCancelled: false,
-    duplicateOf: null,
-  };
-};
+/**
+ * @typedef {object} Bill
+ * @property {object} invoice       the latest revision; `familyId` is the first one's id
+ * @property {object[]} credits     its credit notes, which take `credited` off what is to pay
+ * @property {object} left          its amounts after every credit note
+ * @property {object} billed        how much of the job it covers; a lower price does not reduce this
+ * @property {?object} duplicateOf  an invoice from another phone that already bills the same work
+ * @example // A £600 invoice, after £60 was taken off its price
+ * {invoice, familyId: 'a', currency: 'GBP', credits: [note], credited: 60, isCancelled: false,
+ *   left: {subtotal: 450, vat: 90, toPay: 540}, billed: {subtotal: 500, vat: 100, toPay: 600}}
+ */
+const blankBill = (invoice, firstSentOrder) => ({
+  invoice,
+  firstSentOrder,
+  familyId: familyIdOf(invoice),
+  currency: invoice.frozen.currency,
+  credits: [],
+  credited: 0,
+  left: amountsOf(invoice),
+  billed: amountsOf(invoice),
+  isCancelled: false,
+  duplicateOf: null,
+});
 
-// A note that only settles changes leaves its invoice standing, even if it takes all of it.
+// A credit note that only takes off omitted work never cancels its invoice, even for the whole amount.
 const takeCredit = (bill, note) => {
   const amounts = amountsOf(note);
   const {settles, left} = note.frozen;
   bill.credits.push(note);
+  bill.credited = sumOf([bill.credited, amounts.toPay]);
   bill.left = lessAmounts(bill.left, amounts);
   if (!note.lowersPrice) {
     bill.billed = lessAmounts(bill.billed, amounts);
@@ -44,7 +55,7 @@ const takeCredit = (bill, note) => {
   }
 };
 
-/** A bill as a later invoice records it. */
+/** A bill as an entry in a later invoice's `billedBefore`. */
 export const billedEntryOf = ({invoice, familyId, billed}) => ({
   id: invoice.id,
   familyId,
@@ -72,8 +83,8 @@ const areAlike = ({invoice: one}, {invoice: other}) =>
   one.kind === other.kind &&
   (one.kind !== 'stage' || one.subtotal === other.subtotal);
 
-// A final invoice bills the whole job, less what it lists. So whatever it does not
-// list would be billed twice.
+// A final invoice bills the whole job less the invoices that it takes off, so any
+// other invoice on the job is a duplicate.
 const rivalOf = (bill, active) => {
   const finals = active.filter(isFinal);
   if (bill.invoice.kind !== 'final' && finals.length > 0) {
@@ -99,13 +110,9 @@ const flagDuplicates = bills => {
 };
 
 /**
- * `{bills, active, surplusCredits, billOf(invoiceId)}` for a job's invoices.
- *
- * bill.left        its amounts after every credit note
- * bill.billed      how much of the job it covers: only cancelled billing comes off
- * bill.duplicateOf the invoice that already bills this, from another phone
- * active           those that count: no duplicate, and a cancelled one only for a lower price given on it
- * surplusCredits   credit notes for more than was left, which do not count
+ * `{bills, active, surplusCredits, billOf(invoiceId)}` for a job's invoices. `active` leaves out
+ * duplicates and cancelled bills, but keeps a cancelled one whose price was lowered, since the
+ * reduction still applies. `surplusCredits` are credit notes for more than was left, which do not count.
  */
 export const billsIn = memoizeByRef(invoices => {
   const latest = latestVersions(invoices);
@@ -150,6 +157,6 @@ export const billsOn = (jobRecords, currency) =>
 export const activeFinalOf = jobRecords =>
   billsIn(jobRecords.invoices).active.findLast(isFinal)?.invoice ?? null;
 
-/** Once anything stands billed, it is too late for a deposit. */
+/** Whether the job has an invoice that is neither cancelled nor a duplicate. */
 export const isBilled = jobRecords =>
   billsIn(jobRecords.invoices).active.some(bill => !bill.isCancelled);

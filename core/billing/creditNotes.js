@@ -66,7 +66,7 @@ export const settledBy = ({changes: variations, ...excess}, subtotal) => {
     : [];
 };
 
-/** An excess has the materials that left the job. Anything more has its share of the others `left`. */
+/** For CIS: the materials of the omitted work, plus a share of the rest if more than that is credited. */
 export const materialsCredited = (excess, left, subtotal) => {
   if (subtotal <= excess.subtotal && subtotal < left.subtotal) {
     return shareOf(excess.materials, subtotal, excess.subtotal);
@@ -96,7 +96,7 @@ export const settledInWords = settled => {
     : text || 'Billed over the agreed price';
 };
 
-/** A credit note for an excess, against the latest invoice that has room for it and for its CIS. */
+/** A credit note for what was over-billed, against the latest invoice with enough net and CIS left. */
 export const excessCreditFields = (jobRecords, changeId = null) => {
   const {subtotal, materials} = excessOn(jobRecords, changeId);
   const bills = billsOn(jobRecords, jobAccountOf(jobRecords).currency);

@@ -8,7 +8,7 @@ import {activeFinalOf, billsIn, isBilled} from './bills.js';
 import {INVOICE_TITLES} from './invoiceWording.js';
 import {agreedWorkOf, jobAccountOf} from './jobAccount.js';
 
-// The agreed quantities stand, whatever is measured afterwards.
+// Dropping each line's source stops a later remeasure from changing the agreed quantity.
 const billedLinesOf = lines =>
   lines.map(({lineTotal, ...line}, at) => ({
     ...line,
@@ -89,7 +89,7 @@ export const draftFinalOf = jobRecords =>
     each => each.kind === 'final' && !isSent(each),
   ) ?? null;
 
-/** Until the job's price has all been billed. A job with no price yet can always be invoiced. */
+/** True until the job's price has all been billed. A job with no price yet can always be invoiced. */
 export const hasMoreToBill = jobRecords => {
   const account = jobAccountOf(jobRecords);
   return !account || account.unbilled.subtotal > 0 || !isBilled(jobRecords);

@@ -1,4 +1,5 @@
 // Invoices, credit notes, variations, payments and balances.
+export {PAYMENT_METHODS} from '../records/types/payment.js';
 export {
   balanceOn,
   balancesOf,
@@ -63,7 +64,6 @@ export {
   creditOfferedFor,
   duplicatePaymentsOn,
   partsOf,
-  PAYMENT_METHODS,
   paymentCheckEdit,
   paymentEdits,
   paymentHistoryOf,

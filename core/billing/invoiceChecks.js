@@ -63,7 +63,7 @@ export const dueDateProblem = (jobRecords, draft, document) => {
     : null;
 };
 
-// Other documents were worked out from this one's amount, and are locked.
+// Refuses a change that would make a sent final invoice or credit note wrong.
 const dependantProblem = (document, jobRecords, draft) => {
   const {billOf, active} = billsIn(jobRecords.invoices);
   const own = billOf(draft.id);

@@ -12,7 +12,6 @@ import {quotedWorkOf} from '../quotes/acceptance.js';
 import {isAccepted} from '../quotes/quoteStatus.js';
 import {sentFamilyOf} from '../quotes/revisions.js';
 import {isSent} from '../records/draftType.js';
-import {activeEvents} from '../records/events.js';
 import {lineSchema} from '../records/line.js';
 import {
   addAmounts,
@@ -39,6 +38,7 @@ import {
 } from './creditNotes.js';
 import {
   agreedWorkOf,
+  completionOf,
   jobAccountOf,
   materialsCostOf,
   priceVariationsOn,
@@ -75,7 +75,7 @@ const termsOf = ({business, customer, jobRecords, draft, sent}) => {
 const materialsMoved = (from, to) =>
   less(materialsIn(to.lines), materialsIn(from.lines));
 
-// A revision stays on the quotes that it billed, while they stand and until it is given other lines.
+// A revision bills the same quotes as before, unless one is no longer accepted or it takes a newer quote's lines.
 const quotesBilled = ({jobRecords, draft, sent, settled, isFixed}) => {
   const stays =
     sent?.quoteId === draft.quoteId &&
@@ -96,7 +96,7 @@ const quotesBilled = ({jobRecords, draft, sent, settled, isFixed}) => {
   );
 };
 
-/** All that the job's other invoices leave, but for what a revision's own credit notes have settled. */
+/** The changes and earlier invoices to list. A revision omits changes that its credit notes already took off. */
 const listedToday = ({jobRecords, draft, own, settled}, {currency}) => {
   const bills = billsOn(jobRecords, currency).filter(
     bill => bill !== own && (!isFinal(bill) || draft.followsFinal),
@@ -134,7 +134,7 @@ const listedAsSent = ({jobRecords, draft, sent}) => {
   return {changes: variations, credited, billedBefore, materials: sumOf(costs)};
 };
 
-// An omission that is more than is left of an invoice is for a credit note to settle.
+// False if listing today's omissions would take a revision below what has been credited on it.
 const hasRoomFor = ({changes: variations, billedBefore}, {invoice, left}) =>
   sumOf([invoice.frozen.baseNet, amountIn(variations), left.subtotal]) >=
   sumOf([addAmounts(billedBefore).subtotal, invoice.subtotal]);
@@ -148,9 +148,7 @@ const finalContent = (given, terms) => {
     sent && draft.materialsCost === sent.materialsCost
       ? sent.frozen.materialsTypedOver
       : less(draft.materialsCost ?? listed.materials, listed.materials);
-  const move = activeEvents(jobRecords, 'moves').find(
-    ({to}) => to === 'complete',
-  );
+  const move = completionOf(jobRecords);
   return {
     ...listed,
     ...quotesBilled(given),
@@ -179,14 +177,14 @@ const portionContent = (draft, terms, {whole, left, usualWords}) => {
   const line = {
     ...lineSchema.parse({id: 'portion', unit: 'each'}),
     description: description || usualWords,
-    // Past this it could not be priced, even to be refused.
+    // Capped, so that a huge amount can still be priced and then refused.
     unitPrice: isRest ? left.subtotal : Math.min(net, LARGEST_NUMBER),
   };
   return {lines: [line], left, share};
 };
 
-const earlyContent = ({jobRecords: wholeFile, draft}, terms) => {
-  const jobRecords = jobRecordsWithout(wholeFile, draft);
+const earlyContent = ({jobRecords: allRecords, draft}, terms) => {
+  const jobRecords = jobRecordsWithout(allRecords, draft);
   const bills = billsOn(jobRecords, terms.currency);
   const billedBefore = bills.map(billedEntryOf);
   const agreed = agreedWorkOf(jobRecords);
@@ -218,8 +216,8 @@ const earlyContent = ({jobRecords: wholeFile, draft}, terms) => {
 };
 
 // A credit note takes its invoice's terms and addressee, whatever the job's are today.
-const creditContent = ({jobRecords: wholeFile, draft}, usualTerms) => {
-  const jobRecords = jobRecordsWithout(wholeFile, draft);
+const creditContent = ({jobRecords: allRecords, draft}, usualTerms) => {
+  const jobRecords = jobRecordsWithout(allRecords, draft);
   const {billOf, active} = billsIn(jobRecords.invoices);
   const bill = billOf(draft.invoiceId);
   const left = bill?.left ?? null;
@@ -242,7 +240,7 @@ const creditContent = ({jobRecords: wholeFile, draft}, usualTerms) => {
   const unbilled = jobAccountOf(jobRecords)?.unbilled;
   return {
     ...{...terms, ...content, customer, retentionPercent: null},
-    // The note that squares the job takes the last penny of its VAT.
+    // If this clears all the over-billing, match its total exactly, so that no penny of VAT is left.
     ...(maySettle &&
       subtotal === -unbilled?.subtotal && {share: -unbilled.total}),
     settles: settledBy(excess, subtotal),
@@ -298,7 +296,7 @@ export const invoiceContent = basis => {
   const {billOf, active} = billsIn(jobRecords.invoices);
   const sent = sentFamilyOf(jobRecords.invoices, draft).at(-1);
   const own = sent && billOf(sent.id);
-  // Other papers were worked out from the one that it revises.
+  // A cancellation or a later final invoice depends on its amount, so a revision keeps that.
   const isFixed = own && (own.isCancelled || finalAfter(own, active));
   const settled = own?.credits.flatMap(({frozen}) => frozen.settles) ?? [];
   const given = {...basis, sent, own, isFixed, settled};

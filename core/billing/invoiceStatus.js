@@ -1,10 +1,9 @@
 import {isReplaced} from '../quotes/revisions.js';
 import {isSent} from '../records/draftType.js';
-import {activeEvents} from '../records/events.js';
 import {memoizeByRef} from '../utils/memoizeByRef.js';
 import {balanceOn, balancesOf} from './balances.js';
 import {activeFinalOf, billsIn, isBilled, isCreditNote} from './bills.js';
-import {jobAccountOf} from './jobAccount.js';
+import {completionOf, jobAccountOf} from './jobAccount.js';
 
 /** A revision keeps the payments of the invoice that it replaces. */
 export const paidAmountOf = (jobRecords, invoice) =>
@@ -54,13 +53,8 @@ export const invoiceStatus = (jobRecords, invoice, today) => {
 /** How far billing has taken a job: 'paid', 'invoiced' or null. Billing up front counts once the work is done. */
 export const billingStageOf = memoizeByRef(jobRecords => {
   const isCovered = jobAccountOf(jobRecords)?.unbilled.subtotal <= 0;
-  const isDone = activeEvents(jobRecords, 'moves').some(
-    ({to}) => to === 'complete',
-  );
-  if (
-    !activeFinalOf(jobRecords) &&
-    !(isCovered && isDone && isBilled(jobRecords))
-  ) {
+  const isDone = isCovered && completionOf(jobRecords) && isBilled(jobRecords);
+  if (!isDone && !activeFinalOf(jobRecords)) {
     return null;
   }
   const isPaid = balancesOf(jobRecords).every(

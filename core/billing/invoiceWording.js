@@ -6,7 +6,7 @@ import {asCharged, reverseChargeInWords} from '../money/reverseCharge.js';
 import {plainTotalRows, showsVat} from '../money/totalRows.js';
 import {sentFamilyOf} from '../quotes/revisions.js';
 import {addAmounts} from './amounts.js';
-import {billsIn} from './bills.js';
+import {billsIn, isCreditNote} from './bills.js';
 import {linesShownOn} from './lumpSums.js';
 import {retentionOf} from './retention.js';
 import {lineOfVariation} from './variations.js';
@@ -67,21 +67,13 @@ export const invoiceTotalRows = (document, jobRecords) => {
       amount: -retention,
     },
   ].filter(Boolean);
-  const toPay = retention > 0 ? 'To pay now' : 'To pay';
-  return [
-    ...rows,
-    ...(withheld.length > 0 ? [{...total, strong: false}, ...withheld] : []),
-    {
-      label:
-        kind === 'credit'
-          ? 'Total credit'
-          : withheld.length > 0
-            ? toPay
-            : total.label,
-      amount: less(document.toPay, retention),
-      strong: true,
-    },
-  ];
+  const closing = {amount: less(document.toPay, retention), strong: true};
+  const title = kind === 'credit' && 'Total credit';
+  if (withheld.length === 0) {
+    return [...rows, {label: title || total.label, ...closing}];
+  }
+  const label = title || (retention > 0 ? 'To pay now' : 'To pay');
+  return [...rows, {...total, strong: false}, ...withheld, {label, ...closing}];
 };
 
 const retentionNote = ({releaseDays, toPay, ...document}, money) => {
@@ -103,7 +95,7 @@ const billedBeforeNote = (document, money) => {
   return `The whole job is ${inWords(addAmounts([before, document]))}. Billed before: ${inWords(before)}.`;
 };
 
-// A credit note gives back no more than was withheld, so its sum is shown only where it holds.
+// A credit note's CIS is capped at what was withheld, so the working is shown only if it adds up.
 const cisNote = ({kind, subtotal, materials, cisRate, withheld}, money) => {
   const labour = Math.max(less(subtotal, materials), 0);
   const sum = `${money(labour)}, after materials costing ${money(materials)}`;
@@ -160,45 +152,31 @@ export const creditsNote = (jobRecords, record, {currency}) => {
     .join(' ');
 };
 
-const creditWording = (document, jobRecords) => {
-  const credited = withId(jobRecords.invoices, document.invoiceId);
-  return {
-    facts: [
-      headerField('Invoice', credited?.number),
-      headerField(
-        'Invoice date',
-        credited?.number && formatLongDay(credited.issuedAt),
-      ),
-    ],
-    panels: [],
-  };
+const creditFields = ({invoiceId}, jobRecords) => {
+  const {number, issuedAt} = withId(jobRecords.invoices, invoiceId) ?? {};
+  return [
+    headerField('Invoice', number),
+    headerField('Invoice date', number && formatLongDay(issuedAt)),
+  ];
 };
 
-const billWording = (document, jobRecords, record) => ({
-  facts: [
-    headerField('Supply date', formatLongDay(document.suppliedOn)),
-    headerField('Due', formatLongDay(document.dueAt)),
-    headerField(
-      'Quote',
-      (document.quoteIds.length > 1 ? document.quoteIds : [document.quoteId])
-        .map(id => withId(jobRecords.quotes, id)?.number)
-        .join(', '),
-    ),
-  ],
-  panels: [
-    {
-      title: 'How to pay',
-      text: document.business.bankDetails,
-      facts: [
-        {label: 'Payment reference', value: record.number ?? 'Given when sent'},
-      ],
-    },
-  ],
+const billFields = ({suppliedOn, dueAt, quoteIds, quoteId}, {quotes}) => {
+  const ids = quoteIds.length > 1 ? quoteIds : [quoteId];
+  return [
+    headerField('Supply date', formatLongDay(suppliedOn)),
+    headerField('Due', formatLongDay(dueAt)),
+    headerField('Quote', ids.map(id => withId(quotes, id)?.number).join(', ')),
+  ];
+};
+
+const howToPay = ({business}, {number}) => ({
+  title: 'How to pay',
+  text: business.bankDetails,
+  facts: [{label: 'Payment reference', value: number ?? 'Given when sent'}],
 });
 
 export const describeInvoice = ({document, jobRecords, record}) => {
-  const wordingOf = document.kind === 'credit' ? creditWording : billWording;
-  const {facts: headerFields, panels} = wordingOf(document, jobRecords, record);
+  const isCredit = isCreditNote(document);
   return {
     document: {
       ...document,
@@ -212,7 +190,7 @@ export const describeInvoice = ({document, jobRecords, record}) => {
     totalRows: invoiceTotalRows(document, jobRecords),
     facts: [
       headerField('Date', formatLongDay(document.issuedAt)),
-      ...headerFields,
+      ...(isCredit ? creditFields : billFields)(document, jobRecords),
       headerField('Your reference', document.customerReference),
     ].filter(Boolean),
     statements: [
@@ -220,6 +198,6 @@ export const describeInvoice = ({document, jobRecords, record}) => {
       replacementNote(jobRecords, record, document),
       creditsNote(jobRecords, record, document),
     ].filter(Boolean),
-    panels,
+    panels: isCredit ? [] : [howToPay(document, record)],
   };
 };

@@ -5,7 +5,7 @@ import {asCharged} from '../money/reverseCharge.js';
 import {shareOf} from '../money/vat.js';
 import {quotedWorkOf} from '../quotes/acceptance.js';
 import {isAccepted} from '../quotes/quoteStatus.js';
-import {isUndone} from '../records/events.js';
+import {activeEvents, isUndone} from '../records/events.js';
 import {sentDocumentOf} from '../records/sentDocument.js';
 import {memoizeByRef} from '../utils/memoizeByRef.js';
 import {
@@ -28,7 +28,7 @@ import {signedVariation} from './variations.js';
 /** The id under which a credit note settles a quote that was revised to less. */
 export const QUOTED = 'quoted';
 
-/** What a credit note settles where work was billed twice, and no change lies behind it. */
+/** Stands in for a change when a credit note takes off work that was billed twice. */
 export const REPEATED = {
   id: 'repeated',
   description: 'Also on an earlier invoice, and credited',
@@ -36,7 +36,7 @@ export const REPEATED = {
   materials: 0,
 };
 
-/** The lines that were agreed, or null. With no quote they are the final invoice's. Tax follows the latest paper. */
+/** The lines that were agreed, or null. With no quote they are the final invoice's. VAT follows the latest quote or invoice. */
 export const agreedWorkOf = memoizeByRef(jobRecords => {
   const quoted = quotedWorkOf(jobRecords);
   const final = activeFinalOf(jobRecords);
@@ -70,7 +70,7 @@ const differenceOn = (jobRecords, {invoice, familyId}) => {
   };
 };
 
-/** Every change that was ever agreed. An invoice's difference stands only while it is among `bills`. */
+/** Every change that was ever agreed. An invoice's difference counts only if that invoice is in `bills`. */
 const everyVariationOn = (jobRecords, bills) => [
   ...jobRecords.variations.map(each => ({
     ...signedVariation(each),
@@ -98,7 +98,7 @@ const variationsLess = (all, entries) =>
     })
     .filter(({amount}) => amount !== 0);
 
-/** The changes to the quoted price that stand beside `bills`, less what is `settled` already. */
+/** The changes to the quoted price, with the differences of `bills`, less what is `settled` already. */
 export const priceVariationsOn = (
   jobRecords,
   bills = billsIn(jobRecords.invoices).active,
@@ -151,9 +151,13 @@ export const materialsCostOf = (lines, variations, bills) =>
   ]);
 
 /**
- * `{currency, vatRate, price, reduced, billed, unbilled}`, the last four each with its
- * `subtotal`, `vat` and `total`; null until there is a price. `price` is always `billed`
- * plus `unbilled`, and VAT that is reverse charged is in none. `unbilledMaterials` is their cost.
+ * A job's account, or null until it has a price. `price` is always `billed` plus `unbilled`, and
+ * `reduced` has already come off it. Reverse-charged VAT is in none of them.
+ *
+ * @typedef {object} JobAccount
+ * @example // A £600 job with its 25 % deposit billed. Each amount also has a `subtotal` and `vat`.
+ * {currency: 'GBP', vatRate: 20, price: {total: 600}, reduced: {total: 0},
+ *   billed: {total: 150}, unbilled: {total: 450}, unbilledMaterials: 90}
  */
 export const jobAccountOf = memoizeByRef(jobRecords => {
   const agreed = agreedWorkOf(jobRecords);
@@ -192,6 +196,10 @@ export const jobAccountOf = memoizeByRef(jobRecords => {
     unbilledMaterials: rest.materials,
   };
 });
+
+/** The move that marked the job complete, if there is one. */
+export const completionOf = jobRecords =>
+  activeEvents(jobRecords, 'moves').find(({to}) => to === 'complete');
 
 export const isBilledOver = jobRecords =>
   jobAccountOf(jobRecords)?.unbilled.subtotal < 0;

@@ -12,12 +12,10 @@ import {
 import {MAX_PARTS, PAYMENT_METHODS} from '../records/types/payment.js';
 import {memoizeByRef} from '../utils/memoizeByRef.js';
 import {amountIn} from './amounts.js';
-import {balanceOn, balancesOf, signedAmountOf} from './balances.js';
+import {balanceOn, balancesOf, netPaidIn} from './balances.js';
 import {billsIn} from './bills.js';
 import {pastDayProblem} from './days.js';
 import {payableOn} from './retention.js';
-
-export {moneyField, PAYMENT_METHODS} from '../records/types/payment.js';
 
 const DOUBLE_WITHIN_DAYS = 3;
 
@@ -111,7 +109,7 @@ const isSameTime = (one, other) =>
 
 /**
  * `[{payment, twin}]`: the same sum again on one invoice within a few days, or on a job
- * that has had more than it was ever asked for. A credit note makes no payment a duplicate.
+ * that has had more than it was ever asked for. Credit notes are ignored here.
  */
 export const duplicatePaymentsOn = memoizeByRef(jobRecords => {
   const balances = balancesOf(jobRecords);
@@ -125,7 +123,7 @@ export const duplicatePaymentsOn = memoizeByRef(jobRecords => {
         ),
       ),
     );
-  const isOverpaid = sumOf(groups.flat().map(signedAmountOf)) > sumOf(asked);
+  const isOverpaid = netPaidIn(groups.flat()) > sumOf(asked);
   const checked = new Set(
     jobRecords.paymentChecks.map(({paymentId}) => paymentId),
   );
@@ -165,22 +163,24 @@ const warningOn = (jobRecords, invoice, payment) => {
     jobRecords.job.createdAt.slice(0, 10),
     invoice.issuedAt,
   ].sort();
-  const titles = [
+  const warnings = [
     !isRefund &&
-      amount > outstanding &&
-      `Record ${money(less(amount, outstanding))} more than is owed?`,
-    twin && 'Record the same amount again?',
-    paidOn < began && 'Paid before the job began?',
-  ];
-  const reasons = [
-    `${money(outstanding)} is outstanding on ${invoice.number}. The rest will be held as their credit.`,
-    twin &&
-      `${money(amount)} is already on record for ${formatDay(twin.paidOn)}.`,
-    `${formatDay(paidOn)} is before this job was added, on ${formatDay(began)}.`,
-  ];
+      amount > outstanding && {
+        title: `Record ${money(less(amount, outstanding))} more than is owed?`,
+        reason: `${money(outstanding)} is outstanding on ${invoice.number}. The rest will be held as their credit.`,
+      },
+    twin && {
+      title: 'Record the same amount again?',
+      reason: `${money(amount)} is already on record for ${formatDay(twin.paidOn)}.`,
+    },
+    paidOn < began && {
+      title: 'Paid before the job began?',
+      reason: `${formatDay(paidOn)} is before this job was added, on ${formatDay(began)}.`,
+    },
+  ].filter(Boolean);
   return {
-    title: titles.find(Boolean),
-    message: reasons.filter((_, at) => titles[at]).join(' '),
+    title: warnings[0]?.title,
+    message: warnings.map(({reason}) => reason).join(' '),
   };
 };
 
@@ -205,9 +205,10 @@ export const reversalOf = (recordIndex, payment) => {
     );
   const refunds = parts.flatMap(part => {
     const {payments} = balanceOf(part);
-    const isSpent = signedAmountOf(part) > sumOf(payments.map(signedAmountOf));
-    const later = payments.filter(({order}) => order > part.order);
-    return later.filter(each => isSpent && each.isRefund && !part.isRefund);
+    const isSpent = !part.isRefund && part.amount > netPaidIn(payments);
+    return payments.filter(
+      each => isSpent && each.isRefund && each.order > part.order,
+    );
   });
   const money = all => formatMoney(amountIn(all), balanceOf(payment).currency);
   const numbersOf = all =>

@@ -7,7 +7,7 @@ import {vatPartsOf} from '../money/vat.js';
 import {addAmounts, amountIn, lessAmounts, withTotal} from './amounts.js';
 import {billedEntryOf} from './bills.js';
 
-// How far rounding on a job's other papers can move the VAT on this one.
+// How far rounding on a job's other invoices can move the VAT on this one.
 const ROUNDING = 0.03;
 
 const vatOn = (subtotal, vatRate, billed) => {
@@ -46,7 +46,7 @@ export const billedApartFrom = (terms, bills) => {
   return subtotal > 0 ? {subtotal, vat} : null;
 };
 
-// A share or a sum with VAT is exactly that, so its VAT is what the net leaves of it.
+// An amount given with VAT must total exactly that, so its VAT is the total less the net.
 const portionOf = ({kind, portion, share, left, reverseCharge}, work) => {
   const {subtotal} = work;
   if (subtotal === left?.subtotal) {
@@ -84,7 +84,7 @@ export const priceInvoice = document => {
   });
   const baseNet = base.subtotal;
   const takenOff = kind === 'final' ? document.billedBefore : [];
-  // What a revision's own credit notes settled keeps its VAT, so that together they come to the job's.
+  // Reuse the VAT on the credited part, so that a revision less its credit notes has the job's VAT.
   const credited = document.credited ?? addAmounts([]);
   const rest = priceWork(
     {...document, baseNet: less(baseNet, credited.subtotal)},

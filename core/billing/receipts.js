@@ -34,15 +34,12 @@ const splitOf = (shares, amount, invoice) => {
 };
 
 const balanceTextOn = (balances, named, money) => {
-  const settled = balances.filter(
-    each => each.outstanding === 0 && named.includes(each.invoice),
-  );
+  const settled = balances
+    .filter(each => each.outstanding === 0 && named.includes(each.invoice))
+    .map(each => each.invoice);
   return [
     settled.length > 0 &&
-      `There is nothing more to pay on ${numbersOf(
-        settled.map(each => each.invoice),
-        ' or ',
-      )}.`,
+      `There is nothing more to pay on ${numbersOf(settled, ' or ')}.`,
     ...balances.map(each => each.outstanding > 0 && owedInWords(each)),
     ...balances.map(
       ({credit}) => credit > 0 && `${money(credit)} is held to your credit.`,
@@ -55,16 +52,16 @@ const balanceTextOn = (balances, named, money) => {
 /** A printable with its `message`, for all the parts of a sum. Null for a payment on no sent invoice. */
 export const receiptOf = (recordIndex, type, id, today) => {
   const payment = recordIn(recordIndex, type, id);
-  const fileOf = ({jobId}) => jobRecordsIn(recordIndex, jobId);
+  const jobRecordsOf = ({jobId}) => jobRecordsIn(recordIndex, jobId);
   const paidOff = recordIn(recordIndex, 'invoice', payment.invoiceId);
-  const invoice = paidOff && balanceOn(fileOf(payment), paidOff)?.invoice;
+  const invoice = paidOff && balanceOn(jobRecordsOf(payment), paidOff)?.invoice;
   if (!invoice || payment.isCreditMove) {
     return null;
   }
   const {business, customer, vatRate, currency} = invoice.frozen;
   const money = sum => formatMoney(sum, currency);
   const parts = paymentsInSum(recordIndex, payment);
-  const recordsByJob = [...new Set(parts.map(fileOf))];
+  const recordsByJob = [...new Set(parts.map(jobRecordsOf))];
   const title = recordsByJob
     .map(jobRecords => jobRecords.job.title)
     .join(' and ');
@@ -72,7 +69,9 @@ export const receiptOf = (recordIndex, type, id, today) => {
     recordsByJob.length > 1 ? {title, siteAddress: ''} : invoice.frozen.job;
   const paper = {currency, vatRate, business, customer, job};
   const amount = amountIn(parts);
-  const shares = parts.flatMap(part => sharesOfPayment(fileOf(part), part));
+  const shares = parts.flatMap(part =>
+    sharesOfPayment(jobRecordsOf(part), part),
+  );
   const split = splitOf(shares, amount, invoice);
   const splitInWords = split
     .map(
@@ -104,7 +103,7 @@ export const receiptOf = (recordIndex, type, id, today) => {
       {label: isRefund ? 'Refunded' : 'Received', amount, strong: true},
     ],
     statements: [
-      isUndone(fileOf(payment), payment)
+      isUndone(jobRecordsOf(payment), payment)
         ? 'This entry was reversed, and no longer stands.'
         : `Balance on ${formatLongDay(today)}\n${balanceText}`,
     ],

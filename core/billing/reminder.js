@@ -1,7 +1,7 @@
 // The message that chases an invoice.
 import {formatLongDay} from '../calendar/index.js';
 import {formatMoney} from '../money/format.js';
-import {less, sumOf} from '../money/pennies.js';
+import {less} from '../money/pennies.js';
 import {balanceOn} from './balances.js';
 import {payableOn} from './retention.js';
 
@@ -11,10 +11,9 @@ export const hasOldBankDetails = ({frozen}, business) =>
 /** A template for `messageFor`, or null while there is nothing to ask for. */
 export const invoiceReminderOf = (jobRecords, invoice, bankDetails, today) => {
   const balance = balanceOn(jobRecords, invoice);
-  const {paid, credits, outstanding, instalments, dueAt, currency} = balance;
-  const money = amount => formatMoney(amount, currency);
+  const {paid, credits, credited, outstanding, instalments, dueAt} = balance;
+  const money = amount => formatMoney(amount, balance.currency);
   const payable = payableOn(balance, today);
-  const credited = sumOf(credits.map(({frozen}) => frozen.toPay));
   const sentences = [
     `A reminder that ${instalments[0]?.isRetention ? 'retention on ' : ''}invoice {number} for {job} ${today > dueAt ? 'was' : 'is'} due on ${formatLongDay(dueAt ?? invoice.dueAt)}.`,
     credited > 0 &&

@@ -1,5 +1,6 @@
 // How the money stands on a job or an invoice, as rows that add up from top to bottom.
 import {sumOf} from '../money/pennies.js';
+import {amountIn} from './amounts.js';
 import {balancesOf} from './balances.js';
 import {jobAccountOf} from './jobAccount.js';
 
@@ -19,8 +20,10 @@ export const jobTotalRowsOf = jobRecords => {
   if (balances.length === 0) {
     return null;
   }
-  const active = balances.filter(({duplicateOf}) => !duplicateOf);
-  const sum = (valueOf, some = balances) => sumOf(some.map(valueOf));
+  const sum = name => sumOf(balances.map(each => each[name]));
+  const withheld = balances.map(each =>
+    each.duplicateOf ? 0 : each.left.withheld,
+  );
   const {price, unbilled} = account;
   return [
     {label: 'Job total', amount: price.total},
@@ -28,40 +31,26 @@ export const jobTotalRowsOf = jobRecords => {
       unbilled.total > 0 ? 'Not billed yet' : 'Billed over',
       unbilled.total,
     ),
-    deduction(
-      'CIS withheld',
-      sum(({left}) => left.withheld, active),
-    ),
-    deduction(
-      'Received',
-      sum(({paid}) => paid),
-    ),
-    closingRow(
-      sum(({outstanding}) => outstanding),
-      sum(({credit}) => credit),
-    ),
+    deduction('CIS withheld', sumOf(withheld)),
+    deduction('Received', sum('paid')),
+    closingRow(sum('outstanding'), sum('credit')),
   ].filter(Boolean);
 };
 
 /** Null while the invoice stands as it was sent, with nothing against it. */
 export const balanceRowsOf = balance => {
   const {invoice, credits, payments, carriedIn, carriedOut} = balance;
-  const sumWhere = isRefund =>
-    sumOf(
-      payments
-        .filter(each => each.isRefund === isRefund)
-        .map(each => each.amount),
-    );
+  const refunds = payments.filter(({isRefund}) => isRefund);
   const rows = [
     ...credits.map(note =>
       deduction(`Credit note ${note.number}`, note.frozen.toPay),
     ),
-    deduction('Received', sumWhere(false)),
+    deduction('Received', amountIn(payments.filter(({isRefund}) => !isRefund))),
     deduction(
-      payments.some(each => each.isRefund && each.isCreditMove)
+      refunds.some(each => each.isCreditMove)
         ? 'Refunded or moved'
         : 'Refunded',
-      -sumWhere(true),
+      -amountIn(refunds),
     ),
     deduction('Paid on another invoice', carriedIn),
     deduction('Put towards another invoice', -carriedOut),

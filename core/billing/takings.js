@@ -39,14 +39,10 @@ const tallyOf = entries => {
     );
     count += Number(counts);
   }
-  const currencies = [...pennies.keys()].sort();
-  return {
-    count,
-    sums: currencies.map(currency => ({
-      currency,
-      amount: pennies.get(currency) / 100,
-    })),
-  };
+  const sums = [...pennies.keys()]
+    .sort()
+    .map(currency => ({currency, amount: pennies.get(currency) / 100}));
+  return {count, sums};
 };
 
 // Nothing here depends on the day, so it can be kept until a job changes.
@@ -55,7 +51,7 @@ const summaryOf = recordsByJob => {
   const byMonth = {};
   for (const {payments, currency} of balances) {
     for (const payment of payments.filter(each => !each.isCreditMove)) {
-      // A refund is no payment, and one sum is one payment however many invoices it pays.
+      // Refunds are not counted, and a sum that pays several invoices counts once.
       const counts = !payment.isRefund && partsOf(payment)[0].id === payment.id;
       const entry = {currency, amount: signedAmountOf(payment), counts};
       (byMonth[monthOf(payment.paidOn)] ??= []).push(entry);

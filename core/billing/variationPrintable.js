@@ -14,7 +14,7 @@ import {letter} from './letter.js';
 import {jobPriceOn, newRateInWords, withTodaysVat} from './todaysVat.js';
 import {lineOfVariation, signedVariation} from './variations.js';
 
-// Its VAT is its effect on the job's, so the figures add up.
+// A change's VAT is the job's VAT after it less the VAT before, so rounding cannot leave a penny over.
 const asAgreedToday = (
   recordIndex,
   {jobId, price, isOmission, order = Infinity},

@@ -19,7 +19,7 @@ export const fileNameOf = (wanted, extension) => {
   return `${stem || 'Document'}.${extension}`;
 };
 
-/** "Quote Q-0001 Fern Tiling.pdf". A paper with no number gives a `fileMark` in its place. */
+/** "Quote Q-0001 Fern Tiling.pdf". A document with no number gives a `fileMark` in its place. */
 export const documentFileName = printable =>
   fileNameOf(
     `${referenceOf(printable)} ${printable.fileMark ?? ''} ${printable.document.business.name}`,

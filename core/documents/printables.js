@@ -13,7 +13,7 @@ const DESCRIBERS = {
 
 export const PRINTED_TYPES = Object.keys(DESCRIBERS);
 
-/** Null for a record that is missing, or of a type that has no paper. */
+/** A Printable (see sending/freezing.js), or null for a record that is missing or of a type that is not printed. */
 export const printableFor = (recordIndex, type, id, today) =>
   PRINTED_TYPES.includes(type) && recordIn(recordIndex, type, id)
     ? DESCRIBERS[type](recordIndex, type, id, today)

@@ -42,9 +42,13 @@ export const acceptancesOf = memoizeByRef(jobRecords =>
 );
 
 /**
- * An accepted quote, or else the job's own, with its chosen extras; or null: `{quote,
- * decision, extras, lines, discount, vatRate, reverseCharge, currency, depositPercent,
- * deposit, detail, linesTotal, discountAmount, subtotal, vat, total}`.
+ * What was agreed on `quote`, with its chosen extras, or null if it is not accepted. With no
+ * `quote` given, this is for the job's main quote.
+ *
+ * @typedef {object} Acceptance
+ * @example {quote, decision, extras: [], lines, discount: null, discountAmount: 0, linesTotal: 500,
+ *   subtotal: 500, vat: 100, total: 600, vatRate: 20, reverseCharge: false, currency: 'GBP',
+ *   detail: 'lines', depositPercent: 25, deposit: {subtotal: 125, vat: 25, total: 150}}
  */
 export const acceptanceOf = (jobRecords, quote) =>
   acceptancesOf(jobRecords).find(

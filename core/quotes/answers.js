@@ -7,7 +7,7 @@ import {sentFamilyOf} from './revisions.js';
 
 const termsOf = ({outcome, extraIds}) => [outcome, [...extraIds].sort()];
 
-/** The decisions that give the answer that stands, oldest first. Noting an early start adds one. */
+/** The decisions behind the current answer, oldest first. Noting an early start adds one. */
 export const decisionsBehind = (jobRecords, quote) => {
   const latest = decisionOn(jobRecords, quote);
   const all = decisionsOn(jobRecords, quote);

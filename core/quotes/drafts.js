@@ -23,7 +23,7 @@ export const draftQuoteOf = jobRecords =>
 export const isDeclinedOrWithdrawn = (jobRecords, quote) =>
   ['declined', 'withdrawn'].includes(decisionOn(jobRecords, quote)?.outcome);
 
-/** The version sent last, unless all since this accepted one were turned down. */
+/** The latest sent version, or the accepted one if every later version was turned down. */
 export const versionToReviseOf = (jobRecords, quote) => {
   const family = sentFamilyOf(jobRecords.quotes, quote);
   return isAccepted(jobRecords, quote)

@@ -1,4 +1,4 @@
-// A homeowner who can still cancel owes nothing for work that they did not ask to have begun.
+// A homeowner who cancels within 14 days owes nothing, unless they asked for an early start.
 import {addDays, dayAt, formatLongDay} from '../calendar/index.js';
 import {lostOrderOf} from '../records/events.js';
 import {answerOn} from './answers.js';

@@ -43,8 +43,8 @@ const tilingsOn = (jobRecords, draft, {id: areaId}, leftOut, products) =>
       tiling: tilingOf(choicesAsListed(choices, products)),
     }));
 
-// A sketch that lost a clash between two phones is kept under this mark, which
-// is for the tiler's eyes.
+// When two phones edit one sketch, the losing copy's name gets this mark.
+// The customer should not see it.
 const VERSION_MARK = / \(other version\)/g;
 const withoutVersionMark = name => name.replace(VERSION_MARK, '');
 const isOtherVersion = ({name}) => withoutVersionMark(name) !== name;

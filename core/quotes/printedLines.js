@@ -41,6 +41,6 @@ export const printedLinesOf = ({lines = [], foldsPrices}) => {
   return printed;
 };
 
-/** The ids of the lines that an extra takes out. What is printed as one item goes whole. */
+/** The ids of the lines that an extra takes out. Labour takes its minimum charge with it. */
 export const replacedIdsOf = ({foldsPrices}, {replaces = []}) =>
   foldsPrices ? [...replaces, ...replaces.map(topUpIdOf)] : replaces;

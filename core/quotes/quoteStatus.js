@@ -10,8 +10,8 @@ export const decisionsOn = (jobRecords, quote) =>
   );
 
 /**
- * The decision that stands on a quote, or null. The latest does, except that the
- * customer's own answer outlives one from a phone that had not yet heard of it.
+ * The decision that counts on a quote, or null. It is the latest, except that a phone
+ * cannot overrule the customer's online answer unless it had already seen that answer.
  */
 export const decisionOn = (jobRecords, quote) =>
   decisionsOn(jobRecords, quote).reduce(
@@ -22,7 +22,7 @@ export const decisionOn = (jobRecords, quote) =>
 
 const addsTo = (one, other) => one.frozen.addsTo.includes(familyIdOf(other));
 
-/** Versions of one quote are, and so are quotes that were open together. More work is not. */
+/** True for two versions of one quote, and for any two quotes unless one is for more work on the other. */
 const areAlternatives = (one, other) =>
   familyIdOf(one) === familyIdOf(other) ||
   !(addsTo(one, other) || addsTo(other, one));
@@ -61,7 +61,7 @@ export const quotesReplacedBy = (jobRecords, quote) =>
     other => other.id !== quote.id && areAlternatives(other, quote),
   );
 
-/** The ids of the first versions of the quotes that a draft is for more work than. A lost job starts afresh. */
+/** The family ids of the accepted quotes that a draft adds work to. Any from before the job was lost are left out. */
 export const quotesAddedToBy = (jobRecords, draft) =>
   sentFamilyOf(jobRecords.quotes, draft)[0]?.frozen.addsTo ??
   acceptedQuotesOf(jobRecords)
@@ -70,7 +70,7 @@ export const quotesAddedToBy = (jobRecords, draft) =>
     )
     .map(familyIdOf);
 
-// Accepting one quote closes the alternatives that were on the table at the time.
+// Accepting one quote closes the alternatives that had already been sent.
 const wasPassedOver = (jobRecords, quote) =>
   quotesReplacedBy(jobRecords, quote).some(
     accepted => decisionOn(jobRecords, accepted).order > quote.sentOrder,

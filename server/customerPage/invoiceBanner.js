@@ -8,7 +8,7 @@ import {
   payableOn,
 } from '../../core/billing/index.js';
 import {formatLongDay} from '../../core/calendar/index.js';
-import {formatMoney, less, sumOf} from '../../core/money/index.js';
+import {formatMoney, less} from '../../core/money/index.js';
 import {sentFamilyOf} from '../../core/quotes/index.js';
 import {banner, linkToLater, pdfLink} from './parts.js';
 
@@ -27,7 +27,7 @@ const balanceBanner = (jobRecords, balance, status, today) => {
   const {invoice, outstanding, dueAt, paid, credit, credits, duplicateOf} =
     balance;
   const money = amount => formatMoney(amount, balance.currency);
-  const credited = sumOf(credits.map(note => note.frozen.toPay));
+  const {credited} = balance;
   const beside = owedBesideInWords(jobRecords, invoice);
   const notes = [
     credited > 0 &&

@@ -13,7 +13,6 @@ import {
   retainedOn,
   signedAmountOf,
 } from '../../core/billing/index.js';
-import {sumOf} from '../../core/money/index.js';
 import {isReplaced} from '../../core/quotes/index.js';
 import {
   activeEvents,
@@ -58,9 +57,7 @@ const figure =
 const credited = ({jobRecords, invoice}) =>
   isCreditNote(invoice)
     ? figure('toPay')({jobRecords, invoice})
-    : sumOf(
-        balanceOn(jobRecords, invoice).credits.map(({frozen}) => frozen.toPay),
-      );
+    : balanceOn(jobRecords, invoice).credited;
 
 const INVOICE_COLUMNS = {
   Number: ({invoice}) => invoice.number,

@@ -76,7 +76,7 @@ export const linkBlocks = (printable, setting) => {
   ];
 };
 
-/** The signature never leaves the terms: it takes them all with it, or their last paragraph. */
+/** Keeps the terms, or at least their last paragraph, on the same page as the signature. */
 export const termsBlocks = ({document: {terms = ''}}, {layout}) =>
   headedProse(layout, 'Terms', terms, 'small').map((block, at, all) => ({
     ...block,
@@ -130,7 +130,7 @@ export const panelBlocks = (printable, setting) =>
         anchor: panel.anchor,
       },
       space: SECTION_SPACE,
-      // How to pay is never on a page without how much.
+      // Keeps the payment details on the same page as the total.
       clings: true,
     };
   });

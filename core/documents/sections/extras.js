@@ -46,7 +46,7 @@ export const extrasBlocks = ({document, outcome}, setting) => {
   const all = printedLinesOf(document);
   const isItemised = document.detail === 'lines';
   const savedBy = extra => sumOf(replacedBy(extra, all).map(lineTotalOf));
-  // Its own price beside its effect on the total would give away the price that it replaces.
+  // Show only the difference. With the extra's own price too, the hidden price could be worked out.
   const showsDifference = !isItemised && document.foldsPrices;
   const extras = all
     .filter(line => line.optional)

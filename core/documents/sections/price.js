@@ -140,7 +140,7 @@ const totalsBlocks = (printable, setting) => {
     pad: [3, 0, 0, layout.inset],
   });
   return [
-    // The totals take the last line with them, so that they never stand alone.
+    // Keeps the last line on the same page as the totals.
     {
       box: paper ? row([beside, totals], {gap: 36}) : totals,
       space: 8,

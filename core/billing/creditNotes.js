@@ -130,8 +130,11 @@ export const draftCreditLike = (jobRecords, fields) =>
 /** What a draft credit note does to its job, for the tiler. */
 export const creditEffectInWords = (
   jobRecords,
-  {lowersPrice, settles, subtotal, invoiceId},
+  {lowersPrice, settles, subtotal, invoiceId, revisionOf},
 ) => {
+  if (revisionOf && subtotal === 0) {
+    return 'This withdraws the credit note, so nothing comes off the invoice for it.';
+  }
   if (lowersPrice) {
     return 'The job costs this much less, as agreed with the customer.';
   }

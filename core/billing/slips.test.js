@@ -5,7 +5,8 @@ import {test} from 'node:test';
 import {linesFrom} from '../documents/testing/bathroom.js';
 import {billingOffersOn, nextStepOf} from '../jobs/index.js';
 import {quoteStatus, shoppingListOf} from '../quotes/index.js';
-import {messageFor, reminderFor} from '../sending/index.js';
+import {documentOf, messageFor, reminderFor} from '../sending/index.js';
+import {creditEffectInWords} from './creditNotes.js';
 import {
   jobAccountOf,
   priceVariationsOn,
@@ -272,9 +273,17 @@ test('a withdrawn credit note says so, and is not named among an invoice’s cre
   const job = openBilledJob({business: NO_VAT, quote: {lines: tiles(10)}});
   const invoice = job.final();
   job.credit(invoice, 20);
-  const withdrawal = job.revision(job.credit(invoice, 30), {
+  const id = job.drafts.revision(job.credit(invoice, 30), {
     portion: {basis: 'net', value: 0},
   });
+  const draft = documentOf(
+    job.ledger.recordIndex,
+    'invoice',
+    job.get(id),
+    job.ledger.today,
+  );
+  assert.match(creditEffectInWords(job.jobRecords(), draft), /^This withdraws/);
+  const withdrawal = job.send(id);
   assert.match(messageOf(job, withdrawal), /This withdraws CN-0002\./);
   const {recordIndex, today} = job.ledger;
   assert.match(

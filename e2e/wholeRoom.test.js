@@ -229,6 +229,7 @@ journey('what is measured reaches the quote', async ({signUp, open}) => {
   await phone.tap(/^Price Bathroom: Walls/);
   await priceArea(phone, {choose: {Labour: 'Wall tiling', Tile: 'Wall tile'}});
   await phone.tap(/^Edges not priced in Bathroom: Walls/);
+  await looksRight(phone);
   await phone.tap('Price Silicone, 17.19 m');
   await chooseFrom(phone, 'Work or material', 'Silicone');
   await phone.tap('Add');

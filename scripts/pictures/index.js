@@ -50,10 +50,12 @@ const shootScreens = async phone => {
   await openSampleJob(phone, 'Kitchen floor');
   await phone.tap(/^Priced/);
   await phone.tap(/^Add \d+ box/);
-  await phone.control(/^Drawing of the tiles/).evaluate(drawing => {
-    drawing.style.scrollMarginTop = '28px';
-    drawing.scrollIntoView();
-  });
+  await phone.page
+    .getByRole('img', {name: /^Drawing of the tiles/})
+    .evaluate(drawing => {
+      drawing.style.scrollMarginTop = '28px';
+      drawing.scrollIntoView();
+    });
   await take('price');
   await phone.tap('Set out');
   await take('setOut');

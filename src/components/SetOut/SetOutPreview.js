@@ -23,7 +23,10 @@ const Preview = ({zone, tiling, onChange}) => {
   return (
     <Card>
       {!counts.estimated && (
+        // Set out, below, is the same action as a button. So this reads as a picture.
         <Tappable
+          role="img"
+          tabIndex={-1}
           label={`Drawing of the tiles: ${tilingSummary(tiling)}`}
           onPress={open}>
           <FaceThumbnails faces={zone.faces} tiling={tiling} />

@@ -186,3 +186,42 @@ journey(
     assert.equal((await account.records('payment')).length, 2);
   },
 );
+
+// Runs in the page. A row is measured on a timer, which this holds until the result is called.
+const holdMeasuring = () => {
+  const {setTimeout: wait} = window;
+  const held = [];
+  window.setTimeout = (work, ms, ...rest) =>
+    ms === 0 ? held.push(work) && 0 : wait(work, ms, ...rest);
+  return () => {
+    window.setTimeout = wait;
+    held.forEach(work => work());
+  };
+};
+
+const growAndPaint = element => {
+  element.style.paddingBottom = '40px';
+  return new Promise(done =>
+    requestAnimationFrame(() => requestAnimationFrame(done)),
+  );
+};
+
+journey(
+  'a search that shortens a list while its rows are being measured raises no error',
+  async ({signUp, open}) => {
+    const account = await signUp(FERN_TILING);
+    for (const name of ['Pat Example', 'Sam Sample']) {
+      const {jobId} = await acceptedJob(account, {quote, customer: {name}});
+      const invoiceId = await account.add('invoice', {jobId, ...quote});
+      await account.send('invoice', invoiceId);
+    }
+    const phone = await open({account, path: '/?screen=Money'});
+    await phone.see('Pat Example');
+    const resume = await phone.page.evaluateHandle(holdMeasuring);
+    await phone.text('Pat Example').evaluate(growAndPaint);
+    await phone.fill('Search invoices', 'Pat');
+    await phone.gone('Sam Sample');
+    await resume.evaluate(run => run());
+    await phone.see('Pat Example');
+  },
+);

@@ -4,6 +4,7 @@
 import {FlashList} from '@shopify/flash-list';
 import {useCallback, useEffect, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {ListCell} from '~patches/listCell';
 import {space} from '~theme';
 import {Card} from './Card';
 import {useBottomInset} from './useBottomInset';
@@ -45,6 +46,7 @@ export const RecordList = ({
       data={items}
       keyExtractor={keyOf}
       renderItem={renderItem}
+      CellRendererComponent={ListCell}
       drawDistance={DRAWN_AHEAD}
       ListHeaderComponent={header && <View style={styles.row}>{header}</View>}
       ListEmptyComponent={empty}

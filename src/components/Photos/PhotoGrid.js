@@ -1,6 +1,7 @@
 // Any number of tiles, of which only those in view are drawn or fetched. It fills its parent.
 import {FlashList} from '@shopify/flash-list';
 import {StyleSheet, View} from 'react-native';
+import {ListCell} from '~patches/listCell';
 import {space} from '~theme';
 import {usePhotoColumns} from './PhotoTile';
 
@@ -12,6 +13,7 @@ export const PhotoGrid = ({items, renderTile, header, empty}) => (
     data={items}
     numColumns={usePhotoColumns()}
     keyExtractor={({id}) => id}
+    CellRendererComponent={ListCell}
     renderItem={({item}) => <View style={styles.cell}>{renderTile(item)}</View>}
     ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
     ListEmptyComponent={empty}

@@ -175,6 +175,8 @@ journey(
     await phone.tap(/^Kitchen.*£330\.00 Accepted$/);
     await standsAt(phone, 'Step 3 of 5', 'Accepted');
     await phone.tap('Mark started');
+    await phone.see('Have they asked you to start?');
+    await phone.tap('Mark started');
     await phone.see('Job marked started.');
     await phone.tap('Mark complete');
     await standsAt(phone, 'Step 4 of 5', 'Complete');

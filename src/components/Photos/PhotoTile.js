@@ -51,48 +51,51 @@ export const PhotoTile = ({
     ? {icon: Check, tone: 'success'}
     : checked === undefined && !percent && upload;
   return (
-    <Tappable
-      role={role}
-      aria-checked={checked}
-      label={`${kind} photo ${number}${uploadText ?? ''}`}
-      onPress={onPress}
-      style={[styles.tile, {backgroundColor: palette.neutralTint}]}>
-      {uri ? (
-        <Image
-          source={{uri}}
-          resizeMethod="resize"
-          style={StyleSheet.absoluteFill}
-        />
-      ) : (
-        <ThemedIcon icon={ImageIcon} tone="muted" />
-      )}
-      {checked && (
-        <View
-          style={[
-            StyleSheet.absoluteFill,
-            styles.ring,
-            {borderColor: palette.success},
-          ]}
-        />
-      )}
-      <View style={[styles.kind, isLarge && styles.centred]}>
-        <PinnedText>
-          <Pill label={kind} />
-        </PinnedText>
-      </View>
+    <View>
+      <Tappable
+        role={role}
+        aria-checked={checked}
+        label={`${kind} photo ${number}${uploadText ?? ''}`}
+        onPress={onPress}
+        style={[styles.tile, {backgroundColor: palette.neutralTint}]}>
+        {uri ? (
+          <Image
+            source={{uri}}
+            resizeMethod="resize"
+            style={StyleSheet.absoluteFill}
+          />
+        ) : (
+          <ThemedIcon icon={ImageIcon} tone="muted" />
+        )}
+        {checked && (
+          <View
+            style={[
+              StyleSheet.absoluteFill,
+              styles.ring,
+              {borderColor: palette.success},
+            ]}
+          />
+        )}
+        <View style={[styles.kind, isLarge && styles.centred]}>
+          <PinnedText>
+            <Pill label={kind} />
+          </PinnedText>
+        </View>
+        {mark && (
+          <View style={styles.mark}>
+            <IconTile icon={mark.icon} tone={mark.tone} size={30} />
+          </View>
+        )}
+      </Tappable>
+      {/* Outside the button, whose name already says it in other words. */}
       {percent && (
-        <View style={styles.percent}>
+        <View aria-hidden style={styles.percent}>
           <PinnedText>
             <Pill label={percent} tone="info" />
           </PinnedText>
         </View>
       )}
-      {mark && (
-        <View style={styles.mark}>
-          <IconTile icon={mark.icon} tone={mark.tone} size={30} />
-        </View>
-      )}
-    </Tappable>
+    </View>
   );
 };
 
@@ -123,7 +126,12 @@ const styles = StyleSheet.create({
   kind: {position: 'absolute', left: space.xs, bottom: space.xs},
   centred: {left: -space.sm, right: -space.sm, alignItems: 'center'},
   mark: {position: 'absolute', right: space.xs, top: space.xs},
-  percent: {position: 'absolute', left: space.xs, top: space.xs},
+  percent: {
+    position: 'absolute',
+    left: space.xs,
+    top: space.xs,
+    pointerEvents: 'none',
+  },
   rows: {flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs},
   cell: {padding: space.xs},
 });

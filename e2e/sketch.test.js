@@ -97,6 +97,19 @@ journey(
     await phone.tap('Fit to screen');
     assert.deepEqual(await fingers.corners(), fitted);
 
+    // The drawing follows a long pan, with paper under the whole canvas, and stays put on lifting.
+    const resting = await fingers.label('edge:1');
+    await fingers.hold(fingers.at(10, 10), fingers.at(70, 250));
+    const moving = await fingers.label('edge:1');
+    assert.ok(Math.abs(moving.y - resting.y - 240) < 6);
+    const canvas = phone.page.getByTestId('sketch-canvas');
+    const paper = await canvas.locator('svg').first().boundingBox();
+    assert.ok(paper.y <= fingers.at(0, 0).y);
+    await fingers.lift();
+    const [panned] = await fingers.corners();
+    assert.ok(Math.abs(panned.y - fitted[0].y - 240) < 1);
+    await phone.tap('Fit to screen');
+
     // A slip of the finger is pointed at, with the edge clear of the keypad.
     await fingers.tap(await fingers.label('edge:5'));
     await walkLengths(phone, [0.3]);

@@ -61,12 +61,10 @@ export const fingersOn = async ({page, context}) => {
   const fitted = async () => {
     await page.waitForFunction(() => {
       const box = document.querySelector('[data-testid="sketch-canvas"]');
-      return (
-        box &&
-        Math.abs(
-          box.clientHeight - box.querySelector(':scope > svg').clientHeight,
-        ) <= 1
-      );
+      const paper = box?.querySelector('svg');
+      // The paper's margin is the part of its viewBox above zero.
+      const height = paper?.clientHeight + 2 * paper?.viewBox.baseVal.y;
+      return box && Math.abs(box.clientHeight - height) <= 1;
     });
     return canvas.boundingBox();
   };

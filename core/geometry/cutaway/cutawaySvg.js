@@ -1,7 +1,7 @@
 // How a cutaway is painted, on a screen or as an SVG of its own.
 import {layOutCutaway} from './layOutCutaway.js';
 
-/** For paper. A screen passes its own, under the same names. */
+/** The colours for print. A screen passes its own, under the same names. */
 const CUTAWAY_COLOURS = {
   line: '#10375C',
   faint: '#8494A9',

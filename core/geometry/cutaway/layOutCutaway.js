@@ -111,7 +111,7 @@ export const layOutCutaway = (area, options) => {
   };
 };
 
-/** The shape that a tap at this point on the page means, or null. */
+/** The shape that a tap at this point on the page selects, or null. */
 export const cutawayShapeAt = ({shapes}, point) => {
   const under = shapes
     .filter(shape => ringContains(shape.points, point))

@@ -27,7 +27,7 @@ const lookOf = ({role, kind}) => {
 
 const patchPiece = patch => ({look: lookOf(patch), points: patch.points});
 
-// Light comes from the left, so that two walls of one tile still meet at a visible corner.
+// Light comes from the left, so that the corner between two walls with the same tile still shows.
 const shadeOn = (points, facing, camera) => ({
   look: dot(facing, camera.right) < 0 ? 'light' : 'dark',
   points,

@@ -2,7 +2,7 @@
 import {before} from '../../polygons.js';
 import {cross} from '../../vectors.js';
 
-// The sine of about 10°. Walls that turn by less run straight on.
+// The sine of about 10°. A smaller turn between two walls is no corner.
 export const TURNS_FROM = 0.17;
 
 const SHORTEST_M = 0.002;

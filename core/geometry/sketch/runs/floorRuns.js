@@ -54,7 +54,7 @@ const skirtingOf = ({face, zoneId}, walls, doors, roomName) =>
       .map(stretch => pieceOn(face, zoneId, fields, stretch));
   });
 
-// Equal bays across the room, each way.
+// Movement joints divide the room into equal bays, along it and across it.
 const movementJointsOf = ({face, zoneId}, roomName) => {
   const {left, top, width, height} = face.bounds;
   const [topLeft, topRight, , bottomLeft] = rectanglePoints(
@@ -90,7 +90,7 @@ const movementJointsOf = ({face, zoneId}, roomName) => {
   });
 };
 
-// How far the two rooms reach together, straight through their doorway.
+// The length of both rooms together, measured straight through their doorway.
 const spanThrough = ({edge}, rooms) => {
   const points = rooms.flatMap(({face, offset}) =>
     movedBy(face.points, offset),
@@ -102,8 +102,8 @@ const spanThrough = ({edge}, rooms) => {
   return far - near;
 };
 
-// A doorway between two rooms takes a threshold where the tile changes. Where it runs through,
-// it is the place for a movement joint, which a long floor needs.
+// A doorway between two rooms takes a threshold where the tile changes. Where one tile runs
+// through, the doorway is the place for the movement joint that a long floor needs.
 const doorPiecesOf = (room, rooms, doors, roomName) =>
   doors.flatMap(door => {
     const beyond = rooms.find(each => each.doors.includes(door));

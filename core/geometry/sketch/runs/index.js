@@ -1,4 +1,4 @@
-// The lengths of a room, found from its drawings as its areas are.
+// A room's lengths of trim, silicone, skirting and so on, worked out from its drawings.
 
 /**
  * @typedef {object} Piece

@@ -3,7 +3,7 @@ import {after} from '../../polygons.js';
 import {cross, directionOf, distance} from '../../vectors.js';
 import {kindOfFeature} from '../featureKinds.js';
 
-// The sine of 30°. A round pillar turns by less at each of its short sides.
+// The sine of 30°. A smaller turn is no corner, as between the facets of a round pillar.
 const CORNER_FROM = 0.5;
 const MEETS_M = 0.003;
 
@@ -21,7 +21,7 @@ export const jointBetween = (side, next) => {
   return turn > CORNER_FROM ? 'corner' : 'straight';
 };
 
-/** The sides of a solid, with those that run on alike joined: `{...side, lines}`. */
+/** The sides of a solid, joined where they carry straight on with the same tiling: `{...side, lines}`. */
 export const facetsOf = ({sides}) =>
   sides.reduce((facets, side, i) => {
     const last = facets.at(-1);

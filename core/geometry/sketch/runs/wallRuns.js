@@ -1,4 +1,4 @@
-// The edges of the tiling on one wall. Each stretch of its boundary is told by what lies beyond.
+// The edges of the tiling on one wall. What lies beyond an edge decides how it is finished.
 import {regionContains, regionLess, regionOf} from '../../clipping.js';
 import {boundsOf, ringContains} from '../../polygons.js';
 import {sidesOfRing, stretchesAlong} from '../../stretches.js';
@@ -29,7 +29,7 @@ const linesOf = (face, {from, to}) => [
     : []),
 ];
 
-// Tiling runs clockwise, so its top edge runs to the right.
+// The tiling's outline goes clockwise, so an edge that heads right is a top edge.
 const facingOf = ({from, to}) => {
   const {x, y} = directionOf(from, to);
   if (Math.abs(x * y) > 0.05) {
@@ -62,11 +62,12 @@ const cutoutEdge = (face, cutout) => {
       words: `along the ${cutout.name.toLowerCase()}`,
     };
   }
-  // A frame needs no trim, and a reveal's is counted with the reveal.
+  // A door or window frame needs no trim, and a reveal counts its own.
   if (isOpening(cutout) || cutout.returnM > 0) {
     return null;
   }
-  // One that breaks the top of the tiling is bare wall. Any other may be a mirror or a cabinet.
+  // A cut-out that breaks the top of the tiling is bare wall, so its trim starts on. Any other
+  // may be a mirror or a cabinet, so its trim starts off.
   const isUsual = boundsOf(cutout.points).top < face.bounds.top + BESIDE_M;
   return {
     kind: 'trim',
@@ -102,7 +103,8 @@ const edgeBetween = (face, facing, ceilingY) => (inside, beyond) => {
       ...(own && {
         name: `${patch.name}: ${EDGE_WORDS[facing]} on ${face.floorEdge?.name ?? face.name}`,
       }),
-      // A wall sketched alone does not say what its ends meet, or whether a slope is a ceiling.
+      // On a wall sketched alone, an end may meet another wall and a slope may be the ceiling,
+      // so their trim starts off.
       isUsual:
         Boolean(face.floorEdge) ||
         (!isEnd && facing !== 'slope' && top > ceilingY + BESIDE_M),

@@ -1,7 +1,6 @@
 // The sketch's touch canvas, with the live area figures above it.
 import {useMemo, useState} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import Svg, {G} from 'react-native-svg';
 import {
   AfterFirstFrame,
   PinnedText,
@@ -16,21 +15,15 @@ import {textStyles} from '~theme';
 import {LiveFigures} from '../LiveFigures';
 import {CanvasTools, TOOLS_HEIGHT} from './CanvasTools';
 import {DragLayer} from './DragLayer';
-import {gridPath} from './paths';
 import {PlanDrawing} from './PlanDrawing';
 import {PlanPicture} from './PlanPicture';
-import {Ink} from './PlanShapes';
 import {TouchLayer} from './TouchLayer';
 import {useCanvas} from './useCanvas';
+import {Paper, ViewLayer} from './ViewLayer';
 
 // The largest text scale for labels, since larger ones would hide the plan on a small
 // phone. The list shows the same lengths at any size.
 const LARGEST_TEXT = {cramped: 1.4, roomy: 2};
-
-const transformBetween = (from, to) => {
-  const zoom = to.scale / from.scale;
-  return `matrix(${zoom} 0 0 ${zoom} ${to.x - from.x * zoom} ${to.y - from.y * zoom})`;
-};
 
 export const SketchCanvas = ({
   state,
@@ -53,14 +46,14 @@ export const SketchCanvas = ({
     () => ({width: size.width, height: size.height - toolsHeight, fontSize}),
     [size, toolsHeight, fontSize],
   );
-  const {view, shownView, drag, dragLayer, fingers, isTracing} = useCanvas(
+  const {view, viewLayer, drag, dragLayer, fingers, isTracing} = useCanvas(
     state,
     moves,
     page,
+    size,
   );
   const picture = pictureOn(faceIn(state));
   const pictureUri = usePhotoUri(useRecord('photo', picture?.key));
-  const grid = useMemo(() => gridPath(shownView, size), [shownView, size]);
 
   return (
     <>
@@ -76,19 +69,14 @@ export const SketchCanvas = ({
         testID="sketch-canvas"
         style={styles.canvas}
         onLayout={event => setSize(event.nativeEvent.layout)}>
-        {pictureUri && (
-          <PlanPicture picture={picture} uri={pictureUri} view={shownView} />
-        )}
-        <Svg
-          aria-hidden
-          width={size.width}
-          height={size.height}
-          style={styles.paper}>
-          {!pictureUri && <Ink d={grid} stroke="border" width={1} />}
-          <G transform={transformBetween(view, shownView)}>
+        <ViewLayer ref={viewLayer} {...{view, size}}>
+          {pictureUri && (
+            <PlanPicture picture={picture} uri={pictureUri} view={view} />
+          )}
+          <Paper hasGrid={!pictureUri} {...{view, size}}>
             <PlanDrawing {...{state, page, view, drag}} />
-          </G>
-        </Svg>
+          </Paper>
+        </ViewLayer>
         <AfterFirstFrame>
           <TouchLayer fingers={fingers} name={faceIn(state).name} />
         </AfterFirstFrame>
@@ -122,5 +110,4 @@ export const SketchCanvas = ({
 
 const styles = StyleSheet.create({
   canvas: {flex: 1, overflow: 'hidden'},
-  paper: {position: 'absolute', pointerEvents: 'none'},
 });

@@ -13,19 +13,19 @@ export const dotsPath = (view, points, radius) =>
     })
     .join('');
 
-export const gridPath = (view, {width, height}) => {
+export const gridPath = (view, {x: left, y: top, width, height}) => {
   const step =
     view.scale * GRID_STEPS_M.find(m => m * view.scale >= FINEST_GRID);
-  const stops = (origin, size) => {
-    const first = ((origin % step) + step) % step;
-    const count = Math.max(0, Math.ceil((size - first) / step));
+  const stops = (origin, start, size) => {
+    const first = start + ((((origin - start) % step) + step) % step);
+    const count = Math.max(0, Math.ceil((start + size - first) / step));
     return Array.from(
       {length: count},
       (_, i) => Math.round(first + i * step) + 0.5,
     );
   };
   return [
-    ...stops(view.x, width).map(x => `M${x} 0V${height}`),
-    ...stops(view.y, height).map(y => `M0 ${y}H${width}`),
+    ...stops(view.x, left, width).map(x => `M${x} ${top}v${height}`),
+    ...stops(view.y, top, height).map(y => `M${left} ${y}h${width}`),
   ].join('');
 };

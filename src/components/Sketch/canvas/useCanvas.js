@@ -37,10 +37,10 @@ const hiddenPoint = ({corners, points}, {kind, index}, at, {scale}) => {
   return kind === 'corner' ? corners[index] : at;
 };
 
-export const useCanvas = (state, moves, page) => {
+export const useCanvas = (state, moves, page, size) => {
   const draft = draftOf(state);
   const face = faceIn(state);
-  const {view, shownView, commitView, panAndZoom} = useView(state, page);
+  const {view, viewLayer, commitView, panAndZoom} = useView(state, page, size);
   const {drag, dragLayer, showFrame, endFrames} = useDragFrames();
   const grip = useRef(null);
   const isTracing = Boolean(draft.trail) || !face.corners.length;
@@ -135,5 +135,5 @@ export const useCanvas = (state, moves, page) => {
     },
   });
 
-  return {view, shownView, drag, dragLayer, fingers, isTracing};
+  return {view, viewLayer, drag, dragLayer, fingers, isTracing};
 };

@@ -1,5 +1,5 @@
-// Shares a drag's frames out. The dragged shape follows every one. Measuring the room and
-// laying out its figures costs more than that, so they follow only some, and the last.
+// Decides what each frame of a drag redraws. The dragged shape is drawn on every frame. The
+// figures and labels cost more, so they are updated on some frames, and when the finger rests.
 import debounce from 'lodash/debounce';
 import {useMemo, useRef, useState} from 'react';
 

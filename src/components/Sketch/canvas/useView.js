@@ -2,11 +2,10 @@
 // or zooms, and again whenever the editor's `fits` counter increases.
 import {useMemo, useRef, useState} from 'react';
 import {draftOf, faceIn, viewOfFace, viewPinched} from '~core/geometry/editor';
+import {canShow} from './ViewLayer';
 
-// A pinch only scales the existing picture. Beyond this factor, it is redrawn.
-const MOST_STRETCH = 1.25;
-
-export const useView = (state, page) => {
+/** `view` is the one to draw in, and `viewLayer` is the ref for a ViewLayer. */
+export const useView = (state, page, size) => {
   const face = faceIn(state);
   const draft = draftOf(state);
   const fitted = useMemo(
@@ -14,27 +13,25 @@ export const useView = (state, page) => {
     [draft, face, page],
   );
   const [held, setHeld] = useState(null);
-  const {view = fitted, shownView = view} =
-    held?.fits === state.fits ? held : {};
-  // The latest view during a gesture. It is a ref because several touches can arrive
-  // between renders.
+  const view = held?.fits === state.fits ? held.view : fitted;
+  const viewLayer = useRef(null);
+  // The latest view during a gesture, which the drawing catches up with when it ends.
   const pendingView = useRef(null);
 
   const commitView = () => {
     setHeld({fits: state.fits, view: pendingView.current ?? view});
     pendingView.current = null;
+    viewLayer.current(null);
   };
 
   const panAndZoom = (from, to, factor) => {
     const next = viewPinched(pendingView.current ?? view, from, to, factor);
-    const stretch = Math.max(next.scale / view.scale, view.scale / next.scale);
     pendingView.current = next;
-    setHeld({
-      fits: state.fits,
-      view: stretch > MOST_STRETCH ? next : view,
-      shownView: next,
-    });
+    viewLayer.current(next);
+    if (!canShow(view, next, size)) {
+      setHeld({fits: state.fits, view: next});
+    }
   };
 
-  return {view, shownView, commitView, panAndZoom};
+  return {view, viewLayer, commitView, panAndZoom};
 };

@@ -55,9 +55,9 @@ export const openStorage = name => {
       // Commit now. An automatic commit needs another round trip to this page, and is lost
       // if the page closes first.
       transaction.commit();
-      // If it fails, throw the transaction's error, which has the cause. Its requests only
-      // report an abort.
-      await Promise.allSettled([results, transaction.done]);
+      // If it fails, the transaction's error has the cause. Its requests only report an abort,
+      // and on a full disk Chromium sometimes never answers them at all.
+      results.catch(() => {});
       await transaction.done;
       return results;
     });

@@ -50,9 +50,12 @@ const show = async (zone, first) => {
   return () => onChange.mock.lastCall[0];
 };
 
+// The preview behind the sheet is a picture too.
+const canvas = () => screen.getAllByRole('img').at(-1);
+
 // 2 m of wall fills this canvas at 10 mm to a point.
 const layOutCanvas = async () => {
-  fireEvent(screen.getByRole('img'), 'layout', {
+  fireEvent(canvas(), 'layout', {
     nativeEvent: {layout: {width: 208, height: 208}},
   });
   await act(async () => {});
@@ -108,7 +111,7 @@ test('a thousand tiles take no more elements than sixteen', async () => {
     await show(walls, tiling);
     await tap('Set out');
     await layOutCanvas();
-    return screen.getByRole('img').findAllByType(Path).length;
+    return canvas().findAllByType(Path).length;
   };
   const few = await pathsFor(tiles(500, 500, 0));
   expect(few).toBeGreaterThan(0);

@@ -7,18 +7,19 @@ import {journey} from './support/index.js';
 
 const quote = {lines: oneLine(500)};
 
-// Runs in the page. A busy machine may leave any time between two taps, so the wait that
-// the first begins is held until the second is over.
+// Runs in the page. A busy machine may leave any time between two taps, so a wait that the first
+// begins, or any long one, cannot end until the second is over. It can still be cancelled.
 const holdNextWaits = () => {
   const {setTimeout: wait} = window;
-  const held = [];
+  let due = [];
   window.setTimeout = (work, ms, ...rest) =>
-    window.event?.type === 'click' && ms > 0
-      ? held.push(() => wait(work, ms, ...rest)) && 0
+    (window.event?.type === 'click' && ms > 0) || ms >= 1000
+      ? wait(() => (due ? due.push(work) : work()), ms)
       : wait(work, ms, ...rest);
   return () => {
     window.setTimeout = wait;
-    held.forEach(start => start());
+    due.forEach(work => work());
+    due = null;
   };
 };
 

@@ -1,5 +1,5 @@
 // Another phone's change arrives while a sheet or form is open on the same draft.
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {rectanglePoints} from '~core/geometry';
 import {
   field,
@@ -21,7 +21,10 @@ const DAY_RATE = {
 };
 const SKIP = {id: 'skip', description: 'Skip hire', qty: 2, unitPrice: 90};
 
-/** Ends on the draft. `arrive(fields)` is the other phone's change to it, once this one has that. */
+/**
+ * Ends on the draft. `arrive(fields, serverHasFirst)` is the other phone's change to it, made once
+ * the server has this phone's earlier edits.
+ */
 const openDraft = async (type, fieldsFor) => {
   const account = await signUp();
   const customerId = await account.add('customer', {name: 'Pat'});
@@ -36,7 +39,10 @@ const openDraft = async (type, fieldsFor) => {
   await tap(/^Jobs/);
   await tap(/Hallway/);
   await tap(/^Draft (quote|invoice)/);
-  return async fields => {
+  return async (fields, serverHasFirst = {}) => {
+    await waitFor(async () =>
+      expect(await account.records(type)).toMatchObject([serverHasFirst]),
+    );
     await account.change(type, id, fields);
     await goOffline();
     await goOnline();
@@ -65,7 +71,10 @@ test('a line’s sheet offers a price that arrived, and brings back a line that 
 
   await tap(/^Skip hire, /);
   await fill('Quantity', 3);
-  await arrive({lines: [{id: 'skip', remove: true}]});
+  await arrive(
+    {lines: [{id: 'skip', remove: true}]},
+    {lines: [{unitPrice: 100}]},
+  );
   await hasArrived('£288.00');
   await tap('Save line');
   await see('Skip hire has been kept');

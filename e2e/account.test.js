@@ -135,6 +135,8 @@ journey(
       'Server address',
       ` ${server.url.slice('http://'.length)}/ `,
     );
+    // A page that loads just as the service worker activates is never controlled by it.
+    await phone.page.waitForFunction(() => navigator.serviceWorker.controller);
     await Promise.all([
       phone.page.waitForEvent('load'),
       phone.tap('Use this server'),
